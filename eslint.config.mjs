@@ -1,0 +1,139 @@
+import js from '@eslint/js';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import jest from 'eslint-plugin-jest';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+/** For each directory of src, the other directories that it may import. */
+const ALLOWED_IMPORTS = {
+  app: ['features', 'components', 'navigation', 'ui', 'state', 'storage', 'services', 'domain'],
+  features: ['components', 'navigation', 'ui', 'state', 'formats', 'services', 'domain'],
+  components: ['navigation', 'ui', 'state', 'services', 'domain'],
+  navigation: ['domain'],
+  state: ['storage', 'services', 'domain'],
+  storage: ['services', 'domain'],
+  formats: ['domain'],
+  native: ['services', 'ui'],
+  ui: [],
+  services: [],
+  domain: [],
+};
+
+const FEATURES = [
+  'appLock',
+  'backup',
+  'calendar',
+  'import',
+  'ingestion',
+  'journal',
+  'mood',
+  'onboarding',
+  'settings',
+  'stats',
+  'substances',
+];
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
+  target: `src/${directory}`,
+  from: 'src',
+  except: [directory, ...allowedDirectories],
+}));
+
+const featureZones = FEATURES.map((feature) => ({
+  target: `src/features/${feature}`,
+  from: 'src/features',
+  except: [feature],
+}));
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const GLOBALS_MISSING_IN_HERMES = [
+  'Buffer',
+  'crypto',
+  'document',
+  'localStorage',
+  'process',
+  'ReadableStream',
+  'Temporal',
+  'WebAssembly',
+  'window',
+];
+const PROPERTIES_MISSING_IN_HERMES = [
+  'Array.fromAsync',
+  'Intl.ListFormat',
+  'Intl.Locale',
+  'Intl.PluralRules',
+  'Intl.RelativeTimeFormat',
+  'Intl.Segmenter',
+  'RegExp.escape',
+  'Uint8Array.fromBase64',
+].map((path) => {
+  const [object, property] = path.split('.');
+  return { object, property, message: 'Hermes does not implement it.' };
+});
+
+export default defineConfig(
+  globalIgnores(['android', 'ios', 'build', 'coverage', 'test-results', 'vendor']),
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' },
+  },
+  { files: ['index.js'], languageOptions: { parser: typescript.parser } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.strict],
+    plugins: { 'import-x': importX, 'react-hooks': reactHooks },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import-x/no-nodejs-modules': 'error',
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layerZones,
+            ...featureZones,
+            { target: 'src', from: ['dev', 'e2e', 'scripts', 'test'] },
+          ],
+        },
+      ],
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...NETWORK_GLOBALS, ...GLOBALS_MISSING_IN_HERMES],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
+    },
+  },
+  {
+    files: ['src/{domain,formats,storage}/**/*.ts'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*'] }] },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}', 'test/**/*.{js,ts,tsx}'],
+    extends: [jest.configs['flat/recommended']],
+  },
+);
