@@ -1,0 +1,44 @@
+const SINGLE_FIELD_PATTERNS = {
+  day: 'D',
+  weekday: 'ddd',
+  longWeekday: 'dddd',
+  month: 'MMM',
+  longMonth: 'MMMM',
+};
+
+/** dayjs patterns for each date order that a device can have. */
+export const DATE_PATTERNS = {
+  monthFirst: {
+    ...SINGLE_FIELD_PATTERNS,
+    monthDay: 'MMM D',
+    monthDayYear: 'MMM D, YYYY',
+    monthYear: 'MMM YYYY',
+    longMonthYear: 'MMMM YYYY',
+    weekdayMonthDay: 'ddd, MMM D',
+    longWeekdayMonthDay: 'dddd, MMMM D',
+    full: 'dddd, MMMM D, YYYY',
+  },
+  dayFirst: {
+    ...SINGLE_FIELD_PATTERNS,
+    monthDay: 'D MMM',
+    monthDayYear: 'D MMM YYYY',
+    monthYear: 'MMM YYYY',
+    longMonthYear: 'MMMM YYYY',
+    weekdayMonthDay: 'ddd D MMM',
+    longWeekdayMonthDay: 'dddd D MMMM',
+    full: 'dddd D MMMM YYYY',
+  },
+  yearFirst: {
+    ...SINGLE_FIELD_PATTERNS,
+    monthDay: 'MMM D',
+    monthDayYear: 'YYYY MMM D',
+    monthYear: 'YYYY MMM',
+    longMonthYear: 'YYYY MMMM',
+    weekdayMonthDay: 'MMM D, ddd',
+    longWeekdayMonthDay: 'MMMM D, dddd',
+    full: 'YYYY MMMM D, dddd',
+  },
+};
+
+export type DateOrder = keyof typeof DATE_PATTERNS;
+export type DateStyle = keyof (typeof DATE_PATTERNS)[DateOrder];

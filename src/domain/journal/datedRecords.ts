@@ -1,0 +1,55 @@
+import type { Experience } from '../schemas/experience';
+import type { Ingestion } from '../schemas/ingestion';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
+import type { LocalDate } from '../time/localDate';
+import { getLocalDate } from '../time/localTime';
+
+/** An ingestion with the values that loops over the journal need, computed once. */
+export interface DatedIngestion {
+  record: Ingestion;
+  experienceId: string;
+  substanceKey: SubstanceKey;
+  timeMs: number;
+  date: LocalDate;
+}
+
+export interface DatedExperience {
+  record: Experience;
+  firstIngestion: DatedIngestion;
+  startMs: number;
+  startDate: LocalDate;
+  /** Oldest first. */
+  ingestions: readonly DatedIngestion[];
+}
+
+export function toDatedIngestion(
+  record: Ingestion,
+  experienceId: string,
+  timeZone: string,
+): DatedIngestion {
+  const timeMs = Date.parse(record.time);
+  return {
+    record,
+    experienceId,
+    substanceKey: toSubstanceKey(record.substanceRef),
+    timeMs,
+    date: getLocalDate(timeMs, timeZone),
+  };
+}
+
+export function toDatedExperience(record: Experience, timeZone: string): DatedExperience {
+  const ingestions = record.ingestions
+    .map((ingestion) => toDatedIngestion(ingestion, record.id, timeZone))
+    .sort((first, second) => first.timeMs - second.timeMs);
+  const firstIngestion = ingestions[0];
+  if (firstIngestion === undefined) {
+    throw new Error(`Experience ${record.id}: ingestions.length is 0, expected at least 1`);
+  }
+  return {
+    record,
+    firstIngestion,
+    startMs: firstIngestion.timeMs,
+    startDate: firstIngestion.date,
+    ingestions,
+  };
+}

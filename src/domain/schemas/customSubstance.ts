@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { unitSchema } from './dose';
+import { durationRangeSchema } from './durationRange';
+import { idSchema, instantSchema } from './fields';
+
+export const MAX_SUBSTANCE_NAME_LENGTH = 60;
+
+/** The groups through which a custom substance takes part in combination notices. */
+export const SUBSTANCE_GROUPS = [
+  'ssri',
+  'snri',
+  'maoi',
+  'tricyclic',
+  'lithium',
+  'antipsychotic',
+  'benzodiazepine',
+  'gabapentinoid',
+  'opioid',
+  'depressant',
+  'stimulant',
+  'dissociative',
+  'psychedelic',
+] as const;
+export type SubstanceGroup = (typeof SUBSTANCE_GROUPS)[number];
+
+export const customSubstanceSchema = z.object({
+  id: idSchema,
+  /** Unique within a journal, ignoring case. */
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Enter a name')
+    .max(
+      MAX_SUBSTANCE_NAME_LENGTH,
+      `A name can have up to ${MAX_SUBSTANCE_NAME_LENGTH} characters`,
+    ),
+  defaultUnit: unitSchema,
+  group: z.enum(SUBSTANCE_GROUPS).nullable(),
+  /** The user's own figure, for every route. */
+  totalDuration: durationRangeSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type CustomSubstance = z.infer<typeof customSubstanceSchema>;

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+export const MAX_NOTE_LENGTH = 10_000;
+
+export const idSchema = z.string().min(1);
+
+/** ISO 8601 date and time with an offset. */
+export const instantSchema = z.iso.datetime({ offset: true });
+
+/** A calendar date as `YYYY-MM-DD`. */
+export const localDateSchema = z.iso.date();
+
+export const noteSchema = z
+  .string()
+  .max(MAX_NOTE_LENGTH, 'A note can have up to 10,000 characters');

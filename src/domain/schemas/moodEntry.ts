@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, localDateSchema, noteSchema } from './fields';
+
+export const MAX_TAG_COUNT = 10;
+export const MAX_TAG_LENGTH = 24;
+
+export const MOOD_LEVELS = [1, 2, 3, 4, 5] as const;
+export type MoodLevel = (typeof MOOD_LEVELS)[number];
+
+export const MOOD_LABELS: Record<MoodLevel, string> = {
+  1: 'Awful',
+  2: 'Low',
+  3: 'Okay',
+  4: 'Good',
+  5: 'Great',
+};
+
+export const moodLevelSchema = z.literal(MOOD_LEVELS, 'Mood must be a whole number from 1 to 5');
+
+export const tagSchema = z
+  .string()
+  .min(1, 'Enter a tag')
+  .max(MAX_TAG_LENGTH, `A tag can have up to ${MAX_TAG_LENGTH} characters`);
+
+export const moodEntrySchema = z.object({
+  id: idSchema,
+  /** Unique within a journal. */
+  date: localDateSchema,
+  mood: moodLevelSchema,
+  tags: z.array(tagSchema).max(MAX_TAG_COUNT, `An entry can have up to ${MAX_TAG_COUNT} tags`),
+  note: noteSchema,
+  updatedAt: instantSchema,
+});
+export type MoodEntry = z.infer<typeof moodEntrySchema>;

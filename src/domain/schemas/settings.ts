@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { unitSchema } from './dose';
+import { instantSchema, localDateSchema } from './fields';
+import { substanceKeySchema } from './substanceRef';
+
+export const settingsSchema = z.object({
+  ageConfirmed: z.boolean(),
+  disclaimerAcceptedAt: instantSchema.nullable(),
+  streakExcluded: z.array(substanceKeySchema),
+  /** Counts as a day with use for the streak alone. */
+  soberSince: localDateSchema.nullable(),
+  defaultUnit: unitSchema,
+  appearance: z.enum(['system', 'light', 'dark']),
+  weekStart: z.enum(['region', 'monday', 'saturday', 'sunday']),
+  lastBackupAt: instantSchema.nullable(),
+  referenceVersion: z.string(),
+});
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,29 @@
+import type { CustomSubstance } from '../schemas/customSubstance';
+import type { ReferenceSubstance, RouteInfo } from '../schemas/reference';
+import type { Route } from '../schemas/route';
+import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
+
+export type Substance = ReferenceSubstance | CustomSubstance;
+
+export function isReferenceSubstance(
+  substance: Substance | undefined,
+): substance is ReferenceSubstance {
+  return substance !== undefined && 'routes' in substance;
+}
+
+export function getSubstanceRef(substance: Substance): SubstanceRef {
+  return { kind: isReferenceSubstance(substance) ? 'reference' : 'custom', id: substance.id };
+}
+
+export function getSubstanceKey(substance: Substance): SubstanceKey {
+  return toSubstanceKey(getSubstanceRef(substance));
+}
+
+export function findRouteInfo(
+  substance: Substance | undefined,
+  route: Route,
+): RouteInfo | undefined {
+  return isReferenceSubstance(substance)
+    ? substance.routes.find((routeInfo) => routeInfo.route === route)
+    : undefined;
+}

@@ -1,0 +1,71 @@
+// All conversion between instants and local time goes through this module. The local getters of
+// `Date` are not usable, because Hermes keeps the previous offset after a time zone change.
+
+import { DAY_MS, MINUTE_MS } from './durations';
+import { addDays, fromEpochDay, toEpochDay, type LocalDate } from './localDate';
+import { getZoneOffsetMs } from './zoneOffset';
+
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+}
+
+/** Returns the timestamp whose UTC fields equal the local fields of `timeMs`. */
+function toWallClockMs(timeMs: number, timeZone: string): number {
+  return timeMs + getZoneOffsetMs(timeMs, timeZone);
+}
+
+export function getLocalDate(timeMs: number, timeZone: string): LocalDate {
+  return fromEpochDay(Math.floor(toWallClockMs(timeMs, timeZone) / DAY_MS));
+}
+
+export function getTimeOfDay(timeMs: number, timeZone: string): TimeOfDay {
+  const wallClock = new Date(toWallClockMs(timeMs, timeZone));
+  return { hour: wallClock.getUTCHours(), minute: wallClock.getUTCMinutes() };
+}
+
+/**
+ * Returns the first and the last instant of a local time. They differ in the hour that repeats when
+ * daylight saving ends. A time that daylight saving skips moves forward by the length of the gap.
+ */
+function findOccurrences(
+  date: LocalDate,
+  { hour, minute }: TimeOfDay,
+  timeZone: string,
+): [firstMs: number, lastMs: number] {
+  const wallClockMs = toEpochDay(date) * DAY_MS + (hour * 60 + minute) * MINUTE_MS;
+  const withPreviousOffsetMs = wallClockMs - getZoneOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const withNextOffsetMs = wallClockMs - getZoneOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const [firstMs = withPreviousOffsetMs, lastMs = firstMs] = [
+    withPreviousOffsetMs,
+    withNextOffsetMs,
+  ].filter((timeMs) => toWallClockMs(timeMs, timeZone) === wallClockMs);
+  return [firstMs, lastMs];
+}
+
+/** Returns the instant of a local time. A repeated time resolves to its first occurrence. */
+export function toInstantMs(date: LocalDate, timeOfDay: TimeOfDay, timeZone: string): number {
+  const [firstMs] = findOccurrences(date, timeOfDay, timeZone);
+  return firstMs;
+}
+
+/** Returns the latest instant, not after `nowMs`, at which the clock showed `timeOfDay`. */
+export function findLatestOccurrenceMs(
+  timeOfDay: TimeOfDay,
+  nowMs: number,
+  timeZone: string,
+): number {
+  const today = getLocalDate(nowMs, timeZone);
+  const occurrences = [addDays(today, -1), today].flatMap((date) =>
+    findOccurrences(date, timeOfDay, timeZone),
+  );
+  return Math.max(...occurrences.filter((timeMs) => timeMs <= nowMs));
+}
+
+/** Returns the stored form of an instant, in whole seconds: `2027-01-08T21:41:00+01:00`. */
+export function toIsoInstant(timeMs: number, timeZone: string): string {
+  const offsetMs = Math.round(getZoneOffsetMs(timeMs, timeZone) / MINUTE_MS) * MINUTE_MS;
+  const dateTimeText = new Date(timeMs + offsetMs).toISOString().slice(0, 19);
+  const offsetText = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${dateTimeText}${offsetMs < 0 ? '-' : '+'}${offsetText}`;
+}

@@ -1,0 +1,125 @@
+import type { ComponentType } from 'react';
+
+/** A key-value store. Each call is one transaction. */
+export interface StorageService {
+  getAllKeys(): Promise<string[]>;
+  /** Maps an absent key to null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export type FilePickResult =
+  | { status: 'picked'; name: string | null; bytes: Uint8Array }
+  | { status: 'tooLarge'; byteCount: number }
+  | { status: 'canceled' };
+
+export interface OutputFile {
+  name: string;
+  mimeType: string;
+  /** Written as UTF-8. */
+  text: string;
+}
+
+/** File access through the system pickers. No temporary copy outlives a call. */
+export interface FilesService {
+  /** Does not read a file that is larger than `maxByteCount`. */
+  pickFile(maxByteCount: number): Promise<FilePickResult>;
+  saveFile(file: OutputFile): Promise<'saved' | 'canceled'>;
+  /** Deletes the temporary copies that a killed process left behind. */
+  deleteTemporaryFiles(): Promise<void>;
+}
+
+export interface ConfirmOptions {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive: boolean;
+}
+
+export interface DialogsService {
+  /** A system alert stays above the lock screen, so `options` must not hold journal content. */
+  confirm(options: ConfirmOptions): Promise<boolean>;
+}
+
+/** Dates are `YYYY-MM-DD`. */
+export interface DatePickOptions {
+  initialDate: string;
+  maximumDate: string;
+}
+
+export interface PickedTime {
+  hour: number;
+  minute: number;
+}
+
+/** Picks wall-clock values, which have no time zone. Resolves to null when canceled. */
+export interface DatePickerService {
+  pickDate(options: DatePickOptions): Promise<string | null>;
+  pickTime(initialTime: PickedTime): Promise<PickedTime | null>;
+}
+
+export interface ClockService {
+  getNowMs(): number;
+  /** Returns the device's current IANA time zone. */
+  getTimeZone(): string;
+}
+
+export interface LocaleSettings {
+  /** ISO 3166-1 alpha-2. */
+  countryCode: string;
+  uses24HourClock: boolean;
+  dateOrder: 'monthFirst' | 'dayFirst' | 'yearFirst';
+  decimalSeparator: string;
+  groupingSeparator: string;
+}
+
+export interface LocaleService {
+  getSettings(): LocaleSettings;
+}
+
+export interface LinksService {
+  /** Opens `url` in the system browser. Rejects if no app can open it. */
+  openUrl(url: string): Promise<void>;
+}
+
+export interface RandomService {
+  /** Returns cryptographically secure bytes. */
+  getBytes(byteCount: number): Uint8Array;
+}
+
+export type LifecycleState = 'foreground' | 'background';
+
+export interface LifecycleService {
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+}
+
+export interface BackButtonService {
+  /** Consumes Android Back until the returned function is called. The latest handler wins. */
+  subscribe(handler: () => void): () => void;
+}
+
+export interface AppearanceService {
+  /** Sets the color scheme of system UI: alerts, pickers and the keyboard. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
+}
+
+/** Everything that only a phone has. An entry point passes one implementation to `App`. */
+export interface Services {
+  storage: StorageService;
+  files: FilesService;
+  dialogs: DialogsService;
+  datePicker: DatePickerService;
+  clock: ClockService;
+  locale: LocaleService;
+  links: LinksService;
+  random: RandomService;
+  lifecycle: LifecycleService;
+  backButton: BackButtonService;
+  appearance: AppearanceService;
+  /** Renders the service UI that has no imperative system API, such as the iOS date picker. */
+  ModalHost: ComponentType;
+}

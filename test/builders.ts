@@ -1,0 +1,111 @@
+import { createFormatter } from '../src/domain/formatting/formatter';
+import { DEFAULT_SETTINGS, EMPTY_JOURNAL } from '../src/domain/journal/journal';
+import { createSnapshot } from '../src/domain/journal/snapshot';
+import { REFERENCE } from '../src/domain/substances/reference';
+import { getSubstanceRef } from '../src/domain/substances/substance';
+
+/** A Friday evening. */
+export const NOW = '2027-01-08T21:41:00+01:00';
+export const TIME_ZONE = 'Europe/Berlin';
+
+let idCount = 0;
+
+export function createTestId() {
+  idCount += 1;
+  return `id-${idCount}`;
+}
+
+export function getReferenceSubstance(name) {
+  const substance = REFERENCE.substances.find((candidate) => candidate.name === name);
+  if (substance === undefined) {
+    throw new Error(`No reference substance has the name "${name}"`);
+  }
+  return substance;
+}
+
+/** `substance` is a reference name or a custom substance record. */
+export function buildIngestion({ substance = 'Caffeine', ...overrides } = {}) {
+  const record = typeof substance === 'string' ? getReferenceSubstance(substance) : substance;
+  return {
+    id: createTestId(),
+    substanceRef: getSubstanceRef(record),
+    substanceName: record.name,
+    route: 'oral',
+    dose: 100,
+    unit: 'mg',
+    customUnit: null,
+    isEstimate: false,
+    time: NOW,
+    note: '',
+    ...overrides,
+  };
+}
+
+export function buildTimedNote(overrides = {}) {
+  return { id: createTestId(), time: NOW, text: 'Calm.', intensity: null, ...overrides };
+}
+
+/** `ingestions` holds the arguments of `buildIngestion`. */
+export function buildExperience({ ingestions = [{}], ...overrides } = {}) {
+  return {
+    id: createTestId(),
+    title: 'Evening',
+    notes: '',
+    rating: null,
+    isFavorite: false,
+    createdAt: NOW,
+    updatedAt: NOW,
+    importedFrom: null,
+    ingestions: ingestions.map((ingestion) => buildIngestion(ingestion)),
+    timedNotes: [],
+    ...overrides,
+  };
+}
+
+export function buildMoodEntry(overrides = {}) {
+  return {
+    id: createTestId(),
+    date: '2027-01-08',
+    mood: 3,
+    tags: [],
+    note: '',
+    updatedAt: NOW,
+    ...overrides,
+  };
+}
+
+export function buildCustomSubstance(overrides = {}) {
+  return {
+    id: createTestId(),
+    name: 'Chamomile',
+    defaultUnit: 'mg',
+    group: null,
+    totalDuration: null,
+    createdAt: NOW,
+    ...overrides,
+  };
+}
+
+/** Returns a journal that has passed the first-run gate. */
+export function buildJournal({ settings = {}, ...records } = {}) {
+  return {
+    ...EMPTY_JOURNAL,
+    ...records,
+    settings: { ...DEFAULT_SETTINGS, ageConfirmed: true, disclaimerAcceptedAt: NOW, ...settings },
+  };
+}
+
+export function buildSnapshot({ timeZone = TIME_ZONE, ...journal } = {}) {
+  return createSnapshot(buildJournal(journal), timeZone);
+}
+
+export function buildFormatter(overrides = {}) {
+  return createFormatter({
+    timeZone: TIME_ZONE,
+    uses24HourClock: false,
+    dateOrder: 'monthFirst',
+    decimalSeparator: '.',
+    groupingSeparator: ',',
+    ...overrides,
+  });
+}
