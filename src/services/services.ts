@@ -93,8 +93,11 @@ export interface RandomService {
 export type LifecycleState = 'foreground' | 'background';
 
 export interface LifecycleService {
-  /** Returns a function that unsubscribes. */
-  subscribe(listener: (state: LifecycleState) => void): () => void;
+  /**
+   * Returns a function that unsubscribes. A `background` event can arrive late, so measure the
+   * time in the background from `changedAtMs`, not from the clock.
+   */
+  subscribe(listener: (state: LifecycleState, changedAtMs: number) => void): () => void;
 }
 
 export interface BackButtonService {
