@@ -7,27 +7,29 @@ import { moodLevelSchema } from './moodEntry';
 // A draft holds form input that has not been validated, so its text has no length limit.
 
 const experienceDraftSchema = z.object({
-  /** Null for a new experience. */
-  experienceId: idSchema.nullable(),
+  kind: z.literal('experience'),
+  /** The ID of the experience being edited, or the one that a new experience will get. */
+  id: idSchema,
   title: z.string(),
   notes: z.string(),
   rating: experienceSchema.shape.rating,
   ingestions: z.array(ingestionSchema),
+  /** Tells a removed ingestion from one that was logged while the draft was open. */
+  removedIngestionIds: z.array(idSchema),
 });
+export type ExperienceDraft = z.infer<typeof experienceDraftSchema>;
 
 const moodEntryDraftSchema = z.object({
-  /** Null for a new entry. */
-  moodEntryId: idSchema.nullable(),
+  kind: z.literal('moodEntry'),
+  /** The ID of the entry being edited, or the one that a new entry will get. */
+  id: idSchema,
   date: localDateSchema,
   mood: moodLevelSchema.nullable(),
   tags: z.array(z.string()),
   note: z.string(),
 });
 
-export const draftsSchema = z.object({
-  experience: experienceDraftSchema.nullable(),
-  moodEntry: moodEntryDraftSchema.nullable(),
-});
-export type Drafts = z.infer<typeof draftsSchema>;
-
-export const EMPTY_DRAFTS: Drafts = { experience: null, moodEntry: null };
+export const draftsSchema = z.array(
+  z.discriminatedUnion('kind', [experienceDraftSchema, moodEntryDraftSchema]),
+);
+export type Draft = z.infer<typeof draftsSchema>[number];

@@ -1,5 +1,6 @@
+import type { JournalChange } from '../journal/journal';
 import { SUBSTANCE_COLOR_COUNT, type SubstancePreference } from '../schemas/substancePreference';
-import type { SubstanceKey } from '../schemas/substanceRef';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 
 const COLOR_INDEXES = [...Array(SUBSTANCE_COLOR_COUNT).keys()];
 
@@ -28,17 +29,24 @@ export function getPreference(
   );
 }
 
-/** Returns a new preference, with its own color, for each of `substanceKeys` that has none. */
-export function createMissingPreferences(
-  preferences: readonly SubstancePreference[],
-  substanceKeys: readonly SubstanceKey[],
-): SubstancePreference[] {
-  const existingKeys = new Set(preferences.map(({ id }) => id));
-  const allPreferences = [...preferences];
-  for (const substanceKey of new Set(substanceKeys)) {
-    if (!existingKeys.has(substanceKey)) {
-      allPreferences.push(createPreference(allPreferences, substanceKey));
+/** Adds a preference, with its own color, for each substance that `change` logs for the first time. */
+export function addMissingPreferences(
+  change: JournalChange,
+  storedPreferences: readonly SubstancePreference[],
+): JournalChange {
+  const { experiences = [], substancePreferences = [] } = change.savedRecords ?? {};
+  const preferences = [...storedPreferences, ...substancePreferences];
+  const knownKeys = new Set(preferences.map(({ id }) => id));
+  for (const { substanceRef } of experiences.flatMap(({ ingestions }) => ingestions)) {
+    const substanceKey = toSubstanceKey(substanceRef);
+    if (!knownKeys.has(substanceKey)) {
+      knownKeys.add(substanceKey);
+      preferences.push(createPreference(preferences, substanceKey));
     }
   }
-  return allPreferences.slice(preferences.length);
+  const savedPreferences = preferences.slice(storedPreferences.length);
+  return {
+    ...change,
+    savedRecords: { ...change.savedRecords, substancePreferences: savedPreferences },
+  };
 }

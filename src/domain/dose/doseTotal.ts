@@ -1,0 +1,94 @@
+import type { Formatter } from '../formatting/formatter';
+import type { Unit } from '../schemas/dose';
+import type { Ingestion } from '../schemas/ingestion';
+import type { RouteInfo } from '../schemas/reference';
+import { findRouteInfo, isReferenceSubstance, type Substance } from '../substances/substance';
+import { getDoseBandLabel } from './doseBands';
+import { formatAmount, type Amount } from './formatDose';
+import { roundDose } from './roundDose';
+
+type DosePart = Pick<Ingestion, 'dose' | 'unit' | 'route' | 'isEstimate'>;
+
+export interface DoseTotal {
+  /** One sum for each unit that does not convert to another. */
+  amounts: Amount[];
+  unknownCount: number;
+  isEstimate: boolean;
+  bandLabel: string | null;
+}
+
+/** Largest unit first. */
+const MICROGRAMS_BY_UNIT = new Map<Unit, number>([
+  ['g', 1_000_000],
+  ['mg', 1000],
+  ['µg', 1],
+]);
+
+/** Converts masses to the unit of the bands, or else to the largest mass unit among `amounts`. */
+function convertMasses(amounts: Amount[], routeInfo: RouteInfo | undefined): Amount[] {
+  const massUnits = [...MICROGRAMS_BY_UNIT];
+  const target =
+    massUnits.find(([unit]) => unit === routeInfo?.doseUnit) ??
+    massUnits.find(([unit]) => amounts.some((amount) => amount.unit === unit));
+  if (target === undefined) {
+    return amounts;
+  }
+  const [targetUnit, targetMicrograms] = target;
+  return amounts.map((amount) => {
+    const micrograms = MICROGRAMS_BY_UNIT.get(amount.unit);
+    return micrograms === undefined
+      ? amount
+      : { dose: (amount.dose * micrograms) / targetMicrograms, unit: targetUnit };
+  });
+}
+
+function sumByUnit(amounts: Amount[]): Amount[] {
+  const sums = new Map<Unit, number>();
+  for (const { dose, unit } of amounts) {
+    sums.set(unit, (sums.get(unit) ?? 0) + dose);
+  }
+  return [...sums].map(([unit, sum]) => ({ dose: roundDose(sum), unit }));
+}
+
+function findSharedRouteInfo(
+  parts: readonly DosePart[],
+  substance: Substance | undefined,
+): RouteInfo | undefined {
+  const [route, ...otherRoutes] = new Set(parts.map((part) => part.route));
+  return route !== undefined && otherRoutes.length === 0
+    ? findRouteInfo(substance, route)
+    : undefined;
+}
+
+/** Adds up ingestions of one substance. */
+export function sumDoses(parts: readonly DosePart[], substance: Substance | undefined): DoseTotal {
+  const routeInfo = findSharedRouteInfo(parts, substance);
+  const knownAmounts = parts.flatMap(({ dose, unit }) => (dose === null ? [] : [{ dose, unit }]));
+  // With a dose basis, mg measures the ingredient and g the material, so the two do not convert.
+  const hasDoseBasis = isReferenceSubstance(substance) && substance.doseBasis !== null;
+  const amounts = sumByUnit(hasDoseBasis ? knownAmounts : convertMasses(knownAmounts, routeInfo));
+  const unknownCount = parts.length - knownAmounts.length;
+  const wholeAmount = unknownCount === 0 && amounts.length === 1 ? amounts[0] : undefined;
+  return {
+    amounts,
+    unknownCount,
+    isEstimate: parts.some(({ dose, isEstimate }) => isEstimate && dose !== null),
+    bandLabel: wholeAmount === undefined ? null : getDoseBandLabel(wholeAmount, routeInfo),
+  };
+}
+
+/** Returns text such as `~155 mg` or `100 mg + 1 unknown`. */
+export function formatDoseTotal(
+  { amounts, unknownCount, isEstimate }: DoseTotal,
+  substance: Substance | undefined,
+  formatter: Formatter,
+): string {
+  if (amounts.length === 0) {
+    return formatter.formatCount(unknownCount, 'unknown dose');
+  }
+  const prefix = isEstimate ? '~' : '';
+  const knownText = amounts
+    .map((amount) => prefix + formatAmount(amount, substance, formatter))
+    .join(' + ');
+  return unknownCount === 0 ? knownText : `${knownText} + ${unknownCount} unknown`;
+}

@@ -1,0 +1,82 @@
+import type { DatedIngestion } from '../journal/datedRecords';
+import type { JournalSnapshot } from '../journal/snapshot';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import { countDaysBetween, type LocalDate } from '../time/localDate';
+import { getLocalDate } from '../time/localTime';
+
+export type SubstancePredicate = (substanceKey: SubstanceKey) => boolean;
+
+/** The gap from one day with use to the next, or to today. */
+export interface Streak {
+  startDate: LocalDate;
+  endDate: LocalDate;
+  dayCount: number;
+}
+
+export interface StreakSummary {
+  /** Oldest first. The last one is the current streak. */
+  streaks: Streak[];
+  currentDayCount: number;
+  longestDayCount: number;
+  /** Null when only the "sober since" date starts the streak. */
+  lastUseMs: number | null;
+}
+
+/** Returns the dates with a past ingestion of an included substance, oldest first. */
+export function listUseDates(
+  ingestions: readonly DatedIngestion[],
+  nowMs: number,
+  isIncluded: SubstancePredicate,
+): LocalDate[] {
+  const useDates = new Set<LocalDate>();
+  let previousDate: LocalDate | null = null;
+  for (const { date, timeMs, substanceKey } of ingestions) {
+    if (date !== previousDate && timeMs <= nowMs && isIncluded(substanceKey)) {
+      useDates.add(date);
+      previousDate = date;
+    }
+  }
+  return [...useDates].sort();
+}
+
+export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDate): Streak[] {
+  return sortedUseDates.map((startDate, index) => {
+    const endDate = sortedUseDates[index + 1] ?? today;
+    return { startDate, endDate, dayCount: countDaysBetween(startDate, endDate) };
+  });
+}
+
+export function getLongestDayCount(streaks: readonly Streak[]): number {
+  return streaks.reduce((longest, { dayCount }) => Math.max(longest, dayCount), 0);
+}
+
+/** Returns null if no ingestion qualifies and no "sober since" date is set. */
+export function getStreakSummary(
+  { ingestions, settings, timeZone }: JournalSnapshot,
+  nowMs: number,
+): StreakSummary | null {
+  const { soberSince, streakExcluded } = settings;
+  const today = getLocalDate(nowMs, timeZone);
+  const excludedKeys = new Set(streakExcluded);
+  const isIncluded: SubstancePredicate = (substanceKey) => !excludedKeys.has(substanceKey);
+
+  const useDates = listUseDates(ingestions, nowMs, isIncluded);
+  if (soberSince !== null && soberSince <= today && !useDates.includes(soberSince)) {
+    useDates.push(soberSince);
+    useDates.sort();
+  }
+  const streaks = listStreaks(useDates, today);
+  const currentStreak = streaks.at(-1);
+  if (currentStreak === undefined) {
+    return null;
+  }
+  const lastUse = ingestions.find(
+    ({ timeMs, substanceKey }) => timeMs <= nowMs && isIncluded(substanceKey),
+  );
+  return {
+    streaks,
+    currentDayCount: currentStreak.dayCount,
+    longestDayCount: getLongestDayCount(streaks),
+    lastUseMs: lastUse?.timeMs ?? null,
+  };
+}

@@ -1,0 +1,82 @@
+import memoizeOne from 'memoize-one';
+import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
+import { findExperience, type JournalSnapshot } from '../journal/snapshot';
+import type { SubstanceCatalog } from '../substances/catalog';
+import { isReferenceSubstance, type Substance } from '../substances/substance';
+import { DAY_MS } from '../time/durations';
+import { getTimelineStatus } from './phase';
+import { createRouteTimeline, getTimeline, toRangeMs } from './timeline';
+
+const RUNNING_DURATION_WITHOUT_TIMELINE_MS = DAY_MS;
+
+function listLongestDurationsMs(substance: Substance): number[] {
+  if (isReferenceSubstance(substance)) {
+    return substance.routes.flatMap(
+      (routeInfo) => createRouteTimeline(0, routeInfo)?.latestEndMs ?? [],
+    );
+  }
+  return substance.totalDuration === null ? [] : [toRangeMs(substance.totalDuration).max];
+}
+
+const getLongestDurationMs = memoizeOne((catalog: SubstanceCatalog): number =>
+  Math.max(
+    RUNNING_DURATION_WITHOUT_TIMELINE_MS,
+    ...[...catalog.values()].flatMap(listLongestDurationsMs),
+  ),
+);
+
+/** Returns the instant until which the ingestion keeps its experience running. */
+export function getRunningEndMs(ingestion: DatedIngestion, catalog: SubstanceCatalog): number {
+  return (
+    getTimeline(ingestion, catalog)?.latestEndMs ??
+    ingestion.timeMs + RUNNING_DURATION_WITHOUT_TIMELINE_MS
+  );
+}
+
+/** Returns the ingestions with `startMs < timeMs <= endMs`, newest first. */
+export function listIngestionsBetween(
+  { ingestions }: JournalSnapshot,
+  startMs: number,
+  endMs: number,
+): DatedIngestion[] {
+  const findFirstIndexUntil = (limitMs: number): number => {
+    const index = ingestions.findIndex(({ timeMs }) => timeMs <= limitMs);
+    return index === -1 ? ingestions.length : index;
+  };
+  return ingestions.slice(findFirstIndexUntil(endMs), findFirstIndexUntil(startMs));
+}
+
+/** Returns the ingestions that are recent enough to have an effect between the two instants. */
+export function listOverlapCandidates(
+  journal: JournalSnapshot,
+  startMs: number,
+  endMs: number,
+): DatedIngestion[] {
+  return listIngestionsBetween(journal, startMs - getLongestDurationMs(journal.catalog), endMs);
+}
+
+/** Returns those that are active, possibly active, or without a timeline and under 24 hours old. */
+export function listRunningIngestions(journal: JournalSnapshot, nowMs: number): DatedIngestion[] {
+  return listOverlapCandidates(journal, nowMs, nowMs).filter(
+    (ingestion) => nowMs < getRunningEndMs(ingestion, journal.catalog),
+  );
+}
+
+/** Returns the running experiences, the one with the latest running ingestion first. */
+export function listRunningExperiences(journal: JournalSnapshot, nowMs: number): DatedExperience[] {
+  const experienceIds = new Set(
+    listRunningIngestions(journal, nowMs).map(({ experienceId }) => experienceId),
+  );
+  return [...experienceIds].flatMap((experienceId) => findExperience(journal, experienceId) ?? []);
+}
+
+export function isExperienceActive(
+  { ingestions }: DatedExperience,
+  catalog: SubstanceCatalog,
+  nowMs: number,
+): boolean {
+  return ingestions.some((ingestion) => {
+    const timeline = getTimeline(ingestion, catalog);
+    return timeline !== null && getTimelineStatus(timeline, nowMs) === 'active';
+  });
+}

@@ -1,0 +1,77 @@
+import { buildCustomSubstance, buildIngestion, NOW, TIME_ZONE } from '../../../test/builders';
+import { toDatedIngestion } from '../journal/datedRecords';
+import { createCatalog } from '../substances/catalog';
+import { MINUTE_MS } from '../time/durations';
+import { getPhase } from './phase';
+import { createRouteTimeline, getTimeline } from './timeline';
+
+const ALL_PHASES = {
+  onset: { min: 20, max: 40, unit: 'minutes' },
+  comeup: { min: 15, max: 30, unit: 'minutes' },
+  peak: { min: 2, max: 3, unit: 'hours' },
+  offset: { min: 1, max: 2, unit: 'hours' },
+  total: { min: 4, max: 6, unit: 'hours' },
+};
+
+function buildTimeline(ingestion, customSubstances = []) {
+  const datedIngestion = toDatedIngestion(buildIngestion(ingestion), 'experience-id', TIME_ZONE);
+  return getTimeline(datedIngestion, createCatalog(customSubstances));
+}
+
+test('puts the curve points at the summed phase midpoints', () => {
+  expect(createRouteTimeline(0, ALL_PHASES).typical).toEqual({
+    onsetEndMs: 30 * MINUTE_MS,
+    comeupEndMs: 52.5 * MINUTE_MS,
+    peakEndMs: 202.5 * MINUTE_MS,
+    offsetEndMs: 292.5 * MINUTE_MS,
+  });
+});
+
+test.each([
+  [-1, 'upcoming'],
+  [0, 'onset'],
+  [30, 'comeup'],
+  [53, 'peak'],
+  [203, 'offset'],
+  [292.5, 'possiblyActive'],
+  [370, 'ended'],
+])('at %d minutes the phase is %s', (elapsedMinutes, expectedPhase) => {
+  expect(getPhase(createRouteTimeline(0, ALL_PHASES), elapsedMinutes * MINUTE_MS)).toBe(
+    expectedPhase,
+  );
+});
+
+test('uses a bar for the total when a phase is missing', () => {
+  expect(createRouteTimeline(0, { ...ALL_PHASES, comeup: null })).toMatchObject({
+    kind: 'bar',
+    earliestEndMs: 240 * MINUTE_MS,
+    typicalEndMs: 300 * MINUTE_MS,
+    latestEndMs: 360 * MINUTE_MS,
+  });
+});
+
+test('has no timeline when a phase and the total are missing', () => {
+  expect(createRouteTimeline(0, { ...ALL_PHASES, comeup: null, total: null })).toBeNull();
+});
+
+test.each([
+  ['sublingual', 'Fentanyl', 120, 'active'],
+  ['smoked', 'Heroin', 240, 'possiblyActive'],
+])('%s %s at %d minutes is %s', (route, substance, elapsedMinutes, expectedPhase) => {
+  const timeline = buildTimeline({ substance, route, time: NOW });
+  expect(getPhase(timeline, Date.parse(NOW) + elapsedMinutes * MINUTE_MS)).toBe(expectedPhase);
+});
+
+test('has no timeline for a custom substance without a duration', () => {
+  const substance = buildCustomSubstance();
+  expect(buildTimeline({ substance }, [substance])).toBeNull();
+});
+
+test('marks the bar of a custom duration as the user’s', () => {
+  const substance = buildCustomSubstance({ totalDuration: { min: 2, max: 4, unit: 'hours' } });
+  expect(buildTimeline({ substance }, [substance])).toMatchObject({ kind: 'bar', source: 'user' });
+});
+
+test('has no timeline for an ID that has left the reference', () => {
+  expect(buildTimeline({ substanceRef: { kind: 'reference', id: 'removed' } })).toBeNull();
+});
