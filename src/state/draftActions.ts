@@ -1,0 +1,24 @@
+import type { Draft } from '../domain/schemas/drafts';
+import type { Store } from './store';
+
+export function saveDraft(store: Store, draft: Draft): Promise<void> {
+  return store.enqueueWrite(async (repository) => {
+    const drafts = [...store.getState().drafts.filter(({ id }) => id !== draft.id), draft];
+    await repository.writeDrafts(drafts);
+    store.setState({ drafts });
+  });
+}
+
+export function deleteDraft(store: Store, draftId: string): Promise<void> {
+  return store.enqueueWrite(async (repository) => {
+    const state = store.getState();
+    const drafts = state.drafts.filter(({ id }) => id !== draftId);
+    if (drafts.length < state.drafts.length) {
+      await repository.writeDrafts(drafts);
+      store.setState({
+        drafts,
+        recoveredDraftIds: state.recoveredDraftIds.filter((id) => id !== draftId),
+      });
+    }
+  });
+}

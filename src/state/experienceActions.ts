@@ -1,0 +1,42 @@
+import { applyDraft, createExperience } from '../domain/journal/experienceDraft';
+import { findExperience } from '../domain/journal/snapshot';
+import type { ExperienceDraft } from '../domain/schemas/drafts';
+import type { Experience } from '../domain/schemas/experience';
+import { UserFacingError } from '../domain/userFacingError';
+import type { Store } from './store';
+
+/** Creates the experience with the draft's ID, or updates it if it exists. */
+export function saveExperience(store: Store, draft: ExperienceDraft): Promise<void> {
+  return store.commit((journal) => {
+    const timestamp = store.createTimestamp();
+    const experience =
+      findExperience(journal, draft.id)?.record ?? createExperience(draft.id, timestamp);
+    return {
+      savedRecords: { experiences: [{ ...applyDraft(experience, draft), updatedAt: timestamp }] },
+    };
+  });
+}
+
+/** `getChangedFields` receives the latest stored version, so overlapping updates lose nothing. */
+export function updateExperience(
+  store: Store,
+  experienceId: string,
+  getChangedFields: (experience: Experience) => Partial<Experience>,
+): Promise<void> {
+  return store.commit((journal) => {
+    const experience = findExperience(journal, experienceId)?.record;
+    if (experience === undefined) {
+      throw new UserFacingError('This experience has been deleted.');
+    }
+    const updatedExperience = {
+      ...experience,
+      ...getChangedFields(experience),
+      updatedAt: store.createTimestamp(),
+    };
+    return { savedRecords: { experiences: [updatedExperience] } };
+  });
+}
+
+export function deleteExperience(store: Store, experienceId: string): Promise<void> {
+  return store.commit(() => ({ deletedIds: { experiences: [experienceId] } }));
+}

@@ -1,0 +1,23 @@
+import type { CollectionName } from '../domain/journal/journal';
+
+export const SCHEMA_VERSION_KEY = 'schemaVersion';
+export const SETTINGS_KEY = 'settings';
+export const DRAFTS_KEY = 'drafts';
+export const FILLER_KEY_PREFIX = 'filler:';
+
+/** Two copies, so that one corrupt value neither disables the lock nor locks the user out. */
+export const APP_LOCK_KEYS = ['appLock', 'appLockCopy'];
+
+export function getIndexKey(collectionName: CollectionName): string {
+  return `index:${collectionName}`;
+}
+
+export function getRecordKey(collectionName: CollectionName, id: string): string {
+  return `${collectionName}:${id}`;
+}
+
+/** Returns the IDs of the collection's records among `keys`. */
+export function listRecordIds(collectionName: CollectionName, keys: readonly string[]): string[] {
+  const prefix = getRecordKey(collectionName, '');
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}

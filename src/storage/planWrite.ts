@@ -1,0 +1,79 @@
+import type { CollectionName, JournalChange } from '../domain/journal/journal';
+import { yieldToEventLoop } from '../domain/progress';
+import { settingsSchema } from '../domain/schemas/settings';
+import { UserFacingError } from '../domain/userFacingError';
+import type { StorageEntry } from './batches';
+import { COLLECTION_NAMES, COLLECTIONS, type Indexes } from './collections';
+import { getIndexKey, getRecordKey, SETTINGS_KEY } from './keys';
+import { serializeRecord } from './serialization';
+
+/** Keeps an index of UUIDs below the 2 MB that Android can read as one value. */
+const MAX_INDEX_SIZE = 40_000;
+
+const RECORDS_PER_YIELD = 500;
+
+export interface WritePlan {
+  insertedEntries: StorageEntry[];
+  replacedEntries: StorageEntry[];
+  /** The changed indexes and the settings. Writing them commits the change. */
+  commitEntries: StorageEntry[];
+  deletedKeys: string[];
+  nextIndexes: Indexes;
+}
+
+/** Returns the collection's index after `change`, or null if it stays the same. */
+function updateIndex(
+  name: CollectionName,
+  index: ReadonlySet<string>,
+  change: JournalChange,
+): Set<string> | null {
+  const deletedIds = change.deletedIds?.[name] ?? [];
+  const insertedIds = (change.savedRecords?.[name] ?? [])
+    .map(({ id }) => id)
+    .filter((id) => !index.has(id));
+  if (insertedIds.length === 0 && deletedIds.length === 0) {
+    return null;
+  }
+  const nextIndex = new Set(index);
+  insertedIds.forEach((id) => nextIndex.add(id));
+  deletedIds.forEach((id) => nextIndex.delete(id));
+  if (nextIndex.size > MAX_INDEX_SIZE) {
+    throw new UserFacingError(
+      `A journal can hold up to 40,000 ${COLLECTIONS[name].label}, so nothing was saved.`,
+    );
+  }
+  return nextIndex;
+}
+
+/** Validates and serializes `change`. Throws if a record is invalid or a limit is exceeded. */
+export async function planWrite(indexes: Indexes, change: JournalChange): Promise<WritePlan> {
+  const nextIndexes = { ...indexes };
+  const insertedEntries: StorageEntry[] = [];
+  const replacedEntries: StorageEntry[] = [];
+  const commitEntries =
+    change.settings === undefined
+      ? []
+      : [serializeRecord(SETTINGS_KEY, change.settings, settingsSchema)];
+
+  for (const name of COLLECTION_NAMES) {
+    const nextIndex = updateIndex(name, indexes[name], change);
+    if (nextIndex !== null) {
+      nextIndexes[name] = nextIndex;
+      commitEntries.push([getIndexKey(name), JSON.stringify([...nextIndex])]);
+    }
+    for (const record of change.savedRecords?.[name] ?? []) {
+      const entries = indexes[name].has(record.id) ? replacedEntries : insertedEntries;
+      entries.push(
+        serializeRecord(getRecordKey(name, record.id), record, COLLECTIONS[name].schema),
+      );
+      if (entries.length % RECORDS_PER_YIELD === 0) {
+        await yieldToEventLoop();
+      }
+    }
+  }
+
+  const deletedKeys = COLLECTION_NAMES.flatMap((name) =>
+    (change.deletedIds?.[name] ?? []).map((id) => getRecordKey(name, id)),
+  );
+  return { insertedEntries, replacedEntries, commitEntries, deletedKeys, nextIndexes };
+}
