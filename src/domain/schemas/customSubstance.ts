@@ -13,6 +13,7 @@ export const SUBSTANCE_GROUPS = [
   'tricyclic',
   'lithium',
   'antipsychotic',
+  'antihistamine',
   'benzodiazepine',
   'gabapentinoid',
   'opioid',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { durationRangeSchema } from './durationRange';
 import { idSchema } from './fields';
+import { interactionGroupSchema } from './interactionGroup';
 import { routeSchema } from './route';
 
 const doseBoundSchema = z.number().positive().nullable();
@@ -25,6 +26,14 @@ const routeInfoSchema = z.object({
 });
 export type RouteInfo = z.infer<typeof routeInfoSchema>;
 
+/** Substance IDs and group IDs (see `toGroupId`), by severity. */
+const interactionListsSchema = z.object({
+  dangerous: z.array(z.string()),
+  unsafe: z.array(z.string()),
+  uncertain: z.array(z.string()),
+});
+export type InteractionLists = z.infer<typeof interactionListsSchema>;
+
 const referenceSubstanceSchema = z.object({
   id: idSchema,
   name: z.string().min(1),
@@ -35,11 +44,27 @@ const referenceSubstanceSchema = z.object({
   classNames: z.array(z.string()),
   /** The ingredient that the dose bands measure, such as `THC`. */
   doseBasis: z.string().nullable(),
+  /** For a plant or an extended-release form, the substance whose classes and lists it shares. */
+  parentId: idSchema.nullable(),
+  groups: z.array(interactionGroupSchema),
+  interactions: interactionListsSchema,
   routes: z.array(routeInfoSchema),
 });
 export type ReferenceSubstance = z.infer<typeof referenceSubstanceSchema>;
 
 export const referenceFileSchema = z.object({
   referenceVersion: z.string(),
+  attribution: z.object({
+    sourceName: z.string(),
+    sourceUrl: z.string(),
+    authors: z.string(),
+    licenseName: z.string(),
+    licenseUrl: z.string(),
+    /** The statement of changes that the license requires. */
+    changes: z.string(),
+  }),
+  /** The lists of the dataset's class pages, which apply to every member of the group. */
+  groupInteractions: z.partialRecord(interactionGroupSchema, interactionListsSchema),
   substances: z.array(referenceSubstanceSchema),
 });
+export type ReferenceFile = z.infer<typeof referenceFileSchema>;

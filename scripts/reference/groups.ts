@@ -1,0 +1,37 @@
+import {
+  INTERACTION_GROUPS,
+  type InteractionGroup,
+} from '../../src/domain/schemas/interactionGroup';
+import { foldText } from '../../src/domain/substances/foldText';
+import { INTERACTION_GROUP_LABELS } from '../../src/domain/substances/groups';
+import { toSingular } from './names';
+
+const FAMILY_ID_PATTERNS: Partial<Record<InteractionGroup, RegExp>> = {
+  '25x-nboh': /^25[a-z]-nboh$/,
+  '25x-nbome': /^25[a-z]-nbome$/,
+  '2c-t-x': /^2c-t\b/,
+  '2c-x': /^2c-(?!t\b)/,
+  '5-meo-xxt': /^5-meo-[a-z]+t$/,
+  dox: /^do[a-z]$/,
+};
+
+function normalizeLabel(label: string): string {
+  return toSingular(foldText(label)).replace(/^substituted/, '');
+}
+
+const GROUPS_BY_LABEL = new Map(
+  INTERACTION_GROUPS.map((group) => [normalizeLabel(INTERACTION_GROUP_LABELS[group]), group]),
+);
+
+/** Returns the group that a list label, a class name or a page title stands for. */
+export function findGroup(label: string): InteractionGroup | undefined {
+  return GROUPS_BY_LABEL.get(normalizeLabel(label));
+}
+
+/** Returns the groups that follow from a substance's family and classes. */
+export function deriveGroups(id: string, classNames: readonly string[]): InteractionGroup[] {
+  return [
+    ...INTERACTION_GROUPS.filter((group) => FAMILY_ID_PATTERNS[group]?.test(id)),
+    ...classNames.flatMap((className) => findGroup(className) ?? []),
+  ];
+}

@@ -1,0 +1,20 @@
+import { foldLetters } from '../../src/domain/substances/foldText';
+
+/** Journals store these IDs, so the ID of a given name must never change. */
+export function createSubstanceId(name: string): string {
+  return foldLetters(name)
+    .replace(/[^a-z0-9]+/g, '-')
+    .replace(/^-|-$/g, '');
+}
+
+/** Drops remarks, as in `Vicodin (with paracetamol)`, and aliases that only repeat `name`. */
+export function cleanAliases(name: string, aliases: readonly string[]): string[] {
+  return aliases
+    .map((alias) => alias.replace(/ \(.*$/, ''))
+    .filter((alias) => alias.toLowerCase() !== name.toLowerCase());
+}
+
+/** The dataset names a class both ways: `Stimulants`, but `Depressant`. */
+export function toSingular(className: string): string {
+  return className.replace(/s$/, '');
+}

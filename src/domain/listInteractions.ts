@@ -1,0 +1,67 @@
+import {
+  findInteraction,
+  findProfileInteraction,
+  SEVERITIES,
+  type Interaction,
+} from './interactions';
+import { INTERACTION_GROUPS } from './schemas/interactionGroup';
+import type { SubstanceCatalog } from './substances/catalog';
+import { INTERACTION_GROUP_LABELS } from './substances/groups';
+import { createGroupProfile, createSubstanceProfile } from './substances/interactionProfile';
+import { sortByName } from './substances/sortByName';
+import { isReferenceSubstance, type Substance } from './substances/substance';
+
+export interface InteractionListItem {
+  name: string;
+  /** Null for a group or a label that has no entry, such as SSRIs or Grapefruit. */
+  substance: Substance | null;
+  interaction: Interaction;
+}
+
+function listGroupItems(substance: Substance): InteractionListItem[] {
+  const profile = createSubstanceProfile(substance);
+  return INTERACTION_GROUPS.flatMap((group) => {
+    const interaction = findProfileInteraction(profile, createGroupProfile([group]));
+    return interaction
+      ? { name: INTERACTION_GROUP_LABELS[group], substance: null, interaction }
+      : [];
+  });
+}
+
+function listSubstanceItems(
+  substance: Substance,
+  catalog: SubstanceCatalog,
+): InteractionListItem[] {
+  return [...catalog.values()].flatMap((other) => {
+    const interaction = findInteraction(substance, other);
+    return interaction ? { name: other.name, substance: other, interaction } : [];
+  });
+}
+
+function getSeverityRank({ interaction }: InteractionListItem): number {
+  return SEVERITIES.indexOf(interaction.severity);
+}
+
+function getRelevanceRank({ name, substance, interaction }: InteractionListItem): number {
+  if (substance !== null && !isReferenceSubstance(substance)) {
+    return 0;
+  }
+  const isListedByName = interaction.source === 'dataset' && interaction.listedAs === name;
+  return substance === null || isListedByName ? 1 : 2;
+}
+
+/**
+ * Returns everything that gets a notice with `substance`, most severe first. A list can have over
+ * 200 items, so each severity starts with those that summarize it: custom substances, then groups
+ * and the substances that its own lists name, then the rest. Each part is sorted by name.
+ */
+export function listInteractions(
+  substance: Substance,
+  catalog: SubstanceCatalog,
+): InteractionListItem[] {
+  return sortByName([...listGroupItems(substance), ...listSubstanceItems(substance, catalog)]).sort(
+    (first, second) =>
+      getSeverityRank(first) - getSeverityRank(second) ||
+      getRelevanceRank(first) - getRelevanceRank(second),
+  );
+}

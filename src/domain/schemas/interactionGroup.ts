@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { SUBSTANCE_GROUPS } from './customSubstance';
+
+/** Whatever an interaction list or a class rule names that is not one reference substance. */
+export const INTERACTION_GROUPS = [
+  ...SUBSTANCE_GROUPS,
+  '25x-nboh',
+  '25x-nbome',
+  '2c-t-x',
+  '2c-x',
+  '5-meo-xxt',
+  'aldh2-inhibitor',
+  'amphetamine',
+  'antidepressant',
+  'barbiturate',
+  'bupropion',
+  'cholinergic',
+  'cyp2c19-substrate',
+  'deliriant',
+  'dox',
+  'grapefruit',
+  'hepatotoxic',
+  'hormonal-birth-control',
+  'protease-inhibitor',
+  'ritonavir',
+  'sedative',
+  'serotonergic',
+  'serotonin-releaser',
+  'trazodone',
+] as const;
+
+export const interactionGroupSchema = z.enum(INTERACTION_GROUPS);
+export type InteractionGroup = z.infer<typeof interactionGroupSchema>;
+
+/** Returns the ID by which an interaction list names `group`. No substance ID has a colon. */
+export function toGroupId(group: InteractionGroup): string {
+  return `group:${group}`;
+}

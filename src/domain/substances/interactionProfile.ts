@@ -1,0 +1,47 @@
+import { toGroupId, type InteractionGroup } from '../schemas/interactionGroup';
+import type { InteractionLists } from '../schemas/reference';
+import { expandGroups, INTERACTION_GROUP_LABELS } from './groups';
+import { REFERENCE } from './reference';
+import { isReferenceSubstance, type Substance } from './substance';
+
+/** A substance or a group, as the dataset names it. */
+interface DatasetSubject {
+  id: string;
+  name: string;
+  /** Undefined for a group whose class page has no lists. */
+  lists: InteractionLists | undefined;
+}
+
+/** What the pair rule reads of one side of a combination. */
+export interface InteractionProfile {
+  groups: readonly InteractionGroup[];
+  /** The substance itself, then its groups. */
+  subjects: readonly DatasetSubject[];
+}
+
+const SUBSTANCES_BY_ID = new Map(
+  REFERENCE.substances.map((substance) => [substance.id, substance]),
+);
+
+export function createGroupProfile(ownGroups: readonly InteractionGroup[]): InteractionProfile {
+  const groups = expandGroups(ownGroups);
+  return {
+    groups,
+    subjects: groups.map((group) => ({
+      id: toGroupId(group),
+      name: INTERACTION_GROUP_LABELS[group],
+      lists: REFERENCE.groupInteractions[group],
+    })),
+  };
+}
+
+export function createSubstanceProfile(substance: Substance): InteractionProfile {
+  if (!isReferenceSubstance(substance)) {
+    return createGroupProfile(substance.group ? [substance.group] : []);
+  }
+  // The dataset's lists say nothing of a variant, so a notice quotes them under the parent's name.
+  const parent = substance.parentId === null ? undefined : SUBSTANCES_BY_ID.get(substance.parentId);
+  const { id, name } = parent ?? substance;
+  const { groups, subjects } = createGroupProfile(substance.groups);
+  return { groups, subjects: [{ id, name, lists: substance.interactions }, ...subjects] };
+}
