@@ -1,0 +1,49 @@
+import packageConfig from '../../package.json';
+
+// iOS has no permission that removes network access. Before adding a package, read its source and
+// confirm that neither it nor its dependencies contact a server on their own.
+const ALLOWED_DEPENDENCIES = [
+  '@gorhom/bottom-sheet',
+  '@hookform/resolvers',
+  '@noble/ciphers',
+  '@noble/hashes',
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/datetimepicker',
+  '@react-native-documents/picker',
+  '@react-navigation/bottom-tabs',
+  '@react-navigation/native',
+  '@react-navigation/native-stack',
+  '@scure/base',
+  '@shopify/flash-list',
+  'd3-scale',
+  'd3-shape',
+  'dayjs',
+  'fflate',
+  'html-entities',
+  'lucide-react-native',
+  'memoize-one',
+  'p-limit',
+  'papaparse',
+  'react',
+  'react-error-boundary',
+  'react-hook-form',
+  'react-native',
+  'react-native-file-access',
+  'react-native-gesture-handler',
+  'react-native-get-random-values',
+  'react-native-keyboard-controller',
+  'react-native-localize',
+  'react-native-reanimated',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+  'react-native-worklets',
+  'sonner-native',
+  'uuid',
+  'zod',
+  'zustand',
+];
+
+test('the runtime dependencies are exactly those on the allowlist', () => {
+  expect(Object.keys(packageConfig.dependencies)).toEqual(ALLOWED_DEPENDENCIES);
+});
