@@ -105,11 +105,6 @@ export interface BackButtonService {
   subscribe(handler: () => void): () => void;
 }
 
-export interface AppearanceService {
-  /** Sets the color scheme of system UI: alerts, pickers and the keyboard. */
-  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
-}
-
 /** Everything that only a phone has. An entry point passes one implementation to `App`. */
 export interface Services {
   storage: StorageService;
@@ -122,7 +117,6 @@ export interface Services {
   random: RandomService;
   lifecycle: LifecycleService;
   backButton: BackButtonService;
-  appearance: AppearanceService;
   /** Renders the service UI that has no imperative system API, such as the iOS date picker. */
   ModalHost: ComponentType;
 }
