@@ -1,3 +1,4 @@
+import { durationRangeSchema } from '../../src/domain/schemas/durationRange';
 import type { ReferenceSubstance, RouteInfo } from '../../src/domain/schemas/reference';
 import type { DatasetEntry } from './datasetSchema';
 import type { Overrides } from './overridesSchema';
@@ -40,19 +41,23 @@ function findRouteProblems(name: string, routeInfo: RouteInfo): string[] {
     ...phases
   } = routeInfo;
   const problems = Object.entries(phases)
-    .filter(([, range]) => range !== null && range.min > range.max)
-    .map(([phase]) => `The ${route} ${phase} of "${name}" has min above max`);
+    .filter(([, range]) => range !== null && !durationRangeSchema.safeParse(range).success)
+    .map(
+      ([phase, range]) => `The ${route} ${phase} of "${name}" is invalid: ${JSON.stringify(range)}`,
+    );
 
   const bounds = [threshold, lightMin, commonMin, strongMin, heavy, lastBandMax].filter(
     (bound) => bound !== null,
   );
-  if (bounds.some((bound, index) => bound < Math.max(...bounds.slice(0, index)))) {
-    problems.push(`The ${route} dose bands of "${name}" do not ascend: ${bounds.join(', ')}`);
+  if (bounds.some((bound, index) => bound <= 0 || bound < Math.max(...bounds.slice(0, index)))) {
+    problems.push(
+      `The ${route} dose bands of "${name}" do not ascend from above 0: ${bounds.join(', ')}`,
+    );
   }
   return problems;
 }
 
-/** Returns a message for each duplicate ID, descending dose band and reversed duration. */
+/** Returns a message for each duplicate ID, invalid duration and unordered set of dose bands. */
 export function findSubstanceProblems(substances: readonly ReferenceSubstance[]): string[] {
   const ids = substances.map(({ id }) => id);
   return [

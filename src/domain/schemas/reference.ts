@@ -1,10 +1,16 @@
 import { z } from 'zod';
 import { durationRangeSchema } from './durationRange';
-import { idSchema } from './fields';
 import { interactionGroupSchema } from './interactionGroup';
 import { routeSchema } from './route';
 
-const doseBoundSchema = z.number().positive().nullable();
+// These schemas check types only, since every app start runs them on the whole file. The reference
+// build and the tests of the bundled file check the values.
+
+const doseBoundSchema = z.number().nullable();
+
+const phaseSchema = z
+  .object({ min: z.number(), max: z.number(), unit: durationRangeSchema.shape.unit })
+  .nullable();
 
 const routeInfoSchema = z.object({
   route: routeSchema,
@@ -17,12 +23,12 @@ const routeInfoSchema = z.object({
   heavy: doseBoundSchema,
   /** The maximum of the highest listed band, where `heavy` is unknown. */
   lastBandMax: doseBoundSchema,
-  onset: durationRangeSchema.nullable(),
-  comeup: durationRangeSchema.nullable(),
-  peak: durationRangeSchema.nullable(),
-  offset: durationRangeSchema.nullable(),
-  total: durationRangeSchema.nullable(),
-  afterglow: durationRangeSchema.nullable(),
+  onset: phaseSchema,
+  comeup: phaseSchema,
+  peak: phaseSchema,
+  offset: phaseSchema,
+  total: phaseSchema,
+  afterglow: phaseSchema,
 });
 export type RouteInfo = z.infer<typeof routeInfoSchema>;
 
@@ -35,8 +41,8 @@ const interactionListsSchema = z.object({
 export type InteractionLists = z.infer<typeof interactionListsSchema>;
 
 const referenceSubstanceSchema = z.object({
-  id: idSchema,
-  name: z.string().min(1),
+  id: z.string(),
+  name: z.string(),
   aliases: z.array(z.string()),
   /** Everyday words that search accepts and import ignores. */
   searchTerms: z.array(z.string()),
@@ -45,7 +51,7 @@ const referenceSubstanceSchema = z.object({
   /** The ingredient that the dose bands measure, such as `THC`. */
   doseBasis: z.string().nullable(),
   /** For a plant or an extended-release form, the substance whose classes and lists it shares. */
-  parentId: idSchema.nullable(),
+  parentId: z.string().nullable(),
   groups: z.array(interactionGroupSchema),
   interactions: interactionListsSchema,
   routes: z.array(routeInfoSchema),

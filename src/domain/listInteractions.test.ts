@@ -1,0 +1,65 @@
+import { buildCustomSubstance, getReferenceSubstance } from '../../test/builders';
+import { listInteractions } from './listInteractions';
+import { createCatalog } from './substances/catalog';
+
+const sertraline = buildCustomSubstance({ name: 'Sertraline', group: 'ssri' });
+const catalog = createCatalog([sertraline]);
+
+function listItems(name) {
+  return listInteractions(getReferenceSubstance(name), catalog);
+}
+
+function listNames(name) {
+  return listItems(name).map((item) => item.name);
+}
+
+test.each([
+  ['LSD', 'Lithium'],
+  ['Heroin', 'Grapefruit'],
+  ['MDMA', 'SSRIs'],
+])('lists for %s the label %s, which has no entry', (name, label) => {
+  expect(listItems(name)).toContainEqual(expect.objectContaining({ name: label, substance: null }));
+});
+
+test('lists a substance whose own list has the entry', () => {
+  expect(listNames('Tramadol')).toContain('LSD');
+});
+
+test('lists a substance that only the class rule covers', () => {
+  expect(listNames('GHB')).toContain('GBL');
+});
+
+test('does not list the substance itself', () => {
+  expect(listNames('Alcohol')).not.toContain('Alcohol');
+});
+
+test('sorts by descending severity', () => {
+  const severities = listItems('MDMA').map(({ interaction }) => interaction.severity);
+
+  const runs = severities.filter((severity, index) => severity !== severities[index - 1]);
+
+  expect(runs).toEqual(['dangerous', 'unsafe', 'uncertain']);
+});
+
+test('starts a severity with custom substances', () => {
+  expect(listItems('Fentanyl')[0].substance).toBe(sertraline);
+});
+
+test('lists groups and named substances before the members of groups', () => {
+  expect(listNames('LSD').slice(0, 6)).toEqual([
+    'Lithium',
+    'Deliriants',
+    'Ritonavir',
+    'Tramadol',
+    'Tricyclic antidepressants',
+    'Atropa belladonna',
+  ]);
+});
+
+test('lists the interactions of a custom substance', () => {
+  expect(listInteractions(sertraline, catalog).map(({ name }) => name)).toContain('Ayahuasca');
+});
+
+test('lists nothing for naloxone', () => {
+  expect(listItems('Naloxone')).toEqual([]);
+});

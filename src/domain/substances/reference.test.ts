@@ -1,0 +1,146 @@
+import referenceJson from '../../../assets/reference.json';
+import { getReferenceSubstance } from '../../../test/builders';
+import { INTERACTION_GROUPS, toGroupId } from '../schemas/interactionGroup';
+import { referenceFileSchema } from '../schemas/reference';
+import { REFERENCE } from './reference';
+import { findRouteInfo } from './substance';
+
+const { substances } = REFERENCE;
+const ids = substances.map(({ id }) => id);
+const routes = substances.flatMap((substance) =>
+  substance.routes.map((routeInfo) => ({ name: substance.name, ...routeInfo })),
+);
+
+function findAliasOwners(alias) {
+  return substances.filter(({ aliases }) => aliases.includes(alias)).map(({ name }) => name);
+}
+
+describe('the bundled file', () => {
+  test('matches the schema and has no other fields', () => {
+    expect(referenceFileSchema.parse(referenceJson)).toEqual(referenceJson);
+  });
+
+  test('credits its authors and names its license', () => {
+    expect(REFERENCE.attribution).toMatchObject({
+      authors: 'PsychonautWiki contributors',
+      licenseUrl: 'https://creativecommons.org/licenses/by-sa/4.0/',
+    });
+  });
+
+  test('has over 300 substances', () => {
+    expect(substances.length).toBeGreaterThan(300);
+  });
+
+  test('has route data for at least 275 substances', () => {
+    expect(new Set(routes.map(({ name }) => name)).size).toBeGreaterThanOrEqual(275);
+  });
+
+  test('has unique IDs', () => {
+    expect(new Set(ids).size).toBe(ids.length);
+  });
+
+  test('has positive, ascending dose bands', () => {
+    const invalidRoutes = routes.filter(
+      ({ threshold, lightMin, commonMin, strongMin, heavy, lastBandMax }) =>
+        [threshold, lightMin, commonMin, strongMin, heavy, lastBandMax]
+          .filter((bound) => bound !== null)
+          .some((bound, index, bounds) => bound <= 0 || bound < bounds[index - 1]),
+    );
+    expect(invalidRoutes).toEqual([]);
+  });
+
+  test('has 0 <= min <= max in every duration', () => {
+    const invalidRoutes = routes.filter(({ onset, comeup, peak, offset, total, afterglow }) =>
+      [onset, comeup, peak, offset, total, afterglow].some(
+        (range) => range !== null && (range.min < 0 || range.min > range.max),
+      ),
+    );
+    expect(invalidRoutes).toEqual([]);
+  });
+
+  test('has only known dose units, with the micro sign in µg', () => {
+    expect(new Set(routes.map(({ doseUnit }) => doseUnit))).toEqual(
+      new Set(['', '\u00b5g', 'mg', 'g', 'mL', 'seeds', 'mg/kg of body weight']),
+    );
+  });
+
+  test('names only existing substances and groups in its interaction lists', () => {
+    const knownIds = new Set([...ids, ...INTERACTION_GROUPS.map(toGroupId)]);
+    const listedIds = [
+      ...substances.map(({ interactions }) => interactions),
+      ...Object.values(REFERENCE.groupInteractions),
+    ].flatMap((lists) => Object.values(lists).flat());
+
+    expect(listedIds.filter((id) => !knownIds.has(id))).toEqual([]);
+  });
+});
+
+describe('corrections', () => {
+  test.each(['opioids', '2c-x', 'maoi', 'datura-botany', 'amphetamine-disambiguation', 'cake'])(
+    'exclude the page %s',
+    (id) => {
+      expect(ids).not.toContain(id);
+    },
+  );
+
+  test.each(['Poppers', 'Kava', 'Changa'])('keep %s, which has no routes', (name) => {
+    expect(getReferenceSubstance(name).routes).toEqual([]);
+  });
+
+  test('remove the aliases and classes of DMT from 1,3-Butanediol', () => {
+    expect(getReferenceSubstance('1,3-Butanediol')).toMatchObject({
+      aliases: [],
+      className: null,
+      groups: [],
+    });
+  });
+
+  test.each([
+    ['Tizanidine', 'oral', 'commonMin'],
+    ['Meclofenoxate', 'oral', 'heavy'],
+    ['HXE', 'insufflated', 'lightMin'],
+    ['Gaboxadol', 'oral', 'total'],
+    ['Blue Lotus', 'oral', 'onset'],
+    ['THJ-2201', 'smoked', 'offset'],
+    ['Nicotine', 'oral', 'total'],
+  ])('remove the wrong figure of %s, %s %s', (name, route, field) => {
+    expect(findRouteInfo(getReferenceSubstance(name), route)[field]).toBeNull();
+  });
+
+  test.each([
+    ['Cannabis', 'THC'],
+    ['Psilocybin mushrooms', 'psilocybin'],
+    ['Alcohol', 'ethanol'],
+  ])('state that the bands of %s measure %s', (name, expected) => {
+    expect(getReferenceSubstance(name).doseBasis).toBe(expected);
+  });
+
+  test.each([
+    ['Nutmeg', 'myristicin'],
+    ['Peyote', 'mescaline'],
+    ['San Pedro', 'mescaline'],
+    ['Cactus', 'mescaline'],
+    ['Buttons', 'mescaline'],
+    ['Iboga', 'ibogaine'],
+    ['Coca', 'cocaine'],
+    ['Concerta', 'methylphenidate'],
+    ['Equasym XL', 'methylphenidate'],
+    ['OxyContin', 'oxycodone'],
+    ['Zohydro ER', 'hydrocodone'],
+  ])('move %s from %s to an entry without routes', (alias, parentId) => {
+    const owners = substances.filter(({ name, aliases }) => [name, ...aliases].includes(alias));
+    expect(owners).toMatchObject([{ parentId, routes: [] }]);
+  });
+
+  test('give "Shrooms" to Psilocybin mushrooms alone', () => {
+    expect(findAliasOwners('Shrooms')).toEqual(['Psilocybin mushrooms']);
+  });
+
+  test('remove the name of creatine from SAM-e', () => {
+    expect(getReferenceSubstance('SAM-e').aliases).toEqual(['S-Adenosyl Methionine']);
+  });
+
+  test('add "hash" as a search term', () => {
+    expect(getReferenceSubstance('Cannabis').searchTerms).toContain('hash');
+  });
+});
