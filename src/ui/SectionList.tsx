@@ -1,0 +1,71 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardListItem } from './Card';
+import { SectionTitle } from './Section';
+import { SPACING } from './theme/tokens';
+
+interface SectionListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Consecutive items with the same title share a card. Called only for rows near the viewport. */
+  getSectionTitle: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactElement;
+  bottomPadding?: number;
+}
+
+/** A virtualized list of titled cards. Pass stable callbacks, or every row renders again. */
+export function SectionList<Item>({
+  items,
+  getKey,
+  getSectionTitle,
+  renderRow,
+  header,
+  bottomPadding = SPACING.xs,
+}: SectionListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => {
+      const title = getSectionTitle(item);
+      const isOutsideSection = (neighbor: Item | undefined): boolean =>
+        neighbor === undefined || getSectionTitle(neighbor) !== title;
+      const isFirst = isOutsideSection(items[index - 1]);
+      const isLast = isOutsideSection(items[index + 1]);
+      return (
+        <View style={isLast && styles.lastRow}>
+          {isFirst && <SectionTitle title={title} />}
+          <CardListItem isFirst={isFirst} isLast={isLast}>
+            {renderRow(item)}
+          </CardListItem>
+        </View>
+      );
+    },
+    [items, getSectionTitle, renderRow],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      // Enabled by default, it would keep a row that is inserted at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  lastRow: { paddingBottom: SPACING.md },
+});

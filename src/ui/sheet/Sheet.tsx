@@ -1,0 +1,68 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../theme/tokens';
+import { RequestCloseContext, useCurrentSheet } from './sheetContexts';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+
+const ANIMATION = { duration: 250 };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface SheetProps extends PropsWithChildren {
+  /** Otherwise the sheet fits its content. */
+  isFullHeight?: boolean;
+  /**
+   * Set while there are unsaved changes. It guards Cancel, Back and the backdrop, and the sheet
+   * cannot be dragged away.
+   */
+  confirmClose?: () => Promise<boolean>;
+}
+
+/** The root of an element passed to `openSheet`. It holds a `SheetPage` or a `FittedSheetPage`. */
+export function Sheet({ isFullHeight = false, confirmClose, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { isClosing, close, unmount } = useCurrentSheet();
+  const sheetRef = useRef<BottomSheet>(null);
+
+  // `forceClose` does nothing before the first layout, so unmounting cannot wait for `onClose`.
+  const handleAnimationEnd = useEffectEvent(unmount);
+  useEffect(() => {
+    if (!isClosing) {
+      return undefined;
+    }
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(handleAnimationEnd, ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  async function requestClose(): Promise<void> {
+    if (confirmClose === undefined || (await confirmClose())) {
+      close();
+    }
+  }
+
+  return (
+    <RequestCloseContext value={requestClose}>
+      <BottomSheet
+        ref={sheetRef}
+        // By default the sheet is one accessible element, which hides its fields from VoiceOver.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ANIMATION}
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + SPACING.xl}
+        enablePanDownToClose={confirmClose === undefined}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={unmount}
+      >
+        {children}
+      </BottomSheet>
+    </RequestCloseContext>
+  );
+}

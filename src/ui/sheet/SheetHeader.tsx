@@ -1,0 +1,49 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { SPACING } from '../theme/tokens';
+import { useCurrentSheet, useRequestClose } from './sheetContexts';
+
+export interface SheetHeaderProps {
+  title: string;
+  /** Set on an inner page. It replaces Cancel, and handles Android Back. */
+  onBack?: () => void;
+}
+
+export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
+  const { subscribeToBackButton } = useCurrentSheet();
+  const requestClose = useRequestClose();
+
+  const handleBackButton = useEffectEvent(onBack ?? requestClose);
+  useEffect(() => subscribeToBackButton(() => handleBackButton()), [subscribeToBackButton]);
+
+  return (
+    <Row style={styles.header}>
+      <Row style={styles.leading}>
+        {onBack === undefined ? (
+          <Button label="Cancel" variant="text" onPress={requestClose} />
+        ) : (
+          <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+        )}
+      </Row>
+      <Text role="heading" weight="semibold" align="center" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <Row style={styles.trailing} />
+    </Row>
+  );
+}
+
+const SIDE_WIDTH = 88;
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.xs },
+  leading: { minWidth: SIDE_WIDTH },
+  title: { flexGrow: 1 },
+  // Centers the title, and gives up its width first when the text is large.
+  trailing: { width: SIDE_WIDTH, minWidth: SPACING.lg, flexShrink: 100 },
+});

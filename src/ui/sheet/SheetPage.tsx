@@ -1,0 +1,54 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../layout';
+import { SPACING } from '../theme/tokens';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+type SheetPageProps = PropsWithChildren<SheetHeaderProps>;
+
+/** The content of a full-height `Sheet`. The header and `footer` stay while the body scrolls. */
+export function SheetPage({
+  footer,
+  children,
+  ...header
+}: SheetPageProps & { footer?: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Column isFlexible style={{ paddingBottom: insets.bottom }}>
+      <SheetHeader {...header} />
+      <BottomSheetScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        <Column gap="md" style={styles.body}>
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+      {footer !== undefined && (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+/** The content of a `Sheet` that fits it. The sheet measures only its scroll view. */
+export function FittedSheetPage({ children, ...header }: SheetPageProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    >
+      <SheetHeader {...header} />
+      <Column gap="md" style={styles.body}>
+        {children}
+      </Column>
+    </BottomSheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,80 @@
+import {
+  useCallback,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { CurrentSheetContext, OpenSheetContext, type CurrentSheet } from './sheetContexts';
+
+interface SheetEntry {
+  key: number;
+  element: ReactElement;
+  isClosing: boolean;
+}
+
+type SheetProviderProps = PropsWithChildren<Pick<CurrentSheet, 'subscribeToBackButton'>>;
+
+/**
+ * Renders a stack of sheets above `children`. Only the top layer is visible to screen readers.
+ * Sheets are ordinary descendants of this provider, so the contexts above it reach them.
+ */
+export function SheetProvider({ subscribeToBackButton, children }: SheetProviderProps): ReactNode {
+  const [sheets, setSheets] = useState<readonly SheetEntry[]>([]);
+  const nextKeyRef = useRef(0);
+  const topSheet = sheets.findLast(({ isClosing }) => !isClosing);
+
+  const openSheet = useCallback((element: ReactElement) => {
+    Keyboard.dismiss();
+    const entry = { key: nextKeyRef.current++, element, isClosing: false };
+    setSheets((current) => {
+      // A double tap must not open the same sheet twice.
+      const isOpen = current.some(
+        (sheet) => !sheet.isClosing && sheet.element.type === element.type,
+      );
+      return isOpen ? current : [...current, entry];
+    });
+  }, []);
+
+  function createContextValue({ key, isClosing }: SheetEntry): CurrentSheet {
+    return {
+      isClosing,
+      subscribeToBackButton,
+      close() {
+        Keyboard.dismiss();
+        setSheets((current) =>
+          current.map((sheet) => (sheet.key === key ? { ...sheet, isClosing: true } : sheet)),
+        );
+      },
+      unmount: () => setSheets((current) => current.filter((sheet) => sheet.key !== key)),
+    };
+  }
+
+  return (
+    <OpenSheetContext value={openSheet}>
+      <View collapsable={false} aria-hidden={topSheet !== undefined} style={styles.content}>
+        {children}
+      </View>
+      {sheets.map((sheet) => (
+        <View
+          key={sheet.key}
+          collapsable={false}
+          aria-hidden={sheet !== topSheet}
+          style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
+        >
+          <CurrentSheetContext value={createContextValue(sheet)}>
+            {sheet.element}
+          </CurrentSheetContext>
+        </View>
+      ))}
+    </OpenSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // Absorbs the second tap of a double tap, which would reach the sheet or the screen beneath it.
+  closing: { pointerEvents: 'box-only' },
+});

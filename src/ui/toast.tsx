@@ -1,0 +1,114 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+import { useTheme } from './theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from './theme/tokens';
+import { Touchable } from './Touchable';
+
+const ERROR_TOASTER_ID = 'errors';
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+/** Clears the tab bar and the primary action above it. */
+const BOTTOM_OFFSET = 140;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ToastProps {
+  message: string;
+  isError?: boolean;
+  action?: ToastAction;
+}
+
+function Toast({ message, isError = false, action }: ToastProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row
+      gap="md"
+      style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
+    >
+      <Icon icon={isError ? CircleAlert : CircleCheck} color="surface" />
+      <Text variant="subhead" weight="medium" color="surface" isFlexible style={styles.message}>
+        {message}
+      </Text>
+      {action !== undefined && (
+        <Touchable
+          onPress={() => {
+            dismissToasts();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text weight="bold" color="surface">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  const duration = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
+  toast.custom(<Toast message={message} action={action} />, { duration });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shown at the top, where the keyboard of the form that failed cannot cover it. */
+export function showErrorToast(message: string): void {
+  toast.custom(<Toast message={message} isError />, {
+    duration: DURATION_MS,
+    toasterId: ERROR_TOASTER_ID,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
+/** A full-window overlay would draw above the lock screen and confine VoiceOver to the toast. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <>
+      <Toaster
+        position="bottom-center"
+        offset={insets.bottom + BOTTOM_OFFSET}
+        visibleToasts={1}
+        fullWindowOverlay={false}
+      />
+      <Toaster
+        id={ERROR_TOASTER_ID}
+        position="top-center"
+        visibleToasts={1}
+        fullWindowOverlay={false}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.button,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { paddingVertical: SPACING.lg },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});
