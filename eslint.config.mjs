@@ -16,7 +16,7 @@ const ALLOWED_IMPORTS = {
   state: ['storage', 'services', 'domain'],
   storage: ['services', 'domain'],
   formats: ['domain'],
-  native: ['services', 'ui'],
+  native: ['services', 'ui', 'domain'],
   ui: [],
   services: [],
   domain: [],

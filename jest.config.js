@@ -31,5 +31,16 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
       ...transformOptions,
     },
+    {
+      displayName: 'app',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      // Metro resolves the package to its source too. Its compiled build needs the dev menu module.
+      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+      ...transformOptions,
+    },
   ],
 };

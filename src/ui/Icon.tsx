@@ -8,14 +8,25 @@ interface IconProps {
   icon: LucideIcon;
   color?: ColorName;
   size?: number;
+  isFilled?: boolean;
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ icon: Glyph, color = 'accent', size = 20 }: IconProps): ReactNode {
+export function Icon({
+  icon: Glyph,
+  color = 'accent',
+  size = 20,
+  isFilled = false,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={1.9} />
+      <Glyph
+        color={colors[color]}
+        fill={isFilled ? colors[color] : 'none'}
+        size={size}
+        strokeWidth={1.9}
+      />
     </View>
   );
 }

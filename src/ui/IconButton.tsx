@@ -10,6 +10,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  isFilled?: boolean;
   isDisabled?: boolean;
 }
 
@@ -18,6 +19,7 @@ export function IconButton({
   label,
   onPress,
   color,
+  isFilled,
   isDisabled,
 }: IconButtonProps): ReactNode {
   return (
@@ -27,7 +29,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon icon={icon} color={color} size={22} />
+      <Icon icon={icon} color={color} size={22} isFilled={isFilled} />
     </Touchable>
   );
 }

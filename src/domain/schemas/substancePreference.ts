@@ -3,7 +3,21 @@ import { doseSchema, unitSchema } from './dose';
 import { idSchema } from './fields';
 import { substanceKeySchema } from './substanceRef';
 
-export const SUBSTANCE_COLOR_COUNT = 10;
+/** In the order in which new substances get them. */
+export const SUBSTANCE_COLORS = [
+  'indigo',
+  'orange',
+  'green',
+  'pink',
+  'blue',
+  'purple',
+  'olive',
+  'red',
+  'teal',
+  'brown',
+] as const;
+export type SubstanceColor = (typeof SUBSTANCE_COLORS)[number];
+
 export const MAX_CUSTOM_UNIT_NAME_LENGTH = 24;
 
 export const customUnitSchema = z.object({
@@ -25,7 +39,7 @@ export type CustomUnit = z.infer<typeof customUnitSchema>;
 /** The user's settings for one reference or custom substance. */
 export const substancePreferenceSchema = z.object({
   id: substanceKeySchema,
-  colorIndex: z.int().min(0).lt(SUBSTANCE_COLOR_COUNT),
+  color: z.enum(SUBSTANCE_COLORS),
   customUnits: z.array(customUnitSchema),
 });
 export type SubstancePreference = z.infer<typeof substancePreferenceSchema>;

@@ -1,22 +1,26 @@
 import type { JournalChange } from '../journal/journal';
-import { SUBSTANCE_COLOR_COUNT, type SubstancePreference } from '../schemas/substancePreference';
+import {
+  SUBSTANCE_COLORS,
+  type SubstanceColor,
+  type SubstancePreference,
+} from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 
-const COLOR_INDEXES = [...Array(SUBSTANCE_COLOR_COUNT).keys()];
+function findLeastUsedColor(preferences: readonly SubstancePreference[]): SubstanceColor {
+  const countUses = (color: SubstanceColor): number =>
+    preferences.filter((preference) => preference.color === color).length;
+  return SUBSTANCE_COLORS.reduce((leastUsed, color) =>
+    countUses(color) < countUses(leastUsed) ? color : leastUsed,
+  );
+}
 
-/** Takes the first unused color. Once all are in use, cycles through them. */
+/** Its color differs from those of the nine latest preferences. */
 function createPreference(
   preferences: readonly SubstancePreference[],
   substanceKey: SubstanceKey,
 ): SubstancePreference {
-  const unusedColorIndex = COLOR_INDEXES.find((index) =>
-    preferences.every(({ colorIndex }) => colorIndex !== index),
-  );
-  return {
-    id: substanceKey,
-    colorIndex: unusedColorIndex ?? preferences.length % SUBSTANCE_COLOR_COUNT,
-    customUnits: [],
-  };
+  const latestPreferences = preferences.slice(1 - SUBSTANCE_COLORS.length);
+  return { id: substanceKey, color: findLeastUsedColor(latestPreferences), customUnits: [] };
 }
 
 /** Returns the stored preference, or the one that the substance gets when it is first logged. */

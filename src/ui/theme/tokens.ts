@@ -21,29 +21,31 @@ const LIGHT_COLORS = {
   backdrop: '#00000080',
 };
 
+const LIGHT_SUBSTANCE_COLORS = {
+  indigo: '#5B5BD6',
+  orange: '#C2620A',
+  green: '#1F8A5B',
+  pink: '#C93D82',
+  blue: '#1580C2',
+  purple: '#8E4EC6',
+  olive: '#8F7A00',
+  red: '#D0402F',
+  teal: '#0C8A93',
+  brown: '#8A6550',
+};
+
 export type ColorName = keyof typeof LIGHT_COLORS;
 
 export interface Theme {
   isDark: boolean;
   colors: Record<ColorName, string>;
-  substanceColors: readonly string[];
+  substanceColors: typeof LIGHT_SUBSTANCE_COLORS;
 }
 
 export const LIGHT_THEME: Theme = {
   isDark: false,
   colors: LIGHT_COLORS,
-  substanceColors: [
-    '#5B5BD6',
-    '#C2620A',
-    '#1F8A5B',
-    '#C93D82',
-    '#1580C2',
-    '#8E4EC6',
-    '#8F7A00',
-    '#D0402F',
-    '#0C8A93',
-    '#8A6550',
-  ],
+  substanceColors: LIGHT_SUBSTANCE_COLORS,
 };
 
 export const DARK_THEME: Theme = {
@@ -67,33 +69,19 @@ export const DARK_THEME: Theme = {
     dangerBackground: '#3B1A17',
     backdrop: '#000000A6',
   },
-  substanceColors: [
-    '#9B9EF5',
-    '#F5A55A',
-    '#5BCB96',
-    '#F28AB8',
-    '#62B8F0',
-    '#C79AF0',
-    '#D9C84E',
-    '#FA8574',
-    '#4FD0DB',
-    '#CBA58E',
-  ],
+  substanceColors: {
+    indigo: '#9B9EF5',
+    orange: '#F5A55A',
+    green: '#5BCB96',
+    pink: '#F28AB8',
+    blue: '#62B8F0',
+    purple: '#C79AF0',
+    olive: '#D9C84E',
+    red: '#FA8574',
+    teal: '#4FD0DB',
+    brown: '#CBA58E',
+  },
 };
-
-/** The names of `substanceColors`, in order, for screen readers. */
-export const SUBSTANCE_COLOR_NAMES = [
-  'Indigo',
-  'Orange',
-  'Green',
-  'Pink',
-  'Blue',
-  'Purple',
-  'Olive',
-  'Red',
-  'Teal',
-  'Brown',
-];
 
 /** The same in both themes, with `onMood` on top. */
 export const MOOD_COLORS = { 1: '#8A7BD8', 2: '#6FA3E0', 3: '#A9B8B0', 4: '#7CC79A', 5: '#F2C14E' };

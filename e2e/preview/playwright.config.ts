@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+import { TIME_ZONE } from '../../test/builders';
+
+const port = process.env.PREVIEW_PORT ?? '5199';
+
+export default defineConfig({
+  outputDir: '../../build/playwright',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'dot',
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    timezoneId: TIME_ZONE,
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: which.sync('chromium') },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${port} --strictPort`,
+    url: `http://localhost:${port}`,
+  },
+});

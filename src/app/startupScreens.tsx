@@ -1,0 +1,64 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { ActivityIndicator } from 'react-native';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { IconIllustration } from '../ui/IconIllustration';
+import { Column } from '../ui/layout';
+import { StandaloneScreen } from '../ui/Screen';
+import { useTheme } from '../ui/theme/ThemeContext';
+
+export function LoadingScreen(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <StandaloneScreen>
+      <Column isFlexible gap="xl" align="center" justify="center">
+        <IconIllustration icon={BookOpen} />
+        <ActivityIndicator accessible aria-label="Opening your journal" color={colors.accent} />
+      </Column>
+    </StandaloneScreen>
+  );
+}
+
+export function ReadFailureScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  return (
+    <StandaloneScreen>
+      <EmptyState
+        illustration={<IconIllustration icon={CircleAlert} tone="warning" />}
+        title="Couldn’t open your journal"
+        message="The phone’s storage didn’t answer. Your entries have not been changed. If this repeats, check that the phone has free space."
+      >
+        <Button label="Try again" onPress={onRetry} />
+      </EmptyState>
+    </StandaloneScreen>
+  );
+}
+
+export function NewerVersionScreen(): ReactNode {
+  return (
+    <StandaloneScreen>
+      <EmptyState
+        illustration={<IconIllustration icon={CircleArrowUp} />}
+        title="Update the app"
+        message="This journal was saved by a newer version. It has not been changed, and opens again after you update."
+      />
+    </StandaloneScreen>
+  );
+}
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <StandaloneScreen>
+      <EmptyState
+        illustration={<IconIllustration icon={CircleAlert} tone="warning" />}
+        title="Something went wrong"
+        message="This screen couldn’t be shown. Everything you saved is still on this phone."
+      >
+        <Button label="Back to Journal" onPress={resetErrorBoundary} />
+      </EmptyState>
+    </StandaloneScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { DisclaimerPoints } from '../../components/DisclaimerPoints';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { acceptDisclaimer } from '../../state/settingsActions';
+import { useStore } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { CurveIllustration } from '../../ui/CurveIllustration';
+import { Column } from '../../ui/layout';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { StandaloneScreen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { SPACING } from '../../ui/theme/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+const DECLINE_MESSAGE =
+  'The journal opens only for adults who accept these points. You can close the app, or tick both boxes to continue.';
+
+function DeclineNotice(): ReactNode {
+  useAnnouncement(DECLINE_MESSAGE);
+  return <Notice message={DECLINE_MESSAGE} />;
+}
+
+export function GateScreen(): ReactNode {
+  const store = useStore();
+  const { substanceColors } = useTheme();
+  const [isAdult, setIsAdult] = useState(false);
+  const [hasUnderstood, setHasUnderstood] = useState(false);
+  const [hasDeclined, setHasDeclined] = useState(false);
+  const accept = useAsyncAction(() => acceptDisclaimer(store));
+  const canContinue = isAdult && hasUnderstood;
+
+  function handleDecline(): void {
+    setIsAdult(false);
+    setHasUnderstood(false);
+    setHasDeclined(true);
+  }
+
+  return (
+    <StandaloneScreen
+      footer={
+        <>
+          {hasDeclined && !canContinue && <DeclineNotice />}
+          {accept.errorMessage !== null && <ErrorNotice message={accept.errorMessage} />}
+          <Button
+            label="Continue"
+            isDisabled={!canContinue}
+            isPending={accept.isPending}
+            onPress={accept.run}
+          />
+          <Button label="Decline" variant="neutralText" onPress={handleDecline} />
+        </>
+      }
+    >
+      <Column gap="xl" justify="center" style={styles.introduction}>
+        <CurveIllustration
+          curveColors={[substanceColors.orange, substanceColors.indigo]}
+          width="100%"
+        />
+        <Text role="heading" variant="largeTitle">
+          A private place{'\n'}to keep track
+        </Text>
+        <DisclaimerPoints />
+      </Column>
+      <CardList>
+        <CheckboxRow label="I am an adult" isChecked={isAdult} onChange={setIsAdult} />
+        <CheckboxRow label="I understand" isChecked={hasUnderstood} onChange={setHasUnderstood} />
+      </CardList>
+    </StandaloneScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+});

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { MoodLevel } from '../domain/schemas/moodEntry';
+import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import type { LocalDate } from '../domain/time/localDate';
+
+export type TabRootName = 'Journal' | 'Mood' | 'Calendar' | 'Stats' | 'Settings';
+
+/** Each tab has its own stack of these screens, so a detail opens inside the current tab. */
+export type StackParamList = Record<TabRootName, undefined> & {
+  /** `experienceId` names a stored experience or a draft. `date` is the day of a new one. */
+  ExperienceEditor: { experienceId?: string; date?: LocalDate };
+  ExperienceDetail: { experienceId: string };
+  HelperSummary: undefined;
+
+  /** `moodEntryId` names a stored entry or a draft. `date` and `mood` preset the form. */
+  MoodEntry: { moodEntryId?: string; date?: LocalDate; mood?: MoodLevel };
+
+  SubstanceLibrary: undefined;
+  SubstanceReference: { substanceKey: SubstanceKey };
+  SubstanceHistory: { substanceKey: SubstanceKey };
+  CustomSubstances: undefined;
+  CustomSubstanceEditor: { customSubstanceId: string };
+
+  Import: undefined;
+  Backup: undefined;
+  AppLock: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+/** Not available inside a sheet, which is outside the navigators. */
+export function useStackNavigation(): NativeStackNavigationProp<StackParamList> {
+  return useNavigation();
+}

@@ -1,0 +1,30 @@
+import { seedStorage } from '../dev/seedStorage';
+import { createFakeClock } from '../dev/services/fakeClock';
+import { createFakeLocale } from '../dev/services/fakeLocale';
+import { createFakeStorage } from '../dev/services/fakeStorage';
+import { webCryptoRandom } from '../dev/services/webCryptoRandom';
+import { toJournal } from '../src/domain/journal/snapshot';
+import { openStore } from '../src/state/store';
+import { buildJournal, NOW, TIME_ZONE } from './builders';
+
+export function createStoreServices() {
+  return {
+    storage: createFakeStorage(),
+    clock: createFakeClock(NOW, TIME_ZONE),
+    locale: createFakeLocale(),
+    random: webCryptoRandom,
+  };
+}
+
+/** `journal` holds the arguments of `buildJournal`. */
+export async function openTestStore(journal = {}) {
+  const services = createStoreServices();
+  await seedStorage(services.storage, buildJournal(journal));
+  return { services, store: await openStore(services) };
+}
+
+/** Returns the journal that the next launch would read. */
+export async function readStoredJournal(services) {
+  const store = await openStore(services);
+  return toJournal(store.getState().journal);
+}
