@@ -18,7 +18,7 @@ main {
 
 /* Stands in for the phone's system font. */
 main * {
-  font-family: 'Inter Variable', sans-serif;
+  font-family: 'Inter Variable', sans-serif !important;
   scrollbar-width: none;
 }
 
@@ -26,9 +26,32 @@ main :is(input, textarea) {
   outline: none;
 }
 
-/* react-native-web ignores `thumbColor` while a switch is on. */
-main div:has(+ input[role='switch']) {
-  background-color: #fff !important;
+/* A browser scrolls a clipped container to show a focused field. A phone does not. */
+main [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
+/* Stands in for the phone's switch. The children are the track, the thumb and the input. */
+main div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+
+  > :first-child {
+    height: 100%;
+    border-radius: 14px !important;
+  }
+
+  > :nth-child(2) {
+    width: 24px !important;
+    height: 24px !important;
+    margin: 2px !important;
+    background-color: #fff !important;
+    box-shadow: none;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 20px;
+  }
 }
 
 @media (min-width: 500px) {

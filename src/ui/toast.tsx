@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
@@ -72,13 +72,15 @@ export function showErrorToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function dismissToasts(): void {
+function dismissToasts(): void {
   toast.dismiss();
 }
 
 /** A full-window overlay would draw above the lock screen and confine VoiceOver to the toast. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library keeps toasts in module state, and would show them in the next host.
+  useEffect(() => dismissToasts, []);
   return (
     <>
       <Toaster
