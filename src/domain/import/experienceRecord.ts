@@ -1,0 +1,70 @@
+import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
+import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
+import type { Ingestion } from '../schemas/ingestion';
+import type { TimedNote } from '../schemas/timedNote';
+import { toIsoInstant } from '../time/localTime';
+import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from './importedJournal';
+import { joinParagraphs, truncateNote, truncateText } from './importText';
+import type { PlanContext } from './planContext';
+import { addCount } from './reasons';
+import type { SubstanceMatch } from './substanceMatcher';
+
+export function matchSubstance(ingestion: ImportedIngestion, context: PlanContext): SubstanceMatch {
+  const name = truncateText(ingestion.substanceName, MAX_SUBSTANCE_NAME_LENGTH);
+  return context.substanceMatcher.matchName(name, ingestion.unit);
+}
+
+function createIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
+  const substance = matchSubstance(ingestion, context);
+  let { note } = ingestion;
+  if (ingestion.substanceName.length > MAX_SUBSTANCE_NAME_LENGTH) {
+    addCount(context.counts, 'shortenedName');
+    note = joinParagraphs([ingestion.substanceName, note]);
+  }
+  return {
+    id: context.createId(),
+    substanceRef: substance.ref,
+    substanceName: substance.name,
+    route: ingestion.route,
+    dose: ingestion.dose,
+    unit: ingestion.unit,
+    customUnit: ingestion.customUnit,
+    isEstimate: ingestion.isEstimate,
+    time: toIsoInstant(ingestion.timeMs, context.snapshot.timeZone),
+    note: truncateNote(note, context.counts),
+  };
+}
+
+function createTimedNote(timedNote: ImportedTimedNote, context: PlanContext): TimedNote {
+  return {
+    id: context.createId(),
+    time: toIsoInstant(timedNote.timeMs, context.snapshot.timeZone),
+    text: truncateNote(timedNote.text, context.counts),
+    intensity: timedNote.intensity,
+  };
+}
+
+function sortByTime<Item extends { timeMs: number }>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => first.timeMs - second.timeMs);
+}
+
+/** Returns the stored form of `experience`, with its text cut to the schema's limits. */
+export function createExperience(experience: ImportedExperience, context: PlanContext): Experience {
+  let { notes } = experience;
+  if (experience.title.length > MAX_TITLE_LENGTH) {
+    addCount(context.counts, 'shortenedTitle');
+    notes = joinParagraphs([experience.title, notes]);
+  }
+  return {
+    id: context.createId(),
+    title: truncateText(experience.title, MAX_TITLE_LENGTH),
+    notes: truncateNote(notes, context.counts),
+    rating: null,
+    isFavorite: experience.isFavorite,
+    createdAt: context.importedAt,
+    updatedAt: context.importedAt,
+    importedFrom: context.source,
+    ingestions: sortByTime(experience.ingestions).map((item) => createIngestion(item, context)),
+    timedNotes: sortByTime(experience.timedNotes).map((item) => createTimedNote(item, context)),
+  };
+}

@@ -1,0 +1,38 @@
+import type { Experience } from '../schemas/experience';
+import type { Ingestion } from '../schemas/ingestion';
+import type { MoodEntry, MoodLevel } from '../schemas/moodEntry';
+import type { TimedNote } from '../schemas/timedNote';
+import type { ReasonCounts } from './reasons';
+
+// A parser returns valid doses, units, routes and dates. Text lengths, tag counts, time ranges,
+// substance names and duplicates are left to `planImport`.
+
+export interface ImportedIngestion extends Omit<Ingestion, 'id' | 'substanceRef' | 'time'> {
+  timeMs: number;
+}
+
+export interface ImportedTimedNote extends Pick<TimedNote, 'text' | 'intensity'> {
+  timeMs: number;
+}
+
+export interface ImportedExperience extends Pick<Experience, 'title' | 'notes' | 'isFavorite'> {
+  ingestions: ImportedIngestion[];
+  timedNotes: ImportedTimedNote[];
+}
+
+export interface ImportedMoodEntry extends Pick<MoodEntry, 'date' | 'tags' | 'note'> {
+  /** A level, or a label whose level the file does not state. */
+  mood: MoodLevel | string;
+  /** Orders the entries of one date, earliest first. Equal keys keep their order. */
+  sortKey: number;
+}
+
+/** The content of a file, independent of its format and of the stored journal. */
+export interface ImportedJournal {
+  /** The name of the app or format, as the user sees it. */
+  source: string;
+  experiences: ImportedExperience[];
+  moodEntries: ImportedMoodEntry[];
+  /** What the parser skipped or adjusted. */
+  counts: ReasonCounts;
+}

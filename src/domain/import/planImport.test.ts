@@ -1,0 +1,29 @@
+import { buildSnapshot } from '../../../test/builders';
+import { buildJournalFile, previewImport, readImportFixture } from '../../../test/importFiles';
+import { applyChange } from '../journal/snapshot';
+
+const file = readImportFixture('import-file.json');
+
+test('summarizes the new records', async () => {
+  expect(await previewImport(file)).toMatchObject({
+    source: 'JSON file',
+    dateRange: { startDate: '2026-11-02', endDate: '2026-12-06' },
+    newCounts: { experiences: 2, ingestions: 3, moodEntries: 1 },
+    unknownSubstances: ['Chamomile'],
+    skipped: [],
+  });
+});
+
+test('adds nothing when a file is imported twice', async () => {
+  const snapshot = applyChange(buildSnapshot(), (await previewImport(file)).change);
+  const plan = await previewImport(file, { snapshot });
+  expect(plan.change).toEqual({
+    savedRecords: { experiences: [], moodEntries: [], customSubstances: [] },
+  });
+});
+
+test('reports progress after each batch of parsing and of planning', async () => {
+  const onProgress = jest.fn();
+  await previewImport(buildJournalFile(Array(500).fill({})), { onProgress });
+  expect(onProgress.mock.calls.flat()).toEqual([0.5, 1, 0.5, 1]);
+});

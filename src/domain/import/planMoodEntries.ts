@@ -1,0 +1,106 @@
+import { groupBy } from '../groupBy';
+import type { ProgressListener } from '../progress';
+import {
+  MAX_TAG_COUNT,
+  MAX_TAG_LENGTH,
+  moodLevelSchema,
+  type MoodEntry,
+  type MoodLevel,
+} from '../schemas/moodEntry';
+import type { LocalDate } from '../time/localDate';
+import { getLocalDate } from '../time/localTime';
+import { flatMapInBatches } from './batches';
+import type { ImportedMoodEntry } from './importedJournal';
+import { joinParagraphs, truncateNote } from './importText';
+import type { PlanContext } from './planContext';
+import { addCount } from './reasons';
+
+/** A mood label whose level the file does not state. */
+export interface MoodLabel {
+  label: string;
+  entryCount: number;
+  /** The level that the user assigned, or null. */
+  level: MoodLevel | null;
+}
+
+/** Keeps the first spelling of tags that differ only in case. */
+function mergeTags(entries: readonly ImportedMoodEntry[]): string[] {
+  const tags = entries.flatMap((entry) => entry.tags.map((tag) => tag.trim())).filter(Boolean);
+  const spellingGroups = groupBy(tags, (tag) => tag.toLowerCase()).values();
+  return [...spellingGroups].map(([firstSpelling]) => firstSpelling);
+}
+
+/**
+ * Returns no record if a label has no level. The mean of the other entries would be wrong, and
+ * once stored it would block a later import of that date.
+ */
+function planDate(
+  date: LocalDate,
+  entries: readonly ImportedMoodEntry[],
+  { levelsByMoodLabel, counts, createId, importedAt }: PlanContext,
+): MoodEntry[] {
+  const levels = entries.map(({ mood }) =>
+    typeof mood === 'string' ? levelsByMoodLabel.get(mood) : mood,
+  );
+  if (!levels.every((level) => level !== undefined)) {
+    addCount(counts, 'unassignedMoodDate');
+    return [];
+  }
+  if (entries.length > 1) {
+    addCount(counts, 'mergedMoodDate');
+  }
+  const meanLevel = levels.reduce((sum, level) => sum + level, 0) / levels.length;
+  const sortedEntries = [...entries].sort((first, second) => first.sortKey - second.sortKey);
+  const allTags = mergeTags(sortedEntries);
+  const tags = allTags.filter((tag) => tag.length <= MAX_TAG_LENGTH).slice(0, MAX_TAG_COUNT);
+  const movedTags = allTags.filter((tag) => !tags.includes(tag));
+  addCount(counts, 'movedTag', movedTags.length);
+  const note = joinParagraphs([
+    ...sortedEntries.map((entry) => entry.note),
+    movedTags.length === 0 ? null : `More tags: ${movedTags.join(', ')}`,
+  ]);
+  return [
+    {
+      id: createId(),
+      date,
+      mood: moodLevelSchema.parse(Math.round(meanLevel)),
+      tags,
+      note: truncateNote(note, counts),
+      updatedAt: importedAt,
+    },
+  ];
+}
+
+function listMoodLabels(entries: readonly ImportedMoodEntry[], context: PlanContext): MoodLabel[] {
+  const labels = entries.map(({ mood }) => mood).filter((mood) => typeof mood === 'string');
+  return [...groupBy(labels.sort(), (label) => label)]
+    .map(([label, occurrences]) => ({
+      label,
+      entryCount: occurrences.length,
+      level: context.levelsByMoodLabel.get(label) ?? null,
+    }))
+    .sort((first, second) => second.entryCount - first.entryCount);
+}
+
+export async function planMoodEntries(
+  entries: readonly ImportedMoodEntry[],
+  context: PlanContext,
+  onProgress: ProgressListener,
+): Promise<{ moodEntries: MoodEntry[]; moodLabels: MoodLabel[] }> {
+  const { snapshot, nowMs, counts } = context;
+  const today = getLocalDate(nowMs, snapshot.timeZone);
+  const pastEntries = entries.filter(({ date }) => date <= today);
+  addCount(counts, 'futureRecord', entries.length - pastEntries.length);
+  const entriesByDate = groupBy(pastEntries, ({ date }) => date);
+  for (const { date } of snapshot.moodEntries) {
+    if (entriesByDate.delete(date)) {
+      addCount(counts, 'existingMoodDate');
+    }
+  }
+  const moodEntries = await flatMapInBatches(
+    [...entriesByDate],
+    ([date, dateEntries]) => planDate(date, dateEntries, context),
+    onProgress,
+  );
+  return { moodEntries, moodLabels: listMoodLabels([...entriesByDate.values()].flat(), context) };
+}

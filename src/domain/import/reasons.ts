@@ -1,0 +1,69 @@
+import { pluralize } from '../formatting/text';
+
+const SKIP_LABELS = {
+  duplicateExperience: ['duplicate experience', 'duplicate experiences'],
+  duplicateIngestion: ['duplicate ingestion', 'duplicate ingestions'],
+  emptyExperience: [
+    'experience with no ingestion to import',
+    'experiences with no ingestion to import',
+  ],
+  otherPersonIngestion: ['dose taken by someone else', 'doses taken by someone else'],
+  unconfirmedIngestion: ['dose not confirmed as taken', 'doses not confirmed as taken'],
+  unnamedIngestion: ['dose with no substance name', 'doses with no substance name'],
+  existingMoodDate: ['day that already has a mood', 'days that already have a mood'],
+  unassignedMoodDate: ['day with a mood that has no level', 'days with a mood that has no level'],
+  nonMoodRecord: ['entry that isn’t a mood', 'entries that aren’t moods'],
+  futureRecord: ['entry dated in the future', 'entries dated in the future'],
+  unreadableRecord: ['entry that can’t be read', 'entries that can’t be read'],
+} as const;
+
+const ADJUSTMENT_LABELS = {
+  mergedMoodDate: ['day’s moods merged into one entry', 'days’ moods merged into one entry each'],
+  movedTag: ['extra or long tag moved to the note', 'extra or long tags moved to the note'],
+  movedDose: ['out-of-range dose moved to the note', 'out-of-range doses moved to the note'],
+  shortenedTitle: [
+    'title shortened, and kept whole in the notes',
+    'titles shortened, and kept whole in the notes',
+  ],
+  shortenedName: [
+    'substance name shortened, and kept whole in the note',
+    'substance names shortened, and kept whole in the note',
+  ],
+  shortenedNote: ['note cut to 10,000 characters', 'notes cut to 10,000 characters'],
+} as const;
+
+type Reason = keyof typeof SKIP_LABELS | keyof typeof ADJUSTMENT_LABELS;
+
+/** A reason that never applied is absent. */
+export type ReasonCounts = Partial<Record<Reason, number>>;
+
+export interface LabeledCount {
+  reason: string;
+  count: number;
+  /** Follows the count: `3` `duplicate experiences`. */
+  label: string;
+}
+
+export function addCount(counts: ReasonCounts, reason: Reason, increment: number = 1): void {
+  if (increment > 0) {
+    counts[reason] = (counts[reason] ?? 0) + increment;
+  }
+}
+
+function labelCounts(
+  counts: Partial<Record<string, number>>,
+  labels: Record<string, readonly [singular: string, plural: string]>,
+): LabeledCount[] {
+  return Object.entries(labels).flatMap(([reason, [singular, plural]]) => {
+    const count = counts[reason];
+    return count === undefined ? [] : { reason, count, label: pluralize(count, singular, plural) };
+  });
+}
+
+export function listSkipped(counts: ReasonCounts): LabeledCount[] {
+  return labelCounts(counts, SKIP_LABELS);
+}
+
+export function listAdjusted(counts: ReasonCounts): LabeledCount[] {
+  return labelCounts(counts, ADJUSTMENT_LABELS);
+}

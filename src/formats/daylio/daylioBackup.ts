@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { flatMapInBatches } from '../../domain/import/batches';
+import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
+import { joinParagraphs } from '../../domain/import/importText';
+import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import type { MoodLevel } from '../../domain/schemas/moodEntry';
+import { parseDate } from '../fields/date';
+import type { JsonFormat } from '../format';
+import {
+  foreignIdSchema,
+  hasKey,
+  parseOrSkip,
+  parseStructure,
+  recordListSchema,
+} from '../jsonRecords';
+import { convertHtmlToText } from './noteHtml';
+
+const SOURCE = 'Daylio';
+
+/** Daylio's group 1 is the best mood. */
+const LEVELS_BY_GROUP_ID: Partial<Record<number, MoodLevel>> = { 1: 5, 2: 4, 3: 3, 4: 2, 5: 1 };
+
+const backupSchema = z.object({
+  customMoods: z.array(z.object({ id: foreignIdSchema, mood_group_id: z.number() })),
+  tags: z.array(z.object({ id: foreignIdSchema, name: z.string().nullish() })).nullish(),
+  dayEntries: recordListSchema,
+});
+
+const entrySchema = z.object({
+  year: z.int(),
+  /** 0 is January. */
+  month: z.int(),
+  day: z.int(),
+  hour: z.int().nullish(),
+  minute: z.int().nullish(),
+  /** An ID in `customMoods`, not a level. */
+  mood: foreignIdSchema,
+  tags: z.array(foreignIdSchema).nullish(),
+  note_title: z.string().nullish(),
+  note: z.string().nullish(),
+});
+
+interface BackupContext {
+  levelsByMoodId: ReadonlyMap<string, MoodLevel | undefined>;
+  tagsById: ReadonlyMap<string, string>;
+  counts: ReasonCounts;
+}
+
+function convertEntry(
+  entry: z.infer<typeof entrySchema>,
+  { levelsByMoodId, tagsById, counts }: BackupContext,
+): ImportedMoodEntry[] {
+  const date = parseDate(`${entry.year}-${entry.month + 1}-${entry.day}`);
+  const mood = levelsByMoodId.get(entry.mood);
+  if ('error' in date || mood === undefined) {
+    addCount(counts, 'unreadableRecord');
+    return [];
+  }
+  return [
+    {
+      date: date.value,
+      mood,
+      tags: (entry.tags ?? []).flatMap((id) => tagsById.get(id) ?? []),
+      note: joinParagraphs([entry.note_title?.trim(), convertHtmlToText(entry.note ?? '')]),
+      sortKey: (entry.hour ?? 0) * 60 + (entry.minute ?? 0),
+    },
+  ];
+}
+
+export const daylioBackupFormat: JsonFormat = {
+  matchesJson: (json) => hasKey(json, 'dayEntries'),
+
+  async parseJson(json, { onProgress }) {
+    const { customMoods, tags, dayEntries } = parseStructure(backupSchema, json, SOURCE);
+    const counts: ReasonCounts = {};
+    const context: BackupContext = {
+      levelsByMoodId: new Map(
+        customMoods.map((mood) => [mood.id, LEVELS_BY_GROUP_ID[mood.mood_group_id]]),
+      ),
+      tagsById: new Map(tags?.map(({ id, name }) => [id, name ?? ''])),
+      counts,
+    };
+    const moodEntries = await flatMapInBatches(
+      dayEntries,
+      (record) =>
+        parseOrSkip(entrySchema, record, counts).flatMap((entry) => convertEntry(entry, context)),
+      onProgress,
+    );
+    return { source: SOURCE, experiences: [], moodEntries, counts };
+  },
+};

@@ -1,0 +1,69 @@
+import { flatMapInBatches } from '../../domain/import/batches';
+import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
+import { joinParagraphs } from '../../domain/import/importText';
+import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import type { LocalDate } from '../../domain/time/localDate';
+import type { CsvRow } from '../csvTable';
+import { parseDate } from '../fields/date';
+import { requireField } from '../fields/fieldResult';
+import { parseClockTime } from '../fields/time';
+import type { CsvFormat } from '../format';
+import { detectDefaultScale, findDefaultLevel } from './defaultMoods';
+import { convertHtmlToText } from './noteHtml';
+
+const LIST_SEPARATOR = /\s\|\s/;
+
+/**
+ * Refuses the file instead of skipping the row. Daylio writes no invalid date, so a spreadsheet has
+ * rewritten the column, and skipping would drop days 1 to 12 of every month as ambiguous.
+ */
+function parseRowDate({ rowNumber, cells }: CsvRow): LocalDate {
+  const { full_date: fullDate, date = '', year = '' } = cells;
+  const columnName = fullDate === undefined ? 'date' : 'full_date';
+  return requireField(parseDate(fullDate ?? `${date} ${year}`), `Row ${rowNumber}`, columnName);
+}
+
+function parseRow(
+  row: CsvRow,
+  defaultScale: readonly string[],
+  counts: ReasonCounts,
+): ImportedMoodEntry[] {
+  const { mood = '', time = '', activities = '', scales = '', note = '' } = row.cells;
+  if (mood === '') {
+    addCount(counts, 'unreadableRecord');
+    return [];
+  }
+  const clockTime = parseClockTime(time);
+  return [
+    {
+      date: parseRowDate(row),
+      mood: findDefaultLevel(defaultScale, mood) ?? mood,
+      tags: activities.split(LIST_SEPARATOR),
+      note: joinParagraphs([
+        row.cells.note_title,
+        convertHtmlToText(note),
+        scales.split(LIST_SEPARATOR).join('\n'),
+      ]),
+      sortKey: clockTime === null ? 0 : clockTime.hour * 60 + clockTime.minute,
+    },
+  ];
+}
+
+export const daylioCsvFormat: CsvFormat = {
+  matchesHeader: (columnNames) =>
+    columnNames.includes('mood') &&
+    columnNames.includes('activities') &&
+    (columnNames.includes('full_date') || columnNames.includes('year')),
+
+  async parseRows(rows, { onProgress }) {
+    const counts: ReasonCounts = {};
+    const defaultScale = detectDefaultScale(rows.map(({ cells }) => cells.mood ?? ''));
+    const moodEntries = await flatMapInBatches(
+      rows,
+      (row) => parseRow(row, defaultScale, counts),
+      onProgress,
+    );
+    // Rows are newest first, which decides the order of entries in the same minute.
+    return { source: 'Daylio', experiences: [], moodEntries: moodEntries.reverse(), counts };
+  },
+};

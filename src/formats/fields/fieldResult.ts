@@ -1,0 +1,25 @@
+import { truncateText } from '../../domain/import/importText';
+import { UserFacingError } from '../../domain/userFacingError';
+
+const MAX_QUOTED_LENGTH = 40;
+
+export const MISSING_VALUE_MESSAGE = 'This value is missing.';
+
+/** `error` is written for the user. */
+export type FieldResult<Value> = { value: Value } | { error: string };
+
+export function quoteValue(text: string): string {
+  return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
+}
+
+/** Returns the value, or refuses the file with a message such as `Row 3, dose: …`. */
+export function requireField<Value>(
+  result: FieldResult<Value>,
+  recordName: string,
+  fieldName: string,
+): Value {
+  if ('error' in result) {
+    throw new UserFacingError(`${recordName}, ${fieldName}: ${result.error}`);
+  }
+  return result.value;
+}

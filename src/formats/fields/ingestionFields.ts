@@ -1,0 +1,63 @@
+import { parseDose } from '../../domain/dose/parseDose';
+import type { ImportedIngestion } from '../../domain/import/importedJournal';
+import { findTimeRangeViolation } from '../../domain/import/timeRange';
+import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
+import type { Unit } from '../../domain/schemas/dose';
+import type { ParseOptions } from '../format';
+import { MISSING_VALUE_MESSAGE, quoteValue, requireField, type FieldResult } from './fieldResult';
+import { parseRoute } from './route';
+import { parseTimeMs } from './time';
+import { parseUnit } from './unit';
+
+/** Trimmed text as a person writes it. An absent field is empty. */
+interface IngestionFields extends Pick<ImportedIngestion, 'isEstimate' | 'note'> {
+  substance: string;
+  route: string;
+  dose: string;
+  unit: string;
+  time: string;
+}
+
+function parseSubstanceName(text: string): FieldResult<string> {
+  if (text.length > MAX_SUBSTANCE_NAME_LENGTH) {
+    return { error: `A name can have up to ${MAX_SUBSTANCE_NAME_LENGTH} characters.` };
+  }
+  return text === '' ? { error: MISSING_VALUE_MESSAGE } : { value: text };
+}
+
+/** A missing unit never defaults to mg, which would multiply a dose in µg by 1,000. */
+function parseDoseUnit({ dose, unit }: IngestionFields): FieldResult<Unit> {
+  if (unit !== '') {
+    return parseUnit(unit);
+  }
+  return dose === '' ? { value: 'other' } : { error: 'A dose needs a unit.' };
+}
+
+function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): FieldResult<number> {
+  if (text === '') {
+    return { error: MISSING_VALUE_MESSAGE };
+  }
+  const result = parseTimeMs(text, timeZone);
+  return 'value' in result && findTimeRangeViolation(result.value, nowMs) === 'futureRecord'
+    ? { error: `${quoteValue(text)} is more than 24 hours in the future.` }
+    : result;
+}
+
+/** Throws a `UserFacingError` that names `recordName` and its first invalid field. */
+export function parseIngestionFields(
+  fields: IngestionFields,
+  recordName: string,
+  options: ParseOptions,
+): ImportedIngestion {
+  const { substance, route, dose, time, isEstimate, note } = fields;
+  return {
+    substanceName: requireField(parseSubstanceName(substance), recordName, 'substance'),
+    route: route === '' ? 'other' : requireField(parseRoute(route), recordName, 'route'),
+    dose: dose === '' ? null : requireField(parseDose(dose, '.'), recordName, 'dose'),
+    unit: requireField(parseDoseUnit(fields), recordName, 'unit'),
+    timeMs: requireField(parseIngestionTime(time, options), recordName, 'time'),
+    customUnit: null,
+    isEstimate,
+    note,
+  };
+}

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { UserFacingError } from '../../domain/userFacingError';
+import { MISSING_VALUE_MESSAGE } from './fieldResult';
+
+const TYPE_MESSAGES: Partial<Record<string, string>> = {
+  string: 'This must be text in quotes.',
+  boolean: 'This must be true or false.',
+  array: 'This must be a list in square brackets.',
+  object: 'This must be a set of fields in curly brackets.',
+};
+
+/** Returns undefined where the schema has its own message. */
+function describeTypeIssue(issue: z.core.$ZodRawIssue): string | undefined {
+  if (issue.code !== 'invalid_type') {
+    return undefined;
+  }
+  const isMissing = issue.input === undefined || issue.input === null;
+  return isMissing ? MISSING_VALUE_MESSAGE : TYPE_MESSAGES[issue.expected];
+}
+
+/** Returns the validated record, or refuses the file with `recordName` and the invalid field. */
+export function requireRecord<Output>(
+  schema: z.ZodType<Output>,
+  json: unknown,
+  recordName: string,
+): Output {
+  const result = schema.safeParse(json, { error: describeTypeIssue });
+  if (result.success) {
+    return result.data;
+  }
+  const [firstMessage] = result.error.issues.map(
+    ({ path, message }) => `${[recordName, ...path.slice(0, 1)].join(', ')}: ${message}`,
+  );
+  throw new UserFacingError(firstMessage);
+}

@@ -1,0 +1,23 @@
+import { ROUTES, type Route } from '../../domain/schemas/route';
+import { quoteValue, type FieldResult } from './fieldResult';
+
+const ROUTES_BY_SPELLING = new Map<string, Route>([
+  ...ROUTES.map((route) => [route, route] as const),
+  ['swallowed', 'oral'],
+  ['snorted', 'insufflated'],
+  ['nasal', 'insufflated'],
+  ['intranasal', 'insufflated'],
+  ['im', 'intramuscular'],
+  ['iv', 'intravenous'],
+]);
+
+export function findRoute(text: string): Route | undefined {
+  return ROUTES_BY_SPELLING.get(text.trim().toLowerCase());
+}
+
+export function parseRoute(text: string): FieldResult<Route> {
+  const route = findRoute(text);
+  return route === undefined
+    ? { error: `${quoteValue(text)} isn’t a known route. Use one of: ${ROUTES.join(', ')}.` }
+    : { value: route };
+}

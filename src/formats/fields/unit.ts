@@ -1,0 +1,29 @@
+import { UNITS, type Unit } from '../../domain/schemas/dose';
+import { quoteValue, type FieldResult } from './fieldResult';
+
+const UNIT_SPELLINGS: Record<Unit, readonly string[]> = {
+  mg: ['mg', 'milligram', 'milligrams'],
+  // The micro sign, U+00B5, and the Greek letter mu, U+03BC, look the same.
+  µg: ['\u00B5g', '\u03BCg', 'ug', 'mcg', 'microgram', 'micrograms'],
+  g: ['g', 'gram', 'grams'],
+  mL: ['ml', 'milliliter', 'milliliters', 'millilitre', 'millilitres'],
+  drops: ['drop', 'drops'],
+  units: ['unit', 'units'],
+  other: ['other'],
+};
+
+const UNITS_BY_SPELLING = new Map(
+  UNITS.flatMap((unit) => UNIT_SPELLINGS[unit].map((spelling) => [spelling, unit] as const)),
+);
+
+/** Matches the whole text, ignoring case: `mg/kg` is not `mg`. */
+export function findUnit(text: string): Unit | undefined {
+  return UNITS_BY_SPELLING.get(text.trim().toLowerCase());
+}
+
+export function parseUnit(text: string): FieldResult<Unit> {
+  const unit = findUnit(text);
+  return unit === undefined
+    ? { error: `${quoteValue(text)} isn’t a known unit. Use one of: ${UNITS.join(', ')}.` }
+    : { value: unit };
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { addCount, type ReasonCounts } from '../domain/import/reasons';
+import { UserFacingError } from '../domain/userFacingError';
+import { parseDate } from './fields/date';
+import { assertEntryCount } from './limits';
+
+/** Other apps write the same ID as a number or as text. */
+export const foreignIdSchema = z.union([z.number(), z.string()]).transform(String);
+
+export const foreignDateSchema = z.string().transform((text, context) => {
+  const result = parseDate(text);
+  if ('error' in result) {
+    context.addIssue(result.error);
+    return z.NEVER;
+  }
+  return result.value;
+});
+
+/** A list whose records are validated one by one, so that a damaged record affects no other. */
+export const recordListSchema = z
+  .array(z.unknown())
+  .nullish()
+  .transform((records) => {
+    assertEntryCount(records?.length ?? 0);
+    return records ?? [];
+  });
+
+export function hasKey<Key extends string>(json: unknown, key: Key): json is Record<Key, unknown> {
+  return typeof json === 'object' && json !== null && key in json;
+}
+
+/** Validates the outer structure of another app's file. */
+export function parseStructure<Output>(
+  schema: z.ZodType<Output>,
+  json: unknown,
+  source: string,
+): Output {
+  const result = schema.safeParse(json);
+  if (!result.success) {
+    const path = result.error.issues[0]?.path.join('.');
+    throw new UserFacingError(`This ${source} file is damaged: “${path}” can’t be read.`);
+  }
+  return result.data;
+}
+
+/** Returns `record` as a list of one, or counts it as unreadable and returns an empty list. */
+export function parseOrSkip<Output>(
+  schema: z.ZodType<Output>,
+  record: unknown,
+  counts: ReasonCounts,
+): Output[] {
+  const result = schema.safeParse(record);
+  if (!result.success) {
+    addCount(counts, 'unreadableRecord');
+    return [];
+  }
+  return [result.data];
+}

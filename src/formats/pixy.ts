@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { flatMapInBatches } from '../domain/import/batches';
+import type { ImportedMoodEntry } from '../domain/import/importedJournal';
+import type { ReasonCounts } from '../domain/import/reasons';
+import type { MoodLevel } from '../domain/schemas/moodEntry';
+import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
+import { getLocalDate } from '../domain/time/localTime';
+import { parseTimeMs } from './fields/time';
+import type { JsonFormat } from './format';
+import {
+  foreignDateSchema,
+  foreignIdSchema,
+  hasKey,
+  parseOrSkip,
+  parseStructure,
+  recordListSchema,
+} from './jsonRecords';
+
+const SOURCE = 'Pixy';
+
+const ratingSchema = z.enum([
+  'extremely_bad',
+  'very_bad',
+  'bad',
+  'neutral',
+  'good',
+  'very_good',
+  'extremely_good',
+]);
+
+const LEVELS_BY_RATING: Record<z.infer<typeof ratingSchema>, MoodLevel> = {
+  extremely_bad: 1,
+  very_bad: 1,
+  bad: 2,
+  neutral: 3,
+  good: 4,
+  very_good: 5,
+  extremely_good: 5,
+};
+
+const tagSchema = z
+  .object({
+    id: foreignIdSchema.nullish(),
+    title: z.string().nullish(),
+    name: z.string().nullish(),
+  })
+  .transform(({ id, title, name }) => ({ id, title: title ?? name }));
+type Tag = z.infer<typeof tagSchema>;
+
+/** Older files key `items` by date or ID, and keep the tags in `settings`. */
+const fileSchema = z.object({
+  items: z.preprocess(
+    (items) => (typeof items === 'object' && items !== null ? Object.values(items) : items),
+    recordListSchema,
+  ),
+  tags: z.array(tagSchema).nullish(),
+  settings: z.object({ tags: z.array(tagSchema).nullish() }).nullish(),
+});
+
+const itemSchema = z.object({
+  date: foreignDateSchema,
+  dateTime: z.string().nullish(),
+  rating: ratingSchema,
+  message: z.string().nullish(),
+  tags: z.array(tagSchema).nullish(),
+  emotions: z.array(z.string()).nullish(),
+});
+
+/** A time zone explains a difference of one day. Beyond that, Pixy shows the date of `timeMs`. */
+function resolveDate(date: LocalDate, timeMs: number, timeZone: string): LocalDate {
+  const localDate = getLocalDate(timeMs, timeZone);
+  return Math.abs(countDaysBetween(date, localDate)) > 1 ? localDate : date;
+}
+
+function convertItem(
+  item: z.infer<typeof itemSchema>,
+  titlesByTagId: ReadonlyMap<Tag['id'], Tag['title']>,
+  timeZone: string,
+): ImportedMoodEntry {
+  const time = parseTimeMs(item.dateTime ?? '', timeZone);
+  const tags = (item.tags ?? []).flatMap(({ id, title }) => titlesByTagId.get(id) ?? title ?? []);
+  const emotions = (item.emotions ?? []).map((key) => key.replaceAll('_', ' '));
+  return {
+    date: 'value' in time ? resolveDate(item.date, time.value, timeZone) : item.date,
+    mood: LEVELS_BY_RATING[item.rating],
+    tags: [...tags, ...emotions],
+    note: item.message ?? '',
+    sortKey: 'value' in time ? time.value : 0,
+  };
+}
+
+export const pixyFormat: JsonFormat = {
+  matchesJson: (json) => hasKey(json, 'items') && hasKey(json, 'settings'),
+
+  async parseJson(json, { timeZone, onProgress }) {
+    const { items, tags, settings } = parseStructure(fileSchema, json, SOURCE);
+    const allTags = [...(settings?.tags ?? []), ...(tags ?? [])];
+    const titlesByTagId = new Map(allTags.map(({ id, title }) => [id, title]));
+    const counts: ReasonCounts = {};
+    const moodEntries = await flatMapInBatches(
+      items,
+      (record) =>
+        parseOrSkip(itemSchema, record, counts).map((item) =>
+          convertItem(item, titlesByTagId, timeZone),
+        ),
+      onProgress,
+    );
+    return { source: SOURCE, experiences: [], moodEntries, counts };
+  },
+};
