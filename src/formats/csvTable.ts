@@ -61,6 +61,16 @@ function assertUniqueColumns({ columnNames }: Header): void {
   }
 }
 
+/** Short rows are allowed, unless the only one is the last and has no line end. */
+function assertCompleteLastRow(table: readonly string[][], header: Header): void {
+  const firstShortRow = table
+    .slice(header.rowNumber)
+    .find((row) => row.length < header.columnNames.length && row.some(hasText));
+  if (firstShortRow === table.at(-1)) {
+    throw new UserFacingError(`Row ${table.length} is incomplete. The file may be cut off.`);
+  }
+}
+
 /** Returns the non-empty rows below the header, or null if no row satisfies `matchesHeader`. */
 export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvRow[] | null {
   const normalizedText = text.replace(/\r\n?/g, '\n');
@@ -77,6 +87,7 @@ export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvR
       `Row ${invalidRowIndex + 1} has an unmatched quote. The file may be cut off.`,
     );
   }
+  assertCompleteLastRow(data, header);
   return data.flatMap((row, index) =>
     index >= header.rowNumber && row.some(hasText) ? toCsvRow(row, index + 1, header) : [],
   );

@@ -3,12 +3,13 @@ import { decodeDaylioPayload, extractDaylioPayload } from './daylio/archive';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from './limits';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const BINARY_PROBE_BYTE_COUNT = 1024;
 const UTF_16_BYTE_ORDER_MARKS = [
   [0xff, 0xfe],
   [0xfe, 0xff],
 ];
-/** The base64 encoding of `{"` and the high bits of a letter. */
-const BASE64_JSON_PREFIX = 'eyJ';
+/** `ew` and `ey` encode `{` followed by whitespace or a quote. */
+const BASE64_JSON_START = /^e[wy][A-Za-z\d+/]{20}/;
 
 type FileContent = { kind: 'json'; json: unknown } | { kind: 'text'; text: string };
 
@@ -18,7 +19,7 @@ function hasPrefix(bytes: Uint8Array, prefix: readonly number[]): boolean {
 
 function decodeText(bytes: Uint8Array): string {
   const isUtf16 = UTF_16_BYTE_ORDER_MARKS.some((mark) => hasPrefix(bytes, mark));
-  if (!isUtf16 && bytes.subarray(0, 1024).includes(0)) {
+  if (!isUtf16 && bytes.subarray(0, BINARY_PROBE_BYTE_COUNT).includes(0)) {
     throw new UserFacingError('This isn’t a text file. Choose a JSON, CSV or .daylio export.');
   }
   try {
@@ -34,7 +35,7 @@ function parseJsonText(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const detail = cause instanceof SyntaxError ? ` (${cause.message})` : '';
+    const detail = cause instanceof SyntaxError ? ` (${cause.message.replace(/\s+/g, ' ')})` : '';
     throw new UserFacingError(
       `This file is cut off or isn’t valid JSON${detail}. Export it again, or correct it.`,
       { cause },
@@ -52,7 +53,7 @@ export function readFileContent(bytes: Uint8Array): FileContent {
   if (['', '{}', '[]'].includes(trimmedText)) {
     throw new UserFacingError('This file is empty.');
   }
-  if (trimmedText.startsWith(BASE64_JSON_PREFIX)) {
+  if (BASE64_JSON_START.test(trimmedText)) {
     return { kind: 'json', json: decodeDaylioPayload(trimmedText) };
   }
   if (trimmedText.startsWith('{') || trimmedText.startsWith('[')) {

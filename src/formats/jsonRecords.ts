@@ -7,6 +7,12 @@ import { assertEntryCount } from './limits';
 /** Other apps write the same ID as a number or as text. */
 export const foreignIdSchema = z.union([z.number(), z.string()]).transform(String);
 
+/** A tool that rewrites JSON can put its numbers in quotes. */
+export const foreignNumberSchema = z.union([
+  z.number(),
+  z.string().regex(z.regexes.number).transform(Number).pipe(z.number()),
+]);
+
 export const foreignDateSchema = z.string().transform((text, context) => {
   const result = parseDate(text);
   if ('error' in result) {
@@ -43,7 +49,7 @@ export function parseStructure<Output>(
   return result.data;
 }
 
-/** Returns `record` as a list of one, or counts it as unreadable and returns an empty list. */
+/** Returns `record` as a list of one, or counts it as skipped and returns an empty list. */
 export function parseOrSkip<Output>(
   schema: z.ZodType<Output>,
   record: unknown,
@@ -51,7 +57,11 @@ export function parseOrSkip<Output>(
 ): Output[] {
   const result = schema.safeParse(record);
   if (!result.success) {
-    addCount(counts, 'unreadableRecord');
+    const fieldName = result.error.issues[0]?.path[0];
+    addCount(
+      counts,
+      fieldName === 'date' || fieldName === 'time' ? 'invalidDate' : 'unreadableRecord',
+    );
     return [];
   }
   return [result.data];

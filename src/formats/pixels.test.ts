@@ -19,8 +19,8 @@ test.each([
   ['nonMoodRecord', { type: 'Sleep', scores: [8] }],
   ['unreadableRecord', { scores: [] }],
   ['unreadableRecord', { scores: [6] }],
-  ['unreadableRecord', { date: '2026-2-30', scores: [3] }],
-])('counts a %s for %j', async (reason, day) => {
+  ['invalidDate', { date: '2026-2-30', scores: [3] }],
+])('counts %s for %j', async (reason, day) => {
   expect(await previewImport([{ date: '2026-1-1', ...day }])).toMatchObject({
     moodEntries: [],
     skipped: [{ reason, count: 1 }],

@@ -5,14 +5,20 @@ import { addCount, type ReasonCounts } from '../domain/import/reasons';
 import { moodLevelSchema } from '../domain/schemas/moodEntry';
 import type { LocalDate } from '../domain/time/localDate';
 import type { JsonFormat } from './format';
-import { foreignDateSchema, hasKey, parseOrSkip, recordListSchema } from './jsonRecords';
+import {
+  foreignDateSchema,
+  foreignNumberSchema,
+  hasKey,
+  parseOrSkip,
+  recordListSchema,
+} from './jsonRecords';
 
 const SCORE_KEYS = ['scores', 'entries', 'mood'];
 
 /** The score is `mood` in generation 1, `value` in generation 2 and `scores` in generation 3. */
 const entrySchema = z.object({
   type: z.string().nullish(),
-  mood: z.number().nullish(),
+  mood: z.unknown().optional(),
   value: z.unknown().optional(),
   scores: z.array(z.unknown()).nullish(),
   notes: z.string().nullish(),
@@ -26,7 +32,7 @@ const daySchema = entrySchema.extend({
   entries: z.array(entrySchema).min(1).nullish(),
 });
 
-const scoresSchema = z.array(moodLevelSchema).min(1);
+const scoresSchema = z.array(foreignNumberSchema.pipe(moodLevelSchema)).min(1);
 
 /** Returns one entry per score. The first holds the note and the tags. */
 function convertEntry(

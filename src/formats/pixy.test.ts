@@ -31,6 +31,10 @@ test('uses dateTime when it is more than a day from date', async () => {
   expect((await importItem({ dateTime: '2026-08-01T10:00:00.000Z' })).date).toBe('2026-08-01');
 });
 
+test('ignores a dateTime in the future', async () => {
+  expect((await importItem({ dateTime: '9999-12-31T23:59:59Z' })).date).toBe('2026-08-09');
+});
+
 test('reads an older file with keyed items and tags in the settings', async () => {
   const plan = await previewImport({
     items: {

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { flatMapInBatches } from '../domain/import/batches';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import type { ReasonCounts } from '../domain/import/reasons';
+import { findTimeRangeViolation } from '../domain/import/timeRange';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';
 import { parseTimeMs } from './fields/time';
-import type { JsonFormat } from './format';
+import type { JsonFormat, ParseOptions } from './format';
 import {
   foreignDateSchema,
   foreignIdSchema,
@@ -75,24 +76,25 @@ function resolveDate(date: LocalDate, timeMs: number, timeZone: string): LocalDa
 function convertItem(
   item: z.infer<typeof itemSchema>,
   titlesByTagId: ReadonlyMap<Tag['id'], Tag['title']>,
-  timeZone: string,
+  { nowMs, timeZone }: ParseOptions,
 ): ImportedMoodEntry {
   const time = parseTimeMs(item.dateTime ?? '', timeZone);
+  const hasValidTime = 'value' in time && findTimeRangeViolation(time.value, nowMs) === null;
   const tags = (item.tags ?? []).flatMap(({ id, title }) => titlesByTagId.get(id) ?? title ?? []);
   const emotions = (item.emotions ?? []).map((key) => key.replaceAll('_', ' '));
   return {
-    date: 'value' in time ? resolveDate(item.date, time.value, timeZone) : item.date,
+    date: hasValidTime ? resolveDate(item.date, time.value, timeZone) : item.date,
     mood: LEVELS_BY_RATING[item.rating],
     tags: [...tags, ...emotions],
     note: item.message ?? '',
-    sortKey: 'value' in time ? time.value : 0,
+    sortKey: hasValidTime ? time.value : 0,
   };
 }
 
 export const pixyFormat: JsonFormat = {
   matchesJson: (json) => hasKey(json, 'items') && hasKey(json, 'settings'),
 
-  async parseJson(json, { timeZone, onProgress }) {
+  async parseJson(json, options) {
     const { items, tags, settings } = parseStructure(fileSchema, json, SOURCE);
     const allTags = [...(settings?.tags ?? []), ...(tags ?? [])];
     const titlesByTagId = new Map(allTags.map(({ id, title }) => [id, title]));
@@ -101,9 +103,9 @@ export const pixyFormat: JsonFormat = {
       items,
       (record) =>
         parseOrSkip(itemSchema, record, counts).map((item) =>
-          convertItem(item, titlesByTagId, timeZone),
+          convertItem(item, titlesByTagId, options),
         ),
-      onProgress,
+      options.onProgress,
     );
     return { source: SOURCE, experiences: [], moodEntries, counts };
   },

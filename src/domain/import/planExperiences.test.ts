@@ -55,8 +55,8 @@ describe('times', () => {
   test.each([
     ['futureRecord', Date.parse('2027-01-09T21:42:00+01:00')],
     ['futureRecord', 1e300],
-    ['unreadableRecord', -1e300],
-  ])('counts a %s for an ingestion at %d', async (reason, time) => {
+    ['invalidDate', -1e300],
+  ])('counts %s for an ingestion at %d', async (reason, time) => {
     const plan = await previewImport(buildJournalFile([{ ingestions: [{}, { time }] }]));
     expect(plan.skipped).toMatchObject([{ reason, count: 1 }]);
   });

@@ -14,6 +14,10 @@ const SKIP_LABELS = {
   unassignedMoodDate: ['day with a mood that has no level', 'days with a mood that has no level'],
   nonMoodRecord: ['entry that isn’t a mood', 'entries that aren’t moods'],
   futureRecord: ['entry dated in the future', 'entries dated in the future'],
+  invalidDate: [
+    'entry with an invalid or ambiguous date',
+    'entries with an invalid or ambiguous date',
+  ],
   unreadableRecord: ['entry that can’t be read', 'entries that can’t be read'],
 } as const;
 

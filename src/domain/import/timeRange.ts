@@ -9,9 +9,9 @@ const MIN_IMPORT_TIME_MS = Date.UTC(MIN_IMPORT_YEAR, 0);
 export function findTimeRangeViolation(
   timeMs: number,
   nowMs: number,
-): 'unreadableRecord' | 'futureRecord' | null {
+): 'invalidDate' | 'futureRecord' | null {
   if (timeMs < MIN_IMPORT_TIME_MS) {
-    return 'unreadableRecord';
+    return 'invalidDate';
   }
   return timeMs > nowMs + MAX_FUTURE_INGESTION_MS ? 'futureRecord' : null;
 }

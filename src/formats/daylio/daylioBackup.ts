@@ -53,7 +53,7 @@ function convertEntry(
   const date = parseDate(`${entry.year}-${entry.month + 1}-${entry.day}`);
   const mood = levelsByMoodId.get(entry.mood);
   if ('error' in date || mood === undefined) {
-    addCount(counts, 'unreadableRecord');
+    addCount(counts, 'error' in date ? 'invalidDate' : 'unreadableRecord');
     return [];
   }
   return [

@@ -78,6 +78,7 @@ test.each([
 test.each([
   ['03/05/2026,,good,,', 'Row 2, full_date: “03/05/2026” is ambiguous'],
   ['2026-05-03,,good,,"Cut off', 'Row 2 has an unmatched quote.'],
+  ['2026-05-03,,go', 'Row 2 is incomplete.'],
   ['2026-05-03,,good,,Soup, bread', 'Row 2 has more cells than the header.'],
 ])('refuses the row %s', async (row, message) => {
   await expect(previewRows(row)).rejects.toThrow(message);

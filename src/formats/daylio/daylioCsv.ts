@@ -37,7 +37,7 @@ function parseRow(
   return [
     {
       date: parseRowDate(row),
-      mood: findDefaultLevel(defaultScale, mood) ?? mood,
+      mood: findDefaultLevel(defaultScale, mood) ?? mood.normalize('NFKC'),
       tags: activities.split(LIST_SEPARATOR),
       note: joinParagraphs([
         row.cells.note_title,

@@ -9,7 +9,7 @@ const DEFAULT_SCALES = [
 ];
 
 function normalizeLabel(label: string): string {
-  return label.normalize().toLowerCase();
+  return label.normalize('NFKC').toLowerCase();
 }
 
 /**

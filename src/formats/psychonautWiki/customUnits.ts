@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { foreignIdSchema } from '../jsonRecords';
+import { foreignIdSchema, foreignNumberSchema } from '../jsonRecords';
 
 /** Bounds the expansion of one unit, which ends both a cycle and exponential nesting. */
 const MAX_COMPONENT_COUNT = 50;
@@ -7,8 +7,8 @@ const MAX_COMPONENT_COUNT = 50;
 const componentSchema = z.object({
   substanceName: z.string().trim().nullish(),
   customUnitId: foreignIdSchema.nullish(),
-  dose: z.number().nullish(),
-  amount: z.number().nullish(),
+  dose: foreignNumberSchema.nullish(),
+  amount: foreignNumberSchema.nullish(),
   substanceUnit: z.string().nullish(),
   units: z.string().nullish(),
   unit: z.string().nullish(),
@@ -25,7 +25,7 @@ export const unitDefinitionSchema = z.object({
   unit: z.string().trim().nullish(),
   unitPlural: z.string().trim().nullish(),
   substanceName: z.string().trim().nullish(),
-  dose: z.number().nullish(),
+  dose: foreignNumberSchema.nullish(),
   originalUnit: z.string().nullish(),
   isEstimate: z.boolean().nullish(),
   doseComponents: z.array(componentSchema).nullish(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ImportedExperience, ImportedTimedNote } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import type { Intensity } from '../../domain/schemas/timedNote';
-import { parseOrSkip, recordListSchema } from '../jsonRecords';
+import { foreignNumberSchema, parseOrSkip, recordListSchema } from '../jsonRecords';
 import type { JournalContext } from './doses';
 import { parseIngestion } from './ingestions';
 
@@ -32,12 +32,12 @@ const ratingSchema = z.object({
     .transform((option) => option.replaceAll('_', '').toLowerCase())
     .pipe(optionSchema),
   /** Absent on the overall rating. */
-  time: z.number().nullish(),
+  time: foreignNumberSchema.nullish(),
 });
 type Rating = z.infer<typeof ratingSchema>;
 
 const timedNoteSchema = z
-  .object({ time: z.number(), note: z.string().trim().min(1) })
+  .object({ time: foreignNumberSchema, note: z.string().trim().min(1) })
   .transform(({ time, note }): ImportedTimedNote => ({
     timeMs: time,
     text: note,

@@ -5,7 +5,7 @@ import { joinParagraphs } from '../../domain/import/importText';
 import { addCount } from '../../domain/import/reasons';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { findRoute } from '../fields/route';
-import { foreignIdSchema, parseOrSkip } from '../jsonRecords';
+import { foreignIdSchema, foreignNumberSchema, parseOrSkip } from '../jsonRecords';
 import { assertEntryCount } from '../limits';
 import {
   convertCustomUnitDose,
@@ -19,16 +19,16 @@ const MIN_TIMESTAMP_MAGNITUDE = 1e10;
 
 const recordSchema = z.object({
   substanceName: z.string().nullish(),
-  time: z.number(),
+  time: foreignNumberSchema,
   /** The end of the consumption, not of the effects. */
-  endTime: z.number().nullish(),
+  endTime: foreignNumberSchema.nullish(),
   administrationRoute: z.string().nullish(),
   /** With `customUnitId`, a count of that unit, whatever `units` says. */
-  dose: z.number().nullish(),
+  dose: foreignNumberSchema.nullish(),
   units: z.string().nullish(),
   customUnitId: foreignIdSchema.nullish(),
   isDoseAnEstimate: z.boolean().nullish(),
-  estimatedDoseStandardDeviation: z.number().nullish(),
+  estimatedDoseStandardDeviation: foreignNumberSchema.nullish(),
   notes: z.string().nullish(),
   consumerName: z.string().nullish(),
   isUnconfirmed: z.boolean().nullish(),
@@ -40,14 +40,14 @@ type IngestionRecord = z.infer<typeof recordSchema>;
 
 function findSkipReason(
   record: IngestionRecord,
-): 'otherPersonIngestion' | 'unconfirmedIngestion' | 'unreadableRecord' | null {
+): 'otherPersonIngestion' | 'unconfirmedIngestion' | 'invalidDate' | null {
   if (record.consumerName?.trim() || (record.profileId && record.profileId !== 'self')) {
     return 'otherPersonIngestion';
   }
   if (record.isUnconfirmed === true || record.isConfirmed === false) {
     return 'unconfirmedIngestion';
   }
-  return Math.abs(record.time) < MIN_TIMESTAMP_MAGNITUDE ? 'unreadableRecord' : null;
+  return Math.abs(record.time) < MIN_TIMESTAMP_MAGNITUDE ? 'invalidDate' : null;
 }
 
 function listDoses(record: IngestionRecord, context: JournalContext): SubstanceDose[] {

@@ -13,6 +13,7 @@ describe('an ingestion', () => {
     [{ units: 'mg THC' }, { unit: 'mg', note: 'Logged as 100 mg THC' }],
     [{ units: 'mL EtOH' }, { unit: 'mL', note: 'Logged as 100 mL EtOH' }],
     [{ dose: undefined }, { dose: null, unit: 'mg' }],
+    [{ dose: '12.5' }, { dose: 12.5 }],
     [{ dose: 250000 }, { dose: null, note: 'Logged as 250000 mg' }],
     [{ administrationRoute: 'SUBCUTANEOUS' }, { route: 'subcutaneous' }],
     [{ administrationRoute: 'OCULAR' }, { route: 'other', note: 'Route: OCULAR' }],
@@ -30,8 +31,9 @@ describe('an ingestion', () => {
     [{ profileId: 'partner' }, 'otherPersonIngestion'],
     [{ isUnconfirmed: true }, 'unconfirmedIngestion'],
     [{ isConfirmed: false }, 'unconfirmedIngestion'],
-    [{ time: null }, 'unreadableRecord'],
-    [{ time: 1780000000 }, 'unreadableRecord'],
+    [{ dose: 'a lot' }, 'unreadableRecord'],
+    [{ time: null }, 'invalidDate'],
+    [{ time: 1780000000 }, 'invalidDate'],
   ])('with %j is skipped as %s', async (ingestion, reason) => {
     expect(await previewIngestions(ingestion, { dose: 40 })).toMatchObject({
       ingestions: [{ dose: 40 }],
@@ -75,6 +77,12 @@ describe('an experience', () => {
     const plan = await previewImport({ experiences: [{ text: 'Only words', sortDate: 1 }] });
     expect(plan.skipped).toMatchObject([{ reason: 'emptyExperience', count: 1 }]);
   });
+});
+
+test('refuses an export of custom substances', async () => {
+  await expect(previewImport({ exportSource: 'iOS Journal Custom Substances' })).rejects.toThrow(
+    'only custom substances',
+  );
 });
 
 describe('the flat layout', () => {
