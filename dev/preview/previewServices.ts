@@ -29,7 +29,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
 
   return {
     ...createModalServices(),
-    storage: await openPreviewStorage(query),
+    storage: await openPreviewStorage(query, browserClock),
     files: browserFiles,
     clock: browserClock,
     locale: createFakeLocale(query.get('region') === 'DE' ? GERMAN_SETTINGS : undefined),

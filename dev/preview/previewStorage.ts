@@ -1,5 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Journal } from '../../src/domain/journal/journal';
+import type { ClockService } from '../../src/services/services';
+import { generateSampleJournal } from '../sample/sampleJournal';
 import { seedStorage } from '../seedStorage';
 import {
   createFakeStorage,
@@ -8,6 +10,8 @@ import {
   suspendCalls,
   type FakeStorage,
 } from '../services/fakeStorage';
+
+const SAMPLE_FLAG_KEY = 'hasGeneratedSample';
 
 const STORAGE_FAULTS = new Map([
   ['read', failReads],
@@ -25,10 +29,19 @@ declare global {
 }
 
 /** Opens storage that survives a reload: AsyncStorage's own web build, which uses IndexedDB. */
-export async function openPreviewStorage(query: URLSearchParams): Promise<FakeStorage> {
-  const storage = createFakeStorage(createAsyncStorage('journal'));
-  const isEmpty = (await storage.getAllKeys()).length === 0;
-  if (isEmpty && window.initialJournal !== undefined) {
+export async function openPreviewStorage(
+  query: URLSearchParams,
+  clock: ClockService,
+): Promise<FakeStorage> {
+  const isSample = query.has('sample');
+  const storage = createFakeStorage(createAsyncStorage(isSample ? 'sample' : 'journal'));
+  // Each browser tab generates the sample again, so that its experience is active. A reload keeps it.
+  if (isSample && sessionStorage.getItem(SAMPLE_FLAG_KEY) === null) {
+    await storage.clear();
+    await seedStorage(storage, generateSampleJournal(clock.getNowMs(), clock.getTimeZone()));
+    sessionStorage.setItem(SAMPLE_FLAG_KEY, 'true');
+  }
+  if (window.initialJournal !== undefined && (await storage.getAllKeys()).length === 0) {
     await seedStorage(storage, window.initialJournal);
   }
   window.setStorageFault = (faultName) =>

@@ -1,0 +1,163 @@
+import type { Ingestion } from '../../src/domain/schemas/ingestion';
+import type { TimedNote } from '../../src/domain/schemas/timedNote';
+
+export interface IngestionTemplate extends Pick<Ingestion, 'route' | 'dose' | 'unit'> {
+  substanceId: string;
+  elapsedMinutes: number;
+  isEstimate?: boolean;
+  customUnit?: Ingestion['customUnit'];
+}
+
+export interface ExperienceTemplate {
+  titles: readonly string[];
+  notes: readonly string[];
+  ingestions: readonly IngestionTemplate[];
+  timedNotes?: readonly (Pick<TimedNote, 'text' | 'intensity'> & { elapsedMinutes: number })[];
+}
+
+/** A kind of experience that recurs in the sample year. */
+export interface Occasion extends ExperienceTemplate {
+  /** 0 is Sunday. */
+  weekdays: readonly number[];
+  probability: number;
+  startHour: number;
+  /** Added to the mood on the day itself and on the following days. */
+  moodOffsets: readonly number[];
+}
+
+export const GLASS = { name: 'glass', amountPerUnit: 14 };
+export const CUSTOM_SUBSTANCE_ID = 'sample-valerian';
+
+const COFFEE = {
+  substanceId: 'caffeine',
+  route: 'oral',
+  dose: 95,
+  unit: 'mg',
+  isEstimate: true,
+} as const;
+const ESPRESSO = { substanceId: 'caffeine', route: 'oral', dose: 60, unit: 'mg' } as const;
+const WINE = {
+  substanceId: 'alcohol',
+  route: 'oral',
+  dose: 14,
+  unit: 'g',
+  customUnit: { ...GLASS, count: 1 },
+} as const;
+const BEER = { substanceId: 'alcohol', route: 'oral', dose: 20, unit: 'g' } as const;
+const CANNABIS = {
+  substanceId: 'cannabis',
+  route: 'smoked',
+  dose: 3,
+  unit: 'mg',
+  isEstimate: true,
+} as const;
+const CIGARETTE = {
+  substanceId: 'nicotine',
+  route: 'smoked',
+  dose: 1,
+  unit: 'mg',
+  isEstimate: true,
+} as const;
+
+export const RUNNING_EXPERIENCE: ExperienceTemplate = {
+  titles: ['Dinner at home'],
+  notes: ['Cooked properly for the first time this week.'],
+  ingestions: [
+    { ...COFFEE, elapsedMinutes: 0 },
+    { ...WINE, elapsedMinutes: 66 },
+  ],
+  timedNotes: [
+    { elapsedMinutes: 89, text: 'Relaxed, talkative. Switching to water.', intensity: 2 },
+  ],
+};
+
+/** Rarest first, because a day takes the first occasion that occurs. */
+export const OCCASIONS: readonly Occasion[] = [
+  {
+    titles: ['Day at the lake', 'Forest walk'],
+    notes: ['Long day. Tired by the evening and asleep early.'],
+    weekdays: [6],
+    probability: 0.06,
+    startHour: 11,
+    moodOffsets: [0.6, -0.3],
+    ingestions: [
+      {
+        substanceId: 'lsd',
+        route: 'sublingual',
+        dose: 75,
+        unit: 'µg',
+        isEstimate: true,
+        elapsedMinutes: 0,
+      },
+    ],
+    timedNotes: [
+      { elapsedMinutes: 50, text: 'Restless, a little cold.', intensity: 1 },
+      { elapsedMinutes: 170, text: 'Sat by the water for a long time.', intensity: 4 },
+      { elapsedMinutes: 440, text: 'Hungry. Walking back.', intensity: 2 },
+    ],
+  },
+  {
+    titles: ['Birthday party', 'Concert', 'Night out', 'Housewarming'],
+    notes: ['Stayed later than planned.', 'Loud, crowded. Took a taxi home.', ''],
+    weekdays: [5, 6],
+    probability: 0.17,
+    startHour: 20,
+    moodOffsets: [0.5, -1.4, -0.6],
+    ingestions: [
+      { ...BEER, elapsedMinutes: 0 },
+      { ...BEER, elapsedMinutes: 70 },
+      { ...CIGARETTE, elapsedMinutes: 105 },
+      { ...WINE, elapsedMinutes: 150 },
+    ],
+  },
+  {
+    titles: ['Dinner with friends', 'Pub quiz', 'After work', 'Family dinner', 'Board games'],
+    notes: ['Woke up at four and stayed awake.', '', ''],
+    weekdays: [0, 4, 5, 6],
+    probability: 0.2,
+    startHour: 19,
+    moodOffsets: [0.3, -0.7],
+    ingestions: [
+      { ...WINE, elapsedMinutes: 0 },
+      { ...WINE, elapsedMinutes: 55 },
+    ],
+  },
+  {
+    titles: ['Film night', 'Quiet evening', 'Listening to records'],
+    notes: ['Foggy the next morning.', ''],
+    weekdays: [0, 5, 6],
+    probability: 0.22,
+    startHour: 20,
+    moodOffsets: [0.1, -0.5],
+    ingestions: [{ ...CANNABIS, elapsedMinutes: 0 }],
+  },
+  {
+    titles: ['Deadline', 'Early train', 'Long meeting'],
+    notes: ['Jittery after the second one.', '', ''],
+    weekdays: [1, 2, 3, 4],
+    probability: 0.14,
+    startHour: 7,
+    moodOffsets: [-0.2],
+    ingestions: [
+      { ...COFFEE, elapsedMinutes: 0 },
+      { ...ESPRESSO, elapsedMinutes: 300 },
+    ],
+  },
+  {
+    titles: ['Couldn’t sleep'],
+    notes: [''],
+    weekdays: [0, 1, 2],
+    probability: 0.05,
+    startHour: 22,
+    moodOffsets: [-0.6],
+    ingestions: [
+      {
+        substanceId: CUSTOM_SUBSTANCE_ID,
+        route: 'oral',
+        dose: 20,
+        unit: 'drops',
+        elapsedMinutes: 0,
+      },
+    ],
+  },
+];

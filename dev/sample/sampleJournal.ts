@@ -1,0 +1,97 @@
+import { DEFAULT_SETTINGS, type Journal } from '../../src/domain/journal/journal';
+import { MOOD_LEVELS, type MoodLevel } from '../../src/domain/schemas/moodEntry';
+import { MINUTE_MS } from '../../src/domain/time/durations';
+import {
+  addDays,
+  getWeekday,
+  listDatesEndingOn,
+  type LocalDate,
+} from '../../src/domain/time/localDate';
+import { getLocalDate, toInstantMs, toIsoInstant } from '../../src/domain/time/localTime';
+import { CUSTOM_SUBSTANCE, generateExperience, generateMoodEntry } from './generateRecords';
+import { GLASS, OCCASIONS, RUNNING_EXPERIENCE, type Occasion } from './occasions';
+import { createSeededRandom, type SeededRandom } from './seededRandom';
+
+const SEED = 7;
+const DAY_COUNT = 365;
+const BREAK_DAY_INDEXES = { start: 200, end: 238 };
+const BASELINE_MOOD = 3.7;
+const MOOD_ENTRY_PROBABILITY = 0.92;
+const RUNNING_EXPERIENCE_AGE_MS = 125 * MINUTE_MS;
+
+interface SampleDay {
+  date: LocalDate;
+  occasion: Occasion | undefined;
+}
+
+function planDays(lastDate: LocalDate, random: SeededRandom): SampleDay[] {
+  return listDatesEndingOn(lastDate, DAY_COUNT).map((date, dayIndex) => {
+    const isInBreak = dayIndex >= BREAK_DAY_INDEXES.start && dayIndex < BREAK_DAY_INDEXES.end;
+    const occasion = OCCASIONS.find(
+      ({ weekdays, probability }) =>
+        weekdays.includes(getWeekday(date)) && random.getFraction() < probability,
+    );
+    return { date, occasion: isInBreak ? undefined : occasion };
+  });
+}
+
+function generateMood(
+  days: readonly SampleDay[],
+  dayIndex: number,
+  random: SeededRandom,
+): MoodLevel {
+  const noise = 2 * random.getFraction() - 1;
+  const offsets = [0, 1, 2].map(
+    (daysAgo) => days[dayIndex - daysAgo]?.occasion?.moodOffsets[daysAgo] ?? 0,
+  );
+  const score = offsets.reduce((sum, offset) => sum + offset, BASELINE_MOOD + noise);
+  return MOOD_LEVELS.find((level) => score < level + 0.5) ?? 5;
+}
+
+/** Generates the year before `nowMs`, and one experience that is active at `nowMs`. */
+export function generateSampleJournal(nowMs: number, timeZone: string): Journal {
+  const random = createSeededRandom(SEED);
+  const context = { random, timeZone };
+  const days = planDays(addDays(getLocalDate(nowMs, timeZone), -1), random);
+
+  // Yesterday has no occasion, because shortly after midnight the running experience starts then.
+  const pastExperiences = days.slice(0, -1).flatMap(({ date, occasion }) => {
+    if (occasion === undefined) {
+      return [];
+    }
+    const startTime = { hour: occasion.startHour, minute: 5 * random.getInteger(12) };
+    return generateExperience(occasion, toInstantMs(date, startTime, timeZone), context);
+  });
+  const moodEntries = days
+    .map(({ date }, dayIndex) =>
+      generateMoodEntry(date, generateMood(days, dayIndex, random), context),
+    )
+    .filter(() => random.getFraction() < MOOD_ENTRY_PROBABILITY);
+  const runningExperience = generateExperience(
+    RUNNING_EXPERIENCE,
+    nowMs - RUNNING_EXPERIENCE_AGE_MS,
+    context,
+  );
+
+  return {
+    experiences: [...pastExperiences, { ...runningExperience, rating: null }],
+    moodEntries,
+    customSubstances: [CUSTOM_SUBSTANCE],
+    substancePreferences: [
+      {
+        id: 'reference:alcohol',
+        color: 'indigo',
+        customUnits: [{ id: random.createId(), ...GLASS, unit: 'g' }],
+      },
+      { id: 'reference:caffeine', color: 'orange', customUnits: [] },
+      { id: 'reference:cannabis', color: 'green', customUnits: [] },
+      { id: 'reference:nicotine', color: 'pink', customUnits: [] },
+    ],
+    settings: {
+      ...DEFAULT_SETTINGS,
+      ageConfirmed: true,
+      disclaimerAcceptedAt: toIsoInstant(nowMs, timeZone),
+      streakExcluded: ['reference:caffeine', `custom:${CUSTOM_SUBSTANCE.id}`],
+    },
+  };
+}
