@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/app/App';
+import { createNativeServices } from './src/native/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,88 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { datePicker } from './datePicker/datePicker';
+import { pendingPickStore } from './datePicker/iosDatePicker';
+import { ModalHost } from './ModalHost';
+
+jest.mock('react-native-localize', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({}));
+
+/** Opens the time picker at 21:30, and returns the mock that receives its result. */
+async function openTimePicker() {
+  const onResult = jest.fn();
+  await act(() => {
+    datePicker.pickTime({ hour: 21, minute: 30 }).then(onResult);
+  });
+  return onResult;
+}
+
+function selectInstant(isoInstant) {
+  return fireEvent(screen.getByTestId('date-picker'), 'change', {
+    nativeEvent: { timestamp: Date.parse(isoInstant) },
+  });
+}
+
+function pressButton(name) {
+  return fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(async () => {
+  pendingPickStore.setState(null);
+  await render(<ModalHost />);
+});
+
+test('Done returns the selected time', async () => {
+  const onResult = await openTimePicker();
+
+  await selectInstant('2001-01-01T23:50Z');
+  await pressButton('Done');
+
+  expect(onResult).toHaveBeenCalledWith({ hour: 23, minute: 50 });
+});
+
+test('Done without a selection returns the initial date', async () => {
+  const onResult = jest.fn();
+  await act(() => {
+    datePicker.pickDate({ initialDate: '2027-03-01', maximumDate: '2027-03-04' }).then(onResult);
+  });
+
+  await pressButton('Done');
+
+  expect(onResult).toHaveBeenCalledWith('2027-03-01');
+});
+
+test('Done closes the picker', async () => {
+  await openTimePicker();
+
+  await pressButton('Done');
+
+  expect(screen.queryByText('Choose a time')).toBeNull();
+});
+
+test('Cancel discards the selection', async () => {
+  const onResult = await openTimePicker();
+
+  await selectInstant('2001-01-01T23:50Z');
+  await pressButton('Cancel');
+
+  expect(onResult).toHaveBeenCalledWith(null);
+});
+
+test('leaving the app cancels the pick', async () => {
+  const onResult = await openTimePicker();
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+
+  await act(() => handleAppStateChange('background'));
+
+  expect(onResult).toHaveBeenCalledWith(null);
+});
+
+test('after a double tap, only the first request gets the time', async () => {
+  const onFirstResult = await openTimePicker();
+  const onSecondResult = await openTimePicker();
+
+  await pressButton('Done');
+
+  expect(onFirstResult).toHaveBeenCalledWith({ hour: 21, minute: 30 });
+  expect(onSecondResult).toHaveBeenCalledWith(null);
+});
