@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  picker: { alignSelf: 'center' },
+  picker: { alignSelf: 'center', marginTop: SPACING.sm },
   actions: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
