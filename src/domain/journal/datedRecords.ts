@@ -37,10 +37,18 @@ export function toDatedIngestion(
   };
 }
 
-export function toDatedExperience(record: Experience, timeZone: string): DatedExperience {
-  const ingestions = record.ingestions
-    .map((ingestion) => toDatedIngestion(ingestion, record.id, timeZone))
+/** Returns the ingestions of an experience or of its draft, oldest first. */
+export function toDatedIngestions(
+  { id, ingestions }: Pick<Experience, 'id' | 'ingestions'>,
+  timeZone: string,
+): DatedIngestion[] {
+  return ingestions
+    .map((ingestion) => toDatedIngestion(ingestion, id, timeZone))
     .sort((first, second) => first.timeMs - second.timeMs);
+}
+
+export function toDatedExperience(record: Experience, timeZone: string): DatedExperience {
+  const ingestions = toDatedIngestions(record, timeZone);
   const firstIngestion = ingestions[0];
   if (firstIngestion === undefined) {
     throw new Error(`Experience ${record.id}: ingestions.length is 0, expected at least 1`);

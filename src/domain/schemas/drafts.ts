@@ -6,7 +6,7 @@ import { moodLevelSchema } from './moodEntry';
 
 // A draft holds form input that has not been validated, so its text has no length limit.
 
-const experienceDraftSchema = z.object({
+export const experienceDraftSchema = z.object({
   kind: z.literal('experience'),
   /** The ID of the experience being edited, or the one that a new experience will get. */
   id: idSchema,

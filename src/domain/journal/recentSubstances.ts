@@ -1,0 +1,18 @@
+import { DAY_MS } from '../time/durations';
+import { listIngestionsBetween } from '../timeline/running';
+import { groupBySubstance, type SubstanceIngestions } from './groupBySubstance';
+import type { JournalSnapshot } from './snapshot';
+
+const MAX_SUBSTANCE_COUNT = 8;
+
+/** Someone who has stopped using a substance is not offered a shortcut to it for ever. */
+const MAX_AGE_MS = 90 * DAY_MS;
+
+/** Returns the substances logged lately, and their ingestions, newest first. */
+export function listRecentSubstances(
+  journal: JournalSnapshot,
+  nowMs: number,
+): SubstanceIngestions[] {
+  const ingestions = listIngestionsBetween(journal, nowMs - MAX_AGE_MS, nowMs);
+  return groupBySubstance(ingestions, journal.catalog).slice(0, MAX_SUBSTANCE_COUNT);
+}

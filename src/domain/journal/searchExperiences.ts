@@ -1,0 +1,70 @@
+import type { Experience } from '../schemas/experience';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import type { SubstanceCatalog } from '../substances/catalog';
+import { foldLetters, foldText } from '../substances/foldText';
+import { searchSubstances } from '../substances/search';
+import { getSubstanceKey } from '../substances/substance';
+import type { DatedExperience } from './datedRecords';
+
+const searchTextCache = new WeakMap<Experience, string>();
+
+function getSearchText(experience: Experience): string {
+  let searchText = searchTextCache.get(experience);
+  if (searchText === undefined) {
+    const { title, notes, ingestions, timedNotes } = experience;
+    const texts = [
+      title,
+      notes,
+      ...ingestions.map(({ substanceName, note }) => `${substanceName} ${note}`),
+      ...timedNotes.map(({ text }) => text),
+    ];
+    searchText = foldLetters(texts.join(' '));
+    searchTextCache.set(experience, searchText);
+  }
+  return searchText;
+}
+
+/** A row does not show aliases, so a match in the middle of one would look like a wrong result. */
+function findSubstanceKeys(catalog: SubstanceCatalog, term: string): Set<SubstanceKey> {
+  const foldedTerm = foldText(term);
+  if (foldedTerm === '') {
+    return new Set();
+  }
+  const matches = searchSubstances(catalog, term).matches.filter(
+    ({ matchedTerm }) => matchedTerm === null || foldText(matchedTerm).startsWith(foldedTerm),
+  );
+  return new Set(matches.map(({ substance }) => getSubstanceKey(substance)));
+}
+
+function createMatcher(
+  catalog: SubstanceCatalog,
+  term: string,
+): (experience: DatedExperience) => boolean {
+  const foldedTerm = foldLetters(term);
+  const substanceKeys = findSubstanceKeys(catalog, term);
+  return ({ record, ingestions }) =>
+    getSearchText(record).includes(foldedTerm) ||
+    (substanceKeys.size > 0 &&
+      ingestions.some(({ substanceKey }) => substanceKeys.has(substanceKey)));
+}
+
+/**
+ * Searches titles, notes, substance names and aliases. An experience matches the query as a whole,
+ * or each of its words.
+ */
+export function searchExperiences(
+  experiences: readonly DatedExperience[],
+  catalog: SubstanceCatalog,
+  query: string,
+): DatedExperience[] {
+  const matchesQuery = createMatcher(catalog, query.trim());
+  const words = query.trim().split(/\s+/);
+  if (words.length === 1) {
+    return experiences.filter(matchesQuery);
+  }
+  const wordMatchers = words.map((word) => createMatcher(catalog, word));
+  return experiences.filter(
+    (experience) =>
+      wordMatchers.every((matchesWord) => matchesWord(experience)) || matchesQuery(experience),
+  );
+}
