@@ -10,7 +10,7 @@ const SEGMENT_INSET = 3;
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

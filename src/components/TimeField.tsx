@@ -1,0 +1,101 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import {
+  resolveTimeMs,
+  selectDate,
+  selectMinutesAgo,
+  selectTimeOfDay,
+  type TimeSelection,
+} from '../domain/ingestion/timeSelection';
+import { MAX_FUTURE_INGESTION_MS } from '../domain/time/durations';
+import { getLocalDate, getTimeOfDay } from '../domain/time/localTime';
+import { useServices } from '../services/ServicesContext';
+import { useFormatter, useStoreState } from '../state/StoreContext';
+import { Chip } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/layout';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+import { SPACING } from '../ui/theme/tokens';
+import { useAsyncAction } from './useAsyncAction';
+
+const PICKER_FAILURE_MESSAGE = 'Couldn’t open the picker. Please try again.';
+
+const SHORTCUTS = [
+  { value: 0, label: 'Now' },
+  { value: 15, label: '15 min ago' },
+  { value: 30, label: '30 min ago' },
+  { value: 60, label: '1 h ago' },
+];
+
+function getShortcutValue(selection: TimeSelection): number | null {
+  if (selection.kind === 'now') {
+    return 0;
+  }
+  return selection.kind === 'shortcut' ? selection.minutesAgo : null;
+}
+
+interface TimeFieldProps {
+  value: TimeSelection;
+  onChange: (selection: TimeSelection) => void;
+  errorMessage?: string;
+}
+
+/** A row of a `CardList` that shows an entry's day and time, with their pickers and shortcuts. */
+export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): ReactNode {
+  const { clock, datePicker } = useServices();
+  const formatter = useFormatter();
+  const nowMs = useStoreState((state) => state.nowMs);
+  const today = useStoreState((state) => state.today);
+  const { timeZone } = formatter;
+  const timeMs = resolveTimeMs(value, nowMs);
+  const date = getLocalDate(timeMs, timeZone);
+  const dateText = formatter.formatRelativeDate(date, today);
+  const timeText = formatter.formatTime(timeMs);
+
+  const pickDate = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    const maximumDate = getLocalDate(nowMs + MAX_FUTURE_INGESTION_MS, timeZone);
+    const pickedDate = await datePicker.pickDate({ initialDate: date, maximumDate });
+    if (pickedDate !== null) {
+      onChange(selectDate(value, pickedDate, clock.getNowMs(), timeZone));
+    }
+  }, PICKER_FAILURE_MESSAGE);
+
+  const pickTime = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    const pickedTime = await datePicker.pickTime(getTimeOfDay(timeMs, timeZone));
+    if (pickedTime !== null) {
+      onChange(selectTimeOfDay(value, pickedTime, clock.getNowMs(), timeZone));
+    }
+  }, PICKER_FAILURE_MESSAGE);
+
+  return (
+    <Column gap="sm" style={styles.field}>
+      <Row gap="sm" justify="space-between" canWrap>
+        <Row gap="md">
+          <Icon icon={Clock} />
+          <Text>Time</Text>
+        </Row>
+        <Row gap="sm" canWrap style={styles.pickers}>
+          <Chip label={dateText} accessibilityLabel={`Date, ${dateText}`} onPress={pickDate.run} />
+          <Chip label={timeText} accessibilityLabel={`Time, ${timeText}`} onPress={pickTime.run} />
+        </Row>
+      </Row>
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      <SegmentedControl
+        accessibilityLabel="Time shortcuts"
+        options={SHORTCUTS}
+        value={getShortcutValue(value)}
+        onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, clock.getNowMs()))}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingVertical: SPACING.md },
+  pickers: { flexShrink: 1 },
+});
