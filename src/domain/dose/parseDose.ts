@@ -1,6 +1,7 @@
+import { z } from 'zod';
 import { doseSchema } from '../schemas/dose';
 
-type ParseResult = { value: number } | { error: string };
+export type ParseResult<Value = number> = { value: Value } | { error: string };
 
 const DECIMAL_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 const GROUPED_THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -22,11 +23,24 @@ export function parseDecimal(text: string, decimalSeparator: string): ParseResul
   return { value };
 }
 
+export function validateDose(value: number): ParseResult {
+  const rangeIssue = doseSchema.safeParse(value).error?.issues[0];
+  return rangeIssue === undefined ? { value } : { error: rangeIssue.message };
+}
+
 export function parseDose(text: string, decimalSeparator: string): ParseResult {
   const result = parseDecimal(text, decimalSeparator);
+  return 'error' in result ? result : validateDose(result.value);
+}
+
+/** For a zod transform: returns the value of `result`, or reports its error as an issue. */
+export function unwrapParseResult<Value>(
+  result: ParseResult<Value>,
+  context: z.RefinementCtx,
+): Value {
   if ('error' in result) {
-    return result;
+    context.addIssue(result.error);
+    return z.NEVER;
   }
-  const rangeIssue = doseSchema.safeParse(result.value).error?.issues[0];
-  return rangeIssue === undefined ? result : { error: rangeIssue.message };
+  return result.value;
 }

@@ -1,0 +1,48 @@
+import type { Formatter } from '../formatting/formatter';
+import type { Ingestion } from '../schemas/ingestion';
+import type { DoseUnit } from './doseUnit';
+import { parseDose, validateDose, type ParseResult } from './parseDose';
+import { roundDose } from './roundDose';
+
+export type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'customUnit'>;
+
+/** A dose as the user enters it. */
+export interface DoseInput extends DoseUnit {
+  text: string;
+}
+
+export function toDoseInput(
+  { dose, unit, customUnit }: LoggedDose,
+  formatter: Formatter,
+): DoseInput {
+  if (customUnit === null) {
+    return { text: dose === null ? '' : formatter.formatNumber(dose), unit, customUnit };
+  }
+  const { count, ...definition } = customUnit;
+  return { text: formatter.formatNumber(count), unit, customUnit: definition };
+}
+
+/** Blank text is an unknown dose. So is a count of a custom unit of unknown strength. */
+export function parseDoseInput(
+  { text, unit, customUnit }: DoseInput,
+  decimalSeparator: string,
+): ParseResult<LoggedDose> {
+  if (text.trim() === '') {
+    return { value: { dose: null, unit, customUnit: null } };
+  }
+  const count = parseDose(text, decimalSeparator);
+  if ('error' in count) {
+    return count;
+  }
+  if (customUnit === null) {
+    return { value: { dose: count.value, unit, customUnit } };
+  }
+  const total =
+    customUnit.amountPerUnit === null
+      ? { value: null }
+      : validateDose(roundDose(count.value * customUnit.amountPerUnit));
+  if ('error' in total) {
+    return total;
+  }
+  return { value: { dose: total.value, unit, customUnit: { ...customUnit, count: count.value } } };
+}

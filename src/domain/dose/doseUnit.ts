@@ -1,0 +1,20 @@
+import type { Unit } from '../schemas/dose';
+import type { CustomUnit } from '../schemas/substancePreference';
+
+/** What an entered number counts: `unit`, or a custom unit whose strength is in `unit`. */
+export interface DoseUnit {
+  unit: Unit;
+  customUnit: Pick<CustomUnit, 'name' | 'amountPerUnit'> | null;
+}
+
+export function toDoseUnit({ name, amountPerUnit, unit }: CustomUnit): DoseUnit {
+  return { unit, customUnit: { name, amountPerUnit } };
+}
+
+export function isSameDoseUnit(first: DoseUnit, second: DoseUnit): boolean {
+  return (
+    first.unit === second.unit &&
+    first.customUnit?.name === second.customUnit?.name &&
+    first.customUnit?.amountPerUnit === second.customUnit?.amountPerUnit
+  );
+}

@@ -1,0 +1,46 @@
+import type { DatedExperience } from '../journal/datedRecords';
+import { findExperience, type JournalSnapshot } from '../journal/snapshot';
+import { DAY_MS, HOUR_MS } from '../time/durations';
+import {
+  listIngestionsBetween,
+  listRunningExperiences,
+  listRunningIngestions,
+} from '../timeline/running';
+
+/** How long before the start of a running experience an entry still joins it by default. */
+const MAX_LEAD_TIME_MS = 2 * HOUR_MS;
+
+/** Returns the experience that an entry at `timeMs` joins by default, or undefined for a new one. */
+export function findDefaultDestination(
+  journal: JournalSnapshot,
+  timeMs: number,
+  nowMs: number,
+): DatedExperience | undefined {
+  return (
+    listRunningExperiences(journal, timeMs)[0] ??
+    listRunningExperiences(journal, nowMs).find(
+      ({ startMs }) => startMs - MAX_LEAD_TIME_MS <= timeMs && timeMs <= nowMs,
+    )
+  );
+}
+
+/**
+ * Returns the experiences that an entry at `timeMs` can join: `requestedId`, those running then or
+ * now, and those with an ingestion in the 24 hours before it.
+ */
+export function listDestinations(
+  journal: JournalSnapshot,
+  timeMs: number,
+  nowMs: number,
+  requestedId?: string,
+): DatedExperience[] {
+  const nearbyIds = [
+    ...listRunningIngestions(journal, timeMs),
+    ...listRunningIngestions(journal, nowMs),
+    ...listIngestionsBetween(journal, timeMs - DAY_MS, timeMs),
+  ].map(({ experienceId }) => experienceId);
+  const experienceIds = new Set(
+    requestedId === undefined ? nearbyIds : [requestedId, ...nearbyIds],
+  );
+  return [...experienceIds].flatMap((experienceId) => findExperience(journal, experienceId) ?? []);
+}

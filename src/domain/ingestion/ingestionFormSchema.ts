@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { parseDoseInput, type DoseInput } from '../dose/doseInput';
+import { unwrapParseResult } from '../dose/parseDose';
+import { ingestionSchema, type Ingestion } from '../schemas/ingestion';
+import { ROUTES, routeSchema } from '../schemas/route';
+import { MAX_FUTURE_INGESTION_MS } from '../time/durations';
+import { toIsoInstant } from '../time/localTime';
+import type { IngestionFormValues } from './ingestionForm';
+import { resolveTimeMs, type TimeSelection } from './timeSelection';
+
+interface ParseOptions {
+  ingestionId: string;
+  /** The stored time of an edited ingestion. If the instant is unchanged, so is its offset. */
+  storedTime?: string;
+  nowMs: number;
+  timeZone: string;
+  decimalSeparator: string;
+}
+
+function toStoredTime(time: TimeSelection, { storedTime, nowMs, timeZone }: ParseOptions): string {
+  const timeMs = resolveTimeMs(time, nowMs);
+  return storedTime !== undefined && Date.parse(storedTime) === timeMs
+    ? storedTime
+    : toIsoInstant(timeMs, timeZone);
+}
+
+export function createIngestionFormSchema(
+  options: ParseOptions,
+): z.ZodType<Ingestion, IngestionFormValues> {
+  const { ingestionId, nowMs, decimalSeparator } = options;
+  return ingestionSchema
+    .pick({ substanceRef: true, substanceName: true, isEstimate: true, note: true })
+    .extend({
+      route: routeSchema.nullable().pipe(z.enum(ROUTES, 'Choose a route')),
+      amount: z
+        .custom<DoseInput>()
+        .transform((input, context) =>
+          unwrapParseResult(parseDoseInput(input, decimalSeparator), context),
+        ),
+      isUnitChosen: z.boolean(),
+      time: z
+        .custom<TimeSelection>()
+        .refine(
+          (time) => resolveTimeMs(time, nowMs) <= nowMs + MAX_FUTURE_INGESTION_MS,
+          'Time can’t be more than 24 hours in the future',
+        ),
+    })
+    .transform(({ amount, isUnitChosen, time, note, ...fields }) => ({
+      id: ingestionId,
+      ...fields,
+      ...amount,
+      time: toStoredTime(time, options),
+      note: note.trim(),
+    }));
+}
+
+/**
+ * Returns the ingestion that an incomplete form describes, for totals and combination notices. An
+ * invalid dose counts as unknown, and a missing route as one without timeline data.
+ */
+export function previewIngestion(
+  { route, amount, isUnitChosen, time, ...fields }: IngestionFormValues,
+  options: ParseOptions,
+): Ingestion {
+  const result = parseDoseInput(amount, options.decimalSeparator);
+  return {
+    id: options.ingestionId,
+    ...fields,
+    ...('value' in result ? result.value : { dose: null, unit: amount.unit, customUnit: null }),
+    route: route ?? 'other',
+    time: toStoredTime(time, options),
+  };
+}

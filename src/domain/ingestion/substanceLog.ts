@@ -1,0 +1,82 @@
+import { toDatedIngestion, type DatedIngestion } from '../journal/datedRecords';
+import type { JournalSnapshot } from '../journal/snapshot';
+import type { Unit } from '../schemas/dose';
+import type { ExperienceDraft } from '../schemas/drafts';
+import type { Ingestion } from '../schemas/ingestion';
+import type { CustomUnit } from '../schemas/substancePreference';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
+import { getPreference } from '../substances/preferences';
+import { getSubstanceRef, type Substance } from '../substances/substance';
+
+/** How an ingestion names its substance. */
+export type SubstanceIdentity = Pick<Ingestion, 'substanceRef' | 'substanceName'>;
+
+/** What the journal holds about the substance of the ingestion being entered. */
+export interface SubstanceLog extends SubstanceIdentity {
+  substanceKey: SubstanceKey;
+  /** Undefined if its ID has left the reference. */
+  substance: Substance | undefined;
+  /** Newest first, without the ingestion being edited. */
+  ingestions: readonly DatedIngestion[];
+  customUnits: readonly CustomUnit[];
+  settingsUnit: Unit;
+}
+
+interface UnsavedChanges {
+  draft?: ExperienceDraft;
+  editedIngestionId?: string;
+}
+
+export function toSubstanceIdentity(substance: Substance): SubstanceIdentity {
+  return { substanceRef: getSubstanceRef(substance), substanceName: substance.name };
+}
+
+/** Also finds a substance that was logged before its ID left the reference. */
+export function findSubstanceIdentity(
+  { catalog, ingestions }: JournalSnapshot,
+  substanceKey: SubstanceKey,
+): SubstanceIdentity | undefined {
+  const substance = catalog.get(substanceKey);
+  return substance === undefined
+    ? ingestions.find((ingestion) => ingestion.substanceKey === substanceKey)?.record
+    : toSubstanceIdentity(substance);
+}
+
+function listSubstanceIngestions(
+  { ingestions, timeZone }: JournalSnapshot,
+  substanceKey: SubstanceKey,
+  draft: ExperienceDraft | undefined,
+): DatedIngestion[] {
+  const hasSubstance = (ingestion: DatedIngestion): boolean =>
+    ingestion.substanceKey === substanceKey;
+  const storedIngestions = ingestions.filter(hasSubstance);
+  if (draft === undefined) {
+    return storedIngestions;
+  }
+  const draftIds = new Set([...draft.ingestions.map(({ id }) => id), ...draft.removedIngestionIds]);
+  return draft.ingestions
+    .map((record) => toDatedIngestion(record, draft.id, timeZone))
+    .filter(hasSubstance)
+    .concat(storedIngestions.filter(({ record }) => !draftIds.has(record.id)))
+    .sort((first, second) => second.timeMs - first.timeMs);
+}
+
+export function createSubstanceLog(
+  journal: JournalSnapshot,
+  { substanceRef, substanceName }: SubstanceIdentity,
+  { draft, editedIngestionId }: UnsavedChanges = {},
+): SubstanceLog {
+  const substanceKey = toSubstanceKey(substanceRef);
+  const substance = journal.catalog.get(substanceKey);
+  return {
+    substanceRef,
+    substanceName: substance?.name ?? substanceName,
+    substanceKey,
+    substance,
+    ingestions: listSubstanceIngestions(journal, substanceKey, draft).filter(
+      ({ record }) => record.id !== editedIngestionId,
+    ),
+    customUnits: getPreference(journal.substancePreferences, substanceKey).customUnits,
+    settingsUnit: journal.settings.defaultUnit,
+  };
+}

@@ -1,0 +1,60 @@
+import { createExperience } from '../domain/journal/experienceDraft';
+import { findExperience } from '../domain/journal/snapshot';
+import type { Ingestion } from '../domain/schemas/ingestion';
+import { UserFacingError } from '../domain/userFacingError';
+import { updateExperience } from './experienceActions';
+import type { Store } from './store';
+
+/** Stores `ingestion` in a new, untitled experience, and returns the ID of that experience. */
+export async function startExperience(store: Store, ingestion: Ingestion): Promise<string> {
+  const experience = createExperience(store.createId(), store.createTimestamp());
+  await store.commit(() => ({
+    savedRecords: { experiences: [{ ...experience, ingestions: [ingestion] }] },
+  }));
+  return experience.id;
+}
+
+export function addIngestion(
+  store: Store,
+  experienceId: string,
+  ingestion: Ingestion,
+): Promise<void> {
+  return updateExperience(store, experienceId, ({ ingestions }) => ({
+    ingestions: [...ingestions, ingestion],
+  }));
+}
+
+export function updateIngestion(
+  store: Store,
+  experienceId: string,
+  ingestion: Ingestion,
+): Promise<void> {
+  return updateExperience(store, experienceId, ({ ingestions }) => {
+    if (!ingestions.some(({ id }) => id === ingestion.id)) {
+      throw new UserFacingError('This ingestion has been deleted.');
+    }
+    return {
+      ingestions: ingestions.map((stored) => (stored.id === ingestion.id ? ingestion : stored)),
+    };
+  });
+}
+
+/** Deleting the last ingestion deletes its experience. One that is already gone is left alone. */
+export function deleteIngestion(
+  store: Store,
+  experienceId: string,
+  ingestionId: string,
+): Promise<void> {
+  return store.commit((journal) => {
+    const experience = findExperience(journal, experienceId)?.record;
+    if (experience === undefined) {
+      return {};
+    }
+    const ingestions = experience.ingestions.filter(({ id }) => id !== ingestionId);
+    if (ingestions.length === 0) {
+      return { deletedIds: { experiences: [experienceId] } };
+    }
+    const updatedAt = store.createTimestamp();
+    return { savedRecords: { experiences: [{ ...experience, ingestions, updatedAt }] } };
+  });
+}
