@@ -28,3 +28,8 @@ export async function readStoredJournal(services) {
   const store = await openStore(services);
   return toJournal(store.getState().journal);
 }
+
+/** Returns every stored key with its value. */
+export async function dumpStorage(storage) {
+  return storage.getMany(await storage.getAllKeys());
+}

@@ -1,0 +1,83 @@
+import { failWrites } from '../../dev/services/fakeStorage';
+import { buildExperience, buildTimedNote } from '../../test/builders';
+import { dumpStorage, openTestStore, readStoredJournal } from '../../test/storeServices';
+import { toDraft } from '../domain/journal/experienceDraft';
+import { REFERENCE } from '../domain/substances/reference';
+import { saveDraft } from './draftActions';
+import { saveExperience, updateExperience } from './experienceActions';
+
+test('publishes nothing when the write fails', async () => {
+  const { store, services } = await openTestStore();
+  services.storage.setInterceptor(failWrites);
+  await expect(saveExperience(store, toDraft(buildExperience()))).rejects.toThrow(
+    'Injected failure',
+  );
+  expect(store.getState().journal.experiences).toEqual([]);
+});
+
+test('reads the clock again on a save', async () => {
+  const { store, services } = await openTestStore();
+  services.clock.advanceTime(30_000);
+  await saveExperience(store, toDraft(buildExperience()));
+  expect(store.getState().nowMs).toBe(Date.parse('2027-01-08T21:41:30+01:00'));
+});
+
+test('keeps all of several overlapping saves', async () => {
+  const { store, services } = await openTestStore();
+  await Promise.all(
+    ['a', 'b', 'c'].map((id) => saveExperience(store, toDraft(buildExperience({ id })))),
+  );
+  const { experiences } = await readStoredJournal(services);
+  expect(experiences.map(({ id }) => id).sort()).toEqual(['a', 'b', 'c']);
+});
+
+test('keeps all of several overlapping updates to one experience', async () => {
+  const { store, services } = await openTestStore({ experiences: [buildExperience({ id: 'e1' })] });
+  const addNote = (text) =>
+    updateExperience(store, 'e1', ({ timedNotes }) => ({
+      timedNotes: [...timedNotes, buildTimedNote({ text })],
+    }));
+  await Promise.all([addNote('first'), addNote('second')]);
+  const { experiences } = await readStoredJournal(services);
+  expect(experiences[0].timedNotes.map(({ text }) => text)).toEqual(['first', 'second']);
+});
+
+test('gives the first ten substances different colors', async () => {
+  const { store } = await openTestStore();
+  for (const substance of REFERENCE.substances.slice(0, 10)) {
+    await saveExperience(store, toDraft(buildExperience({ ingestions: [{ substance }] })));
+  }
+  expect(
+    new Set(store.getState().journal.substancePreferences.map(({ color }) => color)).size,
+  ).toBe(10);
+});
+
+test('dates the journal again after a zone change', async () => {
+  const { store, services } = await openTestStore({ experiences: [buildExperience()] });
+  services.clock.setTimeZone('Asia/Tokyo');
+  store.refreshDeviceState();
+  expect(store.getState().journal.experiences[0].startDate).toBe('2027-01-09');
+});
+
+describe('deleteAllData', () => {
+  test('leaves the storage of a first launch', async () => {
+    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
+    await saveDraft(store, toDraft(buildExperience()));
+    await store.deleteAllData();
+    expect(Object.values(await dumpStorage(services.storage))).toEqual([
+      '1',
+      '[]',
+      '[]',
+      '[]',
+      '[]',
+    ]);
+  });
+
+  test('writes 6 MB more filler than the journal held', async () => {
+    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
+    const setMany = jest.spyOn(services.storage, 'setMany');
+    await store.deleteAllData();
+    const values = setMany.mock.calls.flatMap(([entries]) => Object.values(entries));
+    expect(values.filter((value) => value.length === 1_000_000)).toHaveLength(7);
+  });
+});

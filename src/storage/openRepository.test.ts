@@ -1,0 +1,142 @@
+import { seedStorage } from '../../dev/seedStorage';
+import { createFakeStorage, failReads } from '../../dev/services/fakeStorage';
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildJournal,
+  buildMoodEntry,
+} from '../../test/builders';
+import { dumpStorage } from '../../test/storeServices';
+import { DEFAULT_SETTINGS } from '../domain/journal/journal';
+import { openRepository } from './repository';
+import { NewerSchemaVersionError } from './schemaVersion';
+
+const JOURNAL = buildJournal({
+  experiences: [buildExperience({ id: 'e1' }), buildExperience({ id: 'e2' })],
+  moodEntries: [buildMoodEntry({ id: 'm1' })],
+  customSubstances: [buildCustomSubstance({ id: 'c1' })],
+  substancePreferences: [{ id: 'reference:caffeine', color: 'teal', customUnits: [] }],
+});
+
+const APP_LOCK = {
+  saltHex: '00',
+  pinHashHex: 'ff',
+  timeoutMs: 0,
+  failedAttemptCount: 0,
+  lastFailedAttemptMs: null,
+};
+
+/** Returns storage that holds JOURNAL and APP_LOCK, with `entries` written over them. */
+async function createStorage(entries = {}) {
+  const storage = createFakeStorage();
+  await seedStorage(storage, JOURNAL);
+  const { repository } = await openRepository(storage);
+  await repository.writeAppLock(APP_LOCK);
+  await storage.setMany(entries);
+  return storage;
+}
+
+async function readData(entries) {
+  const { storedData } = await openRepository(await createStorage(entries));
+  return storedData;
+}
+
+test('writes the schema version and empty indexes on first launch', async () => {
+  const storage = createFakeStorage();
+  await openRepository(storage);
+  expect(await dumpStorage(storage)).toEqual({
+    schemaVersion: '1',
+    'index:experiences': '[]',
+    'index:moodEntries': '[]',
+    'index:customSubstances': '[]',
+    'index:substancePreferences': '[]',
+  });
+});
+
+test('reads what was written', async () => {
+  expect(await readData({})).toEqual({
+    journal: JOURNAL,
+    appLock: APP_LOCK,
+    drafts: [],
+    unreadableKeys: [],
+  });
+});
+
+test('rejects when a read fails', async () => {
+  const storage = await createStorage();
+  storage.setInterceptor(failReads);
+  await expect(openRepository(storage)).rejects.toThrow('Injected failure');
+});
+
+test('rejects data of a newer version without changing it', async () => {
+  const storage = await createStorage({ schemaVersion: '2', 'index:experiences': '[]' });
+  const dumpBefore = await dumpStorage(storage);
+  await expect(openRepository(storage)).rejects.toThrow(NewerSchemaVersionError);
+  expect(await dumpStorage(storage)).toEqual(dumpBefore);
+});
+
+test.each(['experiences:unlisted', 'filler:0'])('removes the leftover key %s', async (key) => {
+  const storage = await createStorage({ [key]: '{}' });
+  await openRepository(storage);
+  expect(await storage.getAllKeys()).not.toContain(key);
+});
+
+describe.each([
+  ['experiences', 'e1'],
+  ['moodEntries', 'm1'],
+  ['customSubstances', 'c1'],
+  ['substancePreferences', 'reference:caffeine'],
+])('%s', (collectionName, id) => {
+  const recordKey = `${collectionName}:${id}`;
+
+  test('rebuilds a corrupt index', async () => {
+    expect((await readData({ [`index:${collectionName}`]: '["trunc' })).journal).toEqual(JOURNAL);
+  });
+
+  test('rebuilds a missing index', async () => {
+    const storage = await createStorage();
+    await storage.removeMany([`index:${collectionName}`]);
+    expect((await openRepository(storage)).storedData.journal).toEqual(JOURNAL);
+  });
+
+  test.each(['{"id":', '{"id":1}', 'null'])(
+    'skips and counts a record stored as %s',
+    async (value) => {
+      expect(await readData({ [recordKey]: value })).toMatchObject({
+        journal: { ...JOURNAL, [collectionName]: JOURNAL[collectionName].slice(1) },
+        unreadableKeys: [recordKey],
+      });
+    },
+  );
+});
+
+test('a corrupt record keeps its value and index entry through a later save', async () => {
+  const storage = await createStorage({ 'experiences:e1': 'corrupt' });
+  const { repository } = await openRepository(storage);
+  await repository.writeChange({ savedRecords: { experiences: [buildExperience({ id: 'e3' })] } });
+  expect(await dumpStorage(storage)).toMatchObject({
+    'experiences:e1': 'corrupt',
+    'index:experiences': '["e1","e2","e3"]',
+  });
+});
+
+test('corrupt settings fall back to the defaults and leave the records intact', async () => {
+  expect((await readData({ settings: 'corrupt' })).journal).toEqual({
+    ...JOURNAL,
+    settings: DEFAULT_SETTINGS,
+  });
+});
+
+test.each(['drafts', 'schemaVersion', 'appLock'])(
+  'a corrupt %s value leaves the journal intact',
+  async (key) => {
+    expect((await readData({ [key]: 'corrupt' })).journal).toEqual(JOURNAL);
+  },
+);
+
+test.each(['settings', 'appLock', 'appLockCopy'])(
+  'a corrupt %s value does not disable the lock',
+  async (key) => {
+    expect((await readData({ [key]: 'corrupt' })).appLock).toEqual(APP_LOCK);
+  },
+);
