@@ -1,3 +1,4 @@
+import type { InteractionGroup } from './schemas/interactionGroup';
 import { createSubstanceProfile, type InteractionProfile } from './substances/interactionProfile';
 import { REFERENCE } from './substances/reference';
 import { getSubstanceKey, type Substance } from './substances/substance';
@@ -6,18 +7,32 @@ import { getSubstanceKey, type Substance } from './substances/substance';
 export const SEVERITIES = ['dangerous', 'unsafe', 'uncertain'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
-/** Two members of one of these groups are at least `unsafe`. The first that they share is named. */
-const CLASS_RULE_GROUPS = ['opioid', 'sedative', 'serotonergic'] as const;
-type ClassRuleGroup = (typeof CLASS_RULE_GROUPS)[number];
+interface ClassRule {
+  groups: readonly [InteractionGroup, InteractionGroup];
+  fact: string;
+}
 
-const CLASS_FACTS: Record<ClassRuleGroup, string> = {
-  opioid: 'Both are opioids. Their effects add up, and can slow or stop breathing.',
-  sedative:
-    'Both depress the central nervous system. Their effects add up, and can cause ' +
-    'unconsciousness and slowed breathing.',
-  serotonergic:
-    'Both raise serotonin levels. Together they can cause serotonin syndrome, which can be fatal.',
-};
+/** A pair with one substance in each of `groups` is at least `unsafe`. The first match is named. */
+const CLASS_RULES: readonly ClassRule[] = [
+  {
+    groups: ['opioid', 'opioid'],
+    fact: 'Both are opioids. Their effects add up, and can slow or stop breathing.',
+  },
+  {
+    groups: ['sedative', 'sedative'],
+    fact:
+      'Both depress the central nervous system. Their effects add up, and can cause ' +
+      'unconsciousness and slowed breathing.',
+  },
+  {
+    groups: ['serotonergic', 'serotonergic'],
+    fact: 'Both raise serotonin levels. Together they can cause serotonin syndrome, which can be fatal.',
+  },
+  {
+    groups: ['maoi', 'stimulant'],
+    fact: 'An MAOI can intensify a stimulant. Together they can cause very high blood pressure.',
+  },
+];
 
 interface DatasetInteraction {
   source: 'dataset';
@@ -29,13 +44,17 @@ interface DatasetInteraction {
 }
 
 /** The app's own rule, which must not be credited to the dataset. */
-interface ClassInteraction {
+interface ClassInteraction extends ClassRule {
   source: 'class';
   severity: 'unsafe';
-  sharedGroup: ClassRuleGroup;
 }
 
 export type Interaction = DatasetInteraction | ClassInteraction;
+
+/** Orders the more severe interaction first. */
+export function compareSeverity(first: Interaction, second: Interaction): number {
+  return SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity);
+}
 
 function findListing(
   owner: InteractionProfile,
@@ -55,10 +74,12 @@ function findClassInteraction(
   first: InteractionProfile,
   second: InteractionProfile,
 ): ClassInteraction | null {
-  const sharedGroup = CLASS_RULE_GROUPS.find(
-    (group) => first.groups.includes(group) && second.groups.includes(group),
+  const rule = CLASS_RULES.find(
+    ({ groups: [group, otherGroup] }) =>
+      (first.groups.includes(group) && second.groups.includes(otherGroup)) ||
+      (second.groups.includes(group) && first.groups.includes(otherGroup)),
   );
-  return sharedGroup === undefined ? null : { source: 'class', severity: 'unsafe', sharedGroup };
+  return rule === undefined ? null : { source: 'class', severity: 'unsafe', ...rule };
 }
 
 export function findProfileInteraction(
@@ -95,7 +116,7 @@ export function findInteraction(
 /** Returns the text of a notice, which credits the dataset only for what its lists say. */
 export function describeInteraction(interaction: Interaction): string {
   if (interaction.source === 'class') {
-    return CLASS_FACTS[interaction.sharedGroup];
+    return interaction.fact;
   }
   const { listedBy, listedAs, severity } = interaction;
   return `${REFERENCE.attribution.sourceName} lists ${listedBy} with ${listedAs} as ${severity}.`;

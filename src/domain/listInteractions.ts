@@ -1,13 +1,15 @@
 import {
+  compareSeverity,
   findInteraction,
   findProfileInteraction,
-  SEVERITIES,
   type Interaction,
 } from './interactions';
 import { INTERACTION_GROUPS } from './schemas/interactionGroup';
 import type { SubstanceCatalog } from './substances/catalog';
+import { foldText } from './substances/foldText';
 import { INTERACTION_GROUP_LABELS } from './substances/groups';
 import { createGroupProfile, createSubstanceProfile } from './substances/interactionProfile';
+import { searchSubstances } from './substances/search';
 import { sortByName } from './substances/sortByName';
 import { isReferenceSubstance, type Substance } from './substances/substance';
 
@@ -38,10 +40,6 @@ function listSubstanceItems(
   });
 }
 
-function getSeverityRank({ interaction }: InteractionListItem): number {
-  return SEVERITIES.indexOf(interaction.severity);
-}
-
 function getRelevanceRank({ name, substance, interaction }: InteractionListItem): number {
   if (substance !== null && !isReferenceSubstance(substance)) {
     return 0;
@@ -61,7 +59,22 @@ export function listInteractions(
 ): InteractionListItem[] {
   return sortByName([...listGroupItems(substance), ...listSubstanceItems(substance, catalog)]).sort(
     (first, second) =>
-      getSeverityRank(first) - getSeverityRank(second) ||
+      compareSeverity(first.interaction, second.interaction) ||
       getRelevanceRank(first) - getRelevanceRank(second),
+  );
+}
+
+/** Returns the items that match `query`, by name or by a substance's alias, in their given order. */
+export function searchInteractions(
+  items: readonly InteractionListItem[],
+  catalog: SubstanceCatalog,
+  query: string,
+): InteractionListItem[] {
+  const foldedQuery = foldText(query);
+  const matchingSubstances = new Set(
+    searchSubstances(catalog, query).matches.map(({ substance }) => substance),
+  );
+  return items.filter(({ name, substance }) =>
+    substance === null ? foldText(name).includes(foldedQuery) : matchingSubstances.has(substance),
   );
 }

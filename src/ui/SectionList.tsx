@@ -1,9 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CardListItem } from './Card';
-import { SectionTitle } from './Section';
+import { StyleSheet } from 'react-native';
+import { SectionListItem } from './SectionListItem';
 import { SPACING } from './theme/tokens';
 
 interface SectionListProps<Item> {
@@ -29,21 +28,11 @@ export function SectionList<Item>({
   useScrollToTop(listRef);
 
   const renderItem = useCallback<ListRenderItem<Item>>(
-    ({ item, index }) => {
-      const title = getSectionTitle(item);
-      const isOutsideSection = (neighbor: Item | undefined): boolean =>
-        neighbor === undefined || getSectionTitle(neighbor) !== title;
-      const isFirst = isOutsideSection(items[index - 1]);
-      const isLast = isOutsideSection(items[index + 1]);
-      return (
-        <View style={isLast && styles.lastRow}>
-          {isFirst && <SectionTitle title={title} />}
-          <CardListItem isFirst={isFirst} isLast={isLast}>
-            {renderRow(item)}
-          </CardListItem>
-        </View>
-      );
-    },
+    ({ item, index }) => (
+      <SectionListItem items={items} item={item} index={index} getSectionTitle={getSectionTitle}>
+        {renderRow(item)}
+      </SectionListItem>
+    ),
     [items, getSectionTitle, renderRow],
   );
 
@@ -67,5 +56,4 @@ export function SectionList<Item>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  lastRow: { paddingBottom: SPACING.md },
 });

@@ -1,7 +1,7 @@
 import { toGroupId, type InteractionGroup } from '../schemas/interactionGroup';
 import type { InteractionLists } from '../schemas/reference';
 import { expandGroups, INTERACTION_GROUP_LABELS } from './groups';
-import { REFERENCE } from './reference';
+import { findParent, REFERENCE } from './reference';
 import { isReferenceSubstance, type Substance } from './substance';
 
 /** A substance or a group, as the dataset names it. */
@@ -18,10 +18,6 @@ export interface InteractionProfile {
   /** The substance itself, then its groups. */
   subjects: readonly DatasetSubject[];
 }
-
-const SUBSTANCES_BY_ID = new Map(
-  REFERENCE.substances.map((substance) => [substance.id, substance]),
-);
 
 export function createGroupProfile(ownGroups: readonly InteractionGroup[]): InteractionProfile {
   const groups = expandGroups(ownGroups);
@@ -40,8 +36,7 @@ export function createSubstanceProfile(substance: Substance): InteractionProfile
     return createGroupProfile(substance.group ? [substance.group] : []);
   }
   // The dataset's lists say nothing of a variant, so a notice quotes them under the parent's name.
-  const parent = substance.parentId === null ? undefined : SUBSTANCES_BY_ID.get(substance.parentId);
-  const { id, name } = parent ?? substance;
+  const { id, name } = findParent(substance) ?? substance;
   const { groups, subjects } = createGroupProfile(substance.groups);
   return { groups, subjects: [{ id, name, lists: substance.interactions }, ...subjects] };
 }

@@ -2,6 +2,7 @@ import type { CustomSubstance } from '../schemas/customSubstance';
 import type { ReferenceSubstance, RouteInfo } from '../schemas/reference';
 import type { Route } from '../schemas/route';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
+import { SUBSTANCE_GROUP_LABELS } from './groups';
 
 export type Substance = ReferenceSubstance | CustomSubstance;
 
@@ -26,4 +27,12 @@ export function findRouteInfo(
   return isReferenceSubstance(substance)
     ? substance.routes.find((routeInfo) => routeInfo.route === route)
     : undefined;
+}
+
+/** Returns text such as `Entactogen, Stimulant` or `Custom, SSRI`, or null if there is no class. */
+export function getClassLabel(substance: Substance): string | null {
+  if (isReferenceSubstance(substance)) {
+    return substance.className === null ? null : substance.classNames.join(', ');
+  }
+  return substance.group === null ? 'Custom' : `Custom, ${SUBSTANCE_GROUP_LABELS[substance.group]}`;
 }

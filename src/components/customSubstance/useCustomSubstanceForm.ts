@@ -1,0 +1,32 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { CustomSubstance } from '../../domain/schemas/customSubstance';
+import {
+  createFormSchema,
+  toFormValues,
+  type CustomSubstanceFormValues,
+  type CustomSubstanceInput,
+} from '../../domain/substances/customSubstanceForm';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+
+export type CustomSubstanceForm = UseFormReturn<
+  CustomSubstanceFormValues,
+  unknown,
+  CustomSubstanceInput
+>;
+
+/** `initialValues` is a stored substance, or the fields that are known of a new one. */
+export function useCustomSubstanceForm(
+  initialValues: Partial<CustomSubstance>,
+): CustomSubstanceForm {
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const defaultUnit = useStoreState((state) => state.journal.settings.defaultUnit);
+  return useForm({
+    resolver: zodResolver(createFormSchema(catalog, formatter.decimalSeparator, initialValues.id)),
+    defaultValues: toFormValues(
+      { name: '', defaultUnit, group: null, totalDuration: null, ...initialValues },
+      formatter,
+    ),
+  });
+}

@@ -1,0 +1,59 @@
+import { useMemo, type ReactNode } from 'react';
+import { SEVERITIES } from '../../domain/interactions';
+import { listInteractions, type InteractionListItem } from '../../domain/listInteractions';
+import type { Substance } from '../../domain/substances/substance';
+import { useStoreState } from '../../state/StoreContext';
+import { CardList } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow, RowContent } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { useOpenSheet } from '../../ui/sheet/sheetContexts';
+import { IncompleteListFootnote } from '../combinations/IncompleteListFootnote';
+import { SEVERITY_STYLES } from '../combinations/severityStyles';
+import { InteractionsSheet } from './InteractionsSheet';
+
+const PREVIEW_NAME_COUNT = 4;
+
+function formatPreview(items: readonly InteractionListItem[]): string {
+  const names = items.slice(0, PREVIEW_NAME_COUNT).map(({ name }) => name);
+  const remainingCount = items.length - names.length;
+  return names.join(', ') + (remainingCount > 0 ? ` and ${remainingCount} more` : '');
+}
+
+/** One row for each severity, which opens the full list. */
+export function InteractionsCard({ substance }: { substance: Substance }): ReactNode {
+  const openSheet = useOpenSheet();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const items = useMemo(() => listInteractions(substance, catalog), [substance, catalog]);
+  return (
+    <Section title="Combinations">
+      <CardList>
+        {items.length === 0 && <RowContent label="None listed" />}
+        {SEVERITIES.map((severity) => {
+          const { label, icon, tone } = SEVERITY_STYLES[severity];
+          const severityItems = items.filter((item) => item.interaction.severity === severity);
+          return (
+            severityItems.length > 0 && (
+              <ListRow
+                key={severity}
+                leading={<IconTile icon={icon} tone={tone} size={36} />}
+                label={label}
+                description={formatPreview(severityItems)}
+                onPress={() =>
+                  openSheet(
+                    <InteractionsSheet
+                      substanceName={substance.name}
+                      items={items}
+                      initialSeverity={severity}
+                    />,
+                  )
+                }
+              />
+            )
+          );
+        })}
+      </CardList>
+      <IncompleteListFootnote />
+    </Section>
+  );
+}

@@ -1,0 +1,104 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { getClassLabel, isReferenceSubstance } from '../../domain/substances/substance';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { ColorBadge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { useSubstanceColors } from '../useSubstanceColors';
+
+/** A longer name gets a smaller title, so that no word breaks on a narrow phone. */
+const MAX_LARGE_TITLE_LENGTH = 15;
+
+interface UsageSummaryProps {
+  lastTimeMs: number;
+  count: number;
+  onPress?: () => void;
+}
+
+function UsageSummary({ lastTimeMs, count, onPress }: UsageSummaryProps): ReactNode {
+  const formatter = useFormatter();
+  const nowMs = useStoreState((state) => state.nowMs);
+  const timeText =
+    lastTimeMs > nowMs ? 'Upcoming' : `Last logged ${formatter.formatTimeAgo(lastTimeMs, nowMs)}`;
+  const summary = (
+    <Text variant="footnote" color={onPress === undefined ? 'secondaryText' : 'accent'}>
+      {`${timeText} · ${formatter.formatCount(count, 'time')}`}
+    </Text>
+  );
+  if (onPress === undefined) {
+    return summary;
+  }
+  return (
+    <Touchable accessibilityHint="Opens your history" onPress={onPress} style={styles.link}>
+      {summary}
+      <Icon icon={ChevronRight} size={14} />
+    </Touchable>
+  );
+}
+
+interface ReferenceHeaderProps {
+  substanceKey: SubstanceKey;
+  onOpenHistory?: () => void;
+}
+
+export function ReferenceHeader({ substanceKey, onOpenHistory }: ReferenceHeaderProps): ReactNode {
+  const getSubstanceColor = useSubstanceColors();
+  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
+  const allIngestions = useStoreState((state) => state.journal.ingestions);
+  const ingestions = useMemo(
+    () => allIngestions.filter((ingestion) => ingestion.substanceKey === substanceKey),
+    [allIngestions, substanceKey],
+  );
+
+  const [lastIngestion] = ingestions;
+  const name = substance?.name ?? lastIngestion?.record.substanceName ?? 'Removed substance';
+  const classLabel = substance === undefined ? null : getClassLabel(substance);
+  const aliases = isReferenceSubstance(substance) ? substance.aliases : [];
+  return (
+    <Column gap="sm">
+      <Text
+        role="heading"
+        variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {name}
+      </Text>
+      <Row gap="sm" canWrap>
+        {classLabel !== null && (
+          <ColorBadge label={classLabel} color={getSubstanceColor(substanceKey)} />
+        )}
+        {lastIngestion !== undefined && (
+          <UsageSummary
+            lastTimeMs={lastIngestion.timeMs}
+            count={ingestions.length}
+            onPress={onOpenHistory}
+          />
+        )}
+      </Row>
+      {aliases.length > 0 && (
+        <Text variant="footnote" color="secondaryText">
+          Also known as {aliases.join(', ')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the touch target from making the line taller than its text.
+  link: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xxs,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.md,
+    marginVertical: -SPACING.md,
+  },
+});

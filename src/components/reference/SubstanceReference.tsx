@@ -1,0 +1,94 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { CustomSubstance } from '../../domain/schemas/customSubstance';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { formatDurationRange } from '../../domain/substances/durationRows';
+import { findParent, REFERENCE } from '../../domain/substances/reference';
+import { getSubstanceKey, isReferenceSubstance } from '../../domain/substances/substance';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { RowContent } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { Footnote, Section } from '../../ui/Section';
+import { InteractionsCard } from './InteractionsCard';
+import { MessageCard } from './MessageCard';
+import { ReferenceHeader } from './ReferenceHeader';
+import { RouteFigures } from './RouteFigures';
+
+function CustomFigures({ substance }: { substance: CustomSubstance }): ReactNode {
+  const formatter = useFormatter();
+  const { defaultUnit, totalDuration } = substance;
+  return (
+    <Section title="Your own figures">
+      <CardList>
+        <RowContent label="Default unit" value={defaultUnit} />
+        <RowContent
+          label="Total duration"
+          value={totalDuration === null ? 'Not set' : formatDurationRange(totalDuration, formatter)}
+        />
+      </CardList>
+    </Section>
+  );
+}
+
+interface SubstanceReferenceProps extends PropsWithChildren {
+  substanceKey: SubstanceKey;
+  /** The links appear only with their handlers, which a sheet has no navigator for. */
+  onOpenHistory?: () => void;
+  onOpenSubstance?: (substanceKey: SubstanceKey) => void;
+}
+
+/** The body of a `Screen` or a `SheetPage`. `children` are shown above the attribution. */
+export function SubstanceReference({
+  substanceKey,
+  onOpenHistory,
+  onOpenSubstance,
+  children,
+}: SubstanceReferenceProps): ReactNode {
+  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
+  const header = <ReferenceHeader substanceKey={substanceKey} onOpenHistory={onOpenHistory} />;
+  if (substance === undefined) {
+    return (
+      <>
+        {header}
+        <MessageCard
+          title="No longer listed"
+          message="This substance is not in the reference or among your custom substances. It has no figures and gets no combination notices."
+        />
+      </>
+    );
+  }
+
+  const parent = isReferenceSubstance(substance) ? findParent(substance) : undefined;
+  const { authors, licenseName } = REFERENCE.attribution;
+  return (
+    <>
+      {header}
+      <Notice message="Community reference, not medical advice. Talk to a healthcare professional." />
+      {isReferenceSubstance(substance) ? (
+        <RouteFigures key={substanceKey} substance={substance} />
+      ) : (
+        <CustomFigures substance={substance} />
+      )}
+      {parent !== undefined && (
+        <MessageCard
+          title={`Related to ${parent.name}`}
+          message={`The class and combinations are those of ${parent.name}. Its doses and durations do not apply to this entry.`}
+        >
+          {onOpenSubstance !== undefined && (
+            <Button
+              variant="secondary"
+              label={`Open ${parent.name}`}
+              onPress={() => onOpenSubstance(getSubstanceKey(parent))}
+            />
+          )}
+        </MessageCard>
+      )}
+      <InteractionsCard substance={substance} />
+      {children}
+      <Footnote>
+        Data from {authors}, {licenseName}. Adapted for this app and not medically reviewed.
+      </Footnote>
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { compareSeverity, type Interaction } from '../interactions';
+import { toDatedIngestion, type DatedIngestion } from '../journal/datedRecords';
+import { groupBySubstance } from '../journal/groupBySubstance';
+import type { JournalSnapshot } from '../journal/snapshot';
+import type { ExperienceDraft } from '../schemas/drafts';
+import type { Ingestion } from '../schemas/ingestion';
+import { listOverlapCandidates } from '../timeline/running';
+import { findCombination, getExtendedEndMs, type Combination } from './findCombination';
+
+const UNSAVED_EXPERIENCE_ID = 'unsaved';
+
+type DraftIngestions = Pick<ExperienceDraft, 'ingestions' | 'removedIngestionIds'>;
+
+export interface CombinationNotice extends Combination {
+  interaction: Interaction;
+}
+
+interface CombinationReport {
+  /** One for each pair of substances, most severe first. */
+  notices: CombinationNotice[];
+  /** Whether any two substances overlap, with or without a notice. */
+  hasOverlap: boolean;
+}
+
+/** Returns `subjects` and all that is near them in time, newest first, as it would be once saved. */
+function listCandidates(
+  journal: JournalSnapshot,
+  subjects: readonly DatedIngestion[],
+  draft: DraftIngestions,
+): DatedIngestion[] {
+  const storedIngestions = listOverlapCandidates(
+    journal,
+    Math.min(...subjects.map(({ timeMs }) => timeMs)),
+    Math.max(...subjects.map((subject) => getExtendedEndMs(subject, journal.catalog))),
+  );
+  const draftIngestions = draft.ingestions.map((record) =>
+    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, journal.timeZone),
+  );
+  const candidatesById = new Map(
+    [...storedIngestions, ...draftIngestions, ...subjects].map((item) => [item.record.id, item]),
+  );
+  draft.removedIngestionIds.forEach((id) => candidatesById.delete(id));
+  return [...candidatesById.values()].sort((first, second) => second.timeMs - first.timeMs);
+}
+
+/**
+ * Checks `ingestions` against each other, `draft` and the whole journal. Of the records with one
+ * ID, that in `ingestions` replaces that in `draft`, which replaces the stored one.
+ */
+export function checkCombinations(
+  journal: JournalSnapshot,
+  ingestions: readonly Ingestion[],
+  draft: DraftIngestions = { ingestions: [], removedIngestionIds: [] },
+): CombinationReport {
+  const { catalog, timeZone } = journal;
+  const subjects = ingestions.map((record) =>
+    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, timeZone),
+  );
+  const otherGroups = groupBySubstance(listCandidates(journal, subjects, draft), catalog);
+
+  const combinations = new Map<string, Combination>();
+  for (const group of groupBySubstance(subjects, catalog)) {
+    for (const otherGroup of otherGroups) {
+      const combination = findCombination(group, otherGroup, catalog);
+      if (combination !== null && !combinations.has(combination.pairKey)) {
+        combinations.set(combination.pairKey, combination);
+      }
+    }
+  }
+  return {
+    notices: [...combinations.values()]
+      .filter((combination): combination is CombinationNotice => combination.interaction !== null)
+      .sort((first, second) => compareSeverity(first.interaction, second.interaction)),
+    hasOverlap: combinations.size > 0,
+  };
+}

@@ -1,0 +1,27 @@
+import { toSubstanceKey } from '../schemas/substanceRef';
+import type { SubstanceCatalog } from './catalog';
+import { foldLetters } from './foldText';
+import { isReferenceSubstance } from './substance';
+
+/**
+ * Returns the message for a `name` that another substance has, or null. `id` is that of the custom
+ * substance being edited, which keeps its name even if a later reference adds the same one.
+ */
+export function describeNameConflict(
+  catalog: SubstanceCatalog,
+  { id, name }: { id?: string; name: string },
+): string | null {
+  const foldedName = foldLetters(name.trim());
+  const editedSubstance =
+    id === undefined ? undefined : catalog.get(toSubstanceKey({ kind: 'custom', id }));
+  if (editedSubstance !== undefined && foldLetters(editedSubstance.name) === foldedName) {
+    return null;
+  }
+  const owner = [...catalog.values()].find((other) => foldLetters(other.name) === foldedName);
+  if (owner === undefined) {
+    return null;
+  }
+  return isReferenceSubstance(owner)
+    ? `“${owner.name}” is already in the reference`
+    : `You already have a substance named “${owner.name}”`;
+}

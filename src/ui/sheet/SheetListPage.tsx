@@ -1,0 +1,68 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../layout';
+import { SectionListItem } from '../SectionListItem';
+import { SPACING } from '../theme/tokens';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+
+/** Enough rows to fill a tall phone. */
+const INITIAL_ROW_COUNT = 14;
+const RENDERED_VIEWPORT_COUNT = 7;
+
+interface SheetListPageProps<Item> extends SheetHeaderProps {
+  /** Stays above the list. */
+  toolbar: ReactNode;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  getSectionTitle?: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  listFooter?: ReactElement;
+}
+
+/** The content of a full-height `Sheet`, with a virtualized list as its body. */
+export function SheetListPage<Item>({
+  toolbar,
+  items,
+  getKey,
+  getSectionTitle,
+  renderRow,
+  listFooter,
+  ...header
+}: SheetListPageProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Column isFlexible>
+      <SheetHeader {...header} />
+      <Column gap="md" style={styles.toolbar}>
+        {toolbar}
+      </Column>
+      <BottomSheetFlatList<Item>
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <SectionListItem
+            items={items}
+            item={item}
+            index={index}
+            getSectionTitle={getSectionTitle}
+          >
+            {renderRow(item)}
+          </SectionListItem>
+        )}
+        ListFooterComponent={listFooter}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDERED_VIEWPORT_COUNT}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.lg }]}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  list: { paddingHorizontal: SPACING.lg },
+});
