@@ -24,11 +24,11 @@ const MICROGRAMS_BY_UNIT = new Map<Unit, number>([
   ['µg', 1],
 ]);
 
-/** Converts masses to the unit of the bands, or else to the largest mass unit among `amounts`. */
-function convertMasses(amounts: Amount[], routeInfo: RouteInfo | undefined): Amount[] {
+/** Converts masses to `preferredUnit`, or else to the largest mass unit among `amounts`. */
+function convertMasses(amounts: Amount[], preferredUnit: string | undefined): Amount[] {
   const massUnits = [...MICROGRAMS_BY_UNIT];
   const target =
-    massUnits.find(([unit]) => unit === routeInfo?.doseUnit) ??
+    massUnits.find(([unit]) => unit === preferredUnit) ??
     massUnits.find(([unit]) => amounts.some((amount) => amount.unit === unit));
   if (target === undefined) {
     return amounts;
@@ -66,7 +66,9 @@ export function sumDoses(parts: readonly DosePart[], substance: Substance | unde
   const knownAmounts = parts.flatMap(({ dose, unit }) => (dose === null ? [] : [{ dose, unit }]));
   // With a dose basis, mg measures the ingredient and g the material, so the two do not convert.
   const hasDoseBasis = isReferenceSubstance(substance) && substance.doseBasis !== null;
-  const amounts = sumByUnit(hasDoseBasis ? knownAmounts : convertMasses(knownAmounts, routeInfo));
+  const amounts = sumByUnit(
+    hasDoseBasis ? knownAmounts : convertMasses(knownAmounts, routeInfo?.doseUnit),
+  );
   const unknownCount = parts.length - knownAmounts.length;
   const wholeAmount = unknownCount === 0 && amounts.length === 1 ? amounts[0] : undefined;
   return {
@@ -75,6 +77,15 @@ export function sumDoses(parts: readonly DosePart[], substance: Substance | unde
     isEstimate: parts.some(({ dose, isEstimate }) => isEstimate && dose !== null),
     bandLabel: wholeAmount === undefined ? null : getDoseBandLabel(wholeAmount, routeInfo),
   };
+}
+
+/** Converts `subtotal`, the sum of some of the parts of `total`, to the units of `total`. */
+export function convertSubtotal(subtotal: DoseTotal, total: DoseTotal): DoseTotal {
+  const [mass, ...otherMasses] = total.amounts.filter(({ unit }) => MICROGRAMS_BY_UNIT.has(unit));
+  // A total has several masses only if they do not convert.
+  return otherMasses.length > 0
+    ? subtotal
+    : { ...subtotal, amounts: sumByUnit(convertMasses(subtotal.amounts, mass?.unit)) };
 }
 
 /** Returns text such as `~155 mg` or `100 mg + 1 unknown`. */

@@ -22,6 +22,12 @@ export interface StreakSummary {
   lastUseMs: number | null;
 }
 
+/** The predicate is true for a substance that counts toward the streak. */
+export function createStreakPredicate(streakExcluded: readonly SubstanceKey[]): SubstancePredicate {
+  const excludedKeys = new Set(streakExcluded);
+  return (substanceKey) => !excludedKeys.has(substanceKey);
+}
+
 /** Returns the dates with a past ingestion of an included substance, oldest first. */
 export function listUseDates(
   ingestions: readonly DatedIngestion[],
@@ -57,8 +63,7 @@ export function getStreakSummary(
 ): StreakSummary | null {
   const { soberSince, streakExcluded } = settings;
   const today = getLocalDate(nowMs, timeZone);
-  const excludedKeys = new Set(streakExcluded);
-  const isIncluded: SubstancePredicate = (substanceKey) => !excludedKeys.has(substanceKey);
+  const isIncluded = createStreakPredicate(streakExcluded);
 
   const useDates = listUseDates(ingestions, nowMs, isIncluded);
   if (soberSince !== null && soberSince <= today && !useDates.includes(soberSince)) {

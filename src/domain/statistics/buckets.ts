@@ -1,0 +1,81 @@
+import type { DatedIngestion } from '../journal/datedRecords';
+import { addDays, addMonths, getMonthStart, getWeekStart, type LocalDate } from '../time/localDate';
+import { countDaysInRange, type DateRange } from './period';
+import { sliceByRange } from './sortedRecords';
+
+export type Interval = 'day' | 'week' | 'month' | 'year';
+
+/** One calendar interval, which a chart draws as one bar. */
+export interface Bucket extends DateRange {
+  /** True if the period includes only a part of the interval. */
+  isPartial: boolean;
+}
+
+export interface TimeSeries<Value> {
+  interval: Interval;
+  /** Oldest first, without gaps. */
+  buckets: (Bucket & { value: Value })[];
+}
+
+interface IntervalRule {
+  getStart: (date: LocalDate, firstWeekday: number) => LocalDate;
+  getNextStart: (startDate: LocalDate) => LocalDate;
+}
+
+const INTERVAL_RULES: Record<Interval, IntervalRule> = {
+  day: { getStart: (date) => date, getNextStart: (date) => addDays(date, 1) },
+  week: { getStart: getWeekStart, getNextStart: (date) => addDays(date, 7) },
+  month: { getStart: getMonthStart, getNextStart: (date) => addMonths(date, 1) },
+  year: {
+    getStart: (date) => `${date.slice(0, 4)}-01-01`,
+    getNextStart: (date) => addMonths(date, 12),
+  },
+};
+
+/** The longest range of each interval. A chart on a small phone has room for about 40 bars. */
+const MAX_DAY_COUNTS = [
+  { interval: 'day', maxDayCount: 35 },
+  { interval: 'week', maxDayCount: 26 * 7 },
+  { interval: 'month', maxDayCount: 3 * 365 },
+] as const;
+
+function selectInterval(range: DateRange): Interval {
+  const dayCount = countDaysInRange(range);
+  return MAX_DAY_COUNTS.find(({ maxDayCount }) => dayCount <= maxDayCount)?.interval ?? 'year';
+}
+
+function listBuckets(range: DateRange, interval: Interval, firstWeekday: number): Bucket[] {
+  const { getStart, getNextStart } = INTERVAL_RULES[interval];
+  const buckets: Bucket[] = [];
+  let startDate = getStart(range.startDate, firstWeekday);
+  while (startDate <= range.endDate) {
+    const nextStartDate = getNextStart(startDate);
+    const endDate = addDays(nextStartDate, -1);
+    const isStartClipped = startDate < range.startDate;
+    const isEndClipped = endDate > range.endDate;
+    buckets.push({
+      startDate: isStartClipped ? range.startDate : startDate,
+      endDate: isEndClipped ? range.endDate : endDate,
+      isPartial: isStartClipped || isEndClipped,
+    });
+    startDate = nextStartDate;
+  }
+  return buckets;
+}
+
+/** Splits `range` into the intervals that suit its length, and aggregates the ingestions of each. */
+export function createTimeSeries<Value>(
+  ingestions: readonly DatedIngestion[],
+  range: DateRange,
+  firstWeekday: number,
+  aggregateIngestions: (ingestions: readonly DatedIngestion[]) => Value,
+): TimeSeries<Value> {
+  const interval = selectInterval(range);
+  return {
+    interval,
+    buckets: listBuckets(range, interval, firstWeekday).map((bucket) => ({
+      ...bucket,
+      value: aggregateIngestions(sliceByRange(ingestions, bucket)),
+    })),
+  };
+}

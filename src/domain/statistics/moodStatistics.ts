@@ -1,0 +1,45 @@
+import { MOOD_LEVELS, type MoodEntry, type MoodLevel } from '../schemas/moodEntry';
+
+export interface MoodAverage {
+  /** Null if `dayCount` is 0. */
+  average: number | null;
+  /** The sample size. */
+  dayCount: number;
+}
+
+export interface MoodCount {
+  mood: MoodLevel;
+  count: number;
+}
+
+export interface TagMood extends MoodAverage {
+  tag: string;
+}
+
+export function getMoodAverage(entries: readonly Pick<MoodEntry, 'mood'>[]): MoodAverage {
+  const dayCount = entries.length;
+  const moodSum = entries.reduce((sum, { mood }) => sum + mood, 0);
+  return { average: dayCount === 0 ? null : moodSum / dayCount, dayCount };
+}
+
+export function countByMood(entries: readonly MoodEntry[]): MoodCount[] {
+  return MOOD_LEVELS.map((mood) => ({
+    mood,
+    count: entries.filter((entry) => entry.mood === mood).length,
+  }));
+}
+
+/** Returns the average mood of each tag, largest sample first. */
+export function getMoodByTag(entries: readonly MoodEntry[]): TagMood[] {
+  const entriesByTag = new Map<string, MoodEntry[]>();
+  for (const entry of entries) {
+    for (const tag of entry.tags) {
+      const taggedEntries = entriesByTag.get(tag) ?? [];
+      taggedEntries.push(entry);
+      entriesByTag.set(tag, taggedEntries);
+    }
+  }
+  return [...entriesByTag]
+    .map(([tag, taggedEntries]) => ({ tag, ...getMoodAverage(taggedEntries) }))
+    .sort((first, second) => second.dayCount - first.dayCount);
+}

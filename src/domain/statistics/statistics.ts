@@ -1,0 +1,97 @@
+import type { DatedIngestion } from '../journal/datedRecords';
+import type { JournalSnapshot } from '../journal/snapshot';
+import { getStreakSummary, listUseDates } from '../streak/streak';
+import { getLocalDate } from '../time/localTime';
+import { createTimeSeries, type TimeSeries } from './buckets';
+import {
+  countBySubstance,
+  countByWeekday,
+  countTotals,
+  mergeSubstanceCounts,
+  type SubstanceCount,
+  type Totals,
+  type WeekdayCount,
+} from './counts';
+import { getMoodByUse, type MoodByUse } from './moodByUse';
+import {
+  countByMood,
+  getMoodAverage,
+  getMoodByTag,
+  type MoodAverage,
+  type MoodCount,
+  type TagMood,
+} from './moodStatistics';
+import { getPeriodRange, getPreviousRange, type DateRange, type Period } from './period';
+import { listPastIngestions, sliceByRange } from './sortedRecords';
+import { getStreakHistory, type StreakHistory } from './streakHistory';
+import { createFilterPredicate, type SubstanceFilter } from './substanceFilter';
+
+interface StatisticsOptions {
+  period: Period;
+  filter: SubstanceFilter;
+  firstWeekday: number;
+}
+
+export interface Statistics {
+  /** For all time, it starts with the first ingestion. Older moods still count. */
+  range: DateRange;
+  totals: Totals;
+  /** Null unless the journal covers the whole previous period. */
+  previousTotals: Totals | null;
+  ingestionsBySubstance: SubstanceCount[];
+  ingestionsOverTime: TimeSeries<SubstanceCount[]>;
+  useDaysByWeekday: WeekdayCount[];
+  overallMood: MoodAverage;
+  /** Null if no ingestion of any date passes the filter. */
+  moodByUse: MoodByUse | null;
+  moodDistribution: MoodCount[];
+  moodByTag: TagMood[];
+  /** Independent of the period and the filter. */
+  streaks: StreakHistory | null;
+}
+
+/** Only ingestions count: an older mood, which may be imported, says nothing about use. */
+function isRangeCovered(range: DateRange, ingestions: readonly DatedIngestion[]): boolean {
+  const firstIngestion = ingestions.at(-1);
+  return firstIngestion !== undefined && firstIngestion.date <= range.startDate;
+}
+
+export function getStatistics(
+  journal: JournalSnapshot,
+  { period, filter, firstWeekday }: StatisticsOptions,
+  nowMs: number,
+): Statistics {
+  const { catalog, moodEntries, settings, timeZone } = journal;
+  const today = getLocalDate(nowMs, timeZone);
+  const pastIngestions = listPastIngestions(journal.ingestions, nowMs);
+  const range = getPeriodRange(period, pastIngestions, today);
+  const previousRange = getPreviousRange(range);
+
+  const isIncluded = createFilterPredicate(filter, settings.streakExcluded);
+  const includedIngestions = pastIngestions.filter(({ substanceKey }) => isIncluded(substanceKey));
+  const useDates = listUseDates(pastIngestions, nowMs, isIncluded);
+  const periodIngestions = sliceByRange(includedIngestions, range);
+  const periodUseDates = useDates.filter((date) => date >= range.startDate);
+  const periodMoods = sliceByRange(moodEntries, getPeriodRange(period, moodEntries, today));
+  const ingestionsOverTime = createTimeSeries(periodIngestions, range, firstWeekday, (ingestions) =>
+    countBySubstance(ingestions, catalog),
+  );
+
+  return {
+    range,
+    totals: countTotals(periodIngestions),
+    previousTotals: isRangeCovered(previousRange, pastIngestions)
+      ? countTotals(sliceByRange(includedIngestions, previousRange))
+      : null,
+    ingestionsBySubstance: mergeSubstanceCounts(
+      ingestionsOverTime.buckets.flatMap(({ value }) => value),
+    ),
+    ingestionsOverTime,
+    useDaysByWeekday: countByWeekday(periodUseDates, firstWeekday),
+    overallMood: getMoodAverage(periodMoods),
+    moodByUse: useDates.length === 0 ? null : getMoodByUse(periodMoods, useDates),
+    moodDistribution: countByMood(periodMoods),
+    moodByTag: getMoodByTag(periodMoods),
+    streaks: getStreakHistory(getStreakSummary(journal, nowMs)?.streaks ?? []),
+  };
+}

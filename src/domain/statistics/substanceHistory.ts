@@ -1,0 +1,37 @@
+import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
+import type { JournalSnapshot } from '../journal/snapshot';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import { listStreaks, listUseDates } from '../streak/streak';
+import { getLocalDate } from '../time/localTime';
+import { listPastIngestions } from './sortedRecords';
+import { getStreakHistory, type StreakHistory } from './streakHistory';
+
+export interface SubstanceHistory {
+  /** Null if the substance is neither in the catalog nor logged. */
+  name: string | null;
+  /** Newest first, with the upcoming ones. */
+  experiences: DatedExperience[];
+  /** Newest first. */
+  pastIngestions: DatedIngestion[];
+  /** The gaps between its days with use. Null without a past ingestion. */
+  breaks: StreakHistory | null;
+}
+
+export function getSubstanceHistory(
+  journal: JournalSnapshot,
+  substanceKey: SubstanceKey,
+  nowMs: number,
+): SubstanceHistory {
+  const ingestions = journal.ingestions.filter(
+    (ingestion) => ingestion.substanceKey === substanceKey,
+  );
+  const experienceIds = new Set(ingestions.map(({ experienceId }) => experienceId));
+  const useDates = listUseDates(ingestions, nowMs, (key) => key === substanceKey);
+  const today = getLocalDate(nowMs, journal.timeZone);
+  return {
+    name: journal.catalog.get(substanceKey)?.name ?? ingestions[0]?.record.substanceName ?? null,
+    experiences: journal.experiences.filter(({ record }) => experienceIds.has(record.id)),
+    pastIngestions: listPastIngestions(ingestions, nowMs),
+    breaks: getStreakHistory(listStreaks(useDates, today)),
+  };
+}

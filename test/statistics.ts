@@ -1,0 +1,23 @@
+import { getStatistics } from '../src/domain/statistics/statistics';
+import { buildExperience, buildMoodEntry, buildSnapshot, NOW } from './builders';
+
+/** Returns one experience for each date, with one ingestion at about noon. */
+export function buildUses(substance, dates, ingestion = {}) {
+  return dates.map((date) =>
+    buildExperience({ ingestions: [{ substance, time: `${date}T12:00:00+01:00`, ...ingestion }] }),
+  );
+}
+
+/** `moodsByDate` maps a date to a mood level. */
+export function buildMoods(moodsByDate) {
+  return Object.entries(moodsByDate).map(([date, mood]) => buildMoodEntry({ date, mood }));
+}
+
+/** `journal` holds the arguments of `buildSnapshot`. The default period starts on 2026-12-10. */
+export function buildStatistics(journal, { now = NOW, ...options } = {}) {
+  return getStatistics(
+    buildSnapshot(journal),
+    { period: 30, filter: 'all', firstWeekday: 1, ...options },
+    Date.parse(now),
+  );
+}
