@@ -48,8 +48,8 @@ test('counts each substance in each bucket, and keeps empty buckets', () => {
   const { buckets } = buildStatistics({ experiences }, { period: 'all' }).ingestionsOverTime;
   expect(buckets.map(({ value }) => value)).toMatchObject([
     [
-      { name: 'Alcohol', count: 2 },
       { name: 'Cannabis', count: 1 },
+      { name: 'Alcohol', count: 2 },
     ],
     [],
     [{ name: 'Alcohol', count: 1 }],
