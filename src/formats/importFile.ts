@@ -23,21 +23,25 @@ const fileSchema = z.object({
   moods: recordListSchema,
 });
 
-const fileExperienceSchema = z.object({
-  title: experienceSchema.shape.title.nullish(),
-  notes: noteSchema.nullish(),
-  ingestions: z.array(z.unknown()).min(1, 'An experience needs at least one ingestion.'),
-});
+const fileExperienceSchema = z.compile(
+  z.object({
+    title: experienceSchema.shape.title.nullish(),
+    notes: noteSchema.nullish(),
+    ingestions: z.array(z.unknown()).min(1, 'An experience needs at least one ingestion.'),
+  }),
+);
 
-const fileIngestionSchema = z.object({
-  substance: z.string(),
-  route: z.string().nullish(),
-  dose: z.union([z.number(), z.string()], 'This must be a number.').nullish(),
-  unit: z.string().nullish(),
-  time: z.string(),
-  isEstimate: z.boolean().nullish(),
-  note: noteSchema.nullish(),
-});
+const fileIngestionSchema = z.compile(
+  z.object({
+    substance: z.string(),
+    route: z.string().nullish(),
+    dose: z.union([z.number(), z.string()], 'This must be a number.').nullish(),
+    unit: z.string().nullish(),
+    time: z.string(),
+    isEstimate: z.boolean().nullish(),
+    note: noteSchema.nullish(),
+  }),
+);
 
 const fileMoodSchema = z.object({
   date: z.string(),

@@ -44,15 +44,17 @@ const timedNoteSchema = z
     intensity: null,
   }));
 
-const recordSchema = z.object({
-  title: z.string().nullish(),
-  text: z.string().nullish(),
-  isFavorite: z.boolean().nullish(),
-  location: z.object({ name: z.string().nullish() }).nullish(),
-  ingestions: recordListSchema,
-  ratings: recordListSchema,
-  timedNotes: recordListSchema,
-});
+const recordSchema = z.compile(
+  z.object({
+    title: z.string().nullish(),
+    text: z.string().nullish(),
+    isFavorite: z.boolean().nullish(),
+    location: z.object({ name: z.string().nullish() }).nullish(),
+    ingestions: recordListSchema,
+    ratings: recordListSchema,
+    timedNotes: recordListSchema,
+  }),
+);
 
 function convertTimedRating({ option, time }: Rating): ImportedTimedNote[] {
   if (!time) {

@@ -17,25 +17,27 @@ import {
 /** A smaller timestamp is a placeholder or a count of seconds, not a day in early 1970. */
 const MIN_TIMESTAMP_MAGNITUDE = 1e10;
 
-const recordSchema = z.object({
-  substanceName: z.string().nullish(),
-  time: foreignNumberSchema,
-  /** The end of the consumption, not of the effects. */
-  endTime: foreignNumberSchema.nullish(),
-  administrationRoute: z.string().nullish(),
-  /** With `customUnitId`, a count of that unit, whatever `units` says. */
-  dose: foreignNumberSchema.nullish(),
-  units: z.string().nullish(),
-  customUnitId: foreignIdSchema.nullish(),
-  isDoseAnEstimate: z.boolean().nullish(),
-  estimatedDoseStandardDeviation: foreignNumberSchema.nullish(),
-  notes: z.string().nullish(),
-  consumerName: z.string().nullish(),
-  isUnconfirmed: z.boolean().nullish(),
-  // The Journal Plus fork writes these two in place of the previous two.
-  profileId: foreignIdSchema.nullish(),
-  isConfirmed: z.boolean().nullish(),
-});
+const recordSchema = z.compile(
+  z.object({
+    substanceName: z.string().nullish(),
+    time: foreignNumberSchema,
+    /** The end of the consumption, not of the effects. */
+    endTime: foreignNumberSchema.nullish(),
+    administrationRoute: z.string().nullish(),
+    /** With `customUnitId`, a count of that unit, whatever `units` says. */
+    dose: foreignNumberSchema.nullish(),
+    units: z.string().nullish(),
+    customUnitId: foreignIdSchema.nullish(),
+    isDoseAnEstimate: z.boolean().nullish(),
+    estimatedDoseStandardDeviation: foreignNumberSchema.nullish(),
+    notes: z.string().nullish(),
+    consumerName: z.string().nullish(),
+    isUnconfirmed: z.boolean().nullish(),
+    // The Journal Plus fork writes these two in place of the previous two.
+    profileId: foreignIdSchema.nullish(),
+    isConfirmed: z.boolean().nullish(),
+  }),
+);
 type IngestionRecord = z.infer<typeof recordSchema>;
 
 function findSkipReason(
