@@ -12,6 +12,7 @@ interface SectionListProps<Item> {
   getSectionTitle: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   header?: ReactElement;
+  footer?: ReactElement;
   bottomPadding?: number;
 }
 
@@ -22,6 +23,7 @@ export function SectionList<Item>({
   getSectionTitle,
   renderRow,
   header,
+  footer,
   bottomPadding = SPACING.xs,
 }: SectionListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -44,6 +46,7 @@ export function SectionList<Item>({
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
       // Enabled by default, it would keep a row that is inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -43,3 +43,21 @@ export function getPhase(timeline: Timeline | null, timeMs: number): Phase {
   }
   return timeMs < timeline.typical.peakEndMs ? 'peak' : 'offset';
 }
+
+/**
+ * Lists the phases of `timelines` at `timeMs`, the latest ingestion first: `Peak · Offset ×2`.
+ * Upcoming and ended ones are named only if there are no others.
+ */
+export function summarizePhases(timelines: readonly Timeline[], timeMs: number): string {
+  const phases = timelines.map((timeline) => getPhase(timeline, timeMs)).reverse();
+  const runningPhases = phases.filter((phase) => phase !== 'upcoming' && phase !== 'ended');
+  if (runningPhases.length === 0) {
+    return phases.includes('ended') ? PHASE_LABELS.ended : PHASE_LABELS.upcoming;
+  }
+  return [...new Set(runningPhases)]
+    .map((phase) => {
+      const count = runningPhases.filter((candidate) => candidate === phase).length;
+      return count === 1 ? PHASE_LABELS[phase] : `${PHASE_LABELS[phase]} ×${count}`;
+    })
+    .join(' · ');
+}

@@ -1,0 +1,41 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { DatedExperience } from '../../domain/journal/datedRecords';
+import { createChartModel } from '../../domain/timeline/chartModel';
+import { describeChart } from '../../domain/timeline/describeChart';
+import { listBarSeries, listCurveSeries } from '../../domain/timeline/lanes';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { useLayoutSize } from '../../ui/useLayoutSize';
+import { BarLane } from './BarLane';
+import { CurveLane } from './CurveLane';
+import { TimePlot } from './TimePlot';
+
+const CURVE_HEIGHT = 68;
+
+/** The curves, bars and now line alone. Renders nothing if no ingestion has a timeline. */
+export function CompactTimeline({ experience }: { experience: DatedExperience }): ReactNode {
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const { width, onLayout } = useLayoutSize();
+  const model = useMemo(() => createChartModel(experience, [], catalog), [experience, catalog]);
+  if (model.series.length === 0) {
+    return null;
+  }
+  const curveSeries = listCurveSeries(model.series);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeChart(model, nowMs, formatter)}
+      onLayout={onLayout}
+    >
+      <TimePlot range={model.range} width={width}>
+        {curveSeries.length > 0 && <CurveLane series={curveSeries} height={CURVE_HEIGHT} />}
+        {listBarSeries(model.series).map((series) => (
+          <BarLane key={series.substanceKey} series={series} />
+        ))}
+      </TimePlot>
+    </View>
+  );
+}

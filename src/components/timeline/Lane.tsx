@@ -1,0 +1,42 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { SPACING } from '../../ui/theme/tokens';
+import { usePlot } from './PlotContext';
+
+interface LaneProps extends PropsWithChildren {
+  height: number;
+  label?: string;
+}
+
+/** One horizontal section of a `TimePlot`. `children` are SVG elements. */
+export function Lane({ height, label, children }: LaneProps): ReactNode {
+  const { colors } = useTheme();
+  const { width } = usePlot();
+  return (
+    <>
+      {label !== undefined && (
+        <Text
+          variant="caption"
+          weight="medium"
+          color="secondaryText"
+          style={[styles.label, { backgroundColor: colors.surface }]}
+        >
+          {label}
+        </Text>
+      )}
+      <View>
+        <Svg width={width} height={height}>
+          {children}
+        </Svg>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The label covers the vertical lines, which are its siblings, so none crosses its text.
+  label: { zIndex: 1, alignSelf: 'flex-start', marginTop: SPACING.xs, paddingRight: SPACING.xs },
+});

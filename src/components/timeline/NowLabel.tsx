@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { RADII } from '../../ui/theme/tokens';
+import type { LabelBox } from './labelLayout';
+
+export function NowLabel({ box: { text, left, width } }: { box: LabelBox }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.label, { left, width, backgroundColor: colors.text }]}>
+      <Text variant="caption" weight="semibold" color="surface" align="center" numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+});

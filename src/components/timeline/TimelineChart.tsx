@@ -1,0 +1,69 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { DatedExperience } from '../../domain/journal/datedRecords';
+import { createChartModel } from '../../domain/timeline/chartModel';
+import { describeChart } from '../../domain/timeline/describeChart';
+import type { TimeRange } from '../../domain/timeline/timeRange';
+import { listZoomRanges } from '../../domain/timeline/zoomRanges';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useLayoutSize } from '../../ui/useLayoutSize';
+import { PhaseReadout } from './PhaseReadout';
+import { TimelineLanes } from './TimelineLanes';
+import { TimePlot } from './TimePlot';
+import { useTimeCursor } from './useTimeCursor';
+import { ZoomControls } from './ZoomControls';
+
+/** The card with the full chart. Renders nothing without a timeline or a felt intensity. */
+export function TimelineChart({ experience }: { experience: DatedExperience }): ReactNode {
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const model = useMemo(
+    () => createChartModel(experience, experience.record.timedNotes, catalog),
+    [experience, catalog],
+  );
+  const description = useMemo(
+    () => describeChart(model, nowMs, formatter),
+    [model, nowMs, formatter],
+  );
+
+  const zoomRanges = useMemo(() => listZoomRanges(model), [model]);
+  const [selectedRange, setSelectedRange] = useState<TimeRange>();
+  // A change of the experience replaces `zoomRanges`, which resets the zoom.
+  const zoomRange = zoomRanges.find((candidate) => candidate === selectedRange);
+  const range = zoomRange ?? model.range;
+
+  const { width, onLayout } = useLayoutSize();
+  const { gesture, cursorMs } = useTimeCursor(range, width);
+
+  const hasTimeline = model.series.length > 0;
+  if (!hasTimeline && model.intensityPoints.length === 0) {
+    return null;
+  }
+  return (
+    <Card>
+      <PhaseReadout model={model} cursorMs={cursorMs} />
+      <Column gap="xs">
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View accessible role="img" aria-label={description} onLayout={onLayout}>
+            <TimePlot range={range} width={width} originMs={model.originMs} cursorMs={cursorMs}>
+              <TimelineLanes model={model} />
+            </TimePlot>
+          </View>
+        </GestureDetector>
+        {hasTimeline && (
+          <Text variant="caption" color="secondaryText">
+            Height is timing, not strength. Shading is the range.
+          </Text>
+        )}
+      </Column>
+      {zoomRanges.length > 0 && (
+        <ZoomControls ranges={zoomRanges} selectedRange={zoomRange} onSelect={setSelectedRange} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import type { ReactNode } from 'react';
+import { getLocalDate } from '../../domain/time/localTime';
+import type { TimeRange } from '../../domain/timeline/timeRange';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Chip } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+
+interface ZoomControlsProps {
+  ranges: readonly TimeRange[];
+  /** An element of `ranges`, or undefined while the whole experience is shown. */
+  selectedRange: TimeRange | undefined;
+  onSelect: (range: TimeRange | undefined) => void;
+}
+
+export function ZoomControls({ ranges, selectedRange, onSelect }: ZoomControlsProps): ReactNode {
+  const formatter = useFormatter();
+  const nowMs = useStoreState((state) => state.nowMs);
+  if (selectedRange === undefined) {
+    const latestRange = ranges.findLast(({ startMs }) => startMs <= nowMs) ?? ranges[0];
+    return (
+      <Row>
+        <Chip
+          label="Zoom in on short effects"
+          leading={<Icon icon={ZoomIn} size={18} />}
+          onPress={() => onSelect(latestRange)}
+        />
+      </Row>
+    );
+  }
+  const index = ranges.indexOf(selectedRange);
+  const date = getLocalDate(selectedRange.startMs, formatter.timeZone);
+  return (
+    <Row canWrap justify="space-between">
+      <Chip
+        label="Show all"
+        leading={<Icon icon={ZoomOut} size={18} />}
+        onPress={() => onSelect(undefined)}
+      />
+      <Row>
+        <IconButton
+          icon={ChevronLeft}
+          label="Earlier effects"
+          isDisabled={index === 0}
+          onPress={() => onSelect(ranges[index - 1])}
+        />
+        <Text variant="footnote" weight="medium" isTabular>
+          {formatter.formatDate(date, 'monthDay')}
+        </Text>
+        <IconButton
+          icon={ChevronRight}
+          label="Later effects"
+          isDisabled={index === ranges.length - 1}
+          onPress={() => onSelect(ranges[index + 1])}
+        />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import { area, curveBumpX, line } from 'd3-shape';
+import type { BarTimeline, CurveTimeline } from '../../domain/timeline/timeline';
+import type { TimeScale } from './timeScale';
+
+interface CurveLevels {
+  baselineY: number;
+  peakY: number;
+}
+
+/** Returns the SVG path of the typical curve. Easing leaves each point in its position. */
+export function createCurvePath(
+  { startMs, typical }: CurveTimeline,
+  scale: TimeScale,
+  { baselineY, peakY }: CurveLevels,
+): string | null {
+  return line().curve(curveBumpX)([
+    [scale(startMs), baselineY],
+    [scale(typical.onsetEndMs), baselineY],
+    [scale(typical.comeupEndMs), peakY],
+    [scale(typical.peakEndMs), peakY],
+    [scale(typical.offsetEndMs), baselineY],
+  ]);
+}
+
+interface BandEdge {
+  earliestMs: number;
+  latestMs: number;
+  y: number;
+}
+
+/** Returns the SVG path of the areas between the earliest and the latest come-up and offset. */
+export function createBandPath(
+  { earliest, latest, latestEndMs }: CurveTimeline,
+  scale: TimeScale,
+  { baselineY, peakY }: CurveLevels,
+): string {
+  const createArea = area<BandEdge>()
+    .x0(({ earliestMs }) => scale(earliestMs))
+    .x1(({ latestMs }) => scale(latestMs))
+    .y(({ y }) => y)
+    .curve(curveBumpX);
+  // Both areas start at the baseline. With opposite windings, their overlap would have no fill.
+  return [
+    createArea([
+      { earliestMs: earliest.onsetEndMs, latestMs: latest.onsetEndMs, y: baselineY },
+      { earliestMs: earliest.comeupEndMs, latestMs: latest.comeupEndMs, y: peakY },
+    ]),
+    createArea([
+      { earliestMs: earliest.offsetEndMs, latestMs: latestEndMs, y: baselineY },
+      { earliestMs: earliest.peakEndMs, latestMs: latest.peakEndMs, y: peakY },
+    ]),
+  ].join('');
+}
+
+export function createBarPath(timeline: BarTimeline, scale: TimeScale, y: number): string {
+  return `M${scale(timeline.startMs)},${y}H${scale(timeline.typicalEndMs)}`;
+}
+
+export function createBarSpreadPath(timeline: BarTimeline, scale: TimeScale, y: number): string {
+  return `M${scale(timeline.earliestEndMs)},${y}H${scale(timeline.latestEndMs)}`;
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import type { TimeRange } from '../../domain/timeline/timeRange';
+import { createTimeScale } from './timeScale';
+
+/** A touch that first moves this far vertically scrolls the screen; horizontally, it drags. */
+const DIRECTION_THRESHOLD = 6;
+
+interface TimeCursor {
+  gesture: PanGesture;
+  /** The instant under the finger, or null if there is no drag. */
+  cursorMs: number | null;
+}
+
+export function useTimeCursor(range: TimeRange, width: number): TimeCursor {
+  const [cursorX, setCursorX] = useState<number | null>(null);
+  const gesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD],
+    failOffsetY: [-DIRECTION_THRESHOLD, DIRECTION_THRESHOLD],
+    onActivate: ({ x }) => setCursorX(x),
+    onUpdate: ({ x }) => setCursorX(x),
+    onFinalize: () => setCursorX(null),
+  });
+  const scale = createTimeScale(range, width).clamp(true);
+  return { gesture, cursorMs: cursorX === null ? null : scale.invert(cursorX) };
+}

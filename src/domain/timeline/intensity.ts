@@ -1,0 +1,12 @@
+import { INTENSITIES, type Intensity } from '../schemas/timedNote';
+
+export const MAX_INTENSITY = Math.max(...INTENSITIES);
+
+export const INTENSITY_LABELS: Record<Intensity, string> = {
+  0: 'No effect',
+  1: 'Barely noticeable',
+  2: 'Mild',
+  3: 'Moderate',
+  4: 'Strong',
+  5: 'Very strong',
+};

@@ -1,0 +1,58 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
+import { useConfirm } from '../../../components/useConfirm';
+import { findExperience } from '../../../domain/journal/snapshot';
+import { useStackNavigation } from '../../../navigation/routes';
+import { deleteExperience, updateExperience } from '../../../state/experienceActions';
+import { useStore, useStoreState } from '../../../state/StoreContext';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
+import { showToast } from '../../../ui/toast';
+
+/** The buttons in the navigation header of the detail screen. */
+export function ExperienceHeaderActions({ experienceId }: { experienceId: string }): ReactNode {
+  const store = useStore();
+  const navigation = useStackNavigation();
+  const confirm = useConfirm();
+  const record = useStoreState(({ journal }) => findExperience(journal, experienceId)?.record);
+
+  const toggleFavorite = useAsyncAction(() =>
+    updateExperience(store, experienceId, ({ isFavorite }) => ({ isFavorite: !isFavorite })),
+  );
+  const confirmDelete = useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: 'Delete this experience?',
+      message: 'Its ingestions and notes are deleted with it. This can’t be undone.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Cancel',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteExperience(store, experienceId);
+      showToast('Experience deleted');
+    }
+  }, DELETE_FAILURE_MESSAGE);
+
+  if (record === undefined) {
+    return null;
+  }
+  return (
+    <Row>
+      <IconButton
+        icon={Star}
+        label={record.isFavorite ? 'Remove from favorites' : 'Add to favorites'}
+        isFilled={record.isFavorite}
+        onPress={toggleFavorite.run}
+      />
+      <IconButton
+        icon={Pencil}
+        label="Edit experience"
+        onPress={() => navigation.navigate('ExperienceEditor', { experienceId })}
+      />
+      <IconButton icon={Trash} label="Delete experience" onPress={confirmDelete.run} />
+    </Row>
+  );
+}

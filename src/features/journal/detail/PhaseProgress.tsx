@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSubstanceColors } from '../../../components/useSubstanceColors';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { getPhase, PHASE_LABELS } from '../../../domain/timeline/phase';
+import { listPhaseSegments } from '../../../domain/timeline/phaseSegments';
+import { formatTimeRange } from '../../../domain/timeline/timeLabels';
+import type { Timeline } from '../../../domain/timeline/timeline';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { RADII, SPACING } from '../../../ui/theme/tokens';
+
+interface PhaseProgressProps {
+  ingestion: DatedIngestion;
+  timeline: Timeline;
+}
+
+function SegmentedBar({ ingestion, timeline }: PhaseProgressProps): ReactNode {
+  const { colors } = useTheme();
+  const color = useSubstanceColors()(ingestion.substanceKey);
+  const nowMs = useStoreState((state) => state.nowMs);
+  return (
+    <Row aria-hidden style={styles.bar}>
+      {listPhaseSegments(timeline, nowMs).map(({ durationFraction, elapsedFraction }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { flexGrow: durationFraction, backgroundColor: colors.separator },
+          ]}
+        >
+          <View
+            style={[styles.fill, { width: `${elapsedFraction * 100}%`, backgroundColor: color }]}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** The current phase and the range in which the effects end, with a bar until they have ended. */
+export function PhaseProgress({ ingestion, timeline }: PhaseProgressProps): ReactNode {
+  const formatter = useFormatter();
+  const phase = useStoreState(({ nowMs }) => getPhase(timeline, nowMs));
+  const endRange = { startMs: timeline.earliestEndMs, endMs: timeline.latestEndMs };
+  const endText = formatTimeRange(endRange, ingestion.date, formatter);
+  const isUserDuration = timeline.kind === 'bar' && timeline.source === 'user';
+  return (
+    <Column gap="sm">
+      {phase !== 'ended' && <SegmentedBar ingestion={ingestion} timeline={timeline} />}
+      <Row accessible canWrap justify="space-between" style={styles.status}>
+        <Text variant="footnote" weight="medium">
+          {PHASE_LABELS[phase]}
+        </Text>
+        <Text variant="footnote" color="secondaryText">
+          {isUserDuration ? `By your own duration, ends ${endText}` : `Typically ends ${endText}`}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 3 },
+  // The basis keeps a phase of a few seconds visible.
+  segment: { flexBasis: 14, height: 5, borderRadius: RADII.pill, overflow: 'hidden' },
+  fill: { height: '100%' },
+  status: { columnGap: SPACING.md },
+});

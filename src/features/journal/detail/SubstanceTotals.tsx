@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import { formatDoseTotal, sumDoses } from '../../../domain/dose/doseTotal';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import {
+  groupBySubstance,
+  type SubstanceIngestions,
+} from '../../../domain/journal/groupBySubstance';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { CardList } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+
+function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): ReactNode {
+  const formatter = useFormatter();
+  const substance = useStoreState(({ journal }) => journal.catalog.get(substanceKey));
+  const total = sumDoses(
+    ingestions.map(({ record }) => record),
+    substance,
+  );
+  return (
+    <Column accessible gap="xxs" style={styles.row}>
+      <Row gap="sm">
+        <SubstanceDot substanceKey={substanceKey} />
+        <Text weight="semibold" isFlexible>
+          {name}
+        </Text>
+        <Text weight="semibold" align="right" isTabular style={styles.total}>
+          {formatDoseTotal(total, substance, formatter)}
+        </Text>
+      </Row>
+      <Row gap="sm" justify="space-between">
+        <Text variant="footnote" color="secondaryText">
+          {formatter.formatCount(ingestions.length, 'ingestion')}
+        </Text>
+        <Text variant="footnote" color="secondaryText" align="right">
+          {total.bandLabel}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+/** Renders nothing if no substance repeats, because each total would equal its one dose. */
+export function SubstanceTotals({ experience }: { experience: DatedExperience }): ReactNode {
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const groups = groupBySubstance(experience.ingestions, catalog);
+  if (groups.length === experience.ingestions.length) {
+    return null;
+  }
+  return (
+    <Section title="Totals">
+      <CardList>
+        {groups.map((group) => (
+          <TotalRow key={group.substanceKey} {...group} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+  total: { maxWidth: '60%' },
+});
