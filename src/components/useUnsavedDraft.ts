@@ -6,6 +6,7 @@ import { useServices } from '../services/ServicesContext';
 import { deleteDraft, saveDraft } from '../state/draftActions';
 import { useStore } from '../state/StoreContext';
 import { showErrorToast } from '../ui/toast';
+import { getErrorMessage } from './useAsyncAction';
 import { useConfirmDiscard } from './useConfirm';
 
 const WRITE_DELAY_MS = 500;
@@ -22,10 +23,12 @@ export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDra
   const isReleasedRef = useRef(false);
   const hasReportedFailureRef = useRef(false);
 
-  function reportFailureOnce(): void {
+  function reportFailureOnce(error: unknown): void {
     if (!hasReportedFailureRef.current) {
       hasReportedFailureRef.current = true;
-      showErrorToast('Couldn’t update the draft. Check that the phone has free space.');
+      showErrorToast(
+        getErrorMessage(error, 'Couldn’t update the draft. Check that the phone has free space.'),
+      );
     }
   }
 

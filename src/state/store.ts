@@ -6,6 +6,7 @@ import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { ProgressListener } from '../domain/progress';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { toIsoInstant } from '../domain/time/localTime';
+import { UserFacingError } from '../domain/userFacingError';
 import { openRepository, type Repository } from '../storage/repository';
 import {
   createInitialState,
@@ -18,7 +19,7 @@ import {
 /** The actions in this directory are functions that take a `Store`. */
 export interface Store extends StoreApi<StoreState> {
   /** Runs `write` after all earlier writes have finished. */
-  enqueueWrite(write: (repository: Repository) => Promise<void>): Promise<void>;
+  enqueueWrite<Result>(write: (repository: Repository) => Promise<Result>): Promise<Result>;
   /**
    * Writes a change atomically, then publishes the new snapshot. `createChange` runs in the write
    * queue, so it receives the result of every earlier commit.
@@ -27,6 +28,7 @@ export interface Store extends StoreApi<StoreState> {
     createChange: (journal: JournalSnapshot) => JournalChange,
     onProgress?: ProgressListener,
   ): Promise<void>;
+  /** A write that is requested during the deletion rejects, since it can hold deleted content. */
   deleteAllData(onProgress?: ProgressListener): Promise<void>;
   refreshDeviceState(): void;
   createId(): string;
@@ -39,14 +41,27 @@ export async function openStore(services: StoreServices): Promise<Store> {
   const stateStore = createStore(() => createInitialState(storedData, services));
   const { getState, setState } = stateStore;
   const runInOrder = pLimit(1);
+  let deletionCount = 0;
+
+  function enqueueWrite<Result>(
+    write: (repository: Repository) => Promise<Result>,
+  ): Promise<Result> {
+    const deletionCountAtRequest = deletionCount;
+    return runInOrder(() => {
+      if (deletionCount !== deletionCountAtRequest) {
+        throw new UserFacingError('All data was deleted, including your latest change.');
+      }
+      return write(repository);
+    });
+  }
 
   return {
     ...stateStore,
 
-    enqueueWrite: (write) => runInOrder(write, repository),
+    enqueueWrite,
 
     commit: (createChange, onProgress) =>
-      runInOrder(async () => {
+      enqueueWrite(async () => {
         const { journal } = getState();
         const change = addMissingPreferences(createChange(journal), journal.substancePreferences);
         await repository.writeChange(change, onProgress);
@@ -62,7 +77,13 @@ export async function openStore(services: StoreServices): Promise<Store> {
         const deletedByteCount = await repository.clear();
         try {
           await repository.finishClear(deletedByteCount, onProgress);
+        } catch (error) {
+          throw new UserFacingError(
+            'Your journal is deleted, but overwriting it failed. Deleting the app removes what’s left.',
+            { cause: error },
+          );
         } finally {
+          deletionCount += 1;
           setState(
             createInitialState(
               { journal: EMPTY_JOURNAL, appLock: null, drafts: [], unreadableKeys: [] },
