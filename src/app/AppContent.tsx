@@ -1,5 +1,6 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
+import { AppLockGuard } from '../features/appLock/AppLockGuard';
 import { GateScreen } from '../features/onboarding/GateScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStoreState } from '../state/StoreContext';
@@ -12,6 +13,7 @@ export function AppContent(): ReactNode {
   const { backButton, ModalHost } = useServices();
   const hasPassedGate = useStoreState((state) => state.journal.settings.ageConfirmed);
   const appearance = useStoreState((state) => state.journal.settings.appearance);
+  const isLocked = useStoreState((state) => state.isLocked);
 
   useDeviceRefresh();
   useLayoutEffect(() => {
@@ -19,12 +21,14 @@ export function AppContent(): ReactNode {
   }, [appearance]);
 
   return (
-    <>
-      <SheetProvider subscribeToBackButton={backButton.subscribe}>
+    <AppLockGuard>
+      {/* The key discards the open sheets when all data is deleted. */}
+      <SheetProvider key={String(hasPassedGate)} subscribeToBackButton={backButton.subscribe}>
         {hasPassedGate ? <TabNavigator /> : <GateScreen />}
       </SheetProvider>
       <ToastHost />
-      <ModalHost />
-    </>
+      {/* A native modal would draw above the lock screen. */}
+      {!isLocked && <ModalHost />}
+    </AppLockGuard>
   );
 }

@@ -1,10 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ChangePinScreen } from '../features/appLock/ChangePinScreen';
+import { RemovePinScreen } from '../features/appLock/RemovePinScreen';
+import { SetPinScreen } from '../features/appLock/SetPinScreen';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { JournalScreen } from '../features/journal/list/JournalScreen';
 import { MoodScreen } from '../features/mood/MoodScreen';
+import { DeleteAllDataScreen } from '../features/settings/DeleteAllDataScreen';
+import { AboutScreen } from '../features/settings/information/AboutScreen';
+import { DisclaimerScreen } from '../features/settings/information/DisclaimerScreen';
+import { PrivacyPolicyScreen } from '../features/settings/information/PrivacyPolicyScreen';
+import { SupportScreen } from '../features/settings/information/SupportScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { StreakExclusionsScreen } from '../features/settings/StreakExclusionsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
 import type { StackParamList, TabRootName } from '../navigation/routes';
 import { useTheme } from '../ui/theme/ThemeContext';
@@ -38,6 +47,31 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         <Screen name="Stats" component={StatsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
       </Group>
+      <Screen
+        name="StreakExclusions"
+        component={StreakExclusionsScreen}
+        options={{ title: 'Streak exclusions' }}
+      />
+      <Screen name="Disclaimer" component={DisclaimerScreen} />
+      <Screen
+        name="PrivacyPolicy"
+        component={PrivacyPolicyScreen}
+        options={{ title: 'Privacy policy' }}
+      />
+      <Screen name="Support" component={SupportScreen} />
+      <Screen name="About" component={AboutScreen} />
+      <Screen
+        name="DeleteAllData"
+        component={DeleteAllDataScreen}
+        options={{ title: 'Delete all data' }}
+      />
+      <Screen name="SetPin" component={SetPinScreen} options={{ title: 'App lock' }} />
+      <Screen name="ChangePin" component={ChangePinScreen} options={{ title: 'Change PIN' }} />
+      <Screen
+        name="RemovePin"
+        component={RemovePinScreen}
+        options={{ title: 'Turn off app lock' }}
+      />
     </Navigator>
   );
 }

@@ -2,9 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
-import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { IconList } from '../ui/IconList';
 
 const POINTS = [
   { icon: Lock, title: 'Stays on this phone', text: 'No account, no cloud, no tracking.' },
@@ -21,19 +19,5 @@ const POINTS = [
 ];
 
 export function DisclaimerPoints(): ReactNode {
-  return (
-    <Column gap="lg">
-      {POINTS.map(({ icon, title, text }) => (
-        <Row key={title} gap="md" align="flex-start">
-          <IconTile icon={icon} />
-          <Column isFlexible>
-            <Text weight="semibold">{title}</Text>
-            <Text variant="subhead" color="secondaryText">
-              {text}
-            </Text>
-          </Column>
-        </Row>
-      ))}
-    </Column>
-  );
+  return <IconList items={POINTS} />;
 }

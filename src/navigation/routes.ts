@@ -27,7 +27,17 @@ export type StackParamList = Record<TabRootName, undefined> & {
 
   Import: undefined;
   Backup: undefined;
-  AppLock: undefined;
+
+  StreakExclusions: undefined;
+  Disclaimer: undefined;
+  PrivacyPolicy: undefined;
+  Support: undefined;
+  About: undefined;
+  DeleteAllData: undefined;
+
+  SetPin: undefined;
+  ChangePin: undefined;
+  RemovePin: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -1,4 +1,8 @@
+import type { ProgressListener } from '../domain/progress';
 import type { Settings } from '../domain/schemas/settings';
+import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import { UserFacingError } from '../domain/userFacingError';
+import type { FilesService } from '../services/services';
 import type { Store } from './store';
 
 export function updateSettings(store: Store, changedSettings: Partial<Settings>): Promise<void> {
@@ -10,4 +14,32 @@ export function acceptDisclaimer(store: Store): Promise<void> {
     ageConfirmed: true,
     disclaimerAcceptedAt: store.createTimestamp(),
   });
+}
+
+export function setStreakExclusion(
+  store: Store,
+  substanceKey: SubstanceKey,
+  isExcluded: boolean,
+): Promise<void> {
+  return store.commit(({ settings }) => {
+    const otherKeys = settings.streakExcluded.filter((key) => key !== substanceKey);
+    const streakExcluded = isExcluded ? [...otherKeys, substanceKey] : otherKeys;
+    return { settings: { ...settings, streakExcluded } };
+  });
+}
+
+export async function deleteAllDataAndFiles(
+  store: Store,
+  files: FilesService,
+  onProgress: ProgressListener,
+): Promise<void> {
+  // A temporary file that cannot be deleted must not prevent the deletion of the journal.
+  const [fileDeletion] = await Promise.allSettled([files.deleteTemporaryFiles()]);
+  await store.deleteAllData(onProgress);
+  if (fileDeletion.status === 'rejected') {
+    throw new UserFacingError(
+      'Your journal is deleted, but temporary files may remain. The app tries again when it starts.',
+      { cause: fileDeletion.reason },
+    );
+  }
 }

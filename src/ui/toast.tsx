@@ -1,15 +1,17 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { Icon } from './Icon';
+import { IsHiddenContext } from './IsHiddenContext';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from './theme/tokens';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 const ERROR_TOASTER_ID = 'errors';
 const DURATION_MS = 4000;
@@ -31,6 +33,12 @@ interface ToastProps {
 
 function Toast({ message, isError = false, action }: ToastProps): ReactNode {
   const { colors } = useTheme();
+  const isHidden = useContext(IsHiddenContext);
+  useAnnouncement(message);
+  // The library wraps a toast in a live region, whose text Android could speak.
+  if (isHidden) {
+    return null;
+  }
   return (
     <Row
       gap="md"
@@ -60,7 +68,6 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
 export function showToast(message: string, action?: ToastAction): void {
   const duration = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
   toast.custom(<Toast message={message} action={action} />, { duration });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 /** Shown at the top, where the keyboard of the form that failed cannot cover it. */
@@ -69,10 +76,9 @@ export function showErrorToast(message: string): void {
     duration: DURATION_MS,
     toasterId: ERROR_TOASTER_ID,
   });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
-function dismissToasts(): void {
+export function dismissToasts(): void {
   toast.dismiss();
 }
 

@@ -1,6 +1,34 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { CardList } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
 import { TabScreen } from '../../ui/TabScreen';
+import { AppLockSettings } from './AppLockSettings';
+import { DataSettings } from './DataSettings';
+import { DisplaySettings } from './DisplaySettings';
+import { InformationLinks } from './information/InformationLinks';
+import { JournalSettings } from './JournalSettings';
 
-export function SettingsScreen(): ReactNode {
-  return <TabScreen title="Settings" />;
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  return (
+    <TabScreen title="Settings">
+      <Screen>
+        <AppLockSettings />
+        <DisplaySettings />
+        <JournalSettings />
+        <DataSettings />
+        <InformationLinks />
+        <CardList>
+          <ListRow
+            icon={Trash2}
+            label="Delete all data"
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAllData')}
+          />
+        </CardList>
+      </Screen>
+    </TabScreen>
+  );
 }

@@ -1,0 +1,88 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '../services/ServicesContext';
+import { deleteAllDataAndFiles } from '../state/settingsActions';
+import { useStore } from '../state/StoreContext';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/layout';
+import { ErrorNotice } from '../ui/Notice';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Screen } from '../ui/Screen';
+import { Footnote } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { dismissToasts, showToast } from '../ui/toast';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from './useAsyncAction';
+
+const CONFIRMATION_WORD = 'DELETE';
+
+/** The body of a screen that deletes everything once the user has typed the confirmation word. */
+export function DeleteAllDataForm({
+  title,
+  message,
+}: {
+  title: string;
+  message: string;
+}): ReactNode {
+  const store = useStore();
+  const { files } = useServices();
+  const [confirmation, setConfirmation] = useState('');
+  const [progressFraction, setProgressFraction] = useState(0);
+
+  const deletion = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    setProgressFraction(0);
+    // The Undo action of a remaining toast would write a deleted record again.
+    await deleteAllDataAndFiles(store, files, setProgressFraction).finally(dismissToasts);
+    showToast('All data deleted');
+  }, DELETE_FAILURE_MESSAGE);
+
+  return (
+    <Screen
+      footer={
+        <>
+          {deletion.errorMessage !== null && <ErrorNotice message={deletion.errorMessage} />}
+          {deletion.isPending && (
+            <>
+              <Footnote>Deleting and overwriting. Keep the app open.</Footnote>
+              <ProgressBar label="Deleting all data" fraction={progressFraction} />
+            </>
+          )}
+          <Button
+            label="Delete everything"
+            variant="destructive"
+            isDisabled={confirmation.trim() !== CONFIRMATION_WORD}
+            isPending={deletion.isPending}
+            onPress={deletion.run}
+          />
+        </>
+      }
+    >
+      <Card>
+        <Row gap="md">
+          <IconTile icon={Trash2} tone="danger" />
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+        </Row>
+        <Text>{message}</Text>
+        <Text variant="subhead" color="secondaryText">
+          Backups and exports that you saved are not deleted. You can restore a backup later, with
+          Import history.
+        </Text>
+      </Card>
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        hint="In capital letters."
+        value={confirmation}
+        onChangeText={setConfirmation}
+        readOnly={deletion.isPending}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { PIN_LENGTH } from '../../domain/appLock/pin';
+import { FieldError } from '../../ui/FieldError';
+import { IconTile } from '../../ui/IconTile';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { Keypad } from './Keypad';
+import { PinDots } from './PinDots';
+import { RetryCountdown } from './RetryCountdown';
+
+/** In a shorter window, the icon would push the keypad out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
+
+interface PinStatusProps {
+  hint: string;
+  errorMessage: string | null;
+  retryDelaySeconds: number;
+}
+
+function PinStatus({ hint, errorMessage, retryDelaySeconds }: PinStatusProps): ReactNode {
+  if (retryDelaySeconds > 0) {
+    return <RetryCountdown remainingSeconds={retryDelaySeconds} />;
+  }
+  if (errorMessage !== null) {
+    return <FieldError message={errorMessage} />;
+  }
+  return (
+    <Text variant="subhead" color="secondaryText" align="center">
+      {hint}
+    </Text>
+  );
+}
+
+interface PinEntryProps {
+  title: string;
+  hint: string;
+  retryDelaySeconds?: number;
+  /** Called at the last digit. Resolves to the reason for refusing `pin`, or null. */
+  onSubmit: (pin: string) => Promise<string | null>;
+}
+
+export function PinEntry({
+  title,
+  hint,
+  retryDelaySeconds = 0,
+  onSubmit,
+}: PinEntryProps): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
+  const [digits, setDigits] = useState('');
+  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
+  const submit = useAsyncAction(async (pin: string) => setRefusalMessage(await onSubmit(pin)));
+  const errorMessage = digits === '' ? (refusalMessage ?? submit.errorMessage) : null;
+  useAnnouncement(title);
+
+  function appendDigit(digit: string): void {
+    if (submit.isPending) {
+      return;
+    }
+    const nextDigits = digits + digit;
+    setRefusalMessage(null);
+    if (nextDigits.length < PIN_LENGTH) {
+      setDigits(nextDigits);
+    } else {
+      setDigits('');
+      submit.run(nextDigits);
+    }
+  }
+
+  return (
+    <>
+      <Column gap="md" align="center" justify="center" style={styles.prompt}>
+        {windowHeight >= MIN_WINDOW_HEIGHT_FOR_ICON && <IconTile icon={Lock} size={56} />}
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <PinDots
+          digitCount={submit.isPending ? PIN_LENGTH : digits.length}
+          hasError={errorMessage !== null}
+        />
+        <Column align="center" style={styles.status}>
+          <PinStatus
+            hint={hint}
+            errorMessage={errorMessage}
+            retryDelaySeconds={retryDelaySeconds}
+          />
+        </Column>
+      </Column>
+      <Keypad
+        isDisabled={retryDelaySeconds > 0}
+        onDigit={appendDigit}
+        onBackspace={() => setDigits(digits.slice(0, -1))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1 },
+  // Reserves two lines, so that the dots do not move when a message appears.
+  status: { minHeight: 48, alignSelf: 'stretch' },
+});

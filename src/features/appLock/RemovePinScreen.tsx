@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { removePin } from '../../state/appLockActions';
+import { useStore } from '../../state/StoreContext';
+import { Screen } from '../../ui/Screen';
+import { showToast } from '../../ui/toast';
+import { CurrentPinEntry } from './CurrentPinEntry';
+
+export function RemovePinScreen({ navigation }: ScreenProps<'RemovePin'>): ReactNode {
+  const store = useStore();
+
+  async function disableAppLock(): Promise<void> {
+    await removePin(store);
+    showToast('App lock is off');
+    navigation.popTo('Settings');
+  }
+
+  return (
+    <Screen>
+      <CurrentPinEntry hint="The app will then open without a PIN." onVerified={disableAppLock} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { useEffect, useState } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import { lockAppIfTimedOut } from '../../state/appLockActions';
+import { useStore } from '../../state/StoreContext';
+
+/** Locks the app after its timeout in the background. A timeout of 0 expires on leaving. */
+export function useAutoLock(): { isInBackground: boolean } {
+  const store = useStore();
+  const { lifecycle } = useServices();
+  const [isInBackground, setIsInBackground] = useState(false);
+
+  useEffect(() => {
+    let backgroundStartMs = 0;
+    return lifecycle.subscribe((state, changedAtMs) => {
+      if (state === 'background') {
+        backgroundStartMs = changedAtMs;
+      }
+      lockAppIfTimedOut(store, changedAtMs - backgroundStartMs);
+      setIsInBackground(state === 'background');
+    });
+  }, [lifecycle, store]);
+
+  return { isInBackground };
+}

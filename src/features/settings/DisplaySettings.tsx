@@ -1,0 +1,50 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import type { ReactNode } from 'react';
+import { getFirstWeekday } from '../../domain/time/firstWeekday';
+import { getWeekStart } from '../../domain/time/localDate';
+import { updateSettings } from '../../state/settingsActions';
+import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
+import { CardList } from '../../ui/Card';
+import { OptionRow } from './OptionRow';
+
+function useRegionalFirstWeekdayName(): string {
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  const countryCode = useStoreState((state) => state.locale.countryCode);
+  const weekStartDate = getWeekStart(today, getFirstWeekday('region', countryCode));
+  return formatter.formatDate(weekStartDate, 'longWeekday');
+}
+
+export function DisplaySettings(): ReactNode {
+  const store = useStore();
+  const settings = useStoreState((state) => state.journal.settings);
+  const weekdayName = useRegionalFirstWeekdayName();
+  return (
+    <CardList>
+      <OptionRow
+        icon={SunMoon}
+        title="Appearance"
+        options={[
+          { value: 'system', label: 'System', description: 'Follows the phone’s setting' },
+          { value: 'light', label: 'Light' },
+          { value: 'dark', label: 'Dark' },
+        ]}
+        value={settings.appearance}
+        onSave={(appearance) => updateSettings(store, { appearance })}
+      />
+      <OptionRow
+        icon={CalendarRange}
+        title="Week start"
+        options={[
+          { value: 'region', label: 'Automatic', description: `${weekdayName} in your region` },
+          { value: 'monday', label: 'Monday' },
+          { value: 'saturday', label: 'Saturday' },
+          { value: 'sunday', label: 'Sunday' },
+        ]}
+        value={settings.weekStart}
+        onSave={(weekStart) => updateSettings(store, { weekStart })}
+      />
+    </CardList>
+  );
+}

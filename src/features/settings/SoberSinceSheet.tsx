@@ -1,0 +1,58 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { usePickSoberSince } from '../../components/usePickSoberSince';
+import { updateSettings } from '../../state/settingsActions';
+import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { Column, Row } from '../../ui/layout';
+import { ErrorNotice } from '../../ui/Notice';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { FittedSheetPage } from '../../ui/sheet/SheetPage';
+import { Text } from '../../ui/Text';
+
+export function SoberSinceSheet(): ReactNode {
+  const store = useStore();
+  const formatter = useFormatter();
+  const soberSince = useStoreState((state) => state.journal.settings.soberSince);
+  const pickSoberSince = usePickSoberSince();
+  const { close } = useCurrentSheet();
+  const clearDate = useAsyncAction(async () => {
+    await updateSettings(store, { soberSince: null });
+    close();
+  });
+
+  function pickDate(): void {
+    close();
+    pickSoberSince();
+  }
+
+  return (
+    <Sheet>
+      <FittedSheetPage title="Sober since">
+        <Card>
+          <Row gap="md">
+            <IconTile icon={CalendarCheck} />
+            <Text variant="heading">
+              {soberSince === null ? 'No date set' : formatter.formatDate(soberSince, 'full')}
+            </Text>
+          </Row>
+          <Text variant="subhead" color="secondaryText">
+            Starts your streak without logging anything. The date counts as your last day with use,
+            for the streak only. Use that you log after it starts a new streak.
+          </Text>
+        </Card>
+        {clearDate.errorMessage !== null && <ErrorNotice message={clearDate.errorMessage} />}
+        <Column gap="xs">
+          <Button label={soberSince === null ? 'Set date' : 'Change date'} onPress={pickDate} />
+          {soberSince !== null && (
+            <Button label="Clear date" variant="destructiveText" onPress={clearDate.run} />
+          )}
+        </Column>
+      </FittedSheetPage>
+    </Sheet>
+  );
+}

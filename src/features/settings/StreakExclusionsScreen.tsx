@@ -1,0 +1,79 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { groupBySubstance } from '../../domain/journal/groupBySubstance';
+import { setStreakExclusion } from '../../state/settingsActions';
+import { useStore, useStoreState } from '../../state/StoreContext';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconIllustration } from '../../ui/IconIllustration';
+import { SearchField } from '../../ui/SearchField';
+import { Footnote } from '../../ui/Section';
+import { SectionList } from '../../ui/SectionList';
+import { listExclusionOptions, type ExclusionOption } from './streakExclusions';
+
+function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): ReactNode {
+  const store = useStore();
+  const isExcluded = useStoreState((state) =>
+    state.journal.settings.streakExcluded.includes(substanceKey),
+  );
+  const save = useAsyncAction((isChecked: boolean) =>
+    setStreakExclusion(store, substanceKey, isChecked),
+  );
+  return (
+    <CheckboxRow
+      label={name}
+      description={matchedTerm === null ? undefined : `Matches “${matchedTerm}”`}
+      value={isExcluded ? 'Excluded' : undefined}
+      isChecked={isExcluded}
+      onChange={save.run}
+    />
+  );
+}
+
+const getKey = ({ substanceKey }: ExclusionOption): string => substanceKey;
+const getSectionTitle = ({ isPinned }: ExclusionOption): string =>
+  isPinned ? 'Your substances' : 'Not logged';
+const renderRow = (option: ExclusionOption): ReactNode => <ExclusionRow {...option} />;
+
+export function StreakExclusionsScreen(): ReactNode {
+  const { catalog, ingestions, settings } = useStoreState((state) => state.journal);
+  // The order uses the exclusions as of the last search, so a row does not move when it is tapped.
+  const [search, setSearch] = useState({ query: '', excludedKeys: settings.streakExcluded });
+  const loggedSubstances = useMemo(
+    () => groupBySubstance(ingestions, catalog),
+    [ingestions, catalog],
+  );
+  const options = useMemo(
+    () => listExclusionOptions(catalog, loggedSubstances, search.excludedKeys, search.query),
+    [catalog, loggedSubstances, search],
+  );
+  return (
+    <SectionList
+      items={options}
+      getKey={getKey}
+      getSectionTitle={getSectionTitle}
+      renderRow={renderRow}
+      header={
+        <>
+          <SearchField
+            label="Search substances"
+            value={search.query}
+            onChangeText={(query) => setSearch({ query, excludedKeys: settings.streakExcluded })}
+          />
+          {options.length === 0 ? (
+            <EmptyState
+              illustration={<IconIllustration icon={SearchX} />}
+              title="No matches"
+              message="Try another name, or add it under Custom substances in Settings."
+            />
+          ) : (
+            <Footnote>
+              Excluded substances stay in your journal, but don’t reset your sober streak.
+            </Footnote>
+          )}
+        </>
+      }
+    />
+  );
+}
