@@ -23,6 +23,7 @@ const VARIANTS = {
 
 interface ButtonProps {
   label: string;
+  accessibilityLabel?: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
@@ -34,6 +35,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = 'primary',
   icon,
@@ -45,7 +47,7 @@ export function Button({
   const { foreground, background, minHeight } = VARIANTS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
