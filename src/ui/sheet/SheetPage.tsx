@@ -1,28 +1,32 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { SPACING } from '../theme/tokens';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetScrollView, type SheetScrollViewProps } from './SheetScrollView';
 
 type SheetPageProps = PropsWithChildren<SheetHeaderProps>;
 
 /** The content of a full-height `Sheet`. The header and `footer` stay while the body scrolls. */
 export function SheetPage({
   footer,
+  submitCount,
   children,
   ...header
-}: SheetPageProps & { footer?: ReactNode }): ReactNode {
+}: SheetPageProps & SheetScrollViewProps & { footer?: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
-    <Column isFlexible style={{ paddingBottom: insets.bottom }}>
+    <Column isFlexible style={{ paddingBottom: isKeyboardVisible ? 0 : insets.bottom }}>
       <SheetHeader {...header} />
-      <BottomSheetScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+      <SheetScrollView submitCount={submitCount}>
         <Column gap="md" style={styles.body}>
           {children}
         </Column>
-      </BottomSheetScrollView>
+      </SheetScrollView>
       {footer !== undefined && (
         <Column gap="sm" style={styles.footer}>
           {footer}
