@@ -22,7 +22,7 @@ interface LogRequest {
 }
 
 /** Edits or deletes a stored ingestion. */
-interface EditRequest {
+export interface EditRequest {
   mode: 'edit';
   experienceId: string;
   ingestion: Ingestion;

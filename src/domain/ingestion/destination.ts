@@ -25,22 +25,20 @@ export function findDefaultDestination(
 }
 
 /**
- * Returns the experiences that an entry at `timeMs` can join: `requestedId`, those running then or
+ * Returns the experiences that an entry at `timeMs` can join: `namedIds`, those running then or
  * now, and those with an ingestion in the 24 hours before it.
  */
 export function listDestinations(
   journal: JournalSnapshot,
   timeMs: number,
   nowMs: number,
-  requestedId?: string,
+  namedIds: readonly string[],
 ): DatedExperience[] {
   const nearbyIds = [
     ...listRunningIngestions(journal, timeMs),
     ...listRunningIngestions(journal, nowMs),
     ...listIngestionsBetween(journal, timeMs - DAY_MS, timeMs),
   ].map(({ experienceId }) => experienceId);
-  const experienceIds = new Set(
-    requestedId === undefined ? nearbyIds : [requestedId, ...nearbyIds],
-  );
+  const experienceIds = new Set([...namedIds, ...nearbyIds]);
   return [...experienceIds].flatMap((experienceId) => findExperience(journal, experienceId) ?? []);
 }

@@ -1,0 +1,40 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactNode } from 'react';
+import { DoseBandScale } from '../../../components/DoseBandScale';
+import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import { findRouteInfo } from '../../../domain/substances/substance';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Text } from '../../../ui/Text';
+import { useCustomUnitSheet } from '../units/useCustomUnitSheet';
+import { DoseField, type DoseFieldProps } from './DoseField';
+import { DoseHistory } from './DoseHistory';
+
+export function DoseCard({ entry, onChangeUnit }: DoseFieldProps): ReactNode {
+  const { addCustomUnit } = useCustomUnitSheet(entry);
+  const { substance, customUnits } = entry.log;
+  const { route } = entry.values;
+  const routeInfo = route === null ? undefined : findRouteInfo(substance, route);
+  return (
+    <Card>
+      <DoseField entry={entry} onChangeUnit={onChangeUnit} />
+      {route === null && (
+        <Text variant="caption" color="secondaryText">
+          Reference ranges and the timeline depend on the route.
+        </Text>
+      )}
+      {substance !== undefined && routeInfo !== undefined && (
+        <DoseBandScale substance={substance} routeInfo={routeInfo} amount={entry.preview} />
+      )}
+      {isMeasuredInEthanol(substance) && customUnits.length === 0 && (
+        <Button
+          variant="secondary"
+          icon={Calculator}
+          label="Calculate from a drink"
+          onPress={addCustomUnit}
+        />
+      )}
+      <DoseHistory entry={entry} />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { formatDose, formatUnit } from '../../../domain/dose/formatDose';
+import { useFormatter } from '../../../state/StoreContext';
+import { Chip } from '../../../ui/Chip';
+import { FieldError } from '../../../ui/FieldError';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { TextInput } from '../../../ui/TextInput';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { TYPOGRAPHY } from '../../../ui/theme/tokens';
+import type { IngestionEntry } from '../useIngestionEntry';
+
+/** The number is already large. At a higher scale, a long one would be cut off beside its unit. */
+const MAX_AMOUNT_FONT_SCALE = 1.2;
+
+export interface DoseFieldProps {
+  entry: IngestionEntry;
+  onChangeUnit: () => void;
+}
+
+export function DoseField({ entry, onChangeUnit }: DoseFieldProps): ReactNode {
+  const { form, values, log, preview } = entry;
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const { field, fieldState } = useController({ control: form.control, name: 'amount' });
+  const [isFocused, setIsFocused] = useState(false);
+  const { amount } = values;
+  const unitLabel = amount.customUnit?.name ?? formatUnit(amount.unit, log.substance);
+  const errorMessage = fieldState.error?.message;
+  const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
+  const borderColor = errorMessage === undefined ? validBorderColor : colors.danger;
+  return (
+    <Column gap="sm">
+      <Row gap="md" align="flex-end">
+        <Column isFlexible>
+          <Text aria-hidden variant="footnote" color="secondaryText">
+            Dose
+          </Text>
+          <TextInput
+            label="Dose"
+            accessibilityHint="Leave empty if unknown"
+            placeholder="Unknown"
+            value={amount.text}
+            onChangeText={(text) => field.onChange({ ...amount, text })}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            keyboardType="decimal-pad"
+            returnKeyType="done"
+            maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}
+            style={[styles.input, amount.text !== '' && styles.filledInput, { borderColor }]}
+          />
+        </Column>
+        <Row style={styles.unit}>
+          <Chip
+            label={unitLabel}
+            accessibilityLabel={`Unit, ${unitLabel}`}
+            trailing={<Icon icon={ChevronDown} color="text" size={16} />}
+            onPress={onChangeUnit}
+          />
+        </Row>
+      </Row>
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      {preview.customUnit !== null && (
+        <Text variant="subhead" weight="medium">
+          {formatDose(preview, log.substance, formatter)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 50, borderBottomWidth: 1, fontSize: TYPOGRAPHY.title.fontSize },
+  filledInput: { fontSize: TYPOGRAPHY.display.fontSize, fontWeight: TYPOGRAPHY.display.fontWeight },
+  unit: { maxWidth: '50%' },
+});

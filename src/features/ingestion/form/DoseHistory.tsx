@@ -1,0 +1,47 @@
+import { useMemo, type ReactNode } from 'react';
+import { formatDose } from '../../../domain/dose/formatDose';
+import { listDoseHistory } from '../../../domain/ingestion/doseHistory';
+import { selectHistoryEntry } from '../../../domain/ingestion/ingestionForm';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
+import { useFormatter } from '../../../state/StoreContext';
+import { Separator } from '../../../ui/Card';
+import { Chip } from '../../../ui/Chip';
+import { ChipScrollView } from '../../../ui/ChipScrollView';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import type { IngestionEntry } from '../useIngestionEntry';
+
+export function DoseHistory({ entry }: { entry: IngestionEntry }): ReactNode {
+  const { values, setValues, log } = entry;
+  const formatter = useFormatter();
+  const history = useMemo(() => listDoseHistory(log.ingestions), [log.ingestions]);
+  if (history.length === 0) {
+    return null;
+  }
+
+  const canChangeRoute = history.some(({ route }) => route !== values.route);
+  function formatLabel(ingestion: Ingestion): string {
+    const doseText = formatDose({ ...ingestion, isEstimate: false }, log.substance, formatter);
+    return canChangeRoute ? `${doseText} · ${ingestion.route}` : doseText;
+  }
+
+  return (
+    <>
+      <Separator />
+      <ChipScrollView>
+        <Row>
+          <Text variant="footnote" color="secondaryText">
+            You logged before
+          </Text>
+        </Row>
+        {history.map((ingestion) => (
+          <Chip
+            key={ingestion.id}
+            label={formatLabel(ingestion)}
+            onPress={() => setValues(selectHistoryEntry(values, ingestion, formatter))}
+          />
+        ))}
+      </ChipScrollView>
+    </>
+  );
+}

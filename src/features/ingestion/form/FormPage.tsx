@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
+import { FormTextField } from '../../../ui/FormTextField';
+import { SheetPage } from '../../../ui/sheet/SheetPage';
+import { getDraft, getEditedIngestion } from '../request';
+import { DeleteButton } from '../save/DeleteButton';
+import { SaveFooter } from '../save/SaveFooter';
+import type { Destination } from '../save/useDestination';
+import type { IngestionEntry } from '../useIngestionEntry';
+import { DetailsCard } from './DetailsCard';
+import { DoseCard } from './DoseCard';
+import { RecentUseNotice } from './RecentUseNotice';
+import { RouteField } from './RouteField';
+import { SubstanceField } from './SubstanceField';
+
+export type InnerPageName = 'substance' | 'reference' | 'unit' | 'destination';
+
+interface FormPageProps {
+  entry: IngestionEntry;
+  destination: Destination;
+  onOpenPage: (pageName: InnerPageName) => void;
+}
+
+export function FormPage({ entry, destination, onOpenPage }: FormPageProps): ReactNode {
+  const { request, form, log, preview } = entry;
+  const { control } = form;
+  const { submitCount } = useFormState({ control });
+  return (
+    <SheetPage
+      title={getEditedIngestion(request) === undefined ? 'Add ingestion' : 'Edit ingestion'}
+      submitCount={submitCount}
+      footer={
+        <SaveFooter
+          entry={entry}
+          destination={destination}
+          onChangeDestination={() => onOpenPage('destination')}
+        />
+      }
+    >
+      <SubstanceField
+        log={log}
+        onChange={() => onOpenPage('substance')}
+        onOpenReference={() => onOpenPage('reference')}
+      />
+      <RecentUseNotice log={log} preview={preview} />
+      <CombinationNotices ingestions={[preview]} draft={getDraft(request)} />
+      <RouteField entry={entry} />
+      <DoseCard entry={entry} onChangeUnit={() => onOpenPage('unit')} />
+      <DetailsCard control={control} />
+      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+      {request.mode === 'edit' && <DeleteButton request={request} />}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,17 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { describeRecentUse } from '../../../domain/ingestion/recentUse';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Notice } from '../../../ui/Notice';
+import type { IngestionEntry } from '../useIngestionEntry';
+
+export function RecentUseNotice({
+  log,
+  preview,
+}: Pick<IngestionEntry, 'log' | 'preview'>): ReactNode {
+  const formatter = useFormatter();
+  const journal = useStoreState((state) => state.journal);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const sentences = describeRecentUse({ journal, log, entry: preview, nowMs, formatter });
+  return sentences.length > 0 && <Notice icon={Clock} message={sentences.join('\n')} />;
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { capitalize } from '../../../domain/formatting/text';
+import { listReferenceRoutes } from '../../../domain/ingestion/defaults';
+import { selectRoute } from '../../../domain/ingestion/ingestionForm';
+import { ROUTES } from '../../../domain/schemas/route';
+import { Chip } from '../../../ui/Chip';
+import { FieldError } from '../../../ui/FieldError';
+import { Column, Row } from '../../../ui/layout';
+import { Footnote } from '../../../ui/Section';
+import type { IngestionEntry } from '../useIngestionEntry';
+
+/** Offers the routes with reference data, and the others under "More". */
+export function RouteField({ entry }: { entry: IngestionEntry }): ReactNode {
+  const { form, values, setValues, log } = entry;
+  const { error } = useController({ control: form.control, name: 'route' }).fieldState;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const referenceRoutes = listReferenceRoutes(log.substance);
+  const otherRoutes = ROUTES.filter((route) => !referenceRoutes.includes(route));
+  const selectedOtherRoutes = otherRoutes.filter((route) => route === values.route);
+  const visibleRoutes = [...referenceRoutes, ...(isExpanded ? otherRoutes : selectedOtherRoutes)];
+  return (
+    <Column gap="sm">
+      <Row role="radiogroup" aria-label="Route" gap="sm" canWrap>
+        {visibleRoutes.map((route) => (
+          <Chip
+            key={route}
+            role="radio"
+            label={capitalize(route)}
+            isSelected={route === values.route}
+            onPress={() => setValues(selectRoute(values, route, log))}
+          />
+        ))}
+        {!isExpanded && (
+          <Chip label="More" accessibilityLabel="More routes" onPress={() => setIsExpanded(true)} />
+        )}
+      </Row>
+      {error?.message !== undefined && <FieldError message={error.message} />}
+      {referenceRoutes.length > 0 && selectedOtherRoutes.length > 0 && (
+        <Footnote>The reference has no dose ranges or timeline for this route.</Footnote>
+      )}
+    </Column>
+  );
+}

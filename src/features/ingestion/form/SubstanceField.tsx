@@ -1,0 +1,62 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
+import { getClassLabel } from '../../../domain/substances/substance';
+import { CardList } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+
+interface SubstanceFieldProps {
+  log: SubstanceLog;
+  onChange: () => void;
+  onOpenReference: () => void;
+}
+
+export function SubstanceField({ log, onChange, onOpenReference }: SubstanceFieldProps): ReactNode {
+  const { substance, substanceKey, substanceName } = log;
+  return (
+    <CardList>
+      <Row gap="xs" style={styles.row}>
+        <Touchable
+          aria-label={`Substance, ${substanceName}`}
+          onPress={onChange}
+          style={styles.button}
+        >
+          <SubstanceDot substanceKey={substanceKey} size={12} />
+          <Row isFlexible canWrap align="baseline" style={styles.labels}>
+            <Text variant="heading">{substanceName}</Text>
+            <Text variant="footnote" color="secondaryText">
+              {substance === undefined ? 'No longer listed' : getClassLabel(substance)}
+            </Text>
+          </Row>
+          <Icon icon={ChevronDown} color="secondaryText" size={18} />
+        </Touchable>
+        <IconButton
+          icon={Info}
+          label={`Reference for ${substanceName}`}
+          onPress={onOpenReference}
+        />
+      </Row>
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligns the icon, not its touch target, with the padding of the card.
+  row: { marginRight: -SPACING.md },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  labels: { columnGap: SPACING.sm },
+});

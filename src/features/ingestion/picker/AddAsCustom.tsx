@@ -1,0 +1,38 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { IconTile } from '../../../ui/IconTile';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+
+interface AddAsCustomProps {
+  hasMatches: boolean;
+  onPress: () => void;
+}
+
+/** The no-result state is compact, so that its button stays above the open keyboard. */
+export function AddAsCustom({ hasMatches, onPress }: AddAsCustomProps): ReactNode {
+  const button = (
+    <Button variant="secondary" label="Not in reference — add as custom" onPress={onPress} />
+  );
+  if (hasMatches) {
+    return button;
+  }
+  return (
+    <Card>
+      <Row gap="md">
+        <IconTile icon={Search} tone="neutral" />
+        <Column isFlexible>
+          <Text role="heading" weight="semibold">
+            No match
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            Check the spelling, or add it yourself.
+          </Text>
+        </Column>
+      </Row>
+      {button}
+    </Card>
+  );
+}

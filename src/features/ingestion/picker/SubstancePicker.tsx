@@ -1,0 +1,93 @@
+import Info from 'lucide-react-native/icons/info';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { SubstanceRow } from '../../../components/SubstanceRow';
+import {
+  toSubstanceIdentity,
+  type SubstanceIdentity,
+} from '../../../domain/ingestion/substanceLog';
+import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
+import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { SearchField } from '../../../ui/SearchField';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { SheetListPage } from '../../../ui/sheet/SheetListPage';
+import { AddAsCustom } from './AddAsCustom';
+import { CustomSubstanceSheet } from './CustomSubstanceSheet';
+import { ReferencePage } from './ReferencePage';
+import { usePickerItems } from './usePickerItems';
+
+interface SubstancePickerProps {
+  onSelect: (identity: SubstanceIdentity) => void;
+  /** Absent when the picker is the first page of the sheet. */
+  onBack?: () => void;
+}
+
+export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): ReactNode {
+  const openSheet = useOpenSheet();
+  const [searchText, setSearchText] = useState('');
+  const [referenceKey, setReferenceKey] = useState<SubstanceKey | null>(null);
+  const query = searchText.trim();
+  const { items, hasExactMatch } = usePickerItems(query);
+  const isNewName = query !== '' && !hasExactMatch;
+
+  function selectSubstance(substance: Substance): void {
+    Keyboard.dismiss();
+    onSelect(toSubstanceIdentity(substance));
+  }
+
+  function openReference(substance: Substance): void {
+    Keyboard.dismiss();
+    setReferenceKey(getSubstanceKey(substance));
+  }
+
+  function addCustomSubstance(): void {
+    openSheet(<CustomSubstanceSheet name={query} onCreated={selectSubstance} />);
+  }
+
+  if (referenceKey !== null) {
+    return <ReferencePage substanceKey={referenceKey} onBack={() => setReferenceKey(null)} />;
+  }
+  return (
+    <SheetListPage
+      title="Choose substance"
+      onBack={onBack}
+      toolbar={
+        <>
+          <SearchField label="Search substances" value={searchText} onChangeText={setSearchText} />
+          {query === '' && (
+            <Button
+              variant="secondary"
+              icon={Plus}
+              label="Add custom substance"
+              onPress={addCustomSubstance}
+            />
+          )}
+        </>
+      }
+      items={items}
+      getKey={({ sectionTitle, substance }) => `${sectionTitle}/${getSubstanceKey(substance)}`}
+      getSectionTitle={({ sectionTitle }) => sectionTitle}
+      renderRow={(item) => (
+        <SubstanceRow
+          match={item}
+          onPress={selectSubstance}
+          trailing={
+            <IconButton
+              icon={Info}
+              label={`Reference for ${item.substance.name}`}
+              onPress={() => openReference(item.substance)}
+            />
+          }
+        />
+      )}
+      listFooter={
+        isNewName ? (
+          <AddAsCustom hasMatches={items.length > 0} onPress={addCustomSubstance} />
+        ) : undefined
+      }
+    />
+  );
+}

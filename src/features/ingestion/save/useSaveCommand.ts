@@ -1,0 +1,66 @@
+import { truncateText } from '../../../domain/import/importText';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
+import type { IngestionSheetRequest } from '../../../navigation/ingestionSheet';
+import {
+  addIngestion,
+  deleteIngestion,
+  startExperience,
+  updateIngestion,
+} from '../../../state/ingestionActions';
+import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
+import { useUndoToast } from './useUndoToast';
+
+const MAX_LABEL_TITLE_LENGTH = 24;
+
+interface SaveCommand {
+  label: string;
+  saveIngestion: (ingestion: Ingestion) => Promise<void> | void;
+}
+
+/** Returns what the primary button says and does in the mode of `request`. */
+export function useSaveCommand(
+  request: IngestionSheetRequest,
+  destination: DatedExperience | null,
+): SaveCommand {
+  const store = useStore();
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const showUndoToast = useUndoToast();
+
+  function reportLogged(experienceId: string, { id, substanceName }: Ingestion): void {
+    showUndoToast(`${substanceName} logged`, () => deleteIngestion(store, experienceId, id));
+  }
+
+  if (request.mode === 'draft') {
+    const label = request.ingestion === undefined ? 'Add' : 'Done';
+    return { label, saveIngestion: request.onSubmit };
+  }
+  if (request.mode === 'edit') {
+    const { experienceId, ingestion: original } = request;
+    return {
+      label: 'Save changes',
+      async saveIngestion(ingestion) {
+        await updateIngestion(store, experienceId, ingestion);
+        showUndoToast('Ingestion updated', () => updateIngestion(store, experienceId, original));
+      },
+    };
+  }
+  if (destination === null) {
+    return {
+      label: 'Save as new experience',
+      async saveIngestion(ingestion) {
+        reportLogged(await startExperience(store, ingestion), ingestion);
+      },
+    };
+  }
+  const title = getExperienceTitle(destination, catalog, formatter);
+  return {
+    label: `Add to “${truncateText(title, MAX_LABEL_TITLE_LENGTH)}”`,
+    async saveIngestion(ingestion) {
+      await addIngestion(store, destination.record.id, ingestion);
+      reportLogged(destination.record.id, ingestion);
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import { showToast } from '../../../ui/toast';
+
+type UndoChange = () => Promise<void>;
+
+/** Returns a function that reports a change in a toast with an Undo action. */
+export function useUndoToast(): (message: string, undoChange: UndoChange) => void {
+  const { run } = useAsyncAction(
+    (undoChange: UndoChange) => undoChange(),
+    'Couldn’t undo. The change is still saved.',
+  );
+  return (message, undoChange) =>
+    showToast(message, { label: 'Undo', onPress: () => run(undoChange) });
+}

@@ -1,0 +1,97 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
+import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import { formatAmount, formatUnit } from '../../../domain/dose/formatDose';
+import { selectUnit } from '../../../domain/ingestion/ingestionForm';
+import { UNITS } from '../../../domain/schemas/dose';
+import { useFormatter } from '../../../state/StoreContext';
+import { CardList } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { Column, Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
+import { RadioRow } from '../../../ui/RadioRow';
+import { Section } from '../../../ui/Section';
+import { SheetPage } from '../../../ui/sheet/SheetPage';
+import type { IngestionEntry } from '../useIngestionEntry';
+import { useCustomUnitSheet } from './useCustomUnitSheet';
+
+interface UnitPageProps {
+  entry: IngestionEntry;
+  onBack: () => void;
+}
+
+interface UnitRowProps extends UnitPageProps {
+  doseUnit: DoseUnit;
+  value?: string;
+}
+
+function UnitRow({ entry, onBack, doseUnit, value }: UnitRowProps): ReactNode {
+  const { values, setValues, log } = entry;
+  const { unit, customUnit } = doseUnit;
+  const formatter = useFormatter();
+  const formatStrength = (dose: number | null): string =>
+    dose === null ? 'Unknown strength' : formatAmount({ dose, unit }, log.substance, formatter);
+  return (
+    <RadioRow
+      label={customUnit?.name ?? formatUnit(unit, log.substance)}
+      description={customUnit === null ? undefined : formatStrength(customUnit.amountPerUnit)}
+      value={value}
+      isSelected={isSameDoseUnit(doseUnit, values.amount)}
+      onPress={() => {
+        setValues(selectUnit(values, doseUnit));
+        onBack();
+      }}
+    />
+  );
+}
+
+export function UnitPage(props: UnitPageProps): ReactNode {
+  const { entry, onBack } = props;
+  const { addCustomUnit, editCustomUnit } = useCustomUnitSheet(entry, onBack);
+  const { substance, customUnits } = entry.log;
+  const { amount } = entry.values;
+  const isUnitOutdated =
+    amount.customUnit !== null &&
+    !customUnits.some((customUnit) => isSameDoseUnit(toDoseUnit(customUnit), amount));
+  return (
+    <SheetPage title="Unit" onBack={onBack}>
+      <Section title="Your units">
+        <CardList>
+          {isUnitOutdated && <UnitRow {...props} doseUnit={amount} value="As logged" />}
+          {customUnits.map((customUnit) => (
+            <Row key={customUnit.id} gap="xs">
+              <Column isFlexible>
+                <UnitRow {...props} doseUnit={toDoseUnit(customUnit)} />
+              </Column>
+              <IconButton
+                icon={Pencil}
+                label={`Edit ${customUnit.name}`}
+                color="secondaryText"
+                onPress={() => editCustomUnit(customUnit)}
+              />
+            </Row>
+          ))}
+          <ListRow
+            icon={Plus}
+            label="Add custom unit"
+            description={
+              isMeasuredInEthanol(substance)
+                ? 'A drink, from its volume and strength'
+                : 'Such as a pill, cup or puff'
+            }
+            onPress={addCustomUnit}
+          />
+        </CardList>
+      </Section>
+      <Section title="Standard units">
+        <CardList>
+          {UNITS.map((unit) => (
+            <UnitRow key={unit} {...props} doseUnit={{ unit, customUnit: null }} />
+          ))}
+        </CardList>
+      </Section>
+    </SheetPage>
+  );
+}

@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  createCustomUnitFormSchema,
+  type CustomUnitFields,
+  type CustomUnitFormValues,
+} from '../../../domain/dose/customUnitForm';
+import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import { getDefaultRoute, getDefaultUnit } from '../../../domain/ingestion/defaults';
+import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
+import type { CustomUnit } from '../../../domain/schemas/substancePreference';
+import { useFormatter } from '../../../state/StoreContext';
+
+export type CustomUnitForm = UseFormReturn<CustomUnitFormValues, unknown, CustomUnitFields>;
+
+export function useCustomUnitForm(
+  log: SubstanceLog,
+  editedUnit: CustomUnit | undefined,
+): CustomUnitForm {
+  const formatter = useFormatter();
+  const otherUnits = log.customUnits.filter(({ id }) => id !== editedUnit?.id);
+  const amountPerUnit = editedUnit?.amountPerUnit ?? null;
+  return useForm({
+    resolver: zodResolver(createCustomUnitFormSchema(otherUnits, formatter.decimalSeparator)),
+    defaultValues: {
+      name: editedUnit?.name ?? '',
+      method: editedUnit === undefined && isMeasuredInEthanol(log.substance) ? 'drink' : 'amount',
+      amountPerUnit: amountPerUnit === null ? '' : formatter.formatNumber(amountPerUnit),
+      unit: (editedUnit ?? getDefaultUnit(log, getDefaultRoute(log))).unit,
+      volumeMilliliters: '',
+      percentByVolume: '',
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import { toDoseUnit } from '../../../domain/dose/doseUnit';
+import { replaceCustomUnit, selectUnit } from '../../../domain/ingestion/ingestionForm';
+import type { CustomUnit } from '../../../domain/schemas/substancePreference';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { getEditedIngestion } from '../request';
+import type { IngestionEntry } from '../useIngestionEntry';
+import { CustomUnitSheet } from './CustomUnitSheet';
+
+interface CustomUnitCommands {
+  /** The new unit becomes the unit of the entry. */
+  addCustomUnit: () => void;
+  editCustomUnit: (customUnit: CustomUnit) => void;
+}
+
+export function useCustomUnitSheet(
+  { request, values, setValues, log }: IngestionEntry,
+  onAdded?: () => void,
+): CustomUnitCommands {
+  const openSheet = useOpenSheet();
+
+  function handleAdded(customUnit: CustomUnit): void {
+    setValues(selectUnit(values, toDoseUnit(customUnit)));
+    onAdded?.();
+  }
+
+  function handleChanged(previousUnit: CustomUnit, updatedUnit: CustomUnit | null): void {
+    // An ingestion that already exists keeps the unit as it was logged.
+    if (getEditedIngestion(request) === undefined) {
+      setValues(replaceCustomUnit(values, previousUnit, updatedUnit));
+    }
+  }
+
+  return {
+    addCustomUnit: () => openSheet(<CustomUnitSheet log={log} onSaved={handleAdded} />),
+    editCustomUnit: (customUnit) =>
+      openSheet(
+        <CustomUnitSheet
+          log={log}
+          customUnit={customUnit}
+          onSaved={(updatedUnit) => handleChanged(customUnit, updatedUnit)}
+          onDeleted={() => handleChanged(customUnit, null)}
+        />,
+      ),
+  };
+}

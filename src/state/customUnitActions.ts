@@ -1,0 +1,26 @@
+import type { CustomUnit } from '../domain/schemas/substancePreference';
+import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import { sortByName } from '../domain/substances/sortByName';
+import type { Store } from './store';
+import { updateSubstancePreference } from './substanceActions';
+
+/** Adds `customUnit`, or replaces the unit with its ID. */
+export function saveCustomUnit(
+  store: Store,
+  substanceKey: SubstanceKey,
+  customUnit: CustomUnit,
+): Promise<void> {
+  return updateSubstancePreference(store, substanceKey, ({ customUnits }) => ({
+    customUnits: sortByName([...customUnits.filter(({ id }) => id !== customUnit.id), customUnit]),
+  }));
+}
+
+export function deleteCustomUnit(
+  store: Store,
+  substanceKey: SubstanceKey,
+  customUnitId: string,
+): Promise<void> {
+  return updateSubstancePreference(store, substanceKey, ({ customUnits }) => ({
+    customUnits: customUnits.filter(({ id }) => id !== customUnitId),
+  }));
+}
