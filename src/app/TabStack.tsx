@@ -15,6 +15,10 @@ import { SupportScreen } from '../features/settings/information/SupportScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StreakExclusionsScreen } from '../features/settings/StreakExclusionsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
+import { CustomSubstanceEditorScreen } from '../features/substances/CustomSubstanceEditorScreen';
+import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesScreen';
+import { SubstanceLibraryScreen } from '../features/substances/SubstanceLibraryScreen';
+import { SubstanceReferenceScreen } from '../features/substances/SubstanceReferenceScreen';
 import type { StackParamList, TabRootName } from '../navigation/routes';
 import { useTheme } from '../ui/theme/ThemeContext';
 import { FocusedStoreProvider } from './FocusedStoreProvider';
@@ -71,6 +75,28 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         name="RemovePin"
         component={RemovePinScreen}
         options={{ title: 'Turn off app lock' }}
+      />
+      <Screen
+        name="SubstanceLibrary"
+        component={SubstanceLibraryScreen}
+        options={{ title: 'Substance library' }}
+      />
+      <Screen
+        name="SubstanceReference"
+        component={SubstanceReferenceScreen}
+        options={{ title: 'Reference' }}
+      />
+      <Screen
+        name="CustomSubstances"
+        component={CustomSubstancesScreen}
+        options={{ title: 'Custom substances' }}
+      />
+      <Screen
+        name="CustomSubstanceEditor"
+        component={CustomSubstanceEditorScreen}
+        options={({ route }) => ({
+          title: route.params.customSubstanceId === undefined ? 'New substance' : 'Edit substance',
+        })}
       />
     </Navigator>
   );

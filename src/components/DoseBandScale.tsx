@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDoseBandLabel } from '../domain/dose/doseBands';
+import { listDoseSegments } from '../domain/dose/doseSegments';
 import { formatUnit } from '../domain/dose/formatDose';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import type { RouteInfo } from '../domain/schemas/reference';
-import { listDoseSegments } from '../domain/substances/doseSegments';
 import { getSubstanceKey, type Substance } from '../domain/substances/substance';
 import { useFormatter } from '../state/StoreContext';
 import { Column, Row } from '../ui/layout';

@@ -1,13 +1,11 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Draft } from '../domain/schemas/drafts';
-import { useStackNavigation } from '../navigation/routes';
 import { useServices } from '../services/ServicesContext';
 import { deleteDraft, saveDraft } from '../state/draftActions';
 import { useStore } from '../state/StoreContext';
 import { showErrorToast } from '../ui/toast';
 import { getErrorMessage } from './useAsyncAction';
-import { useConfirmDiscard } from './useConfirm';
+import { useDiscardGuard } from './useDiscardGuard';
 
 const WRITE_DELAY_MS = 500;
 
@@ -18,8 +16,7 @@ const WRITE_DELAY_MS = 500;
 export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDraft: () => void } {
   const store = useStore();
   const { lifecycle } = useServices();
-  const navigation = useStackNavigation();
-  const confirmDiscard = useConfirmDiscard();
+  const { releaseGuard } = useDiscardGuard(hasChanges, releaseDraft);
   const isReleasedRef = useRef(false);
   const hasReportedFailureRef = useRef(false);
 
@@ -40,6 +37,7 @@ export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDra
 
   function releaseDraft(): void {
     isReleasedRef.current = true;
+    releaseGuard();
     updateStoredDraft();
   }
 
@@ -50,13 +48,6 @@ export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDra
     const timer = setTimeout(handleWriteDue, WRITE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [draft, hasChanges]);
-
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (isReleasedRef.current || (await confirmDiscard())) {
-      releaseDraft();
-      navigation.dispatch(data.action);
-    }
-  });
 
   return { releaseDraft };
 }

@@ -1,5 +1,5 @@
 import { buildCustomSubstance, getReferenceSubstance } from '../../test/builders';
-import { listInteractions } from './listInteractions';
+import { listInteractions, searchInteractions } from './listInteractions';
 import { createCatalog } from './substances/catalog';
 
 const sertraline = buildCustomSubstance({ name: 'Sertraline', group: 'ssri' });
@@ -62,4 +62,13 @@ test('lists the interactions of a custom substance', () => {
 
 test('lists nothing for naloxone', () => {
   expect(listItems('Naloxone')).toEqual([]);
+});
+
+test.each([
+  ['a substance by its alias', 'xanax', ['Alprazolam']],
+  ['a group by its name', 'grapefruit', ['Grapefruit']],
+  ['nothing that has no notice', 'naloxone', []],
+])('searchInteractions finds %s', (_description, query, expected) => {
+  const items = searchInteractions(listItems('Tramadol'), catalog, query);
+  expect(items.map(({ name }) => name)).toEqual(expected);
 });

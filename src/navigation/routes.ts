@@ -23,7 +23,8 @@ export type StackParamList = Record<TabRootName, undefined> & {
   SubstanceReference: { substanceKey: SubstanceKey };
   SubstanceHistory: { substanceKey: SubstanceKey };
   CustomSubstances: undefined;
-  CustomSubstanceEditor: { customSubstanceId: string };
+  /** Without `customSubstanceId` it adds a substance, and `name` presets the form. */
+  CustomSubstanceEditor: { customSubstanceId?: string; name?: string };
 
   Import: undefined;
   Backup: undefined;

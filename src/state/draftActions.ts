@@ -1,9 +1,12 @@
 import type { Draft } from '../domain/schemas/drafts';
+import { applyCompletedMerges } from './completedMerges';
 import type { Store } from './store';
 
 export function saveDraft(store: Store, draft: Draft): Promise<void> {
   return store.enqueueWrite(async (repository) => {
-    const drafts = [...store.getState().drafts.filter(({ id }) => id !== draft.id), draft];
+    const state = store.getState();
+    const savedDraft = draft.kind === 'experience' ? applyCompletedMerges(state, draft) : draft;
+    const drafts = [...state.drafts.filter(({ id }) => id !== draft.id), savedDraft];
     await repository.writeDrafts(drafts);
     store.setState({ drafts });
   });

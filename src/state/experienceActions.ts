@@ -3,6 +3,7 @@ import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
 import { UserFacingError } from '../domain/userFacingError';
+import { applyCompletedMerges } from './completedMerges';
 import type { Store } from './store';
 
 /** Creates the experience with the draft's ID, or updates it if it exists. */
@@ -11,9 +12,8 @@ export function saveExperience(store: Store, draft: ExperienceDraft): Promise<vo
     const timestamp = store.createTimestamp();
     const experience =
       findExperience(journal, draft.id)?.record ?? createExperience(draft.id, timestamp);
-    return {
-      savedRecords: { experiences: [{ ...applyDraft(experience, draft), updatedAt: timestamp }] },
-    };
+    const editedExperience = applyDraft(experience, applyCompletedMerges(store.getState(), draft));
+    return { savedRecords: { experiences: [{ ...editedExperience, updatedAt: timestamp }] } };
   });
 }
 

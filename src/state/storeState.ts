@@ -3,6 +3,7 @@ import { createFormatter, type Formatter } from '../domain/formatting/formatter'
 import { createSnapshot, toJournal, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { AppLock } from '../domain/schemas/appLock';
 import type { Draft } from '../domain/schemas/drafts';
+import type { SubstanceMerge } from '../domain/substances/mergeSubstance';
 import type { LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';
 import type { LocaleSettings, Services } from '../services/services';
@@ -23,6 +24,8 @@ export interface StoreState {
   drafts: readonly Draft[];
   /** The drafts that an earlier launch left behind. */
   recoveredDraftIds: readonly string[];
+  /** The merges since this launch, oldest first. */
+  completedMerges: readonly SubstanceMerge[];
 }
 
 export function readClock(
@@ -49,6 +52,7 @@ export function createInitialState(
     isLocked: appLock !== null,
     drafts,
     recoveredDraftIds: drafts.map(({ id }) => id),
+    completedMerges: [],
   };
 }
 

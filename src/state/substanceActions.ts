@@ -4,10 +4,19 @@ import type { CustomSubstance } from '../domain/schemas/customSubstance';
 import type { SubstancePreference } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import type { CustomSubstanceInput } from '../domain/substances/customSubstanceForm';
+import { describeDeletionBlocker, planDeletion } from '../domain/substances/deleteSubstance';
+import {
+  planMerge,
+  reassignIngestions,
+  type SubstanceMerge,
+} from '../domain/substances/mergeSubstance';
 import { describeNameConflict } from '../domain/substances/nameConflict';
 import { getPreference } from '../domain/substances/preferences';
+import { getSubstanceKey } from '../domain/substances/substance';
 import { UserFacingError } from '../domain/userFacingError';
 import type { Store } from './store';
+
+const DELETED_MESSAGE = 'This substance has been deleted.';
 
 function planSave({ catalog }: JournalSnapshot, substance: CustomSubstance): JournalChange {
   const conflict = describeNameConflict(catalog, substance);
@@ -34,10 +43,41 @@ export function updateCustomSubstance(
   return store.commit((journal) => {
     const substance = journal.customSubstances.find(({ id }) => id === customSubstanceId);
     if (substance === undefined) {
-      throw new UserFacingError('This substance has been deleted.');
+      throw new UserFacingError(DELETED_MESSAGE);
     }
     return planSave(journal, { ...substance, ...input });
   });
+}
+
+export function deleteCustomSubstance(store: Store, substance: CustomSubstance): Promise<void> {
+  return store.commit((journal) => {
+    const blocker = describeDeletionBlocker(substance, journal, store.getState().drafts);
+    if (blocker !== null) {
+      throw new UserFacingError(blocker);
+    }
+    return planDeletion(journal, substance);
+  });
+}
+
+/**
+ * The last write deletes the source. After an interruption, each ingestion therefore belongs to one
+ * of two existing substances, and the merge can be run again.
+ */
+export async function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
+  await store.enqueueWrite(async (repository) => {
+    const state = store.getState();
+    const substanceKeys = [merge.source, merge.target].map(getSubstanceKey);
+    if (!substanceKeys.every((key) => state.journal.catalog.has(key))) {
+      throw new UserFacingError(DELETED_MESSAGE);
+    }
+    const drafts = state.drafts.map((draft) =>
+      draft.kind === 'experience' ? reassignIngestions(draft, merge) : draft,
+    );
+    await repository.writeDrafts(drafts);
+    store.setState({ drafts });
+  });
+  await store.commit((journal) => planMerge(journal, merge));
+  store.setState(({ completedMerges }) => ({ completedMerges: [...completedMerges, merge] }));
 }
 
 /** `getChangedFields` receives the latest stored version, so overlapping updates lose nothing. */

@@ -71,8 +71,6 @@ export function InteractionsSheet({
   return (
     <Sheet isFullHeight>
       <SheetListPage
-        // Another severity starts at the top of its list.
-        key={selectedSeverity}
         title={`With ${substanceName}`}
         onBack={close}
         toolbar={

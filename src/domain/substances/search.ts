@@ -1,8 +1,9 @@
 import memoizeOne from 'memoize-one';
+import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from './catalog';
 import { foldText } from './foldText';
 import { sortByName } from './sortByName';
-import { isReferenceSubstance, type Substance } from './substance';
+import { getSubstanceKey, isReferenceSubstance, type Substance } from './substance';
 
 export interface SubstanceMatch {
   substance: Substance;
@@ -80,4 +81,8 @@ export function searchSubstances(catalog: SubstanceCatalog, query: string): Subs
         foldedText === foldedQuery && fieldRank !== FIELD_RANKS.searchTerm,
     ),
   };
+}
+
+export function getMatchKey({ substance }: SubstanceMatch): SubstanceKey {
+  return getSubstanceKey(substance);
 }

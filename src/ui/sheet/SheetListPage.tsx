@@ -1,5 +1,5 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
@@ -32,6 +32,15 @@ export function SheetListPage<Item>({
   ...header
 }: SheetListPageProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+
+  // The toolbar can change the results while the list is scrolled past the best match.
+  const [firstItem] = items;
+  const firstKey = firstItem === undefined ? null : getKey(firstItem);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstKey, items.length]);
+
   return (
     <Column isFlexible>
       <SheetHeader {...header} />
@@ -39,6 +48,7 @@ export function SheetListPage<Item>({
         {toolbar}
       </Column>
       <BottomSheetFlatList<Item>
+        ref={listRef}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (

@@ -1,6 +1,6 @@
-import { listDoseBands } from '../dose/doseBands';
 import type { Formatter } from '../formatting/formatter';
 import type { RouteInfo } from '../schemas/reference';
+import { listDoseBands } from './doseBands';
 
 interface DoseSegment {
   label: string;

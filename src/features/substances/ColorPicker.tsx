@@ -1,0 +1,63 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { capitalize } from '../../domain/formatting/text';
+import { SUBSTANCE_COLORS, type SubstanceColor } from '../../domain/schemas/substancePreference';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { getPreference } from '../../domain/substances/preferences';
+import { useStore, useStoreState } from '../../state/StoreContext';
+import { updateSubstancePreference } from '../../state/substanceActions';
+import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Section } from '../../ui/Section';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { RADII, SPACING } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): ReactNode {
+  const store = useStore();
+  const { substanceColors } = useTheme();
+  const selectedColor = useStoreState(
+    ({ journal }) => getPreference(journal.substancePreferences, substanceKey).color,
+  );
+  const saveColor = useAsyncAction((color: SubstanceColor) =>
+    updateSubstancePreference(store, substanceKey, () => ({ color })),
+  );
+  return (
+    <Section title="Color in your journal">
+      <Card>
+        <Row role="radiogroup" aria-label="Color" canWrap style={styles.grid}>
+          {SUBSTANCE_COLORS.map((color) => (
+            <Touchable
+              key={color}
+              role="radio"
+              aria-label={capitalize(color)}
+              aria-checked={color === selectedColor}
+              onPress={() => saveColor.run(color)}
+              style={styles.cell}
+            >
+              <View style={[styles.swatch, { backgroundColor: substanceColors[color] }]}>
+                {color === selectedColor && <Icon icon={Check} color="surface" />}
+              </View>
+            </Touchable>
+          ))}
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -SPACING.sm },
+  // Just under a fifth, so that rounding cannot wrap the fifth cell of a row.
+  cell: { flexBasis: '19%', flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.sm },
+  swatch: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+});

@@ -1,0 +1,80 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { SubstanceDot } from '../../components/SubstanceDot';
+import type { CustomSubstance } from '../../domain/schemas/customSubstance';
+import { SUBSTANCE_GROUP_LABELS } from '../../domain/substances/groups';
+import { sortByName } from '../../domain/substances/sortByName';
+import { getSubstanceKey } from '../../domain/substances/substance';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/FloatingButton';
+import { IconIllustration } from '../../ui/IconIllustration';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { SectionList } from '../../ui/SectionList';
+import { useIngestionCounts } from './useIngestionCounts';
+
+const ADD_LABEL = 'Add custom substance';
+
+export function CustomSubstancesScreen({ navigation }: ScreenProps<'CustomSubstances'>): ReactNode {
+  const formatter = useFormatter();
+  const countIngestions = useIngestionCounts();
+  const customSubstances = useStoreState((state) => state.journal.customSubstances);
+  const sortedSubstances = useMemo(() => sortByName(customSubstances), [customSubstances]);
+  const openNewEditor = (): void => navigation.navigate('CustomSubstanceEditor', {});
+
+  const getSectionTitle = useCallback(
+    () => formatter.formatCount(customSubstances.length, 'substance'),
+    [formatter, customSubstances],
+  );
+  const renderRow = useCallback(
+    (substance: CustomSubstance) => {
+      const { id, name, group, defaultUnit } = substance;
+      const ingestionCount = countIngestions(substance);
+      const details = [
+        ingestionCount === 0 ? 'Not logged' : formatter.formatCount(ingestionCount, 'ingestion'),
+        defaultUnit,
+        group && SUBSTANCE_GROUP_LABELS[group],
+      ];
+      return (
+        <ListRow
+          leading={<SubstanceDot substanceKey={getSubstanceKey(substance)} />}
+          label={name}
+          description={details.filter(Boolean).join(' · ')}
+          onPress={() => navigation.navigate('CustomSubstanceEditor', { customSubstanceId: id })}
+        />
+      );
+    },
+    [countIngestions, formatter, navigation],
+  );
+
+  if (customSubstances.length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          illustration={<IconIllustration icon={Tag} />}
+          title="No custom substances"
+          message="They cover what the reference lacks, such as a prescription."
+        >
+          <Button label={ADD_LABEL} onPress={openNewEditor} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Column isFlexible>
+      <SectionList
+        items={sortedSubstances}
+        getKey={getSubstanceKey}
+        getSectionTitle={getSectionTitle}
+        renderRow={renderRow}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      />
+      <FloatingButton icon={Plus} label={ADD_LABEL} onPress={openNewEditor} />
+    </Column>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { SubstanceDot } from '../../components/SubstanceDot';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import type { SubstanceMerge } from '../../domain/substances/mergeSubstance';
+import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
+import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
+import { mergeCustomSubstance } from '../../state/substanceActions';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { RowContent } from '../../ui/ListRow';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Footnote, Section } from '../../ui/Section';
+import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { SheetPage } from '../../ui/sheet/SheetPage';
+import { showToast } from '../../ui/toast';
+import { useIngestionCounts } from './useIngestionCounts';
+
+const MERGE_FAILURE_MESSAGE = 'Couldn’t finish the merge. No ingestion was lost. Please try again.';
+
+interface MergeConfirmationPageProps extends SubstanceMerge {
+  onBack: () => void;
+  onMerged: () => void;
+}
+
+/** It names substances, so it cannot be a system alert, which stays above the lock screen. */
+export function MergeConfirmationPage({
+  source,
+  target,
+  onBack,
+  onMerged,
+}: MergeConfirmationPageProps): ReactNode {
+  const store = useStore();
+  const formatter = useFormatter();
+  const { close } = useCurrentSheet();
+  const countIngestions = useIngestionCounts();
+  const streakExcluded = useStoreState((state) => state.journal.settings.streakExcluded);
+  const isSourceExcluded = streakExcluded.includes(getSubstanceKey(source));
+  const isTargetExcluded = streakExcluded.includes(getSubstanceKey(target));
+  const affectsStreak = isSourceExcluded !== isTargetExcluded && countIngestions(source) > 0;
+
+  const merge = useAsyncAction(async () => {
+    await mergeCustomSubstance(store, { source, target });
+    showToast('Substances merged');
+    close();
+    onMerged();
+  }, MERGE_FAILURE_MESSAGE);
+
+  const renderSubstance = (substance: Substance): ReactNode => (
+    <CardList>
+      <RowContent
+        leading={<SubstanceDot substanceKey={getSubstanceKey(substance)} />}
+        label={substance.name}
+        value={formatter.formatCount(countIngestions(substance), 'ingestion')}
+      />
+    </CardList>
+  );
+
+  return (
+    <SheetPage
+      title="Confirm merge"
+      onBack={onBack}
+      footer={
+        <>
+          {merge.errorMessage !== null && <ErrorNotice message={merge.errorMessage} />}
+          <Button
+            label="Merge"
+            variant="destructive"
+            isPending={merge.isPending}
+            onPress={merge.run}
+          />
+        </>
+      }
+    >
+      <Section title="From">
+        {renderSubstance(source)}
+        <Footnote>This substance is deleted. A merge can’t be undone.</Footnote>
+      </Section>
+      <Section title="Into">
+        {renderSubstance(target)}
+        <Footnote>
+          This substance gets the ingestions and custom units. Doses, times and notes stay the same,
+          but timelines and combination notices become its own.
+        </Footnote>
+      </Section>
+      {affectsStreak && (
+        <Notice
+          tone="warning"
+          title="Your sober streak can change"
+          message={
+            isTargetExcluded
+              ? `${target.name} is excluded from the streak, so the merged ingestions will no longer count.`
+              : `${target.name} is not excluded from the streak, so the merged ingestions will count.`
+          }
+        />
+      )}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,88 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { SubstanceRow } from '../../components/SubstanceRow';
+import { hasClassName } from '../../domain/substances/classFilter';
+import { foldText } from '../../domain/substances/foldText';
+import { getMatchKey, searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
+import { getIndexLetter } from '../../domain/substances/sortByName';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconIllustration } from '../../ui/IconIllustration';
+import { SearchField } from '../../ui/SearchField';
+import { SectionList } from '../../ui/SectionList';
+import { ClassFilter } from './ClassFilter';
+
+export function SubstanceLibraryScreen({ navigation }: ScreenProps<'SubstanceLibrary'>): ReactNode {
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const [query, setQuery] = useState('');
+  const [className, setClassName] = useState<string | null>(null);
+
+  const allMatches = useMemo(() => searchSubstances(catalog, query).matches, [catalog, query]);
+  const matches = useMemo(
+    () =>
+      allMatches.filter(
+        ({ substance }) => className === null || hasClassName(substance, className),
+      ),
+    [allMatches, className],
+  );
+
+  const isFiltered = foldText(query) !== '' || className !== null;
+  const resultTitle = isFiltered ? formatter.formatCount(matches.length, 'substance') : null;
+  const getSectionTitle = useCallback(
+    ({ substance }: SubstanceMatch) => resultTitle ?? getIndexLetter(substance.name),
+    [resultTitle],
+  );
+  const renderRow = useCallback(
+    (match: SubstanceMatch) => (
+      <SubstanceRow
+        match={match}
+        onPress={() =>
+          navigation.navigate('SubstanceReference', { substanceKey: getMatchKey(match) })
+        }
+      />
+    ),
+    [navigation],
+  );
+
+  const illustration = <IconIllustration icon={SearchX} />;
+  const noResult =
+    allMatches.length === 0 ? (
+      <EmptyState
+        illustration={illustration}
+        title="Not in reference"
+        message="No name or alias matches your search."
+      >
+        <Button
+          label="Add as custom"
+          onPress={() => navigation.navigate('CustomSubstanceEditor', { name: query.trim() })}
+        />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        illustration={illustration}
+        title="Not in this class"
+        message={`Your search has ${formatter.formatCount(allMatches.length, 'match', 'matches')} outside it.`}
+      >
+        <Button label="Search all classes" onPress={() => setClassName(null)} />
+      </EmptyState>
+    );
+
+  return (
+    <SectionList
+      items={matches}
+      getKey={getMatchKey}
+      getSectionTitle={getSectionTitle}
+      renderRow={renderRow}
+      header={
+        <>
+          <SearchField label="Search by name or alias" value={query} onChangeText={setQuery} />
+          <ClassFilter value={className} onChange={setClassName} />
+          {matches.length === 0 && noResult}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { SubstanceReference } from '../../components/reference/SubstanceReference';
+import { isReferenceSubstance } from '../../domain/substances/substance';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStoreState } from '../../state/StoreContext';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { ColorPicker } from './ColorPicker';
+
+export function SubstanceReferenceScreen({
+  navigation,
+  route,
+}: ScreenProps<'SubstanceReference'>): ReactNode {
+  const { substanceKey } = route.params;
+  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
+  const customSubstanceId = isReferenceSubstance(substance) ? undefined : substance?.id;
+
+  useLayoutEffect(() => {
+    const renderEditButton = (): ReactNode => (
+      <IconButton
+        icon={Pencil}
+        label="Edit substance"
+        onPress={() => navigation.navigate('CustomSubstanceEditor', { customSubstanceId })}
+      />
+    );
+    navigation.setOptions({
+      headerRight: customSubstanceId === undefined ? undefined : renderEditButton,
+    });
+  }, [navigation, customSubstanceId]);
+
+  return (
+    <Screen>
+      <SubstanceReference
+        substanceKey={substanceKey}
+        onOpenHistory={() => navigation.navigate('SubstanceHistory', { substanceKey })}
+        onOpenSubstance={(key) => navigation.push('SubstanceReference', { substanceKey: key })}
+      >
+        <ColorPicker substanceKey={substanceKey} />
+      </SubstanceReference>
+    </Screen>
+  );
+}
