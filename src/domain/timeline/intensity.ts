@@ -10,3 +10,7 @@ export const INTENSITY_LABELS: Record<Intensity, string> = {
   4: 'Strong',
   5: 'Very strong',
 };
+
+export function describeIntensity(intensity: Intensity): string {
+  return `${INTENSITY_LABELS[intensity]}, ${intensity} of ${MAX_INTENSITY}`;
+}

@@ -1,23 +1,25 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
+import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { listEntries, type ExperienceEntry } from '../../../domain/timeline/entries';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { SectionList } from '../../../ui/SectionList';
+import { SPACING } from '../../../ui/theme/tokens';
+import { ExperienceActions } from './ExperienceActions';
 import { ExperienceHeading } from './ExperienceHeading';
+import { ExperienceReflection } from './ExperienceReflection';
 import { IngestionEntry } from './IngestionEntry';
 import { SubstanceTotals } from './SubstanceTotals';
+import { TimedNoteEntry } from './TimedNoteEntry';
 
 function getEntryKey({ kind, id }: ExperienceEntry): string {
   return `${kind}:${id}`;
 }
 
-function renderEntry(entry: ExperienceEntry): ReactNode {
-  return entry.kind === 'ingestion' && <IngestionEntry ingestion={entry.ingestion} />;
-}
-
 export function ExperienceDetail({ experience }: { experience: DatedExperience }): ReactNode {
+  const { record } = experience;
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   const entries = useMemo(() => listEntries(experience), [experience]);
@@ -25,6 +27,15 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
     ({ timeMs }: ExperienceEntry) =>
       formatter.formatRelativeDate(getLocalDate(timeMs, formatter.timeZone), today),
     [formatter, today],
+  );
+  const renderEntry = useCallback(
+    (entry: ExperienceEntry) =>
+      entry.kind === 'ingestion' ? (
+        <IngestionEntry ingestion={entry.ingestion} />
+      ) : (
+        <TimedNoteEntry experience={experience} note={entry.note} />
+      ),
+    [experience],
   );
   return (
     <SectionList
@@ -36,9 +47,13 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
         <>
           <ExperienceHeading experience={experience} />
           <TimelineChart experience={experience} />
+          <ExperienceActions experience={record} />
+          <CombinationNotices ingestions={record.ingestions} />
           <SubstanceTotals experience={experience} />
         </>
       }
+      footer={<ExperienceReflection experience={record} />}
+      bottomPadding={SPACING.lg}
     />
   );
 }

@@ -45,17 +45,24 @@ export function PhaseProgress({ ingestion, timeline }: PhaseProgressProps): Reac
   const formatter = useFormatter();
   const phase = useStoreState(({ nowMs }) => getPhase(timeline, nowMs));
   const endRange = { startMs: timeline.earliestEndMs, endMs: timeline.latestEndMs };
-  const endText = formatTimeRange(endRange, ingestion.date, formatter);
   const isUserDuration = timeline.kind === 'bar' && timeline.source === 'user';
+  const endPrefix = isUserDuration ? 'By your own duration, ends' : 'Typically ends';
+  const endText = `${endPrefix} ${formatTimeRange(endRange, ingestion.date, formatter)}`;
   return (
     <Column gap="sm">
       {phase !== 'ended' && <SegmentedBar ingestion={ingestion} timeline={timeline} />}
-      <Row accessible canWrap justify="space-between" style={styles.status}>
+      <Row
+        accessible
+        aria-label={`${PHASE_LABELS[phase]}, ${endText}`}
+        canWrap
+        justify="space-between"
+        style={styles.status}
+      >
         <Text variant="footnote" weight="medium">
           {PHASE_LABELS[phase]}
         </Text>
         <Text variant="footnote" color="secondaryText">
-          {isUserDuration ? `By your own duration, ends ${endText}` : `Typically ends ${endText}`}
+          {endText}
         </Text>
       </Row>
     </Column>

@@ -21,20 +21,28 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
     ingestions.map(({ record }) => record),
     substance,
   );
+  const totalText = formatDoseTotal(total, substance, formatter);
+  const countText = formatter.formatCount(ingestions.length, 'ingestion');
+  const labelParts = [`${name} total`, totalText, total.bandLabel, countText];
   return (
-    <Column accessible gap="xxs" style={styles.row}>
+    <Column
+      accessible
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      gap="xxs"
+      style={styles.row}
+    >
       <Row gap="sm">
         <SubstanceDot substanceKey={substanceKey} />
         <Text weight="semibold" isFlexible>
           {name}
         </Text>
         <Text weight="semibold" align="right" isTabular style={styles.total}>
-          {formatDoseTotal(total, substance, formatter)}
+          {totalText}
         </Text>
       </Row>
       <Row gap="sm" justify="space-between">
         <Text variant="footnote" color="secondaryText">
-          {formatter.formatCount(ingestions.length, 'ingestion')}
+          {countText}
         </Text>
         <Text variant="footnote" color="secondaryText" align="right">
           {total.bandLabel}

@@ -1,0 +1,125 @@
+import { buildCustomSubstance, buildTimedNote, NOW } from '../../../test/builders';
+import {
+  buildRepeats,
+  CHAMOMILE,
+  DINNER,
+  getChart,
+  NICOTINE,
+  NITROUS,
+  openDetail,
+  PARTY,
+  PATCH,
+  toInstant,
+} from '../detailExperiences';
+import { testScreen } from '../testScreen';
+
+const PATCH_AND_NITROUS = { ingestions: [PATCH, ...buildRepeats(NITROUS, ['21:28', '21:39'])] };
+
+const LONG_NAME_SUBSTANCE = buildCustomSubstance({
+  name: 'Valerian, hops and passionflower extract from the pharmacy 2',
+  totalDuration: { min: 3, max: 5, unit: 'hours' },
+});
+
+const OVERFULL = {
+  title: 'A very long evening at the lake house with everyone from the old flat, once more',
+  notes: 'It was quiet. '.repeat(714),
+  importedFrom: 'PsychonautWiki Journal',
+  isFavorite: true,
+  ingestions: [
+    {
+      substance: LONG_NAME_SUBSTANCE,
+      dose: 450,
+      customUnit: { name: 'capsule', amountPerUnit: 300, count: 1.5 },
+      time: toInstant('19:10'),
+      note: 'On an empty stomach, with a large glass of water.',
+    },
+  ],
+  customSubstances: [LONG_NAME_SUBSTANCE],
+};
+
+const CHART_STATES = {
+  detail: DINNER,
+  'detail-just-logged': { ingestions: [{ substance: 'MDMA' }] },
+  'detail-ended': { ingestions: buildRepeats({ substance: 'MDMA' }, ['21:00'], '02') },
+  'detail-possibly-active': {
+    ingestions: [{ substance: 'Heroin', route: 'smoked', dose: 10, time: toInstant('17:41') }],
+  },
+  'detail-nitrous': { ingestions: buildRepeats(NITROUS, ['21:39']) },
+  'detail-patch': { ingestions: [PATCH] },
+  'detail-patch-and-nitrous': PATCH_AND_NITROUS,
+  'detail-12-ingestions': PARTY,
+  'detail-300-ingestions': {
+    ingestions: Array.from({ length: 300 }, (_, index) => ({
+      ...NICOTINE,
+      time: new Date(Date.parse(NOW) - index * 100 * 60_000).toISOString(),
+    })),
+  },
+  'detail-intensity-only': {
+    ingestions: [{ substance: CHAMOMILE, time: toInstant('17:30') }],
+    timedNotes: PARTY.timedNotes,
+    customSubstances: [CHAMOMILE],
+  },
+  'detail-overfull': OVERFULL,
+};
+
+for (const [stateName, experience] of Object.entries(CHART_STATES)) {
+  testScreen(stateName, async (app) => {
+    await openDetail(app, experience);
+    return getChart(app);
+  });
+}
+
+testScreen('detail-zoomed', async (app) => {
+  await openDetail(app, PATCH_AND_NITROUS);
+  await app.pressButton('Zoom in on short effects');
+  return app.getText('Show all');
+});
+
+testScreen('detail-no-timeline', async (app) => {
+  await openDetail(app, { ingestions: [{ substance: CHAMOMILE }], customSubstances: [CHAMOMILE] });
+  return app.getText('no timeline data');
+});
+
+testScreen('detail-entries', async (app) => {
+  await openDetail(app, { ...DINNER, importedFrom: 'PsychonautWiki Journal' });
+  return app.getText('Imported from PsychonautWiki Journal');
+});
+
+testScreen('detail-totals', async (app) => {
+  await openDetail(app, PARTY);
+  return app.page.getByLabel(/^Cannabis total/);
+});
+
+testScreen('detail-delete', async (app) => {
+  await openDetail(app, DINNER);
+  await app.pressButton('Delete experience');
+  return app.getText('Delete this experience?');
+});
+
+testScreen('timed-note-validation', async (app) => {
+  await openDetail(app, DINNER);
+  await app.pressButton('Add note');
+  await app.pressButton('Save note');
+  return app.getText('Write a note or choose an intensity');
+});
+
+testScreen('timed-note-edit', async (app) => {
+  await openDetail(app, { timedNotes: [buildTimedNote({ intensity: 2 })] });
+  await app.pressButton(/^Note at/);
+  return app.getText('Edit note');
+});
+
+testScreen('timed-note-failed-save', async (app) => {
+  await openDetail(app, DINNER);
+  await app.pressButton('Add note');
+  await app.enterText('Note', 'Tired now.');
+  await app.setStorageFault('write');
+  await app.pressButton('Save note');
+  return app.page.getByRole('alert').last();
+});
+
+testScreen('helper-summary', async (app) => {
+  await openDetail(app, { ingestions: [PATCH, ...PARTY.ingestions.slice(2, 6)] });
+  await app.pressButton('Show to a helper');
+  return app.getText('In an emergency, call the local emergency number.');
+});

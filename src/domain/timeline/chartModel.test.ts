@@ -1,0 +1,49 @@
+import { buildCustomSubstance, buildTimedNote } from '../../../test/builders';
+import { buildChartModel } from '../../../test/chartModel';
+
+const START = '2027-01-08T12:00:00+01:00';
+const SMOKED_HEROIN = { substance: 'Heroin', route: 'smoked', time: START };
+
+test('extends the axis to the longest total, past the end of the curve', () => {
+  expect(buildChartModel({ ingestions: [SMOKED_HEROIN] }).range).toEqual({
+    startMs: Date.parse(START),
+    endMs: Date.parse('2027-01-08T17:00:00+01:00'),
+  });
+});
+
+test('has no series for a substance without a timeline', () => {
+  const substance = buildCustomSubstance();
+  const model = buildChartModel({
+    ingestions: [{ substance }, { substance: 'Caffeine' }],
+    customSubstances: [substance],
+  });
+  expect(model.series.map(({ name }) => name)).toEqual(['Caffeine']);
+});
+
+test('extends the axis to a note shortly after the effects', () => {
+  const time = '2027-01-08T18:00:00+01:00';
+  const timedNotes = [buildTimedNote({ time })];
+  const model = buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes });
+  expect(model.range.endMs).toBe(Date.parse(time));
+});
+
+test('omits a note that is far from the effects', () => {
+  const timedNotes = [buildTimedNote({ time: '2027-01-09T12:00:00+01:00' })];
+  expect(buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes }).noteTimesMs).toEqual([]);
+});
+
+test('extends the axis to a felt intensity at any distance', () => {
+  const time = '2027-01-09T12:00:00+01:00';
+  const timedNotes = [buildTimedNote({ time, intensity: 0 })];
+  const model = buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes });
+  expect(model.range.endMs).toBe(Date.parse(time));
+});
+
+test('sorts the intensity points by time', () => {
+  const timedNotes = [
+    buildTimedNote({ time: '2027-01-08T14:00:00+01:00', intensity: 1 }),
+    buildTimedNote({ time: '2027-01-08T13:00:00+01:00', intensity: 4 }),
+  ];
+  const model = buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes });
+  expect(model.intensityPoints.map(({ intensity }) => intensity)).toEqual([4, 1]);
+});

@@ -1,0 +1,21 @@
+import { buildChartModel } from '../../../test/chartModel';
+import { listBarSeries, listCurveSeries, needsLanePerSubstance } from './lanes';
+
+test('splits a substance whose routes have a curve and a bar', () => {
+  const { series } = buildChartModel({ ingestions: [{ route: 'oral' }, { route: 'smoked' }] });
+  expect([...listCurveSeries(series), ...listBarSeries(series)]).toMatchObject([
+    { name: 'Caffeine', timelines: [{ kind: 'curve' }] },
+    { name: 'Caffeine', timelines: [{ kind: 'bar' }] },
+  ]);
+});
+
+test.each([
+  [['Caffeine', 'Alcohol', 'Alcohol', 'Alcohol'], false],
+  [['Caffeine', 'Alcohol', 'Alcohol', 'Alcohol', 'Alcohol'], true],
+  [['Alcohol', 'Alcohol', 'Alcohol', 'Alcohol', 'Alcohol'], false],
+])('for the curves of %j, needsLanePerSubstance is %s', (substances, expectedResult) => {
+  const { series } = buildChartModel({
+    ingestions: substances.map((substance) => ({ substance })),
+  });
+  expect(needsLanePerSubstance(series)).toBe(expectedResult);
+});

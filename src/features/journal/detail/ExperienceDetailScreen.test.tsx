@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { buildCustomSubstance, buildExperience, buildTimedNote } from '../../../../test/builders';
+import { advanceTime, renderApp } from '../../../../test/renderApp';
+import { readStoredJournal } from '../../../../test/storeServices';
+import { enterText, pressButton, pressControl } from '../../../../test/userActions';
+import { MINUTE_MS } from '../../../domain/time/durations';
+
+const MDMA = { substance: 'MDMA', dose: 70, time: '2027-01-08T20:42:00+01:00' };
+
+async function openDetail({ customSubstances = [], ...overrides } = {}) {
+  const experiences = [buildExperience({ ingestions: [MDMA], ...overrides })];
+  const services = await renderApp({ experiences, customSubstances });
+  await pressButton(/^Evening, Friday/);
+  return services;
+}
+
+async function readStoredExperience(services) {
+  return (await readStoredJournal(services)).experiences[0];
+}
+
+describe('experience', () => {
+  test('shows the end as a range, with the day where it differs', async () => {
+    await openDetail();
+    expect(screen.getByText('Typically ends 11:57 PM – Sat 2:42 AM')).toBeVisible();
+  });
+
+  test('moves to the next phase as time passes', async () => {
+    const services = await openDetail();
+    await advanceTime(services, MINUTE_MS);
+    expect(screen.getByLabelText(/^Peak, Typically ends/)).toBeVisible();
+  });
+
+  test('shows the total of a repeated substance', async () => {
+    await openDetail({ ingestions: [MDMA, MDMA, MDMA] });
+    expect(screen.getByLabelText('MDMA total, 210 mg, Heavy, 3 ingestions')).toBeVisible();
+  });
+
+  test('draws felt intensity for a substance without a timeline', async () => {
+    const substance = buildCustomSubstance();
+    await openDetail({
+      ingestions: [{ substance }],
+      timedNotes: [buildTimedNote({ intensity: 2 })],
+      customSubstances: [substance],
+    });
+    expect(screen.getByRole('img', { name: /Felt intensity: 2/ })).toBeVisible();
+  });
+
+  test('opens the reference from a substance', async () => {
+    await openDetail();
+    await pressControl('link', 'MDMA, 8:42 PM, Oral');
+    expect(await screen.findByRole('heading', { name: 'MDMA' })).toBeVisible();
+  });
+
+  test('opens an ingestion for editing', async () => {
+    await openDetail();
+    await pressButton(/^Edit MDMA/);
+    expect(await screen.findByLabelText('Dose')).toHaveDisplayValue('70');
+  });
+
+  test('stores a favorite', async () => {
+    const services = await openDetail();
+    await pressButton('Add to favorites');
+    expect((await readStoredExperience(services)).isFavorite).toBe(true);
+  });
+
+  test('returns to the journal after a confirmed deletion', async () => {
+    await openDetail();
+    await pressButton('Delete experience');
+    await pressButton('Delete');
+    expect(await screen.findByText('No experiences yet')).toBeVisible();
+  });
+
+  test('keeps the experience when the deletion is canceled', async () => {
+    const services = await openDetail();
+    await pressButton('Delete experience');
+    await pressButton('Cancel');
+    expect((await readStoredJournal(services)).experiences).toHaveLength(1);
+  });
+
+  test('opens the helper summary in one tap', async () => {
+    await openDetail();
+    await pressButton('Show to a helper');
+    expect(await screen.findByText('70 mg, oral')).toBeVisible();
+  });
+
+  test('offers no helper summary once the experience has ended', async () => {
+    await openDetail({ ingestions: [{ ...MDMA, time: '2027-01-08T08:00:00+01:00' }] });
+    expect(screen.queryByRole('button', { name: 'Show to a helper' })).toBeNull();
+  });
+});
+
+describe('timed notes', () => {
+  test('stores a new note with its intensity', async () => {
+    const services = await openDetail();
+    await pressButton('Add note');
+    await enterText('Note', 'Warm.');
+    await pressControl('radio', '3, Moderate');
+    await pressButton('Save note');
+    expect((await readStoredExperience(services)).timedNotes).toMatchObject([
+      { text: 'Warm.', intensity: 3, time: '2027-01-08T21:41:00+01:00' },
+    ]);
+  });
+
+  test('changes only the edited field of a note', async () => {
+    const note = buildTimedNote({ time: '2027-01-08T21:05:00+01:00', intensity: 2 });
+    const services = await openDetail({ timedNotes: [note] });
+    await pressButton(/^Note at 9:05 PM/);
+    await enterText('Note', 'Restless.');
+    await pressButton('Save note');
+    expect((await readStoredExperience(services)).timedNotes).toEqual([
+      { ...note, text: 'Restless.' },
+    ]);
+  });
+
+  test('deletes a note after confirmation', async () => {
+    const services = await openDetail({ timedNotes: [buildTimedNote()] });
+    await pressButton(/^Note at/);
+    await pressButton('Delete note');
+    await pressButton('Delete');
+    expect((await readStoredExperience(services)).timedNotes).toEqual([]);
+  });
+
+  test('refuses an empty note', async () => {
+    await openDetail();
+    await pressButton('Add note');
+    await pressButton('Save note');
+    expect(await screen.findByText('Write a note or choose an intensity')).toBeVisible();
+  });
+
+  test('asks before discarding an unsaved note', async () => {
+    await openDetail();
+    await pressButton('Add note');
+    await enterText('Note', 'Warm.');
+    await pressButton('Cancel');
+    expect(await screen.findByText('Discard changes?')).toBeVisible();
+  });
+});

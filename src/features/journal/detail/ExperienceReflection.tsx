@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { RatingStars } from '../../../components/RatingStars';
+import type { Experience } from '../../../domain/schemas/experience';
+import { Card, CardList } from '../../../ui/Card';
+import { Column } from '../../../ui/layout';
+import { RowContent } from '../../../ui/ListRow';
+import { Footnote, Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+
+/** The rating, the notes and the import source, where the experience has them. */
+export function ExperienceReflection({ experience }: { experience: Experience }): ReactNode {
+  const { rating, notes, importedFrom } = experience;
+  return (
+    <Column gap="md">
+      {rating !== null && (
+        <CardList>
+          <RowContent label="Rating">
+            <RatingStars rating={rating} />
+          </RowContent>
+        </CardList>
+      )}
+      {notes !== '' && (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{notes}</Text>
+          </Card>
+        </Section>
+      )}
+      {importedFrom !== null && <Footnote>Imported from {importedFrom}</Footnote>}
+    </Column>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { formatDoseTotal, sumDoses } from '../../../domain/dose/doseTotal';
+import { formatDose } from '../../../domain/dose/formatDose';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import type { SubstanceIngestions } from '../../../domain/journal/groupBySubstance';
+import { isReferenceSubstance, type Substance } from '../../../domain/substances/substance';
+import { formatTimeWithDay } from '../../../domain/timeline/timeLabels';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Card, Separator } from '../../../ui/Card';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+
+interface IngestionSummaryProps {
+  ingestion: DatedIngestion;
+  substance: Substance | undefined;
+}
+
+function IngestionSummary({ ingestion, substance }: IngestionSummaryProps): ReactNode {
+  const { record, timeMs } = ingestion;
+  const formatter = useFormatter();
+  const nowMs = useStoreState((state) => state.nowMs);
+  const today = useStoreState((state) => state.today);
+  return (
+    <>
+      <Separator />
+      <Column accessible gap="xxs">
+        <Text variant="title">
+          {formatDose(record, substance, formatter)}, {record.route}
+        </Text>
+        <Text variant="heading" weight="medium">
+          {formatTimeWithDay(timeMs, today, formatter)} · {formatter.formatTimeAgo(timeMs, nowMs)}
+        </Text>
+      </Column>
+    </>
+  );
+}
+
+export function SubstanceSummary({
+  substanceKey,
+  name,
+  ingestions,
+}: SubstanceIngestions): ReactNode {
+  const formatter = useFormatter();
+  const substance = useStoreState(({ journal }) => journal.catalog.get(substanceKey));
+  const total = sumDoses(
+    ingestions.map(({ record }) => record),
+    substance,
+  );
+  return (
+    <Card>
+      <Column gap="xxs">
+        <Text role="heading" variant="largeTitle">
+          {name}
+        </Text>
+        {isReferenceSubstance(substance) && substance.className !== null && (
+          <Text variant="heading" weight="medium">
+            {substance.className}
+          </Text>
+        )}
+        {ingestions.length > 1 && (
+          <Text variant="heading" weight="bold">
+            Total: {formatDoseTotal(total, substance, formatter)}
+          </Text>
+        )}
+      </Column>
+      {ingestions.map((ingestion) => (
+        <IngestionSummary key={ingestion.record.id} ingestion={ingestion} substance={substance} />
+      ))}
+    </Card>
+  );
+}
