@@ -5,6 +5,9 @@ import { ChangePinScreen } from '../features/appLock/ChangePinScreen';
 import { RemovePinScreen } from '../features/appLock/RemovePinScreen';
 import { SetPinScreen } from '../features/appLock/SetPinScreen';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { getDetailScreenOptions } from '../features/journal/detail/detailScreenOptions';
+import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDetailScreen';
+import { HelperSummaryScreen } from '../features/journal/helperSummary/HelperSummaryScreen';
 import { JournalScreen } from '../features/journal/list/JournalScreen';
 import { MoodScreen } from '../features/mood/MoodScreen';
 import { DeleteAllDataScreen } from '../features/settings/DeleteAllDataScreen';
@@ -51,6 +54,16 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         <Screen name="Stats" component={StatsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
       </Group>
+      <Screen
+        name="ExperienceDetail"
+        component={ExperienceDetailScreen}
+        options={getDetailScreenOptions}
+      />
+      <Screen
+        name="HelperSummary"
+        component={HelperSummaryScreen}
+        options={{ title: 'What I took' }}
+      />
       <Screen
         name="StreakExclusions"
         component={StreakExclusionsScreen}
