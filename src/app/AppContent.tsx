@@ -1,6 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { AppLockGuard } from '../features/appLock/AppLockGuard';
+import { IngestionSheetProvider } from '../features/ingestion/IngestionSheetProvider';
 import { GateScreen } from '../features/onboarding/GateScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStoreState } from '../state/StoreContext';
@@ -24,7 +25,9 @@ export function AppContent(): ReactNode {
     <AppLockGuard>
       {/* The key discards the open sheets when all data is deleted. */}
       <SheetProvider key={String(hasPassedGate)} subscribeToBackButton={backButton.subscribe}>
-        {hasPassedGate ? <TabNavigator /> : <GateScreen />}
+        <IngestionSheetProvider>
+          {hasPassedGate ? <TabNavigator /> : <GateScreen />}
+        </IngestionSheetProvider>
       </SheetProvider>
       <ToastHost />
       {/* A native modal would draw above the lock screen. */}
