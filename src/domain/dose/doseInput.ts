@@ -4,11 +4,16 @@ import type { DoseUnit } from './doseUnit';
 import { parseDose, validateDose, type ParseResult } from './parseDose';
 import { roundDose } from './roundDose';
 
-export type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'customUnit'>;
+type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'customUnit'>;
 
 /** A dose as the user enters it. */
 export interface DoseInput extends DoseUnit {
   text: string;
+}
+
+/** A count of a custom unit of unknown strength is an amount, though its dose is unknown. */
+export function hasAmount({ dose, customUnit }: LoggedDose): boolean {
+  return dose !== null || customUnit !== null;
 }
 
 export function toDoseInput(

@@ -1,3 +1,4 @@
+import { hasAmount } from '../dose/doseInput';
 import { isSameDoseUnit } from '../dose/doseUnit';
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { Ingestion } from '../schemas/ingestion';
@@ -17,8 +18,7 @@ function isSameDose(first: Ingestion, second: Ingestion): boolean {
 export function listDoseHistory(ingestions: readonly DatedIngestion[]): Ingestion[] {
   const entries: Ingestion[] = [];
   for (const { record } of ingestions) {
-    const hasAmount = record.dose !== null || record.customUnit !== null;
-    if (hasAmount && !entries.some((entry) => isSameDose(entry, record))) {
+    if (hasAmount(record) && !entries.some((entry) => isSameDose(entry, record))) {
       entries.push(record);
     }
     if (entries.length === MAX_ENTRY_COUNT) {

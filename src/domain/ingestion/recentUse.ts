@@ -1,3 +1,4 @@
+import { hasAmount } from '../dose/doseInput';
 import { formatDoseTotal, sumDoses } from '../dose/doseTotal';
 import { formatDuration } from '../formatting/duration';
 import type { Formatter } from '../formatting/formatter';
@@ -19,36 +20,51 @@ interface RecentUseInput {
   formatter: Formatter;
 }
 
-/** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
-function describeActivity(journal: JournalSnapshot, timeMs: number): string {
-  const statuses = listRunningIngestions(journal, timeMs).flatMap((ingestion) => {
-    const timeline = getTimeline(ingestion, journal.catalog);
-    return timeline === null ? [] : getTimelineStatus(timeline, timeMs);
-  });
-  if (statuses.includes('active')) {
-    return ' and still active';
-  }
-  return statuses.includes('possiblyActive') ? ' and may still be active' : '';
+/** Its `journal` holds only the ingestions of `log`. */
+interface RecentUseContext extends RecentUseInput {
+  entryMs: number;
+  isEntryNow: boolean;
 }
 
 function describeInterval(
-  previous: DatedIngestion,
-  entryMs: number,
-  { nowMs, formatter }: RecentUseInput,
+  previousMs: number,
+  { entryMs, isEntryNow, nowMs, formatter }: RecentUseContext,
 ): string {
-  if (Math.abs(entryMs - nowMs) < MINUTE_MS) {
-    return `Last logged ${formatter.formatTimeAgo(previous.timeMs, nowMs)}`;
+  if (isEntryNow) {
+    return `Last logged ${formatter.formatTimeAgo(previousMs, nowMs)}`;
   }
-  const intervalMs = entryMs - previous.timeMs;
+  const intervalMs = entryMs - previousMs;
   return intervalMs < MINUTE_MS
     ? 'Already logged at this time'
     : `Logged ${formatDuration(intervalMs)} before this entry`;
 }
 
-function describeTotal(parts: readonly Ingestion[], { log, formatter }: RecentUseInput): string {
-  const total = sumDoses(parts, log.substance);
-  const text = formatDoseTotal(total, log.substance, formatter);
-  return total.bandLabel === null ? text : `${text} (${total.bandLabel})`;
+/** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
+function describeActivity({ journal, entryMs, isEntryNow }: RecentUseContext): string {
+  const statuses = listRunningIngestions(journal, entryMs).flatMap((ingestion) => {
+    const timeline = getTimeline(ingestion, journal.catalog);
+    return timeline === null ? [] : getTimelineStatus(timeline, entryMs);
+  });
+  if (statuses.includes('active')) {
+    return isEntryNow ? ' and still active' : ' and still active then';
+  }
+  if (statuses.includes('possiblyActive')) {
+    return isEntryNow ? ' and may still be active' : ' and possibly still active then';
+  }
+  return '';
+}
+
+function describeTotal(
+  ingestions: readonly DatedIngestion[],
+  period: string,
+  { entry, log, formatter }: RecentUseContext,
+): string {
+  const records = ingestions.map(({ record }) => record);
+  const total = sumDoses(hasAmount(entry) ? [...records, entry] : records, log.substance);
+  const totalText = formatDoseTotal(total, log.substance, formatter);
+  const bandText = total.bandLabel === null ? '' : ` (${total.bandLabel})`;
+  const prefix = hasAmount(entry) ? 'With this entry' : 'Without this entry';
+  return `${prefix}: ${totalText}${bandText} in ${period}.`;
 }
 
 /**
@@ -57,32 +73,26 @@ function describeTotal(parts: readonly Ingestion[], { log, formatter }: RecentUs
  */
 export function describeRecentUse(input: RecentUseInput): string[] {
   const { log, entry, nowMs } = input;
-  const substanceJournal = { ...input.journal, ingestions: log.ingestions };
+  const journal = { ...input.journal, ingestions: log.ingestions };
   const entryMs = Date.parse(entry.time);
-  const hasAmount = entry.dose !== null || entry.customUnit !== null;
-  const listDayUntil = (endMs: number): DatedIngestion[] =>
-    listIngestionsBetween(substanceJournal, endMs - DAY_MS, endMs);
-  const describeDay = (ingestions: DatedIngestion[], period: string): string => {
-    const records = ingestions.map(({ record }) => record);
-    return hasAmount
-      ? `With this entry: ${describeTotal([...records, entry], input)} in ${period}.`
-      : `Without this entry: ${describeTotal(records, input)} in ${period}.`;
-  };
-
+  const isEntryNow = Math.abs(entryMs - nowMs) < MINUTE_MS;
+  const context = { ...input, journal, entryMs, isEntryNow };
   const sentences: string[] = [];
+
   const previous = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
   if (previous !== undefined) {
-    const interval = describeInterval(previous, entryMs, input);
-    sentences.push(`${interval}${describeActivity(substanceJournal, entryMs)}.`);
+    sentences.push(`${describeInterval(previous.timeMs, context)}${describeActivity(context)}.`);
   }
-  const dayUntilEntry = listDayUntil(entryMs);
+
+  const dayUntilEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
   if (dayUntilEntry.length > 0) {
-    const isNow = Math.abs(entryMs - nowMs) < MINUTE_MS;
-    sentences.push(describeDay(dayUntilEntry, isNow ? '24 hours' : 'the 24 hours up to it'));
+    const period = isEntryNow ? '24 hours' : 'the 24 hours up to it';
+    sentences.push(describeTotal(dayUntilEntry, period, context));
   }
-  const dayUntilNow = listDayUntil(nowMs);
+
+  const dayUntilNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
   if (entryMs > nowMs - DAY_MS && dayUntilNow.some(({ timeMs }) => timeMs > entryMs)) {
-    sentences.push(describeDay(dayUntilNow, 'the last 24 hours'));
+    sentences.push(describeTotal(dayUntilNow, 'the last 24 hours', context));
   }
   return sentences;
 }

@@ -1,0 +1,63 @@
+import { createCustomUnitFormSchema, previewEthanolGrams } from './customUnitForm';
+
+const schema = createCustomUnitFormSchema(
+  [{ id: 'cup', name: 'Cup', amountPerUnit: 95, unit: 'mg' }],
+  '.',
+);
+
+function parseForm(values) {
+  return schema.safeParse({
+    name: 'pill',
+    method: 'amount',
+    amountPerUnit: '',
+    unit: 'mg',
+    volumeMilliliters: '330',
+    percentByVolume: '5',
+    ...values,
+  });
+}
+
+test('parses a name and an amount', () => {
+  expect(parseForm({ name: ' pill ', amountPerUnit: '20' }).data).toEqual({
+    name: 'pill',
+    amountPerUnit: 20,
+    unit: 'mg',
+  });
+});
+
+test('parses an empty amount as unknown strength', () => {
+  expect(parseForm({ amountPerUnit: '' }).data.amountPerUnit).toBeNull();
+});
+
+test('calculates 13 g of ethanol for 330 mL at 5%', () => {
+  expect(parseForm({ name: 'beer', method: 'drink' }).data).toEqual({
+    name: 'beer',
+    amountPerUnit: 13,
+    unit: 'g',
+  });
+});
+
+test('ignores the fields of the other method', () => {
+  expect(parseForm({ method: 'amount', volumeMilliliters: 'a lot' }).success).toBe(true);
+});
+
+test.each([
+  [{ name: ' ' }, 'name', 'Enter a name'],
+  [{ name: 'cup' }, 'name', 'There is already a unit with this name'],
+  [{ name: 'ML' }, 'name', 'There is already a unit with this name'],
+  [{ amountPerUnit: '0' }, 'amountPerUnit', 'Dose must be greater than 0'],
+  [{ method: 'drink', volumeMilliliters: '' }, 'volumeMilliliters', 'Enter a number'],
+  [{ method: 'drink', percentByVolume: '120' }, 'percentByVolume', 'Strength must be 100% or less'],
+])('rejects %j', (values, field, message) => {
+  expect(parseForm(values).error.issues).toMatchObject([{ path: [field], message }]);
+});
+
+test('previews the ethanol of a drink whose strength has a decimal comma', () => {
+  expect(previewEthanolGrams({ volumeMilliliters: '150', percentByVolume: '12,5' }, ',')).toBe(
+    14.8,
+  );
+});
+
+test('previews nothing while the strength is missing', () => {
+  expect(previewEthanolGrams({ volumeMilliliters: '150', percentByVolume: '' }, '.')).toBeNull();
+});

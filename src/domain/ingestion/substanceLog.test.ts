@@ -1,0 +1,52 @@
+import { buildExperience, buildIngestion, buildSnapshot } from '../../../test/builders';
+import { toDraft } from '../journal/experienceDraft';
+import { createSubstanceLog, findSubstanceIdentity } from './substanceLog';
+
+const experience = buildExperience({
+  ingestions: [
+    { dose: 60, time: '2027-01-08T08:00:00+01:00' },
+    { dose: 95, time: '2027-01-08T14:00:00+01:00' },
+    { substance: 'Alcohol' },
+  ],
+});
+const [morning, afternoon] = experience.ingestions;
+const journal = buildSnapshot({ experiences: [experience] });
+
+function listDoses(unsavedChanges) {
+  const { ingestions } = createSubstanceLog(journal, morning, unsavedChanges);
+  return ingestions.map(({ record }) => record.dose);
+}
+
+function buildDraft(fields) {
+  return { ...toDraft(experience), ...fields };
+}
+
+test('lists only the ingestions of the substance, newest first', () => {
+  expect(listDoses({})).toEqual([95, 60]);
+});
+
+test('omits the ingestion being edited', () => {
+  expect(listDoses({ editedIngestionId: morning.id })).toEqual([95]);
+});
+
+test('includes an unsaved ingestion of the draft in time order', () => {
+  const noon = buildIngestion({ dose: 40, time: '2027-01-08T12:00:00+01:00' });
+  const draft = buildDraft({ ingestions: [morning, afternoon, noon] });
+  expect(listDoses({ draft })).toEqual([95, 40, 60]);
+});
+
+test('replaces a stored ingestion with its version in the draft', () => {
+  const draft = buildDraft({ ingestions: [{ ...morning, dose: 70 }, afternoon] });
+  expect(listDoses({ draft })).toEqual([95, 70]);
+});
+
+test('omits an ingestion that the draft removed', () => {
+  const draft = buildDraft({ ingestions: [morning], removedIngestionIds: [afternoon.id] });
+  expect(listDoses({ draft })).toEqual([60]);
+});
+
+test('finds a substance that has left the reference by its logged name', () => {
+  const retired = { substanceRef: { kind: 'reference', id: 'retired' }, substanceName: 'Retired' };
+  const snapshot = buildSnapshot({ experiences: [buildExperience({ ingestions: [retired] })] });
+  expect(findSubstanceIdentity(snapshot, 'reference:retired')).toMatchObject(retired);
+});

@@ -1,0 +1,25 @@
+import { createSubstanceLog } from '../src/domain/ingestion/substanceLog';
+import { toSubstanceKey } from '../src/domain/schemas/substanceRef';
+import { buildExperience, buildIngestion, buildSnapshot } from './builders';
+
+export const PILL = { id: 'pill', name: 'pill', amountPerUnit: 20, unit: 'mg' };
+export const LOGGED_PILLS = {
+  dose: 30,
+  customUnit: { name: 'pill', amountPerUnit: 20, count: 1.5 },
+};
+
+/** `ingestions` holds the arguments of `buildIngestion`, which default to `substance`. */
+export function buildSubstanceLog(substance, { ingestions = [], customUnits = [], settings } = {}) {
+  const identity = buildIngestion({ substance });
+  const journal = buildSnapshot({
+    experiences: ingestions.map((fields) =>
+      buildExperience({ ingestions: [{ substance, ...fields }] }),
+    ),
+    customSubstances: typeof substance === 'string' ? [] : [substance],
+    substancePreferences: [
+      { id: toSubstanceKey(identity.substanceRef), color: 'indigo', customUnits },
+    ],
+    settings,
+  });
+  return createSubstanceLog(journal, identity);
+}
