@@ -1,0 +1,84 @@
+import { buildMoodEntry } from '../../../test/builders';
+import { testScreen } from '../testScreen';
+
+const TODAY_ENTRY = buildMoodEntry({
+  mood: 2,
+  tags: ['work', 'tired'],
+  note: 'Slept badly, and the afternoon dragged.',
+});
+
+const OVERFULL_ENTRY = buildMoodEntry({
+  tags: [
+    'dinner with the in-laws',
+    'W'.repeat(24),
+    ...'work run rain tired music friends reading travel'.split(' '),
+  ],
+  note: 'A long day, in full. '.repeat(500).slice(0, 10_000),
+});
+
+async function openMoodTab(app, moodEntries = []) {
+  await app.openJournal({ moodEntries });
+  await app.openTab('Mood');
+}
+
+testScreen('mood-empty', async (app) => {
+  await openMoodTab(app);
+  return app.getText('No mood entries');
+});
+
+testScreen('mood-list', async (app) => {
+  await app.openSample();
+  await app.openTab('Mood');
+  return app.getText('Last 14 days');
+});
+
+testScreen('mood-list-overfull', async (app) => {
+  await openMoodTab(app, [OVERFULL_ENTRY]);
+  return app.getControl('button', /^Okay mood/);
+});
+
+testScreen('mood-entry-new', async (app) => {
+  await app.openSample();
+  await app.openTab('Mood');
+  await app.pressButton('Good');
+  await app.page.getByRole('checkbox').first().click();
+  return app.getControl('button', /^Date/);
+});
+
+testScreen('mood-entry-overfull', async (app) => {
+  await openMoodTab(app, [OVERFULL_ENTRY]);
+  await app.pressButton('Today');
+  return app.getControl('button', 'Delete entry');
+});
+
+testScreen('mood-entry-validation', async (app) => {
+  await openMoodTab(app);
+  await app.pressButton('Today');
+  await app.pressButton('New tag');
+  await app.enterText('New tag', 'a very long walk along the river');
+  await app.pressButton('Save');
+  return app.getText('Choose a mood');
+});
+
+testScreen('mood-entry-failed-save', async (app) => {
+  await openMoodTab(app);
+  await app.pressButton('Great');
+  await app.setStorageFault('write');
+  await app.pressButton('Save');
+  return app.getText(/^Couldn’t save/);
+});
+
+testScreen('mood-entry-replace', async (app) => {
+  await openMoodTab(app, [TODAY_ENTRY]);
+  await app.pressButton('Good');
+  await app.enterText('Note', 'Better after a walk.');
+  await app.pressButton('Save');
+  return app.getText('Replace entry?');
+});
+
+testScreen('mood-entry-delete', async (app) => {
+  await openMoodTab(app, [TODAY_ENTRY]);
+  await app.pressButton('Today');
+  await app.pressButton('Delete entry');
+  return app.getText('Delete this mood entry?');
+});

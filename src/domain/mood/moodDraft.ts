@@ -1,0 +1,23 @@
+import type { Draft } from '../schemas/drafts';
+import type { MoodEntry } from '../schemas/moodEntry';
+import type { LocalDate } from '../time/localDate';
+
+export type MoodDraft = Extract<Draft, { kind: 'moodEntry' }>;
+
+export function createEmptyMoodDraft(id: string, date: LocalDate): MoodDraft {
+  return { kind: 'moodEntry', id, date, mood: null, tags: [], note: '' };
+}
+
+export function toMoodDraft({ id, date, mood, tags, note }: MoodEntry): MoodDraft {
+  return { kind: 'moodEntry', id, date, mood, tags, note };
+}
+
+export function hasMoodChanges(draft: MoodDraft, baseline: MoodDraft): boolean {
+  return (
+    draft.date !== baseline.date ||
+    draft.mood !== baseline.mood ||
+    draft.note !== baseline.note ||
+    draft.tags.some((tag) => !baseline.tags.includes(tag)) ||
+    baseline.tags.some((tag) => !draft.tags.includes(tag))
+  );
+}

@@ -1,0 +1,45 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import { getYear } from '../../../domain/time/localDate';
+import { useServices } from '../../../services/ServicesContext';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Chip } from '../../../ui/Chip';
+import { FieldError } from '../../../ui/FieldError';
+import { Icon } from '../../../ui/Icon';
+import { Column } from '../../../ui/layout';
+import type { MoodFormControl } from './useMoodForm';
+
+export function DateField({ control }: { control: MoodFormControl }): ReactNode {
+  const { datePicker } = useServices();
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  const { field, fieldState } = useController({ control, name: 'date' });
+  const isCurrentYear = getYear(field.value) === getYear(today);
+  const dateText = formatter.formatDate(
+    field.value,
+    isCurrentYear ? 'longWeekdayMonthDay' : 'full',
+  );
+
+  const pickAction = useAsyncAction(async () => {
+    const date = await datePicker.pickDate({ initialDate: field.value, maximumDate: today });
+    if (date !== null) {
+      field.onChange(date);
+    }
+  }, 'Couldn’t open the date picker. Please try again.');
+
+  return (
+    <Column gap="sm" align="center">
+      <Chip
+        label={dateText}
+        accessibilityLabel={`Date, ${dateText}`}
+        leading={<Icon icon={CalendarDays} size={16} />}
+        trailing={<Icon icon={ChevronDown} color="secondaryText" size={16} />}
+        onPress={pickAction.run}
+      />
+      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+    </Column>
+  );
+}

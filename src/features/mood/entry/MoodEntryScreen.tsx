@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import { findConflictingEntry } from '../../../domain/mood/moodEntries';
+import type { MoodFormOutput } from '../../../domain/mood/moodForm';
+import type { ScreenProps } from '../../../navigation/routes';
+import { saveMoodEntry } from '../../../state/moodActions';
+import { useStore } from '../../../state/StoreContext';
+import { Button } from '../../../ui/Button';
+import { FormTextField } from '../../../ui/FormTextField';
+import { ErrorNotice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { showErrorToast, showToast } from '../../../ui/toast';
+import { DateField } from './DateField';
+import { DeleteEntryButton } from './DeleteEntryButton';
+import { MoodField } from './MoodField';
+import { ReplaceEntrySheet } from './ReplaceEntrySheet';
+import { SelectedMood } from './SelectedMood';
+import { TagsField } from './TagsField';
+import { useMoodForm } from './useMoodForm';
+
+/** The invalid field can be scrolled out of view, while Save is always visible. */
+function reportInvalidForm(): void {
+  showErrorToast('Not saved. Check the marked field.');
+}
+
+export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>): ReactNode {
+  const store = useStore();
+  const openSheet = useOpenSheet();
+  const { form, entryId, isNewEntry, usedTags, releaseDraft } = useMoodForm(route.params);
+  const { control, handleSubmit } = form;
+
+  function closeScreen(toastMessage: string): void {
+    releaseDraft();
+    navigation.pop();
+    showToast(toastMessage);
+  }
+
+  const saveAction = useAsyncAction(async (output: MoodFormOutput) => {
+    const entry = { id: entryId, ...output };
+    const conflictingEntry = findConflictingEntry(store.getState().journal.moodEntries, entry);
+    if (conflictingEntry === undefined) {
+      await saveMoodEntry(store, entry);
+      closeScreen('Mood saved');
+    } else {
+      openSheet(
+        <ReplaceEntrySheet
+          storedEntry={conflictingEntry}
+          newEntry={entry}
+          onReplaced={() => closeScreen('Mood entry replaced')}
+        />,
+      );
+    }
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          {saveAction.errorMessage !== null && <ErrorNotice message={saveAction.errorMessage} />}
+          <Button
+            label="Save"
+            isPending={saveAction.isPending}
+            onPress={handleSubmit(saveAction.run, reportInvalidForm)}
+          />
+        </>
+      }
+    >
+      <SelectedMood control={control} />
+      <DateField control={control} />
+      <MoodField control={control} />
+      <TagsField control={control} usedTags={usedTags} />
+      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
+      {!isNewEntry && (
+        <DeleteEntryButton entryId={entryId} onDeleted={() => closeScreen('Mood entry deleted')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { MoodFace } from '../../../components/MoodFace';
+import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
+import { Icon } from '../../../ui/Icon';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { applyOpacity, MOOD_COLORS, RADII, SPACING } from '../../../ui/theme/tokens';
+import type { MoodFormControl } from './useMoodForm';
+
+const FACE_SIZE = 80;
+
+export function SelectedMood({ control }: { control: MoodFormControl }): ReactNode {
+  const { colors } = useTheme();
+  const mood = useWatch({ control, name: 'mood' });
+  const ringColor = mood === null ? colors.controlBorder : MOOD_COLORS[mood];
+  const ringStyle = [styles.ring, { backgroundColor: applyOpacity(ringColor, 0.12) }];
+  return (
+    <Column gap="xs" align="center">
+      <View style={ringStyle}>
+        <View style={ringStyle}>
+          {mood === null ? (
+            <Icon icon={FaceSlightlySmiling} color="controlBorder" size={FACE_SIZE} />
+          ) : (
+            <MoodFace mood={mood} size={FACE_SIZE} />
+          )}
+        </View>
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {mood === null ? 'How was the day?' : MOOD_LABELS[mood]}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { padding: SPACING.md, borderRadius: RADII.pill },
+});

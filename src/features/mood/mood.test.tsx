@@ -1,0 +1,127 @@
+import { screen } from '@testing-library/react-native';
+import { failWrites } from '../../../dev/services/fakeStorage';
+import { buildExperience, buildMoodEntry } from '../../../test/builders';
+import { advanceTime, renderApp, restartApp } from '../../../test/renderApp';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
+
+const TODAY_ENTRY = buildMoodEntry({ date: '2027-01-08', mood: 2, note: 'Slept badly.' });
+const EARLIER_ENTRY = buildMoodEntry({ date: '2027-01-05', mood: 5, tags: ['friends'] });
+
+async function openMoodTab(moodEntries = [], experiences = []) {
+  const services = await renderApp({ moodEntries, experiences });
+  await openTab('Mood');
+  return services;
+}
+
+async function findRowLabels() {
+  const rows = await screen.findAllByRole('button', { name: /^\w+ mood, / });
+  return rows.map(({ props }) => props.accessibilityLabel);
+}
+
+async function pickDate(services, date) {
+  services.datePicker.queueDate(date);
+  await pressButton(/^Date, /);
+}
+
+test('a face and Save record today’s mood', async () => {
+  await openMoodTab();
+  await screen.findByText('No mood entries');
+  await pressButton('Good');
+  await pressButton('Save');
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027']);
+});
+
+test('Today edits the existing entry', async () => {
+  await openMoodTab([TODAY_ENTRY]);
+  await pressButton('Today');
+  await pressControl('radio', 'Okay');
+  await pressButton('Save');
+  expect(await findRowLabels()).toEqual(['Okay mood, Friday, January 8, 2027, Slept badly.']);
+});
+
+test('an earlier tag can be chosen again', async () => {
+  await openMoodTab([EARLIER_ENTRY]);
+  await pressButton('Good');
+  await pressControl('checkbox', 'friends');
+  await pressButton('Save');
+  expect(await findRowLabels()).toContain('Good mood, Friday, January 8, 2027, friends');
+});
+
+test('Save includes a tag that was typed but not added', async () => {
+  await openMoodTab();
+  await pressButton('Good');
+  await pressButton('New tag');
+  await enterText('New tag', 'rain');
+  await pressButton('Save');
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, rain']);
+});
+
+test('the replace prompt shows the entry that it would replace', async () => {
+  await openMoodTab([TODAY_ENTRY]);
+  await pressButton('Good');
+  await pressButton('Save');
+  await screen.findByText('Replace entry?');
+  expect(screen.getByText('Slept badly.')).toBeOnTheScreen();
+});
+
+test('moving an entry to a date that has one replaces it after confirmation', async () => {
+  const services = await openMoodTab([TODAY_ENTRY, EARLIER_ENTRY]);
+  await pressButton(/^Low mood/);
+  await pickDate(services, '2027-01-05');
+  await pressButton('Save');
+  await pressButton('Replace');
+  expect(await findRowLabels()).toEqual(['Low mood, Tuesday, January 5, 2027, Slept badly.']);
+});
+
+test('a future date is refused', async () => {
+  const services = await openMoodTab();
+  await pressButton('Good');
+  await pickDate(services, '2027-01-09');
+  await pressButton('Save');
+  expect(await screen.findByText('The date can’t be in the future')).toBeOnTheScreen();
+});
+
+test('an entry that a time zone change left in the future stays editable', async () => {
+  await openMoodTab([buildMoodEntry({ date: '2027-01-09', mood: 2 })]);
+  await pressButton(/^Low mood/);
+  await pressControl('radio', 'Good');
+  await pressButton('Save');
+  expect(await findRowLabels()).toEqual(['Good mood, Saturday, January 9, 2027']);
+});
+
+test('an entry is deleted after confirmation', async () => {
+  await openMoodTab([TODAY_ENTRY]);
+  await pressButton(/^Low mood/);
+  await pressButton('Delete entry');
+  await pressButton('Delete');
+  expect(await screen.findByText('No mood entries')).toBeOnTheScreen();
+});
+
+test('a failed save keeps the form for another attempt', async () => {
+  const { storage } = await openMoodTab();
+  await pressButton('Good');
+  await enterText('Note', 'Long walk.');
+  storage.setInterceptor(failWrites);
+  await pressButton('Save');
+  await screen.findAllByText(/^Couldn’t save/);
+  storage.setInterceptor(null);
+  await pressButton('Save');
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, Long walk.']);
+});
+
+test('an unsaved edit survives a killed process', async () => {
+  const services = await openMoodTab([TODAY_ENTRY]);
+  await pressButton('Today');
+  await enterText('Note', 'Better by evening.');
+  await advanceTime(services, 1000);
+  await restartApp(services);
+  await openTab('Mood');
+  await pressButton('Today');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Better by evening.');
+});
+
+test('the trend names each day’s mood and use', async () => {
+  await openMoodTab([TODAY_ENTRY], [buildExperience()]);
+  const name = /Jan 7: no entry\. Jan 8: Low, day with use\.$/;
+  expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
+});
