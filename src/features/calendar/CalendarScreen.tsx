@@ -1,6 +1,78 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { MONTHS_PER_YEAR } from '../../domain/calendar/calendarYear';
+import { addMonths, getMonthStart, getYear, type LocalDate } from '../../domain/time/localDate';
+import { useStoreState } from '../../state/StoreContext';
+import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { TabScreen } from '../../ui/TabScreen';
+import { MonthView } from './month/MonthView';
+import type { PeriodUnit } from './PeriodPager';
+import type { YearMetric } from './year/dayCategories';
+import { YearView } from './year/YearView';
+
+const VIEW_OPTIONS = [
+  { value: 'month', label: 'Month' },
+  { value: 'year', label: 'Year' },
+] as const;
 
 export function CalendarScreen(): ReactNode {
-  return <TabScreen title="Calendar" />;
+  const today = useStoreState((state) => state.today);
+  const hasMoodEntries = useStoreState((state) => state.journal.moodEntries.length > 0);
+  const [yearMetric, setYearMetric] = useState<YearMetric>(hasMoodEntries ? 'mood' : 'use');
+  const [unit, setUnit] = useState<PeriodUnit>('month');
+  // Null selects today, also after the date changes at midnight.
+  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
+  const selectedDate = pickedDate ?? today;
+  const selectedYear = getYear(selectedDate);
+
+  function selectMonth(monthStart: LocalDate): void {
+    setPickedDate(monthStart === getMonthStart(today) ? null : monthStart);
+  }
+
+  function selectYear(year: number): void {
+    selectMonth(addMonths(selectedDate, (year - selectedYear) * MONTHS_PER_YEAR));
+  }
+
+  function selectToday(): void {
+    setPickedDate(null);
+  }
+
+  function openMonth(monthStart: LocalDate): void {
+    selectMonth(monthStart);
+    setUnit('month');
+  }
+
+  return (
+    <TabScreen
+      title="Calendar"
+      actions={
+        <SegmentedControl
+          accessibilityLabel="Calendar view"
+          options={VIEW_OPTIONS}
+          value={unit}
+          onChange={setUnit}
+        />
+      }
+    >
+      <Screen key={unit}>
+        {unit === 'month' ? (
+          <MonthView
+            selectedDate={selectedDate}
+            onSelectDate={setPickedDate}
+            onSelectMonth={selectMonth}
+            onSelectToday={selectToday}
+          />
+        ) : (
+          <YearView
+            year={selectedYear}
+            metric={yearMetric}
+            onSelectMetric={setYearMetric}
+            onSelectYear={selectYear}
+            onSelectToday={selectToday}
+            onOpenMonth={openMonth}
+          />
+        )}
+      </Screen>
+    </TabScreen>
+  );
 }

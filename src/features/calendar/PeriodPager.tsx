@@ -1,0 +1,62 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { usePageSwipe, type PageStep } from './usePageSwipe';
+
+export type PeriodUnit = 'month' | 'year';
+
+interface PeriodPagerProps extends PropsWithChildren {
+  title: string;
+  unit: PeriodUnit;
+  onStep: (step: PageStep) => void;
+  onSelectToday: () => void;
+}
+
+/** One month or year at the top of a `Card`. Its arrows or a horizontal swipe change the period. */
+export function PeriodPager({
+  title,
+  unit,
+  onStep,
+  onSelectToday,
+  children,
+}: PeriodPagerProps): ReactNode {
+  const { gesture, pageStyle, changePage } = usePageSwipe(onStep);
+  useAnnouncement(title);
+  return (
+    <View style={styles.pager}>
+      <Row canWrap justify="space-between" style={styles.header}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Row>
+          <Button label="Today" variant="text" onPress={onSelectToday} />
+          <IconButton
+            icon={ChevronLeft}
+            label={`Previous ${unit}`}
+            onPress={() => changePage(-1)}
+          />
+          <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => changePage(1)} />
+        </Row>
+      </Row>
+      <GestureDetector gesture={gesture}>
+        <Animated.View style={[styles.page, pageStyle]}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Cancels the card's padding, so that a sliding page is clipped at the card's edge.
+  pager: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm, overflow: 'hidden' },
+  header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xxs },
+  page: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,101 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
+import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
+import type { LocalDate } from '../../../domain/time/localDate';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+
+const MAX_DOT_COUNT = 3;
+
+function getNumberColor({ date, moodEntry }: CalendarDay, today: LocalDate): ColorName {
+  if (moodEntry !== null) {
+    return 'onMood';
+  }
+  if (date === today) {
+    return 'accent';
+  }
+  return date > today ? 'secondaryText' : 'text';
+}
+
+interface DayCellProps {
+  day: CalendarDay;
+  isSelected: boolean;
+  onSelect: (date: LocalDate) => void;
+}
+
+export const DayCell = memo(function DayCell({
+  day,
+  isSelected,
+  onSelect,
+}: DayCellProps): ReactNode {
+  const { date, moodEntry, experiences, substanceKeys } = day;
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  const isToday = date === today;
+  const numberColor = getNumberColor(day, today);
+  const labelParts = [
+    formatter.formatDate(date, 'full'),
+    isToday && 'today',
+    moodEntry !== null && `${MOOD_LABELS[moodEntry.mood]} mood`,
+    experiences.length > 0 && formatter.formatCount(experiences.length, 'experience'),
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={() => onSelect(date)}
+      style={styles.cell}
+    >
+      <View style={[styles.ring, { borderColor: isSelected ? colors.text : colors.surface }]}>
+        <View
+          style={[
+            styles.tile,
+            moodEntry !== null && { backgroundColor: MOOD_COLORS[moodEntry.mood] },
+          ]}
+        >
+          <Text
+            color={numberColor}
+            weight={isToday ? 'bold' : 'medium'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {formatter.formatDate(date, 'day')}
+          </Text>
+          {isToday && (
+            <View style={[styles.todayMarker, { backgroundColor: colors[numberColor] }]} />
+          )}
+        </View>
+      </View>
+      <Row gap="xxs" style={styles.dots}>
+        {substanceKeys.slice(0, MAX_DOT_COUNT).map((substanceKey) => (
+          <SubstanceDot key={substanceKey} substanceKey={substanceKey} size={6} />
+        ))}
+        {substanceKeys.length > MAX_DOT_COUNT && <Icon icon={Plus} color="text" size={9} />}
+      </Row>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, alignItems: 'center' },
+  ring: {
+    width: '100%',
+    maxWidth: 46,
+    aspectRatio: 1,
+    padding: 2,
+    borderWidth: 2,
+    borderRadius: RADII.button,
+  },
+  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  todayMarker: { position: 'absolute', bottom: '13%', width: 12, height: 2, borderRadius: 1 },
+  dots: { height: 10 },
+});

@@ -1,0 +1,66 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useFirstWeekday } from '../../../components/useFirstWeekday';
+import { getCalendarMonth } from '../../../domain/calendar/calendarMonth';
+import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time/localDate';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Card } from '../../../ui/Card';
+import { LegendItem } from '../../../ui/LegendItem';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { Legend, MoodScale } from '../Legend';
+import { PeriodPager } from '../PeriodPager';
+import { DayEntries } from './DayEntries';
+import { DayGrid } from './DayGrid';
+import { WeekdayHeader } from './WeekdayHeader';
+
+/** The narrowest window in which "September 2026" fits beside the pager's buttons. */
+const LONG_TITLE_MIN_WIDTH = 375;
+
+interface MonthViewProps {
+  selectedDate: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+  onSelectMonth: (monthStart: LocalDate) => void;
+  onSelectToday: () => void;
+}
+
+/** The month of `selectedDate`, above that day's entries. */
+export function MonthView({
+  selectedDate,
+  onSelectDate,
+  onSelectMonth,
+  onSelectToday,
+}: MonthViewProps): ReactNode {
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const formatter = useFormatter();
+  const firstWeekday = useFirstWeekday();
+  const journal = useStoreState((state) => state.journal);
+  const monthStart = getMonthStart(selectedDate);
+  const month = useMemo(
+    () => getCalendarMonth(journal, monthStart, firstWeekday),
+    [journal, monthStart, firstWeekday],
+  );
+  const selectedDay = month.days.find(({ date }) => date === selectedDate);
+  const titleStyle = width / fontScale < LONG_TITLE_MIN_WIDTH ? 'monthYear' : 'longMonthYear';
+
+  return (
+    <>
+      <Card>
+        <PeriodPager
+          title={formatter.formatDate(monthStart, titleStyle)}
+          unit="month"
+          onStep={(step) => onSelectMonth(addMonths(monthStart, step))}
+          onSelectToday={onSelectToday}
+        >
+          <WeekdayHeader monthStart={monthStart} firstWeekday={firstWeekday} />
+          <DayGrid month={month} selectedDate={selectedDate} onSelectDate={onSelectDate} />
+        </PeriodPager>
+        <Legend>
+          <MoodScale />
+          <LegendItem label="Experience" color={colors.secondaryText} />
+        </Legend>
+      </Card>
+      {selectedDay !== undefined && <DayEntries day={selectedDay} />}
+    </>
+  );
+}

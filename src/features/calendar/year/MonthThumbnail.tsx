@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { YearDay, YearMonth } from '../../../domain/calendar/calendarYear';
+import { DAYS_PER_WEEK } from '../../../domain/calendar/monthGrid';
+import { getMonthStart } from '../../../domain/time/localDate';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { describeDays, type DayCategory } from './dayCategories';
+
+const MAX_ROW_COUNT = 6;
+const CELL_SIZE = 14;
+const VIEW_BOX = `0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_ROW_COUNT * CELL_SIZE}`;
+/** A 12-unit square with 4-unit corner radii, relative to the top left of its cell. */
+const DAY_SHAPE = 'm5 1h4a4 4 0 0 1 4 4v4a4 4 0 0 1 -4 4h-4a4 4 0 0 1 -4 -4v-4a4 4 0 0 1 4 -4z';
+
+/** Returns one path for all included days, because an element per day costs 365 native views. */
+function createDaysPath(
+  { days, firstColumnIndex }: YearMonth,
+  includesDay: (day: YearDay) => boolean,
+): string {
+  return days
+    .map((day, dayIndex) => {
+      const columnIndex = (firstColumnIndex + dayIndex) % DAYS_PER_WEEK;
+      const rowIndex = Math.floor((firstColumnIndex + dayIndex) / DAYS_PER_WEEK);
+      return includesDay(day)
+        ? `M${columnIndex * CELL_SIZE} ${rowIndex * CELL_SIZE}${DAY_SHAPE}`
+        : '';
+    })
+    .join('');
+}
+
+interface MonthThumbnailProps {
+  month: YearMonth;
+  categories: readonly DayCategory[];
+  onPress: () => void;
+}
+
+export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailProps): ReactNode {
+  const { monthStart, days } = month;
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  const isCurrentMonth = monthStart === getMonthStart(today);
+  const monthName = formatter.formatDate(monthStart, 'longMonthYear');
+  const visibleCategories = categories.filter(({ includesDay }) => days.some(includesDay));
+
+  return (
+    <Touchable
+      aria-label={`${monthName}, ${describeDays(days, categories, formatter)}`}
+      onPress={onPress}
+      style={styles.thumbnail}
+    >
+      <Text variant="footnote" weight="semibold" color={isCurrentMonth ? 'accent' : 'text'}>
+        {formatter.formatDate(monthStart, 'month')}
+      </Text>
+      <View aria-hidden style={styles.days}>
+        <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+          <Path d={createDaysPath(month, () => true)} fill={colors.controlBackground} />
+          {visibleCategories.map(({ label, color, includesDay }) => (
+            <Path key={label} d={createDaysPath(month, includesDay)} fill={color} />
+          ))}
+          {isCurrentMonth && (
+            <Path
+              d={createDaysPath(month, ({ date }) => date === today)}
+              fill="none"
+              stroke={colors.text}
+              strokeWidth={1.5}
+            />
+          )}
+        </Svg>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { flex: 1, gap: SPACING.xxs },
+  days: { aspectRatio: DAYS_PER_WEEK / MAX_ROW_COUNT, pointerEvents: 'none' },
+});

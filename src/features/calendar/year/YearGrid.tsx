@@ -1,0 +1,53 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFirstWeekday } from '../../../components/useFirstWeekday';
+import { getCalendarYear } from '../../../domain/calendar/calendarYear';
+import { splitIntoBatches } from '../../../domain/progress';
+import type { LocalDate } from '../../../domain/time/localDate';
+import { useStoreState } from '../../../state/StoreContext';
+import { Column, Row } from '../../../ui/layout';
+import { SPACING } from '../../../ui/theme/tokens';
+import type { DayCategory } from './dayCategories';
+import { MonthThumbnail } from './MonthThumbnail';
+
+/** The ratio of window height to width from which four rows of months fit without scrolling. */
+const TALL_WINDOW_RATIO = 2;
+
+interface YearGridProps {
+  year: number;
+  categories: readonly DayCategory[];
+  onOpenMonth: (monthStart: LocalDate) => void;
+}
+
+export function YearGrid({ year, categories, onOpenMonth }: YearGridProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const firstWeekday = useFirstWeekday();
+  const journal = useStoreState((state) => state.journal);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const months = useMemo(
+    () => getCalendarYear(journal, year, firstWeekday, nowMs),
+    [journal, year, firstWeekday, nowMs],
+  );
+  const columnCount = height / width >= TALL_WINDOW_RATIO ? 3 : 4;
+
+  return (
+    <Column gap="xs" style={styles.grid}>
+      {splitIntoBatches(months, columnCount).map((rowMonths, rowIndex) => (
+        <Row key={rowIndex} gap="md">
+          {rowMonths.map((month) => (
+            <MonthThumbnail
+              key={month.monthStart}
+              month={month}
+              categories={categories}
+              onPress={() => onOpenMonth(month.monthStart)}
+            />
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: SPACING.sm },
+});

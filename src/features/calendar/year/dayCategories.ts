@@ -1,0 +1,54 @@
+import type { YearDay } from '../../../domain/calendar/calendarYear';
+import type { Formatter } from '../../../domain/formatting/formatter';
+import { MOOD_LABELS, MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
+import { applyOpacity, MOOD_COLORS, type Theme } from '../../../ui/theme/tokens';
+
+/** The days that share one color in the year view. */
+export interface DayCategory {
+  label: string;
+  color: string;
+  includesDay: (day: YearDay) => boolean;
+}
+
+export type YearMetric = 'mood' | 'use';
+
+export function listDayCategories(metric: YearMetric, { colors }: Theme): DayCategory[] {
+  if (metric === 'mood') {
+    return MOOD_LEVELS.map((mood) => ({
+      label: `${MOOD_LABELS[mood]} mood`,
+      color: MOOD_COLORS[mood],
+      includesDay: (day) => day.mood === mood,
+    }));
+  }
+  // With a single color, a substance that is taken daily would hide all other use.
+  return [
+    {
+      label: '1 substance',
+      color: applyOpacity(colors.accent, 0.4),
+      includesDay: ({ substanceCount }) => substanceCount === 1,
+    },
+    {
+      label: '2 substances',
+      color: applyOpacity(colors.accent, 0.7),
+      includesDay: ({ substanceCount }) => substanceCount === 2,
+    },
+    {
+      label: '3 or more',
+      color: colors.accent,
+      includesDay: ({ substanceCount }) => substanceCount >= 3,
+    },
+  ];
+}
+
+/** Returns the text equivalent of the colors: `2 days with Low mood, 1 day with Good mood`. */
+export function describeDays(
+  days: readonly YearDay[],
+  categories: readonly DayCategory[],
+  formatter: Formatter,
+): string {
+  const parts = categories.flatMap(({ label, includesDay }) => {
+    const dayCount = days.filter(includesDay).length;
+    return dayCount === 0 ? [] : `${formatter.formatCount(dayCount, 'day')} with ${label}`;
+  });
+  return parts.length === 0 ? 'nothing logged' : parts.join(', ');
+}
