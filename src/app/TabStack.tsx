@@ -9,6 +9,7 @@ import { getDetailScreenOptions } from '../features/journal/detail/detailScreenO
 import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDetailScreen';
 import { HelperSummaryScreen } from '../features/journal/helperSummary/HelperSummaryScreen';
 import { JournalScreen } from '../features/journal/list/JournalScreen';
+import { MoodEntryScreen } from '../features/mood/entry/MoodEntryScreen';
 import { MoodScreen } from '../features/mood/MoodScreen';
 import { DeleteAllDataScreen } from '../features/settings/DeleteAllDataScreen';
 import { AboutScreen } from '../features/settings/information/AboutScreen';
@@ -111,6 +112,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
           title: route.params.customSubstanceId === undefined ? 'New substance' : 'Edit substance',
         })}
       />
+      <Screen name="MoodEntry" component={MoodEntryScreen} options={{ title: 'Mood entry' }} />
     </Navigator>
   );
 }
