@@ -25,7 +25,7 @@ export interface Store extends StoreApi<StoreState> {
    * queue, so it receives the result of every earlier commit.
    */
   commit(
-    createChange: (journal: JournalSnapshot) => JournalChange,
+    createChange: (journal: JournalSnapshot) => JournalChange | Promise<JournalChange>,
     onProgress?: ProgressListener,
   ): Promise<void>;
   /** A write that is requested during the deletion rejects, since it can hold deleted content. */
@@ -63,7 +63,10 @@ export async function openStore(services: StoreServices): Promise<Store> {
     commit: (createChange, onProgress) =>
       enqueueWrite(async () => {
         const { journal } = getState();
-        const change = addMissingPreferences(createChange(journal), journal.substancePreferences);
+        const change = addMissingPreferences(
+          await createChange(journal),
+          journal.substancePreferences,
+        );
         await repository.writeChange(change, onProgress);
         setState((state) => ({
           journal: applyChange(state.journal, change),
