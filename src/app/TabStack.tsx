@@ -7,6 +7,7 @@ import { SetPinScreen } from '../features/appLock/SetPinScreen';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { getDetailScreenOptions } from '../features/journal/detail/detailScreenOptions';
 import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDetailScreen';
+import { ExperienceEditorScreen } from '../features/journal/editor/ExperienceEditorScreen';
 import { HelperSummaryScreen } from '../features/journal/helperSummary/HelperSummaryScreen';
 import { JournalScreen } from '../features/journal/list/JournalScreen';
 import { MoodEntryScreen } from '../features/mood/entry/MoodEntryScreen';
@@ -55,6 +56,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         <Screen name="Stats" component={StatsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
       </Group>
+      <Screen name="ExperienceEditor" component={ExperienceEditorScreen} />
       <Screen
         name="ExperienceDetail"
         component={ExperienceDetailScreen}

@@ -1,6 +1,89 @@
-import type { ReactNode } from 'react';
+import Library from 'lucide-react-native/icons/library';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useStoreState } from '../../../state/StoreContext';
+import { FloatingButton } from '../../../ui/FloatingButton';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/layout';
+import { SearchField } from '../../../ui/SearchField';
 import { TabScreen } from '../../../ui/TabScreen';
+import { SPACING } from '../../../ui/theme/tokens';
+import { FilteredExperiences } from './FilteredExperiences';
+import { JournalOverview } from './JournalOverview';
 
-export function JournalScreen(): ReactNode {
-  return <TabScreen title="Journal" />;
+export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode {
+  const hasExperiences = useStoreState((state) => state.journal.experiences.length > 0);
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
+  const query = searchText?.trim() ?? '';
+
+  function resetFilters(): void {
+    setSearchText(null);
+    setIsFavoritesOnly(false);
+  }
+
+  const actions = (
+    <Row style={styles.actions}>
+      {hasExperiences && (
+        <IconButton
+          icon={Star}
+          label={isFavoritesOnly ? 'Stop showing only favorites' : 'Show only favorites'}
+          isFilled={isFavoritesOnly}
+          onPress={() => setIsFavoritesOnly(!isFavoritesOnly)}
+        />
+      )}
+      <IconButton
+        icon={Library}
+        label="Substance library"
+        onPress={() => navigation.navigate('SubstanceLibrary')}
+      />
+      {searchText === null && hasExperiences && (
+        <IconButton icon={Search} label="Search" onPress={() => setSearchText('')} />
+      )}
+      {searchText !== null && (
+        <IconButton icon={X} label="Close search" onPress={() => setSearchText(null)} />
+      )}
+    </Row>
+  );
+
+  return (
+    <TabScreen title="Journal" actions={actions}>
+      {searchText !== null && (
+        <View style={styles.search}>
+          <SearchField
+            label="Title, substance or note"
+            value={searchText}
+            onChangeText={setSearchText}
+            autoFocus
+          />
+        </View>
+      )}
+      {query === '' && !isFavoritesOnly ? (
+        <JournalOverview />
+      ) : (
+        <FilteredExperiences
+          query={query}
+          isFavoritesOnly={isFavoritesOnly}
+          onReset={resetFilters}
+        />
+      )}
+      <FloatingButton
+        icon={Plus}
+        label="New experience"
+        onPress={() => navigation.navigate('ExperienceEditor', {})}
+      />
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the last icon, not its touch target, with the cards.
+  actions: { marginRight: -SPACING.sm },
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,75 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import { formatDose } from '../../../domain/dose/formatDose';
+import { capitalize } from '../../../domain/formatting/text';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { getSubstanceName } from '../../../domain/substances/catalog';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Icon } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+
+interface DraftIngestionRowProps {
+  ingestion: DatedIngestion;
+  onEdit: () => void;
+  onRemove: () => void;
+}
+
+export function DraftIngestionRow({
+  ingestion,
+  onEdit,
+  onRemove,
+}: DraftIngestionRowProps): ReactNode {
+  const { record, substanceKey, date, timeMs } = ingestion;
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const today = useStoreState((state) => state.today);
+  const name = getSubstanceName(catalog, record);
+  const doseText = `${formatDose(record, catalog.get(substanceKey), formatter)} · ${capitalize(record.route)}`;
+  const timeText = `${formatter.formatRelativeDate(date, today)} · ${formatter.formatTime(timeMs)}`;
+  return (
+    <Row style={styles.row}>
+      <Touchable
+        aria-label={`Edit ${name}, ${doseText}, ${timeText}`}
+        onPress={onEdit}
+        style={styles.summary}
+      >
+        <Column isFlexible gap="xxs">
+          <Row gap="sm">
+            <SubstanceDot substanceKey={substanceKey} />
+            <Text weight="semibold">{name}</Text>
+          </Row>
+          <Text variant="subhead">{doseText}</Text>
+          <Text variant="footnote" color="secondaryText">
+            {timeText}
+          </Text>
+        </Column>
+        <Icon icon={Pencil} />
+      </Touchable>
+      <IconButton
+        icon={Trash}
+        label={`Remove ${name}, ${timeText}`}
+        color="secondaryText"
+        onPress={onRemove}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -SPACING.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingRight: SPACING.md,
+  },
+});

@@ -1,0 +1,78 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { toDatedIngestions } from '../../../domain/journal/datedRecords';
+import type { ExperienceDraft } from '../../../domain/schemas/drafts';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
+import type { LocalDate } from '../../../domain/time/localDate';
+import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
+import { useFormatter } from '../../../state/StoreContext';
+import { Button } from '../../../ui/Button';
+import { CardList } from '../../../ui/Card';
+import { FieldError } from '../../../ui/FieldError';
+import { Section } from '../../../ui/Section';
+import { DraftIngestionRow } from './DraftIngestionRow';
+
+interface DraftIngestionsProps {
+  control: Control<ExperienceDraft>;
+  draft: ExperienceDraft;
+  /** The day on which new ingestions start. */
+  date: LocalDate | undefined;
+  /** Called instead of removing the only ingestion. */
+  onRemoveLast: (() => void) | undefined;
+}
+
+export function DraftIngestions({
+  control,
+  draft,
+  date,
+  onRemoveLast,
+}: DraftIngestionsProps): ReactNode {
+  const openIngestionSheet = useOpenIngestionSheet();
+  const { timeZone } = useFormatter();
+  const { field, fieldState } = useController({ control, name: 'ingestions' });
+  const { field: removedIdsField } = useController({ control, name: 'removedIngestionIds' });
+  const ingestions = toDatedIngestions(draft, timeZone);
+
+  function listOtherIngestions(ingestion: Ingestion): Ingestion[] {
+    return draft.ingestions.filter(({ id }) => id !== ingestion.id);
+  }
+
+  function openSheet(ingestion?: Ingestion): void {
+    openIngestionSheet({
+      mode: 'draft',
+      draft,
+      ingestion,
+      date,
+      onSubmit: (submitted) => field.onChange([...listOtherIngestions(submitted), submitted]),
+    });
+  }
+
+  function removeIngestion(ingestion: Ingestion): void {
+    if (ingestions.length === 1 && onRemoveLast !== undefined) {
+      onRemoveLast();
+      return;
+    }
+    field.onChange(listOtherIngestions(ingestion));
+    removedIdsField.onChange([...draft.removedIngestionIds, ingestion.id]);
+  }
+
+  return (
+    <Section title="Ingestions">
+      {ingestions.length > 0 && (
+        <CardList>
+          {ingestions.map((ingestion) => (
+            <DraftIngestionRow
+              key={ingestion.record.id}
+              ingestion={ingestion}
+              onEdit={() => openSheet(ingestion.record)}
+              onRemove={() => removeIngestion(ingestion.record)}
+            />
+          ))}
+        </CardList>
+      )}
+      <Button label="Add ingestion" icon={Plus} variant="secondary" onPress={openSheet} />
+      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+    </Section>
+  );
+}

@@ -1,0 +1,95 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
+import { useConfirmDeleteLastIngestion } from '../../../components/useConfirmDeleteLastIngestion';
+import { useUnsavedDraft } from '../../../components/useUnsavedDraft';
+import { toDatedIngestions } from '../../../domain/journal/datedRecords';
+import { getDefaultTitle } from '../../../domain/journal/experienceTitle';
+import type { ScreenProps } from '../../../navigation/routes';
+import { deleteExperience, saveExperience } from '../../../state/experienceActions';
+import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
+import { Button } from '../../../ui/Button';
+import { FormTextField } from '../../../ui/FormTextField';
+import { ErrorNotice } from '../../../ui/Notice';
+import { Screen } from '../../../ui/Screen';
+import { showToast } from '../../../ui/toast';
+import { DraftIngestions } from './DraftIngestions';
+import { RatingInput } from './RatingInput';
+import { useExperienceForm } from './useExperienceForm';
+
+export function ExperienceEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ExperienceEditor'>): ReactNode {
+  const store = useStore();
+  const confirmDeleteLastIngestion = useConfirmDeleteLastIngestion();
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const { form, draft, isNew, hasChanges } = useExperienceForm(route.params.experienceId);
+  const { releaseDraft } = useUnsavedDraft(draft, hasChanges);
+  const [firstIngestion] = toDatedIngestions(draft, formatter.timeZone);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: isNew ? 'New experience' : 'Edit experience',
+      headerLeft: () => <Button label="Cancel" variant="text" onPress={navigation.goBack} />,
+    });
+  }, [navigation, isNew]);
+
+  const save = useAsyncAction(
+    form.handleSubmit(async (validDraft) => {
+      await saveExperience(store, validDraft);
+      releaseDraft();
+      // Returns to the detail that opened the editor, or replaces the editor with it.
+      navigation.popTo('ExperienceDetail', { experienceId: draft.id });
+      showToast('Experience saved');
+    }),
+  );
+
+  const removeLastIngestion = useAsyncAction(async () => {
+    if (await confirmDeleteLastIngestion()) {
+      await deleteExperience(store, draft.id);
+      releaseDraft();
+      navigation.popToTop();
+      showToast('Experience deleted');
+    }
+  }, DELETE_FAILURE_MESSAGE);
+
+  return (
+    <Screen
+      footer={
+        <>
+          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+          <Button label="Save" isPending={save.isPending} onPress={save.run} />
+        </>
+      }
+    >
+      <DraftIngestions
+        control={form.control}
+        draft={draft}
+        date={route.params.date}
+        onRemoveLast={isNew ? undefined : removeLastIngestion.run}
+      />
+      <FormTextField
+        control={form.control}
+        name="title"
+        label="Title (optional)"
+        placeholder={
+          firstIngestion === undefined
+            ? 'Substance and date'
+            : getDefaultTitle(firstIngestion, catalog, formatter)
+        }
+      />
+      <FormTextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        placeholder="Where you were, and what it felt like"
+        multiline
+      />
+      <RatingInput
+        rating={draft.rating}
+        onChange={(rating) => form.setValue('rating', rating, { shouldDirty: true })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RATINGS, type Rating } from '../../../domain/schemas/experience';
+import { CardList } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/layout';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+
+interface RatingInputProps {
+  rating: Rating | null;
+  onChange: (rating: Rating | null) => void;
+}
+
+export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
+  return (
+    <Section title="Overall rating (optional)">
+      <CardList>
+        <Row justify="space-between" canWrap style={styles.row}>
+          <Row role="radiogroup" aria-label="Overall rating">
+            {RATINGS.map((value) => {
+              const isFilled = rating !== null && value <= rating;
+              return (
+                <Touchable
+                  key={value}
+                  role="radio"
+                  aria-label={`${value} of 5`}
+                  aria-checked={value === rating}
+                  onPress={() => onChange(value)}
+                  style={styles.control}
+                >
+                  <Icon
+                    icon={Star}
+                    size={26}
+                    color={isFilled ? 'accent' : 'controlBorder'}
+                    isFilled={isFilled}
+                  />
+                </Touchable>
+              );
+            })}
+          </Row>
+          {rating !== null && (
+            <Touchable
+              aria-label="Clear rating"
+              onPress={() => onChange(null)}
+              style={styles.control}
+            >
+              <Text variant="subhead" weight="semibold" color="accent">
+                Clear
+              </Text>
+            </Touchable>
+          )}
+        </Row>
+      </CardList>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginLeft: -SPACING.sm, paddingVertical: SPACING.xs },
+  control: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,49 @@
+import { useMemo, type ReactNode } from 'react';
+import { ExperienceList } from '../../../components/ExperienceList';
+import { searchExperiences } from '../../../domain/journal/searchExperiences';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/FloatingButton';
+import { Screen } from '../../../ui/Screen';
+import { Footnote } from '../../../ui/Section';
+import { NoResults } from './emptyStates';
+
+interface FilteredExperiencesProps {
+  query: string;
+  isFavoritesOnly: boolean;
+  onReset: () => void;
+}
+
+export function FilteredExperiences({
+  query,
+  isFavoritesOnly,
+  onReset,
+}: FilteredExperiencesProps): ReactNode {
+  const formatter = useFormatter();
+  const experiences = useStoreState((state) => state.journal.experiences);
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const results = useMemo(() => {
+    const candidates = isFavoritesOnly
+      ? experiences.filter(({ record }) => record.isFavorite)
+      : experiences;
+    return searchExperiences(candidates, catalog, query);
+  }, [experiences, catalog, query, isFavoritesOnly]);
+
+  if (results.length === 0) {
+    return (
+      <Screen>
+        <NoResults query={query} isFavoritesOnly={isFavoritesOnly} onReset={onReset} />
+      </Screen>
+    );
+  }
+  return (
+    <ExperienceList
+      experiences={results}
+      bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      header={
+        <Footnote>
+          {formatter.formatCount(results.length, isFavoritesOnly ? 'favorite' : 'experience')}
+        </Footnote>
+      }
+    />
+  );
+}

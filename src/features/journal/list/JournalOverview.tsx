@@ -1,0 +1,52 @@
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { ExperienceList } from '../../../components/ExperienceList';
+import { listRunningExperiences } from '../../../domain/timeline/running';
+import { useStoreState } from '../../../state/StoreContext';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/FloatingButton';
+import { Screen } from '../../../ui/Screen';
+import { NoExperiences } from './emptyStates';
+import { RecentSubstances } from './RecentSubstances';
+import { RecoveredDrafts } from './RecoveredDrafts';
+import { RunningExperienceCard } from './RunningExperienceCard';
+import { StreakCard } from './StreakCard';
+
+/** The unfiltered Journal: the streak and what is running, above all other experiences. */
+export function JournalOverview(): ReactNode {
+  const experiences = useStoreState((state) => state.journal.experiences);
+  const runningExperiences = useStoreState(
+    useShallow(({ journal, nowMs }) => listRunningExperiences(journal, nowMs)),
+  );
+  const otherExperiences = useMemo(
+    () => experiences.filter((experience) => !runningExperiences.includes(experience)),
+    [experiences, runningExperiences],
+  );
+
+  if (experiences.length === 0) {
+    return (
+      <Screen>
+        <RecoveredDrafts />
+        <StreakCard />
+        <NoExperiences />
+        <View style={{ height: FLOATING_BUTTON_CLEARANCE / 2 }} />
+      </Screen>
+    );
+  }
+  return (
+    <ExperienceList
+      experiences={otherExperiences}
+      bottomPadding={FLOATING_BUTTON_CLEARANCE}
+      header={
+        <>
+          <RecoveredDrafts />
+          <StreakCard />
+          {runningExperiences.map((experience) => (
+            <RunningExperienceCard key={experience.record.id} experience={experience} />
+          ))}
+          <RecentSubstances />
+        </>
+      }
+    />
+  );
+}

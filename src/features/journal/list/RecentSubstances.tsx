@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
+import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Chip } from '../../../ui/Chip';
+import { ChipScrollView } from '../../../ui/ChipScrollView';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+
+export function RecentSubstances(): ReactNode {
+  const openIngestionSheet = useOpenIngestionSheet();
+  const formatter = useFormatter();
+  const journal = useStoreState((state) => state.journal);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const substances = listRecentSubstances(journal, nowMs);
+  if (substances.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Recent">
+      <ChipScrollView>
+        {substances.map(({ substanceKey, name, ingestions: [latestIngestion] }) => {
+          const timeAgo = formatter.formatTimeAgo(latestIngestion.timeMs, nowMs);
+          return (
+            <Chip
+              key={substanceKey}
+              label={name}
+              accessibilityLabel={`Log ${name}, last logged ${timeAgo}`}
+              leading={<SubstanceDot substanceKey={substanceKey} size={8} />}
+              trailing={
+                <Text variant="footnote" color="secondaryText">
+                  {timeAgo}
+                </Text>
+              }
+              onPress={() => openIngestionSheet({ mode: 'log', substanceKey })}
+            />
+          );
+        })}
+      </ChipScrollView>
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
+import { listSubstancePhases } from '../../../domain/journal/substancePhases';
+import { PHASE_LABELS } from '../../../domain/timeline/phase';
+import { isExperienceActive } from '../../../domain/timeline/running';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Badge } from '../../../ui/Badge';
+import { CardList } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+
+export function RunningExperienceCard({ experience }: { experience: DatedExperience }): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const today = useStoreState((state) => state.today);
+  return (
+    <CardList>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('ExperienceDetail', { experienceId: experience.record.id })
+        }
+        style={styles.summary}
+      >
+        <Row gap="sm" align="flex-start">
+          <Column isFlexible>
+            <Text weight="semibold" numberOfLines={2}>
+              {getExperienceTitle(experience, catalog, formatter)}
+            </Text>
+            <Text variant="footnote" color="secondaryText">
+              {formatter.formatRelativeDate(experience.startDate, today)} ·{' '}
+              {formatter.formatTime(experience.startMs)}
+            </Text>
+          </Column>
+          {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}
+        </Row>
+        <CompactTimeline experience={experience} />
+        <Row canWrap gap="xs" style={styles.legend}>
+          {listSubstancePhases(experience, catalog, nowMs).map(({ substanceKey, name, phase }) => (
+            <Row key={substanceKey} gap="sm" style={styles.legendItem}>
+              <SubstanceDot substanceKey={substanceKey} size={8} />
+              <Text variant="footnote" color="secondaryText">
+                {name} · {PHASE_LABELS[phase].toLowerCase()}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      </Touchable>
+      <ListRow
+        icon={HeartHandshake}
+        label="Show to a helper"
+        onPress={() => navigation.navigate('HelperSummary')}
+      />
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  legend: { columnGap: SPACING.lg },
+  legendItem: { flexShrink: 1 },
+});

@@ -1,0 +1,63 @@
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { pluralize } from '../../../domain/formatting/text';
+import { listRecentDayStatuses } from '../../../domain/streak/recentDays';
+import { getStreakSummary } from '../../../domain/streak/streak';
+import { HOUR_MS } from '../../../domain/time/durations';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Card } from '../../../ui/Card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { TYPOGRAPHY } from '../../../ui/theme/tokens';
+import { RecentDaysGrid } from './RecentDaysGrid';
+import { StreakStartCard } from './StreakStartCard';
+
+/** "1 day" can mean 20 minutes, so a young streak also shows the elapsed time. */
+const ELAPSED_TIME_LIMIT_MS = 48 * HOUR_MS;
+
+export function StreakCard(): ReactNode {
+  const formatter = useFormatter();
+  const journal = useStoreState((state) => state.journal);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const today = useStoreState((state) => state.today);
+  const summary = useMemo(() => getStreakSummary(journal, nowMs), [journal, nowMs]);
+  if (summary === null) {
+    return <StreakStartCard />;
+  }
+
+  const { currentDayCount, longestDayCount, lastUseMs, streaks } = summary;
+  return (
+    <Card background="accentBackground">
+      <Row gap="md" justify="space-between" canWrap>
+        <Column accessible>
+          <Text variant="caption" weight="semibold" color="accent">
+            Sober streak
+          </Text>
+          <Text variant="display" isTabular>
+            {formatter.formatInteger(currentDayCount)}
+            <Text weight="semibold" style={styles.unit}>
+              {' '}
+              {pluralize(currentDayCount, 'day')}
+            </Text>
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            Longest {formatter.formatCount(longestDayCount, 'day')}
+          </Text>
+        </Column>
+        <Column align="flex-end">
+          <RecentDaysGrid dayStatuses={listRecentDayStatuses(streaks, today)} />
+          {lastUseMs !== null && nowMs - lastUseMs < ELAPSED_TIME_LIMIT_MS && (
+            <Text variant="footnote" color="secondaryText">
+              Last use {formatter.formatTimeAgo(lastUseMs, nowMs)}
+            </Text>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // On Android, the line height of nested text applies to the whole line.
+  unit: { lineHeight: TYPOGRAPHY.display.lineHeight, letterSpacing: 0 },
+});
