@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { MoodPicker } from '../../components/MoodPicker';
 import { MOOD_LABELS, type MoodLevel } from '../../domain/schemas/moodEntry';
 import { useStackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { MoodPicker } from './MoodPicker';
 
 /** A face starts a new entry for today, also when today already has one. */
 export function TodayMoodCard({ savedMood }: { savedMood: MoodLevel | null }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { MoodPicker } from '../../../components/MoodPicker';
 import { Card } from '../../../ui/Card';
 import { FieldError } from '../../../ui/FieldError';
-import { MoodPicker } from '../MoodPicker';
 import type { MoodFormControl } from './useMoodForm';
 
 export function MoodField({ control }: { control: MoodFormControl }): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MoodFace } from '../../components/MoodFace';
-import { MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/moodEntry';
-import { Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/ThemeContext';
-import { RADII, SPACING } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
+import { MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from '../domain/schemas/moodEntry';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme/ThemeContext';
+import { RADII, SPACING } from '../ui/theme/tokens';
+import { Touchable } from '../ui/Touchable';
+import { MoodFace } from './MoodFace';
 
 interface MoodPickerProps {
   /** `button` where a face opens another screen. */
