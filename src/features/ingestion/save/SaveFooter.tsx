@@ -29,12 +29,12 @@ export function SaveFooter({
   const { colors } = useTheme();
   const { close } = useCurrentSheet();
   const { label, saveIngestion } = useSaveCommand(request, destination.experience);
-  const save = useAsyncAction(async () => {
-    await form.handleSubmit(async (ingestion) => {
+  const save = useAsyncAction(
+    form.handleSubmit(async (ingestion) => {
       await saveIngestion(ingestion);
       close();
-    })();
-  });
+    }),
+  );
   return (
     <>
       {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { FormSheet } from '../../../components/FormSheet';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
 import { useConfirm } from '../../../components/useConfirm';
 import type { CustomUnitFields } from '../../../domain/dose/customUnitForm';
@@ -14,7 +15,6 @@ import { FormTextField } from '../../../ui/FormTextField';
 import { Notice } from '../../../ui/Notice';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import { FormSheet } from '../FormSheet';
 import { AmountFields, DrinkFields } from './strengthFields';
 import { useCustomUnitForm } from './useCustomUnitForm';
 

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useAsyncAction } from '../../components/useAsyncAction';
-import { useConfirmDiscard } from '../../components/useConfirm';
-import { Button } from '../../ui/Button';
-import { ErrorNotice } from '../../ui/Notice';
-import { Sheet } from '../../ui/sheet/Sheet';
-import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
-import { SheetPage } from '../../ui/sheet/SheetPage';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/Notice';
+import { Sheet } from '../ui/sheet/Sheet';
+import { useCurrentSheet } from '../ui/sheet/sheetContexts';
+import { SheetPage } from '../ui/sheet/SheetPage';
+import { useAsyncAction } from './useAsyncAction';
+import { useConfirmDiscard } from './useConfirm';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
@@ -26,12 +26,12 @@ export function FormSheet<Values extends FieldValues, Output>({
   const { close } = useCurrentSheet();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty, submitCount } = useFormState({ control: form.control });
-  const save = useAsyncAction(async () => {
-    await form.handleSubmit(async (output) => {
+  const save = useAsyncAction(
+    form.handleSubmit(async (output) => {
       await onSave(output);
       close();
-    })();
-  });
+    }),
+  );
   return (
     <Sheet isFullHeight confirmClose={isDirty ? confirmDiscard : undefined}>
       <SheetPage
