@@ -1,12 +1,15 @@
-// Prints what importing a file into an empty journal would add. Set TZ to choose the time zone.
+// Prints what importing a file into an empty journal would add. Set TZ to choose the time zone,
+// and BACKUP_PASSPHRASE to open an encrypted backup.
 
 import { randomUUID } from 'node:crypto';
 import { readFileSync, statSync } from 'node:fs';
-import { planImport, type ImportPlan } from '../src/domain/import/planImport';
+import type { ImportPlan } from '../src/domain/import/importPlan';
+import { planImport } from '../src/domain/import/planImport';
 import type { LabeledCount } from '../src/domain/import/reasons';
 import { EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
 import { UserFacingError } from '../src/domain/userFacingError';
+import { PassphraseRequiredError } from '../src/formats/backup/backupErrors';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../src/formats/limits';
 import { parseFile } from '../src/formats/parseFile';
 
@@ -25,7 +28,13 @@ async function planFile(path: string): Promise<ImportPlan> {
   const nowMs = Date.now();
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const onProgress = (): void => {};
-  const imported = await parseFile(readInputFile(path), { nowMs, timeZone, onProgress });
+  const passphrase = process.env.BACKUP_PASSPHRASE;
+  const imported = await parseFile(readInputFile(path), {
+    nowMs,
+    timeZone,
+    passphrase,
+    onProgress,
+  });
   return planImport(imported, createSnapshot(EMPTY_JOURNAL, timeZone), {
     nowMs,
     createId: randomUUID,
@@ -72,5 +81,8 @@ async function printPreview([path, ...extraArguments]: readonly string[]): Promi
 
 printPreview(process.argv.slice(2)).catch((error: unknown) => {
   console.error(error instanceof UserFacingError ? error.message : error);
+  if (error instanceof PassphraseRequiredError) {
+    console.error('Set BACKUP_PASSPHRASE.');
+  }
   process.exitCode = 1;
 });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { planImport } from '../src/domain/import/planImport';
+import { openFile } from '../src/features/import/importSteps';
 import { parseFile } from '../src/formats/parseFile';
 import { buildSnapshot, createTestId, NOW } from './builders';
 
@@ -10,7 +11,7 @@ export function readImportFixture(name) {
 }
 
 /** `content` is bytes, text or a JSON value. */
-function toFileBytes(content) {
+export function toFileBytes(content) {
   if (ArrayBuffer.isView(content)) {
     return content;
   }
@@ -30,11 +31,21 @@ export function buildDaylioArchive(jsonBytes) {
 /** Parses and plans `content`, and returns the plan with its new records at the top level. */
 export async function previewImport(
   content,
-  { snapshot = buildSnapshot(), levelsByMoodLabel = new Map(), onProgress = () => {} } = {},
+  {
+    snapshot = buildSnapshot(),
+    levelsByMoodLabel = new Map(),
+    onProgress = () => {},
+    passphrase,
+  } = {},
 ) {
   const nowMs = Date.parse(NOW);
   const { timeZone } = snapshot;
-  const imported = await parseFile(toFileBytes(content), { nowMs, timeZone, onProgress });
+  const imported = await parseFile(toFileBytes(content), {
+    nowMs,
+    timeZone,
+    passphrase,
+    onProgress,
+  });
   const plan = await planImport(imported, snapshot, {
     nowMs,
     createId: createTestId,
@@ -44,6 +55,13 @@ export async function previewImport(
   const { savedRecords } = plan.change;
   const ingestions = savedRecords.experiences.flatMap((experience) => experience.ingestions);
   return { ...plan, ...savedRecords, ingestions };
+}
+
+/** Returns the preview that the import flow shows for `content`. */
+export async function previewInStore(store, content, passphrase) {
+  const pickedFile = { name: 'export', bytes: toFileBytes(content) };
+  const { preview } = await openFile(store, pickedFile, { passphrase, onProgress: () => {} });
+  return preview;
 }
 
 /** Returns a PsychonautWiki Journal file. An ingestion defaults to 100 mg of oral caffeine. */

@@ -4,7 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ChangePinScreen } from '../features/appLock/ChangePinScreen';
 import { RemovePinScreen } from '../features/appLock/RemovePinScreen';
 import { SetPinScreen } from '../features/appLock/SetPinScreen';
+import { BackupScreen } from '../features/backup/BackupScreen';
+import { CreateBackupScreen } from '../features/backup/CreateBackupScreen';
+import { IngestionExportScreen } from '../features/backup/IngestionExportScreen';
+import { MoodExportScreen } from '../features/backup/MoodExportScreen';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
 import { getDetailScreenOptions } from '../features/journal/detail/detailScreenOptions';
 import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDetailScreen';
 import { ExperienceEditorScreen } from '../features/journal/editor/ExperienceEditorScreen';
@@ -115,6 +120,20 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         })}
       />
       <Screen name="MoodEntry" component={MoodEntryScreen} options={{ title: 'Mood entry' }} />
+      <Screen name="Import" component={ImportScreen} />
+      <Screen name="Restore" component={ImportScreen} />
+      <Screen name="Backup" component={BackupScreen} options={{ title: 'Back up and export' }} />
+      <Screen
+        name="CreateBackup"
+        component={CreateBackupScreen}
+        options={{ title: 'New backup' }}
+      />
+      <Screen
+        name="IngestionExport"
+        component={IngestionExportScreen}
+        options={{ title: 'Export ingestions' }}
+      />
+      <Screen name="MoodExport" component={MoodExportScreen} options={{ title: 'Export moods' }} />
     </Navigator>
   );
 }

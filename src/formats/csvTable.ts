@@ -11,6 +11,14 @@ export interface CsvRow {
   rowNumber: number;
   /** Trimmed text by column name, in lower snake case. */
   cells: Partial<Record<string, string>>;
+  untrimmedCells: Partial<Record<string, string>>;
+}
+
+export interface CsvTable {
+  delimiter: string;
+  columnNames: readonly string[];
+  /** The non-empty rows below the header. */
+  rows: readonly CsvRow[];
 }
 
 interface Header {
@@ -35,9 +43,15 @@ function hasText(cell: string): boolean {
 /** Papa Parse guesses the delimiter from row widths, which a title row or a note misleads. */
 function findHeader(text: string, matchesHeader: HeaderPredicate): Header | undefined {
   return DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER }).data.map(
-      (row, index) => ({ delimiter, rowNumber: index + 1, columnNames: row.map(toColumnName) }),
-    ),
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      preview: MAX_HEADER_ROW_NUMBER,
+    }).data.map((row, index) => ({
+      delimiter,
+      rowNumber: index + 1,
+      columnNames: row.map(toColumnName),
+    })),
   ).find(({ columnNames }) => matchesHeader(columnNames));
 }
 
@@ -47,8 +61,13 @@ function toCsvRow(row: readonly string[], rowNumber: number, { columnNames }: He
       `Row ${rowNumber} has more cells than the header. Put quotes around text that contains the separator.`,
     );
   }
-  const entries = columnNames.slice(0, row.length).map((name, index) => [name, row[index]?.trim()]);
-  return { rowNumber, cells: Object.fromEntries(entries) };
+  const indexByColumn = (cells: readonly string[]): CsvRow['cells'] =>
+    Object.fromEntries(columnNames.slice(0, row.length).map((name, index) => [name, cells[index]]));
+  return {
+    rowNumber,
+    cells: indexByColumn(row.map((cell) => cell.trim())),
+    untrimmedCells: indexByColumn(row),
+  };
 }
 
 function assertUniqueColumns({ columnNames }: Header): void {
@@ -71,15 +90,21 @@ function assertCompleteLastRow(table: readonly string[][], header: Header): void
   }
 }
 
-/** Returns the non-empty rows below the header, or null if no row satisfies `matchesHeader`. */
-export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvRow[] | null {
-  const normalizedText = text.replace(/\r\n?/g, '\n');
+/** In a file whose first line ends with LF, a carriage return is part of a cell's text. */
+function normalizeLineEnds(text: string): string {
+  return /^[^\n\r]*\r/.test(text) ? text.replace(/\r\n?/g, '\n') : text;
+}
+
+/** Returns null if no row satisfies `matchesHeader`. */
+export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvTable | null {
+  const normalizedText = normalizeLineEnds(text);
   const header = findHeader(normalizedText, matchesHeader);
   if (header === undefined) {
     return null;
   }
   assertUniqueColumns(header);
-  const { data, errors } = Papa.parse<string[]>(normalizedText, { delimiter: header.delimiter });
+  const { delimiter, columnNames } = header;
+  const { data, errors } = Papa.parse<string[]>(normalizedText, { delimiter, newline: '\n' });
   assertEntryCount(data.length - header.rowNumber);
   const invalidRowIndex = errors[0]?.row;
   if (invalidRowIndex !== undefined) {
@@ -88,7 +113,8 @@ export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvR
     );
   }
   assertCompleteLastRow(data, header);
-  return data.flatMap((row, index) =>
+  const rows = data.flatMap((row, index) =>
     index >= header.rowNumber && row.some(hasText) ? toCsvRow(row, index + 1, header) : [],
   );
+  return { delimiter, columnNames, rows };
 }

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { z } from 'zod';
+import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../test/backupFiles';
 import {
   buildDaylioArchive,
   encodeDaylioPayload,
   previewImport,
   readImportFixture,
+  toFileBytes,
 } from '../../test/importFiles';
 import { customSubstanceSchema } from '../domain/schemas/customSubstance';
 import { experienceSchema } from '../domain/schemas/experience';
@@ -13,7 +15,7 @@ import { UserFacingError } from '../domain/userFacingError';
 
 const SAMPLE_OPTIONS = { seed: 20270108, numRuns: 60 };
 
-const JSON_FILES = [
+const JSON_FIXTURE_NAMES = [
   'import-file.json',
   'journal-flat.json',
   'journal-legacy.json',
@@ -21,11 +23,18 @@ const JSON_FILES = [
   'daylio-backup.json',
   'pixels.json',
   'pixy.json',
-].map((name) => [name, readImportFixture(name)]);
+];
+
+const JSON_FILES = [
+  ...JSON_FIXTURE_NAMES.map((name) => [name, readImportFixture(name)]),
+  ['a backup', toFileBytes(readBackupFixture('version-1-plain.json'))],
+  ['an encrypted backup', toFileBytes(readBackupFixture('low-work-factor.json'))],
+];
 
 const ALL_FILES = [
   ...JSON_FILES,
   ['daylio.csv', readImportFixture('daylio.csv')],
+  ['spreadsheet.csv', readImportFixture('spreadsheet.csv')],
   ['a Daylio archive', buildDaylioArchive(readImportFixture('daylio-backup.json'))],
   ['a Daylio payload', encodeDaylioPayload(readImportFixture('daylio-backup.json'))],
 ];
@@ -47,7 +56,9 @@ async function collectUnexpectedErrors(fileArbitrary) {
   const results = await Promise.allSettled(
     fc
       .sample(fileArbitrary, SAMPLE_OPTIONS)
-      .map(async (content) => recordsSchema.parse(await previewImport(content))),
+      .map(async (content) =>
+        recordsSchema.parse(await previewImport(content, { passphrase: FIXTURE_PASSPHRASE })),
+      ),
   );
   return results.filter(
     ({ status, reason }) => status === 'rejected' && !(reason instanceof UserFacingError),

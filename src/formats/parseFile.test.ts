@@ -10,6 +10,7 @@ test.each([
   ['daylio-backup.json', 'Daylio'],
   ['pixels.json', 'Pixels'],
   ['pixy.json', 'Pixy'],
+  ['spreadsheet.csv', 'Spreadsheet'],
 ])('detects %s behind a byte order mark as %s', async (name, source) => {
   const bytes = Uint8Array.from([0xef, 0xbb, 0xbf, ...readImportFixture(name)]);
   expect((await previewImport(bytes)).source).toBe(source);

@@ -1,6 +1,8 @@
-import type { ImportedJournal } from '../domain/import/importedJournal';
+import type { ImportedFile } from '../domain/import/importedJournal';
 import { yieldToEventLoop } from '../domain/progress';
 import { UserFacingError } from '../domain/userFacingError';
+import { backupFormat } from './backup/backupFormat';
+import { ingestionCsvFormat } from './csv/ingestionCsvImport';
 import { readCsvTable } from './csvTable';
 import { daylioBackupFormat } from './daylio/daylioBackup';
 import { daylioCsvFormat } from './daylio/daylioCsv';
@@ -13,6 +15,7 @@ import { psychonautWikiFormat } from './psychonautWiki/psychonautWiki';
 
 /** The first match wins. `importFileFormat` is last, because other formats share its keys. */
 const JSON_FORMATS: readonly JsonFormat[] = [
+  backupFormat,
   daylioBackupFormat,
   pixelsFormat,
   pixyFormat,
@@ -20,13 +23,10 @@ const JSON_FORMATS: readonly JsonFormat[] = [
   importFileFormat,
 ];
 
-const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat];
+const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, ingestionCsvFormat];
 
 /** Detects the format from the content. Rejects with a `UserFacingError` that names the problem. */
-export async function parseFile(
-  bytes: Uint8Array,
-  options: ParseOptions,
-): Promise<ImportedJournal> {
+export async function parseFile(bytes: Uint8Array, options: ParseOptions): Promise<ImportedFile> {
   // Decoding is one synchronous step, so the progress screen has to render before it.
   await yieldToEventLoop();
   const content = readFileContent(bytes);
@@ -37,13 +37,13 @@ export async function parseFile(
     }
   } else {
     for (const format of CSV_FORMATS) {
-      const rows = readCsvTable(content.text, format.matchesHeader);
-      if (rows !== null) {
-        return format.parseRows(rows, options);
+      const table = readCsvTable(content.text, format.matchesHeader);
+      if (table !== null) {
+        return format.parseTable(table, options);
       }
     }
   }
   throw new UserFacingError(
-    'This file’s format isn’t recognized. Choose an export from PsychonautWiki Journal, Daylio, Pixels or Pixy, with its column or field names unchanged.',
+    'This file’s format isn’t recognized. Choose a backup, an unchanged export from PsychonautWiki Journal, Daylio, Pixels or Pixy, or a CSV file with columns named Date and Substance.',
   );
 }

@@ -27,7 +27,11 @@ export type StackParamList = Record<TabRootName, undefined> & {
   CustomSubstanceEditor: { customSubstanceId?: string; name?: string };
 
   Import: undefined;
+  Restore: undefined;
   Backup: undefined;
+  CreateBackup: undefined;
+  IngestionExport: undefined;
+  MoodExport: undefined;
 
   StreakExclusions: undefined;
   Disclaimer: undefined;

@@ -1,3 +1,4 @@
+import type { Journal } from '../journal/journal';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { MoodEntry, MoodLevel } from '../schemas/moodEntry';
@@ -36,3 +37,6 @@ export interface ImportedJournal {
   /** What the parser skipped or adjusted. */
   counts: ReasonCounts;
 }
+
+/** The app's own backup needs no conversion: it holds stored records. */
+export type ImportedFile = ImportedJournal | { backup: Journal };

@@ -2,6 +2,7 @@ import { pluralize } from '../formatting/text';
 
 const SKIP_LABELS = {
   duplicateExperience: ['duplicate experience', 'duplicate experiences'],
+  existingExperience: ['experience already in your journal', 'experiences already in your journal'],
   duplicateIngestion: ['duplicate ingestion', 'duplicate ingestions'],
   emptyExperience: [
     'experience with no ingestion to import',
@@ -25,6 +26,13 @@ const ADJUSTMENT_LABELS = {
   mergedMoodDate: ['day’s moods merged into one entry', 'days’ moods merged into one entry each'],
   movedTag: ['extra or long tag moved to the note', 'extra or long tags moved to the note'],
   movedDose: ['out-of-range dose moved to the note', 'out-of-range doses moved to the note'],
+  defaultTime: ['ingestion with no time, set to noon', 'ingestions with no time, set to noon'],
+  countedDose: [
+    'dose in an unknown unit, kept as a count',
+    'doses in an unknown unit, kept as counts',
+  ],
+  movedRoute: ['unknown route moved to the note', 'unknown routes moved to the note'],
+  movedColumn: ['unknown column moved to the notes', 'unknown columns moved to the notes'],
   shortenedTitle: [
     'title shortened, and kept whole in the notes',
     'titles shortened, and kept whole in the notes',

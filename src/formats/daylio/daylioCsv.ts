@@ -55,7 +55,7 @@ export const daylioCsvFormat: CsvFormat = {
     columnNames.includes('activities') &&
     (columnNames.includes('full_date') || columnNames.includes('year')),
 
-  async parseRows(rows, { onProgress }) {
+  async parseTable({ rows }, { onProgress }) {
     const counts: ReasonCounts = {};
     const defaultScale = detectDefaultScale(rows.map(({ cells }) => cells.mood ?? ''));
     const moodEntries = await flatMapInBatches(

@@ -4,11 +4,16 @@ import { quoteValue, type FieldResult } from './fieldResult';
 const ROUTES_BY_SPELLING = new Map<string, Route>([
   ...ROUTES.map((route) => [route, route] as const),
   ['swallowed', 'oral'],
+  ['orally', 'oral'],
+  ['by mouth', 'oral'],
+  ['po', 'oral'],
+  ['sl', 'sublingual'],
   ['snorted', 'insufflated'],
   ['nasal', 'insufflated'],
   ['intranasal', 'insufflated'],
   ['im', 'intramuscular'],
   ['iv', 'intravenous'],
+  ['sc', 'subcutaneous'],
 ]);
 
 export function findRoute(text: string): Route | undefined {

@@ -16,6 +16,19 @@ const UNITS_BY_SPELLING = new Map(
   UNITS.flatMap((unit) => UNIT_SPELLINGS[unit].map((spelling) => [spelling, unit] as const)),
 );
 
+/** These measure the active ingredient, as the reference's dose bands do. */
+const UNITS_BY_INGREDIENT_LABEL = new Map<string, Unit>([
+  ['mg thc', 'mg'],
+  ['mg (thc)', 'mg'],
+  ['mg psilocybin', 'mg'],
+  ['g ethanol', 'g'],
+  ['ml etoh', 'mL'],
+]);
+
+export function findIngredientUnit(text: string): Unit | undefined {
+  return UNITS_BY_INGREDIENT_LABEL.get(text.trim().toLowerCase());
+}
+
 /** Matches the whole text, ignoring case: `mg/kg` is not `mg`. */
 export function findUnit(text: string): Unit | undefined {
   return UNITS_BY_SPELLING.get(text.trim().toLowerCase());

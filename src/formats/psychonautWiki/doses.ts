@@ -1,23 +1,15 @@
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import { MAX_DOSE, type Unit } from '../../domain/schemas/dose';
+import { MAX_DOSE } from '../../domain/schemas/dose';
 import { ingestionSchema } from '../../domain/schemas/ingestion';
-import { findUnit } from '../fields/unit';
+import { findIngredientUnit, findUnit } from '../fields/unit';
 import {
   isCustomSubstance,
   listIngredients,
   multiplyAmounts,
   type UnitDefinition,
 } from './customUnits';
-
-/** These measure the active ingredient, as the reference's dose bands do. */
-const UNITS_BY_INGREDIENT_LABEL = new Map<string, Unit>([
-  ['mg thc', 'mg'],
-  ['mg (thc)', 'mg'],
-  ['mg psilocybin', 'mg'],
-  ['ml etoh', 'mL'],
-]);
 
 export interface JournalContext {
   definitionsById: ReadonlyMap<string, UnitDefinition>;
@@ -48,7 +40,7 @@ export function convertDose(
   return {
     substanceName,
     dose: isOutOfRange ? null : amount,
-    unit: unit ?? UNITS_BY_INGREDIENT_LABEL.get(unitText.trim().toLowerCase()) ?? 'other',
+    unit: unit ?? findIngredientUnit(unitText) ?? 'other',
     customUnit: null,
     isEstimate: false,
     note: isOutOfRange || losesUnitText ? describeAmount(amount, unitText) : '',

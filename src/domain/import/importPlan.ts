@@ -1,0 +1,56 @@
+import type { JournalRecords } from '../journal/journal';
+import type { Settings } from '../schemas/settings';
+import type { DateRange } from '../statistics/period';
+import type { MoodLabel } from './planMoodEntries';
+import { listAdjusted, listSkipped, type LabeledCount, type ReasonCounts } from './reasons';
+
+interface PlanSummary {
+  /** The span of the new records, or null if there are none. */
+  dateRange: DateRange | null;
+  newCounts: { experiences: number; ingestions: number; moodEntries: number };
+  skipped: LabeledCount[];
+  /** What is imported, but merged, moved to a note or shortened. */
+  adjusted: LabeledCount[];
+}
+
+export interface ImportPlan extends PlanSummary {
+  kind: 'import' | 'restore';
+  source: string;
+  /** Deletes nothing. Only a restore has settings and substance preferences. */
+  change: { savedRecords: JournalRecords; settings?: Settings };
+  /** The names that become custom substances. */
+  unknownSubstances: string[];
+  /** Most frequent first. A date is skipped while one of its labels has no level. */
+  moodLabels: MoodLabel[];
+}
+
+function getDateRange({ experiences, moodEntries }: JournalRecords): DateRange | null {
+  const dates = new Set(moodEntries.map(({ date }) => date));
+  for (const { ingestions } of experiences) {
+    // A stored time has a local offset, so it starts with its local date.
+    ingestions.forEach(({ time }) => dates.add(time.slice(0, 10)));
+  }
+  const sortedDates = [...dates].sort();
+  const startDate = sortedDates.at(0);
+  const endDate = sortedDates.at(-1);
+  return startDate === undefined || endDate === undefined ? null : { startDate, endDate };
+}
+
+export function summarizePlan(newRecords: JournalRecords, counts: ReasonCounts): PlanSummary {
+  const { experiences, moodEntries } = newRecords;
+  return {
+    dateRange: getDateRange(newRecords),
+    newCounts: {
+      experiences: experiences.length,
+      ingestions: experiences.reduce((sum, { ingestions }) => sum + ingestions.length, 0),
+      moodEntries: moodEntries.length,
+    },
+    skipped: listSkipped(counts),
+    adjusted: listAdjusted(counts),
+  };
+}
+
+export function hasChanges({ change }: ImportPlan): boolean {
+  const hasRecords = Object.values(change.savedRecords).some((records) => records.length > 0);
+  return hasRecords || change.settings !== undefined;
+}

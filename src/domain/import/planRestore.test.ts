@@ -1,0 +1,132 @@
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildJournal,
+  buildMoodEntry,
+  buildSnapshot,
+} from '../../../test/builders';
+import { hasChanges } from './importPlan';
+import { planRestore } from './planRestore';
+
+/** Both arguments are those of `buildJournal`. */
+function createPlan(backup, stored = {}) {
+  const plan = planRestore(buildJournal(backup), buildSnapshot(stored), () => 'new-id');
+  return { ...plan, ...plan.change.savedRecords };
+}
+
+test('has no changes for a backup of the stored journal', () => {
+  const journal = {
+    experiences: [buildExperience()],
+    moodEntries: [buildMoodEntry()],
+    customSubstances: [buildCustomSubstance()],
+    substancePreferences: [{ id: 'reference:caffeine', color: 'red', customUnits: [] }],
+  };
+  expect(hasChanges(createPlan(journal, journal))).toBe(false);
+});
+
+describe('experiences', () => {
+  test('skips one that was edited after the backup', () => {
+    const experience = buildExperience();
+    const stored = { experiences: [{ ...experience, title: 'Edited' }] };
+    expect(createPlan({ experiences: [experience] }, stored)).toMatchObject({
+      experiences: [],
+      skipped: [{ reason: 'existingExperience', count: 1 }],
+    });
+  });
+
+  test('restores one that repeats a stored dose under another ID', () => {
+    const plan = createPlan(
+      { experiences: [buildExperience()] },
+      { experiences: [buildExperience()] },
+    );
+    expect(plan.experiences).toHaveLength(1);
+  });
+
+  test('restores one that lies in the future of this phone’s clock', () => {
+    const experiences = [buildExperience({ ingestions: [{ time: '2031-01-01T12:00:00Z' }] })];
+    expect(createPlan({ experiences }).experiences).toEqual(experiences);
+  });
+});
+
+describe('mood entries', () => {
+  test('skips one whose date has a mood', () => {
+    const plan = createPlan(
+      { moodEntries: [buildMoodEntry()] },
+      { moodEntries: [buildMoodEntry()] },
+    );
+    expect(plan.moodEntries).toEqual([]);
+  });
+
+  test('gives a new ID to one whose ID now belongs to another date', () => {
+    const entry = buildMoodEntry({ date: '2027-01-01' });
+    const stored = { moodEntries: [{ ...entry, date: '2027-01-02' }] };
+    expect(createPlan({ moodEntries: [entry] }, stored).moodEntries).toMatchObject([
+      { id: 'new-id', date: '2027-01-01' },
+    ]);
+  });
+});
+
+describe('a custom substance whose name is stored under another ID', () => {
+  const substance = buildCustomSubstance({ id: 'old', name: 'Chamomile' });
+  const plan = createPlan(
+    {
+      customSubstances: [substance],
+      experiences: [buildExperience({ ingestions: [{ substance }] })],
+      substancePreferences: [{ id: 'custom:old', color: 'red', customUnits: [] }],
+      settings: { streakExcluded: ['custom:old'] },
+    },
+    { customSubstances: [buildCustomSubstance({ id: 'stored', name: 'CHAMOMILE' })] },
+  );
+
+  test('is not added again', () => {
+    expect(plan.customSubstances).toEqual([]);
+  });
+
+  test('passes its ingestions to the stored substance', () => {
+    expect(plan.experiences[0].ingestions[0].substanceRef).toEqual({
+      kind: 'custom',
+      id: 'stored',
+    });
+  });
+
+  test('passes its preference to the stored substance', () => {
+    expect(plan.substancePreferences).toMatchObject([{ id: 'custom:stored', color: 'red' }]);
+  });
+
+  test('passes its streak exclusion to the stored substance', () => {
+    expect(plan.change.settings.streakExcluded).toEqual(['custom:stored']);
+  });
+});
+
+test('adds only the missing custom units to a stored preference', () => {
+  const id = 'reference:caffeine';
+  const cup = { id: 'cup', name: 'cup', amountPerUnit: 80, unit: 'mg' };
+  const can = { id: 'can', name: 'can', amountPerUnit: 32, unit: 'mg' };
+  const storedCup = { id: 'stored-cup', name: 'Cup', amountPerUnit: 95, unit: 'mg' };
+  const plan = createPlan(
+    { substancePreferences: [{ id, color: 'red', customUnits: [cup, can] }] },
+    { substancePreferences: [{ id, color: 'blue', customUnits: [storedCup] }] },
+  );
+  expect(plan.substancePreferences).toEqual([{ id, color: 'blue', customUnits: [storedCup, can] }]);
+});
+
+describe('settings', () => {
+  const backup = { settings: { appearance: 'dark', ageConfirmed: false } };
+
+  test('are restored on an empty journal', () => {
+    expect(createPlan(backup).change.settings.appearance).toBe('dark');
+  });
+
+  test('stay as they are when the journal has a record', () => {
+    expect(createPlan(backup, { moodEntries: [buildMoodEntry()] }).change.settings).toBeUndefined();
+  });
+
+  test('never reopen the first-run gate', () => {
+    expect(createPlan(backup).change.settings.ageConfirmed).toBe(true);
+  });
+
+  test('keep a stored sober-since date', () => {
+    const plan = createPlan(backup, { settings: { soberSince: '2026-05-01' } });
+    expect(plan.change.settings.soberSince).toBe('2026-05-01');
+  });
+});

@@ -1,0 +1,70 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import Sheet from 'lucide-react-native/icons/sheet';
+import type { ReactNode } from 'react';
+import { getLocalDate } from '../../domain/time/localTime';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Footnote, Section } from '../../ui/Section';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { Text } from '../../ui/Text';
+
+function useLastBackupText(): { title: string; subtitle: string } {
+  const { formatDate, formatTime, formatTimeAgo, timeZone } = useFormatter();
+  const lastBackupAt = useStoreState((state) => state.journal.settings.lastBackupAt);
+  const nowMs = useStoreState((state) => state.nowMs);
+  if (lastBackupAt === null) {
+    return { title: 'No backup yet', subtitle: 'Your journal is only on this phone' };
+  }
+  const timeMs = Date.parse(lastBackupAt);
+  const dateText = formatDate(getLocalDate(timeMs, timeZone), 'monthDayYear');
+  return {
+    title: `Backed up ${formatTimeAgo(timeMs, nowMs)}`,
+    subtitle: `${dateText} · ${formatTime(timeMs)}`,
+  };
+}
+
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
+  const lastBackupText = useLastBackupText();
+  return (
+    <Screen
+      footer={<Button label="Create backup" onPress={() => navigation.navigate('CreateBackup')} />}
+    >
+      <SummaryCard icon={Archive} {...lastBackupText}>
+        <Text variant="subhead" color="secondaryText">
+          Your phone’s own backups leave this app out. A backup file holds everything except your
+          PIN and unsaved drafts, and you choose where it goes.
+        </Text>
+      </SummaryCard>
+      <CardList>
+        <ListRow
+          icon={ArchiveRestore}
+          label="Restore a backup"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </CardList>
+      <Section title="For a spreadsheet or a clinician">
+        <CardList>
+          <ListRow
+            icon={Sheet}
+            label="Export ingestions"
+            value="CSV"
+            onPress={() => navigation.navigate('IngestionExport')}
+          />
+          <ListRow
+            icon={FaceSlightlySmiling}
+            label="Export moods"
+            value="CSV"
+            onPress={() => navigation.navigate('MoodExport')}
+          />
+        </CardList>
+        <Footnote>A CSV file holds only what you choose. It doesn’t replace a backup.</Footnote>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Archive from 'lucide-react-native/icons/archive';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { serializeBackup } from '../../formats/backup/serializeBackup';
+import type { ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/ServicesContext';
+import { backUpJournal } from '../../state/backupActions';
+import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { ProgressScreen } from '../../ui/ProgressScreen';
+import { Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { showToast } from '../../ui/toast';
+import { backupFormSchema, type BackupFormResult } from './backupFormSchema';
+import { PassphraseFields } from './PassphraseFields';
+import { UnencryptedNotice } from './UnencryptedNotice';
+import { useFileExport } from './useFileExport';
+
+export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>): ReactNode {
+  const store = useStore();
+  const { random } = useServices();
+  const { formatCount } = useFormatter();
+  const unreadableRecordCount = useStoreState((state) => state.unreadableRecordCount);
+  const { fraction, exportFile } = useFileExport();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(backupFormSchema),
+    defaultValues: { isEncrypted: true, passphrase: '', repeatedPassphrase: '' },
+  });
+  const { value: isEncrypted, onChange } = useController({ control, name: 'isEncrypted' }).field;
+
+  const save = useAsyncAction(async ({ passphrase }: BackupFormResult) => {
+    const name = `journal-backup-${store.getState().today}.json`;
+    const status = await backUpJournal(store, (journal) =>
+      exportFile({ name, mimeType: 'application/json' }, (onProgress) =>
+        serializeBackup(journal, passphrase, { getRandomBytes: random.getBytes, onProgress }),
+      ),
+    );
+    if (status === 'saved') {
+      showToast('Backup saved');
+      navigation.popTo('Backup');
+    }
+  });
+
+  if (fraction !== null) {
+    return (
+      <ProgressScreen
+        icon={isEncrypted ? Lock : Archive}
+        title={isEncrypted ? 'Encrypting the backup' : 'Preparing the backup'}
+        message="Keep the app open. Next, you choose where to save it."
+        fraction={fraction}
+      />
+    );
+  }
+
+  const submit = handleSubmit((result) => save.run(result));
+  return (
+    <Screen footer={<Button label="Save backup" isPending={save.isPending} onPress={submit} />}>
+      {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+      {unreadableRecordCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(unreadableRecordCount, 'unreadable record')} won’t be in the backup.`}
+        />
+      )}
+      <CardList>
+        <SwitchRow icon={Lock} label="Encrypt backup" isOn={isEncrypted} onChange={onChange} />
+      </CardList>
+      {isEncrypted ? <PassphraseFields control={control} /> : <UnencryptedNotice />}
+    </Screen>
+  );
+}

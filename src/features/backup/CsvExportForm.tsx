@@ -1,0 +1,92 @@
+import Sheet from 'lucide-react-native/icons/sheet';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import type { CsvOptions } from '../../formats/csv/serializeCsv';
+import { useFormatter, useStore } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { ErrorNotice } from '../../ui/Notice';
+import { ProgressScreen } from '../../ui/ProgressScreen';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { showToast } from '../../ui/toast';
+import { UnencryptedNotice } from './UnencryptedNotice';
+import { useFileExport } from './useFileExport';
+
+const EXPORT_TEXTS = {
+  ingestions: { singular: 'ingestion', plural: 'ingestions', privateText: 'Titles and notes' },
+  moods: { singular: 'mood entry', plural: 'mood entries', privateText: 'Tags and notes' },
+};
+
+interface CsvExportFormProps extends PropsWithChildren {
+  kind: keyof typeof EXPORT_TEXTS;
+  rowCount: number;
+  dateRangeField: ReactNode;
+  serializeRows: (options: CsvOptions) => Promise<string>;
+}
+
+/** `children` are further rows that choose what the file includes. */
+export function CsvExportForm({
+  kind,
+  rowCount,
+  dateRangeField,
+  serializeRows,
+  children,
+}: CsvExportFormProps): ReactNode {
+  const store = useStore();
+  const { formatCount, decimalSeparator } = useFormatter();
+  const { fraction, exportFile } = useFileExport();
+  const [includesPrivateText, setIncludesPrivateText] = useState(false);
+  const { singular, plural, privateText } = EXPORT_TEXTS[kind];
+  const countText = formatCount(rowCount, singular, plural);
+
+  const save = useAsyncAction(async () => {
+    const name = `journal-${kind}-${store.getState().today}.csv`;
+    const usesDecimalComma = decimalSeparator === ',';
+    const status = await exportFile({ name, mimeType: 'text/csv' }, (onProgress) =>
+      serializeRows({ includesPrivateText, usesDecimalComma, onProgress }),
+    );
+    if (status === 'saved') {
+      showToast(`Exported ${countText}`);
+    }
+  });
+
+  if (fraction !== null) {
+    return (
+      <ProgressScreen
+        icon={Sheet}
+        title="Preparing the file"
+        message="Next, you choose where to save it."
+        fraction={fraction}
+      />
+    );
+  }
+
+  const footer = (
+    <Button
+      label={rowCount === 0 ? `No ${plural} match` : `Export ${countText}`}
+      isDisabled={rowCount === 0}
+      isPending={save.isPending}
+      onPress={save.run}
+    />
+  );
+  return (
+    <Screen footer={footer}>
+      {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+      {dateRangeField}
+      <Section title="Include">
+        <CardList>
+          {children}
+          <SwitchRow
+            label={privateText}
+            description="Your own words, exactly as written"
+            isOn={includesPrivateText}
+            onChange={setIncludesPrivateText}
+          />
+        </CardList>
+      </Section>
+      <UnencryptedNotice />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import type { DateRange } from '../../domain/statistics/period';
+import { useServices } from '../../services/ServicesContext';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { CardList } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { moveRangeEnd, type ExportPeriod } from './exportPeriod';
+
+const PERIOD_OPTIONS = [
+  { value: 30, label: '30 days' },
+  { value: 90, label: '90 days' },
+  { value: 365, label: '1 year' },
+  { value: 'all', label: 'All time' },
+] as const;
+
+interface DateRangeFieldProps {
+  period: ExportPeriod;
+  /** The dates that `period` covers. */
+  range: DateRange;
+  onChange: (period: ExportPeriod) => void;
+}
+
+export function DateRangeField({ period, range, onChange }: DateRangeFieldProps): ReactNode {
+  const { datePicker } = useServices();
+  const { formatDate } = useFormatter();
+  const today = useStoreState((state) => state.today);
+
+  const pickDate = useAsyncAction(async (end: keyof DateRange) => {
+    const maximumDate = range.endDate > today ? range.endDate : today;
+    const date = await datePicker.pickDate({ initialDate: range[end], maximumDate });
+    if (date !== null) {
+      onChange(moveRangeEnd(range, end, date));
+    }
+  }, 'Couldn’t open the date picker.');
+
+  return (
+    <Section title="Dates">
+      <SegmentedControl<ExportPeriod>
+        accessibilityLabel="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={onChange}
+      />
+      <CardList>
+        <ListRow
+          label="From"
+          value={formatDate(range.startDate, 'monthDayYear')}
+          onPress={() => pickDate.run('startDate')}
+        />
+        <ListRow
+          label="To"
+          value={formatDate(range.endDate, 'monthDayYear')}
+          onPress={() => pickDate.run('endDate')}
+        />
+      </CardList>
+    </Section>
+  );
+}

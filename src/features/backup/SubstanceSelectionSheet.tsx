@@ -1,0 +1,76 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { groupBySubstance } from '../../domain/journal/groupBySubstance';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { sortByName } from '../../domain/substances/sortByName';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { SheetPage } from '../../ui/sheet/SheetPage';
+
+export type SubstanceSelection = ReadonlySet<SubstanceKey> | 'all';
+
+interface SubstanceSelectionSheetProps {
+  initialSelection: SubstanceSelection;
+  onSubmit: (selection: SubstanceSelection) => void;
+}
+
+export function SubstanceSelectionSheet({
+  initialSelection,
+  onSubmit,
+}: SubstanceSelectionSheetProps): ReactNode {
+  const { close } = useCurrentSheet();
+  const { formatInteger } = useFormatter();
+  const { ingestions, catalog } = useStoreState((state) => state.journal);
+  const substances = useMemo(
+    () => sortByName(groupBySubstance(ingestions, catalog)),
+    [ingestions, catalog],
+  );
+  const allKeys = substances.map(({ substanceKey }) => substanceKey);
+  const [selectedKeys, setSelectedKeys] = useState(
+    allKeys.filter((key) => initialSelection === 'all' || initialSelection.has(key)),
+  );
+  const isAllSelected = selectedKeys.length === allKeys.length;
+
+  function toggleKey(key: SubstanceKey, isChecked: boolean): void {
+    const otherKeys = selectedKeys.filter((selectedKey) => selectedKey !== key);
+    setSelectedKeys(isChecked ? [...otherKeys, key] : otherKeys);
+  }
+
+  function submitSelection(): void {
+    onSubmit(isAllSelected ? 'all' : new Set(selectedKeys));
+    close();
+  }
+
+  return (
+    <Sheet isFullHeight>
+      <SheetPage
+        title="Substances"
+        footer={
+          <Button label="Done" isDisabled={selectedKeys.length === 0} onPress={submitSelection} />
+        }
+      >
+        <CardList>
+          <CheckboxRow
+            label="All substances"
+            isChecked={isAllSelected}
+            onChange={(isChecked) => setSelectedKeys(isChecked ? allKeys : [])}
+          />
+        </CardList>
+        <CardList>
+          {substances.map((substance) => (
+            <CheckboxRow
+              key={substance.substanceKey}
+              label={substance.name}
+              value={formatInteger(substance.ingestions.length)}
+              isChecked={selectedKeys.includes(substance.substanceKey)}
+              onChange={(isChecked) => toggleKey(substance.substanceKey, isChecked)}
+            />
+          ))}
+        </CardList>
+      </SheetPage>
+    </Sheet>
+  );
+}

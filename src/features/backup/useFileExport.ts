@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useProgress } from '../../components/useProgress';
+import type { ProgressListener } from '../../domain/progress';
+import { UserFacingError } from '../../domain/userFacingError';
+import { useStackNavigation } from '../../navigation/routes';
+import type { OutputFile } from '../../services/services';
+import { useServices } from '../../services/ServicesContext';
+import { useStore } from '../../state/StoreContext';
+
+interface FileExport {
+  /** The progress of `createText`, or null while it is not running. */
+  fraction: number | null;
+  exportFile(
+    file: Omit<OutputFile, 'text'>,
+    createText: (onProgress: ProgressListener) => Promise<string>,
+  ): Promise<'saved' | 'canceled'>;
+}
+
+/** Creates a file's text with progress, then saves it through the system picker. */
+export function useFileExport(): FileExport {
+  const store = useStore();
+  const navigation = useStackNavigation();
+  const { files } = useServices();
+  const [fraction, setProgress] = useProgress();
+  const [isCreating, setIsCreating] = useState(false);
+
+  return {
+    fraction: isCreating ? fraction : null,
+
+    async exportFile(file, createText) {
+      setProgress(0);
+      setIsCreating(true);
+      const text = await createText(setProgress).finally(() => setIsCreating(false));
+      // The picker would open above another screen, or offer the journal above the lock screen.
+      if (!navigation.isFocused() || store.getState().isLocked) {
+        throw new UserFacingError('No file was saved, because you left before it was ready.');
+      }
+      return files.saveFile({ ...file, text });
+    },
+  };
+}

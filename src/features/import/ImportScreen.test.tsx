@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { failWrites } from '../../../dev/services/fakeStorage';
+import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../../test/backupFiles';
+import { buildMoodEntry } from '../../../test/builders';
+import { buildJournalFile, toFileBytes } from '../../../test/importFiles';
+import { renderApp } from '../../../test/renderApp';
+import { readStoredJournal } from '../../../test/storeServices';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
+
+const JOURNAL_FILE = buildJournalFile([
+  { ingestions: [{}, { substanceName: 'Chamomile' }, { consumerName: 'Sam' }] },
+]);
+const DAYLIO_FILE = 'full_date,mood,activities\n2026-12-02,sleepy,\n2026-12-01,good,\n';
+
+async function chooseFile(content, journal = {}) {
+  const services = await renderApp(journal);
+  if (content !== null) {
+    services.files.queueFile({ name: 'export.json', bytes: toFileBytes(content) });
+  }
+  await openTab('Settings');
+  await pressButton('Import history');
+  await pressButton('Choose file');
+  return services;
+}
+
+describe('choosing a file', () => {
+  test('shows no error when the picker is canceled', async () => {
+    await chooseFile(null);
+    expect(screen.getByRole('button', { name: 'Choose file' })).toBeEnabled();
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('names the limit for an oversized file', async () => {
+    await chooseFile(new Uint8Array(50 * 1024 * 1024 + 1));
+    const [notice] = await screen.findAllByRole('alert');
+    expect(notice).toHaveTextContent(/larger than 50 MB/);
+  });
+});
+
+describe('the preview', () => {
+  test('shows the dates, counts, skip reasons and unknown substances', async () => {
+    await chooseFile(JOURNAL_FILE);
+    expect(await screen.findByText('export.json · Jun 2026')).toBeVisible();
+    expect(screen.getByLabelText('Ingestions, 2')).toBeVisible();
+    expect(screen.getByLabelText('Dose taken by someone else, 1')).toBeVisible();
+    expect(screen.getByText('Chamomile')).toBeVisible();
+  });
+
+  test('says so when nothing is new', async () => {
+    const file = { version: 1, moods: [{ date: '2027-01-08', mood: 5 }] };
+    await chooseFile(file, { moodEntries: [buildMoodEntry({ date: '2027-01-08' })] });
+    expect(await screen.findByText('Nothing new to add')).toBeVisible();
+  });
+});
+
+describe('confirming', () => {
+  test('reports the counts in a toast', async () => {
+    await chooseFile(JOURNAL_FILE);
+    await pressButton('Import 1 experience');
+    expect(await screen.findByText('Added 1 experience and 2 ingestions')).toBeOnTheScreen();
+  });
+
+  test('can be retried after a failed write', async () => {
+    const services = await chooseFile(JOURNAL_FILE);
+    services.storage.setInterceptor(failWrites);
+    await pressButton('Import 1 experience');
+    await screen.findAllByText(/Your journal hasn’t changed/);
+    services.storage.setInterceptor(null);
+    await pressButton('Import 1 experience');
+    expect((await readStoredJournal(services)).experiences).toHaveLength(1);
+  });
+});
+
+describe('an unknown mood label', () => {
+  test('is imported with the chosen level', async () => {
+    const services = await chooseFile(DAYLIO_FILE);
+    await pressControl('radio', 'Low');
+    await pressButton('Continue');
+    await pressButton('Import 2 mood entries');
+    const { moodEntries } = await readStoredJournal(services);
+    expect(moodEntries[0]).toMatchObject({ date: '2026-12-02', mood: 2 });
+  });
+
+  test('is skipped without a level', async () => {
+    await chooseFile(DAYLIO_FILE);
+    await pressButton('Continue');
+    expect(await screen.findByLabelText('Day with a mood that has no level, 1')).toBeVisible();
+  });
+});
+
+describe('an encrypted backup', () => {
+  async function unlockBackup(passphrase) {
+    const services = await chooseFile(readBackupFixture('low-work-factor.json'));
+    await enterText('Passphrase', passphrase);
+    await pressButton('Unlock backup');
+    return services;
+  }
+
+  test('is restored with its passphrase', async () => {
+    const services = await unlockBackup(FIXTURE_PASSPHRASE);
+    await pressButton('Restore 1 experience');
+    expect(await readStoredJournal(services)).toMatchObject({
+      experiences: [{ title: 'Late shift' }],
+      settings: { weekStart: 'monday' },
+    });
+  });
+
+  test('keeps a wrong passphrase in the field, with the reason', async () => {
+    await unlockBackup('not the right one');
+    expect(await screen.findByText(/^Wrong passphrase/)).toBeVisible();
+    expect(screen.getByLabelText('Passphrase')).toHaveDisplayValue('not the right one');
+  });
+});

@@ -1,0 +1,96 @@
+import Download from 'lucide-react-native/icons/download';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFormatter } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/Notice';
+import { ProgressScreen } from '../../ui/ProgressScreen';
+import { Screen } from '../../ui/Screen';
+import { showToast } from '../../ui/toast';
+import { ImportSources } from './ImportSources';
+import { MoodLevelsStep } from './MoodLevelsStep';
+import { PassphraseStep } from './PassphraseStep';
+import { describeResult } from './planText';
+import { PreviewStep } from './PreviewStep';
+import { RestoreIntroduction } from './RestoreIntroduction';
+import { useImportFlow } from './useImportFlow';
+
+const ACTIVITIES = {
+  reading: {
+    icon: FileSearch,
+    title: 'Reading the file',
+    message: 'Nothing is added until you confirm.',
+  },
+  decrypting: {
+    icon: LockOpen,
+    title: 'Unlocking the backup',
+    message: 'This takes a moment. Keep the app open.',
+  },
+  saving: {
+    icon: Download,
+    title: 'Adding to your journal',
+    message: 'Keep the app open until this has finished.',
+  },
+};
+
+/** The two routes differ only in their first step: the content of a file decides how it is read. */
+export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Restore'>): ReactNode {
+  const formatter = useFormatter();
+  const { step, activity, errorMessage, ...flow } = useImportFlow((plan) => {
+    showToast(describeResult(plan, formatter));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+
+  if (activity !== null) {
+    return <ProgressScreen {...ACTIVITIES[activity]} fraction={flow.fraction} />;
+  }
+
+  const errorNotice = errorMessage !== null && <ErrorNotice message={errorMessage} />;
+  switch (step.kind) {
+    case 'start':
+      return (
+        <Screen
+          footer={
+            <Button label="Choose file" isPending={flow.isPending} onPress={flow.chooseFile} />
+          }
+        >
+          {errorNotice}
+          {route.name === 'Restore' ? <RestoreIntroduction /> : <ImportSources />}
+        </Screen>
+      );
+    case 'passphrase':
+      return (
+        <PassphraseStep
+          fileName={step.pickedFile.name}
+          initialPassphrase={step.passphrase}
+          fieldError={step.fieldError}
+          errorNotice={errorNotice}
+          onSubmit={(passphrase) => flow.submitPassphrase(step.pickedFile, passphrase)}
+          onChooseFile={flow.chooseFile}
+        />
+      );
+    case 'moodLevels':
+      return (
+        <MoodLevelsStep
+          preview={step.preview}
+          errorNotice={errorNotice}
+          onSubmit={(levelsByMoodLabel) => flow.submitMoodLevels(step, levelsByMoodLabel)}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewStep
+          fileName={step.fileName}
+          plan={step.preview.plan}
+          errorNotice={errorNotice}
+          onConfirm={() => flow.confirmImport(step.preview)}
+          onEditMoodLevels={() => flow.editMoodLevels(step)}
+          onChooseFile={flow.chooseFile}
+        />
+      );
+  }
+}

@@ -1,0 +1,38 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Sheet from 'lucide-react-native/icons/sheet';
+import SunMedium from 'lucide-react-native/icons/sun-medium';
+import type { ReactNode } from 'react';
+import { CardList } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { RowContent } from '../../ui/ListRow';
+import { Footnote, Section } from '../../ui/Section';
+
+const SOURCES = [
+  {
+    icon: BookOpen,
+    label: 'PsychonautWiki Journal',
+    description: 'JSON export, also from Piru and forks',
+  },
+  { icon: SunMedium, label: 'Daylio', description: 'CSV export or .daylio backup' },
+  { icon: Grid3x3, label: 'Pixels and Pixy', description: 'JSON export' },
+  { icon: Sheet, label: 'A spreadsheet', description: 'CSV with Date and Substance columns' },
+  { icon: ArchiveRestore, label: 'This app', description: 'Backup, ingestion CSV or JSON file' },
+];
+
+export function ImportSources(): ReactNode {
+  return (
+    <Section title="Bring your history from">
+      <CardList>
+        {SOURCES.map(({ icon, ...text }) => (
+          <RowContent key={text.label} leading={<IconTile icon={icon} />} {...text} />
+        ))}
+      </CardList>
+      <Footnote>
+        Export a file from the other app, then choose it here. It is read on this phone, and you see
+        a preview before anything is added. Duplicates are skipped.
+      </Footnote>
+    </Section>
+  );
+}

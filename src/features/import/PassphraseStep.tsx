@@ -1,0 +1,57 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import { useState, type ReactNode } from 'react';
+import { PASSPHRASE_INPUT_PROPS } from '../../components/passphraseInput';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { Screen } from '../../ui/Screen';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { TextField } from '../../ui/TextField';
+
+interface PassphraseStepProps {
+  fileName: string;
+  /** The passphrase of the previous attempt, which `fieldError` describes. */
+  initialPassphrase?: string;
+  fieldError?: string;
+  errorNotice: ReactNode;
+  onSubmit: (passphrase: string) => void;
+  onChooseFile: () => void;
+}
+
+export function PassphraseStep({
+  fileName,
+  initialPassphrase = '',
+  fieldError,
+  errorNotice,
+  onSubmit,
+  onChooseFile,
+}: PassphraseStepProps): ReactNode {
+  const [passphrase, setPassphrase] = useState(initialPassphrase);
+  const [isVisible, setIsVisible] = useState(false);
+  const isEmpty = passphrase === '';
+  return (
+    <Screen
+      footer={
+        <Button label="Unlock backup" isDisabled={isEmpty} onPress={() => onSubmit(passphrase)} />
+      }
+    >
+      {errorNotice}
+      <SummaryCard icon={FileLock} title="Encrypted backup" subtitle={fileName} />
+      <TextField
+        {...PASSPHRASE_INPUT_PROPS}
+        label="Passphrase"
+        hint="The one that was chosen when this backup was made."
+        autoFocus
+        secureTextEntry={!isVisible}
+        value={passphrase}
+        errorMessage={passphrase === initialPassphrase ? fieldError : undefined}
+        onChangeText={setPassphrase}
+        onSubmitEditing={isEmpty ? undefined : () => onSubmit(passphrase)}
+      />
+      <CardList>
+        <SwitchRow label="Show passphrase" isOn={isVisible} onChange={setIsVisible} />
+      </CardList>
+      <Button variant="text" label="Choose another file" onPress={onChooseFile} />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { capitalize } from '../../domain/formatting/text';
+import type { ImportPlan } from '../../domain/import/importPlan';
+import type { LabeledCount } from '../../domain/import/reasons';
+import { useFormatter } from '../../state/StoreContext';
+import { CardList } from '../../ui/Card';
+import { RowContent } from '../../ui/ListRow';
+import { Footnote, Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+
+function CountRow({ label, count }: { label: string; count: number }): ReactNode {
+  const countText = useFormatter().formatInteger(count);
+  return (
+    <View accessible role="summary" aria-label={`${label}, ${countText}`}>
+      <RowContent label={label}>
+        <Text weight="semibold" isTabular>
+          {countText}
+        </Text>
+      </RowContent>
+    </View>
+  );
+}
+
+export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
+  const { kind, newCounts, change } = plan;
+  const { customSubstances, substancePreferences } = change.savedRecords;
+  const isRestore = kind === 'restore';
+  return (
+    <Section title="Will be added">
+      <CardList>
+        <CountRow label="Experiences" count={newCounts.experiences} />
+        <CountRow label="Ingestions" count={newCounts.ingestions} />
+        <CountRow label="Mood entries" count={newCounts.moodEntries} />
+        {isRestore && <CountRow label="Custom substances" count={customSubstances.length} />}
+        {isRestore && (
+          <CountRow label="Substance colors and units" count={substancePreferences.length} />
+        )}
+      </CardList>
+      {isRestore && (
+        <Footnote>
+          {change.settings === undefined
+            ? 'Your current settings stay as they are.'
+            : 'Your journal is empty, so the backup’s settings are restored too.'}
+        </Footnote>
+      )}
+    </Section>
+  );
+}
+
+interface ReasonCountListProps {
+  title: string;
+  counts: readonly LabeledCount[];
+}
+
+export function ReasonCountList({ title, counts }: ReasonCountListProps): ReactNode {
+  if (counts.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <CardList>
+        {counts.map(({ reason, label, count }) => (
+          <CountRow key={reason} label={capitalize(label)} count={count} />
+        ))}
+      </CardList>
+    </Section>
+  );
+}

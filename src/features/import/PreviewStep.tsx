@@ -1,0 +1,76 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import type { ReactNode } from 'react';
+import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
+import { useFormatter } from '../../state/StoreContext';
+import { Button } from '../../ui/Button';
+import { CardList } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconIllustration } from '../../ui/IconIllustration';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { AddedCounts, ReasonCountList } from './PlanCounts';
+import { formatMonthRange, getConfirmLabel } from './planText';
+import { UnknownSubstances } from './UnknownSubstances';
+
+interface PreviewStepProps {
+  fileName: string;
+  plan: ImportPlan;
+  errorNotice: ReactNode;
+  onConfirm: () => void;
+  onEditMoodLevels: () => void;
+  onChooseFile: () => void;
+}
+
+export function PreviewStep({
+  fileName,
+  plan,
+  errorNotice,
+  onConfirm,
+  onEditMoodLevels,
+  onChooseFile,
+}: PreviewStepProps): ReactNode {
+  const formatter = useFormatter();
+  const { dateRange, moodLabels } = plan;
+  const canConfirm = hasChanges(plan);
+  const subtitle =
+    dateRange === null ? fileName : `${fileName} · ${formatMonthRange(dateRange, formatter)}`;
+  const assignedCount = moodLabels.filter(({ level }) => level !== null).length;
+  const footer = canConfirm ? (
+    <Button label={getConfirmLabel(plan, formatter)} onPress={onConfirm} />
+  ) : (
+    <Button label="Choose another file" onPress={onChooseFile} />
+  );
+  return (
+    <Screen footer={footer}>
+      {errorNotice}
+      <SummaryCard icon={FileCheck} title={plan.source} subtitle={subtitle} />
+      {moodLabels.length > 0 && (
+        <CardList>
+          <ListRow
+            label="Mood levels"
+            value={`${assignedCount} of ${formatter.formatInteger(moodLabels.length)} chosen`}
+            onPress={onEditMoodLevels}
+          />
+        </CardList>
+      )}
+      {canConfirm ? (
+        <AddedCounts plan={plan} />
+      ) : (
+        <EmptyState
+          illustration={<IconIllustration icon={CheckCheck} />}
+          title="Nothing new to add"
+          message={
+            plan.skipped.length > 0
+              ? 'Every entry in this file is skipped, as listed below.'
+              : 'This file has no experiences or moods.'
+          }
+        />
+      )}
+      <ReasonCountList title={canConfirm ? 'Will be skipped' : 'Skipped'} counts={plan.skipped} />
+      {canConfirm && <ReasonCountList title="Will be adjusted" counts={plan.adjusted} />}
+      <UnknownSubstances names={plan.unknownSubstances} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconIllustration } from '../../ui/IconIllustration';
+
+export function RestoreIntroduction(): ReactNode {
+  return (
+    <EmptyState
+      illustration={<IconIllustration icon={ArchiveRestore} />}
+      title="Choose a backup"
+      message="Restoring adds what your journal lacks. It never deletes or overwrites a record, and you see a preview first."
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { flatMapInBatches } from '../../domain/import/batches';
+import type { Journal } from '../../domain/journal/journal';
+import type { ProgressListener } from '../../domain/progress';
+import { customSubstanceSchema } from '../../domain/schemas/customSubstance';
+import { experienceSchema } from '../../domain/schemas/experience';
+import { moodEntrySchema } from '../../domain/schemas/moodEntry';
+import { settingsSchema } from '../../domain/schemas/settings';
+import { substancePreferenceSchema } from '../../domain/schemas/substancePreference';
+import { UserFacingError } from '../../domain/userFacingError';
+import { quoteValue } from '../fields/fieldResult';
+
+const journalSchema = z.object({
+  /** Validated in batches, because they are most of a backup. */
+  experiences: z.array(z.unknown()),
+  moodEntries: z.array(moodEntrySchema),
+  customSubstances: z.array(customSubstanceSchema),
+  substancePreferences: z.array(substancePreferenceSchema),
+  settings: settingsSchema,
+});
+
+/** Returns the validated value, or refuses the backup with the path of its first invalid field. */
+export function requireBackupValue<Output>(
+  schema: z.ZodType<Output>,
+  json: unknown,
+  path: readonly PropertyKey[] = [],
+): Output {
+  const result = schema.safeParse(json);
+  if (result.success) {
+    return result.data;
+  }
+  const [fieldPath] = result.error.issues.map((issue) => [...path, ...issue.path].join('.'));
+  throw new UserFacingError(`This backup is damaged: “${fieldPath}” can’t be read.`);
+}
+
+function assertUniqueField<FieldName extends string>(
+  records: readonly Record<FieldName, string>[],
+  fieldName: FieldName,
+): void {
+  const seenValues = new Set<string>();
+  for (const { [fieldName]: value } of records) {
+    if (seenValues.has(value)) {
+      throw new UserFacingError(
+        `This backup is damaged: two records have the ${fieldName} ${quoteValue(value)}.`,
+      );
+    }
+    seenValues.add(value);
+  }
+}
+
+export async function parseBackupJournal(
+  json: unknown,
+  onProgress: ProgressListener,
+): Promise<Journal> {
+  const { settings, ...collections } = requireBackupValue(journalSchema, json, ['journal']);
+  const experiences = await flatMapInBatches(
+    collections.experiences,
+    (record, index) => [
+      requireBackupValue(experienceSchema, record, ['journal', 'experiences', index]),
+    ],
+    onProgress,
+  );
+  const records = { ...collections, experiences };
+  Object.values(records).forEach((collection) => assertUniqueField(collection, 'id'));
+  assertUniqueField(records.moodEntries, 'date');
+  return { ...records, settings };
+}

@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { buildExperience, buildMoodEntry, buildSnapshot } from '../../../test/builders';
+import { previewImport } from '../../../test/importFiles';
+import { journalArbitrary } from '../../../test/journalArbitrary';
+import { serializeIngestionCsv } from './ingestionCsvExport';
+import { serializeMoodCsv } from './moodCsvExport';
+
+const DEFAULT_OPTIONS = { includesPrivateText: false, usesDecimalComma: false, onProgress() {} };
+const PRIVATE_OPTIONS = { ...DEFAULT_OPTIONS, includesPrivateText: true };
+
+function exportExperience(experience, options = DEFAULT_OPTIONS) {
+  const snapshot = buildSnapshot({ experiences: [experience] });
+  return serializeIngestionCsv(snapshot.ingestions, snapshot, options);
+}
+
+function exportIngestion(ingestion, options) {
+  return exportExperience(buildExperience({ id: 'e1', ingestions: [ingestion] }), options);
+}
+
+describe('ingestions', () => {
+  test('writes a byte order mark, and no title or note by default', async () => {
+    expect(
+      await exportIngestion({ substance: 'LSD', dose: 12.5, unit: 'µg', note: 'Secret' }),
+    ).toBe(
+      '\uFEFF"Date","Time","Substance","Dose","Unit","Route","Estimate","Custom unit","Custom unit count","Custom unit amount","Time zone","Experience ID"\n' +
+        '"2027-01-08","21:41","LSD","12.5","µg","oral","no","","","","UTC+01:00","e1"\n',
+    );
+  });
+
+  test('uses semicolons with a decimal comma', async () => {
+    const text = await exportIngestion(
+      { dose: 2.5 },
+      { ...DEFAULT_OPTIONS, usesDecimalComma: true },
+    );
+    expect(text).toContain('"Caffeine";"2,5";"mg"');
+  });
+
+  test('names the ingredient that a dose measures', async () => {
+    expect(await exportIngestion({ substance: 'Alcohol', unit: 'g' })).toContain('"g ethanol"');
+  });
+
+  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\tA', '\rA', '=1+\n1', ' =1'])(
+    'keeps the note %j as text',
+    async (note) => {
+      expect(await exportIngestion({ note }, PRIVATE_OPTIONS)).toContain(`"'${note}"`);
+    },
+  );
+
+  test('imports back with the same text, doses and times', async () => {
+    const getExportedFields = ({ title, notes, ingestions }) => ({
+      title,
+      notes,
+      ingestions: ingestions
+        .map(({ id, substanceRef, time, ...fields }) => ({ ...fields, timeMs: Date.parse(time) }))
+        .sort((first, second) => first.timeMs - second.timeMs),
+    });
+    const experienceArbitrary = journalArbitrary
+      .map(({ experiences }) => experiences[0])
+      .filter(Boolean);
+    const property = fc.asyncProperty(
+      experienceArbitrary,
+      fc.boolean(),
+      async (experience, usesDecimalComma) => {
+        const text = await exportExperience(experience, { ...PRIVATE_OPTIONS, usesDecimalComma });
+        const { experiences } = await previewImport(text);
+        expect(experiences.map(getExportedFields)).toEqual([getExportedFields(experience)]);
+      },
+    );
+    await fc.assert(property, { seed: 20270108, numRuns: 100 });
+  });
+});
+
+describe('moods', () => {
+  const entries = [
+    buildMoodEntry({ date: '2027-01-08', mood: 5, tags: ['rested', 'walk'], note: '=good' }),
+    buildMoodEntry({ date: '2027-01-07', mood: 2 }),
+  ];
+
+  test('writes the oldest first, with no tags or note by default', async () => {
+    expect(await serializeMoodCsv(entries, DEFAULT_OPTIONS)).toBe(
+      '\uFEFF"Date","Mood (1 to 5)","Mood"\n"2027-01-07","2","Low"\n"2027-01-08","5","Great"\n',
+    );
+  });
+
+  test('adds tags and notes on request', async () => {
+    expect(await serializeMoodCsv(entries, PRIVATE_OPTIONS)).toContain(
+      `"Great","rested | walk","'=good"`,
+    );
+  });
+});

@@ -1,0 +1,95 @@
+import { parseDecimal, parseDose } from '../../domain/dose/parseDose';
+import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import type { Unit } from '../../domain/schemas/dose';
+import type { Ingestion } from '../../domain/schemas/ingestion';
+import { customUnitSchema } from '../../domain/schemas/substancePreference';
+import { quoteValue, requireField, type FieldResult } from '../fields/fieldResult';
+import { requireRecord } from '../fields/requireRecord';
+import { findIngredientUnit, findUnit } from '../fields/unit';
+import type { RowFields } from './ingestionColumns';
+
+const UNKNOWN_VALUE = /^(?:[-–—?]+|unknown|n\/?a|null)$/i;
+const DOSE_PARTS = /^(~|≈|about|approx\.?|ca\.?)?\s*([\d.,]+)\s*(\p{L}[\p{L} /()]*)?$/iu;
+
+export interface DoseContext {
+  headerUnit: Unit | undefined;
+  /** If set, `1.500` can mean 1500. */
+  usesDecimalComma: boolean;
+  counts: ReasonCounts;
+}
+
+/** `dose` and `unit` are text for `parseIngestionFields`. */
+interface DoseFields extends Pick<Ingestion, 'isEstimate' | 'customUnit'> {
+  dose: string;
+  unit: string;
+}
+
+function parseYesOrNo(text: string): FieldResult<boolean> {
+  const value = /^(?:yes|y|true|1|x)$/i.test(text);
+  return value || /^(?:no|n|false|0|-|)$/i.test(text)
+    ? { value }
+    : { error: `${quoteValue(text)} isn’t yes or no.` };
+}
+
+function checkGrouping(text: string, usesDecimalComma: boolean): FieldResult<string> {
+  const isNumberWith = (separator: string): boolean => 'value' in parseDecimal(text, separator);
+  const canBeGrouped = isNumberWith('.') !== isNumberWith(',');
+  if (canBeGrouped && (usesDecimalComma || text.includes(','))) {
+    const integerText = text.replace(/[.,]/, '');
+    return {
+      error: `${quoteValue(text)} is ambiguous. Write ${integerText} for the whole number, or ${text}0 for the decimal.`,
+    };
+  }
+  return { value: text };
+}
+
+function selectUnit(doseCellUnit: string, unitCell: string): FieldResult<string> {
+  const [first = '', second = first] = [doseCellUnit, unitCell]
+    .filter(Boolean)
+    .map((text) => findUnit(text) ?? findIngredientUnit(text) ?? text);
+  return first === second
+    ? { value: first }
+    : { error: `The dose says ${quoteValue(first)}, but the unit says ${quoteValue(second)}.` };
+}
+
+/** True for `tabs` and `cups of tea`. `mg/kg` is refused instead: it measures and does not count. */
+function isCountedUnit(text: string): boolean {
+  return /^[\p{L} ]+$/u.test(text) && !text.split(' ').some(findUnit);
+}
+
+function parseCustomUnit(
+  { name, count, amount }: Record<'name' | 'count' | 'amount', string>,
+  rowName: string,
+): Ingestion['customUnit'] {
+  return {
+    name: requireRecord(customUnitSchema.shape.name, name, `${rowName}, unit`),
+    amountPerUnit: amount === '' ? null : requireField(parseDose(amount, '.'), rowName, 'amount'),
+    count: requireField(parseDose(count, '.'), rowName, 'count'),
+  };
+}
+
+/** Reads doses such as `100`, `~100 mg`, `2 tabs` and `?`. */
+export function readDoseFields({ rowName, getValue }: RowFields, context: DoseContext): DoseFields {
+  const doseCell = getValue('dose').replace(UNKNOWN_VALUE, '');
+  const [, estimateMark, numberText = doseCell, doseCellUnit = ''] =
+    DOSE_PARTS.exec(doseCell) ?? [];
+  const dose = requireField(checkGrouping(numberText, context.usesDecimalComma), rowName, 'dose');
+  const unitCell = getValue('unit').replace(UNKNOWN_VALUE, '');
+  const unit =
+    requireField(selectUnit(doseCellUnit, unitCell), rowName, 'unit') || (context.headerUnit ?? '');
+  const isEstimate =
+    requireField(parseYesOrNo(getValue('estimate')), rowName, 'estimate') ||
+    estimateMark !== undefined;
+
+  if (isCountedUnit(unit)) {
+    const customUnit =
+      dose === '' ? null : parseCustomUnit({ name: unit, count: dose, amount: '' }, rowName);
+    addCount(context.counts, 'countedDose');
+    return { dose: '', unit: '', isEstimate, customUnit };
+  }
+  const name = getValue('customUnit');
+  const count = getValue('customUnitCount');
+  const amount = getValue('customUnitAmount');
+  const customUnit = name === '' ? null : parseCustomUnit({ name, count, amount }, rowName);
+  return { dose, unit, isEstimate, customUnit };
+}

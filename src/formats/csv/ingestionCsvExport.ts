@@ -1,0 +1,91 @@
+import memoizeOne from 'memoize-one';
+import { formatUnit } from '../../domain/dose/formatDose';
+import { parseDecimal } from '../../domain/dose/parseDose';
+import type { DatedIngestion } from '../../domain/journal/datedRecords';
+import type { JournalSnapshot } from '../../domain/journal/snapshot';
+import type { Experience } from '../../domain/schemas/experience';
+import { getSubstanceName, type SubstanceCatalog } from '../../domain/substances/catalog';
+import { toIsoInstant } from '../../domain/time/localTime';
+import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
+
+interface IngestionRow extends DatedIngestion {
+  experience: Experience;
+  /** Only this row holds the experience's notes, which can be long. */
+  isFirstOfExperience: boolean;
+}
+
+/** Keeps every digit and writes no exponent. 1.125 becomes `1,1250`, since `1,125` can be 1125. */
+function formatExactNumber(value: number, usesDecimalComma: boolean): string {
+  const text = String(value).replace(
+    /^(\d)\.?(\d*)e-(\d+)$/,
+    (_match, firstDigit, otherDigits, exponent) =>
+      `0.${'0'.repeat(Number(exponent) - 1)}${firstDigit}${otherDigits}`,
+  );
+  if (!usesDecimalComma) {
+    return text;
+  }
+  const commaText = text.replace('.', ',');
+  const isAmbiguous = 'error' in parseDecimal(commaText, '.');
+  return isAmbiguous ? `${commaText}0` : commaText;
+}
+
+function createColumns(
+  catalog: SubstanceCatalog,
+  timeZone: string,
+  usesDecimalComma: boolean,
+): CsvColumn<IngestionRow>[] {
+  const formatNumber = (value: number | null | undefined): string =>
+    typeof value === 'number' ? formatExactNumber(value, usesDecimalComma) : '';
+  const formatInstant = memoizeOne((timeMs: number) => toIsoInstant(timeMs, timeZone));
+  return [
+    { header: 'Date', getCell: ({ date }) => date },
+    { header: 'Time', getCell: ({ timeMs }) => formatInstant(timeMs).slice(11, 16) },
+    { header: 'Substance', getCell: ({ record }) => getSubstanceName(catalog, record) },
+    { header: 'Dose', getCell: ({ record }) => formatNumber(record.dose) },
+    {
+      header: 'Unit',
+      getCell: ({ record, substanceKey }) => formatUnit(record.unit, catalog.get(substanceKey)),
+    },
+    { header: 'Route', getCell: ({ record }) => record.route },
+    { header: 'Estimate', getCell: ({ record }) => (record.isEstimate ? 'yes' : 'no') },
+    { header: 'Custom unit', getCell: ({ record }) => record.customUnit?.name ?? '' },
+    {
+      header: 'Custom unit count',
+      getCell: ({ record }) => formatNumber(record.customUnit?.count),
+    },
+    {
+      header: 'Custom unit amount',
+      getCell: ({ record }) => formatNumber(record.customUnit?.amountPerUnit),
+    },
+    { header: 'Note', getCell: ({ record }) => record.note, isPrivate: true },
+    { header: 'Title', getCell: ({ experience }) => experience.title, isPrivate: true },
+    {
+      header: 'Experience notes',
+      getCell: (row) => (row.isFirstOfExperience ? row.experience.notes : ''),
+      isPrivate: true,
+    },
+    { header: 'Time zone', getCell: ({ timeMs }) => `UTC${formatInstant(timeMs).slice(19)}` },
+    { header: 'Experience ID', getCell: ({ experienceId }) => experienceId },
+  ];
+}
+
+/** Writes a row for each of `ingestions`, which belong to `journal`, oldest first. */
+export function serializeIngestionCsv(
+  ingestions: readonly DatedIngestion[],
+  { experiences, catalog, timeZone }: JournalSnapshot,
+  options: CsvOptions,
+): Promise<string> {
+  const selectedIngestions = new Set(ingestions);
+  const rows = experiences
+    .flatMap(({ record: experience, ingestions: experienceIngestions }) =>
+      experienceIngestions
+        .filter((ingestion) => selectedIngestions.has(ingestion))
+        .map((ingestion, index) => ({
+          ...ingestion,
+          experience,
+          isFirstOfExperience: index === 0,
+        })),
+    )
+    .sort((first, second) => first.timeMs - second.timeMs);
+  return serializeCsv(rows, createColumns(catalog, timeZone, options.usesDecimalComma), options);
+}

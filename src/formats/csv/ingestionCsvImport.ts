@@ -1,0 +1,106 @@
+import { capitalize } from '../../domain/formatting/text';
+import { groupBy } from '../../domain/groupBy';
+import { flatMapInBatches } from '../../domain/import/batches';
+import type { ImportedExperience, ImportedIngestion } from '../../domain/import/importedJournal';
+import { joinParagraphs } from '../../domain/import/importText';
+import { addCount } from '../../domain/import/reasons';
+import { getLocalDate } from '../../domain/time/localTime';
+import type { CsvRow, CsvTable } from '../csvTable';
+import { parseIngestionFields } from '../fields/ingestionFields';
+import { findRoute } from '../fields/route';
+import type { CsvFormat, ParseOptions } from '../format';
+import { readDoseFields, type DoseContext } from './doseCells';
+import { findColumnLayout, readRowFields, type ColumnLayout } from './ingestionColumns';
+import { detectDayMonthOrder, readTimeText, type DayMonthOrder } from './timeCells';
+
+/** What the whole table says about how to read each row. */
+interface TableContext extends ColumnLayout, DoseContext {
+  dayMonthOrder: DayMonthOrder;
+}
+
+interface ParsedRow extends Pick<ImportedExperience, 'title' | 'notes'> {
+  /** Rows with the same key form one experience. */
+  experienceKey: string;
+  ingestion: ImportedIngestion;
+}
+
+function createTableContext({ columnNames, delimiter, rows }: CsvTable): TableContext {
+  const layout = findColumnLayout(columnNames);
+  const rowFields = rows.map((row) => readRowFields(row, layout));
+  return {
+    ...layout,
+    dayMonthOrder: detectDayMonthOrder(rowFields),
+    usesDecimalComma:
+      delimiter === ';' || rowFields.some(({ getValue }) => getValue('dose').includes(',')),
+    counts: {},
+  };
+}
+
+function describeExtraCells({ cells }: CsvRow, extraColumns: readonly string[]): string {
+  return extraColumns
+    .filter((columnName) => cells[columnName])
+    .map((columnName) => `${capitalize(columnName.replaceAll('_', ' '))}: ${cells[columnName]}`)
+    .join('\n');
+}
+
+function parseRow(row: CsvRow, context: TableContext, options: ParseOptions): ParsedRow {
+  const fields = readRowFields(row, context);
+  const { rowName, getValue, getText } = fields;
+  const { customUnit, ...doseFields } = readDoseFields(fields, context);
+  const route = getValue('route');
+  const isUnknownRoute = route !== '' && findRoute(route) === undefined;
+  if (isUnknownRoute) {
+    addCount(context.counts, 'movedRoute');
+  }
+  const ingestionFields = {
+    ...doseFields,
+    substance: getValue('substance'),
+    route: isUnknownRoute ? '' : route,
+    time: readTimeText(fields, context.dayMonthOrder, context.counts),
+    note: joinParagraphs([
+      getText('note'),
+      isUnknownRoute ? `Route: ${route}` : null,
+      describeExtraCells(row, context.extraColumns),
+    ]),
+  };
+  const ingestion = { ...parseIngestionFields(ingestionFields, rowName, options), customUnit };
+  const title = getText('title');
+  const experienceKey =
+    getValue('experienceId') || `${getLocalDate(ingestion.timeMs, options.timeZone)} ${title}`;
+  return { experienceKey, title, notes: getText('experienceNotes'), ingestion };
+}
+
+function toExperience(rows: readonly ParsedRow[]): ImportedExperience {
+  return {
+    title: rows.find(({ title }) => title !== '')?.title ?? '',
+    notes: joinParagraphs([...new Set(rows.map(({ notes }) => notes))]),
+    isFavorite: false,
+    ingestions: rows.map(({ ingestion }) => ingestion),
+    timedNotes: [],
+  };
+}
+
+/** One ingestion a row: the app's own export, or a spreadsheet that somebody kept. */
+export const ingestionCsvFormat: CsvFormat = {
+  matchesHeader(columnNames) {
+    const { substance, date, time } = findColumnLayout(columnNames).columnsByField;
+    return substance !== undefined && (date ?? time) !== undefined;
+  },
+
+  async parseTable(table, options) {
+    const context = createTableContext(table);
+    addCount(context.counts, 'movedColumn', context.extraColumns.length);
+    const rows = await flatMapInBatches(
+      table.rows,
+      (row) => [parseRow(row, context, options)],
+      options.onProgress,
+    );
+    const rowGroups = groupBy(rows, ({ experienceKey }) => experienceKey).values();
+    return {
+      source: 'Spreadsheet',
+      experiences: [...rowGroups].map(toExperience),
+      moodEntries: [],
+      counts: context.counts,
+    };
+  },
+};

@@ -1,0 +1,48 @@
+import type { ImportedFile } from '../domain/import/importedJournal';
+import type { ImportPlan } from '../domain/import/importPlan';
+import { planImport } from '../domain/import/planImport';
+import type { JournalSnapshot } from '../domain/journal/snapshot';
+import type { ProgressListener } from '../domain/progress';
+import type { MoodLevel } from '../domain/schemas/moodEntry';
+import type { Store } from './store';
+
+interface ImportRequest {
+  file: ImportedFile;
+  levelsByMoodLabel: ReadonlyMap<string, MoodLevel>;
+}
+
+export interface ImportPreview extends ImportRequest {
+  plan: ImportPlan;
+  /** The only journal for which `plan` is valid. */
+  baseJournal: JournalSnapshot;
+}
+
+export async function createImportPreview(
+  store: Store,
+  { file, levelsByMoodLabel }: ImportRequest,
+  onProgress: ProgressListener,
+): Promise<ImportPreview> {
+  const { journal, nowMs } = store.getState();
+  const options = { nowMs, createId: store.createId, levelsByMoodLabel, onProgress };
+  const plan = await planImport(file, journal, options);
+  return { file, levelsByMoodLabel, plan, baseJournal: journal };
+}
+
+/**
+ * Resolves to the plan that was written. If the journal has changed since `preview`, the file is
+ * planned again inside the write queue, where no other write can invalidate the new plan.
+ */
+export async function commitImport(
+  store: Store,
+  preview: ImportPreview,
+  onProgress: ProgressListener,
+): Promise<ImportPlan> {
+  let currentPreview = preview;
+  await store.commit(async (journal) => {
+    if (journal !== preview.baseJournal) {
+      currentPreview = await createImportPreview(store, preview, onProgress);
+    }
+    return currentPreview.plan.change;
+  }, onProgress);
+  return currentPreview.plan;
+}
