@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
+const hexBytesSchema = z.string().regex(/^([0-9a-f]{2})+$/);
+
 /** Stored apart from the settings, so that corrupt settings cannot disable the lock. */
 export const appLockSchema = z.object({
-  saltHex: z.hex().min(1),
-  pinHashHex: z.hex().min(1),
+  saltHex: hexBytesSchema,
+  pinHashHex: hexBytesSchema,
   /** The time in the background after which the app locks. */
   timeoutMs: z.int().nonnegative(),
   failedAttemptCount: z.int().nonnegative(),

@@ -1,0 +1,186 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { buildExperience } from '../../../test/builders';
+import {
+  advanceTime,
+  createTestServices,
+  launchApp,
+  renderApp,
+  restartApp,
+} from '../../../test/renderApp';
+import { openTestStore, readStoredJournal } from '../../../test/storeServices';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
+import { setPin } from '../../state/appLockActions';
+import { showToast } from '../../ui/toast';
+
+const PIN = '482916';
+const WRONG_PIN = '000000';
+
+async function enterPin(pin) {
+  for (const digit of pin) {
+    await fireEvent.press(await screen.findByRole('button', { name: digit }));
+  }
+}
+
+async function enterWrongPinFiveTimes() {
+  await enterPin(WRONG_PIN.repeat(5));
+}
+
+async function launchLockedApp(journal) {
+  const { store, services } = await openTestStore(journal);
+  await setPin(store, PIN, services.random);
+  return launchApp(createTestServices({ storage: services.storage }));
+}
+
+async function openUnlockedSettings() {
+  const services = await launchLockedApp();
+  await enterPin(PIN);
+  await openTab('Settings');
+  return services;
+}
+
+async function simulateBackground({ lifecycle, clock }, durationMs) {
+  await act(() => lifecycle.emitState('background'));
+  clock.advanceTime(durationMs);
+  await act(() => lifecycle.emitState('foreground'));
+}
+
+function queryLockScreen() {
+  return screen.queryByRole('button', { name: 'Forgot PIN' });
+}
+
+describe('setting a PIN', () => {
+  async function choosePin(confirmation) {
+    const services = await renderApp();
+    await openTab('Settings');
+    await pressControl('switch', 'App lock');
+    await pressButton('Set a PIN');
+    await enterPin(PIN);
+    await enterPin(confirmation);
+    return services;
+  }
+
+  test('locks the next launch', async () => {
+    await restartApp(await choosePin(PIN));
+    expect(await screen.findByText('Your journal is locked.')).toBeVisible();
+  });
+
+  test('starts again when the confirmation differs', async () => {
+    await choosePin(WRONG_PIN);
+    expect(screen.getByRole('alert')).toHaveTextContent('The PINs didn’t match. Start again.');
+  });
+});
+
+describe('locking', () => {
+  test('locks on leaving by default, and dismisses the keyboard', async () => {
+    const { lifecycle } = await openUnlockedSettings();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await act(() => lifecycle.emitState('background'));
+    expect(queryLockScreen()).toBeVisible();
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('locks only after the selected time in the background', async () => {
+    const services = await openUnlockedSettings();
+    await pressButton('Auto-lock, Immediately');
+    await pressControl('radio', 'After 1 minute');
+    await simulateBackground(services, 59_000);
+    expect(queryLockScreen()).toBeNull();
+    await simulateBackground(services, 60_000);
+    expect(queryLockScreen()).toBeVisible();
+  });
+
+  test('exposes no screen, sheet, dialog or toast while locked', async () => {
+    const services = await openUnlockedSettings();
+    await pressButton(/^Default units/);
+    await act(() => {
+      void services.dialogs.confirm({ title: 'Discard?', confirmLabel: 'Yes', cancelLabel: 'No' });
+      showToast('Caffeine logged');
+    });
+    await simulateBackground(services, 0);
+    const texts = screen.getAllByText(/[a-z]/).map(({ props }) => props.children);
+    expect(texts).toEqual(['Enter your PIN', 'Your journal is locked.', 'Forgot PIN']);
+  });
+
+  test('announces a toast only after unlocking', async () => {
+    await launchLockedApp();
+    await act(() => showToast('Imported 12 experiences'));
+    const announce = AccessibilityInfo.announceForAccessibility;
+    expect(announce).not.toHaveBeenCalledWith('Imported 12 experiences');
+    await enterPin(PIN);
+    expect(announce).toHaveBeenCalledWith('Imported 12 experiences');
+  });
+
+  test('keeps a sheet open when Back is pressed on the lock screen', async () => {
+    const services = await openUnlockedSettings();
+    await pressButton(/^Default units/);
+    await simulateBackground(services, 0);
+    await act(() => services.backButton.emitPress());
+    await enterPin(PIN);
+    expect(screen.getByRole('radio', { name: 'µg' })).toBeOnTheScreen();
+  });
+
+  test('keeps unsaved input', async () => {
+    const services = await openUnlockedSettings();
+    await pressButton(/^Streak exclusions/);
+    await enterText('Search substances', 'coffee');
+    await simulateBackground(services, 0);
+    await enterPin(PIN);
+    expect(screen.getByLabelText('Search substances')).toHaveDisplayValue('coffee');
+  });
+});
+
+describe('retry delay', () => {
+  test('continues its countdown after a restart', async () => {
+    const services = await launchLockedApp();
+    await enterWrongPinFiveTimes();
+    await restartApp(services);
+    await advanceTime(services, 21_000);
+    expect(await screen.findByText('Try again in 0:09')).toBeVisible();
+  });
+
+  test('ends, so that the PIN unlocks the app', async () => {
+    const services = await launchLockedApp();
+    await enterWrongPinFiveTimes();
+    await advanceTime(services, 30_000);
+    await enterPin(PIN);
+    expect(screen.getByRole('heading', { name: 'Journal' })).toBeVisible();
+  });
+
+  test('also guards turning the lock off', async () => {
+    await openUnlockedSettings();
+    await pressControl('switch', 'App lock');
+    await enterWrongPinFiveTimes();
+    expect(screen.getByRole('button', { name: '4' })).toBeDisabled();
+  });
+});
+
+describe('changing and removing the PIN', () => {
+  test('a changed PIN unlocks the app', async () => {
+    const services = await openUnlockedSettings();
+    await pressButton('Change PIN');
+    await enterPin(PIN);
+    await enterPin('135790');
+    await enterPin('135790');
+    await restartApp(services);
+    await enterPin('135790');
+    expect(screen.getByRole('heading', { name: 'Journal' })).toBeVisible();
+  });
+
+  test('the app opens without a PIN after the lock is turned off', async () => {
+    const services = await openUnlockedSettings();
+    await pressControl('switch', 'App lock');
+    await enterPin(PIN);
+    await restartApp(services);
+    expect(await screen.findByRole('heading', { name: 'Journal' })).toBeVisible();
+  });
+
+  test('Forgot PIN deletes the journal and returns to the gate', async () => {
+    const services = await launchLockedApp({ experiences: [buildExperience()] });
+    await pressButton('Forgot PIN');
+    await enterText('Type DELETE to confirm', 'DELETE');
+    await pressButton('Delete everything');
+    expect(await screen.findByText('I am an adult')).toBeVisible();
+    expect((await readStoredJournal(services)).experiences).toEqual([]);
+  });
+});

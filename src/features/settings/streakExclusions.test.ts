@@ -1,0 +1,33 @@
+import { buildFormatter } from '../../../test/builders';
+import { createCatalog } from '../../domain/substances/catalog';
+import { listExclusionOptions, summarizeExclusions } from './streakExclusions';
+
+const CATALOG = createCatalog([]);
+
+describe('listExclusionOptions', () => {
+  test('lists logged and excluded substances first', () => {
+    const loggedSubstances = [{ substanceKey: 'reference:nicotine', name: 'Nicotine' }];
+    const options = listExclusionOptions(CATALOG, loggedSubstances, ['reference:caffeine'], '');
+    expect(options.slice(0, 3)).toMatchObject([
+      { name: 'Caffeine', isPinned: true },
+      { name: 'Nicotine', isPinned: true },
+      { isPinned: false },
+    ]);
+  });
+
+  test('finds a logged substance that has left the reference', () => {
+    const loggedSubstances = [{ substanceKey: 'reference:examplamine', name: 'Examplamine' }];
+    expect(listExclusionOptions(CATALOG, loggedSubstances, [], 'exampla')).toMatchObject([
+      { substanceKey: 'reference:examplamine' },
+    ]);
+  });
+});
+
+test.each([
+  [[], 'None'],
+  [['reference:caffeine'], 'Caffeine'],
+  [['reference:examplamine'], '1 substance'],
+  [['reference:caffeine', 'reference:nicotine'], '2 substances'],
+])('summarizes the exclusions %j as "%s"', (excludedKeys, expectedSummary) => {
+  expect(summarizeExclusions(excludedKeys, CATALOG, buildFormatter())).toBe(expectedSummary);
+});

@@ -1,0 +1,51 @@
+import { createFakeFiles } from '../../dev/services/fakeFiles';
+import { buildExperience } from '../../test/builders';
+import { openTestStore, readStoredJournal } from '../../test/storeServices';
+import { deleteAllDataAndFiles, setStreakExclusion } from './settingsActions';
+
+describe('setStreakExclusion', () => {
+  test('keeps both of two overlapping exclusions', async () => {
+    const { store } = await openTestStore();
+    await Promise.all([
+      setStreakExclusion(store, 'reference:caffeine', true),
+      setStreakExclusion(store, 'reference:nicotine', true),
+    ]);
+    expect(store.getState().journal.settings.streakExcluded).toEqual([
+      'reference:caffeine',
+      'reference:nicotine',
+    ]);
+  });
+
+  test('removes only the given exclusion', async () => {
+    const { store } = await openTestStore({
+      settings: { streakExcluded: ['reference:caffeine', 'reference:nicotine'] },
+    });
+    await setStreakExclusion(store, 'reference:caffeine', false);
+    expect(store.getState().journal.settings.streakExcluded).toEqual(['reference:nicotine']);
+  });
+});
+
+describe('deleteAllDataAndFiles', () => {
+  test('deletes the journal and reports temporary files that it could not delete', async () => {
+    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
+    const files = { deleteTemporaryFiles: () => Promise.reject(new Error('unlink failed')) };
+    await expect(deleteAllDataAndFiles(store, files, jest.fn())).rejects.toThrow(
+      'Your journal is deleted, but temporary files may remain.',
+    );
+    expect((await readStoredJournal(services)).experiences).toEqual([]);
+  });
+
+  test('rejects a write that is requested during the deletion', async () => {
+    const experiences = [buildExperience()];
+    const { store, services } = await openTestStore({ experiences });
+    const handleWriteError = jest.fn();
+    const requestWrite = () =>
+      store.commit(() => ({ savedRecords: { experiences } })).catch(handleWriteError);
+    await deleteAllDataAndFiles(store, createFakeFiles(), requestWrite);
+    await store.enqueueWrite(async () => {});
+    expect(handleWriteError).toHaveBeenCalledWith(
+      new Error('All data was deleted, including your latest change.'),
+    );
+    expect((await readStoredJournal(services)).experiences).toEqual([]);
+  });
+});
