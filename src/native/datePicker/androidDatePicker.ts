@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { AppState } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import type { DatePickerRequest } from './datePickerRequest';
 
-export function openAndroidDatePicker(request: DatePickerRequest): Promise<Date | null> {
+function openDialog(request: DatePickerRequest): Promise<Date | null> {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       ...request,
@@ -12,4 +13,15 @@ export function openAndroidDatePicker(request: DatePickerRequest): Promise<Date 
       onError: reject,
     });
   });
+}
+
+export function openAndroidDatePicker(request: DatePickerRequest): Promise<Date | null> {
+  // The dialog would stay above the lock screen, so leaving the app cancels it. That happens on
+  // return, because a stopped activity rejects fragment transactions.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      void DateTimePickerAndroid.dismiss(request.mode);
+    }
+  });
+  return openDialog(request).finally(() => subscription.remove());
 }

@@ -1,11 +1,15 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { AppState } from 'react-native';
 import { getTimeZone } from 'react-native-localize';
 import { datePicker } from './datePicker';
 
-jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+jest.mock('react-native', () => ({
+  AppState: { addEventListener: jest.fn(() => ({ remove: jest.fn() })) },
+  Platform: { OS: 'android' },
+}));
 jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn(), uses24HourClock: () => true }));
 jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 function getDialogProps() {
@@ -49,6 +53,15 @@ describe('pickDate', () => {
     getDialogProps().onDismiss();
 
     expect(await result).toBeNull();
+  });
+
+  test('dismisses the dialog when the app returns from the background', () => {
+    pickDateInZone('UTC');
+    const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+    emitAppState('active');
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');
   });
 
   test('rejects when the dialog cannot open', async () => {
