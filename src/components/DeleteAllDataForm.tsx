@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { deleteAllDataAndFiles } from '../state/settingsActions';
@@ -14,19 +14,18 @@ import { Screen } from '../ui/Screen';
 import { Footnote } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { dismissToasts, showToast } from '../ui/toast';
+import { dismissToasts } from '../ui/toast';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from './useAsyncAction';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-/** The body of a screen that deletes everything once the user has typed the confirmation word. */
-export function DeleteAllDataForm({
-  title,
-  message,
-}: {
+interface DeleteAllDataFormProps extends PropsWithChildren {
   title: string;
   message: string;
-}): ReactNode {
+}
+
+/** The body of a screen that deletes everything once the user has typed the confirmation word. */
+export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFormProps): ReactNode {
   const store = useStore();
   const { files } = useServices();
   const [confirmation, setConfirmation] = useState('');
@@ -37,7 +36,6 @@ export function DeleteAllDataForm({
     setProgressFraction(0);
     // The Undo action of a remaining toast would write a deleted record again.
     await deleteAllDataAndFiles(store, files, setProgressFraction).finally(dismissToasts);
-    showToast('All data deleted');
   }, DELETE_FAILURE_MESSAGE);
 
   return (
@@ -74,6 +72,7 @@ export function DeleteAllDataForm({
           Import history.
         </Text>
       </Card>
+      {children}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         hint="In capital letters."

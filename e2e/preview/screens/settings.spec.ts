@@ -61,6 +61,12 @@ for (const [stateName, rowName, expectedText] of [
   });
 }
 
+testScreen('settings-exclusions-empty', async (app) => {
+  await openSettings(app, {});
+  await app.pressButton(/^Streak exclusions/);
+  return app.getText('No exclusions');
+});
+
 testScreen('settings-exclusions-search', async (app) => {
   await openSetting(app, /^Streak exclusions/);
   await app.enterText('Search substances', 'coffee');
@@ -81,9 +87,4 @@ testScreen('settings-delete-progress', async (app) => {
 testScreen('settings-delete-failed', async (app) => {
   await startDeletion(app, 'write');
   return app.page.getByRole('alert');
-});
-
-testScreen('settings-delete-done', async (app) => {
-  await startDeletion(app, null);
-  return app.getText('I am an adult');
 });

@@ -47,5 +47,5 @@ export function PinDots({ digitCount, hasError }: PinDotsProps): ReactNode {
 
 const styles = StyleSheet.create({
   dots: { flexDirection: 'row', gap: SPACING.lg, paddingVertical: SPACING.sm },
-  dot: { width: 16, height: 16, borderWidth: 1.5, borderRadius: RADII.pill },
+  dot: { width: 16, height: 16, borderWidth: 2, borderRadius: RADII.pill },
 });

@@ -26,7 +26,7 @@ const POINTS = [
   {
     icon: Timer,
     title: 'It locks when you leave',
-    text: 'Immediately, or after a time that you choose.',
+    text: 'At once, or after a time you choose.',
   },
 ];
 

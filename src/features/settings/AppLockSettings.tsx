@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
+import { OptionRow } from '../../components/OptionRow';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { useStackNavigation } from '../../navigation/routes';
 import { setLockTimeout } from '../../state/appLockActions';
@@ -9,7 +10,6 @@ import { useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { OptionRow } from './OptionRow';
 
 const TIMEOUT_OPTIONS = [
   { value: 0, label: 'Immediately' },

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { DeleteAllDataForm } from '../../components/DeleteAllDataForm';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { CardList } from '../../ui/Card';
+import { RowContent } from '../../ui/ListRow';
 
 export function DeleteAllDataScreen(): ReactNode {
-  const { formatCount } = useFormatter();
+  const { formatInteger } = useFormatter();
   const { experiences, moodEntries, customSubstances } = useStoreState((state) => state.journal);
-  const recordCounts = [
-    formatCount(experiences.length, 'experience'),
-    formatCount(moodEntries.length, 'mood entry', 'mood entries'),
-    formatCount(customSubstances.length, 'custom substance'),
-  ];
   return (
     <DeleteAllDataForm
       title="This can’t be undone"
-      message={`It deletes ${recordCounts.join(', ')}, your drafts and your settings, and turns off app lock.`}
-    />
+      message="Every entry, draft and setting is deleted, and the app starts as new."
+    >
+      <CardList>
+        <RowContent label="Experiences" value={formatInteger(experiences.length)} />
+        <RowContent label="Mood entries" value={formatInteger(moodEntries.length)} />
+        <RowContent label="Custom substances" value={formatInteger(customSubstances.length)} />
+      </CardList>
+    </DeleteAllDataForm>
   );
 }

@@ -1,12 +1,12 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
+import { OptionRow } from '../../components/OptionRow';
 import { getFirstWeekday } from '../../domain/time/firstWeekday';
 import { getWeekStart } from '../../domain/time/localDate';
 import { updateSettings } from '../../state/settingsActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
-import { OptionRow } from './OptionRow';
 
 function useRegionalFirstWeekdayName(): string {
   const formatter = useFormatter();

@@ -3,6 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
+import { OptionRow } from '../../components/OptionRow';
 import { UNITS } from '../../domain/schemas/dose';
 import { useStackNavigation } from '../../navigation/routes';
 import { updateSettings } from '../../state/settingsActions';
@@ -10,7 +11,6 @@ import { useFormatter, useStore, useStoreState } from '../../state/StoreContext'
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
-import { OptionRow } from './OptionRow';
 import { SoberSinceSheet } from './SoberSinceSheet';
 import { summarizeExclusions } from './streakExclusions';
 

@@ -37,12 +37,14 @@ export function SoberSinceSheet(): ReactNode {
           <Row gap="md">
             <IconTile icon={CalendarCheck} />
             <Text variant="heading">
-              {soberSince === null ? 'No date set' : formatter.formatDate(soberSince, 'full')}
+              {soberSince === null
+                ? 'No date set'
+                : formatter.formatDate(soberSince, 'monthDayYear')}
             </Text>
           </Row>
           <Text variant="subhead" color="secondaryText">
-            Starts your streak without logging anything. The date counts as your last day with use,
-            for the streak only. Use that you log after it starts a new streak.
+            Starts your streak from a date, without logging any use. The streak counts from this
+            date or your latest use, whichever is later.
           </Text>
         </Card>
         {clearDate.errorMessage !== null && <ErrorNotice message={clearDate.errorMessage} />}

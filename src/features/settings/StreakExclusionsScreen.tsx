@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
@@ -24,9 +25,24 @@ function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): Rea
     <CheckboxRow
       label={name}
       description={matchedTerm === null ? undefined : `Matches “${matchedTerm}”`}
-      value={isExcluded ? 'Excluded' : undefined}
       isChecked={isExcluded}
       onChange={save.run}
+    />
+  );
+}
+
+function NoOptions({ query }: { query: string }): ReactNode {
+  return query === '' ? (
+    <EmptyState
+      illustration={<IconIllustration icon={Sprout} />}
+      title="No exclusions"
+      message="Search for anything that shouldn’t reset your sober streak, such as coffee or a medication."
+    />
+  ) : (
+    <EmptyState
+      illustration={<IconIllustration icon={SearchX} />}
+      title="No matches"
+      message="Try another name, or add it under Custom substances in Settings."
     />
   );
 }
@@ -62,14 +78,10 @@ export function StreakExclusionsScreen(): ReactNode {
             onChangeText={(query) => setSearch({ query, excludedKeys: settings.streakExcluded })}
           />
           {options.length === 0 ? (
-            <EmptyState
-              illustration={<IconIllustration icon={SearchX} />}
-              title="No matches"
-              message="Try another name, or add it under Custom substances in Settings."
-            />
+            <NoOptions query={search.query} />
           ) : (
             <Footnote>
-              Excluded substances stay in your journal, but don’t reset your sober streak.
+              Selected substances stay in your journal, but don’t reset your sober streak.
             </Footnote>
           )}
         </>

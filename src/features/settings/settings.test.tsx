@@ -112,6 +112,21 @@ describe('Delete all data', () => {
     expect(await screen.findByText(/is deleted, but overwriting it failed/)).toBeOnTheScreen();
   });
 
+  test('does not store the draft of an editor that is open in another tab', async () => {
+    const { storage, lifecycle } = await openDeletionForm('DELETE');
+    await openTab('Mood');
+    await pressButton('Today');
+    await enterText('Note', 'Unsaved note');
+    await openTab('Settings');
+    // Leaving the app makes the editor request a write of its draft.
+    storage.setInterceptor((method) =>
+      method === 'clear' ? lifecycle.emitState('background') : undefined,
+    );
+    await pressButton('Delete everything');
+    await screen.findByText('I am an adult');
+    expect(await storage.getAllKeys()).not.toContain('drafts');
+  });
+
   test('dismisses a toast whose Undo could restore a record', async () => {
     const { storage } = await openDeletionForm('DELETE');
     storage.setInterceptor(failOverwrite);

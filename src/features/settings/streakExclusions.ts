@@ -13,7 +13,10 @@ export interface ExclusionOption {
   isPinned: boolean;
 }
 
-/** Returns the substances that match `query`. Logged and excluded ones are pinned to the top. */
+/**
+ * Returns the substances that match `query`. Logged and excluded ones are pinned to the top, and
+ * an empty `query` lists only those.
+ */
 export function listExclusionOptions(
   catalog: SubstanceCatalog,
   loggedSubstances: readonly SubstanceIngestions[],
@@ -38,6 +41,7 @@ export function listExclusionOptions(
     .map(({ substanceKey, name }) => ({ substanceKey, name, matchedTerm: null }));
   return [...catalogMatches, ...uncatalogedMatches]
     .map((match) => ({ ...match, isPinned: pinnedKeys.has(match.substanceKey) }))
+    .filter(({ isPinned }) => isPinned || query !== '')
     .sort((first, second) => Number(second.isPinned) - Number(first.isPinned));
 }
 

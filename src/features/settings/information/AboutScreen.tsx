@@ -8,8 +8,8 @@ import { IconIllustration } from '../../../ui/IconIllustration';
 import { Column } from '../../../ui/layout';
 import { RowContent } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
+import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { TopicCard } from './TopicCard';
 
 export function AboutScreen(): ReactNode {
   const { sourceName, sourceUrl, authors, licenseName, licenseUrl, changes } =
@@ -26,19 +26,21 @@ export function AboutScreen(): ReactNode {
         <RowContent label="App version" value={version} />
         <RowContent label="Reference version" value={REFERENCE.referenceVersion} />
       </CardList>
-      <TopicCard
-        title="Reference data"
-        paragraphs={[
-          `From ${sourceName} (${sourceUrl}), by the ${authors}. Licensed under ${licenseName} (${licenseUrl}).`,
-          `${changes} ${sourceName} does not endorse this app.`,
-        ]}
-      />
-      <TopicCard
-        title="Software"
-        paragraphs={[
-          'Built with React Native and other open-source libraries. The icons are from Lucide, under the ISC license.',
-        ]}
-      />
+      <Section title="Reference data">
+        <CardList>
+          <RowContent label={`By the ${authors}`} description={sourceUrl} />
+          <RowContent label={`Licensed under ${licenseName}`} description={licenseUrl} />
+        </CardList>
+        <Footnote>
+          {changes} {sourceName} does not endorse this app.
+        </Footnote>
+      </Section>
+      <Section title="Built with">
+        <CardList>
+          <RowContent label="React Native" value="MIT license" />
+          <RowContent label="Lucide icons" value="ISC license" />
+        </CardList>
+      </Section>
     </Screen>
   );
 }

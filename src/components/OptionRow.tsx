@@ -1,22 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAsyncAction } from '../../components/useAsyncAction';
-import { CardList } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { ErrorNotice } from '../../ui/Notice';
-import { RadioRow } from '../../ui/RadioRow';
-import { Footnote } from '../../ui/Section';
-import { Sheet } from '../../ui/sheet/Sheet';
-import { useCurrentSheet, useOpenSheet } from '../../ui/sheet/sheetContexts';
-import { FittedSheetPage } from '../../ui/sheet/SheetPage';
+import { CardList } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { ErrorNotice } from '../ui/Notice';
+import { RadioRow } from '../ui/RadioRow';
+import { Footnote } from '../ui/Section';
+import { Sheet } from '../ui/sheet/Sheet';
+import { useCurrentSheet, useOpenSheet } from '../ui/sheet/sheetContexts';
+import { FittedSheetPage } from '../ui/sheet/SheetPage';
+import { dismissToasts } from '../ui/toast';
+import { useAsyncAction } from './useAsyncAction';
 
 interface OptionSheetProps<Value> {
   title: string;
   footnote?: string;
   options: readonly { value: Value; label: string; description?: string }[];
   value: Value;
-  onSave: (value: Value) => Promise<void>;
+  onSave: (value: Value) => void | Promise<void>;
 }
 
 function OptionSheet<Value>({
@@ -55,17 +56,24 @@ function OptionSheet<Value>({
 }
 
 /** Shows the selected option of a setting, and opens a sheet to change it. */
-export function OptionRow<Value extends string | number>({
+export function OptionRow<Value extends string | number | null>({
   icon,
   ...setting
 }: OptionSheetProps<Value> & { icon: LucideIcon }): ReactNode {
   const openSheet = useOpenSheet();
+
+  function openOptions(): void {
+    // A toast would cover the options.
+    dismissToasts();
+    openSheet(<OptionSheet {...setting} />);
+  }
+
   return (
     <ListRow
       icon={icon}
       label={setting.title}
       value={setting.options.find(({ value }) => value === setting.value)?.label}
-      onPress={() => openSheet(<OptionSheet {...setting} />)}
+      onPress={openOptions}
     />
   );
 }
