@@ -66,8 +66,13 @@ export function countByWeekday(dates: readonly LocalDate[], firstWeekday: number
   });
 }
 
-/** Returns the items that share the largest count. */
-export function listMostFrequent<Item extends { count: number }>(items: readonly Item[]): Item[] {
-  const maxCount = items.reduce((max, { count }) => Math.max(max, count), 0);
-  return items.filter(({ count }) => count === maxCount);
+export function sumCounts(items: readonly { count: number }[]): number {
+  return items.reduce((sum, { count }) => sum + count, 0);
+}
+
+/** Returns the item with the largest count, or undefined if several share it. */
+export function findMostFrequent<Item extends { count: number }>(
+  items: readonly Item[],
+): Item | undefined {
+  return items.find((item) => items.every((other) => other === item || other.count < item.count));
 }

@@ -1,4 +1,4 @@
-import { MOOD_LEVELS, type MoodEntry, type MoodLevel } from '../schemas/moodEntry';
+import { MOOD_LEVELS, moodLevelSchema, type MoodEntry, type MoodLevel } from '../schemas/moodEntry';
 
 export interface MoodAverage {
   /** Null if `dayCount` is 0. */
@@ -20,6 +20,10 @@ export function getMoodAverage(entries: readonly Pick<MoodEntry, 'mood'>[]): Moo
   const dayCount = entries.length;
   const moodSum = entries.reduce((sum, { mood }) => sum + mood, 0);
   return { average: dayCount === 0 ? null : moodSum / dayCount, dayCount };
+}
+
+export function roundToMoodLevel(average: number): MoodLevel {
+  return moodLevelSchema.parse(Math.round(average));
 }
 
 export function countByMood(entries: readonly MoodEntry[]): MoodCount[] {

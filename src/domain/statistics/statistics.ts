@@ -76,6 +76,7 @@ export function getStatistics(
   const ingestionsOverTime = createTimeSeries(periodIngestions, range, firstWeekday, (ingestions) =>
     countBySubstance(ingestions, catalog),
   );
+  const streakSummary = getStreakSummary(journal, nowMs);
 
   return {
     range,
@@ -92,6 +93,6 @@ export function getStatistics(
     moodByUse: useDates.length === 0 ? null : getMoodByUse(periodMoods, useDates),
     moodDistribution: countByMood(periodMoods),
     moodByTag: getMoodByTag(periodMoods),
-    streaks: getStreakHistory(getStreakSummary(journal, nowMs)?.streaks ?? []),
+    streaks: streakSummary && getStreakHistory(streakSummary.streaks, streakSummary.lastUseMs),
   };
 }

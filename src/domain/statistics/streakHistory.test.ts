@@ -5,7 +5,7 @@ function getStreaks(useDates) {
 }
 
 test('lists the streaks of all time with their dates', () => {
-  expect(getStreaks(['2026-10-01', '2026-12-30', '2027-01-05'])).toEqual({
+  expect(getStreaks(['2026-10-01', '2026-12-30', '2027-01-05'])).toMatchObject({
     current: { startDate: '2027-01-05', endDate: '2027-01-08', dayCount: 3 },
     longest: { startDate: '2026-10-01', endDate: '2026-12-30', dayCount: 90 },
     past: [

@@ -9,10 +9,15 @@ export interface StreakHistory {
   longest: Streak;
   /** The ended streaks that include a day without use, newest first. */
   past: Streak[];
+  /** Null when only the "sober since" date starts the streak. */
+  lastUseMs: number | null;
 }
 
 /** `streaks` are sorted oldest first. Returns null if there is none. */
-export function getStreakHistory(streaks: readonly Streak[]): StreakHistory | null {
+export function getStreakHistory(
+  streaks: readonly Streak[],
+  lastUseMs: number | null,
+): StreakHistory | null {
   const current = streaks.at(-1);
   if (current === undefined) {
     return null;
@@ -25,5 +30,6 @@ export function getStreakHistory(streaks: readonly Streak[]): StreakHistory | nu
     past: streaks
       .filter((streak) => streak !== current && streak.dayCount >= MIN_PAST_STREAK_DAY_COUNT)
       .reverse(),
+    lastUseMs,
   };
 }

@@ -6,9 +6,7 @@ import { getLocalDate } from '../time/localTime';
 import { listPastIngestions } from './sortedRecords';
 import { getStreakHistory, type StreakHistory } from './streakHistory';
 
-export interface SubstanceHistory {
-  /** Null if the substance is neither in the catalog nor logged. */
-  name: string | null;
+interface SubstanceHistory {
   /** Newest first, with the upcoming ones. */
   experiences: DatedExperience[];
   /** Newest first. */
@@ -25,13 +23,13 @@ export function getSubstanceHistory(
   const ingestions = journal.ingestions.filter(
     (ingestion) => ingestion.substanceKey === substanceKey,
   );
+  const pastIngestions = listPastIngestions(ingestions, nowMs);
   const experienceIds = new Set(ingestions.map(({ experienceId }) => experienceId));
   const useDates = listUseDates(ingestions, nowMs, (key) => key === substanceKey);
   const today = getLocalDate(nowMs, journal.timeZone);
   return {
-    name: journal.catalog.get(substanceKey)?.name ?? ingestions[0]?.record.substanceName ?? null,
     experiences: journal.experiences.filter(({ record }) => experienceIds.has(record.id)),
-    pastIngestions: listPastIngestions(ingestions, nowMs),
-    breaks: getStreakHistory(listStreaks(useDates, today)),
+    pastIngestions,
+    breaks: getStreakHistory(listStreaks(useDates, today), pastIngestions[0]?.timeMs ?? null),
   };
 }

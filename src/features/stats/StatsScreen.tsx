@@ -1,6 +1,72 @@
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFirstWeekday } from '../../components/useFirstWeekday';
+import type { Period } from '../../domain/statistics/period';
+import { getStatistics } from '../../domain/statistics/statistics';
+import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
+import { useStoreState } from '../../state/StoreContext';
+import { Screen } from '../../ui/Screen';
 import { TabScreen } from '../../ui/TabScreen';
+import { SPACING } from '../../ui/theme/tokens';
+import { FilterButton } from './filter/FilterButton';
+import { MoodByUseCard } from './mood/MoodByUseCard';
+import { MoodSection } from './mood/MoodSection';
+import { NotEnoughData } from './NotEnoughData';
+import { PeriodSelector } from './PeriodSelector';
+import { StreakSection } from './streaks/StreakSection';
+import { TotalTiles } from './usage/TotalTiles';
+import { UsageSection } from './usage/UsageSection';
+import { useLastChangeMs } from './useLastChangeMs';
 
 export function StatsScreen(): ReactNode {
-  return <TabScreen title="Stats" />;
+  const [period, setPeriod] = useState<Period>(30);
+  const [filter, setFilter] = useState<SubstanceFilter>('all');
+  const journal = useStoreState((state) => state.journal);
+  const firstWeekday = useFirstWeekday();
+  const lastChangeMs = useLastChangeMs();
+  const statistics = useMemo(
+    () => getStatistics(journal, { period, filter, firstWeekday }, lastChangeMs),
+    [journal, period, filter, firstWeekday, lastChangeMs],
+  );
+
+  const { totals, overallMood, moodByUse, streaks } = statistics;
+  const hasUse = totals.experienceCount > 0;
+  const hasMoods = overallMood.dayCount > 0;
+  return (
+    <TabScreen
+      title="Stats"
+      actions={
+        journal.ingestions.length > 0 && <FilterButton filter={filter} onChange={setFilter} />
+      }
+    >
+      <View style={styles.periodSelector}>
+        <PeriodSelector period={period} onChange={setPeriod} />
+      </View>
+      <Screen>
+        {hasUse ? (
+          <TotalTiles statistics={statistics} />
+        ) : (
+          <NotEnoughData
+            period={period}
+            filter={filter}
+            isCompact={hasMoods || streaks !== null}
+            onChangePeriod={setPeriod}
+            onChangeFilter={setFilter}
+          />
+        )}
+        {hasMoods && moodByUse !== null && <MoodByUseCard moodByUse={moodByUse} />}
+        {hasUse && <UsageSection statistics={statistics} />}
+        {(hasUse || hasMoods) && <MoodSection statistics={statistics} />}
+        {streaks !== null && <StreakSection streaks={streaks} />}
+      </Screen>
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  periodSelector: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+});

@@ -1,0 +1,66 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TimeSeries } from '../../../domain/statistics/buckets';
+import type { DateRange } from '../../../domain/statistics/period';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { IconButton } from '../../../ui/IconButton';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { formatBucket, formatDateRange } from '../text/dateLabels';
+import type { BucketSelection } from './useBucketSelection';
+
+interface BucketStepperProps<Value> {
+  series: TimeSeries<Value>;
+  range: DateRange;
+  selection: BucketSelection;
+  describeValue: (value: Value) => string;
+}
+
+/** Shows the figures of the selected bar. Its buttons reach bars that are too narrow to tap. */
+export function BucketStepper<Value>({
+  series: { buckets, interval },
+  range,
+  selection: { selectedIndex, selectIndex },
+  describeValue,
+}: BucketStepperProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  // The whole range is the position after the last bucket.
+  const position = selectedIndex ?? buckets.length;
+  const bucket = buckets[position];
+  return (
+    <Row style={[styles.stepper, { backgroundColor: colors.background }]}>
+      <IconButton
+        icon={ChevronLeft}
+        label={`Previous ${interval}`}
+        isDisabled={position === 0}
+        onPress={() => selectIndex(position - 1)}
+      />
+      <Column accessible aria-live="polite" isFlexible>
+        <Text variant="subhead" weight="semibold" align="center">
+          {bucket === undefined
+            ? formatDateRange(range, today, formatter)
+            : formatBucket(bucket, interval, today, formatter)}
+        </Text>
+        <Text variant="footnote" color="secondaryText" align="center">
+          {bucket === undefined ? `Tap a bar to see its ${interval}` : describeValue(bucket.value)}
+        </Text>
+      </Column>
+      <IconButton
+        icon={ChevronRight}
+        label={`Next ${interval}`}
+        isDisabled={bucket === undefined}
+        onPress={() => selectIndex(position + 1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { paddingVertical: SPACING.xs, borderRadius: RADII.control },
+});

@@ -1,0 +1,53 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
+import { Icon } from '../../../ui/Icon';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
+import { Touchable } from '../../../ui/Touchable';
+import { FilterSheet, type FilterProps } from './FilterSheet';
+import { useFilterLabel } from './useFilterLabel';
+
+/** Keeps a long substance name on the line of the screen's title. */
+const MAX_WIDTH_FRACTION = 0.62;
+
+export function FilterButton({ filter, onChange }: FilterProps): ReactNode {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const openSheet = useOpenSheet();
+  const label = useFilterLabel(filter);
+  const backgroundColor = filter === 'all' ? colors.surface : colors.accentBackground;
+  return (
+    <Touchable
+      aria-label={`Filter: ${label}`}
+      onPress={() => openSheet(<FilterSheet filter={filter} onChange={onChange} />)}
+      style={[styles.button, { backgroundColor, maxWidth: width * MAX_WIDTH_FRACTION }]}
+    >
+      {isSingleSubstance(filter) ? (
+        <SubstanceDot substanceKey={filter} />
+      ) : (
+        <Icon icon={ListFilter} size={16} />
+      )}
+      <Text variant="subhead" weight="medium" numberOfLines={1}>
+        {label}
+      </Text>
+      <Icon icon={ChevronDown} color="secondaryText" size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+  },
+});

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useSubstanceColors } from '../../../components/useSubstanceColors';
+import { formatDoseTotal, type DoseTotal } from '../../../domain/dose/doseTotal';
+import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
+import type { AmountHistory } from '../../../domain/statistics/amountHistory';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { BucketStepper } from '../charts/BucketStepper';
+import { TimeChart } from '../charts/TimeChart';
+import { useBucketSelection } from '../charts/useBucketSelection';
+import { listMeasures } from './measures';
+
+const SINGLE_PLOT_HEIGHT = 120;
+const SHARED_PLOT_HEIGHT = 72;
+
+interface AmountChartsProps {
+  substanceKey: SubstanceKey;
+  amounts: AmountHistory;
+}
+
+/** Units that do not convert cannot share an axis, so each has its own chart. */
+export function AmountCharts({
+  substanceKey,
+  amounts: { range, doseTotal, dosesOverTime },
+}: AmountChartsProps): ReactNode {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const getSubstanceColor = useSubstanceColors();
+  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
+  const selection = useBucketSelection(dosesOverTime.buckets);
+  const measures = listMeasures(doseTotal, substance, formatter);
+
+  function describeBucket(total: DoseTotal): string {
+    const isEmpty = total.amounts.length === 0 && total.unknownCount === 0;
+    return isEmpty ? 'Not logged' : formatDoseTotal(total, substance, formatter);
+  }
+
+  return (
+    <>
+      {measures.map(({ key, getValue, describeValue }) => {
+        const color = key === 'unknown' ? colors.controlBorder : getSubstanceColor(substanceKey);
+        return (
+          <Column key={key} gap="xs">
+            <Text variant="heading">
+              {describeValue(doseTotal)}
+              <Text variant="subhead" color="secondaryText">
+                {' in total'}
+              </Text>
+            </Text>
+            <TimeChart
+              series={dosesOverTime}
+              selection={selection}
+              plotHeight={measures.length === 1 ? SINGLE_PLOT_HEIGHT : SHARED_PLOT_HEIGHT}
+              getStack={(total) => [{ value: getValue(total), color }]}
+              describeValue={describeValue}
+            />
+          </Column>
+        );
+      })}
+      <BucketStepper
+        series={dosesOverTime}
+        range={range}
+        selection={selection}
+        describeValue={describeBucket}
+      />
+    </>
+  );
+}

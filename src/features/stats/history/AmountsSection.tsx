@@ -1,0 +1,45 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useFirstWeekday } from '../../../components/useFirstWeekday';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
+import { getAmountHistory } from '../../../domain/statistics/amountHistory';
+import { getPeriodRange, type Period } from '../../../domain/statistics/period';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Card } from '../../../ui/Card';
+import { CardHeading } from '../layout/CardHeading';
+import { PeriodSelector } from '../PeriodSelector';
+import { describeTotals } from '../text/usageSummaries';
+import { AmountCharts } from './AmountCharts';
+
+interface AmountsSectionProps {
+  substanceKey: SubstanceKey;
+  pastIngestions: readonly DatedIngestion[];
+}
+
+export function AmountsSection({ substanceKey, pastIngestions }: AmountsSectionProps): ReactNode {
+  const [period, setPeriod] = useState<Period>('all');
+  const formatter = useFormatter();
+  const firstWeekday = useFirstWeekday();
+  const today = useStoreState((state) => state.today);
+  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
+  const amounts = useMemo(() => {
+    const range = getPeriodRange(period, pastIngestions, today);
+    return getAmountHistory(pastIngestions, substance, range, firstWeekday);
+  }, [period, pastIngestions, today, substance, firstWeekday]);
+
+  const hasUse = amounts.totals.ingestionCount > 0;
+  return (
+    <>
+      <PeriodSelector period={period} onChange={setPeriod} />
+      <Card>
+        <CardHeading
+          title="Amounts over time"
+          summary={
+            hasUse ? describeTotals(amounts.totals, formatter) : 'Not logged in this period.'
+          }
+        />
+        {hasUse && <AmountCharts substanceKey={substanceKey} amounts={amounts} />}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Library from 'lucide-react-native/icons/library';
+import { useMemo, type ReactNode } from 'react';
+import { ExperienceList } from '../../../components/ExperienceList';
+import { SubstanceDot } from '../../../components/SubstanceDot';
+import { resolveSubstanceName } from '../../../domain/journal/substanceName';
+import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useStoreState } from '../../../state/StoreContext';
+import { CardList } from '../../../ui/Card';
+import { Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
+import { EmptyCard } from '../layout/EmptyCard';
+import { StreakTiles } from '../streaks/StreakTiles';
+import { useLastChangeMs } from '../useLastChangeMs';
+import { AmountsSection } from './AmountsSection';
+
+export function SubstanceHistoryScreen({
+  navigation,
+  route,
+}: ScreenProps<'SubstanceHistory'>): ReactNode {
+  const { substanceKey } = route.params;
+  const journal = useStoreState((state) => state.journal);
+  const lastChangeMs = useLastChangeMs();
+  const { experiences, pastIngestions, breaks } = useMemo(
+    () => getSubstanceHistory(journal, substanceKey, lastChangeMs),
+    [journal, substanceKey, lastChangeMs],
+  );
+
+  const header = (
+    <>
+      <Row gap="sm">
+        <SubstanceDot substanceKey={substanceKey} size={14} />
+        <Text role="heading" variant="title">
+          {resolveSubstanceName(journal, substanceKey)}
+        </Text>
+      </Row>
+      {breaks === null ? (
+        <EmptyCard
+          icon={ChartColumn}
+          title="No history"
+          message="Your journal has no past use of this substance."
+        />
+      ) : (
+        <>
+          <StreakTiles
+            streaks={breaks}
+            currentLabel="Since last use"
+            longestLabel="Longest break"
+          />
+          <AmountsSection substanceKey={substanceKey} pastIngestions={pastIngestions} />
+        </>
+      )}
+      <CardList>
+        <ListRow
+          icon={Library}
+          label="Substance reference"
+          onPress={() => navigation.navigate('SubstanceReference', { substanceKey })}
+        />
+      </CardList>
+    </>
+  );
+  return <ExperienceList experiences={experiences} header={header} />;
+}

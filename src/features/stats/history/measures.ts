@@ -1,0 +1,37 @@
+import { formatDoseTotal, type DoseTotal } from '../../../domain/dose/doseTotal';
+import type { Formatter } from '../../../domain/formatting/formatter';
+import type { Substance } from '../../../domain/substances/substance';
+
+/** A part of a total that can be drawn on one axis: one unit, or the unknown doses. */
+interface Measure {
+  key: string;
+  getValue: (total: DoseTotal) => number;
+  describeValue: (total: DoseTotal) => string;
+}
+
+export function listMeasures(
+  periodTotal: DoseTotal,
+  substance: Substance | undefined,
+  formatter: Formatter,
+): Measure[] {
+  const unitMeasures = periodTotal.amounts.map(({ unit }): Measure => {
+    const getValue = ({ amounts }: DoseTotal): number =>
+      amounts.find((amount) => amount.unit === unit)?.dose ?? 0;
+    return {
+      key: unit,
+      getValue,
+      describeValue: (total) =>
+        formatDoseTotal(
+          { ...total, amounts: [{ dose: getValue(total), unit }], unknownCount: 0 },
+          substance,
+          formatter,
+        ),
+    };
+  });
+  const unknownMeasure: Measure = {
+    key: 'unknown',
+    getValue: ({ unknownCount }) => unknownCount,
+    describeValue: (total) => formatDoseTotal({ ...total, amounts: [] }, substance, formatter),
+  };
+  return periodTotal.unknownCount === 0 ? unitMeasures : [...unitMeasures, unknownMeasure];
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pluralize } from '../../../domain/formatting/text';
+import { Button } from '../../../ui/Button';
+import { SPACING } from '../../../ui/theme/tokens';
+
+const INITIAL_ROW_COUNT = 5;
+/** The rows are not virtualized, so they are added in pages. */
+const PAGE_ROW_COUNT = 25;
+
+interface ExpandableListProps<Item> {
+  items: readonly Item[];
+  /** The singular noun for an item, as the button shows it. */
+  itemName: string;
+  /** Returns an element with a key. */
+  renderRow: (item: Item) => ReactNode;
+}
+
+export function ExpandableList<Item>({
+  items,
+  itemName,
+  renderRow,
+}: ExpandableListProps<Item>): ReactNode {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const nextPageCount = Math.min(items.length - rowCount, PAGE_ROW_COUNT);
+  return (
+    <>
+      {items.slice(0, rowCount).map((item) => renderRow(item))}
+      {nextPageCount > 0 && (
+        <View style={styles.button}>
+          <Button
+            variant="text"
+            label={`Show ${nextPageCount} more ${pluralize(nextPageCount, itemName)}`}
+            onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginBottom: -SPACING.sm },
+});

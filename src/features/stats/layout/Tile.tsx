@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { RADII, SPACING } from '../../../ui/theme/tokens';
+
+/** Two tiles fit a 320-point screen. Larger text gives each its own line. */
+const MIN_TILE_WIDTH = 130;
+
+interface TileProps {
+  label: string;
+  value: string;
+  suffix?: string;
+  detail?: string;
+}
+
+export function Tile({ label, value, suffix, detail }: TileProps): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const figure = suffix === undefined ? value : `${value} ${suffix}`;
+  return (
+    <Column
+      accessible
+      aria-label={[`${label}: ${figure}`, detail].filter(Boolean).join('. ')}
+      gap="xxs"
+      style={[
+        styles.tile,
+        { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.surface },
+      ]}
+    >
+      <Row canWrap align="baseline" style={styles.figure}>
+        <Text variant="title" isTabular>
+          {value}
+        </Text>
+        {suffix !== undefined && (
+          <Text variant="subhead" color="secondaryText">
+            {suffix}
+          </Text>
+        )}
+      </Row>
+      <Text variant="subhead">{label}</Text>
+      {detail !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          {detail}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function TileRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Row canWrap align="stretch" gap="md">
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexShrink: 1, padding: SPACING.lg, borderRadius: RADII.card },
+  figure: { columnGap: 6 },
+});

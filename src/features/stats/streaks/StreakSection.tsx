@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { StreakHistory } from '../../../domain/statistics/streakHistory';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Card } from '../../../ui/Card';
+import { Footnote } from '../../../ui/Section';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { LabeledBar } from '../charts/LabeledBar';
+import { CardHeading } from '../layout/CardHeading';
+import { CardSection } from '../layout/CardSection';
+import { ExpandableList } from '../layout/ExpandableList';
+import { formatDateRange } from '../text/dateLabels';
+import { useExcludedNames } from '../useExcludedNames';
+import { StreakTiles } from './StreakTiles';
+
+function PastStreaksCard({ streaks: { past, longest } }: { streaks: StreakHistory }): ReactNode {
+  const { colors } = useTheme();
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  return (
+    <Card>
+      <CardHeading
+        title="Past streaks"
+        summary={`${formatter.formatCount(past.length, 'gap')} of 2 or more days between uses.`}
+      />
+      <ExpandableList
+        items={past}
+        itemName="streak"
+        renderRow={(streak) => (
+          <View key={streak.startDate} accessible>
+            <LabeledBar
+              label={formatDateRange(streak, today, formatter)}
+              value={formatter.formatCount(streak.dayCount, 'day')}
+              fraction={streak.dayCount / longest.dayCount}
+              color={colors.accent}
+            />
+          </View>
+        )}
+      />
+    </Card>
+  );
+}
+
+export function StreakSection({ streaks }: { streaks: StreakHistory }): ReactNode {
+  const excludedNames = useExcludedNames();
+  return (
+    <CardSection title="Sober streak">
+      <StreakTiles streaks={streaks} currentLabel="Current streak" longestLabel="Longest streak" />
+      {streaks.past.length > 0 && <PastStreaksCard streaks={streaks} />}
+      <Footnote>
+        Streaks cover your whole journal, whatever the period and filter.
+        {excludedNames.length > 0 && ` Not counted: ${excludedNames.join(', ')}.`}
+      </Footnote>
+    </CardSection>
+  );
+}

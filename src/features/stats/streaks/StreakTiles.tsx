@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { pluralize } from '../../../domain/formatting/text';
+import type { StreakHistory } from '../../../domain/statistics/streakHistory';
+import { describeRecentUse } from '../../../domain/streak/recentUse';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Tile, TileRow } from '../layout/Tile';
+import { formatDateRange, formatShortDate } from '../text/dateLabels';
+
+interface StreakTilesProps {
+  streaks: StreakHistory;
+  currentLabel: string;
+  longestLabel: string;
+}
+
+export function StreakTiles({
+  streaks: { current, longest, lastUseMs },
+  currentLabel,
+  longestLabel,
+}: StreakTilesProps): ReactNode {
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  const recentUseText = useStoreState(({ nowMs }) =>
+    describeRecentUse(lastUseMs, nowMs, formatter),
+  );
+  const sinceText = `Since ${formatShortDate(current.startDate, today, formatter)}`;
+  return (
+    <TileRow>
+      <Tile
+        label={currentLabel}
+        value={formatter.formatInteger(current.dayCount)}
+        suffix={pluralize(current.dayCount, 'day')}
+        detail={recentUseText ?? sinceText}
+      />
+      <Tile
+        label={longestLabel}
+        value={formatter.formatInteger(longest.dayCount)}
+        suffix={pluralize(longest.dayCount, 'day')}
+        detail={longest === current ? sinceText : formatDateRange(longest, today, formatter)}
+      />
+    </TileRow>
+  );
+}

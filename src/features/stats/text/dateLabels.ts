@@ -1,0 +1,71 @@
+import type { Formatter } from '../../../domain/formatting/formatter';
+import type { Bucket, Interval } from '../../../domain/statistics/buckets';
+import type { DateRange } from '../../../domain/statistics/period';
+import { addDays, getYear, type LocalDate } from '../../../domain/time/localDate';
+
+const REFERENCE_SUNDAY = '2023-01-01';
+/** A period of one year touches 13 months. More months need their year on the axis. */
+const MAX_MONTHS_WITHOUT_YEAR = 13;
+
+/** `weekday` is 0 for Sunday to 6 for Saturday. */
+export function formatWeekday(
+  weekday: number,
+  style: 'weekday' | 'longWeekday',
+  formatter: Formatter,
+): string {
+  return formatter.formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
+}
+
+/** `Jan 6`, or `Dec 6, 2026` in another year. */
+export function formatShortDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {
+  return formatter.formatDate(date, getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear');
+}
+
+/** `Jan 2 – Jan 6`, `Dec 2 – Dec 6, 2026` or `Dec 2, 2026 – Jan 6, 2027`. */
+export function formatDateRange(
+  { startDate, endDate }: DateRange,
+  today: LocalDate,
+  formatter: Formatter,
+): string {
+  if (startDate === endDate) {
+    return formatShortDate(startDate, today, formatter);
+  }
+  if (getYear(startDate) !== getYear(endDate)) {
+    return [startDate, endDate]
+      .map((date) => formatter.formatDate(date, 'monthDayYear'))
+      .join(' – ');
+  }
+  return formatter.dateOrder === 'yearFirst'
+    ? `${formatShortDate(startDate, today, formatter)} – ${formatter.formatDate(endDate, 'monthDay')}`
+    : `${formatter.formatDate(startDate, 'monthDay')} – ${formatShortDate(endDate, today, formatter)}`;
+}
+
+export function formatBucket(
+  bucket: Bucket,
+  interval: Interval,
+  today: LocalDate,
+  formatter: Formatter,
+): string {
+  if (interval === 'week' || bucket.isPartial) {
+    return formatDateRange(bucket, today, formatter);
+  }
+  if (interval === 'year') {
+    return String(getYear(bucket.startDate));
+  }
+  return formatter.formatDate(
+    bucket.startDate,
+    interval === 'day' ? 'weekdayMonthDay' : 'longMonthYear',
+  );
+}
+
+export function listAxisLabels(
+  buckets: readonly Bucket[],
+  interval: Interval,
+  formatter: Formatter,
+): string[] {
+  const monthStyle = buckets.length > MAX_MONTHS_WITHOUT_YEAR ? 'monthYear' : 'month';
+  const style = interval === 'month' ? monthStyle : 'monthDay';
+  return buckets.map(({ startDate }) =>
+    interval === 'year' ? String(getYear(startDate)) : formatter.formatDate(startDate, style),
+  );
+}

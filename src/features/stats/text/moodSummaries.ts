@@ -1,0 +1,66 @@
+import type { Formatter } from '../../../domain/formatting/formatter';
+import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
+import { findMostFrequent } from '../../../domain/statistics/counts';
+import type { MoodByUse } from '../../../domain/statistics/moodByUse';
+import type { MoodAverage, TagMood } from '../../../domain/statistics/moodStatistics';
+import type { Statistics } from '../../../domain/statistics/statistics';
+
+/** A smaller sample is shown as a figure, but no sentence compares it with another. */
+const MIN_COMPARED_DAY_COUNT = 5;
+
+function isComparable<Mood extends MoodAverage>(mood: Mood): mood is Mood & { average: number } {
+  return mood.dayCount >= MIN_COMPARED_DAY_COUNT;
+}
+
+export function formatAverage({ average }: MoodAverage, formatter: Formatter): string {
+  return average === null ? '–' : formatter.formatFixed(average, 1);
+}
+
+export function formatSampleSize({ dayCount }: MoodAverage, formatter: Formatter): string {
+  return formatter.formatCount(dayCount, 'entry', 'entries');
+}
+
+/** `3.8 from 16 entries`, or `no entries`. */
+export function describeAverage(mood: MoodAverage, formatter: Formatter): string {
+  return mood.average === null
+    ? 'no entries'
+    : `${formatAverage(mood, formatter)} from ${formatSampleSize(mood, formatter)}`;
+}
+
+export function describeMoodByUse(
+  { useDays, nonUseDays, oneDayAfter }: MoodByUse,
+  formatter: Formatter,
+): string {
+  if (!isComparable(useDays) || !isComparable(nonUseDays)) {
+    return `A comparison needs ${MIN_COMPARED_DAY_COUNT} mood entries on each kind of day.`;
+  }
+  const useText = `Mood averaged ${formatAverage(useDays, formatter)} on use days`;
+  const nonUseAverage = formatAverage(nonUseDays, formatter);
+  return isComparable(oneDayAfter)
+    ? `${useText}, ${formatAverage(oneDayAfter, formatter)} the day after, and ${nonUseAverage} across all non-use days.`
+    : `${useText} and ${nonUseAverage} on non-use days.`;
+}
+
+export function describeMoodDistribution(
+  { overallMood, moodDistribution }: Statistics,
+  formatter: Formatter,
+): string {
+  const averageText = `The average is ${describeAverage(overallMood, formatter)}.`;
+  const mostFrequent = findMostFrequent(moodDistribution);
+  return mostFrequent === undefined
+    ? averageText
+    : `Most often “${MOOD_LABELS[mostFrequent.mood]}”. ${averageText}`;
+}
+
+export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {
+  const [lowest, ...others] = moodByTag
+    .filter(isComparable)
+    .sort((first, second) => first.average - second.average);
+  const highest = others.at(-1);
+  if (lowest === undefined || highest === undefined) {
+    return 'The average mood on the days with each tag.';
+  }
+  const describeTag = (mood: TagMood): string =>
+    `${formatAverage(mood, formatter)} (“${mood.tag}”)`;
+  return `Tags with ${MIN_COMPARED_DAY_COUNT} or more entries range from ${describeTag(lowest)} to ${describeTag(highest)}.`;
+}

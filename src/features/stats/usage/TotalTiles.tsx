@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { pluralize } from '../../../domain/formatting/text';
+import type { Totals } from '../../../domain/statistics/counts';
+import { countDaysInRange } from '../../../domain/statistics/period';
+import type { Statistics } from '../../../domain/statistics/statistics';
+import { useFormatter } from '../../../state/StoreContext';
+import { Tile, TileRow } from '../layout/Tile';
+
+export function TotalTiles({ statistics }: { statistics: Statistics }): ReactNode {
+  const { range, totals, previousTotals } = statistics;
+  const formatter = useFormatter();
+  const describePrevious = (field: keyof Totals): string | undefined =>
+    previousTotals === null
+      ? undefined
+      : `Period before: ${formatter.formatInteger(previousTotals[field])}`;
+  return (
+    <TileRow>
+      <Tile
+        label={pluralize(totals.experienceCount, 'Experience')}
+        value={formatter.formatInteger(totals.experienceCount)}
+        detail={describePrevious('experienceCount')}
+      />
+      <Tile
+        label="Days with use"
+        value={formatter.formatInteger(totals.useDayCount)}
+        suffix={`of ${formatter.formatInteger(countDaysInRange(range))}`}
+        detail={describePrevious('useDayCount')}
+      />
+    </TileRow>
+  );
+}
