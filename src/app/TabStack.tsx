@@ -24,6 +24,7 @@ import { PrivacyPolicyScreen } from '../features/settings/information/PrivacyPol
 import { SupportScreen } from '../features/settings/information/SupportScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StreakExclusionsScreen } from '../features/settings/StreakExclusionsScreen';
+import { SubstanceHistoryScreen } from '../features/stats/history/SubstanceHistoryScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
 import { CustomSubstanceEditorScreen } from '../features/substances/CustomSubstanceEditorScreen';
 import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesScreen';
@@ -106,6 +107,11 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         name="SubstanceReference"
         component={SubstanceReferenceScreen}
         options={{ title: 'Reference' }}
+      />
+      <Screen
+        name="SubstanceHistory"
+        component={SubstanceHistoryScreen}
+        options={{ title: 'Your history' }}
       />
       <Screen
         name="CustomSubstances"

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PeriodSelector } from '../../components/PeriodSelector';
 import { useFirstWeekday } from '../../components/useFirstWeekday';
 import type { Period } from '../../domain/statistics/period';
 import { getStatistics } from '../../domain/statistics/statistics';
@@ -12,7 +13,6 @@ import { FilterButton } from './filter/FilterButton';
 import { MoodByUseCard } from './mood/MoodByUseCard';
 import { MoodSection } from './mood/MoodSection';
 import { NotEnoughData } from './NotEnoughData';
-import { PeriodSelector } from './PeriodSelector';
 import { StreakSection } from './streaks/StreakSection';
 import { TotalTiles } from './usage/TotalTiles';
 import { UsageSection } from './usage/UsageSection';

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { PeriodSelector } from '../../../components/PeriodSelector';
 import { useFirstWeekday } from '../../../components/useFirstWeekday';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
@@ -7,7 +8,6 @@ import { getPeriodRange, type Period } from '../../../domain/statistics/period';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { CardHeading } from '../layout/CardHeading';
-import { PeriodSelector } from '../PeriodSelector';
 import { describeTotals } from '../text/usageSummaries';
 import { AmountCharts } from './AmountCharts';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { Period } from '../../domain/statistics/period';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import type { Period } from '../domain/statistics/period';
+import { SegmentedControl } from '../ui/SegmentedControl';
 
 const OPTIONS: { value: Period; label: string }[] = [
   { value: 30, label: '30 days' },
@@ -10,7 +10,8 @@ const OPTIONS: { value: Period; label: string }[] = [
 ];
 
 interface PeriodSelectorProps {
-  period: Period;
+  /** Null selects no segment. */
+  period: Period | null;
   onChange: (period: Period) => void;
 }
 
