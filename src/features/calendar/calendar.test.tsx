@@ -35,6 +35,13 @@ test('a day’s mood opens from its list', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Loud and warm.');
 });
 
+test('a day’s experience opens inside the Calendar tab', async () => {
+  await selectConcertDay();
+  await pressButton(/^Winter concert/);
+  await screen.findByText('Front row.');
+  expect(screen.getByRole('button', { name: 'Calendar tab' })).toBeSelected();
+});
+
 test('Today returns to the current month and selects today', async () => {
   await selectConcertDay();
   await pressButton('Today');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { failWrites } from '../../../dev/services/fakeStorage';
 import { buildExperience, buildMoodEntry } from '../../../test/builders';
 import { advanceTime, renderApp, restartApp } from '../../../test/renderApp';
@@ -45,6 +45,15 @@ test('an earlier tag can be chosen again', async () => {
   await pressControl('checkbox', 'friends');
   await pressButton('Save');
   expect(await findRowLabels()).toContain('Good mood, Friday, January 8, 2027, friends');
+});
+
+test('the return key adds the typed tag as a selected chip', async () => {
+  await openMoodTab();
+  await pressButton('Good');
+  await pressButton('New tag');
+  await enterText('New tag', 'rain');
+  await fireEvent(screen.getByLabelText('New tag'), 'submitEditing');
+  expect(await screen.findByRole('checkbox', { name: 'rain' })).toBeChecked();
 });
 
 test('Save includes a tag that was typed but not added', async () => {

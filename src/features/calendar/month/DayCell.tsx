@@ -10,7 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
-import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
+import { MOOD_COLORS, RADII, SPACING, type ColorName } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 
 const MAX_DOT_COUNT = 3;
@@ -56,17 +56,20 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <View style={[styles.ring, { borderColor: isSelected ? colors.text : colors.surface }]}>
+      <View
+        style={[styles.frame, isSelected && styles.selectedFrame, { borderColor: colors.text }]}
+      >
         <View
           style={[
             styles.tile,
+            isSelected && styles.selectedTile,
             moodEntry !== null && { backgroundColor: MOOD_COLORS[moodEntry.mood] },
           ]}
         >
           <Text
             color={numberColor}
             weight={isToday ? 'bold' : 'medium'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {formatter.formatDate(date, 'day')}
           </Text>
@@ -86,16 +89,11 @@ export const DayCell = memo(function DayCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center' },
-  ring: {
-    width: '100%',
-    maxWidth: 46,
-    aspectRatio: 1,
-    padding: 2,
-    borderWidth: 2,
-    borderRadius: RADII.button,
-  },
+  cell: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xxs, paddingTop: 6 },
+  frame: { width: '100%', maxWidth: 40, aspectRatio: 1 },
+  selectedFrame: { padding: 1.5, borderWidth: 2, borderRadius: RADII.control },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
-  todayMarker: { position: 'absolute', bottom: '13%', width: 12, height: 2, borderRadius: 1 },
+  selectedTile: { borderRadius: 9 },
+  todayMarker: { position: 'absolute', bottom: '12%', width: 12, height: 2, borderRadius: 1 },
   dots: { height: 10 },
 });

@@ -37,5 +37,5 @@ export function WeekdayHeader({ monthStart, firstWeekday }: WeekdayHeaderProps):
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACING.xs },
+  header: { paddingTop: SPACING.xs },
 });

@@ -31,7 +31,7 @@ export function YearGrid({ year, categories, onOpenMonth }: YearGridProps): Reac
   const columnCount = height / width >= TALL_WINDOW_RATIO ? 3 : 4;
 
   return (
-    <Column gap="xs" style={styles.grid}>
+    <Column gap="sm" style={styles.grid}>
       {splitIntoBatches(months, columnCount).map((rowMonths, rowIndex) => (
         <Row key={rowIndex} gap="md">
           {rowMonths.map((month) => (

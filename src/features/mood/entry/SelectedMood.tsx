@@ -1,10 +1,8 @@
-import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MoodFace } from '../../../components/MoodFace';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
-import { Icon } from '../../../ui/Icon';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
@@ -23,7 +21,15 @@ export function SelectedMood({ control }: { control: MoodFormControl }): ReactNo
       <View style={ringStyle}>
         <View style={ringStyle}>
           {mood === null ? (
-            <Icon icon={FaceSlightlySmiling} color="controlBorder" size={FACE_SIZE} />
+            <Column
+              align="center"
+              justify="center"
+              style={[styles.emptyFace, { backgroundColor: colors.surface }]}
+            >
+              <Text aria-hidden variant="display" color="secondaryText" allowFontScaling={false}>
+                ?
+              </Text>
+            </Column>
           ) : (
             <MoodFace mood={mood} size={FACE_SIZE} />
           )}
@@ -38,4 +44,5 @@ export function SelectedMood({ control }: { control: MoodFormControl }): ReactNo
 
 const styles = StyleSheet.create({
   ring: { padding: SPACING.md, borderRadius: RADII.pill },
+  emptyFace: { width: FACE_SIZE, height: FACE_SIZE, borderRadius: RADII.pill },
 });

@@ -54,34 +54,39 @@ export function TagsField({ control, usedTags }: TagsFieldProps): ReactNode {
   }
 
   return (
-    <Section title="Tags">
-      <Row gap="sm" canWrap>
-        {[...visibleTags].map((tag) => (
-          <Chip
-            key={tag}
-            role="checkbox"
-            label={tag}
-            isSelected={selectedTags.includes(tag)}
-            onPress={() => toggleTag(tag)}
-          />
-        ))}
-        {hiddenTags.length > 0 && (
-          <Chip
-            label="More"
-            accessibilityLabel="More tags"
-            leading={<Icon icon={Ellipsis} size={16} />}
-            onPress={() => showTags(hiddenTags.slice(0, ADDITIONAL_TAG_COUNT))}
-          />
-        )}
-        {!isInputVisible && (
-          <Chip
-            label="New"
-            accessibilityLabel="New tag"
-            leading={<Icon icon={Plus} size={16} />}
-            onPress={() => setIsInputVisible(true)}
-          />
-        )}
-      </Row>
+    <>
+      {(visibleTags.size > 0 || !isInputVisible) && (
+        <Section title="Tags">
+          <Row gap="sm" canWrap>
+            {[...visibleTags].map((tag) => (
+              <Chip
+                key={tag}
+                role="checkbox"
+                label={tag}
+                isSelected={selectedTags.includes(tag)}
+                onPress={() => toggleTag(tag)}
+              />
+            ))}
+            {hiddenTags.length > 0 && (
+              <Chip
+                label="More"
+                accessibilityLabel="More tags"
+                leading={<Icon icon={Ellipsis} size={16} />}
+                onPress={() => showTags(hiddenTags.slice(0, ADDITIONAL_TAG_COUNT))}
+              />
+            )}
+            {!isInputVisible && (
+              <Chip
+                label="New"
+                accessibilityLabel="New tag"
+                leading={<Icon icon={Plus} size={16} />}
+                onPress={() => setIsInputVisible(true)}
+              />
+            )}
+          </Row>
+          {!isInputVisible && errorMessage !== undefined && <FieldError message={errorMessage} />}
+        </Section>
+      )}
       {isInputVisible && (
         <TextField
           label="New tag"
@@ -94,7 +99,6 @@ export function TagsField({ control, usedTags }: TagsFieldProps): ReactNode {
           onSubmitEditing={addTypedTags}
         />
       )}
-      {!isInputVisible && errorMessage !== undefined && <FieldError message={errorMessage} />}
-    </Section>
+    </>
   );
 }
