@@ -129,6 +129,19 @@ test('an unsaved edit survives a killed process', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Better by evening.');
 });
 
+test('a recovered new entry keeps its mood and its typed tag', async () => {
+  const services = await openMoodTab();
+  await pressButton('Good');
+  await pressButton('New tag');
+  await enterText('New tag', 'rain');
+  await advanceTime(services, 1000);
+  await restartApp(services);
+  await pressButton('Open draft');
+  await pressButton('Save');
+  await openTab('Mood');
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, rain']);
+});
+
 test('the trend names each day’s mood and use', async () => {
   await openMoodTab([TODAY_ENTRY], [buildExperience()]);
   const name = /Jan 7: no entry\. Jan 8: Low, day with use\.$/;

@@ -10,7 +10,7 @@ import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
-import { MOOD_COLORS, RADII, SPACING, type ColorName } from '../../../ui/theme/tokens';
+import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 
 const MAX_DOT_COUNT = 3;
@@ -89,8 +89,8 @@ export const DayCell = memo(function DayCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xxs, paddingTop: 6 },
-  frame: { width: '100%', maxWidth: 40, aspectRatio: 1 },
+  cell: { flex: 1, alignItems: 'center', paddingTop: 6 },
+  frame: { width: '88%', maxWidth: 40, aspectRatio: 1 },
   selectedFrame: { padding: 1.5, borderWidth: 2, borderRadius: RADII.control },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
   selectedTile: { borderRadius: 9 },

@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { getYear } from '../../../domain/time/localDate';
 import { useServices } from '../../../services/ServicesContext';
@@ -24,6 +25,7 @@ export function DateField({ control }: { control: MoodFormControl }): ReactNode 
   );
 
   const pickAction = useAsyncAction(async () => {
+    Keyboard.dismiss();
     const date = await datePicker.pickDate({ initialDate: field.value, maximumDate: today });
     if (date !== null) {
       field.onChange(date);
