@@ -17,7 +17,7 @@ export const MOOD_LABELS: Record<MoodLevel, string> = {
 
 export const moodLevelSchema = z.literal(MOOD_LEVELS, 'Mood must be a whole number from 1 to 5');
 
-export const tagSchema = z
+const tagSchema = z
   .string()
   .min(1, 'Enter a tag')
   .max(MAX_TAG_LENGTH, `A tag can have up to ${MAX_TAG_LENGTH} characters`);
