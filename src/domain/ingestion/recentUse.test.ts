@@ -42,14 +42,14 @@ test('totals three entries of 70 mg MDMA across experiences, with their band', (
     { dose: 70, time: '2027-01-08T20:00:00+01:00' },
   ];
   expect(describeUse('MDMA', ingestions, { dose: 70 })).toContain(
-    'With this entry: 210 mg (Heavy) in 24 hours.',
+    'With this entry: 210 mg in 24 h (Heavy).',
   );
 });
 
 test('totals the earlier ingestions alone while the entry has no amount', () => {
   const ingestions = [{ dose: 95, isEstimate: true, time: '2027-01-08T08:00:00+01:00' }];
   expect(describeUse('Caffeine', ingestions, { dose: null })).toContain(
-    'Without this entry: ~95 mg (Common) in 24 hours.',
+    'Already logged: ~95 mg in 24 h (Common).',
   );
 });
 
@@ -68,7 +68,7 @@ test('describes a back-dated entry as of its own time', () => {
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-02T10:00:00+01:00' }),
   ).toEqual([
     'Logged 1 h before this entry and still active then.',
-    'With this entry: 80 mg (Common) in the 24 hours up to it.',
+    'With this entry: 80 mg in the 24 h until then (Common).',
   ]);
 });
 
@@ -76,5 +76,5 @@ test('totals the last 24 hours when a later ingestion follows a back-dated entry
   const ingestions = [{ dose: 100, time: '2027-01-08T21:30:00+01:00' }];
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-08T20:41:00+01:00' }),
-  ).toEqual(['With this entry: 160 mg (Strong) in the last 24 hours.']);
+  ).toEqual(['With this entry: 160 mg in the last 24 h (Strong).']);
 });

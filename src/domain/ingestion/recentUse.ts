@@ -35,7 +35,7 @@ function describeInterval(
   }
   const intervalMs = entryMs - previousMs;
   return intervalMs < MINUTE_MS
-    ? 'Already logged at this time'
+    ? 'Also logged at this time'
     : `Logged ${formatDuration(intervalMs)} before this entry`;
 }
 
@@ -63,8 +63,8 @@ function describeTotal(
   const total = sumDoses(hasAmount(entry) ? [...records, entry] : records, log.substance);
   const totalText = formatDoseTotal(total, log.substance, formatter);
   const bandText = total.bandLabel === null ? '' : ` (${total.bandLabel})`;
-  const prefix = hasAmount(entry) ? 'With this entry' : 'Without this entry';
-  return `${prefix}: ${totalText}${bandText} in ${period}.`;
+  const prefix = hasAmount(entry) ? 'With this entry' : 'Already logged';
+  return `${prefix}: ${totalText} in ${period}${bandText}.`;
 }
 
 /**
@@ -86,13 +86,13 @@ export function describeRecentUse(input: RecentUseInput): string[] {
 
   const dayUntilEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
   if (dayUntilEntry.length > 0) {
-    const period = isEntryNow ? '24 hours' : 'the 24 hours up to it';
+    const period = isEntryNow ? '24 h' : 'the 24 h until then';
     sentences.push(describeTotal(dayUntilEntry, period, context));
   }
 
   const dayUntilNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
   if (entryMs > nowMs - DAY_MS && dayUntilNow.some(({ timeMs }) => timeMs > entryMs)) {
-    sentences.push(describeTotal(dayUntilNow, 'the last 24 hours', context));
+    sentences.push(describeTotal(dayUntilNow, 'the last 24 h', context));
   }
   return sentences;
 }

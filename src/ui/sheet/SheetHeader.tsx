@@ -18,7 +18,9 @@ export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
   const { subscribeToBackButton } = useCurrentSheet();
   const requestClose = useRequestClose();
 
-  const handleBackButton = useEffectEvent(onBack ?? requestClose);
+  const handleBackButton = useEffectEvent(() => {
+    (onBack ?? requestClose)();
+  });
   useEffect(() => subscribeToBackButton(() => handleBackButton()), [subscribeToBackButton]);
 
   return (

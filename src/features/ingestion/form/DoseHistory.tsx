@@ -7,7 +7,7 @@ import { useFormatter } from '../../../state/StoreContext';
 import { Separator } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { ChipScrollView } from '../../../ui/ChipScrollView';
-import { Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import type { IngestionEntry } from '../useIngestionEntry';
 
@@ -28,20 +28,20 @@ export function DoseHistory({ entry }: { entry: IngestionEntry }): ReactNode {
   return (
     <>
       <Separator />
-      <ChipScrollView>
-        <Row>
-          <Text variant="footnote" color="secondaryText">
-            You logged before
-          </Text>
-        </Row>
-        {history.map((ingestion) => (
-          <Chip
-            key={ingestion.id}
-            label={formatLabel(ingestion)}
-            onPress={() => setValues(selectHistoryEntry(values, ingestion, formatter))}
-          />
-        ))}
-      </ChipScrollView>
+      <Column gap="sm">
+        <Text variant="footnote" color="secondaryText">
+          You logged before
+        </Text>
+        <ChipScrollView>
+          {history.map((ingestion) => (
+            <Chip
+              key={ingestion.id}
+              label={formatLabel(ingestion)}
+              onPress={() => setValues(selectHistoryEntry(values, ingestion, formatter))}
+            />
+          ))}
+        </ChipScrollView>
+      </Column>
     </>
   );
 }

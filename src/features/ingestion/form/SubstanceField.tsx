@@ -7,11 +7,11 @@ import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
 import { getClassLabel } from '../../../domain/substances/substance';
 import { CardList } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
-import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 
 interface SubstanceFieldProps {
   log: SubstanceLog;
@@ -23,7 +23,7 @@ export function SubstanceField({ log, onChange, onOpenReference }: SubstanceFiel
   const { substance, substanceKey, substanceName } = log;
   return (
     <CardList>
-      <Row gap="xs" style={styles.row}>
+      <Row gap="xs">
         <Touchable
           aria-label={`Substance, ${substanceName}`}
           onPress={onChange}
@@ -38,7 +38,7 @@ export function SubstanceField({ log, onChange, onOpenReference }: SubstanceFiel
           </Row>
           <Icon icon={ChevronDown} color="secondaryText" size={18} />
         </Touchable>
-        <IconButton
+        <TrailingIconButton
           icon={Info}
           label={`Reference for ${substanceName}`}
           onPress={onOpenReference}
@@ -49,8 +49,6 @@ export function SubstanceField({ log, onChange, onOpenReference }: SubstanceFiel
 }
 
 const styles = StyleSheet.create({
-  // Aligns the icon, not its touch target, with the padding of the card.
-  row: { marginRight: -SPACING.md },
   button: {
     flex: 1,
     flexDirection: 'row',

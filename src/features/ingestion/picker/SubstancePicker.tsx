@@ -10,10 +10,10 @@ import {
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
 import { Button } from '../../../ui/Button';
-import { IconButton } from '../../../ui/IconButton';
 import { SearchField } from '../../../ui/SearchField';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../../ui/sheet/SheetListPage';
+import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 import { AddAsCustom } from './AddAsCustom';
 import { CustomSubstanceSheet } from './CustomSubstanceSheet';
 import { ReferencePage } from './ReferencePage';
@@ -75,7 +75,7 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
           match={item}
           onPress={selectSubstance}
           trailing={
-            <IconButton
+            <TrailingIconButton
               icon={Info}
               label={`Reference for ${item.substance.name}`}
               onPress={() => openReference(item.substance)}

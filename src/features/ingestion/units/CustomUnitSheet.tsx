@@ -6,7 +6,6 @@ import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useA
 import { useConfirm } from '../../../components/useConfirm';
 import type { CustomUnitFields } from '../../../domain/dose/customUnitForm';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { deleteCustomUnit, saveCustomUnit } from '../../../state/customUnitActions';
 import { useStore } from '../../../state/StoreContext';
@@ -16,7 +15,7 @@ import { Notice } from '../../../ui/Notice';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import { AmountFields, DrinkFields } from './strengthFields';
-import { useCustomUnitForm } from './useCustomUnitForm';
+import { useCustomUnitForm, type CustomUnitFormOptions } from './useCustomUnitForm';
 
 const METHODS = [
   { value: 'drink', label: 'From a drink' },
@@ -31,32 +30,29 @@ const DELETE_CONFIRMATION = {
   isDestructive: true,
 };
 
-interface CustomUnitSheetProps {
-  log: SubstanceLog;
-  /** The unit to edit. Without it, the sheet adds one. */
-  customUnit?: CustomUnit;
+interface CustomUnitSheetProps extends CustomUnitFormOptions {
   onSaved: (customUnit: CustomUnit) => void;
   onDeleted?: () => void;
 }
 
 export function CustomUnitSheet({
-  log,
-  customUnit,
   onSaved,
   onDeleted,
+  ...options
 }: CustomUnitSheetProps): ReactNode {
-  const { substance, substanceKey } = log;
+  const { editedUnit } = options;
+  const { substance, substanceKey } = options.log;
   const store = useStore();
   const confirm = useConfirm();
   const { close } = useCurrentSheet();
-  const form = useCustomUnitForm(log, customUnit);
+  const form = useCustomUnitForm(options);
   const { control } = form;
   const method = useController({ control, name: 'method' }).field;
   const isAlcohol = isMeasuredInEthanol(substance);
   const StrengthFields = method.value === 'drink' ? DrinkFields : AmountFields;
 
   async function saveUnit(fields: CustomUnitFields): Promise<void> {
-    const savedUnit = { id: customUnit?.id ?? store.createId(), ...fields };
+    const savedUnit = { id: editedUnit?.id ?? store.createId(), ...fields };
     await saveCustomUnit(store, substanceKey, savedUnit);
     onSaved(savedUnit);
   }
@@ -71,7 +67,7 @@ export function CustomUnitSheet({
 
   return (
     <FormSheet
-      title={customUnit === undefined ? 'New unit' : 'Edit unit'}
+      title={editedUnit === undefined ? 'New unit' : 'Edit unit'}
       form={form}
       saveLabel="Save unit"
       onSave={saveUnit}
@@ -92,14 +88,14 @@ export function CustomUnitSheet({
         />
       )}
       <StrengthFields control={control} substance={substance} />
-      {customUnit !== undefined && (
+      {editedUnit !== undefined && (
         <>
           <Notice message="Entries that you already logged keep their amounts." />
           <Button
             variant="destructiveText"
             icon={Trash}
             label="Delete unit"
-            onPress={() => deleteUnit.run(customUnit.id)}
+            onPress={() => deleteUnit.run(editedUnit.id)}
           />
         </>
       )}

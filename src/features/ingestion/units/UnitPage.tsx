@@ -8,12 +8,12 @@ import { selectUnit } from '../../../domain/ingestion/ingestionForm';
 import { UNITS } from '../../../domain/schemas/dose';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
-import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
 import { RadioRow } from '../../../ui/RadioRow';
 import { Section } from '../../../ui/Section';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
+import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 import type { IngestionEntry } from '../useIngestionEntry';
 import { useCustomUnitSheet } from './useCustomUnitSheet';
 
@@ -65,7 +65,7 @@ export function UnitPage(props: UnitPageProps): ReactNode {
               <Column isFlexible>
                 <UnitRow {...props} doseUnit={toDoseUnit(customUnit)} />
               </Column>
-              <IconButton
+              <TrailingIconButton
                 icon={Pencil}
                 label={`Edit ${customUnit.name}`}
                 color="secondaryText"

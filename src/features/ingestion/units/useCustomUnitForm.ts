@@ -6,17 +6,26 @@ import {
   type CustomUnitFormValues,
 } from '../../../domain/dose/customUnitForm';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import { getDefaultRoute, getDefaultUnit } from '../../../domain/ingestion/defaults';
 import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
+import type { Unit } from '../../../domain/schemas/dose';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { useFormatter } from '../../../state/StoreContext';
 
 export type CustomUnitForm = UseFormReturn<CustomUnitFormValues, unknown, CustomUnitFields>;
 
-export function useCustomUnitForm(
-  log: SubstanceLog,
-  editedUnit: CustomUnit | undefined,
-): CustomUnitForm {
+export interface CustomUnitFormOptions {
+  log: SubstanceLog;
+  /** The unit in which the strength is measured when the form opens. */
+  initialUnit: Unit;
+  /** Without it, the form adds a unit. */
+  editedUnit?: CustomUnit;
+}
+
+export function useCustomUnitForm({
+  log,
+  initialUnit,
+  editedUnit,
+}: CustomUnitFormOptions): CustomUnitForm {
   const formatter = useFormatter();
   const otherUnits = log.customUnits.filter(({ id }) => id !== editedUnit?.id);
   const amountPerUnit = editedUnit?.amountPerUnit ?? null;
@@ -26,7 +35,7 @@ export function useCustomUnitForm(
       name: editedUnit?.name ?? '',
       method: editedUnit === undefined && isMeasuredInEthanol(log.substance) ? 'drink' : 'amount',
       amountPerUnit: amountPerUnit === null ? '' : formatter.formatNumber(amountPerUnit),
-      unit: (editedUnit ?? getDefaultUnit(log, getDefaultRoute(log))).unit,
+      unit: initialUnit,
       volumeMilliliters: '',
       percentByVolume: '',
     },

@@ -31,12 +31,16 @@ export function useCustomUnitSheet(
   }
 
   return {
-    addCustomUnit: () => openSheet(<CustomUnitSheet log={log} onSaved={handleAdded} />),
+    addCustomUnit: () =>
+      openSheet(
+        <CustomUnitSheet log={log} initialUnit={values.amount.unit} onSaved={handleAdded} />,
+      ),
     editCustomUnit: (customUnit) =>
       openSheet(
         <CustomUnitSheet
           log={log}
-          customUnit={customUnit}
+          initialUnit={customUnit.unit}
+          editedUnit={customUnit}
           onSaved={(updatedUnit) => handleChanged(customUnit, updatedUnit)}
           onDeleted={() => handleChanged(customUnit, null)}
         />,

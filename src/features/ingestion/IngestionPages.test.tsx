@@ -1,0 +1,147 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildExperience } from '../../../test/builders';
+import { LOGGED_PILLS, PILL } from '../../../test/ingestionBuilders';
+import { renderApp } from '../../../test/renderApp';
+import { readStoredJournal } from '../../../test/storeServices';
+import { enterText, pressButton } from '../../../test/userActions';
+
+const ADD_LABEL = 'Add to “Evening”';
+
+async function openDetail(ingestion = LOGGED_PILLS) {
+  const services = await renderApp({
+    experiences: [
+      buildExperience({ ingestions: [{ ...ingestion, time: '2027-01-02T20:15:00+01:00' }] }),
+    ],
+    substancePreferences: [{ id: 'reference:caffeine', color: 'orange', customUnits: [PILL] }],
+  });
+  await pressButton(/^Evening/);
+  return services;
+}
+
+async function openPicker(ingestion) {
+  const services = await openDetail(ingestion);
+  await pressButton('Add ingestion');
+  return services;
+}
+
+async function pickSubstance(name) {
+  await enterText('Search substances', name);
+  await pressButton(new RegExp(`^${name}, `));
+}
+
+async function openPillEditor() {
+  await pressButton('Unit, pill');
+  await pressButton('Edit pill');
+}
+
+async function readIngestions(services) {
+  return (await readStoredJournal(services)).experiences[0].ingestions;
+}
+
+describe('substance picker', () => {
+  test('keeps the query while the reference is open', async () => {
+    await openPicker();
+    await enterText('Search substances', 'molly');
+    await pressButton('Reference for MDMA');
+    await pressButton('Back');
+    expect(screen.getByText(/Matches “Molly”/)).toBeOnTheScreen();
+  });
+
+  test('logs a name that is not in the reference as a custom substance', async () => {
+    const services = await openPicker();
+    await enterText('Search substances', 'Chamomile');
+    await pressButton('Not in reference — add as custom');
+    await pressButton('Add substance');
+    await pressButton(ADD_LABEL);
+    expect((await readIngestions(services))[1]).toMatchObject({
+      substanceRef: { kind: 'custom' },
+      substanceName: 'Chamomile',
+    });
+  });
+
+  test('clears the amount when the substance changes', async () => {
+    await openPicker();
+    await pickSubstance('MDMA');
+    await enterText('Dose', '100');
+    await pressButton('Substance, MDMA');
+    await pickSubstance('LSD');
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('');
+  });
+
+  test('requires a route for a new substance with several', async () => {
+    await openPicker();
+    await pickSubstance('Ketamine');
+    await pressButton(ADD_LABEL);
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a route');
+  });
+
+  test('saves despite a combination notice', async () => {
+    const services = await openPicker({ substance: 'GHB' });
+    await pickSubstance('Alcohol');
+    expect(screen.getByText(/Alcohol \+ GHB/)).toBeOnTheScreen();
+
+    await pressButton(ADD_LABEL);
+    expect(await readIngestions(services)).toHaveLength(2);
+  });
+
+  test('closes the picker, then the sheet, on Back', async () => {
+    const services = await openPicker();
+    await pickSubstance('MDMA');
+    await pressButton('Substance, MDMA');
+
+    await act(() => services.backButton.emitPress());
+    expect(screen.getByLabelText('Dose')).toBeOnTheScreen();
+
+    await act(() => services.backButton.emitPress());
+    expect(screen.queryByLabelText('Dose')).not.toBeOnTheScreen();
+  });
+});
+
+describe('custom units', () => {
+  test('logs two drinks of 330 mL at 5% as 26 g', async () => {
+    const services = await openPicker();
+    await pickSubstance('Alcohol');
+    await pressButton('Calculate from a drink');
+    await enterText('Name', 'bottle');
+    await enterText('Volume (mL)', '330');
+    await enterText('Strength (%)', '5');
+    await pressButton('Save unit');
+    await enterText('Dose', '2');
+    await pressButton(ADD_LABEL);
+    expect((await readIngestions(services))[1]).toMatchObject({ dose: 26, unit: 'g' });
+  });
+
+  test('counts a new unit of unknown strength', async () => {
+    await openPicker();
+    await pickSubstance('Nicotine');
+    await pressButton('Unit, mg');
+    await pressButton(/^Add custom unit/);
+    await enterText('Name', 'puff');
+    await pressButton('Save unit');
+    await enterText('Dose', '3');
+    expect(screen.getByText('3 × puff')).toBeOnTheScreen();
+  });
+
+  test('keeps a logged amount when its unit is edited', async () => {
+    const services = await openDetail();
+    await pressButton(/^Edit Caffeine/);
+    await openPillEditor();
+    await enterText('Amount in one', '25');
+    await pressButton('Save unit');
+    await pressButton('Back');
+    await pressButton('Save changes');
+    expect(await readStoredJournal(services)).toMatchObject({
+      substancePreferences: [{ customUnits: [{ amountPerUnit: 25 }] }],
+      experiences: [{ ingestions: [LOGGED_PILLS] }],
+    });
+  });
+
+  test('returns to the standard unit when the selected unit is deleted', async () => {
+    await openPicker();
+    await pickSubstance('Caffeine');
+    await openPillEditor();
+    await pressButton('Delete unit');
+    await pressButton('Delete');
+    expect(screen.getByRole('radio', { name: 'mg' })).toBeChecked();
+  });
+});
