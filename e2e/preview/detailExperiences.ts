@@ -7,8 +7,9 @@ export function toInstant(clockTime, day = '08') {
 
 /** Besides `customSubstances`, takes the arguments of `buildExperience`. */
 export async function openDetail(app, { customSubstances = [], ...overrides }) {
-  await app.openJournal({ experiences: [buildExperience(overrides)], customSubstances });
-  await app.pressButton(/, 202\d, /);
+  const experience = buildExperience(overrides);
+  await app.openJournal({ experiences: [experience], customSubstances });
+  await app.getText(experience.title).click();
   await app.getControl('button', 'Add note').waitFor();
 }
 

@@ -38,5 +38,11 @@ export function Lane({ height, label, children }: LaneProps): ReactNode {
 
 const styles = StyleSheet.create({
   // The label covers the vertical lines, which are its siblings, so none crosses its text.
-  label: { zIndex: 1, alignSelf: 'flex-start', marginTop: SPACING.xs, paddingRight: SPACING.xs },
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginTop: SPACING.xs,
+    paddingVertical: SPACING.xxs,
+    paddingRight: SPACING.xs,
+  },
 });

@@ -45,7 +45,7 @@ export function PhaseReadout({ model, cursorMs }: PhaseReadoutProps): ReactNode 
           <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="footnote" weight="medium" align="right" numberOfLines={1} isFlexible>
+          <Text variant="footnote" weight="medium" align="right" numberOfLines={1}>
             {summarizePhases(timelines, cursorMs ?? nowMs)}
           </Text>
         </Row>
@@ -56,5 +56,5 @@ export function PhaseReadout({ model, cursorMs }: PhaseReadoutProps): ReactNode 
 
 const styles = StyleSheet.create({
   heading: { flexShrink: 0 },
-  name: { maxWidth: '45%' },
+  name: { flex: 1, minWidth: '25%' },
 });

@@ -46,9 +46,16 @@ export function TimePlot({
         {nowBox !== null && <NowLabel box={nowBox} />}
       </AxisLabels>
       <View style={styles.lanes}>
-        {clockTicks.map(({ x }) => (
-          <VerticalLine key={x} x={x} width={1} color="separator" />
-        ))}
+        <View style={styles.elapsedTicks}>
+          {elapsedTicks.map(({ x }) => (
+            <VerticalLine key={x} x={x} width={1} color="controlBorder" />
+          ))}
+        </View>
+        <View style={styles.grid}>
+          {clockTicks.map(({ x }) => (
+            <VerticalLine key={x} x={x} width={1} color="separator" />
+          ))}
+        </View>
         <PlotContext value={plot}>{children}</PlotContext>
         {nowBox !== null && <VerticalLine x={plot.scale(nowMs)} width={1.5} color="text" />}
         {cursorMs !== null && <VerticalLine x={plot.scale(cursorMs)} width={2} color="accent" />}
@@ -60,5 +67,7 @@ export function TimePlot({
 
 const styles = StyleSheet.create({
   plot: { pointerEvents: 'none' },
-  lanes: { paddingTop: SPACING.xs },
+  lanes: { paddingTop: SPACING.sm },
+  elapsedTicks: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
+  grid: { position: 'absolute', top: SPACING.md, left: 0, right: 0, bottom: 0 },
 });

@@ -1,22 +1,22 @@
 import { memo, type ReactNode } from 'react';
-import type { ChartModel, Series } from '../../domain/timeline/chartModel';
+import type { ChartModel } from '../../domain/timeline/chartModel';
 import {
   describeBarSource,
   listBarSeries,
   listCurveSeries,
   needsLanePerSubstance,
 } from '../../domain/timeline/lanes';
-import type { CurveTimeline } from '../../domain/timeline/timeline';
 import { BarLane } from './BarLane';
 import { CurveLane } from './CurveLane';
 import { IntensityLane } from './IntensityLane';
 import { NoteLane } from './NoteLane';
 
 const SHARED_LANE_HEIGHT = 132;
-const SUBSTANCE_LANE_HEIGHT = 48;
+const SUBSTANCE_LANE_HEIGHT = 52;
 
-function CurveLanes({ series }: { series: readonly Series<CurveTimeline>[] }): ReactNode {
-  if (needsLanePerSubstance(series)) {
+function CurveLanes({ model }: { model: ChartModel }): ReactNode {
+  const series = listCurveSeries(model.series);
+  if (needsLanePerSubstance(model)) {
     return series.map((item) => (
       <CurveLane
         key={item.substanceKey}
@@ -31,14 +31,15 @@ function CurveLanes({ series }: { series: readonly Series<CurveTimeline>[] }): R
 
 /** Memoized, so neither a drag nor the minute tick computes the paths again. */
 export const TimelineLanes = memo(function TimelineLanes({
-  model: { series, noteTimesMs, intensityPoints },
+  model,
 }: {
   model: ChartModel;
 }): ReactNode {
+  const { series, noteTimesMs, intensityPoints } = model;
   return (
     <>
       {noteTimesMs.length > 0 && <NoteLane timesMs={noteTimesMs} />}
-      <CurveLanes series={listCurveSeries(series)} />
+      <CurveLanes model={model} />
       {listBarSeries(series).map((barSeries) => (
         <BarLane
           key={barSeries.substanceKey}

@@ -9,7 +9,7 @@ interface VerticalLineProps {
   color: ColorName;
 }
 
-/** Spans all lanes. It is a view, so moving it does not redraw their SVG. */
+/** Spans the height of its parent. It is a view, so moving it redraws no SVG. */
 export function VerticalLine({ x, width, color }: VerticalLineProps): ReactNode {
   const { colors } = useTheme();
   return (

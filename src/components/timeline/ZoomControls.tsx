@@ -44,21 +44,25 @@ export function ZoomControls({ ranges, selectedRange, onSelect }: ZoomControlsPr
         onPress={() => onSelect(undefined)}
       />
       <Row>
-        <IconButton
-          icon={ChevronLeft}
-          label="Earlier effects"
-          isDisabled={index === 0}
-          onPress={() => onSelect(ranges[index - 1])}
-        />
+        {ranges.length > 1 && (
+          <IconButton
+            icon={ChevronLeft}
+            label="Earlier effects"
+            isDisabled={index === 0}
+            onPress={() => onSelect(ranges[index - 1])}
+          />
+        )}
         <Text variant="footnote" weight="medium" isTabular>
           {formatter.formatDate(date, 'monthDay')}
         </Text>
-        <IconButton
-          icon={ChevronRight}
-          label="Later effects"
-          isDisabled={index === ranges.length - 1}
-          onPress={() => onSelect(ranges[index + 1])}
-        />
+        {ranges.length > 1 && (
+          <IconButton
+            icon={ChevronRight}
+            label="Later effects"
+            isDisabled={index === ranges.length - 1}
+            onPress={() => onSelect(ranges[index + 1])}
+          />
+        )}
       </Row>
     </Row>
   );

@@ -56,6 +56,9 @@ export function createBarPath(timeline: BarTimeline, scale: TimeScale, y: number
   return `M${scale(timeline.startMs)},${y}H${scale(timeline.typicalEndMs)}`;
 }
 
-export function createBarSpreadPath(timeline: BarTimeline, scale: TimeScale, y: number): string {
-  return `M${scale(timeline.earliestEndMs)},${y}H${scale(timeline.latestEndMs)}`;
+export function getBarSpread(
+  { earliestEndMs, latestEndMs }: BarTimeline,
+  scale: TimeScale,
+): { x: number; width: number } {
+  return { x: scale(earliestEndMs), width: scale(latestEndMs) - scale(earliestEndMs) };
 }

@@ -8,7 +8,9 @@ const HORIZONTAL_INSET = 6;
 export type TimeScale = ScaleLinear<number, number>;
 
 export function createTimeScale({ startMs, endMs }: TimeRange, width: number): TimeScale {
-  return scaleLinear([startMs, endMs], [HORIZONTAL_INSET, width - HORIZONTAL_INSET]);
+  // `width` is 0 until the first layout, and must not reverse the scale.
+  const endX = Math.max(HORIZONTAL_INSET, width - HORIZONTAL_INSET);
+  return scaleLinear([startMs, endMs], [HORIZONTAL_INSET, endX]);
 }
 
 /** Returns the distinct whole x coordinates within `width`, which bounds the number of markers. */

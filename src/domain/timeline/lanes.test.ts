@@ -14,8 +14,13 @@ test.each([
   [['Caffeine', 'Alcohol', 'Alcohol', 'Alcohol', 'Alcohol'], true],
   [['Alcohol', 'Alcohol', 'Alcohol', 'Alcohol', 'Alcohol'], false],
 ])('for the curves of %j, needsLanePerSubstance is %s', (substances, expectedResult) => {
-  const { series } = buildChartModel({
+  const model = buildChartModel({
     ingestions: substances.map((substance) => ({ substance })),
   });
-  expect(needsLanePerSubstance(series)).toBe(expectedResult);
+  expect(needsLanePerSubstance(model)).toBe(expectedResult);
+});
+
+test('gives a very short curve a lane of its own', () => {
+  const ingestions = [{ substance: 'Caffeine' }, { substance: 'Nitrous', route: 'inhaled' }];
+  expect(needsLanePerSubstance(buildChartModel({ ingestions }))).toBe(true);
 });

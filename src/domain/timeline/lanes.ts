@@ -1,5 +1,6 @@
-import type { Series } from './chartModel';
+import type { ChartModel, Series } from './chartModel';
 import type { BarTimeline, CurveTimeline, Timeline } from './timeline';
+import { listZoomRanges } from './zoomRanges';
 
 /** More curves of different substances than this cannot be told apart on one baseline. */
 const MAX_OVERLAID_CURVE_COUNT = 4;
@@ -21,9 +22,13 @@ export function listBarSeries(series: readonly Series[]): Series<BarTimeline>[] 
   return filterSeries(series, (timeline) => timeline.kind === 'bar');
 }
 
-export function needsLanePerSubstance(curveSeries: readonly Series[]): boolean {
-  const curveCount = curveSeries.flatMap(({ timelines }) => timelines).length;
-  return curveSeries.length > 1 && curveCount > MAX_OVERLAID_CURVE_COUNT;
+/** True if one baseline would be crowded, or would hide a curve that is too short for the axis. */
+export function needsLanePerSubstance(model: ChartModel): boolean {
+  const curveCount = listCurveSeries(model.series).flatMap(({ timelines }) => timelines).length;
+  return (
+    model.series.length > 1 &&
+    (curveCount > MAX_OVERLAID_CURVE_COUNT || listZoomRanges(model).length > 0)
+  );
 }
 
 export function describeBarSource({ timelines }: Series<BarTimeline>): string {

@@ -10,7 +10,7 @@ const MDMA = { substance: 'MDMA', dose: 70, time: '2027-01-08T20:42:00+01:00' };
 async function openDetail({ customSubstances = [], ...overrides } = {}) {
   const experiences = [buildExperience({ ingestions: [MDMA], ...overrides })];
   const services = await renderApp({ experiences, customSubstances });
-  await pressButton(/^Evening, Friday/);
+  await pressButton(/^Evening/);
   return services;
 }
 

@@ -35,11 +35,11 @@ function SubstanceLink({ ingestion: { record, substanceKey, timeMs } }: Ingestio
       role="link"
       aria-label={[name, ...details].join(', ')}
       onPress={() => navigation.navigate('SubstanceReference', { substanceKey })}
-      style={[styles.control, styles.link]}
+      style={[styles.control, styles.shrinkable]}
     >
       <Row gap="sm">
         <SubstanceDot substanceKey={substanceKey} />
-        <Row gap="xxs" isFlexible>
+        <Row gap="xxs" style={styles.shrinkable}>
           <Text weight="semibold">{name}</Text>
           <Icon icon={ChevronRight} color="secondaryText" size={16} />
         </Row>
@@ -87,7 +87,7 @@ export function IngestionEntry({ ingestion }: IngestionProps): ReactNode {
   const { note } = ingestion.record;
   return (
     <Column gap="xs" style={styles.entry}>
-      <Row gap="md" align="flex-start">
+      <Row canWrap align="flex-start" style={styles.controls}>
         <SubstanceLink ingestion={ingestion} />
         <DoseButton ingestion={ingestion} />
       </Row>
@@ -105,7 +105,8 @@ export function IngestionEntry({ ingestion }: IngestionProps): ReactNode {
 
 const styles = StyleSheet.create({
   entry: { paddingVertical: 14 },
+  controls: { columnGap: SPACING.sm },
   control: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xxs },
-  link: { flex: 1 },
-  dose: { maxWidth: '50%' },
+  shrinkable: { flexShrink: 1 },
+  dose: { maxWidth: '50%', marginLeft: 'auto' },
 });

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
+import { FormSheet } from '../../../components/FormSheet';
 import { TimeField } from '../../../components/TimeField';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
-import { useConfirm, useConfirmDiscard } from '../../../components/useConfirm';
+import { useConfirm } from '../../../components/useConfirm';
 import type { Experience } from '../../../domain/schemas/experience';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
+import type { TimedNoteFields } from '../../../domain/timeline/timedNoteForm';
 import { useStore } from '../../../state/StoreContext';
 import { deleteTimedNote, saveTimedNote } from '../../../state/timedNoteActions';
 import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/Card';
 import { FormTextField } from '../../../ui/FormTextField';
 import { ErrorNotice } from '../../../ui/Notice';
-import { Sheet } from '../../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { showToast } from '../../../ui/toast';
 import { IntensityField } from './IntensityField';
 import { useTimedNoteForm } from './useTimedNoteForm';
@@ -57,52 +57,43 @@ interface TimedNoteSheetProps {
 
 export function TimedNoteSheet({ experience, note }: TimedNoteSheetProps): ReactNode {
   const store = useStore();
-  const sheet = useCurrentSheet();
-  const confirmDiscard = useConfirmDiscard();
-  const { control, formState, handleSubmit } = useTimedNoteForm(experience, note);
+  const form = useTimedNoteForm(experience, note);
+  const { control } = form;
 
-  const save = useAsyncAction(
-    handleSubmit(async (fields) => {
-      await saveTimedNote(store, experience.id, { id: note?.id ?? store.createId(), ...fields });
-      sheet.close();
-      showToast('Note saved');
-    }),
-  );
+  async function saveNote(fields: TimedNoteFields): Promise<void> {
+    await saveTimedNote(store, experience.id, { id: note?.id ?? store.createId(), ...fields });
+    showToast('Note saved');
+  }
 
   return (
-    <Sheet isFullHeight confirmClose={formState.isDirty ? confirmDiscard : undefined}>
-      <SheetPage
-        title={note === undefined ? 'Add note' : 'Edit note'}
-        footer={
-          <>
-            {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
-            <Button label="Save note" isPending={save.isPending} onPress={save.run} />
-          </>
-        }
-      >
-        <FormTextField
-          control={control}
-          name="text"
-          label="Note"
-          placeholder="What do you notice?"
-          multiline
-        />
+    <FormSheet
+      title={note === undefined ? 'Add note' : 'Edit note'}
+      form={form}
+      saveLabel="Save note"
+      onSave={saveNote}
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label="Note"
+        placeholder="What do you notice?"
+        multiline
+      />
+      <Controller
+        control={control}
+        name="intensity"
+        render={({ field }) => <IntensityField value={field.value} onChange={field.onChange} />}
+      />
+      <CardList>
         <Controller
           control={control}
-          name="intensity"
-          render={({ field }) => <IntensityField value={field.value} onChange={field.onChange} />}
+          name="time"
+          render={({ field: { value, onChange }, fieldState: { error } }) => (
+            <TimeField value={value} onChange={onChange} errorMessage={error?.message} />
+          )}
         />
-        <CardList>
-          <Controller
-            control={control}
-            name="time"
-            render={({ field: { value, onChange }, fieldState: { error } }) => (
-              <TimeField value={value} onChange={onChange} errorMessage={error?.message} />
-            )}
-          />
-        </CardList>
-        {note !== undefined && <DeleteNoteButton experienceId={experience.id} noteId={note.id} />}
-      </SheetPage>
-    </Sheet>
+      </CardList>
+      {note !== undefined && <DeleteNoteButton experienceId={experience.id} noteId={note.id} />}
+    </FormSheet>
   );
 }
