@@ -2,7 +2,8 @@ const LABEL_GAP = 4;
 const NOW_LABEL_WIDTH = 40;
 
 /** How far a label may extend into the padding of the card around the chart. */
-const MAX_OVERHANG = 8;
+const MAX_OVERHANG = 15;
+const MAX_NOW_OVERHANG = 8;
 
 /** Upper estimates for caption text, which cannot be measured before layout. */
 const CHARACTER_WIDTH = 7;
@@ -29,8 +30,12 @@ export function layOutNowLabel(
   { width: chartWidth, fontScale }: ChartMetrics,
 ): LabelBox {
   const width = NOW_LABEL_WIDTH * fontScale;
-  const maxLeft = chartWidth + MAX_OVERHANG - width;
-  return { text: 'Now', width, left: Math.max(-MAX_OVERHANG, Math.min(x - width / 2, maxLeft)) };
+  const maxLeft = chartWidth + MAX_NOW_OVERHANG - width;
+  return {
+    text: 'Now',
+    width,
+    left: Math.max(-MAX_NOW_OVERHANG, Math.min(x - width / 2, maxLeft)),
+  };
 }
 
 function hasOverlap(first: LabelBox, second: LabelBox): boolean {

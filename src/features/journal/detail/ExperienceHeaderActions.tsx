@@ -2,8 +2,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
-import { useConfirm } from '../../../components/useConfirm';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useDeleteAction } from '../../../components/useDeleteAction';
 import { findExperience } from '../../../domain/journal/snapshot';
 import { useStackNavigation } from '../../../navigation/routes';
 import { deleteExperience, updateExperience } from '../../../state/experienceActions';
@@ -16,25 +16,18 @@ import { showToast } from '../../../ui/toast';
 export function ExperienceHeaderActions({ experienceId }: { experienceId: string }): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
-  const confirm = useConfirm();
   const record = useStoreState(({ journal }) => findExperience(journal, experienceId)?.record);
 
   const toggleFavorite = useAsyncAction(() =>
     updateExperience(store, experienceId, ({ isFavorite }) => ({ isFavorite: !isFavorite })),
   );
-  const confirmDelete = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: 'Delete this experience?',
-      message: 'Its ingestions and notes are deleted with it. This can’t be undone.',
-      confirmLabel: 'Delete',
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const deleteAction = useDeleteAction({
+    confirmTitle: 'Delete this experience?',
+    async onDelete() {
       await deleteExperience(store, experienceId);
       showToast('Experience deleted');
-    }
-  }, DELETE_FAILURE_MESSAGE);
+    },
+  });
 
   if (record === undefined) {
     return null;
@@ -52,7 +45,7 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
         label="Edit experience"
         onPress={() => navigation.navigate('ExperienceEditor', { experienceId })}
       />
-      <IconButton icon={Trash} label="Delete experience" onPress={confirmDelete.run} />
+      <IconButton icon={Trash} label="Delete experience" onPress={deleteAction.run} />
     </Row>
   );
 }

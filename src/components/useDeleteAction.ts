@@ -1,0 +1,28 @@
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from './useAsyncAction';
+import { useConfirm } from './useConfirm';
+
+export interface DeleteActionOptions {
+  /** Shown in a system alert, so it must not hold journal content. */
+  confirmTitle: string;
+  onDelete: () => Promise<void>;
+}
+
+/** Returns an action that runs `onDelete` once the user has confirmed. */
+export function useDeleteAction({
+  confirmTitle,
+  onDelete,
+}: DeleteActionOptions): ReturnType<typeof useAsyncAction<[]>> {
+  const confirm = useConfirm();
+  return useAsyncAction(async () => {
+    const isConfirmed = await confirm({
+      title: confirmTitle,
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      cancelLabel: 'Cancel',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await onDelete();
+    }
+  }, DELETE_FAILURE_MESSAGE);
+}
