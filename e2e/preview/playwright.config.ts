@@ -17,7 +17,11 @@ export default defineConfig({
     deviceScaleFactor: 2,
     timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
-    launchOptions: { executablePath: which.sync('chromium') },
+    launchOptions: {
+      executablePath: which.sync('chromium'),
+      // Software GL is slow, and phones draw text without hinting.
+      args: ['--disable-gpu', '--font-render-hinting=none'],
+    },
   },
   webServer: {
     command: `npm run dev -- --port ${port} --strictPort`,

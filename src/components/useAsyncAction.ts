@@ -11,7 +11,7 @@ export function getErrorMessage(error: unknown, failureMessage: string): string 
 }
 
 interface AsyncAction<Arguments extends unknown[]> {
-  /** Does nothing while an earlier call is pending, so a double tap acts once. Never rejects. */
+  /** Does nothing while an earlier call is pending, so a double tap acts once. */
   run: (...args: Arguments) => void;
   isPending: boolean;
   /** The last failure, for an `ErrorNotice`. */
@@ -28,7 +28,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
   // Two taps can arrive before the render that `isPending` causes.
   const isPendingRef = useRef(false);
 
-  async function run(...args: Arguments): Promise<void> {
+  async function runAction(...args: Arguments): Promise<void> {
     if (isPendingRef.current) {
       return;
     }
@@ -47,5 +47,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run, isPending, errorMessage };
+  return { run: (...args) => void runAction(...args), isPending, errorMessage };
 }

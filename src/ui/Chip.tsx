@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minWidth: MIN_TOUCH_SIZE,
+    // Keeps a long label from filling the screen in a `ChipScrollView`.
+    maxWidth: 280,
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,
     paddingHorizontal: 14,

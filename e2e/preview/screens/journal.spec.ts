@@ -28,7 +28,7 @@ const OVERFULL_JOURNAL = {
 async function openEditor(app, journal) {
   await app.openJournal(journal);
   await app.getText(/^Today ·/).click();
-  await app.pressButton('Edit');
+  await app.pressButton('Edit experience');
 }
 
 testScreen('journal', async (app) => {
@@ -38,6 +38,7 @@ testScreen('journal', async (app) => {
 
 testScreen('journal-history', async (app) => {
   await app.openSample();
+  await app.getText('January 2027').evaluate((title) => title.scrollIntoView());
   return app.getText('December 2026');
 });
 

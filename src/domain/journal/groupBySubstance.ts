@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceName, type SubstanceCatalog } from '../substances/catalog';
 import type { DatedIngestion } from './datedRecords';
@@ -13,19 +14,11 @@ export function groupBySubstance(
   ingestions: readonly DatedIngestion[],
   catalog: SubstanceCatalog,
 ): SubstanceIngestions[] {
-  const groups = new Map<SubstanceKey, SubstanceIngestions>();
-  for (const ingestion of ingestions) {
-    const { substanceKey, record } = ingestion;
-    const group = groups.get(substanceKey);
-    if (group === undefined) {
-      groups.set(substanceKey, {
-        substanceKey,
-        name: getSubstanceName(catalog, record),
-        ingestions: [ingestion],
-      });
-    } else {
-      group.ingestions.push(ingestion);
-    }
-  }
-  return [...groups.values()];
+  return [...groupBy(ingestions, ({ substanceKey }) => substanceKey)].map(
+    ([substanceKey, group]) => ({
+      substanceKey,
+      name: getSubstanceName(catalog, group[0].record),
+      ingestions: group,
+    }),
+  );
 }

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -10,6 +11,8 @@ import { useFormatter } from '../../../state/StoreContext';
 import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/Card';
 import { FieldError } from '../../../ui/FieldError';
+import { IconTile } from '../../../ui/IconTile';
+import { RowContent } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { DraftIngestionRow } from './DraftIngestionRow';
 
@@ -59,18 +62,23 @@ export function DraftIngestions({
 
   return (
     <Section title="Ingestions">
-      {ingestions.length > 0 && (
-        <CardList>
-          {ingestions.map((ingestion) => (
-            <DraftIngestionRow
-              key={ingestion.record.id}
-              ingestion={ingestion}
-              onEdit={() => openSheet(ingestion.record)}
-              onRemove={() => removeIngestion(ingestion.record)}
-            />
-          ))}
-        </CardList>
-      )}
+      <CardList>
+        {ingestions.length === 0 && (
+          <RowContent
+            leading={<IconTile icon={Clock} tone="neutral" />}
+            label="Nothing added yet"
+            description="An ingestion is what you took, how much and when."
+          />
+        )}
+        {ingestions.map((ingestion) => (
+          <DraftIngestionRow
+            key={ingestion.record.id}
+            ingestion={ingestion}
+            onEdit={() => openSheet(ingestion.record)}
+            onRemove={() => removeIngestion(ingestion.record)}
+          />
+        ))}
+      </CardList>
       <Button label="Add ingestion" icon={Plus} variant="secondary" onPress={openSheet} />
       {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
     </Section>

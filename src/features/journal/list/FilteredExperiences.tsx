@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { ExperienceList } from '../../../components/ExperienceList';
 import { searchExperiences } from '../../../domain/journal/searchExperiences';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/FloatingButton';
 import { Screen } from '../../../ui/Screen';
 import { Footnote } from '../../../ui/Section';
 import { NoResults } from './emptyStates';
@@ -38,7 +37,6 @@ export function FilteredExperiences({
   return (
     <ExperienceList
       experiences={results}
-      bottomPadding={FLOATING_BUTTON_CLEARANCE}
       header={
         <Footnote>
           {formatter.formatCount(results.length, isFavoritesOnly ? 'favorite' : 'experience')}

@@ -7,6 +7,7 @@ import { useStoreState } from '../../../state/StoreContext';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/FloatingButton';
 import { Screen } from '../../../ui/Screen';
 import { NoExperiences } from './emptyStates';
+import { NewExperienceButton } from './NewExperienceButton';
 import { RecentSubstances } from './RecentSubstances';
 import { RecoveredDrafts } from './RecoveredDrafts';
 import { RunningExperienceCard } from './RunningExperienceCard';
@@ -29,24 +30,29 @@ export function JournalOverview(): ReactNode {
         <RecoveredDrafts />
         <StreakCard />
         <NoExperiences />
+        {/* Inside the content, the button cannot cover the actions on a small screen. */}
         <View style={{ height: FLOATING_BUTTON_CLEARANCE / 2 }} />
+        <NewExperienceButton />
       </Screen>
     );
   }
   return (
-    <ExperienceList
-      experiences={otherExperiences}
-      bottomPadding={FLOATING_BUTTON_CLEARANCE}
-      header={
-        <>
-          <RecoveredDrafts />
-          <StreakCard />
-          {runningExperiences.map((experience) => (
-            <RunningExperienceCard key={experience.record.id} experience={experience} />
-          ))}
-          <RecentSubstances />
-        </>
-      }
-    />
+    <>
+      <ExperienceList
+        experiences={otherExperiences}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        header={
+          <>
+            <RecoveredDrafts />
+            <StreakCard />
+            {runningExperiences.map((experience) => (
+              <RunningExperienceCard key={experience.record.id} experience={experience} />
+            ))}
+            <RecentSubstances />
+          </>
+        }
+      />
+      <NewExperienceButton />
+    </>
   );
 }

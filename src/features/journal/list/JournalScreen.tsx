@@ -1,5 +1,4 @@
 import Library from 'lucide-react-native/icons/library';
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
@@ -7,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
-import { FloatingButton } from '../../../ui/FloatingButton';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { SearchField } from '../../../ui/SearchField';
@@ -73,11 +71,6 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode
           onReset={resetFilters}
         />
       )}
-      <FloatingButton
-        icon={Plus}
-        label="New experience"
-        onPress={() => navigation.navigate('ExperienceEditor', {})}
-      />
     </TabScreen>
   );
 }

@@ -29,7 +29,11 @@ export function RecentSubstances(): ReactNode {
               accessibilityLabel={`Log ${name}, last logged ${timeAgo}`}
               leading={<SubstanceDot substanceKey={substanceKey} size={8} />}
               trailing={
-                <Text variant="footnote" color="secondaryText">
+                <Text
+                  variant="footnote"
+                  color="secondaryText"
+                  style={{ flexShrink: 0, maxWidth: 120 }}
+                >
                   {timeAgo}
                 </Text>
               }

@@ -45,7 +45,7 @@ export function RunningExperienceCard({ experience }: { experience: DatedExperie
           {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}
         </Row>
         <CompactTimeline experience={experience} />
-        <Row canWrap gap="xs" style={styles.legend}>
+        <Row canWrap style={styles.legend}>
           {listSubstancePhases(experience, catalog, nowMs).map(({ substanceKey, name, phase }) => (
             <Row key={substanceKey} gap="sm" style={styles.legendItem}>
               <SubstanceDot substanceKey={substanceKey} size={8} />
@@ -67,6 +67,6 @@ export function RunningExperienceCard({ experience }: { experience: DatedExperie
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
-  legend: { columnGap: SPACING.lg },
+  legend: { columnGap: SPACING.lg, rowGap: SPACING.xs },
   legendItem: { flexShrink: 1 },
 });

@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { pluralize } from '../../../domain/formatting/text';
 import { listRecentDayStatuses } from '../../../domain/streak/recentDays';
+import { describeRecentUse } from '../../../domain/streak/recentUse';
 import { getStreakSummary } from '../../../domain/streak/streak';
-import { HOUR_MS } from '../../../domain/time/durations';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
@@ -11,9 +11,6 @@ import { Text } from '../../../ui/Text';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { RecentDaysGrid } from './RecentDaysGrid';
 import { StreakStartCard } from './StreakStartCard';
-
-/** "1 day" can mean 20 minutes, so a young streak also shows the elapsed time. */
-const ELAPSED_TIME_LIMIT_MS = 48 * HOUR_MS;
 
 export function StreakCard(): ReactNode {
   const formatter = useFormatter();
@@ -26,6 +23,7 @@ export function StreakCard(): ReactNode {
   }
 
   const { currentDayCount, longestDayCount, lastUseMs, streaks } = summary;
+  const recentUseText = describeRecentUse(lastUseMs, nowMs, formatter);
   return (
     <Card background="accentBackground">
       <Row gap="md" justify="space-between" canWrap>
@@ -46,9 +44,9 @@ export function StreakCard(): ReactNode {
         </Column>
         <Column align="flex-end">
           <RecentDaysGrid dayStatuses={listRecentDayStatuses(streaks, today)} />
-          {lastUseMs !== null && nowMs - lastUseMs < ELAPSED_TIME_LIMIT_MS && (
+          {recentUseText !== null && (
             <Text variant="footnote" color="secondaryText">
-              Last use {formatter.formatTimeAgo(lastUseMs, nowMs)}
+              {recentUseText}
             </Text>
           )}
         </Column>

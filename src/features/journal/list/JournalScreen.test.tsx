@@ -1,0 +1,101 @@
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { buildExperience } from '../../../../test/builders';
+import { advanceTime, renderApp } from '../../../../test/renderApp';
+import { readStoredJournal } from '../../../../test/storeServices';
+import { enterText, pressButton } from '../../../../test/userActions';
+import { createFakeClock } from '../../../../dev/services/fakeClock';
+import { DAY_MS, MINUTE_MS } from '../../../domain/time/durations';
+
+const EXPERIENCES = [
+  buildExperience({
+    title: 'Film night',
+    isFavorite: true,
+    ingestions: [{ substance: 'Cannabis', time: '2027-01-02T20:15:00+01:00' }],
+  }),
+  buildExperience({
+    title: 'Early train',
+    ingestions: [{ substance: 'Caffeine', time: '2026-12-14T07:00:00+01:00' }],
+  }),
+];
+
+test('lists experiences in month sections, newest first', async () => {
+  await renderApp({ experiences: EXPERIENCES });
+  const texts = await screen.findAllByText(/^(January 2027|Film night|December 2026|Early train)$/);
+  expect(texts.map(({ children }) => children[0])).toEqual([
+    'January 2027',
+    'Film night',
+    'December 2026',
+    'Early train',
+  ]);
+});
+
+test('search narrows the list to the matches', async () => {
+  await renderApp({ experiences: EXPERIENCES });
+  await pressButton('Search');
+  await enterText('Title, substance or note', 'weed');
+  expect(screen.getByText('Film night')).toBeVisible();
+  expect(screen.queryByText('Early train')).toBeNull();
+});
+
+test('search without a match shows the no-result state', async () => {
+  await renderApp({ experiences: EXPERIENCES });
+  await pressButton('Search');
+  await enterText('Title, substance or note', 'skiing');
+  expect(screen.getByText('No results')).toBeVisible();
+});
+
+test('the favorites filter hides other experiences', async () => {
+  await renderApp({ experiences: EXPERIENCES });
+  await pressButton('Show only favorites');
+  expect(screen.getByText('Film night')).toBeVisible();
+  expect(screen.queryByText('Early train')).toBeNull();
+});
+
+test('use at 23:50 reads "1 day" and the elapsed time at 00:10', async () => {
+  await renderApp(
+    { experiences: [buildExperience({ ingestions: [{ time: '2027-01-08T23:50:00+01:00' }] })] },
+    { clock: createFakeClock('2027-01-09T00:10:00+01:00', 'Europe/Berlin') },
+  );
+  expect(await screen.findByText('1 day')).toBeVisible();
+  expect(screen.getByText('Last use 20 min ago')).toBeVisible();
+});
+
+test('a start date begins the streak without an experience', async () => {
+  const { datePicker } = await renderApp();
+  datePicker.queueDate('2026-12-29');
+  await pressButton(/Set a start date/);
+  expect(await screen.findByText('10 days')).toBeVisible();
+});
+
+test('the phase of a running experience follows the clock', async () => {
+  const services = await renderApp({ experiences: [buildExperience()] });
+  await screen.findByText('Caffeine · onset');
+  await advanceTime(services, 8 * MINUTE_MS);
+  expect(screen.getByText('Caffeine · come-up')).toBeVisible();
+});
+
+test('the streak is refreshed on return to the foreground', async () => {
+  const { clock, lifecycle } = await renderApp({ experiences: [buildExperience()] });
+  await screen.findByText('0 days');
+  clock.advanceTime(2 * DAY_MS);
+  await act(() => lifecycle.emitState('foreground'));
+  expect(screen.getByText('2 days')).toBeVisible();
+});
+
+test('a repeat dose takes three taps from launch', async () => {
+  const services = await renderApp({
+    experiences: [
+      buildExperience({
+        title: 'Deadline',
+        ingestions: [{ dose: 60, time: '2027-01-08T19:41:00+01:00' }],
+      }),
+    ],
+  });
+  const press = jest.spyOn(userEvent, 'press');
+  await pressButton(/^Log Caffeine/);
+  await pressButton('60 mg');
+  await pressButton('Add to “Deadline”');
+  const { experiences } = await readStoredJournal(services);
+  expect(experiences[0].ingestions.map(({ dose }) => dose)).toEqual([60, 60]);
+  expect(press).toHaveBeenCalledTimes(3);
+});
