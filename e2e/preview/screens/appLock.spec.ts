@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { test } from '../fixtures';
 import { testScreen } from '../testScreen';
 
 const PIN = '482916';
@@ -28,6 +29,13 @@ async function openLockScreen(app) {
   await choosePin(app, PIN);
   await expect(app.getText('Change PIN')).toBeVisible();
   await app.page.reload();
+}
+
+function setPageHidden(page, isHidden) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'hidden', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, isHidden);
 }
 
 testScreen('lock-introduction', async (app) => {
@@ -68,4 +76,21 @@ testScreen('lock-forgot-pin', async (app) => {
   await openLockScreen(app);
   await app.pressButton('Forgot PIN');
   return app.getText('A PIN can’t be reset');
+});
+
+test('an open sheet loses focus while locked, and keeps its input', async ({ app, page }) => {
+  await choosePin(app, PIN);
+  await expect(app.getText('Change PIN')).toBeVisible();
+  await app.openTab('Journal');
+  await app.pressButton('Log an experience');
+  await app.pressButton('Add ingestion');
+  await app.enterText('Search substances', 'caff');
+
+  await setPageHidden(page, true);
+  await setPageHidden(page, false);
+  await expect(app.getText('Your journal is locked.')).toBeVisible();
+  await page.keyboard.type('typed while locked');
+  await enterDigits(app, PIN);
+
+  await expect(app.getControl('textbox', 'Search substances')).toHaveValue('caff');
 });

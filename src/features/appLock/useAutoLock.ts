@@ -11,13 +11,18 @@ export function useAutoLock(): { isInBackground: boolean } {
 
   useEffect(() => {
     let backgroundStartMs = 0;
-    return lifecycle.subscribe((state, changedAtMs) => {
+    const unsubscribe = lifecycle.subscribe((state, changedAtMs) => {
       if (state === 'background') {
         backgroundStartMs = changedAtMs;
       }
       lockAppIfTimedOut(store, changedAtMs - backgroundStartMs);
       setIsInBackground(state === 'background');
     });
+    return () => {
+      unsubscribe();
+      // The crash screen unmounts this hook, and no time in the background is measured there.
+      lockAppIfTimedOut(store, Infinity);
+    };
   }, [lifecycle, store]);
 
   return { isInBackground };
