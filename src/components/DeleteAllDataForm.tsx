@@ -72,7 +72,6 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
           Import history.
         </Text>
       </Card>
-      {children}
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         hint="In capital letters."
@@ -82,6 +81,7 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {children}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { DeleteAllDataForm } from '../../components/DeleteAllDataForm';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { RowContent } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
 
 export function DeleteAllDataScreen(): ReactNode {
   const { formatInteger } = useFormatter();
@@ -12,11 +13,13 @@ export function DeleteAllDataScreen(): ReactNode {
       title="This can’t be undone"
       message="Every entry, draft and setting is deleted, and the app starts as new."
     >
-      <CardList>
-        <RowContent label="Experiences" value={formatInteger(experiences.length)} />
-        <RowContent label="Mood entries" value={formatInteger(moodEntries.length)} />
-        <RowContent label="Custom substances" value={formatInteger(customSubstances.length)} />
-      </CardList>
+      <Section title="Will be deleted">
+        <CardList>
+          <RowContent label="Experiences" value={formatInteger(experiences.length)} />
+          <RowContent label="Mood entries" value={formatInteger(moodEntries.length)} />
+          <RowContent label="Custom substances" value={formatInteger(customSubstances.length)} />
+        </CardList>
+      </Section>
     </DeleteAllDataForm>
   );
 }
