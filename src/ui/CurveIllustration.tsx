@@ -1,5 +1,6 @@
-import { useId, type ReactNode } from 'react';
-import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import { CurveFill } from './CurveFill';
 import { useTheme } from './theme/ThemeContext';
 
 const CURVE_WIDTH = 280;
@@ -13,17 +14,9 @@ const SPREAD_PATH =
 
 function Curve({ color }: { color: string }): ReactNode {
   const { colors } = useTheme();
-  const gradientId = useId();
   return (
     <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.22} />
-          <Stop offset="1" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={CURVE_PATH} fill={`url(#${gradientId})`} />
-      <Path d={SPREAD_PATH} fill={color} opacity={0.14} />
+      <CurveFill color={color} curvePath={CURVE_PATH} bandPath={SPREAD_PATH} />
       <Path d={CURVE_PATH} fill="none" stroke={color} strokeWidth={2.5} strokeLinecap="round" />
       <Circle
         cx={6}

@@ -69,6 +69,15 @@ for (const [stateName, experience] of Object.entries(CHART_STATES)) {
   });
 }
 
+testScreen('detail-dragging', async (app) => {
+  await openDetail(app, DINNER);
+  await getChart(app).hover();
+  await app.page.mouse.down();
+  const { x, y, height } = await getChart(app).boundingBox();
+  await app.page.mouse.move(x + 120, y + height / 2, { steps: 4 });
+  return app.getText('May still be active');
+});
+
 testScreen('detail-zoomed', async (app) => {
   await openDetail(app, PATCH_AND_NITROUS);
   await app.pressButton('Zoom in on short effects');

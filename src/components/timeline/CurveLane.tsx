@@ -1,38 +1,17 @@
-import { useId, type ReactNode } from 'react';
-import { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Line, Path } from 'react-native-svg';
 import type { Series } from '../../domain/timeline/chartModel';
 import type { CurveTimeline } from '../../domain/timeline/timeline';
+import { CurveFill } from '../../ui/CurveFill';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { useSubstanceColors } from '../useSubstanceColors';
 import { Lane } from './Lane';
-import { createBandPath, createCurvePath } from './paths';
+import { createBandPath, createCurvePath, getStrokeWidth } from './paths';
 import { usePlot } from './PlotContext';
 import { StartDots } from './StartDots';
 
 const PEAK_Y = 3;
 const BASELINE_INSET = 6;
-
-interface CurveFillProps {
-  color: string;
-  curvePath: string;
-  bandPath: string;
-}
-
-function CurveFill({ color, curvePath, bandPath }: CurveFillProps): ReactNode {
-  const gradientId = useId();
-  return (
-    <>
-      <Defs>
-        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={color} stopOpacity={0.22} />
-          <Stop offset="1" stopColor={color} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Path d={curvePath} fill={`url(#${gradientId})`} />
-      <Path d={bandPath} fill={color} fillOpacity={0.14} />
-    </>
-  );
-}
 
 interface CurveLaneProps {
   series: readonly Series<CurveTimeline>[];
@@ -53,6 +32,11 @@ export function CurveLane({ series, height, label }: CurveLaneProps): ReactNode 
     curvePath: timelines.map((timeline) => createCurvePath(timeline, scale, levels)).join(''),
     bandPath: timelines.map((timeline) => createBandPath(timeline, scale, levels)).join(''),
   }));
+  const strokeWidth = getStrokeWidth(
+    series.flatMap(({ timelines }) => timelines),
+    scale,
+    width,
+  );
   return (
     <Lane height={height} label={label}>
       <Line x1={0} x2={width} y1={baselineY} y2={baselineY} stroke={colors.separator} />
@@ -65,7 +49,7 @@ export function CurveLane({ series, height, label }: CurveLaneProps): ReactNode 
           d={curvePath}
           fill="none"
           stroke={color}
-          strokeWidth={2.25}
+          strokeWidth={strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -12,7 +12,14 @@ export function StartDots({ series, y }: { series: Series; y: number }): ReactNo
   const { scale, width } = usePlot();
   const color = useSubstanceColors()(series.substanceKey);
   const startTimesMs = series.timelines.map(({ startMs }) => startMs);
-  return listMarkerPositions(startTimesMs, scale, width).map((x) => (
-    <Circle key={x} cx={x} cy={y} r={5} fill={color} stroke={colors.surface} strokeWidth={1.5} />
-  ));
+  const positions = listMarkerPositions(startTimesMs, scale, width);
+  const renderCircles = (radius: number, fill: string): ReactNode =>
+    positions.map((x) => <Circle key={x} cx={x} cy={y} r={radius} fill={fill} />);
+  // All outlines are drawn first, so none covers a neighboring dot.
+  return (
+    <>
+      {renderCircles(5.75, colors.surface)}
+      {renderCircles(4.25, color)}
+    </>
+  );
 }

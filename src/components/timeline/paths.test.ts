@@ -1,7 +1,13 @@
 import { scaleLinear } from 'd3-scale';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { createRouteTimeline } from '../../domain/timeline/timeline';
-import { createBandPath, createBarPath, createCurvePath, getBarSpread } from './paths';
+import {
+  createBandPath,
+  createBarPath,
+  createCurvePath,
+  getBarSpread,
+  getStrokeWidth,
+} from './paths';
 
 const DURATIONS = {
   onset: { min: 10, max: 30, unit: 'minutes' },
@@ -46,4 +52,14 @@ test('draws a bar to the midpoint of the total', () => {
 
 test('draws the spread of a bar from the shortest to the longest total', () => {
   expect(getBarSpread(BAR, MINUTE_SCALE)).toEqual({ x: 100, width: 200 });
+});
+
+test.each([
+  [12, 2.25],
+  [150, 0.5],
+])('draws %d curves with a stroke width of %d', (curveCount, expectedWidth) => {
+  const timelines = Array.from({ length: curveCount }, (_, index) =>
+    createRouteTimeline(index * MINUTE_MS, DURATIONS),
+  );
+  expect(getStrokeWidth(timelines, MINUTE_SCALE, 300)).toBe(expectedWidth);
 });

@@ -1,6 +1,11 @@
 import { area, curveBumpX, line } from 'd3-shape';
 import type { BarTimeline, CurveTimeline } from '../../domain/timeline/timeline';
-import type { TimeScale } from './timeScale';
+import { listMarkerPositions, type TimeScale } from './timeScale';
+
+const MAX_STROKE_WIDTH = 2.25;
+
+/** A stroke takes at most this fraction of the mean distance between curves. */
+const MAX_STROKE_FRACTION = 0.25;
 
 interface CurveLevels {
   baselineY: number;
@@ -20,6 +25,17 @@ export function createCurvePath(
     [scale(typical.peakEndMs), peakY],
     [scale(typical.offsetEndMs), baselineY],
   ]);
+}
+
+/** Thins the stroke where the visible curves are so dense that they would merge into a block. */
+export function getStrokeWidth(
+  timelines: readonly CurveTimeline[],
+  scale: TimeScale,
+  width: number,
+): number {
+  const startTimesMs = timelines.map(({ startMs }) => startMs);
+  const visibleCount = Math.max(1, listMarkerPositions(startTimesMs, scale, width).length);
+  return Math.min(MAX_STROKE_WIDTH, (width / visibleCount) * MAX_STROKE_FRACTION);
 }
 
 interface BandEdge {
