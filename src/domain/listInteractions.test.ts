@@ -1,12 +1,16 @@
-import { buildCustomSubstance, getReferenceSubstance } from '../../test/builders';
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildSnapshot,
+  getReferenceSubstance,
+} from '../../test/builders';
 import { listInteractions, searchInteractions } from './listInteractions';
-import { createCatalog } from './substances/catalog';
 
 const sertraline = buildCustomSubstance({ name: 'Sertraline', group: 'ssri' });
-const catalog = createCatalog([sertraline]);
+const journal = buildSnapshot({ customSubstances: [sertraline] });
 
 function listItems(name) {
-  return listInteractions(getReferenceSubstance(name), catalog);
+  return listInteractions(getReferenceSubstance(name), journal);
 }
 
 function listNames(name) {
@@ -45,6 +49,19 @@ test('starts a severity with custom substances', () => {
   expect(listItems('Fentanyl')[0].substance).toBe(sertraline);
 });
 
+test('starts a severity with logged substances', () => {
+  const experiences = [buildExperience({ ingestions: [{ substance: 'Diazepam' }] })];
+  const items = listInteractions(getReferenceSubstance('Tramadol'), buildSnapshot({ experiences }));
+  expect(items[0].name).toBe('Diazepam');
+});
+
+test('sorts letters before digits', () => {
+  expect(listNames('Tramadol').filter((name) => ['25x-NBOH', 'Alcohol'].includes(name))).toEqual([
+    'Alcohol',
+    '25x-NBOH',
+  ]);
+});
+
 test('lists groups and named substances before the members of groups', () => {
   expect(listNames('LSD').slice(0, 6)).toEqual([
     'Lithium',
@@ -57,7 +74,7 @@ test('lists groups and named substances before the members of groups', () => {
 });
 
 test('lists the interactions of a custom substance', () => {
-  expect(listInteractions(sertraline, catalog).map(({ name }) => name)).toContain('Ayahuasca');
+  expect(listInteractions(sertraline, journal).map(({ name }) => name)).toContain('Ayahuasca');
 });
 
 test('lists nothing for naloxone', () => {
@@ -69,6 +86,6 @@ test.each([
   ['a group by its name', 'grapefruit', ['Grapefruit']],
   ['nothing that has no notice', 'naloxone', []],
 ])('searchInteractions finds %s', (_description, query, expected) => {
-  const items = searchInteractions(listItems('Tramadol'), catalog, query);
+  const items = searchInteractions(listItems('Tramadol'), journal.catalog, query);
   expect(items.map(({ name }) => name)).toEqual(expected);
 });

@@ -4,14 +4,16 @@ import {
   findProfileInteraction,
   type Interaction,
 } from './interactions';
+import type { JournalSnapshot } from './journal/snapshot';
 import { INTERACTION_GROUPS } from './schemas/interactionGroup';
+import type { SubstanceKey } from './schemas/substanceRef';
 import type { SubstanceCatalog } from './substances/catalog';
 import { foldText } from './substances/foldText';
 import { INTERACTION_GROUP_LABELS } from './substances/groups';
 import { createGroupProfile, createSubstanceProfile } from './substances/interactionProfile';
 import { searchSubstances } from './substances/search';
 import { sortByName } from './substances/sortByName';
-import { isReferenceSubstance, type Substance } from './substances/substance';
+import { getSubstanceKey, isReferenceSubstance, type Substance } from './substances/substance';
 
 export interface InteractionListItem {
   name: string;
@@ -40,27 +42,40 @@ function listSubstanceItems(
   });
 }
 
-function getRelevanceRank({ name, substance, interaction }: InteractionListItem): number {
-  if (substance !== null && !isReferenceSubstance(substance)) {
+function getRelevanceRank(
+  { name, substance, interaction }: InteractionListItem,
+  loggedKeys: ReadonlySet<SubstanceKey>,
+): number {
+  if (
+    substance !== null &&
+    (!isReferenceSubstance(substance) || loggedKeys.has(getSubstanceKey(substance)))
+  ) {
     return 0;
   }
   const isListedByName = interaction.source === 'dataset' && interaction.listedAs === name;
   return substance === null || isListedByName ? 1 : 2;
 }
 
+function startsWithDigit({ name }: InteractionListItem): boolean {
+  return /^\d/.test(name);
+}
+
 /**
  * Returns everything that gets a notice with `substance`, most severe first. A list can have over
- * 200 items, so each severity starts with those that summarize it: custom substances, then groups
- * and the substances that its own lists name, then the rest. Each part is sorted by name.
+ * 200 items, so each severity starts with custom and logged substances, then groups and the
+ * substances that its own lists name, then the rest. Each part is sorted by name, with chemical
+ * abbreviations such as `25x-NBOH` last.
  */
 export function listInteractions(
   substance: Substance,
-  catalog: SubstanceCatalog,
+  { catalog, ingestions }: Pick<JournalSnapshot, 'catalog' | 'ingestions'>,
 ): InteractionListItem[] {
+  const loggedKeys = new Set(ingestions.map(({ substanceKey }) => substanceKey));
   return sortByName([...listGroupItems(substance), ...listSubstanceItems(substance, catalog)]).sort(
     (first, second) =>
       compareSeverity(first.interaction, second.interaction) ||
-      getRelevanceRank(first) - getRelevanceRank(second),
+      getRelevanceRank(first, loggedKeys) - getRelevanceRank(second, loggedKeys) ||
+      Number(startsWithDigit(first)) - Number(startsWithDigit(second)),
   );
 }
 

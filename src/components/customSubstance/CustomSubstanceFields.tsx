@@ -1,35 +1,52 @@
+import Ruler from 'lucide-react-native/icons/ruler';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { SUBSTANCE_GROUPS } from '../../domain/schemas/customSubstance';
 import { UNITS } from '../../domain/schemas/dose';
-import { Chip } from '../../ui/Chip';
+import { SUBSTANCE_GROUP_LABELS } from '../../domain/substances/groups';
+import { CardList } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
-import { Row } from '../../ui/layout';
-import { Section } from '../../ui/Section';
+import { Column } from '../../ui/layout';
+import { Footnote } from '../../ui/Section';
+import { OptionRow } from '../OptionRow';
 import { DurationField } from './DurationField';
-import { GroupField } from './GroupField';
 import type { CustomSubstanceForm } from './useCustomSubstanceForm';
+
+const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: value }));
+
+const GROUP_OPTIONS = [
+  { value: null, label: 'None' },
+  ...SUBSTANCE_GROUPS.map((value) => ({ value, label: SUBSTANCE_GROUP_LABELS[value] })),
+];
 
 export function CustomSubstanceFields({
   control,
 }: Pick<CustomSubstanceForm, 'control'>): ReactNode {
   const unitField = useController({ control, name: 'defaultUnit' }).field;
+  const groupField = useController({ control, name: 'group' }).field;
   return (
     <>
       <FormTextField control={control} name="name" label="Name" autoCorrect={false} />
-      <Section title="Default unit">
-        <Row role="radiogroup" aria-label="Default unit" gap="sm" canWrap>
-          {UNITS.map((unit) => (
-            <Chip
-              key={unit}
-              role="radio"
-              label={unit}
-              isSelected={unit === unitField.value}
-              onPress={() => unitField.onChange(unit)}
-            />
-          ))}
-        </Row>
-      </Section>
-      <GroupField control={control} />
+      <Column gap="sm">
+        <CardList>
+          <OptionRow
+            icon={Ruler}
+            title="Default unit"
+            options={UNIT_OPTIONS}
+            value={unitField.value}
+            onSave={unitField.onChange}
+          />
+          <OptionRow
+            icon={Tag}
+            title="Group"
+            options={GROUP_OPTIONS}
+            value={groupField.value}
+            onSave={groupField.onChange}
+          />
+        </CardList>
+        <Footnote>Only a substance with a group gets combination notices.</Footnote>
+      </Column>
       <DurationField control={control} />
     </>
   );

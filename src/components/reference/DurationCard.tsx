@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RouteInfo } from '../../domain/schemas/reference';
 import {
+  arePhasesLongerThanTotal,
   formatDurationRange,
   listDurationRows,
   type DurationRow,
@@ -57,6 +58,11 @@ export function DurationCard({
           </Row>
         ))}
       </Column>
+      {arePhasesLongerThanTotal(routeInfo) && (
+        <Text variant="caption" color="secondaryText">
+          In the source, the phases add up to more than the total.
+        </Text>
+      )}
     </Card>
   );
 }

@@ -24,7 +24,11 @@ function formatPreview(items: readonly InteractionListItem[]): string {
 export function InteractionsCard({ substance }: { substance: Substance }): ReactNode {
   const openSheet = useOpenSheet();
   const catalog = useStoreState((state) => state.journal.catalog);
-  const items = useMemo(() => listInteractions(substance, catalog), [substance, catalog]);
+  const ingestions = useStoreState((state) => state.journal.ingestions);
+  const items = useMemo(
+    () => listInteractions(substance, { catalog, ingestions }),
+    [substance, catalog, ingestions],
+  );
   return (
     <Section title="Combinations">
       <CardList>

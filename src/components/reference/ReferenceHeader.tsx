@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { resolveSubstanceName } from '../../domain/journal/substanceName';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getClassLabel, isReferenceSubstance } from '../../domain/substances/substance';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
@@ -13,7 +14,7 @@ import { Touchable } from '../../ui/Touchable';
 import { useSubstanceColors } from '../useSubstanceColors';
 
 /** A longer name gets a smaller title, so that no word breaks on a narrow phone. */
-const MAX_LARGE_TITLE_LENGTH = 15;
+const MAX_LARGE_TITLE_LENGTH = 14;
 
 interface UsageSummaryProps {
   lastTimeMs: number;
@@ -28,7 +29,7 @@ function UsageSummary({ lastTimeMs, count, onPress }: UsageSummaryProps): ReactN
     lastTimeMs > nowMs ? 'Upcoming' : `Last logged ${formatter.formatTimeAgo(lastTimeMs, nowMs)}`;
   const summary = (
     <Text variant="footnote" color={onPress === undefined ? 'secondaryText' : 'accent'}>
-      {`${timeText} · ${formatter.formatCount(count, 'time')}`}
+      {`${timeText} · ${count === 1 ? 'once' : formatter.formatCount(count, 'time')}`}
     </Text>
   );
   if (onPress === undefined) {
@@ -49,15 +50,15 @@ interface ReferenceHeaderProps {
 
 export function ReferenceHeader({ substanceKey, onOpenHistory }: ReferenceHeaderProps): ReactNode {
   const getSubstanceColor = useSubstanceColors();
-  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
-  const allIngestions = useStoreState((state) => state.journal.ingestions);
+  const journal = useStoreState((state) => state.journal);
   const ingestions = useMemo(
-    () => allIngestions.filter((ingestion) => ingestion.substanceKey === substanceKey),
-    [allIngestions, substanceKey],
+    () => journal.ingestions.filter((ingestion) => ingestion.substanceKey === substanceKey),
+    [journal.ingestions, substanceKey],
   );
 
   const [lastIngestion] = ingestions;
-  const name = substance?.name ?? lastIngestion?.record.substanceName ?? 'Removed substance';
+  const substance = journal.catalog.get(substanceKey);
+  const name = resolveSubstanceName(journal, substanceKey);
   const classLabel = substance === undefined ? null : getClassLabel(substance);
   const aliases = isReferenceSubstance(substance) ? substance.aliases : [];
   return (

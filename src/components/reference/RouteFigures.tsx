@@ -1,21 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { listDoseBands } from '../../domain/dose/doseBands';
 import { formatUnit } from '../../domain/dose/formatDose';
-import { capitalize } from '../../domain/formatting/text';
 import type { ReferenceSubstance } from '../../domain/schemas/reference';
-import { getSubstanceKey } from '../../domain/substances/substance';
+import { ROUTES } from '../../domain/schemas/route';
+import { findRouteInfo, getSubstanceKey } from '../../domain/substances/substance';
 import { Card } from '../../ui/Card';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { DoseBandScale } from '../DoseBandScale';
 import { useSubstanceColors } from '../useSubstanceColors';
 import { DurationCard } from './DurationCard';
 import { MessageCard } from './MessageCard';
+import { RouteSelector } from './RouteSelector';
 
 /** The dose bands and durations of one route at a time. */
 export function RouteFigures({ substance }: { substance: ReferenceSubstance }): ReactNode {
   const getSubstanceColor = useSubstanceColors();
-  const [routeInfo, setRouteInfo] = useState(substance.routes[0]);
+  const routes = ROUTES.flatMap((route) => findRouteInfo(substance, route) ?? []);
+  const [routeInfo, setRouteInfo] = useState(routes[0]);
   if (routeInfo === undefined) {
     return (
       <MessageCard
@@ -26,12 +27,7 @@ export function RouteFigures({ substance }: { substance: ReferenceSubstance }): 
   }
   return (
     <>
-      <SegmentedControl
-        accessibilityLabel="Route"
-        options={substance.routes.map((value) => ({ value, label: capitalize(value.route) }))}
-        value={routeInfo}
-        onChange={setRouteInfo}
-      />
+      <RouteSelector routes={routes} value={routeInfo} onChange={setRouteInfo} />
       {listDoseBands(routeInfo).length === 0 ? (
         <MessageCard title="Dose ranges" message="Not listed for this route." />
       ) : (

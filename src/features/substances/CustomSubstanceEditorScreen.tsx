@@ -4,6 +4,7 @@ import { useCustomSubstanceForm } from '../../components/customSubstance/useCust
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import type { CustomSubstanceInput } from '../../domain/substances/customSubstanceForm';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStore } from '../../state/StoreContext';
@@ -11,7 +12,7 @@ import { createCustomSubstance, updateCustomSubstance } from '../../state/substa
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { showToast } from '../../ui/toast';
+import { showErrorToast, showToast } from '../../ui/toast';
 import { RemovalActions } from './RemovalActions';
 
 export function CustomSubstanceEditorScreen({
@@ -27,16 +28,13 @@ export function CustomSubstanceEditorScreen({
   const { control, formState, handleSubmit } = useCustomSubstanceForm(substance ?? { name });
   const { releaseGuard } = useDiscardGuard(formState.isDirty);
 
-  const save = useAsyncAction(
-    handleSubmit(async (input) => {
-      await (substance === undefined
-        ? createCustomSubstance(store, input)
-        : updateCustomSubstance(store, substance.id, input));
-      showToast('Substance saved');
-      releaseGuard();
-      navigation.goBack();
-    }),
-  );
+  function closeScreens(screenCount: number): void {
+    releaseGuard();
+    // The user can leave while a write is pending.
+    if (navigation.isFocused()) {
+      navigation.pop(screenCount);
+    }
+  }
 
   /** Also closes the reference and history screens of the substance that led here. */
   function closeSubstanceScreens(substanceKey: SubstanceKey): void {
@@ -44,9 +42,22 @@ export function CustomSubstanceEditorScreen({
     const destinationIndex = earlierRoutes.findLastIndex(
       ({ params }) => !(params && 'substanceKey' in params && params.substanceKey === substanceKey),
     );
-    releaseGuard();
-    navigation.pop(earlierRoutes.length - destinationIndex);
+    closeScreens(earlierRoutes.length - destinationIndex);
   }
+
+  async function saveSubstance(input: CustomSubstanceInput): Promise<void> {
+    if (substance === undefined) {
+      await createCustomSubstance(store, input);
+    } else {
+      await updateCustomSubstance(store, substance.id, input);
+    }
+    showToast('Substance saved');
+    closeScreens(1);
+  }
+
+  // The invalid field can be scrolled out of view.
+  const reportInvalidField = (): void => showErrorToast('Not saved. Check the marked field.');
+  const save = useAsyncAction(handleSubmit(saveSubstance, reportInvalidField));
 
   return (
     <Screen

@@ -73,7 +73,7 @@ export function MergeConfirmationPage({
     >
       <Section title="From">
         {renderSubstance(source)}
-        <Footnote>This substance is deleted. A merge can’t be undone.</Footnote>
+        <Footnote>This substance will be deleted. A merge can’t be undone.</Footnote>
       </Section>
       <Section title="Into">
         {renderSubstance(target)}

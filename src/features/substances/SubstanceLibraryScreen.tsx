@@ -64,7 +64,7 @@ export function SubstanceLibraryScreen({ navigation }: ScreenProps<'SubstanceLib
       <EmptyState
         illustration={illustration}
         title="Not in this class"
-        message={`Your search has ${formatter.formatCount(allMatches.length, 'match', 'matches')} outside it.`}
+        message={`Other classes have ${formatter.formatCount(allMatches.length, 'match', 'matches')}.`}
       >
         <Button label="Search all classes" onPress={() => setClassName(null)} />
       </EmptyState>

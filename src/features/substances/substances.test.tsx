@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+import { failWrites } from '../../../dev/services/fakeStorage';
+import { buildCustomSubstance, buildExperience } from '../../../test/builders';
+import { renderApp } from '../../../test/renderApp';
+import { readStoredJournal } from '../../../test/storeServices';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
+
+const coffee = buildCustomSubstance({ name: 'Coffee' });
+
+async function searchLibrary(query, journal) {
+  const services = await renderApp(journal);
+  await pressButton('Substance library');
+  await enterText('Search by name or alias', query);
+  return services;
+}
+
+async function openReference(name, journal) {
+  const services = await searchLibrary(name, journal);
+  await pressButton(new RegExp(`^${name},`));
+  return services;
+}
+
+async function openCoffeeEditor(journal = {}) {
+  const services = await renderApp({ customSubstances: [coffee], ...journal });
+  await openTab('Settings');
+  await pressButton(/^Custom substances/);
+  await pressButton(/^Coffee,/);
+  return services;
+}
+
+describe('the library', () => {
+  test('says when the class filter hides the matches', async () => {
+    await searchLibrary('Diazepam');
+
+    await pressControl('radio', 'Psychedelic');
+
+    expect(screen.getByText('Not in this class')).toBeOnTheScreen();
+  });
+
+  test('adds a search without results as a custom substance', async () => {
+    await searchLibrary('Sertraline');
+
+    await pressButton('Add as custom');
+    await pressButton('Group, None');
+    await pressControl('radio', 'SSRI');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: 'Sertraline, Custom, SSRI' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the reference', () => {
+  test('shows the dose bands of the chosen route, with the measured ingredient', async () => {
+    await openReference('Cannabis');
+
+    await pressControl('radio', 'Smoked');
+
+    expect(screen.getByRole('img', { name: /Threshold 0.4 mg THC/ })).toBeOnTheScreen();
+  });
+
+  test('states the last ingestion and the count', async () => {
+    const ingestions = [
+      { time: '2027-01-08T09:00:00+01:00' },
+      { time: '2027-01-08T19:41:00+01:00' },
+    ];
+
+    await openReference('Caffeine', { experiences: [buildExperience({ ingestions })] });
+
+    expect(screen.getByRole('button', { name: 'Last logged 2 h ago · 2 times' })).toBeOnTheScreen();
+  });
+
+  test('searches the combinations of every severity', async () => {
+    await openReference('Tramadol');
+    await pressButton(/^Dangerous,/);
+
+    await enterText('Search combinations', 'LSD');
+
+    expect(screen.getByText('PsychonautWiki lists LSD with Tramadol as unsafe.')).toBeOnTheScreen();
+  });
+
+  test('stores a chosen color', async () => {
+    const services = await openReference('Caffeine');
+
+    await pressControl('radio', 'Brown');
+
+    expect((await readStoredJournal(services)).substancePreferences).toMatchObject([
+      { id: 'reference:caffeine', color: 'brown' },
+    ]);
+  });
+
+  test('closes when its custom substance is deleted', async () => {
+    await openReference('Chamomile', { customSubstances: [buildCustomSubstance()] });
+    await pressButton('Edit substance');
+
+    await pressButton('Delete substance');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Not in reference')).toBeOnTheScreen();
+  });
+});
+
+describe('the custom substance editor', () => {
+  test('shows a new name in the list', async () => {
+    await openCoffeeEditor();
+
+    await enterText('Name', 'Cold brew');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Cold brew,/ })).toBeOnTheScreen();
+  });
+
+  test('refuses a name of the reference', async () => {
+    await openCoffeeEditor();
+
+    await enterText('Name', 'caffeine');
+    await pressButton('Save');
+
+    expect(await screen.findByText('“Caffeine” is already in the reference')).toBeOnTheScreen();
+  });
+
+  test('keeps the form when the save fails', async () => {
+    const services = await openCoffeeEditor();
+    await enterText('Name', 'Cold brew');
+    services.storage.setInterceptor(failWrites);
+
+    await pressButton('Save');
+
+    await screen.findAllByText(/^Couldn’t save/);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cold brew');
+  });
+
+  test('asks before it discards changes', async () => {
+    await openCoffeeEditor();
+    await enterText('Name', 'Cold brew');
+
+    await openTab('Settings');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('merges into the chosen substance', async () => {
+    const experiences = [buildExperience({ ingestions: [{ substance: coffee }] })];
+    const customSubstances = [coffee, buildCustomSubstance({ name: 'Cold brew' })];
+    await openCoffeeEditor({ experiences, customSubstances });
+
+    await pressButton('Merge into another substance');
+    await enterText('Search substances', 'Cold brew');
+    await pressButton('Cold brew, Custom');
+    await pressButton('Merge');
+
+    expect(
+      await screen.findByRole('button', { name: /^Cold brew, 1 ingestion/ }),
+    ).toBeOnTheScreen();
+  });
+});
