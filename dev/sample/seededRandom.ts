@@ -1,8 +1,9 @@
 import { randomLcg } from 'd3-random';
 import { v4 as createUuid } from 'uuid';
+import type { RandomService } from '../../src/services/services';
 
 /** The same seed gives the same journal. */
-export interface SeededRandom {
+export interface SeededRandom extends RandomService {
   /** Returns a number from 0 up to 1. */
   getFraction(): number;
   getInteger(limit: number): number;
@@ -13,7 +14,10 @@ export interface SeededRandom {
 export function createSeededRandom(seed: number): SeededRandom {
   const getFraction = randomLcg(seed);
   const getInteger = (limit: number): number => Math.floor(getFraction() * limit);
+  const getBytes = (byteCount: number): Uint8Array =>
+    Uint8Array.from({ length: byteCount }, () => getInteger(256));
   return {
+    getBytes,
     getFraction,
     getInteger,
     pickItem(items) {
@@ -23,6 +27,6 @@ export function createSeededRandom(seed: number): SeededRandom {
       }
       return item;
     },
-    createId: () => createUuid({ random: Uint8Array.from({ length: 16 }, () => getInteger(256)) }),
+    createId: () => createUuid({ random: getBytes(16) }),
   };
 }
