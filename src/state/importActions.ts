@@ -1,3 +1,4 @@
+import { splitProgress } from '../domain/import/batches';
 import type { ImportedFile } from '../domain/import/importedJournal';
 import type { ImportPlan } from '../domain/import/importPlan';
 import { planImport } from '../domain/import/planImport';
@@ -37,12 +38,13 @@ export async function commitImport(
   preview: ImportPreview,
   onProgress: ProgressListener,
 ): Promise<ImportPlan> {
+  const [onPlanProgress, onWriteProgress] = splitProgress(onProgress, 1, 4);
   let currentPreview = preview;
   await store.commit(async (journal) => {
     if (journal !== preview.baseJournal) {
-      currentPreview = await createImportPreview(store, preview, onProgress);
+      currentPreview = await createImportPreview(store, preview, onPlanProgress);
     }
     return currentPreview.plan.change;
-  }, onProgress);
+  }, onWriteProgress);
   return currentPreview.plan;
 }

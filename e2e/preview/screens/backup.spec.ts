@@ -73,7 +73,7 @@ testScreen('export-substances', async (app) => {
 testScreen('export-moods-no-result', async (app) => {
   await openFromBackup(app, /^Export moods/);
   await app.pressControl('radio', '30 days');
-  return app.getText('No mood entries match');
+  return app.getText('No mood entries match these choices.');
 });
 
 testScreen('export-empty', async (app) => {

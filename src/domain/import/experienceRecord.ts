@@ -1,10 +1,11 @@
+import { truncateText } from '../formatting/text';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
 import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { TimedNote } from '../schemas/timedNote';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from './importedJournal';
-import { joinParagraphs, truncateNote, truncateText } from './importText';
+import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
 import type { SubstanceMatch } from './substanceMatcher';

@@ -57,6 +57,11 @@ describe('mood entries', () => {
     expect(plan.moodEntries).toEqual([]);
   });
 
+  test('restores one of two that share a date', () => {
+    const moodEntries = [buildMoodEntry({ mood: 1 }), buildMoodEntry({ mood: 5 })];
+    expect(createPlan({ moodEntries }).moodEntries).toMatchObject([{ mood: 1 }]);
+  });
+
   test('gives a new ID to one whose ID now belongs to another date', () => {
     const entry = buildMoodEntry({ date: '2027-01-01' });
     const stored = { moodEntries: [{ ...entry, date: '2027-01-02' }] };

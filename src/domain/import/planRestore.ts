@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { Journal } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';
@@ -38,7 +39,8 @@ function listNewMoodEntries(
 ): MoodEntry[] {
   const storedDates = new Set(snapshot.moodEntries.map(({ date }) => date));
   const storedIds = new Set(snapshot.moodEntries.map(({ id }) => id));
-  return backup.moodEntries
+  return [...groupBy(backup.moodEntries, ({ date }) => date).values()]
+    .map(([firstEntry]) => firstEntry)
     .filter(({ date }) => !storedDates.has(date))
     .map((entry) => (storedIds.has(entry.id) ? { ...entry, id: createId() } : entry));
 }

@@ -35,7 +35,7 @@ describe('backup', () => {
   async function saveUnencrypted(serviceOverrides) {
     const services = await openFromBackup('Create backup', serviceOverrides);
     await pressControl('switch', 'Encrypt backup');
-    await pressButton('Save backup');
+    await pressButton('Save unencrypted backup');
     return services;
   }
 

@@ -57,10 +57,17 @@ export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>):
     );
   }
 
+  const saveLabel = isEncrypted ? 'Save backup' : 'Save unencrypted backup';
   const submit = handleSubmit((result) => save.run(result));
   return (
-    <Screen footer={<Button label="Save backup" isPending={save.isPending} onPress={submit} />}>
-      {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+    <Screen
+      footer={
+        <>
+          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+          <Button label={saveLabel} isPending={save.isPending} onPress={submit} />
+        </>
+      }
+    >
       {unreadableRecordCount > 0 && (
         <Notice
           tone="warning"

@@ -5,7 +5,7 @@ import type { CsvOptions } from '../../formats/csv/serializeCsv';
 import { useFormatter, useStore } from '../../state/StoreContext';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
-import { ErrorNotice } from '../../ui/Notice';
+import { ErrorNotice, Notice } from '../../ui/Notice';
 import { ProgressScreen } from '../../ui/ProgressScreen';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -63,24 +63,28 @@ export function CsvExportForm({
     );
   }
 
-  const footer = (
-    <Button
-      label={rowCount === 0 ? `No ${plural} match` : `Export ${countText}`}
-      isDisabled={rowCount === 0}
-      isPending={save.isPending}
-      onPress={save.run}
-    />
-  );
+  const primaryAction =
+    rowCount === 0 ? (
+      <Notice message={`No ${plural} match these choices.`} />
+    ) : (
+      <Button label={`Export ${countText}`} isPending={save.isPending} onPress={save.run} />
+    );
   return (
-    <Screen footer={footer}>
-      {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+    <Screen
+      footer={
+        <>
+          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+          {primaryAction}
+        </>
+      }
+    >
       {dateRangeField}
       <Section title="Include">
         <CardList>
           {children}
           <SwitchRow
             label={privateText}
-            description="Your own words, exactly as written"
+            description="Exactly as you wrote them"
             isOn={includesPrivateText}
             onChange={setIncludesPrivateText}
           />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { PeriodSelector } from '../../components/PeriodSelector';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import type { DateRange } from '../../domain/statistics/period';
 import { useServices } from '../../services/ServicesContext';
@@ -6,15 +7,7 @@ import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { moveRangeEnd, type ExportPeriod } from './exportPeriod';
-
-const PERIOD_OPTIONS = [
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: 365, label: '1 year' },
-  { value: 'all', label: 'All time' },
-] as const;
 
 interface DateRangeFieldProps {
   period: ExportPeriod;
@@ -38,12 +31,7 @@ export function DateRangeField({ period, range, onChange }: DateRangeFieldProps)
 
   return (
     <Section title="Dates">
-      <SegmentedControl<ExportPeriod>
-        accessibilityLabel="Period"
-        options={PERIOD_OPTIONS}
-        value={period}
-        onChange={onChange}
-      />
+      <PeriodSelector period={typeof period === 'object' ? null : period} onChange={onChange} />
       <CardList>
         <ListRow
           label="From"

@@ -22,7 +22,7 @@ export function SubstanceSelectionSheet({
   onSubmit,
 }: SubstanceSelectionSheetProps): ReactNode {
   const { close } = useCurrentSheet();
-  const { formatInteger } = useFormatter();
+  const { formatCount } = useFormatter();
   const { ingestions, catalog } = useStoreState((state) => state.journal);
   const substances = useMemo(
     () => sortByName(groupBySubstance(ingestions, catalog)),
@@ -64,7 +64,7 @@ export function SubstanceSelectionSheet({
             <CheckboxRow
               key={substance.substanceKey}
               label={substance.name}
-              value={formatInteger(substance.ingestions.length)}
+              description={formatCount(substance.ingestions.length, 'ingestion')}
               isChecked={selectedKeys.includes(substance.substanceKey)}
               onChange={(isChecked) => toggleKey(substance.substanceKey, isChecked)}
             />

@@ -55,10 +55,12 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Rest
       return (
         <Screen
           footer={
-            <Button label="Choose file" isPending={flow.isPending} onPress={flow.chooseFile} />
+            <>
+              {errorNotice}
+              <Button label="Choose file" isPending={flow.isPending} onPress={flow.chooseFile} />
+            </>
           }
         >
-          {errorNotice}
           {route.name === 'Restore' ? <RestoreIntroduction /> : <ImportSources />}
         </Screen>
       );

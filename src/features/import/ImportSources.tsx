@@ -1,6 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Grip from 'lucide-react-native/icons/grip';
 import Sheet from 'lucide-react-native/icons/sheet';
 import SunMedium from 'lucide-react-native/icons/sun-medium';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ const SOURCES = [
     description: 'JSON export, also from Piru and forks',
   },
   { icon: SunMedium, label: 'Daylio', description: 'CSV export or .daylio backup' },
-  { icon: Grid3x3, label: 'Pixels and Pixy', description: 'JSON export' },
+  { icon: Grip, label: 'Pixels and Pixy', description: 'JSON export' },
   { icon: Sheet, label: 'A spreadsheet', description: 'CSV with Date and Substance columns' },
   { icon: ArchiveRestore, label: 'This app', description: 'Backup, ingestion CSV or JSON file' },
 ];

@@ -1,14 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { truncateText } from '../../domain/import/importText';
-import { MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/moodEntry';
+import { MoodPicker } from '../../components/MoodPicker';
+import { truncateText } from '../../domain/formatting/text';
+import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import type { ImportPreview } from '../../state/importActions';
 import { useFormatter } from '../../state/StoreContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Footnote } from '../../ui/Section';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 
 // A file with shifted columns has a different, long label in every row.
@@ -27,28 +28,35 @@ export function MoodLevelsStep({ preview, errorNotice, onSubmit }: MoodLevelsSte
   const { moodLabels } = preview.plan;
   const hiddenCount = moodLabels.length - MAX_VISIBLE_LABEL_COUNT;
   return (
-    <Screen footer={<Button label="Continue" onPress={() => onSubmit(levels)} />}>
-      {errorNotice}
+    <Screen
+      footer={
+        <>
+          {errorNotice}
+          <Button label="Continue" onPress={() => onSubmit(levels)} />
+        </>
+      }
+    >
       <Notice
         tone="accent"
-        title="Choose a level for your own moods"
-        message="The file has their names but not their levels. Days with a mood that you leave open are skipped."
+        title="Choose a level for each mood"
+        message="The file has only the names of your own moods. Days with a mood that has no level are skipped."
       />
       {moodLabels.slice(0, MAX_VISIBLE_LABEL_COUNT).map(({ label, entryCount }) => (
         <Card
           key={label}
           title={`“${truncateText(label, MAX_VISIBLE_LABEL_LENGTH)}”`}
           accessory={
-            <Text variant="footnote" color="secondaryText" align="right">
-              {formatCount(entryCount, 'entry', 'entries')}
-            </Text>
+            <Column>
+              <Text variant="footnote" color="secondaryText">
+                {formatCount(entryCount, 'entry', 'entries')}
+              </Text>
+            </Column>
           }
         >
-          <SegmentedControl
-            accessibilityLabel={label}
-            options={MOOD_LEVELS.map((value) => ({ value, label: MOOD_LABELS[value] }))}
-            value={levels.get(label) ?? null}
-            onChange={(level) => setLevels((current) => new Map(current).set(label, level))}
+          <MoodPicker
+            optionRole="radio"
+            selectedMood={levels.get(label) ?? null}
+            onSelect={(level) => setLevels((current) => new Map(current).set(label, level))}
           />
         </Card>
       ))}

@@ -32,16 +32,17 @@ export function PassphraseStep({
   return (
     <Screen
       footer={
-        <Button label="Unlock backup" isDisabled={isEmpty} onPress={() => onSubmit(passphrase)} />
+        <>
+          {errorNotice}
+          <Button label="Unlock backup" isDisabled={isEmpty} onPress={() => onSubmit(passphrase)} />
+        </>
       }
     >
-      {errorNotice}
       <SummaryCard icon={FileLock} title="Encrypted backup" subtitle={fileName} />
       <TextField
         {...PASSPHRASE_INPUT_PROPS}
         label="Passphrase"
         hint="The one that was chosen when this backup was made."
-        autoFocus
         secureTextEntry={!isVisible}
         value={passphrase}
         errorMessage={passphrase === initialPassphrase ? fieldError : undefined}

@@ -37,14 +37,20 @@ export function PreviewStep({
   const subtitle =
     dateRange === null ? fileName : `${fileName} · ${formatMonthRange(dateRange, formatter)}`;
   const assignedCount = moodLabels.filter(({ level }) => level !== null).length;
-  const footer = canConfirm ? (
+  const primaryAction = canConfirm ? (
     <Button label={getConfirmLabel(plan, formatter)} onPress={onConfirm} />
   ) : (
     <Button label="Choose another file" onPress={onChooseFile} />
   );
   return (
-    <Screen footer={footer}>
-      {errorNotice}
+    <Screen
+      footer={
+        <>
+          {errorNotice}
+          {primaryAction}
+        </>
+      }
+    >
       <SummaryCard icon={FileCheck} title={plan.source} subtitle={subtitle} />
       {moodLabels.length > 0 && (
         <CardList>
@@ -63,14 +69,14 @@ export function PreviewStep({
           title="Nothing new to add"
           message={
             plan.skipped.length > 0
-              ? 'Every entry in this file is skipped, as listed below.'
+              ? 'Every entry in this file is skipped.'
               : 'This file has no experiences or moods.'
           }
         />
       )}
       <ReasonCountList title={canConfirm ? 'Will be skipped' : 'Skipped'} counts={plan.skipped} />
       {canConfirm && <ReasonCountList title="Will be adjusted" counts={plan.adjusted} />}
-      <UnknownSubstances names={plan.unknownSubstances} />
+      {plan.unknownSubstances.length > 0 && <UnknownSubstances change={plan.change} />}
     </Screen>
   );
 }

@@ -1,29 +1,43 @@
-import { useState, type ReactNode } from 'react';
-import { useFormatter } from '../../state/StoreContext';
-import { Badge } from '../../ui/Badge';
+import { useMemo, useState, type ReactNode } from 'react';
+import type { ImportPlan } from '../../domain/import/importPlan';
+import { addMissingPreferences, getPreference } from '../../domain/substances/preferences';
+import { sortByName } from '../../domain/substances/sortByName';
+import { getSubstanceKey } from '../../domain/substances/substance';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { ColorBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
+import { useTheme } from '../../ui/theme/ThemeContext';
 
 const PAGE_SIZE = 24;
 
-export function UnknownSubstances({ names }: { names: readonly string[] }): ReactNode {
+/** Lists the custom substances that `change` creates, in the colors that they will get. */
+export function UnknownSubstances({ change }: { change: ImportPlan['change'] }): ReactNode {
   const { formatInteger } = useFormatter();
+  const { substanceColors } = useTheme();
+  const storedPreferences = useStoreState((state) => state.journal.substancePreferences);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (names.length === 0) {
-    return null;
-  }
+  const preferences = useMemo(
+    () => addMissingPreferences(change, storedPreferences).savedRecords?.substancePreferences ?? [],
+    [change, storedPreferences],
+  );
+  const substances = sortByName(change.savedRecords.customSubstances);
   return (
     <Section title="Not in the reference, added as custom">
       <Row canWrap gap="sm">
-        {names.slice(0, visibleCount).map((name) => (
-          <Badge key={name} label={name} tone="accent" />
+        {substances.slice(0, visibleCount).map((substance) => (
+          <ColorBadge
+            key={substance.id}
+            label={substance.name}
+            color={substanceColors[getPreference(preferences, getSubstanceKey(substance)).color]}
+          />
         ))}
       </Row>
-      {names.length > visibleCount && (
+      {substances.length > visibleCount && (
         <Button
           variant="text"
-          label={`Show more (${formatInteger(names.length - visibleCount)})`}
+          label={`Show more (${formatInteger(substances.length - visibleCount)})`}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

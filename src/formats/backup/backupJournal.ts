@@ -33,18 +33,15 @@ export function requireBackupValue<Output>(
   throw new UserFacingError(`This backup is damaged: “${fieldPath}” can’t be read.`);
 }
 
-function assertUniqueField<FieldName extends string>(
-  records: readonly Record<FieldName, string>[],
-  fieldName: FieldName,
-): void {
-  const seenValues = new Set<string>();
-  for (const { [fieldName]: value } of records) {
-    if (seenValues.has(value)) {
+function assertUniqueIds(records: readonly { id: string }[]): void {
+  const seenIds = new Set<string>();
+  for (const { id } of records) {
+    if (seenIds.has(id)) {
       throw new UserFacingError(
-        `This backup is damaged: two records have the ${fieldName} ${quoteValue(value)}.`,
+        `This backup is damaged: two records have the ID ${quoteValue(id)}.`,
       );
     }
-    seenValues.add(value);
+    seenIds.add(id);
   }
 }
 
@@ -61,7 +58,6 @@ export async function parseBackupJournal(
     onProgress,
   );
   const records = { ...collections, experiences };
-  Object.values(records).forEach((collection) => assertUniqueField(collection, 'id'));
-  assertUniqueField(records.moodEntries, 'date');
+  Object.values(records).forEach(assertUniqueIds);
   return { ...records, settings };
 }

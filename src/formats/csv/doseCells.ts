@@ -9,6 +9,8 @@ import { findIngredientUnit, findUnit } from '../fields/unit';
 import type { RowFields } from './ingestionColumns';
 
 const UNKNOWN_VALUE = /^(?:[-–—?]+|unknown|n\/?a|null)$/i;
+/** As a spreadsheet writes it: `8.00E+01`. */
+const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?e[+-]\d+$/i;
 const DOSE_PARTS = /^(~|≈|about|approx\.?|ca\.?)?\s*([\d.,]+)\s*(\p{L}[\p{L} /()]*)?$/iu;
 
 export interface DoseContext {
@@ -22,6 +24,14 @@ export interface DoseContext {
 interface DoseFields extends Pick<Ingestion, 'isEstimate' | 'customUnit'> {
   dose: string;
   unit: string;
+}
+
+function normalizeCell(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .replace(UNKNOWN_VALUE, '')
+    .replace(SCIENTIFIC_NUMBER, (text) => String(Number(text.replace(',', '.'))))
+    .replace(/(\p{L})\.$/u, '$1');
 }
 
 function parseYesOrNo(text: string): FieldResult<boolean> {
@@ -70,11 +80,11 @@ function parseCustomUnit(
 
 /** Reads doses such as `100`, `~100 mg`, `2 tabs` and `?`. */
 export function readDoseFields({ rowName, getValue }: RowFields, context: DoseContext): DoseFields {
-  const doseCell = getValue('dose').replace(UNKNOWN_VALUE, '');
+  const doseCell = normalizeCell(getValue('dose'));
   const [, estimateMark, numberText = doseCell, doseCellUnit = ''] =
     DOSE_PARTS.exec(doseCell) ?? [];
   const dose = requireField(checkGrouping(numberText, context.usesDecimalComma), rowName, 'dose');
-  const unitCell = getValue('unit').replace(UNKNOWN_VALUE, '');
+  const unitCell = normalizeCell(getValue('unit'));
   const unit =
     requireField(selectUnit(doseCellUnit, unitCell), rowName, 'unit') || (context.headerUnit ?? '');
   const isEstimate =

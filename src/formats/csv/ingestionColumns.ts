@@ -18,7 +18,7 @@ const HEADERS = {
     'compound',
   ],
   dose: ['dose', 'dosage', 'amount', 'quantity', 'qty'],
-  unit: ['unit', 'units', 'doseunit', 'dosageunit'],
+  unit: ['unit', 'units', 'doseunit', 'doseunits', 'dosageunit'],
   route: ['route', 'roa', 'routeofadministration', 'administrationroute', 'method'],
   estimate: ['estimate', 'estimated', 'isestimate'],
   customUnit: ['customunit'],

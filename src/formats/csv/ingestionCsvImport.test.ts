@@ -58,6 +58,9 @@ test.each([
   [{ dose: '~2,5 g' }, { dose: 2.5, unit: 'g', isEstimate: true }],
   [{ 'Dose (µg)': '50' }, { dose: 50, unit: 'µg' }],
   [{ 'Dose (mg)': '1 g' }, { dose: 1, unit: 'g' }],
+  [{ dose: '８０ ｍｇ' }, { dose: 80, unit: 'mg' }],
+  [{ dose: '80', unit: 'mg.' }, { unit: 'mg' }],
+  [{ dose: '8.00E+01', unit: 'mg' }, { dose: 80 }],
   [{ dose: '?' }, { dose: null }],
   [{ dose: '2 tabs' }, { dose: null, customUnit: { name: 'tabs', count: 2, amountPerUnit: null } }],
   [{ route: 'bong' }, { route: 'other', note: 'Route: bong' }],
@@ -72,7 +75,7 @@ test.each([
 });
 
 test.each([
-  [{ date: '03/04/2026' }, '“03/04/2026” is ambiguous'],
+  [{ date: '03/04/2026' }, 'Row 2, date: “03/04/2026” is ambiguous'],
   [{ date: '2026-02-30' }, '“2026-02-30” isn’t a valid date'],
   [{ date: '', time: '21:00' }, 'Row 2, date: This value is missing.'],
   [{ time: 'evening' }, 'Row 2, time: “evening” isn’t a time of day.'],
@@ -81,6 +84,7 @@ test.each([
   [{ substance: '' }, 'Row 2, substance: This value is missing.'],
   [{ dose: '100' }, 'Row 2, unit: A dose needs a unit.'],
   [{ dose: '1,000 mg' }, 'Row 2, dose: “1,000” is ambiguous.'],
+  [{ dose: '1½ g' }, 'Row 2, dose: Enter a plain number'],
   [{ dose: '0 mg' }, 'Row 2, dose: Dose must be greater than 0'],
   [{ dose: '2 mg/kg' }, 'Row 2, unit: “mg/kg” isn’t a known unit.'],
   [{ dose: '2 g', unit: 'mg' }, 'The dose says “g”, but the unit says “mg”.'],

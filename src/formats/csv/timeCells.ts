@@ -1,4 +1,5 @@
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import { parseDate } from '../fields/date';
 import {
   MISSING_VALUE_MESSAGE,
   quoteValue,
@@ -19,6 +20,7 @@ const DEFAULT_TIME = '12:00';
 
 export type DayMonthOrder = 'dayFirst' | 'monthFirst' | 'unknown';
 
+/** A column named Time can hold the date too. */
 function getDateText({ getValue }: RowFields): string {
   return getValue('date') || getValue('time');
 }
@@ -60,18 +62,20 @@ function parseUtcOffset(text: string): FieldResult<string> {
 
 /** Joins the date, time and time zone cells into the text that `parseTimeMs` reads. */
 export function readTimeText(row: RowFields, order: DayMonthOrder, counts: ReasonCounts): string {
+  const { rowName, getValue } = row;
   const dateText = applyOrder(getDateText(row), order);
   if (dateText === '' || parseClockTime(dateText) !== null) {
-    return requireField({ error: MISSING_VALUE_MESSAGE }, row.rowName, 'date');
+    return requireField({ error: MISSING_VALUE_MESSAGE }, rowName, 'date');
   }
-  const offset = requireField(parseUtcOffset(row.getValue('timeZone')), row.rowName, 'time zone');
-  if (row.getValue('date') !== '' && row.getValue('time') !== '') {
-    const clockText = requireField(normalizeClockText(row.getValue('time')), row.rowName, 'time');
-    return `${dateText.replace(TRAILING_MIDNIGHT, '')} ${clockText}${offset}`;
-  }
-  if (dateText.includes(':')) {
+  const offset = requireField(parseUtcOffset(getValue('timeZone')), rowName, 'time zone');
+  const timeText = getValue('date') === '' ? '' : getValue('time');
+  if (timeText === '' && dateText.includes(':')) {
     return dateText + offset;
   }
-  addCount(counts, 'defaultTime');
-  return `${dateText} ${DEFAULT_TIME}${offset}`;
+  if (timeText === '') {
+    addCount(counts, 'defaultTime');
+  }
+  const date = requireField(parseDate(dateText.replace(TRAILING_MIDNIGHT, '')), rowName, 'date');
+  const clockText = requireField(normalizeClockText(timeText || DEFAULT_TIME), rowName, 'time');
+  return `${date} ${clockText}${offset}`;
 }

@@ -1,4 +1,4 @@
-import { truncateText } from '../../domain/import/importText';
+import { truncateText } from '../../domain/formatting/text';
 import { UserFacingError } from '../../domain/userFacingError';
 
 const MAX_QUOTED_LENGTH = 40;

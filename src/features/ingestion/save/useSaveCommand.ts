@@ -1,4 +1,4 @@
-import { truncateText } from '../../../domain/import/importText';
+import { truncateText } from '../../../domain/formatting/text';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
