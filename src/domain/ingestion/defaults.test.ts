@@ -44,6 +44,11 @@ describe('getDefaultUnit', () => {
     expect(getDefaultUnit(log, 'oral').unit).toBe('mg');
   });
 
+  test('ignores the unit of an unknown dose', () => {
+    const log = buildSubstanceLog('LSD', { ingestions: [{ dose: null, unit: 'mg' }] });
+    expect(getDefaultUnit(log, 'oral').unit).toBe('µg');
+  });
+
   test('returns the default unit of a custom substance', () => {
     const log = buildSubstanceLog(buildCustomSubstance({ defaultUnit: 'drops' }));
     expect(getDefaultUnit(log, 'oral').unit).toBe('drops');

@@ -1,3 +1,4 @@
+import { hasAmount } from '../dose/doseInput';
 import { toDoseUnit, type DoseUnit } from '../dose/doseUnit';
 import { UNITS, type Unit } from '../schemas/dose';
 import { ROUTES, type Route } from '../schemas/route';
@@ -34,7 +35,9 @@ function findSubstanceUnit(
 
 /** A custom unit that was last used is returned as it is defined now. */
 export function getDefaultUnit(log: SubstanceLog, route: Route | null): DoseUnit {
-  const lastRecord = log.ingestions.find(({ record }) => record.route === route)?.record;
+  const lastRecord = log.ingestions.find(
+    ({ record }) => record.route === route && hasAmount(record),
+  )?.record;
   const customUnit = log.customUnits.find(({ name }) => name === lastRecord?.customUnit?.name);
   if (customUnit !== undefined) {
     return toDoseUnit(customUnit);
