@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   resolveTimeMs,
   selectDate,
@@ -30,6 +30,13 @@ const SHORTCUTS = [
   { value: 60, label: '1 h ago' },
 ];
 
+/** In a narrower window, the four shortcuts share one row only with two-line labels. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 375;
+const TWO_LINE_SHORTCUTS = SHORTCUTS.map(({ value, label }) => ({
+  value,
+  label: label.replace(' ago', '\nago'),
+}));
+
 function getShortcutValue(selection: TimeSelection): number | null {
   if (selection.kind === 'now') {
     return 0;
@@ -46,6 +53,7 @@ interface TimeFieldProps {
 /** A row of a `CardList` that shows an entry's day and time, with their pickers and shortcuts. */
 export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): ReactNode {
   const { clock, datePicker } = useServices();
+  const { width } = useWindowDimensions();
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
@@ -87,7 +95,7 @@ export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): Re
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
       <SegmentedControl
         accessibilityLabel="Time shortcuts"
-        options={SHORTCUTS}
+        options={width < MIN_SINGLE_LINE_WINDOW_WIDTH ? TWO_LINE_SHORTCUTS : SHORTCUTS}
         value={getShortcutValue(value)}
         onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, clock.getNowMs()))}
       />

@@ -51,7 +51,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.control + SEGMENT_INSET },
-  segment: { flexGrow: 1, minWidth: 68, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
+  segment: { flexGrow: 1, minWidth: 60, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',

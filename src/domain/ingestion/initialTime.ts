@@ -1,4 +1,4 @@
-import { toDatedIngestion } from '../journal/datedRecords';
+import { toDatedIngestions } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';
 import { DAY_MS } from '../time/durations';
@@ -28,9 +28,7 @@ export function getInitialTime(
   if (experience === undefined || experience.ingestions.length === 0) {
     return isPastDay ? selectDate(now, date, nowMs, timeZone) : now;
   }
-  const ingestions = experience.ingestions.map((record) =>
-    toDatedIngestion(record, experience.id, timeZone),
-  );
+  const ingestions = toDatedIngestions(experience, timeZone);
   const lastTimeMs = Math.max(...ingestions.map(({ timeMs }) => timeMs));
   const isCurrent =
     nowMs - lastTimeMs < DAY_MS ||

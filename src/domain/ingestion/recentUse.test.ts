@@ -66,10 +66,7 @@ test('describes a back-dated entry as of its own time', () => {
   ];
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-02T10:00:00+01:00' }),
-  ).toEqual([
-    'Logged 1 h before this entry and still active then.',
-    'With this entry: 80 mg in the 24 h until then (Common).',
-  ]);
+  ).toEqual(['Logged 1 h earlier, still active then.', 'With this entry: 80 mg in 24 h (Common).']);
 });
 
 test('totals the last 24 hours when a later ingestion follows a back-dated entry', () => {
@@ -77,4 +74,19 @@ test('totals the last 24 hours when a later ingestion follows a back-dated entry
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-08T20:41:00+01:00' }),
   ).toEqual(['With this entry: 160 mg in the last 24 h (Strong).']);
+});
+
+test('names both periods for an entry between two ingestions', () => {
+  const ingestions = [
+    { dose: 20, time: '2027-01-07T20:00:00+01:00' },
+    { dose: 100, time: '2027-01-08T21:30:00+01:00' },
+  ];
+  const [, ...totals] = describeUse('Caffeine', ingestions, {
+    dose: 60,
+    time: '2027-01-08T12:00:00+01:00',
+  });
+  expect(totals).toEqual([
+    'With this entry: 80 mg in the 24 h until then (Common).',
+    'With this entry: 160 mg in the last 24 h (Strong).',
+  ]);
 });

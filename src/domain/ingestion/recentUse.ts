@@ -36,7 +36,7 @@ function describeInterval(
   const intervalMs = entryMs - previousMs;
   return intervalMs < MINUTE_MS
     ? 'Also logged at this time'
-    : `Logged ${formatDuration(intervalMs)} before this entry`;
+    : `Logged ${formatDuration(intervalMs)} earlier`;
 }
 
 /** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
@@ -46,10 +46,10 @@ function describeActivity({ journal, entryMs, isEntryNow }: RecentUseContext): s
     return timeline === null ? [] : getTimelineStatus(timeline, entryMs);
   });
   if (statuses.includes('active')) {
-    return isEntryNow ? ' and still active' : ' and still active then';
+    return isEntryNow ? ' and still active' : ', still active then';
   }
   if (statuses.includes('possiblyActive')) {
-    return isEntryNow ? ' and may still be active' : ' and possibly still active then';
+    return isEntryNow ? ' and may still be active' : ', possibly still active then';
   }
   return '';
 }
@@ -85,13 +85,14 @@ export function describeRecentUse(input: RecentUseInput): string[] {
   }
 
   const dayUntilEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
+  const dayUntilNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
+  const hasLaterTotal =
+    entryMs > nowMs - DAY_MS && dayUntilNow.some(({ timeMs }) => timeMs > entryMs);
   if (dayUntilEntry.length > 0) {
-    const period = isEntryNow ? '24 h' : 'the 24 h until then';
+    const period = hasLaterTotal ? 'the 24 h until then' : '24 h';
     sentences.push(describeTotal(dayUntilEntry, period, context));
   }
-
-  const dayUntilNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
-  if (entryMs > nowMs - DAY_MS && dayUntilNow.some(({ timeMs }) => timeMs > entryMs)) {
+  if (hasLaterTotal) {
     sentences.push(describeTotal(dayUntilNow, 'the last 24 h', context));
   }
   return sentences;

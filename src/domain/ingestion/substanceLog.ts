@@ -1,4 +1,4 @@
-import { toDatedIngestion, type DatedIngestion } from '../journal/datedRecords';
+import { toDatedIngestions, type DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Unit } from '../schemas/dose';
 import type { ExperienceDraft } from '../schemas/drafts';
@@ -54,8 +54,8 @@ function listSubstanceIngestions(
     return storedIngestions;
   }
   const draftIds = new Set([...draft.ingestions.map(({ id }) => id), ...draft.removedIngestionIds]);
-  return draft.ingestions
-    .map((record) => toDatedIngestion(record, draft.id, timeZone))
+  return toDatedIngestions(draft, timeZone)
+    .reverse()
     .filter(hasSubstance)
     .concat(storedIngestions.filter(({ record }) => !draftIds.has(record.id)))
     .sort((first, second) => second.timeMs - first.timeMs);

@@ -18,8 +18,9 @@ export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
   const { subscribeToBackButton } = useCurrentSheet();
   const requestClose = useRequestClose();
 
+  const goBack = onBack ?? requestClose;
   const handleBackButton = useEffectEvent(() => {
-    (onBack ?? requestClose)();
+    goBack();
   });
   useEffect(() => subscribeToBackButton(() => handleBackButton()), [subscribeToBackButton]);
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { formatDose, formatUnit } from '../../../domain/dose/formatDose';
+import { truncateText } from '../../../domain/import/importText';
 import { useFormatter } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/Chip';
 import { FieldError } from '../../../ui/FieldError';
@@ -16,6 +17,7 @@ import type { IngestionEntry } from '../useIngestionEntry';
 
 /** The number is already large. At a higher scale, a long one would be cut off beside its unit. */
 const MAX_AMOUNT_FONT_SCALE = 1.2;
+const MAX_UNIT_LABEL_LENGTH = 13;
 
 export interface DoseFieldProps {
   entry: IngestionEntry;
@@ -56,7 +58,7 @@ export function DoseField({ entry, onChangeUnit }: DoseFieldProps): ReactNode {
         </Column>
         <Row style={styles.unit}>
           <Chip
-            label={unitLabel}
+            label={truncateText(unitLabel, MAX_UNIT_LABEL_LENGTH)}
             accessibilityLabel={`Unit, ${unitLabel}`}
             trailing={<Icon icon={ChevronDown} color="text" size={16} />}
             onPress={onChangeUnit}

@@ -43,8 +43,8 @@ export function FormPage({ entry, destination, onOpenPage }: FormPageProps): Rea
         onChange={() => onOpenPage('substance')}
         onOpenReference={() => onOpenPage('reference')}
       />
-      <RecentUseNotice log={log} preview={preview} />
       <CombinationNotices ingestions={[preview]} draft={getDraft(request)} />
+      <RecentUseNotice log={log} preview={preview} />
       <RouteField entry={entry} />
       <DoseCard entry={entry} onChangeUnit={() => onOpenPage('unit')} />
       <DetailsCard control={control} />

@@ -6,6 +6,8 @@ import { IconTile } from '../../../ui/IconTile';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
+const LABEL = 'Not in reference — add as custom';
+
 interface AddAsCustomProps {
   hasMatches: boolean;
   onPress: () => void;
@@ -13,11 +15,8 @@ interface AddAsCustomProps {
 
 /** The no-result state is compact, so that its button stays above the open keyboard. */
 export function AddAsCustom({ hasMatches, onPress }: AddAsCustomProps): ReactNode {
-  const button = (
-    <Button variant="secondary" label="Not in reference — add as custom" onPress={onPress} />
-  );
   if (hasMatches) {
-    return button;
+    return <Button variant="text" label={LABEL} onPress={onPress} />;
   }
   return (
     <Card>
@@ -32,7 +31,7 @@ export function AddAsCustom({ hasMatches, onPress }: AddAsCustomProps): ReactNod
           </Text>
         </Column>
       </Row>
-      {button}
+      <Button variant="secondary" label={LABEL} onPress={onPress} />
     </Card>
   );
 }
