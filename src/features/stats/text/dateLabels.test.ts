@@ -1,0 +1,25 @@
+import { buildFormatter } from '../../../../test/builders';
+import { formatBucket, formatDateRange } from './dateLabels';
+
+const TODAY = '2027-01-08';
+
+test.each([
+  ['2027-01-06', '2027-01-06', 'monthFirst', 'Jan 6'],
+  ['2027-01-02', '2027-01-06', 'monthFirst', 'Jan 2 – Jan 6'],
+  ['2026-12-02', '2027-01-06', 'monthFirst', 'Dec 2, 2026 – Jan 6, 2027'],
+  ['2026-12-02', '2026-12-06', 'monthFirst', 'Dec 2 – Dec 6, 2026'],
+  ['2026-12-02', '2026-12-06', 'dayFirst', '2 Dec – 6 Dec 2026'],
+  ['2026-12-02', '2026-12-06', 'yearFirst', '2026 Dec 2 – Dec 6'],
+])('%s to %s in the order %s reads "%s"', (startDate, endDate, dateOrder, expectedText) => {
+  expect(formatDateRange({ startDate, endDate }, TODAY, buildFormatter({ dateOrder }))).toBe(expectedText);
+});
+
+test('names a whole month', () => {
+  const bucket = { startDate: '2026-01-01', endDate: '2026-01-31', isPartial: false };
+  expect(formatBucket(bucket, 'month', TODAY, buildFormatter())).toBe('January 2026');
+});
+
+test('gives the dates of a partial month', () => {
+  const bucket = { startDate: '2026-01-09', endDate: '2026-01-31', isPartial: true };
+  expect(formatBucket(bucket, 'month', TODAY, buildFormatter())).toBe('Jan 9 – Jan 31, 2026');
+});
