@@ -15,7 +15,7 @@ function buildLongJournal() {
   return {
     customSubstances: [customSubstance],
     experiences: substances.flatMap((substance, index) =>
-      buildUses(substance, listDates(Math.ceil(400 / (index + 1)), 7 * (index + 1) + 8 * index)),
+      buildUses(substance, listDates(Math.ceil(400 / (index + 1)), 7 + 16 * index)),
     ),
     moodEntries: listDates(1200, 2).map((date, index) =>
       buildMoodEntry({
@@ -53,6 +53,12 @@ testScreen('stats-filter', async (app) => {
   await openStats(app, '30 days');
   await app.pressButton(/^Filter/);
   return app.getText('One substance');
+});
+
+testScreen('stats-mood-after-use', async (app) => {
+  await openStats(app, '1 year');
+  await selectFilter(app, 'Alcohol');
+  return app.getControl('img', /^Day of use/);
 });
 
 testScreen('stats-by-day', async (app) => {
@@ -117,7 +123,7 @@ testScreen('stats-first-day', async (app) => {
 
 testScreen('stats-without-moods', async (app) => {
   await openStats(app, 'All time', { experiences: [buildExperience()] });
-  return getCard(app, 'Use by weekday');
+  return app.getText('No moods in this period');
 });
 
 testScreen('substance-history', async (app) => {

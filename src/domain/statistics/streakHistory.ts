@@ -1,7 +1,7 @@
 import type { Streak } from '../streak/streak';
 
 /** Uses on consecutive days are 1 day apart, with no day without use between them. */
-const MIN_PAST_STREAK_DAY_COUNT = 2;
+export const MIN_PAST_STREAK_DAY_COUNT = 2;
 
 export interface StreakHistory {
   current: Streak;

@@ -52,7 +52,7 @@ export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDa
   });
 }
 
-export function getLongestDayCount(streaks: readonly Streak[]): number {
+function getLongestDayCount(streaks: readonly Streak[]): number {
   return streaks.reduce((longest, { dayCount }) => Math.max(longest, dayCount), 0);
 }
 

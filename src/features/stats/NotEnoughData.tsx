@@ -11,36 +11,48 @@ import { EmptyCard } from './layout/EmptyCard';
 
 const TITLE = 'Not enough data yet';
 
-interface Selection {
+interface NotEnoughDataProps {
   period: Period;
   filter: SubstanceFilter;
+  /** True if mood or streak figures follow. */
+  hasOtherFigures: boolean;
   onChangePeriod: (period: Period) => void;
   onChangeFilter: (filter: SubstanceFilter) => void;
 }
 
-interface NextAction {
+interface Explanation {
   message: string;
-  label: string;
-  onPress: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
-function useNextAction({ period, filter, onChangePeriod, onChangeFilter }: Selection): NextAction {
+function useExplanation({
+  period,
+  filter,
+  hasOtherFigures,
+  onChangePeriod,
+  onChangeFilter,
+}: NotEnoughDataProps): Explanation {
   const navigation = useStackNavigation();
   const hasPastUse = useStoreState(({ journal, nowMs }) =>
     journal.ingestions.some(({ timeMs }) => timeMs <= nowMs),
   );
+  // Someone who records only moods or sobriety is not prompted to log use.
+  if (!hasPastUse && hasOtherFigures) {
+    return { message: 'No use is logged, so there are no use patterns to show.' };
+  }
   if (!hasPastUse) {
     return {
       message: 'Patterns appear here from the experiences and moods in your journal.',
-      label: 'Log an experience',
-      onPress: () => navigation.navigate('ExperienceEditor', {}),
+      action: {
+        label: 'Log an experience',
+        onPress: () => navigation.navigate('ExperienceEditor', {}),
+      },
     };
   }
   if (period === 'all') {
     return {
       message: 'No past experience matches this filter.',
-      label: 'Show all substances',
-      onPress: () => onChangeFilter('all'),
+      action: { label: 'Show all substances', onPress: () => onChangeFilter('all') },
     };
   }
   return {
@@ -48,20 +60,14 @@ function useNextAction({ period, filter, onChangePeriod, onChangeFilter }: Selec
       filter === 'all'
         ? `No use is logged in the last ${period} days.`
         : `No use in the last ${period} days matches this filter.`,
-    label: 'Show all time',
-    onPress: () => onChangePeriod('all'),
+    action: { label: 'Show all time', onPress: () => onChangePeriod('all') },
   };
 }
 
-interface NotEnoughDataProps extends Selection {
-  /** Leaves room for the mood and streak figures below. */
-  isCompact: boolean;
-}
-
-export function NotEnoughData({ isCompact, ...selection }: NotEnoughDataProps): ReactNode {
-  const { message, label, onPress } = useNextAction(selection);
-  const button = <Button variant="secondary" label={label} onPress={onPress} />;
-  return isCompact ? (
+export function NotEnoughData(props: NotEnoughDataProps): ReactNode {
+  const { message, action } = useExplanation(props);
+  const button = action !== undefined && <Button variant="secondary" {...action} />;
+  return props.hasOtherFigures ? (
     <EmptyCard icon={ChartColumn} title={TITLE} message={message}>
       {button}
     </EmptyCard>

@@ -33,7 +33,9 @@ describe('Stats', () => {
 
   test('shows the streak of a journal with only a "sober since" date', async () => {
     await openStats({ settings: { soberSince: '2026-12-29' } });
-    expect(screen.getByLabelText('Current streak: 10 days. Since Dec 29, 2026')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Current streak: 10 days. Dec 29, 2026 – today'),
+    ).toBeOnTheScreen();
   });
 
   test('a longer period includes older experiences', async () => {
@@ -48,12 +50,15 @@ describe('Stats', () => {
     expect(screen.getByLabelText('Days with use: 1 of 69')).toBeOnTheScreen();
   });
 
-  test.each(['All but exclusions', 'Alcohol'])('the filter "%s" leaves out caffeine', async (label) => {
-    await openStats(JOURNAL);
-    await pressButton('Filter: All substances');
-    await pressControl('radio', label);
-    expect(screen.getByLabelText(/^Days with use: 1 of 30/)).toBeOnTheScreen();
-  });
+  test.each(['All but exclusions', 'Alcohol'])(
+    'the filter "%s" leaves out caffeine',
+    async (label) => {
+      await openStats(JOURNAL);
+      await pressButton('Filter: All substances');
+      await pressControl('radio', label);
+      expect(screen.getByLabelText(/^Days with use: 1 of 30/)).toBeOnTheScreen();
+    },
+  );
 
   test('gives the mood after use as text', async () => {
     await openStats(JOURNAL);

@@ -49,12 +49,14 @@ export function StatsScreen(): ReactNode {
           <NotEnoughData
             period={period}
             filter={filter}
-            isCompact={hasMoods || streaks !== null}
+            hasOtherFigures={hasMoods || streaks !== null}
             onChangePeriod={setPeriod}
             onChangeFilter={setFilter}
           />
         )}
-        {hasMoods && moodByUse !== null && <MoodByUseCard moodByUse={moodByUse} />}
+        {hasMoods && moodByUse !== null && (
+          <MoodByUseCard moodByUse={moodByUse} isFiltered={filter !== 'all'} />
+        )}
         {hasUse && <UsageSection statistics={statistics} />}
         {(hasUse || hasMoods) && <MoodSection statistics={statistics} />}
         {streaks !== null && <StreakSection streaks={streaks} />}

@@ -44,11 +44,13 @@ export function BucketStepper<Value>({
       <Column accessible aria-live="polite" isFlexible>
         <Text variant="subhead" weight="semibold" align="center">
           {bucket === undefined
-            ? formatDateRange(range, today, formatter)
+            ? `Each bar is a ${interval}`
             : formatBucket(bucket, interval, today, formatter)}
         </Text>
-        <Text variant="footnote" color="secondaryText" align="center">
-          {bucket === undefined ? `Tap a bar to see its ${interval}` : describeValue(bucket.value)}
+        <Text variant="caption" color="secondaryText" align="center">
+          {bucket === undefined
+            ? formatDateRange(range, today, formatter)
+            : describeValue(bucket.value)}
         </Text>
       </Column>
       <IconButton

@@ -1,34 +1,35 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AxisLabels } from '../../../components/timeline/AxisLabels';
 import { estimateLabelWidth, layOutLabels } from '../../../components/timeline/labelLayout';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Column, Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { MAX_FONT_SCALE } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useLayoutSize } from '../../../ui/useLayoutSize';
 import { formatBucket, listAxisLabels } from '../text/dateLabels';
 import { GridLine } from './GridLine';
-import { createValueAxis, layOutSegments, selectAxisLabels, type Stack } from './timeChartLayout';
+import { StackedBars } from './StackedBars';
+import { createValueAxis, selectAxisLabels, type Stack } from './timeChartLayout';
 import type { BucketSelection } from './useBucketSelection';
-
-const UNSELECTED_OPACITY = 0.3;
 
 interface TimeChartProps<Value> {
   series: TimeSeries<Value>;
   selection: BucketSelection;
   plotHeight: number;
+  /** The ticks of other charts. Room for their labels keeps the bars of all charts aligned. */
+  alignedTicks?: readonly number[];
   getStack: (value: Value) => Stack;
   describeValue: (value: Value) => string;
 }
 
-/** Draws one stacked bar for each bucket. A tap selects the bar at its position. */
+/** Draws one stacked bar for each bucket. */
 export function TimeChart<Value>({
   series: { buckets, interval },
-  selection: { selectedIndex, selectIndex },
+  selection,
   plotHeight,
+  alignedTicks = [],
   getStack,
   describeValue,
 }: TimeChartProps<Value>): ReactNode {
@@ -42,7 +43,8 @@ export function TimeChart<Value>({
   const height = plotHeight * fontScale;
   const stacks = buckets.map(({ value }) => getStack(value));
   const axis = createValueAxis(stacks, height);
-  const tickLabelWidth = getMaxWidth(axis.ticks.map(formatter.formatNumber)) + SPACING.xs;
+  const tickLabels = [...axis.ticks, ...alignedTicks].map(formatter.formatNumber);
+  const tickLabelWidth = getMaxWidth(tickLabels) + SPACING.xs;
   const plotWidth = Math.max(0, width - tickLabelWidth);
   const slotWidth = plotWidth / buckets.length;
   const labels = listAxisLabels(buckets, interval, formatter);
@@ -72,30 +74,13 @@ export function TimeChart<Value>({
             labelWidth={tickLabelWidth}
           />
         ))}
-        <Svg width={plotWidth} height={height} style={StyleSheet.absoluteFill}>
-          {layOutSegments(stacks, axis, slotWidth).map(({ stackIndex, color, ...box }, index) => (
-            <Rect
-              key={index}
-              {...box}
-              rx={Math.min(3, box.height / 2)}
-              fill={color}
-              opacity={
-                selectedIndex === null || selectedIndex === stackIndex ? 1 : UNSELECTED_OPACITY
-              }
-            />
-          ))}
-        </Svg>
-        <Row align="stretch" style={[StyleSheet.absoluteFill, { right: tickLabelWidth }]}>
-          {buckets.map(({ startDate }, index) => (
-            <Pressable
-              key={startDate}
-              accessible={false}
-              tabIndex={-1}
-              onPress={() => selectIndex(index === selectedIndex ? null : index)}
-              style={styles.slot}
-            />
-          ))}
-        </Row>
+        <StackedBars
+          stacks={stacks}
+          axis={axis}
+          width={plotWidth}
+          height={height}
+          selection={selection}
+        />
       </View>
       <AxisLabels
         boxes={layOutLabels(shownLabels, { width, fontScale }, null)}
@@ -107,5 +92,4 @@ export function TimeChart<Value>({
 
 const styles = StyleSheet.create({
   chart: { paddingTop: SPACING.sm },
-  slot: { flex: 1 },
 });

@@ -22,12 +22,12 @@ export interface FilterProps {
   onChange: (filter: SubstanceFilter) => void;
 }
 
-interface OptionRowProps extends FilterProps {
+interface FilterRowProps extends FilterProps {
   option: SubstanceFilter;
   description?: string;
 }
 
-function OptionRow({ option, description, filter, onChange }: OptionRowProps): ReactNode {
+function FilterRow({ option, description, filter, onChange }: FilterRowProps): ReactNode {
   const { close } = useCurrentSheet();
   const label = useFilterLabel(option);
   return (
@@ -60,13 +60,13 @@ export function FilterSheet(props: FilterProps): ReactNode {
       <FittedSheetPage title="Filter">
         <Column role="radiogroup" aria-label="Substances" gap="md">
           <CardList>
-            <OptionRow option="all" {...props} />
-            <OptionRow option="allButExcluded" description={exclusionText} {...props} />
+            <FilterRow option="all" {...props} />
+            <FilterRow option="allButExcluded" description={exclusionText} {...props} />
           </CardList>
           <Section title="One substance">
             <CardList>
               {substances.map(({ substanceKey }) => (
-                <OptionRow key={substanceKey} option={substanceKey} {...props} />
+                <FilterRow key={substanceKey} option={substanceKey} {...props} />
               ))}
             </CardList>
           </Section>

@@ -9,6 +9,7 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { BucketStepper } from '../charts/BucketStepper';
 import { TimeChart } from '../charts/TimeChart';
+import { createValueAxis, type Stack } from '../charts/timeChartLayout';
 import { useBucketSelection } from '../charts/useBucketSelection';
 import { listMeasures } from './measures';
 
@@ -31,6 +32,16 @@ export function AmountCharts({
   const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
   const selection = useBucketSelection(dosesOverTime.buckets);
   const measures = listMeasures(doseTotal, substance, formatter);
+  const plotHeight = measures.length === 1 ? SINGLE_PLOT_HEIGHT : SHARED_PLOT_HEIGHT;
+  const charts = measures.map(({ key, getValue, describeValue }) => {
+    const color = key === 'unknown' ? colors.controlBorder : getSubstanceColor(substanceKey);
+    const getStack = (total: DoseTotal): Stack => [{ value: getValue(total), color }];
+    return { key, getStack, describeValue };
+  });
+  const alignedTicks = charts.flatMap(({ getStack }) => {
+    const stacks = dosesOverTime.buckets.map(({ value }) => getStack(value));
+    return createValueAxis(stacks, plotHeight).ticks;
+  });
 
   function describeBucket(total: DoseTotal): string {
     const isEmpty = total.amounts.length === 0 && total.unknownCount === 0;
@@ -39,26 +50,24 @@ export function AmountCharts({
 
   return (
     <>
-      {measures.map(({ key, getValue, describeValue }) => {
-        const color = key === 'unknown' ? colors.controlBorder : getSubstanceColor(substanceKey);
-        return (
-          <Column key={key} gap="xs">
-            <Text variant="heading">
-              {describeValue(doseTotal)}
-              <Text variant="subhead" color="secondaryText">
-                {' in total'}
-              </Text>
+      {charts.map(({ key, getStack, describeValue }) => (
+        <Column key={key} gap="xs">
+          <Text variant="heading">
+            {`${describeValue(doseTotal)} `}
+            <Text variant="subhead" color="secondaryText">
+              in total
             </Text>
-            <TimeChart
-              series={dosesOverTime}
-              selection={selection}
-              plotHeight={measures.length === 1 ? SINGLE_PLOT_HEIGHT : SHARED_PLOT_HEIGHT}
-              getStack={(total) => [{ value: getValue(total), color }]}
-              describeValue={describeValue}
-            />
-          </Column>
-        );
-      })}
+          </Text>
+          <TimeChart
+            series={dosesOverTime}
+            selection={selection}
+            plotHeight={plotHeight}
+            alignedTicks={alignedTicks}
+            getStack={getStack}
+            describeValue={describeValue}
+          />
+        </Column>
+      ))}
       <BucketStepper
         series={dosesOverTime}
         range={range}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import type { MoodAverage } from '../../../domain/statistics/moodStatistics';
 import { useFormatter } from '../../../state/StoreContext';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 import { MAX_LABEL_SCALE } from '../charts/ColumnChart';
 import { describeAverage, formatAverage, formatSampleSize } from '../text/moodSummaries';
 import { Baseline, MoodPlot } from './MoodPlot';
@@ -31,7 +33,7 @@ export function DaysAfterChart({ points, baseline }: DaysAfterChartProps): React
               <Text weight="semibold" isTabular maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {formatAverage(mood, formatter)}
               </Text>
-              <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.label}>
                 {label}
               </Text>
               <Text
@@ -57,3 +59,7 @@ export function DaysAfterChart({ points, baseline }: DaysAfterChartProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+});

@@ -8,7 +8,12 @@ import { describeMoodByUse } from '../text/moodSummaries';
 import { DaysAfterChart } from './DaysAfterChart';
 import { MoodAverageRow } from './MoodAverageRow';
 
-export function MoodByUseCard({ moodByUse }: { moodByUse: MoodByUse }): ReactNode {
+interface MoodByUseCardProps {
+  moodByUse: MoodByUse;
+  isFiltered: boolean;
+}
+
+export function MoodByUseCard({ moodByUse, isFiltered }: MoodByUseCardProps): ReactNode {
   const formatter = useFormatter();
   const points = [
     { label: 'Day of use', mood: moodByUse.useDays },
@@ -25,7 +30,8 @@ export function MoodByUseCard({ moodByUse }: { moodByUse: MoodByUse }): ReactNod
         <DaysAfterChart points={points} baseline={moodByUse.otherDays} />
       )}
       <Text variant="caption" color="secondaryText">
-        Non-use days include the days after use. Averages do not show a cause.
+        Averages do not show a cause. Non-use days include the days after use
+        {isFiltered ? ', and days with only other substances.' : '.'}
       </Text>
     </Card>
   );

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { StreakHistory } from '../../../domain/statistics/streakHistory';
+import {
+  MIN_PAST_STREAK_DAY_COUNT,
+  type StreakHistory,
+} from '../../../domain/statistics/streakHistory';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Footnote } from '../../../ui/Section';
@@ -21,7 +24,7 @@ function PastStreaksCard({ streaks: { past, longest } }: { streaks: StreakHistor
     <Card>
       <CardHeading
         title="Past streaks"
-        summary={`${formatter.formatCount(past.length, 'gap')} of 2 or more days between uses.`}
+        summary={`${formatter.formatCount(past.length, 'streak')} of ${MIN_PAST_STREAK_DAY_COUNT} days or more.`}
       />
       <ExpandableList
         items={past}

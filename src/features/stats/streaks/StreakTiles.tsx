@@ -22,20 +22,20 @@ export function StreakTiles({
   const recentUseText = useStoreState(({ nowMs }) =>
     describeRecentUse(lastUseMs, nowMs, formatter),
   );
-  const sinceText = `Since ${formatShortDate(current.startDate, today, formatter)}`;
+  const currentDatesText = `${formatShortDate(current.startDate, today, formatter)} – today`;
   return (
     <TileRow>
       <Tile
         label={currentLabel}
         value={formatter.formatInteger(current.dayCount)}
         suffix={pluralize(current.dayCount, 'day')}
-        detail={recentUseText ?? sinceText}
+        detail={recentUseText ?? currentDatesText}
       />
       <Tile
         label={longestLabel}
         value={formatter.formatInteger(longest.dayCount)}
         suffix={pluralize(longest.dayCount, 'day')}
-        detail={longest === current ? sinceText : formatDateRange(longest, today, formatter)}
+        detail={longest === current ? currentDatesText : formatDateRange(longest, today, formatter)}
       />
     </TileRow>
   );

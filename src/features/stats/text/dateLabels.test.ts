@@ -6,12 +6,18 @@ const TODAY = '2027-01-08';
 test.each([
   ['2027-01-06', '2027-01-06', 'monthFirst', 'Jan 6'],
   ['2027-01-02', '2027-01-06', 'monthFirst', 'Jan 2 – Jan 6'],
-  ['2026-12-02', '2027-01-06', 'monthFirst', 'Dec 2, 2026 – Jan 6, 2027'],
   ['2026-12-02', '2026-12-06', 'monthFirst', 'Dec 2 – Dec 6, 2026'],
   ['2026-12-02', '2026-12-06', 'dayFirst', '2 Dec – 6 Dec 2026'],
   ['2026-12-02', '2026-12-06', 'yearFirst', '2026 Dec 2 – Dec 6'],
 ])('%s to %s in the order %s reads "%s"', (startDate, endDate, dateOrder, expectedText) => {
-  expect(formatDateRange({ startDate, endDate }, TODAY, buildFormatter({ dateOrder }))).toBe(expectedText);
+  expect(formatDateRange({ startDate, endDate }, TODAY, buildFormatter({ dateOrder }))).toBe(
+    expectedText,
+  );
+});
+
+test('a range over two years can wrap only between its dates', () => {
+  const range = { startDate: '2026-12-02', endDate: '2027-01-06' };
+  expect(formatDateRange(range, TODAY, buildFormatter())).toBe('Dec\u00A02,\u00A02026 – Jan\u00A06,\u00A02027');
 });
 
 test('names a whole month', () => {

@@ -3,6 +3,7 @@ import type { Bucket, Interval } from '../../../domain/statistics/buckets';
 import type { DateRange } from '../../../domain/statistics/period';
 import { addDays, getYear, type LocalDate } from '../../../domain/time/localDate';
 
+const NO_BREAK_SPACE = '\u00A0';
 const REFERENCE_SUNDAY = '2023-01-01';
 /** A period of one year touches 13 months. More months need their year on the axis. */
 const MAX_MONTHS_WITHOUT_YEAR = 13;
@@ -32,7 +33,7 @@ export function formatDateRange(
   }
   if (getYear(startDate) !== getYear(endDate)) {
     return [startDate, endDate]
-      .map((date) => formatter.formatDate(date, 'monthDayYear'))
+      .map((date) => formatter.formatDate(date, 'monthDayYear').replaceAll(' ', NO_BREAK_SPACE))
       .join(' – ');
   }
   return formatter.dateOrder === 'yearFirst'

@@ -1,26 +1,36 @@
 import { buildFormatter } from '../../../../test/builders';
 import { buildMoods, buildStatistics } from '../../../../test/statistics';
-import { describeAverage, describeMoodByTag, describeMoodByUse, describeMoodDistribution } from './moodSummaries';
+import {
+  describeAverage,
+  describeMoodByTag,
+  describeMoodByUse,
+  describeMoodDistribution,
+} from './moodSummaries';
 
 const formatter = buildFormatter();
 
 test.each([
-  [4, 5, 5, 'A comparison needs 5 mood entries on each kind of day.'],
-  [5, 4, 4, 'A comparison needs 5 mood entries on each kind of day.'],
+  [4, 5, 5, 'There are too few entries for a comparison.'],
+  [5, 4, 4, 'There are too few entries for a comparison.'],
   [5, 5, 4, 'Mood averaged 3.8 on use days and 3.0 on non-use days.'],
   [5, 9, 5, 'Mood averaged 3.8 on use days, 2.4 the day after, and 3.0 across all non-use days.'],
-])('%i use days, %i non-use days and %i days after read "%s"', (useCount, nonUseCount, afterCount, expectedText) => {
-  const moodByUse = {
-    useDays: { average: 3.8, dayCount: useCount },
-    nonUseDays: { average: 3, dayCount: nonUseCount },
-    oneDayAfter: { average: 2.4, dayCount: afterCount },
-  };
-  expect(describeMoodByUse(moodByUse, formatter)).toBe(expectedText);
-});
+])(
+  '%i use days, %i non-use days and %i days after read "%s"',
+  (useCount, nonUseCount, afterCount, expectedText) => {
+    const moodByUse = {
+      useDays: { average: 3.8, dayCount: useCount },
+      nonUseDays: { average: 3, dayCount: nonUseCount },
+      oneDayAfter: { average: 2.4, dayCount: afterCount },
+    };
+    expect(describeMoodByUse(moodByUse, formatter)).toBe(expectedText);
+  },
+);
 
 test('an average follows the decimal separator of the device', () => {
   const commaFormatter = buildFormatter({ decimalSeparator: ',' });
-  expect(describeAverage({ average: 11 / 3, dayCount: 3 }, commaFormatter)).toBe('3,7 from 3 entries');
+  expect(describeAverage({ average: 11 / 3, dayCount: 3 }, commaFormatter)).toBe(
+    '3,7 from 3 entries',
+  );
 });
 
 test('names the most frequent mood', () => {

@@ -32,7 +32,7 @@ export function describeMoodByUse(
   formatter: Formatter,
 ): string {
   if (!isComparable(useDays) || !isComparable(nonUseDays)) {
-    return `A comparison needs ${MIN_COMPARED_DAY_COUNT} mood entries on each kind of day.`;
+    return 'There are too few entries for a comparison.';
   }
   const useText = `Mood averaged ${formatAverage(useDays, formatter)} on use days`;
   const nonUseAverage = formatAverage(nonUseDays, formatter);

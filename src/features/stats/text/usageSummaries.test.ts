@@ -14,7 +14,9 @@ test.each([
   [['2026-11-10'], '1 ingestion, the same as in the 30 days before.'],
   [['2026-11-10', '2026-11-11'], '1 ingestion, 1 fewer than in the 30 days before.'],
 ])('after the earlier uses %j, the change reads "%s"', (earlierDates, expectedText) => {
-  expect(describeChange(getStatisticsFor([...earlierDates, '2027-01-01']), formatter)).toBe(expectedText);
+  expect(describeChange(getStatisticsFor([...earlierDates, '2027-01-01']), formatter)).toBe(
+    expectedText,
+  );
 });
 
 test('names the most frequent weekday', () => {
@@ -24,5 +26,13 @@ test('names the most frequent weekday', () => {
 
 test('names no weekday in a tie', () => {
   const statistics = getStatisticsFor(['2027-01-01', '2027-01-02']);
-  expect(describeWeekdays(statistics, formatter)).toBe('2 days with use, spread over 2 days of the week.');
+  expect(describeWeekdays(statistics, formatter)).toBe(
+    '2 days with use, spread over 2 days of the week.',
+  );
+});
+
+test('gives no fraction for a single weekday', () => {
+  expect(describeWeekdays(getStatisticsFor(['2027-01-01']), formatter)).toBe(
+    'All use fell on a Friday.',
+  );
 });

@@ -49,5 +49,8 @@ export function describeWeekdays(
     return `${totalText} with use, spread over ${weekdayCount} days of the week.`;
   }
   const weekdayName = formatWeekday(mostFrequent.weekday, 'longWeekday', formatter);
+  if (mostFrequent.count === totals.useDayCount) {
+    return `All use fell on a ${weekdayName}.`;
+  }
   return `${formatter.formatInteger(mostFrequent.count)} of ${totalText} with use fell on a ${weekdayName}.`;
 }

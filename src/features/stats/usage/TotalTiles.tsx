@@ -9,10 +9,11 @@ import { Tile, TileRow } from '../layout/Tile';
 export function TotalTiles({ statistics }: { statistics: Statistics }): ReactNode {
   const { range, totals, previousTotals } = statistics;
   const formatter = useFormatter();
+  const dayCount = countDaysInRange(range);
   const describePrevious = (field: keyof Totals): string | undefined =>
     previousTotals === null
       ? undefined
-      : `Period before: ${formatter.formatInteger(previousTotals[field])}`;
+      : `Prior ${dayCount} days: ${formatter.formatInteger(previousTotals[field])}`;
   return (
     <TileRow>
       <Tile
@@ -23,7 +24,7 @@ export function TotalTiles({ statistics }: { statistics: Statistics }): ReactNod
       <Tile
         label="Days with use"
         value={formatter.formatInteger(totals.useDayCount)}
-        suffix={`of ${formatter.formatInteger(countDaysInRange(range))}`}
+        suffix={`of ${formatter.formatInteger(dayCount)}`}
         detail={describePrevious('useDayCount')}
       />
     </TileRow>

@@ -1,7 +1,11 @@
 import { countInLayer, listChartLayers } from './chartLayers';
 
 function buildCounts(length) {
-  return Array.from({ length }, (_, index) => ({ substanceKey: `custom:${index}`, name: `S${index}`, count: 2 }));
+  return Array.from({ length }, (_, index) => ({
+    substanceKey: `custom:${index}`,
+    name: `S${index}`,
+    count: 2,
+  }));
 }
 
 function listLayers(substanceCount) {
