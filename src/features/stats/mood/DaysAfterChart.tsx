@@ -33,7 +33,12 @@ export function DaysAfterChart({ points, baseline }: DaysAfterChartProps): React
               <Text weight="semibold" isTabular maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {formatAverage(mood, formatter)}
               </Text>
-              <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_LABEL_SCALE} style={styles.label}>
+              <Text
+                variant="caption"
+                align="center"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                style={styles.label}
+              >
                 {label}
               </Text>
               <Text

@@ -17,7 +17,9 @@ test.each([
 
 test('a range over two years can wrap only between its dates', () => {
   const range = { startDate: '2026-12-02', endDate: '2027-01-06' };
-  expect(formatDateRange(range, TODAY, buildFormatter())).toBe('Dec\u00A02,\u00A02026 – Jan\u00A06,\u00A02027');
+  expect(formatDateRange(range, TODAY, buildFormatter())).toBe(
+    'Dec\u00A02,\u00A02026 – Jan\u00A06,\u00A02027',
+  );
 });
 
 test('names a whole month', () => {
