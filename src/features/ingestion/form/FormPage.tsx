@@ -10,7 +10,7 @@ import type { Destination } from '../save/useDestination';
 import type { IngestionEntry } from '../useIngestionEntry';
 import { DetailsCard } from './DetailsCard';
 import { DoseCard } from './DoseCard';
-import { RecentUseNotice } from './RecentUseNotice';
+import { RecentDosesNotice } from './RecentDosesNotice';
 import { RouteField } from './RouteField';
 import { SubstanceField } from './SubstanceField';
 
@@ -44,7 +44,7 @@ export function FormPage({ entry, destination, onOpenPage }: FormPageProps): Rea
         onOpenReference={() => onOpenPage('reference')}
       />
       <CombinationNotices ingestions={[preview]} draft={getDraft(request)} />
-      <RecentUseNotice log={log} preview={preview} />
+      <RecentDosesNotice log={log} preview={preview} />
       <RouteField entry={entry} />
       <DoseCard entry={entry} onChangeUnit={() => onOpenPage('unit')} />
       <DetailsCard control={control} />

@@ -1,15 +1,12 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { ConfirmedDeleteButton } from '../../../components/ConfirmedDeleteButton';
 import { FormSheet } from '../../../components/FormSheet';
-import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
-import { useConfirm } from '../../../components/useConfirm';
 import type { CustomUnitFields } from '../../../domain/dose/customUnitForm';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { deleteCustomUnit, saveCustomUnit } from '../../../state/customUnitActions';
 import { useStore } from '../../../state/StoreContext';
-import { Button } from '../../../ui/Button';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Notice } from '../../../ui/Notice';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
@@ -21,14 +18,6 @@ const METHODS = [
   { value: 'drink', label: 'From a drink' },
   { value: 'amount', label: 'Enter amount' },
 ];
-
-const DELETE_CONFIRMATION = {
-  title: 'Delete this unit?',
-  message: 'Entries that you logged with it stay as they are.',
-  confirmLabel: 'Delete',
-  cancelLabel: 'Keep',
-  isDestructive: true,
-};
 
 interface CustomUnitSheetProps extends CustomUnitFormOptions {
   onSaved: (customUnit: CustomUnit) => void;
@@ -43,7 +32,6 @@ export function CustomUnitSheet({
   const { editedUnit } = options;
   const { substance, substanceKey } = options.log;
   const store = useStore();
-  const confirm = useConfirm();
   const { close } = useCurrentSheet();
   const form = useCustomUnitForm(options);
   const { control } = form;
@@ -57,13 +45,11 @@ export function CustomUnitSheet({
     onSaved(savedUnit);
   }
 
-  const deleteUnit = useAsyncAction(async (customUnitId: string) => {
-    if (await confirm(DELETE_CONFIRMATION)) {
-      await deleteCustomUnit(store, substanceKey, customUnitId);
-      onDeleted?.();
-      close();
-    }
-  }, DELETE_FAILURE_MESSAGE);
+  async function deleteUnit(customUnitId: string): Promise<void> {
+    await deleteCustomUnit(store, substanceKey, customUnitId);
+    onDeleted?.();
+    close();
+  }
 
   return (
     <FormSheet
@@ -91,12 +77,7 @@ export function CustomUnitSheet({
       {editedUnit !== undefined && (
         <>
           <Notice message="Entries that you already logged keep their amounts." />
-          <Button
-            variant="destructiveText"
-            icon={Trash}
-            label="Delete unit"
-            onPress={() => deleteUnit.run(editedUnit.id)}
-          />
+          <ConfirmedDeleteButton label="Delete unit" confirmTitle="Delete this unit?" onDelete={() => deleteUnit(editedUnit.id)} />
         </>
       )}
     </FormSheet>

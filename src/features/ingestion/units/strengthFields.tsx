@@ -1,7 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { UnitChips } from '../../../components/UnitChips';
+import { UnitChips } from './UnitChips';
 import {
   previewEthanolGrams,
   type CustomUnitFormValues,

@@ -1,17 +1,17 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { describeRecentUse } from '../../../domain/ingestion/recentUse';
+import { describeRecentDoses } from '../../../domain/ingestion/recentDoses';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Notice } from '../../../ui/Notice';
 import type { IngestionEntry } from '../useIngestionEntry';
 
-export function RecentUseNotice({
+export function RecentDosesNotice({
   log,
   preview,
 }: Pick<IngestionEntry, 'log' | 'preview'>): ReactNode {
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
   const nowMs = useStoreState((state) => state.nowMs);
-  const sentences = describeRecentUse({ journal, log, entry: preview, nowMs, formatter });
+  const sentences = describeRecentDoses({ journal, log, entry: preview, nowMs, formatter });
   return sentences.length > 0 && <Notice icon={Clock} message={sentences.join('\n')} />;
 }

@@ -1,9 +1,9 @@
 import { buildFormatter, buildIngestion, buildSnapshot, NOW } from '../../../test/builders';
 import { buildSubstanceLog } from '../../../test/ingestionBuilders';
-import { describeRecentUse } from './recentUse';
+import { describeRecentDoses } from './recentDoses';
 
 function describeUse(substance, ingestions, entry = {}) {
-  return describeRecentUse({
+  return describeRecentDoses({
     journal: buildSnapshot(),
     log: buildSubstanceLog(substance, { ingestions }),
     entry: buildIngestion({ substance, ...entry }),

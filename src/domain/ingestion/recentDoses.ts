@@ -11,7 +11,7 @@ import { listIngestionsBetween, listRunningIngestions } from '../timeline/runnin
 import { getTimeline } from '../timeline/timeline';
 import type { SubstanceLog } from './substanceLog';
 
-interface RecentUseInput {
+interface RecentDosesInput {
   journal: JournalSnapshot;
   log: SubstanceLog;
   /** The ingestion being entered. */
@@ -21,14 +21,14 @@ interface RecentUseInput {
 }
 
 /** Its `journal` holds only the ingestions of `log`. */
-interface RecentUseContext extends RecentUseInput {
+interface RecentDosesContext extends RecentDosesInput {
   entryMs: number;
   isEntryNow: boolean;
 }
 
 function describeInterval(
   previousMs: number,
-  { entryMs, isEntryNow, nowMs, formatter }: RecentUseContext,
+  { entryMs, isEntryNow, nowMs, formatter }: RecentDosesContext,
 ): string {
   if (isEntryNow) {
     return `Last logged ${formatter.formatTimeAgo(previousMs, nowMs)}`;
@@ -40,7 +40,7 @@ function describeInterval(
 }
 
 /** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
-function describeActivity({ journal, entryMs, isEntryNow }: RecentUseContext): string {
+function describeActivity({ journal, entryMs, isEntryNow }: RecentDosesContext): string {
   const statuses = listRunningIngestions(journal, entryMs).flatMap((ingestion) => {
     const timeline = getTimeline(ingestion, journal.catalog);
     return timeline === null ? [] : getTimelineStatus(timeline, entryMs);
@@ -57,7 +57,7 @@ function describeActivity({ journal, entryMs, isEntryNow }: RecentUseContext): s
 function describeTotal(
   ingestions: readonly DatedIngestion[],
   period: string,
-  { entry, log, formatter }: RecentUseContext,
+  { entry, log, formatter }: RecentDosesContext,
 ): string {
   const records = ingestions.map(({ record }) => record);
   const total = sumDoses(hasAmount(entry) ? [...records, entry] : records, log.substance);
@@ -71,7 +71,7 @@ function describeTotal(
  * Returns sentences about the substance's other ingestions, as of the time of `entry`. If later
  * ingestions share the last 24 hours with a back-dated entry, their total is stated too.
  */
-export function describeRecentUse(input: RecentUseInput): string[] {
+export function describeRecentDoses(input: RecentDosesInput): string[] {
   const { log, entry, nowMs } = input;
   const journal = { ...input.journal, ingestions: log.ingestions };
   const entryMs = Date.parse(entry.time);

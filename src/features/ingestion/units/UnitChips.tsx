@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { formatUnit } from '../domain/dose/formatDose';
-import { UNITS, type Unit } from '../domain/schemas/dose';
-import type { Substance } from '../domain/substances/substance';
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/layout';
-import { Section } from '../ui/Section';
+import { formatUnit } from '../../../domain/dose/formatDose';
+import { UNITS, type Unit } from '../../../domain/schemas/dose';
+import type { Substance } from '../../../domain/substances/substance';
+import { Chip } from '../../../ui/Chip';
+import { Row } from '../../../ui/layout';
+import { Section } from '../../../ui/Section';
 
 interface UnitChipsProps {
   label: string;
   value: Unit;
   onChange: (unit: Unit) => void;
   /** Adds its dose basis to the unit of its bands. */
-  substance?: Substance;
+  substance: Substance | undefined;
 }
 
 export function UnitChips({ label, value, onChange, substance }: UnitChipsProps): ReactNode {
