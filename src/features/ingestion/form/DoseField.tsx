@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { formatDose, formatUnit } from '../../../domain/dose/formatDose';
-import { truncateText } from '../../../domain/import/importText';
+import { truncateText } from '../../../domain/formatting/text';
 import { useFormatter } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/Chip';
 import { FieldError } from '../../../ui/FieldError';

@@ -77,7 +77,11 @@ export function CustomUnitSheet({
       {editedUnit !== undefined && (
         <>
           <Notice message="Entries that you already logged keep their amounts." />
-          <ConfirmedDeleteButton label="Delete unit" confirmTitle="Delete this unit?" onDelete={() => deleteUnit(editedUnit.id)} />
+          <ConfirmedDeleteButton
+            label="Delete unit"
+            confirmTitle="Delete this unit?"
+            onDelete={() => deleteUnit(editedUnit.id)}
+          />
         </>
       )}
     </FormSheet>

@@ -1,7 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { UnitChips } from './UnitChips';
 import {
   previewEthanolGrams,
   type CustomUnitFormValues,
@@ -12,6 +11,7 @@ import { useFormatter } from '../../../state/StoreContext';
 import { FormTextField } from '../../../ui/FormTextField';
 import { Column, Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
+import { UnitChips } from './UnitChips';
 import type { CustomUnitForm } from './useCustomUnitForm';
 
 interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
