@@ -1,5 +1,6 @@
 import { buildMoodEntry } from '../../../test/builders';
 import { buildStatistics } from '../../../test/statistics';
+import { roundToMoodLevel } from './moodStatistics';
 
 const moodEntries = [
   buildMoodEntry({ date: '2026-12-09', mood: 1, tags: ['work'] }),
@@ -27,4 +28,12 @@ test('averages the mood of each tag, largest sample first', () => {
     { tag: 'work', average: 3.5, dayCount: 2 },
     { tag: 'friends', average: 5, dayCount: 1 },
   ]);
+});
+
+test.each([
+  [3.44, 3],
+  [3.46, 4],
+  [3.54, 4],
+])('the average %d has the level %i', (average, expectedLevel) => {
+  expect(roundToMoodLevel(average)).toBe(expectedLevel);
 });

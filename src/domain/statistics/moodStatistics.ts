@@ -22,8 +22,9 @@ export function getMoodAverage(entries: readonly Pick<MoodEntry, 'mood'>[]): Moo
   return { average: dayCount === 0 ? null : moodSum / dayCount, dayCount };
 }
 
+/** Rounds to the displayed decimal first, so that equal figures have equal levels. */
 export function roundToMoodLevel(average: number): MoodLevel {
-  return moodLevelSchema.parse(Math.round(average));
+  return moodLevelSchema.parse(Math.round(Number(average.toFixed(1))));
 }
 
 export function countByMood(entries: readonly MoodEntry[]): MoodCount[] {

@@ -7,7 +7,7 @@ const SEGMENT_GAP = 1;
 /** Keeps a small value visible beside a much larger one. */
 const MIN_SEGMENT_HEIGHT = 1.5;
 
-export interface Segment {
+interface Segment {
   value: number;
   color: string;
 }

@@ -22,7 +22,10 @@ export function StreakTiles({
   const recentUseText = useStoreState(({ nowMs }) =>
     describeRecentUse(lastUseMs, nowMs, formatter),
   );
-  const currentDatesText = `${formatShortDate(current.startDate, today, formatter)} – today`;
+  const currentDatesText =
+    current.dayCount === 0
+      ? 'Today'
+      : `${formatShortDate(current.startDate, today, formatter)} – today`;
   return (
     <TileRow>
       <Tile
