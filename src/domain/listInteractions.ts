@@ -56,15 +56,10 @@ function getRelevanceRank(
   return substance === null || isListedByName ? 1 : 2;
 }
 
-function startsWithDigit({ name }: InteractionListItem): boolean {
-  return /^\d/.test(name);
-}
-
 /**
  * Returns everything that gets a notice with `substance`, most severe first. A list can have over
  * 200 items, so each severity starts with custom and logged substances, then groups and the
- * substances that its own lists name, then the rest. Each part is sorted by name, with chemical
- * abbreviations such as `25x-NBOH` last.
+ * substances that its own lists name, then the rest. Each part is sorted by name.
  */
 export function listInteractions(
   substance: Substance,
@@ -74,8 +69,7 @@ export function listInteractions(
   return sortByName([...listGroupItems(substance), ...listSubstanceItems(substance, catalog)]).sort(
     (first, second) =>
       compareSeverity(first.interaction, second.interaction) ||
-      getRelevanceRank(first, loggedKeys) - getRelevanceRank(second, loggedKeys) ||
-      Number(startsWithDigit(first)) - Number(startsWithDigit(second)),
+      getRelevanceRank(first, loggedKeys) - getRelevanceRank(second, loggedKeys),
   );
 }
 

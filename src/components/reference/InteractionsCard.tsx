@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { SEVERITIES } from '../../domain/interactions';
 import { listInteractions, type InteractionListItem } from '../../domain/listInteractions';
-import type { Substance } from '../../domain/substances/substance';
+import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
@@ -20,6 +20,14 @@ function formatPreview(items: readonly InteractionListItem[]): string {
   return names.join(', ') + (remainingCount > 0 ? ` and ${remainingCount} more` : '');
 }
 
+function EmptyRow({ substance }: { substance: Substance }): ReactNode {
+  return isReferenceSubstance(substance) || substance.group !== null ? (
+    <RowContent label="None listed" />
+  ) : (
+    <RowContent label="Not checked" description="This substance has no group." />
+  );
+}
+
 /** One row for each severity, which opens the full list. */
 export function InteractionsCard({ substance }: { substance: Substance }): ReactNode {
   const openSheet = useOpenSheet();
@@ -32,7 +40,7 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
   return (
     <Section title="Combinations">
       <CardList>
-        {items.length === 0 && <RowContent label="None listed" />}
+        {items.length === 0 && <EmptyRow substance={substance} />}
         {SEVERITIES.map((severity) => {
           const { label, icon, tone } = SEVERITY_STYLES[severity];
           const severityItems = items.filter((item) => item.interaction.severity === severity);

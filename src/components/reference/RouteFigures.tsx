@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { listDoseBands } from '../../domain/dose/doseBands';
 import { formatUnit } from '../../domain/dose/formatDose';
+import { listReferenceRoutes } from '../../domain/ingestion/defaults';
 import type { ReferenceSubstance } from '../../domain/schemas/reference';
-import { ROUTES } from '../../domain/schemas/route';
+import type { Route } from '../../domain/schemas/route';
 import { findRouteInfo, getSubstanceKey } from '../../domain/substances/substance';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
@@ -12,11 +13,19 @@ import { DurationCard } from './DurationCard';
 import { MessageCard } from './MessageCard';
 import { RouteSelector } from './RouteSelector';
 
+interface RouteFiguresProps {
+  substance: ReferenceSubstance;
+  initialRoute?: Route;
+}
+
 /** The dose bands and durations of one route at a time. */
-export function RouteFigures({ substance }: { substance: ReferenceSubstance }): ReactNode {
+export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): ReactNode {
   const getSubstanceColor = useSubstanceColors();
-  const routes = ROUTES.flatMap((route) => findRouteInfo(substance, route) ?? []);
-  const [routeInfo, setRouteInfo] = useState(routes[0]);
+  const routes = listReferenceRoutes(substance);
+  const [selectedRoute, setSelectedRoute] = useState(
+    routes.find((route) => route === initialRoute) ?? routes[0],
+  );
+  const routeInfo = selectedRoute && findRouteInfo(substance, selectedRoute);
   if (routeInfo === undefined) {
     return (
       <MessageCard
@@ -27,7 +36,7 @@ export function RouteFigures({ substance }: { substance: ReferenceSubstance }): 
   }
   return (
     <>
-      <RouteSelector routes={routes} value={routeInfo} onChange={setRouteInfo} />
+      <RouteSelector routes={routes} value={routeInfo.route} onChange={setSelectedRoute} />
       {listDoseBands(routeInfo).length === 0 ? (
         <MessageCard title="Dose ranges" message="Not listed for this route." />
       ) : (

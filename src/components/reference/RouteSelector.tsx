@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { capitalize } from '../../domain/formatting/text';
-import type { RouteInfo } from '../../domain/schemas/reference';
+import type { Route } from '../../domain/schemas/route';
 import { Chip } from '../../ui/Chip';
-import { ChipScrollView } from '../../ui/ChipScrollView';
+import { Row } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 /** More route names do not fit in one line of a narrow phone. */
 const MAX_SEGMENT_COUNT = 3;
 
 interface RouteSelectorProps {
-  routes: readonly RouteInfo[];
-  value: RouteInfo;
-  onChange: (routeInfo: RouteInfo) => void;
+  routes: readonly Route[];
+  value: Route;
+  onChange: (route: Route) => void;
 }
 
 export function RouteSelector({ routes, value, onChange }: RouteSelectorProps): ReactNode {
-  const options = routes.map((routeInfo) => ({
-    value: routeInfo,
-    label: capitalize(routeInfo.route),
+  const options = routes.map((route) => ({
+    value: route,
+    label: capitalize(route),
   }));
   if (options.length > 1 && options.length <= MAX_SEGMENT_COUNT) {
     return (
@@ -30,7 +30,7 @@ export function RouteSelector({ routes, value, onChange }: RouteSelectorProps): 
     );
   }
   return (
-    <ChipScrollView>
+    <Row role="radiogroup" aria-label="Route" gap="sm" canWrap>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -40,6 +40,6 @@ export function RouteSelector({ routes, value, onChange }: RouteSelectorProps): 
           onPress={() => onChange(option.value)}
         />
       ))}
-    </ChipScrollView>
+    </Row>
   );
 }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
+import type { Route } from '../../domain/schemas/route';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { formatDurationRange } from '../../domain/substances/durationRows';
 import { findParent, REFERENCE } from '../../domain/substances/reference';
@@ -33,6 +34,8 @@ function CustomFigures({ substance }: { substance: CustomSubstance }): ReactNode
 
 interface SubstanceReferenceProps extends PropsWithChildren {
   substanceKey: SubstanceKey;
+  /** Ignored if the reference has no figures for it. */
+  initialRoute?: Route;
   /** The links appear only with their handlers, which a sheet has no navigator for. */
   onOpenHistory?: () => void;
   onOpenSubstance?: (substanceKey: SubstanceKey) => void;
@@ -41,6 +44,7 @@ interface SubstanceReferenceProps extends PropsWithChildren {
 /** The body of a `Screen` or a `SheetPage`. `children` are shown above the attribution. */
 export function SubstanceReference({
   substanceKey,
+  initialRoute,
   onOpenHistory,
   onOpenSubstance,
   children,
@@ -66,7 +70,7 @@ export function SubstanceReference({
       {header}
       <Notice message="Community reference, not medical advice. Talk to a healthcare professional." />
       {isReferenceSubstance(substance) ? (
-        <RouteFigures key={substanceKey} substance={substance} />
+        <RouteFigures key={substanceKey} substance={substance} initialRoute={initialRoute} />
       ) : (
         <CustomFigures substance={substance} />
       )}

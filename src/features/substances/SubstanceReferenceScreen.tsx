@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { SubstanceReference } from '../../components/reference/SubstanceReference';
 import { isReferenceSubstance } from '../../domain/substances/substance';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,6 +14,11 @@ export function SubstanceReferenceScreen({
 }: ScreenProps<'SubstanceReference'>): ReactNode {
   const { substanceKey } = route.params;
   const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
+  const ingestions = useStoreState((state) => state.journal.ingestions);
+  const lastLoggedRoute = useMemo(
+    () => ingestions.find((ingestion) => ingestion.substanceKey === substanceKey)?.record.route,
+    [ingestions, substanceKey],
+  );
   const customSubstanceId = isReferenceSubstance(substance) ? undefined : substance?.id;
 
   useLayoutEffect(() => {
@@ -33,6 +38,7 @@ export function SubstanceReferenceScreen({
     <Screen>
       <SubstanceReference
         substanceKey={substanceKey}
+        initialRoute={lastLoggedRoute}
         onOpenHistory={() => navigation.navigate('SubstanceHistory', { substanceKey })}
         onOpenSubstance={(key) => navigation.push('SubstanceReference', { substanceKey: key })}
       >

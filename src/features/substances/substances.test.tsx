@@ -60,6 +60,14 @@ describe('the reference', () => {
     expect(screen.getByRole('img', { name: /Threshold 0.4 mg THC/ })).toBeOnTheScreen();
   });
 
+  test('opens on the route that was last logged', async () => {
+    const experiences = [buildExperience({ ingestions: [{ route: 'insufflated' }] })];
+
+    await openReference('Caffeine', { experiences });
+
+    expect(screen.getByRole('radio', { name: 'Insufflated' })).toBeChecked();
+  });
+
   test('states the last ingestion and the count', async () => {
     const ingestions = [
       { time: '2027-01-08T09:00:00+01:00' },
