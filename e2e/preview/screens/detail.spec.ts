@@ -75,7 +75,7 @@ testScreen('detail-dragging', async (app) => {
   await app.page.mouse.down();
   const { x, y, height } = await getChart(app).boundingBox();
   await app.page.mouse.move(x + 120, y + height / 2, { steps: 4 });
-  return app.getText('May still be active');
+  return app.getText(/^Sat \d+:\d+ AM$/);
 });
 
 testScreen('detail-zoomed', async (app) => {

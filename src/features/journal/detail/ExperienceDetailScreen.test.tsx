@@ -45,6 +45,14 @@ describe('experience', () => {
     expect(screen.getByRole('img', { name: /Felt intensity: 2/ })).toBeVisible();
   });
 
+  test('steps from the latest zoomed effects to earlier ones', async () => {
+    const nitrous = { substance: 'Nitrous', route: 'inhaled' };
+    await openDetail({ ingestions: [{ ...nitrous, time: '2027-01-06T20:00:00+01:00' }, nitrous] });
+    await pressButton('Zoom in on short effects');
+    await pressButton('Earlier effects');
+    expect(screen.getByText('Jan 6')).toBeVisible();
+  });
+
   test('opens the reference from a substance', async () => {
     await openDetail();
     await pressControl('link', 'MDMA, 8:42 PM, Oral');
