@@ -6,7 +6,7 @@ import { findRouteInfo, isReferenceSubstance } from '../substances/substance';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 /** The instants at which the phases end. The level there is 0, 1, 1 and 0. */
-export interface CurvePoints {
+interface CurvePoints {
   onsetEndMs: number;
   comeupEndMs: number;
   peakEndMs: number;
