@@ -7,12 +7,8 @@ import { buildJournal } from './builders';
 /** Opens both encrypted fixtures. Its `é` is one code point. */
 export const FIXTURE_PASSPHRASE = 'caf\u00E9 lantern river';
 
-export function getBackupFixturePath(name) {
-  return join(__dirname, 'fixtures', 'backup', name);
-}
-
 export function readBackupFixture(name) {
-  return JSON.parse(readFileSync(getBackupFixturePath(name), 'utf8'));
+  return JSON.parse(readFileSync(join(__dirname, 'fixtures', 'backup', name), 'utf8'));
 }
 
 /** Returns an unencrypted backup as a JSON value. `journal` holds the arguments of `buildJournal`. */

@@ -44,6 +44,6 @@ export async function parseFile(bytes: Uint8Array, options: ParseOptions): Promi
     }
   }
   throw new UserFacingError(
-    'This file’s format isn’t recognized. Choose a backup, an unchanged export from PsychonautWiki Journal, Daylio, Pixels or Pixy, or a CSV file with columns named Date and Substance.',
+    'This file’s format isn’t recognized. Choose a supported app’s unchanged export, or a CSV with Date and Substance columns.',
   );
 }

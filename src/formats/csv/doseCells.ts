@@ -94,7 +94,7 @@ export function readDoseFields({ rowName, getValue }: RowFields, context: DoseCo
   if (isCountedUnit(unit)) {
     const customUnit =
       dose === '' ? null : parseCustomUnit({ name: unit, count: dose, amount: '' }, rowName);
-    addCount(context.counts, 'countedDose');
+    addCount(context.counts, 'countedDose', customUnit === null ? 0 : 1);
     return { dose: '', unit: '', isEstimate, customUnit };
   }
   const name = getValue('customUnit');

@@ -61,6 +61,7 @@ test.each([
   [{ dose: '８０ ｍｇ' }, { dose: 80, unit: 'mg' }],
   [{ dose: '80', unit: 'mg.' }, { unit: 'mg' }],
   [{ dose: '8.00E+01', unit: 'mg' }, { dose: 80 }],
+  [{ dose: '80 mgs' }, { dose: 80, unit: 'mg' }],
   [{ dose: '?' }, { dose: null }],
   [{ dose: '2 tabs' }, { dose: null, customUnit: { name: 'tabs', count: 2, amountPerUnit: null } }],
   [{ route: 'bong' }, { route: 'other', note: 'Route: bong' }],

@@ -2,11 +2,11 @@ import { UNITS, type Unit } from '../../domain/schemas/dose';
 import { quoteValue, type FieldResult } from './fieldResult';
 
 const UNIT_SPELLINGS: Record<Unit, readonly string[]> = {
-  mg: ['mg', 'milligram', 'milligrams'],
+  mg: ['mg', 'mgs', 'milligram', 'milligrams'],
   // The micro sign, U+00B5, and the Greek letter mu, U+03BC, look the same.
-  µg: ['\u00B5g', '\u03BCg', 'ug', 'mcg', 'microgram', 'micrograms'],
+  µg: ['\u00B5g', '\u03BCg', 'ug', 'mcg', 'mcgs', 'microgram', 'micrograms'],
   g: ['g', 'gram', 'grams'],
-  mL: ['ml', 'milliliter', 'milliliters', 'millilitre', 'millilitres'],
+  mL: ['ml', 'mls', 'milliliter', 'milliliters', 'millilitre', 'millilitres'],
   drops: ['drop', 'drops'],
   units: ['unit', 'units'],
   other: ['other'],
