@@ -3,7 +3,7 @@ import { buildExperience } from '../../../test/builders';
 import { LOGGED_PILLS, PILL } from '../../../test/ingestionBuilders';
 import { renderApp } from '../../../test/renderApp';
 import { readStoredJournal } from '../../../test/storeServices';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressButton, pressControl } from '../../../test/userActions';
 
 const ADD_LABEL = 'Add to “Evening”';
 
@@ -45,6 +45,14 @@ describe('substance picker', () => {
     await pressButton('Reference for MDMA');
     await pressButton('Back');
     expect(screen.getByText(/Matches “Molly”/)).toBeOnTheScreen();
+  });
+
+  test('opens the reference at the selected route', async () => {
+    await openPicker();
+    await pickSubstance('Ketamine');
+    await pressControl('radio', 'Insufflated');
+    await pressButton('Reference for Ketamine');
+    expect(screen.getByRole('radio', { name: 'Insufflated' })).toBeChecked();
   });
 
   test('logs a name that is not in the reference as a custom substance', async () => {

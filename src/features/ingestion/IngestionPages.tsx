@@ -37,7 +37,13 @@ export function IngestionPages(props: IngestionEntryOptions): ReactNode {
     case 'substance':
       return <SubstancePicker onSelect={changeSubstance} onBack={showForm} />;
     case 'reference':
-      return <ReferencePage substanceKey={entry.log.substanceKey} onBack={showForm} />;
+      return (
+        <ReferencePage
+          substanceKey={entry.log.substanceKey}
+          initialRoute={entry.values.route ?? undefined}
+          onBack={showForm}
+        />
+      );
     case 'unit':
       return <UnitPage entry={entry} onBack={showForm} />;
     case 'destination':

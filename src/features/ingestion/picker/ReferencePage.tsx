@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { SubstanceReference } from '../../../components/reference/SubstanceReference';
+import type { Route } from '../../../domain/schemas/route';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 
 interface ReferencePageProps {
   substanceKey: SubstanceKey;
+  initialRoute?: Route;
   onBack: () => void;
 }
 
-export function ReferencePage({ substanceKey, onBack }: ReferencePageProps): ReactNode {
+export function ReferencePage({
+  substanceKey,
+  initialRoute,
+  onBack,
+}: ReferencePageProps): ReactNode {
   return (
     <SheetPage title="Reference" onBack={onBack}>
-      <SubstanceReference substanceKey={substanceKey} />
+      <SubstanceReference substanceKey={substanceKey} initialRoute={initialRoute} />
     </SheetPage>
   );
 }
