@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
 import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
@@ -8,6 +7,7 @@ import { addMissingPreferences } from '../domain/substances/preferences';
 import { toIsoInstant } from '../domain/time/localTime';
 import { UserFacingError } from '../domain/userFacingError';
 import { openRepository, type Repository } from '../storage/repository';
+import { createIdGenerator } from './idGenerator';
 import {
   createInitialState,
   readClock,
@@ -98,7 +98,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
 
     refreshDeviceState: () => setState((state) => readDeviceState(state, services)),
 
-    createId: () => createUuid({ random: services.random.getBytes(16) }),
+    createId: createIdGenerator(services.random),
 
     createTimestamp: () => toIsoInstant(services.clock.getNowMs(), getState().journal.timeZone),
   };

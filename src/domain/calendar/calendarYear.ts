@@ -3,6 +3,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
+import { listPastIngestions, sliceByRange } from '../statistics/sortedRecords';
 import { addMonths, getYear, type LocalDate } from '../time/localDate';
 import { getMonthGrid } from './monthGrid';
 
@@ -43,9 +44,7 @@ export function getCalendarYear(
   const yearEnd = `${yearText}-12-31`;
   const entriesByDate = indexEntriesByDate(moodEntries, yearStart, yearEnd);
   const substancesByDate = groupSubstancesByDate(
-    ingestions.filter(
-      ({ date, timeMs }) => date >= yearStart && date <= yearEnd && timeMs <= nowMs,
-    ),
+    listPastIngestions(sliceByRange(ingestions, { startDate: yearStart, endDate: yearEnd }), nowMs),
   );
 
   return Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {

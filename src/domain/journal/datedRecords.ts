@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
@@ -22,6 +23,9 @@ export interface DatedExperience {
   ingestions: readonly DatedIngestion[];
 }
 
+/** Equal keys share one string, so that a lookup in a set or map compares no characters. */
+const internSubstanceKey = memoize((substanceKey: SubstanceKey) => substanceKey);
+
 export function toDatedIngestion(
   record: Ingestion,
   experienceId: string,
@@ -31,7 +35,7 @@ export function toDatedIngestion(
   return {
     record,
     experienceId,
-    substanceKey: toSubstanceKey(record.substanceRef),
+    substanceKey: internSubstanceKey(toSubstanceKey(record.substanceRef)),
     timeMs,
     date: getLocalDate(timeMs, timeZone),
   };

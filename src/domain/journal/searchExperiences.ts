@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import type { Experience } from '../schemas/experience';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
@@ -6,23 +7,14 @@ import { searchSubstances } from '../substances/search';
 import { getSubstanceKey } from '../substances/substance';
 import type { DatedExperience } from './datedRecords';
 
-const searchTextCache = new WeakMap<Experience, string>();
-
-function getSearchText(experience: Experience): string {
-  let searchText = searchTextCache.get(experience);
-  if (searchText === undefined) {
-    const { title, notes, ingestions, timedNotes } = experience;
-    const texts = [
-      title,
-      notes,
-      ...ingestions.map(({ substanceName, note }) => `${substanceName} ${note}`),
-      ...timedNotes.map(({ text }) => text),
-    ];
-    searchText = foldLetters(texts.join(' '));
-    searchTextCache.set(experience, searchText);
-  }
-  return searchText;
+function createSearchText({ title, notes, ingestions, timedNotes }: Experience): string {
+  const texts = [title, notes];
+  ingestions.forEach(({ substanceName, note }) => texts.push(substanceName, note));
+  timedNotes.forEach(({ text }) => texts.push(text));
+  return foldLetters(texts.join(' '));
 }
+
+const getSearchText = memoize(createSearchText, new WeakMap());
 
 /** A row does not show aliases, so a match in the middle of one would look like a wrong result. */
 function findSubstanceKeys(catalog: SubstanceCatalog, term: string): Set<SubstanceKey> {

@@ -2,6 +2,7 @@ import type { CustomSubstance } from '../schemas/customSubstance';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
+import { updateSortedArray } from '../sortedArray';
 import { createCatalog, type SubstanceCatalog } from '../substances/catalog';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';
@@ -24,13 +25,20 @@ export interface JournalSnapshot {
   settings: Settings;
 }
 
+function getChangedIds(
+  savedRecords: readonly { id: string }[] = [],
+  deletedIds: readonly string[] = [],
+): Set<string> {
+  return new Set([...deletedIds, ...savedRecords.map(({ id }) => id)]);
+}
+
 /** Returns the updated records, or null if there is nothing to save or delete. */
 function updateRecords<Item extends { id: string }>(
   records: readonly Item[],
   savedRecords: readonly Item[] = [],
   deletedIds: readonly string[] = [],
 ): Item[] | null {
-  const changedIds = new Set([...deletedIds, ...savedRecords.map(({ id }) => id)]);
+  const changedIds = getChangedIds(savedRecords, deletedIds);
   return changedIds.size === 0
     ? null
     : [...records.filter(({ id }) => !changedIds.has(id)), ...savedRecords];
@@ -43,32 +51,48 @@ function updateExperiences(
   const savedExperiences = (savedRecords?.experiences ?? []).map((record) =>
     toDatedExperience(record, timeZone),
   );
-  const changedIds = new Set([
-    ...(deletedIds?.experiences ?? []),
-    ...savedExperiences.map(({ record }) => record.id),
-  ]);
+  const changedIds = getChangedIds(savedRecords?.experiences, deletedIds?.experiences);
   if (changedIds.size === 0) {
     return { experiences, ingestions };
   }
+  const removedExperiences = experiences.filter(({ record }) => changedIds.has(record.id));
   return {
-    experiences: savedExperiences
-      .concat(experiences.filter(({ record }) => !changedIds.has(record.id)))
-      .sort((first, second) => second.startMs - first.startMs),
-    ingestions: savedExperiences
-      .flatMap((experience) => experience.ingestions)
-      .reverse()
-      .concat(ingestions.filter(({ experienceId }) => !changedIds.has(experienceId)))
-      .sort((first, second) => second.timeMs - first.timeMs),
+    experiences: updateSortedArray(
+      experiences,
+      { removedItems: removedExperiences, insertedItems: savedExperiences },
+      (first, second) => second.startMs - first.startMs,
+    ),
+    ingestions: updateSortedArray(
+      ingestions,
+      {
+        removedItems: removedExperiences.flatMap((experience) => experience.ingestions),
+        insertedItems: savedExperiences.flatMap((experience) => experience.ingestions).reverse(),
+      },
+      (first, second) => second.timeMs - first.timeMs,
+    ),
   };
+}
+
+function updateMoodEntries(
+  moodEntries: readonly MoodEntry[],
+  { savedRecords, deletedIds }: JournalChange,
+): readonly MoodEntry[] {
+  const changedIds = getChangedIds(savedRecords?.moodEntries, deletedIds?.moodEntries);
+  if (changedIds.size === 0) {
+    return moodEntries;
+  }
+  return updateSortedArray(
+    moodEntries,
+    {
+      removedItems: moodEntries.filter(({ id }) => changedIds.has(id)),
+      insertedItems: savedRecords?.moodEntries ?? [],
+    },
+    (first, second) => Number(first.date < second.date) - Number(first.date > second.date),
+  );
 }
 
 export function applyChange(snapshot: JournalSnapshot, change: JournalChange): JournalSnapshot {
   const { savedRecords = {}, deletedIds = {} } = change;
-  const moodEntries = updateRecords(
-    snapshot.moodEntries,
-    savedRecords.moodEntries,
-    deletedIds.moodEntries,
-  );
   const customSubstances = updateRecords(
     snapshot.customSubstances,
     savedRecords.customSubstances,
@@ -82,9 +106,7 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
   return {
     timeZone: snapshot.timeZone,
     ...updateExperiences(snapshot, change),
-    moodEntries:
-      moodEntries?.sort((first, second) => (first.date < second.date ? 1 : -1)) ??
-      snapshot.moodEntries,
+    moodEntries: updateMoodEntries(snapshot.moodEntries, change),
     customSubstances: customSubstances ?? snapshot.customSubstances,
     catalog: customSubstances === null ? snapshot.catalog : createCatalog(customSubstances),
     substancePreferences: substancePreferences ?? snapshot.substancePreferences,

@@ -8,18 +8,23 @@ export const MAX_TITLE_LENGTH = 80;
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export type Rating = (typeof RATINGS)[number];
 
-export const experienceSchema = z.object({
-  id: idSchema,
-  /** Empty for an untitled experience. Display it with `getExperienceTitle`. */
-  title: z.string().max(MAX_TITLE_LENGTH, `A title can have up to ${MAX_TITLE_LENGTH} characters`),
-  notes: noteSchema,
-  rating: z.literal(RATINGS).nullable(),
-  isFavorite: z.boolean(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema,
-  /** The name of the app whose file the experience came from. */
-  importedFrom: z.string().nullable(),
-  ingestions: z.array(ingestionSchema).min(1, 'Add at least one ingestion'),
-  timedNotes: z.array(timedNoteSchema),
-});
+/** Compiled, because each launch validates every record. */
+export const experienceSchema = z.compile(
+  z.object({
+    id: idSchema,
+    /** Empty for an untitled experience. Display it with `getExperienceTitle`. */
+    title: z
+      .string()
+      .max(MAX_TITLE_LENGTH, `A title can have up to ${MAX_TITLE_LENGTH} characters`),
+    notes: noteSchema,
+    rating: z.literal(RATINGS).nullable(),
+    isFavorite: z.boolean(),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    /** The name of the app whose file the experience came from. */
+    importedFrom: z.string().nullable(),
+    ingestions: z.array(ingestionSchema).min(1, 'Add at least one ingestion'),
+    timedNotes: z.array(timedNoteSchema),
+  }),
+);
 export type Experience = z.infer<typeof experienceSchema>;

@@ -22,13 +22,16 @@ const tagSchema = z
   .min(1, 'Enter a tag')
   .max(MAX_TAG_LENGTH, `A tag can have up to ${MAX_TAG_LENGTH} characters`);
 
-export const moodEntrySchema = z.object({
-  id: idSchema,
-  /** Unique within a journal. */
-  date: localDateSchema,
-  mood: moodLevelSchema,
-  tags: z.array(tagSchema).max(MAX_TAG_COUNT, `An entry can have up to ${MAX_TAG_COUNT} tags`),
-  note: noteSchema,
-  updatedAt: instantSchema,
-});
+/** Compiled, because each launch validates every record. */
+export const moodEntrySchema = z.compile(
+  z.object({
+    id: idSchema,
+    /** Unique within a journal. */
+    date: localDateSchema,
+    mood: moodLevelSchema,
+    tags: z.array(tagSchema).max(MAX_TAG_COUNT, `An entry can have up to ${MAX_TAG_COUNT} tags`),
+    note: noteSchema,
+    updatedAt: instantSchema,
+  }),
+);
 export type MoodEntry = z.infer<typeof moodEntrySchema>;

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { DAY_MS } from './durations';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */
@@ -8,9 +9,10 @@ export function toEpochDay(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-export function fromEpochDay(epochDay: number): LocalDate {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
-}
+/** Memoized, so that the records of one day share one string, which is also faster to compare. */
+export const fromEpochDay = memoize((epochDay: number): LocalDate =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromEpochDay(toEpochDay(date) + dayCount);

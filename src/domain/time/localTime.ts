@@ -1,6 +1,7 @@
 // All conversion between instants and local time goes through this module. The local getters of
 // `Date` are not usable, because Hermes keeps the previous offset after a time zone change.
 
+import { memoize } from '../memoize';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { addDays, fromEpochDay, toEpochDay, type LocalDate } from './localDate';
 import { getZoneOffsetMs } from './zoneOffset';
@@ -62,10 +63,13 @@ export function findLatestOccurrenceMs(
   return Math.max(...occurrences.filter((timeMs) => timeMs <= nowMs));
 }
 
+const formatOffset = memoize((offsetMs: number): string => {
+  const magnitudeText = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${offsetMs < 0 ? '-' : '+'}${magnitudeText}`;
+});
+
 /** Returns the stored form of an instant, in whole seconds: `2027-01-08T21:41:00+01:00`. */
 export function toIsoInstant(timeMs: number, timeZone: string): string {
   const offsetMs = Math.round(getZoneOffsetMs(timeMs, timeZone) / MINUTE_MS) * MINUTE_MS;
-  const dateTimeText = new Date(timeMs + offsetMs).toISOString().slice(0, 19);
-  const offsetText = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
-  return `${dateTimeText}${offsetMs < 0 ? '-' : '+'}${offsetText}`;
+  return new Date(timeMs + offsetMs).toISOString().slice(0, 19) + formatOffset(offsetMs);
 }

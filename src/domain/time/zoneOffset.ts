@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import { memoize } from '../memoize';
 import { DAY_MS } from './durations';
 
 /**
@@ -8,27 +8,22 @@ import { DAY_MS } from './durations';
  */
 const SAMPLE_INTERVALS_MS = [14 * DAY_MS, DAY_MS];
 
-interface Zone {
-  dateTimeFormat: Intl.DateTimeFormat;
-  offsetMsBySampleTime: Map<number, number>;
-}
+const getDateTimeFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
+    }),
+);
 
-const getZone = memoizeOne((timeZone: string): Zone => ({
-  dateTimeFormat: new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-    second: 'numeric',
-  }),
-  offsetMsBySampleTime: new Map(),
-}));
-
-function computeOffsetMs(timeMs: number, zone: Zone): number {
-  const parts = zone.dateTimeFormat.formatToParts(timeMs);
+function computeOffsetMs(timeMs: number, timeZone: string): number {
+  const parts = getDateTimeFormat(timeZone).formatToParts(timeMs);
   const getField = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);
   const wallClockMs = Date.UTC(
@@ -43,24 +38,19 @@ function computeOffsetMs(timeMs: number, zone: Zone): number {
   return wallClockMs - Math.floor(timeMs / 1000) * 1000;
 }
 
-function getSampledOffsetMs(sampleTimeMs: number, zone: Zone): number {
-  let offsetMs = zone.offsetMsBySampleTime.get(sampleTimeMs);
-  if (offsetMs === undefined) {
-    offsetMs = computeOffsetMs(sampleTimeMs, zone);
-    zone.offsetMsBySampleTime.set(sampleTimeMs, offsetMs);
-  }
-  return offsetMs;
-}
+const getOffsetSampler = memoize((timeZone: string) =>
+  memoize((sampleTimeMs: number) => computeOffsetMs(sampleTimeMs, timeZone)),
+);
 
 /** Returns how far `timeZone` is ahead of UTC at `timeMs`. */
 export function getZoneOffsetMs(timeMs: number, timeZone: string): number {
-  const zone = getZone(timeZone);
+  const getSampledOffsetMs = getOffsetSampler(timeZone);
   for (const intervalMs of SAMPLE_INTERVALS_MS) {
     const intervalStartMs = Math.floor(timeMs / intervalMs) * intervalMs;
-    const offsetMs = getSampledOffsetMs(intervalStartMs, zone);
-    if (offsetMs === getSampledOffsetMs(intervalStartMs + intervalMs, zone)) {
+    const offsetMs = getSampledOffsetMs(intervalStartMs);
+    if (offsetMs === getSampledOffsetMs(intervalStartMs + intervalMs)) {
       return offsetMs;
     }
   }
-  return computeOffsetMs(timeMs, zone);
+  return computeOffsetMs(timeMs, timeZone);
 }

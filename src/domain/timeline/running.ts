@@ -1,6 +1,7 @@
 import memoizeOne from 'memoize-one';
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import { findExperience, type JournalSnapshot } from '../journal/snapshot';
+import { countLeadingItems } from '../sortedArray';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 import { DAY_MS } from '../time/durations';
@@ -39,11 +40,10 @@ export function listIngestionsBetween(
   startMs: number,
   endMs: number,
 ): DatedIngestion[] {
-  const findFirstIndexUntil = (limitMs: number): number => {
-    const index = ingestions.findIndex(({ timeMs }) => timeMs <= limitMs);
-    return index === -1 ? ingestions.length : index;
-  };
-  return ingestions.slice(findFirstIndexUntil(endMs), findFirstIndexUntil(startMs));
+  return ingestions.slice(
+    countLeadingItems(ingestions, ({ timeMs }) => timeMs > endMs),
+    countLeadingItems(ingestions, ({ timeMs }) => timeMs > startMs),
+  );
 }
 
 /** Returns the ingestions that are recent enough to have an effect between the two instants. */
@@ -79,4 +79,12 @@ export function isExperienceActive(
     const timeline = getTimeline(ingestion, catalog);
     return timeline !== null && getTimelineStatus(timeline, nowMs) === 'active';
   });
+}
+
+export function excludeExperiences(
+  experiences: readonly DatedExperience[],
+  excludedExperiences: readonly DatedExperience[],
+): DatedExperience[] {
+  const excludedSet = new Set(excludedExperiences);
+  return experiences.filter((experience) => !excludedSet.has(experience));
 }

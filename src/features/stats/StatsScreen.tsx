@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PeriodSelector } from '../../components/PeriodSelector';
 import { useFirstWeekday } from '../../components/useFirstWeekday';
+import { useLastChangeMs } from '../../components/useLastChangeMs';
 import type { Period } from '../../domain/statistics/period';
 import { getStatistics } from '../../domain/statistics/statistics';
 import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
@@ -16,7 +17,6 @@ import { NotEnoughData } from './NotEnoughData';
 import { StreakSection } from './streaks/StreakSection';
 import { TotalTiles } from './usage/TotalTiles';
 import { UsageSection } from './usage/UsageSection';
-import { useLastChangeMs } from './useLastChangeMs';
 
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>(30);

@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFirstWeekday } from '../../../components/useFirstWeekday';
+import { useLastChangeMs } from '../../../components/useLastChangeMs';
 import { getCalendarYear } from '../../../domain/calendar/calendarYear';
 import { splitIntoBatches } from '../../../domain/progress';
 import type { LocalDate } from '../../../domain/time/localDate';
@@ -23,10 +24,10 @@ export function YearGrid({ year, categories, onOpenMonth }: YearGridProps): Reac
   const { width, height } = useWindowDimensions();
   const firstWeekday = useFirstWeekday();
   const journal = useStoreState((state) => state.journal);
-  const nowMs = useStoreState((state) => state.nowMs);
+  const lastChangeMs = useLastChangeMs();
   const months = useMemo(
-    () => getCalendarYear(journal, year, firstWeekday, nowMs),
-    [journal, year, firstWeekday, nowMs],
+    () => getCalendarYear(journal, year, firstWeekday, lastChangeMs),
+    [journal, year, firstWeekday, lastChangeMs],
   );
   const columnCount = height / width >= TALL_WINDOW_RATIO ? 3 : 4;
 

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { ExperienceList } from '../../../components/ExperienceList';
-import { listRunningExperiences } from '../../../domain/timeline/running';
+import { excludeExperiences, listRunningExperiences } from '../../../domain/timeline/running';
 import { useStoreState } from '../../../state/StoreContext';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/FloatingButton';
 import { Screen } from '../../../ui/Screen';
@@ -20,7 +20,7 @@ export function JournalOverview(): ReactNode {
     useShallow(({ journal, nowMs }) => listRunningExperiences(journal, nowMs)),
   );
   const otherExperiences = useMemo(
-    () => experiences.filter((experience) => !runningExperiences.includes(experience)),
+    () => excludeExperiences(experiences, runningExperiences),
     [experiences, runningExperiences],
   );
 

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLastChangeMs } from '../../../components/useLastChangeMs';
 import { pluralize } from '../../../domain/formatting/text';
 import { listRecentDayStatuses } from '../../../domain/streak/recentDays';
 import { describeRecentUse } from '../../../domain/streak/recentUse';
@@ -17,7 +18,8 @@ export function StreakCard(): ReactNode {
   const journal = useStoreState((state) => state.journal);
   const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
-  const summary = useMemo(() => getStreakSummary(journal, nowMs), [journal, nowMs]);
+  const lastChangeMs = useLastChangeMs();
+  const summary = useMemo(() => getStreakSummary(journal, lastChangeMs), [journal, lastChangeMs]);
   if (summary === null) {
     return <StreakStartCard />;
   }

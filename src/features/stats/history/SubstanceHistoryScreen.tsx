@@ -3,6 +3,7 @@ import Library from 'lucide-react-native/icons/library';
 import { useMemo, type ReactNode } from 'react';
 import { ExperienceList } from '../../../components/ExperienceList';
 import { SubstanceDot } from '../../../components/SubstanceDot';
+import { useLastChangeMs } from '../../../components/useLastChangeMs';
 import { resolveSubstanceName } from '../../../domain/journal/substanceName';
 import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -13,7 +14,6 @@ import { ListRow } from '../../../ui/ListRow';
 import { Text } from '../../../ui/Text';
 import { EmptyCard } from '../layout/EmptyCard';
 import { StreakTiles } from '../streaks/StreakTiles';
-import { useLastChangeMs } from '../useLastChangeMs';
 import { AmountsSection } from './AmountsSection';
 
 export function SubstanceHistoryScreen({
