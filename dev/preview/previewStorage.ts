@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Journal } from '../../src/domain/journal/journal';
 import type { ClockService } from '../../src/services/services';
 import { generateSampleJournal } from '../sample/sampleJournal';
+import { generateSizedJournal } from '../sample/sizedJournal';
 import { seedStorage } from '../seedStorage';
 import {
   createFakeStorage,
@@ -11,7 +12,7 @@ import {
   type FakeStorage,
 } from '../services/fakeStorage';
 
-const SAMPLE_FLAG_KEY = 'hasGeneratedSample';
+const SAMPLE_NAME_KEY = 'generatedSampleName';
 
 const STORAGE_FAULTS = new Map([
   ['read', failReads],
@@ -28,18 +29,25 @@ declare global {
   }
 }
 
+/** `?sample=small` and `?sample=large` are the benchmark's journals. `?sample` is one year. */
+function generateSample(sampleName: string, clock: ClockService): Journal {
+  return sampleName === 'small' || sampleName === 'large'
+    ? generateSizedJournal(sampleName, clock)
+    : generateSampleJournal(clock.getNowMs(), clock.getTimeZone());
+}
+
 /** Opens storage that survives a reload: AsyncStorage's own web build, which uses IndexedDB. */
 export async function openPreviewStorage(
   query: URLSearchParams,
   clock: ClockService,
 ): Promise<FakeStorage> {
-  const isSample = query.has('sample');
-  const storage = createFakeStorage(createAsyncStorage(isSample ? 'sample' : 'journal'));
+  const sampleName = query.get('sample');
+  const storage = createFakeStorage(createAsyncStorage(sampleName === null ? 'journal' : 'sample'));
   // Each browser tab generates the sample again, so that its experience is active. A reload keeps it.
-  if (isSample && sessionStorage.getItem(SAMPLE_FLAG_KEY) === null) {
+  if (sampleName !== null && sessionStorage.getItem(SAMPLE_NAME_KEY) !== sampleName) {
     await storage.clear();
-    await seedStorage(storage, generateSampleJournal(clock.getNowMs(), clock.getTimeZone()));
-    sessionStorage.setItem(SAMPLE_FLAG_KEY, 'true');
+    await seedStorage(storage, generateSample(sampleName, clock));
+    sessionStorage.setItem(SAMPLE_NAME_KEY, sampleName);
   }
   if (window.initialJournal !== undefined && (await storage.getAllKeys()).length === 0) {
     await seedStorage(storage, window.initialJournal);

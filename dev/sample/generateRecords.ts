@@ -7,7 +7,7 @@ import { getSubstanceRef, type Substance } from '../../src/domain/substances/sub
 import { MINUTE_MS } from '../../src/domain/time/durations';
 import type { LocalDate } from '../../src/domain/time/localDate';
 import { toInstantMs, toIsoInstant } from '../../src/domain/time/localTime';
-import { CUSTOM_SUBSTANCE_ID, type ExperienceTemplate } from './occasions';
+import { CUSTOM_SUBSTANCE_ID, type ExperienceTemplate, type Occasion } from './occasions';
 import type { SeededRandom } from './seededRandom';
 
 export interface GenerationContext {
@@ -81,6 +81,15 @@ export function generateExperience(
       ...fields,
     })),
   };
+}
+
+export function generateOccurrence(
+  occasion: Occasion,
+  date: LocalDate,
+  context: GenerationContext,
+): Experience {
+  const startTime = { hour: occasion.startHour, minute: 5 * context.random.getInteger(12) };
+  return generateExperience(occasion, toInstantMs(date, startTime, context.timeZone), context);
 }
 
 export function generateMoodEntry(

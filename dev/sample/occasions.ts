@@ -5,6 +5,7 @@ export interface IngestionTemplate extends Pick<Ingestion, 'route' | 'dose' | 'u
   substanceId: string;
   elapsedMinutes: number;
   isEstimate?: boolean;
+  note?: string;
   customUnit?: Ingestion['customUnit'];
 }
 
@@ -58,6 +59,20 @@ const CIGARETTE = {
   unit: 'mg',
   isEstimate: true,
 } as const;
+
+/** Substances that no occasion has, so that a journal of a fixed size has many different ones. */
+export const RARE_DOSES: readonly Omit<IngestionTemplate, 'elapsedMinutes'>[] = [
+  { substanceId: 'amphetamine', route: 'oral', dose: 10, unit: 'mg' },
+  { substanceId: 'cocaine', route: 'insufflated', dose: null, unit: 'mg' },
+  { substanceId: 'diazepam', route: 'oral', dose: 2.5, unit: 'mg' },
+  { substanceId: 'ketamine', route: 'insufflated', dose: 15, unit: 'mg', isEstimate: true },
+  { substanceId: 'kratom', route: 'oral', dose: 1.5, unit: 'g' },
+  { substanceId: 'mdma', route: 'oral', dose: 40, unit: 'mg', isEstimate: true },
+  { substanceId: 'melatonin', route: 'oral', dose: 0.5, unit: 'mg' },
+  { substanceId: 'methylphenidate', route: 'oral', dose: 10, unit: 'mg' },
+  { substanceId: 'modafinil', route: 'oral', dose: 50, unit: 'mg' },
+  { substanceId: 'theanine', route: 'oral', dose: 100, unit: 'mg' },
+];
 
 export const RUNNING_EXPERIENCE: ExperienceTemplate = {
   titles: ['Dinner at home'],

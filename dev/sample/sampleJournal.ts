@@ -1,15 +1,15 @@
-import { DEFAULT_SETTINGS, type Journal } from '../../src/domain/journal/journal';
+import type { Journal } from '../../src/domain/journal/journal';
 import { MOOD_LEVELS, type MoodLevel } from '../../src/domain/schemas/moodEntry';
-import { MINUTE_MS } from '../../src/domain/time/durations';
 import {
   addDays,
   getWeekday,
   listDatesEndingOn,
   type LocalDate,
 } from '../../src/domain/time/localDate';
-import { getLocalDate, toInstantMs, toIsoInstant } from '../../src/domain/time/localTime';
-import { CUSTOM_SUBSTANCE, generateExperience, generateMoodEntry } from './generateRecords';
-import { GLASS, OCCASIONS, RUNNING_EXPERIENCE, type Occasion } from './occasions';
+import { getLocalDate } from '../../src/domain/time/localTime';
+import { assembleJournal } from './assembleJournal';
+import { generateMoodEntry, generateOccurrence } from './generateRecords';
+import { OCCASIONS, type Occasion } from './occasions';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 
 const SEED = 7;
@@ -17,7 +17,6 @@ const DAY_COUNT = 365;
 const BREAK_DAY_INDEXES = { start: 200, end: 238 };
 const BASELINE_MOOD = 3.7;
 const MOOD_ENTRY_PROBABILITY = 0.92;
-const RUNNING_EXPERIENCE_AGE_MS = 125 * MINUTE_MS;
 
 interface SampleDay {
   date: LocalDate;
@@ -59,39 +58,12 @@ export function generateSampleJournal(nowMs: number, timeZone: string): Journal 
     if (occasion === undefined) {
       return [];
     }
-    const startTime = { hour: occasion.startHour, minute: 5 * random.getInteger(12) };
-    return generateExperience(occasion, toInstantMs(date, startTime, timeZone), context);
+    return generateOccurrence(occasion, date, context);
   });
   const moodEntries = days
     .map(({ date }, dayIndex) =>
       generateMoodEntry(date, generateMood(days, dayIndex, random), context),
     )
     .filter(() => random.getFraction() < MOOD_ENTRY_PROBABILITY);
-  const runningExperience = generateExperience(
-    RUNNING_EXPERIENCE,
-    nowMs - RUNNING_EXPERIENCE_AGE_MS,
-    context,
-  );
-
-  return {
-    experiences: [...pastExperiences, { ...runningExperience, rating: null }],
-    moodEntries,
-    customSubstances: [CUSTOM_SUBSTANCE],
-    substancePreferences: [
-      {
-        id: 'reference:alcohol',
-        color: 'indigo',
-        customUnits: [{ id: random.createId(), ...GLASS, unit: 'g' }],
-      },
-      { id: 'reference:caffeine', color: 'orange', customUnits: [] },
-      { id: 'reference:cannabis', color: 'green', customUnits: [] },
-      { id: 'reference:nicotine', color: 'pink', customUnits: [] },
-    ],
-    settings: {
-      ...DEFAULT_SETTINGS,
-      ageConfirmed: true,
-      disclaimerAcceptedAt: toIsoInstant(nowMs, timeZone),
-      streakExcluded: ['reference:caffeine', `custom:${CUSTOM_SUBSTANCE.id}`],
-    },
-  };
+  return assembleJournal({ experiences: pastExperiences, moodEntries }, nowMs, context);
 }

@@ -26,7 +26,7 @@ export const failReads = createFailure(['getAllKeys', 'getMany']);
 export const failWrites = createFailure(['setMany', 'removeMany', 'clear']);
 export const suspendCalls: StorageInterceptor = () => new Promise(() => {});
 
-function createMemoryStorage(): StorageService {
+export function createMemoryStorage(): StorageService {
   const values = new Map<string, string>();
   return {
     getAllKeys: async () => [...values.keys()],

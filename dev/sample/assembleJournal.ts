@@ -1,0 +1,43 @@
+import { DEFAULT_SETTINGS, type Journal } from '../../src/domain/journal/journal';
+import { MINUTE_MS } from '../../src/domain/time/durations';
+import { toIsoInstant } from '../../src/domain/time/localTime';
+import { CUSTOM_SUBSTANCE, generateExperience, type GenerationContext } from './generateRecords';
+import { GLASS, RUNNING_EXPERIENCE } from './occasions';
+
+const RUNNING_EXPERIENCE_AGE_MS = 125 * MINUTE_MS;
+
+/** Adds the substances, the settings and one experience that is active at `nowMs`. */
+export function assembleJournal(
+  { experiences, moodEntries }: Pick<Journal, 'experiences' | 'moodEntries'>,
+  nowMs: number,
+  context: GenerationContext,
+): Journal {
+  const { random, timeZone } = context;
+  const runningExperience = generateExperience(
+    RUNNING_EXPERIENCE,
+    nowMs - RUNNING_EXPERIENCE_AGE_MS,
+    context,
+  );
+
+  return {
+    experiences: [...experiences, { ...runningExperience, rating: null }],
+    moodEntries,
+    customSubstances: [CUSTOM_SUBSTANCE],
+    substancePreferences: [
+      {
+        id: 'reference:alcohol',
+        color: 'indigo',
+        customUnits: [{ id: random.createId(), ...GLASS, unit: 'g' }],
+      },
+      { id: 'reference:caffeine', color: 'orange', customUnits: [] },
+      { id: 'reference:cannabis', color: 'green', customUnits: [] },
+      { id: 'reference:nicotine', color: 'pink', customUnits: [] },
+    ],
+    settings: {
+      ...DEFAULT_SETTINGS,
+      ageConfirmed: true,
+      disclaimerAcceptedAt: toIsoInstant(nowMs, timeZone),
+      streakExcluded: ['reference:caffeine', `custom:${CUSTOM_SUBSTANCE.id}`],
+    },
+  };
+}
