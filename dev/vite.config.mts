@@ -1,16 +1,23 @@
-import babel from '@rolldown/plugin-babel';
+import babel, { defineRolldownBabelPreset } from '@rolldown/plugin-babel';
 import { defineConfig } from 'vite';
 
 // Libraries ship their browser code as `.web.js` files. The app has none.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
+// Babel is slow, so it gets only the modules that can hold a worklet.
+const WORKLETS_PRESET = defineRolldownBabelPreset({
+  preset: () => ({ plugins: ['react-native-worklets/plugin'] }),
+  rolldown: {
+    filter: {
+      id: /\.tsx?$|reanimated|worklets|gesture-handler|keyboard-controller|bottom-sheet|sonner-native/,
+      code: /['"]worklet['"]|useAnimated|useDerivedValue|Gesture\b|runOnUI|scheduleOnUI/,
+    },
+  },
+});
+
 function createWorkletsPlugin(): ReturnType<typeof babel> {
-  return babel({
-    include:
-      /(\/src\/.*\.tsx?|(reanimated|worklets|gesture-handler|keyboard-controller|bottom-sheet|sonner-native)\/.*\.js)$/,
-    exclude: [],
-    plugins: ['react-native-worklets/plugin'],
-  });
+  // By default the plugin excludes node_modules, but libraries leave their worklets untransformed.
+  return babel({ presets: [WORKLETS_PRESET], exclude: [] });
 }
 
 export default defineConfig(({ mode }) => {

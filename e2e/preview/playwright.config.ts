@@ -3,6 +3,7 @@ import which from 'which';
 import { TIME_ZONE } from '../../test/builders';
 
 const port = process.env.PREVIEW_PORT ?? '5199';
+const viteOptions = '--config dev/vite.config.mts --mode development --logLevel error';
 
 export default defineConfig({
   outputDir: '../../build/playwright',
@@ -23,8 +24,13 @@ export default defineConfig({
       args: ['--disable-gpu', '--font-render-hinting=none'],
     },
   },
+  // One bundle loads several times faster than the dev server's modules. The development mode
+  // keeps React's warnings, which fail a test.
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${port} --strictPort`,
+    cwd: '../..',
+    env: { NODE_ENV: 'development' },
     url: `http://localhost:${port}`,
+    timeout: 300_000,
   },
 });
