@@ -1,5 +1,5 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
-    <!-- A debug build loads its JavaScript from Metro. -->
+    <!-- A debug build connects to Metro, or to the Detox test runner. -->
     <uses-permission android:name="android.permission.INTERNET" />
 </manifest>
