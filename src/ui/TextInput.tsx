@@ -1,10 +1,10 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ReactNode } from 'react';
 import {
   TextInput as NativeTextInput,
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { TextInput as GestureTextInput } from 'react-native-gesture-handler';
 import { CurrentSheetContext } from './sheet/sheetContexts';
 import { MAX_FONT_SCALE } from './Text';
 import { useTheme } from './theme/ThemeContext';
@@ -15,10 +15,14 @@ export interface TextInputProps extends NativeTextInputProps {
   label: string;
 }
 
-/** An undecorated input. Inside a sheet, it makes the sheet avoid the keyboard. */
+/**
+ * An undecorated input. Inside a sheet it is gesture-handler's, whose text scrolls without dragging
+ * the sheet. `BottomSheetTextInput` is not usable: on iOS its blur handler can overwrite the
+ * keyboard's hide event, which leaves the sheet's content at half its height.
+ */
 export function TextInput({ label, style, ...props }: TextInputProps): ReactNode {
   const { colors } = useTheme();
-  const Input = useContext(CurrentSheetContext) === null ? NativeTextInput : BottomSheetTextInput;
+  const Input = useContext(CurrentSheetContext) === null ? NativeTextInput : GestureTextInput;
   return (
     <Input
       aria-label={label}

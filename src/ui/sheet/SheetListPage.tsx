@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { SectionListItem } from '../SectionListItem';
 import { SPACING } from '../theme/tokens';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 /** Enough rows to fill a tall phone. */
@@ -42,7 +43,7 @@ export function SheetListPage<Item>({
   }, [firstKey, items.length]);
 
   return (
-    <Column isFlexible>
+    <KeyboardInsetView>
       <SheetHeader {...header} />
       <Column gap="md" style={styles.toolbar}>
         {toolbar}
@@ -68,7 +69,7 @@ export function SheetListPage<Item>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.lg }]}
       />
-    </Column>
+    </KeyboardInsetView>
   );
 }
 

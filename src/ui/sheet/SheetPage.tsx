@@ -1,10 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { SPACING } from '../theme/tokens';
+import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetScrollView, type SheetScrollViewProps } from './SheetScrollView';
 
@@ -18,9 +18,8 @@ export function SheetPage({
   ...header
 }: SheetPageProps & SheetScrollViewProps & { footer?: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
-    <Column isFlexible style={{ paddingBottom: isKeyboardVisible ? 0 : insets.bottom }}>
+    <KeyboardInsetView minInset={insets.bottom}>
       <SheetHeader {...header} />
       <SheetScrollView submitCount={submitCount}>
         <Column gap="md" style={styles.body}>
@@ -32,11 +31,14 @@ export function SheetPage({
           {footer}
         </Column>
       )}
-    </Column>
+    </KeyboardInsetView>
   );
 }
 
-/** The content of a `Sheet` that fits it. The sheet measures only its scroll view. */
+/**
+ * The content of a `Sheet` that fits it. The sheet measures only its scroll view. It does not avoid
+ * the keyboard, so a text input needs a `SheetPage`.
+ */
 export function FittedSheetPage({ children, ...header }: SheetPageProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (

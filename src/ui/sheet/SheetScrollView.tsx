@@ -16,7 +16,7 @@ export interface SheetScrollViewProps extends PropsWithChildren {
   submitCount?: number;
 }
 
-/** The sheet shrinks to the space above the keyboard, and this keeps the focused input inside it. */
+/** The page shrinks to the space above the keyboard, and this keeps the focused input inside it. */
 export function SheetScrollView({ submitCount, children }: SheetScrollViewProps): ReactNode {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<HostInstance>(null);
