@@ -16,7 +16,9 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuenow={percent}
       style={[styles.bar, styles.track, { backgroundColor: colors.separator }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+      <View
+        style={[styles.bar, styles.fill, { width: `${percent}%`, backgroundColor: colors.accent }]}
+      />
     </View>
   );
 }
@@ -24,4 +26,6 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
 const styles = StyleSheet.create({
   bar: { height: 8, borderRadius: RADII.pill },
   track: { alignSelf: 'stretch' },
+  // In Yoga, an in-flow child with a percentage width widens a parent that fits its content.
+  fill: { position: 'absolute' },
 });

@@ -12,6 +12,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Needed inside a row, where Yoga gives a view with growing children all the available width. */
+  fitsContent?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -19,6 +21,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  fitsContent = false,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
@@ -35,13 +38,14 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !fitsContent && styles.growingSegment]}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: colors.raisedSurface }]}>
-              <Text variant="footnote" weight={isSelected ? 'semibold' : 'regular'} align="center">
-                {option.label}
-              </Text>
-            </View>
+            {isSelected && (
+              <View style={[styles.thumb, { backgroundColor: colors.raisedSurface }]} />
+            )}
+            <Text variant="footnote" weight={isSelected ? 'semibold' : 'regular'} align="center">
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -51,11 +55,12 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.control + SEGMENT_INSET },
-  segment: { flexGrow: 1, minWidth: 60, minHeight: MIN_TOUCH_SIZE, padding: SEGMENT_INSET },
-  thumb: {
-    flexGrow: 1,
+  segment: {
     justifyContent: 'center',
-    padding: SPACING.xs,
-    borderRadius: RADII.control,
+    minWidth: 60,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: SEGMENT_INSET + SPACING.xs,
   },
+  growingSegment: { flexGrow: 1 },
+  thumb: { position: 'absolute', inset: SEGMENT_INSET, borderRadius: RADII.control },
 });

@@ -51,6 +51,7 @@ export function CalendarScreen(): ReactNode {
           options={VIEW_OPTIONS}
           value={unit}
           onChange={setUnit}
+          fitsContent
         />
       }
     >

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSubstanceColors } from '../../../components/useSubstanceColors';
 import { formatDoseTotal, type DoseTotal } from '../../../domain/dose/doseTotal';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
@@ -7,6 +8,7 @@ import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
+import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { BucketStepper } from '../charts/BucketStepper';
 import { TimeChart } from '../charts/TimeChart';
 import { createValueAxis, type Stack } from '../charts/timeChartLayout';
@@ -54,7 +56,7 @@ export function AmountCharts({
         <Column key={key} gap="xs">
           <Text variant="heading">
             {`${describeValue(doseTotal)} `}
-            <Text variant="subhead" color="secondaryText">
+            <Text variant="subhead" color="secondaryText" style={styles.suffix}>
               in total
             </Text>
           </Text>
@@ -77,3 +79,8 @@ export function AmountCharts({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android, the line height of nested text applies to the whole line.
+  suffix: { lineHeight: TYPOGRAPHY.heading.lineHeight },
+});
