@@ -9,4 +9,5 @@ export const backButton: BackButtonService = {
     });
     return () => subscription.remove();
   },
+  exitApp: () => BackHandler.exitApp(),
 };

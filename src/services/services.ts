@@ -103,6 +103,8 @@ export interface LifecycleService {
 export interface BackButtonService {
   /** Consumes Android Back until the returned function is called. The latest handler wins. */
   subscribe(handler: () => void): () => void;
+  /** Leaves the app, as Back does on its first screen. */
+  exitApp(): void;
 }
 
 /** Everything that only a phone has. An entry point passes one implementation to `App`. */

@@ -38,7 +38,11 @@ export function LockScreen(): ReactNode {
 
   useEffect(() => Keyboard.dismiss(), []);
   // Subscribed on both pages, so that Back never reaches the sheets and screens beneath.
-  useEffect(() => backButton.subscribe(() => setHasForgottenPin(false)), [backButton]);
+  useEffect(
+    () =>
+      backButton.subscribe(hasForgottenPin ? () => setHasForgottenPin(false) : backButton.exitApp),
+    [backButton, hasForgottenPin],
+  );
 
   return (
     <SafeAreaView style={styles.screen}>

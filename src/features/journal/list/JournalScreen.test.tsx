@@ -1,9 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { createFakeClock } from '../../../../dev/services/fakeClock';
 import { buildExperience } from '../../../../test/builders';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 import { readStoredJournal } from '../../../../test/storeServices';
-import { enterText, pressButton } from '../../../../test/userActions';
-import { createFakeClock } from '../../../../dev/services/fakeClock';
+import { enterText, openTab, pressButton } from '../../../../test/userActions';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time/durations';
 
 const EXPERIENCES = [
@@ -42,6 +42,22 @@ test('search without a match shows the no-result state', async () => {
   await pressButton('Search');
   await enterText('Title, substance or note', 'skiing');
   expect(screen.getByText('No results')).toBeVisible();
+});
+
+test('Back closes the search', async () => {
+  const services = await renderApp({ experiences: EXPERIENCES });
+  await pressButton('Search');
+  await act(() => services.backButton.emitPress());
+  expect(screen.queryByLabelText('Title, substance or note')).toBeNull();
+});
+
+test('Back in another tab leaves the search open', async () => {
+  const services = await renderApp({ experiences: EXPERIENCES });
+  await pressButton('Search');
+  await openTab('Mood');
+  await act(() => services.backButton.emitPress());
+  await openTab('Journal');
+  expect(screen.getByLabelText('Title, substance or note')).toBeVisible();
 });
 
 test('the favorites filter hides other experiences', async () => {

@@ -1,10 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useServices } from '../../../services/ServicesContext';
 import { useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
@@ -15,11 +17,20 @@ import { FilteredExperiences } from './FilteredExperiences';
 import { JournalOverview } from './JournalOverview';
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode {
+  const { backButton } = useServices();
   const hasExperiences = useStoreState((state) => state.journal.experiences.length > 0);
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
   const query = searchText?.trim() ?? '';
+  const isSearchOpen = searchText !== null;
+
+  useFocusEffect(
+    useCallback(
+      () => (isSearchOpen ? backButton.subscribe(() => setSearchText(null)) : undefined),
+      [backButton, isSearchOpen],
+    ),
+  );
 
   function resetFilters(): void {
     setSearchText(null);
@@ -41,10 +52,10 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode
         label="Substance library"
         onPress={() => navigation.navigate('SubstanceLibrary')}
       />
-      {searchText === null && hasExperiences && (
+      {!isSearchOpen && hasExperiences && (
         <IconButton icon={Search} label="Search" onPress={() => setSearchText('')} />
       )}
-      {searchText !== null && (
+      {isSearchOpen && (
         <IconButton icon={X} label="Close search" onPress={() => setSearchText(null)} />
       )}
     </Row>
@@ -52,7 +63,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode
 
   return (
     <TabScreen title="Journal" actions={actions}>
-      {searchText !== null && (
+      {isSearchOpen && (
         <View style={styles.search}>
           <SearchField
             label="Title, substance or note"
