@@ -15,9 +15,16 @@ export function LoadingScreen(): ReactNode {
   const { colors } = useTheme();
   return (
     <StandaloneScreen>
-      <Column isFlexible gap="xl" align="center" justify="center">
+      <Column
+        accessible
+        aria-label="Opening your journal"
+        isFlexible
+        gap="xl"
+        align="center"
+        justify="center"
+      >
         <IconIllustration icon={BookOpen} />
-        <ActivityIndicator accessible aria-label="Opening your journal" color={colors.accent} />
+        <ActivityIndicator color={colors.accent} />
       </Column>
     </StandaloneScreen>
   );

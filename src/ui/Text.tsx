@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from './theme/ThemeContext';
 import { FONT_WEIGHTS, TYPOGRAPHY, type ColorName } from './theme/tokens';
 
 export const MAX_FONT_SCALE = 2;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends ComponentProps<typeof NativeText> {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
   weight?: keyof typeof FONT_WEIGHTS;

@@ -105,10 +105,10 @@ describe('locking', () => {
   test('announces a toast only after unlocking', async () => {
     await launchLockedApp();
     await act(() => showToast('Imported 12 experiences'));
-    const announce = AccessibilityInfo.announceForAccessibility;
-    expect(announce).not.toHaveBeenCalledWith('Imported 12 experiences');
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+    expect(announce).not.toHaveBeenCalledWith('Imported 12 experiences', { queue: true });
     await enterPin(PIN);
-    expect(announce).toHaveBeenCalledWith('Imported 12 experiences');
+    expect(announce).toHaveBeenCalledWith('Imported 12 experiences', { queue: true });
   });
 
   test('keeps a sheet open when Back is pressed on the lock screen', async () => {
@@ -118,6 +118,12 @@ describe('locking', () => {
     await act(() => services.backButton.emitPress());
     await enterPin(PIN);
     expect(screen.getByRole('radio', { name: 'µg' })).toBeOnTheScreen();
+  });
+
+  test('leaves the app when Back is pressed on the lock screen', async () => {
+    const services = await launchLockedApp();
+    await act(() => services.backButton.emitPress());
+    expect(services.backButton.hasExitedApp()).toBe(true);
   });
 
   test('keeps unsaved input', async () => {

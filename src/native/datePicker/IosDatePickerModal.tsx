@@ -30,6 +30,8 @@ export function IosDatePickerModal({ request, close }: PendingPick): ReactNode {
       <Column isFlexible justify="flex-end" style={{ backgroundColor: colors.backdrop }}>
         <Pressable aria-hidden onPress={cancel} style={StyleSheet.absoluteFill} />
         <Column
+          // A flattened view is not the native parent of its children, and gets no escape gesture.
+          collapsable={false}
           onAccessibilityEscape={cancel}
           style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >

@@ -1,5 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/tokens';
 import { RequestCloseContext, useCurrentSheet } from './sheetContexts';
@@ -43,26 +44,30 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
 
   return (
     <RequestCloseContext value={requestClose}>
-      <BottomSheet
-        ref={sheetRef}
-        // By default the sheet is one accessible element, which hides its fields from VoiceOver.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={ANIMATION}
-        enableDynamicSizing={!isFullHeight}
-        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-        topInset={insets.top + SPACING.xl}
-        enablePanDownToClose={confirmClose === undefined}
-        enableBlurKeyboardOnGesture
-        keyboardBlurBehavior="restore"
-        backdropComponent={SheetBackdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-        onClose={unmount}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={requestClose}
+        style={StyleSheet.absoluteFill}
       >
-        {children}
-      </BottomSheet>
+        <BottomSheet
+          ref={sheetRef}
+          // By default the sheet is one accessible element, which hides its fields from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          topInset={insets.top + SPACING.xl}
+          enablePanDownToClose={confirmClose === undefined}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={unmount}
+        >
+          {children}
+        </BottomSheet>
+      </View>
     </RequestCloseContext>
   );
 }

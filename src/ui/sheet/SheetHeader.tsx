@@ -6,6 +6,7 @@ import { IconButton } from '../IconButton';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { SPACING } from '../theme/tokens';
+import { useScreenReaderFocus } from '../useScreenReaderFocus';
 import { useCurrentSheet, useRequestClose } from './sheetContexts';
 
 export interface SheetHeaderProps {
@@ -17,6 +18,7 @@ export interface SheetHeaderProps {
 export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
   const { subscribeToBackButton } = useCurrentSheet();
   const requestClose = useRequestClose();
+  const titleRef = useScreenReaderFocus();
 
   const goBack = onBack ?? requestClose;
   const handleBackButton = useEffectEvent(() => {
@@ -33,7 +35,14 @@ export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
         )}
       </Row>
-      <Text role="heading" weight="semibold" align="center" numberOfLines={2} style={styles.title}>
+      <Text
+        ref={titleRef}
+        role="heading"
+        weight="semibold"
+        align="center"
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </Text>
       <Row style={styles.trailing} />

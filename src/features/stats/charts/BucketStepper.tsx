@@ -10,6 +10,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { formatBucket, formatDateRange } from '../text/dateLabels';
 import type { BucketSelection } from './useBucketSelection';
 
@@ -33,6 +34,12 @@ export function BucketStepper<Value>({
   // The whole range is the position after the last bucket.
   const position = selectedIndex ?? buckets.length;
   const bucket = buckets[position];
+  const [title, detail] =
+    bucket === undefined
+      ? [`Each bar is a ${interval}`, formatDateRange(range, today, formatter)]
+      : [formatBucket(bucket, interval, today, formatter), describeValue(bucket.value)];
+  useAnnouncement(bucket === undefined ? null : `${title}: ${detail}`);
+
   return (
     <Row style={[styles.stepper, { backgroundColor: colors.background }]}>
       <IconButton
@@ -41,16 +48,12 @@ export function BucketStepper<Value>({
         isDisabled={position === 0}
         onPress={() => selectIndex(position - 1)}
       />
-      <Column accessible aria-live="polite" isFlexible>
+      <Column accessible isFlexible>
         <Text variant="subhead" weight="semibold" align="center">
-          {bucket === undefined
-            ? `Each bar is a ${interval}`
-            : formatBucket(bucket, interval, today, formatter)}
+          {title}
         </Text>
         <Text variant="caption" color="secondaryText" align="center">
-          {bucket === undefined
-            ? formatDateRange(range, today, formatter)
-            : describeValue(bucket.value)}
+          {detail}
         </Text>
       </Column>
       <IconButton
