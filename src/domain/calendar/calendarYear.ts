@@ -1,9 +1,9 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
+import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { listPastIngestions, sliceByRange } from '../statistics/sortedRecords';
 import { addMonths, getYear, type LocalDate } from '../time/localDate';
 import { getMonthGrid } from './monthGrid';
 

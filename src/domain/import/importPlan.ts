@@ -1,6 +1,6 @@
 import type { JournalRecords } from '../journal/journal';
 import type { Settings } from '../schemas/settings';
-import type { DateRange } from '../statistics/period';
+import type { DateRange } from '../time/dateRange';
 import type { MoodLabel } from './planMoodEntries';
 import { listAdjusted, listSkipped, type LabeledCount, type ReasonCounts } from './reasons';
 

@@ -1,10 +1,10 @@
 import { convertSubtotal, sumDoses, type DoseTotal } from '../dose/doseTotal';
 import type { DatedIngestion } from '../journal/datedRecords';
+import { sliceByRange } from '../journal/sortedRecords';
 import type { Substance } from '../substances/substance';
+import type { DateRange } from '../time/dateRange';
 import { createTimeSeries, type TimeSeries } from './buckets';
 import { countTotals, type Totals } from './counts';
-import type { DateRange } from './period';
-import { sliceByRange } from './sortedRecords';
 
 export interface AmountHistory {
   range: DateRange;

@@ -1,7 +1,7 @@
 import type { DatedIngestion } from '../journal/datedRecords';
+import { sliceByRange } from '../journal/sortedRecords';
+import { countDaysInRange, type DateRange } from '../time/dateRange';
 import { addDays, addMonths, getMonthStart, getWeekStart, type LocalDate } from '../time/localDate';
-import { countDaysInRange, type DateRange } from './period';
-import { sliceByRange } from './sortedRecords';
 
 export type Interval = 'day' | 'week' | 'month' | 'year';
 

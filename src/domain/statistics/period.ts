@@ -1,13 +1,8 @@
-import { addDays, countDaysBetween, type LocalDate } from '../time/localDate';
+import { countDaysInRange, type DateRange } from '../time/dateRange';
+import { addDays, type LocalDate } from '../time/localDate';
 
 /** A number of days that ends today, or all time. */
 export type Period = 30 | 90 | 365 | 'all';
-
-/** Both dates are inclusive. */
-export interface DateRange {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
 
 /** All time starts with the oldest of `pastRecords`, which are sorted newest first. */
 export function getPeriodRange(
@@ -17,10 +12,6 @@ export function getPeriodRange(
 ): DateRange {
   const firstDate = pastRecords.at(-1)?.date ?? today;
   return { startDate: period === 'all' ? firstDate : addDays(today, 1 - period), endDate: today };
-}
-
-export function countDaysInRange({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
 }
 
 /** Returns the range of equal length that ends on the day before `range`. */

@@ -1,6 +1,8 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
+import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';
 import { getStreakSummary, listUseDates } from '../streak/streak';
+import type { DateRange } from '../time/dateRange';
 import { getLocalDate } from '../time/localTime';
 import { createTimeSeries, type TimeSeries } from './buckets';
 import {
@@ -21,8 +23,7 @@ import {
   type MoodCount,
   type TagMood,
 } from './moodStatistics';
-import { getPeriodRange, getPreviousRange, type DateRange, type Period } from './period';
-import { listPastIngestions, sliceByRange } from './sortedRecords';
+import { getPeriodRange, getPreviousRange, type Period } from './period';
 import { getStreakHistory, type StreakHistory } from './streakHistory';
 import { createFilterPredicate, type SubstanceFilter } from './substanceFilter';
 

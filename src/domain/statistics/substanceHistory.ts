@@ -1,9 +1,9 @@
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
+import { listPastIngestions } from '../journal/sortedRecords';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { listStreaks, listUseDates } from '../streak/streak';
 import { getLocalDate } from '../time/localTime';
-import { listPastIngestions } from './sortedRecords';
 import { getStreakHistory, type StreakHistory } from './streakHistory';
 
 interface SubstanceHistory {

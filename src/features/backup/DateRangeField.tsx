@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PeriodSelector } from '../../components/PeriodSelector';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import type { DateRange } from '../../domain/statistics/period';
+import type { DateRange } from '../../domain/time/dateRange';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { sliceByRange } from '../../domain/statistics/sortedRecords';
+import { sliceByRange } from '../../domain/journal/sortedRecords';
 import { serializeIngestionCsv } from '../../formats/csv/ingestionCsvExport';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { ListRow } from '../../ui/ListRow';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { sliceByRange } from '../../domain/statistics/sortedRecords';
+import { sliceByRange } from '../../domain/journal/sortedRecords';
 import { serializeMoodCsv } from '../../formats/csv/moodCsvExport';
 import { useStoreState } from '../../state/StoreContext';
 import { CsvExportForm } from './CsvExportForm';

@@ -1,4 +1,5 @@
-import { getPeriodRange, type DateRange, type Period } from '../../domain/statistics/period';
+import { getPeriodRange, type Period } from '../../domain/statistics/period';
+import type { DateRange } from '../../domain/time/dateRange';
 import type { LocalDate } from '../../domain/time/localDate';
 
 export type ExportPeriod = Period | DateRange;

@@ -1,6 +1,6 @@
 import type { Formatter } from '../../domain/formatting/formatter';
 import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
-import type { DateRange } from '../../domain/statistics/period';
+import type { DateRange } from '../../domain/time/dateRange';
 
 const VERBS = {
   import: { imperative: 'Import', past: 'Added' },

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
-import type { DateRange } from '../../../domain/statistics/period';
+import type { DateRange } from '../../../domain/time/dateRange';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/layout';

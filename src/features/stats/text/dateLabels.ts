@@ -1,6 +1,6 @@
 import type { Formatter } from '../../../domain/formatting/formatter';
 import type { Bucket, Interval } from '../../../domain/statistics/buckets';
-import type { DateRange } from '../../../domain/statistics/period';
+import type { DateRange } from '../../../domain/time/dateRange';
 import { addDays, getYear, type LocalDate } from '../../../domain/time/localDate';
 
 const NO_BREAK_SPACE = '\u00A0';

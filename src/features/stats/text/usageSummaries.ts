@@ -1,7 +1,7 @@
 import type { Formatter } from '../../../domain/formatting/formatter';
 import { findMostFrequent, type Totals } from '../../../domain/statistics/counts';
-import { countDaysInRange } from '../../../domain/statistics/period';
 import type { Statistics } from '../../../domain/statistics/statistics';
+import { countDaysInRange } from '../../../domain/time/dateRange';
 import { formatWeekday } from './dateLabels';
 
 export function describeTotals(

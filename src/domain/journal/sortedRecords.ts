@@ -2,8 +2,8 @@
 
 import type { DatedIngestion } from '../journal/datedRecords';
 import { countLeadingItems } from '../sortedArray';
+import type { DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
-import type { DateRange } from './period';
 
 export function sliceByRange<Item extends { date: LocalDate }>(
   records: readonly Item[],
