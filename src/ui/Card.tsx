@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
 import { RADII, SPACING, type ColorName } from './theme/tokens';
@@ -23,23 +23,38 @@ export function useControlBackground(): string {
 
 interface CardProps extends PropsWithChildren {
   title?: string;
+  /** Shown below the title. */
+  description?: string;
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
   background?: ColorName;
 }
 
-export function Card({ title, accessory, background = 'surface', children }: CardProps): ReactNode {
+export function Card({
+  title,
+  description,
+  accessory,
+  background = 'surface',
+  children,
+}: CardProps): ReactNode {
   const { colors } = useTheme();
   return (
     <IsInCardContext value>
       <View style={[styles.card, styles.padded, { backgroundColor: colors[background] }]}>
         {title !== undefined && (
-          <Row gap="sm" justify="space-between">
-            <Text role="heading" weight="semibold">
-              {title}
-            </Text>
-            {accessory}
-          </Row>
+          <Column gap="xxs">
+            <Row gap="sm" justify="space-between">
+              <Text role="heading" weight="semibold">
+                {title}
+              </Text>
+              {accessory}
+            </Row>
+            {description !== undefined && (
+              <Text variant="subhead" color="secondaryText">
+                {description}
+              </Text>
+            )}
+          </Column>
         )}
         {children}
       </View>

@@ -7,7 +7,7 @@ import { useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconIllustration } from '../../ui/IconIllustration';
-import { EmptyCard } from './layout/EmptyCard';
+import { SummaryCard } from '../../ui/SummaryCard';
 
 const TITLE = 'Not enough data yet';
 
@@ -68,9 +68,9 @@ export function NotEnoughData(props: NotEnoughDataProps): ReactNode {
   const { message, action } = useExplanation(props);
   const button = action !== undefined && <Button variant="secondary" {...action} />;
   return props.hasOtherFigures ? (
-    <EmptyCard icon={ChartColumn} title={TITLE} message={message}>
+    <SummaryCard icon={ChartColumn} title={TITLE} subtitle={message}>
       {button}
-    </EmptyCard>
+    </SummaryCard>
   ) : (
     <EmptyState
       illustration={<IconIllustration icon={ChartColumn} />}

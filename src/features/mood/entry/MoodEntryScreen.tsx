@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { ConfirmedDeleteButton } from '../../../components/ConfirmedDeleteButton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { findConflictingEntry } from '../../../domain/mood/moodEntries';
 import type { MoodFormOutput } from '../../../domain/mood/moodForm';
 import type { ScreenProps } from '../../../navigation/routes';
-import { saveMoodEntry } from '../../../state/moodActions';
+import { deleteMoodEntry, saveMoodEntry } from '../../../state/moodActions';
 import { useStore } from '../../../state/StoreContext';
 import { Button } from '../../../ui/Button';
 import { FormTextField } from '../../../ui/FormTextField';
@@ -12,7 +13,6 @@ import { Screen } from '../../../ui/Screen';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { showErrorToast, showToast } from '../../../ui/toast';
 import { DateField } from './DateField';
-import { DeleteEntryButton } from './DeleteEntryButton';
 import { MoodField } from './MoodField';
 import { ReplaceEntrySheet } from './ReplaceEntrySheet';
 import { SelectedMood } from './SelectedMood';
@@ -53,6 +53,11 @@ export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>)
     }
   });
 
+  async function deleteEntry(): Promise<void> {
+    await deleteMoodEntry(store, entryId);
+    closeScreen('Mood entry deleted');
+  }
+
   return (
     <Screen
       footer={
@@ -72,7 +77,11 @@ export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>)
       <TagsField control={control} usedTags={usedTags} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {!isNewEntry && (
-        <DeleteEntryButton entryId={entryId} onDeleted={() => closeScreen('Mood entry deleted')} />
+        <ConfirmedDeleteButton
+          label="Delete entry"
+          confirmTitle="Delete this mood entry?"
+          onDelete={deleteEntry}
+        />
       )}
     </Screen>
   );

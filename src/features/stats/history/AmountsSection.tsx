@@ -7,7 +7,6 @@ import { getAmountHistory } from '../../../domain/statistics/amountHistory';
 import { getPeriodRange, type Period } from '../../../domain/statistics/period';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { CardHeading } from '../layout/CardHeading';
 import { describeTotals } from '../text/usageSummaries';
 import { AmountCharts } from './AmountCharts';
 
@@ -31,13 +30,12 @@ export function AmountsSection({ substanceKey, pastIngestions }: AmountsSectionP
   return (
     <>
       <PeriodSelector period={period} onChange={setPeriod} />
-      <Card>
-        <CardHeading
-          title="Amounts over time"
-          summary={
-            hasUse ? describeTotals(amounts.totals, formatter) : 'Not logged in this period.'
-          }
-        />
+      <Card
+        title="Amounts over time"
+        description={
+          hasUse ? describeTotals(amounts.totals, formatter) : 'Not logged in this period.'
+        }
+      >
         {hasUse && <AmountCharts substanceKey={substanceKey} amounts={amounts} />}
       </Card>
     </>

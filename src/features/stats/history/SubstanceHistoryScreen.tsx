@@ -11,8 +11,8 @@ import { useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/ListRow';
+import { SummaryCard } from '../../../ui/SummaryCard';
 import { Text } from '../../../ui/Text';
-import { EmptyCard } from '../layout/EmptyCard';
 import { StreakTiles } from '../streaks/StreakTiles';
 import { AmountsSection } from './AmountsSection';
 
@@ -37,10 +37,10 @@ export function SubstanceHistoryScreen({
         </Text>
       </Row>
       {breaks === null ? (
-        <EmptyCard
+        <SummaryCard
           icon={ChartColumn}
           title="No history"
-          message="Your journal has no past use of this substance."
+          subtitle="Your journal has no past use of this substance."
         />
       ) : (
         <>

@@ -3,7 +3,6 @@ import type { MoodByUse } from '../../../domain/statistics/moodByUse';
 import { useFormatter } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { CardHeading } from '../layout/CardHeading';
 import { describeMoodByUse } from '../text/moodSummaries';
 import { DaysAfterChart } from './DaysAfterChart';
 import { MoodAverageRow } from './MoodAverageRow';
@@ -22,8 +21,7 @@ export function MoodByUseCard({ moodByUse, isFiltered }: MoodByUseCardProps): Re
     { label: '3 days after', mood: moodByUse.threeDaysAfter },
   ];
   return (
-    <Card>
-      <CardHeading title="Average mood" summary={describeMoodByUse(moodByUse, formatter)} />
+    <Card title="Average mood" description={describeMoodByUse(moodByUse, formatter)}>
       <MoodAverageRow label="Use days" mood={moodByUse.useDays} />
       <MoodAverageRow label="Non-use days" mood={moodByUse.nonUseDays} />
       {points.some(({ mood }) => mood.dayCount > 0) && (

@@ -8,11 +8,10 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { SummaryCard } from '../../../ui/SummaryCard';
 import { MOOD_COLORS } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
-import { CardHeading } from '../layout/CardHeading';
 import { CardSection } from '../layout/CardSection';
-import { EmptyCard } from '../layout/EmptyCard';
 import { ExpandableList } from '../layout/ExpandableList';
 import { describeMoodByTag, describeMoodDistribution } from '../text/moodSummaries';
 import { MoodAverageRow } from './MoodAverageRow';
@@ -21,17 +20,17 @@ function NoMoodsCard(): ReactNode {
   const navigation = useStackNavigation();
   const today = useStoreState((state) => state.today);
   return (
-    <EmptyCard
+    <SummaryCard
       icon={FaceSlightlySmiling}
       title="No moods in this period"
-      message="With mood entries, you can compare use days with the days after."
+      subtitle="With mood entries, you can compare use days with the days after."
     >
       <Button
         variant="secondary"
         label="Add today’s mood"
         onPress={() => navigation.navigate('MoodEntry', { date: today })}
       />
-    </EmptyCard>
+    </SummaryCard>
   );
 }
 
@@ -45,11 +44,7 @@ function DistributionCard({ statistics }: { statistics: Statistics }): ReactNode
     icon: <MoodFace mood={mood} size={24} />,
   }));
   return (
-    <Card>
-      <CardHeading
-        title="Mood distribution"
-        summary={describeMoodDistribution(statistics, formatter)}
-      />
+    <Card title="Mood distribution" description={describeMoodDistribution(statistics, formatter)}>
       <ColumnChart columns={columns} />
     </Card>
   );
@@ -58,8 +53,7 @@ function DistributionCard({ statistics }: { statistics: Statistics }): ReactNode
 function TagsCard({ moodByTag }: { moodByTag: readonly TagMood[] }): ReactNode {
   const formatter = useFormatter();
   return (
-    <Card>
-      <CardHeading title="Mood by tag" summary={describeMoodByTag(moodByTag, formatter)} />
+    <Card title="Mood by tag" description={describeMoodByTag(moodByTag, formatter)}>
       <ExpandableList
         items={moodByTag}
         itemName="tag"

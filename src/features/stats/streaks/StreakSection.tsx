@@ -9,7 +9,6 @@ import { Card } from '../../../ui/Card';
 import { Footnote } from '../../../ui/Section';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { LabeledBar } from '../charts/LabeledBar';
-import { CardHeading } from '../layout/CardHeading';
 import { CardSection } from '../layout/CardSection';
 import { ExpandableList } from '../layout/ExpandableList';
 import { formatDateRange } from '../text/dateLabels';
@@ -21,11 +20,10 @@ function PastStreaksCard({ streaks: { past, longest } }: { streaks: StreakHistor
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   return (
-    <Card>
-      <CardHeading
-        title="Past streaks"
-        summary={`${formatter.formatCount(past.length, 'streak')} of ${MIN_PAST_STREAK_DAY_COUNT} days or more.`}
-      />
+    <Card
+      title="Past streaks"
+      description={`${formatter.formatCount(past.length, 'streak')} of ${MIN_PAST_STREAK_DAY_COUNT} days or more.`}
+    >
       <ExpandableList
         items={past}
         itemName="streak"

@@ -11,7 +11,6 @@ import { Column } from '../../../ui/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { LabeledBar } from '../charts/LabeledBar';
-import { CardHeading } from '../layout/CardHeading';
 import { ExpandableList } from '../layout/ExpandableList';
 import { describeSubstances } from '../text/usageSummaries';
 
@@ -22,11 +21,7 @@ export function SubstancesCard({ statistics }: { statistics: Statistics }): Reac
   const getSubstanceColor = useSubstanceColors();
   const maxCount = Math.max(...ingestionsBySubstance.map(({ count }) => count));
   return (
-    <Card>
-      <CardHeading
-        title="Ingestions by substance"
-        summary={describeSubstances(statistics, formatter)}
-      />
+    <Card title="Ingestions by substance" description={describeSubstances(statistics, formatter)}>
       <View>
         <ExpandableList
           items={ingestionsBySubstance}

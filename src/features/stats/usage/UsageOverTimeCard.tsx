@@ -12,7 +12,6 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { BucketStepper } from '../charts/BucketStepper';
 import { TimeChart } from '../charts/TimeChart';
 import { useBucketSelection } from '../charts/useBucketSelection';
-import { CardHeading } from '../layout/CardHeading';
 import { describeChange } from '../text/usageSummaries';
 import { countInLayer, listChartLayers } from './chartLayers';
 
@@ -29,8 +28,7 @@ export function UsageOverTimeCard({ statistics }: { statistics: Statistics }): R
     formatter.formatCount(sumCounts(counts), 'ingestion');
 
   return (
-    <Card>
-      <CardHeading title="Use over time" summary={describeChange(statistics, formatter)} />
+    <Card title="Use over time" description={describeChange(statistics, formatter)}>
       <TimeChart
         series={ingestionsOverTime}
         selection={selection}

@@ -6,7 +6,6 @@ import { Card } from '../../../ui/Card';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
-import { CardHeading } from '../layout/CardHeading';
 import { formatWeekday } from '../text/dateLabels';
 import { describeWeekdays } from '../text/usageSummaries';
 
@@ -22,8 +21,7 @@ export function WeekdaysCard({ statistics }: { statistics: Statistics }): ReactN
     color: weekday === mostFrequent?.weekday ? accent : applyOpacity(accent, 0.45),
   }));
   return (
-    <Card>
-      <CardHeading title="Use by weekday" summary={describeWeekdays(statistics, formatter)} />
+    <Card title="Use by weekday" description={describeWeekdays(statistics, formatter)}>
       <ColumnChart columns={columns} />
     </Card>
   );
