@@ -68,7 +68,10 @@ describe('the class rule', () => {
     ['Heroin', 'Pregabalin', 'sedative'],
     ['Alcohol', 'Diphenhydramine', 'sedative'],
     ['Heroin', 'antipsychotic', 'sedative'],
+    ['Alcohol', 'tricyclic', 'sedative'],
     ['Ayahuasca', 'snri', 'serotonergic'],
+    ['Dextromethorphan', 'snri', 'serotonergic'],
+    ['Tramadol', 'lithium', 'serotonergic'],
     ['Tramadol', 'ssri', 'serotonergic'],
   ])('covers %s with %s, which the lists omit', (first, second, sharedGroup) => {
     expect(findPairInteraction(first, second)).toMatchObject({
@@ -86,6 +89,19 @@ describe('the class rule', () => {
       source: 'class',
       severity: 'unsafe',
       groups: ['maoi', 'stimulant'],
+    });
+  });
+
+  test.each([
+    ['Ketamine', 'Pregabalin'],
+    ['Inhalants', 'GHB'],
+    ['Ibogaine', 'Methadone'],
+    ['opioid', 'dissociative'],
+  ])('covers %s with %s as a dissociative with a depressant', (first, second) => {
+    expect(findPairInteraction(first, second)).toMatchObject({
+      source: 'class',
+      severity: 'unsafe',
+      groups: ['dissociative', 'depressant'],
     });
   });
 

@@ -29,6 +29,10 @@ const CLASS_RULES: readonly ClassRule[] = [
     fact: 'Both raise serotonin levels. Together they can cause serotonin syndrome, which can be fatal.',
   },
   {
+    groups: ['dissociative', 'depressant'],
+    fact: 'A dissociative adds to a depressant. Together they can cause unconsciousness and slowed breathing.',
+  },
+  {
     groups: ['maoi', 'stimulant'],
     fact: 'An MAOI can intensify a stimulant. Together they can cause very high blood pressure.',
   },

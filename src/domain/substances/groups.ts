@@ -68,11 +68,12 @@ const SUPERGROUPS: Partial<Record<InteractionGroup, InteractionGroup[]>> = {
   benzodiazepine: ['depressant', 'sedative'],
   depressant: ['sedative'],
   gabapentinoid: ['depressant', 'sedative'],
+  lithium: ['serotonergic'],
   maoi: ['antidepressant', 'serotonergic'],
   opioid: ['depressant', 'sedative'],
   snri: ['antidepressant', 'serotonergic'],
   ssri: ['antidepressant', 'serotonergic'],
-  tricyclic: ['antidepressant', 'serotonergic'],
+  tricyclic: ['antidepressant', 'sedative', 'serotonergic'],
 };
 
 /** Returns `groups`, then the broader groups that contain them. */
