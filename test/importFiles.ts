@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { planImport } from '../src/domain/import/planImport';
-import { openFile } from '../src/features/import/importSteps';
 import { parseFile } from '../src/formats/parseFile';
+import { createImportPreview } from '../src/state/importActions';
 import { buildSnapshot, createTestId, NOW } from './builders';
 
 export function readImportFixture(name) {
@@ -59,9 +59,10 @@ export async function previewImport(
 
 /** Returns the preview that the import flow shows for `content`. */
 export async function previewInStore(store, content, passphrase) {
-  const pickedFile = { name: 'export', bytes: toFileBytes(content) };
-  const { preview } = await openFile(store, pickedFile, { passphrase, onProgress: () => {} });
-  return preview;
+  const { nowMs, journal } = store.getState();
+  const options = { nowMs, timeZone: journal.timeZone, passphrase, onProgress: () => {} };
+  const file = await parseFile(toFileBytes(content), options);
+  return createImportPreview(store, { file, levelsByMoodLabel: new Map() }, options.onProgress);
 }
 
 /** Returns a PsychonautWiki Journal file. An ingestion defaults to 100 mg of oral caffeine. */

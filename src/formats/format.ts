@@ -1,6 +1,6 @@
 import type { ImportedFile, ImportedJournal } from '../domain/import/importedJournal';
 import type { ProgressListener } from '../domain/progress';
-import type { CsvTable } from './csvTable';
+import type { CsvTable } from './csv/csvTable';
 
 export interface ParseOptions {
   nowMs: number;

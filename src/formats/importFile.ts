@@ -1,18 +1,19 @@
 import { z } from 'zod';
-import { flatMapInBatches, splitProgress } from '../domain/import/batches';
+import type { ParseResult } from '../domain/dose/parseDose';
 import type {
   ImportedExperience,
   ImportedIngestion,
   ImportedMoodEntry,
 } from '../domain/import/importedJournal';
+import { flatMapInBatches, splitProgress } from '../domain/progress';
 import { experienceSchema } from '../domain/schemas/experience';
 import { noteSchema } from '../domain/schemas/fields';
 import { moodEntrySchema, moodLevelSchema } from '../domain/schemas/moodEntry';
 import type { LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';
 import { parseDate } from './fields/date';
-import { quoteValue, requireField, type FieldResult } from './fields/fieldResult';
 import { parseIngestionFields } from './fields/ingestionFields';
+import { quoteValue, requireField } from './fields/requireField';
 import { requireRecord } from './fields/requireRecord';
 import type { JsonFormat, ParseOptions } from './format';
 import { hasKey, recordListSchema } from './jsonRecords';
@@ -77,7 +78,7 @@ function parseExperience(json: unknown, name: string, options: ParseOptions): Im
   };
 }
 
-function parseMoodDate(text: string, today: LocalDate): FieldResult<LocalDate> {
+function parseMoodDate(text: string, today: LocalDate): ParseResult<LocalDate> {
   const result = parseDate(text);
   return 'value' in result && result.value > today
     ? { error: `${quoteValue(text)} is in the future.` }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { unwrapParseResult } from '../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../domain/import/reasons';
 import { UserFacingError } from '../domain/userFacingError';
 import { parseDate } from './fields/date';
@@ -13,14 +14,9 @@ export const foreignNumberSchema = z.union([
   z.string().regex(z.regexes.number).transform(Number).pipe(z.number()),
 ]);
 
-export const foreignDateSchema = z.string().transform((text, context) => {
-  const result = parseDate(text);
-  if ('error' in result) {
-    context.addIssue(result.error);
-    return z.NEVER;
-  }
-  return result.value;
-});
+export const foreignDateSchema = z
+  .string()
+  .transform((text, context) => unwrapParseResult(parseDate(text), context));
 
 /** A list whose records are validated one by one, so that a damaged record affects no other. */
 export const recordListSchema = z

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { flatMapInBatches } from '../domain/import/batches';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import { addCount, type ReasonCounts } from '../domain/import/reasons';
+import { flatMapInBatches } from '../domain/progress';
 import { moodLevelSchema } from '../domain/schemas/moodEntry';
 import type { LocalDate } from '../domain/time/localDate';
 import type { JsonFormat } from './format';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { flatMapInBatches } from '../domain/import/batches';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import type { ReasonCounts } from '../domain/import/reasons';
 import { findTimeRangeViolation } from '../domain/import/timeRange';
+import { flatMapInBatches } from '../domain/progress';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';

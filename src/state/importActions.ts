@@ -1,9 +1,8 @@
-import { splitProgress } from '../domain/import/batches';
 import type { ImportedFile } from '../domain/import/importedJournal';
 import type { ImportPlan } from '../domain/import/importPlan';
 import { planImport } from '../domain/import/planImport';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
-import type { ProgressListener } from '../domain/progress';
+import { splitProgress, type ProgressListener } from '../domain/progress';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import type { Store } from './store';
 

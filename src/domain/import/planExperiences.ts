@@ -1,9 +1,8 @@
-import type { ProgressListener } from '../progress';
+import { flatMapInBatches, type ProgressListener } from '../progress';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { MINUTE_MS } from '../time/durations';
-import { flatMapInBatches } from './batches';
 import { createExperience, matchSubstance } from './experienceRecord';
 import type { ImportedExperience } from './importedJournal';
 import type { PlanContext } from './planContext';

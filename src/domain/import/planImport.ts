@@ -1,8 +1,7 @@
 import type { JournalSnapshot } from '../journal/snapshot';
-import type { ProgressListener } from '../progress';
+import { splitProgress, type ProgressListener } from '../progress';
 import type { MoodLevel } from '../schemas/moodEntry';
 import { toIsoInstant } from '../time/localTime';
-import { splitProgress } from './batches';
 import type { ImportedFile } from './importedJournal';
 import { summarizePlan, type ImportPlan } from './importPlan';
 import type { PlanContext } from './planContext';

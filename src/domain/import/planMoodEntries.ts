@@ -1,5 +1,5 @@
 import { groupBy } from '../groupBy';
-import type { ProgressListener } from '../progress';
+import { flatMapInBatches, type ProgressListener } from '../progress';
 import {
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
@@ -9,7 +9,6 @@ import {
 } from '../schemas/moodEntry';
 import type { LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/localTime';
-import { flatMapInBatches } from './batches';
 import type { ImportedMoodEntry } from './importedJournal';
 import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';

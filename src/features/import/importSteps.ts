@@ -1,5 +1,4 @@
-import { splitProgress } from '../../domain/import/batches';
-import type { ProgressListener } from '../../domain/progress';
+import { splitProgress, type ProgressListener } from '../../domain/progress';
 import { PassphraseRequiredError, WrongPassphraseError } from '../../formats/backup/backupErrors';
 import { parseFile } from '../../formats/parseFile';
 import { createImportPreview, type ImportPreview } from '../../state/importActions';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { splitProgress } from '../../domain/import/batches';
 import type { Journal } from '../../domain/journal/journal';
+import { splitProgress } from '../../domain/progress';
 import { UserFacingError } from '../../domain/userFacingError';
 import type { JsonFormat, ParseOptions } from '../format';
 import { hasKey } from '../jsonRecords';

@@ -1,14 +1,13 @@
 import { z } from 'zod';
-import { flatMapInBatches } from '../../domain/import/batches';
 import type { Journal } from '../../domain/journal/journal';
-import type { ProgressListener } from '../../domain/progress';
+import { flatMapInBatches, type ProgressListener } from '../../domain/progress';
 import { customSubstanceSchema } from '../../domain/schemas/customSubstance';
 import { experienceSchema } from '../../domain/schemas/experience';
 import { moodEntrySchema } from '../../domain/schemas/moodEntry';
 import { settingsSchema } from '../../domain/schemas/settings';
 import { substancePreferenceSchema } from '../../domain/schemas/substancePreference';
 import { UserFacingError } from '../../domain/userFacingError';
-import { quoteValue } from '../fields/fieldResult';
+import { quoteValue } from '../fields/requireField';
 
 const journalSchema = z.object({
   /** Validated in batches, because they are most of a backup. */

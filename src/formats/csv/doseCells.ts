@@ -1,9 +1,9 @@
-import { parseDecimal, parseDose } from '../../domain/dose/parseDose';
+import { parseDecimal, parseDose, type ParseResult } from '../../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import type { Unit } from '../../domain/schemas/dose';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { customUnitSchema } from '../../domain/schemas/substancePreference';
-import { quoteValue, requireField, type FieldResult } from '../fields/fieldResult';
+import { quoteValue, requireField } from '../fields/requireField';
 import { requireRecord } from '../fields/requireRecord';
 import { findIngredientUnit, findUnit } from '../fields/unit';
 import type { RowFields } from './ingestionColumns';
@@ -34,14 +34,14 @@ function normalizeCell(cell: string): string {
     .replace(/(\p{L})\.$/u, '$1');
 }
 
-function parseYesOrNo(text: string): FieldResult<boolean> {
+function parseYesOrNo(text: string): ParseResult<boolean> {
   const value = /^(?:yes|y|true|1|x)$/i.test(text);
   return value || /^(?:no|n|false|0|-|)$/i.test(text)
     ? { value }
     : { error: `${quoteValue(text)} isn’t yes or no.` };
 }
 
-function checkGrouping(text: string, usesDecimalComma: boolean): FieldResult<string> {
+function checkGrouping(text: string, usesDecimalComma: boolean): ParseResult<string> {
   const isNumberWith = (separator: string): boolean => 'value' in parseDecimal(text, separator);
   const canBeGrouped = isNumberWith('.') !== isNumberWith(',');
   if (canBeGrouped && (usesDecimalComma || text.includes(','))) {
@@ -53,7 +53,7 @@ function checkGrouping(text: string, usesDecimalComma: boolean): FieldResult<str
   return { value: text };
 }
 
-function selectUnit(doseCellUnit: string, unitCell: string): FieldResult<string> {
+function selectUnit(doseCellUnit: string, unitCell: string): ParseResult<string> {
   const [first = '', second = first] = [doseCellUnit, unitCell]
     .filter(Boolean)
     .map((text) => findUnit(text) ?? findIngredientUnit(text) ?? text);

@@ -1,6 +1,6 @@
 import type { Unit } from '../../domain/schemas/dose';
-import type { CsvRow } from '../csvTable';
 import { findUnit } from '../fields/unit';
+import type { CsvRow } from './csvTable';
 import { unescapeFormula } from './formulaEscape';
 
 /** The headers of each field, as lower-case letters and digits. An earlier one takes precedence. */

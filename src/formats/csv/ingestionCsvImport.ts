@@ -1,14 +1,14 @@
 import { capitalize } from '../../domain/formatting/text';
 import { groupBy } from '../../domain/groupBy';
-import { flatMapInBatches } from '../../domain/import/batches';
 import type { ImportedExperience, ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount } from '../../domain/import/reasons';
+import { flatMapInBatches } from '../../domain/progress';
 import { getLocalDate } from '../../domain/time/localTime';
-import type { CsvRow, CsvTable } from '../csvTable';
 import { parseIngestionFields } from '../fields/ingestionFields';
 import { findRoute } from '../fields/route';
 import type { CsvFormat, ParseOptions } from '../format';
+import type { CsvRow, CsvTable } from './csvTable';
 import { readDoseFields, type DoseContext } from './doseCells';
 import { findColumnLayout, readRowFields, type ColumnLayout } from './ingestionColumns';
 import { detectDayMonthOrder, readTimeText, type DayMonthOrder } from './timeCells';

@@ -1,11 +1,7 @@
+import type { ParseResult } from '../../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import { parseDate } from '../fields/date';
-import {
-  MISSING_VALUE_MESSAGE,
-  quoteValue,
-  requireField,
-  type FieldResult,
-} from '../fields/fieldResult';
+import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from '../fields/requireField';
 import { parseClockTime } from '../fields/time';
 import type { RowFields } from './ingestionColumns';
 
@@ -43,7 +39,7 @@ function applyOrder(text: string, order: DayMonthOrder): string {
 }
 
 /** Also accepts `9pm`, `21.30` and `21h30`. */
-function normalizeClockText(text: string): FieldResult<string> {
+function normalizeClockText(text: string): ParseResult<string> {
   const value = text.replace(HOUR_WITH_DAY_PERIOD, '$1:00 $2').replace(TIME_WITHOUT_COLON, '$1:$2');
   return parseClockTime(value) === null
     ? { error: `${quoteValue(text)} isn’t a time of day. Write it like 21:30.` }
@@ -51,7 +47,7 @@ function normalizeClockText(text: string): FieldResult<string> {
 }
 
 /** Converts `UTC+1` to `+01:00`. */
-function parseUtcOffset(text: string): FieldResult<string> {
+function parseUtcOffset(text: string): ParseResult<string> {
   const match = UTC_OFFSET.exec(text);
   if (match === null) {
     return { error: `${quoteValue(text)} isn’t an offset. Write it like UTC+01:00.` };

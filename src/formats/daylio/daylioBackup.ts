@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { flatMapInBatches } from '../../domain/import/batches';
 import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import { flatMapInBatches } from '../../domain/progress';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import { parseDate } from '../fields/date';
 import type { JsonFormat } from '../format';

@@ -1,11 +1,11 @@
-import { flatMapInBatches } from '../../domain/import/batches';
 import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import { flatMapInBatches } from '../../domain/progress';
 import type { LocalDate } from '../../domain/time/localDate';
-import type { CsvRow } from '../csvTable';
+import type { CsvRow } from '../csv/csvTable';
 import { parseDate } from '../fields/date';
-import { requireField } from '../fields/fieldResult';
+import { requireField } from '../fields/requireField';
 import { parseClockTime } from '../fields/time';
 import type { CsvFormat } from '../format';
 import { detectDefaultScale, findDefaultLevel } from './defaultMoods';

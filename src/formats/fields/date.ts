@@ -1,7 +1,8 @@
+import type { ParseResult } from '../../domain/dose/parseDose';
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeRange';
 import { localDateSchema } from '../../domain/schemas/fields';
 import type { LocalDate } from '../../domain/time/localDate';
-import { quoteValue, type FieldResult } from './fieldResult';
+import { quoteValue } from './requireField';
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})$/;
@@ -66,7 +67,7 @@ function toLocalDate({ year, month, day }: DateFields): LocalDate {
 }
 
 /** Accepts a date with exactly one interpretation: `2026-3-4`, `25/03/2026`, `4 Mar 2026`. */
-export function parseDate(text: string): FieldResult<LocalDate> {
+export function parseDate(text: string): ParseResult<LocalDate> {
   const dates = listInterpretations(text.trim())
     .filter(({ year }) => year >= MIN_IMPORT_YEAR)
     .map(toLocalDate)

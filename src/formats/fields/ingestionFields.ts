@@ -1,10 +1,10 @@
-import { parseDose } from '../../domain/dose/parseDose';
+import { parseDose, type ParseResult } from '../../domain/dose/parseDose';
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
 import { findTimeRangeViolation } from '../../domain/import/timeRange';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
 import type { Unit } from '../../domain/schemas/dose';
 import type { ParseOptions } from '../format';
-import { MISSING_VALUE_MESSAGE, quoteValue, requireField, type FieldResult } from './fieldResult';
+import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from './requireField';
 import { parseRoute } from './route';
 import { parseTimeMs } from './time';
 import { parseUnit } from './unit';
@@ -18,7 +18,7 @@ interface IngestionFields extends Pick<ImportedIngestion, 'isEstimate' | 'note'>
   time: string;
 }
 
-function parseSubstanceName(text: string): FieldResult<string> {
+function parseSubstanceName(text: string): ParseResult<string> {
   if (text.length > MAX_SUBSTANCE_NAME_LENGTH) {
     return { error: `A name can have up to ${MAX_SUBSTANCE_NAME_LENGTH} characters.` };
   }
@@ -26,14 +26,14 @@ function parseSubstanceName(text: string): FieldResult<string> {
 }
 
 /** A missing unit never defaults to mg, which would multiply a dose in µg by 1,000. */
-function parseDoseUnit({ dose, unit }: IngestionFields): FieldResult<Unit> {
+function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<Unit> {
   if (unit !== '') {
     return parseUnit(unit);
   }
   return dose === '' ? { value: 'other' } : { error: 'A dose needs a unit.' };
 }
 
-function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): FieldResult<number> {
+function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): ParseResult<number> {
   if (text === '') {
     return { error: MISSING_VALUE_MESSAGE };
   }

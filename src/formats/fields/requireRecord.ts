@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { UserFacingError } from '../../domain/userFacingError';
-import { MISSING_VALUE_MESSAGE } from './fieldResult';
+import { MISSING_VALUE_MESSAGE } from './requireField';
 
 const TYPE_MESSAGES: Partial<Record<string, string>> = {
   string: 'This must be text in quotes.',

@@ -1,5 +1,6 @@
+import type { ParseResult } from '../../domain/dose/parseDose';
 import { ROUTES, type Route } from '../../domain/schemas/route';
-import { quoteValue, type FieldResult } from './fieldResult';
+import { quoteValue } from './requireField';
 
 const ROUTES_BY_SPELLING = new Map<string, Route>([
   ...ROUTES.map((route) => [route, route] as const),
@@ -20,7 +21,7 @@ export function findRoute(text: string): Route | undefined {
   return ROUTES_BY_SPELLING.get(text.trim().toLowerCase());
 }
 
-export function parseRoute(text: string): FieldResult<Route> {
+export function parseRoute(text: string): ParseResult<Route> {
   const route = findRoute(text);
   return route === undefined
     ? { error: `${quoteValue(text)} isn’t a known route. Use one of: ${ROUTES.join(', ')}.` }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import type { ParseResult } from '../../domain/dose/parseDose';
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeRange';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { getYear, toEpochDay } from '../../domain/time/localDate';
 import { toInstantMs, type TimeOfDay } from '../../domain/time/localTime';
 import { parseDate } from './date';
-import { quoteValue, type FieldResult } from './fieldResult';
+import { quoteValue } from './requireField';
 
 const ISO_INSTANT = z.regexes.datetime({ offset: true });
 const CLOCK_TIME = /^(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,]\d{1,9})?)?(?:\s?([ap])\.?m\.?)?$/i;
@@ -49,7 +50,7 @@ function createTimeError(text: string): { error: string } {
 }
 
 /** Parses a date with a time of day. A time without an offset is local to `timeZone`. */
-export function parseTimeMs(text: string, timeZone: string): FieldResult<number> {
+export function parseTimeMs(text: string, timeZone: string): ParseResult<number> {
   // Exported files are mostly ISO 8601, which the engine parses several times faster.
   if (ISO_INSTANT.test(text) && getYear(text) >= MIN_IMPORT_YEAR) {
     return { value: Date.parse(text) };

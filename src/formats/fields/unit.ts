@@ -1,5 +1,6 @@
+import type { ParseResult } from '../../domain/dose/parseDose';
 import { UNITS, type Unit } from '../../domain/schemas/dose';
-import { quoteValue, type FieldResult } from './fieldResult';
+import { quoteValue } from './requireField';
 
 const UNIT_SPELLINGS: Record<Unit, readonly string[]> = {
   mg: ['mg', 'mgs', 'milligram', 'milligrams'],
@@ -34,7 +35,7 @@ export function findUnit(text: string): Unit | undefined {
   return UNITS_BY_SPELLING.get(text.trim().toLowerCase());
 }
 
-export function parseUnit(text: string): FieldResult<Unit> {
+export function parseUnit(text: string): ParseResult<Unit> {
   const unit = findUnit(text);
   return unit === undefined
     ? { error: `${quoteValue(text)} isn’t a known unit. Use one of: ${UNITS.join(', ')}.` }

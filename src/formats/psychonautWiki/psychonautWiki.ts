@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { groupBy } from '../../domain/groupBy';
-import { flatMapInBatches } from '../../domain/import/batches';
 import type { ReasonCounts } from '../../domain/import/reasons';
+import { flatMapInBatches } from '../../domain/progress';
 import { UserFacingError } from '../../domain/userFacingError';
 import type { JsonFormat } from '../format';
 import { hasKey, parseOrSkip, parseStructure, recordListSchema } from '../jsonRecords';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { UserFacingError } from '../domain/userFacingError';
-import { assertEntryCount } from './limits';
+import { UserFacingError } from '../../domain/userFacingError';
+import { assertEntryCount } from '../limits';
 
 const DELIMITERS = [',', ';', '\t'];
 /** A spreadsheet can have a title or empty rows above its header. */

@@ -1,3 +1,4 @@
+import type { ParseResult } from '../../domain/dose/parseDose';
 import { truncateText } from '../../domain/formatting/text';
 import { UserFacingError } from '../../domain/userFacingError';
 
@@ -5,16 +6,13 @@ const MAX_QUOTED_LENGTH = 40;
 
 export const MISSING_VALUE_MESSAGE = 'This value is missing.';
 
-/** `error` is written for the user. */
-export type FieldResult<Value> = { value: Value } | { error: string };
-
 export function quoteValue(text: string): string {
   return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
 
 /** Returns the value, or refuses the file with a message such as `Row 3, dose: …`. */
 export function requireField<Value>(
-  result: FieldResult<Value>,
+  result: ParseResult<Value>,
   recordName: string,
   fieldName: string,
 ): Value {
