@@ -1,5 +1,5 @@
+import { countBytes } from '../../src/domain/journal/limits';
 import type { StorageService } from '../../src/services/services';
-import { countBytes } from '../../src/storage/serialization';
 
 // The limits of SQLite variables and of the cursor window on Android.
 const MAX_KEY_COUNT = 999;

@@ -5,6 +5,7 @@ import type {
   ImportedIngestion,
   ImportedMoodEntry,
 } from '../domain/import/importedJournal';
+import { assertRecordCount } from '../domain/journal/limits';
 import { flatMapInBatches, splitProgress } from '../domain/progress';
 import { experienceSchema } from '../domain/schemas/experience';
 import { noteSchema } from '../domain/schemas/fields';
@@ -102,6 +103,7 @@ export const importFileFormat: JsonFormat = {
 
   async parseJson(json, options) {
     const file = requireRecord(fileSchema, json, 'File');
+    assertRecordCount('experiences', file.experiences.length);
     const today = getLocalDate(options.nowMs, options.timeZone);
     const [onExperienceProgress, onMoodProgress] = splitProgress(
       options.onProgress,

@@ -31,13 +31,29 @@ test.each([
   ['another ZIP archive', zipSync({ 'a.txt': new Uint8Array(1) }), 'not a Daylio backup'],
   ['a file over 50 MB', new Uint8Array(50 * 1024 * 1024 + 1), 'larger than 50 MB'],
   ['too many entries', { version: 1, moods: Array(400_001).fill(0) }, 'more than 400,000 entries'],
+  ['too many experiences', { version: 1, experiences: Array(40_001).fill(0) }, 'up to 40,000'],
 ])('refuses %s', async (_description, content, message) => {
   await expect(previewImport(content)).rejects.toThrow(message);
 });
 
-test('refuses an archive by its declared size, before expanding it', async () => {
-  const bytes = Buffer.from(zipSync({ 'backup.daylio': new Uint8Array(1) }, { level: 0 }));
-  const uncompressedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
-  bytes.writeUInt32LE(50 * 1024 * 1024 + 1, uncompressedSizeOffset);
-  await expect(previewImport(bytes)).rejects.toThrow('unpacks to more than 50 MB');
+describe('an archive', () => {
+  function setDeclaredSize(archiveBytes, byteCount) {
+    const bytes = Buffer.from(archiveBytes);
+    const uncompressedSizeOffset = bytes.indexOf('PK\x01\x02') + 24;
+    bytes.writeUInt32LE(byteCount, uncompressedSizeOffset);
+    return bytes;
+  }
+
+  test('is refused by its declared size, before it is expanded', async () => {
+    const bytes = zipSync({ 'backup.daylio': new Uint8Array(1) }, { level: 0 });
+    await expect(previewImport(setDeclaredSize(bytes, 50 * 1024 * 1024 + 1))).rejects.toThrow(
+      'unpacks to more than 50 MB',
+    );
+  });
+
+  test('is refused as damaged if it understates its size', async () => {
+    await expect(previewImport(setDeclaredSize(archive, 100))).rejects.toThrow(
+      'cut off or damaged',
+    );
+  });
 });

@@ -7,17 +7,11 @@ import { substancePreferenceSchema } from '../domain/schemas/substancePreference
 
 export type StoredRecord<Name extends CollectionName> = JournalRecords[Name][number];
 
-interface Collection<Name extends CollectionName> {
-  schema: z.ZodType<StoredRecord<Name>>;
-  /** Names the records in messages to the user. */
-  label: string;
-}
-
-export const COLLECTIONS: { [Name in CollectionName]: Collection<Name> } = {
-  experiences: { schema: experienceSchema, label: 'experiences' },
-  moodEntries: { schema: moodEntrySchema, label: 'mood entries' },
-  customSubstances: { schema: customSubstanceSchema, label: 'custom substances' },
-  substancePreferences: { schema: substancePreferenceSchema, label: 'substances' },
+export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodType<StoredRecord<Name>> } = {
+  experiences: experienceSchema,
+  moodEntries: moodEntrySchema,
+  customSubstances: customSubstanceSchema,
+  substancePreferences: substancePreferenceSchema,
 };
 
 export const COLLECTION_NAMES: readonly CollectionName[] = [

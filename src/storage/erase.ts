@@ -1,8 +1,8 @@
+import { countBytes } from '../domain/journal/limits';
 import { yieldToEventLoop, type ProgressListener } from '../domain/progress';
 import type { StorageService } from '../services/services';
 import { readValues } from './batches';
 import { FILLER_KEY_PREFIX } from './keys';
-import { countBytes } from './serialization';
 
 const FILLER_BYTE_COUNT = 1_000_000;
 

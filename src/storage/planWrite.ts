@@ -1,14 +1,11 @@
 import type { CollectionName, JournalChange } from '../domain/journal/journal';
+import { assertRecordCount } from '../domain/journal/limits';
 import { yieldToEventLoop } from '../domain/progress';
 import { settingsSchema } from '../domain/schemas/settings';
-import { UserFacingError } from '../domain/userFacingError';
 import type { StorageEntry } from './batches';
-import { COLLECTION_NAMES, COLLECTIONS, type Indexes } from './collections';
+import { COLLECTION_NAMES, RECORD_SCHEMAS, type Indexes } from './collections';
 import { getIndexKey, getRecordKey, SETTINGS_KEY } from './keys';
 import { serializeRecord } from './serialization';
-
-/** Keeps an index of UUIDs below the 2 MB that Android can read as one value. */
-const MAX_INDEX_SIZE = 40_000;
 
 const RECORDS_PER_YIELD = 500;
 
@@ -37,11 +34,7 @@ function updateIndex(
   const nextIndex = new Set(index);
   insertedIds.forEach((id) => nextIndex.add(id));
   deletedIds.forEach((id) => nextIndex.delete(id));
-  if (nextIndex.size > MAX_INDEX_SIZE) {
-    throw new UserFacingError(
-      `A journal can hold up to 40,000 ${COLLECTIONS[name].label}, so nothing was saved.`,
-    );
-  }
+  assertRecordCount(name, nextIndex.size);
   return nextIndex;
 }
 
@@ -63,9 +56,7 @@ export async function planWrite(indexes: Indexes, change: JournalChange): Promis
     }
     for (const record of change.savedRecords?.[name] ?? []) {
       const entries = indexes[name].has(record.id) ? replacedEntries : insertedEntries;
-      entries.push(
-        serializeRecord(getRecordKey(name, record.id), record, COLLECTIONS[name].schema),
-      );
+      entries.push(serializeRecord(getRecordKey(name, record.id), record, RECORD_SCHEMAS[name]));
       if (entries.length % RECORDS_PER_YIELD === 0) {
         await yieldToEventLoop();
       }

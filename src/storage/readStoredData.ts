@@ -5,7 +5,7 @@ import { settingsSchema } from '../domain/schemas/settings';
 import { REFERENCE } from '../domain/substances/reference';
 import type { StorageService } from '../services/services';
 import { readValues } from './batches';
-import { COLLECTIONS, type Indexes, type StoredRecord } from './collections';
+import { RECORD_SCHEMAS, type Indexes, type StoredRecord } from './collections';
 import { APP_LOCK_KEYS, DRAFTS_KEY, getRecordKey, SETTINGS_KEY } from './keys';
 import { parseValue, readValue } from './serialization';
 
@@ -38,7 +38,7 @@ export async function readStoredData(
     const values = await readValues(storage, keys);
     const records: StoredRecord<Name>[] = [];
     keys.forEach((key, index) => {
-      const record = parseValue(values[index] ?? null, COLLECTIONS[name].schema);
+      const record = parseValue(values[index] ?? null, RECORD_SCHEMAS[name]);
       if (record !== null && getRecordKey(name, record.id) === key) {
         records.push(record);
       } else {

@@ -1,15 +1,8 @@
 import { z } from 'zod';
+import { countBytes, MAX_RECORD_BYTE_COUNT } from '../domain/journal/limits';
 import { UserFacingError } from '../domain/userFacingError';
 import type { StorageService } from '../services/services';
 import { readValues, type StorageEntry } from './batches';
-
-const MAX_RECORD_BYTE_COUNT = 1_000_000;
-
-const textEncoder = new TextEncoder();
-
-export function countBytes(value: string): number {
-  return textEncoder.encode(value).length;
-}
 
 /** Validates `record` first, so that nothing is written that a later launch could not read. */
 export function serializeRecord(key: string, record: unknown, schema: z.ZodType): StorageEntry {

@@ -6,6 +6,7 @@ import type { ImportedFile } from './importedJournal';
 import { summarizePlan, type ImportPlan } from './importPlan';
 import type { PlanContext } from './planContext';
 import { planExperiences } from './planExperiences';
+import { assertWithinLimits } from './planLimits';
 import { planMoodEntries } from './planMoodEntries';
 import { planRestore } from './planRestore';
 import { createSubstanceMatcher } from './substanceMatcher';
@@ -51,6 +52,7 @@ export async function planImport(
   );
   const customSubstances = context.substanceMatcher.createdSubstances;
   const savedRecords = { experiences, moodEntries, customSubstances, substancePreferences: [] };
+  assertWithinLimits(savedRecords, snapshot);
   return {
     kind: 'import',
     source: imported.source,

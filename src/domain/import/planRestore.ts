@@ -6,6 +6,7 @@ import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import { toSubstanceKey } from '../schemas/substanceRef';
 import { summarizePlan, type ImportPlan } from './importPlan';
+import { assertWithinLimits } from './planLimits';
 import { addCount, type ReasonCounts } from './reasons';
 import {
   mapSubstanceKey,
@@ -90,6 +91,7 @@ export function planRestore(
       mapping,
     ),
   };
+  assertWithinLimits(savedRecords, snapshot);
   const counts: ReasonCounts = {};
   addCount(counts, 'existingExperience', backup.experiences.length - experiences.length);
   addCount(counts, 'existingMoodDate', backup.moodEntries.length - moodEntries.length);

@@ -1,4 +1,5 @@
 import type { Journal } from '../../domain/journal/journal';
+import { countBytes } from '../../domain/journal/limits';
 import { yieldToEventLoop } from '../../domain/progress';
 import { UserFacingError } from '../../domain/userFacingError';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
@@ -21,7 +22,7 @@ export async function serializeBackup(
       ? { journal }
       : { encryptedJournal: await encryptText(JSON.stringify(journal), passphrase, options) };
   const text = JSON.stringify({ ...BACKUP_HEADER, ...body });
-  if (new TextEncoder().encode(text).length > MAX_FILE_BYTE_COUNT) {
+  if (countBytes(text) > MAX_FILE_BYTE_COUNT) {
     throw new UserFacingError(
       'This backup would be larger than 50 MB, the most that can be restored, so it wasn’t saved. A CSV export has no such limit.',
     );

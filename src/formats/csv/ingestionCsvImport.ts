@@ -3,6 +3,7 @@ import { groupBy } from '../../domain/groupBy';
 import type { ImportedExperience, ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount } from '../../domain/import/reasons';
+import { assertRecordCount } from '../../domain/journal/limits';
 import { flatMapInBatches } from '../../domain/progress';
 import { getLocalDate } from '../../domain/time/localTime';
 import { parseIngestionFields } from '../fields/ingestionFields';
@@ -95,10 +96,11 @@ export const ingestionCsvFormat: CsvFormat = {
       (row) => [parseRow(row, context, options)],
       options.onProgress,
     );
-    const rowGroups = groupBy(rows, ({ experienceKey }) => experienceKey).values();
+    const rowsByExperience = groupBy(rows, ({ experienceKey }) => experienceKey);
+    assertRecordCount('experiences', rowsByExperience.size);
     return {
       source: 'Spreadsheet',
-      experiences: [...rowGroups].map(toExperience),
+      experiences: [...rowsByExperience.values()].map(toExperience),
       moodEntries: [],
       counts: context.counts,
     };

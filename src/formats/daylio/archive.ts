@@ -13,7 +13,10 @@ function unzipMembers(archive: Uint8Array, filter: UnzipFileFilter): Unzipped {
   }
 }
 
-/** Expands only the payload, and only if its declared size, which caps the output, is allowed. */
+/**
+ * Expands only the payload, and only if its declared size is allowed. If that size is understated,
+ * fflate keeps no more than it declares, and stops at the end of the current deflate block.
+ */
 export function extractDaylioPayload(archive: Uint8Array): Uint8Array {
   let payloadByteCount = 0;
   const members = unzipMembers(archive, ({ name, size, originalSize }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { groupBy } from '../../domain/groupBy';
 import type { ReasonCounts } from '../../domain/import/reasons';
+import { assertRecordCount } from '../../domain/journal/limits';
 import { flatMapInBatches } from '../../domain/progress';
 import { UserFacingError } from '../../domain/userFacingError';
 import type { JsonFormat } from '../format';
@@ -60,6 +61,7 @@ export const psychonautWikiFormat: JsonFormat = {
         'This file has only custom substances, and no history. Export the whole journal instead.',
       );
     }
+    assertRecordCount('experiences', file.experiences.length);
     const counts: ReasonCounts = {};
     const definitionsById = new Map(
       file.customUnits

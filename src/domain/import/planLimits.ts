@@ -1,0 +1,29 @@
+import type { JournalRecords } from '../journal/journal';
+import { assertRecordCount, countBytes, MAX_RECORD_BYTE_COUNT } from '../journal/limits';
+import type { JournalSnapshot } from '../journal/snapshot';
+import type { Experience } from '../schemas/experience';
+import { UserFacingError } from '../userFacingError';
+
+/** A note takes at most 60 kB as JSON, so an experience with so few needs no measuring. */
+const MAX_UNMEASURED_NOTE_COUNT = 12;
+
+function assertExperienceSize(experience: Experience): void {
+  const { ingestions, timedNotes } = experience;
+  if (
+    ingestions.length + timedNotes.length > MAX_UNMEASURED_NOTE_COUNT &&
+    countBytes(JSON.stringify(experience)) > MAX_RECORD_BYTE_COUNT
+  ) {
+    const [startDate] = ingestions.map(({ time }) => time.slice(0, 10));
+    throw new UserFacingError(
+      `The experience of ${startDate} is larger than the limit of 1 MB. Split it or shorten its notes.`,
+    );
+  }
+}
+
+/** Refuses at the preview what storage would refuse only after the confirmation. */
+export function assertWithinLimits(newRecords: JournalRecords, snapshot: JournalSnapshot): void {
+  for (const name of ['experiences', 'moodEntries', 'customSubstances'] as const) {
+    assertRecordCount(name, snapshot[name].length + newRecords[name].length);
+  }
+  newRecords.experiences.forEach(assertExperienceSize);
+}
