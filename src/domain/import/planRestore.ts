@@ -20,9 +20,8 @@ function listNewExperiences(
   snapshot: JournalSnapshot,
   mapping: SubstanceMapping,
 ): Experience[] {
-  const storedIds = new Set(snapshot.experiences.map(({ record }) => record.id));
   return backup.experiences
-    .filter(({ id }) => !storedIds.has(id))
+    .filter(({ id }) => !snapshot.experiencesById.has(id))
     .map((experience) => ({
       ...experience,
       ingestions: experience.ingestions.map((ingestion) => {

@@ -1,4 +1,5 @@
 import { memoize } from '../memoize';
+import { splitIntoBatches, yieldToEventLoop } from '../progress';
 import type { Experience } from '../schemas/experience';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
@@ -6,6 +7,8 @@ import { foldLetters, foldText } from '../substances/foldText';
 import { searchSubstances } from '../substances/search';
 import { getSubstanceKey } from '../substances/substance';
 import type { DatedExperience } from './datedRecords';
+
+const EXPERIENCES_PER_YIELD = 500;
 
 function createSearchText({ title, notes, ingestions, timedNotes }: Experience): string {
   const texts = [title, notes];
@@ -15,6 +18,14 @@ function createSearchText({ title, notes, ingestions, timedNotes }: Experience):
 }
 
 const getSearchText = memoize(createSearchText, new WeakMap());
+
+/** Folds the text of `experiences` in batches, so that the first keystroke does not have to. */
+export async function prepareSearch(experiences: readonly DatedExperience[]): Promise<void> {
+  for (const batch of splitIntoBatches(experiences, EXPERIENCES_PER_YIELD)) {
+    await yieldToEventLoop();
+    batch.forEach(({ record }) => getSearchText(record));
+  }
+}
 
 /** A row does not show aliases, so a match in the middle of one would look like a wrong result. */
 function findSubstanceKeys(catalog: SubstanceCatalog, term: string): Set<SubstanceKey> {

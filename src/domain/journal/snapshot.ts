@@ -15,6 +15,7 @@ export interface JournalSnapshot {
   timeZone: string;
   /** Newest first. */
   experiences: readonly DatedExperience[];
+  experiencesById: ReadonlyMap<string, DatedExperience>;
   /** The ingestions of all experiences, newest first. Some can be in the future. */
   ingestions: readonly DatedIngestion[];
   /** Newest first. */
@@ -45,18 +46,22 @@ function updateRecords<Item extends { id: string }>(
 }
 
 function updateExperiences(
-  { experiences, ingestions, timeZone }: JournalSnapshot,
+  { experiences, experiencesById, ingestions, timeZone }: JournalSnapshot,
   { savedRecords, deletedIds }: JournalChange,
-): Pick<JournalSnapshot, 'experiences' | 'ingestions'> {
+): Pick<JournalSnapshot, 'experiences' | 'experiencesById' | 'ingestions'> {
+  const changedIds = getChangedIds(savedRecords?.experiences, deletedIds?.experiences);
+  if (changedIds.size === 0) {
+    return { experiences, experiencesById, ingestions };
+  }
+  const removedExperiences = [...changedIds].flatMap((id) => experiencesById.get(id) ?? []);
   const savedExperiences = (savedRecords?.experiences ?? []).map((record) =>
     toDatedExperience(record, timeZone),
   );
-  const changedIds = getChangedIds(savedRecords?.experiences, deletedIds?.experiences);
-  if (changedIds.size === 0) {
-    return { experiences, ingestions };
-  }
-  const removedExperiences = experiences.filter(({ record }) => changedIds.has(record.id));
+  const nextExperiencesById = new Map(experiencesById);
+  removedExperiences.forEach(({ record }) => nextExperiencesById.delete(record.id));
+  savedExperiences.forEach((saved) => nextExperiencesById.set(saved.record.id, saved));
   return {
+    experiencesById: nextExperiencesById,
     experiences: updateSortedArray(
       experiences,
       { removedItems: removedExperiences, insertedItems: savedExperiences },
@@ -121,6 +126,7 @@ export function createSnapshot(
   const emptySnapshot: JournalSnapshot = {
     timeZone,
     experiences: [],
+    experiencesById: new Map(),
     ingestions: [],
     moodEntries: [],
     customSubstances: [],
@@ -147,5 +153,5 @@ export function findExperience(
   snapshot: JournalSnapshot,
   experienceId: string,
 ): DatedExperience | undefined {
-  return snapshot.experiences.find(({ record }) => record.id === experienceId);
+  return snapshot.experiencesById.get(experienceId);
 }

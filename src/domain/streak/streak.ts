@@ -28,21 +28,25 @@ export function createStreakPredicate(streakExcluded: readonly SubstanceKey[]): 
   return (substanceKey) => !excludedKeys.has(substanceKey);
 }
 
-/** Returns the dates with a past ingestion of an included substance, oldest first. */
+/**
+ * Returns the dates with a past ingestion of an included substance, oldest first. `ingestions` are
+ * sorted newest first.
+ */
 export function listUseDates(
   ingestions: readonly DatedIngestion[],
   nowMs: number,
   isIncluded: SubstancePredicate,
 ): LocalDate[] {
-  const useDates = new Set<LocalDate>();
+  const useDates: LocalDate[] = [];
   let previousDate: LocalDate | null = null;
-  for (const { date, timeMs, substanceKey } of ingestions) {
-    if (date !== previousDate && timeMs <= nowMs && isIncluded(substanceKey)) {
-      useDates.add(date);
+  ingestions.forEach((ingestion) => {
+    const { date } = ingestion;
+    if (date !== previousDate && ingestion.timeMs <= nowMs && isIncluded(ingestion.substanceKey)) {
+      useDates.push(date);
       previousDate = date;
     }
-  }
-  return [...useDates].sort();
+  });
+  return useDates.reverse();
 }
 
 export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDate): Streak[] {

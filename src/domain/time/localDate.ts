@@ -5,9 +5,7 @@ import { DAY_MS } from './durations';
 export type LocalDate = string;
 
 /** Returns the number of days since 1970-01-01. */
-export function toEpochDay(date: LocalDate): number {
-  return Date.parse(date) / DAY_MS;
-}
+export const toEpochDay = memoize((date: LocalDate): number => Date.parse(date) / DAY_MS);
 
 /** Memoized, so that the records of one day share one string, which is also faster to compare. */
 export const fromEpochDay = memoize((epochDay: number): LocalDate =>

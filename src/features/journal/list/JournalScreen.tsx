@@ -5,9 +5,10 @@ import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { prepareSearch } from '../../../domain/journal/searchExperiences';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
-import { useStoreState } from '../../../state/StoreContext';
+import { useStore, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
 import { SearchField } from '../../../ui/SearchField';
@@ -18,6 +19,7 @@ import { JournalOverview } from './JournalOverview';
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode {
   const { backButton } = useServices();
+  const store = useStore();
   const hasExperiences = useStoreState((state) => state.journal.experiences.length > 0);
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -31,6 +33,11 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode
       [backButton, isSearchOpen],
     ),
   );
+
+  function openSearch(): void {
+    setSearchText('');
+    void prepareSearch(store.getState().journal.experiences);
+  }
 
   function resetFilters(): void {
     setSearchText(null);
@@ -53,7 +60,7 @@ export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode
         onPress={() => navigation.navigate('SubstanceLibrary')}
       />
       {!isSearchOpen && hasExperiences && (
-        <IconButton icon={Search} label="Search" onPress={() => setSearchText('')} />
+        <IconButton icon={Search} label="Search" onPress={openSearch} />
       )}
       {isSearchOpen && (
         <IconButton icon={X} label="Close search" onPress={() => setSearchText(null)} />
