@@ -1,4 +1,5 @@
 import { createFormatter } from '../src/domain/formatting/formatter';
+import { createDraft } from '../src/domain/journal/experienceDraft';
 import { DEFAULT_SETTINGS, EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
 import { REFERENCE } from '../src/domain/substances/reference';
@@ -60,6 +61,11 @@ export function buildExperience({ ingestions = [{}], ...overrides } = {}) {
     timedNotes: [],
     ...overrides,
   };
+}
+
+/** Returns the draft that creates `experience`. */
+export function buildDraft(experience = buildExperience()) {
+  return { ...createDraft(experience), ingestions: experience.ingestions };
 }
 
 export function buildMoodEntry(overrides = {}) {

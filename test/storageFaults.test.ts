@@ -1,15 +1,15 @@
+import { createSeededRandom } from '../dev/sample/seededRandom';
+import { seedStorage } from '../dev/seedStorage';
 import { EMPTY_JOURNAL } from '../src/domain/journal/journal';
-import { toDraft } from '../src/domain/journal/experienceDraft';
 import { deleteExperience, saveExperience } from '../src/state/experienceActions';
 import { commitImport } from '../src/state/importActions';
 import { saveMoodEntry } from '../src/state/moodActions';
 import { openStore } from '../src/state/store';
 import { mergeCustomSubstance } from '../src/state/substanceActions';
-import { seedStorage } from '../dev/seedStorage';
-import { createSeededRandom } from '../dev/sample/seededRandom';
 import { buildBackupFile } from './backupFiles';
 import {
   buildCustomSubstance,
+  buildDraft,
   buildExperience,
   buildJournal,
   buildMoodEntry,
@@ -29,7 +29,7 @@ const JOURNAL = buildJournal({
   experiences: [buildExperience({ id: 'e1' }), buildExperience({ id: 'e2' })],
   moodEntries: [buildMoodEntry({ id: 'm1' })],
 });
-const NEW_DRAFT = toDraft(buildExperience({ id: 'e3', ingestions: [{ substance: 'Alcohol' }] }));
+const NEW_DRAFT = buildDraft(buildExperience({ id: 'e3', ingestions: [{ substance: 'Alcohol' }] }));
 const IMPORT_FILE = buildJournalFile(
   buildMany((index) => ({ ingestions: [{ substanceName: 'Rooibos', dose: index + 1 }] })),
 );

@@ -1,12 +1,11 @@
 import fc from 'fast-check';
-import { toDraft } from '../src/domain/journal/experienceDraft';
 import { findExperience } from '../src/domain/journal/snapshot';
 import { deleteExperience, saveExperience } from '../src/state/experienceActions';
 import { addIngestion, deleteIngestion } from '../src/state/ingestionActions';
 import { deleteMoodEntry, saveMoodEntry } from '../src/state/moodActions';
 import { updateSettings } from '../src/state/settingsActions';
 import { openStore } from '../src/state/store';
-import { buildExperience, buildIngestion, buildMoodEntry } from './builders';
+import { buildDraft, buildExperience, buildIngestion, buildMoodEntry } from './builders';
 import { openTestStore } from './storeServices';
 
 // The model keeps flat lists. An experience exists while an ingestion names it.
@@ -22,7 +21,7 @@ const ACTIONS = {
   async logIngestion({ store }, { ingestions }, id, date) {
     const ingestion = buildIngestion({ time: `${date}T12:00:00+01:00` });
     if (findExperience(store.getState().journal, id) === undefined) {
-      await saveExperience(store, toDraft(buildExperience({ id, ingestions: [ingestion] })));
+      await saveExperience(store, buildDraft(buildExperience({ id, ingestions: [ingestion] })));
     } else {
       await addIngestion(store, id, ingestion);
     }

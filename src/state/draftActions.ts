@@ -1,6 +1,17 @@
-import type { Draft } from '../domain/schemas/drafts';
+import { omitIngestionChange } from '../domain/journal/experienceDraft';
+import type { Draft, ExperienceDraft } from '../domain/schemas/drafts';
 import { applyCompletedMerges } from './completedMerges';
 import type { Store } from './store';
+
+export function findExperienceDraft(
+  store: Store,
+  experienceId: string,
+): ExperienceDraft | undefined {
+  const { drafts } = store.getState();
+  return drafts
+    .filter((draft) => draft.kind === 'experience')
+    .find(({ id }) => id === experienceId);
+}
 
 export function saveDraft(store: Store, draft: Draft): Promise<void> {
   return store.enqueueWrite(async (repository) => {
@@ -24,4 +35,16 @@ export function deleteDraft(store: Store, draftId: string): Promise<void> {
       });
     }
   });
+}
+
+/** Call before changing a stored ingestion, so that saving an older draft cannot undo the change. */
+export async function discardIngestionDraft(
+  store: Store,
+  experienceId: string,
+  ingestionId: string,
+): Promise<void> {
+  const draft = findExperienceDraft(store, experienceId);
+  if (draft !== undefined) {
+    await saveDraft(store, omitIngestionChange(draft, ingestionId));
+  }
 }

@@ -4,6 +4,7 @@ import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
 import { UserFacingError } from '../domain/userFacingError';
 import { applyCompletedMerges } from './completedMerges';
+import { deleteDraft } from './draftActions';
 import type { Store } from './store';
 
 /** Creates the experience with the draft's ID, or updates it if it exists. */
@@ -37,6 +38,8 @@ export function updateExperience(
   });
 }
 
-export function deleteExperience(store: Store, experienceId: string): Promise<void> {
-  return store.commit(() => ({ deletedIds: { experiences: [experienceId] } }));
+/** Also deletes the draft, which holds a copy of the title and notes. */
+export async function deleteExperience(store: Store, experienceId: string): Promise<void> {
+  await deleteDraft(store, experienceId);
+  await store.commit(() => ({ deletedIds: { experiences: [experienceId] } }));
 }

@@ -1,5 +1,8 @@
 import { buildExperience, buildIngestion } from '../../test/builders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
+import { createDraft } from '../domain/journal/experienceDraft';
+import { findExperienceDraft, saveDraft } from './draftActions';
+import { deleteExperience, saveExperience } from './experienceActions';
 import {
   addIngestion,
   deleteIngestion,
@@ -49,4 +52,41 @@ test('deletes nothing when the experience is already gone', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
   await deleteIngestion(store, 'deleted', firstIngestion.id);
   expect(await readDoses(services)).toEqual([[60, 95]]);
+});
+
+describe('with an older draft of the experience', () => {
+  const DRAFT_EDIT = { ingestions: [{ ...firstIngestion, dose: 65 }] };
+
+  async function openStoreWithDraft(draftFields) {
+    const { store, services } = await openTestStore({ experiences: [experience] });
+    await saveDraft(store, { ...createDraft(experience), ...draftFields });
+    return { store, services };
+  }
+
+  function saveStoredDraft(store) {
+    return saveExperience(store, findExperienceDraft(store, experience.id));
+  }
+
+  test('a deleted ingestion stays deleted although the draft edited it', async () => {
+    const { store, services } = await openStoreWithDraft(DRAFT_EDIT);
+    await deleteIngestion(store, experience.id, firstIngestion.id);
+    await saveStoredDraft(store);
+    expect(await readDoses(services)).toEqual([[95]]);
+  });
+
+  test.each([
+    ['edited', DRAFT_EDIT],
+    ['removed', { removedIngestionIds: [firstIngestion.id] }],
+  ])('an update is kept although the draft %s the ingestion', async (_change, draftFields) => {
+    const { store, services } = await openStoreWithDraft(draftFields);
+    await updateIngestion(store, experience.id, { ...firstIngestion, dose: 70 });
+    await saveStoredDraft(store);
+    expect(await readDoses(services)).toEqual([[70, 95]]);
+  });
+
+  test('deleting the experience deletes the draft', async () => {
+    const { store } = await openStoreWithDraft(DRAFT_EDIT);
+    await deleteExperience(store, experience.id);
+    expect(store.getState().drafts).toEqual([]);
+  });
 });

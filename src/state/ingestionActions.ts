@@ -2,6 +2,7 @@ import { createExperience } from '../domain/journal/experienceDraft';
 import { findExperience } from '../domain/journal/snapshot';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import { UserFacingError } from '../domain/userFacingError';
+import { discardIngestionDraft } from './draftActions';
 import { updateExperience } from './experienceActions';
 import type { Store } from './store';
 
@@ -24,12 +25,13 @@ export function addIngestion(
   }));
 }
 
-export function updateIngestion(
+export async function updateIngestion(
   store: Store,
   experienceId: string,
   ingestion: Ingestion,
 ): Promise<void> {
-  return updateExperience(store, experienceId, ({ ingestions }) => {
+  await discardIngestionDraft(store, experienceId, ingestion.id);
+  await updateExperience(store, experienceId, ({ ingestions }) => {
     if (!ingestions.some(({ id }) => id === ingestion.id)) {
       throw new UserFacingError('This ingestion has been deleted.');
     }
@@ -40,12 +42,13 @@ export function updateIngestion(
 }
 
 /** Deleting the last ingestion deletes its experience. One that is already gone is left alone. */
-export function deleteIngestion(
+export async function deleteIngestion(
   store: Store,
   experienceId: string,
   ingestionId: string,
 ): Promise<void> {
-  return store.commit((journal) => {
+  await discardIngestionDraft(store, experienceId, ingestionId);
+  await store.commit((journal) => {
     const experience = findExperience(journal, experienceId)?.record;
     if (experience === undefined) {
       return {};

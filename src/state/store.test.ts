@@ -1,7 +1,6 @@
 import { failWrites } from '../../dev/services/fakeStorage';
-import { buildExperience, buildTimedNote } from '../../test/builders';
+import { buildDraft, buildExperience, buildTimedNote } from '../../test/builders';
 import { dumpStorage, openTestStore, readStoredJournal } from '../../test/storeServices';
-import { toDraft } from '../domain/journal/experienceDraft';
 import { REFERENCE } from '../domain/substances/reference';
 import { saveDraft } from './draftActions';
 import { saveExperience, updateExperience } from './experienceActions';
@@ -9,23 +8,21 @@ import { saveExperience, updateExperience } from './experienceActions';
 test('publishes nothing when the write fails', async () => {
   const { store, services } = await openTestStore();
   services.storage.setInterceptor(failWrites);
-  await expect(saveExperience(store, toDraft(buildExperience()))).rejects.toThrow(
-    'Injected failure',
-  );
+  await expect(saveExperience(store, buildDraft())).rejects.toThrow('Injected failure');
   expect(store.getState().journal.experiences).toEqual([]);
 });
 
 test('reads the clock again on a save', async () => {
   const { store, services } = await openTestStore();
   services.clock.advanceTime(30_000);
-  await saveExperience(store, toDraft(buildExperience()));
+  await saveExperience(store, buildDraft());
   expect(store.getState().nowMs).toBe(Date.parse('2027-01-08T21:41:30+01:00'));
 });
 
 test('keeps all of several overlapping saves', async () => {
   const { store, services } = await openTestStore();
   await Promise.all(
-    ['a', 'b', 'c'].map((id) => saveExperience(store, toDraft(buildExperience({ id })))),
+    ['a', 'b', 'c'].map((id) => saveExperience(store, buildDraft(buildExperience({ id })))),
   );
   const { experiences } = await readStoredJournal(services);
   expect(experiences.map(({ id }) => id).sort()).toEqual(['a', 'b', 'c']);
@@ -45,7 +42,7 @@ test('keeps all of several overlapping updates to one experience', async () => {
 test('gives the first ten substances different colors', async () => {
   const { store } = await openTestStore();
   for (const substance of REFERENCE.substances.slice(0, 10)) {
-    await saveExperience(store, toDraft(buildExperience({ ingestions: [{ substance }] })));
+    await saveExperience(store, buildDraft(buildExperience({ ingestions: [{ substance }] })));
   }
   expect(
     new Set(store.getState().journal.substancePreferences.map(({ color }) => color)).size,
@@ -62,7 +59,7 @@ test('dates the journal again after a zone change', async () => {
 describe('deleteAllData', () => {
   test('leaves the storage of a first launch', async () => {
     const { store, services } = await openTestStore({ experiences: [buildExperience()] });
-    await saveDraft(store, toDraft(buildExperience()));
+    await saveDraft(store, buildDraft());
     await store.deleteAllData();
     expect(Object.values(await dumpStorage(services.storage))).toEqual([
       '1',

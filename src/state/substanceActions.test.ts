@@ -1,6 +1,5 @@
-import { buildCustomSubstance, buildExperience } from '../../test/builders';
+import { buildCustomSubstance, buildDraft, buildExperience } from '../../test/builders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
-import { toDraft } from '../domain/journal/experienceDraft';
 import { saveDraft } from './draftActions';
 import { saveExperience } from './experienceActions';
 import { openStore } from './store';
@@ -83,7 +82,7 @@ describe('deleteCustomSubstance', () => {
 
   test('refuses a substance that a draft uses', async () => {
     const { store } = await openStoreWithSubstances();
-    await saveDraft(store, toDraft(buildSourceExperience()));
+    await saveDraft(store, buildDraft(buildSourceExperience()));
     await expect(deleteCustomSubstance(store, source)).rejects.toThrow('An unsaved experience');
   });
 });
@@ -91,7 +90,7 @@ describe('deleteCustomSubstance', () => {
 describe('mergeCustomSubstance', () => {
   test('rewrites a stored draft', async () => {
     const { store, services } = await openStoreWithSubstances();
-    await saveDraft(store, toDraft(buildSourceExperience()));
+    await saveDraft(store, buildDraft(buildSourceExperience()));
 
     await mergeCustomSubstance(store, { source, target });
 
@@ -102,7 +101,7 @@ describe('mergeCustomSubstance', () => {
     const { store } = await openStoreWithSubstances();
     await mergeCustomSubstance(store, { source, target });
 
-    await saveDraft(store, toDraft(buildSourceExperience()));
+    await saveDraft(store, buildDraft(buildSourceExperience()));
 
     expect(listSubstanceIds(store.getState().drafts)).toEqual(['target']);
   });
@@ -111,7 +110,7 @@ describe('mergeCustomSubstance', () => {
     const { store, services } = await openStoreWithSubstances();
     await mergeCustomSubstance(store, { source, target });
 
-    await saveExperience(store, toDraft(buildSourceExperience()));
+    await saveExperience(store, buildDraft(buildSourceExperience()));
 
     expect(listSubstanceIds((await readStoredJournal(services)).experiences)).toEqual(['target']);
   });
@@ -121,7 +120,7 @@ describe('mergeCustomSubstance', () => {
     await mergeCustomSubstance(store, { source, target });
     await store.commit(() => ({ savedRecords: { customSubstances: [source] } }));
 
-    await saveExperience(store, toDraft(buildSourceExperience()));
+    await saveExperience(store, buildDraft(buildSourceExperience()));
 
     expect(listSubstanceIds((await readStoredJournal(services)).experiences)).toEqual(['source']);
   });

@@ -1,5 +1,5 @@
 import { buildExperience, buildIngestion, buildSnapshot } from '../../../test/builders';
-import { toDraft } from '../journal/experienceDraft';
+import { createDraft } from '../journal/experienceDraft';
 import { createSubstanceLog, findSubstanceIdentity } from './substanceLog';
 
 const experience = buildExperience({
@@ -18,7 +18,7 @@ function listDoses(unsavedChanges) {
 }
 
 function buildDraft(fields) {
-  return { ...toDraft(experience), ...fields };
+  return { ...createDraft(experience), ...fields };
 }
 
 test('lists only the ingestions of the substance, newest first', () => {
@@ -31,17 +31,17 @@ test('omits the ingestion being edited', () => {
 
 test('includes an unsaved ingestion of the draft in time order', () => {
   const noon = buildIngestion({ dose: 40, time: '2027-01-08T12:00:00+01:00' });
-  const draft = buildDraft({ ingestions: [morning, afternoon, noon] });
+  const draft = buildDraft({ ingestions: [noon] });
   expect(listDoses({ draft })).toEqual([95, 40, 60]);
 });
 
 test('replaces a stored ingestion with its version in the draft', () => {
-  const draft = buildDraft({ ingestions: [{ ...morning, dose: 70 }, afternoon] });
+  const draft = buildDraft({ ingestions: [{ ...morning, dose: 70 }] });
   expect(listDoses({ draft })).toEqual([95, 70]);
 });
 
 test('omits an ingestion that the draft removed', () => {
-  const draft = buildDraft({ ingestions: [morning], removedIngestionIds: [afternoon.id] });
+  const draft = buildDraft({ removedIngestionIds: [afternoon.id] });
   expect(listDoses({ draft })).toEqual([60]);
 });
 

@@ -1,22 +1,37 @@
 import { buildExperience, buildIngestion } from '../../../test/builders';
-import { applyDraft, toDraft } from './experienceDraft';
+import { applyDraft, createDraft } from './experienceDraft';
 
-const EXPERIENCE = buildExperience({ ingestions: [{ id: 'first' }, { id: 'second' }] });
+const EXPERIENCE = buildExperience({ ingestions: [{ dose: 60 }, { dose: 95 }] });
+const [FIRST, SECOND] = EXPERIENCE.ingestions;
 
-test('keeps an ingestion that was logged while the draft was open', () => {
-  const storedExperience = {
-    ...EXPERIENCE,
-    ingestions: [...EXPERIENCE.ingestions, buildIngestion({ id: 'third' })],
-  };
-  const { ingestions } = applyDraft(storedExperience, toDraft(EXPERIENCE));
-  expect(ingestions.map(({ id }) => id)).toEqual(['first', 'second', 'third']);
+/** Applies a draft of `EXPERIENCE` after its stored ingestions have become `storedIngestions`. */
+function listSavedDoses(storedIngestions, draftFields = {}) {
+  const draft = { ...createDraft(EXPERIENCE), ...draftFields };
+  const { ingestions } = applyDraft({ ...EXPERIENCE, ingestions: storedIngestions }, draft);
+  return ingestions.map(({ dose }) => dose);
+}
+
+test('appends an ingestion that the draft added', () => {
+  expect(listSavedDoses([FIRST], { ingestions: [buildIngestion({ dose: 5 })] })).toEqual([60, 5]);
+});
+
+test('replaces an ingestion that the draft edited', () => {
+  const ingestions = [{ ...FIRST, dose: 70 }];
+  expect(listSavedDoses([FIRST, SECOND], { ingestions })).toEqual([70, 95]);
 });
 
 test('drops an ingestion that the draft removed', () => {
-  const draft = {
-    ...toDraft(EXPERIENCE),
-    ingestions: [EXPERIENCE.ingestions[0]],
-    removedIngestionIds: ['second'],
-  };
-  expect(applyDraft(EXPERIENCE, draft).ingestions.map(({ id }) => id)).toEqual(['first']);
+  expect(listSavedDoses([FIRST, SECOND], { removedIngestionIds: [SECOND.id] })).toEqual([60]);
+});
+
+test('keeps an ingestion that was logged after the draft was opened', () => {
+  expect(listSavedDoses([FIRST, SECOND, buildIngestion({ dose: 5 })])).toEqual([60, 95, 5]);
+});
+
+test('keeps an edit that was made after the draft was opened', () => {
+  expect(listSavedDoses([{ ...FIRST, dose: 70 }, SECOND])).toEqual([70, 95]);
+});
+
+test('does not restore an ingestion that was deleted after the draft was opened', () => {
+  expect(listSavedDoses([SECOND])).toEqual([95]);
 });

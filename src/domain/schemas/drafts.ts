@@ -13,8 +13,8 @@ export const experienceDraftSchema = z.object({
   title: z.string(),
   notes: z.string(),
   rating: experienceSchema.shape.rating,
+  /** Only the added and edited ones, so saving leaves the others as they are stored by then. */
   ingestions: z.array(ingestionSchema),
-  /** Tells a removed ingestion from one that was logged while the draft was open. */
   removedIngestionIds: z.array(idSchema),
 });
 export type ExperienceDraft = z.infer<typeof experienceDraftSchema>;

@@ -5,6 +5,8 @@ import { timedNoteSchema } from './timedNote';
 
 export const MAX_TITLE_LENGTH = 80;
 
+export const NO_INGESTION_MESSAGE = 'Add at least one ingestion';
+
 export const RATINGS = [1, 2, 3, 4, 5] as const;
 export type Rating = (typeof RATINGS)[number];
 
@@ -23,7 +25,7 @@ export const experienceSchema = z.compile(
     updatedAt: instantSchema,
     /** The name of the app whose file the experience came from. */
     importedFrom: z.string().nullable(),
-    ingestions: z.array(ingestionSchema).min(1, 'Add at least one ingestion'),
+    ingestions: z.array(ingestionSchema).min(1, NO_INGESTION_MESSAGE),
     timedNotes: z.array(timedNoteSchema),
   }),
 );

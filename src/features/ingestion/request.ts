@@ -10,6 +10,7 @@ import {
   type SubstanceIdentity,
   type SubstanceLog,
 } from '../../domain/ingestion/substanceLog';
+import { listDraftIngestions } from '../../domain/journal/experienceDraft';
 import { findExperience, type JournalSnapshot } from '../../domain/journal/snapshot';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
@@ -43,7 +44,8 @@ export function createEmptyValues(
   const log = getSubstanceLog(request, journal, identity);
   if (request.mode === 'draft') {
     const { draft, date } = request;
-    return createFormValues(log, getInitialTime(journal, { experience: draft, date }, nowMs));
+    const experience = { id: draft.id, ingestions: listDraftIngestions(journal, draft) };
+    return createFormValues(log, getInitialTime(journal, { experience, date }, nowMs));
   }
   const { experienceId } = request;
   const experience =

@@ -2,12 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { toDatedIngestions } from '../../../domain/journal/datedRecords';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { ExperienceDraft } from '../../../domain/schemas/drafts';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
-import { useFormatter } from '../../../state/StoreContext';
 import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/Card';
 import { FieldError } from '../../../ui/FieldError';
@@ -19,6 +18,8 @@ import { DraftIngestionRow } from './DraftIngestionRow';
 interface DraftIngestionsProps {
   control: Control<ExperienceDraft>;
   draft: ExperienceDraft;
+  /** The stored ingestions with the changes of `draft`, oldest first. */
+  ingestions: readonly DatedIngestion[];
   /** The day on which new ingestions start. */
   date: LocalDate | undefined;
   /** Called instead of removing the only ingestion. */
@@ -28,14 +29,13 @@ interface DraftIngestionsProps {
 export function DraftIngestions({
   control,
   draft,
+  ingestions,
   date,
   onRemoveLast,
 }: DraftIngestionsProps): ReactNode {
   const openIngestionSheet = useOpenIngestionSheet();
-  const { timeZone } = useFormatter();
   const { field, fieldState } = useController({ control, name: 'ingestions' });
   const { field: removedIdsField } = useController({ control, name: 'removedIngestionIds' });
-  const ingestions = toDatedIngestions(draft, timeZone);
 
   function listOtherIngestions(ingestion: Ingestion): Ingestion[] {
     return draft.ingestions.filter(({ id }) => id !== ingestion.id);

@@ -85,6 +85,11 @@ test('removes one of several ingestions', async () => {
   ]);
 });
 
+test('shows a combination notice for its ingestions', async () => {
+  await openEditor([{ substance: 'Alcohol' }, { substance: 'GHB' }]);
+  expect(screen.getByText(/Alcohol \+ GHB/)).toBeVisible();
+});
+
 test('removing the last ingestion deletes the experience after confirmation', async () => {
   const services = await openEditor();
   await pressButton(/^Remove Caffeine/);

@@ -1,8 +1,10 @@
 import { useLayoutEffect, type ReactNode } from 'react';
+import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
 import { useConfirmDeleteLastIngestion } from '../../../components/useConfirmDeleteLastIngestion';
 import { useUnsavedDraft } from '../../../components/useUnsavedDraft';
 import { toDatedIngestions } from '../../../domain/journal/datedRecords';
+import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import { getDefaultTitle } from '../../../domain/journal/experienceTitle';
 import type { ScreenProps } from '../../../navigation/routes';
 import { deleteExperience, saveExperience } from '../../../state/experienceActions';
@@ -23,10 +25,12 @@ export function ExperienceEditorScreen({
   const store = useStore();
   const confirmDeleteLastIngestion = useConfirmDeleteLastIngestion();
   const formatter = useFormatter();
-  const catalog = useStoreState((state) => state.journal.catalog);
+  const journal = useStoreState((state) => state.journal);
   const { form, draft, isNew, hasChanges } = useExperienceForm(route.params.experienceId);
   const { releaseDraft } = useUnsavedDraft(draft, hasChanges);
-  const [firstIngestion] = toDatedIngestions(draft, formatter.timeZone);
+  const ingestions = listDraftIngestions(journal, draft);
+  const datedIngestions = toDatedIngestions({ id: draft.id, ingestions }, journal.timeZone);
+  const [firstIngestion] = datedIngestions;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -66,9 +70,11 @@ export function ExperienceEditorScreen({
       <DraftIngestions
         control={form.control}
         draft={draft}
+        ingestions={datedIngestions}
         date={route.params.date}
         onRemoveLast={isNew ? undefined : removeLastIngestion.run}
       />
+      <CombinationNotices ingestions={ingestions} draft={draft} />
       <FormTextField
         control={form.control}
         name="title"
@@ -76,7 +82,7 @@ export function ExperienceEditorScreen({
         placeholder={
           firstIngestion === undefined
             ? 'Substance and date'
-            : getDefaultTitle(firstIngestion, catalog, formatter)
+            : getDefaultTitle(firstIngestion, journal.catalog, formatter)
         }
       />
       <FormTextField

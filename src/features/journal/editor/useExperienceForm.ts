@@ -1,16 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { createExperience, toDraft } from '../../../domain/journal/experienceDraft';
+import type { z } from 'zod';
+import {
+  createDraft,
+  createExperience,
+  listDraftIngestions,
+} from '../../../domain/journal/experienceDraft';
 import { findExperience } from '../../../domain/journal/snapshot';
 import { experienceDraftSchema, type ExperienceDraft } from '../../../domain/schemas/drafts';
-import { experienceSchema } from '../../../domain/schemas/experience';
+import { experienceSchema, NO_INGESTION_MESSAGE } from '../../../domain/schemas/experience';
+import { findExperienceDraft } from '../../../state/draftActions';
 import type { Store } from '../../../state/store';
 import { useStore } from '../../../state/StoreContext';
 
-const formSchema = experienceDraftSchema.extend(
-  experienceSchema.pick({ title: true, notes: true, ingestions: true }).shape,
-);
+function createFormSchema(store: Store): z.ZodType<ExperienceDraft, ExperienceDraft> {
+  return experienceDraftSchema
+    .extend(experienceSchema.pick({ title: true, notes: true }).shape)
+    .refine((draft) => listDraftIngestions(store.getState().journal, draft).length > 0, {
+      path: ['ingestions'],
+      error: NO_INGESTION_MESSAGE,
+    });
+}
 
 interface InitialState {
   initialDraft: ExperienceDraft;
@@ -19,14 +30,12 @@ interface InitialState {
 }
 
 function getInitialState(store: Store, experienceId: string = store.createId()): InitialState {
-  const { journal, drafts } = store.getState();
-  const experience = findExperience(journal, experienceId)?.record;
-  const storedDraft = drafts
-    .filter((draft) => draft.kind === 'experience')
-    .find(({ id }) => id === experienceId);
+  const experience = findExperience(store.getState().journal, experienceId)?.record;
+  const storedDraft = findExperienceDraft(store, experienceId);
   return {
     initialDraft:
-      storedDraft ?? toDraft(experience ?? createExperience(experienceId, store.createTimestamp())),
+      storedDraft ??
+      createDraft(experience ?? createExperience(experienceId, store.createTimestamp())),
     isNew: experience === undefined,
     isRecovered: storedDraft !== undefined,
   };
@@ -47,7 +56,7 @@ export function useExperienceForm(experienceId: string | undefined): ExperienceF
   );
   const form = useForm({
     defaultValues: initialDraft,
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(createFormSchema(store)),
     mode: 'onChange',
   });
   const draft = useWatch({ control: form.control, compute: (values) => values });
