@@ -47,7 +47,7 @@ export function Chip({
       style={[styles.chip, { backgroundColor }]}
     >
       {role === 'checkbox' && isSelected ? <Icon icon={Check} size={16} /> : leading}
-      <Text variant="subhead" weight="medium" color={selectedColors?.foreground}>
+      <Text variant="subhead" weight="medium" color={selectedColors?.foreground} numberOfLines={3}>
         {label}
       </Text>
       {trailing}

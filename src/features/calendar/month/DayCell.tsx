@@ -90,9 +90,15 @@ export const DayCell = memo(function DayCell({
 
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', paddingTop: 6 },
-  frame: { width: '88%', maxWidth: 40, aspectRatio: 1 },
+  frame: { width: '88%', maxWidth: 40 },
   selectedFrame: { padding: 1.5, borderWidth: 2, borderRadius: RADII.control },
-  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  // The frame cannot set `aspectRatio`, which Yoga applies before `maxWidth`.
+  tile: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
   selectedTile: { borderRadius: 9 },
   todayMarker: { position: 'absolute', bottom: '12%', width: 12, height: 2, borderRadius: 1 },
   dots: { height: 10 },
