@@ -1,93 +1,32 @@
 import Papa from 'papaparse';
 import { UserFacingError } from '../../domain/userFacingError';
 import { assertEntryCount } from '../limits';
+import { createParseConfig, findHeader, type CsvHeader, type HeaderPredicate } from './csvHeader';
 
-const DELIMITERS = [',', ';', '\t'];
-/** A spreadsheet can have a title or empty rows above its header. */
-const MAX_HEADER_ROW_NUMBER = 10;
+/** `1,5` without quotes, once it is split into two cells and joined again. */
+const SPLIT_DECIMAL = /(?:^|,)\s*\d+,\d/;
 
 export interface CsvRow {
   /** As a spreadsheet numbers it: from 1, counting the header and empty rows. */
   rowNumber: number;
-  /** Trimmed text by column name, in lower snake case. */
+  /** Trimmed text by column name. */
   cells: Partial<Record<string, string>>;
   untrimmedCells: Partial<Record<string, string>>;
 }
 
 export interface CsvTable {
-  delimiter: string;
-  columnNames: readonly string[];
+  header: CsvHeader;
   /** The non-empty rows below the header. */
   rows: readonly CsvRow[];
 }
 
-interface Header {
-  delimiter: string;
+interface RawRow {
   rowNumber: number;
-  columnNames: string[];
-}
-
-type HeaderPredicate = (columnNames: readonly string[]) => boolean;
-
-function toColumnName(cell: string): string {
-  return cell
-    .trim()
-    .toLowerCase()
-    .replace(/[\s-]+/g, '_');
+  cells: readonly string[];
 }
 
 function hasText(cell: string): boolean {
   return cell.trim() !== '';
-}
-
-/** Papa Parse guesses the delimiter from row widths, which a title row or a note misleads. */
-function findHeader(text: string, matchesHeader: HeaderPredicate): Header | undefined {
-  return DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, {
-      delimiter,
-      newline: '\n',
-      preview: MAX_HEADER_ROW_NUMBER,
-    }).data.map((row, index) => ({
-      delimiter,
-      rowNumber: index + 1,
-      columnNames: row.map(toColumnName),
-    })),
-  ).find(({ columnNames }) => matchesHeader(columnNames));
-}
-
-function toCsvRow(row: readonly string[], rowNumber: number, { columnNames }: Header): CsvRow {
-  if (row.slice(columnNames.length).some(hasText)) {
-    throw new UserFacingError(
-      `Row ${rowNumber} has more cells than the header. Put quotes around text that contains the separator.`,
-    );
-  }
-  const indexByColumn = (cells: readonly string[]): CsvRow['cells'] =>
-    Object.fromEntries(columnNames.slice(0, row.length).map((name, index) => [name, cells[index]]));
-  return {
-    rowNumber,
-    cells: indexByColumn(row.map((cell) => cell.trim())),
-    untrimmedCells: indexByColumn(row),
-  };
-}
-
-function assertUniqueColumns({ columnNames }: Header): void {
-  const seenNames = new Set<string>();
-  for (const name of columnNames.filter(hasText)) {
-    if (seenNames.has(name)) {
-      throw new UserFacingError(`Two columns are named “${name}”. Remove or rename one.`);
-    }
-    seenNames.add(name);
-  }
-}
-
-/** Short rows are allowed, unless the only one is the last and has no line end. */
-function assertCompleteLastRow(table: readonly string[][], header: Header): void {
-  const firstShortRow = table
-    .slice(header.rowNumber)
-    .find((row) => row.length < header.columnNames.length && row.some(hasText));
-  if (firstShortRow === table.at(-1)) {
-    throw new UserFacingError(`Row ${table.length} is incomplete. The file may be cut off.`);
-  }
 }
 
 /** In a file whose first line ends with LF, a carriage return is part of a cell's text. */
@@ -95,26 +34,65 @@ function normalizeLineEnds(text: string): string {
   return /^[^\n\r]*\r/.test(text) ? text.replace(/\r\n?/g, '\n') : text;
 }
 
+/** Drops empty rows as it reads, because a spreadsheet can write a million of them. */
+function readRawRows(text: string, header: CsvHeader): RawRow[] {
+  const rows: RawRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    ...createParseConfig(header.delimiter),
+    step({ data: cells, errors }) {
+      rowNumber += 1;
+      if (errors.length > 0) {
+        throw new UserFacingError(
+          `Row ${rowNumber} has a misplaced or unclosed quote. Correct it, or export the file again.`,
+        );
+      }
+      if (rowNumber > header.rowNumber && cells.some(hasText)) {
+        rows.push({ rowNumber, cells });
+        assertEntryCount(rows.length);
+      }
+    },
+  });
+  // Short rows are allowed, unless the only one is the last and has no line end.
+  const firstShortRow = rows.find(({ cells }) => cells.length < header.columns.length);
+  if (firstShortRow?.rowNumber === rowNumber) {
+    throw new UserFacingError(
+      `Row ${rowNumber} is incomplete, so the file may be cut off. If it isn’t, end the row with a line break.`,
+    );
+  }
+  return rows;
+}
+
+/** Trailing empty cells are allowed, unless a decimal comma can have shifted the row. */
+function assertRowWidth({ rowNumber, cells }: RawRow, { columns, delimiter }: CsvHeader): void {
+  const surplusCells = cells.slice(columns.length);
+  if (surplusCells.length === 0) {
+    return;
+  }
+  if (surplusCells.some(hasText) || SPLIT_DECIMAL.test(cells.join(delimiter))) {
+    throw new UserFacingError(
+      `Row ${rowNumber} has more cells than the header. Put quotes around a text or number that contains the separator.`,
+    );
+  }
+}
+
+function toCsvRow({ rowNumber, cells }: RawRow, { columns }: CsvHeader): CsvRow {
+  const row: CsvRow = { rowNumber, cells: {}, untrimmedCells: {} };
+  columns.forEach(({ name }, index) => {
+    row.cells[name] = cells[index]?.trim();
+    row.untrimmedCells[name] = cells[index];
+  });
+  return row;
+}
+
 /** Returns null if no row satisfies `matchesHeader`. */
 export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvTable | null {
   const normalizedText = normalizeLineEnds(text);
   const header = findHeader(normalizedText, matchesHeader);
-  if (header === undefined) {
+  if (header === null) {
     return null;
   }
-  assertUniqueColumns(header);
-  const { delimiter, columnNames } = header;
-  const { data, errors } = Papa.parse<string[]>(normalizedText, { delimiter, newline: '\n' });
-  assertEntryCount(data.length - header.rowNumber);
-  const invalidRowIndex = errors[0]?.row;
-  if (invalidRowIndex !== undefined) {
-    throw new UserFacingError(
-      `Row ${invalidRowIndex + 1} has an unmatched quote. The file may be cut off.`,
-    );
-  }
-  assertCompleteLastRow(data, header);
-  const rows = data.flatMap((row, index) =>
-    index >= header.rowNumber && row.some(hasText) ? toCsvRow(row, index + 1, header) : [],
-  );
-  return { delimiter, columnNames, rows };
+  const rawRows = readRawRows(normalizedText, header);
+  rawRows.forEach((row) => assertRowWidth(row, header));
+  return { header, rows: rawRows.map((row) => toCsvRow(row, header)) };
 }

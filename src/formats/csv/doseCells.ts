@@ -8,7 +8,6 @@ import { requireRecord } from '../fields/requireRecord';
 import { findIngredientUnit, findUnit } from '../fields/unit';
 import type { RowFields } from './ingestionColumns';
 
-const UNKNOWN_VALUE = /^(?:[-–—?]+|unknown|n\/?a|null)$/i;
 /** As a spreadsheet writes it: `8.00E+01`. */
 const SCIENTIFIC_NUMBER = /^\d(?:[.,]\d+)?e[+-]\d+$/i;
 const DOSE_PARTS = /^(~|≈|about|approx\.?|ca\.?)?\s*([\d.,]+)\s*(\p{L}[\p{L} /()]*)?$/iu;
@@ -29,14 +28,13 @@ interface DoseFields extends Pick<Ingestion, 'isEstimate' | 'customUnit'> {
 function normalizeCell(cell: string): string {
   return cell
     .normalize('NFKC')
-    .replace(UNKNOWN_VALUE, '')
     .replace(SCIENTIFIC_NUMBER, (text) => String(Number(text.replace(',', '.'))))
     .replace(/(\p{L})\.$/u, '$1');
 }
 
 function parseYesOrNo(text: string): ParseResult<boolean> {
   const value = /^(?:yes|y|true|1|x)$/i.test(text);
-  return value || /^(?:no|n|false|0|-|)$/i.test(text)
+  return value || /^(?:no|n|false|0|)$/i.test(text)
     ? { value }
     : { error: `${quoteValue(text)} isn’t yes or no.` };
 }
@@ -62,9 +60,9 @@ function selectUnit(doseCellUnit: string, unitCell: string): ParseResult<string>
     : { error: `The dose says ${quoteValue(first)}, but the unit says ${quoteValue(second)}.` };
 }
 
-/** True for `tabs` and `cups of tea`. `mg/kg` is refused instead: it measures and does not count. */
+/** True for `tabs` and `cups of tea`. False for `mg/kg`, and for `µg` garbled into `Âµg`. */
 function isCountedUnit(text: string): boolean {
-  return /^[\p{L} ]+$/u.test(text) && !text.split(' ').some(findUnit);
+  return /^[\p{L} ]+$/u.test(text) && !text.endsWith('\u03BCg') && !text.split(' ').some(findUnit);
 }
 
 function parseCustomUnit(
@@ -79,16 +77,17 @@ function parseCustomUnit(
 }
 
 /** Reads doses such as `100`, `~100 mg`, `2 tabs` and `?`. */
-export function readDoseFields({ rowName, getValue }: RowFields, context: DoseContext): DoseFields {
-  const doseCell = normalizeCell(getValue('dose'));
+export function readDoseFields(row: RowFields, context: DoseContext): DoseFields {
+  const { rowName, getValue, getKnownValue } = row;
+  const doseCell = normalizeCell(getKnownValue('dose'));
   const [, estimateMark, numberText = doseCell, doseCellUnit = ''] =
     DOSE_PARTS.exec(doseCell) ?? [];
   const dose = requireField(checkGrouping(numberText, context.usesDecimalComma), rowName, 'dose');
-  const unitCell = normalizeCell(getValue('unit'));
+  const unitCell = normalizeCell(getKnownValue('unit'));
   const unit =
     requireField(selectUnit(doseCellUnit, unitCell), rowName, 'unit') || (context.headerUnit ?? '');
   const isEstimate =
-    requireField(parseYesOrNo(getValue('estimate')), rowName, 'estimate') ||
+    requireField(parseYesOrNo(getKnownValue('estimate')), rowName, 'estimate') ||
     estimateMark !== undefined;
 
   if (isCountedUnit(unit)) {

@@ -7,6 +7,7 @@ import { unescapeFormula } from './formulaEscape';
 const HEADERS = {
   date: ['date', 'datetime', 'dateandtime', 'datetaken', 'timestamp', 'takenat', 'when', 'day'],
   time: ['time', 'timetaken', 'timeofday', 'time24h'],
+  dayPeriod: ['ampm'],
   timeZone: ['timezone', 'utcoffset'],
   substance: [
     'substance',
@@ -34,13 +35,13 @@ type FieldName = keyof typeof HEADERS;
 /** Matches `Dose (mg)` and `Amount in g`. */
 const DOSE_HEADER_WITH_UNIT = new RegExp(`^(?:${HEADERS.dose.join('|')})(?:in)?(.+)$`);
 
+const PLACEHOLDER = /^(?:[-–—?]+|unknown|n\/?a|null)$/i;
+
 export interface ColumnLayout {
   /** A field that has no column maps to undefined. */
   columnsByField: Partial<Record<FieldName, string>>;
   /** The unit that the dose column's header names. */
   headerUnit: Unit | undefined;
-  /** Named columns that hold no field. */
-  extraColumns: string[];
 }
 
 /** The cells of one row, by field. An absent column reads as empty. */
@@ -48,6 +49,8 @@ export interface RowFields {
   /** Names the row in a refusal. */
   rowName: string;
   getValue(fieldName: FieldName): string;
+  /** Reads a placeholder such as `?` or `n/a` as empty. */
+  getKnownValue(fieldName: FieldName): string;
   /** For the user's own words, which keep their outer whitespace in the app's own export. */
   getText(fieldName: FieldName): string;
 }
@@ -73,12 +76,7 @@ export function findColumnLayout(columnNames: readonly string[]): ColumnLayout {
   // Beside `Dose (mg)`, a `Quantity` column counts pills.
   columnsByField.dose =
     columnsByHeader.get('dose') ?? columnNames.find(findHeaderUnit) ?? columnsByField.dose;
-  const usedColumns = new Set(Object.values(columnsByField));
-  return {
-    columnsByField,
-    headerUnit: findHeaderUnit(columnsByField.dose ?? ''),
-    extraColumns: columnNames.filter((name) => foldHeader(name) !== '' && !usedColumns.has(name)),
-  };
+  return { columnsByField, headerUnit: findHeaderUnit(columnsByField.dose ?? '') };
 }
 
 export function readRowFields(row: CsvRow, { columnsByField }: ColumnLayout): RowFields {
@@ -90,6 +88,7 @@ export function readRowFields(row: CsvRow, { columnsByField }: ColumnLayout): Ro
   return {
     rowName: `Row ${row.rowNumber}`,
     getValue: (fieldName) => getCell(row.cells, fieldName),
+    getKnownValue: (fieldName) => getCell(row.cells, fieldName).replace(PLACEHOLDER, ''),
     getText: (fieldName) => getCell(isOwnExport ? row.untrimmedCells : row.cells, fieldName),
   };
 }

@@ -46,6 +46,22 @@ describe('a hand-kept spreadsheet', () => {
     expect(dateRange.startDate).toBe('2026-03-04');
   });
 
+  test('does not report an empty column as moved', async () => {
+    const { adjusted } = await importLines('date,time,drug,place', '2026-03-25,08:00,Caffeine,');
+    expect(adjusted).toEqual([]);
+  });
+
+  test('does not count empty rows toward the limit of 400,000 entries', async () => {
+    const { ingestions } = await importLines('date,drug', '2026-03-25,GHB', ',\n'.repeat(400_000));
+    expect(ingestions).toHaveLength(1);
+  });
+
+  test('refuses a decimal comma without quotes', async () => {
+    await expect(importLines('date,drug,dose (g),note', '2026-03-25,GHB,1,5,')).rejects.toThrow(
+      'Row 2 has more cells than the header.',
+    );
+  });
+
   test('refuses 1.500 in a file with semicolons', async () => {
     await expect(importLines('date;drug;dose', '2026-03-25;GHB;1.500 mg')).rejects.toThrow(
       'Row 2, dose: “1.500” is ambiguous.',
@@ -66,6 +82,13 @@ test.each([
   [{ dose: '2 tabs' }, { dose: null, customUnit: { name: 'tabs', count: 2, amountPerUnit: null } }],
   [{ route: 'bong' }, { route: 'other', note: 'Route: bong' }],
   [{ Place: 'Home' }, { note: 'Place: Home' }],
+  [{ route: 'n/a' }, { route: 'other', note: '' }],
+  [{ '': 'With food' }, { note: 'Column 3: With food' }],
+  [{ 'µg left': '50' }, { note: 'µg left: 50' }],
+  [{ '#': '1' }, { note: '' }],
+  [{ date: 'Wednesday, March 25th, 2026' }, { time: '2026-03-25T12:00:00+01:00' }],
+  [{ time: '?' }, { time: '2026-03-25T12:00:00+01:00' }],
+  [{ time: '9:30', 'AM/PM': 'PM' }, { time: '2026-03-25T21:30:00+01:00' }],
   [{ time: '9 PM' }, { time: '2026-03-25T21:00:00+01:00' }],
   [{ time: '21.30' }, { time: '2026-03-25T21:30:00+01:00' }],
   [{ date: '2026-03-25 21:30' }, { time: '2026-03-25T21:30:00+01:00' }],
@@ -77,7 +100,9 @@ test.each([
 
 test.each([
   [{ date: '03/04/2026' }, 'Row 2, date: “03/04/2026” is ambiguous'],
-  [{ date: '2026-02-30' }, '“2026-02-30” isn’t a valid date'],
+  [{ date: '30/02/2026' }, 'Row 2, date: “30/02/2026” isn’t a valid date.'],
+  [{ date: '3/25/26' }, 'Row 2, date: “3/25/26” has no four-digit year.'],
+  [{ date: '2026-03-26 0:30', time: '23:00' }, 'Row 2, time: The date has a time too, “0:30”.'],
   [{ date: '', time: '21:00' }, 'Row 2, date: This value is missing.'],
   [{ time: 'evening' }, 'Row 2, time: “evening” isn’t a time of day.'],
   [{ time: '0.75' }, 'Row 2, time: “0.75” isn’t a time of day.'],
@@ -85,7 +110,9 @@ test.each([
   [{ substance: '' }, 'Row 2, substance: This value is missing.'],
   [{ dose: '100' }, 'Row 2, unit: A dose needs a unit.'],
   [{ dose: '1,000 mg' }, 'Row 2, dose: “1,000” is ambiguous.'],
-  [{ dose: '1½ g' }, 'Row 2, dose: Enter a plain number'],
+  [{ dose: '1½ g' }, 'isn’t a plain number.'],
+  [{ dose: '50-100 mg' }, 'Row 2, dose: “50-100 mg” isn’t a plain number.'],
+  [{ dose: '100 Âµg' }, 'isn’t a known unit.'],
   [{ dose: '0 mg' }, 'Row 2, dose: Dose must be greater than 0'],
   [{ dose: '2 mg/kg' }, 'Row 2, unit: “mg/kg” isn’t a known unit.'],
   [{ dose: '2 g', unit: 'mg' }, 'The dose says “g”, but the unit says “mg”.'],

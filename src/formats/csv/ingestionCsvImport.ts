@@ -1,4 +1,3 @@
-import { capitalize } from '../../domain/formatting/text';
 import { groupBy } from '../../domain/groupBy';
 import type { ImportedExperience, ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
@@ -6,17 +5,21 @@ import { addCount } from '../../domain/import/reasons';
 import { assertRecordCount } from '../../domain/journal/limits';
 import { flatMapInBatches } from '../../domain/progress';
 import { getLocalDate } from '../../domain/time/localTime';
+import { detectDayMonthOrder, type DayMonthOrder } from '../fields/date';
 import { parseIngestionFields } from '../fields/ingestionFields';
 import { findRoute } from '../fields/route';
 import type { CsvFormat, ParseOptions } from '../format';
+import { listColumnNames, type HeaderColumn } from './csvHeader';
 import type { CsvRow, CsvTable } from './csvTable';
 import { readDoseFields, type DoseContext } from './doseCells';
+import { describeExtraCells, listExtraColumns } from './extraColumns';
 import { findColumnLayout, readRowFields, type ColumnLayout } from './ingestionColumns';
-import { detectDayMonthOrder, readTimeText, type DayMonthOrder } from './timeCells';
+import { getDateCell, readTimeText } from './timeCells';
 
 /** What the whole table says about how to read each row. */
 interface TableContext extends ColumnLayout, DoseContext {
   dayMonthOrder: DayMonthOrder;
+  extraColumns: readonly HeaderColumn[];
 }
 
 interface ParsedRow extends Pick<ImportedExperience, 'title' | 'notes'> {
@@ -25,30 +28,24 @@ interface ParsedRow extends Pick<ImportedExperience, 'title' | 'notes'> {
   ingestion: ImportedIngestion;
 }
 
-function createTableContext({ columnNames, delimiter, rows }: CsvTable): TableContext {
-  const layout = findColumnLayout(columnNames);
-  const rowFields = rows.map((row) => readRowFields(row, layout));
+function createTableContext(table: CsvTable): TableContext {
+  const layout = findColumnLayout(listColumnNames(table.header));
+  const rowFields = table.rows.map((row) => readRowFields(row, layout));
+  const hasCommaDose = rowFields.some(({ getValue }) => getValue('dose').includes(','));
   return {
     ...layout,
-    dayMonthOrder: detectDayMonthOrder(rowFields),
-    usesDecimalComma:
-      delimiter === ';' || rowFields.some(({ getValue }) => getValue('dose').includes(',')),
+    dayMonthOrder: detectDayMonthOrder(rowFields.map(getDateCell)),
+    extraColumns: listExtraColumns(table, layout),
+    usesDecimalComma: hasCommaDose || table.header.delimiter === ';',
     counts: {},
   };
 }
 
-function describeExtraCells({ cells }: CsvRow, extraColumns: readonly string[]): string {
-  return extraColumns
-    .filter((columnName) => cells[columnName])
-    .map((columnName) => `${capitalize(columnName.replaceAll('_', ' '))}: ${cells[columnName]}`)
-    .join('\n');
-}
-
 function parseRow(row: CsvRow, context: TableContext, options: ParseOptions): ParsedRow {
   const fields = readRowFields(row, context);
-  const { rowName, getValue, getText } = fields;
+  const { rowName, getValue, getKnownValue, getText } = fields;
   const { customUnit, ...doseFields } = readDoseFields(fields, context);
-  const route = getValue('route');
+  const route = getKnownValue('route');
   const isUnknownRoute = route !== '' && findRoute(route) === undefined;
   if (isUnknownRoute) {
     addCount(context.counts, 'movedRoute');

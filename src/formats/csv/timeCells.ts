@@ -1,49 +1,45 @@
 import type { ParseResult } from '../../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import { parseDate } from '../fields/date';
+import type { LocalDate } from '../../domain/time/localDate';
+import { parseDate, type DayMonthOrder } from '../fields/date';
 import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from '../fields/requireField';
-import { parseClockTime } from '../fields/time';
+import { parseClockTime, splitDateAndTime } from '../fields/time';
 import type { RowFields } from './ingestionColumns';
 
-const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})/;
-/** A spreadsheet can add it to a cell that holds only a date. */
-const TRAILING_MIDNIGHT = /[T\s]0?0:00(?::00)?$/;
-const HOUR_WITH_DAY_PERIOD = /^(\d{1,2})\s?([ap]\.?m\.?)$/i;
-/** Excludes `0.25`, which is how a spreadsheet stores 06:00. */
-const TIME_WITHOUT_COLON = /^([1-9]|\d\d)[.h](\d\d)/;
 const UTC_OFFSET = /^(?:UTC|GMT)?(?:([+-])(\d\d?)(?::?(\d\d))?)?$/i;
 const DEFAULT_TIME = '12:00';
 
-export type DayMonthOrder = 'dayFirst' | 'monthFirst' | 'unknown';
-
 /** A column named Time can hold the date too. */
-function getDateText({ getValue }: RowFields): string {
+export function getDateCell({ getValue }: RowFields): string {
   return getValue('date') || getValue('time');
 }
 
-/** One date such as 25/03/2026 settles the order for its column, unless another contradicts it. */
-export function detectDayMonthOrder(rows: readonly RowFields[]): DayMonthOrder {
-  const matches = rows.map((row) => YEAR_LAST_DATE.exec(getDateText(row)));
-  const hasDayFirst = matches.some((match) => Number(match?.[1]) > 12);
-  const hasMonthFirst = matches.some((match) => Number(match?.[2]) > 12);
-  if (hasDayFirst === hasMonthFirst) {
-    return 'unknown';
+function getTimeCell({ getValue, getKnownValue }: RowFields): string {
+  const timeCell = getValue('date') === '' ? '' : getKnownValue('time');
+  return timeCell === '' ? '' : `${timeCell} ${getValue('dayPeriod')}`.trim();
+}
+
+function isMidnight(text: string): boolean {
+  const clockTime = parseClockTime(text);
+  return clockTime?.hour === 0 && clockTime.minute === 0;
+}
+
+/** A spreadsheet can add midnight to a cell that holds only a date, so that is no second time. */
+function selectTime(timeCell: string, dateCellTime: string): ParseResult<string> {
+  if (timeCell === '') {
+    return { value: dateCellTime };
   }
-  return hasDayFirst ? 'dayFirst' : 'monthFirst';
+  if (dateCellTime !== '' && !isMidnight(dateCellTime)) {
+    return { error: `The date has a time too, ${quoteValue(dateCellTime)}. Keep only one.` };
+  }
+  return parseClockTime(timeCell) === null
+    ? { error: `${quoteValue(timeCell)} isn’t a time of day. Write it like 21:30.` }
+    : { value: timeCell };
 }
 
-function applyOrder(text: string, order: DayMonthOrder): string {
-  return order === 'unknown'
-    ? text
-    : text.replace(YEAR_LAST_DATE, order === 'dayFirst' ? '$3-$2-$1' : '$3-$1-$2');
-}
-
-/** Also accepts `9pm`, `21.30` and `21h30`. */
-function normalizeClockText(text: string): ParseResult<string> {
-  const value = text.replace(HOUR_WITH_DAY_PERIOD, '$1:00 $2').replace(TIME_WITHOUT_COLON, '$1:$2');
-  return parseClockTime(value) === null
-    ? { error: `${quoteValue(text)} isn’t a time of day. Write it like 21:30.` }
-    : { value };
+function parseRequiredDate(text: string, order: DayMonthOrder): ParseResult<LocalDate> {
+  const isMissing = text === '' || parseClockTime(text) !== null;
+  return isMissing ? { error: MISSING_VALUE_MESSAGE } : parseDate(text, order);
 }
 
 /** Converts `UTC+1` to `+01:00`. */
@@ -59,19 +55,12 @@ function parseUtcOffset(text: string): ParseResult<string> {
 /** Joins the date, time and time zone cells into the text that `parseTimeMs` reads. */
 export function readTimeText(row: RowFields, order: DayMonthOrder, counts: ReasonCounts): string {
   const { rowName, getValue } = row;
-  const dateText = applyOrder(getDateText(row), order);
-  if (dateText === '' || parseClockTime(dateText) !== null) {
-    return requireField({ error: MISSING_VALUE_MESSAGE }, rowName, 'date');
-  }
+  const { dateText, timeText } = splitDateAndTime(getDateCell(row));
+  const date = requireField(parseRequiredDate(dateText, order), rowName, 'date');
+  const time = requireField(selectTime(getTimeCell(row), timeText), rowName, 'time');
   const offset = requireField(parseUtcOffset(getValue('timeZone')), rowName, 'time zone');
-  const timeText = getValue('date') === '' ? '' : getValue('time');
-  if (timeText === '' && dateText.includes(':')) {
-    return dateText + offset;
-  }
-  if (timeText === '') {
+  if (time === '') {
     addCount(counts, 'defaultTime');
   }
-  const date = requireField(parseDate(dateText.replace(TRAILING_MIDNIGHT, '')), rowName, 'date');
-  const clockText = requireField(normalizeClockText(timeText || DEFAULT_TIME), rowName, 'time');
-  return `${date} ${clockText}${offset}`;
+  return `${date} ${time || DEFAULT_TIME}${offset}`;
 }

@@ -4,7 +4,7 @@ import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import { flatMapInBatches } from '../../domain/progress';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { CsvRow } from '../csv/csvTable';
-import { parseDate } from '../fields/date';
+import { detectDayMonthOrder, parseDate, type DayMonthOrder } from '../fields/date';
 import { requireField } from '../fields/requireField';
 import { parseClockTime } from '../fields/time';
 import type { CsvFormat } from '../format';
@@ -13,21 +13,24 @@ import { convertHtmlToText } from './noteHtml';
 
 const LIST_SEPARATOR = /\s\|\s/;
 
-/**
- * Refuses the file instead of skipping the row. Daylio writes no invalid date, so a spreadsheet has
- * rewritten the column, and skipping would drop days 1 to 12 of every month as ambiguous.
- */
-function parseRowDate({ rowNumber, cells }: CsvRow): LocalDate {
-  const { full_date: fullDate, date = '', year = '' } = cells;
-  const columnName = fullDate === undefined ? 'date' : 'full_date';
-  return requireField(parseDate(fullDate ?? `${date} ${year}`), `Row ${rowNumber}`, columnName);
+interface TableContext {
+  defaultScale: readonly string[];
+  dayMonthOrder: DayMonthOrder;
+  counts: ReasonCounts;
 }
 
-function parseRow(
-  row: CsvRow,
-  defaultScale: readonly string[],
-  counts: ReasonCounts,
-): ImportedMoodEntry[] {
+/**
+ * Refuses the file instead of skipping the row. Daylio writes no invalid date, so a spreadsheet has
+ * rewritten the column, and skipping could drop days 1 to 12 of every month as ambiguous.
+ */
+function parseRowDate({ rowNumber, cells }: CsvRow, order: DayMonthOrder): LocalDate {
+  const { full_date: fullDate, date = '', year = '' } = cells;
+  const result = parseDate(fullDate ?? `${date} ${year}`, order);
+  return requireField(result, `Row ${rowNumber}`, fullDate === undefined ? 'date' : 'full_date');
+}
+
+function parseRow(row: CsvRow, context: TableContext): ImportedMoodEntry[] {
+  const { defaultScale, dayMonthOrder, counts } = context;
   const { mood = '', time = '', activities = '', scales = '', note = '' } = row.cells;
   if (mood === '') {
     addCount(counts, 'unreadableRecord');
@@ -36,7 +39,7 @@ function parseRow(
   const clockTime = parseClockTime(time);
   return [
     {
-      date: parseRowDate(row),
+      date: parseRowDate(row, dayMonthOrder),
       mood: findDefaultLevel(defaultScale, mood) ?? mood.normalize('NFKC'),
       tags: activities.split(LIST_SEPARATOR),
       note: joinParagraphs([
@@ -57,12 +60,12 @@ export const daylioCsvFormat: CsvFormat = {
 
   async parseTable({ rows }, { onProgress }) {
     const counts: ReasonCounts = {};
-    const defaultScale = detectDefaultScale(rows.map(({ cells }) => cells.mood ?? ''));
-    const moodEntries = await flatMapInBatches(
-      rows,
-      (row) => parseRow(row, defaultScale, counts),
-      onProgress,
-    );
+    const context: TableContext = {
+      defaultScale: detectDefaultScale(rows.map(({ cells }) => cells.mood ?? '')),
+      dayMonthOrder: detectDayMonthOrder(rows.map(({ cells }) => cells.full_date ?? '')),
+      counts,
+    };
+    const moodEntries = await flatMapInBatches(rows, (row) => parseRow(row, context), onProgress);
     // Rows are newest first, which decides the order of entries in the same minute.
     return { source: 'Daylio', experiences: [], moodEntries: moodEntries.reverse(), counts };
   },

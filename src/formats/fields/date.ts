@@ -2,28 +2,19 @@ import type { ParseResult } from '../../domain/dose/parseDose';
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeRange';
 import { localDateSchema } from '../../domain/schemas/fields';
 import type { LocalDate } from '../../domain/time/localDate';
+import { findMonths } from './monthNames';
 import { quoteValue } from './requireField';
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-.\s]{1,2}(\p{L}{3,9})[-.,\s]{1,3}(\d{4})$/u;
 const MONTH_NAME_THEN_DAY = /^(\p{L}{3,9})[.\s]{1,2}(\d{1,2})[,\s]{1,2}(\d{4})$/u;
+const YEAR_LAST_START = /^(\d{1,2})[-/.](\d{1,2})[-/.]\d{4}/;
+const TWO_DIGIT_YEAR = /^\d{1,2}[-/.\s](?:\d{1,2}|\p{L}{3,9})[-/.\s]\d\d$/u;
+const LEADING_WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}[.,]?\s/i;
+const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b/i;
 
-/** English, German, French and Italian. */
-const MONTH_NAMES = [
-  ['january', 'januar', 'janvier', 'gennaio'],
-  ['february', 'februar', 'février', 'febbraio'],
-  ['march', 'märz', 'mars', 'marzo'],
-  ['april', 'april', 'avril', 'aprile'],
-  ['may', 'mai', 'mai', 'maggio'],
-  ['june', 'juni', 'juin', 'giugno'],
-  ['july', 'juli', 'juillet', 'luglio'],
-  ['august', 'august', 'août', 'agosto'],
-  ['september', 'september', 'septembre', 'settembre'],
-  ['october', 'oktober', 'octobre', 'ottobre'],
-  ['november', 'november', 'novembre', 'novembre'],
-  ['december', 'dezember', 'décembre', 'dicembre'],
-];
+export type DayMonthOrder = 'dayFirst' | 'monthFirst' | 'unknown';
 
 interface DateFields {
   year: number;
@@ -37,15 +28,8 @@ function toDateFields(year: Capture, month: Capture | number, day: Capture): Dat
   return { year: Number(year), month: Number(month), day: Number(day) };
 }
 
-/** Returns the numbers of the months that have a name starting with `prefix`. */
-function findMonths(prefix: string): number[] {
-  return MONTH_NAMES.flatMap((names, index) =>
-    names.some((name) => name.startsWith(prefix.toLowerCase())) ? index + 1 : [],
-  );
-}
-
 /** Returns every way to read `text`, including those that are not calendar dates. */
-function listInterpretations(text: string): DateFields[] {
+function listInterpretations(text: string, order: DayMonthOrder): DateFields[] {
   const yearFirst = YEAR_FIRST.exec(text);
   if (yearFirst !== null) {
     return [toDateFields(yearFirst[1], yearFirst[2], yearFirst[3])];
@@ -53,7 +37,9 @@ function listInterpretations(text: string): DateFields[] {
   const yearLast = YEAR_LAST.exec(text);
   if (yearLast !== null) {
     const [, first, second, year] = yearLast;
-    return [toDateFields(year, first, second), toDateFields(year, second, first)];
+    const monthFirst = toDateFields(year, first, second);
+    const dayFirst = toDateFields(year, second, first);
+    return order === 'unknown' ? [monthFirst, dayFirst] : [{ monthFirst, dayFirst }[order]];
   }
   const dayFirstText = text.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3');
   const [, day, monthName, year] = DAY_THEN_MONTH_NAME.exec(dayFirstText) ?? [];
@@ -66,15 +52,28 @@ function toLocalDate({ year, month, day }: DateFields): LocalDate {
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
-/** Accepts a date with exactly one interpretation: `2026-3-4`, `25/03/2026`, `4 Mar 2026`. */
-export function parseDate(text: string): ParseResult<LocalDate> {
-  const dates = listInterpretations(text.trim())
+/** One date such as 25/03/2026 settles the order for its column, unless another contradicts it. */
+export function detectDayMonthOrder(cells: readonly string[]): DayMonthOrder {
+  const matches = cells.map((cell) => YEAR_LAST_START.exec(cell));
+  const hasDayFirst = matches.some((match) => Number(match?.[1]) > 12);
+  const hasMonthFirst = matches.some((match) => Number(match?.[2]) > 12);
+  if (hasDayFirst === hasMonthFirst) {
+    return 'unknown';
+  }
+  return hasDayFirst ? 'dayFirst' : 'monthFirst';
+}
+
+/** Accepts a date with exactly one interpretation: `2026-3-4`, `25/03/2026`, `Wed, 4th Mar 2026`. */
+export function parseDate(text: string, order: DayMonthOrder = 'unknown'): ParseResult<LocalDate> {
+  const bareText = text.trim().replace(LEADING_WEEKDAY, '').replace(ORDINAL_DAY, '$1');
+  const dates = listInterpretations(bareText, order)
     .filter(({ year }) => year >= MIN_IMPORT_YEAR)
     .map(toLocalDate)
     .filter((date) => localDateSchema.safeParse(date).success);
   const date = dates[0];
   if (date === undefined) {
-    return { error: `${quoteValue(text)} isn’t a valid date. Write it as YYYY-MM-DD.` };
+    const problem = TWO_DIGIT_YEAR.test(bareText) ? 'has no four-digit year' : 'isn’t a valid date';
+    return { error: `${quoteValue(text)} ${problem}. Write it as YYYY-MM-DD.` };
   }
   if (dates.some((otherDate) => otherDate !== date)) {
     return {

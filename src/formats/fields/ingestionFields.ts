@@ -25,6 +25,12 @@ function parseSubstanceName(text: string): ParseResult<string> {
   return text === '' ? { error: MISSING_VALUE_MESSAGE } : { value: text };
 }
 
+function parseDoseText(text: string): ParseResult<number> {
+  return /^-?[\d.,]+$/.test(text)
+    ? parseDose(text, '.')
+    : { error: `${quoteValue(text)} isn’t a plain number. Write it like 2.5, or leave it empty.` };
+}
+
 /** A missing unit never defaults to mg, which would multiply a dose in µg by 1,000. */
 function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<Unit> {
   if (unit !== '') {
@@ -53,7 +59,7 @@ export function parseIngestionFields(
   return {
     substanceName: requireField(parseSubstanceName(substance), recordName, 'substance'),
     route: route === '' ? 'other' : requireField(parseRoute(route), recordName, 'route'),
-    dose: dose === '' ? null : requireField(parseDose(dose, '.'), recordName, 'dose'),
+    dose: dose === '' ? null : requireField(parseDoseText(dose), recordName, 'dose'),
     unit: requireField(parseDoseUnit(fields), recordName, 'unit'),
     timeMs: requireField(parseIngestionTime(time, options), recordName, 'time'),
     customUnit: null,

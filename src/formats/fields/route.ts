@@ -10,6 +10,8 @@ const ROUTES_BY_SPELLING = new Map<string, Route>([
   ['po', 'oral'],
   ['sl', 'sublingual'],
   ['snorted', 'insufflated'],
+  ['insufflation', 'insufflated'],
+  ['sniffed', 'insufflated'],
   ['nasal', 'insufflated'],
   ['intranasal', 'insufflated'],
   ['im', 'intramuscular'],

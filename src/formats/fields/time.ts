@@ -9,17 +9,23 @@ import { quoteValue } from './requireField';
 
 const ISO_INSTANT = z.regexes.datetime({ offset: true });
 const CLOCK_TIME = /^(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:[.,]\d{1,9})?)?(?:\s?([ap])\.?m\.?)?$/i;
-const DATE_AND_TIME =
-  /^(.{6,24}?)(?:T|,?\s)(\d{1,2}:[\d:.,]{2,15}(?:\s?[ap]\.?m\.?)?)\s?(Z|UTC|[+-][\d:]{2,5})?$/i;
+const HOUR_WITH_DAY_PERIOD = /^(\d{1,2})\s?([ap]\.?m\.?)$/i;
+/** Excludes `0.25`, which is how a spreadsheet stores 06:00. */
+const TIME_WITHOUT_COLON = /^([1-9]|\d\d)[.h](\d\d)/;
+const DATE_THEN_TIME = /^(.{6,40}?)(?:T|,?\s)(\d{1,2}(?::|[.h]\d\d$|\s?[ap]\.?m).*)$/i;
+const TRAILING_OFFSET = /\s?(Z|UTC|[+-][\d:]{2,5})$/i;
 const NUMERIC_OFFSET = /^([+-])(0\d|1[0-4])(?::?([0-5]\d))?$/;
 
 interface ClockTime extends TimeOfDay {
   second: number;
 }
 
-/** Accepts `18:52`, `18:52:07` and `6:52 pm`. Returns null for other text. */
+/** Accepts `18:52`, `18:52:07`, `18.52`, `18h52`, `6:52 pm` and `6pm`. Returns null otherwise. */
 export function parseClockTime(text: string): ClockTime | null {
-  const match = CLOCK_TIME.exec(text);
+  const colonText = text
+    .replace(HOUR_WITH_DAY_PERIOD, '$1:00 $2')
+    .replace(TIME_WITHOUT_COLON, '$1:$2');
+  const match = CLOCK_TIME.exec(colonText);
   if (match === null) {
     return null;
   }
@@ -45,6 +51,12 @@ function parseOffsetMinutes(text: string): number | null {
   return match[1] === '-' ? -minutes : minutes;
 }
 
+/** `timeText` includes any offset. It is empty if `text` has no time. */
+export function splitDateAndTime(text: string): { dateText: string; timeText: string } {
+  const [, dateText = text, timeText = ''] = DATE_THEN_TIME.exec(text) ?? [];
+  return { dateText, timeText };
+}
+
 function createTimeError(text: string): { error: string } {
   return { error: `${quoteValue(text)} isn’t a date and time. Write it like 2026-03-25 21:30.` };
 }
@@ -55,17 +67,17 @@ export function parseTimeMs(text: string, timeZone: string): ParseResult<number>
   if (ISO_INSTANT.test(text) && getYear(text) >= MIN_IMPORT_YEAR) {
     return { value: Date.parse(text) };
   }
-  const match = DATE_AND_TIME.exec(text.trim());
-  const [, dateText = '', clockText = '', offsetText] = match ?? [];
-  const date = parseDate(match === null ? text : dateText);
+  const { dateText, timeText } = splitDateAndTime(text);
+  const date = parseDate(dateText);
   if ('error' in date) {
     return date;
   }
-  const clockTime = parseClockTime(clockText);
+  const clockTime = parseClockTime(timeText.replace(TRAILING_OFFSET, ''));
   if (clockTime === null) {
     return createTimeError(text);
   }
   const secondsMs = clockTime.second * 1000;
+  const offsetText = TRAILING_OFFSET.exec(timeText)?.[1];
   if (offsetText === undefined) {
     return { value: toInstantMs(date.value, clockTime, timeZone) + secondsMs };
   }
