@@ -8,7 +8,7 @@ import { daylioBackupFormat } from './daylio/daylioBackup';
 import { daylioCsvFormat } from './daylio/daylioCsv';
 import { readFileContent } from './fileContent';
 import type { CsvFormat, JsonFormat, ParseOptions } from './format';
-import { importFileFormat } from './importFile';
+import { importFileFormat } from './importFile/importFile';
 import { pixelsFormat } from './pixels';
 import { pixyFormat } from './pixy';
 import { psychonautWikiFormat } from './psychonautWiki/psychonautWiki';

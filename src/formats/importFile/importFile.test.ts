@@ -1,4 +1,4 @@
-import { previewImport } from '../../test/importFiles';
+import { previewImport } from '../../../test/importFiles';
 
 function previewIngestion(fields) {
   const ingestion = {
@@ -77,4 +77,30 @@ test.each([
 test('reads a mood level that is written as text', async () => {
   const plan = await previewImport({ version: 1, moods: [{ date: '2026-1-5', mood: '4' }] });
   expect(plan.moodEntries).toMatchObject([{ date: '2026-01-05', mood: 4, note: '' }]);
+});
+
+describe('a field under another name', () => {
+  test.each([
+    [{ Dose: 80 }, { dose: 80 }],
+    [{ amount: 80 }, { dose: 80 }],
+    [{ dose: 80, amount: 2 }, { dose: 80 }],
+    [{ is_estimate: true }, { isEstimate: true }],
+    [{ notes: 'With food' }, { note: 'With food' }],
+  ])('%j is read as %j', async (fields, expected) => {
+    const ingestion = { substance: 'Caffeine', unit: 'mg', time: '2026-06-01 20:00', ...fields };
+    const plan = await previewImport({ version: 1, experiences: [{ ingestions: [ingestion] }] });
+    expect(plan.ingestions).toMatchObject([expected]);
+  });
+
+  test('keeps the note of an experience', async () => {
+    const ingestions = [{ substance: 'Caffeine', time: '2026-06-01 20:00' }];
+    const plan = await previewImport({ version: 1, experiences: [{ note: 'Calm', ingestions }] });
+    expect(plan.experiences).toMatchObject([{ notes: 'Calm' }]);
+  });
+
+  test('keeps the list of moods and their notes', async () => {
+    const moodEntries = [{ date: '2026-01-05', mood: 4, notes: 'Rested' }];
+    const plan = await previewImport({ version: 1, experiences: [], moodEntries });
+    expect(plan.moodEntries).toMatchObject([{ note: 'Rested' }]);
+  });
 });

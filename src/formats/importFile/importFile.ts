@@ -1,0 +1,98 @@
+import type { ParseResult } from '../../domain/dose/parseDose';
+import type {
+  ImportedExperience,
+  ImportedIngestion,
+  ImportedMoodEntry,
+} from '../../domain/import/importedJournal';
+import { assertRecordCount } from '../../domain/journal/limits';
+import { flatMapInBatches, splitProgress } from '../../domain/progress';
+import type { LocalDate } from '../../domain/time/localDate';
+import { getLocalDate } from '../../domain/time/localTime';
+import { parseDate } from '../fields/date';
+import { parseIngestionFields } from '../fields/ingestionFields';
+import { quoteValue, requireField } from '../fields/requireField';
+import { requireRecord } from '../fields/requireRecord';
+import type { JsonFormat, ParseOptions } from '../format';
+import { hasKey } from '../jsonRecords';
+import {
+  fileExperienceSchema,
+  fileIngestionSchema,
+  fileMoodSchema,
+  fileSchema,
+  normalizeExperienceKeys,
+  normalizeFileKeys,
+  normalizeIngestionKeys,
+  normalizeMoodKeys,
+} from './recordSchemas';
+
+function parseIngestion(json: unknown, name: string, options: ParseOptions): ImportedIngestion {
+  const record = requireRecord(fileIngestionSchema, normalizeIngestionKeys(json), name);
+  const fields = {
+    substance: record.substance.trim(),
+    route: record.route?.trim() ?? '',
+    dose: String(record.dose ?? '').trim(),
+    unit: record.unit?.trim() ?? '',
+    time: record.time.trim(),
+    isEstimate: record.isEstimate ?? false,
+    note: record.note ?? '',
+  };
+  return parseIngestionFields(fields, name, options);
+}
+
+function parseExperience(json: unknown, name: string, options: ParseOptions): ImportedExperience {
+  const record = requireRecord(fileExperienceSchema, normalizeExperienceKeys(json), name);
+  return {
+    title: record.title?.trim() ?? '',
+    notes: record.notes ?? '',
+    isFavorite: false,
+    ingestions: record.ingestions.map((ingestion, index) =>
+      parseIngestion(ingestion, `${name}, ingestion ${index + 1}`, options),
+    ),
+    timedNotes: [],
+  };
+}
+
+function parseMoodDate(text: string, today: LocalDate): ParseResult<LocalDate> {
+  const result = parseDate(text);
+  return 'value' in result && result.value > today
+    ? { error: `${quoteValue(text)} is in the future.` }
+    : result;
+}
+
+function parseMoodEntry(json: unknown, name: string, today: LocalDate): ImportedMoodEntry {
+  const { date, mood, tags, note } = requireRecord(fileMoodSchema, normalizeMoodKeys(json), name);
+  return {
+    date: requireField(parseMoodDate(date, today), name, 'date'),
+    mood,
+    tags: tags ?? [],
+    note: note ?? '',
+    sortKey: 0,
+  };
+}
+
+/** The app's own JSON format. It is strict: the first invalid field refuses the whole file. */
+export const importFileFormat: JsonFormat = {
+  matchesJson: (json) => hasKey(json, 'experiences') || hasKey(json, 'moods'),
+
+  async parseJson(json, options) {
+    const file = requireRecord(fileSchema, normalizeFileKeys(json), 'File');
+    assertRecordCount('experiences', file.experiences.length);
+    const today = getLocalDate(options.nowMs, options.timeZone);
+    const [onExperienceProgress, onMoodProgress] = splitProgress(
+      options.onProgress,
+      file.experiences.length,
+      file.moods.length,
+    );
+    const experiences = await flatMapInBatches(
+      file.experiences,
+      (record, index) => [parseExperience(record, `Experience ${index + 1}`, options)],
+      onExperienceProgress,
+    );
+    const moodEntries = await flatMapInBatches(
+      file.moods,
+      (record, index) => [parseMoodEntry(record, `Mood entry ${index + 1}`, today)],
+      onMoodProgress,
+    );
+    return { source: 'JSON file', experiences, moodEntries, counts: {} };
+  },
+};
