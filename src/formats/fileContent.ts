@@ -25,9 +25,12 @@ function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (cause) {
-    throw new UserFacingError('This file isn’t UTF-8 text. Save it as UTF-8 and try again.', {
-      cause,
-    });
+    throw new UserFacingError(
+      'This file isn’t UTF-8 text. Save it as UTF-8 (in Excel, “CSV UTF-8”) and try again.',
+      {
+        cause,
+      },
+    );
   }
 }
 

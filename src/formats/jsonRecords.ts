@@ -62,3 +62,10 @@ export function parseOrSkip<Output>(
   }
   return [result.data];
 }
+
+/** The journal stores no photos or recordings, so the preview reports them as skipped. */
+export function countAttachments(attachments: unknown, counts: ReasonCounts): void {
+  if (Array.isArray(attachments)) {
+    addCount(counts, 'attachment', attachments.length);
+  }
+}

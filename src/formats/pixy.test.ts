@@ -48,3 +48,9 @@ test('reads an older file with keyed items and tags in the settings', async () =
   });
   expect(plan.moodEntries).toMatchObject([{ date: '2022-03-01', tags: ['Work', 'Rain'] }]);
 });
+
+test('reports photos as skipped', async () => {
+  const items = [{ date: '2026-08-09', rating: 'good', photos: [{ id: 'a' }] }];
+  const { skipped } = await previewImport({ items, settings: {} });
+  expect(skipped).toMatchObject([{ reason: 'attachment', count: 1 }]);
+});

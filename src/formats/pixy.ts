@@ -9,6 +9,7 @@ import { getLocalDate } from '../domain/time/localTime';
 import { parseTimeMs } from './fields/time';
 import type { JsonFormat, ParseOptions } from './format';
 import {
+  countAttachments,
   foreignDateSchema,
   foreignIdSchema,
   hasKey,
@@ -65,6 +66,7 @@ const itemSchema = z.object({
   message: z.string().nullish(),
   tags: z.array(tagSchema).nullish(),
   emotions: z.array(z.string()).nullish(),
+  photos: z.unknown().optional(),
 });
 
 /** A time zone explains a difference of one day. Beyond that, Pixy shows the date of `timeMs`. */
@@ -102,9 +104,10 @@ export const pixyFormat: JsonFormat = {
     const moodEntries = await flatMapInBatches(
       items,
       (record) =>
-        parseOrSkip(itemSchema, record, counts).map((item) =>
-          convertItem(item, titlesByTagId, options),
-        ),
+        parseOrSkip(itemSchema, record, counts).map((item) => {
+          countAttachments(item.photos, counts);
+          return convertItem(item, titlesByTagId, options);
+        }),
       options.onProgress,
     );
     return { source: SOURCE, experiences: [], moodEntries, counts };

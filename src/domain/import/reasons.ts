@@ -14,6 +14,7 @@ const SKIP_LABELS = {
   existingMoodDate: ['day that already has a mood', 'days that already have a mood'],
   unassignedMoodDate: ['day with a mood that has no level', 'days with a mood that has no level'],
   nonMoodRecord: ['entry that isn’t a mood', 'entries that aren’t moods'],
+  attachment: ['photo or recording', 'photos and recordings'],
   futureRecord: ['entry dated in the future', 'entries dated in the future'],
   invalidDate: [
     'entry with an invalid or ambiguous date',
@@ -31,6 +32,7 @@ const ADJUSTMENT_LABELS = {
     'dose in an unknown unit, kept as a count',
     'doses in an unknown unit, kept as counts',
   ],
+  movedUnit: ['unknown unit moved to the note', 'unknown units moved to the note'],
   movedRoute: ['unknown route moved to the note', 'unknown routes moved to the note'],
   movedColumn: ['unknown column moved to the notes', 'unknown columns moved to the notes'],
   shortenedTitle: [

@@ -38,3 +38,11 @@ test('counts an entry whose mood ID is unknown', async () => {
   });
   expect(plan.skipped).toMatchObject([{ reason: 'unreadableRecord', count: 1 }]);
 });
+
+test('reports photos and recordings as skipped', async () => {
+  const plan = await previewImport({
+    customMoods: [{ id: 1, mood_group_id: 1 }],
+    dayEntries: [{ year: 2026, month: 0, day: 1, mood: 1, assets: [7, 8] }],
+  });
+  expect(plan.skipped).toMatchObject([{ reason: 'attachment', count: 2 }]);
+});

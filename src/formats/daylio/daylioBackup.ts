@@ -7,6 +7,7 @@ import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import { parseDate } from '../fields/date';
 import type { JsonFormat } from '../format';
 import {
+  countAttachments,
   foreignIdSchema,
   hasKey,
   parseOrSkip,
@@ -38,6 +39,7 @@ const entrySchema = z.object({
   tags: z.array(foreignIdSchema).nullish(),
   note_title: z.string().nullish(),
   note: z.string().nullish(),
+  assets: z.unknown().optional(),
 });
 
 interface BackupContext {
@@ -56,6 +58,7 @@ function convertEntry(
     addCount(counts, 'error' in date ? 'invalidDate' : 'unreadableRecord');
     return [];
   }
+  countAttachments(entry.assets, counts);
   return [
     {
       date: date.value,

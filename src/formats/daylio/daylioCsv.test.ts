@@ -68,8 +68,14 @@ test('does not give a custom label the level it has in another language', async 
   expect(plan.moodLabels).toMatchObject([{ label: 'ok', level: null }]);
 });
 
+test('does not take the language from labels that several languages use', async () => {
+  const plan = await previewRows('2026-05-03,,super,,', '2026-05-02,,ok,,', '2026-05-01,,good,,');
+  expect(plan.moodEntries).toMatchObject([{ date: '2026-05-01', mood: 4 }]);
+});
+
 test.each([
   ['<p>One</p><ul><li><b>Two</b></li></ul>', 'One\nTwo'],
+  ['One<div>Two</div>Three<ul><li>Four</li></ul>', 'One\nTwo\nThree\nFour'],
   ['<font color=red>Tea</font> &amp; &lt;b&gt;', 'Tea & <b>'],
   ['I <3 you and a<b but c>d', 'I <3 you and a<b but c>d'],
 ])('converts the note %s to text', async (html, note) => {

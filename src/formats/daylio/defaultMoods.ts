@@ -8,6 +8,9 @@ const DEFAULT_SCALES = [
   ['malissimo', 'male', 'così così', 'bene', 'alla grande'],
 ];
 
+/** People add these labels in other languages too, so they do not identify one. */
+const SHARED_LABELS = ['ok', 'super', 'horrible'];
+
 function normalizeLabel(label: string): string {
   return label.normalize('NFKC').toLowerCase();
 }
@@ -19,7 +22,7 @@ function normalizeLabel(label: string): string {
 export function detectDefaultScale(labels: readonly string[]): readonly string[] {
   const usedLabels = new Set([...new Set(labels)].map(normalizeLabel));
   const countMatches = (scale: readonly string[]): number =>
-    scale.filter((label) => usedLabels.has(label)).length;
+    scale.filter((label) => usedLabels.has(label) && !SHARED_LABELS.includes(label)).length;
   return DEFAULT_SCALES.reduce((best, scale) =>
     countMatches(scale) > countMatches(best) ? scale : best,
   );

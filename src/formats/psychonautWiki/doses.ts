@@ -31,16 +31,19 @@ export function convertDose(
   unitText: string,
   counts: ReasonCounts,
 ): SubstanceDose {
-  const unit = findUnit(unitText);
+  const plainUnit = findUnit(unitText);
+  const unit = plainUnit ?? findIngredientUnit(unitText);
   const isOutOfRange = amount !== null && !(amount > 0 && amount <= MAX_DOSE);
+  const losesUnitText = amount !== null && unitText !== '' && plainUnit === undefined;
   if (isOutOfRange) {
     addCount(counts, 'movedDose');
+  } else if (losesUnitText && unit === undefined) {
+    addCount(counts, 'movedUnit');
   }
-  const losesUnitText = unit === undefined && unitText !== '';
   return {
     substanceName,
     dose: isOutOfRange ? null : amount,
-    unit: unit ?? findIngredientUnit(unitText) ?? 'other',
+    unit: unit ?? 'other',
     customUnit: null,
     isEstimate: false,
     note: isOutOfRange || losesUnitText ? describeAmount(amount, unitText) : '',

@@ -37,7 +37,7 @@ const ratingSchema = z.object({
 type Rating = z.infer<typeof ratingSchema>;
 
 const timedNoteSchema = z
-  .object({ time: foreignNumberSchema, note: z.string().trim().min(1) })
+  .object({ time: foreignNumberSchema, note: z.string().trim() })
   .transform(({ time, note }): ImportedTimedNote => ({
     timeMs: time,
     text: note,
@@ -83,6 +83,7 @@ export function parseExperience(json: unknown, context: JournalContext): Importe
       ingestions: record.ingestions.flatMap((item) => parseIngestion(item, context)),
       timedNotes: record.timedNotes
         .flatMap((item) => parseOrSkip(timedNoteSchema, item, counts))
+        .filter(({ text }) => text !== '')
         .concat(ratings.flatMap(convertTimedRating)),
     };
   });

@@ -91,8 +91,11 @@ export function parseIngestion(json: unknown, context: JournalContext): Imported
     addCount(context.counts, skipReason);
     return [];
   }
-  const routeText = record.administrationRoute ?? 'other';
+  const routeText = record.administrationRoute || 'other';
   const route = findRoute(routeText);
+  if (route === undefined) {
+    addCount(context.counts, 'movedRoute');
+  }
   return listDoses(record, context).map((dose) => ({
     substanceName: dose.substanceName,
     route: route ?? 'other',

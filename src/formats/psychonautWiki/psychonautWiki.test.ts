@@ -27,6 +27,14 @@ describe('an ingestion', () => {
   });
 
   test.each([
+    [{ units: 'seeds' }, 'movedUnit'],
+    [{ dose: 250000 }, 'movedDose'],
+    [{ administrationRoute: 'OCULAR' }, 'movedRoute'],
+  ])('with %j is reported as %s', async (ingestion, reason) => {
+    expect((await previewIngestions(ingestion)).adjusted).toMatchObject([{ reason, count: 1 }]);
+  });
+
+  test.each([
     [{ consumerName: 'Sam' }, 'otherPersonIngestion'],
     [{ profileId: 'partner' }, 'otherPersonIngestion'],
     [{ isUnconfirmed: true }, 'unconfirmedIngestion'],
@@ -62,6 +70,11 @@ describe('an experience', () => {
       { time: '2024-06-01T22:30:00+02:00', text: 'Wide awake', intensity: null },
       { time: '2024-06-01T23:00:00+02:00', text: '', intensity: 3 },
     ]);
+  });
+
+  test('does not report a blank timed note as unreadable', async () => {
+    const timedNotes = [{ time: 1780340000000, note: ' ' }];
+    expect((await previewImport(buildJournalFile([{ timedNotes }]))).skipped).toEqual([]);
   });
 
   test('reads a rating time in seconds since 2001', async () => {
