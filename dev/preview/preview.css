@@ -31,6 +31,13 @@ main [style*='overflow: hidden'] {
   overflow: clip !important;
 }
 
+/* On a phone, a covered screen keeps its layout. Without one, a list measures each row as 0 high
+   and renders them all. */
+main [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Stands in for the phone's switch. The children are the track, the thumb and the input. */
 main div:has(> input[role='switch']) {
   width: 48px !important;
