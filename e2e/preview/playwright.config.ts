@@ -3,7 +3,18 @@ import which from 'which';
 import { TIME_ZONE } from '../../test/builders';
 
 const port = process.env.PREVIEW_PORT ?? '5199';
-const viteOptions = '--config dev/vite.config.mts --mode development --logLevel error';
+
+/** `mode` is `development` or `production`. */
+export function createWebServer(mode) {
+  const viteOptions = `--config dev/vite.config.mts --mode ${mode} --logLevel error`;
+  return {
+    command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${port} --strictPort`,
+    cwd: '../..',
+    env: { NODE_ENV: mode },
+    url: `http://localhost:${port}`,
+    timeout: 300_000,
+  };
+}
 
 export default defineConfig({
   outputDir: '../../build/playwright',
@@ -26,11 +37,5 @@ export default defineConfig({
   },
   // One bundle loads several times faster than the dev server's modules. The development mode
   // keeps React's warnings, which fail a test.
-  webServer: {
-    command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${port} --strictPort`,
-    cwd: '../..',
-    env: { NODE_ENV: 'development' },
-    url: `http://localhost:${port}`,
-    timeout: 300_000,
-  },
+  webServer: createWebServer('development'),
 });
