@@ -171,14 +171,17 @@ describe('over all records of the bundled file and all custom groups', () => {
 });
 
 describe('describeInteraction', () => {
-  test('credits the dataset for an entry of its lists', () => {
-    expect(describeInteraction(findPairInteraction('MDMA', 'Ayahuasca'))).toBe(
-      'PsychonautWiki lists MDMA with MAOIs as dangerous.',
-    );
+  test.each([
+    [['Alcohol', 'GHB'], 'Listed by PsychonautWiki.'],
+    [['MDMA', 'Ayahuasca'], 'Listed by PsychonautWiki under MAOIs.'],
+    [['opioid', 'benzodiazepine'], 'Listed by PsychonautWiki under Opioids and Benzodiazepines.'],
+  ])('credits the dataset for %j', (names, expected) => {
+    expect(describeInteraction(findPairInteraction(...names), names)).toBe(expected);
   });
 
   test('states the class rule as a fact about the class', () => {
-    expect(describeInteraction(findPairInteraction('Heroin', 'Fentanyl'))).toBe(
+    const names = ['Heroin', 'Fentanyl'];
+    expect(describeInteraction(findPairInteraction(...names), names)).toBe(
       'Both are opioids. Their effects add up, and can slow or stop breathing.',
     );
   });

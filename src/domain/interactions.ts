@@ -1,11 +1,13 @@
+import { createSubstanceProfile, type InteractionProfile } from './combinations/interactionProfile';
 import type { InteractionGroup } from './schemas/interactionGroup';
-import { createSubstanceProfile, type InteractionProfile } from './substances/interactionProfile';
 import { REFERENCE } from './substances/reference';
 import { getSubstanceKey, type Substance } from './substances/substance';
 
 /** Highest first. */
 export const SEVERITIES = ['dangerous', 'unsafe', 'uncertain'] as const;
 export type Severity = (typeof SEVERITIES)[number];
+
+export const INCOMPLETE_LIST_MESSAGE = 'The list is incomplete. No notice does not mean safe.';
 
 interface ClassRule {
   groups: readonly [InteractionGroup, InteractionGroup];
@@ -117,11 +119,20 @@ export function findInteraction(
   );
 }
 
-/** Returns the text of a notice, which credits the dataset only for what its lists say. */
-export function describeInteraction(interaction: Interaction): string {
+/**
+ * Returns the text below a title that shows `pairNames` and the severity. It credits the dataset
+ * only for what its lists say, and names a group or parent through which they cover the pair.
+ */
+export function describeInteraction(
+  interaction: Interaction,
+  pairNames: readonly string[],
+): string {
   if (interaction.source === 'class') {
     return interaction.fact;
   }
-  const { listedBy, listedAs, severity } = interaction;
-  return `${REFERENCE.attribution.sourceName} lists ${listedBy} with ${listedAs} as ${severity}.`;
+  const credit = `Listed by ${REFERENCE.attribution.sourceName}`;
+  const otherNames = [...new Set([interaction.listedBy, interaction.listedAs])].filter(
+    (name) => !pairNames.includes(name),
+  );
+  return otherNames.length === 0 ? `${credit}.` : `${credit} under ${otherNames.join(' and ')}.`;
 }

@@ -144,7 +144,13 @@ testScreen('combinations-no-result', async (app) => {
 testScreen('combinations-notices', async (app) => {
   await app.openJournal(JOURNAL);
   await app.pressButton(/^Long evening/);
-  return app.getText(/^The list of combinations/);
+  return app.getText(/^The list is incomplete/);
+});
+
+testScreen('combinations-unlisted', async (app) => {
+  await app.openJournal(JOURNAL);
+  await pressRow(app, 'Last year');
+  return app.getText(/^This combination isn’t listed/);
 });
 
 testScreen('custom-substances', async (app) => {

@@ -4,14 +4,18 @@ import {
   checkCombinations,
   type CombinationNotice,
 } from '../../domain/combinations/checkCombinations';
-import { describeInteraction, SEVERITIES } from '../../domain/interactions';
+import {
+  describeInteraction,
+  INCOMPLETE_LIST_MESSAGE,
+  SEVERITIES,
+} from '../../domain/interactions';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { IncompleteListFootnote } from './IncompleteListFootnote';
+import { Footnote } from '../../ui/Section';
 import { SEVERITY_STYLES } from './severityStyles';
 
 const COLLAPSED_NOTICE_COUNT = 2;
@@ -35,7 +39,7 @@ function NoticeBanner({ notice, showsTime }: NoticeBannerProps): ReactNode {
         tone={tone}
         icon={icon}
         title={`${label}: ${name} + ${otherName}`}
-        message={describeInteraction(interaction) + (showsTime ? timeLine : '')}
+        message={describeInteraction(interaction, [name, otherName]) + (showsTime ? timeLine : '')}
       />
     </View>
   );
@@ -67,6 +71,9 @@ export function CombinationNotices({ ingestions, draft }: CombinationNoticesProp
   if (!hasOverlap) {
     return null;
   }
+  if (notices.length === 0) {
+    return <Footnote>This combination isn’t listed. {INCOMPLETE_LIST_MESSAGE}</Footnote>;
+  }
 
   const visibleNotices = isExpanded ? notices : notices.slice(0, COLLAPSED_NOTICE_COUNT);
   const overflowCounts = formatSeverityCounts(notices.slice(COLLAPSED_NOTICE_COUNT));
@@ -86,7 +93,7 @@ export function CombinationNotices({ ingestions, draft }: CombinationNoticesProp
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-      <IncompleteListFootnote />
+      <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
     </Column>
   );
 }

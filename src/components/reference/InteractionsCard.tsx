@@ -1,14 +1,17 @@
 import { useMemo, type ReactNode } from 'react';
-import { SEVERITIES } from '../../domain/interactions';
-import { listInteractions, type InteractionListItem } from '../../domain/listInteractions';
+import { INCOMPLETE_LIST_MESSAGE, SEVERITIES, type Severity } from '../../domain/interactions';
+import {
+  filterBySeverity,
+  listInteractions,
+  type InteractionListItem,
+} from '../../domain/combinations/listInteractions';
 import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow, RowContent } from '../../ui/ListRow';
-import { Section } from '../../ui/Section';
+import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
-import { IncompleteListFootnote } from '../combinations/IncompleteListFootnote';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
 import { InteractionsSheet } from './InteractionsSheet';
 
@@ -37,35 +40,37 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
     () => listInteractions(substance, { catalog, ingestions }),
     [substance, catalog, ingestions],
   );
+
+  function renderSeverityRow(severity: Severity): ReactNode {
+    const severityItems = filterBySeverity(items, severity);
+    if (severityItems.length === 0) {
+      return null;
+    }
+    const { label, icon, tone } = SEVERITY_STYLES[severity];
+    const sheet = (
+      <InteractionsSheet substanceName={substance.name} items={items} initialSeverity={severity} />
+    );
+    return (
+      <ListRow
+        key={severity}
+        leading={<IconTile icon={icon} tone={tone} size={36} />}
+        label={label}
+        description={formatPreview(severityItems)}
+        onPress={() => openSheet(sheet)}
+      />
+    );
+  }
+
   return (
     <Section title="Combinations">
       <CardList>
-        {items.length === 0 && <EmptyRow substance={substance} />}
-        {SEVERITIES.map((severity) => {
-          const { label, icon, tone } = SEVERITY_STYLES[severity];
-          const severityItems = items.filter((item) => item.interaction.severity === severity);
-          return (
-            severityItems.length > 0 && (
-              <ListRow
-                key={severity}
-                leading={<IconTile icon={icon} tone={tone} size={36} />}
-                label={label}
-                description={formatPreview(severityItems)}
-                onPress={() =>
-                  openSheet(
-                    <InteractionsSheet
-                      substanceName={substance.name}
-                      items={items}
-                      initialSeverity={severity}
-                    />,
-                  )
-                }
-              />
-            )
-          );
-        })}
+        {items.length === 0 ? (
+          <EmptyRow substance={substance} />
+        ) : (
+          SEVERITIES.map(renderSeverityRow)
+        )}
       </CardList>
-      <IncompleteListFootnote />
+      <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
     </Section>
   );
 }

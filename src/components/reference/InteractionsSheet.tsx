@@ -1,8 +1,17 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeInteraction, SEVERITIES, type Severity } from '../../domain/interactions';
-import { searchInteractions, type InteractionListItem } from '../../domain/listInteractions';
+import {
+  describeInteraction,
+  INCOMPLETE_LIST_MESSAGE,
+  SEVERITIES,
+  type Severity,
+} from '../../domain/interactions';
+import {
+  filterBySeverity,
+  searchInteractions,
+  type InteractionListItem,
+} from '../../domain/combinations/listInteractions';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { EmptyState } from '../../ui/EmptyState';
@@ -10,18 +19,24 @@ import { IconIllustration } from '../../ui/IconIllustration';
 import { IconTile } from '../../ui/IconTile';
 import { RowContent } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
+import { Footnote } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';
-import { IncompleteListFootnote } from '../combinations/IncompleteListFootnote';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
 
 function getItemKey({ name, substance }: InteractionListItem): string {
   return substance === null ? name : getSubstanceKey(substance);
 }
 
-function renderRow({ name, interaction }: InteractionListItem): ReactNode {
+interface InteractionRowProps {
+  substanceName: string;
+  item: InteractionListItem;
+}
+
+function InteractionRow({ substanceName, item }: InteractionRowProps): ReactNode {
+  const { name, interaction } = item;
   const { label, icon, tone } = SEVERITY_STYLES[interaction.severity];
   return (
     <View accessible>
@@ -29,7 +44,7 @@ function renderRow({ name, interaction }: InteractionListItem): ReactNode {
         leading={<IconTile icon={icon} tone={tone} size={32} />}
         label={name}
         value={label}
-        description={describeInteraction(interaction)}
+        description={describeInteraction(interaction, [substanceName, name])}
       />
     </View>
   );
@@ -39,7 +54,7 @@ const NO_RESULT = (
   <EmptyState
     illustration={<IconIllustration icon={SearchX} tone="neutral" />}
     title="Not in this list"
-    message="The list is incomplete, so this does not mean that the combination is safe."
+    message="The list is incomplete, so this does not mean safe. A medicine may be under its group, such as SSRIs."
   />
 );
 
@@ -60,13 +75,13 @@ export function InteractionsSheet({
   const [selectedSeverity, setSelectedSeverity] = useState(initialSeverity);
   const [query, setQuery] = useState('');
 
-  const filterBySeverity = (severity: Severity): InteractionListItem[] =>
-    items.filter(({ interaction }) => interaction.severity === severity);
-  const severityOptions = SEVERITIES.filter((value) => filterBySeverity(value).length > 0).map(
-    (value) => ({ value, label: SEVERITY_STYLES[value].label }),
-  );
+  const severityOptions = SEVERITIES.filter(
+    (value) => filterBySeverity(items, value).length > 0,
+  ).map((value) => ({ value, label: SEVERITY_STYLES[value].label }));
   const visibleItems =
-    query === '' ? filterBySeverity(selectedSeverity) : searchInteractions(items, catalog, query);
+    query === ''
+      ? filterBySeverity(items, selectedSeverity)
+      : searchInteractions(items, catalog, query);
 
   return (
     <Sheet isFullHeight>
@@ -88,8 +103,10 @@ export function InteractionsSheet({
         }
         items={visibleItems}
         getKey={getItemKey}
-        renderRow={renderRow}
-        listFooter={visibleItems.length === 0 ? NO_RESULT : <IncompleteListFootnote />}
+        renderRow={(item) => <InteractionRow substanceName={substanceName} item={item} />}
+        listFooter={
+          visibleItems.length === 0 ? NO_RESULT : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
+        }
       />
     </Sheet>
   );

@@ -3,7 +3,7 @@ import {
   buildExperience,
   buildSnapshot,
   getReferenceSubstance,
-} from '../../test/builders';
+} from '../../../test/builders';
 import { listInteractions, searchInteractions } from './listInteractions';
 
 const sertraline = buildCustomSubstance({ name: 'Sertraline', group: 'ssri' });

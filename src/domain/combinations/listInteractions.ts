@@ -3,17 +3,20 @@ import {
   findInteraction,
   findProfileInteraction,
   type Interaction,
-} from './interactions';
-import type { JournalSnapshot } from './journal/snapshot';
-import { INTERACTION_GROUPS } from './schemas/interactionGroup';
-import type { SubstanceKey } from './schemas/substanceRef';
-import type { SubstanceCatalog } from './substances/catalog';
-import { foldText } from './substances/foldText';
-import { INTERACTION_GROUP_LABELS } from './substances/groups';
-import { createGroupProfile, createSubstanceProfile } from './substances/interactionProfile';
-import { searchSubstances } from './substances/search';
-import { sortByName } from './substances/sortByName';
-import { getSubstanceKey, isReferenceSubstance, type Substance } from './substances/substance';
+  type Severity,
+} from '../interactions';
+import type { JournalSnapshot } from '../journal/snapshot';
+import { INTERACTION_GROUPS } from '../schemas/interactionGroup';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import type { SubstanceCatalog } from '../substances/catalog';
+import { foldText } from '../substances/foldText';
+import { INTERACTION_GROUP_LABELS } from '../substances/groups';
+import { searchSubstances } from '../substances/search';
+import { sortByName } from '../substances/sortByName';
+import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
+import { createGroupProfile, createSubstanceProfile } from './interactionProfile';
+
+const RELEVANCE_RANKS = { inJournal: 0, named: 1, other: 2 };
 
 export interface InteractionListItem {
   name: string;
@@ -46,14 +49,14 @@ function getRelevanceRank(
   { name, substance, interaction }: InteractionListItem,
   loggedKeys: ReadonlySet<SubstanceKey>,
 ): number {
-  if (
-    substance !== null &&
-    (!isReferenceSubstance(substance) || loggedKeys.has(getSubstanceKey(substance)))
-  ) {
-    return 0;
+  if (substance === null) {
+    return RELEVANCE_RANKS.named;
+  }
+  if (!isReferenceSubstance(substance) || loggedKeys.has(getSubstanceKey(substance))) {
+    return RELEVANCE_RANKS.inJournal;
   }
   const isListedByName = interaction.source === 'dataset' && interaction.listedAs === name;
-  return substance === null || isListedByName ? 1 : 2;
+  return isListedByName ? RELEVANCE_RANKS.named : RELEVANCE_RANKS.other;
 }
 
 /**
@@ -71,6 +74,13 @@ export function listInteractions(
       compareSeverity(first.interaction, second.interaction) ||
       getRelevanceRank(first, loggedKeys) - getRelevanceRank(second, loggedKeys),
   );
+}
+
+export function filterBySeverity(
+  items: readonly InteractionListItem[],
+  severity: Severity,
+): InteractionListItem[] {
+  return items.filter(({ interaction }) => interaction.severity === severity);
 }
 
 /** Returns the items that match `query`, by name or by a substance's alias, in their given order. */
