@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { PIN_LENGTH } from '../../domain/appLock/pin';
 import { FieldError } from '../../ui/FieldError';
@@ -8,12 +8,10 @@ import { IconTile } from '../../ui/IconTile';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 import { RetryCountdown } from './RetryCountdown';
-
-/** In a shorter window, the icon would push the keypad out of view. */
-const MIN_WINDOW_HEIGHT_FOR_ICON = 700;
 
 interface PinStatusProps {
   hint: string;
@@ -49,7 +47,7 @@ export function PinEntry({
   retryDelaySeconds = 0,
   onSubmit,
 }: PinEntryProps): ReactNode {
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const [digits, setDigits] = useState('');
   const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
   const submit = useAsyncAction(async (pin: string) => setRefusalMessage(await onSubmit(pin)));
@@ -73,7 +71,7 @@ export function PinEntry({
   return (
     <>
       <Column gap="md" align="center" justify="center" style={styles.prompt}>
-        {windowHeight >= MIN_WINDOW_HEIGHT_FOR_ICON && <IconTile icon={Lock} size={56} />}
+        {!isShortWindow && <IconTile icon={Lock} size={56} />}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -10,6 +10,7 @@ import { IconList } from '../../ui/IconList';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { NewPinEntry } from './NewPinEntry';
 
 const POINTS = [
@@ -31,6 +32,7 @@ const POINTS = [
 ];
 
 export function SetPinScreen(): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const [hasReadIntroduction, setHasReadIntroduction] = useState(false);
   if (hasReadIntroduction) {
     return (
@@ -43,7 +45,7 @@ export function SetPinScreen(): ReactNode {
     <Screen footer={<Button label="Set a PIN" onPress={() => setHasReadIntroduction(true)} />}>
       <Column gap="xl">
         <Column gap="md" align="center">
-          <IconIllustration icon={Lock} />
+          {!isShortWindow && <IconIllustration icon={Lock} />}
           <Text role="heading" variant="title" align="center">
             Lock with a PIN
           </Text>

@@ -15,18 +15,21 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 
 const DECLINE_MESSAGE =
-  'The journal opens only for adults who accept these points. You can close the app, or tick both boxes to continue.';
+  'The journal opens only for adults who accept these points. You can close the app, or check both boxes to continue.';
 
 function DeclineNotice(): ReactNode {
   useAnnouncement(DECLINE_MESSAGE);
   return <Notice message={DECLINE_MESSAGE} />;
 }
 
+/** The buttons scroll with the text. On a small phone, a fixed footer would hide the checkboxes. */
 export function GateScreen(): ReactNode {
   const store = useStore();
   const { substanceColors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const [isAdult, setIsAdult] = useState(false);
   const [hasUnderstood, setHasUnderstood] = useState(false);
   const [hasDeclined, setHasDeclined] = useState(false);
@@ -40,26 +43,14 @@ export function GateScreen(): ReactNode {
   }
 
   return (
-    <StandaloneScreen
-      footer={
-        <>
-          {hasDeclined && !canContinue && <DeclineNotice />}
-          {accept.errorMessage !== null && <ErrorNotice message={accept.errorMessage} />}
-          <Button
-            label="Continue"
-            isDisabled={!canContinue}
-            isPending={accept.isPending}
-            onPress={accept.run}
-          />
-          <Button label="Decline" variant="neutralText" onPress={handleDecline} />
-        </>
-      }
-    >
+    <StandaloneScreen>
       <Column gap="xl" justify="center" style={styles.introduction}>
-        <CurveIllustration
-          curveColors={[substanceColors.orange, substanceColors.indigo]}
-          width="100%"
-        />
+        {!isShortWindow && (
+          <CurveIllustration
+            curveColors={[substanceColors.orange, substanceColors.indigo]}
+            width="100%"
+          />
+        )}
         <Text role="heading" variant="largeTitle">
           A private place{'\n'}to keep track
         </Text>
@@ -69,6 +60,17 @@ export function GateScreen(): ReactNode {
         <CheckboxRow label="I am an adult" isChecked={isAdult} onChange={setIsAdult} />
         <CheckboxRow label="I understand" isChecked={hasUnderstood} onChange={setHasUnderstood} />
       </CardList>
+      <Column gap="sm">
+        {hasDeclined && !canContinue && <DeclineNotice />}
+        {accept.errorMessage !== null && <ErrorNotice message={accept.errorMessage} />}
+        <Button
+          label="Continue"
+          isDisabled={!canContinue}
+          isPending={accept.isPending}
+          onPress={accept.run}
+        />
+        <Button label="Decline" variant="neutralText" onPress={handleDecline} />
+      </Column>
     </StandaloneScreen>
   );
 }
