@@ -71,10 +71,15 @@ export function verifyPin(store: Store, pin: string, nowMs: number): Promise<boo
   });
 }
 
+/** Does nothing without a PIN. */
+export function lockApp(store: Store): void {
+  store.setState(({ appLock }) => ({ isLocked: appLock !== null }));
+}
+
 export function lockAppIfTimedOut(store: Store, backgroundDurationMs: number): void {
   const { appLock } = store.getState();
   if (appLock !== null && hasLockTimeoutExpired(appLock.timeoutMs, backgroundDurationMs)) {
-    store.setState({ isLocked: true });
+    lockApp(store);
   }
 }
 

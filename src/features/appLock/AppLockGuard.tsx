@@ -29,7 +29,7 @@ export function AppLockGuard({ children }: PropsWithChildren): ReactNode {
     <>
       <View
         collapsable={false}
-        style={[styles.content, isLocked && styles.hidden]}
+        style={[styles.content, isCovered && styles.hidden]}
         {...(isLocked && INERT_PROPS)}
       >
         <IsHiddenContext value={isLocked}>{children}</IsHiddenContext>

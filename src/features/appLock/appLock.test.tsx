@@ -10,6 +10,7 @@ import {
 } from '../../../test/renderApp';
 import { openTestStore, readStoredJournal } from '../../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
+import { App } from '../../app/App';
 import { setPin } from '../../state/appLockActions';
 import { showToast } from '../../ui/toast';
 
@@ -37,6 +38,23 @@ async function openUnlockedSettings() {
   await enterPin(PIN);
   await openTab('Settings');
   return services;
+}
+
+async function selectOneMinuteTimeout() {
+  const services = await openUnlockedSettings();
+  await pressButton('Auto-lock, Immediately');
+  await pressControl('radio', 'After 1 minute');
+  return services;
+}
+
+async function simulateCrash(services) {
+  function ThrowingModalHost() {
+    throw new Error('Injected render failure');
+  }
+  // React logs each error that a boundary catches.
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  await screen.rerender(<App services={{ ...services, ModalHost: ThrowingModalHost }} />);
+  logError.mockRestore();
 }
 
 async function simulateBackground({ lifecycle, clock }, durationMs) {
@@ -72,21 +90,36 @@ describe('setting a PIN', () => {
 });
 
 describe('locking', () => {
-  test('locks on leaving by default, and dismisses the keyboard', async () => {
+  test('locks on leaving by default', async () => {
     const { lifecycle } = await openUnlockedSettings();
-    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
     await act(() => lifecycle.emitState('background'));
     expect(queryLockScreen()).toBeVisible();
+  });
+
+  test('dismisses the keyboard', async () => {
+    const services = await openUnlockedSettings();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await simulateBackground(services, 0);
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('locks only after the selected time in the background', async () => {
-    const services = await openUnlockedSettings();
-    await pressButton('Auto-lock, Immediately');
-    await pressControl('radio', 'After 1 minute');
+    const services = await selectOneMinuteTimeout();
     await simulateBackground(services, 59_000);
     expect(queryLockScreen()).toBeNull();
     await simulateBackground(services, 60_000);
+    expect(queryLockScreen()).toBeVisible();
+  });
+
+  test('hides the screen in the background before the timeout', async () => {
+    const { lifecycle } = await selectOneMinuteTimeout();
+    await act(() => lifecycle.emitState('background'));
+    expect(screen.getByText('Change PIN', { includeHiddenElements: true })).not.toBeVisible();
+  });
+
+  test('locks on return from the crash screen', async () => {
+    await simulateCrash(await selectOneMinuteTimeout());
+    await pressButton('Back to Journal');
     expect(queryLockScreen()).toBeVisible();
   });
 

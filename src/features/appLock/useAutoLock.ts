@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
-import { lockAppIfTimedOut } from '../../state/appLockActions';
+import { lockApp, lockAppIfTimedOut } from '../../state/appLockActions';
 import { useStore } from '../../state/StoreContext';
 
 /** Locks the app after its timeout in the background. A timeout of 0 expires on leaving. */
@@ -21,7 +21,7 @@ export function useAutoLock(): { isInBackground: boolean } {
     return () => {
       unsubscribe();
       // The crash screen unmounts this hook, and no time in the background is measured there.
-      lockAppIfTimedOut(store, Infinity);
+      lockApp(store);
     };
   }, [lifecycle, store]);
 
