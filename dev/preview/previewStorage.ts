@@ -26,6 +26,8 @@ declare global {
     initialJournal?: Journal;
     /** Takes `read`, `write`, `suspend`, or null to end the fault. */
     setStorageFault(faultName: string | null): void;
+    /** Replaces the value with invalid JSON. */
+    corruptStoredValue(key: string): Promise<void>;
   }
 }
 
@@ -55,5 +57,6 @@ export async function openPreviewStorage(
   window.setStorageFault = (faultName) =>
     storage.setInterceptor(STORAGE_FAULTS.get(faultName ?? '') ?? null);
   window.setStorageFault(query.get('fault'));
+  window.corruptStoredValue = (key) => storage.setMany({ [key]: '{' });
   return storage;
 }

@@ -43,6 +43,14 @@ testScreen('settings-long-exclusion', async (app) => {
   return app.getText(LONG_NAME);
 });
 
+testScreen('settings-unreadable-records', async (app) => {
+  await openSettings(app, { experiences: [buildExperience({ id: 'corrupt' })] });
+  await app.page.evaluate(() => window.corruptStoredValue('experiences:corrupt'));
+  await app.page.reload();
+  await app.openTab('Settings');
+  return app.getText(/^Damaged records/);
+});
+
 for (const [stateName, rowName, expectedText] of [
   ['settings-appearance', /^Appearance/, 'Dark'],
   ['settings-week-start', /^Week start/, 'Sunday in your region'],
