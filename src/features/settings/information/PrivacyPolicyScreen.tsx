@@ -16,14 +16,15 @@ const TOPICS: readonly Topic[] = [
     title: 'Network and permissions',
     paragraphs: [
       'The app makes no network requests and asks for no permissions. The substance reference is built in, so looking something up tells nobody.',
-      'A link opens in your browser, where that website’s own policy applies.',
+      'If this policy or Support opens in your browser, the browser contacts that website. Nothing from your journal is sent.',
     ],
   },
   {
     title: 'Imports, backups and exports',
     paragraphs: [
       'The app reads only the files that you pick, and saves a file only where you choose. If you choose a cloud drive, its provider receives the file.',
-      'A backup is encrypted with your passphrase, unless you choose a plain one. Anyone who has a plain backup or a CSV export can read it. No file contains your PIN.',
+      'A backup is encrypted with your passphrase, unless you choose a plain one. The app doesn’t keep the passphrase.',
+      'Anyone who has a plain backup or a CSV export can read it. No backup or export contains your PIN.',
     ],
   },
   {
