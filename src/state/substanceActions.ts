@@ -59,12 +59,8 @@ export function deleteCustomSubstance(store: Store, substance: CustomSubstance):
   });
 }
 
-/**
- * The last write deletes the source. After an interruption, each ingestion therefore belongs to one
- * of two existing substances, and the merge can be run again.
- */
-export async function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
-  await store.enqueueWrite(async (repository) => {
+function reassignStoredDrafts(store: Store, merge: SubstanceMerge): Promise<void> {
+  return store.enqueueWrite(async (repository) => {
     const state = store.getState();
     const substanceKeys = [merge.source, merge.target].map(getSubstanceKey);
     if (!substanceKeys.every((key) => state.journal.catalog.has(key))) {
@@ -76,6 +72,14 @@ export async function mergeCustomSubstance(store: Store, merge: SubstanceMerge):
     await repository.writeDrafts(drafts);
     store.setState({ drafts });
   });
+}
+
+/**
+ * The last write deletes the source. After an interruption, each ingestion therefore belongs to one
+ * of two existing substances, and the merge can be run again.
+ */
+export async function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
+  await reassignStoredDrafts(store, merge);
   await store.commit((journal) => planMerge(journal, merge));
   store.setState(({ completedMerges }) => ({ completedMerges: [...completedMerges, merge] }));
 }
