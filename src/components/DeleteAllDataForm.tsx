@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../services/ServicesContext';
@@ -61,7 +61,7 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
     >
       <Card>
         <Row gap="md">
-          <IconTile icon={Trash2} tone="danger" />
+          <IconTile icon={Trash} tone="danger" />
           <Text role="heading" variant="heading">
             {title}
           </Text>

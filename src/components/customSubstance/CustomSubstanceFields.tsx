@@ -3,17 +3,15 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { SUBSTANCE_GROUPS } from '../../domain/schemas/customSubstance';
-import { UNITS } from '../../domain/schemas/dose';
 import { SUBSTANCE_GROUP_LABELS } from '../../domain/substances/groups';
 import { CardList } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
 import { Footnote } from '../../ui/Section';
 import { OptionRow } from '../OptionRow';
+import { UNIT_OPTIONS } from '../unitOptions';
 import { DurationField } from './DurationField';
 import type { CustomSubstanceForm } from './useCustomSubstanceForm';
-
-const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: value }));
 
 const GROUP_OPTIONS = [
   { value: null, label: 'None' },

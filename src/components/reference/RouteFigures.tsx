@@ -10,7 +10,6 @@ import { Text } from '../../ui/Text';
 import { DoseBandScale } from '../DoseBandScale';
 import { useSubstanceColors } from '../useSubstanceColors';
 import { DurationCard } from './DurationCard';
-import { MessageCard } from './MessageCard';
 import { RouteSelector } from './RouteSelector';
 
 interface RouteFiguresProps {
@@ -28,9 +27,9 @@ export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): Re
   const routeInfo = selectedRoute && findRouteInfo(substance, selectedRoute);
   if (routeInfo === undefined) {
     return (
-      <MessageCard
+      <Card
         title="No dose or duration data"
-        message="The reference has no figures for this entry, so its ingestions have no timeline."
+        description="The reference has no figures for this entry, so its ingestions have no timeline."
       />
     );
   }
@@ -38,7 +37,7 @@ export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): Re
     <>
       <RouteSelector routes={routes} value={routeInfo.route} onChange={setSelectedRoute} />
       {listDoseBands(routeInfo).length === 0 ? (
-        <MessageCard title="Dose ranges" message="Not listed for this route." />
+        <Card title="Dose ranges" description="Not listed for this route." />
       ) : (
         <Card
           title="Dose ranges"

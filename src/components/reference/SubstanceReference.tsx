@@ -7,12 +7,11 @@ import { findParent, REFERENCE } from '../../domain/substances/reference';
 import { getSubstanceKey, isReferenceSubstance } from '../../domain/substances/substance';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/Button';
-import { CardList } from '../../ui/Card';
+import { Card, CardList } from '../../ui/Card';
 import { RowContent } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Footnote, Section } from '../../ui/Section';
 import { InteractionsCard } from './InteractionsCard';
-import { MessageCard } from './MessageCard';
 import { ReferenceHeader } from './ReferenceHeader';
 import { RouteFigures } from './RouteFigures';
 
@@ -55,9 +54,9 @@ export function SubstanceReference({
     return (
       <>
         {header}
-        <MessageCard
+        <Card
           title="No longer listed"
-          message="This substance is not in the reference or among your custom substances. It has no figures and gets no combination notices."
+          description="This substance is not in the reference or among your custom substances. It has no figures and gets no combination notices."
         />
       </>
     );
@@ -75,9 +74,9 @@ export function SubstanceReference({
         <CustomFigures substance={substance} />
       )}
       {parent !== undefined && (
-        <MessageCard
+        <Card
           title={`Related to ${parent.name}`}
-          message={`The class and combinations are those of ${parent.name}. Its doses and durations do not apply to this entry.`}
+          description={`The class and combinations are those of ${parent.name}. Its doses and durations do not apply to this entry.`}
         >
           {onOpenSubstance !== undefined && (
             <Button
@@ -86,7 +85,7 @@ export function SubstanceReference({
               onPress={() => onOpenSubstance(getSubstanceKey(parent))}
             />
           )}
-        </MessageCard>
+        </Card>
       )}
       <InteractionsCard substance={substance} />
       {children}

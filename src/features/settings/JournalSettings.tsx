@@ -4,7 +4,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { OptionRow } from '../../components/OptionRow';
-import { UNITS } from '../../domain/schemas/dose';
+import { UNIT_OPTIONS } from '../../components/unitOptions';
 import { useStackNavigation } from '../../navigation/routes';
 import { updateSettings } from '../../state/settingsActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
@@ -13,8 +13,6 @@ import { ListRow } from '../../ui/ListRow';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { SoberSinceSheet } from './SoberSinceSheet';
 import { summarizeExclusions } from './streakExclusions';
-
-const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));
 
 export function JournalSettings(): ReactNode {
   const store = useStore();

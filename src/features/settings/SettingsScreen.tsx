@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { CardList } from '../../ui/Card';
@@ -22,7 +22,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <InformationLinks />
         <CardList>
           <ListRow
-            icon={Trash2}
+            icon={Trash}
             label="Delete all data"
             isDestructive
             onPress={() => navigation.navigate('DeleteAllData')}

@@ -1,8 +1,7 @@
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactNode } from 'react';
-import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../components/useAsyncAction';
-import { useConfirm } from '../../components/useConfirm';
+import { useDeleteAction } from '../../components/useDeleteAction';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import { describeDeletionBlocker } from '../../domain/substances/deleteSubstance';
 import { useStore, useStoreState } from '../../state/StoreContext';
@@ -22,7 +21,6 @@ interface RemovalActionsProps {
 
 export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): ReactNode {
   const store = useStore();
-  const confirm = useConfirm();
   const openSheet = useOpenSheet();
   const journal = useStoreState((state) => state.journal);
   const drafts = useStoreState((state) => state.drafts);
@@ -31,20 +29,14 @@ export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): R
     [substance, journal, drafts],
   );
 
-  const deletion = useAsyncAction(async () => {
-    const isConfirmed = await confirm({
-      title: 'Delete this substance?',
-      message: 'Its custom units are deleted too. This can’t be undone.',
-      confirmLabel: 'Delete',
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const deletion = useDeleteAction({
+    confirmTitle: 'Delete this substance and its custom units?',
+    async onDelete() {
       await deleteCustomSubstance(store, substance);
       showToast('Substance deleted');
       onRemoved();
-    }
-  }, DELETE_FAILURE_MESSAGE);
+    },
+  });
 
   return (
     <Section title="Merge or delete">
