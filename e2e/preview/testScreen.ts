@@ -28,13 +28,15 @@ function listOverflowingTexts() {
 /**
  * Checks one state of a screen in each variant, and saves screenshots if SCREENSHOT_DIRECTORY is
  * set. `openState` returns a locator that identifies the state; it is scrolled into view.
+ * `afterResize` enters a state that a resize ends, such as a drag.
  */
-export function testScreen(stateName, openState) {
+export function testScreen(stateName, openState, afterResize) {
   test(stateName, async ({ app, page }) => {
     const locator = await openState(app);
     for (const { name, colorScheme, viewport } of VARIANTS) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize(viewport);
+      await afterResize?.(app);
       await expect(locator).toBeVisible();
       await expect.poll(() => page.evaluate(listOverflowingTexts)).toEqual([]);
       if (process.env.SCREENSHOT_DIRECTORY !== undefined) {

@@ -33,7 +33,7 @@ async function touchChart(app, offsetX) {
 test('a horizontal drag shows the time under the finger', async ({ app }) => {
   const touch = await touchChart(app, -100);
   await touch.moveBy(100, 0);
-  await expect(app.getText('Sat 12:00 AM')).toBeVisible();
+  await expect(app.getText('Sat 12:00 AM · 3 h in')).toBeVisible();
 });
 
 test('a horizontal drag shows the phase at that time', async ({ app }) => {

@@ -69,14 +69,23 @@ for (const [stateName, experience] of Object.entries(CHART_STATES)) {
   });
 }
 
-testScreen('detail-dragging', async (app) => {
-  await openDetail(app, DINNER);
+async function startDrag(app) {
+  const { mouse } = app.page;
+  await mouse.up();
   await getChart(app).hover();
-  await app.page.mouse.down();
-  const { x, y, height } = await getChart(app).boundingBox();
-  await app.page.mouse.move(x + 120, y + height / 2, { steps: 4 });
-  return app.getText(/^Sat \d+:\d+ AM$/);
-});
+  await mouse.down();
+  const { x, y, width, height } = await getChart(app).boundingBox();
+  await mouse.move(x + width * 0.4, y + height / 2, { steps: 4 });
+}
+
+testScreen(
+  'detail-dragging',
+  async (app) => {
+    await openDetail(app, DINNER);
+    return app.getText(/^Sat \d+:\d+ AM ·/);
+  },
+  startDrag,
+);
 
 testScreen('detail-zoomed', async (app) => {
   await openDetail(app, PATCH_AND_NITROUS);

@@ -1,13 +1,14 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Tick } from '../../domain/timeline/axisTicks';
 import { isInRange, type TimeRange } from '../../domain/timeline/timeRange';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { MAX_FONT_SCALE } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { AxisLabels } from './AxisLabels';
 import { fitClockTicks, fitElapsedTicks } from './axisLayout';
-import { layOutLabels, layOutNowLabel } from './labelLayout';
-import { NowLabel } from './NowLabel';
+import { layOutLabels, layOutLineLabel } from './labelLayout';
+import { LineLabel } from './LineLabel';
 import { PlotContext } from './PlotContext';
 import { createTimeScale } from './timeScale';
 import { VerticalLine } from './VerticalLine';
@@ -17,7 +18,8 @@ interface TimePlotProps extends PropsWithChildren {
   width: number;
   /** If set, the time elapsed since this instant is shown above the lanes. */
   originMs?: number;
-  cursorMs?: number | null;
+  /** Its label replaces that of the now line. */
+  cursor?: Tick | null;
 }
 
 /** Draws the axes, the grid and the now line around `children`, which are its lanes. */
@@ -25,7 +27,7 @@ export function TimePlot({
   range,
   width,
   originMs,
-  cursorMs = null,
+  cursor = null,
   children,
 }: TimePlotProps): ReactNode {
   const formatter = useFormatter();
@@ -38,12 +40,18 @@ export function TimePlot({
     [range, metrics, formatter],
   );
   const elapsedTicks = originMs === undefined ? [] : fitElapsedTicks(range, metrics, originMs);
-  const nowBox = isInRange(nowMs, range) ? layOutNowLabel(plot.scale(nowMs), metrics) : null;
+  const nowBox = isInRange(nowMs, range)
+    ? layOutLineLabel('Now', plot.scale(nowMs), metrics)
+    : null;
+  const lineLabelBox =
+    cursor === null ? nowBox : layOutLineLabel(cursor.label, plot.scale(cursor.timeMs), metrics);
 
   return (
     <View aria-hidden style={styles.plot}>
-      <AxisLabels boxes={layOutLabels(elapsedTicks, metrics, nowBox)} fontScale={fontScale}>
-        {nowBox !== null && <NowLabel box={nowBox} />}
+      <AxisLabels boxes={layOutLabels(elapsedTicks, metrics, lineLabelBox)} fontScale={fontScale}>
+        {lineLabelBox !== null && (
+          <LineLabel box={lineLabelBox} color={cursor === null ? 'text' : 'accent'} />
+        )}
       </AxisLabels>
       <View style={styles.lanes}>
         <View style={styles.elapsedTicks}>
@@ -58,7 +66,7 @@ export function TimePlot({
         </View>
         <PlotContext value={plot}>{children}</PlotContext>
         {nowBox !== null && <VerticalLine x={plot.scale(nowMs)} width={1.5} color="text" />}
-        {cursorMs !== null && <VerticalLine x={plot.scale(cursorMs)} width={2} color="accent" />}
+        {cursor !== null && <VerticalLine x={plot.scale(cursor.timeMs)} width={2} color="accent" />}
       </View>
       <AxisLabels boxes={layOutLabels(clockTicks, metrics, null)} fontScale={fontScale} />
     </View>

@@ -4,6 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
 import { createChartModel } from '../../domain/timeline/chartModel';
 import { describeChart } from '../../domain/timeline/describeChart';
+import { listCurveSeries } from '../../domain/timeline/lanes';
+import { formatCursorTime } from '../../domain/timeline/timeLabels';
 import type { TimeRange } from '../../domain/timeline/timeRange';
 import { listZoomRanges } from '../../domain/timeline/zoomRanges';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
@@ -11,7 +13,7 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLayoutSize } from '../../ui/useLayoutSize';
-import { PhaseReadout } from './PhaseReadout';
+import { PhaseLegend } from './PhaseLegend';
 import { TimelineLanes } from './TimelineLanes';
 import { TimePlot } from './TimePlot';
 import { useTimeCursor } from './useTimeCursor';
@@ -39,25 +41,31 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
 
   const { width, onLayout } = useLayoutSize();
   const { gesture, cursorMs } = useTimeCursor(range, width);
+  const cursor =
+    cursorMs === null
+      ? null
+      : { timeMs: cursorMs, label: formatCursorTime(cursorMs, model.originMs, formatter) };
 
   const hasTimeline = model.series.length > 0;
+  const hasCurve = listCurveSeries(model.series).length > 0;
   if (!hasTimeline && model.intensityPoints.length === 0) {
     return null;
   }
   return (
     <Card>
-      <PhaseReadout model={model} cursorMs={cursorMs} />
+      <PhaseLegend experience={experience} timeMs={cursorMs ?? nowMs} />
       <Column gap="xs">
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View accessible role="img" aria-label={description} onLayout={onLayout}>
-            <TimePlot range={range} width={width} originMs={model.originMs} cursorMs={cursorMs}>
+            <TimePlot range={range} width={width} originMs={model.originMs} cursor={cursor}>
               <TimelineLanes model={model} />
             </TimePlot>
           </View>
         </GestureDetector>
         {hasTimeline && (
           <Text variant="caption" color="secondaryText">
-            Height is timing, not strength. Shading is the range.
+            {hasCurve && 'Height is typical timing, not strength. '}
+            Shading is the range. Drag to read any time.
           </Text>
         )}
       </Column>

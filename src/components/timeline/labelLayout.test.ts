@@ -1,4 +1,4 @@
-import { layOutLabels, layOutNowLabel } from './labelLayout';
+import { layOutLabels, layOutLineLabel } from './labelLayout';
 
 const METRICS = { width: 300, fontScale: 1 };
 
@@ -26,12 +26,14 @@ test('omits a label that would leave the card', () => {
 });
 
 test('omits a label under the now label', () => {
-  expect(listVisibleIndexes([100, 200], METRICS, layOutNowLabel(110, METRICS))).toEqual([1]);
+  expect(listVisibleIndexes([100, 200], METRICS, layOutLineLabel('Now', 110, METRICS))).toEqual([
+    1,
+  ]);
 });
 
 test.each([
   [0, -8],
   [300, 268],
 ])('keeps the now label of x = %d inside the card', (x, expectedLeft) => {
-  expect(layOutNowLabel(x, METRICS).left).toBe(expectedLeft);
+  expect(layOutLineLabel('Now', x, METRICS).left).toBe(expectedLeft);
 });

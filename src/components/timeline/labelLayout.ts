@@ -1,9 +1,9 @@
 const LABEL_GAP = 4;
-const NOW_LABEL_WIDTH = 40;
+const LINE_LABEL_PADDING = 13;
 
 /** How far a label may extend into the padding of the card around the chart. */
 const MAX_OVERHANG = 15;
-const MAX_NOW_OVERHANG = 8;
+const MAX_LINE_LABEL_OVERHANG = 8;
 
 /** Upper estimates for caption text, which cannot be measured before layout. */
 const CHARACTER_WIDTH = 7;
@@ -24,17 +24,21 @@ export function estimateLabelWidth(text: string, fontScale: number): number {
   return (text.length * CHARACTER_WIDTH + LABEL_PADDING) * fontScale;
 }
 
-/** Centers the label of the now line on `x`, or as near as the card allows. */
-export function layOutNowLabel(
+/** Centers the label of a vertical line on `x`, or as near as the card allows. */
+export function layOutLineLabel(
+  text: string,
   x: number,
   { width: chartWidth, fontScale }: ChartMetrics,
 ): LabelBox {
-  const width = NOW_LABEL_WIDTH * fontScale;
-  const maxLeft = chartWidth + MAX_NOW_OVERHANG - width;
+  const width = Math.min(
+    estimateLabelWidth(text, fontScale) + LINE_LABEL_PADDING * fontScale,
+    chartWidth,
+  );
+  const maxLeft = chartWidth + MAX_LINE_LABEL_OVERHANG - width;
   return {
-    text: 'Now',
+    text,
     width,
-    left: Math.max(-MAX_NOW_OVERHANG, Math.min(x - width / 2, maxLeft)),
+    left: Math.max(-MAX_LINE_LABEL_OVERHANG, Math.min(x - width / 2, maxLeft)),
   };
 }
 

@@ -21,16 +21,14 @@ export const PHASE_LABELS = {
   active: 'Active',
   possiblyActive: 'May still be active',
   ended: 'Ended',
-  unknown: 'no timeline data',
 };
+
+export const NO_TIMELINE_LABEL = 'no timeline data';
 
 export type Phase = keyof typeof PHASE_LABELS;
 
 /** Returns the status at `timeMs`, narrowed to a phase of the curve where there is one. */
-export function getPhase(timeline: Timeline | null, timeMs: number): Phase {
-  if (timeline === null) {
-    return 'unknown';
-  }
+export function getPhase(timeline: Timeline, timeMs: number): Phase {
   const status = getTimelineStatus(timeline, timeMs);
   if (status !== 'active' || timeline.kind === 'bar') {
     return status;
@@ -42,22 +40,4 @@ export function getPhase(timeline: Timeline | null, timeMs: number): Phase {
     return 'comeup';
   }
   return timeMs < timeline.typical.peakEndMs ? 'peak' : 'offset';
-}
-
-/**
- * Lists the phases of `timelines` at `timeMs`, the latest ingestion first: `Peak · Offset ×2`.
- * Upcoming and ended ones are named only if there are no others.
- */
-export function summarizePhases(timelines: readonly Timeline[], timeMs: number): string {
-  const phases = timelines.map((timeline) => getPhase(timeline, timeMs)).reverse();
-  const runningPhases = phases.filter((phase) => phase !== 'upcoming' && phase !== 'ended');
-  if (runningPhases.length === 0) {
-    return phases.includes('ended') ? PHASE_LABELS.ended : PHASE_LABELS.upcoming;
-  }
-  return [...new Set(runningPhases)]
-    .map((phase) => {
-      const count = runningPhases.filter((candidate) => candidate === phase).length;
-      return count === 1 ? PHASE_LABELS[phase] : `${PHASE_LABELS[phase]} ×${count}`;
-    })
-    .join(' · ');
 }

@@ -44,3 +44,9 @@ export function formatElapsedTime(elapsedMs: number): string {
   }
   return `${formatDuration(Math.abs(elapsedMs))} ${elapsedMs < 0 ? 'before' : 'in'}`;
 }
+
+/** Returns text such as `Sat 12:30 AM · 3 h in`, where `originMs` is the first ingestion. */
+export function formatCursorTime(timeMs: number, originMs: number, formatter: Formatter): string {
+  const timeText = formatTimeWithDay(timeMs, getLocalDate(originMs, formatter.timeZone), formatter);
+  return `${timeText} · ${formatElapsedTime(timeMs - originMs)}`;
+}

@@ -9,7 +9,7 @@ import { capitalize } from '../../../domain/formatting/text';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { findRouteInfo } from '../../../domain/substances/substance';
-import { PHASE_LABELS } from '../../../domain/timeline/phase';
+import { NO_TIMELINE_LABEL } from '../../../domain/timeline/phase';
 import { getTimeline } from '../../../domain/timeline/timeline';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -93,7 +93,7 @@ export function IngestionEntry({ ingestion }: IngestionProps): ReactNode {
       </Row>
       {timeline === null ? (
         <Text variant="footnote" color="secondaryText">
-          {PHASE_LABELS.unknown}
+          {NO_TIMELINE_LABEL}
         </Text>
       ) : (
         <PhaseProgress ingestion={ingestion} timeline={timeline} />

@@ -5,9 +5,8 @@ import { SubstanceDot } from '../../../components/SubstanceDot';
 import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
-import { listSubstancePhases } from '../../../domain/journal/substancePhases';
-import { PHASE_LABELS } from '../../../domain/timeline/phase';
 import { isExperienceActive } from '../../../domain/timeline/running';
+import { listSubstancePhases } from '../../../domain/timeline/substancePhases';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Badge } from '../../../ui/Badge';
@@ -46,14 +45,16 @@ export function RunningExperienceCard({ experience }: { experience: DatedExperie
         </Row>
         <CompactTimeline experience={experience} />
         <Row canWrap style={styles.legend}>
-          {listSubstancePhases(experience, catalog, nowMs).map(({ substanceKey, name, phase }) => (
-            <Row key={substanceKey} gap="sm" style={styles.legendItem}>
-              <SubstanceDot substanceKey={substanceKey} size={8} />
-              <Text variant="footnote" color="secondaryText">
-                {name} · {PHASE_LABELS[phase].toLowerCase()}
-              </Text>
-            </Row>
-          ))}
+          {listSubstancePhases(experience, catalog, nowMs).map(
+            ({ substanceKey, name, phaseText }) => (
+              <Row key={substanceKey} gap="sm" style={styles.legendItem}>
+                <SubstanceDot substanceKey={substanceKey} size={8} />
+                <Text variant="footnote" color="secondaryText">
+                  {name} · {phaseText.toLowerCase()}
+                </Text>
+              </Row>
+            ),
+          )}
         </Row>
       </Touchable>
       <ListRow

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DatedExperience } from '../../domain/journal/datedRecords';
+import { listSubstancePhases } from '../../domain/timeline/substancePhases';
+import { useStoreState } from '../../state/StoreContext';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SubstanceDot } from '../SubstanceDot';
+
+interface PhaseLegendProps {
+  experience: DatedExperience;
+  timeMs: number;
+}
+
+/** Each text is limited to one line, so a drag never moves the chart below it. */
+export function PhaseLegend({ experience, timeMs }: PhaseLegendProps): ReactNode {
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const substancePhases = listSubstancePhases(experience, catalog, timeMs);
+  return (
+    <Column gap="xxs">
+      {substancePhases.map(({ substanceKey, name, phaseText }) => (
+        <Row key={substanceKey} accessible gap="sm">
+          <SubstanceDot substanceKey={substanceKey} size={8} />
+          <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="footnote" weight="medium" align="right" numberOfLines={1}>
+            {phaseText}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flex: 1, minWidth: '25%' },
+});

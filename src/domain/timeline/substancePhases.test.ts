@@ -1,0 +1,55 @@
+import { buildExperience, buildSnapshot } from '../../../test/builders';
+import { listSubstancePhases } from './substancePhases';
+
+const TIME_MS = Date.parse('2027-01-08T14:10:00+01:00');
+
+/** The reference has a timeline for the oral route, and none for `other`. */
+function buildMdma(clockTime, route = 'oral') {
+  return { substance: 'MDMA', route, time: `2027-01-08T${clockTime}:00+01:00` };
+}
+
+function listPhaseTexts(...ingestions) {
+  const { experiences, catalog } = buildSnapshot({
+    experiences: [buildExperience({ ingestions })],
+  });
+  return listSubstancePhases(experiences[0], catalog, TIME_MS).map(({ phaseText }) => phaseText);
+}
+
+test('describes each substance separately', () => {
+  const caffeine = { substance: 'Caffeine', time: '2027-01-08T14:09:00+01:00' };
+  expect(listPhaseTexts(buildMdma('12:00'), caffeine)).toEqual(['Peak', 'Onset']);
+});
+
+test('lists the phase of the latest ingestion first', () => {
+  expect(listPhaseTexts(buildMdma('12:00'), buildMdma('14:00'))).toEqual(['Onset, Peak']);
+});
+
+test('counts ingestions that share a phase', () => {
+  expect(listPhaseTexts(buildMdma('12:00'), buildMdma('12:30'))).toEqual(['Peak ×2']);
+});
+
+test('omits ended and upcoming ingestions beside a running one', () => {
+  const ingestions = [buildMdma('01:00'), buildMdma('12:00'), buildMdma('20:00')];
+  expect(listPhaseTexts(...ingestions)).toEqual(['Peak']);
+});
+
+test('a later ingestion that has ended does not hide an active one', () => {
+  const phaseTexts = listPhaseTexts(
+    { substance: 'Caffeine', route: 'oral', time: '2027-01-08T08:30:00+01:00' },
+    { substance: 'Caffeine', route: 'smoked', time: '2027-01-08T10:30:00+01:00' },
+  );
+  expect(phaseTexts).toEqual(['Offset']);
+});
+
+test('reads "Ended" between an ended and an upcoming ingestion', () => {
+  expect(listPhaseTexts(buildMdma('01:00'), buildMdma('20:00'))).toEqual(['Ended']);
+});
+
+test('does not read "Ended" after an ingestion without a timeline', () => {
+  const phaseTexts = listPhaseTexts(buildMdma('01:00'), buildMdma('14:00', 'other'));
+  expect(phaseTexts).toEqual(['no timeline data']);
+});
+
+test('reads "Upcoming" before the first ingestion', () => {
+  expect(listPhaseTexts(buildMdma('20:00'))).toEqual(['Upcoming']);
+});
