@@ -37,8 +37,13 @@ const OVERFULL = {
   customSubstances: [LONG_NAME_SUBSTANCE],
 };
 
+const DANGEROUS_PAIR = {
+  ingestions: [...DINNER.ingestions, { substance: 'GHB', dose: 1, unit: 'g' }],
+};
+
 const CHART_STATES = {
   detail: DINNER,
+  'detail-dangerous-pair': DANGEROUS_PAIR,
   'detail-just-logged': { ingestions: [{ substance: 'MDMA' }] },
   'detail-ended': { ingestions: buildRepeats({ substance: 'MDMA' }, ['21:00'], '02') },
   'detail-possibly-active': {
@@ -91,6 +96,12 @@ testScreen('detail-zoomed', async (app) => {
   await openDetail(app, PATCH_AND_NITROUS);
   await app.pressButton('Zoom in on short effects');
   return app.getText('Show all');
+});
+
+testScreen('detail-combinations', async (app) => {
+  await openDetail(app, DANGEROUS_PAIR);
+  await app.pressButton('Dangerous: Alcohol + GHB');
+  return app.getControl('button', 'Cancel');
 });
 
 testScreen('detail-no-timeline', async (app) => {

@@ -1,16 +1,20 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
+import { checkCombinations } from '../../../domain/combinations/checkCombinations';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { listEntries, type ExperienceEntry } from '../../../domain/timeline/entries';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Column } from '../../../ui/layout';
+import { Section } from '../../../ui/Section';
 import { SectionList } from '../../../ui/SectionList';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ExperienceActions } from './ExperienceActions';
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceReflection } from './ExperienceReflection';
 import { IngestionEntry } from './IngestionEntry';
+import { SeriousCombinations } from './SeriousCombinations';
 import { SubstanceTotals } from './SubstanceTotals';
 import { TimedNoteEntry } from './TimedNoteEntry';
 
@@ -22,6 +26,11 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
   const { record } = experience;
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
+  const journal = useStoreState((state) => state.journal);
+  const { notices, hasOverlap } = useMemo(
+    () => checkCombinations(journal, record.ingestions),
+    [journal, record],
+  );
   const entries = useMemo(() => listEntries(experience), [experience]);
   const getDayTitle = useCallback(
     ({ timeMs }: ExperienceEntry) =>
@@ -46,13 +55,22 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
       header={
         <>
           <ExperienceHeading experience={experience} />
+          <SeriousCombinations ingestions={record.ingestions} notices={notices} />
           <TimelineChart experience={experience} />
           <ExperienceActions experience={record} />
-          <CombinationNotices ingestions={record.ingestions} />
           <SubstanceTotals experience={experience} />
         </>
       }
-      footer={<ExperienceReflection experience={record} />}
+      footer={
+        <Column gap="md">
+          {hasOverlap && (
+            <Section title="Combinations">
+              <CombinationNotices ingestions={record.ingestions} />
+            </Section>
+          )}
+          <ExperienceReflection experience={record} />
+        </Column>
+      }
       bottomPadding={SPACING.lg}
     />
   );

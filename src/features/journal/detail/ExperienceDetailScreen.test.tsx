@@ -35,6 +35,11 @@ describe('experience', () => {
     expect(screen.getByLabelText('MDMA total, 210 mg, Heavy, 3 ingestions')).toBeVisible();
   });
 
+  test('names a dangerous combination in a banner', async () => {
+    await openDetail({ ingestions: [{ substance: 'Alcohol' }, { substance: 'GHB' }] });
+    expect(screen.getByRole('button', { name: 'Dangerous: Alcohol + GHB' })).toBeVisible();
+  });
+
   test('draws felt intensity for a substance without a timeline', async () => {
     const substance = buildCustomSubstance();
     await openDetail({

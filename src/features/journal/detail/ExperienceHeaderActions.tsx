@@ -10,6 +10,7 @@ import { deleteExperience, updateExperience } from '../../../state/experienceAct
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/layout';
+import { SPACING } from '../../../ui/theme/tokens';
 import { showToast } from '../../../ui/toast';
 
 /** The buttons in the navigation header of the detail screen. */
@@ -33,7 +34,7 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
     return null;
   }
   return (
-    <Row>
+    <Row style={{ paddingHorizontal: SPACING.xs }}>
       <IconButton
         icon={Star}
         label={record.isFavorite ? 'Remove from favorites' : 'Add to favorites'}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { RatingStars } from '../../../components/RatingStars';
 import type { Experience } from '../../../domain/schemas/experience';
 import { Card, CardList } from '../../../ui/Card';
-import { Column } from '../../../ui/layout';
 import { RowContent } from '../../../ui/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
@@ -11,7 +10,7 @@ import { Text } from '../../../ui/Text';
 export function ExperienceReflection({ experience }: { experience: Experience }): ReactNode {
   const { rating, notes, importedFrom } = experience;
   return (
-    <Column gap="md">
+    <>
       {rating !== null && (
         <CardList>
           <RowContent label="Rating">
@@ -27,6 +26,6 @@ export function ExperienceReflection({ experience }: { experience: Experience })
         </Section>
       )}
       {importedFrom !== null && <Footnote>Imported from {importedFrom}</Footnote>}
-    </Column>
+    </>
   );
 }
