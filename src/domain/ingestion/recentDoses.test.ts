@@ -42,14 +42,14 @@ test('totals three entries of 70 mg MDMA across experiences, with their band', (
     { dose: 70, time: '2027-01-08T20:00:00+01:00' },
   ];
   expect(describeUse('MDMA', ingestions, { dose: 70 })).toContain(
-    'With this entry: 210 mg in 24 h (Heavy).',
+    'With this entry: 210 mg in 24 hours (Heavy).',
   );
 });
 
 test('totals the earlier ingestions alone while the entry has no amount', () => {
   const ingestions = [{ dose: 95, isEstimate: true, time: '2027-01-08T08:00:00+01:00' }];
   expect(describeUse('Caffeine', ingestions, { dose: null })).toContain(
-    'Already logged: ~95 mg in 24 h (Common).',
+    'Already logged: ~95 mg in 24 hours (Common).',
   );
 });
 
@@ -66,14 +66,17 @@ test('describes a back-dated entry as of its own time', () => {
   ];
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-02T10:00:00+01:00' }),
-  ).toEqual(['Logged 1 h earlier, still active then.', 'With this entry: 80 mg in 24 h (Common).']);
+  ).toEqual([
+    'Logged 1 h earlier, still active then.',
+    'With this entry: 80 mg in 24 hours (Common).',
+  ]);
 });
 
 test('totals the last 24 hours when a later ingestion follows a back-dated entry', () => {
   const ingestions = [{ dose: 100, time: '2027-01-08T21:30:00+01:00' }];
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-08T20:41:00+01:00' }),
-  ).toEqual(['With this entry: 160 mg in the last 24 h (Strong).']);
+  ).toEqual(['With this entry: 160 mg in the last 24 hours (Strong).']);
 });
 
 test('names both periods for an entry between two ingestions', () => {
@@ -86,7 +89,7 @@ test('names both periods for an entry between two ingestions', () => {
     time: '2027-01-08T12:00:00+01:00',
   });
   expect(totals).toEqual([
-    'With this entry: 80 mg in the 24 h until then (Common).',
-    'With this entry: 160 mg in the last 24 h (Strong).',
+    'With this entry: 80 mg in the 24 hours until then (Common).',
+    'With this entry: 160 mg in the last 24 hours (Strong).',
   ]);
 });

@@ -89,11 +89,11 @@ export function describeRecentDoses(input: RecentDosesInput): string[] {
   const hasLaterTotal =
     entryMs > nowMs - DAY_MS && dayUntilNow.some(({ timeMs }) => timeMs > entryMs);
   if (dayUntilEntry.length > 0) {
-    const period = hasLaterTotal ? 'the 24 h until then' : '24 h';
+    const period = hasLaterTotal ? 'the 24 hours until then' : '24 hours';
     sentences.push(describeTotal(dayUntilEntry, period, context));
   }
   if (hasLaterTotal) {
-    sentences.push(describeTotal(dayUntilNow, 'the last 24 h', context));
+    sentences.push(describeTotal(dayUntilNow, 'the last 24 hours', context));
   }
   return sentences;
 }

@@ -38,7 +38,7 @@ describe('logging', () => {
   test('states the 24-hour total with the entered dose', async () => {
     await openRepeat();
     await enterText('Dose', '60');
-    expect(screen.getByText(/With this entry: 155 mg in 24 h \(Strong\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/With this entry: 155 mg in 24 hours \(Strong\)/)).toBeOnTheScreen();
   });
 
   test('stores an empty dose as unknown', async () => {

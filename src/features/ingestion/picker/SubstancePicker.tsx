@@ -1,14 +1,16 @@
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SubstanceRow } from '../../../components/SubstanceRow';
+import { getPickerList } from '../../../domain/ingestion/pickerList';
 import {
   toSubstanceIdentity,
   type SubstanceIdentity,
 } from '../../../domain/ingestion/substanceLog';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
+import { useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/Button';
 import { SearchField } from '../../../ui/SearchField';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
@@ -17,7 +19,6 @@ import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 import { AddAsCustom } from './AddAsCustom';
 import { CustomSubstanceSheet } from './CustomSubstanceSheet';
 import { ReferencePage } from './ReferencePage';
-import { usePickerItems } from './usePickerItems';
 
 interface SubstancePickerProps {
   onSelect: (identity: SubstanceIdentity) => void;
@@ -27,11 +28,15 @@ interface SubstancePickerProps {
 
 export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): ReactNode {
   const openSheet = useOpenSheet();
+  const journal = useStoreState((state) => state.journal);
+  const nowMs = useStoreState((state) => state.nowMs);
   const [searchText, setSearchText] = useState('');
   const [referenceKey, setReferenceKey] = useState<SubstanceKey | null>(null);
   const query = searchText.trim();
-  const { items, hasExactMatch } = usePickerItems(query);
-  const isNewName = query !== '' && !hasExactMatch;
+  const { items, canAddAsCustom } = useMemo(
+    () => getPickerList(journal, query, nowMs),
+    [journal, query, nowMs],
+  );
 
   function selectSubstance(substance: Substance): void {
     Keyboard.dismiss();
@@ -84,7 +89,7 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
         />
       )}
       listFooter={
-        isNewName ? (
+        canAddAsCustom ? (
           <AddAsCustom hasMatches={items.length > 0} onPress={addCustomSubstance} />
         ) : undefined
       }

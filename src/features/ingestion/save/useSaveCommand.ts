@@ -12,7 +12,7 @@ import {
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { useUndoToast } from './useUndoToast';
 
-const MAX_LABEL_TITLE_LENGTH = 24;
+const MAX_LABEL_TITLE_LENGTH = 18;
 
 interface SaveCommand {
   label: string;
