@@ -57,6 +57,11 @@ test('marks the total as an estimate when a part is one', () => {
   expect(getTotal('Caffeine', [{ dose: 95, isEstimate: true }, { dose: 60 }]).text).toBe('~155 mg');
 });
 
+test('does not mark an exact unit beside an estimated one', () => {
+  const parts = [{ dose: 22.5 }, { dose: 0.5, unit: 'g', isEstimate: true }];
+  expect(getTotal('Cannabis', parts).text).toBe('22.5 mg THC + ~0.5 g');
+});
+
 test('has no band when the routes differ', () => {
   expect(getTotal('Caffeine', [{ route: 'oral' }, { route: 'insufflated' }]).bandLabel).toBeNull();
 });

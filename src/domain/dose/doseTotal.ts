@@ -1,4 +1,5 @@
 import type { Formatter } from '../formatting/formatter';
+import { groupBy } from '../groupBy';
 import type { Unit } from '../schemas/dose';
 import type { Ingestion } from '../schemas/ingestion';
 import type { RouteInfo } from '../schemas/reference';
@@ -9,11 +10,14 @@ import { roundDose } from './roundDose';
 
 type DosePart = Pick<Ingestion, 'dose' | 'unit' | 'route' | 'isEstimate'>;
 
+export interface TotalAmount extends Amount {
+  isEstimate: boolean;
+}
+
 export interface DoseTotal {
   /** One sum for each unit that does not convert to another. */
-  amounts: Amount[];
+  amounts: TotalAmount[];
   unknownCount: number;
-  isEstimate: boolean;
   bandLabel: string | null;
 }
 
@@ -25,7 +29,7 @@ const MICROGRAMS_BY_UNIT = new Map<Unit, number>([
 ]);
 
 /** Converts masses to `preferredUnit`, or else to the largest mass unit among `amounts`. */
-function convertMasses(amounts: Amount[], preferredUnit: string | undefined): Amount[] {
+function convertMasses(amounts: TotalAmount[], preferredUnit: string | undefined): TotalAmount[] {
   const massUnits = [...MICROGRAMS_BY_UNIT];
   const target =
     massUnits.find(([unit]) => unit === preferredUnit) ??
@@ -38,16 +42,16 @@ function convertMasses(amounts: Amount[], preferredUnit: string | undefined): Am
     const micrograms = MICROGRAMS_BY_UNIT.get(amount.unit);
     return micrograms === undefined
       ? amount
-      : { dose: (amount.dose * micrograms) / targetMicrograms, unit: targetUnit };
+      : { ...amount, dose: (amount.dose * micrograms) / targetMicrograms, unit: targetUnit };
   });
 }
 
-function sumByUnit(amounts: Amount[]): Amount[] {
-  const sums = new Map<Unit, number>();
-  for (const { dose, unit } of amounts) {
-    sums.set(unit, (sums.get(unit) ?? 0) + dose);
-  }
-  return [...sums].map(([unit, sum]) => ({ dose: roundDose(sum), unit }));
+function sumByUnit(amounts: TotalAmount[]): TotalAmount[] {
+  return [...groupBy(amounts, ({ unit }) => unit)].map(([unit, parts]) => ({
+    dose: roundDose(parts.reduce((sum, { dose }) => sum + dose, 0)),
+    unit,
+    isEstimate: parts.some(({ isEstimate }) => isEstimate),
+  }));
 }
 
 function findSharedRouteInfo(
@@ -63,7 +67,9 @@ function findSharedRouteInfo(
 /** Adds up ingestions of one substance. */
 export function sumDoses(parts: readonly DosePart[], substance: Substance | undefined): DoseTotal {
   const routeInfo = findSharedRouteInfo(parts, substance);
-  const knownAmounts = parts.flatMap(({ dose, unit }) => (dose === null ? [] : [{ dose, unit }]));
+  const knownAmounts = parts.flatMap(({ dose, unit, isEstimate }) =>
+    dose === null ? [] : [{ dose, unit, isEstimate }],
+  );
   // With a dose basis, mg measures the ingredient and g the material, so the two do not convert.
   const hasDoseBasis = isReferenceSubstance(substance) && substance.doseBasis !== null;
   const amounts = sumByUnit(
@@ -74,7 +80,6 @@ export function sumDoses(parts: readonly DosePart[], substance: Substance | unde
   return {
     amounts,
     unknownCount,
-    isEstimate: parts.some(({ dose, isEstimate }) => isEstimate && dose !== null),
     bandLabel: wholeAmount === undefined ? null : getDoseBandLabel(wholeAmount, routeInfo),
   };
 }
@@ -90,16 +95,15 @@ export function convertSubtotal(subtotal: DoseTotal, total: DoseTotal): DoseTota
 
 /** Returns text such as `~155 mg` or `100 mg + 1 unknown`. */
 export function formatDoseTotal(
-  { amounts, unknownCount, isEstimate }: DoseTotal,
+  { amounts, unknownCount }: Omit<DoseTotal, 'bandLabel'>,
   substance: Substance | undefined,
   formatter: Formatter,
 ): string {
   if (amounts.length === 0) {
     return formatter.formatCount(unknownCount, 'unknown dose');
   }
-  const prefix = isEstimate ? '~' : '';
   const knownText = amounts
-    .map((amount) => prefix + formatAmount(amount, substance, formatter))
+    .map((amount) => (amount.isEstimate ? '~' : '') + formatAmount(amount, substance, formatter))
     .join(' + ');
   return unknownCount === 0 ? knownText : `${knownText} + ${unknownCount} unknown`;
 }

@@ -1,4 +1,4 @@
-import { formatDoseTotal, type DoseTotal } from '../../../domain/dose/doseTotal';
+import { formatDoseTotal, type DoseTotal, type TotalAmount } from '../../../domain/dose/doseTotal';
 import type { Formatter } from '../../../domain/formatting/formatter';
 import type { Substance } from '../../../domain/substances/substance';
 
@@ -15,17 +15,13 @@ export function listMeasures(
   formatter: Formatter,
 ): Measure[] {
   const unitMeasures = periodTotal.amounts.map(({ unit }): Measure => {
-    const getValue = ({ amounts }: DoseTotal): number =>
-      amounts.find((amount) => amount.unit === unit)?.dose ?? 0;
+    const getAmount = ({ amounts }: DoseTotal): TotalAmount =>
+      amounts.find((amount) => amount.unit === unit) ?? { dose: 0, unit, isEstimate: false };
     return {
       key: unit,
-      getValue,
+      getValue: (total) => getAmount(total).dose,
       describeValue: (total) =>
-        formatDoseTotal(
-          { ...total, amounts: [{ dose: getValue(total), unit }], unknownCount: 0 },
-          substance,
-          formatter,
-        ),
+        formatDoseTotal({ amounts: [getAmount(total)], unknownCount: 0 }, substance, formatter),
     };
   });
   const unknownMeasure: Measure = {
