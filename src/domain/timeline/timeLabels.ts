@@ -8,6 +8,19 @@ import type { TimeRange } from './timeRange';
 /** Beyond this distance, a weekday name is ambiguous. */
 const MAX_WEEKDAY_DISTANCE_DAYS = 6;
 
+/** Matches ` PM – ` in `6:30 PM – 9:00 PM`, but not in `6:30 PM – Sat 9:00 PM`. */
+const REPEATED_DAY_PERIOD_PATTERN = / ([AP]M) – (?=[\d:]+ \1$)/;
+
+/** Returns text such as `Yesterday · 9:41 PM`. */
+export function formatRelativeDateTime(
+  timeMs: number,
+  today: LocalDate,
+  formatter: Formatter,
+): string {
+  const date = getLocalDate(timeMs, formatter.timeZone);
+  return `${formatter.formatRelativeDate(date, today)} · ${formatter.formatTime(timeMs)}`;
+}
+
 /** Returns `9:41 PM` on `baseDate`, and otherwise `Sat 9:41 PM` or `Jan 16 9:41 PM`. */
 export function formatTimeWithDay(
   timeMs: number,
@@ -34,7 +47,8 @@ export function formatTimeRange(
     return startText;
   }
   const startDate = getLocalDate(startMs, formatter.timeZone);
-  return `${startText} – ${formatTimeWithDay(endMs, startDate, formatter)}`;
+  const endText = formatTimeWithDay(endMs, startDate, formatter);
+  return `${startText} – ${endText}`.replace(REPEATED_DAY_PERIOD_PATTERN, '–');
 }
 
 /** Describes a time relative to the first ingestion: `1 h 29 min in` or `10 min before`. */

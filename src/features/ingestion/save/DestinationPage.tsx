@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
+import { formatRelativeDateTime } from '../../../domain/timeline/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
@@ -24,10 +24,6 @@ export function DestinationPage({ destination, onBack }: DestinationPageProps): 
     onBack();
   }
 
-  function formatStart({ startDate, startMs }: DatedExperience): string {
-    return `${formatter.formatRelativeDate(startDate, today)}, ${formatter.formatTime(startMs)}`;
-  }
-
   return (
     <SheetPage title="Save to" onBack={onBack}>
       <Column role="radiogroup" aria-label="Save to" gap="md">
@@ -36,7 +32,7 @@ export function DestinationPage({ destination, onBack }: DestinationPageProps): 
             <RadioRow
               key={experience.record.id}
               label={getExperienceTitle(experience, catalog, formatter)}
-              description={formatStart(experience)}
+              description={formatRelativeDateTime(experience.startMs, today, formatter)}
               isSelected={experience === destination.experience}
               onPress={() => selectExperience(experience.record.id)}
             />

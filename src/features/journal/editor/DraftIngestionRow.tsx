@@ -7,6 +7,7 @@ import { formatDose } from '../../../domain/dose/formatDose';
 import { capitalize } from '../../../domain/formatting/text';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
+import { formatRelativeDateTime } from '../../../domain/timeline/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
@@ -26,13 +27,13 @@ export function DraftIngestionRow({
   onEdit,
   onRemove,
 }: DraftIngestionRowProps): ReactNode {
-  const { record, substanceKey, date, timeMs } = ingestion;
+  const { record, substanceKey, timeMs } = ingestion;
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
   const name = getSubstanceName(catalog, record);
   const doseText = `${formatDose(record, catalog.get(substanceKey), formatter)} · ${capitalize(record.route)}`;
-  const timeText = `${formatter.formatRelativeDate(date, today)} · ${formatter.formatTime(timeMs)}`;
+  const timeText = formatRelativeDateTime(timeMs, today, formatter);
   return (
     <Row style={styles.row}>
       <Touchable

@@ -7,6 +7,7 @@ import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
 import { isExperienceActive } from '../../../domain/timeline/running';
 import { listSubstancePhases } from '../../../domain/timeline/substancePhases';
+import { formatRelativeDateTime } from '../../../domain/timeline/timeLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Badge } from '../../../ui/Badge';
@@ -37,8 +38,7 @@ export function RunningExperienceCard({ experience }: { experience: DatedExperie
               {getExperienceTitle(experience, catalog, formatter)}
             </Text>
             <Text variant="footnote" color="secondaryText">
-              {formatter.formatRelativeDate(experience.startDate, today)} ·{' '}
-              {formatter.formatTime(experience.startMs)}
+              {formatRelativeDateTime(experience.startMs, today, formatter)}
             </Text>
           </Column>
           {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}
