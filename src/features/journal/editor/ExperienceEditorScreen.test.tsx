@@ -111,6 +111,23 @@ test('an unsaved experience is offered on the next launch', async () => {
   expect(screen.getByDisplayValue('Garden party')).toBeVisible();
 });
 
+test('a recovered draft does not restore an ingestion that was deleted since', async () => {
+  const services = await openEditor([{ substance: 'Caffeine' }, { substance: 'Alcohol' }]);
+  await enterText('Notes', 'Quiet.');
+  await advanceTime(services, DRAFT_WRITE_TIMEOUT_MS);
+  await restartApp(services);
+  await pressButton(/^Evening/);
+  await pressButton(/^Edit Caffeine/);
+  await pressButton('Delete ingestion');
+
+  await pressButton('Edit experience');
+  await pressButton('Save');
+
+  expect(await readExperiences(services)).toMatchObject([
+    { notes: 'Quiet.', ingestions: [{ substanceName: 'Alcohol' }] },
+  ]);
+});
+
 test('a discarded experience is not offered on the next launch', async () => {
   const services = await startNewExperience('Garden party');
   await pressButton('Cancel');

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { SubstanceDot } from '../../../components/SubstanceDot';
+import { truncateText } from '../../../domain/formatting/text';
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -7,6 +8,8 @@ import { Chip } from '../../../ui/Chip';
 import { ChipScrollView } from '../../../ui/ChipScrollView';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+
+const MAX_LABEL_LENGTH = 20;
 
 export function RecentSubstances(): ReactNode {
   const openIngestionSheet = useOpenIngestionSheet();
@@ -25,7 +28,7 @@ export function RecentSubstances(): ReactNode {
           return (
             <Chip
               key={substanceKey}
-              label={name}
+              label={truncateText(name, MAX_LABEL_LENGTH)}
               accessibilityLabel={`Log ${name}, last logged ${timeAgo}`}
               leading={<SubstanceDot substanceKey={substanceKey} size={8} />}
               trailing={

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
 import { useConfirmDiscard } from '../../../components/useConfirm';
-import type { Formatter } from '../../../domain/formatting/formatter';
+import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import type { Draft } from '../../../domain/schemas/drafts';
 import { useStackNavigation } from '../../../navigation/routes';
 import { deleteDraft } from '../../../state/draftActions';
-import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
+import { useStore, useStoreState } from '../../../state/StoreContext';
+import type { StoreState } from '../../../state/storeState';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconTile } from '../../../ui/IconTile';
@@ -16,17 +17,18 @@ import { Text } from '../../../ui/Text';
 
 const DRAFT_TITLES = { experience: 'Unsaved experience', moodEntry: 'Unsaved mood entry' };
 
-function describeDraft(draft: Draft, formatter: Formatter): string {
+function describeDraft(draft: Draft, { journal, formatter }: StoreState): string {
   if (draft.kind === 'moodEntry') {
     return formatter.formatDate(draft.date, 'longWeekdayMonthDay');
   }
-  return draft.title.trim() || formatter.formatCount(draft.ingestions.length, 'ingestion');
+  const ingestionCount = listDraftIngestions(journal, draft).length;
+  return draft.title.trim() || formatter.formatCount(ingestionCount, 'ingestion');
 }
 
 function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
-  const formatter = useFormatter();
+  const description = useStoreState((state) => describeDraft(draft, state));
   const confirmDiscard = useConfirmDiscard();
 
   const discard = useAsyncAction(async () => {
@@ -50,7 +52,7 @@ function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
         <Column isFlexible>
           <Text weight="semibold">{DRAFT_TITLES[draft.kind]}</Text>
           <Text variant="footnote" color="secondaryText" numberOfLines={1}>
-            {describeDraft(draft, formatter)}
+            {description}
           </Text>
         </Column>
       </Row>
