@@ -64,7 +64,7 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
         </GestureDetector>
         {hasTimeline && (
           <Text variant="caption" color="secondaryText">
-            {hasCurve && 'Height is typical timing, not strength. '}
+            {hasCurve && 'Height is typical timing, not strength.\n'}
             Shading is the range. Drag to read any time.
           </Text>
         )}

@@ -1,14 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
-
-/** Holds the longest word of a label at the default text size. */
-const MIN_WIDTH = 76;
 
 interface ActionTileProps {
   icon: LucideIcon;
@@ -17,7 +14,7 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
-/** A button with its label below its icon, so that three fit in a wrapping row. */
+/** A button with its label below its icon, so that three fit in one row. */
 export function ActionTile({
   icon,
   label,
@@ -25,15 +22,14 @@ export function ActionTile({
   onPress,
 }: ActionTileProps): ReactNode {
   const { colors } = useTheme();
-  const minWidth = MIN_WIDTH * useWindowDimensions().fontScale;
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.tile, { minWidth, backgroundColor: colors.accentBackground }]}
+      style={[styles.tile, { backgroundColor: colors.accentBackground }]}
     >
       <Icon icon={icon} />
-      <Text variant="footnote" weight="semibold" color="accent" align="center">
+      <Text variant="footnote" weight="semibold" color="accent" align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -42,11 +38,13 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xxs,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 6,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
   },
+  // Gives the tiles with short labels equal widths.
+  label: { minWidth: 60 },
 });
