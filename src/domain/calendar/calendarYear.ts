@@ -4,10 +4,9 @@ import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
+import { MONTHS_PER_YEAR } from '../time/durations';
 import { addMonths, getYear, type LocalDate } from '../time/localDate';
 import { getMonthGrid } from './monthGrid';
-
-export const MONTHS_PER_YEAR = 12;
 
 export interface YearDay {
   date: LocalDate;

@@ -7,8 +7,6 @@ import {
   type LocalDate,
 } from '../time/localDate';
 
-export const DAYS_PER_WEEK = 7;
-
 /** The dates of one month, and their position in a grid with one column for each weekday. */
 interface MonthGrid {
   dates: LocalDate[];

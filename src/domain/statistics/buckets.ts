@@ -1,6 +1,7 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import { sliceByRange } from '../journal/sortedRecords';
 import { countDaysInRange, type DateRange } from '../time/dateRange';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../time/durations';
 import { addDays, addMonths, getMonthStart, getWeekStart, type LocalDate } from '../time/localDate';
 
 export type Interval = 'day' | 'week' | 'month' | 'year';
@@ -24,18 +25,18 @@ interface IntervalRule {
 
 const INTERVAL_RULES: Record<Interval, IntervalRule> = {
   day: { getStart: (date) => date, getNextStart: (date) => addDays(date, 1) },
-  week: { getStart: getWeekStart, getNextStart: (date) => addDays(date, 7) },
+  week: { getStart: getWeekStart, getNextStart: (date) => addDays(date, DAYS_PER_WEEK) },
   month: { getStart: getMonthStart, getNextStart: (date) => addMonths(date, 1) },
   year: {
     getStart: (date) => `${date.slice(0, 4)}-01-01`,
-    getNextStart: (date) => addMonths(date, 12),
+    getNextStart: (date) => addMonths(date, MONTHS_PER_YEAR),
   },
 };
 
 /** The longest range of each interval. A chart on a small phone has room for about 40 bars. */
 const MAX_DAY_COUNTS = [
   { interval: 'day', maxDayCount: 35 },
-  { interval: 'week', maxDayCount: 26 * 7 },
+  { interval: 'week', maxDayCount: 26 * DAYS_PER_WEEK },
   { interval: 'month', maxDayCount: 3 * 365 },
 ] as const;
 

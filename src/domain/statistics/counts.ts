@@ -2,6 +2,7 @@ import type { DatedIngestion } from '../journal/datedRecords';
 import { groupBySubstance } from '../journal/groupBySubstance';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
+import { listWeekdays } from '../time/firstWeekday';
 import { getWeekday, type LocalDate } from '../time/localDate';
 
 export interface Totals {
@@ -60,10 +61,10 @@ export function mergeSubstanceCounts(counts: readonly SubstanceCount[]): Substan
 /** Returns the number of `dates` on each weekday, starting with `firstWeekday`. */
 export function countByWeekday(dates: readonly LocalDate[], firstWeekday: number): WeekdayCount[] {
   const weekdays = dates.map(getWeekday);
-  return Array.from({ length: 7 }, (_, index) => {
-    const weekday = (firstWeekday + index) % 7;
-    return { weekday, count: weekdays.filter((candidate) => candidate === weekday).length };
-  });
+  return listWeekdays(firstWeekday).map((weekday) => ({
+    weekday,
+    count: weekdays.filter((candidate) => candidate === weekday).length,
+  }));
 }
 
 export function sumCounts(items: readonly { count: number }[]): number {

@@ -1,4 +1,5 @@
 import type { Settings } from '../schemas/settings';
+import { DAYS_PER_WEEK } from './durations';
 
 const WEEKDAY_INDEXES = { sunday: 0, monday: 1, friday: 5, saturday: 6 };
 
@@ -26,4 +27,12 @@ export function getFirstWeekday(weekStart: Settings['weekStart'], countryCode: s
     countryCodes.split(' ').includes(countryCode),
   );
   return region?.firstWeekday ?? WEEKDAY_INDEXES.monday;
+}
+
+/** Returns the seven weekdays in display order. */
+export function listWeekdays(firstWeekday: number): number[] {
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => (firstWeekday + index) % DAYS_PER_WEEK,
+  );
 }

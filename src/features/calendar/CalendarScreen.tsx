@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { MONTHS_PER_YEAR } from '../../domain/calendar/calendarYear';
+import { MONTHS_PER_YEAR } from '../../domain/time/durations';
 import { addMonths, getMonthStart, getYear, type LocalDate } from '../../domain/time/localDate';
 import { useStoreState } from '../../state/StoreContext';
 import { Screen } from '../../ui/Screen';

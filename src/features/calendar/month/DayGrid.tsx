@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CalendarMonth } from '../../../domain/calendar/calendarMonth';
-import { DAYS_PER_WEEK } from '../../../domain/calendar/monthGrid';
+import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { Column, Row } from '../../../ui/layout';
 import { DayCell } from './DayCell';

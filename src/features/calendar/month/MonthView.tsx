@@ -52,7 +52,7 @@ export function MonthView({
           onStep={(step) => onSelectMonth(addMonths(monthStart, step))}
           onSelectToday={onSelectToday}
         >
-          <WeekdayHeader monthStart={monthStart} firstWeekday={firstWeekday} />
+          <WeekdayHeader firstWeekday={firstWeekday} />
           <DayGrid month={month} selectedDate={selectedDate} onSelectDate={onSelectDate} />
         </PeriodPager>
         <Legend>

@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { DAYS_PER_WEEK } from '../../../domain/calendar/monthGrid';
-import { addDays, getWeekStart, type LocalDate } from '../../../domain/time/localDate';
+import { formatWeekday } from '../../../domain/formatting/weekday';
+import { listWeekdays } from '../../../domain/time/firstWeekday';
 import { useFormatter } from '../../../state/StoreContext';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 
-interface WeekdayHeaderProps {
-  monthStart: LocalDate;
-  firstWeekday: number;
-}
-
-export function WeekdayHeader({ monthStart, firstWeekday }: WeekdayHeaderProps): ReactNode {
+export function WeekdayHeader({ firstWeekday }: { firstWeekday: number }): ReactNode {
   const formatter = useFormatter();
-  const weekStart = getWeekStart(monthStart, firstWeekday);
-  const weekdayNames = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
-    formatter.formatDate(addDays(weekStart, index), 'longWeekday'),
+  const weekdayNames = listWeekdays(firstWeekday).map((weekday) =>
+    formatWeekday(weekday, 'longWeekday', formatter),
   );
   return (
     <Row style={styles.header}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { YearDay, YearMonth } from '../../../domain/calendar/calendarYear';
-import { DAYS_PER_WEEK } from '../../../domain/calendar/monthGrid';
+import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import { getMonthStart } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Text } from '../../../ui/Text';

@@ -1,21 +1,11 @@
 import type { Formatter } from '../../../domain/formatting/formatter';
 import type { Bucket, Interval } from '../../../domain/statistics/buckets';
 import type { DateRange } from '../../../domain/time/dateRange';
-import { addDays, getYear, type LocalDate } from '../../../domain/time/localDate';
+import { getYear, type LocalDate } from '../../../domain/time/localDate';
 
 const NO_BREAK_SPACE = '\u00A0';
-const REFERENCE_SUNDAY = '2023-01-01';
 /** A period of one year touches 13 months. More months need their year on the axis. */
 const MAX_MONTHS_WITHOUT_YEAR = 13;
-
-/** `weekday` is 0 for Sunday to 6 for Saturday. */
-export function formatWeekday(
-  weekday: number,
-  style: 'weekday' | 'longWeekday',
-  formatter: Formatter,
-): string {
-  return formatter.formatDate(addDays(REFERENCE_SUNDAY, weekday), style);
-}
 
 /** `Jan 6`, or `Dec 6, 2026` in another year. */
 export function formatShortDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {

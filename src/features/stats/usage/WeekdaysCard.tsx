@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatWeekday } from '../../../domain/formatting/weekday';
 import { findMostFrequent } from '../../../domain/statistics/counts';
 import type { Statistics } from '../../../domain/statistics/statistics';
 import { useFormatter } from '../../../state/StoreContext';
@@ -6,7 +7,6 @@ import { Card } from '../../../ui/Card';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
-import { formatWeekday } from '../text/dateLabels';
 import { describeWeekdays } from '../text/usageSummaries';
 
 export function WeekdaysCard({ statistics }: { statistics: Statistics }): ReactNode {
