@@ -1,10 +1,13 @@
+import { groupBy } from '../groupBy';
 import type { DatedExperience } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
+import { listDatesInRange, type DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
-import { getMonthGrid } from './monthGrid';
+import { listDistinctSubstanceKeys } from './daySummaries';
+import { createMonthGrid, type MonthGrid } from './monthGrid';
 
 export interface CalendarDay {
   date: LocalDate;
@@ -15,9 +18,21 @@ export interface CalendarDay {
   substanceKeys: SubstanceKey[];
 }
 
-export interface CalendarMonth {
-  firstColumnIndex: number;
-  days: CalendarDay[];
+function listCalendarDays(journal: JournalSnapshot, range: DateRange): CalendarDay[] {
+  const entriesByDate = indexEntriesByDate(journal.moodEntries, range);
+  const rangeExperiences = journal.experiences.filter(
+    ({ startDate }) => startDate >= range.startDate && startDate <= range.endDate,
+  );
+  const experiencesByDate = groupBy(rangeExperiences.reverse(), ({ startDate }) => startDate);
+  return listDatesInRange(range).map((date) => {
+    const experiences = experiencesByDate.get(date) ?? [];
+    return {
+      date,
+      moodEntry: entriesByDate.get(date) ?? null,
+      experiences,
+      substanceKeys: listDistinctSubstanceKeys(experiences.flatMap(({ ingestions }) => ingestions)),
+    };
+  });
 }
 
 /** `monthStart` is the first day of the month. `firstWeekday` is 0 for Sunday. */
@@ -25,22 +40,6 @@ export function getCalendarMonth(
   journal: JournalSnapshot,
   monthStart: LocalDate,
   firstWeekday: number,
-): CalendarMonth {
-  const { dates, monthEnd, firstColumnIndex } = getMonthGrid(monthStart, firstWeekday);
-  const entriesByDate = indexEntriesByDate(journal.moodEntries, monthStart, monthEnd);
-  const monthExperiences = journal.experiences
-    .filter(({ startDate }) => startDate >= monthStart && startDate <= monthEnd)
-    .reverse();
-
-  const days = dates.map((date) => {
-    const experiences = monthExperiences.filter(({ startDate }) => startDate === date);
-    const ingestions = experiences.flatMap((experience) => experience.ingestions);
-    return {
-      date,
-      moodEntry: entriesByDate.get(date) ?? null,
-      experiences,
-      substanceKeys: [...new Set(ingestions.map(({ substanceKey }) => substanceKey))],
-    };
-  });
-  return { firstColumnIndex, days };
+): MonthGrid<CalendarDay> {
+  return createMonthGrid(monthStart, firstWeekday, (range) => listCalendarDays(journal, range));
 }

@@ -1,25 +1,28 @@
+import type { DateRange } from '../time/dateRange';
 import {
   addDays,
   addMonths,
   countDaysBetween,
   getWeekStart,
-  listDatesEndingOn,
   type LocalDate,
 } from '../time/localDate';
 
-/** The dates of one month, and their position in a grid with one column for each weekday. */
-interface MonthGrid {
-  dates: LocalDate[];
-  monthEnd: LocalDate;
+/** The days of one month, in a grid with one column for each weekday. */
+export interface MonthGrid<Day> {
+  monthStart: LocalDate;
   /** The column of the month's first day. */
   firstColumnIndex: number;
+  days: Day[];
 }
 
-export function getMonthGrid(monthStart: LocalDate, firstWeekday: number): MonthGrid {
-  const monthEnd = addDays(addMonths(monthStart, 1), -1);
+export function createMonthGrid<Day>(
+  monthStart: LocalDate,
+  firstWeekday: number,
+  listDays: (range: DateRange) => Day[],
+): MonthGrid<Day> {
   return {
-    dates: listDatesEndingOn(monthEnd, countDaysBetween(monthStart, monthEnd) + 1),
-    monthEnd,
+    monthStart,
     firstColumnIndex: countDaysBetween(getWeekStart(monthStart, firstWeekday), monthStart),
+    days: listDays({ startDate: monthStart, endDate: addDays(addMonths(monthStart, 1), -1) }),
   };
 }

@@ -1,4 +1,6 @@
+import { sliceByRange } from '../journal/sortedRecords';
 import type { MoodEntry } from '../schemas/moodEntry';
+import type { DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
 
 /** A validated entry that has not been stored yet. */
@@ -12,20 +14,10 @@ export function findConflictingEntry(
   return moodEntries.find((entry) => entry.date === date && entry.id !== id);
 }
 
-/** Returns the entries from `startDate` to `endDate`, inclusive. `moodEntries` is newest first. */
+/** Returns the entries in `range`. `moodEntries` is newest first. */
 export function indexEntriesByDate(
   moodEntries: readonly MoodEntry[],
-  startDate: LocalDate,
-  endDate: LocalDate,
+  range: DateRange,
 ): Map<LocalDate, MoodEntry> {
-  const entriesByDate = new Map<LocalDate, MoodEntry>();
-  for (const entry of moodEntries) {
-    if (entry.date < startDate) {
-      break;
-    }
-    if (entry.date <= endDate) {
-      entriesByDate.set(entry.date, entry);
-    }
-  }
-  return entriesByDate;
+  return new Map(sliceByRange(moodEntries, range).map((entry) => [entry.date, entry]));
 }

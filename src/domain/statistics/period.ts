@@ -1,4 +1,4 @@
-import { countDaysInRange, type DateRange } from '../time/dateRange';
+import { countDaysInRange, getRangeEndingOn, type DateRange } from '../time/dateRange';
 import { addDays, type LocalDate } from '../time/localDate';
 
 /** A number of days that ends today, or all time. */
@@ -10,14 +10,12 @@ export function getPeriodRange(
   pastRecords: readonly { date: LocalDate }[],
   today: LocalDate,
 ): DateRange {
-  const firstDate = pastRecords.at(-1)?.date ?? today;
-  return { startDate: period === 'all' ? firstDate : addDays(today, 1 - period), endDate: today };
+  return period === 'all'
+    ? { startDate: pastRecords.at(-1)?.date ?? today, endDate: today }
+    : getRangeEndingOn(today, period);
 }
 
 /** Returns the range of equal length that ends on the day before `range`. */
 export function getPreviousRange(range: DateRange): DateRange {
-  return {
-    startDate: addDays(range.startDate, -countDaysInRange(range)),
-    endDate: addDays(range.startDate, -1),
-  };
+  return getRangeEndingOn(addDays(range.startDate, -1), countDaysInRange(range));
 }

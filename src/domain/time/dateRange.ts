@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from './localDate';
+import { addDays, countDaysBetween, listDatesEndingOn, type LocalDate } from './localDate';
 
 /** Both dates are inclusive. */
 export interface DateRange {
@@ -8,4 +8,13 @@ export interface DateRange {
 
 export function countDaysInRange({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+/** Oldest first. */
+export function listDatesInRange(range: DateRange): LocalDate[] {
+  return listDatesEndingOn(range.endDate, countDaysInRange(range));
 }

@@ -1,25 +1,31 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLastChangeMs } from '../../components/useLastChangeMs';
+import { listDaySummaries, type DaySummary } from '../../domain/calendar/daySummaries';
 import type { Formatter } from '../../domain/formatting/formatter';
-import { getMoodTrend, TREND_DAY_COUNT, type TrendDay } from '../../domain/mood/moodTrend';
 import { MOOD_LABELS } from '../../domain/schemas/moodEntry';
+import { getRangeEndingOn } from '../../domain/time/dateRange';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { LegendItem } from '../../ui/LegendItem';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { MoodTrendChart } from './MoodTrendChart';
 
-function describeDay({ date, mood, hasUse }: TrendDay, formatter: Formatter): string {
+const TREND_DAY_COUNT = 14;
+
+function describeDay({ date, mood, substanceKeys }: DaySummary, formatter: Formatter): string {
   const moodText = mood === null ? 'no entry' : MOOD_LABELS[mood];
-  return `${formatter.formatDate(date, 'monthDay')}: ${moodText}${hasUse ? ', day with use' : ''}`;
+  const useText = substanceKeys.length > 0 ? ', day with use' : '';
+  return `${formatter.formatDate(date, 'monthDay')}: ${moodText}${useText}`;
 }
 
 export function MoodTrendCard(): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
-  const nowMs = useStoreState((state) => state.nowMs);
-  const days = getMoodTrend(journal, nowMs);
+  const today = useStoreState((state) => state.today);
+  const lastChangeMs = useLastChangeMs();
+  const days = listDaySummaries(journal, getRangeEndingOn(today, TREND_DAY_COUNT), lastChangeMs);
   const description = days.map((day) => describeDay(day, formatter)).join('. ');
   return (
     <Card

@@ -1,14 +1,14 @@
 import { scaleLinear } from 'd3-scale';
-import { curveMonotoneX, line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { MoodFace } from '../../components/MoodFace';
-import type { TrendDay } from '../../domain/mood/moodTrend';
+import { MoodLine } from '../../components/MoodLine';
+import { SubstanceDots } from '../../components/SubstanceDots';
+import type { DaySummary } from '../../domain/calendar/daySummaries';
 import { useFormatter } from '../../state/StoreContext';
-import { Dot } from '../../ui/Dot';
+import { ChartLabel } from '../../ui/ChartLabel';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { MOOD_COLORS } from '../../ui/theme/tokens';
 import { useLayoutSize } from '../../ui/useLayoutSize';
@@ -17,32 +17,24 @@ const PLOT_HEIGHT = 92;
 const AXIS_FACE_SIZE = 16;
 const AXIS_MOODS = [5, 3, 1] as const;
 
-const scaleY = scaleLinear([1, 5], [PLOT_HEIGHT - AXIS_FACE_SIZE / 2, AXIS_FACE_SIZE / 2]);
+const getY = scaleLinear([1, 5], [PLOT_HEIGHT - AXIS_FACE_SIZE / 2, AXIS_FACE_SIZE / 2]);
 
-function TrendPlot({ days, width }: { days: TrendDay[]; width: number }): ReactNode {
+function TrendPlot({ days, width }: { days: readonly DaySummary[]; width: number }): ReactNode {
   const { colors } = useTheme();
-  const scaleX = scaleLinear([-0.5, days.length - 0.5], [0, width]);
-  const createPath = line<TrendDay>()
-    .defined(({ mood }) => mood !== null)
-    .x((_, index) => scaleX(index))
-    .y(({ mood }) => scaleY(Number(mood)))
-    .curve(curveMonotoneX);
-  const path = createPath(days);
+  const columnWidth = width / days.length;
   return (
     <Svg width={width} height={PLOT_HEIGHT}>
       {AXIS_MOODS.map((mood) => (
-        <Line key={mood} x2={width} y1={scaleY(mood)} y2={scaleY(mood)} stroke={colors.separator} />
+        <Line key={mood} x2={width} y1={getY(mood)} y2={getY(mood)} stroke={colors.separator} />
       ))}
-      {path !== null && (
-        <Path d={path} fill="none" stroke={colors.controlBorder} strokeWidth={1.5} />
-      )}
+      <MoodLine moods={days.map(({ mood }) => mood)} columnWidth={columnWidth} getY={getY} />
       {days.map(
         ({ date, mood }, index) =>
           mood !== null && (
             <Circle
               key={date}
-              cx={scaleX(index)}
-              cy={scaleY(mood)}
+              cx={(index + 0.5) * columnWidth}
+              cy={getY(mood)}
               r={6}
               fill={MOOD_COLORS[mood]}
               stroke={colors.surface}
@@ -54,10 +46,22 @@ function TrendPlot({ days, width }: { days: TrendDay[]; width: number }): ReactN
   );
 }
 
-/** `days` ends with today. The line is interrupted at a day with no entry. */
-export function MoodTrendChart({ days }: { days: TrendDay[] }): ReactNode {
-  const { colors } = useTheme();
+function DayLabel({ day, isToday }: { day: DaySummary; isToday: boolean }): ReactNode {
   const formatter = useFormatter();
+  return (
+    <Column isFlexible gap="xs">
+      <Column align="center" gap="xxs" style={styles.dots}>
+        <SubstanceDots substanceKeys={day.substanceKeys} />
+      </Column>
+      <ChartLabel color={isToday ? 'text' : 'secondaryText'} weight={isToday ? 'bold' : 'regular'}>
+        {formatter.formatDate(day.date, 'weekday').charAt(0)}
+      </ChartLabel>
+    </Column>
+  );
+}
+
+/** `days` ends with today. The line is interrupted at a day with no entry. */
+export function MoodTrendChart({ days }: { days: readonly DaySummary[] }): ReactNode {
   const { width, onLayout } = useLayoutSize();
   return (
     <Row gap="xs" align="flex-start">
@@ -69,22 +73,9 @@ export function MoodTrendChart({ days }: { days: TrendDay[] }): ReactNode {
       <Column isFlexible gap="xs" onLayout={onLayout}>
         <TrendPlot days={days} width={width} />
         <Row align="flex-end">
-          {days.map(({ date, hasUse }, index) => {
-            const isToday = index === days.length - 1;
-            return (
-              <Column key={date} isFlexible gap="xs" align="center">
-                {hasUse && <Dot color={colors.secondaryText} size={6} />}
-                <Text
-                  variant="caption"
-                  color={isToday ? 'text' : 'secondaryText'}
-                  weight={isToday ? 'bold' : 'regular'}
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {formatter.formatDate(date, 'weekday').charAt(0)}
-                </Text>
-              </Column>
-            );
-          })}
+          {days.map((day, index) => (
+            <DayLabel key={day.date} day={day} isToday={index === days.length - 1} />
+          ))}
         </Row>
       </Column>
     </Row>
@@ -93,4 +84,5 @@ export function MoodTrendChart({ days }: { days: TrendDay[] }): ReactNode {
 
 const styles = StyleSheet.create({
   axis: { height: PLOT_HEIGHT },
+  dots: { flexDirection: 'column-reverse' },
 });

@@ -142,8 +142,8 @@ test('a recovered new entry keeps its mood and its typed tag', async () => {
   expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, rain']);
 });
 
-test('the trend names each day’s mood and use', async () => {
+test('the trend names the mood and use of the last 14 days', async () => {
   await openMoodTab([TODAY_ENTRY], [buildExperience()]);
-  const name = /Jan 7: no entry\. Jan 8: Low, day with use\.$/;
+  const name = /^Mood trend\. Dec 26: no entry\..* Jan 8: Low, day with use\.$/;
   expect(await screen.findByRole('img', { name })).toBeOnTheScreen();
 });

@@ -1,19 +1,15 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDots } from '../../../components/SubstanceDots';
 import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
-
-const MAX_DOT_COUNT = 3;
 
 function getNumberColor({ date, moodEntry }: CalendarDay, today: LocalDate): ColorName {
   if (moodEntry !== null) {
@@ -79,10 +75,7 @@ export const DayCell = memo(function DayCell({
         </View>
       </View>
       <Row gap="xxs" style={styles.dots}>
-        {substanceKeys.slice(0, MAX_DOT_COUNT).map((substanceKey) => (
-          <SubstanceDot key={substanceKey} substanceKey={substanceKey} size={6} />
-        ))}
-        {substanceKeys.length > MAX_DOT_COUNT && <Icon icon={Plus} color="text" size={9} />}
+        <SubstanceDots substanceKeys={substanceKeys} />
       </Row>
     </Touchable>
   );

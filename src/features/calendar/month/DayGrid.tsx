@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import type { CalendarMonth } from '../../../domain/calendar/calendarMonth';
+import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
+import type { MonthGrid } from '../../../domain/calendar/monthGrid';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { Column, Row } from '../../../ui/layout';
 import { DayCell } from './DayCell';
 
 interface DayGridProps {
-  month: CalendarMonth;
+  month: MonthGrid<CalendarDay>;
   selectedDate: LocalDate;
   onSelectDate: (date: LocalDate) => void;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { YearDay, YearMonth } from '../../../domain/calendar/calendarYear';
+import type { DaySummary } from '../../../domain/calendar/daySummaries';
+import type { MonthGrid } from '../../../domain/calendar/monthGrid';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import { getMonthStart } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -19,8 +20,8 @@ const DAY_SHAPE = 'm5 1h4a4 4 0 0 1 4 4v4a4 4 0 0 1 -4 4h-4a4 4 0 0 1 -4 -4v-4a4
 
 /** Returns one path for all included days, because an element per day costs 365 native views. */
 function createDaysPath(
-  { days, firstColumnIndex }: YearMonth,
-  includesDay: (day: YearDay) => boolean,
+  { days, firstColumnIndex }: MonthGrid<DaySummary>,
+  includesDay: (day: DaySummary) => boolean,
 ): string {
   return days
     .map((day, dayIndex) => {
@@ -34,7 +35,7 @@ function createDaysPath(
 }
 
 interface MonthThumbnailProps {
-  month: YearMonth;
+  month: MonthGrid<DaySummary>;
   categories: readonly DayCategory[];
   onPress: () => void;
 }

@@ -1,4 +1,4 @@
-import type { YearDay } from '../../../domain/calendar/calendarYear';
+import type { DaySummary } from '../../../domain/calendar/daySummaries';
 import type { Formatter } from '../../../domain/formatting/formatter';
 import { MOOD_LABELS, MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
 import { applyOpacity, MOOD_COLORS, type Theme } from '../../../ui/theme/tokens';
@@ -7,7 +7,7 @@ import { applyOpacity, MOOD_COLORS, type Theme } from '../../../ui/theme/tokens'
 export interface DayCategory {
   label: string;
   color: string;
-  includesDay: (day: YearDay) => boolean;
+  includesDay: (day: DaySummary) => boolean;
 }
 
 export type YearMetric = 'mood' | 'use';
@@ -25,24 +25,24 @@ export function listDayCategories(metric: YearMetric, { colors }: Theme): DayCat
     {
       label: '1 substance',
       color: applyOpacity(colors.accent, 0.4),
-      includesDay: ({ substanceCount }) => substanceCount === 1,
+      includesDay: ({ substanceKeys }) => substanceKeys.length === 1,
     },
     {
       label: '2 substances',
       color: applyOpacity(colors.accent, 0.7),
-      includesDay: ({ substanceCount }) => substanceCount === 2,
+      includesDay: ({ substanceKeys }) => substanceKeys.length === 2,
     },
     {
       label: '3 or more',
       color: colors.accent,
-      includesDay: ({ substanceCount }) => substanceCount >= 3,
+      includesDay: ({ substanceKeys }) => substanceKeys.length >= 3,
     },
   ];
 }
 
 /** Returns the text equivalent of the colors: `2 days with Low mood, 1 day with Good mood`. */
 export function describeDays(
-  days: readonly YearDay[],
+  days: readonly DaySummary[],
   categories: readonly DayCategory[],
   formatter: Formatter,
 ): string {
