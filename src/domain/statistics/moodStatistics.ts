@@ -22,9 +22,14 @@ export function getMoodAverage(entries: readonly Pick<MoodEntry, 'mood'>[]): Moo
   return { average: dayCount === 0 ? null : moodSum / dayCount, dayCount };
 }
 
+/** Rounds half up to one decimal. `toFixed` alone rounds 3.05 down, and 3.25 up. */
+export function roundAverage(average: number): number {
+  return Math.round(average * 10) / 10;
+}
+
 /** Rounds to the displayed decimal first, so that equal figures have equal levels. */
 export function roundToMoodLevel(average: number): MoodLevel {
-  return moodLevelSchema.parse(Math.round(Number(average.toFixed(1))));
+  return moodLevelSchema.parse(Math.round(roundAverage(average)));
 }
 
 export function countByMood(entries: readonly MoodEntry[]): MoodCount[] {

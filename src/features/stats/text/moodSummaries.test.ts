@@ -26,6 +26,12 @@ test.each([
   },
 );
 
+test('an average is rounded half up', () => {
+  expect(describeAverage({ average: 61 / 20, dayCount: 20 }, formatter)).toBe(
+    '3.1 from 20 entries',
+  );
+});
+
 test('an average follows the decimal separator of the device', () => {
   const commaFormatter = buildFormatter({ decimalSeparator: ',' });
   expect(describeAverage({ average: 11 / 3, dayCount: 3 }, commaFormatter)).toBe(

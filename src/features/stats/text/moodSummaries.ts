@@ -2,7 +2,11 @@ import type { Formatter } from '../../../domain/formatting/formatter';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import { findMostFrequent } from '../../../domain/statistics/counts';
 import type { MoodByUse } from '../../../domain/statistics/moodByUse';
-import type { MoodAverage, TagMood } from '../../../domain/statistics/moodStatistics';
+import {
+  roundAverage,
+  type MoodAverage,
+  type TagMood,
+} from '../../../domain/statistics/moodStatistics';
 import type { Statistics } from '../../../domain/statistics/statistics';
 
 /** A smaller sample is shown as a figure, but no sentence compares it with another. */
@@ -13,7 +17,7 @@ function isComparable<Mood extends MoodAverage>(mood: Mood): mood is Mood & { av
 }
 
 export function formatAverage({ average }: MoodAverage, formatter: Formatter): string {
-  return average === null ? '–' : formatter.formatFixed(average, 1);
+  return average === null ? '–' : formatter.formatFixed(roundAverage(average), 1);
 }
 
 export function formatSampleSize({ dayCount }: MoodAverage, formatter: Formatter): string {
