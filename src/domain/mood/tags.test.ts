@@ -1,12 +1,16 @@
 import { buildMoodEntry } from '../../../test/builders';
-import { listUsedTags, resolveTags } from './tags';
+import { listDistinctTags, resolveTags } from './tags';
 
-test('lists each used tag once, most recent first', () => {
+test('lists each tag once, in the order of the entries', () => {
   const moodEntries = [
     buildMoodEntry({ date: '2027-01-08', tags: ['rain', 'work'] }),
     buildMoodEntry({ date: '2027-01-07', tags: ['work', 'tired'] }),
   ];
-  expect(listUsedTags(moodEntries)).toEqual(['rain', 'work', 'tired']);
+  expect(listDistinctTags(moodEntries)).toEqual(['rain', 'work', 'tired']);
+});
+
+test('lists the first of two spellings of a tag', () => {
+  expect(listDistinctTags([{ tags: ['Work'] }, { tags: ['work'] }])).toEqual(['Work']);
 });
 
 test.each([

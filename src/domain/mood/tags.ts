@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { MoodEntry } from '../schemas/moodEntry';
 
 export interface TagInput {
@@ -6,15 +7,18 @@ export interface TagInput {
   typedText: string;
 }
 
-/** Returns each tag once, most recently used first. `moodEntries` is newest first. */
-export function listUsedTags(moodEntries: readonly MoodEntry[]): string[] {
-  return [...new Set(moodEntries.flatMap(({ tags }) => tags))];
+/** Tags that differ only in case are one tag. An import can add a second spelling. */
+export function getTagKey(tag: string): string {
+  return tag.toLowerCase();
 }
 
-/**
- * Returns the selected tags followed by the typed ones. A typed tag that differs from a selected or
- * used tag only in case takes that spelling, so that statistics count them as one.
- */
+/** Returns each tag once, in the order and the spelling of its first occurrence. */
+export function listDistinctTags(entries: readonly Pick<MoodEntry, 'tags'>[]): string[] {
+  const spellings = [...new Set(entries.flatMap(({ tags }) => tags))];
+  return [...groupBy(spellings, getTagKey).values()].map(([firstSpelling]) => firstSpelling);
+}
+
+/** Returns the selected tags, then the typed ones in the spelling of a selected or used tag. */
 export function resolveTags(
   { selectedTags, typedText }: TagInput,
   usedTags: readonly string[],
@@ -25,9 +29,7 @@ export function resolveTags(
     .filter((text) => text !== '');
   const tags = new Set(selectedTags);
   for (const typedTag of typedTags) {
-    const knownTag = [...tags, ...usedTags].find(
-      (tag) => tag.toLowerCase() === typedTag.toLowerCase(),
-    );
+    const knownTag = [...tags, ...usedTags].find((tag) => getTagKey(tag) === getTagKey(typedTag));
     tags.add(knownTag ?? typedTag);
   }
   return [...tags];

@@ -30,6 +30,12 @@ test('averages the mood of each tag, largest sample first', () => {
   ]);
 });
 
+test('tags that differ in case count as one, in the latest spelling', () => {
+  const importedEntry = buildMoodEntry({ date: '2027-01-01', mood: 2, tags: ['Work'] });
+  const { moodByTag } = buildStatistics({ moodEntries: [...moodEntries, importedEntry] });
+  expect(moodByTag[0]).toEqual({ tag: 'work', average: 3, dayCount: 3 });
+});
+
 test.each([
   [3.44, 3],
   [3.46, 4],

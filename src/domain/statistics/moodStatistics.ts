@@ -1,3 +1,5 @@
+import { groupBy } from '../groupBy';
+import { getTagKey } from '../mood/tags';
 import { MOOD_LEVELS, moodLevelSchema, type MoodEntry, type MoodLevel } from '../schemas/moodEntry';
 
 export interface MoodAverage {
@@ -41,15 +43,8 @@ export function countByMood(entries: readonly MoodEntry[]): MoodCount[] {
 
 /** Returns the average mood of each tag, largest sample first. */
 export function getMoodByTag(entries: readonly MoodEntry[]): TagMood[] {
-  const entriesByTag = new Map<string, MoodEntry[]>();
-  for (const entry of entries) {
-    for (const tag of entry.tags) {
-      const taggedEntries = entriesByTag.get(tag) ?? [];
-      taggedEntries.push(entry);
-      entriesByTag.set(tag, taggedEntries);
-    }
-  }
-  return [...entriesByTag]
-    .map(([tag, taggedEntries]) => ({ tag, ...getMoodAverage(taggedEntries) }))
+  const samples = entries.flatMap(({ mood, tags }) => tags.map((tag) => ({ tag, mood })));
+  return [...groupBy(samples, ({ tag }) => getTagKey(tag)).values()]
+    .map((tagSamples) => ({ tag: tagSamples[0].tag, ...getMoodAverage(tagSamples) }))
     .sort((first, second) => second.dayCount - first.dayCount);
 }

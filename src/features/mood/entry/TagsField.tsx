@@ -16,7 +16,7 @@ const ADDITIONAL_TAG_COUNT = 30;
 
 interface TagsFieldProps {
   control: MoodFormControl;
-  /** Most recently used first. */
+  /** In the order in which they are offered. */
   usedTags: readonly string[];
 }
 
@@ -93,6 +93,7 @@ export function TagsField({ control, usedTags }: TagsFieldProps): ReactNode {
           hint="Separate several tags with commas."
           autoFocus
           autoCapitalize="none"
+          enterKeyHint="done"
           value={typedText}
           errorMessage={errorMessage}
           onChangeText={(text) => field.onChange({ selectedTags, typedText: text })}

@@ -13,7 +13,7 @@ import {
   type MoodFormOutput,
   type MoodFormValues,
 } from '../../../domain/mood/moodForm';
-import { listUsedTags, resolveTags } from '../../../domain/mood/tags';
+import { listDistinctTags, resolveTags } from '../../../domain/mood/tags';
 import type { StackParamList } from '../../../navigation/routes';
 import type { Store } from '../../../state/store';
 import { useStore, useStoreState } from '../../../state/StoreContext';
@@ -66,8 +66,12 @@ export function useMoodForm(params: RouteParams): MoodForm {
   const store = useStore();
   const today = useStoreState((state) => state.today);
   const moodEntries = useStoreState((state) => state.journal.moodEntries);
-  const usedTags = useMemo(() => listUsedTags(moodEntries), [moodEntries]);
   const [{ isNewEntry, baseline, defaultValues }] = useState(() => getInitialState(store, params));
+  // The edited entry is first, so that none of its tags is offered in a second spelling.
+  const usedTags = useMemo(
+    () => listDistinctTags([baseline, ...moodEntries]),
+    [baseline, moodEntries],
+  );
 
   // After a time zone change, a stored date can be later than today. That entry stays editable.
   const maximumDate = !isNewEntry && baseline.date > today ? baseline.date : today;
