@@ -40,7 +40,7 @@ export function MoodScreen({ navigation }: ScreenProps<'Mood'>): ReactNode {
     >
       {moodEntries.length === 0 ? (
         <Screen>
-          <TodayMoodCard savedMood={null} />
+          <TodayMoodCard />
           <EmptyState
             illustration={<IconIllustration icon={FaceSlightlySmiling} />}
             title="No mood entries"
@@ -55,7 +55,7 @@ export function MoodScreen({ navigation }: ScreenProps<'Mood'>): ReactNode {
           renderRow={renderEntryRow}
           header={
             <>
-              <TodayMoodCard savedMood={todayEntry?.mood ?? null} />
+              <TodayMoodCard savedEntry={todayEntry} />
               <MoodTrendCard />
             </>
           }

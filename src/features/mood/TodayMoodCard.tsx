@@ -1,28 +1,36 @@
 import type { ReactNode } from 'react';
 import { MoodPicker } from '../../components/MoodPicker';
-import { MOOD_LABELS, type MoodLevel } from '../../domain/schemas/moodEntry';
+import { MOOD_LABELS, type MoodEntry, type MoodLevel } from '../../domain/schemas/moodEntry';
 import { useStackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 
-/** A face starts a new entry for today, also when today already has one. */
-export function TodayMoodCard({ savedMood }: { savedMood: MoodLevel | null }): ReactNode {
+export function TodayMoodCard({ savedEntry }: { savedEntry?: MoodEntry }): ReactNode {
   const navigation = useStackNavigation();
+
+  /** The saved face opens its entry. Another face starts a new entry, which can replace it. */
+  function openEntry(mood: MoodLevel): void {
+    navigation.navigate(
+      'MoodEntry',
+      mood === savedEntry?.mood ? { moodEntryId: savedEntry.id } : { mood },
+    );
+  }
+
   return (
     <Card
       title="How was today?"
       accessory={
-        savedMood !== null && (
+        savedEntry !== undefined && (
           <Text variant="caption" color="secondaryText">
-            Saved as {MOOD_LABELS[savedMood]}
+            Saved as {MOOD_LABELS[savedEntry.mood]}
           </Text>
         )
       }
     >
       <MoodPicker
         optionRole="button"
-        selectedMood={savedMood}
-        onSelect={(mood) => navigation.navigate('MoodEntry', { mood })}
+        selectedMood={savedEntry?.mood ?? null}
+        onSelect={openEntry}
       />
     </Card>
   );

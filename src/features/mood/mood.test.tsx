@@ -39,6 +39,12 @@ test('Today edits the existing entry', async () => {
   expect(await findRowLabels()).toEqual(['Okay mood, Friday, January 8, 2027, Slept badly.']);
 });
 
+test('the saved face opens today’s entry', async () => {
+  await openMoodTab([TODAY_ENTRY]);
+  await pressButton('Low');
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Slept badly.');
+});
+
 test('an earlier tag can be chosen again', async () => {
   await openMoodTab([EARLIER_ENTRY]);
   await pressButton('Good');
