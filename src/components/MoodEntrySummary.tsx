@@ -12,10 +12,15 @@ interface MoodEntrySummaryProps {
   entry: MoodEntryFields;
   /** The limit for the tags, and for the note. */
   maxLineCount: number;
+  isDateVisible?: boolean;
 }
 
 /** The content of a row in a card list. */
-export function MoodEntrySummary({ entry, maxLineCount }: MoodEntrySummaryProps): ReactNode {
+export function MoodEntrySummary({
+  entry,
+  maxLineCount,
+  isDateVisible = true,
+}: MoodEntrySummaryProps): ReactNode {
   const { date, mood, tags, note } = entry;
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
@@ -25,9 +30,11 @@ export function MoodEntrySummary({ entry, maxLineCount }: MoodEntrySummaryProps)
       <Column isFlexible gap="xxs" justify="center">
         <Row canWrap justify="space-between">
           <Text weight="semibold">{MOOD_LABELS[mood]}</Text>
-          <Text variant="footnote" color="secondaryText">
-            {formatter.formatRelativeDate(date, today)}
-          </Text>
+          {isDateVisible && (
+            <Text variant="footnote" color="secondaryText">
+              {formatter.formatRelativeDate(date, today)}
+            </Text>
+          )}
         </Row>
         {tags.length > 0 && (
           <Text variant="footnote" color="secondaryText" numberOfLines={maxLineCount}>

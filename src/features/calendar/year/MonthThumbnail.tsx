@@ -14,6 +14,7 @@ import { describeDays, type DayCategory } from './dayCategories';
 
 const MAX_ROW_COUNT = 6;
 const CELL_SIZE = 14;
+const FUTURE_DAY_OPACITY = 0.45;
 const VIEW_BOX = `0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_ROW_COUNT * CELL_SIZE}`;
 /** A 12-unit square with 4-unit corner radii, relative to the top left of its cell. */
 const DAY_SHAPE = 'm5 1h4a4 4 0 0 1 4 4v4a4 4 0 0 1 -4 4h-4a4 4 0 0 1 -4 -4v-4a4 4 0 0 1 4 -4z';
@@ -60,7 +61,15 @@ export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailPro
       </Text>
       <View aria-hidden style={styles.days}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-          <Path d={createDaysPath(month, () => true)} fill={colors.controlBackground} />
+          <Path
+            d={createDaysPath(month, ({ date }) => date <= today)}
+            fill={colors.controlBackground}
+          />
+          <Path
+            d={createDaysPath(month, ({ date }) => date > today)}
+            fill={colors.controlBackground}
+            opacity={FUTURE_DAY_OPACITY}
+          />
           {visibleCategories.map(({ label, color, includesDay }) => (
             <Path key={label} d={createDaysPath(month, includesDay)} fill={color} />
           ))}
