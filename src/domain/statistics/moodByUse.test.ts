@@ -18,9 +18,11 @@ test('averages the mood by the days since the latest use', () => {
   expect(averages).toEqual({
     useDays: { average: 4.5, dayCount: 2 },
     nonUseDays: { average: 2.6, dayCount: 5 },
-    oneDayAfter: { average: 1.5, dayCount: 2 },
-    twoDaysAfter: { average: 2, dayCount: 1 },
-    threeDaysAfter: { average: 3, dayCount: 1 },
+    daysAfterUse: [
+      { average: 1.5, dayCount: 2 },
+      { average: 2, dayCount: 1 },
+      { average: 3, dayCount: 1 },
+    ],
     otherDays: { average: 5, dayCount: 1 },
   });
 });
@@ -31,15 +33,13 @@ test('has no average without a sample', () => {
 });
 
 test('a new use restarts the count of days after', () => {
-  expect(getAverages(['2027-01-01', '2027-01-02'], { '2027-01-03': 2 })).toMatchObject({
-    oneDayAfter: { dayCount: 1 },
-    twoDaysAfter: { dayCount: 0 },
-  });
+  const { daysAfterUse } = getAverages(['2027-01-01', '2027-01-02'], { '2027-01-03': 2 });
+  expect(daysAfterUse.map(({ dayCount }) => dayCount)).toEqual([1, 0, 0]);
 });
 
 test('counts the days after a use from before the period', () => {
-  const { twoDaysAfter } = getAverages(['2026-12-08'], { '2026-12-10': 2 });
-  expect(twoDaysAfter).toEqual({ average: 2, dayCount: 1 });
+  const { daysAfterUse } = getAverages(['2026-12-08'], { '2026-12-10': 2 });
+  expect(daysAfterUse.map(({ average }) => average)).toEqual([null, 2, null]);
 });
 
 test('a day before the first use is a non-use day', () => {

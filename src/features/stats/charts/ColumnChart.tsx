@@ -2,13 +2,11 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../state/StoreContext';
+import { ChartLabel } from '../../../ui/ChartLabel';
 import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
 
 const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_HEIGHT = 72;
-/** The columns of a chart cannot wrap, so their text grows less than other text. */
-export const MAX_LABEL_SCALE = 1.3;
 
 interface ChartColumn {
   name: string;
@@ -30,24 +28,14 @@ export function ColumnChart({ columns }: { columns: readonly ChartColumn[] }): R
     <Row accessible role="img" aria-label={description} align="flex-end">
       {columns.map(({ name, shortName, dayCount, color, icon }) => (
         <Column key={name} isFlexible align="center" gap="xs">
-          <Text
-            variant="footnote"
-            weight="semibold"
-            isTabular
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          >
+          <ChartLabel variant="footnote" weight="semibold" isTabular>
             {formatter.formatInteger(dayCount)}
-          </Text>
+          </ChartLabel>
           <View style={[styles.bar, { height: getHeight(dayCount), backgroundColor: color }]} />
           {icon}
-          <Text
-            variant="caption"
-            color="secondaryText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          >
+          <ChartLabel color="secondaryText" numberOfLines={1}>
             {shortName}
-          </Text>
+          </ChartLabel>
         </Column>
       ))}
     </Row>

@@ -1,64 +1,51 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import type { MoodAverage } from '../../../domain/statistics/moodStatistics';
+import type { MoodByUse } from '../../../domain/statistics/moodByUse';
 import { useFormatter } from '../../../state/StoreContext';
+import { ChartLabel } from '../../../ui/ChartLabel';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { MAX_LABEL_SCALE } from '../charts/ColumnChart';
 import { describeAverage, formatAverage, formatSampleSize } from '../text/moodSummaries';
 import { Baseline, MoodPlot } from './MoodPlot';
 
 const LEGEND_LINE_WIDTH = 18;
 
-interface DaysAfterChartProps {
-  points: readonly { label: string; mood: MoodAverage }[];
-  /** The mood on the days that no point covers. */
-  baseline: MoodAverage;
-}
-
-export function DaysAfterChart({ points, baseline }: DaysAfterChartProps): ReactNode {
+/** The mood on the day of use and on each day after, against the mood on all other days. */
+export function DaysAfterChart({ moodByUse }: { moodByUse: MoodByUse }): ReactNode {
+  const { useDays, daysAfterUse, otherDays } = moodByUse;
   const formatter = useFormatter();
+  const points = [useDays, ...daysAfterUse].map((mood, daysSinceUse) => ({
+    label:
+      daysSinceUse === 0 ? 'Day of use' : `${formatter.formatCount(daysSinceUse, 'day')} after`,
+    mood,
+  }));
   const description = points
     .map(({ label, mood }) => `${label}: ${describeAverage(mood, formatter)}`)
     .join('. ');
   return (
     <>
       <Column accessible role="img" aria-label={description}>
-        <MoodPlot averages={points.map(({ mood }) => mood.average)} baseline={baseline.average} />
+        <MoodPlot averages={points.map(({ mood }) => mood.average)} baseline={otherDays.average} />
         <Row align="stretch">
           {points.map(({ label, mood }) => (
             <Column key={label} isFlexible align="center">
-              <Text weight="semibold" isTabular maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              <ChartLabel variant="body" weight="semibold" isTabular>
                 {formatAverage(mood, formatter)}
-              </Text>
-              <Text
-                variant="caption"
-                align="center"
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                style={styles.label}
-              >
-                {label}
-              </Text>
-              <Text
-                variant="caption"
-                color="secondaryText"
-                align="center"
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              >
-                {formatSampleSize(mood, formatter)}
-              </Text>
+              </ChartLabel>
+              <ChartLabel style={styles.label}>{label}</ChartLabel>
+              <ChartLabel color="secondaryText">{formatSampleSize(mood, formatter)}</ChartLabel>
             </Column>
           ))}
         </Row>
       </Column>
-      {baseline.average !== null && (
+      {otherDays.average !== null && (
         <Row gap="sm">
           <Svg aria-hidden width={LEGEND_LINE_WIDTH} height={2}>
             <Baseline y={1} width={LEGEND_LINE_WIDTH} />
           </Svg>
-          <Text variant="caption">{`All other days: ${describeAverage(baseline, formatter)}`}</Text>
+          <Text variant="caption">{`All other days: ${describeAverage(otherDays, formatter)}`}</Text>
         </Row>
       )}
     </>

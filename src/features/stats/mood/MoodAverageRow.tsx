@@ -17,13 +17,13 @@ const FACE_SIZE = 28;
 export function MoodAverageRow({ label, mood }: { label: string; mood: MoodAverage }): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const level = mood.average === null ? null : roundToMoodLevel(mood.average);
+  const { average } = mood;
   return (
     <Row accessible aria-label={`${label}: ${describeAverage(mood, formatter)}`} gap="md">
-      {level === null ? (
+      {average === null ? (
         <Dot color={colors.controlBackground} size={FACE_SIZE} />
       ) : (
-        <MoodFace mood={level} size={FACE_SIZE} />
+        <MoodFace mood={roundToMoodLevel(average)} size={FACE_SIZE} />
       )}
       <Column isFlexible>
         <Text variant="subhead">{label}</Text>
@@ -31,11 +31,11 @@ export function MoodAverageRow({ label, mood }: { label: string; mood: MoodAvera
           {formatSampleSize(mood, formatter)}
         </Text>
       </Column>
-      {mood.average !== null && (
+      {average !== null && (
         <View style={styles.bar}>
           <HorizontalBar
-            fraction={mood.average / MOOD_LEVELS.length}
-            color={MOOD_COLORS[roundToMoodLevel(mood.average)]}
+            fraction={average / MOOD_LEVELS.length}
+            color={MOOD_COLORS[roundToMoodLevel(average)]}
           />
         </View>
       )}

@@ -1,32 +1,26 @@
 import { scaleLinear } from 'd3-scale';
-import { curveMonotoneX, line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { MoodFace } from '../../../components/MoodFace';
+import { MoodLine } from '../../../components/MoodLine';
 import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
 import { roundToMoodLevel } from '../../../domain/statistics/moodStatistics';
 import { Column, Row } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { useLayoutSize } from '../../../ui/useLayoutSize';
+import { GridLine } from '../charts/GridLine';
 
 const HEIGHT = 124;
 const FACE_SIZE = 26;
+const AXIS_LABEL_WIDTH = 16;
 
 const getY = scaleLinear([1, 5], [HEIGHT - FACE_SIZE / 2, FACE_SIZE / 2]);
 
 export function Baseline({ y, width }: { y: number; width: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Line
-      x1={0}
-      x2={width}
-      y1={y}
-      y2={y}
-      stroke={colors.accent}
-      strokeWidth={1.5}
-      strokeDasharray="4 3"
-    />
+    <Line x2={width} y1={y} y2={y} stroke={colors.accent} strokeWidth={1.5} strokeDasharray="4 3" />
   );
 }
 
@@ -39,33 +33,14 @@ interface MoodPlotProps {
 export function MoodPlot({ averages, baseline }: MoodPlotProps): ReactNode {
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
-  const coordinates = averages.map((average, index): [number, number] => [
-    ((index + 0.5) * width) / averages.length,
-    average === null ? NaN : getY(average),
-  ]);
-  const createPath = line()
-    .defined(([, y]) => !Number.isNaN(y))
-    .curve(curveMonotoneX);
   return (
     <Row align="flex-start" onLayout={onLayout} style={styles.plot}>
+      {MOOD_LEVELS.map((level) => (
+        <GridLine key={level} y={getY(level)} label={String(level)} labelWidth={AXIS_LABEL_WIDTH} />
+      ))}
       <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
-        {MOOD_LEVELS.map((level) => (
-          <Line
-            key={level}
-            x1={0}
-            x2={width}
-            y1={getY(level)}
-            y2={getY(level)}
-            stroke={colors.separator}
-          />
-        ))}
-        {baseline !== null && <Baseline y={getY(baseline)} width={width} />}
-        <Path
-          d={createPath(coordinates) ?? ''}
-          fill="none"
-          stroke={colors.controlBorder}
-          strokeWidth={2}
-        />
+        {baseline !== null && <Baseline y={getY(baseline)} width={width - AXIS_LABEL_WIDTH} />}
+        <MoodLine moods={averages} columnWidth={width / averages.length} getY={getY} />
       </Svg>
       {averages.map((average, index) => (
         <Column key={index} isFlexible align="center">

@@ -13,7 +13,7 @@ import { MOOD_COLORS } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
 import { CardSection } from '../layout/CardSection';
 import { ExpandableList } from '../layout/ExpandableList';
-import { describeMoodByTag, describeMoodDistribution } from '../text/moodSummaries';
+import { describeAverage, describeMoodByTag } from '../text/moodSummaries';
 import { MoodAverageRow } from './MoodAverageRow';
 
 function NoMoodsCard(): ReactNode {
@@ -44,7 +44,10 @@ function DistributionCard({ statistics }: { statistics: Statistics }): ReactNode
     icon: <MoodFace mood={mood} size={24} />,
   }));
   return (
-    <Card title="Mood distribution" description={describeMoodDistribution(statistics, formatter)}>
+    <Card
+      title="Mood distribution"
+      description={`The average is ${describeAverage(statistics.overallMood, formatter)}.`}
+    >
       <ColumnChart columns={columns} />
     </Card>
   );

@@ -1,13 +1,10 @@
 import type { Formatter } from '../../../domain/formatting/formatter';
-import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
-import { findMostFrequent } from '../../../domain/statistics/counts';
 import type { MoodByUse } from '../../../domain/statistics/moodByUse';
 import {
   roundAverage,
   type MoodAverage,
   type TagMood,
 } from '../../../domain/statistics/moodStatistics';
-import type { Statistics } from '../../../domain/statistics/statistics';
 
 /** A smaller sample is shown as a figure, but no sentence compares it with another. */
 const MIN_COMPARED_DAY_COUNT = 5;
@@ -32,9 +29,12 @@ export function describeAverage(mood: MoodAverage, formatter: Formatter): string
 }
 
 export function describeMoodByUse(
-  { useDays, nonUseDays, oneDayAfter }: MoodByUse,
+  { useDays, nonUseDays, daysAfterUse: [oneDayAfter] }: MoodByUse,
   formatter: Formatter,
 ): string {
+  if (isComparable(useDays) && nonUseDays.dayCount === 0) {
+    return 'Every entry is on a use day. The filter sets which substances count as use.';
+  }
   if (!isComparable(useDays) || !isComparable(nonUseDays)) {
     return 'There are too few entries for a comparison.';
   }
@@ -43,17 +43,6 @@ export function describeMoodByUse(
   return isComparable(oneDayAfter)
     ? `${useText}, ${formatAverage(oneDayAfter, formatter)} the day after, and ${nonUseAverage} across all non-use days.`
     : `${useText} and ${nonUseAverage} on non-use days.`;
-}
-
-export function describeMoodDistribution(
-  { overallMood, moodDistribution }: Statistics,
-  formatter: Formatter,
-): string {
-  const averageText = `The average is ${describeAverage(overallMood, formatter)}.`;
-  const mostFrequent = findMostFrequent(moodDistribution);
-  return mostFrequent === undefined
-    ? averageText
-    : `Most often “${MOOD_LABELS[mostFrequent.mood]}”. ${averageText}`;
 }
 
 export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {
