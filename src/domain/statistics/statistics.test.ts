@@ -31,6 +31,11 @@ describe('period', () => {
     expect(totals.ingestionCount).toBe(0);
   });
 
+  test('does not limit the longest streak', () => {
+    const experiences = buildUses('Alcohol', ['2026-10-01', '2026-12-30']);
+    expect(buildStatistics({ experiences }).streakSummary.longest.dayCount).toBe(90);
+  });
+
   test('all time includes the moods from before the first ingestion', () => {
     const journal = {
       experiences: buildUses('Alcohol', ['2027-01-01']),
@@ -59,9 +64,8 @@ describe('filter', () => {
   });
 
   test('does not change the sober streak', () => {
-    expect(buildStatistics(journal, { filter: 'reference:alcohol' }).streaks.current.dayCount).toBe(
-      5,
-    );
+    const { streakSummary } = buildStatistics(journal, { filter: 'reference:alcohol' });
+    expect(streakSummary.current.dayCount).toBe(5);
   });
 });
 

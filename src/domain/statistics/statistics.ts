@@ -1,7 +1,7 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';
-import { getStreakSummary, listUseDates } from '../streak/streak';
+import { getStreakSummary, listUseDates, type StreakSummary } from '../streak/streak';
 import type { DateRange } from '../time/dateRange';
 import { getLocalDate } from '../time/localTime';
 import { createTimeSeries, type TimeSeries } from './buckets';
@@ -24,7 +24,6 @@ import {
   type TagMood,
 } from './moodStatistics';
 import { getPeriodRange, getPreviousRange, type Period } from './period';
-import { getStreakHistory, type StreakHistory } from './streakHistory';
 import { createFilterPredicate, type SubstanceFilter } from './substanceFilter';
 
 interface StatisticsOptions {
@@ -48,7 +47,7 @@ export interface Statistics {
   moodDistribution: MoodCount[];
   moodByTag: TagMood[];
   /** Independent of the period and the filter. */
-  streaks: StreakHistory | null;
+  streakSummary: StreakSummary | null;
 }
 
 /** Only ingestions count: an older mood, which may be imported, says nothing about use. */
@@ -77,7 +76,6 @@ export function getStatistics(
   const ingestionsOverTime = createTimeSeries(periodIngestions, range, firstWeekday, (ingestions) =>
     countBySubstance(ingestions, catalog),
   );
-  const streakSummary = getStreakSummary(journal, nowMs);
 
   return {
     range,
@@ -85,6 +83,7 @@ export function getStatistics(
     previousTotals: isRangeCovered(previousRange, pastIngestions)
       ? countTotals(sliceByRange(includedIngestions, previousRange))
       : null,
+    // Adding up the buckets avoids another pass over the ingestions.
     ingestionsBySubstance: mergeSubstanceCounts(
       ingestionsOverTime.buckets.flatMap(({ value }) => value),
     ),
@@ -94,6 +93,6 @@ export function getStatistics(
     moodByUse: useDates.length === 0 ? null : getMoodByUse(periodMoods, useDates),
     moodDistribution: countByMood(periodMoods),
     moodByTag: getMoodByTag(periodMoods),
-    streaks: streakSummary && getStreakHistory(streakSummary.streaks, streakSummary.lastUseMs),
+    streakSummary: getStreakSummary(journal, nowMs),
   };
 }

@@ -2,9 +2,8 @@ import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { listPastIngestions } from '../journal/sortedRecords';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { listStreaks, listUseDates } from '../streak/streak';
+import { listStreaks, listUseDates, summarizeStreaks, type StreakSummary } from '../streak/streak';
 import { getLocalDate } from '../time/localTime';
-import { getStreakHistory, type StreakHistory } from './streakHistory';
 
 interface SubstanceHistory {
   /** Newest first, with the upcoming ones. */
@@ -12,7 +11,7 @@ interface SubstanceHistory {
   /** Newest first. */
   pastIngestions: DatedIngestion[];
   /** The gaps between its days with use. Null without a past ingestion. */
-  breaks: StreakHistory | null;
+  breaks: StreakSummary | null;
 }
 
 export function getSubstanceHistory(
@@ -30,6 +29,6 @@ export function getSubstanceHistory(
   return {
     experiences: journal.experiences.filter(({ record }) => experienceIds.has(record.id)),
     pastIngestions,
-    breaks: getStreakHistory(listStreaks(useDates, today), pastIngestions[0]?.timeMs ?? null),
+    breaks: summarizeStreaks(listStreaks(useDates, today), pastIngestions[0]?.timeMs ?? null),
   };
 }

@@ -14,10 +14,11 @@ export interface Streak {
 }
 
 export interface StreakSummary {
-  /** Oldest first. The last one is the current streak. */
+  /** Oldest first. The last one is `current`. */
   streaks: Streak[];
-  currentDayCount: number;
-  longestDayCount: number;
+  current: Streak;
+  /** The latest of the longest streaks. It can be `current`. */
+  longest: Streak;
   /** Null when only the "sober since" date starts the streak. */
   lastUseMs: number | null;
 }
@@ -56,8 +57,19 @@ export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDa
   });
 }
 
-function getLongestDayCount(streaks: readonly Streak[]): number {
-  return streaks.reduce((longest, { dayCount }) => Math.max(longest, dayCount), 0);
+/** Returns null if `streaks` is empty. */
+export function summarizeStreaks(
+  streaks: Streak[],
+  lastUseMs: number | null,
+): StreakSummary | null {
+  const current = streaks.at(-1);
+  if (current === undefined) {
+    return null;
+  }
+  const longest = streaks.reduce((earlier, later) =>
+    later.dayCount >= earlier.dayCount ? later : earlier,
+  );
+  return { streaks, current, longest, lastUseMs };
 }
 
 /** Returns null if no ingestion qualifies and no "sober since" date is set. */
@@ -74,18 +86,8 @@ export function getStreakSummary(
     useDates.push(soberSince);
     useDates.sort();
   }
-  const streaks = listStreaks(useDates, today);
-  const currentStreak = streaks.at(-1);
-  if (currentStreak === undefined) {
-    return null;
-  }
   const lastUse = ingestions.find(
     ({ timeMs, substanceKey }) => timeMs <= nowMs && isIncluded(substanceKey),
   );
-  return {
-    streaks,
-    currentDayCount: currentStreak.dayCount,
-    longestDayCount: getLongestDayCount(streaks),
-    lastUseMs: lastUse?.timeMs ?? null,
-  };
+  return summarizeStreaks(listStreaks(useDates, today), lastUse?.timeMs ?? null);
 }

@@ -29,7 +29,7 @@ export function StatsScreen(): ReactNode {
     [journal, period, filter, firstWeekday, lastChangeMs],
   );
 
-  const { totals, overallMood, moodByUse, streaks } = statistics;
+  const { totals, overallMood, moodByUse, streakSummary } = statistics;
   const hasUse = totals.experienceCount > 0;
   const hasMoods = overallMood.dayCount > 0;
   return (
@@ -49,7 +49,7 @@ export function StatsScreen(): ReactNode {
           <NotEnoughData
             period={period}
             filter={filter}
-            hasOtherFigures={hasMoods || streaks !== null}
+            hasOtherFigures={hasMoods || streakSummary !== null}
             onChangePeriod={setPeriod}
             onChangeFilter={setFilter}
           />
@@ -59,7 +59,7 @@ export function StatsScreen(): ReactNode {
         )}
         {hasUse && <UsageSection statistics={statistics} />}
         {(hasUse || hasMoods) && <MoodSection statistics={statistics} />}
-        {streaks !== null && <StreakSection streaks={streaks} />}
+        {streakSummary !== null && <StreakSection summary={streakSummary} />}
       </Screen>
     </TabScreen>
   );

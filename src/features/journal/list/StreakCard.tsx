@@ -24,7 +24,7 @@ export function StreakCard(): ReactNode {
     return <StreakStartCard />;
   }
 
-  const { currentDayCount, longestDayCount, lastUseMs, streaks } = summary;
+  const { current, longest, lastUseMs, streaks } = summary;
   const recentUseText = describeRecentUse(lastUseMs, nowMs, formatter);
   return (
     <Card background="accentBackground">
@@ -34,14 +34,14 @@ export function StreakCard(): ReactNode {
             Sober streak
           </Text>
           <Text variant="display" isTabular>
-            {formatter.formatInteger(currentDayCount)}
+            {formatter.formatInteger(current.dayCount)}
             <Text weight="semibold" style={styles.unit}>
               {' '}
-              {pluralize(currentDayCount, 'day')}
+              {pluralize(current.dayCount, 'day')}
             </Text>
           </Text>
           <Text variant="footnote" color="secondaryText">
-            Longest {formatter.formatCount(longestDayCount, 'day')}
+            Longest {formatter.formatCount(longest.dayCount, 'day')}
           </Text>
         </Column>
         <Column align="flex-end">

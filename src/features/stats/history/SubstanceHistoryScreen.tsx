@@ -45,7 +45,7 @@ export function SubstanceHistoryScreen({
       ) : (
         <>
           <StreakTiles
-            streaks={breaks}
+            summary={breaks}
             currentLabel="Since last use"
             longestLabel="Longest break"
           />

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  MIN_PAST_STREAK_DAY_COUNT,
-  type StreakHistory,
-} from '../../../domain/statistics/streakHistory';
+import { listPastStreaks, MIN_PAST_STREAK_DAY_COUNT } from '../../../domain/streak/pastStreaks';
+import type { StreakSummary } from '../../../domain/streak/streak';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Footnote } from '../../../ui/Section';
@@ -15,24 +13,28 @@ import { formatDateRange } from '../text/dateLabels';
 import { useExcludedNames } from '../useExcludedNames';
 import { StreakTiles } from './StreakTiles';
 
-function PastStreaksCard({ streaks: { past, longest } }: { streaks: StreakHistory }): ReactNode {
+function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
+  const pastStreaks = listPastStreaks(summary.streaks);
+  if (pastStreaks.length === 0) {
+    return null;
+  }
   return (
     <Card
       title="Past streaks"
-      description={`${formatter.formatCount(past.length, 'streak')} of ${MIN_PAST_STREAK_DAY_COUNT} days or more.`}
+      description={`${formatter.formatCount(pastStreaks.length, 'streak')} of ${MIN_PAST_STREAK_DAY_COUNT} days or more.`}
     >
       <ExpandableList
-        items={past}
+        items={pastStreaks}
         itemName="streak"
         renderRow={(streak) => (
           <View key={streak.startDate} accessible>
             <LabeledBar
               label={formatDateRange(streak, today, formatter)}
               value={formatter.formatCount(streak.dayCount, 'day')}
-              fraction={streak.dayCount / longest.dayCount}
+              fraction={streak.dayCount / summary.longest.dayCount}
               color={colors.accent}
             />
           </View>
@@ -42,12 +44,12 @@ function PastStreaksCard({ streaks: { past, longest } }: { streaks: StreakHistor
   );
 }
 
-export function StreakSection({ streaks }: { streaks: StreakHistory }): ReactNode {
+export function StreakSection({ summary }: { summary: StreakSummary }): ReactNode {
   const excludedNames = useExcludedNames();
   return (
     <CardSection title="Sober streak">
-      <StreakTiles streaks={streaks} currentLabel="Current streak" longestLabel="Longest streak" />
-      {streaks.past.length > 0 && <PastStreaksCard streaks={streaks} />}
+      <StreakTiles summary={summary} currentLabel="Current streak" longestLabel="Longest streak" />
+      <PastStreaksCard summary={summary} />
       <Footnote>
         Streaks cover your whole journal, whatever the period and filter.
         {excludedNames.length > 0 && ` Not counted: ${excludedNames.join(', ')}.`}

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { pluralize } from '../../../domain/formatting/text';
-import type { StreakHistory } from '../../../domain/statistics/streakHistory';
 import { describeRecentUse } from '../../../domain/streak/recentUse';
+import type { StreakSummary } from '../../../domain/streak/streak';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Tile, TileRow } from '../layout/Tile';
 import { formatDateRange, formatShortDate } from '../text/dateLabels';
 
 interface StreakTilesProps {
-  streaks: StreakHistory;
+  summary: StreakSummary;
   currentLabel: string;
   longestLabel: string;
 }
 
 export function StreakTiles({
-  streaks: { current, longest, lastUseMs },
+  summary: { current, longest, lastUseMs },
   currentLabel,
   longestLabel,
 }: StreakTilesProps): ReactNode {
