@@ -37,18 +37,18 @@ export function TimeChart<Value>({
   const today = useStoreState((state) => state.today);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { width, onLayout } = useLayoutSize();
-  const getMaxWidth = (labels: string[]): number =>
+  const getMaxLabelWidth = (labels: string[]): number =>
     Math.max(...labels.map((label) => estimateLabelWidth(label, fontScale)));
 
   const height = plotHeight * fontScale;
   const stacks = buckets.map(({ value }) => getStack(value));
   const axis = createValueAxis(stacks, height);
   const tickLabels = [...axis.ticks, ...alignedTicks].map(formatter.formatNumber);
-  const tickLabelWidth = getMaxWidth(tickLabels) + SPACING.xs;
+  const tickLabelWidth = getMaxLabelWidth(tickLabels) + SPACING.xs;
   const plotWidth = Math.max(0, width - tickLabelWidth);
   const slotWidth = plotWidth / buckets.length;
   const labels = listAxisLabels(buckets, interval, formatter);
-  const shownLabels = selectAxisLabels(labels, slotWidth, getMaxWidth(labels) + SPACING.sm);
+  const visibleLabels = selectAxisLabels(labels, slotWidth, getMaxLabelWidth(labels) + SPACING.sm);
   const description = buckets
     .map(
       (bucket) =>
@@ -83,7 +83,7 @@ export function TimeChart<Value>({
         />
       </View>
       <AxisLabels
-        boxes={layOutLabels(shownLabels, { width, fontScale }, null)}
+        boxes={layOutLabels(visibleLabels, { width, fontScale }, null)}
         fontScale={fontScale}
       />
     </Column>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { Bucket } from '../../../domain/statistics/buckets';
+import type { DateRange } from '../../../domain/time/dateRange';
 
 export interface BucketSelection {
   selectedIndex: number | null;
@@ -11,13 +12,15 @@ export interface BucketSelection {
 export function useBucketSelection<Item extends Bucket>(
   buckets: readonly Item[],
 ): BucketSelection & { selectedBucket: Item | undefined } {
-  const [range, setRange] = useState<Bucket>();
+  const [selectedRange, setSelectedRange] = useState<DateRange>();
   const index = buckets.findIndex(
-    ({ startDate, endDate }) => startDate === range?.startDate && endDate === range.endDate,
+    ({ startDate, endDate }) =>
+      startDate === selectedRange?.startDate && endDate === selectedRange.endDate,
   );
   return {
     selectedBucket: buckets[index],
     selectedIndex: index === -1 ? null : index,
-    selectIndex: (nextIndex) => setRange(nextIndex === null ? undefined : buckets[nextIndex]),
+    selectIndex: (nextIndex) =>
+      setSelectedRange(nextIndex === null ? undefined : buckets[nextIndex]),
   };
 }
