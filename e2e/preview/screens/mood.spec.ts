@@ -1,4 +1,6 @@
-import { buildMoodEntry } from '../../../test/builders';
+import { listDatesEndingOn } from '../../../src/domain/time/localDate';
+import { buildExperience, buildMoodEntry } from '../../../test/builders';
+import { buildUses } from '../../../test/statistics';
 import { testScreen } from '../testScreen';
 
 const TODAY_ENTRY = buildMoodEntry({
@@ -35,6 +37,20 @@ testScreen('mood-list', async (app) => {
 testScreen('mood-list-overfull', async (app) => {
   await openMoodTab(app, [OVERFULL_ENTRY]);
   return app.getControl('button', /^Okay mood/);
+});
+
+testScreen('mood-list-daily-use', async (app) => {
+  await app.openJournal({
+    moodEntries: [TODAY_ENTRY],
+    experiences: [
+      ...buildUses('Caffeine', listDatesEndingOn('2027-01-08', 14)),
+      buildExperience({
+        ingestions: ['Alcohol', 'Nicotine', 'Melatonin'].map((substance) => ({ substance })),
+      }),
+    ],
+  });
+  await app.openTab('Mood');
+  return app.getText('Last 14 days');
 });
 
 testScreen('mood-entry-new', async (app) => {

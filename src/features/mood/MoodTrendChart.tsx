@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import Svg, { Circle, Line } from 'react-native-svg';
 import { MoodFace } from '../../components/MoodFace';
 import { MoodLine } from '../../components/MoodLine';
 import { SubstanceDots } from '../../components/SubstanceDots';

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Path } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import { MoodFace } from '../../../components/MoodFace';
 import { MoodLine } from '../../../components/MoodLine';
 import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
@@ -31,7 +31,6 @@ interface MoodPlotProps {
 }
 
 export function MoodPlot({ averages, baseline }: MoodPlotProps): ReactNode {
-  const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
   return (
     <Row align="flex-start" onLayout={onLayout} style={styles.plot}>
