@@ -1,3 +1,4 @@
+import '@fontsource-variable/inter/index.css';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';

@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter';
-
 body {
   display: grid;
   place-items: center;

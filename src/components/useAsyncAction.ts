@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { UserFacingError } from '../domain/userFacingError';
 import { showErrorToast } from '../ui/toast';
 
-export const SAVE_FAILURE_MESSAGE =
+const SAVE_FAILURE_MESSAGE =
   'Couldn’t save. Check that the phone has free space, then try again.';
 export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete. Nothing has changed. Please try again.';
 
