@@ -36,7 +36,7 @@ export async function planImport(
     importedAt,
     createId,
     levelsByMoodLabel,
-    substanceMatcher: createSubstanceMatcher(snapshot.customSubstances, createId, importedAt),
+    substanceMatcher: createSubstanceMatcher(snapshot, createId, importedAt),
     counts: { ...imported.counts },
   };
   const [onExperienceProgress, onMoodProgress] = splitProgress(

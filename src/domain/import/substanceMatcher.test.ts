@@ -1,8 +1,18 @@
-import { buildCustomSubstance, createTestId, NOW } from '../../../test/builders';
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildSnapshot,
+  createTestId,
+  NOW,
+} from '../../../test/builders';
 import { createSubstanceMatcher } from './substanceMatcher';
 
-function createMatcher(customSubstances = []) {
-  return createSubstanceMatcher(customSubstances, createTestId, NOW);
+function createMatcher(customSubstances = [], experiences = []) {
+  return createSubstanceMatcher(
+    buildSnapshot({ customSubstances, experiences }),
+    createTestId,
+    NOW,
+  );
 }
 
 test.each([
@@ -11,6 +21,8 @@ test.each([
   ['marijuana', 'cannabis'],
   ['\u0391MT', 'amt'],
   ['\u0392k-2C-B', 'bk-2c-b'],
+  ['2C\u2011B', '2c-b'],
+  ['LSD\u200B', 'lsd'],
 ])('matches %s to the reference substance %s', (name, id) => {
   expect(createMatcher().matchName(name, 'mg').ref).toEqual({ kind: 'reference', id });
 });
@@ -33,4 +45,18 @@ test('creates one custom substance for spellings that differ in case', () => {
   matcher.matchName('Chamomile', 'g');
   matcher.matchName('chamomile', 'mL');
   expect(matcher.createdSubstances).toMatchObject([{ name: 'Chamomile', defaultUnit: 'g' }]);
+});
+
+test('matches a custom substance whose name differs only in accents', () => {
+  const matcher = createMatcher([buildCustomSubstance({ id: 'mine', name: 'Maté' })]);
+  expect(matcher.matchName('Mate', 'g').ref).toEqual({ kind: 'custom', id: 'mine' });
+});
+
+test('matches a renamed custom substance by the name that it was logged under', () => {
+  const substance = buildCustomSubstance({ id: 'mine', name: 'Mag' });
+  const matcher = createMatcher(
+    [{ ...substance, name: 'Magnesium' }],
+    [buildExperience({ ingestions: [{ substance }] })],
+  );
+  expect(matcher.matchName('Mag', 'mg').ref).toEqual({ kind: 'custom', id: 'mine' });
 });

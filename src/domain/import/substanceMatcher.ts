@@ -1,6 +1,8 @@
+import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Unit } from '../schemas/dose';
 import type { SubstanceKey, SubstanceRef } from '../schemas/substanceRef';
+import { foldLetters } from '../substances/foldText';
 import { REFERENCE } from '../substances/reference';
 import { getSubstanceKey, getSubstanceRef, type Substance } from '../substances/substance';
 
@@ -16,24 +18,46 @@ export interface SubstanceMatcher {
   createdSubstances: readonly CustomSubstance[];
 }
 
+/** Joins at least the names that count as equal within a journal, so a new one is always unique. */
 function normalizeName(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return foldLetters(name)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
-/** A name takes precedence over an alias. An alias of several substances is left out. */
-function indexByName(customSubstances: readonly CustomSubstance[]): Map<string, Substance> {
-  const substancesByName = new Map<string, Substance>();
+/** An alias of several substances is left out. */
+function indexByAlias(): Map<string, Substance> {
+  const substancesByAlias = new Map<string, Substance>();
   const sharedAliases = new Set<string>();
   for (const substance of REFERENCE.substances) {
     for (const alias of new Set(substance.aliases.map(normalizeName))) {
-      if (substancesByName.has(alias)) {
+      if (substancesByAlias.has(alias)) {
         sharedAliases.add(alias);
       }
-      substancesByName.set(alias, substance);
+      substancesByAlias.set(alias, substance);
     }
   }
-  for (const alias of sharedAliases) {
-    substancesByName.delete(alias);
+  sharedAliases.forEach((alias) => substancesByAlias.delete(alias));
+  return substancesByAlias;
+}
+
+/**
+ * A current name takes precedence over a former one, and both over an alias. A file that is imported
+ * again after a rename still has the former name.
+ */
+function indexByName({
+  customSubstances,
+  ingestions,
+  catalog,
+}: JournalSnapshot): Map<string, Substance> {
+  const substancesByName = indexByAlias();
+  for (const { substanceKey, record } of ingestions) {
+    const substance = catalog.get(substanceKey);
+    if (substance !== undefined && substance.name !== record.substanceName) {
+      substancesByName.set(normalizeName(record.substanceName), substance);
+    }
   }
   for (const substance of [...customSubstances, ...REFERENCE.substances]) {
     substancesByName.set(normalizeName(substance.name), substance);
@@ -42,11 +66,11 @@ function indexByName(customSubstances: readonly CustomSubstance[]): Map<string, 
 }
 
 export function createSubstanceMatcher(
-  customSubstances: readonly CustomSubstance[],
+  snapshot: JournalSnapshot,
   createId: () => string,
   createdAt: string,
 ): SubstanceMatcher {
-  const substancesByName = indexByName(customSubstances);
+  const substancesByName = indexByName(snapshot);
   const matchesBySpelling = new Map<string, SubstanceMatch>();
   const createdSubstances: CustomSubstance[] = [];
 
