@@ -4,6 +4,7 @@ import { UserFacingError } from '../domain/userFacingError';
 import { backupFormat } from './backup/backupFormat';
 import { readCsvTable } from './csv/csvTable';
 import { ingestionCsvFormat } from './csv/ingestionCsvImport';
+import { moodCsvFormat } from './csv/moodCsvImport';
 import { daylioBackupFormat } from './daylio/daylioBackup';
 import { daylioCsvFormat } from './daylio/daylioCsv';
 import { readFileContent } from './fileContent';
@@ -23,7 +24,7 @@ const JSON_FORMATS: readonly JsonFormat[] = [
   importFileFormat,
 ];
 
-const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, ingestionCsvFormat];
+const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, ingestionCsvFormat, moodCsvFormat];
 
 /** Detects the format from the content. Rejects with a `UserFacingError` that names the problem. */
 export async function parseFile(bytes: Uint8Array, options: ParseOptions): Promise<ImportedFile> {

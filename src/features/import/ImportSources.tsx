@@ -18,7 +18,7 @@ const SOURCES = [
   { icon: SunMedium, label: 'Daylio', description: 'CSV export or .daylio backup' },
   { icon: Grip, label: 'Pixels and Pixy', description: 'JSON export' },
   { icon: Sheet, label: 'A spreadsheet', description: 'CSV with Date and Substance columns' },
-  { icon: ArchiveRestore, label: 'This app', description: 'Backup, ingestion CSV or JSON file' },
+  { icon: ArchiveRestore, label: 'This app', description: 'Backup, CSV export or JSON file' },
 ];
 
 export function ImportSources(): ReactNode {

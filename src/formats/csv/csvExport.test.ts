@@ -87,4 +87,23 @@ describe('moods', () => {
       `"Great","rested | walk","'=good"`,
     );
   });
+
+  test('imports back with the same levels, tags and notes', async () => {
+    const { moodEntries } = await previewImport(await serializeMoodCsv(entries, PRIVATE_OPTIONS));
+    expect(moodEntries).toMatchObject([
+      { date: '2027-01-07', mood: 2, tags: [], note: '' },
+      { date: '2027-01-08', mood: 5, tags: ['rested', 'walk'], note: '=good' },
+    ]);
+  });
+
+  test('imports an added column into the note', async () => {
+    const { moodEntries } = await previewImport('Date,Mood (1 to 5),Sleep\n2027-01-07,2,5 h\n');
+    expect(moodEntries).toMatchObject([{ note: 'Sleep: 5 h' }]);
+  });
+
+  test('refuses to import a level above 5', async () => {
+    await expect(previewImport('Date,Mood (1 to 5)\n2027-01-07,7\n')).rejects.toThrow(
+      'Row 2, mood: Mood must be a whole number from 1 to 5',
+    );
+  });
 });

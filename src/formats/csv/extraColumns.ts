@@ -1,6 +1,5 @@
 import type { HeaderColumn } from './csvHeader';
 import type { CsvRow, CsvTable } from './csvTable';
-import type { ColumnLayout } from './ingestionColumns';
 
 const ROW_NUMBER_COLUMN_NAMES = ['column_1', '#'];
 
@@ -9,13 +8,14 @@ function hasContent({ name }: HeaderColumn, rows: readonly CsvRow[]): boolean {
   return rows.some(({ cells }) => contentPattern.test(cells[name] ?? ''));
 }
 
-/** Returns the columns that hold no field, except those that are empty or only number the rows. */
+/** Returns the columns not in `usedNames`, except those that are empty or only number the rows. */
 export function listExtraColumns(
   { header, rows }: CsvTable,
-  { columnsByField }: ColumnLayout,
+  usedNames: readonly string[],
 ): HeaderColumn[] {
-  const usedNames = new Set(Object.values(columnsByField));
-  return header.columns.filter((column) => !usedNames.has(column.name) && hasContent(column, rows));
+  return header.columns.filter(
+    (column) => !usedNames.includes(column.name) && hasContent(column, rows),
+  );
 }
 
 /** Returns a line such as `Place: Home` for each of the cells that has text. */

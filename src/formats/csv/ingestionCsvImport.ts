@@ -35,7 +35,7 @@ function createTableContext(table: CsvTable): TableContext {
   return {
     ...layout,
     dayMonthOrder: detectDayMonthOrder(rowFields.map(getDateCell)),
-    extraColumns: listExtraColumns(table, layout),
+    extraColumns: listExtraColumns(table, Object.values(layout.columnsByField)),
     usesDecimalComma: hasCommaDose || table.header.delimiter === ';',
     counts: {},
   };
