@@ -40,7 +40,7 @@ function parseJsonText(text: string): unknown {
   } catch (cause) {
     const detail = cause instanceof SyntaxError ? ` (${cause.message.replace(/\s+/g, ' ')})` : '';
     throw new UserFacingError(
-      `This file is cut off or isn’t valid JSON${detail}. Export it again, or correct it.`,
+      `This file is cut off or isn’t valid JSON. Export it again, or correct it.${detail}`,
       { cause },
     );
   }

@@ -9,6 +9,7 @@ import { ErrorNotice } from '../../ui/Notice';
 import { ProgressScreen } from '../../ui/ProgressScreen';
 import { Screen } from '../../ui/Screen';
 import { showToast } from '../../ui/toast';
+import { FileRefusal } from './FileRefusal';
 import { ImportSources } from './ImportSources';
 import { MoodLevelsStep } from './MoodLevelsStep';
 import { PassphraseStep } from './PassphraseStep';
@@ -50,18 +51,23 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Rest
   }
 
   const errorNotice = errorMessage !== null && <ErrorNotice message={errorMessage} />;
+  const renderPickerFooter = (label: string): ReactNode => (
+    <>
+      {errorNotice}
+      <Button label={label} isPending={flow.isPending} onPress={flow.chooseFile} />
+    </>
+  );
   switch (step.kind) {
     case 'start':
       return (
-        <Screen
-          footer={
-            <>
-              {errorNotice}
-              <Button label="Choose file" isPending={flow.isPending} onPress={flow.chooseFile} />
-            </>
-          }
-        >
+        <Screen footer={renderPickerFooter('Choose file')}>
           {route.name === 'Restore' ? <RestoreIntroduction /> : <ImportSources />}
+        </Screen>
+      );
+    case 'refusal':
+      return (
+        <Screen footer={renderPickerFooter('Choose another file')}>
+          <FileRefusal message={step.message} />
         </Screen>
       );
     case 'passphrase':

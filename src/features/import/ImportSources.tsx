@@ -13,7 +13,7 @@ const SOURCES = [
   {
     icon: BookOpen,
     label: 'PsychonautWiki Journal',
-    description: 'JSON export, also from Piru and forks',
+    description: 'JSON export, also from Piru',
   },
   { icon: SunMedium, label: 'Daylio', description: 'CSV export or .daylio backup' },
   { icon: Grip, label: 'Pixels and Pixy', description: 'JSON export' },

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { MoodPicker } from '../../components/MoodPicker';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { truncateText } from '../../domain/formatting/text';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import type { ImportPreview } from '../../state/importActions';
@@ -25,6 +26,7 @@ interface MoodLevelsStepProps {
 export function MoodLevelsStep({ preview, errorNotice, onSubmit }: MoodLevelsStepProps): ReactNode {
   const { formatCount } = useFormatter();
   const [levels, setLevels] = useState(preview.levelsByMoodLabel);
+  useDiscardGuard(levels.size > 0);
   const { moodLabels } = preview.plan;
   const hiddenCount = moodLabels.length - MAX_VISIBLE_LABEL_COUNT;
   return (
@@ -39,7 +41,7 @@ export function MoodLevelsStep({ preview, errorNotice, onSubmit }: MoodLevelsSte
       <Notice
         tone="accent"
         title="Choose a level for each mood"
-        message="The file has only the names of your own moods. Days with a mood that has no level are skipped."
+        message="The file names your custom moods, but not their levels. Their days are skipped unless you choose one."
       />
       {moodLabels.slice(0, MAX_VISIBLE_LABEL_COUNT).map(({ label, entryCount }) => (
         <Card

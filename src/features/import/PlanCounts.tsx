@@ -14,7 +14,7 @@ function CountRow({ label, count }: { label: string; count: number }): ReactNode
   return (
     <View accessible role="summary" aria-label={`${label}, ${countText}`}>
       <RowContent label={label}>
-        <Text weight="semibold" isTabular>
+        <Text weight="semibold" color={count === 0 ? 'secondaryText' : 'text'} isTabular>
           {countText}
         </Text>
       </RowContent>
@@ -32,8 +32,10 @@ export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
         <CountRow label="Experiences" count={newCounts.experiences} />
         <CountRow label="Ingestions" count={newCounts.ingestions} />
         <CountRow label="Mood entries" count={newCounts.moodEntries} />
-        {isRestore && <CountRow label="Custom substances" count={customSubstances.length} />}
-        {isRestore && (
+        {isRestore && customSubstances.length > 0 && (
+          <CountRow label="Custom substances" count={customSubstances.length} />
+        )}
+        {substancePreferences.length > 0 && (
           <CountRow label="Substance colors and units" count={substancePreferences.length} />
         )}
       </CardList>

@@ -1,6 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactNode } from 'react';
+import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
 import { useFormatter } from '../../state/StoreContext';
 import { Button } from '../../ui/Button';
@@ -11,7 +12,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { AddedCounts, ReasonCountList } from './PlanCounts';
-import { formatMonthRange, getConfirmLabel } from './planText';
+import { describeEmptyPlan, formatMonthRange, getConfirmLabel } from './planText';
 import { UnknownSubstances } from './UnknownSubstances';
 
 interface PreviewStepProps {
@@ -37,6 +38,7 @@ export function PreviewStep({
   const subtitle =
     dateRange === null ? fileName : `${fileName} · ${formatMonthRange(dateRange, formatter)}`;
   const assignedCount = moodLabels.filter(({ level }) => level !== null).length;
+  useDiscardGuard(assignedCount > 0);
   const primaryAction = canConfirm ? (
     <Button label={getConfirmLabel(plan, formatter)} onPress={onConfirm} />
   ) : (
@@ -67,11 +69,7 @@ export function PreviewStep({
         <EmptyState
           illustration={<IconIllustration icon={CheckCheck} />}
           title="Nothing new to add"
-          message={
-            plan.skipped.length > 0
-              ? 'Every entry in this file is skipped.'
-              : 'This file has no experiences or moods.'
-          }
+          message={describeEmptyPlan(plan)}
         />
       )}
       <ReasonCountList title={canConfirm ? 'Will be skipped' : 'Skipped'} counts={plan.skipped} />

@@ -1,4 +1,5 @@
 import { splitProgress, type ProgressListener } from '../../domain/progress';
+import { UserFacingError } from '../../domain/userFacingError';
 import { PassphraseRequiredError, WrongPassphraseError } from '../../formats/backup/backupErrors';
 import { parseFile } from '../../formats/parseFile';
 import { createImportPreview, type ImportPreview } from '../../state/importActions';
@@ -17,6 +18,7 @@ export interface PlannedStep {
 
 export type ImportStep =
   | { kind: 'start' }
+  | { kind: 'refusal'; message: string }
   | { kind: 'passphrase'; pickedFile: PickedFile; passphrase?: string; fieldError?: string }
   | PlannedStep;
 
@@ -43,6 +45,9 @@ export async function openFile(
     }
     if (error instanceof WrongPassphraseError) {
       return { kind: 'passphrase', pickedFile, passphrase, fieldError: error.message };
+    }
+    if (error instanceof UserFacingError) {
+      return { kind: 'refusal', message: error.message };
     }
     throw error;
   }

@@ -39,6 +39,16 @@ export function describeResult(plan: ImportPlan, formatter: Formatter): string {
   return `${VERBS[plan.kind].past} ${list}`;
 }
 
+/** Says why `plan` adds nothing. */
+export function describeEmptyPlan({ moodLabels, skipped }: ImportPlan): string {
+  if (moodLabels.length > 0) {
+    return 'Choose mood levels to import these days.';
+  }
+  return skipped.length > 0
+    ? 'Every entry in this file is skipped.'
+    : 'This file has no experiences or moods.';
+}
+
 /** `Nov 2021 – Dec 2026`, or `Dec 2026` within one month. */
 export function formatMonthRange(range: DateRange, { formatDate }: Formatter): string {
   const startMonth = formatDate(range.startDate, 'monthYear');

@@ -3,7 +3,6 @@ import { useAsyncAction } from '../../components/useAsyncAction';
 import { useProgress } from '../../components/useProgress';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
-import { UserFacingError } from '../../domain/userFacingError';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../../formats/limits';
 import { useServices } from '../../services/ServicesContext';
 import { commitImport, createImportPreview, type ImportPreview } from '../../state/importActions';
@@ -66,7 +65,7 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
         // An error must not appear beside the previous file.
         setStep({ kind: 'start' });
         if (result.status === 'tooLarge') {
-          throw new UserFacingError(FILE_TOO_LARGE_MESSAGE);
+          return { kind: 'refusal', message: FILE_TOO_LARGE_MESSAGE };
         }
         setActivity('reading');
         const pickedFile = { name: result.name ?? 'Unnamed file', bytes: result.bytes };

@@ -1,0 +1,23 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconIllustration } from '../../ui/IconIllustration';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+
+export function FileRefusal({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View accessible role="alert" style={styles.alert}>
+      <EmptyState
+        illustration={<IconIllustration icon={FileX} tone="danger" />}
+        title="Nothing was added"
+        message={message}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  alert: { flexGrow: 1 },
+});
