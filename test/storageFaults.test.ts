@@ -36,6 +36,7 @@ const IMPORT_FILE = buildJournalFile(
 const BACKUP_FILE = buildBackupFile({
   experiences: buildMany(() => buildExperience()),
   moodEntries: [buildMoodEntry({ date: '2026-06-01' })],
+  settings: { defaultUnit: 'g' },
 });
 
 async function importFile(store, content) {
@@ -102,6 +103,13 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
       }
     },
   );
+
+  test('a restore into an empty journal stores its settings only with its records', async () => {
+    const restore = (store) => importFile(store, BACKUP_FILE);
+    for (const { storedJournal } of await runWithFaultAtEachCall(buildJournal(), restore, fault)) {
+      expect(storedJournal).toMatchObject({ experiences: [], settings: { defaultUnit: 'mg' } });
+    }
+  });
 
   describe('a merge', () => {
     const source = buildCustomSubstance({ name: 'Espresso' });

@@ -26,6 +26,7 @@ export async function openIndexes(storage: StorageService): Promise<Indexes> {
   }
 
   const keys = await storage.getAllKeys();
+  let unusedKeys = keys.filter((key) => key.startsWith(FILLER_KEY_PREFIX));
   const indexes = { ...EMPTY_INDEXES };
   for (const name of COLLECTION_NAMES) {
     const storedIds = listRecordIds(name, keys);
@@ -35,12 +36,13 @@ export async function openIndexes(storage: StorageService): Promise<Indexes> {
       repairs[getIndexKey(name)] = JSON.stringify(storedIds);
     }
     const orphanKeys = storedIds.filter((id) => !index.has(id)).map((id) => getRecordKey(name, id));
-    await removeKeys(storage, orphanKeys);
+    unusedKeys = unusedKeys.concat(orphanKeys);
     indexes[name] = index;
   }
 
-  const fillerKeys = keys.filter((key) => key.startsWith(FILLER_KEY_PREFIX));
-  await removeKeys(storage, fillerKeys);
+  // A removal can fail on a full disk, which must not stop the journal from opening. The next launch
+  // tries again.
+  await Promise.allSettled([removeKeys(storage, unusedKeys)]);
   if (Object.keys(repairs).length > 0) {
     await storage.setMany(repairs);
   }

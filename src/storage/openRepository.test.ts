@@ -1,5 +1,5 @@
 import { seedStorage } from '../../dev/seedStorage';
-import { createFakeStorage, failReads } from '../../dev/services/fakeStorage';
+import { createFakeStorage, failReads, failWrites } from '../../dev/services/fakeStorage';
 import {
   buildCustomSubstance,
   buildExperience,
@@ -51,6 +51,14 @@ test('writes the schema version and empty indexes on first launch', async () => 
     'index:customSubstances': '[]',
     'index:substancePreferences': '[]',
   });
+});
+
+test('opens the journal when an unlisted record cannot be removed', async () => {
+  const storage = await createStorage({
+    'experiences:e3': JSON.stringify(buildExperience({ id: 'e3' })),
+  });
+  storage.setInterceptor(failWrites);
+  expect((await openRepository(storage)).storedData.journal).toEqual(JOURNAL);
 });
 
 test('reads what was written', async () => {
