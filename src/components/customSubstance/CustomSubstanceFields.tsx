@@ -2,8 +2,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { SUBSTANCE_GROUPS } from '../../domain/schemas/customSubstance';
-import { SUBSTANCE_GROUP_LABELS } from '../../domain/substances/groups';
 import { CardList } from '../../ui/Card';
 import { FormTextField } from '../../ui/FormTextField';
 import { Column } from '../../ui/layout';
@@ -11,12 +9,8 @@ import { Footnote } from '../../ui/Section';
 import { OptionRow } from '../OptionRow';
 import { UNIT_OPTIONS } from '../unitOptions';
 import { DurationField } from './DurationField';
+import { GROUP_OPTIONS } from './groupOptions';
 import type { CustomSubstanceForm } from './useCustomSubstanceForm';
-
-const GROUP_OPTIONS = [
-  { value: null, label: 'None' },
-  ...SUBSTANCE_GROUPS.map((value) => ({ value, label: SUBSTANCE_GROUP_LABELS[value] })),
-];
 
 export function CustomSubstanceFields({
   control,
