@@ -26,12 +26,18 @@ describe('setStreakExclusion', () => {
 });
 
 describe('deleteAllDataAndFiles', () => {
-  test('deletes the journal and reports temporary files that it could not delete', async () => {
-    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
-    const files = { deleteTemporaryFiles: () => Promise.reject(new Error('unlink failed')) };
-    await expect(deleteAllDataAndFiles(store, files, jest.fn())).rejects.toThrow(
+  const failingFiles = { deleteTemporaryFiles: () => Promise.reject(new Error('unlink failed')) };
+
+  test('reports temporary files that it could not delete', async () => {
+    const { store } = await openTestStore();
+    await expect(deleteAllDataAndFiles(store, failingFiles, jest.fn())).rejects.toThrow(
       'Your journal is deleted, but temporary files may remain.',
     );
+  });
+
+  test('deletes the journal even if a temporary file remains', async () => {
+    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
+    await Promise.allSettled([deleteAllDataAndFiles(store, failingFiles, jest.fn())]);
     expect((await readStoredJournal(services)).experiences).toEqual([]);
   });
 

@@ -140,7 +140,13 @@ describe('corrections', () => {
     expect(getReferenceSubstance('SAM-e').aliases).toEqual(['S-Adenosyl Methionine']);
   });
 
-  test('add "hash" as a search term', () => {
-    expect(getReferenceSubstance('Cannabis').searchTerms).toContain('hash');
+  test.each([
+    ['Alcohol', ['beer', 'wine', 'vodka', 'ethanol']],
+    ['Caffeine', ['coffee', 'tea', 'energy drink']],
+    ['Nicotine', ['tobacco', 'cigarette', 'snus']],
+    ['Cannabis', ['hash']],
+    ['Psilocybin mushrooms', ['mushrooms']],
+  ])('give %s the search terms %j', (name, expected) => {
+    expect(getReferenceSubstance(name).searchTerms).toEqual(expect.arrayContaining(expected));
   });
 });
