@@ -17,7 +17,7 @@ const UNMARKED_OPACITY = 0.22;
 interface DoseBandScaleProps {
   substance: Substance;
   routeInfo: RouteInfo;
-  /** Marks the band of this dose. Without it, the segments darken toward the highest band. */
+  /** Marks the band of this dose, and adds a caption. Without it, higher bands are darker. */
   amount?: Pick<Ingestion, 'dose' | 'unit'>;
 }
 
@@ -60,6 +60,7 @@ export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScalePro
                 variant="caption"
                 color={isMarked ? 'text' : 'secondaryText'}
                 weight={isMarked ? 'semibold' : 'regular'}
+                style={styles.label}
               >
                 {label}
               </Text>
@@ -75,16 +76,19 @@ export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScalePro
           {markedLabel}
         </Text>
       )}
-      <Text variant="caption" color="secondaryText">
-        Reference ranges in {unit}, for information only.
-      </Text>
+      {amount !== undefined && (
+        <Text variant="caption" color="secondaryText">
+          Reference ranges in {unit}, for information only.
+        </Text>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   scale: { columnGap: 3, rowGap: SPACING.sm },
-  // Five equal segments where the labels fit. A wider label widens its segment, and the row wraps.
-  segment: { flexGrow: 1, minWidth: '17.5%' },
+  // Each segment is at least as wide as its label, so large text wraps the row.
+  segment: { flexGrow: 1, minWidth: '15%' },
+  label: { marginRight: SPACING.xs },
   bar: { height: 8, marginBottom: 6, borderRadius: RADII.pill },
 });

@@ -1,12 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  describeInteraction,
-  INCOMPLETE_LIST_MESSAGE,
-  SEVERITIES,
-  type Severity,
-} from '../../domain/interactions';
+import { INCOMPLETE_LIST_MESSAGE, SEVERITIES, type Severity } from '../../domain/interactions';
 import {
   filterBySeverity,
   searchInteractions,
@@ -16,8 +10,6 @@ import { getSubstanceKey } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconIllustration } from '../../ui/IconIllustration';
-import { IconTile } from '../../ui/IconTile';
-import { RowContent } from '../../ui/ListRow';
 import { SearchField } from '../../ui/SearchField';
 import { Footnote } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -25,29 +17,10 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
+import { InteractionRow } from './InteractionRow';
 
 function getItemKey({ name, substance }: InteractionListItem): string {
   return substance === null ? name : getSubstanceKey(substance);
-}
-
-interface InteractionRowProps {
-  substanceName: string;
-  item: InteractionListItem;
-}
-
-function InteractionRow({ substanceName, item }: InteractionRowProps): ReactNode {
-  const { name, interaction } = item;
-  const { label, icon, tone } = SEVERITY_STYLES[interaction.severity];
-  return (
-    <View accessible>
-      <RowContent
-        leading={<IconTile icon={icon} tone={tone} size={32} />}
-        label={name}
-        value={label}
-        description={describeInteraction(interaction, [substanceName, name])}
-      />
-    </View>
-  );
 }
 
 const NO_RESULT = (
@@ -78,10 +51,10 @@ export function InteractionsSheet({
   const severityOptions = SEVERITIES.filter(
     (value) => filterBySeverity(items, value).length > 0,
   ).map((value) => ({ value, label: SEVERITY_STYLES[value].label }));
-  const visibleItems =
-    query === ''
-      ? filterBySeverity(items, selectedSeverity)
-      : searchInteractions(items, catalog, query);
+  const isSearching = query !== '';
+  const visibleItems = isSearching
+    ? searchInteractions(items, catalog, query)
+    : filterBySeverity(items, selectedSeverity);
 
   return (
     <Sheet isFullHeight>
@@ -91,7 +64,7 @@ export function InteractionsSheet({
         toolbar={
           <>
             <SearchField label="Search combinations" value={query} onChangeText={setQuery} />
-            {query === '' && (
+            {!isSearching && (
               <SegmentedControl
                 accessibilityLabel="Severity"
                 options={severityOptions}
@@ -103,7 +76,9 @@ export function InteractionsSheet({
         }
         items={visibleItems}
         getKey={getItemKey}
-        renderRow={(item) => <InteractionRow substanceName={substanceName} item={item} />}
+        renderRow={(item) => (
+          <InteractionRow substanceName={substanceName} item={item} showsSeverity={isSearching} />
+        )}
         listFooter={
           visibleItems.length === 0 ? NO_RESULT : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
         }

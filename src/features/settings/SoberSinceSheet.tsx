@@ -43,8 +43,7 @@ export function SoberSinceSheet(): ReactNode {
             </Text>
           </Row>
           <Text variant="subhead" color="secondaryText">
-            Starts your streak from a date, without logging any use. The streak counts from this
-            date or your latest use, whichever is later.
+            Your streak counts from this date or your latest logged use, whichever is later.
           </Text>
         </Card>
         {clearDate.errorMessage !== null && <ErrorNotice message={clearDate.errorMessage} />}

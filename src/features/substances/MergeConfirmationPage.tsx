@@ -78,8 +78,8 @@ export function MergeConfirmationPage({
       <Section title="Into">
         {renderSubstance(target)}
         <Footnote>
-          This substance gets the ingestions and custom units. Doses, times and notes stay the same,
-          but timelines and combination notices become its own.
+          The ingestions and custom units move here, and use this substance’s timelines and
+          combination notices. Doses, times and notes stay the same.
         </Footnote>
       </Section>
       {affectsStreak && (

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { Card } from '../../../ui/Card';
-import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
 export interface Topic {
@@ -10,17 +9,12 @@ export interface Topic {
 
 export function TopicCard({ title, paragraphs }: Topic): ReactNode {
   return (
-    <Card>
-      <Column gap="sm">
-        <Text role="heading" weight="semibold">
-          {title}
+    <Card title={title}>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} variant="subhead" color="secondaryText">
+          {paragraph}
         </Text>
-        {paragraphs.map((paragraph) => (
-          <Text key={paragraph} variant="subhead" color="secondaryText">
-            {paragraph}
-          </Text>
-        ))}
-      </Column>
+      ))}
     </Card>
   );
 }
