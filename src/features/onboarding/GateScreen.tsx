@@ -51,7 +51,7 @@ export function GateScreen(): ReactNode {
             width="100%"
           />
         )}
-        <Text role="heading" variant="largeTitle">
+        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
           A private place{'\n'}to keep track
         </Text>
         <DisclaimerPoints />
