@@ -30,7 +30,14 @@ export function createMemoryStorage(): StorageService {
   const values = new Map<string, string>();
   return {
     getAllKeys: async () => [...values.keys()],
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
+    async getMany(keys) {
+      // Built as AsyncStorage builds it. `Object.fromEntries` is slower, and skews the benchmark.
+      const valuesByKey: Record<string, string | null> = {};
+      for (const key of keys) {
+        valuesByKey[key] = values.get(key) ?? null;
+      }
+      return valuesByKey;
+    },
     setMany: async (entries) =>
       Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
     removeMany: async (keys) => keys.forEach((key) => values.delete(key)),

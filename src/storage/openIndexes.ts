@@ -12,7 +12,7 @@ import {
 import { readSchemaVersion, SCHEMA_VERSION } from './schemaVersion';
 import { readValue } from './serialization';
 
-const indexSchema = z.array(z.string());
+const indexSchema = z.compile(z.array(z.string()));
 
 /**
  * Reads the indexes and makes storage agree with them. A record that a valid index does not list

@@ -1,7 +1,7 @@
 import { memoize } from '../memoize';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
-import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
+import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
 import type { LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/localTime';
 
@@ -24,7 +24,9 @@ export interface DatedExperience {
 }
 
 /** Equal keys share one string, so that a lookup in a set or map compares no characters. */
-const internSubstanceKey = memoize((substanceKey: SubstanceKey) => substanceKey);
+const getSharedSubstanceKey = memoize((kind: SubstanceRef['kind']) =>
+  memoize((id: string) => toSubstanceKey({ kind, id })),
+);
 
 export function toDatedIngestion(
   record: Ingestion,
@@ -35,7 +37,7 @@ export function toDatedIngestion(
   return {
     record,
     experienceId,
-    substanceKey: internSubstanceKey(toSubstanceKey(record.substanceRef)),
+    substanceKey: getSharedSubstanceKey(record.substanceRef.kind)(record.substanceRef.id),
     timeMs,
     date: getLocalDate(timeMs, timeZone),
   };

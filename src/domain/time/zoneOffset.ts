@@ -6,7 +6,7 @@ import { DAY_MS } from './durations';
  * boundaries of these intervals. An offset that is equal at both boundaries holds in between: no
  * zone changes its offset and reverts it within the longest interval.
  */
-const SAMPLE_INTERVALS_MS = [14 * DAY_MS, DAY_MS];
+const SAMPLE_INTERVAL_DAY_COUNTS = [14, 1];
 
 const getDateTimeFormat = memoize(
   (timeZone: string) =>
@@ -38,19 +38,27 @@ function computeOffsetMs(timeMs: number, timeZone: string): number {
   return wallClockMs - Math.floor(timeMs / 1000) * 1000;
 }
 
-const getOffsetSampler = memoize((timeZone: string) =>
-  memoize((sampleTimeMs: number) => computeOffsetMs(sampleTimeMs, timeZone)),
-);
+/** The returned function takes a day since 1970-01-01, in UTC. */
+function createDayOffsetLookup(timeZone: string): (epochDay: number) => number | 'transition' {
+  const getSampledOffsetMs = memoize((epochDay: number) =>
+    computeOffsetMs(epochDay * DAY_MS, timeZone),
+  );
+  return memoize((epochDay) => {
+    for (const dayCount of SAMPLE_INTERVAL_DAY_COUNTS) {
+      const startDay = Math.floor(epochDay / dayCount) * dayCount;
+      const offsetMs = getSampledOffsetMs(startDay);
+      if (offsetMs === getSampledOffsetMs(startDay + dayCount)) {
+        return offsetMs;
+      }
+    }
+    return 'transition';
+  });
+}
+
+const getDayOffsetLookup = memoize(createDayOffsetLookup);
 
 /** Returns how far `timeZone` is ahead of UTC at `timeMs`. */
 export function getZoneOffsetMs(timeMs: number, timeZone: string): number {
-  const getSampledOffsetMs = getOffsetSampler(timeZone);
-  for (const intervalMs of SAMPLE_INTERVALS_MS) {
-    const intervalStartMs = Math.floor(timeMs / intervalMs) * intervalMs;
-    const offsetMs = getSampledOffsetMs(intervalStartMs);
-    if (offsetMs === getSampledOffsetMs(intervalStartMs + intervalMs)) {
-      return offsetMs;
-    }
-  }
-  return computeOffsetMs(timeMs, timeZone);
+  const offsetMs = getDayOffsetLookup(timeZone)(Math.floor(timeMs / DAY_MS));
+  return offsetMs === 'transition' ? computeOffsetMs(timeMs, timeZone) : offsetMs;
 }
