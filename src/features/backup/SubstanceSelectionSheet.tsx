@@ -8,7 +8,7 @@ import { CardList } from '../../ui/Card';
 import { CheckboxRow } from '../../ui/CheckboxRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
-import { SheetPage } from '../../ui/sheet/SheetPage';
+import { SheetListPage } from '../../ui/sheet/SheetListPage';
 
 export type SubstanceSelection = ReadonlySet<SubstanceKey> | 'all';
 
@@ -46,31 +46,31 @@ export function SubstanceSelectionSheet({
 
   return (
     <Sheet isFullHeight>
-      <SheetPage
+      <SheetListPage
         title="Substances"
+        toolbar={
+          <CardList>
+            <CheckboxRow
+              label="All substances"
+              isChecked={isAllSelected}
+              onChange={(isChecked) => setSelectedKeys(isChecked ? allKeys : [])}
+            />
+          </CardList>
+        }
+        items={substances}
+        getKey={({ substanceKey }) => substanceKey}
+        renderRow={(substance) => (
+          <CheckboxRow
+            label={substance.name}
+            description={formatCount(substance.ingestions.length, 'ingestion')}
+            isChecked={selectedKeys.includes(substance.substanceKey)}
+            onChange={(isChecked) => toggleKey(substance.substanceKey, isChecked)}
+          />
+        )}
         footer={
           <Button label="Done" isDisabled={selectedKeys.length === 0} onPress={submitSelection} />
         }
-      >
-        <CardList>
-          <CheckboxRow
-            label="All substances"
-            isChecked={isAllSelected}
-            onChange={(isChecked) => setSelectedKeys(isChecked ? allKeys : [])}
-          />
-        </CardList>
-        <CardList>
-          {substances.map((substance) => (
-            <CheckboxRow
-              key={substance.substanceKey}
-              label={substance.name}
-              description={formatCount(substance.ingestions.length, 'ingestion')}
-              isChecked={selectedKeys.includes(substance.substanceKey)}
-              onChange={(isChecked) => toggleKey(substance.substanceKey, isChecked)}
-            />
-          ))}
-        </CardList>
-      </SheetPage>
+      />
     </Sheet>
   );
 }

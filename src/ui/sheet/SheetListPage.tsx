@@ -6,6 +6,7 @@ import { Column } from '../layout';
 import { SectionListItem } from '../SectionListItem';
 import { SPACING } from '../theme/tokens';
 import { KeyboardInsetView } from './KeyboardInsetView';
+import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 /** Enough rows to fill a tall phone. */
@@ -20,6 +21,8 @@ interface SheetListPageProps<Item> extends SheetHeaderProps {
   getSectionTitle?: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   listFooter?: ReactElement;
+  /** Stays below the list. */
+  footer?: ReactNode;
 }
 
 /** The content of a full-height `Sheet`, with a virtualized list as its body. */
@@ -30,9 +33,13 @@ export function SheetListPage<Item>({
   getSectionTitle,
   renderRow,
   listFooter,
+  footer,
   ...header
 }: SheetListPageProps<Item>): ReactNode {
   const insets = useSafeAreaInsets();
+  // Without a footer, the list scrolls under the home indicator.
+  const footerInset = footer === undefined ? 0 : insets.bottom;
+  const listInset = insets.bottom - footerInset;
   const listRef = useRef<BottomSheetFlatListMethods>(null);
 
   // The toolbar can change the results while the list is scrolled past the best match.
@@ -43,7 +50,7 @@ export function SheetListPage<Item>({
   }, [firstKey, items.length]);
 
   return (
-    <KeyboardInsetView>
+    <KeyboardInsetView minInset={footerInset}>
       <SheetHeader {...header} />
       <Column gap="md" style={styles.toolbar}>
         {toolbar}
@@ -67,8 +74,9 @@ export function SheetListPage<Item>({
         windowSize={RENDERED_VIEWPORT_COUNT}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.lg }]}
+        contentContainerStyle={[styles.list, { paddingBottom: listInset + SPACING.lg }]}
       />
+      {footer !== undefined && <SheetFooter>{footer}</SheetFooter>}
     </KeyboardInsetView>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { SPACING } from '../theme/tokens';
 import { KeyboardInsetView } from './KeyboardInsetView';
+import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetScrollView, type SheetScrollViewProps } from './SheetScrollView';
 
@@ -26,11 +27,7 @@ export function SheetPage({
           {children}
         </Column>
       </SheetScrollView>
-      {footer !== undefined && (
-        <Column gap="sm" style={styles.footer}>
-          {footer}
-        </Column>
-      )}
+      {footer !== undefined && <SheetFooter>{footer}</SheetFooter>}
     </KeyboardInsetView>
   );
 }
@@ -56,5 +53,4 @@ export function FittedSheetPage({ children, ...header }: SheetPageProps): ReactN
 
 const styles = StyleSheet.create({
   body: { padding: SPACING.lg, paddingTop: SPACING.xs },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
