@@ -47,12 +47,12 @@ testScreen('import-start', async (app) => {
 
 testScreen('import-invalid-file', async (app) => {
   await importFile(app, 'Journal.json', '{"version": 1, "experiences": [');
-  return app.getText('Nothing was added');
+  return app.getText('Can’t import this file');
 });
 
 testScreen('import-invalid-cell', async (app) => {
   await importFile(app, 'My log.csv', 'Date,Substance\n03/04/2026,Caffeine\n');
-  return app.getText('Nothing was added');
+  return app.getText('Can’t import this file');
 });
 
 testScreen('import-preview', async (app) => {

@@ -11,7 +11,7 @@ export function FileRefusal({ message }: { message: string }): ReactNode {
     <View accessible role="alert" style={styles.alert}>
       <EmptyState
         illustration={<IconIllustration icon={FileX} tone="danger" />}
-        title="Nothing was added"
+        title="Can’t import this file"
         message={message}
       />
     </View>
