@@ -18,7 +18,7 @@ export interface SubstanceMatcher {
   createdSubstances: readonly CustomSubstance[];
 }
 
-/** Joins at least the names that count as equal within a journal, so a new one is always unique. */
+/** Starts from `foldLetters`, as the uniqueness rule does, so a created name never conflicts. */
 function normalizeName(name: string): string {
   return foldLetters(name)
     .replace(/\p{Cf}/gu, '')

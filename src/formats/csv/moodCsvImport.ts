@@ -22,15 +22,12 @@ function parseRow(
   extraColumns: readonly HeaderColumn[],
 ): ImportedMoodEntry {
   const rowName = `Row ${row.rowNumber}`;
-  const { date = '', tags = '', [LEVEL_COLUMN_NAME]: level } = row.cells;
+  const { date = '', tags = '', note = '', [LEVEL_COLUMN_NAME]: level } = row.cells;
   return {
     date: requireField(parseDate(date, order), rowName, 'date'),
     mood: requireRecord(moodLevelSchema, Number(level), `${rowName}, mood`),
     tags: unescapeFormula(tags).split(TAG_SEPARATOR),
-    note: joinParagraphs([
-      unescapeFormula(row.untrimmedCells.note ?? ''),
-      describeExtraCells(row, extraColumns),
-    ]),
+    note: joinParagraphs([unescapeFormula(note), describeExtraCells(row, extraColumns)]),
     sortKey: 0,
   };
 }

@@ -37,9 +37,9 @@ function selectTime(timeCell: string, dateCellTime: string): ParseResult<string>
     : { value: timeCell };
 }
 
-function parseRequiredDate(text: string, order: DayMonthOrder): ParseResult<LocalDate> {
-  const isMissing = text === '' || parseClockTime(text) !== null;
-  return isMissing ? { error: MISSING_VALUE_MESSAGE } : parseDate(text, order);
+/** Where the Date cell is empty, `text` is the Time cell, which can hold only a time of day. */
+function parseDateText(text: string, order: DayMonthOrder): ParseResult<LocalDate> {
+  return parseClockTime(text) === null ? parseDate(text, order) : { error: MISSING_VALUE_MESSAGE };
 }
 
 /** Converts `UTC+1` to `+01:00`. */
@@ -56,7 +56,7 @@ function parseUtcOffset(text: string): ParseResult<string> {
 export function readTimeText(row: RowFields, order: DayMonthOrder, counts: ReasonCounts): string {
   const { rowName, getValue } = row;
   const { dateText, timeText } = splitDateAndTime(getDateCell(row));
-  const date = requireField(parseRequiredDate(dateText, order), rowName, 'date');
+  const date = requireField(parseDateText(dateText, order), rowName, 'date');
   const time = requireField(selectTime(getTimeCell(row), timeText), rowName, 'time');
   const offset = requireField(parseUtcOffset(getValue('timeZone')), rowName, 'time zone');
   if (time === '') {

@@ -3,7 +3,7 @@ import { MIN_IMPORT_YEAR } from '../../domain/import/timeRange';
 import { localDateSchema } from '../../domain/schemas/fields';
 import type { LocalDate } from '../../domain/time/localDate';
 import { findMonths } from './monthNames';
-import { quoteValue } from './requireField';
+import { MISSING_VALUE_MESSAGE, quoteValue } from './requireField';
 
 const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})$/;
@@ -65,6 +65,9 @@ export function detectDayMonthOrder(cells: readonly string[]): DayMonthOrder {
 
 /** Accepts a date with exactly one interpretation: `2026-3-4`, `25/03/2026`, `Wed, 4th Mar 2026`. */
 export function parseDate(text: string, order: DayMonthOrder = 'unknown'): ParseResult<LocalDate> {
+  if (text === '') {
+    return { error: MISSING_VALUE_MESSAGE };
+  }
   const bareText = text.trim().replace(LEADING_WEEKDAY, '').replace(ORDINAL_DAY, '$1');
   const dates = listInterpretations(bareText, order)
     .filter(({ year }) => year >= MIN_IMPORT_YEAR)

@@ -40,9 +40,6 @@ function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<Unit> {
 }
 
 function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): ParseResult<number> {
-  if (text === '') {
-    return { error: MISSING_VALUE_MESSAGE };
-  }
   const result = parseTimeMs(text, timeZone);
   return 'value' in result && findTimeRangeViolation(result.value, nowMs) === 'futureRecord'
     ? { error: `${quoteValue(text)} is more than 24 hours in the future.` }
