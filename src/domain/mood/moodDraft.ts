@@ -21,3 +21,13 @@ export function hasMoodChanges(draft: MoodDraft, baseline: MoodDraft): boolean {
     baseline.tags.some((tag) => !draft.tags.includes(tag))
   );
 }
+
+/** Returns the stored entry of `baseline` if another tab has changed it since. */
+export function findChangedEntry(
+  moodEntries: readonly MoodEntry[],
+  baseline: MoodDraft,
+): MoodEntry | undefined {
+  return moodEntries.find(
+    (entry) => entry.id === baseline.id && hasMoodChanges(toMoodDraft(entry), baseline),
+  );
+}

@@ -79,6 +79,19 @@ test('the replace prompt shows the entry that it would replace', async () => {
   expect(screen.getByText('Slept badly.')).toBeOnTheScreen();
 });
 
+test('Save asks before it overwrites an edit from another tab', async () => {
+  await openMoodTab([TODAY_ENTRY]);
+  await pressButton('Today');
+  await openTab('Calendar');
+  await pressButton(/^Low mood/);
+  await enterText('Note', 'Better by evening.');
+  await pressButton('Save');
+  await openTab('Mood');
+  await pressButton('Save');
+  await screen.findByText('Replace entry?');
+  expect(screen.getByText('Better by evening.')).toBeOnTheScreen();
+});
+
 test('moving an entry to a date that has one replaces it after confirmation', async () => {
   const services = await openMoodTab([TODAY_ENTRY, EARLIER_ENTRY]);
   await pressButton(/^Low mood/);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmedDeleteButton } from '../../../components/ConfirmedDeleteButton';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { findChangedEntry } from '../../../domain/mood/moodDraft';
 import { findConflictingEntry } from '../../../domain/mood/moodEntries';
 import type { MoodFormOutput } from '../../../domain/mood/moodForm';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -27,7 +28,7 @@ function reportInvalidForm(): void {
 export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>): ReactNode {
   const store = useStore();
   const openSheet = useOpenSheet();
-  const { form, entryId, isNewEntry, usedTags, releaseDraft } = useMoodForm(route.params);
+  const { form, baseline, isNewEntry, usedTags, releaseDraft } = useMoodForm(route.params);
   const { control, handleSubmit } = form;
 
   function closeScreen(toastMessage: string): void {
@@ -37,8 +38,10 @@ export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>)
   }
 
   const saveAction = useAsyncAction(async (output: MoodFormOutput) => {
-    const entry = { id: entryId, ...output };
-    const conflictingEntry = findConflictingEntry(store.getState().journal.moodEntries, entry);
+    const entry = { id: baseline.id, ...output };
+    const { moodEntries } = store.getState().journal;
+    const conflictingEntry =
+      findConflictingEntry(moodEntries, entry) ?? findChangedEntry(moodEntries, baseline);
     if (conflictingEntry === undefined) {
       await saveMoodEntry(store, entry);
       closeScreen('Mood saved');
@@ -54,7 +57,7 @@ export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>)
   });
 
   async function deleteEntry(): Promise<void> {
-    await deleteMoodEntry(store, entryId);
+    await deleteMoodEntry(store, baseline.id);
     closeScreen('Mood entry deleted');
   }
 

@@ -35,7 +35,7 @@ export function ReplaceEntrySheet({
   return (
     <Sheet>
       <FittedSheetPage title="Replace entry?">
-        <Section title="Already saved for this day">
+        <Section title="Already saved">
           <CardList>
             <MoodEntrySummary entry={storedEntry} maxLineCount={6} />
           </CardList>

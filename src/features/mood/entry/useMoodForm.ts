@@ -53,7 +53,7 @@ function getInitialState(store: Store, params: RouteParams): InitialState {
 
 interface MoodForm {
   form: UseFormReturn<MoodFormValues, unknown, MoodFormOutput>;
-  entryId: string;
+  baseline: MoodDraft;
   isNewEntry: boolean;
   usedTags: readonly string[];
   releaseDraft: () => void;
@@ -91,5 +91,5 @@ export function useMoodForm(params: RouteParams): MoodForm {
   );
   const { releaseDraft } = useUnsavedDraft(draft, hasMoodChanges(draft, baseline));
 
-  return { form, entryId: baseline.id, isNewEntry, usedTags, releaseDraft };
+  return { form, baseline, isNewEntry, usedTags, releaseDraft };
 }
