@@ -37,7 +37,7 @@ export function PeriodPager({
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        <Row>
+        <Row style={styles.buttons}>
           <Button label="Today" variant="text" onPress={onSelectToday} />
           <IconButton
             icon={ChevronLeft}
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   // Cancels the card's padding, so that a sliding page is clipped at the card's edge.
   pager: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm, overflow: 'hidden' },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xxs },
+  buttons: { marginLeft: 'auto' },
   page: { paddingHorizontal: SPACING.sm },
 });

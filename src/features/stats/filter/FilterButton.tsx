@@ -13,20 +13,21 @@ import { Touchable } from '../../../ui/Touchable';
 import { FilterSheet, type FilterProps } from './FilterSheet';
 import { useFilterLabel } from './useFilterLabel';
 
-/** Keeps a long substance name on the line of the screen's title. */
+/** Keeps a long substance name beside the screen's title. Larger text moves it below. */
 const MAX_WIDTH_FRACTION = 0.62;
 
 export function FilterButton({ filter, onChange }: FilterProps): ReactNode {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const openSheet = useOpenSheet();
   const label = useFilterLabel(filter);
   const backgroundColor = filter === 'all' ? colors.surface : colors.accentBackground;
+  const maxWidth = Math.min(width * MAX_WIDTH_FRACTION * fontScale, width - 2 * SPACING.lg);
   return (
     <Touchable
       aria-label={`Filter: ${label}`}
       onPress={() => openSheet(<FilterSheet filter={filter} onChange={onChange} />)}
-      style={[styles.button, { backgroundColor, maxWidth: width * MAX_WIDTH_FRACTION }]}
+      style={[styles.button, { backgroundColor, maxWidth }]}
     >
       {isSingleSubstance(filter) ? (
         <SubstanceDot substanceKey={filter} />

@@ -12,6 +12,11 @@ export function formatShortDate(date: LocalDate, today: LocalDate, formatter: Fo
   return formatter.formatDate(date, getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear');
 }
 
+/** The text can wrap only between the two dates. */
+function joinDates(startText: string, endText: string): string {
+  return [startText, endText].map((text) => text.replaceAll(' ', NO_BREAK_SPACE)).join(' – ');
+}
+
 /** `Jan 2 – Jan 6`, `Dec 2 – Dec 6, 2026` or `Dec 2, 2026 – Jan 6, 2027`. */
 export function formatDateRange(
   { startDate, endDate }: DateRange,
@@ -21,14 +26,13 @@ export function formatDateRange(
   if (startDate === endDate) {
     return formatShortDate(startDate, today, formatter);
   }
+  const { formatDate, dateOrder } = formatter;
   if (getYear(startDate) !== getYear(endDate)) {
-    return [startDate, endDate]
-      .map((date) => formatter.formatDate(date, 'monthDayYear').replaceAll(' ', NO_BREAK_SPACE))
-      .join(' – ');
+    return joinDates(formatDate(startDate, 'monthDayYear'), formatDate(endDate, 'monthDayYear'));
   }
-  return formatter.dateOrder === 'yearFirst'
-    ? `${formatShortDate(startDate, today, formatter)} – ${formatter.formatDate(endDate, 'monthDay')}`
-    : `${formatter.formatDate(startDate, 'monthDay')} – ${formatShortDate(endDate, today, formatter)}`;
+  return dateOrder === 'yearFirst'
+    ? joinDates(formatShortDate(startDate, today, formatter), formatDate(endDate, 'monthDay'))
+    : joinDates(formatDate(startDate, 'monthDay'), formatShortDate(endDate, today, formatter));
 }
 
 export function formatBucket(

@@ -10,9 +10,9 @@ function getStatisticsFor(dates) {
 
 test.each([
   [[], '1 ingestion on 1 day.'],
-  [['2026-10-01'], '1 ingestion, 1 more than in the 30 days before.'],
-  [['2026-11-10'], '1 ingestion, the same as in the 30 days before.'],
-  [['2026-11-10', '2026-11-11'], '1 ingestion, 1 fewer than in the 30 days before.'],
+  [['2026-10-01'], '1 ingestion, up 1 from the prior 30 days.'],
+  [['2026-11-10'], '1 ingestion, the same as in the prior 30 days.'],
+  [['2026-11-10', '2026-11-11'], '1 ingestion, down 1 from the prior 30 days.'],
 ])('after the earlier uses %j, the change reads "%s"', (earlierDates, expectedText) => {
   expect(describeChange(getStatisticsFor([...earlierDates, '2027-01-01']), formatter)).toBe(
     expectedText,

@@ -20,13 +20,13 @@ export function describeChange(
     return describeTotals(totals, formatter);
   }
   const countText = formatter.formatCount(totals.ingestionCount, 'ingestion');
-  const previousText = `in the ${countDaysInRange(range)} days before`;
+  const previousText = `the prior ${countDaysInRange(range)} days`;
   const change = totals.ingestionCount - previousTotals.ingestionCount;
   if (change === 0) {
-    return `${countText}, the same as ${previousText}.`;
+    return `${countText}, the same as in ${previousText}.`;
   }
-  const changeText = `${formatter.formatInteger(Math.abs(change))} ${change > 0 ? 'more' : 'fewer'}`;
-  return `${countText}, ${changeText} than ${previousText}.`;
+  const changeText = `${change > 0 ? 'up' : 'down'} ${formatter.formatInteger(Math.abs(change))}`;
+  return `${countText}, ${changeText} from ${previousText}.`;
 }
 
 export function describeSubstances(
