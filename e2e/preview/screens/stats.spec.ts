@@ -55,6 +55,13 @@ testScreen('stats-filter', async (app) => {
   return app.getText('One substance');
 });
 
+testScreen('stats-filter-no-result', async (app) => {
+  await openStats(app, '30 days', { experiences: [buildExperience()] });
+  await app.pressButton(/^Filter/);
+  await app.enterText('Search substances', 'alcohol');
+  return app.getText('No matches');
+});
+
 testScreen('stats-mood-after-use', async (app) => {
   await openStats(app, '1 year');
   await selectFilter(app, 'Alcohol');

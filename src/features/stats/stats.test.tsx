@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildExperience } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { buildMoods, buildUses } from '../../../test/statistics';
-import { openTab, pressButton, pressControl } from '../../../test/userActions';
+import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 import { MINUTE_MS } from '../../domain/time/durations';
 
 const JOURNAL = {
@@ -59,6 +59,13 @@ describe('Stats', () => {
       expect(screen.getByLabelText(/^Days with use: 1 of 30/)).toBeOnTheScreen();
     },
   );
+
+  test('the filter’s search leaves the matching substances', async () => {
+    await openStats(JOURNAL);
+    await pressButton('Filter: All substances');
+    await enterText('Search substances', 'CAFF');
+    expect(screen.getByRole('radio')).toHaveAccessibleName('Caffeine');
+  });
 
   test('gives the mood after use as text', async () => {
     await openStats(JOURNAL);

@@ -4,14 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SubstanceDot } from '../../../components/SubstanceDot';
 import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
+import { useStoreState } from '../../../state/StoreContext';
 import { Icon } from '../../../ui/Icon';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { getFilterLabel } from './filterOptions';
 import { FilterSheet, type FilterProps } from './FilterSheet';
-import { useFilterLabel } from './useFilterLabel';
 
 /** Keeps a long substance name beside the screen's title. Larger text moves it below. */
 const MAX_WIDTH_FRACTION = 0.62;
@@ -20,7 +21,7 @@ export function FilterButton({ filter, onChange }: FilterProps): ReactNode {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const openSheet = useOpenSheet();
-  const label = useFilterLabel(filter);
+  const label = useStoreState(({ journal }) => getFilterLabel(filter, journal));
   const backgroundColor = filter === 'all' ? colors.surface : colors.accentBackground;
   const maxWidth = Math.min(width * MAX_WIDTH_FRACTION * fontScale, width - 2 * SPACING.lg);
   return (

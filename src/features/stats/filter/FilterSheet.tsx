@@ -1,77 +1,72 @@
-import { useMemo, type ReactNode } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactNode } from 'react';
 import { SubstanceDot } from '../../../components/SubstanceDot';
-import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
 import {
   isSingleSubstance,
   type SubstanceFilter,
 } from '../../../domain/statistics/substanceFilter';
-import { sortByName } from '../../../domain/substances/sortByName';
+import { foldText } from '../../../domain/substances/foldText';
 import { useStoreState } from '../../../state/StoreContext';
-import { CardList } from '../../../ui/Card';
-import { Column } from '../../../ui/layout';
+import { EmptyState } from '../../../ui/EmptyState';
+import { IconIllustration } from '../../../ui/IconIllustration';
 import { RadioRow } from '../../../ui/RadioRow';
-import { Section } from '../../../ui/Section';
+import { SearchField } from '../../../ui/SearchField';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
-import { useExcludedNames } from '../useExcludedNames';
-import { useFilterLabel } from './useFilterLabel';
+import { SheetListPage } from '../../../ui/sheet/SheetListPage';
+import { listFilterOptions, type FilterOption } from './filterOptions';
+
+const NO_RESULT = (
+  <EmptyState
+    illustration={<IconIllustration icon={SearchX} />}
+    title="No matches"
+    message="No substance in your journal has this name."
+  />
+);
 
 export interface FilterProps {
   filter: SubstanceFilter;
   onChange: (filter: SubstanceFilter) => void;
 }
 
-interface FilterRowProps extends FilterProps {
-  option: SubstanceFilter;
-  description?: string;
+function getSectionTitle({ value }: FilterOption): string {
+  return isSingleSubstance(value) ? 'One substance' : 'Several substances';
 }
 
-function FilterRow({ option, description, filter, onChange }: FilterRowProps): ReactNode {
+export function FilterSheet({ filter, onChange }: FilterProps): ReactNode {
   const { close } = useCurrentSheet();
-  const label = useFilterLabel(option);
-  return (
-    <RadioRow
-      label={label}
-      description={description}
-      leading={isSingleSubstance(option) && <SubstanceDot substanceKey={option} />}
-      isSelected={option === filter}
-      onPress={() => {
-        onChange(option);
-        close();
-      }}
-    />
-  );
-}
+  const journal = useStoreState((state) => state.journal);
+  const [query, setQuery] = useState('');
+  const options = useMemo(() => listFilterOptions(journal), [journal]);
+  const foldedQuery = foldText(query);
+  const matches = options.filter(({ label }) => foldText(label).includes(foldedQuery));
 
-export function FilterSheet(props: FilterProps): ReactNode {
-  const { ingestions, catalog } = useStoreState((state) => state.journal);
-  const substances = useMemo(
-    () => sortByName(groupBySubstance(ingestions, catalog)),
-    [ingestions, catalog],
-  );
-  const excludedNames = useExcludedNames();
-  const exclusionText =
-    excludedNames.length === 0
-      ? 'You have no streak exclusions. They are chosen in Settings.'
-      : `Leaves out your streak exclusions: ${excludedNames.join(', ')}.`;
+  function renderOption({ value, label, description }: FilterOption): ReactNode {
+    return (
+      <RadioRow
+        label={label}
+        description={description}
+        leading={isSingleSubstance(value) && <SubstanceDot substanceKey={value} />}
+        isSelected={value === filter}
+        onPress={() => {
+          onChange(value);
+          close();
+        }}
+      />
+    );
+  }
+
   return (
-    <Sheet>
-      <FittedSheetPage title="Filter">
-        <Column role="radiogroup" aria-label="Substances" gap="md">
-          <CardList>
-            <FilterRow option="all" {...props} />
-            <FilterRow option="allButExcluded" description={exclusionText} {...props} />
-          </CardList>
-          <Section title="One substance">
-            <CardList>
-              {substances.map(({ substanceKey }) => (
-                <FilterRow key={substanceKey} option={substanceKey} {...props} />
-              ))}
-            </CardList>
-          </Section>
-        </Column>
-      </FittedSheetPage>
+    <Sheet isFullHeight>
+      <SheetListPage
+        title="Filter"
+        toolbar={<SearchField label="Search substances" value={query} onChangeText={setQuery} />}
+        items={matches}
+        getKey={({ value }) => value}
+        getSectionTitle={getSectionTitle}
+        renderRow={renderOption}
+        listFooter={matches.length === 0 ? NO_RESULT : undefined}
+      />
     </Sheet>
   );
 }

@@ -10,7 +10,7 @@ import { LabeledBar } from '../charts/LabeledBar';
 import { CardSection } from '../layout/CardSection';
 import { ExpandableList } from '../layout/ExpandableList';
 import { formatDateRange } from '../text/dateLabels';
-import { useExcludedNames } from '../useExcludedNames';
+import { formatExclusions } from '../text/exclusions';
 import { StreakTiles } from './StreakTiles';
 
 function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {
@@ -45,14 +45,14 @@ function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {
 }
 
 export function StreakSection({ summary }: { summary: StreakSummary }): ReactNode {
-  const excludedNames = useExcludedNames();
+  const exclusionsText = useStoreState(({ journal }) => formatExclusions(journal));
   return (
     <CardSection title="Sober streak">
       <StreakTiles summary={summary} currentLabel="Current streak" longestLabel="Longest streak" />
       <PastStreaksCard summary={summary} />
       <Footnote>
         Streaks cover your whole journal, whatever the period and filter.
-        {excludedNames.length > 0 && ` Not counted: ${excludedNames.join(', ')}.`}
+        {exclusionsText !== null && ` Not counted: ${exclusionsText}.`}
       </Footnote>
     </CardSection>
   );

@@ -1,0 +1,39 @@
+import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
+import type { JournalSnapshot } from '../../../domain/journal/snapshot';
+import { resolveSubstanceName } from '../../../domain/journal/substanceName';
+import {
+  isSingleSubstance,
+  type SubstanceFilter,
+} from '../../../domain/statistics/substanceFilter';
+import { sortByName } from '../../../domain/substances/sortByName';
+import { formatExclusions } from '../text/exclusions';
+
+const GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };
+
+export interface FilterOption {
+  value: SubstanceFilter;
+  label: string;
+  description?: string;
+}
+
+export function getFilterLabel(filter: SubstanceFilter, journal: JournalSnapshot): string {
+  return isSingleSubstance(filter) ? resolveSubstanceName(journal, filter) : GROUP_LABELS[filter];
+}
+
+/** Returns the two groups, then each logged substance by name. */
+export function listFilterOptions(journal: JournalSnapshot): FilterOption[] {
+  const exclusionsText = formatExclusions(journal);
+  const substances = sortByName(groupBySubstance(journal.ingestions, journal.catalog));
+  return [
+    { value: 'all', label: GROUP_LABELS.all },
+    {
+      value: 'allButExcluded',
+      label: GROUP_LABELS.allButExcluded,
+      description:
+        exclusionsText === null
+          ? 'You have no streak exclusions. They are chosen in Settings.'
+          : `Leaves out your streak exclusions: ${exclusionsText}.`,
+    },
+    ...substances.map(({ substanceKey, name }) => ({ value: substanceKey, label: name })),
+  ];
+}
