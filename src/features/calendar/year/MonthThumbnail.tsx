@@ -14,7 +14,6 @@ import { describeDays, type DayCategory } from './dayCategories';
 
 const MAX_ROW_COUNT = 6;
 const CELL_SIZE = 14;
-const FUTURE_DAY_OPACITY = 0.45;
 const VIEW_BOX = `0 0 ${DAYS_PER_WEEK * CELL_SIZE} ${MAX_ROW_COUNT * CELL_SIZE}`;
 /** A 12-unit square with 4-unit corner radii, relative to the top left of its cell. */
 const DAY_SHAPE = 'm5 1h4a4 4 0 0 1 4 4v4a4 4 0 0 1 -4 4h-4a4 4 0 0 1 -4 -4v-4a4 4 0 0 1 4 -4z';
@@ -67,8 +66,8 @@ export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailPro
           />
           <Path
             d={createDaysPath(month, ({ date }) => date > today)}
-            fill={colors.controlBackground}
-            opacity={FUTURE_DAY_OPACITY}
+            fill="none"
+            stroke={colors.separator}
           />
           {visibleCategories.map(({ label, color, includesDay }) => (
             <Path key={label} d={createDaysPath(month, includesDay)} fill={color} />
