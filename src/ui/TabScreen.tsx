@@ -15,7 +15,7 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
   const insets = useSafeAreaInsets();
   return (
     <Column isFlexible style={{ paddingTop: insets.top }}>
-      <Row canWrap justify="space-between" style={styles.header}>
+      <Row canWrap gap="sm" justify="space-between" style={styles.header}>
         <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
