@@ -40,7 +40,7 @@ async function selectFilter(app, label) {
 }
 
 function getCard(app, title) {
-  return app.getControl('heading', title).locator('../..');
+  return app.getControl('heading', title).locator('../../..');
 }
 
 testScreen('stats', async (app) => {
