@@ -20,7 +20,7 @@ const NO_RESULT = (
   <EmptyState
     illustration={<IconIllustration icon={SearchX} />}
     title="No matches"
-    message="No substance in your journal has this name."
+    message="No logged substance has this name."
   />
 );
 
