@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import { listDistinctTags } from '../mood/tags';
 import { flatMapInBatches, type ProgressListener } from '../progress';
 import {
   MAX_TAG_COUNT,
@@ -22,11 +23,9 @@ export interface MoodLabel {
   level: MoodLevel | null;
 }
 
-/** Keeps the first spelling of tags that differ only in case. */
 function mergeTags(entries: readonly ImportedMoodEntry[]): string[] {
   const tags = entries.flatMap((entry) => entry.tags.map((tag) => tag.trim())).filter(Boolean);
-  const spellingGroups = groupBy(tags, (tag) => tag.toLowerCase()).values();
-  return [...spellingGroups].map(([firstSpelling]) => firstSpelling);
+  return listDistinctTags([{ tags }]);
 }
 
 /**
