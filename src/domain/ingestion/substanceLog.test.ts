@@ -17,7 +17,7 @@ function listDoses(unsavedChanges) {
   return ingestions.map(({ record }) => record.dose);
 }
 
-function buildDraft(fields) {
+function buildEditDraft(fields) {
   return { ...createDraft(experience), ...fields };
 }
 
@@ -31,17 +31,17 @@ test('omits the ingestion being edited', () => {
 
 test('includes an unsaved ingestion of the draft in time order', () => {
   const noon = buildIngestion({ dose: 40, time: '2027-01-08T12:00:00+01:00' });
-  const draft = buildDraft({ ingestions: [noon] });
+  const draft = buildEditDraft({ ingestions: [noon] });
   expect(listDoses({ draft })).toEqual([95, 40, 60]);
 });
 
 test('replaces a stored ingestion with its version in the draft', () => {
-  const draft = buildDraft({ ingestions: [{ ...morning, dose: 70 }] });
+  const draft = buildEditDraft({ ingestions: [{ ...morning, dose: 70 }] });
   expect(listDoses({ draft })).toEqual([95, 70]);
 });
 
 test('omits an ingestion that the draft removed', () => {
-  const draft = buildDraft({ removedIngestionIds: [afternoon.id] });
+  const draft = buildEditDraft({ removedIngestionIds: [afternoon.id] });
   expect(listDoses({ draft })).toEqual([60]);
 });
 

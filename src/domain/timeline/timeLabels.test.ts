@@ -1,6 +1,6 @@
 import { buildFormatter } from '../../../test/builders';
 import { MINUTE_MS } from '../time/durations';
-import { formatElapsedTime, formatTimeRange } from './timeLabels';
+import { formatCursorTime, formatElapsedTime, formatTimeRange } from './timeLabels';
 
 test.each([
   ['2027-01-08T22:10', '2027-01-08T23:10', '10:10–11:10 PM'],
@@ -20,4 +20,10 @@ test.each([
   [-10, '10 min before'],
 ])('formats %d elapsed minutes as "%s"', (elapsedMinutes, expectedText) => {
   expect(formatElapsedTime(elapsedMinutes * MINUTE_MS)).toBe(expectedText);
+});
+
+test('names the day of a cursor after midnight', () => {
+  const originMs = Date.parse('2027-01-08T21:30+01:00');
+  const timeMs = Date.parse('2027-01-09T00:30+01:00');
+  expect(formatCursorTime(timeMs, originMs, buildFormatter())).toBe('Sat 12:30 AM · 3 h in');
 });

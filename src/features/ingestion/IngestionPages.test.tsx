@@ -83,11 +83,15 @@ describe('substance picker', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a route');
   });
 
+  test('shows a combination notice before saving', async () => {
+    await openPicker({ substance: 'GHB' });
+    await pickSubstance('Alcohol');
+    expect(screen.getByText(/Alcohol \+ GHB/)).toBeOnTheScreen();
+  });
+
   test('saves despite a combination notice', async () => {
     const services = await openPicker({ substance: 'GHB' });
     await pickSubstance('Alcohol');
-    expect(screen.getByText(/Alcohol \+ GHB/)).toBeOnTheScreen();
-
     await pressButton(ADD_LABEL);
     expect(await readIngestions(services)).toHaveLength(2);
   });

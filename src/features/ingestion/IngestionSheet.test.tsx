@@ -75,13 +75,18 @@ describe('logging', () => {
     expect(await readField(services, 'time')).toEqual([[LAST_WEEK]]);
   });
 
+  test('reports a failed save', async () => {
+    const services = await openRepeat();
+    services.storage.setInterceptor(failWrites);
+    await pressButton(ADD_LABEL);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+  });
+
   test('keeps the form for a retry after a failed save', async () => {
     const services = await openRepeat();
     await enterText('Dose', '60');
     services.storage.setInterceptor(failWrites);
     await pressButton(ADD_LABEL);
-    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
-
     services.storage.setInterceptor(null);
     await pressButton(ADD_LABEL);
     expect(await readField(services, 'dose')).toEqual([[95, 60]]);
@@ -161,11 +166,16 @@ describe('editing', () => {
     expect(await readField(services, 'dose')).toEqual([[60, 100]]);
   });
 
+  test('keeps the last ingestion if deleting its experience is declined', async () => {
+    const services = await openEdit([{ dose: 100 }]);
+    await pressButton('Delete ingestion');
+    await pressButton('Keep');
+    expect(await readField(services, 'dose')).toEqual([[100]]);
+  });
+
   test('deletes the experience with its last ingestion once confirmed', async () => {
     const services = await openEdit([{ dose: 100 }]);
     await pressButton('Delete ingestion');
-    expect(await readField(services, 'dose')).toEqual([[100]]);
-
     await pressButton('Delete experience');
     expect(await readField(services, 'dose')).toEqual([]);
   });

@@ -5,8 +5,8 @@ import { StoreProvider, useStore } from '../../state/StoreContext';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { IngestionPages } from './IngestionPages';
+import { createEmptyValues } from './initialValues';
 import { SubstancePicker } from './picker/SubstancePicker';
-import { createEmptyValues } from './request';
 import { useIngestionForm } from './useIngestionForm';
 
 export function IngestionSheet({ request }: { request: IngestionSheetRequest }): ReactNode {

@@ -7,7 +7,8 @@ import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStore } from '../../state/StoreContext';
-import { getEditedIngestion, getInitialValues } from './request';
+import { getInitialValues } from './initialValues';
+import { getEditedIngestion } from './request';
 
 export type IngestionForm = UseFormReturn<IngestionFormValues, unknown, Ingestion>;
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/SubstanceDot';
 import { truncateText } from '../../../domain/formatting/text';
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
@@ -32,11 +33,7 @@ export function RecentSubstances(): ReactNode {
               accessibilityLabel={`Log ${name}, last logged ${timeAgo}`}
               leading={<SubstanceDot substanceKey={substanceKey} size={8} />}
               trailing={
-                <Text
-                  variant="footnote"
-                  color="secondaryText"
-                  style={{ flexShrink: 0, maxWidth: 120 }}
-                >
+                <Text variant="footnote" color="secondaryText" style={styles.timeAgo}>
                   {timeAgo}
                 </Text>
               }
@@ -48,3 +45,7 @@ export function RecentSubstances(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  timeAgo: { flexShrink: 0, maxWidth: 120 },
+});

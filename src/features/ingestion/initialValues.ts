@@ -1,0 +1,42 @@
+import {
+  createFormValues,
+  toFormValues,
+  type IngestionFormValues,
+} from '../../domain/ingestion/ingestionForm';
+import { getInitialTime } from '../../domain/ingestion/initialTime';
+import { findSubstanceIdentity, type SubstanceIdentity } from '../../domain/ingestion/substanceLog';
+import { listDraftIngestions } from '../../domain/journal/experienceDraft';
+import { findExperience } from '../../domain/journal/snapshot';
+import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
+import type { StoreState } from '../../state/storeState';
+import { getSubstanceLog } from './request';
+
+export function createEmptyValues(
+  request: IngestionSheetRequest,
+  { journal, nowMs }: StoreState,
+  identity: SubstanceIdentity,
+): IngestionFormValues {
+  const log = getSubstanceLog(request, journal, identity);
+  if (request.mode === 'draft') {
+    const { draft, date } = request;
+    const experience = { id: draft.id, ingestions: listDraftIngestions(journal, draft) };
+    return createFormValues(log, getInitialTime(journal, { experience, date }, nowMs));
+  }
+  const { experienceId } = request;
+  const experience =
+    experienceId === undefined ? undefined : findExperience(journal, experienceId)?.record;
+  return createFormValues(log, getInitialTime(journal, { experience }, nowMs));
+}
+
+/** Returns undefined if `request` names no substance. */
+export function getInitialValues(
+  request: IngestionSheetRequest,
+  state: StoreState,
+): IngestionFormValues | undefined {
+  if (request.mode !== 'log') {
+    return request.ingestion && toFormValues(request.ingestion, state.formatter);
+  }
+  const identity =
+    request.substanceKey && findSubstanceIdentity(state.journal, request.substanceKey);
+  return identity && createEmptyValues(request, state, identity);
+}
