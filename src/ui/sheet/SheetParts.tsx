@@ -6,18 +6,29 @@ import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { useRequestClose } from './sheetContexts';
 
+/** `animatedIndex` runs from -1 when closed to 0 when open. */
+const MIN_OPEN_INDEX = -0.01;
+
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
   const { colors } = useTheme();
   const requestClose = useRequestClose();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
   }));
+
+  // The second tap of a double tap must not close the sheet that the first tap is opening.
+  function handlePress(): void {
+    if (animatedIndex.get() >= MIN_OPEN_INDEX) {
+      requestClose();
+    }
+  }
+
   return (
     <Animated.View
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
     >
-      <Pressable tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
+      <Pressable tabIndex={-1} onPress={handlePress} style={StyleSheet.absoluteFill} />
     </Animated.View>
   );
 }
