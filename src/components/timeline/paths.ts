@@ -76,5 +76,7 @@ export function getBarSpread(
   { earliestEndMs, latestEndMs }: BarTimeline,
   scale: TimeScale,
 ): { x: number; width: number } {
-  return { x: scale(earliestEndMs), width: scale(latestEndMs) - scale(earliestEndMs) };
+  const x = scale(earliestEndMs);
+  // Before the first layout, the scale has no length and rounding can make the width negative.
+  return { x, width: Math.max(0, scale(latestEndMs) - x) };
 }

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { ExperienceDraft } from '../../../domain/schemas/drafts';
@@ -14,6 +14,9 @@ import { IconTile } from '../../../ui/IconTile';
 import { RowContent } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { DraftIngestionRow } from './DraftIngestionRow';
+
+/** The rows are not virtualized, and an imported experience can have thousands. */
+const PAGE_SIZE = 25;
 
 interface DraftIngestionsProps {
   control: Control<ExperienceDraft>;
@@ -36,6 +39,7 @@ export function DraftIngestions({
   const openIngestionSheet = useOpenIngestionSheet();
   const { field, fieldState } = useController({ control, name: 'ingestions' });
   const { field: removedIdsField } = useController({ control, name: 'removedIngestionIds' });
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   function listOtherIngestions(ingestion: Ingestion): Ingestion[] {
     return draft.ingestions.filter(({ id }) => id !== ingestion.id);
@@ -70,7 +74,14 @@ export function DraftIngestions({
             description="An ingestion is what you took, how much and when."
           />
         )}
-        {ingestions.map((ingestion) => (
+        {ingestions.length > visibleCount && (
+          <Button
+            label="Show earlier ingestions"
+            variant="text"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+        {ingestions.slice(-visibleCount).map((ingestion) => (
           <DraftIngestionRow
             key={ingestion.record.id}
             ingestion={ingestion}

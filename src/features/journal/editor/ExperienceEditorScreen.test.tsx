@@ -85,6 +85,11 @@ test('removes one of several ingestions', async () => {
   ]);
 });
 
+test('lists only the latest 25 ingestions at first', async () => {
+  await openEditor(Array.from({ length: 26 }, () => ({})));
+  expect(screen.getAllByLabelText(/^Remove Caffeine/)).toHaveLength(25);
+});
+
 test('shows a combination notice for its ingestions', async () => {
   await openEditor([{ substance: 'Alcohol' }, { substance: 'GHB' }]);
   expect(screen.getByText(/Alcohol \+ GHB/)).toBeVisible();
