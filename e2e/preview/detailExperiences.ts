@@ -39,7 +39,11 @@ export const DINNER = {
   rating: 4,
   ingestions: [
     { substance: 'Caffeine', dose: 95, isEstimate: true, time: toInstant('19:36') },
-    { ...ALCOHOL, time: toInstant('20:42') },
+    {
+      ...ALCOHOL,
+      customUnit: { name: 'glass', amountPerUnit: 14, count: 1 },
+      time: toInstant('20:42'),
+    },
   ],
   timedNotes: [
     buildTimedNote({ time: toInstant('21:05'), text: 'Relaxed, talkative. Switching to water.' }),

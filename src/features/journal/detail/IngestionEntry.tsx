@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   controls: { columnGap: SPACING.sm },
   control: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xxs },
   shrinkable: { flexShrink: 1 },
-  dose: { maxWidth: '50%', marginLeft: 'auto' },
+  // Moves below a substance name that leaves it less than its basis.
+  dose: { flexBasis: '40%', flexGrow: 1 },
 });

@@ -52,11 +52,13 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
   );
 }
 
-/** Renders nothing if no substance repeats, because each total would equal its one dose. */
+/** Lists only repeated substances, because any other total would equal its one dose. */
 export function SubstanceTotals({ experience }: { experience: DatedExperience }): ReactNode {
   const catalog = useStoreState((state) => state.journal.catalog);
-  const groups = groupBySubstance(experience.ingestions, catalog);
-  if (groups.length === experience.ingestions.length) {
+  const groups = groupBySubstance(experience.ingestions, catalog).filter(
+    ({ ingestions }) => ingestions.length > 1,
+  );
+  if (groups.length === 0) {
     return null;
   }
   return (
