@@ -36,13 +36,15 @@ const ratingSchema = z.object({
 });
 type Rating = z.infer<typeof ratingSchema>;
 
-const timedNoteSchema = z
-  .object({ time: foreignNumberSchema, note: z.string().trim() })
-  .transform(({ time, note }): ImportedTimedNote => ({
-    timeMs: time,
-    text: note,
-    intensity: null,
-  }));
+const timedNoteSchema = z.compile(
+  z
+    .object({ time: foreignNumberSchema, note: z.string().trim() })
+    .transform(({ time, note }): ImportedTimedNote => ({
+      timeMs: time,
+      text: note,
+      intensity: null,
+    })),
+);
 
 const recordSchema = z.compile(
   z.object({
