@@ -93,7 +93,6 @@ export function TagsField({ control, usedTags }: TagsFieldProps): ReactNode {
           hint="Separate several tags with commas."
           autoFocus
           autoCapitalize="none"
-          enterKeyHint="done"
           value={typedText}
           errorMessage={errorMessage}
           onChangeText={(text) => field.onChange({ selectedTags, typedText: text })}
