@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { Button } from '../../../ui/Button';
 import { Column, Row } from '../../../ui/layout';
@@ -31,8 +32,8 @@ export function SaveFooter({
   return (
     <>
       {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
-      <Row gap="sm" align="stretch">
-        <Column isFlexible>
+      <Row gap="sm" align="stretch" justify="flex-end" canWrap>
+        <Column style={styles.saveButton}>
           <Button label={label} isPending={save.isPending} onPress={save.run} />
         </Column>
         {request.mode === 'log' && destination.options.length > 0 && (
@@ -48,3 +49,8 @@ export function SaveFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the other button moves below it.
+  saveButton: { flexBasis: '60%', flexGrow: 1 },
+});
