@@ -1,7 +1,13 @@
-import { buildCustomSubstance, buildMoodEntry, NOW } from '../../test/builders';
+import {
+  buildCustomSubstance,
+  buildMoodEntry,
+  getReferenceSubstance,
+  NOW,
+} from '../../test/builders';
 import { previewInStore } from '../../test/importFiles';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { commitImport } from './importActions';
+import { mergeCustomSubstance } from './substanceActions';
 
 const FILE = {
   version: 1,
@@ -39,4 +45,12 @@ describe('when the journal changes after the preview', () => {
     const { experiences, customSubstances } = await readStoredJournal(services);
     expect(customSubstances).toMatchObject([{ id: experiences[0].ingestions[0].substanceRef.id }]);
   });
+});
+
+test('a file adds nothing again after its substance was merged into another', async () => {
+  const { store } = await openTestStore();
+  await commitImport(store, await previewInStore(store, FILE), ignoreProgress);
+  const [source] = store.getState().journal.customSubstances;
+  await mergeCustomSubstance(store, { source, target: getReferenceSubstance('Caffeine') });
+  expect((await previewInStore(store, FILE)).plan.newCounts.ingestions).toBe(0);
 });

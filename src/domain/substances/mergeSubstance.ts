@@ -17,7 +17,10 @@ export interface SubstanceMerge {
   target: Substance;
 }
 
-/** Returns an experience or a draft in which the ingestions of `source` belong to `target`. */
+/**
+ * Returns an experience or a draft in which the ingestions of `source` belong to `target`. They keep
+ * their `substanceName`, by which a repeated import recognizes them.
+ */
 export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   parent: Parent,
   { source, target }: SubstanceMerge,
@@ -25,7 +28,7 @@ export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   const sourceKey = getSubstanceKey(source);
   const ingestions = parent.ingestions.map((ingestion) =>
     toSubstanceKey(ingestion.substanceRef) === sourceKey
-      ? { ...ingestion, substanceRef: getSubstanceRef(target), substanceName: target.name }
+      ? { ...ingestion, substanceRef: getSubstanceRef(target) }
       : ingestion,
   );
   return { ...parent, ingestions };
