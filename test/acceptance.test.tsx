@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildExperience, buildMoodEntry } from './builders';
-import { toFileBytes } from './importFiles';
+import { toFileBytes } from './fixtures/importFiles';
 import { launchApp, renderApp } from './renderApp';
 import { readStoredJournal } from './storeServices';
 import { enterText, openTab, pressButton, pressControl } from './userActions';

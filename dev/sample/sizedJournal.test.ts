@@ -1,6 +1,6 @@
 import { parseFile } from '../../src/formats/parseFile';
 import { NOW, TIME_ZONE } from '../../test/builders';
-import { toFileBytes } from '../../test/importFiles';
+import { toFileBytes } from '../../test/fixtures/importFiles';
 import { createFakeClock } from '../services/fakeClock';
 import { generateSizedExport } from './sizedExport';
 import { generateSizedJournal } from './sizedJournal';

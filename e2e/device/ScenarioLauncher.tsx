@@ -5,7 +5,7 @@ import { createFakeClock } from '../../dev/services/fakeClock';
 import { createFakeFiles } from '../../dev/services/fakeFiles';
 import { createFakeLocale } from '../../dev/services/fakeLocale';
 import { App } from '../../src/app/App';
-import { Button } from '../../src/ui/Button';
+import { Button } from '../../src/ui/controls/Button';
 import { Column } from '../../src/ui/layout';
 import { buildJournal, NOW, TIME_ZONE } from '../../test/builders';
 import { SCENARIOS } from './scenarios';

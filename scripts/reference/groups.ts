@@ -2,8 +2,8 @@ import {
   INTERACTION_GROUPS,
   type InteractionGroup,
 } from '../../src/domain/schemas/interactionGroup';
-import { foldText } from '../../src/domain/substances/foldText';
 import { INTERACTION_GROUP_LABELS } from '../../src/domain/substances/groups';
+import { foldText } from '../../src/domain/text/foldText';
 import { toSingular } from './names';
 
 const FAMILY_ID_PATTERNS: Partial<Record<InteractionGroup, RegExp>> = {

@@ -2,11 +2,11 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { AppLockGuard } from '../features/appLock/AppLockGuard';
 import { IngestionSheetProvider } from '../features/ingestion/IngestionSheetProvider';
-import { GateScreen } from '../features/onboarding/GateScreen';
+import { GateScreen } from '../features/onboarding/AgeGateScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStoreState } from '../state/StoreContext';
+import { ToastHost } from '../ui/feedback/toast';
 import { SheetProvider } from '../ui/sheet/SheetProvider';
-import { ToastHost } from '../ui/toast';
 import { TabNavigator } from './TabNavigator';
 import { useDeviceRefresh } from './useDeviceRefresh';
 

@@ -13,7 +13,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabRootName } from '../navigation/routes';
-import { Icon } from '../ui/Icon';
+import { Icon } from '../ui/graphics/Icon';
 import { useTheme } from '../ui/theme/ThemeContext';
 import type { Theme } from '../ui/theme/tokens';
 import { TabStack } from './TabStack';

@@ -4,11 +4,11 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { ActivityIndicator } from 'react-native';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { IconIllustration } from '../ui/IconIllustration';
+import { Button } from '../ui/controls/Button';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { IconIllustration } from '../ui/graphics/IconIllustration';
 import { Column } from '../ui/layout';
-import { StandaloneScreen } from '../ui/Screen';
+import { StandaloneScreen } from '../ui/screen/Screen';
 import { useTheme } from '../ui/theme/ThemeContext';
 
 export function LoadingScreen(): ReactNode {

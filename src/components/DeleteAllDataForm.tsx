@@ -4,18 +4,18 @@ import { Keyboard } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { deleteAllDataAndFiles } from '../state/settingsActions';
 import { useStore } from '../state/StoreContext';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/IconTile';
+import { Button } from '../ui/controls/Button';
+import { ErrorNotice } from '../ui/feedback/Notice';
+import { ProgressBar } from '../ui/feedback/ProgressBar';
+import { dismissToasts } from '../ui/feedback/toast';
+import { TextField } from '../ui/fields/TextField';
+import { IconTile } from '../ui/graphics/IconTile';
 import { Row } from '../ui/layout';
-import { ErrorNotice } from '../ui/Notice';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Screen } from '../ui/Screen';
+import { Screen } from '../ui/screen/Screen';
 import { Footnote } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
-import { dismissToasts } from '../ui/toast';
-import { DELETE_FAILURE_MESSAGE, useAsyncAction } from './useAsyncAction';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from './actions/useAsyncAction';
 
 const CONFIRMATION_WORD = 'DELETE';
 

@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Lock from 'lucide-react-native/icons/lock';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
-import { IconList } from '../ui/IconList';
+import { IconList } from '../ui/lists/IconList';
 
 const POINTS = [
   { icon: Lock, title: 'Stays on this phone', text: 'No account, no cloud, no tracking.' },

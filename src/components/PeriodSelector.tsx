@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Period } from '../domain/statistics/period';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { SegmentedControl } from '../ui/controls/SegmentedControl';
 
 const OPTIONS: { value: Period; label: string }[] = [
   { value: 30, label: '30 days' },

@@ -1,3 +1,5 @@
+import { splitIntoBatches } from './arrays/splitIntoBatches';
+
 const ITEMS_PER_YIELD = 250;
 
 /** Receives the completed share of a long operation, from 0 to 1. */
@@ -6,12 +8,6 @@ export type ProgressListener = (fraction: number) => void;
 /** Lets the UI render and handle input between two batches of synchronous work. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
-export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
 }
 
 /** Works like `flatMap`, and reports progress and yields after each batch. */

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { z } from 'zod';
-import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../test/backupFiles';
+import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../test/fixtures/backupFiles';
 import {
   buildDaylioArchive,
   encodeDaylioPayload,
   previewImport,
   readImportFixture,
   toFileBytes,
-} from '../../test/importFiles';
+} from '../../test/fixtures/importFiles';
 import { customSubstanceSchema } from '../domain/schemas/customSubstance';
 import { experienceSchema } from '../domain/schemas/experience';
 import { moodEntrySchema } from '../domain/schemas/moodEntry';

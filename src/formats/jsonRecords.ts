@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { unwrapParseResult } from '../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../domain/import/reasons';
+import { unwrapParseResult } from '../domain/parseResult';
 import { UserFacingError } from '../domain/userFacingError';
 import { parseDate } from './fields/date';
 import { assertEntryCount } from './limits';

@@ -1,5 +1,9 @@
 import { zipSync } from 'fflate';
-import { buildDaylioArchive, previewImport, readImportFixture } from '../../test/importFiles';
+import {
+  buildDaylioArchive,
+  previewImport,
+  readImportFixture,
+} from '../../test/fixtures/importFiles';
 
 test.each([
   ['import-file.json', 'JSON file'],

@@ -1,5 +1,5 @@
 import { buildSnapshot } from '../../test/builders';
-import { previewImport, readImportFixture } from '../../test/importFiles';
+import { previewImport, readImportFixture } from '../../test/fixtures/importFiles';
 
 test('reads the records of all three generations', async () => {
   expect((await previewImport(readImportFixture('pixels.json'))).moodEntries).toMatchObject([

@@ -1,4 +1,4 @@
-import { previewImport, readImportFixture } from '../../test/importFiles';
+import { previewImport, readImportFixture } from '../../test/fixtures/importFiles';
 
 async function importItem(item) {
   const items = [{ date: '2026-08-09', rating: 'good', ...item }];

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import type { ReasonCounts } from '../domain/import/reasons';
-import { findTimeRangeViolation } from '../domain/import/timeRange';
+import { findTimeRangeViolation } from '../domain/import/timeLimits';
 import { flatMapInBatches } from '../domain/progress';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';

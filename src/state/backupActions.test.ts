@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { failWrites } from '../../dev/services/fakeStorage';
-import { createBackupText } from '../../test/backupFiles';
 import { NOW } from '../../test/builders';
-import { previewInStore } from '../../test/importFiles';
-import { journalArbitrary } from '../../test/journalArbitrary';
+import { createBackupText } from '../../test/fixtures/backupFiles';
+import { previewInStore } from '../../test/fixtures/importFiles';
+import { journalArbitrary } from '../../test/fixtures/journalArbitrary';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { backUpJournal } from './backupActions';
 import { commitImport } from './importActions';

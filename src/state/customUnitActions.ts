@@ -1,6 +1,6 @@
 import type { CustomUnit } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
-import { sortByName } from '../domain/substances/sortByName';
+import { sortByName } from '../domain/text/sortByName';
 import type { Store } from './store';
 import { updateSubstancePreference } from './substanceActions';
 

@@ -4,7 +4,7 @@ import {
   getReferenceSubstance,
   NOW,
 } from '../../test/builders';
-import { previewInStore } from '../../test/importFiles';
+import { previewInStore } from '../../test/fixtures/importFiles';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { commitImport } from './importActions';
 import { mergeCustomSubstance } from './substanceActions';

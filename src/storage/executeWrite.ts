@@ -1,4 +1,5 @@
-import { splitIntoBatches, yieldToEventLoop, type ProgressListener } from '../domain/progress';
+import { splitIntoBatches } from '../domain/arrays/splitIntoBatches';
+import { yieldToEventLoop, type ProgressListener } from '../domain/progress';
 import type { StorageService } from '../services/services';
 import { MAX_KEYS_PER_CALL, removeKeys } from './batches';
 import type { WritePlan } from './planWrite';

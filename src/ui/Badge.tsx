@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Dot } from './Dot';
+import { Dot } from './graphics/Dot';
 import { Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';

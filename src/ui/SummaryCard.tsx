@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from './Card';
-import { IconTile } from './IconTile';
+import { IconTile } from './graphics/IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 

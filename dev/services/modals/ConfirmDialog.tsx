@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ConfirmOptions } from '../../../src/services/services';
-import { Button } from '../../../src/ui/Button';
+import { Button } from '../../../src/ui/controls/Button';
 import { Column } from '../../../src/ui/layout';
 import { Text } from '../../../src/ui/Text';
 import { SPACING } from '../../../src/ui/theme/tokens';

@@ -11,8 +11,8 @@ import {
 } from '../../../src/domain/time/localDate';
 import type { DatePickOptions } from '../../../src/services/services';
 import { useFormatter } from '../../../src/state/StoreContext';
-import { Button } from '../../../src/ui/Button';
-import { IconButton } from '../../../src/ui/IconButton';
+import { Button } from '../../../src/ui/controls/Button';
+import { IconButton } from '../../../src/ui/controls/IconButton';
 import { Row } from '../../../src/ui/layout';
 import { Text } from '../../../src/ui/Text';
 import { Dialog } from './Dialog';

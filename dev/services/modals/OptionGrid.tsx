@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../src/ui/controls/Touchable';
 import { Row } from '../../../src/ui/layout';
 import { Text } from '../../../src/ui/Text';
 import { useTheme } from '../../../src/ui/theme/ThemeContext';
 import { RADII } from '../../../src/ui/theme/tokens';
-import { Touchable } from '../../../src/ui/Touchable';
 
 interface GridOption {
   text: string;

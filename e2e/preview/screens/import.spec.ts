@@ -1,6 +1,6 @@
-import { buildBackupFile, readBackupFixture } from '../../../test/backupFiles';
 import { buildExperience, buildMoodEntry, NOW } from '../../../test/builders';
-import { buildJournalFile, readImportFixture } from '../../../test/importFiles';
+import { buildBackupFile, readBackupFixture } from '../../../test/fixtures/backupFiles';
+import { buildJournalFile, readImportFixture } from '../../../test/fixtures/importFiles';
 import { testScreen } from '../testScreen';
 
 const STORED_JOURNAL = { experiences: [buildExperience()] };

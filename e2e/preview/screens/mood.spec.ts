@@ -1,6 +1,6 @@
 import { listDatesEndingOn } from '../../../src/domain/time/localDate';
 import { buildExperience, buildMoodEntry } from '../../../test/builders';
-import { buildUses } from '../../../test/statistics';
+import { buildUses } from '../../../test/statisticsBuilders';
 import { testScreen } from '../testScreen';
 
 const TODAY_ENTRY = buildMoodEntry({

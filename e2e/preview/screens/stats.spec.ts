@@ -1,7 +1,7 @@
 import { REFERENCE } from '../../../src/domain/substances/reference';
 import { addDays } from '../../../src/domain/time/localDate';
 import { buildCustomSubstance, buildExperience, buildMoodEntry } from '../../../test/builders';
-import { buildMoods, buildUses } from '../../../test/statistics';
+import { buildMoods, buildUses } from '../../../test/statisticsBuilders';
 import { testScreen } from '../testScreen';
 
 const LONG_NAME = 'Evening blend of chamomile, valerian, lemon balm and linden!';

@@ -12,9 +12,9 @@ import {
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
+import { Notice } from '../../ui/feedback/Notice';
 import { Column } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
 import { Footnote } from '../../ui/Section';
 import { SEVERITY_STYLES } from './severityStyles';
 

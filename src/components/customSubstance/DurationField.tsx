@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Card } from '../../ui/Card';
-import { FieldError } from '../../ui/FieldError';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { FieldError } from '../../ui/fields/FieldError';
+import { TextField } from '../../ui/fields/TextField';
 import { Column, Row } from '../../ui/layout';
 import { Footnote, Section } from '../../ui/Section';
-import { SegmentedControl } from '../../ui/SegmentedControl';
-import { TextField } from '../../ui/TextField';
 import type { CustomSubstanceForm } from './useCustomSubstanceForm';
 
 const BOUNDS = [

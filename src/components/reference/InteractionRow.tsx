@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { InteractionListItem } from '../../domain/combinations/listInteractions';
 import { describeInteraction } from '../../domain/interactions';
-import { IconTile } from '../../ui/IconTile';
-import { RowContent } from '../../ui/ListRow';
+import { IconTile } from '../../ui/graphics/IconTile';
+import { RowContent } from '../../ui/lists/ListRow';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
 
 interface InteractionRowProps {

@@ -8,8 +8,8 @@ import { INCOMPLETE_LIST_MESSAGE, SEVERITIES, type Severity } from '../../domain
 import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
-import { IconTile } from '../../ui/IconTile';
-import { ListRow, RowContent } from '../../ui/ListRow';
+import { IconTile } from '../../ui/graphics/IconTile';
+import { ListRow, RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';

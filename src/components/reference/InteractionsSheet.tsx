@@ -8,11 +8,11 @@ import {
 import { INCOMPLETE_LIST_MESSAGE, SEVERITIES, type Severity } from '../../domain/interactions';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
-import { SearchField } from '../../ui/SearchField';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { SearchField } from '../../ui/fields/SearchField';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { Footnote } from '../../ui/Section';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';

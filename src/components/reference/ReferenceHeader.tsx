@@ -1,17 +1,17 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { resolveSubstanceName } from '../../domain/journal/substanceName';
+import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getClassLabel, isReferenceSubstance } from '../../domain/substances/substance';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { ColorBadge } from '../../ui/Badge';
-import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/graphics/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
-import { useSubstanceColors } from '../useSubstanceColors';
+import { useSubstanceColors } from '../substance/useSubstanceColors';
 
 /** A longer name gets a smaller title, so that no word breaks on a narrow phone. */
 const MAX_LARGE_TITLE_LENGTH = 14;

@@ -1,14 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { listDoseBands } from '../../domain/dose/doseBands';
 import { formatUnit } from '../../domain/dose/formatDose';
-import { listReferenceRoutes } from '../../domain/ingestion/defaults';
 import type { ReferenceSubstance } from '../../domain/schemas/reference';
 import type { Route } from '../../domain/schemas/route';
-import { findRouteInfo, getSubstanceKey } from '../../domain/substances/substance';
+import {
+  findRouteInfo,
+  getSubstanceKey,
+  listReferenceRoutes,
+} from '../../domain/substances/substance';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { DoseBandScale } from '../DoseBandScale';
-import { useSubstanceColors } from '../useSubstanceColors';
+import { useSubstanceColors } from '../substance/useSubstanceColors';
+import { DoseBandScale } from './DoseBandScale';
 import { DurationCard } from './DurationCard';
 import { RouteSelector } from './RouteSelector';
 

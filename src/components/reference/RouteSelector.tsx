@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { capitalize } from '../../domain/formatting/text';
 import type { Route } from '../../domain/schemas/route';
-import { Chip } from '../../ui/Chip';
+import { Chip } from '../../ui/controls/Chip';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Row } from '../../ui/layout';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 
 /** More route names do not fit in one line of a narrow phone. */
 const MAX_SEGMENT_COUNT = 3;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 import type { Series } from '../../domain/timeline/chartModel';
 import type { BarTimeline } from '../../domain/timeline/timeline';
-import { useSubstanceColors } from '../useSubstanceColors';
+import { useSubstanceColors } from '../substance/useSubstanceColors';
 import { Lane } from './Lane';
 import { createBarPath, getBarSpread } from './paths';
 import { usePlot } from './PlotContext';

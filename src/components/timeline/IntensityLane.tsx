@@ -1,8 +1,8 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { Circle, Polyline, Rect } from 'react-native-svg';
+import { MAX_INTENSITY } from '../../domain/timedNote/intensity';
 import type { IntensityPoint } from '../../domain/timeline/chartModel';
-import { MAX_INTENSITY } from '../../domain/timeline/intensity';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { Lane } from './Lane';
 import { usePlot } from './PlotContext';

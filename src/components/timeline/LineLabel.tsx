@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { RADII, type ColorName } from '../../ui/theme/tokens';
-import type { LabelBox } from './labelLayout';
+import type { LabelBox } from '../charts/labelLayout';
 
 interface LineLabelProps {
   box: LabelBox;

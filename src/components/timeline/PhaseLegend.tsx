@@ -5,7 +5,7 @@ import { listSubstancePhases } from '../../domain/timeline/substancePhases';
 import { useStoreState } from '../../state/StoreContext';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SubstanceDot } from '../SubstanceDot';
+import { SubstanceDot } from '../substance/SubstanceDot';
 
 interface PhaseLegendProps {
   experience: DatedExperience;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Circle } from 'react-native-svg';
 import type { Series } from '../../domain/timeline/chartModel';
 import { useTheme } from '../../ui/theme/ThemeContext';
-import { useSubstanceColors } from '../useSubstanceColors';
+import { useSubstanceColors } from '../substance/useSubstanceColors';
 import { usePlot } from './PlotContext';
 import { listMarkerPositions } from './timeScale';
 

@@ -1,13 +1,13 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isInRange, type TimeRange } from '../../domain/time/timeRange';
 import type { Tick } from '../../domain/timeline/axisTicks';
-import { isInRange, type TimeRange } from '../../domain/timeline/timeRange';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { MAX_FONT_SCALE } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import { AxisLabels } from './AxisLabels';
+import { AxisLabels } from '../charts/AxisLabels';
+import { layOutLabels, layOutLineLabel } from '../charts/labelLayout';
 import { fitClockTicks, fitElapsedTicks } from './axisLayout';
-import { layOutLabels, layOutLineLabel } from './labelLayout';
 import { LineLabel } from './LineLabel';
 import { PlotContext } from './PlotContext';
 import { createTimeScale } from './timeScale';

@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { formatCursorTime } from '../../domain/formatting/timeLabels';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
+import type { TimeRange } from '../../domain/time/timeRange';
 import { createChartModel } from '../../domain/timeline/chartModel';
 import { describeChart } from '../../domain/timeline/describeChart';
 import { listCurveSeries } from '../../domain/timeline/lanes';
-import { formatCursorTime } from '../../domain/timeline/timeLabels';
-import type { TimeRange } from '../../domain/timeline/timeRange';
 import { listZoomRanges } from '../../domain/timeline/zoomRanges';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';

@@ -4,11 +4,11 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { getLocalDate } from '../../domain/time/localTime';
-import type { TimeRange } from '../../domain/timeline/timeRange';
+import type { TimeRange } from '../../domain/time/timeRange';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Chip } from '../../ui/Chip';
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
+import { Chip } from '../../ui/controls/Chip';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Icon } from '../../ui/graphics/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { buildFormatter, NOW } from '../../../test/builders';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
+import { layOutLabels } from '../charts/labelLayout';
 import { fitClockTicks } from './axisLayout';
-import { layOutLabels } from './labelLayout';
 
 const FORMATTER = buildFormatter();
 const NOW_MS = Date.parse(NOW);

@@ -1,12 +1,12 @@
 import type { Formatter } from '../../domain/formatting/formatter';
+import type { TimeRange } from '../../domain/time/timeRange';
 import {
   chooseTickIntervalMs,
   listClockTicks,
   listElapsedTicks,
   type Tick,
 } from '../../domain/timeline/axisTicks';
-import type { TimeRange } from '../../domain/timeline/timeRange';
-import { estimateLabelWidth, type ChartMetrics } from './labelLayout';
+import { estimateLabelWidth, type ChartMetrics } from '../charts/labelLayout';
 import { createTimeScale } from './timeScale';
 
 const MIN_TICK_SPACING = 44;

@@ -1,5 +1,5 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import type { TimeRange } from '../../domain/timeline/timeRange';
+import type { TimeRange } from '../../domain/time/timeRange';
 
 /** Keeps a dot at either end of the axis inside the chart. */
 const HORIZONTAL_INSET = 6;

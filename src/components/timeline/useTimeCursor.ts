@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
-import type { TimeRange } from '../../domain/timeline/timeRange';
+import type { TimeRange } from '../../domain/time/timeRange';
 import { createTimeScale } from './timeScale';
 
 /** A touch that first moves this far vertically scrolls the screen; horizontally, it drags. */

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../arrays/groupBy';
 import type { DatedExperience } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { indexEntriesByDate } from '../mood/moodEntries';

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../arrays/groupBy';
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';

@@ -9,11 +9,11 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import { INTERACTION_GROUPS } from '../schemas/interactionGroup';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
-import { foldText } from '../substances/foldText';
 import { INTERACTION_GROUP_LABELS } from '../substances/groups';
 import { searchSubstances } from '../substances/search';
-import { sortByName } from '../substances/sortByName';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
+import { foldText } from '../text/foldText';
+import { sortByName } from '../text/sortByName';
 import { createGroupProfile, createSubstanceProfile } from './interactionProfile';
 
 const RELEVANCE_RANKS = { inJournal: 0, named: 1, other: 2 };

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { unwrapParseResult } from '../parseResult';
 import { MAX_DOSE, UNITS, unitSchema } from '../schemas/dose';
 import { customUnitSchema, type CustomUnit } from '../schemas/substancePreference';
 import { calculateEthanolGrams } from './ethanol';
-import { parseDecimal, parseDose, unwrapParseResult } from './parseDose';
+import { parseDecimal, parseDose } from './parseDose';
 
 interface DrinkInput {
   volumeMilliliters: string;

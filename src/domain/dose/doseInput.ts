@@ -1,7 +1,8 @@
 import type { Formatter } from '../formatting/formatter';
+import type { ParseResult } from '../parseResult';
 import type { Ingestion } from '../schemas/ingestion';
 import type { DoseUnit } from './doseUnit';
-import { parseDose, validateDose, type ParseResult } from './parseDose';
+import { parseDose, validateDose } from './parseDose';
 import { roundDose } from './roundDose';
 
 type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'customUnit'>;

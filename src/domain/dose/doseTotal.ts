@@ -1,5 +1,5 @@
+import { groupBy } from '../arrays/groupBy';
 import type { Formatter } from '../formatting/formatter';
-import { groupBy } from '../groupBy';
 import type { Unit } from '../schemas/dose';
 import type { Ingestion } from '../schemas/ingestion';
 import type { RouteInfo } from '../schemas/reference';

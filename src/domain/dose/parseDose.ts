@@ -1,13 +1,11 @@
-import { z } from 'zod';
+import type { ParseResult } from '../parseResult';
 import { doseSchema } from '../schemas/dose';
-
-export type ParseResult<Value = number> = { value: Value } | { error: string };
 
 const DECIMAL_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
 const GROUPED_THOUSANDS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Accepts either separator, unless it could also be the thousands separator. */
-export function parseDecimal(text: string, decimalSeparator: string): ParseResult {
+export function parseDecimal(text: string, decimalSeparator: string): ParseResult<number> {
   const trimmedText = text.trim();
   if (!DECIMAL_PATTERN.test(trimmedText)) {
     return { error: 'Enter a plain number, without letters or a unit' };
@@ -23,24 +21,12 @@ export function parseDecimal(text: string, decimalSeparator: string): ParseResul
   return { value };
 }
 
-export function validateDose(value: number): ParseResult {
+export function validateDose(value: number): ParseResult<number> {
   const rangeIssue = doseSchema.safeParse(value).error?.issues[0];
   return rangeIssue === undefined ? { value } : { error: rangeIssue.message };
 }
 
-export function parseDose(text: string, decimalSeparator: string): ParseResult {
+export function parseDose(text: string, decimalSeparator: string): ParseResult<number> {
   const result = parseDecimal(text, decimalSeparator);
   return 'error' in result ? result : validateDose(result.value);
-}
-
-/** For a zod transform: returns the value of `result`, or reports its error as an issue. */
-export function unwrapParseResult<Value>(
-  result: ParseResult<Value>,
-  context: z.RefinementCtx,
-): Value {
-  if ('error' in result) {
-    context.addIssue(result.error);
-    return z.NEVER;
-  }
-  return result.value;
 }

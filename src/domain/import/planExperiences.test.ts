@@ -1,5 +1,5 @@
 import { buildExperience, buildSnapshot } from '../../../test/builders';
-import { buildJournalFile, previewImport } from '../../../test/importFiles';
+import { buildJournalFile, previewImport } from '../../../test/fixtures/importFiles';
 
 const snapshot = buildSnapshot({
   experiences: [

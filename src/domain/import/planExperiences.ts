@@ -3,11 +3,11 @@ import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { MINUTE_MS } from '../time/durations';
-import { createExperience, matchSubstance } from './experienceRecord';
 import type { ImportedExperience } from './importedJournal';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-import { findTimeRangeViolation } from './timeRange';
+import { createExperience, matchSubstance } from './storedExperience';
+import { findTimeRangeViolation } from './timeLimits';
 
 function getDuplicateKey(
   substanceKey: SubstanceKey,

@@ -1,5 +1,9 @@
 import { buildSnapshot } from '../../../test/builders';
-import { buildJournalFile, previewImport, readImportFixture } from '../../../test/importFiles';
+import {
+  buildJournalFile,
+  previewImport,
+  readImportFixture,
+} from '../../../test/fixtures/importFiles';
 import { applyChange } from '../journal/snapshot';
 import { hasChanges } from './importPlan';
 

@@ -1,6 +1,6 @@
-import { buildBackupFile } from '../../../test/backupFiles';
 import { buildExperience, buildSnapshot } from '../../../test/builders';
-import { buildJournalFile, previewImport } from '../../../test/importFiles';
+import { buildBackupFile } from '../../../test/fixtures/backupFiles';
+import { buildJournalFile, previewImport } from '../../../test/fixtures/importFiles';
 
 function buildSnapshotOfSize(experienceCount) {
   const snapshot = buildSnapshot({ experiences: [buildExperience()] });

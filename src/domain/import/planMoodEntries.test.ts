@@ -1,5 +1,5 @@
 import { buildMoodEntry, buildSnapshot } from '../../../test/builders';
-import { previewImport } from '../../../test/importFiles';
+import { previewImport } from '../../../test/fixtures/importFiles';
 
 function previewRows(rows, options) {
   return previewImport(['full_date,time,mood,activities,note', ...rows].join('\n'), options);

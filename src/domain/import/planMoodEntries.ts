@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../arrays/groupBy';
 import { listDistinctTags } from '../mood/tags';
 import { flatMapInBatches, type ProgressListener } from '../progress';
 import {

@@ -2,9 +2,9 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Unit } from '../schemas/dose';
 import type { SubstanceKey, SubstanceRef } from '../schemas/substanceRef';
-import { foldLetters } from '../substances/foldText';
 import { REFERENCE } from '../substances/reference';
 import { getSubstanceKey, getSubstanceRef, type Substance } from '../substances/substance';
+import { foldLetters } from '../text/foldText';
 
 export interface SubstanceMatch {
   key: SubstanceKey;

@@ -1,13 +1,9 @@
 import { hasAmount } from '../dose/doseInput';
 import { toDoseUnit, type DoseUnit } from '../dose/doseUnit';
 import { UNITS, type Unit } from '../schemas/dose';
-import { ROUTES, type Route } from '../schemas/route';
-import { findRouteInfo, isReferenceSubstance, type Substance } from '../substances/substance';
+import type { Route } from '../schemas/route';
+import { isReferenceSubstance, listReferenceRoutes, type Substance } from '../substances/substance';
 import type { SubstanceLog } from './substanceLog';
-
-export function listReferenceRoutes(substance: Substance | undefined): Route[] {
-  return ROUTES.filter((route) => findRouteInfo(substance, route) !== undefined);
-}
 
 /** Returns null where the user must choose, because a wrong route draws a wrong timeline. */
 export function getDefaultRoute({ substance, ingestions }: SubstanceLog): Route | null {

@@ -1,11 +1,8 @@
 import type { DatedExperience } from '../journal/datedRecords';
 import { findExperience, type JournalSnapshot } from '../journal/snapshot';
+import { listIngestionsBetween } from '../journal/sortedRecords';
 import { DAY_MS, HOUR_MS } from '../time/durations';
-import {
-  listIngestionsBetween,
-  listRunningExperiences,
-  listRunningIngestions,
-} from '../timeline/running';
+import { listRunningExperiences, listRunningIngestions } from '../timeline/running';
 
 /** How long before the start of a running experience an entry still joins it by default. */
 const MAX_LEAD_TIME_MS = 2 * HOUR_MS;

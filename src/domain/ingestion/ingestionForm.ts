@@ -1,13 +1,14 @@
 import { toDoseInput, type DoseInput } from '../dose/doseInput';
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../dose/doseUnit';
 import type { Formatter } from '../formatting/formatter';
+import type { SubstanceIdentity } from '../journal/substanceIdentity';
 import type { Ingestion } from '../schemas/ingestion';
 import type { Route } from '../schemas/route';
 import type { CustomUnit } from '../schemas/substancePreference';
 import { toSubstanceKey } from '../schemas/substanceRef';
+import type { TimeSelection } from '../time/timeSelection';
 import { getDefaultRoute, getDefaultUnit } from './defaults';
-import type { SubstanceIdentity, SubstanceLog } from './substanceLog';
-import type { TimeSelection } from './timeSelection';
+import type { SubstanceLog } from './substanceLog';
 
 export interface IngestionFormValues extends SubstanceIdentity {
   route: Route | null;

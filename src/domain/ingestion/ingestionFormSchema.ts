@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { parseDoseInput, type DoseInput } from '../dose/doseInput';
-import { unwrapParseResult } from '../dose/parseDose';
+import { MAX_FUTURE_INGESTION_MS } from '../journal/limits';
+import { unwrapParseResult } from '../parseResult';
 import { ingestionSchema, type Ingestion } from '../schemas/ingestion';
 import { ROUTES, routeSchema } from '../schemas/route';
-import { MAX_FUTURE_INGESTION_MS } from '../time/durations';
 import { toIsoInstant } from '../time/localTime';
+import { resolveTimeMs, type TimeSelection } from '../time/timeSelection';
 import type { IngestionFormValues } from './ingestionForm';
-import { resolveTimeMs, type TimeSelection } from './timeSelection';
 
 interface ParseOptions {
   ingestionId: string;

@@ -4,8 +4,8 @@ import type { Experience } from '../schemas/experience';
 import { DAY_MS } from '../time/durations';
 import type { LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/localTime';
+import { selectDate, type TimeSelection } from '../time/timeSelection';
 import { getRunningEndMs } from '../timeline/running';
-import { selectDate, type TimeSelection } from './timeSelection';
 
 interface EntryContext {
   /** The stored experience or the draft that the entry is added to. */

@@ -4,10 +4,11 @@ import { formatDuration } from '../formatting/duration';
 import type { Formatter } from '../formatting/formatter';
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
+import { listIngestionsBetween } from '../journal/sortedRecords';
 import type { Ingestion } from '../schemas/ingestion';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 import { getTimelineStatus } from '../timeline/phase';
-import { listIngestionsBetween, listRunningIngestions } from '../timeline/running';
+import { listRunningIngestions } from '../timeline/running';
 import { getTimeline } from '../timeline/timeline';
 import type { SubstanceLog } from './substanceLog';
 

@@ -1,6 +1,7 @@
 import { buildExperience, buildIngestion, buildSnapshot } from '../../../test/builders';
 import { createDraft } from '../journal/experienceDraft';
-import { createSubstanceLog, findSubstanceIdentity } from './substanceLog';
+import { findSubstanceIdentity } from '../journal/substanceIdentity';
+import { createSubstanceLog } from './substanceLog';
 
 const experience = buildExperience({
   ingestions: [

@@ -1,15 +1,12 @@
 import { toDatedIngestions, type DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
+import type { SubstanceIdentity } from '../journal/substanceIdentity';
 import type { Unit } from '../schemas/dose';
 import type { ExperienceDraft } from '../schemas/drafts';
-import type { Ingestion } from '../schemas/ingestion';
 import type { CustomUnit } from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getPreference } from '../substances/preferences';
-import { getSubstanceRef, type Substance } from '../substances/substance';
-
-/** How an ingestion names its substance. */
-export type SubstanceIdentity = Pick<Ingestion, 'substanceRef' | 'substanceName'>;
+import type { Substance } from '../substances/substance';
 
 /** What the journal holds about the substance of the ingestion being entered. */
 export interface SubstanceLog extends SubstanceIdentity {
@@ -25,21 +22,6 @@ export interface SubstanceLog extends SubstanceIdentity {
 interface UnsavedChanges {
   draft?: ExperienceDraft;
   editedIngestionId?: string;
-}
-
-export function toSubstanceIdentity(substance: Substance): SubstanceIdentity {
-  return { substanceRef: getSubstanceRef(substance), substanceName: substance.name };
-}
-
-/** Also finds a substance that was logged before its ID left the reference. */
-export function findSubstanceIdentity(
-  { catalog, ingestions }: JournalSnapshot,
-  substanceKey: SubstanceKey,
-): SubstanceIdentity | undefined {
-  const substance = catalog.get(substanceKey);
-  return substance === undefined
-    ? ingestions.find((ingestion) => ingestion.substanceKey === substanceKey)?.record
-    : toSubstanceIdentity(substance);
 }
 
 function listSubstanceIngestions(

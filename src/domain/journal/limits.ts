@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../time/durations';
 import { UserFacingError } from '../userFacingError';
 import type { CollectionName } from './journal';
 
@@ -5,6 +6,9 @@ import type { CollectionName } from './journal';
 const MAX_RECORD_COUNT = 40_000;
 
 export const MAX_RECORD_BYTE_COUNT = 1_000_000;
+
+/** How far past the current time an ingestion may be. */
+export const MAX_FUTURE_INGESTION_MS = 24 * HOUR_MS;
 
 const COLLECTION_LABELS: Record<CollectionName, string> = {
   experiences: 'experiences',

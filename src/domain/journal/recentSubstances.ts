@@ -1,7 +1,7 @@
 import { DAY_MS } from '../time/durations';
-import { listIngestionsBetween } from '../timeline/running';
 import { groupBySubstance, type SubstanceIngestions } from './groupBySubstance';
 import type { JournalSnapshot } from './snapshot';
+import { listIngestionsBetween } from './sortedRecords';
 
 const MAX_SUBSTANCE_COUNT = 8;
 

@@ -1,11 +1,12 @@
+import { splitIntoBatches } from '../arrays/splitIntoBatches';
 import { memoize } from '../memoize';
-import { splitIntoBatches, yieldToEventLoop } from '../progress';
+import { yieldToEventLoop } from '../progress';
 import type { Experience } from '../schemas/experience';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
-import { foldLetters, foldText } from '../substances/foldText';
 import { searchSubstances } from '../substances/search';
 import { getSubstanceKey } from '../substances/substance';
+import { foldLetters, foldText } from '../text/foldText';
 import type { DatedExperience } from './datedRecords';
 
 const EXPERIENCES_PER_YIELD = 500;

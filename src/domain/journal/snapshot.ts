@@ -1,8 +1,8 @@
+import { updateSortedArray } from '../arrays/sortedArray';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
-import { updateSortedArray } from '../sortedArray';
 import { createCatalog, type SubstanceCatalog } from '../substances/catalog';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';

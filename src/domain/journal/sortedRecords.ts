@@ -1,9 +1,10 @@
 // The records of a `JournalSnapshot` are sorted newest first, so a time range is one slice of them.
 
-import type { DatedIngestion } from '../journal/datedRecords';
-import { countLeadingItems } from '../sortedArray';
+import { countLeadingItems } from '../arrays/sortedArray';
 import type { DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
+import type { DatedIngestion } from './datedRecords';
+import type { JournalSnapshot } from './snapshot';
 
 export function sliceByRange<Item extends { date: LocalDate }>(
   records: readonly Item[],
@@ -20,4 +21,16 @@ export function listPastIngestions(
   nowMs: number,
 ): DatedIngestion[] {
   return ingestions.slice(countLeadingItems(ingestions, ({ timeMs }) => timeMs > nowMs));
+}
+
+/** Returns the ingestions with `startMs < timeMs <= endMs`, newest first. */
+export function listIngestionsBetween(
+  { ingestions }: JournalSnapshot,
+  startMs: number,
+  endMs: number,
+): DatedIngestion[] {
+  return ingestions.slice(
+    countLeadingItems(ingestions, ({ timeMs }) => timeMs > endMs),
+    countLeadingItems(ingestions, ({ timeMs }) => timeMs > startMs),
+  );
 }

@@ -1,5 +1,5 @@
 import { buildSnapshot, getReferenceSubstance } from '../../../test/builders';
-import { buildUses } from '../../../test/statistics';
+import { buildUses } from '../../../test/statisticsBuilders';
 import { getAmountHistory } from './amountHistory';
 
 const RANGE = { startDate: '2027-01-07', endDate: '2027-01-08' };

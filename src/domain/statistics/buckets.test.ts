@@ -1,4 +1,4 @@
-import { buildStatistics, buildUses } from '../../../test/statistics';
+import { buildStatistics, buildUses } from '../../../test/statisticsBuilders';
 
 function getSeries(dates, options = {}) {
   const experiences = buildUses('Alcohol', dates);

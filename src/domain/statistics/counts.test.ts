@@ -1,5 +1,5 @@
 import { buildExperience } from '../../../test/builders';
-import { buildStatistics, buildUses } from '../../../test/statistics';
+import { buildStatistics, buildUses } from '../../../test/statisticsBuilders';
 
 test('an experience that passes midnight counts once, with two days with use', () => {
   const ingestions = [

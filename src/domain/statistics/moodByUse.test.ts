@@ -1,4 +1,4 @@
-import { buildMoods, buildStatistics, buildUses } from '../../../test/statistics';
+import { buildMoods, buildStatistics, buildUses } from '../../../test/statisticsBuilders';
 
 function getAverages(useDates, moodsByDate) {
   const experiences = buildUses('Alcohol', useDates);

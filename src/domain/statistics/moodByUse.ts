@@ -1,5 +1,5 @@
+import { countLeadingItems } from '../arrays/sortedArray';
 import type { MoodEntry } from '../schemas/moodEntry';
-import { countLeadingItems } from '../sortedArray';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
 import { getMoodAverage, type MoodAverage } from './moodStatistics';
 

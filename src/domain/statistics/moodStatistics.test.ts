@@ -1,5 +1,5 @@
 import { buildMoodEntry } from '../../../test/builders';
-import { buildStatistics } from '../../../test/statistics';
+import { buildStatistics } from '../../../test/statisticsBuilders';
 import { roundToMoodLevel } from './moodStatistics';
 
 const moodEntries = [

@@ -1,5 +1,5 @@
 import { buildExperience } from '../../../test/builders';
-import { buildMoods, buildStatistics, buildUses } from '../../../test/statistics';
+import { buildMoods, buildStatistics, buildUses } from '../../../test/statisticsBuilders';
 
 describe('period', () => {
   test.each([

@@ -1,5 +1,5 @@
 import { buildSnapshot, NOW } from '../../../test/builders';
-import { buildUses } from '../../../test/statistics';
+import { buildUses } from '../../../test/statisticsBuilders';
 import { getSubstanceHistory } from './substanceHistory';
 
 function getHistory(journal, substanceKey = 'reference:alcohol') {

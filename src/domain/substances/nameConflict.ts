@@ -1,6 +1,6 @@
 import { toSubstanceKey } from '../schemas/substanceRef';
+import { foldLetters } from '../text/foldText';
 import type { SubstanceCatalog } from './catalog';
-import { foldLetters } from './foldText';
 import { isReferenceSubstance } from './substance';
 
 /**

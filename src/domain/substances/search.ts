@@ -1,8 +1,8 @@
 import memoizeOne from 'memoize-one';
 import type { SubstanceKey } from '../schemas/substanceRef';
+import { foldText } from '../text/foldText';
+import { sortByName } from '../text/sortByName';
 import type { SubstanceCatalog } from './catalog';
-import { foldText } from './foldText';
-import { sortByName } from './sortByName';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from './substance';
 
 export interface SubstanceMatch {

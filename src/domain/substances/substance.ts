@@ -1,6 +1,6 @@
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { ReferenceSubstance, RouteInfo } from '../schemas/reference';
-import type { Route } from '../schemas/route';
+import { ROUTES, type Route } from '../schemas/route';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
 import { SUBSTANCE_GROUP_LABELS } from './groups';
 
@@ -35,4 +35,8 @@ export function getClassLabel(substance: Substance): string | null {
     return substance.className === null ? null : substance.classNames.join(', ');
   }
   return substance.group === null ? 'Custom' : `Custom, ${SUBSTANCE_GROUP_LABELS[substance.group]}`;
+}
+
+export function listReferenceRoutes(substance: Substance | undefined): Route[] {
+  return ROUTES.filter((route) => findRouteInfo(substance, route) !== undefined);
 }

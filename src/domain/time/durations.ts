@@ -4,6 +4,3 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
-
-/** How far past the current time an ingestion may be. */
-export const MAX_FUTURE_INGESTION_MS = 24 * HOUR_MS;

@@ -3,7 +3,7 @@ import type { Formatter } from '../formatting/formatter';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { addDays } from '../time/localDate';
 import { getLocalDate, getTimeOfDay, toInstantMs } from '../time/localTime';
-import { getDurationMs, isInRange, type TimeRange } from './timeRange';
+import { getDurationMs, isInRange, type TimeRange } from '../time/timeRange';
 
 export interface Tick {
   timeMs: number;

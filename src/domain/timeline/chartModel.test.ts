@@ -1,5 +1,5 @@
 import { buildCustomSubstance, buildTimedNote } from '../../../test/builders';
-import { buildChartModel } from '../../../test/chartModel';
+import { buildChartModel } from '../../../test/chartBuilders';
 
 const START = '2027-01-08T12:00:00+01:00';
 const SMOKED_HEROIN = { substance: 'Heroin', route: 'smoked', time: START };

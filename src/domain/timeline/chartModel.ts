@@ -4,8 +4,8 @@ import type { SubstanceKey } from '../schemas/substanceRef';
 import type { Intensity, TimedNote } from '../schemas/timedNote';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { extendRange, getDurationMs, isInRange, type TimeRange } from '../time/timeRange';
 import { getTimeline, type Timeline } from './timeline';
-import { extendRange, getDurationMs, isInRange, type TimeRange } from './timeRange';
 
 /** The timelines of one substance, oldest first. */
 export interface Series<Kind extends Timeline = Timeline> {

@@ -1,5 +1,5 @@
 import { buildCustomSubstance, buildFormatter, buildTimedNote, NOW } from '../../../test/builders';
-import { buildChartModel } from '../../../test/chartModel';
+import { buildChartModel } from '../../../test/chartBuilders';
 import { describeChart } from './describeChart';
 
 function getDescription(experience) {

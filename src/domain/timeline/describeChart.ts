@@ -1,8 +1,8 @@
 import type { Formatter } from '../formatting/formatter';
+import { formatElapsedTime, formatTimeRange } from '../formatting/timeLabels';
 import { getLocalDate } from '../time/localTime';
 import type { ChartModel } from './chartModel';
 import { describeBarSource, listBarSeries, listCurveSeries } from './lanes';
-import { formatElapsedTime, formatTimeRange } from './timeLabels';
 
 function describeNow({ range, originMs }: ChartModel, nowMs: number, formatter: Formatter): string {
   if (nowMs < range.startMs) {

@@ -1,4 +1,4 @@
-import { buildChartModel } from '../../../test/chartModel';
+import { buildChartModel } from '../../../test/chartBuilders';
 import { listBarSeries, listCurveSeries, needsLanePerSubstance } from './lanes';
 
 test('splits a substance whose routes have a curve and a bar', () => {

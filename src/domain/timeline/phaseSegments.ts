@@ -1,5 +1,5 @@
+import { getDurationMs, type TimeRange } from '../time/timeRange';
 import type { Timeline } from './timeline';
-import { getDurationMs, type TimeRange } from './timeRange';
 
 interface PhaseSegment {
   /** The segment's fraction of the typical duration. */

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import { findExperience, type JournalSnapshot } from '../journal/snapshot';
-import { countLeadingItems } from '../sortedArray';
+import { listIngestionsBetween } from '../journal/sortedRecords';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 import { DAY_MS } from '../time/durations';
@@ -31,18 +31,6 @@ export function getRunningEndMs(ingestion: DatedIngestion, catalog: SubstanceCat
   return (
     getTimeline(ingestion, catalog)?.latestEndMs ??
     ingestion.timeMs + RUNNING_DURATION_WITHOUT_TIMELINE_MS
-  );
-}
-
-/** Returns the ingestions with `startMs < timeMs <= endMs`, newest first. */
-export function listIngestionsBetween(
-  { ingestions }: JournalSnapshot,
-  startMs: number,
-  endMs: number,
-): DatedIngestion[] {
-  return ingestions.slice(
-    countLeadingItems(ingestions, ({ timeMs }) => timeMs > endMs),
-    countLeadingItems(ingestions, ({ timeMs }) => timeMs > startMs),
   );
 }
 

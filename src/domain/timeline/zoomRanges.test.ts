@@ -1,4 +1,4 @@
-import { buildChartModel } from '../../../test/chartModel';
+import { buildChartModel } from '../../../test/chartBuilders';
 import { listZoomRanges } from './zoomRanges';
 
 const PATCH = { substance: 'Fentanyl', route: 'transdermal', time: '2027-01-07T09:00:00Z' };

@@ -1,5 +1,5 @@
+import { extendRange, getDurationMs, type TimeRange } from '../time/timeRange';
 import type { ChartModel } from './chartModel';
-import { extendRange, getDurationMs, type TimeRange } from './timeRange';
 
 /** A timeline that is shorter than this fraction of the axis has no visible shape. */
 const MIN_LEGIBLE_FRACTION = 0.04;

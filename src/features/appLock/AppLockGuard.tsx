@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useStoreState } from '../../state/StoreContext';
-import { IsHiddenContext } from '../../ui/IsHiddenContext';
+import { IsHiddenContext } from '../../ui/accessibility/IsHiddenContext';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { LockScreen } from './LockScreen';
 import { useAutoLock } from './useAutoLock';

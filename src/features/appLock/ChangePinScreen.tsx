@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { CurrentPinEntry } from './CurrentPinEntry';
 import { NewPinEntry } from './NewPinEntry';
 

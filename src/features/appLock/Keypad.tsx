@@ -1,12 +1,12 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/graphics/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
 
 const ROW_COUNT = 4;
 const MIN_KEY_HEIGHT = 52;

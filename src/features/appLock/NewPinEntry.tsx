@@ -3,7 +3,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { setPin } from '../../state/appLockActions';
 import { useStore } from '../../state/StoreContext';
-import { showToast } from '../../ui/toast';
+import { showToast } from '../../ui/feedback/toast';
 import { PinEntry } from './PinEntry';
 
 /** Asks for a PIN twice, stores it and returns to Settings. */

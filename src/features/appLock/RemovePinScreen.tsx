@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { removePin } from '../../state/appLockActions';
 import { useStore } from '../../state/StoreContext';
-import { Screen } from '../../ui/Screen';
-import { showToast } from '../../ui/toast';
+import { showToast } from '../../ui/feedback/toast';
+import { Screen } from '../../ui/screen/Screen';
 import { CurrentPinEntry } from './CurrentPinEntry';
 
 export function RemovePinScreen({ navigation }: ScreenProps<'RemovePin'>): ReactNode {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FieldError } from '../../ui/FieldError';
+import { FieldError } from '../../ui/fields/FieldError';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 

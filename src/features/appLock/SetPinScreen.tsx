@@ -3,14 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { IconIllustration } from '../../ui/IconIllustration';
-import { IconList } from '../../ui/IconList';
+import { Button } from '../../ui/controls/Button';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { Column } from '../../ui/layout';
-import { Screen } from '../../ui/Screen';
+import { IconList } from '../../ui/lists/IconList';
+import { Screen } from '../../ui/screen/Screen';
+import { useIsShortWindow } from '../../ui/screen/useIsShortWindow';
 import { Text } from '../../ui/Text';
-import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { NewPinEntry } from './NewPinEntry';
 
 const POINTS = [

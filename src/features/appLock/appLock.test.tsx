@@ -12,7 +12,7 @@ import { openTestStore, readStoredJournal } from '../../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 import { App } from '../../app/App';
 import { setPin } from '../../state/appLockActions';
-import { showToast } from '../../ui/toast';
+import { showToast } from '../../ui/feedback/toast';
 
 const PIN = '482916';
 const WRONG_PIN = '000000';

@@ -1,16 +1,16 @@
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import type { CsvOptions } from '../../formats/csv/serializeCsv';
 import { useFormatter, useStore } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
-import { ErrorNotice, Notice } from '../../ui/Notice';
-import { ProgressScreen } from '../../ui/ProgressScreen';
-import { Screen } from '../../ui/Screen';
+import { Button } from '../../ui/controls/Button';
+import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
+import { showToast } from '../../ui/feedback/toast';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
+import { ProgressScreen } from '../../ui/screen/ProgressScreen';
+import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
-import { SwitchRow } from '../../ui/SwitchRow';
-import { showToast } from '../../ui/toast';
 import { UnencryptedNotice } from './UnencryptedNotice';
 import { useFileExport } from './useFileExport';
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { sliceByRange } from '../../domain/journal/sortedRecords';
 import { serializeIngestionCsv } from '../../formats/csv/ingestionCsvExport';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/lists/ListRow';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { CsvExportForm } from './CsvExportForm';
 import { DateRangeField } from './DateRangeField';

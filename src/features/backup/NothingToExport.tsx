@@ -1,10 +1,10 @@
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
-import { Screen } from '../../ui/Screen';
+import { Button } from '../../ui/controls/Button';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { Screen } from '../../ui/screen/Screen';
 
 export function NothingToExport({ message }: { message: string }): ReactNode {
   const navigation = useStackNavigation();

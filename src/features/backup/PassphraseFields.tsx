@@ -1,11 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { PASSPHRASE_INPUT_PROPS } from '../../components/passphraseInput';
+import { PASSPHRASE_INPUT_PROPS } from '../../components/forms/passphraseInput';
 import { CardList } from '../../ui/Card';
-import { FormTextField } from '../../ui/FormTextField';
-import { Notice } from '../../ui/Notice';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { Notice } from '../../ui/feedback/Notice';
+import { FormTextField } from '../../ui/fields/FormTextField';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
 import {
   MIN_PASSPHRASE_LENGTH,
   type BackupFormResult,

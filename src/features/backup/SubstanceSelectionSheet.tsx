@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import { sortByName } from '../../domain/substances/sortByName';
+import { sortByName } from '../../domain/text/sortByName';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
-import { CheckboxRow } from '../../ui/CheckboxRow';
+import { Button } from '../../ui/controls/Button';
+import { CheckboxRow } from '../../ui/lists/CheckboxRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';

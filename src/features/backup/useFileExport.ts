@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useProgress } from '../../components/useProgress';
+import { useProgress } from '../../components/actions/useProgress';
 import type { ProgressListener } from '../../domain/progress';
 import { UserFacingError } from '../../domain/userFacingError';
 import { useStackNavigation } from '../../navigation/routes';

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { MoodFace } from '../../components/MoodFace';
+import { MoodFace } from '../../components/mood/MoodFace';
 import { MOOD_LABELS, MOOD_LEVELS } from '../../domain/schemas/moodEntry';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';

@@ -4,12 +4,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
+import { useAnnouncement } from '../../ui/accessibility/useAnnouncement';
+import { Button } from '../../ui/controls/Button';
+import { IconButton } from '../../ui/controls/IconButton';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import { usePageSwipe, type PageStep } from './usePageSwipe';
 
 export type PeriodUnit = 'month' | 'year';

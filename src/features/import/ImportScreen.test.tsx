@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { failWrites } from '../../../dev/services/fakeStorage';
-import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../../test/backupFiles';
 import { buildMoodEntry } from '../../../test/builders';
-import { buildJournalFile, toFileBytes } from '../../../test/importFiles';
+import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../../test/fixtures/backupFiles';
+import { buildJournalFile, toFileBytes } from '../../../test/fixtures/importFiles';
 import { renderApp } from '../../../test/renderApp';
 import { readStoredJournal } from '../../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';

@@ -5,8 +5,8 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import SunMedium from 'lucide-react-native/icons/sun-medium';
 import type { ReactNode } from 'react';
 import { CardList } from '../../ui/Card';
-import { IconTile } from '../../ui/IconTile';
-import { RowContent } from '../../ui/ListRow';
+import { IconTile } from '../../ui/graphics/IconTile';
+import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 
 const SOURCES = [

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { MoodPicker } from '../../components/MoodPicker';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { MoodPicker } from '../../components/mood/MoodPicker';
 import { truncateText } from '../../domain/formatting/text';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import type { ImportPreview } from '../../state/importActions';
 import { useFormatter } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Button } from '../../ui/controls/Button';
+import { Notice } from '../../ui/feedback/Notice';
 import { Column } from '../../ui/layout';
-import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/screen/Screen';
 import { Footnote } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 

@@ -1,12 +1,12 @@
 import FileLock from 'lucide-react-native/icons/file-lock';
 import { useState, type ReactNode } from 'react';
-import { PASSPHRASE_INPUT_PROPS } from '../../components/passphraseInput';
-import { Button } from '../../ui/Button';
+import { PASSPHRASE_INPUT_PROPS } from '../../components/forms/passphraseInput';
 import { CardList } from '../../ui/Card';
-import { Screen } from '../../ui/Screen';
+import { Button } from '../../ui/controls/Button';
+import { TextField } from '../../ui/fields/TextField';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
+import { Screen } from '../../ui/screen/Screen';
 import { SummaryCard } from '../../ui/SummaryCard';
-import { SwitchRow } from '../../ui/SwitchRow';
-import { TextField } from '../../ui/TextField';
 
 interface PassphraseStepProps {
   fileName: string;

@@ -5,7 +5,7 @@ import type { ImportPlan } from '../../domain/import/importPlan';
 import type { LabeledCount } from '../../domain/import/reasons';
 import { useFormatter } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
-import { RowContent } from '../../ui/ListRow';
+import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 

@@ -1,7 +1,7 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
 
 export function RestoreIntroduction(): ReactNode {
   return (

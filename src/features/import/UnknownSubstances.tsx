@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import { addMissingPreferences, getPreference } from '../../domain/substances/preferences';
-import { sortByName } from '../../domain/substances/sortByName';
 import { getSubstanceKey } from '../../domain/substances/substance';
+import { sortByName } from '../../domain/text/sortByName';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { ColorBadge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
+import { Button } from '../../ui/controls/Button';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { useTheme } from '../../ui/theme/ThemeContext';

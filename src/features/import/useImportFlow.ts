@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useAsyncAction } from '../../components/useAsyncAction';
-import { useProgress } from '../../components/useProgress';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
+import { useProgress } from '../../components/actions/useProgress';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../../formats/limits';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { selectSubstance } from '../../domain/ingestion/ingestionForm';
-import type { SubstanceIdentity } from '../../domain/ingestion/substanceLog';
+import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import { useStore } from '../../state/StoreContext';
 import { FormPage, type InnerPageName } from './form/FormPage';
 import { ReferencePage } from './picker/ReferencePage';

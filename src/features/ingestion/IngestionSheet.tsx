@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useConfirmDiscard } from '../../components/useConfirm';
+import { useConfirmDiscard } from '../../components/actions/useConfirm';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import { StoreProvider, useStore } from '../../state/StoreContext';
 import { Sheet } from '../../ui/sheet/Sheet';

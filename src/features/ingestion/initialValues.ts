@@ -4,9 +4,12 @@ import {
   type IngestionFormValues,
 } from '../../domain/ingestion/ingestionForm';
 import { getInitialTime } from '../../domain/ingestion/initialTime';
-import { findSubstanceIdentity, type SubstanceIdentity } from '../../domain/ingestion/substanceLog';
 import { listDraftIngestions } from '../../domain/journal/experienceDraft';
 import { findExperience } from '../../domain/journal/snapshot';
+import {
+  findSubstanceIdentity,
+  type SubstanceIdentity,
+} from '../../domain/journal/substanceIdentity';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import type { StoreState } from '../../state/storeState';
 import { getSubstanceLog } from './request';

@@ -1,9 +1,6 @@
-import {
-  createSubstanceLog,
-  type SubstanceIdentity,
-  type SubstanceLog,
-} from '../../domain/ingestion/substanceLog';
+import { createSubstanceLog, type SubstanceLog } from '../../domain/ingestion/substanceLog';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
+import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';

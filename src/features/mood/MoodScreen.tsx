@@ -1,15 +1,15 @@
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { MoodEntryRow } from '../../components/MoodEntryRow';
+import { MoodEntryRow } from '../../components/mood/MoodEntryRow';
 import type { MoodEntry } from '../../domain/schemas/moodEntry';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
-import { Screen } from '../../ui/Screen';
-import { SectionList } from '../../ui/SectionList';
-import { TabScreen } from '../../ui/TabScreen';
+import { Button } from '../../ui/controls/Button';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { SectionList } from '../../ui/lists/SectionList';
+import { Screen } from '../../ui/screen/Screen';
+import { TabScreen } from '../../ui/screen/TabScreen';
 import { MoodTrendCard } from './MoodTrendCard';
 import { TodayMoodCard } from './TodayMoodCard';
 

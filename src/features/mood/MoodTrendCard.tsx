@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLastChangeMs } from '../../components/useLastChangeMs';
 import { listDaySummaries, type DaySummary } from '../../domain/calendar/daySummaries';
 import type { Formatter } from '../../domain/formatting/formatter';
 import { MOOD_LABELS } from '../../domain/schemas/moodEntry';
 import { getRangeEndingOn } from '../../domain/time/dateRange';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { useLastChangeMs } from '../../state/useLastChangeMs';
 import { Card } from '../../ui/Card';
-import { LegendItem } from '../../ui/LegendItem';
+import { LegendItem } from '../../ui/graphics/LegendItem';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { MoodTrendChart } from './MoodTrendChart';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MoodPicker } from '../../components/MoodPicker';
+import { MoodPicker } from '../../components/mood/MoodPicker';
 import { MOOD_LABELS, type MoodEntry, type MoodLevel } from '../../domain/schemas/moodEntry';
 import { useStackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';

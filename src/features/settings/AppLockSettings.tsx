@@ -2,14 +2,14 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { OptionRow } from '../../components/OptionRow';
+import { OptionRow } from '../../components/forms/OptionRow';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { useStackNavigation } from '../../navigation/routes';
 import { setLockTimeout } from '../../state/appLockActions';
 import { useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { SwitchRow } from '../../ui/SwitchRow';
+import { ListRow } from '../../ui/lists/ListRow';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
 
 const TIMEOUT_OPTIONS = [
   { value: 0, label: 'Immediately' },

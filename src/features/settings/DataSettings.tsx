@@ -7,7 +7,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import type { StoreState } from '../../state/storeState';
 import { CardList } from '../../ui/Card';
-import { ListRow, RowContent } from '../../ui/ListRow';
+import { ListRow, RowContent } from '../../ui/lists/ListRow';
 
 const UNREADABLE_RECORDS_DESCRIPTION =
   'Damaged records are skipped and kept as they are. The rest of your journal is not affected.';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DeleteAllDataForm } from '../../components/DeleteAllDataForm';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
-import { RowContent } from '../../ui/ListRow';
+import { RowContent } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
 
 export function DeleteAllDataScreen(): ReactNode {

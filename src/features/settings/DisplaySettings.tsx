@@ -1,7 +1,7 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
-import { OptionRow } from '../../components/OptionRow';
+import { OptionRow } from '../../components/forms/OptionRow';
 import { getFirstWeekday } from '../../domain/time/firstWeekday';
 import { getWeekStart } from '../../domain/time/localDate';
 import { updateSettings } from '../../state/settingsActions';

@@ -1,16 +1,16 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import { setStreakExclusion } from '../../state/settingsActions';
 import { useStore, useStoreState } from '../../state/StoreContext';
-import { CheckboxRow } from '../../ui/CheckboxRow';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
-import { SearchField } from '../../ui/SearchField';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { SearchField } from '../../ui/fields/SearchField';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { CheckboxRow } from '../../ui/lists/CheckboxRow';
+import { SectionList } from '../../ui/lists/SectionList';
 import { Footnote } from '../../ui/Section';
-import { SectionList } from '../../ui/SectionList';
 import { listExclusionOptions, type ExclusionOption } from './streakExclusions';
 
 function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): ReactNode {

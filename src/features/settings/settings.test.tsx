@@ -5,7 +5,7 @@ import { buildExperience } from '../../../test/builders';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { readStoredJournal } from '../../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
-import { showToast } from '../../ui/toast';
+import { showToast } from '../../ui/feedback/toast';
 
 async function openSettings(journal) {
   const services = await renderApp(journal);

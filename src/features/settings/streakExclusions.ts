@@ -2,9 +2,9 @@ import type { Formatter } from '../../domain/formatting/formatter';
 import type { SubstanceIngestions } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { SubstanceCatalog } from '../../domain/substances/catalog';
-import { foldText } from '../../domain/substances/foldText';
 import { searchSubstances } from '../../domain/substances/search';
 import { getSubstanceKey } from '../../domain/substances/substance';
+import { foldText } from '../../domain/text/foldText';
 
 export interface ExclusionOption {
   substanceKey: SubstanceKey;

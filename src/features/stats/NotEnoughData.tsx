@@ -4,9 +4,9 @@ import type { Period } from '../../domain/statistics/period';
 import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
 import { useStackNavigation } from '../../navigation/routes';
 import { useStoreState } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
+import { Button } from '../../ui/controls/Button';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { SummaryCard } from '../../ui/SummaryCard';
 
 const TITLE = 'Not enough data yet';

@@ -1,14 +1,14 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PeriodSelector } from '../../components/PeriodSelector';
-import { useFirstWeekday } from '../../components/useFirstWeekday';
-import { useLastChangeMs } from '../../components/useLastChangeMs';
 import type { Period } from '../../domain/statistics/period';
 import { getStatistics } from '../../domain/statistics/statistics';
 import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
 import { useStoreState } from '../../state/StoreContext';
-import { Screen } from '../../ui/Screen';
-import { TabScreen } from '../../ui/TabScreen';
+import { useFirstWeekday } from '../../state/useFirstWeekday';
+import { useLastChangeMs } from '../../state/useLastChangeMs';
+import { Screen } from '../../ui/screen/Screen';
+import { TabScreen } from '../../ui/screen/TabScreen';
 import { SPACING } from '../../ui/theme/tokens';
 import { FilterButton } from './filter/FilterButton';
 import { MoodByUseCard } from './mood/MoodByUseCard';

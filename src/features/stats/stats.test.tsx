@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildExperience } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
-import { buildMoods, buildUses } from '../../../test/statistics';
+import { buildMoods, buildUses } from '../../../test/statisticsBuilders';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 import { MINUTE_MS } from '../../domain/time/durations';
 

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { capitalize } from '../../domain/formatting/text';
 import { SUBSTANCE_COLORS, type SubstanceColor } from '../../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
@@ -9,12 +9,12 @@ import { getPreference } from '../../domain/substances/preferences';
 import { useStore, useStoreState } from '../../state/StoreContext';
 import { updateSubstancePreference } from '../../state/substanceActions';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/graphics/Icon';
 import { Row } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../ui/theme/tokens';
-import { Touchable } from '../../ui/Touchable';
 
 export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): ReactNode {
   const store = useStore();

@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { CustomSubstanceFields } from '../../components/customSubstance/CustomSubstanceFields';
 import { useCustomSubstanceForm } from '../../components/customSubstance/useCustomSubstanceForm';
-import { useAsyncAction } from '../../components/useAsyncAction';
-import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { CustomSubstanceInput } from '../../domain/substances/customSubstanceForm';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStore } from '../../state/StoreContext';
 import { createCustomSubstance, updateCustomSubstance } from '../../state/substanceActions';
-import { Button } from '../../ui/Button';
-import { ErrorNotice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
-import { showErrorToast, showToast } from '../../ui/toast';
+import { Button } from '../../ui/controls/Button';
+import { ErrorNotice } from '../../ui/feedback/Notice';
+import { showErrorToast, showToast } from '../../ui/feedback/toast';
+import { Screen } from '../../ui/screen/Screen';
 import { RemovalActions } from './RemovalActions';
 
 export function CustomSubstanceEditorScreen({

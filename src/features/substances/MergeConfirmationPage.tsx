@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { SubstanceDot } from '../../components/SubstanceDot';
-import { useAsyncAction } from '../../components/useAsyncAction';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
+import { SubstanceDot } from '../../components/substance/SubstanceDot';
 import type { SubstanceMerge } from '../../domain/substances/mergeSubstance';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { mergeCustomSubstance } from '../../state/substanceActions';
-import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/Card';
-import { RowContent } from '../../ui/ListRow';
-import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Button } from '../../ui/controls/Button';
+import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
+import { showToast } from '../../ui/feedback/toast';
+import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetPage } from '../../ui/sheet/SheetPage';
-import { showToast } from '../../ui/toast';
 import { useIngestionCounts } from './useIngestionCounts';
 
 const MERGE_FAILURE_MESSAGE = 'Couldn’t finish the merge. No ingestion was lost. Please try again.';

@@ -1,17 +1,17 @@
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactNode } from 'react';
-import { useDeleteAction } from '../../components/useDeleteAction';
+import { useDeleteAction } from '../../components/actions/useDeleteAction';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import { describeDeletionBlocker } from '../../domain/substances/deleteSubstance';
 import { useStore, useStoreState } from '../../state/StoreContext';
 import { deleteCustomSubstance } from '../../state/substanceActions';
 import { CardList } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { ErrorNotice } from '../../ui/Notice';
+import { ErrorNotice } from '../../ui/feedback/Notice';
+import { showToast } from '../../ui/feedback/toast';
+import { ListRow } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
-import { showToast } from '../../ui/toast';
 import { MergeSheet } from './MergeSheet';
 
 interface RemovalActionsProps {

@@ -1,17 +1,17 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { SubstanceRow } from '../../components/SubstanceRow';
+import { SubstanceRow } from '../../components/substance/SubstanceRow';
 import { hasClassName } from '../../domain/substances/classFilter';
-import { foldText } from '../../domain/substances/foldText';
 import { getMatchKey, searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
-import { getIndexLetter } from '../../domain/substances/sortByName';
+import { foldText } from '../../domain/text/foldText';
+import { getIndexLetter } from '../../domain/text/sortByName';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { IconIllustration } from '../../ui/IconIllustration';
-import { SearchField } from '../../ui/SearchField';
-import { SectionList } from '../../ui/SectionList';
+import { Button } from '../../ui/controls/Button';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { SearchField } from '../../ui/fields/SearchField';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { SectionList } from '../../ui/lists/SectionList';
 import { ClassFilter } from './ClassFilter';
 
 export function SubstanceLibraryScreen({ navigation }: ScreenProps<'SubstanceLibrary'>): ReactNode {

@@ -4,8 +4,8 @@ import { SubstanceReference } from '../../components/reference/SubstanceReferenc
 import { isReferenceSubstance } from '../../domain/substances/substance';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreState } from '../../state/StoreContext';
-import { IconButton } from '../../ui/IconButton';
-import { Screen } from '../../ui/Screen';
+import { IconButton } from '../../ui/controls/IconButton';
+import { Screen } from '../../ui/screen/Screen';
 import { ColorPicker } from './ColorPicker';
 
 export function SubstanceReferenceScreen({

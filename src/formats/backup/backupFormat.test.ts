@@ -1,5 +1,5 @@
-import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../../test/backupFiles';
-import { previewImport } from '../../../test/importFiles';
+import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../../test/fixtures/backupFiles';
+import { previewImport } from '../../../test/fixtures/importFiles';
 import { PassphraseRequiredError, WrongPassphraseError } from './backupErrors';
 
 // Every later release must open the version 1 fixtures. Never regenerate them.

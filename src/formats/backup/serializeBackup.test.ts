@@ -1,6 +1,6 @@
-import { createBackupText } from '../../../test/backupFiles';
 import { buildExperience, buildJournal } from '../../../test/builders';
-import { previewImport } from '../../../test/importFiles';
+import { createBackupText } from '../../../test/fixtures/backupFiles';
+import { previewImport } from '../../../test/fixtures/importFiles';
 
 const PASSPHRASE = 'twelve letters';
 

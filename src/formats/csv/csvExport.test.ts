@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildExperience, buildMoodEntry, buildSnapshot } from '../../../test/builders';
-import { previewImport } from '../../../test/importFiles';
-import { journalArbitrary } from '../../../test/journalArbitrary';
+import { previewImport } from '../../../test/fixtures/importFiles';
+import { journalArbitrary } from '../../../test/fixtures/journalArbitrary';
 import { serializeIngestionCsv } from './ingestionCsvExport';
 import { serializeMoodCsv } from './moodCsvExport';
 

@@ -1,5 +1,6 @@
-import { parseDecimal, parseDose, type ParseResult } from '../../domain/dose/parseDose';
+import { parseDecimal, parseDose } from '../../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import type { ParseResult } from '../../domain/parseResult';
 import type { Unit } from '../../domain/schemas/dose';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { customUnitSchema } from '../../domain/schemas/substancePreference';

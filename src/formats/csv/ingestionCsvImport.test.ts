@@ -1,4 +1,4 @@
-import { previewImport, readImportFixture } from '../../../test/importFiles';
+import { previewImport, readImportFixture } from '../../../test/fixtures/importFiles';
 
 function importLines(...lines) {
   return previewImport(`${lines.join('\n')}\n`);

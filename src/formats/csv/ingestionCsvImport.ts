@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/groupBy';
+import { groupBy } from '../../domain/arrays/groupBy';
 import type { ImportedExperience, ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount } from '../../domain/import/reasons';

@@ -1,5 +1,5 @@
-import type { ParseResult } from '../../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
+import type { ParseResult } from '../../domain/parseResult';
 import type { LocalDate } from '../../domain/time/localDate';
 import { parseDate, type DayMonthOrder } from '../fields/date';
 import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from '../fields/requireField';

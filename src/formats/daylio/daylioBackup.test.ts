@@ -3,7 +3,7 @@ import {
   encodeDaylioPayload,
   previewImport,
   readImportFixture,
-} from '../../../test/importFiles';
+} from '../../../test/fixtures/importFiles';
 
 const jsonBytes = readImportFixture('daylio-backup.json');
 

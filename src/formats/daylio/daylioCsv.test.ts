@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { previewImport, readImportFixture } from '../../../test/importFiles';
+import { previewImport, readImportFixture } from '../../../test/fixtures/importFiles';
 
 const text = new TextDecoder().decode(readImportFixture('daylio.csv'));
 const table = Papa.parse(text.trim()).data;

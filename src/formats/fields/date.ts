@@ -1,5 +1,5 @@
-import type { ParseResult } from '../../domain/dose/parseDose';
-import { MIN_IMPORT_YEAR } from '../../domain/import/timeRange';
+import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
+import type { ParseResult } from '../../domain/parseResult';
 import { localDateSchema } from '../../domain/schemas/fields';
 import type { LocalDate } from '../../domain/time/localDate';
 import { findMonths } from './monthNames';

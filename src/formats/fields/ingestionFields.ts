@@ -1,6 +1,7 @@
-import { parseDose, type ParseResult } from '../../domain/dose/parseDose';
+import { parseDose } from '../../domain/dose/parseDose';
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
-import { findTimeRangeViolation } from '../../domain/import/timeRange';
+import { findTimeRangeViolation } from '../../domain/import/timeLimits';
+import type { ParseResult } from '../../domain/parseResult';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
 import type { Unit } from '../../domain/schemas/dose';
 import type { ParseOptions } from '../format';

@@ -1,5 +1,5 @@
-import type { ParseResult } from '../../domain/dose/parseDose';
 import { truncateText } from '../../domain/formatting/text';
+import type { ParseResult } from '../../domain/parseResult';
 import { UserFacingError } from '../../domain/userFacingError';
 
 const MAX_QUOTED_LENGTH = 40;

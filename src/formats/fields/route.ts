@@ -1,4 +1,4 @@
-import type { ParseResult } from '../../domain/dose/parseDose';
+import type { ParseResult } from '../../domain/parseResult';
 import { ROUTES, type Route } from '../../domain/schemas/route';
 import { quoteValue } from './requireField';
 

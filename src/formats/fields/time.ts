@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { ParseResult } from '../../domain/dose/parseDose';
-import { MIN_IMPORT_YEAR } from '../../domain/import/timeRange';
+import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
+import type { ParseResult } from '../../domain/parseResult';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { getYear, toEpochDay } from '../../domain/time/localDate';
 import { toInstantMs, type TimeOfDay } from '../../domain/time/localTime';

@@ -1,4 +1,4 @@
-import type { ParseResult } from '../../domain/dose/parseDose';
+import type { ParseResult } from '../../domain/parseResult';
 import { UNITS, type Unit } from '../../domain/schemas/dose';
 import { quoteValue } from './requireField';
 

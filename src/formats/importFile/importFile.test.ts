@@ -1,4 +1,4 @@
-import { previewImport } from '../../../test/importFiles';
+import { previewImport } from '../../../test/fixtures/importFiles';
 
 function previewIngestion(fields) {
   const ingestion = {

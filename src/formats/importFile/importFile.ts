@@ -1,10 +1,10 @@
-import type { ParseResult } from '../../domain/dose/parseDose';
 import type {
   ImportedExperience,
   ImportedIngestion,
   ImportedMoodEntry,
 } from '../../domain/import/importedJournal';
 import { assertRecordCount } from '../../domain/journal/limits';
+import type { ParseResult } from '../../domain/parseResult';
 import { flatMapInBatches, splitProgress } from '../../domain/progress';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/localTime';

@@ -1,4 +1,8 @@
-import { buildJournalFile, previewImport, readImportFixture } from '../../../test/importFiles';
+import {
+  buildJournalFile,
+  previewImport,
+  readImportFixture,
+} from '../../../test/fixtures/importFiles';
 
 /** Previews an ingestion of two of the unit with ID 1. */
 function previewUnits(customUnits, ingestion = {}) {

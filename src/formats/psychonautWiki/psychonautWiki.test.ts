@@ -1,4 +1,8 @@
-import { buildJournalFile, previewImport, readImportFixture } from '../../../test/importFiles';
+import {
+  buildJournalFile,
+  previewImport,
+  readImportFixture,
+} from '../../../test/fixtures/importFiles';
 
 function previewIngestions(...ingestions) {
   return previewImport(buildJournalFile([{ ingestions }]));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { groupBy } from '../../domain/groupBy';
+import { groupBy } from '../../domain/arrays/groupBy';
 import type { ReasonCounts } from '../../domain/import/reasons';
 import { assertRecordCount } from '../../domain/journal/limits';
 import { flatMapInBatches } from '../../domain/progress';

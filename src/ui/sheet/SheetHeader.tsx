@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
+import { useScreenReaderFocus } from '../accessibility/useScreenReaderFocus';
+import { Button } from '../controls/Button';
+import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { SPACING } from '../theme/tokens';
-import { useScreenReaderFocus } from '../useScreenReaderFocus';
 import { useCurrentSheet, useRequestClose } from './sheetContexts';
 
 export interface SheetHeaderProps {

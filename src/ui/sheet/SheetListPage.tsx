@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
-import { SectionListItem } from '../SectionListItem';
+import { SectionListItem } from '../lists/SectionListItem';
 import { SPACING } from '../theme/tokens';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetFooter } from './SheetFooter';

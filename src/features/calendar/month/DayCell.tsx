@@ -1,15 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SubstanceDots } from '../../../components/SubstanceDots';
+import { SubstanceDots } from '../../../components/substance/SubstanceDots';
 import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 
 function getNumberColor({ date, moodEntry }: CalendarDay, today: LocalDate): ColorName {
   if (moodEntry !== null) {

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { ExperienceRow } from '../../../components/ExperienceRow';
-import { MoodEntryRow } from '../../../components/MoodEntryRow';
+import { ExperienceRow } from '../../../components/experience/ExperienceRow';
+import { MoodEntryRow } from '../../../components/mood/MoodEntryRow';
 import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Button } from '../../../ui/Button';
 import { Card, CardList } from '../../../ui/Card';
+import { Button } from '../../../ui/controls/Button';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';

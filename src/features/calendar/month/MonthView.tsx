@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useFirstWeekday } from '../../../components/useFirstWeekday';
 import { getCalendarMonth } from '../../../domain/calendar/calendarMonth';
 import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { useFirstWeekday } from '../../../state/useFirstWeekday';
 import { Card } from '../../../ui/Card';
-import { LegendItem } from '../../../ui/LegendItem';
+import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { Legend, MoodScale } from '../Legend';
 import { PeriodPager } from '../PeriodPager';

@@ -6,10 +6,10 @@ import type { MonthGrid } from '../../../domain/calendar/monthGrid';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import { getMonthStart } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 import { describeDays, type DayCategory } from './dayCategories';
 
 const MAX_ROW_COUNT = 6;

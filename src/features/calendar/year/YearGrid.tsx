@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useFirstWeekday } from '../../../components/useFirstWeekday';
-import { useLastChangeMs } from '../../../components/useLastChangeMs';
+import { splitIntoBatches } from '../../../domain/arrays/splitIntoBatches';
 import { getCalendarYear } from '../../../domain/calendar/calendarYear';
-import { splitIntoBatches } from '../../../domain/progress';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useStoreState } from '../../../state/StoreContext';
+import { useFirstWeekday } from '../../../state/useFirstWeekday';
+import { useLastChangeMs } from '../../../state/useLastChangeMs';
 import { Column, Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { DayCategory } from './dayCategories';

@@ -1,9 +1,9 @@
 import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { TimeField } from '../../../components/TimeField';
+import { TimeField } from '../../../components/forms/TimeField';
 import { CardList } from '../../../ui/Card';
-import { SwitchRow } from '../../../ui/SwitchRow';
+import { SwitchRow } from '../../../ui/lists/SwitchRow';
 import type { IngestionForm } from '../useIngestionForm';
 
 export function DetailsCard({ control }: Pick<IngestionForm, 'control'>): ReactNode {

@@ -1,10 +1,10 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
-import { DoseBandScale } from '../../../components/DoseBandScale';
+import { DoseBandScale } from '../../../components/reference/DoseBandScale';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
 import { findRouteInfo } from '../../../domain/substances/substance';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { Button } from '../../../ui/controls/Button';
 import { Text } from '../../../ui/Text';
 import { useCustomUnitSheet } from '../units/useCustomUnitSheet';
 import { DoseField, type DoseFieldProps } from './DoseField';

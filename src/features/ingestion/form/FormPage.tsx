@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
-import { FormTextField } from '../../../ui/FormTextField';
+import { FormTextField } from '../../../ui/fields/FormTextField';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { getDraft, getEditedIngestion } from '../request';
-import { DeleteButton } from '../save/DeleteButton';
+import { DeleteButton } from '../save/DeleteIngestionButton';
 import { SaveFooter } from '../save/SaveFooter';
 import type { Destination } from '../save/useDestination';
 import type { IngestionEntry } from '../useIngestionEntry';

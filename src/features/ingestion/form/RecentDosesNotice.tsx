@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { describeRecentDoses } from '../../../domain/ingestion/recentDoses';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/feedback/Notice';
 import type { IngestionEntry } from '../useIngestionEntry';
 
 export function RecentDosesNotice({

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { capitalize } from '../../../domain/formatting/text';
-import { listReferenceRoutes } from '../../../domain/ingestion/defaults';
 import { selectRoute } from '../../../domain/ingestion/ingestionForm';
 import { ROUTES } from '../../../domain/schemas/route';
-import { Chip } from '../../../ui/Chip';
-import { FieldError } from '../../../ui/FieldError';
+import { listReferenceRoutes } from '../../../domain/substances/substance';
+import { Chip } from '../../../ui/controls/Chip';
+import { FieldError } from '../../../ui/fields/FieldError';
 import { Column, Row } from '../../../ui/layout';
 import { Footnote } from '../../../ui/Section';
 import type { IngestionEntry } from '../useIngestionEntry';

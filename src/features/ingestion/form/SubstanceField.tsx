@@ -2,16 +2,16 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
 import { getClassLabel } from '../../../domain/substances/substance';
 import { CardList } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
-import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 
 interface SubstanceFieldProps {
   log: SubstanceLog;

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { IconTile } from '../../../ui/IconTile';
+import { Button } from '../../../ui/controls/Button';
+import { IconTile } from '../../../ui/graphics/IconTile';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { CustomSubstanceFields } from '../../../components/customSubstance/CustomSubstanceFields';
 import { useCustomSubstanceForm } from '../../../components/customSubstance/useCustomSubstanceForm';
-import { FormSheet } from '../../../components/FormSheet';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import type { CustomSubstance } from '../../../domain/schemas/customSubstance';
 import { useStore } from '../../../state/StoreContext';
 import { createCustomSubstance } from '../../../state/substanceActions';

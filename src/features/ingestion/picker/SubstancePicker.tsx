@@ -2,20 +2,20 @@ import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { SubstanceRow } from '../../../components/SubstanceRow';
+import { SubstanceRow } from '../../../components/substance/SubstanceRow';
 import { getPickerList } from '../../../domain/ingestion/pickerList';
 import {
   toSubstanceIdentity,
   type SubstanceIdentity,
-} from '../../../domain/ingestion/substanceLog';
+} from '../../../domain/journal/substanceIdentity';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
 import { useStoreState } from '../../../state/StoreContext';
-import { Button } from '../../../ui/Button';
-import { SearchField } from '../../../ui/SearchField';
+import { Button } from '../../../ui/controls/Button';
+import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
+import { SearchField } from '../../../ui/fields/SearchField';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../../ui/sheet/SheetListPage';
-import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 import { AddAsCustom } from './AddAsCustom';
 import { CustomSubstanceSheet } from './CustomSubstanceSheet';
 import { ReferencePage } from './ReferencePage';

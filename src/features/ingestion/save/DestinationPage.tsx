@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { formatRelativeDateTime } from '../../../domain/formatting/timeLabels';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
-import { formatRelativeDateTime } from '../../../domain/timeline/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
-import { RadioRow } from '../../../ui/RadioRow';
+import { RadioRow } from '../../../ui/lists/RadioRow';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import type { Destination } from './useDestination';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAsyncAction } from '../../../components/useAsyncAction';
-import { Button } from '../../../ui/Button';
+import { useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { Button } from '../../../ui/controls/Button';
+import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { Column, Row } from '../../../ui/layout';
-import { ErrorNotice } from '../../../ui/Notice';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import type { IngestionEntry } from '../useIngestionEntry';
 import type { Destination } from './useDestination';

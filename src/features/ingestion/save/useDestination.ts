@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { findDefaultDestination, listDestinations } from '../../../domain/ingestion/destination';
-import { resolveTimeMs } from '../../../domain/ingestion/timeSelection';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { resolveTimeMs } from '../../../domain/time/timeSelection';
 import { useStoreState } from '../../../state/StoreContext';
 import type { IngestionEntry } from '../useIngestionEntry';
 

@@ -1,5 +1,5 @@
-import { useAsyncAction } from '../../../components/useAsyncAction';
-import { showToast } from '../../../ui/toast';
+import { useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { showToast } from '../../../ui/feedback/toast';
 
 type UndoChange = () => Promise<void>;
 

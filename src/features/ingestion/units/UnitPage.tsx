@@ -8,12 +8,12 @@ import { selectUnit } from '../../../domain/ingestion/ingestionForm';
 import { UNITS } from '../../../domain/schemas/dose';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
+import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
 import { Column, Row } from '../../../ui/layout';
-import { ListRow } from '../../../ui/ListRow';
-import { RadioRow } from '../../../ui/RadioRow';
+import { ListRow } from '../../../ui/lists/ListRow';
+import { RadioRow } from '../../../ui/lists/RadioRow';
 import { Section } from '../../../ui/Section';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
-import { TrailingIconButton } from '../../../ui/TrailingIconButton';
 import type { IngestionEntry } from '../useIngestionEntry';
 import { useCustomUnitSheet } from './useCustomUnitSheet';
 

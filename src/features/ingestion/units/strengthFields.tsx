@@ -8,9 +8,9 @@ import {
 import { formatAmount } from '../../../domain/dose/formatDose';
 import type { Substance } from '../../../domain/substances/substance';
 import { useFormatter } from '../../../state/StoreContext';
-import { FormTextField } from '../../../ui/FormTextField';
+import { Notice } from '../../../ui/feedback/Notice';
+import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Column, Row } from '../../../ui/layout';
-import { Notice } from '../../../ui/Notice';
 import { UnitChips } from './UnitChips';
 import type { CustomUnitForm } from './useCustomUnitForm';
 

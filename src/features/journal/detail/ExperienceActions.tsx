@@ -9,8 +9,8 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
 import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 import { ActionTile } from './ActionTile';
-import { TimedNoteSheet } from './TimedNoteSheet';
 
 export function ExperienceActions({ experience }: { experience: Experience }): ReactNode {
   const navigation = useStackNavigation();

@@ -3,20 +3,20 @@ import { CombinationNotices } from '../../../components/combinations/Combination
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
 import { checkCombinations } from '../../../domain/combinations/checkCombinations';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { listEntries, type ExperienceEntry } from '../../../domain/journal/experienceEntries';
 import { getLocalDate } from '../../../domain/time/localTime';
-import { listEntries, type ExperienceEntry } from '../../../domain/timeline/entries';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
+import { SectionList } from '../../../ui/lists/SectionList';
 import { Section } from '../../../ui/Section';
-import { SectionList } from '../../../ui/SectionList';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ExperienceActions } from './ExperienceActions';
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceReflection } from './ExperienceReflection';
-import { IngestionEntry } from './IngestionEntry';
+import { IngestionEntry } from './IngestionRow';
 import { SeriousCombinations } from './SeriousCombinations';
 import { SubstanceTotals } from './SubstanceTotals';
-import { TimedNoteEntry } from './TimedNoteEntry';
+import { TimedNoteEntry } from './TimedNoteRow';
 
 function getEntryKey({ kind, id }: ExperienceEntry): string {
   return `${kind}:${id}`;

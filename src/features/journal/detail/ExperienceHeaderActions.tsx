@@ -2,16 +2,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useAsyncAction } from '../../../components/useAsyncAction';
-import { useDeleteAction } from '../../../components/useDeleteAction';
+import { useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { useDeleteAction } from '../../../components/actions/useDeleteAction';
 import { findExperience } from '../../../domain/journal/snapshot';
 import { useStackNavigation } from '../../../navigation/routes';
 import { deleteExperience, updateExperience } from '../../../state/experienceActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
-import { IconButton } from '../../../ui/IconButton';
+import { IconButton } from '../../../ui/controls/IconButton';
+import { showToast } from '../../../ui/feedback/toast';
 import { Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
-import { showToast } from '../../../ui/toast';
 
 /** The buttons in the navigation header of the detail screen. */
 export function ExperienceHeaderActions({ experienceId }: { experienceId: string }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { RatingStars } from '../../../components/RatingStars';
 import type { Experience } from '../../../domain/schemas/experience';
 import { Card, CardList } from '../../../ui/Card';
-import { RowContent } from '../../../ui/ListRow';
+import { RowContent } from '../../../ui/lists/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { RatingStars } from './RatingStars';
 
 /** The rating, the notes and the import source, where the experience has them. */
 export function ExperienceReflection({ experience }: { experience: Experience }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSubstanceColors } from '../../../components/useSubstanceColors';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
+import { formatTimeRange } from '../../../domain/formatting/timeLabels';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getPhase, PHASE_LABELS } from '../../../domain/timeline/phase';
 import { listPhaseSegments } from '../../../domain/timeline/phaseSegments';
-import { formatTimeRange } from '../../../domain/timeline/timeLabels';
 import type { Timeline } from '../../../domain/timeline/timeline';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column, Row } from '../../../ui/layout';

@@ -4,13 +4,13 @@ import { CombinationNotices } from '../../../components/combinations/Combination
 import { SEVERITY_STYLES } from '../../../components/combinations/severityStyles';
 import type { CombinationNotice } from '../../../domain/combinations/checkCombinations';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
-import { Icon } from '../../../ui/Icon';
-import { Notice } from '../../../ui/Notice';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
 import { TONES } from '../../../ui/theme/tones';
-import { Touchable } from '../../../ui/Touchable';
 
 const SERIOUS_SEVERITIES = ['dangerous', 'unsafe'] as const;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { formatDoseTotal, sumDoses } from '../../../domain/dose/doseTotal';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import {

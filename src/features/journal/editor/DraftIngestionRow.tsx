@@ -2,19 +2,19 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { formatDose } from '../../../domain/dose/formatDose';
 import { capitalize } from '../../../domain/formatting/text';
+import { formatRelativeDateTime } from '../../../domain/formatting/timeLabels';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
-import { formatRelativeDateTime } from '../../../domain/timeline/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Icon } from '../../../ui/Icon';
-import { IconButton } from '../../../ui/IconButton';
+import { IconButton } from '../../../ui/controls/IconButton';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 
 interface DraftIngestionRowProps {
   ingestion: DatedIngestion;

@@ -7,11 +7,11 @@ import type { ExperienceDraft } from '../../../domain/schemas/drafts';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
-import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/Card';
-import { FieldError } from '../../../ui/FieldError';
-import { IconTile } from '../../../ui/IconTile';
-import { RowContent } from '../../../ui/ListRow';
+import { Button } from '../../../ui/controls/Button';
+import { FieldError } from '../../../ui/fields/FieldError';
+import { IconTile } from '../../../ui/graphics/IconTile';
+import { RowContent } from '../../../ui/lists/ListRow';
 import { Section } from '../../../ui/Section';
 import { DraftIngestionRow } from './DraftIngestionRow';
 

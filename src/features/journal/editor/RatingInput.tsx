@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RATINGS, type Rating } from '../../../domain/schemas/experience';
 import { CardList } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 
 interface RatingInputProps {
   rating: Rating | null;

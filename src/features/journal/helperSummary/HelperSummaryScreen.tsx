@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { listCurrentSubstances } from '../../../domain/timeline/helperSummary';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/screen/Screen';
 import { Text } from '../../../ui/Text';
 import { SubstanceSummary } from './SubstanceSummary';
 

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { ExperienceList } from '../../../components/ExperienceList';
+import { ExperienceList } from '../../../components/experience/ExperienceList';
 import { searchExperiences } from '../../../domain/journal/searchExperiences';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/screen/Screen';
 import { Footnote } from '../../../ui/Section';
 import { NoResults } from './emptyStates';
 

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { ExperienceList } from '../../../components/ExperienceList';
+import { ExperienceList } from '../../../components/experience/ExperienceList';
 import { excludeExperiences, listRunningExperiences } from '../../../domain/timeline/running';
 import { useStoreState } from '../../../state/StoreContext';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/FloatingButton';
-import { Screen } from '../../../ui/Screen';
+import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
+import { Screen } from '../../../ui/screen/Screen';
 import { NoExperiences } from './emptyStates';
 import { NewExperienceButton } from './NewExperienceButton';
 import { RecentSubstances } from './RecentSubstances';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { truncateText } from '../../../domain/formatting/text';
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Chip } from '../../../ui/Chip';
-import { ChipScrollView } from '../../../ui/ChipScrollView';
+import { Chip } from '../../../ui/controls/Chip';
+import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 

@@ -1,17 +1,17 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/useAsyncAction';
-import { useConfirmDiscard } from '../../../components/useConfirm';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { useConfirmDiscard } from '../../../components/actions/useConfirm';
 import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import type { Draft } from '../../../domain/schemas/drafts';
 import { useStackNavigation } from '../../../navigation/routes';
 import { deleteDraft } from '../../../state/draftActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import type { StoreState } from '../../../state/storeState';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { IconTile } from '../../../ui/IconTile';
+import { Button } from '../../../ui/controls/Button';
+import { IconTile } from '../../../ui/graphics/IconTile';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 

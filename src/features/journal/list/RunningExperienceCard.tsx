@@ -1,22 +1,22 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
+import { formatRelativeDateTime } from '../../../domain/formatting/timeLabels';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
 import { isExperienceActive } from '../../../domain/timeline/running';
 import { listSubstancePhases } from '../../../domain/timeline/substancePhases';
-import { formatRelativeDateTime } from '../../../domain/timeline/timeLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Badge } from '../../../ui/Badge';
 import { CardList } from '../../../ui/Card';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { Column, Row } from '../../../ui/layout';
-import { ListRow } from '../../../ui/ListRow';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 
 export function RunningExperienceCard({ experience }: { experience: DatedExperience }): ReactNode {
   const navigation = useStackNavigation();

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLastChangeMs } from '../../../components/useLastChangeMs';
 import { pluralize } from '../../../domain/formatting/text';
 import { listRecentDayStatuses } from '../../../domain/streak/recentDays';
 import { describeRecentUse } from '../../../domain/streak/recentUse';
 import { getStreakSummary } from '../../../domain/streak/streak';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { useLastChangeMs } from '../../../state/useLastChangeMs';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

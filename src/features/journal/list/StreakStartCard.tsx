@@ -1,11 +1,11 @@
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
-import { usePickSoberSince } from '../../../components/usePickSoberSince';
+import { usePickSoberSince } from '../../../components/actions/usePickSoberSince';
 import { Card } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
 
 export function StreakStartCard(): ReactNode {
   const pickSoberSince = usePickSoberSince();

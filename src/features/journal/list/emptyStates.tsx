@@ -2,10 +2,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../../navigation/routes';
-import { Button } from '../../../ui/Button';
-import { CurveIllustration } from '../../../ui/CurveIllustration';
-import { EmptyState } from '../../../ui/EmptyState';
-import { IconIllustration } from '../../../ui/IconIllustration';
+import { Button } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/feedback/EmptyState';
+import { CurveIllustration } from '../../../ui/graphics/CurveIllustration';
+import { IconIllustration } from '../../../ui/graphics/IconIllustration';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 
 export function NoExperiences(): ReactNode {

@@ -3,13 +3,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { getYear } from '../../../domain/time/localDate';
 import { useServices } from '../../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Chip } from '../../../ui/Chip';
-import { FieldError } from '../../../ui/FieldError';
-import { Icon } from '../../../ui/Icon';
+import { Chip } from '../../../ui/controls/Chip';
+import { FieldError } from '../../../ui/fields/FieldError';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Column } from '../../../ui/layout';
 import type { MoodFormControl } from './useMoodForm';
 

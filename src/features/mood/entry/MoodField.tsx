@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { MoodPicker } from '../../../components/MoodPicker';
+import { MoodPicker } from '../../../components/mood/MoodPicker';
 import { Card } from '../../../ui/Card';
-import { FieldError } from '../../../ui/FieldError';
+import { FieldError } from '../../../ui/fields/FieldError';
 import type { MoodFormControl } from './useMoodForm';
 
 export function MoodField({ control }: { control: MoodFormControl }): ReactNode {

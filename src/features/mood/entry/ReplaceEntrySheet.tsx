@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { MoodEntrySummary } from '../../../components/MoodEntrySummary';
-import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { MoodEntrySummary } from '../../../components/mood/MoodEntrySummary';
 import type { MoodEntryFields } from '../../../domain/mood/moodEntries';
 import type { MoodEntry } from '../../../domain/schemas/moodEntry';
 import { saveMoodEntry } from '../../../state/moodActions';
 import { useStore } from '../../../state/StoreContext';
-import { Button } from '../../../ui/Button';
 import { CardList } from '../../../ui/Card';
-import { ErrorNotice } from '../../../ui/Notice';
+import { Button } from '../../../ui/controls/Button';
+import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { Footnote, Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { MoodFace } from '../../../components/MoodFace';
+import { MoodFace } from '../../../components/mood/MoodFace';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

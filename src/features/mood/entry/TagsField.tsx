@@ -3,12 +3,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { resolveTags } from '../../../domain/mood/tags';
-import { Chip } from '../../../ui/Chip';
-import { FieldError } from '../../../ui/FieldError';
-import { Icon } from '../../../ui/Icon';
+import { Chip } from '../../../ui/controls/Chip';
+import { FieldError } from '../../../ui/fields/FieldError';
+import { TextField } from '../../../ui/fields/TextField';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
-import { TextField } from '../../../ui/TextField';
 import type { MoodFormControl } from './useMoodForm';
 
 const INITIAL_TAG_COUNT = 6;

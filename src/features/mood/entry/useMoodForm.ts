@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useUnsavedDraft } from '../../../components/useUnsavedDraft';
+import { useUnsavedDraft } from '../../../components/forms/useUnsavedDraft';
 import {
   createEmptyMoodDraft,
   hasMoodChanges,

@@ -4,10 +4,10 @@ import { displayName } from '../../../../app.json';
 import { version } from '../../../../package.json';
 import { REFERENCE } from '../../../domain/substances/reference';
 import { CardList } from '../../../ui/Card';
-import { IconIllustration } from '../../../ui/IconIllustration';
+import { IconIllustration } from '../../../ui/graphics/IconIllustration';
 import { Column } from '../../../ui/layout';
-import { RowContent } from '../../../ui/ListRow';
-import { Screen } from '../../../ui/Screen';
+import { RowContent } from '../../../ui/lists/ListRow';
+import { Screen } from '../../../ui/screen/Screen';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 

@@ -3,7 +3,7 @@ import { DisclaimerPoints } from '../../../components/DisclaimerPoints';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/screen/Screen';
 import { Footnote } from '../../../ui/Section';
 import { TopicCard } from './TopicCard';
 

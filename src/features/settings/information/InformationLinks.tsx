@@ -8,7 +8,7 @@ import { version } from '../../../../package.json';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { CardList } from '../../../ui/Card';
-import { ListRow } from '../../../ui/ListRow';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { openHostedPage } from './openHostedPage';
 
 export function InformationLinks(): ReactNode {

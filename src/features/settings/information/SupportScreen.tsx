@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { Notice } from '../../../ui/Notice';
-import { Screen } from '../../../ui/Screen';
+import { Notice } from '../../../ui/feedback/Notice';
+import { Screen } from '../../../ui/screen/Screen';
 import { TopicCard, type Topic } from './TopicCard';
 
 const TOPICS: readonly Topic[] = [

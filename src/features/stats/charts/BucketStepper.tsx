@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import type { DateRange } from '../../../domain/time/dateRange';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { IconButton } from '../../../ui/IconButton';
+import { useAnnouncement } from '../../../ui/accessibility/useAnnouncement';
+import { IconButton } from '../../../ui/controls/IconButton';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
-import { useAnnouncement } from '../../../ui/useAnnouncement';
 import { formatBucket, formatDateRange } from '../text/dateLabels';
 import type { BucketSelection } from './useBucketSelection';
 

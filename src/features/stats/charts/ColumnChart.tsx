@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../state/StoreContext';
-import { ChartLabel } from '../../../ui/ChartLabel';
+import { ChartLabel } from '../../../ui/graphics/ChartLabel';
 import { Column, Row } from '../../../ui/layout';
 
 const MIN_BAR_HEIGHT = 2;

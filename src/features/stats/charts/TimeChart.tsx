@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AxisLabels } from '../../../components/timeline/AxisLabels';
-import { estimateLabelWidth, layOutLabels } from '../../../components/timeline/labelLayout';
+import { AxisLabels } from '../../../components/charts/AxisLabels';
+import { estimateLabelWidth, layOutLabels } from '../../../components/charts/labelLayout';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';

@@ -2,15 +2,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
 import { useStoreState } from '../../../state/StoreContext';
-import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 import { getFilterLabel } from './filterOptions';
 import { FilterSheet, type FilterProps } from './FilterSheet';
 

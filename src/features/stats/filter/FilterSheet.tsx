@@ -1,16 +1,16 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { SubstanceDot } from '../../../components/SubstanceDot';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import {
   isSingleSubstance,
   type SubstanceFilter,
 } from '../../../domain/statistics/substanceFilter';
-import { foldText } from '../../../domain/substances/foldText';
+import { foldText } from '../../../domain/text/foldText';
 import { useStoreState } from '../../../state/StoreContext';
-import { EmptyState } from '../../../ui/EmptyState';
-import { IconIllustration } from '../../../ui/IconIllustration';
-import { RadioRow } from '../../../ui/RadioRow';
-import { SearchField } from '../../../ui/SearchField';
+import { EmptyState } from '../../../ui/feedback/EmptyState';
+import { SearchField } from '../../../ui/fields/SearchField';
+import { IconIllustration } from '../../../ui/graphics/IconIllustration';
+import { RadioRow } from '../../../ui/lists/RadioRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../../ui/sheet/SheetListPage';

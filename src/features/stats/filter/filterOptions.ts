@@ -1,11 +1,11 @@
 import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
-import { resolveSubstanceName } from '../../../domain/journal/substanceName';
+import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import {
   isSingleSubstance,
   type SubstanceFilter,
 } from '../../../domain/statistics/substanceFilter';
-import { sortByName } from '../../../domain/substances/sortByName';
+import { sortByName } from '../../../domain/text/sortByName';
 import { formatExclusions } from '../text/exclusions';
 
 const GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };

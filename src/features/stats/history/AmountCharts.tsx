@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSubstanceColors } from '../../../components/useSubstanceColors';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import { formatDoseTotal, type DoseTotal } from '../../../domain/dose/doseTotal';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { AmountHistory } from '../../../domain/statistics/amountHistory';

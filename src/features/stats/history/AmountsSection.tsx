@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { PeriodSelector } from '../../../components/PeriodSelector';
-import { useFirstWeekday } from '../../../components/useFirstWeekday';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getAmountHistory } from '../../../domain/statistics/amountHistory';
 import { getPeriodRange, type Period } from '../../../domain/statistics/period';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { useFirstWeekday } from '../../../state/useFirstWeekday';
 import { Card } from '../../../ui/Card';
 import { describeTotals } from '../text/usageSummaries';
 import { AmountCharts } from './AmountCharts';

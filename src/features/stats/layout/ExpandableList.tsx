@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pluralize } from '../../../domain/formatting/text';
-import { Button } from '../../../ui/Button';
+import { Button } from '../../../ui/controls/Button';
 import { SPACING } from '../../../ui/theme/tokens';
 
 const INITIAL_ROW_COUNT = 5;

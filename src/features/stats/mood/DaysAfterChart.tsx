@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import type { MoodByUse } from '../../../domain/statistics/moodByUse';
 import { useFormatter } from '../../../state/StoreContext';
-import { ChartLabel } from '../../../ui/ChartLabel';
+import { ChartLabel } from '../../../ui/graphics/ChartLabel';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MoodFace } from '../../../components/MoodFace';
+import { MoodFace } from '../../../components/mood/MoodFace';
 import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
 import { roundToMoodLevel, type MoodAverage } from '../../../domain/statistics/moodStatistics';
 import { useFormatter } from '../../../state/StoreContext';
-import { Dot } from '../../../ui/Dot';
+import { Dot } from '../../../ui/graphics/Dot';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';

@@ -1,13 +1,13 @@
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import type { ReactNode } from 'react';
-import { MoodFace } from '../../../components/MoodFace';
+import { MoodFace } from '../../../components/mood/MoodFace';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { TagMood } from '../../../domain/statistics/moodStatistics';
 import type { Statistics } from '../../../domain/statistics/statistics';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { Button } from '../../../ui/controls/Button';
 import { SummaryCard } from '../../../ui/SummaryCard';
 import { MOOD_COLORS } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';

@@ -1,5 +1,5 @@
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
-import { resolveSubstanceName } from '../../../domain/journal/substanceName';
+import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 
 /** Names the substances that do not count toward the streak. Returns null if there is none. */
 export function formatExclusions(journal: JournalSnapshot): string | null {

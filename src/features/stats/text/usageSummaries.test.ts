@@ -1,5 +1,5 @@
 import { buildFormatter } from '../../../../test/builders';
-import { buildStatistics, buildUses } from '../../../../test/statistics';
+import { buildStatistics, buildUses } from '../../../../test/statisticsBuilders';
 import { describeChange, describeWeekdays } from './usageSummaries';
 
 const formatter = buildFormatter();

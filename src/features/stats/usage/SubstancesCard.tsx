@@ -1,15 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSubstanceColors } from '../../../components/useSubstanceColors';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { Statistics } from '../../../domain/statistics/statistics';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Column } from '../../../ui/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
-import { Touchable } from '../../../ui/Touchable';
 import { LabeledBar } from '../charts/LabeledBar';
 import { ExpandableList } from '../layout/ExpandableList';
 import { describeSubstances } from '../text/usageSummaries';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSubstanceColors } from '../../../components/useSubstanceColors';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import { sumCounts, type SubstanceCount } from '../../../domain/statistics/counts';
 import type { Statistics } from '../../../domain/statistics/statistics';
 import { useFormatter } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
+import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { Row } from '../../../ui/layout';
-import { LegendItem } from '../../../ui/LegendItem';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { SPACING } from '../../../ui/theme/tokens';
 import { BucketStepper } from '../charts/BucketStepper';

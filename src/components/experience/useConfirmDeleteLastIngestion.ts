@@ -1,0 +1,13 @@
+import { useConfirm } from '../actions/useConfirm';
+
+export function useConfirmDeleteLastIngestion(): () => Promise<boolean> {
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: 'Delete the whole experience?',
+      message: 'This is its only ingestion. Its notes are deleted too.',
+      confirmLabel: 'Delete experience',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    });
+}

@@ -1,0 +1,79 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardList } from '../../ui/Card';
+import { ErrorNotice } from '../../ui/feedback/Notice';
+import { dismissToasts } from '../../ui/feedback/toast';
+import { ListRow } from '../../ui/lists/ListRow';
+import { RadioRow } from '../../ui/lists/RadioRow';
+import { Footnote } from '../../ui/Section';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { useCurrentSheet, useOpenSheet } from '../../ui/sheet/sheetContexts';
+import { FittedSheetPage } from '../../ui/sheet/SheetPage';
+import { useAsyncAction } from '../actions/useAsyncAction';
+
+interface OptionSheetProps<Value> {
+  title: string;
+  footnote?: string;
+  options: readonly { value: Value; label: string; description?: string }[];
+  value: Value;
+  onSave: (value: Value) => void | Promise<void>;
+}
+
+function OptionSheet<Value>({
+  title,
+  footnote,
+  options,
+  value,
+  onSave,
+}: OptionSheetProps<Value>): ReactNode {
+  const { close } = useCurrentSheet();
+  const save = useAsyncAction(async (selectedValue: Value) => {
+    await onSave(selectedValue);
+    close();
+  });
+  return (
+    <Sheet>
+      <FittedSheetPage title={title}>
+        {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+        <View role="radiogroup" aria-label={title}>
+          <CardList>
+            {options.map((option) => (
+              <RadioRow
+                key={option.label}
+                label={option.label}
+                description={option.description}
+                isSelected={option.value === value}
+                onPress={() => save.run(option.value)}
+              />
+            ))}
+          </CardList>
+        </View>
+        {footnote !== undefined && <Footnote>{footnote}</Footnote>}
+      </FittedSheetPage>
+    </Sheet>
+  );
+}
+
+/** Shows the selected option of a setting, and opens a sheet to change it. */
+export function OptionRow<Value extends string | number | null>({
+  icon,
+  ...setting
+}: OptionSheetProps<Value> & { icon: LucideIcon }): ReactNode {
+  const openSheet = useOpenSheet();
+
+  function openOptions(): void {
+    // A toast would cover the options.
+    dismissToasts();
+    openSheet(<OptionSheet {...setting} />);
+  }
+
+  return (
+    <ListRow
+      icon={icon}
+      label={setting.title}
+      value={setting.options.find(({ value }) => value === setting.value)?.label}
+      onPress={openOptions}
+    />
+  );
+}

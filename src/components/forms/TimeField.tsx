@@ -1,0 +1,109 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { MAX_FUTURE_INGESTION_MS } from '../../domain/journal/limits';
+import { getLocalDate, getTimeOfDay } from '../../domain/time/localTime';
+import {
+  resolveTimeMs,
+  selectDate,
+  selectMinutesAgo,
+  selectTimeOfDay,
+  type TimeSelection,
+} from '../../domain/time/timeSelection';
+import { useServices } from '../../services/ServicesContext';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { Chip } from '../../ui/controls/Chip';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { FieldError } from '../../ui/fields/FieldError';
+import { Icon } from '../../ui/graphics/Icon';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
+import { useAsyncAction } from '../actions/useAsyncAction';
+
+const PICKER_FAILURE_MESSAGE = 'Couldn’t open the picker. Please try again.';
+
+const SHORTCUTS = [
+  { value: 0, label: 'Now' },
+  { value: 15, label: '15 min ago' },
+  { value: 30, label: '30 min ago' },
+  { value: 60, label: '1 h ago' },
+];
+
+/** In a narrower window, the four shortcuts share one row only with two-line labels. */
+const MIN_SINGLE_LINE_WINDOW_WIDTH = 375;
+const TWO_LINE_SHORTCUTS = SHORTCUTS.map(({ value, label }) => ({
+  value,
+  label: label.replace(' ago', '\nago'),
+}));
+
+function getShortcutValue(selection: TimeSelection): number | null {
+  if (selection.kind === 'now') {
+    return 0;
+  }
+  return selection.kind === 'shortcut' ? selection.minutesAgo : null;
+}
+
+interface TimeFieldProps {
+  value: TimeSelection;
+  onChange: (selection: TimeSelection) => void;
+  errorMessage?: string;
+}
+
+/** A row of a `CardList` that shows an entry's day and time, with their pickers and shortcuts. */
+export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): ReactNode {
+  const { clock, datePicker } = useServices();
+  const { width } = useWindowDimensions();
+  const formatter = useFormatter();
+  const nowMs = useStoreState((state) => state.nowMs);
+  const today = useStoreState((state) => state.today);
+  const { timeZone } = formatter;
+  const timeMs = resolveTimeMs(value, nowMs);
+  const date = getLocalDate(timeMs, timeZone);
+  const dateText = formatter.formatRelativeDate(date, today);
+  const timeText = formatter.formatTime(timeMs);
+
+  const pickDate = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    const maximumDate = getLocalDate(nowMs + MAX_FUTURE_INGESTION_MS, timeZone);
+    const pickedDate = await datePicker.pickDate({ initialDate: date, maximumDate });
+    if (pickedDate !== null) {
+      onChange(selectDate(value, pickedDate, clock.getNowMs(), timeZone));
+    }
+  }, PICKER_FAILURE_MESSAGE);
+
+  const pickTime = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    const pickedTime = await datePicker.pickTime(getTimeOfDay(timeMs, timeZone));
+    if (pickedTime !== null) {
+      onChange(selectTimeOfDay(value, pickedTime, clock.getNowMs(), timeZone));
+    }
+  }, PICKER_FAILURE_MESSAGE);
+
+  return (
+    <Column gap="sm" style={styles.field}>
+      <Row gap="sm" justify="space-between" canWrap>
+        <Row gap="md">
+          <Icon icon={Clock} />
+          <Text>Time</Text>
+        </Row>
+        <Row gap="sm" canWrap style={styles.pickers}>
+          <Chip label={dateText} accessibilityLabel={`Date, ${dateText}`} onPress={pickDate.run} />
+          <Chip label={timeText} accessibilityLabel={`Time, ${timeText}`} onPress={pickTime.run} />
+        </Row>
+      </Row>
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      <SegmentedControl
+        accessibilityLabel="Time shortcuts"
+        options={width < MIN_SINGLE_LINE_WINDOW_WIDTH ? TWO_LINE_SHORTCUTS : SHORTCUTS}
+        value={getShortcutValue(value)}
+        onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, clock.getNowMs()))}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingVertical: SPACING.md },
+  pickers: { flexShrink: 1 },
+});

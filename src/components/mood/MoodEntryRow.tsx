@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { truncateText } from '../../domain/formatting/text';
+import { MOOD_LABELS, type MoodEntry } from '../../domain/schemas/moodEntry';
+import { useStackNavigation } from '../../navigation/routes';
+import { useFormatter } from '../../state/StoreContext';
+import { Touchable } from '../../ui/controls/Touchable';
+import { MoodEntrySummary } from './MoodEntrySummary';
+
+/** About as much of a note as the row shows. */
+const MAX_LABEL_NOTE_LENGTH = 100;
+
+interface MoodEntryRowProps {
+  entry: MoodEntry;
+  isDateVisible?: boolean;
+}
+
+/** A row for a card list. It opens the entry. */
+export const MoodEntryRow = memo(function MoodEntryRow({
+  entry,
+  isDateVisible,
+}: MoodEntryRowProps): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const labelParts = [
+    `${MOOD_LABELS[entry.mood]} mood`,
+    formatter.formatDate(entry.date, 'full'),
+    ...entry.tags,
+    truncateText(entry.note, MAX_LABEL_NOTE_LENGTH),
+  ];
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('MoodEntry', { moodEntryId: entry.id })}
+    >
+      <MoodEntrySummary entry={entry} maxLineCount={2} isDateVisible={isDateVisible} />
+    </Touchable>
+  );
+});

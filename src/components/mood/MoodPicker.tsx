@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/moodEntry';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { RADII, SPACING } from '../../ui/theme/tokens';
+import { MoodFace } from './MoodFace';
+
+interface MoodPickerProps {
+  /** `button` where a face opens another screen. */
+  optionRole: 'button' | 'radio';
+  selectedMood: MoodLevel | null;
+  onSelect: (mood: MoodLevel) => void;
+}
+
+/** The five faces with their labels, for the body of a `Card`. */
+export function MoodPicker({ optionRole, selectedMood, onSelect }: MoodPickerProps): ReactNode {
+  const { colors } = useTheme();
+  const isRadioGroup = optionRole === 'radio';
+  return (
+    <Row role={isRadioGroup ? 'radiogroup' : 'group'} aria-label="Mood" style={styles.options}>
+      {MOOD_LEVELS.map((mood) => {
+        const isSelected = mood === selectedMood;
+        return (
+          <Touchable
+            key={mood}
+            role={optionRole}
+            aria-label={MOOD_LABELS[mood]}
+            aria-checked={isRadioGroup ? isSelected : undefined}
+            onPress={() => onSelect(mood)}
+            style={styles.option}
+          >
+            <View style={[styles.ring, { borderColor: isSelected ? colors.text : colors.surface }]}>
+              <MoodFace mood={mood} size={46} />
+            </View>
+            <Text
+              variant="caption"
+              color={isSelected ? 'text' : 'secondaryText'}
+              weight={isSelected ? 'bold' : 'regular'}
+              // Five labels at a larger scale do not fit a 320-point screen.
+              maxFontSizeMultiplier={1.5}
+            >
+              {MOOD_LABELS[mood]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { marginHorizontal: -SPACING.sm },
+  option: { flex: 1, alignItems: 'center', gap: SPACING.xxs },
+  ring: { padding: 2, borderWidth: 2, borderRadius: RADII.pill },
+});

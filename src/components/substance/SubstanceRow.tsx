@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { SubstanceMatch } from '../../domain/substances/search';
+import { getClassLabel, type Substance } from '../../domain/substances/substance';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Column, Row } from '../../ui/layout';
+import { ListRow, RowContent } from '../../ui/lists/ListRow';
+
+interface SubstanceRowProps {
+  match: SubstanceMatch;
+  onPress: (substance: Substance) => void;
+  /** A second control, in place of the chevron. */
+  trailing?: ReactNode;
+}
+
+/** A search result in a card list, with its class and the alias that matched. */
+export function SubstanceRow({ match, onPress, trailing }: SubstanceRowProps): ReactNode {
+  const { substance, matchedTerm } = match;
+  const matchLabel = matchedTerm === null ? null : `Matches “${matchedTerm}”`;
+  const details = [getClassLabel(substance), matchLabel].filter((detail) => detail !== null);
+  const description = details.length === 0 ? undefined : details.join(' · ');
+  const handlePress = (): void => onPress(substance);
+  if (trailing === undefined) {
+    return <ListRow label={substance.name} description={description} onPress={handlePress} />;
+  }
+  return (
+    <Row>
+      <Column isFlexible>
+        <Touchable aria-label={[substance.name, ...details].join(', ')} onPress={handlePress}>
+          <RowContent label={substance.name} description={description} />
+        </Touchable>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+import { UNITS } from '../../domain/schemas/dose';
+
+export const UNIT_OPTIONS = UNITS.map((unit) => ({ value: unit, label: unit }));

@@ -1,0 +1,36 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { useConfirmDeleteLastIngestion } from '../../../components/experience/useConfirmDeleteLastIngestion';
+import { findExperience } from '../../../domain/journal/snapshot';
+import type { EditRequest } from '../../../navigation/ingestionSheet';
+import { deleteExperience } from '../../../state/experienceActions';
+import { addIngestion, deleteIngestion } from '../../../state/ingestionActions';
+import { useStore } from '../../../state/StoreContext';
+import { Button } from '../../../ui/controls/Button';
+import { showToast } from '../../../ui/feedback/toast';
+import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
+import { useUndoToast } from './useUndoToast';
+
+export function DeleteButton({ request }: { request: EditRequest }): ReactNode {
+  const { experienceId, ingestion } = request;
+  const store = useStore();
+  const { close } = useCurrentSheet();
+  const confirmDeleteLastIngestion = useConfirmDeleteLastIngestion();
+  const showUndoToast = useUndoToast();
+
+  const { run } = useAsyncAction(async () => {
+    const isLast = findExperience(store.getState().journal, experienceId)?.ingestions.length === 1;
+    if (!isLast) {
+      await deleteIngestion(store, experienceId, ingestion.id);
+      showUndoToast('Ingestion deleted', () => addIngestion(store, experienceId, ingestion));
+      close();
+    } else if (await confirmDeleteLastIngestion()) {
+      await deleteExperience(store, experienceId);
+      showToast('Experience deleted');
+      close();
+    }
+  }, DELETE_FAILURE_MESSAGE);
+
+  return <Button variant="destructiveText" icon={Trash} label="Delete ingestion" onPress={run} />;
+}

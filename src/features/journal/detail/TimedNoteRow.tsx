@@ -1,0 +1,54 @@
+import Diamond from 'lucide-react-native/icons/diamond';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatElapsedTime } from '../../../domain/formatting/timeLabels';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import type { TimedNote } from '../../../domain/schemas/timedNote';
+import { describeIntensity } from '../../../domain/timedNote/intensity';
+import { useFormatter } from '../../../state/StoreContext';
+import { Badge } from '../../../ui/Badge';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
+import { Row } from '../../../ui/layout';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { Text } from '../../../ui/Text';
+import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
+
+interface TimedNoteEntryProps {
+  experience: DatedExperience;
+  note: TimedNote;
+}
+
+export function TimedNoteEntry({ experience, note }: TimedNoteEntryProps): ReactNode {
+  const openSheet = useOpenSheet();
+  const formatter = useFormatter();
+  const timeMs = Date.parse(note.time);
+  const timeText = formatter.formatTime(timeMs);
+  const intensityText = note.intensity === null ? null : describeIntensity(note.intensity);
+  return (
+    <Touchable
+      aria-label={[`Note at ${timeText}`, intensityText, note.text].filter(Boolean).join(', ')}
+      onPress={() => openSheet(<TimedNoteSheet experience={experience.record} note={note} />)}
+      style={styles.entry}
+    >
+      <Row gap="sm">
+        <Icon icon={Diamond} color="secondaryText" size={10} isFilled />
+        <Text variant="footnote" color="secondaryText" isFlexible>
+          {timeText} · {formatElapsedTime(timeMs - experience.startMs)}
+        </Text>
+        <Icon icon={Pencil} size={15} />
+      </Row>
+      {note.text !== '' && <Text>{note.text}</Text>}
+      {intensityText !== null && (
+        <Row>
+          <Badge label={intensityText} tone="accent" />
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: 6, paddingVertical: 14 },
+});

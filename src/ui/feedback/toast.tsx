@@ -1,0 +1,122 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useContext, useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { IsHiddenContext } from '../accessibility/IsHiddenContext';
+import { useAnnouncement } from '../accessibility/useAnnouncement';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../graphics/Icon';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { useTheme } from '../theme/ThemeContext';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
+
+const ERROR_TOASTER_ID = 'errors';
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+/** Clears the tab bar and the primary action above it. */
+const BOTTOM_OFFSET = 140;
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ToastProps {
+  message: string;
+  isError?: boolean;
+  action?: ToastAction;
+}
+
+function Toast({ message, isError = false, action }: ToastProps): ReactNode {
+  const { colors } = useTheme();
+  const isHidden = useContext(IsHiddenContext);
+  useAnnouncement(message);
+  // The library wraps a toast in a live region, whose text Android could speak.
+  if (isHidden) {
+    return null;
+  }
+  return (
+    <Row
+      gap="md"
+      style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
+    >
+      <Icon icon={isError ? CircleAlert : CircleCheck} color="surface" />
+      <Text variant="subhead" weight="medium" color="surface" isFlexible style={styles.message}>
+        {message}
+      </Text>
+      {action !== undefined && (
+        <Touchable
+          onPress={() => {
+            dismissToasts();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text weight="bold" color="surface">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+export function showToast(message: string, action?: ToastAction): void {
+  const duration = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
+  toast.custom(<Toast message={message} action={action} />, { duration });
+}
+
+/** Shown at the top, where the keyboard of the form that failed cannot cover it. */
+export function showErrorToast(message: string): void {
+  toast.custom(<Toast message={message} isError />, {
+    duration: DURATION_MS,
+    toasterId: ERROR_TOASTER_ID,
+  });
+}
+
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
+/** A full-window overlay would draw above the lock screen and confine VoiceOver to the toast. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  // The library keeps toasts in module state, and would show them in the next host.
+  useEffect(() => dismissToasts, []);
+  return (
+    <>
+      <Toaster
+        position="bottom-center"
+        offset={insets.bottom + BOTTOM_OFFSET}
+        visibleToasts={1}
+        fullWindowOverlay={false}
+      />
+      <Toaster
+        id={ERROR_TOASTER_ID}
+        position="top-center"
+        visibleToasts={1}
+        fullWindowOverlay={false}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    marginHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.button,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  message: { paddingVertical: SPACING.lg },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { Row } from '../layout';
+import { Text } from '../Text';
+import { Dot } from './Dot';
+
+/** Names one color of a chart. */
+export function LegendItem({ label, color }: { label: string; color: string }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Dot color={color} />
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
+    </Row>
+  );
+}

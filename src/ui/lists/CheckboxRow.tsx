@@ -1,0 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from '../graphics/Icon';
+import { useTheme } from '../theme/ThemeContext';
+import { RowContent, type RowContentProps } from './ListRow';
+
+interface CheckboxRowProps extends Pick<RowContentProps, 'label' | 'description' | 'value'> {
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function CheckboxRow({ isChecked, onChange, ...content }: CheckboxRowProps): ReactNode {
+  const { colors } = useTheme();
+  const checkbox = isChecked ? (
+    <View style={[styles.box, { backgroundColor: colors.accent }]}>
+      <Icon icon={Check} color="onAccent" size={16} />
+    </View>
+  ) : (
+    <View style={[styles.box, styles.unchecked, { borderColor: colors.controlBorder }]} />
+  );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={content.label}
+      aria-checked={isChecked}
+      accessibilityHint={content.description}
+      onPress={() => onChange(!isChecked)}
+    >
+      <RowContent {...content} leading={checkbox} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { width: 24, height: 24, borderRadius: 7, alignItems: 'center', justifyContent: 'center' },
+  unchecked: { borderWidth: 2 },
+});

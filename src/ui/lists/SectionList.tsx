@@ -1,0 +1,62 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { SectionListItem } from './SectionListItem';
+
+interface SectionListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Consecutive items with the same title share a card. Called only for rows near the viewport. */
+  getSectionTitle: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactElement;
+  footer?: ReactElement;
+  bottomPadding?: number;
+}
+
+/** A virtualized list of titled cards. Pass stable callbacks, or every row renders again. */
+export function SectionList<Item>({
+  items,
+  getKey,
+  getSectionTitle,
+  renderRow,
+  header,
+  footer,
+  bottomPadding = SPACING.xs,
+}: SectionListProps<Item>): ReactNode {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+
+  const renderItem = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <SectionListItem items={items} item={item} index={index} getSectionTitle={getSectionTitle}>
+        {renderRow(item)}
+      </SectionListItem>
+    ),
+    [items, getSectionTitle, renderRow],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      // Enabled by default, it would keep a row that is inserted at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

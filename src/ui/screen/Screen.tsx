@@ -1,0 +1,61 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../layout';
+import { useTheme } from '../theme/ThemeContext';
+import { SPACING } from '../theme/tokens';
+import { useLayoutSize } from '../useLayoutSize';
+
+interface ScreenProps extends PropsWithChildren {
+  /** Stays at the bottom, and above the keyboard. It holds the primary action. */
+  footer?: ReactNode;
+}
+
+/** The scrolling body of a screen, below its header. */
+export function Screen({ footer, children }: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const distanceToWindowBottom = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const footerLayout = useLayoutSize();
+  return (
+    <Column isFlexible>
+      <KeyboardAwareScrollView
+        bottomOffset={footerLayout.height + SPACING.xxl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer !== undefined && (
+        <KeyboardStickyView offset={{ opened: distanceToWindowBottom }}>
+          <Column
+            gap="sm"
+            onLayout={footerLayout.onLayout}
+            style={[styles.footer, { backgroundColor: colors.background }]}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </Column>
+  );
+}
+
+/** A `Screen` outside the navigators, which must apply the safe areas itself. */
+export function StandaloneScreen(props: ScreenProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView style={[styles.standalone, { backgroundColor: colors.background }]}>
+      <Screen {...props} />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  standalone: { flex: 1 },
+});

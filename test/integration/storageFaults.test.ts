@@ -1,0 +1,159 @@
+import { createSeededRandom } from '../../dev/sample/seededRandom';
+import { seedStorage } from '../../dev/seedStorage';
+import { EMPTY_JOURNAL } from '../../src/domain/journal/journal';
+import { deleteExperience, saveExperience } from '../../src/state/experienceActions';
+import { commitImport } from '../../src/state/importActions';
+import { saveMoodEntry } from '../../src/state/moodActions';
+import { openStore } from '../../src/state/store';
+import { mergeCustomSubstance } from '../../src/state/substanceActions';
+import {
+  buildCustomSubstance,
+  buildDraft,
+  buildExperience,
+  buildJournal,
+  buildMoodEntry,
+  getReferenceSubstance,
+} from '../builders';
+import { buildBackupFile } from '../fixtures/backupFiles';
+import { buildJournalFile, previewInStore } from '../fixtures/importFiles';
+import { createStoreServices, readStoredJournal } from '../storeServices';
+
+/** More than fit into one storage call. */
+const MULTI_CALL_RECORD_COUNT = 520;
+
+function buildMany(buildRecord) {
+  return Array.from({ length: MULTI_CALL_RECORD_COUNT }, (_, index) => buildRecord(index));
+}
+
+const JOURNAL = buildJournal({
+  experiences: [buildExperience({ id: 'e1' }), buildExperience({ id: 'e2' })],
+  moodEntries: [buildMoodEntry({ id: 'm1' })],
+});
+const NEW_DRAFT = buildDraft(buildExperience({ id: 'e3', ingestions: [{ substance: 'Alcohol' }] }));
+const IMPORT_FILE = buildJournalFile(
+  buildMany((index) => ({ ingestions: [{ substanceName: 'Rooibos', dose: index + 1 }] })),
+);
+const BACKUP_FILE = buildBackupFile({
+  experiences: buildMany(() => buildExperience()),
+  moodEntries: [buildMoodEntry({ date: '2026-06-01' })],
+  settings: { defaultUnit: 'g' },
+});
+
+async function importFile(store, content) {
+  await commitImport(store, await previewInStore(store, content), () => {});
+}
+
+/** Each takes the index of the current storage call and the index of the fault. */
+const FAULTS = {
+  'one call fails': (callIndex, faultIndex) => callIndex === faultIndex,
+  'the process stops': (callIndex, faultIndex) => callIndex >= faultIndex,
+};
+
+/** Runs `operation` on a new store, failing the storage calls that `shouldFail` selects. */
+async function runOperation(journal, operation, shouldFail = () => false) {
+  const services = { ...createStoreServices(), random: createSeededRandom(1) };
+  await seedStorage(services.storage, journal);
+  const store = await openStore(services);
+  let callCount = 0;
+  services.storage.setInterceptor(() => {
+    if (shouldFail(callCount++)) {
+      throw new Error(`Injected failure of storage call ${callCount}`);
+    }
+  });
+  const [{ status }] = await Promise.allSettled([operation(store)]);
+  services.storage.setInterceptor(null);
+  return { services, status, callCount, storedJournal: await readStoredJournal(services) };
+}
+
+/** Returns one result for each storage call that `operation` makes. */
+async function runWithFaultAtEachCall(journal, operation, fault) {
+  const { callCount } = await runOperation(journal, operation);
+  expect(callCount).toBeGreaterThan(0);
+  return Promise.all(
+    Array.from({ length: callCount }, (_, faultIndex) =>
+      runOperation(journal, operation, (callIndex) => fault(callIndex, faultIndex)),
+    ),
+  );
+}
+
+describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
+  test.each([
+    ['a new experience', (store) => saveExperience(store, NEW_DRAFT)],
+    ['an edit', (store) => saveExperience(store, { ...NEW_DRAFT, id: 'e1' })],
+    ['a deletion', (store) => deleteExperience(store, 'e1')],
+    [
+      'a mood replacement',
+      (store) => saveMoodEntry(store, buildMoodEntry({ id: 'm2', mood: 5 }), 'm1'),
+    ],
+    ['an import', (store) => importFile(store, IMPORT_FILE)],
+    ['a restore', (store) => importFile(store, BACKUP_FILE)],
+  ])(
+    '%s is stored whole if it resolves, and not at all if it rejects',
+    async (_name, operation) => {
+      const expectedJournals = {
+        rejected: (await runOperation(JOURNAL, () => {})).storedJournal,
+        fulfilled: (await runOperation(JOURNAL, operation)).storedJournal,
+      };
+      for (const { status, storedJournal } of await runWithFaultAtEachCall(
+        JOURNAL,
+        operation,
+        fault,
+      )) {
+        expect(storedJournal).toEqual(expectedJournals[status]);
+      }
+    },
+  );
+
+  test('a restore into an empty journal stores its settings only with its records', async () => {
+    const restore = (store) => importFile(store, BACKUP_FILE);
+    for (const { storedJournal } of await runWithFaultAtEachCall(buildJournal(), restore, fault)) {
+      expect(storedJournal).toMatchObject({ experiences: [], settings: { defaultUnit: 'mg' } });
+    }
+  });
+
+  describe('a merge', () => {
+    const source = buildCustomSubstance({ name: 'Espresso' });
+    const journal = buildJournal({
+      customSubstances: [source],
+      experiences: buildMany(() => buildExperience({ ingestions: [{ substance: source }] })),
+    });
+    const runMerge = (store) =>
+      mergeCustomSubstance(store, { source, target: getReferenceSubstance('Caffeine') });
+
+    test('leaves every ingestion with an existing substance', async () => {
+      for (const { services } of await runWithFaultAtEachCall(journal, runMerge, fault)) {
+        const { ingestions, catalog } = (await openStore(services)).getState().journal;
+        expect(ingestions.filter(({ substanceKey }) => catalog.has(substanceKey))).toHaveLength(
+          MULTI_CALL_RECORD_COUNT,
+        );
+      }
+    });
+
+    test('that rejected can be run again', async () => {
+      const { storedJournal: mergedJournal } = await runOperation(journal, runMerge);
+      const results = await runWithFaultAtEachCall(journal, runMerge, fault);
+      for (const { services } of results.filter(({ status }) => status === 'rejected')) {
+        await runMerge(await openStore(services));
+        expect(await readStoredJournal(services)).toEqual(mergedJournal);
+      }
+    });
+  });
+
+  describe('deleting all data', () => {
+    const deleteAllData = (store) => store.deleteAllData();
+
+    test('leaves the whole journal or none of it', async () => {
+      const { storedJournal: journalBefore } = await runOperation(JOURNAL, () => {});
+      for (const { storedJournal } of await runWithFaultAtEachCall(JOURNAL, deleteAllData, fault)) {
+        expect([journalBefore, EMPTY_JOURNAL]).toContainEqual(storedJournal);
+      }
+    });
+
+    test('can be run again', async () => {
+      for (const { services } of await runWithFaultAtEachCall(JOURNAL, deleteAllData, fault)) {
+        await deleteAllData(await openStore(services));
+        expect(await readStoredJournal(services)).toEqual(EMPTY_JOURNAL);
+      }
+    });
+  });
+});
