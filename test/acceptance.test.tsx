@@ -31,13 +31,13 @@ async function pickImportFile({ files }, content) {
 }
 
 describe('1. a fresh install', () => {
-  test('keeps Continue disabled with one box ticked', async () => {
+  test('keeps Continue disabled with one checkbox checked', async () => {
     await launchApp();
     await pressControl('checkbox', 'I am an adult');
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
-  test('opens the empty Journal with both boxes ticked', async () => {
+  test('opens the empty Journal with both checkboxes checked', async () => {
     await launchApp();
     await pressControl('checkbox', 'I am an adult');
     await pressControl('checkbox', 'I understand');
@@ -171,7 +171,7 @@ test('10. malformed JSON shows an error and changes nothing', async () => {
   expect(await readStoredJournal(services)).toEqual(journalBefore);
 });
 
-test('11. deleting all data returns to the gate with an empty journal', async () => {
+test('11. deleting all data returns to the age gate with an empty journal', async () => {
   const services = await renderApp({
     experiences: [buildExperience()],
     moodEntries: [buildMoodEntry()],

@@ -1,5 +1,5 @@
 import { createFormatter } from '../src/domain/formatting/formatter';
-import { createDraft } from '../src/domain/journal/experienceDraft';
+import { createExperienceDraft } from '../src/domain/journal/experienceDraft';
 import { DEFAULT_SETTINGS, EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
 import { REFERENCE } from '../src/domain/substances/reference';
@@ -65,7 +65,7 @@ export function buildExperience({ ingestions = [{}], ...overrides } = {}) {
 
 /** Returns the draft that creates `experience`. */
 export function buildDraft(experience = buildExperience()) {
-  return { ...createDraft(experience), ingestions: experience.ingestions };
+  return { ...createExperienceDraft(experience), ingestions: experience.ingestions };
 }
 
 export function buildMoodEntry(overrides = {}) {
@@ -92,7 +92,7 @@ export function buildCustomSubstance(overrides = {}) {
   };
 }
 
-/** Returns a journal that has passed the first-run gate. */
+/** Returns a journal that has passed the age gate. */
 export function buildJournal({ settings = {}, ...records } = {}) {
   return {
     ...EMPTY_JOURNAL,

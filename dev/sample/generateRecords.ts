@@ -1,4 +1,4 @@
-import { createExperience } from '../../src/domain/journal/experienceDraft';
+import { createEmptyExperience } from '../../src/domain/journal/experienceDraft';
 import type { CustomSubstance } from '../../src/domain/schemas/customSubstance';
 import type { Experience } from '../../src/domain/schemas/experience';
 import type { MoodEntry, MoodLevel } from '../../src/domain/schemas/moodEntry';
@@ -57,7 +57,7 @@ export function generateExperience(
     toIsoInstant(startMs + elapsedMinutes * MINUTE_MS, timeZone);
   const timedNotes = template.timedNotes ?? [];
   return {
-    ...createExperience(random.createId(), getTime(0)),
+    ...createEmptyExperience(random.createId(), getTime(0)),
     title: random.pickItem(template.titles),
     notes: random.pickItem(template.notes),
     rating: random.pickItem([null, null, 2, 3, 4] as const),

@@ -5,7 +5,7 @@ interface FakeClock extends ClockService {
   setTimeZone(timeZone: string): void;
 }
 
-/** A clock that stands still at `isoInstant` until it is advanced. */
+/** A clock that is fixed at `isoInstant` until it is advanced. */
 export function createFakeClock(isoInstant: string, initialTimeZone: string): FakeClock {
   let nowMs = Date.parse(isoInstant);
   let currentTimeZone = initialTimeZone;

@@ -39,13 +39,13 @@ async function pickImportFile() {
 describe('1. a fresh install', () => {
   beforeEach(() => launchScenario('freshInstall'));
 
-  test('ignores Continue with one box ticked', async () => {
+  test('ignores Continue with one checkbox checked', async () => {
     await tapText('I am an adult');
     await tapText('Continue');
     await expect(element(by.text('I understand'))).toBeVisible();
   });
 
-  test('opens the empty Journal with both boxes ticked', async () => {
+  test('opens the empty Journal with both checkboxes checked', async () => {
     await passGate();
     await expect(await findByText('No experiences yet')).toBeVisible();
   });
@@ -174,7 +174,7 @@ describe('11. deleting all data', () => {
     await tapText('Delete everything');
   });
 
-  test('returns to the gate', async () => {
+  test('returns to the age gate', async () => {
     await expect(await findByText('I am an adult')).toBeVisible();
   });
 

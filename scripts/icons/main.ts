@@ -17,7 +17,7 @@ async function renderIcon(page: Page, svg: string, iconFile: IconFile): Promise<
   await page.screenshot({ path: iconFile.path, omitBackground: true });
 }
 
-async function main(): Promise<void> {
+async function renderAllIcons(): Promise<void> {
   const svg = readFileSync('assets/icon.svg', 'utf8');
   const browser = await chromium.launch({ executablePath: which.sync('chromium') });
   try {
@@ -31,4 +31,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+void renderAllIcons();

@@ -39,7 +39,7 @@ describe('startup', () => {
   });
 });
 
-describe('first-run gate', () => {
+describe('age gate', () => {
   test('stays open with a message after Decline', async () => {
     await launchApp();
     await pressButton('Decline');

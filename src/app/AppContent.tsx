@@ -2,7 +2,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { AppLockGuard } from '../features/appLock/AppLockGuard';
 import { IngestionSheetProvider } from '../features/ingestion/IngestionSheetProvider';
-import { GateScreen } from '../features/onboarding/AgeGateScreen';
+import { AgeGateScreen } from '../features/onboarding/AgeGateScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStoreState } from '../state/StoreContext';
 import { ToastHost } from '../ui/feedback/toast';
@@ -12,7 +12,7 @@ import { useDeviceRefresh } from './useDeviceRefresh';
 
 export function AppContent(): ReactNode {
   const { backButton, ModalHost } = useServices();
-  const hasPassedGate = useStoreState((state) => state.journal.settings.ageConfirmed);
+  const isAgeConfirmed = useStoreState((state) => state.journal.settings.ageConfirmed);
   const appearance = useStoreState((state) => state.journal.settings.appearance);
   const isLocked = useStoreState((state) => state.isLocked);
 
@@ -24,9 +24,9 @@ export function AppContent(): ReactNode {
   return (
     <AppLockGuard>
       {/* The key discards the open sheets when all data is deleted. */}
-      <SheetProvider key={String(hasPassedGate)} subscribeToBackButton={backButton.subscribe}>
+      <SheetProvider key={String(isAgeConfirmed)} subscribeToBackButton={backButton.subscribe}>
         <IngestionSheetProvider>
-          {hasPassedGate ? <TabNavigator /> : <GateScreen />}
+          {isAgeConfirmed ? <TabNavigator /> : <AgeGateScreen />}
         </IngestionSheetProvider>
       </SheetProvider>
       <ToastHost />

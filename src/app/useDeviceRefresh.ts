@@ -11,16 +11,16 @@ export function useDeviceRefresh(): void {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
 
-    function refreshAndSchedule(): void {
+    function refreshAndRestartTimer(): void {
       clearTimeout(timer);
       store.refreshDeviceState();
-      timer = setTimeout(refreshAndSchedule, MINUTE_MS - (clock.getNowMs() % MINUTE_MS));
+      timer = setTimeout(refreshAndRestartTimer, MINUTE_MS - (clock.getNowMs() % MINUTE_MS));
     }
 
-    refreshAndSchedule();
+    refreshAndRestartTimer();
     const unsubscribe = lifecycle.subscribe((state) => {
       if (state === 'foreground') {
-        refreshAndSchedule();
+        refreshAndRestartTimer();
       }
     });
     return () => {

@@ -31,7 +31,7 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
   const [confirmation, setConfirmation] = useState('');
   const [progressFraction, setProgressFraction] = useState(0);
 
-  const deletion = useAsyncAction(async () => {
+  const [deleteAllData, { isPending, errorMessage }] = useAsyncAction(async () => {
     Keyboard.dismiss();
     setProgressFraction(0);
     // The Undo action of a remaining toast would write a deleted record again.
@@ -42,8 +42,8 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
     <Screen
       footer={
         <>
-          {deletion.errorMessage !== null && <ErrorNotice message={deletion.errorMessage} />}
-          {deletion.isPending && (
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+          {isPending && (
             <>
               <Footnote>Deleting and overwriting. Keep the app open.</Footnote>
               <ProgressBar label="Deleting all data" fraction={progressFraction} />
@@ -53,8 +53,8 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
             label="Delete everything"
             variant="destructive"
             isDisabled={confirmation.trim() !== CONFIRMATION_WORD}
-            isPending={deletion.isPending}
-            onPress={deletion.run}
+            isPending={isPending}
+            onPress={deleteAllData}
           />
         </>
       }
@@ -77,7 +77,7 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
         hint="In capital letters."
         value={confirmation}
         onChangeText={setConfirmation}
-        readOnly={deletion.isPending}
+        readOnly={isPending}
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -1,2 +1,2 @@
-/** A refusal whose `message` is written for the user and is shown unchanged. */
+/** An error whose `message` is written for the user and is shown unchanged. */
 export class UserFacingError extends Error {}

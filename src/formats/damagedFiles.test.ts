@@ -52,7 +52,7 @@ const recordsSchema = z.object({
   customSubstances: z.array(customSubstanceSchema),
 });
 
-/** Returns the errors of the sampled files that give neither valid records nor a refusal. */
+/** Returns the errors of the files that give neither valid records nor a `UserFacingError`. */
 async function collectUnexpectedErrors(fileArbitrary) {
   const results = await Promise.allSettled(
     fc
@@ -83,7 +83,7 @@ function createMutationArbitrary(json) {
       );
 }
 
-describe('gives valid records or a refusal', () => {
+describe('gives valid records or a UserFacingError', () => {
   test.each(ALL_FILES)('for %s, truncated', async (_name, bytes) => {
     const files = fc.nat(bytes.length).map((length) => bytes.slice(0, length));
     expect(await collectUnexpectedErrors(files)).toEqual([]);

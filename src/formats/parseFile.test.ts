@@ -36,7 +36,7 @@ test.each([
   ['a file over 50 MB', new Uint8Array(50 * 1024 * 1024 + 1), 'larger than 50 MB'],
   ['too many entries', { version: 1, moods: Array(400_001).fill(0) }, 'more than 400,000 entries'],
   ['too many experiences', { version: 1, experiences: Array(40_001).fill(0) }, 'up to 40,000'],
-])('refuses %s', async (_description, content, message) => {
+])('rejects %s', async (_description, content, message) => {
   await expect(previewImport(content)).rejects.toThrow(message);
 });
 
@@ -48,14 +48,14 @@ describe('an archive', () => {
     return bytes;
   }
 
-  test('is refused by its declared size, before it is expanded', async () => {
+  test('is rejected by its declared size, before it is expanded', async () => {
     const bytes = zipSync({ 'backup.daylio': new Uint8Array(1) }, { level: 0 });
     await expect(previewImport(setDeclaredSize(bytes, 50 * 1024 * 1024 + 1))).rejects.toThrow(
       'unpacks to more than 50 MB',
     );
   });
 
-  test('is refused as damaged if it understates its size', async () => {
+  test('is rejected as damaged if it understates its size', async () => {
     await expect(previewImport(setDeclaredSize(archive, 100))).rejects.toThrow(
       'cut off or damaged',
     );

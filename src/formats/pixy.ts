@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import type { ReasonCounts } from '../domain/import/reasons';
-import { findTimeRangeViolation } from '../domain/import/timeLimits';
+import { findTimeLimitViolation } from '../domain/import/timeLimits';
 import { flatMapInBatches } from '../domain/progress';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
@@ -81,7 +81,7 @@ function convertItem(
   { nowMs, timeZone }: ParseOptions,
 ): ImportedMoodEntry {
   const time = parseTimeMs(item.dateTime ?? '', timeZone);
-  const hasValidTime = 'value' in time && findTimeRangeViolation(time.value, nowMs) === null;
+  const hasValidTime = 'value' in time && findTimeLimitViolation(time.value, nowMs) === null;
   const tags = (item.tags ?? []).flatMap(({ id, title }) => titlesByTagId.get(id) ?? title ?? []);
   const emotions = (item.emotions ?? []).map((key) => key.replaceAll('_', ' '));
   return {

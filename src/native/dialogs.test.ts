@@ -4,7 +4,7 @@ import { dialogs } from './dialogs';
 jest.mock('react-native', () => ({ Alert: { alert: jest.fn() } }));
 
 function openDeleteDialog() {
-  const result = dialogs.confirm({
+  const result = dialogs.requestConfirmation({
     title: 'Delete this entry?',
     message: 'This cannot be undone.',
     confirmLabel: 'Delete',

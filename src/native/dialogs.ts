@@ -2,7 +2,7 @@ import { Alert } from 'react-native';
 import type { DialogsService } from '../services/services';
 
 export const dialogs: DialogsService = {
-  confirm({ title, message, confirmLabel, cancelLabel, isDestructive }) {
+  requestConfirmation({ title, message, confirmLabel, cancelLabel, isDestructive }) {
     return new Promise((resolve) => {
       Alert.alert(
         title,

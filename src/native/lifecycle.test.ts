@@ -74,7 +74,7 @@ describe('with a file picker open', () => {
     expect(events).toEqual(['background at 5000', 'foreground at 1000']);
   });
 
-  test('reports the background at once on iOS, where the picker is part of the app', async () => {
+  test('reports the background immediately on iOS, where the picker is part of the app', async () => {
     const events = recordEvents('ios');
 
     await runFilePicker(async () => emitAppState('background', 1000));
@@ -83,7 +83,7 @@ describe('with a file picker open', () => {
   });
 });
 
-test('reports the background at once after a file picker has failed', async () => {
+test('reports the background immediately after a file picker has failed', async () => {
   const events = recordEvents('android');
   await Promise.allSettled([runFilePicker(() => Promise.reject(new Error('NULL_PRESENTER')))]);
 

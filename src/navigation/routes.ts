@@ -45,7 +45,7 @@ export type StackParamList = Record<TabRootName, undefined> & {
   RemovePin: undefined;
 };
 
-export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,
   Name
 >;

@@ -41,7 +41,7 @@ export interface ConfirmOptions {
 
 export interface DialogsService {
   /** A system alert stays above the lock screen, so `options` must not hold journal content. */
-  confirm(options: ConfirmOptions): Promise<boolean>;
+  requestConfirmation(options: ConfirmOptions): Promise<boolean>;
 }
 
 /** Dates are `YYYY-MM-DD`. */

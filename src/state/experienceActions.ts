@@ -1,4 +1,4 @@
-import { applyDraft, createExperience } from '../domain/journal/experienceDraft';
+import { applyDraft, createEmptyExperience } from '../domain/journal/experienceDraft';
 import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
@@ -9,10 +9,10 @@ import type { Store } from './store';
 
 /** Creates the experience with the draft's ID, or updates it if it exists. */
 export function saveExperience(store: Store, draft: ExperienceDraft): Promise<void> {
-  return store.commit((journal) => {
+  return store.commitChange((journal) => {
     const timestamp = store.createTimestamp();
     const experience =
-      findExperience(journal, draft.id)?.record ?? createExperience(draft.id, timestamp);
+      findExperience(journal, draft.id)?.record ?? createEmptyExperience(draft.id, timestamp);
     const editedExperience = applyDraft(experience, applyCompletedMerges(store.getState(), draft));
     return { savedRecords: { experiences: [{ ...editedExperience, updatedAt: timestamp }] } };
   });
@@ -24,7 +24,7 @@ export function updateExperience(
   experienceId: string,
   getChangedFields: (experience: Experience) => Partial<Experience>,
 ): Promise<void> {
-  return store.commit((journal) => {
+  return store.commitChange((journal) => {
     const experience = findExperience(journal, experienceId)?.record;
     if (experience === undefined) {
       throw new UserFacingError('This experience has been deleted.');
@@ -41,5 +41,5 @@ export function updateExperience(
 /** Also deletes the draft, which holds a copy of the title and notes. */
 export async function deleteExperience(store: Store, experienceId: string): Promise<void> {
   await deleteDraft(store, experienceId);
-  await store.commit(() => ({ deletedIds: { experiences: [experienceId] } }));
+  await store.commitChange(() => ({ deletedIds: { experiences: [experienceId] } }));
 }

@@ -22,7 +22,7 @@ describe('when the journal changes after the preview', () => {
     const { store, services } = await openTestStore();
     const preview = await previewInStore(store, FILE);
     await Promise.all([
-      store.commit(() => ({ savedRecords: { moodEntries: [buildMoodEntry({ mood: 1 })] } })),
+      store.commitChange(() => ({ savedRecords: { moodEntries: [buildMoodEntry({ mood: 1 })] } })),
       commitImport(store, preview, ignoreProgress),
     ]);
     expect((await readStoredJournal(services)).moodEntries).toMatchObject([{ mood: 1 }]);
@@ -40,7 +40,7 @@ describe('when the journal changes after the preview', () => {
     const substance = buildCustomSubstance({ name: 'Chamomile' });
     const { store, services } = await openTestStore({ customSubstances: [substance] });
     const preview = await previewInStore(store, FILE);
-    await store.commit(() => ({ deletedIds: { customSubstances: [substance.id] } }));
+    await store.commitChange(() => ({ deletedIds: { customSubstances: [substance.id] } }));
     await commitImport(store, preview, ignoreProgress);
     const { experiences, customSubstances } = await readStoredJournal(services);
     expect(customSubstances).toMatchObject([{ id: experiences[0].ingestions[0].substanceRef.id }]);

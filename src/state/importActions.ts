@@ -39,7 +39,7 @@ export async function commitImport(
 ): Promise<ImportPlan> {
   const [onPlanProgress, onWriteProgress] = splitProgress(onProgress, 1, 4);
   let currentPreview = preview;
-  await store.commit(async (journal) => {
+  await store.commitChange(async (journal) => {
     if (journal !== preview.baseJournal) {
       currentPreview = await createImportPreview(store, preview, onPlanProgress);
     }

@@ -1,6 +1,6 @@
 import { buildExperience, buildIngestion } from '../../test/builders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
-import { createDraft } from '../domain/journal/experienceDraft';
+import { createExperienceDraft } from '../domain/journal/experienceDraft';
 import { findExperienceDraft, saveDraft } from './draftActions';
 import { deleteExperience, saveExperience } from './experienceActions';
 import {
@@ -18,7 +18,7 @@ async function readDoses(services) {
   return experiences.map(({ ingestions }) => ingestions.map(({ dose }) => dose));
 }
 
-test('keeps both of two ingestions that are added at once', async () => {
+test('keeps both of two ingestions that are added concurrently', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
   await Promise.all([
     addIngestion(store, experience.id, buildIngestion({ dose: 1 })),
@@ -33,7 +33,7 @@ test('updates only the ingestion with the same ID', async () => {
   expect(await readDoses(services)).toEqual([[70, 95]]);
 });
 
-test('refuses to update a deleted ingestion', async () => {
+test('rejects to update a deleted ingestion', async () => {
   const { store } = await openTestStore({ experiences: [experience] });
   await deleteIngestion(store, experience.id, firstIngestion.id);
   await expect(updateIngestion(store, experience.id, firstIngestion)).rejects.toThrow(
@@ -48,7 +48,7 @@ test('deletes an experience with its last ingestion', async () => {
   expect(await readDoses(services)).toEqual([]);
 });
 
-test('deletes nothing when the experience is already gone', async () => {
+test('deletes nothing when the experience is already deleted', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
   await deleteIngestion(store, 'deleted', firstIngestion.id);
   expect(await readDoses(services)).toEqual([[60, 95]]);
@@ -59,7 +59,7 @@ describe('with an older draft of the experience', () => {
 
   async function openStoreWithDraft(draftFields) {
     const { store, services } = await openTestStore({ experiences: [experience] });
-    await saveDraft(store, { ...createDraft(experience), ...draftFields });
+    await saveDraft(store, { ...createExperienceDraft(experience), ...draftFields });
     return { store, services };
   }
 

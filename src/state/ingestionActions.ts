@@ -1,4 +1,4 @@
-import { createExperience } from '../domain/journal/experienceDraft';
+import { createEmptyExperience } from '../domain/journal/experienceDraft';
 import { findExperience } from '../domain/journal/snapshot';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import { UserFacingError } from '../domain/userFacingError';
@@ -8,8 +8,8 @@ import type { Store } from './store';
 
 /** Stores `ingestion` in a new, untitled experience, and returns the ID of that experience. */
 export async function startExperience(store: Store, ingestion: Ingestion): Promise<string> {
-  const experience = createExperience(store.createId(), store.createTimestamp());
-  await store.commit(() => ({
+  const experience = createEmptyExperience(store.createId(), store.createTimestamp());
+  await store.commitChange(() => ({
     savedRecords: { experiences: [{ ...experience, ingestions: [ingestion] }] },
   }));
   return experience.id;
@@ -41,14 +41,14 @@ export async function updateIngestion(
   });
 }
 
-/** Deleting the last ingestion deletes its experience. One that is already gone is left alone. */
+/** Deleting the last ingestion deletes its experience. Does nothing for an unknown ID. */
 export async function deleteIngestion(
   store: Store,
   experienceId: string,
   ingestionId: string,
 ): Promise<void> {
   await discardIngestionDraft(store, experienceId, ingestionId);
-  await store.commit((journal) => {
+  await store.commitChange((journal) => {
     const experience = findExperience(journal, experienceId)?.record;
     if (experience === undefined) {
       return {};

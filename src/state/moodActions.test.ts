@@ -23,7 +23,7 @@ test('updates the entry with the same ID', async () => {
   expect(await readMoodEntries(services)).toMatchObject([{ id: 'stored', mood: 5 }]);
 });
 
-test('refuses a second entry on a date', async () => {
+test('rejects a second entry on a date', async () => {
   const { store } = await openTestStore({ moodEntries: [STORED_ENTRY] });
   await expect(saveMoodEntry(store, NEW_FIELDS)).rejects.toThrow(
     'That day already has a mood entry',

@@ -11,7 +11,7 @@ export function saveMoodEntry(
   fields: MoodEntryFields,
   replacedEntryId?: string,
 ): Promise<void> {
-  return store.commit(({ moodEntries }) => {
+  return store.commitChange(({ moodEntries }) => {
     const savedRecords = { moodEntries: [{ ...fields, updatedAt: store.createTimestamp() }] };
     const conflictingEntry = findConflictingEntry(moodEntries, fields);
     if (conflictingEntry === undefined) {
@@ -25,5 +25,5 @@ export function saveMoodEntry(
 }
 
 export function deleteMoodEntry(store: Store, moodEntryId: string): Promise<void> {
-  return store.commit(() => ({ deletedIds: { moodEntries: [moodEntryId] } }));
+  return store.commitChange(() => ({ deletedIds: { moodEntries: [moodEntryId] } }));
 }

@@ -46,7 +46,7 @@ describe('deleteAllDataAndFiles', () => {
     const { store, services } = await openTestStore({ experiences });
     const handleWriteError = jest.fn();
     const requestWrite = () =>
-      store.commit(() => ({ savedRecords: { experiences } })).catch(handleWriteError);
+      store.commitChange(() => ({ savedRecords: { experiences } })).catch(handleWriteError);
     await deleteAllDataAndFiles(store, createFakeFiles(), requestWrite);
     await store.enqueueWrite(async () => {});
     expect(handleWriteError).toHaveBeenCalledWith(

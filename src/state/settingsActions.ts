@@ -6,7 +6,7 @@ import type { FilesService } from '../services/services';
 import type { Store } from './store';
 
 export function updateSettings(store: Store, changedSettings: Partial<Settings>): Promise<void> {
-  return store.commit(({ settings }) => ({ settings: { ...settings, ...changedSettings } }));
+  return store.commitChange(({ settings }) => ({ settings: { ...settings, ...changedSettings } }));
 }
 
 export function acceptDisclaimer(store: Store): Promise<void> {
@@ -21,7 +21,7 @@ export function setStreakExclusion(
   substanceKey: SubstanceKey,
   isExcluded: boolean,
 ): Promise<void> {
-  return store.commit(({ settings }) => {
+  return store.commitChange(({ settings }) => {
     const otherKeys = settings.streakExcluded.filter((key) => key !== substanceKey);
     const streakExcluded = isExcluded ? [...otherKeys, substanceKey] : otherKeys;
     return { settings: { ...settings, streakExcluded } };

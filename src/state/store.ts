@@ -18,13 +18,13 @@ import {
 
 /** The actions in this directory are functions that take a `Store`. */
 export interface Store extends StoreApi<StoreState> {
-  /** Runs `write` after all earlier writes have finished. */
-  enqueueWrite<Result>(write: (repository: Repository) => Promise<Result>): Promise<Result>;
+  /** Runs `runWrite` after all earlier writes have finished. */
+  enqueueWrite<Result>(runWrite: (repository: Repository) => Promise<Result>): Promise<Result>;
   /**
    * Writes a change atomically, then publishes the new snapshot. `createChange` runs in the write
    * queue, so it receives the result of every earlier commit.
    */
-  commit(
+  commitChange(
     createChange: (journal: JournalSnapshot) => JournalChange | Promise<JournalChange>,
     onProgress?: ProgressListener,
   ): Promise<void>;
@@ -44,14 +44,14 @@ export async function openStore(services: StoreServices): Promise<Store> {
   let deletionCount = 0;
 
   function enqueueWrite<Result>(
-    write: (repository: Repository) => Promise<Result>,
+    runWrite: (repository: Repository) => Promise<Result>,
   ): Promise<Result> {
     const deletionCountAtRequest = deletionCount;
     return runInOrder(() => {
       if (deletionCount !== deletionCountAtRequest) {
         throw new UserFacingError('All data was deleted, including your latest change.');
       }
-      return write(repository);
+      return runWrite(repository);
     });
   }
 
@@ -60,7 +60,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
 
     enqueueWrite,
 
-    commit: (createChange, onProgress) =>
+    commitChange: (createChange, onProgress) =>
       enqueueWrite(async () => {
         const { journal } = getState();
         const change = addMissingPreferences(
@@ -77,9 +77,9 @@ export async function openStore(services: StoreServices): Promise<Store> {
 
     deleteAllData: (onProgress) =>
       runInOrder(async () => {
-        const deletedByteCount = await repository.clear();
+        const deletedByteCount = await repository.deleteAllKeys();
         try {
-          await repository.finishClear(deletedByteCount, onProgress);
+          await repository.finishDeletion(deletedByteCount, onProgress);
         } catch (error) {
           throw new UserFacingError(
             'Your journal is deleted, but overwriting it failed. Deleting the app removes what’s left.',

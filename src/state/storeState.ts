@@ -22,7 +22,7 @@ export interface StoreState {
   appLock: AppLock | null;
   isLocked: boolean;
   drafts: readonly Draft[];
-  /** The drafts that an earlier launch left behind. */
+  /** The drafts that an earlier launch stored. */
   recoveredDraftIds: readonly string[];
   /** The merges since this launch, oldest first. */
   completedMerges: readonly SubstanceMerge[];

@@ -29,7 +29,7 @@ function listSubstanceIds(experiences) {
   );
 }
 
-test('of two overlapping creations with one name, the second is refused', async () => {
+test('of two overlapping creations with one name, the second is rejected', async () => {
   const { store } = await openTestStore();
 
   const results = await Promise.allSettled([
@@ -75,12 +75,12 @@ describe('deleteCustomSubstance', () => {
     });
   });
 
-  test('refuses a substance that has ingestions', async () => {
+  test('rejects a substance that has ingestions', async () => {
     const { store } = await openStoreWithSubstances({ experiences: [buildSourceExperience()] });
     await expect(deleteCustomSubstance(store, source)).rejects.toThrow('has ingestions');
   });
 
-  test('refuses a substance that a draft uses', async () => {
+  test('rejects a substance that a draft uses', async () => {
     const { store } = await openStoreWithSubstances();
     await saveDraft(store, buildDraft(buildSourceExperience()));
     await expect(deleteCustomSubstance(store, source)).rejects.toThrow('An unsaved experience');
@@ -118,14 +118,14 @@ describe('mergeCustomSubstance', () => {
   test('no longer applies once the source has been restored', async () => {
     const { store, services } = await openStoreWithSubstances();
     await mergeCustomSubstance(store, { source, target });
-    await store.commit(() => ({ savedRecords: { customSubstances: [source] } }));
+    await store.commitChange(() => ({ savedRecords: { customSubstances: [source] } }));
 
     await saveExperience(store, buildDraft(buildSourceExperience()));
 
     expect(listSubstanceIds((await readStoredJournal(services)).experiences)).toEqual(['source']);
   });
 
-  test('refuses a target that has been deleted', async () => {
+  test('rejects a target that has been deleted', async () => {
     const { store } = await openTestStore({ customSubstances: [source] });
     await expect(mergeCustomSubstance(store, { source, target })).rejects.toThrow('been deleted');
   });

@@ -31,7 +31,7 @@ export async function createCustomSubstance(
   input: CustomSubstanceInput,
 ): Promise<CustomSubstance> {
   const substance = { ...input, id: store.createId(), createdAt: store.createTimestamp() };
-  await store.commit((journal) => planSave(journal, substance));
+  await store.commitChange((journal) => planSave(journal, substance));
   return substance;
 }
 
@@ -40,7 +40,7 @@ export function updateCustomSubstance(
   customSubstanceId: string,
   input: CustomSubstanceInput,
 ): Promise<void> {
-  return store.commit((journal) => {
+  return store.commitChange((journal) => {
     const substance = journal.customSubstances.find(({ id }) => id === customSubstanceId);
     if (substance === undefined) {
       throw new UserFacingError(DELETED_MESSAGE);
@@ -50,7 +50,7 @@ export function updateCustomSubstance(
 }
 
 export function deleteCustomSubstance(store: Store, substance: CustomSubstance): Promise<void> {
-  return store.commit((journal) => {
+  return store.commitChange((journal) => {
     const blocker = describeDeletionBlocker(substance, journal, store.getState().drafts);
     if (blocker !== null) {
       throw new UserFacingError(blocker);
@@ -80,7 +80,7 @@ function reassignStoredDrafts(store: Store, merge: SubstanceMerge): Promise<void
  */
 export async function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
   await reassignStoredDrafts(store, merge);
-  await store.commit((journal) => planMerge(journal, merge));
+  await store.commitChange((journal) => planMerge(journal, merge));
   store.setState(({ completedMerges }) => ({ completedMerges: [...completedMerges, merge] }));
 }
 
@@ -90,7 +90,7 @@ export function updateSubstancePreference(
   substanceKey: SubstanceKey,
   getChangedFields: (preference: SubstancePreference) => Partial<Omit<SubstancePreference, 'id'>>,
 ): Promise<void> {
-  return store.commit(({ substancePreferences }) => {
+  return store.commitChange(({ substancePreferences }) => {
     const preference = getPreference(substancePreferences, substanceKey);
     return {
       savedRecords: { substancePreferences: [{ ...preference, ...getChangedFields(preference) }] },

@@ -36,7 +36,7 @@ async function createStorage(entries = {}) {
   return storage;
 }
 
-async function readData(entries) {
+async function readDataWithEntries(entries) {
   const { storedData } = await openRepository(await createStorage(entries));
   return storedData;
 }
@@ -62,7 +62,7 @@ test('opens the journal when an unlisted record cannot be removed', async () => 
 });
 
 test('reads what was written', async () => {
-  expect(await readData({})).toEqual({
+  expect(await readDataWithEntries({})).toEqual({
     journal: JOURNAL,
     appLock: APP_LOCK,
     drafts: [],
@@ -98,7 +98,9 @@ describe.each([
   const recordKey = `${collectionName}:${id}`;
 
   test('rebuilds a corrupt index', async () => {
-    expect((await readData({ [`index:${collectionName}`]: '["trunc' })).journal).toEqual(JOURNAL);
+    expect((await readDataWithEntries({ [`index:${collectionName}`]: '["trunc' })).journal).toEqual(
+      JOURNAL,
+    );
   });
 
   test('rebuilds a missing index', async () => {
@@ -110,7 +112,7 @@ describe.each([
   test.each(['{"id":', '{"id":1}', 'null'])(
     'skips and counts a record stored as %s',
     async (value) => {
-      expect(await readData({ [recordKey]: value })).toMatchObject({
+      expect(await readDataWithEntries({ [recordKey]: value })).toMatchObject({
         journal: { ...JOURNAL, [collectionName]: JOURNAL[collectionName].slice(1) },
         unreadableKeys: [recordKey],
       });
@@ -129,7 +131,7 @@ test('a corrupt record keeps its value and index entry through a later save', as
 });
 
 test('corrupt settings fall back to the defaults and leave the records intact', async () => {
-  expect((await readData({ settings: 'corrupt' })).journal).toEqual({
+  expect((await readDataWithEntries({ settings: 'corrupt' })).journal).toEqual({
     ...JOURNAL,
     settings: DEFAULT_SETTINGS,
   });
@@ -138,13 +140,13 @@ test('corrupt settings fall back to the defaults and leave the records intact', 
 test.each(['drafts', 'schemaVersion', 'appLock'])(
   'a corrupt %s value leaves the journal intact',
   async (key) => {
-    expect((await readData({ [key]: 'corrupt' })).journal).toEqual(JOURNAL);
+    expect((await readDataWithEntries({ [key]: 'corrupt' })).journal).toEqual(JOURNAL);
   },
 );
 
 test.each(['settings', 'appLock', 'appLockCopy'])(
   'a corrupt %s value does not disable the lock',
   async (key) => {
-    expect((await readData({ [key]: 'corrupt' })).appLock).toEqual(APP_LOCK);
+    expect((await readDataWithEntries({ [key]: 'corrupt' })).appLock).toEqual(APP_LOCK);
   },
 );

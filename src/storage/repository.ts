@@ -19,9 +19,9 @@ export interface Repository {
   writeAppLock(appLock: AppLock | null): Promise<void>;
   writeDrafts(drafts: readonly Draft[]): Promise<void>;
   /** Deletes every key in one transaction. Resolves to the number of bytes deleted. */
-  clear(): Promise<number>;
+  deleteAllKeys(): Promise<number>;
   /** Removes the cleared text from the database files and writes the empty indexes. */
-  finishClear(deletedByteCount: number, onProgress?: ProgressListener): Promise<void>;
+  finishDeletion(deletedByteCount: number, onProgress?: ProgressListener): Promise<void>;
   countUnreadableRecords(): number;
 }
 
@@ -33,13 +33,13 @@ export async function openRepository(
   const storedData = await readStoredData(storage, indexes);
   const unreadableKeys = new Set(storedData.unreadableKeys);
 
-  function markReadable(entries: readonly StorageEntry[]): void {
+  function markEntriesReadable(entries: readonly StorageEntry[]): void {
     entries.forEach(([key]) => unreadableKeys.delete(key));
   }
 
   async function writeEntries(entries: readonly StorageEntry[]): Promise<void> {
     await storage.setMany(Object.fromEntries(entries));
-    markReadable(entries);
+    markEntriesReadable(entries);
   }
 
   const repository: Repository = {
@@ -47,7 +47,7 @@ export async function openRepository(
       const plan = await planWrite(indexes, change);
       await executeWrite(storage, plan, onProgress);
       indexes = plan.nextIndexes;
-      markReadable(plan.replacedEntries);
+      markEntriesReadable(plan.replacedEntries);
     },
 
     async writeAppLock(appLock) {
@@ -64,7 +64,7 @@ export async function openRepository(
       await writeEntries([serializeRecord(DRAFTS_KEY, drafts, draftsSchema)]);
     },
 
-    async clear() {
+    async deleteAllKeys() {
       const byteCount = await countStoredBytes(storage);
       await storage.clear();
       indexes = EMPTY_INDEXES;
@@ -72,7 +72,7 @@ export async function openRepository(
       return byteCount;
     },
 
-    async finishClear(deletedByteCount, onProgress) {
+    async finishDeletion(deletedByteCount, onProgress) {
       await overwriteDeletedData(storage, deletedByteCount, onProgress);
       indexes = await openIndexes(storage);
     },

@@ -71,7 +71,7 @@ test.each([
     { experiences: buildExperiences(40_001) },
     'up to 40,000 experiences',
   ],
-])('refuses %s without writing', async (_description, savedRecords, expectedMessage) => {
+])('rejects %s without writing', async (_description, savedRecords, expectedMessage) => {
   const { storage, repository } = await openEmptyRepository();
   const dumpBefore = await dumpStorage(storage);
   await expect(repository.writeChange({ savedRecords })).rejects.toThrow(expectedMessage);

@@ -21,7 +21,7 @@ import { createStoreServices, readStoredJournal } from '../storeServices';
 /** More than fit into one storage call. */
 const MULTI_CALL_RECORD_COUNT = 520;
 
-function buildMany(buildRecord) {
+function buildMultiCallRecords(buildRecord) {
   return Array.from({ length: MULTI_CALL_RECORD_COUNT }, (_, index) => buildRecord(index));
 }
 
@@ -31,10 +31,12 @@ const JOURNAL = buildJournal({
 });
 const NEW_DRAFT = buildDraft(buildExperience({ id: 'e3', ingestions: [{ substance: 'Alcohol' }] }));
 const IMPORT_FILE = buildJournalFile(
-  buildMany((index) => ({ ingestions: [{ substanceName: 'Rooibos', dose: index + 1 }] })),
+  buildMultiCallRecords((index) => ({
+    ingestions: [{ substanceName: 'Rooibos', dose: index + 1 }],
+  })),
 );
 const BACKUP_FILE = buildBackupFile({
-  experiences: buildMany(() => buildExperience()),
+  experiences: buildMultiCallRecords(() => buildExperience()),
   moodEntries: [buildMoodEntry({ date: '2026-06-01' })],
   settings: { defaultUnit: 'g' },
 });
@@ -105,8 +107,12 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
   );
 
   test('a restore into an empty journal stores its settings only with its records', async () => {
-    const restore = (store) => importFile(store, BACKUP_FILE);
-    for (const { storedJournal } of await runWithFaultAtEachCall(buildJournal(), restore, fault)) {
+    const restoreBackup = (store) => importFile(store, BACKUP_FILE);
+    for (const { storedJournal } of await runWithFaultAtEachCall(
+      buildJournal(),
+      restoreBackup,
+      fault,
+    )) {
       expect(storedJournal).toMatchObject({ experiences: [], settings: { defaultUnit: 'mg' } });
     }
   });
@@ -115,7 +121,9 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
     const source = buildCustomSubstance({ name: 'Espresso' });
     const journal = buildJournal({
       customSubstances: [source],
-      experiences: buildMany(() => buildExperience({ ingestions: [{ substance: source }] })),
+      experiences: buildMultiCallRecords(() =>
+        buildExperience({ ingestions: [{ substance: source }] }),
+      ),
     });
     const runMerge = (store) =>
       mergeCustomSubstance(store, { source, target: getReferenceSubstance('Caffeine') });

@@ -11,10 +11,10 @@ function readPermissions(manifestPath) {
     readXmlElements(manifestPath, tagName),
   );
   const isRemoval = (element) => element.getAttribute('tools:node') === 'remove';
-  const getName = (element) => element.getAttribute('android:name');
+  const getPermissionName = (element) => element.getAttribute('android:name');
   return {
-    requested: elements.filter((element) => !isRemoval(element)).map(getName),
-    removed: elements.filter(isRemoval).map(getName),
+    requested: elements.filter((element) => !isRemoval(element)).map(getPermissionName),
+    removed: elements.filter(isRemoval).map(getPermissionName),
   };
 }
 

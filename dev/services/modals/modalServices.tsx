@@ -28,7 +28,7 @@ export function createModalServices(): Pick<Services, 'dialogs' | 'datePicker' |
   return {
     ModalHost,
     dialogs: {
-      confirm: (options) =>
+      requestConfirmation: (options) =>
         showModal((onClose) => <ConfirmDialog {...options} onClose={onClose} />),
     },
     datePicker: {

@@ -9,11 +9,11 @@ export function ConfirmedDeleteButton({
   label,
   ...options
 }: DeleteActionOptions & { label: string }): ReactNode {
-  const { run, errorMessage } = useDeleteAction(options);
+  const [requestDeletion, { errorMessage }] = useDeleteAction(options);
   return (
     <>
       {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-      <Button label={label} variant="destructiveText" icon={Trash} onPress={run} />
+      <Button label={label} variant="destructiveText" icon={Trash} onPress={requestDeletion} />
     </>
   );
 }

@@ -9,15 +9,21 @@ export function getErrorMessage(error: unknown, failureMessage: string): string 
   return error instanceof UserFacingError ? error.message : failureMessage;
 }
 
-interface AsyncAction<Arguments extends unknown[]> {
-  /** Does nothing while an earlier call is pending, so a double tap acts once. */
-  run: (...args: Arguments) => void;
+interface ActionState {
   isPending: boolean;
   /** The last failure, for an `ErrorNotice`. */
   errorMessage: string | null;
 }
 
-/** Runs `action` for a control, and reports its failure in a toast. */
+export type AsyncAction<Arguments extends unknown[]> = [
+  startAction: (...args: Arguments) => void,
+  state: ActionState,
+];
+
+/**
+ * Runs `action` for a control, and reports its failure in a toast. `startAction` does nothing while
+ * an earlier call is pending, so a double tap runs `action` once.
+ */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<void>,
   failureMessage: string = SAVE_FAILURE_MESSAGE,
@@ -46,5 +52,5 @@ export function useAsyncAction<Arguments extends unknown[]>(
     }
   }
 
-  return { run: (...args) => void runAction(...args), isPending, errorMessage };
+  return [(...args) => void runAction(...args), { isPending, errorMessage }];
 }

@@ -6,13 +6,14 @@ import { useStore } from '../../state/StoreContext';
 export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
   const { dialogs } = useServices();
   const store = useStore();
-  return async (options) => (await dialogs.confirm(options)) && !store.getState().isLocked;
+  return async (options) =>
+    (await dialogs.requestConfirmation(options)) && !store.getState().isLocked;
 }
 
 export function useConfirmDiscard(): () => Promise<boolean> {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   return () =>
-    confirm({
+    requestConfirmation({
       title: 'Discard changes?',
       message: 'What you entered here has not been saved.',
       confirmLabel: 'Discard',

@@ -1,4 +1,4 @@
-import { DELETE_FAILURE_MESSAGE, useAsyncAction } from './useAsyncAction';
+import { DELETE_FAILURE_MESSAGE, useAsyncAction, type AsyncAction } from './useAsyncAction';
 import { useConfirm } from './useConfirm';
 
 export interface DeleteActionOptions {
@@ -8,13 +8,10 @@ export interface DeleteActionOptions {
 }
 
 /** Returns an action that runs `onDelete` once the user has confirmed. */
-export function useDeleteAction({
-  confirmTitle,
-  onDelete,
-}: DeleteActionOptions): ReturnType<typeof useAsyncAction<[]>> {
-  const confirm = useConfirm();
+export function useDeleteAction({ confirmTitle, onDelete }: DeleteActionOptions): AsyncAction<[]> {
+  const requestConfirmation = useConfirm();
   return useAsyncAction(async () => {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: confirmTitle,
       message: 'This can’t be undone.',
       confirmLabel: 'Delete',

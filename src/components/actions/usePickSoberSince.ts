@@ -7,7 +7,7 @@ import { useAsyncAction } from './useAsyncAction';
 export function usePickSoberSince(): () => void {
   const store = useStore();
   const { datePicker } = useServices();
-  const { run } = useAsyncAction(async () => {
+  const [pickSoberSince] = useAsyncAction(async () => {
     const { today, journal } = store.getState();
     const soberSince = await datePicker.pickDate({
       initialDate: journal.settings.soberSince ?? today,
@@ -17,5 +17,5 @@ export function usePickSoberSince(): () => void {
       await updateSettings(store, { soberSince });
     }
   });
-  return run;
+  return pickSoberSince;
 }

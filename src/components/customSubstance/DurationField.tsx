@@ -13,7 +13,7 @@ const BOUNDS = [
   { bound: 'max', label: 'Longest' },
 ] as const;
 
-const UNIT_OPTIONS = [
+const DURATION_UNIT_OPTIONS = [
   { value: 'minutes', label: 'Minutes' },
   { value: 'hours', label: 'Hours' },
 ] as const;
@@ -26,7 +26,7 @@ export function DurationField({ control }: Pick<CustomSubstanceForm, 'control'>)
       <Card>
         <SegmentedControl
           accessibilityLabel="Duration unit"
-          options={UNIT_OPTIONS}
+          options={DURATION_UNIT_OPTIONS}
           value={field.value.unit}
           onChange={(unit) => field.onChange({ ...field.value, unit })}
         />

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import {
-  createFormSchema,
-  toFormValues,
+  createCustomSubstanceFormSchema,
+  toCustomSubstanceFormValues,
   type CustomSubstanceFormValues,
   type CustomSubstanceInput,
 } from '../../domain/substances/customSubstanceForm';
@@ -23,8 +23,10 @@ export function useCustomSubstanceForm(
   const catalog = useStoreState((state) => state.journal.catalog);
   const defaultUnit = useStoreState((state) => state.journal.settings.defaultUnit);
   return useForm({
-    resolver: zodResolver(createFormSchema(catalog, formatter.decimalSeparator, initialValues.id)),
-    defaultValues: toFormValues(
+    resolver: zodResolver(
+      createCustomSubstanceFormSchema(catalog, formatter.decimalSeparator, initialValues.id),
+    ),
+    defaultValues: toCustomSubstanceFormValues(
       { name: '', defaultUnit, group: null, totalDuration: null, ...initialValues },
       formatter,
     ),

@@ -1,9 +1,9 @@
 import { useConfirm } from '../actions/useConfirm';
 
 export function useConfirmDeleteLastIngestion(): () => Promise<boolean> {
-  const confirm = useConfirm();
+  const requestConfirmation = useConfirm();
   return () =>
-    confirm({
+    requestConfirmation({
       title: 'Delete the whole experience?',
       message: 'This is its only ingestion. Its notes are deleted too.',
       confirmLabel: 'Delete experience',

@@ -23,13 +23,13 @@ export function FormSheet<Values extends FieldValues, Output>({
   onSave,
   children,
 }: FormSheetProps<Values, Output>): ReactNode {
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const confirmDiscard = useConfirmDiscard();
   const { isDirty, submitCount } = useFormState({ control: form.control });
-  const save = useAsyncAction(
+  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
     form.handleSubmit(async (output) => {
       await onSave(output);
-      close();
+      closeSheet();
     }),
   );
   return (
@@ -39,8 +39,8 @@ export function FormSheet<Values extends FieldValues, Output>({
         submitCount={submitCount}
         footer={
           <>
-            {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
-            <Button label={saveLabel} isPending={save.isPending} onPress={save.run} />
+            {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+            <Button label={saveLabel} isPending={isPending} onPress={submitForm} />
           </>
         }
       >

@@ -27,15 +27,15 @@ function OptionSheet<Value>({
   value,
   onSave,
 }: OptionSheetProps<Value>): ReactNode {
-  const { close } = useCurrentSheet();
-  const save = useAsyncAction(async (selectedValue: Value) => {
+  const { closeSheet } = useCurrentSheet();
+  const [saveOption, { errorMessage }] = useAsyncAction(async (selectedValue: Value) => {
     await onSave(selectedValue);
-    close();
+    closeSheet();
   });
   return (
     <Sheet>
       <FittedSheetPage title={title}>
-        {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+        {errorMessage !== null && <ErrorNotice message={errorMessage} />}
         <View role="radiogroup" aria-label={title}>
           <CardList>
             {options.map((option) => (
@@ -44,7 +44,7 @@ function OptionSheet<Value>({
                 label={option.label}
                 description={option.description}
                 isSelected={option.value === value}
-                onPress={() => save.run(option.value)}
+                onPress={() => saveOption(option.value)}
               />
             ))}
           </CardList>

@@ -63,7 +63,7 @@ export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): Re
   const dateText = formatter.formatRelativeDate(date, today);
   const timeText = formatter.formatTime(timeMs);
 
-  const pickDate = useAsyncAction(async () => {
+  const [pickDate] = useAsyncAction(async () => {
     Keyboard.dismiss();
     const maximumDate = getLocalDate(nowMs + MAX_FUTURE_INGESTION_MS, timeZone);
     const pickedDate = await datePicker.pickDate({ initialDate: date, maximumDate });
@@ -72,7 +72,7 @@ export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): Re
     }
   }, PICKER_FAILURE_MESSAGE);
 
-  const pickTime = useAsyncAction(async () => {
+  const [pickTime] = useAsyncAction(async () => {
     Keyboard.dismiss();
     const pickedTime = await datePicker.pickTime(getTimeOfDay(timeMs, timeZone));
     if (pickedTime !== null) {
@@ -88,8 +88,8 @@ export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): Re
           <Text>Time</Text>
         </Row>
         <Row gap="sm" canWrap style={styles.pickers}>
-          <Chip label={dateText} accessibilityLabel={`Date, ${dateText}`} onPress={pickDate.run} />
-          <Chip label={timeText} accessibilityLabel={`Time, ${timeText}`} onPress={pickTime.run} />
+          <Chip label={dateText} accessibilityLabel={`Date, ${dateText}`} onPress={pickDate} />
+          <Chip label={timeText} accessibilityLabel={`Time, ${timeText}`} onPress={pickTime} />
         </Row>
       </Row>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}

@@ -11,13 +11,13 @@ const MAX_LABEL_NOTE_LENGTH = 100;
 
 interface MoodEntryRowProps {
   entry: MoodEntry;
-  isDateVisible?: boolean;
+  showsDate?: boolean;
 }
 
 /** A row for a card list. It opens the entry. */
 export const MoodEntryRow = memo(function MoodEntryRow({
   entry,
-  isDateVisible,
+  showsDate,
 }: MoodEntryRowProps): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
@@ -32,7 +32,7 @@ export const MoodEntryRow = memo(function MoodEntryRow({
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('MoodEntry', { moodEntryId: entry.id })}
     >
-      <MoodEntrySummary entry={entry} maxLineCount={2} isDateVisible={isDateVisible} />
+      <MoodEntrySummary entry={entry} maxLineCount={2} showsDate={showsDate} />
     </Touchable>
   );
 });

@@ -12,14 +12,14 @@ interface MoodEntrySummaryProps {
   entry: MoodEntryFields;
   /** The limit for the tags, and for the note. */
   maxLineCount: number;
-  isDateVisible?: boolean;
+  showsDate?: boolean;
 }
 
 /** The content of a row in a card list. */
 export function MoodEntrySummary({
   entry,
   maxLineCount,
-  isDateVisible = true,
+  showsDate = true,
 }: MoodEntrySummaryProps): ReactNode {
   const { date, mood, tags, note } = entry;
   const formatter = useFormatter();
@@ -30,7 +30,7 @@ export function MoodEntrySummary({
       <Column isFlexible gap="xxs" justify="center">
         <Row canWrap justify="space-between">
           <Text weight="semibold">{MOOD_LABELS[mood]}</Text>
-          {isDateVisible && (
+          {showsDate && (
             <Text variant="footnote" color="secondaryText">
               {formatter.formatRelativeDate(date, today)}
             </Text>

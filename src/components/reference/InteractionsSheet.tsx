@@ -23,7 +23,7 @@ function getItemKey({ name, substance }: InteractionListItem): string {
   return substance === null ? name : getSubstanceKey(substance);
 }
 
-const NO_RESULT = (
+const EMPTY_STATE = (
   <EmptyState
     illustration={<IconIllustration icon={SearchX} tone="neutral" />}
     title="Not in this list"
@@ -43,7 +43,7 @@ export function InteractionsSheet({
   items,
   initialSeverity,
 }: InteractionsSheetProps): ReactNode {
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const catalog = useStoreState((state) => state.journal.catalog);
   const [selectedSeverity, setSelectedSeverity] = useState(initialSeverity);
   const [query, setQuery] = useState('');
@@ -60,7 +60,7 @@ export function InteractionsSheet({
     <Sheet isFullHeight>
       <SheetListPage
         title={`With ${substanceName}`}
-        onBack={close}
+        onBack={closeSheet}
         toolbar={
           <>
             <SearchField label="Search combinations" value={query} onChangeText={setQuery} />
@@ -80,7 +80,7 @@ export function InteractionsSheet({
           <InteractionRow substanceName={substanceName} item={item} showsSeverity={isSearching} />
         )}
         listFooter={
-          visibleItems.length === 0 ? NO_RESULT : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
+          visibleItems.length === 0 ? EMPTY_STATE : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
         }
       />
     </Sheet>

@@ -1,7 +1,7 @@
 import type { Formatter } from '../../domain/formatting/formatter';
 import type { TimeRange } from '../../domain/time/timeRange';
 import {
-  chooseTickIntervalMs,
+  selectTickIntervalMs,
   listClockTicks,
   listElapsedTicks,
   type Tick,
@@ -28,7 +28,7 @@ function fitTicks(
     return [];
   }
   const listTicksAt = (spacing: number): Tick[] =>
-    listTicks(chooseTickIntervalMs(range, width / spacing));
+    listTicks(selectTickIntervalMs(range, width / spacing));
   const labelSpacings = listTicksAt(MIN_TICK_SPACING).map(
     ({ label }) => estimateLabelWidth(label, fontScale) + MIN_LABEL_SPACING,
   );

@@ -8,7 +8,7 @@ test('expires at the timeout', () => {
   expect(hasLockTimeoutExpired(60_000, 60_000)).toBe(true);
 });
 
-test('a timeout of 0 expires at once', () => {
+test('a timeout of 0 expires immediately', () => {
   expect(hasLockTimeoutExpired(0, 0)).toBe(true);
 });
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../arrays/groupBy';
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
-import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';
+import { listPastIngestions, sliceByDateRange } from '../journal/sortedRecords';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
@@ -26,7 +26,7 @@ export function listDaySummaries(
   nowMs: number,
 ): DaySummary[] {
   const entriesByDate = indexEntriesByDate(moodEntries, range);
-  const pastIngestions = listPastIngestions(sliceByRange(ingestions, range), nowMs);
+  const pastIngestions = listPastIngestions(sliceByDateRange(ingestions, range), nowMs);
   const ingestionsByDate = groupBy(pastIngestions.reverse(), ({ date }) => date);
   return listDatesInRange(range).map((date) => ({
     date,

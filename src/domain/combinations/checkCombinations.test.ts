@@ -20,15 +20,23 @@ function listNoticeLabels(...args) {
 
 /** Logs a substance of `storedGroup` at noon on 7 January, and checks one of `addedGroup` at `time`. */
 function findSeverity(storedGroup, addedGroup, time, totalDuration = ONE_TO_THREE_HOURS) {
-  const stored = buildCustomSubstance({ name: 'Stored', group: storedGroup, totalDuration });
-  const added = buildCustomSubstance({ name: 'Added', group: addedGroup, totalDuration });
+  const storedSubstance = buildCustomSubstance({
+    name: 'Stored',
+    group: storedGroup,
+    totalDuration,
+  });
+  const addedSubstance = buildCustomSubstance({ name: 'Added', group: addedGroup, totalDuration });
   const journal = buildSnapshot({
-    customSubstances: [stored, added],
+    customSubstances: [storedSubstance, addedSubstance],
     experiences: [
-      buildExperience({ ingestions: [{ substance: stored, time: '2027-01-07T12:00:00Z' }] }),
+      buildExperience({
+        ingestions: [{ substance: storedSubstance, time: '2027-01-07T12:00:00Z' }],
+      }),
     ],
   });
-  const { notices } = checkCombinations(journal, [buildIngestion({ substance: added, time })]);
+  const { notices } = checkCombinations(journal, [
+    buildIngestion({ substance: addedSubstance, time }),
+  ]);
   return notices[0]?.interaction.severity ?? null;
 }
 
@@ -102,7 +110,7 @@ describe('hasOverlap', () => {
     });
   });
 
-  test('is true for a substance that has left the reference', () => {
+  test('is true for a substance that is no longer in the reference', () => {
     const removedIngestion = buildIngestion({ substanceRef: { kind: 'reference', id: 'removed' } });
     const ingestions = [removedIngestion, buildIngestion()];
     expect(checkCombinations(buildSnapshot(), ingestions).hasOverlap).toBe(true);

@@ -9,7 +9,7 @@ import { findCombination, getExtendedEndMs, type Combination } from './findCombi
 
 const UNSAVED_EXPERIENCE_ID = 'unsaved';
 
-type DraftIngestions = Pick<ExperienceDraft, 'ingestions' | 'removedIngestionIds'>;
+type IngestionChanges = Pick<ExperienceDraft, 'ingestions' | 'removedIngestionIds'>;
 
 export interface CombinationNotice extends Combination {
   interaction: Interaction;
@@ -22,11 +22,11 @@ interface CombinationReport {
   hasOverlap: boolean;
 }
 
-/** Returns `subjects` and all that is near them in time, newest first, as it would be once saved. */
-function listCandidates(
+/** Returns `subjects` and their overlap candidates, with `draft` applied, newest first. */
+function listNearbyIngestions(
   journal: JournalSnapshot,
   subjects: readonly DatedIngestion[],
-  draft: DraftIngestions,
+  draft: IngestionChanges,
 ): DatedIngestion[] {
   const storedIngestions = listOverlapCandidates(
     journal,
@@ -50,13 +50,13 @@ function listCandidates(
 export function checkCombinations(
   journal: JournalSnapshot,
   ingestions: readonly Ingestion[],
-  draft: DraftIngestions = { ingestions: [], removedIngestionIds: [] },
+  draft: IngestionChanges = { ingestions: [], removedIngestionIds: [] },
 ): CombinationReport {
   const { catalog, timeZone } = journal;
   const subjects = ingestions.map((record) =>
     toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, timeZone),
   );
-  const otherGroups = groupBySubstance(listCandidates(journal, subjects, draft), catalog);
+  const otherGroups = groupBySubstance(listNearbyIngestions(journal, subjects, draft), catalog);
 
   const combinations = new Map<string, Combination>();
   for (const group of groupBySubstance(subjects, catalog)) {

@@ -10,7 +10,7 @@ import { createSubstanceProfile } from './interactionProfile';
 /** Sedatives and MAOIs can still interact after their felt effects have ended. */
 const EXTENDED_DURATION_MS = DAY_MS;
 
-interface Interval {
+interface EffectInterval {
   ingestion: DatedIngestion;
   endMs: number;
 }
@@ -44,13 +44,13 @@ function listIntervals(
   { substanceKey, ingestions }: SubstanceIngestions,
   interaction: Interaction | null,
   catalog: SubstanceCatalog,
-): Interval[] {
+): EffectInterval[] {
   const isExtended = hasExtendedDuration(catalog.get(substanceKey), interaction);
   const getEndMs = isExtended ? getExtendedEndMs : getRunningEndMs;
   return ingestions.map((ingestion) => ({ ingestion, endMs: getEndMs(ingestion, catalog) }));
 }
 
-function isOverlapping(first: Interval, second: Interval): boolean {
+function isOverlapping(first: EffectInterval, second: EffectInterval): boolean {
   return first.ingestion.timeMs < second.endMs && second.ingestion.timeMs < first.endMs;
 }
 

@@ -40,9 +40,9 @@ test('does not list the substance itself', () => {
 test('sorts by descending severity', () => {
   const severities = listItems('MDMA').map(({ interaction }) => interaction.severity);
 
-  const runs = severities.filter((severity, index) => severity !== severities[index - 1]);
+  const severityOrder = severities.filter((severity, index) => severity !== severities[index - 1]);
 
-  expect(runs).toEqual(['dangerous', 'unsafe', 'uncertain']);
+  expect(severityOrder).toEqual(['dangerous', 'unsafe', 'uncertain']);
 });
 
 test('starts a severity with custom substances', () => {

@@ -2,7 +2,12 @@ import type { JournalRecords } from '../journal/journal';
 import type { Settings } from '../schemas/settings';
 import type { DateRange } from '../time/dateRange';
 import type { MoodLabel } from './planMoodEntries';
-import { listAdjusted, listSkipped, type LabeledCount, type ReasonCounts } from './reasons';
+import {
+  listAdjustedCounts,
+  listSkippedCounts,
+  type LabeledCount,
+  type ReasonCounts,
+} from './reasons';
 
 interface PlanSummary {
   /** The span of the new records, or null if there are none. */
@@ -45,8 +50,8 @@ export function summarizePlan(newRecords: JournalRecords, counts: ReasonCounts):
       ingestions: experiences.reduce((sum, { ingestions }) => sum + ingestions.length, 0),
       moodEntries: moodEntries.length,
     },
-    skipped: listSkipped(counts),
-    adjusted: listAdjusted(counts),
+    skipped: listSkippedCounts(counts),
+    adjusted: listAdjustedCounts(counts),
   };
 }
 

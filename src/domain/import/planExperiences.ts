@@ -6,8 +6,8 @@ import { MINUTE_MS } from '../time/durations';
 import type { ImportedExperience } from './importedJournal';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-import { createExperience, matchSubstance } from './storedExperience';
-import { findTimeRangeViolation } from './timeLimits';
+import { toStoredExperience, matchSubstance } from './storedExperience';
+import { findTimeLimitViolation } from './timeLimits';
 
 function getDuplicateKey(
   substanceKey: SubstanceKey,
@@ -19,12 +19,12 @@ function getDuplicateKey(
   return `${Math.floor(timeMs / MINUTE_MS)} ${amount} ${substanceKey}`;
 }
 
-function filterByTimeRange<Item extends { timeMs: number }>(
+function filterByTimeLimits<Item extends { timeMs: number }>(
   items: readonly Item[],
   { nowMs, counts }: PlanContext,
 ): Item[] {
   return items.filter(({ timeMs }) => {
-    const violation = findTimeRangeViolation(timeMs, nowMs);
+    const violation = findTimeLimitViolation(timeMs, nowMs);
     if (violation !== null) {
       addCount(counts, violation);
     }
@@ -38,7 +38,7 @@ function planExperience(
   knownKeys: Set<string>,
   context: PlanContext,
 ): Experience[] {
-  const candidates = filterByTimeRange(experience.ingestions, context).map((ingestion) => ({
+  const candidates = filterByTimeLimits(experience.ingestions, context).map((ingestion) => ({
     ingestion,
     key: getDuplicateKey(matchSubstance(ingestion, context).key, ingestion.timeMs, ingestion),
   }));
@@ -51,8 +51,8 @@ function planExperience(
   // Added after filtering, because equal doses inside one experience are real repeats.
   newCandidates.forEach(({ key }) => knownKeys.add(key));
   const ingestions = newCandidates.map(({ ingestion }) => ingestion);
-  const timedNotes = filterByTimeRange(experience.timedNotes, context);
-  return [createExperience({ ...experience, ingestions, timedNotes }, context)];
+  const timedNotes = filterByTimeLimits(experience.timedNotes, context);
+  return [toStoredExperience({ ...experience, ingestions, timedNotes }, context)];
 }
 
 export function planExperiences(

@@ -16,13 +16,13 @@ describe.each([
     expect(plan.experiences).toHaveLength(1);
   });
 
-  test('is refused if it would add experience 40,001', async () => {
+  test('is rejected if it would add experience 40,001', async () => {
     const plan = previewImport(file, { snapshot: buildSnapshotOfSize(40_000) });
     await expect(plan).rejects.toThrow('up to 40,000 experiences');
   });
 });
 
-test('refuses an experience over 1 MB and names its date', async () => {
+test('rejects an experience over 1 MB and names its date', async () => {
   const ingestions = Array(34).fill({ notes: '語'.repeat(10_000) });
   await expect(previewImport(buildJournalFile([{ ingestions }]))).rejects.toThrow(
     'The experience of 2026-06-01 is larger than the limit of 1 MB.',

@@ -4,7 +4,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';
 import { UserFacingError } from '../userFacingError';
 
-/** A note takes at most 60 kB as JSON, so an experience with so few needs no measuring. */
+/** A note takes at most 60 kB as JSON, so this many stay below `MAX_RECORD_BYTE_COUNT`. */
 const MAX_UNMEASURED_NOTE_COUNT = 12;
 
 function assertExperienceSize(experience: Experience): void {
@@ -20,7 +20,7 @@ function assertExperienceSize(experience: Experience): void {
   }
 }
 
-/** Refuses at the preview what storage would refuse only after the confirmation. */
+/** Rejects at the preview what storage would reject only after the confirmation. */
 export function assertWithinLimits(newRecords: JournalRecords, snapshot: JournalSnapshot): void {
   for (const name of ['experiences', 'moodEntries', 'customSubstances'] as const) {
     assertRecordCount(name, snapshot[name].length + newRecords[name].length);

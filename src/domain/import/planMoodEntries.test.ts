@@ -57,7 +57,7 @@ test('skips a date after today', async () => {
 describe('a label without a level', () => {
   const rows = ['2026-05-03,08:00,sleepy,,', '2026-05-03,20:00,rad,,'];
 
-  test('holds back its whole date and is reported', async () => {
+  test('skips its whole date and is reported', async () => {
     expect(await previewRows(rows)).toMatchObject({
       moodEntries: [],
       moodLabels: [{ label: 'sleepy', entryCount: 1, level: null }],

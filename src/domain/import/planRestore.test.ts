@@ -9,8 +9,8 @@ import { hasChanges } from './importPlan';
 import { planRestore } from './planRestore';
 
 /** Both arguments are those of `buildJournal`. */
-function createPlan(backup, stored = {}) {
-  const plan = planRestore(buildJournal(backup), buildSnapshot(stored), () => 'new-id');
+function createPlan(backup, storedJournal = {}) {
+  const plan = planRestore(buildJournal(backup), buildSnapshot(storedJournal), () => 'new-id');
   return { ...plan, ...plan.change.savedRecords };
 }
 
@@ -27,8 +27,8 @@ test('has no changes for a backup of the stored journal', () => {
 describe('experiences', () => {
   test('skips one that was edited after the backup', () => {
     const experience = buildExperience();
-    const stored = { experiences: [{ ...experience, title: 'Edited' }] };
-    expect(createPlan({ experiences: [experience] }, stored)).toMatchObject({
+    const storedJournal = { experiences: [{ ...experience, title: 'Edited' }] };
+    expect(createPlan({ experiences: [experience] }, storedJournal)).toMatchObject({
       experiences: [],
       skipped: [{ reason: 'existingExperience', count: 1 }],
     });
@@ -42,7 +42,7 @@ describe('experiences', () => {
     expect(plan.experiences).toHaveLength(1);
   });
 
-  test('restores one that lies in the future of this phone’s clock', () => {
+  test('restores one whose time is after the device’s current time', () => {
     const experiences = [buildExperience({ ingestions: [{ time: '2031-01-01T12:00:00Z' }] })];
     expect(createPlan({ experiences }).experiences).toEqual(experiences);
   });
@@ -64,8 +64,8 @@ describe('mood entries', () => {
 
   test('gives a new ID to one whose ID now belongs to another date', () => {
     const entry = buildMoodEntry({ date: '2027-01-01' });
-    const stored = { moodEntries: [{ ...entry, date: '2027-01-02' }] };
-    expect(createPlan({ moodEntries: [entry] }, stored).moodEntries).toMatchObject([
+    const storedJournal = { moodEntries: [{ ...entry, date: '2027-01-02' }] };
+    expect(createPlan({ moodEntries: [entry] }, storedJournal).moodEntries).toMatchObject([
       { id: 'new-id', date: '2027-01-01' },
     ]);
   });
@@ -106,13 +106,15 @@ describe('a custom substance whose name is stored under another ID', () => {
 test('adds only the missing custom units to a stored preference', () => {
   const id = 'reference:caffeine';
   const cup = { id: 'cup', name: 'cup', amountPerUnit: 80, unit: 'mg' };
-  const can = { id: 'can', name: 'can', amountPerUnit: 32, unit: 'mg' };
+  const canUnit = { id: 'can', name: 'can', amountPerUnit: 32, unit: 'mg' };
   const storedCup = { id: 'stored-cup', name: 'Cup', amountPerUnit: 95, unit: 'mg' };
   const plan = createPlan(
-    { substancePreferences: [{ id, color: 'red', customUnits: [cup, can] }] },
+    { substancePreferences: [{ id, color: 'red', customUnits: [cup, canUnit] }] },
     { substancePreferences: [{ id, color: 'blue', customUnits: [storedCup] }] },
   );
-  expect(plan.substancePreferences).toEqual([{ id, color: 'blue', customUnits: [storedCup, can] }]);
+  expect(plan.substancePreferences).toEqual([
+    { id, color: 'blue', customUnits: [storedCup, canUnit] },
+  ]);
 });
 
 describe('settings', () => {
@@ -126,7 +128,7 @@ describe('settings', () => {
     expect(createPlan(backup, { moodEntries: [buildMoodEntry()] }).change.settings).toBeUndefined();
   });
 
-  test('never reopen the first-run gate', () => {
+  test('never reopen the age gate', () => {
     expect(createPlan(backup).change.settings.ageConfirmed).toBe(true);
   });
 

@@ -11,7 +11,7 @@ import { addCount, type ReasonCounts } from './reasons';
 import {
   mapSubstanceKey,
   matchCustomSubstances,
-  mergePreferences,
+  listRestoredPreferences,
   type SubstanceMapping,
 } from './restoreSubstances';
 
@@ -31,7 +31,7 @@ function listNewExperiences(
     }));
 }
 
-/** An entry that was moved to another date after the backup still has its ID, which stays taken. */
+/** An entry gets a new ID if a stored entry has its ID, which happens after a change of date. */
 function listNewMoodEntries(
   backup: Journal,
   snapshot: JournalSnapshot,
@@ -84,7 +84,7 @@ export function planRestore(
     experiences,
     moodEntries,
     customSubstances: newSubstances,
-    substancePreferences: mergePreferences(
+    substancePreferences: listRestoredPreferences(
       backup.substancePreferences,
       snapshot.substancePreferences,
       mapping,

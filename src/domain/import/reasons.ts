@@ -74,10 +74,10 @@ function labelCounts(
   });
 }
 
-export function listSkipped(counts: ReasonCounts): LabeledCount[] {
+export function listSkippedCounts(counts: ReasonCounts): LabeledCount[] {
   return labelCounts(counts, SKIP_LABELS);
 }
 
-export function listAdjusted(counts: ReasonCounts): LabeledCount[] {
+export function listAdjustedCounts(counts: ReasonCounts): LabeledCount[] {
   return labelCounts(counts, ADJUSTMENT_LABELS);
 }

@@ -39,7 +39,7 @@ function hasCustomUnit({ customUnits }: SubstancePreference, { id, name }: Custo
 }
 
 /** Returns the preferences to save. A stored one keeps its values and gains the units it lacks. */
-export function mergePreferences(
+export function listRestoredPreferences(
   backupPreferences: readonly SubstancePreference[],
   storedPreferences: readonly SubstancePreference[],
   mapping: SubstanceMapping,

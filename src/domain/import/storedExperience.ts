@@ -8,14 +8,17 @@ import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from '.
 import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-import type { SubstanceMatch } from './substanceMatcher';
+import type { ResolvedSubstance } from './substanceMatcher';
 
-export function matchSubstance(ingestion: ImportedIngestion, context: PlanContext): SubstanceMatch {
+export function matchSubstance(
+  ingestion: ImportedIngestion,
+  context: PlanContext,
+): ResolvedSubstance {
   const name = truncateText(ingestion.substanceName, MAX_SUBSTANCE_NAME_LENGTH);
   return context.substanceMatcher.matchName(name, ingestion.unit);
 }
 
-function createIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
+function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
   const substance = matchSubstance(ingestion, context);
   let { note } = ingestion;
   if (ingestion.substanceName.length > MAX_SUBSTANCE_NAME_LENGTH) {
@@ -36,7 +39,7 @@ function createIngestion(ingestion: ImportedIngestion, context: PlanContext): In
   };
 }
 
-function createTimedNote(timedNote: ImportedTimedNote, context: PlanContext): TimedNote {
+function toStoredTimedNote(timedNote: ImportedTimedNote, context: PlanContext): TimedNote {
   return {
     id: context.createId(),
     time: toIsoInstant(timedNote.timeMs, context.snapshot.timeZone),
@@ -50,7 +53,10 @@ function sortByTime<Item extends { timeMs: number }>(items: readonly Item[]): It
 }
 
 /** Returns the stored form of `experience`, with its text cut to the schema's limits. */
-export function createExperience(experience: ImportedExperience, context: PlanContext): Experience {
+export function toStoredExperience(
+  experience: ImportedExperience,
+  context: PlanContext,
+): Experience {
   let { notes } = experience;
   if (experience.title.length > MAX_TITLE_LENGTH) {
     addCount(context.counts, 'shortenedTitle');
@@ -65,7 +71,7 @@ export function createExperience(experience: ImportedExperience, context: PlanCo
     createdAt: context.importedAt,
     updatedAt: context.importedAt,
     importedFrom: context.source,
-    ingestions: sortByTime(experience.ingestions).map((item) => createIngestion(item, context)),
-    timedNotes: sortByTime(experience.timedNotes).map((item) => createTimedNote(item, context)),
+    ingestions: sortByTime(experience.ingestions).map((item) => toStoredIngestion(item, context)),
+    timedNotes: sortByTime(experience.timedNotes).map((item) => toStoredTimedNote(item, context)),
   };
 }

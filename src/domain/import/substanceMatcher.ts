@@ -6,7 +6,7 @@ import { REFERENCE } from '../substances/reference';
 import { getSubstanceKey, getSubstanceRef, type Substance } from '../substances/substance';
 import { foldLetters } from '../text/foldText';
 
-export interface SubstanceMatch {
+export interface ResolvedSubstance {
   key: SubstanceKey;
   ref: SubstanceRef;
   name: string;
@@ -14,7 +14,7 @@ export interface SubstanceMatch {
 
 export interface SubstanceMatcher {
   /** Creates a custom substance with `defaultUnit` if `name` matches none. */
-  matchName(name: string, defaultUnit: Unit): SubstanceMatch;
+  matchName(name: string, defaultUnit: Unit): ResolvedSubstance;
   createdSubstances: readonly CustomSubstance[];
 }
 
@@ -71,7 +71,7 @@ export function createSubstanceMatcher(
   createdAt: string,
 ): SubstanceMatcher {
   const substancesByName = indexByName(snapshot);
-  const matchesBySpelling = new Map<string, SubstanceMatch>();
+  const matchesBySpelling = new Map<string, ResolvedSubstance>();
   const createdSubstances: CustomSubstance[] = [];
 
   function createSubstance(name: string, defaultUnit: Unit): CustomSubstance {
@@ -82,7 +82,7 @@ export function createSubstanceMatcher(
     return substance;
   }
 
-  function matchName(name: string, defaultUnit: Unit): SubstanceMatch {
+  function matchName(name: string, defaultUnit: Unit): ResolvedSubstance {
     let match = matchesBySpelling.get(name);
     if (match === undefined) {
       const substance =

@@ -6,7 +6,7 @@ export const MIN_IMPORT_YEAR = 1900;
 const MIN_IMPORT_TIME_MS = Date.UTC(MIN_IMPORT_YEAR, 0);
 
 /** Returns why a record at `timeMs` cannot be imported, or null if it can. */
-export function findTimeRangeViolation(
+export function findTimeLimitViolation(
   timeMs: number,
   nowMs: number,
 ): 'invalidDate' | 'futureRecord' | null {

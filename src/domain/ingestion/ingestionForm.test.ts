@@ -1,13 +1,13 @@
 import { buildFormatter, buildIngestion } from '../../../test/builders';
 import { buildSubstanceLog, LOGGED_PILLS, PILL } from '../../../test/ingestionBuilders';
 import {
-  createFormValues,
+  createIngestionFormValues,
   replaceCustomUnit,
   selectHistoryEntry,
   selectRoute,
   selectSubstance,
   selectUnit,
-  toFormValues,
+  toIngestionFormValues,
 } from './ingestionForm';
 
 const formatter = buildFormatter();
@@ -16,12 +16,12 @@ const cannabisLog = buildSubstanceLog('Cannabis', {
 });
 
 function enterAmount(log, text) {
-  const values = createFormValues(log, { kind: 'now' });
+  const values = createIngestionFormValues(log, { kind: 'now' });
   return { ...values, amount: { ...values.amount, text } };
 }
 
 test('starts with an empty amount despite earlier entries', () => {
-  expect(createFormValues(cannabisLog, { kind: 'now' }).amount.text).toBe('');
+  expect(createIngestionFormValues(cannabisLog, { kind: 'now' }).amount.text).toBe('');
 });
 
 describe('selectSubstance', () => {
@@ -67,7 +67,11 @@ describe('selectRoute', () => {
       dose: 1,
       unit: 'g',
     });
-    const { amount } = selectRoute(toFormValues(ingestion, formatter), 'oral', cannabisLog);
+    const { amount } = selectRoute(
+      toIngestionFormValues(ingestion, formatter),
+      'oral',
+      cannabisLog,
+    );
     expect(amount).toMatchObject({ text: '1', unit: 'g' });
   });
 });
@@ -81,7 +85,7 @@ test('fills in the amount, unit and route of a history entry', () => {
 });
 
 describe('replaceCustomUnit', () => {
-  const values = toFormValues(buildIngestion(LOGGED_PILLS), formatter);
+  const values = toIngestionFormValues(buildIngestion(LOGGED_PILLS), formatter);
 
   test('applies the new strength of the selected unit', () => {
     const { amount } = replaceCustomUnit(values, PILL, { ...PILL, amountPerUnit: 25 });

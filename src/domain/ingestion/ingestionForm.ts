@@ -20,7 +20,10 @@ export interface IngestionFormValues extends SubstanceIdentity {
   note: string;
 }
 
-export function createFormValues(log: SubstanceLog, time: TimeSelection): IngestionFormValues {
+export function createIngestionFormValues(
+  log: SubstanceLog,
+  time: TimeSelection,
+): IngestionFormValues {
   const route = getDefaultRoute(log);
   return {
     substanceRef: log.substanceRef,
@@ -34,7 +37,10 @@ export function createFormValues(log: SubstanceLog, time: TimeSelection): Ingest
   };
 }
 
-export function toFormValues(ingestion: Ingestion, formatter: Formatter): IngestionFormValues {
+export function toIngestionFormValues(
+  ingestion: Ingestion,
+  formatter: Formatter,
+): IngestionFormValues {
   const { substanceRef, substanceName, route, isEstimate, time, note } = ingestion;
   return {
     substanceRef,
@@ -55,7 +61,7 @@ export function selectSubstance(
 ): IngestionFormValues {
   return toSubstanceKey(values.substanceRef) === log.substanceKey
     ? values
-    : { ...createFormValues(log, values.time), note: values.note };
+    : { ...createIngestionFormValues(log, values.time), note: values.note };
 }
 
 /** Clears the amount if the unit changes with the route. */

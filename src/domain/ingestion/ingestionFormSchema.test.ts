@@ -1,6 +1,6 @@
 import { buildFormatter, buildIngestion, NOW, TIME_ZONE } from '../../../test/builders';
 import { LOGGED_PILLS } from '../../../test/ingestionBuilders';
-import { toFormValues } from './ingestionForm';
+import { toIngestionFormValues } from './ingestionForm';
 import { createIngestionFormSchema, previewIngestion } from './ingestionFormSchema';
 
 const OPTIONS = {
@@ -9,7 +9,7 @@ const OPTIONS = {
   timeZone: TIME_ZONE,
   decimalSeparator: '.',
 };
-const VALUES = toFormValues(buildIngestion(), buildFormatter());
+const VALUES = toIngestionFormValues(buildIngestion(), buildFormatter());
 const ZERO_AMOUNT = { text: '0', unit: 'mg', customUnit: null };
 
 function parseForm(fields) {
@@ -24,7 +24,7 @@ test('stores "Now" with the local offset', () => {
   expect(parseForm({ time: { kind: 'now' } }).data.time).toBe('2027-01-08T21:41:00+01:00');
 });
 
-test('reports every invalid field at once', () => {
+test('reports every invalid field in one result', () => {
   expect(parseForm({ route: null, amount: ZERO_AMOUNT }).error.issues).toMatchObject([
     { path: ['route'], message: 'Choose a route' },
     { path: ['amount'], message: 'Dose must be greater than 0' },
@@ -48,7 +48,7 @@ test('returns an unedited ingestion as it was stored, with its own offset', () =
     time: '2026-07-04T20:15:30-04:00',
   });
   const schema = createIngestionFormSchema({ ...OPTIONS, storedTime: ingestion.time });
-  expect(schema.parse(toFormValues(ingestion, buildFormatter()))).toEqual(ingestion);
+  expect(schema.parse(toIngestionFormValues(ingestion, buildFormatter()))).toEqual(ingestion);
 });
 
 test('previews an invalid dose as unknown', () => {

@@ -8,7 +8,7 @@ import { toIsoInstant } from '../time/localTime';
 import { resolveTimeMs, type TimeSelection } from '../time/timeSelection';
 import type { IngestionFormValues } from './ingestionForm';
 
-interface ParseOptions {
+interface IngestionFormOptions {
   ingestionId: string;
   /** The stored time of an edited ingestion. If the instant is unchanged, so is its offset. */
   storedTime?: string;
@@ -17,7 +17,10 @@ interface ParseOptions {
   decimalSeparator: string;
 }
 
-function toStoredTime(time: TimeSelection, { storedTime, nowMs, timeZone }: ParseOptions): string {
+function toStoredTime(
+  time: TimeSelection,
+  { storedTime, nowMs, timeZone }: IngestionFormOptions,
+): string {
   const timeMs = resolveTimeMs(time, nowMs);
   return storedTime !== undefined && Date.parse(storedTime) === timeMs
     ? storedTime
@@ -25,7 +28,7 @@ function toStoredTime(time: TimeSelection, { storedTime, nowMs, timeZone }: Pars
 }
 
 export function createIngestionFormSchema(
-  options: ParseOptions,
+  options: IngestionFormOptions,
 ): z.ZodType<Ingestion, IngestionFormValues> {
   const { ingestionId, nowMs, decimalSeparator } = options;
   return ingestionSchema
@@ -60,7 +63,7 @@ export function createIngestionFormSchema(
  */
 export function previewIngestion(
   { route, amount, isUnitChosen, time, ...fields }: IngestionFormValues,
-  options: ParseOptions,
+  options: IngestionFormOptions,
 ): Ingestion {
   const result = parseDoseInput(amount, options.decimalSeparator);
   return {

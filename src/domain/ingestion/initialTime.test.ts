@@ -1,7 +1,7 @@
 import { buildExperience, buildSnapshot, NOW } from '../../../test/builders';
 import { getInitialTime } from './initialTime';
 
-function getTime(ingestions, date) {
+function getInitialTimeFor(ingestions, date) {
   const experience = buildExperience({ ingestions });
   return getInitialTime(buildSnapshot(), { experience, date }, Date.parse(NOW));
 }
@@ -11,28 +11,28 @@ function buildDateTime(time) {
 }
 
 test('opens at "Now" for today', () => {
-  expect(getTime([], '2027-01-08')).toEqual({ kind: 'now' });
+  expect(getInitialTimeFor([], '2027-01-08')).toEqual({ kind: 'now' });
 });
 
 test('opens on a past day at the current time of day', () => {
-  expect(getTime([], '2027-01-02')).toEqual(buildDateTime('2027-01-02T21:41:00+01:00'));
+  expect(getInitialTimeFor([], '2027-01-02')).toEqual(buildDateTime('2027-01-02T21:41:00+01:00'));
 });
 
 test('opens at the last ingestion of a draft for yesterday', () => {
   const time = '2027-01-07T23:00:00+01:00';
-  expect(getTime([{ time }], '2027-01-07')).toEqual(buildDateTime(time));
+  expect(getInitialTimeFor([{ time }], '2027-01-07')).toEqual(buildDateTime(time));
 });
 
 test('opens at "Now" in an experience that ended earlier today', () => {
-  expect(getTime([{ time: '2027-01-08T08:00:00+01:00' }])).toEqual({ kind: 'now' });
+  expect(getInitialTimeFor([{ time: '2027-01-08T08:00:00+01:00' }])).toEqual({ kind: 'now' });
 });
 
 test('opens at "Now" while a patch from two days ago is active', () => {
   const patch = { substance: 'Fentanyl', route: 'transdermal', time: '2027-01-06T21:00:00+01:00' };
-  expect(getTime([patch])).toEqual({ kind: 'now' });
+  expect(getInitialTimeFor([patch])).toEqual({ kind: 'now' });
 });
 
 test('opens at the last ingestion of an experience from last week', () => {
   const ingestions = [{ time: '2027-01-01T22:00:00+01:00' }, { time: '2027-01-01T20:00:00+01:00' }];
-  expect(getTime(ingestions)).toEqual(buildDateTime('2027-01-01T22:00:00+01:00'));
+  expect(getInitialTimeFor(ingestions)).toEqual(buildDateTime('2027-01-01T22:00:00+01:00'));
 });

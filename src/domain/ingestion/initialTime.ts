@@ -23,15 +23,15 @@ export function getInitialTime(
   { experience, date }: EntryContext,
   nowMs: number,
 ): TimeSelection {
-  const now: TimeSelection = { kind: 'now' };
+  const nowSelection: TimeSelection = { kind: 'now' };
   const isPastDay = date !== undefined && date < getLocalDate(nowMs, timeZone);
   if (experience === undefined || experience.ingestions.length === 0) {
-    return isPastDay ? selectDate(now, date, nowMs, timeZone) : now;
+    return isPastDay ? selectDate(nowSelection, date, nowMs, timeZone) : nowSelection;
   }
   const ingestions = toDatedIngestions(experience, timeZone);
   const lastTimeMs = Math.max(...ingestions.map(({ timeMs }) => timeMs));
   const isCurrent =
     nowMs - lastTimeMs < DAY_MS ||
     ingestions.some((ingestion) => nowMs < getRunningEndMs(ingestion, catalog));
-  return isCurrent && !isPastDay ? now : { kind: 'dateTime', timeMs: lastTimeMs };
+  return isCurrent && !isPastDay ? nowSelection : { kind: 'dateTime', timeMs: lastTimeMs };
 }

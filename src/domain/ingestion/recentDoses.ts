@@ -21,7 +21,7 @@ interface RecentDosesInput {
   formatter: Formatter;
 }
 
-/** Its `journal` holds only the ingestions of `log`. */
+/** `journal` holds only the ingestions of `log`. */
 interface RecentDosesContext extends RecentDosesInput {
   entryMs: number;
   isEntryNow: boolean;
@@ -57,7 +57,7 @@ function describeActivity({ journal, entryMs, isEntryNow }: RecentDosesContext):
 
 function describeTotal(
   ingestions: readonly DatedIngestion[],
-  period: string,
+  periodText: string,
   { entry, log, formatter }: RecentDosesContext,
 ): string {
   const records = ingestions.map(({ record }) => record);
@@ -65,7 +65,7 @@ function describeTotal(
   const totalText = formatDoseTotal(total, log.substance, formatter);
   const bandText = total.bandLabel === null ? '' : ` (${total.bandLabel})`;
   const prefix = hasAmount(entry) ? 'With this entry' : 'Already logged';
-  return `${prefix}: ${totalText} in ${period}${bandText}.`;
+  return `${prefix}: ${totalText} in ${periodText}${bandText}.`;
 }
 
 /**
@@ -80,21 +80,23 @@ export function describeRecentDoses(input: RecentDosesInput): string[] {
   const context = { ...input, journal, entryMs, isEntryNow };
   const sentences: string[] = [];
 
-  const previous = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
-  if (previous !== undefined) {
-    sentences.push(`${describeInterval(previous.timeMs, context)}${describeActivity(context)}.`);
+  const previousIngestion = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
+  if (previousIngestion !== undefined) {
+    sentences.push(
+      `${describeInterval(previousIngestion.timeMs, context)}${describeActivity(context)}.`,
+    );
   }
 
-  const dayUntilEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
-  const dayUntilNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
+  const ingestionsBeforeEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
+  const ingestionsBeforeNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
   const hasLaterTotal =
-    entryMs > nowMs - DAY_MS && dayUntilNow.some(({ timeMs }) => timeMs > entryMs);
-  if (dayUntilEntry.length > 0) {
-    const period = hasLaterTotal ? 'the 24 hours until then' : '24 hours';
-    sentences.push(describeTotal(dayUntilEntry, period, context));
+    entryMs > nowMs - DAY_MS && ingestionsBeforeNow.some(({ timeMs }) => timeMs > entryMs);
+  if (ingestionsBeforeEntry.length > 0) {
+    const periodText = hasLaterTotal ? 'the 24 hours until then' : '24 hours';
+    sentences.push(describeTotal(ingestionsBeforeEntry, periodText, context));
   }
   if (hasLaterTotal) {
-    sentences.push(describeTotal(dayUntilNow, 'the last 24 hours', context));
+    sentences.push(describeTotal(ingestionsBeforeNow, 'the last 24 hours', context));
   }
   return sentences;
 }

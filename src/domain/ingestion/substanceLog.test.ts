@@ -1,5 +1,5 @@
 import { buildExperience, buildIngestion, buildSnapshot } from '../../../test/builders';
-import { createDraft } from '../journal/experienceDraft';
+import { createExperienceDraft } from '../journal/experienceDraft';
 import { findSubstanceIdentity } from '../journal/substanceIdentity';
 import { createSubstanceLog } from './substanceLog';
 
@@ -19,7 +19,7 @@ function listDoses(unsavedChanges) {
 }
 
 function buildEditDraft(fields) {
-  return { ...createDraft(experience), ...fields };
+  return { ...createExperienceDraft(experience), ...fields };
 }
 
 test('lists only the ingestions of the substance, newest first', () => {
@@ -46,8 +46,13 @@ test('omits an ingestion that the draft removed', () => {
   expect(listDoses({ draft })).toEqual([60]);
 });
 
-test('finds a substance that has left the reference by its logged name', () => {
-  const retired = { substanceRef: { kind: 'reference', id: 'retired' }, substanceName: 'Retired' };
-  const snapshot = buildSnapshot({ experiences: [buildExperience({ ingestions: [retired] })] });
-  expect(findSubstanceIdentity(snapshot, 'reference:retired')).toMatchObject(retired);
+test('finds a substance that is no longer in the reference by its logged name', () => {
+  const removedIdentity = {
+    substanceRef: { kind: 'reference', id: 'retired' },
+    substanceName: 'Retired',
+  };
+  const snapshot = buildSnapshot({
+    experiences: [buildExperience({ ingestions: [removedIdentity] })],
+  });
+  expect(findSubstanceIdentity(snapshot, 'reference:retired')).toMatchObject(removedIdentity);
 });

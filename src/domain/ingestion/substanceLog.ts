@@ -11,7 +11,7 @@ import type { Substance } from '../substances/substance';
 /** What the journal holds about the substance of the ingestion being entered. */
 export interface SubstanceLog extends SubstanceIdentity {
   substanceKey: SubstanceKey;
-  /** Undefined if its ID has left the reference. */
+  /** Undefined if its ID is no longer in the reference. */
   substance: Substance | undefined;
   /** Newest first, without the ingestion being edited. */
   ingestions: readonly DatedIngestion[];

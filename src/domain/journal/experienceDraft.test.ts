@@ -1,12 +1,12 @@
 import { buildExperience, buildIngestion } from '../../../test/builders';
-import { applyDraft, createDraft } from './experienceDraft';
+import { applyDraft, createExperienceDraft } from './experienceDraft';
 
 const EXPERIENCE = buildExperience({ ingestions: [{ dose: 60 }, { dose: 95 }] });
 const [FIRST, SECOND] = EXPERIENCE.ingestions;
 
 /** Applies a draft of `EXPERIENCE` after its stored ingestions have become `storedIngestions`. */
 function listSavedDoses(storedIngestions, draftFields = {}) {
-  const draft = { ...createDraft(EXPERIENCE), ...draftFields };
+  const draft = { ...createExperienceDraft(EXPERIENCE), ...draftFields };
   const { ingestions } = applyDraft({ ...EXPERIENCE, ingestions: storedIngestions }, draft);
   return ingestions.map(({ dose }) => dose);
 }

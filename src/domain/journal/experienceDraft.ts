@@ -4,7 +4,7 @@ import type { Ingestion } from '../schemas/ingestion';
 import { findExperience, type JournalSnapshot } from './snapshot';
 
 /** The result is not valid until it has an ingestion. */
-export function createExperience(id: string, createdAt: string): Experience {
+export function createEmptyExperience(id: string, createdAt: string): Experience {
   return {
     id,
     title: '',
@@ -20,7 +20,7 @@ export function createExperience(id: string, createdAt: string): Experience {
 }
 
 /** Returns a draft that changes nothing. */
-export function createDraft({ id, title, notes, rating }: Experience): ExperienceDraft {
+export function createExperienceDraft({ id, title, notes, rating }: Experience): ExperienceDraft {
   return { kind: 'experience', id, title, notes, rating, ingestions: [], removedIngestionIds: [] };
 }
 

@@ -1,9 +1,11 @@
 import { buildExperience, buildTimedNote, TIME_ZONE } from '../../../test/builders';
 import { toDatedExperience } from './datedRecords';
-import { listEntries } from './experienceEntries';
+import { listExperienceEntries } from './experienceEntries';
 
 function listEntryIds(experience) {
-  return listEntries(toDatedExperience(buildExperience(experience), TIME_ZONE)).map(({ id }) => id);
+  return listExperienceEntries(toDatedExperience(buildExperience(experience), TIME_ZONE)).map(
+    ({ id }) => id,
+  );
 }
 
 test('sorts notes among the ingestions by instant', () => {

@@ -6,7 +6,7 @@ export type ExperienceEntry = { id: string; timeMs: number } & (
 );
 
 /** Returns the ingestions and timed notes, oldest first. At equal times, ingestions come first. */
-export function listEntries({ ingestions, record }: DatedExperience): ExperienceEntry[] {
+export function listExperienceEntries({ ingestions, record }: DatedExperience): ExperienceEntry[] {
   return [
     ...ingestions.map((ingestion): ExperienceEntry => ({
       kind: 'ingestion',

@@ -5,7 +5,7 @@ import { listIngestionsBetween } from './sortedRecords';
 
 const MAX_SUBSTANCE_COUNT = 8;
 
-/** Someone who has stopped using a substance is not offered a shortcut to it for ever. */
+/** Expires the shortcut to a substance that the user has stopped using. */
 const MAX_AGE_MS = 90 * DAY_MS;
 
 /** Returns the substances logged lately, and their ingestions, newest first. */

@@ -6,7 +6,7 @@ import type { LocalDate } from '../time/localDate';
 import type { DatedIngestion } from './datedRecords';
 import type { JournalSnapshot } from './snapshot';
 
-export function sliceByRange<Item extends { date: LocalDate }>(
+export function sliceByDateRange<Item extends { date: LocalDate }>(
   records: readonly Item[],
   { startDate, endDate }: DateRange,
 ): Item[] {

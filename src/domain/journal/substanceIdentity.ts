@@ -10,7 +10,7 @@ export function toSubstanceIdentity(substance: Substance): SubstanceIdentity {
   return { substanceRef: getSubstanceRef(substance), substanceName: substance.name };
 }
 
-/** Also finds a substance that was logged before its ID left the reference. */
+/** Also finds a substance that was logged, but whose ID is no longer in the reference. */
 export function findSubstanceIdentity(
   { catalog, ingestions }: JournalSnapshot,
   substanceKey: SubstanceKey,

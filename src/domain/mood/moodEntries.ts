@@ -1,4 +1,4 @@
-import { sliceByRange } from '../journal/sortedRecords';
+import { sliceByDateRange } from '../journal/sortedRecords';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
@@ -19,5 +19,5 @@ export function indexEntriesByDate(
   moodEntries: readonly MoodEntry[],
   range: DateRange,
 ): Map<LocalDate, MoodEntry> {
-  return new Map(sliceByRange(moodEntries, range).map((entry) => [entry.date, entry]));
+  return new Map(sliceByDateRange(moodEntries, range).map((entry) => [entry.date, entry]));
 }

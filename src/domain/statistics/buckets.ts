@@ -1,10 +1,10 @@
 import type { DatedIngestion } from '../journal/datedRecords';
-import { sliceByRange } from '../journal/sortedRecords';
+import { sliceByDateRange } from '../journal/sortedRecords';
 import { countDaysInRange, type DateRange } from '../time/dateRange';
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../time/durations';
 import { addDays, addMonths, getMonthStart, getWeekStart, type LocalDate } from '../time/localDate';
 
-export type Interval = 'day' | 'week' | 'month' | 'year';
+export type BucketInterval = 'day' | 'week' | 'month' | 'year';
 
 /** One calendar interval, which a chart draws as one bar. */
 export interface Bucket extends DateRange {
@@ -13,7 +13,7 @@ export interface Bucket extends DateRange {
 }
 
 export interface TimeSeries<Value> {
-  interval: Interval;
+  interval: BucketInterval;
   /** Oldest first, without gaps. */
   buckets: (Bucket & { value: Value })[];
 }
@@ -23,7 +23,7 @@ interface IntervalRule {
   getNextStart: (startDate: LocalDate) => LocalDate;
 }
 
-const INTERVAL_RULES: Record<Interval, IntervalRule> = {
+const INTERVAL_RULES: Record<BucketInterval, IntervalRule> = {
   day: { getStart: (date) => date, getNextStart: (date) => addDays(date, 1) },
   week: { getStart: getWeekStart, getNextStart: (date) => addDays(date, DAYS_PER_WEEK) },
   month: { getStart: getMonthStart, getNextStart: (date) => addMonths(date, 1) },
@@ -40,12 +40,12 @@ const MAX_DAY_COUNTS = [
   { interval: 'month', maxDayCount: 3 * 365 },
 ] as const;
 
-function selectInterval(range: DateRange): Interval {
+function selectInterval(range: DateRange): BucketInterval {
   const dayCount = countDaysInRange(range);
   return MAX_DAY_COUNTS.find(({ maxDayCount }) => dayCount <= maxDayCount)?.interval ?? 'year';
 }
 
-function listBuckets(range: DateRange, interval: Interval, firstWeekday: number): Bucket[] {
+function listBuckets(range: DateRange, interval: BucketInterval, firstWeekday: number): Bucket[] {
   const { getStart, getNextStart } = INTERVAL_RULES[interval];
   const buckets: Bucket[] = [];
   let startDate = getStart(range.startDate, firstWeekday);
@@ -76,7 +76,7 @@ export function createTimeSeries<Value>(
     interval,
     buckets: listBuckets(range, interval, firstWeekday).map((bucket) => ({
       ...bucket,
-      value: aggregateIngestions(sliceByRange(ingestions, bucket)),
+      value: aggregateIngestions(sliceByDateRange(ingestions, bucket)),
     })),
   };
 }

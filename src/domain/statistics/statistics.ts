@@ -1,6 +1,6 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
-import { listPastIngestions, sliceByRange } from '../journal/sortedRecords';
+import { listPastIngestions, sliceByDateRange } from '../journal/sortedRecords';
 import { getStreakSummary, listUseDates, type StreakSummary } from '../streak/streak';
 import type { DateRange } from '../time/dateRange';
 import { getLocalDate } from '../time/localTime';
@@ -70,9 +70,9 @@ export function getStatistics(
   const isIncluded = createFilterPredicate(filter, settings.streakExcluded);
   const includedIngestions = pastIngestions.filter(({ substanceKey }) => isIncluded(substanceKey));
   const useDates = listUseDates(pastIngestions, nowMs, isIncluded);
-  const periodIngestions = sliceByRange(includedIngestions, range);
+  const periodIngestions = sliceByDateRange(includedIngestions, range);
   const periodUseDates = useDates.filter((date) => date >= range.startDate);
-  const periodMoods = sliceByRange(moodEntries, getPeriodRange(period, moodEntries, today));
+  const periodMoods = sliceByDateRange(moodEntries, getPeriodRange(period, moodEntries, today));
   const ingestionsOverTime = createTimeSeries(periodIngestions, range, firstWeekday, (ingestions) =>
     countBySubstance(ingestions, catalog),
   );
@@ -81,7 +81,7 @@ export function getStatistics(
     range,
     totals: countTotals(periodIngestions),
     previousTotals: isRangeCovered(previousRange, pastIngestions)
-      ? countTotals(sliceByRange(includedIngestions, previousRange))
+      ? countTotals(sliceByDateRange(includedIngestions, previousRange))
       : null,
     // Adding up the buckets avoids another pass over the ingestions.
     ingestionsBySubstance: mergeSubstanceCounts(

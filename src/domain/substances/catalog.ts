@@ -4,7 +4,7 @@ import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { REFERENCE } from './reference';
 import { getSubstanceKey, type Substance } from './substance';
 
-/** All reference and custom substances. A logged key is absent if its ID has left the reference. */
+/** All reference and custom substances. A logged key can be absent after a reference update. */
 export type SubstanceCatalog = ReadonlyMap<SubstanceKey, Substance>;
 
 export function createCatalog(customSubstances: readonly CustomSubstance[]): SubstanceCatalog {

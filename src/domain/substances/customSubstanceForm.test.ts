@@ -1,6 +1,9 @@
 import { buildCustomSubstance, buildFormatter } from '../../../test/builders';
 import { createCatalog } from './catalog';
-import { createFormSchema, toFormValues } from './customSubstanceForm';
+import {
+  createCustomSubstanceFormSchema,
+  toCustomSubstanceFormValues,
+} from './customSubstanceForm';
 
 const catalog = createCatalog([
   buildCustomSubstance({ id: 'chamomile', name: 'Chamomile' }),
@@ -8,7 +11,7 @@ const catalog = createCatalog([
 ]);
 
 function parseForm({ id, name = 'Valerian', min = '', max = '' }) {
-  return createFormSchema(catalog, '.', id).safeParse({
+  return createCustomSubstanceFormSchema(catalog, '.', id).safeParse({
     name,
     defaultUnit: 'mg',
     group: null,
@@ -27,7 +30,7 @@ describe('the name', () => {
     [' CHAMOMILE ', 'You already have a substance named “Chamomile”'],
     ['caffeine', '“Caffeine” is already in the reference'],
     ['amt', '“ΑMT” is already in the reference'],
-  ])('%j is refused', (name, message) => {
+  ])('%j is rejected', (name, message) => {
     expect(parseForm({ name }).error.issues).toMatchObject([{ path: ['name'], message }]);
   });
 
@@ -55,7 +58,7 @@ describe('the duration', () => {
     ['2', '4h', 'Enter a plain number, without letters or a unit'],
     ['6', '4', 'The shortest duration can’t be above the longest'],
     ['1', '2161', 'A duration can be up to 90 days'],
-  ])('from %j to %j is refused', (min, max, message) => {
+  ])('from %j to %j is rejected', (min, max, message) => {
     expect(parseForm({ min, max }).error.issues).toMatchObject([
       { path: ['totalDuration'], message },
     ]);
@@ -63,7 +66,10 @@ describe('the duration', () => {
 
   test('opens with the decimal separator of the device', () => {
     const substance = buildCustomSubstance({ totalDuration: { min: 1.5, max: 4, unit: 'hours' } });
-    const values = toFormValues(substance, buildFormatter({ decimalSeparator: ',' }));
+    const values = toCustomSubstanceFormValues(
+      substance,
+      buildFormatter({ decimalSeparator: ',' }),
+    );
     expect(values.totalDuration).toEqual({ min: '1,5', max: '4', unit: 'hours' });
   });
 });

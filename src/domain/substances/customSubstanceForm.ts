@@ -22,7 +22,7 @@ export interface CustomSubstanceFormValues extends Omit<CustomSubstanceInput, 't
   totalDuration: DurationFormValues;
 }
 
-export function toFormValues(
+export function toCustomSubstanceFormValues(
   { name, defaultUnit, group, totalDuration }: CustomSubstanceInput,
   { formatNumber }: Formatter,
 ): CustomSubstanceFormValues {
@@ -71,7 +71,7 @@ function createDurationSchema(
 }
 
 /** `id` is that of the substance being edited, if any. */
-export function createFormSchema(
+export function createCustomSubstanceFormSchema(
   catalog: SubstanceCatalog,
   decimalSeparator: string,
   id?: string,

@@ -34,7 +34,7 @@ export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   return { ...parent, ingestions };
 }
 
-/** Skips an identical unit. One that differs from its namesake gets a number: `pill 2`. */
+/** Skips an identical unit. A different unit with a duplicate name gets a suffix: `pill 2`. */
 function appendCustomUnit(units: CustomUnit[], addedUnit: CustomUnit): CustomUnit[] {
   let name = addedUnit.name;
   for (let ordinal = 2; ; ordinal++) {

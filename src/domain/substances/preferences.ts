@@ -14,7 +14,7 @@ function findLeastUsedColor(preferences: readonly SubstancePreference[]): Substa
   );
 }
 
-/** Its color differs from those of the nine latest preferences. */
+/** The new color differs from those of the last nine `preferences`. */
 function createPreference(
   preferences: readonly SubstancePreference[],
   substanceKey: SubstanceKey,

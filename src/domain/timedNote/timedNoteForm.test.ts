@@ -26,6 +26,6 @@ test.each([
   ['Write a note or choose an intensity', { text: ' ' }],
   ['A note can have up to 10,000 characters', { text: 'a'.repeat(10_001) }],
   ['A note can’t be in the future', { time: { kind: 'dateTime', timeMs: Date.parse(NOW) + 1 } }],
-])('refuses with "%s"', (expectedMessage, values) => {
+])('rejects with "%s"', (expectedMessage, values) => {
   expect(parseForm(values).error.issues).toMatchObject([{ message: expectedMessage }]);
 });

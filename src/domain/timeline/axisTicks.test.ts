@@ -1,6 +1,6 @@
 import { buildFormatter } from '../../../test/builders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { chooseTickIntervalMs, listClockTicks, listElapsedTicks } from './axisTicks';
+import { selectTickIntervalMs, listClockTicks, listElapsedTicks } from './axisTicks';
 
 function listClockLabels(start, end, intervalMs, timeZone = 'Europe/Berlin') {
   const range = { startMs: Date.parse(start), endMs: Date.parse(end) };
@@ -17,7 +17,7 @@ test.each([
   ['3 days', 3 * DAY_MS, 12 * HOUR_MS],
   ['40 days', 40 * DAY_MS, 7 * DAY_MS],
 ])('divides %s into at most 6 round intervals', (_name, endMs, expectedIntervalMs) => {
-  expect(chooseTickIntervalMs({ startMs: 0, endMs }, 6)).toBe(expectedIntervalMs);
+  expect(selectTickIntervalMs({ startMs: 0, endMs }, 6)).toBe(expectedIntervalMs);
 });
 
 test('puts ticks on full local hours in a half-hour zone', () => {

@@ -16,7 +16,7 @@ const TICK_INTERVALS_MS = [
 ];
 
 /** Returns the shortest round interval that divides `range` into at most `maxCount` parts. */
-export function chooseTickIntervalMs(range: TimeRange, maxCount: number): number {
+export function selectTickIntervalMs(range: TimeRange, maxCount: number): number {
   const minIntervalMs = getDurationMs(range) / maxCount;
   return (
     TICK_INTERVALS_MS.find((intervalMs) => intervalMs >= minIntervalMs) ??

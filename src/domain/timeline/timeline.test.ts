@@ -72,6 +72,6 @@ test('marks the bar of a custom duration as the user’s', () => {
   expect(buildTimeline({ substance }, [substance])).toMatchObject({ kind: 'bar', source: 'user' });
 });
 
-test('has no timeline for an ID that has left the reference', () => {
+test('has no timeline for an ID that is no longer in the reference', () => {
   expect(buildTimeline({ substanceRef: { kind: 'reference', id: 'removed' } })).toBeNull();
 });

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/screen/Screen';
 import { CurrentPinEntry } from './CurrentPinEntry';
 import { NewPinEntry } from './NewPinEntry';
 
-export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>): ReactNode {
+export function ChangePinScreen({ navigation }: StackScreenProps<'ChangePin'>): ReactNode {
   const [isVerified, setIsVerified] = useState(false);
   // The screen stays mounted in a hidden tab, where the verification must not stay valid.
   useEffect(() => navigation.addListener('blur', () => setIsVerified(false)), [navigation]);

@@ -28,9 +28,9 @@ export function NewPinEntry({ successMessage }: { successMessage: string }): Rea
     return null;
   }
 
-  const prompt =
+  const promptProps =
     unconfirmedPin === null
       ? { title: 'Choose a new PIN', hint: 'Enter six digits.' }
       : { title: 'Confirm your PIN', hint: 'Enter the same six digits again.' };
-  return <PinEntry {...prompt} onSubmit={submitPin} />;
+  return <PinEntry {...promptProps} onSubmit={submitPin} />;
 }

@@ -37,7 +37,7 @@ interface PinEntryProps {
   title: string;
   hint: string;
   retryDelaySeconds?: number;
-  /** Called at the last digit. Resolves to the reason for refusing `pin`, or null. */
+  /** Called at the last digit. Resolves to the reason for rejecting `pin`, or null. */
   onSubmit: (pin: string) => Promise<string | null>;
 }
 
@@ -49,22 +49,24 @@ export function PinEntry({
 }: PinEntryProps): ReactNode {
   const isShortWindow = useIsShortWindow();
   const [digits, setDigits] = useState('');
-  const [refusalMessage, setRefusalMessage] = useState<string | null>(null);
-  const submit = useAsyncAction(async (pin: string) => setRefusalMessage(await onSubmit(pin)));
-  const errorMessage = digits === '' ? (refusalMessage ?? submit.errorMessage) : null;
+  const [rejectionMessage, setRejectionMessage] = useState<string | null>(null);
+  const [submitPin, { isPending, errorMessage: failureMessage }] = useAsyncAction(
+    async (pin: string) => setRejectionMessage(await onSubmit(pin)),
+  );
+  const errorMessage = digits === '' ? (rejectionMessage ?? failureMessage) : null;
   useAnnouncement(title);
 
   function appendDigit(digit: string): void {
-    if (submit.isPending) {
+    if (isPending) {
       return;
     }
     const nextDigits = digits + digit;
-    setRefusalMessage(null);
+    setRejectionMessage(null);
     if (nextDigits.length < PIN_LENGTH) {
       setDigits(nextDigits);
     } else {
       setDigits('');
-      submit.run(nextDigits);
+      submitPin(nextDigits);
     }
   }
 
@@ -76,7 +78,7 @@ export function PinEntry({
           {title}
         </Text>
         <PinDots
-          digitCount={submit.isPending ? PIN_LENGTH : digits.length}
+          digitCount={isPending ? PIN_LENGTH : digits.length}
           hasError={errorMessage !== null}
         />
         <Column align="center" style={styles.status}>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { removePin } from '../../state/appLockActions';
 import { useStore } from '../../state/StoreContext';
 import { showToast } from '../../ui/feedback/toast';
 import { Screen } from '../../ui/screen/Screen';
 import { CurrentPinEntry } from './CurrentPinEntry';
 
-export function RemovePinScreen({ navigation }: ScreenProps<'RemovePin'>): ReactNode {
+export function RemovePinScreen({ navigation }: StackScreenProps<'RemovePin'>): ReactNode {
   const store = useStore();
 
   async function disableAppLock(): Promise<void> {

@@ -127,7 +127,11 @@ describe('locking', () => {
     const services = await openUnlockedSettings();
     await pressButton(/^Default units/);
     await act(() => {
-      void services.dialogs.confirm({ title: 'Discard?', confirmLabel: 'Yes', cancelLabel: 'No' });
+      void services.dialogs.requestConfirmation({
+        title: 'Discard?',
+        confirmLabel: 'Yes',
+        cancelLabel: 'No',
+      });
       showToast('Caffeine logged');
     });
     await simulateBackground(services, 0);
@@ -138,10 +142,10 @@ describe('locking', () => {
   test('announces a toast only after unlocking', async () => {
     await launchLockedApp();
     await act(() => showToast('Imported 12 experiences'));
-    const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
-    expect(announce).not.toHaveBeenCalledWith('Imported 12 experiences', { queue: true });
+    const announceMock = AccessibilityInfo.announceForAccessibilityWithOptions;
+    expect(announceMock).not.toHaveBeenCalledWith('Imported 12 experiences', { queue: true });
     await enterPin(PIN);
-    expect(announce).toHaveBeenCalledWith('Imported 12 experiences', { queue: true });
+    expect(announceMock).toHaveBeenCalledWith('Imported 12 experiences', { queue: true });
   });
 
   test('keeps a sheet open when Back is pressed on the lock screen', async () => {
@@ -214,7 +218,7 @@ describe('changing and removing the PIN', () => {
     expect(await screen.findByRole('heading', { name: 'Journal' })).toBeVisible();
   });
 
-  test('Forgot PIN deletes the journal and returns to the gate', async () => {
+  test('Forgot PIN deletes the journal and returns to the age gate', async () => {
     const services = await launchLockedApp({ experiences: [buildExperience()] });
     await pressButton('Forgot PIN');
     await enterText('Type DELETE to confirm', 'DELETE');

@@ -45,12 +45,12 @@ describe('backup', () => {
     expect(JSON.parse(files.savedFiles[0].text)).toHaveProperty('encryptedJournal');
   });
 
-  test('refuses a passphrase of 11 characters', async () => {
+  test('rejects a passphrase of 11 characters', async () => {
     await submitPassphrases('eleven char', 'eleven char');
     expect(await screen.findByText('Use at least 12 characters')).toBeVisible();
   });
 
-  test('refuses passphrases that differ', async () => {
+  test('rejects passphrases that differ', async () => {
     await submitPassphrases('twelve chars', 'twelve charz');
     expect(await screen.findByText('The passphrases don’t match')).toBeVisible();
   });

@@ -4,7 +4,7 @@ import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactNode } from 'react';
 import { getLocalDate } from '../../domain/time/localTime';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
@@ -29,7 +29,7 @@ function useLastBackupText(): { title: string; subtitle: string } {
   };
 }
 
-export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
+export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactNode {
   const lastBackupText = useLastBackupText();
   return (
     <Screen

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { serializeBackup } from '../../formats/backup/serializeBackup';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { backUpJournal } from '../../state/backupActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
@@ -16,55 +16,57 @@ import { showToast } from '../../ui/feedback/toast';
 import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { backupFormSchema, type BackupFormResult } from './backupFormSchema';
+import { backupFormSchema, type BackupFormOutput } from './backupFormSchema';
 import { PassphraseFields } from './PassphraseFields';
 import { UnencryptedNotice } from './UnencryptedNotice';
 import { useFileExport } from './useFileExport';
 
-export function CreateBackupScreen({ navigation }: ScreenProps<'CreateBackup'>): ReactNode {
+export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBackup'>): ReactNode {
   const store = useStore();
   const { random } = useServices();
   const { formatCount } = useFormatter();
   const unreadableRecordCount = useStoreState((state) => state.unreadableRecordCount);
-  const { fraction, exportFile } = useFileExport();
+  const { progressFraction, exportFile } = useFileExport();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(backupFormSchema),
     defaultValues: { isEncrypted: true, passphrase: '', repeatedPassphrase: '' },
   });
   const { value: isEncrypted, onChange } = useController({ control, name: 'isEncrypted' }).field;
 
-  const save = useAsyncAction(async ({ passphrase }: BackupFormResult) => {
-    const name = `journal-backup-${store.getState().today}.json`;
-    const status = await backUpJournal(store, (journal) =>
-      exportFile({ name, mimeType: 'application/json' }, (onProgress) =>
-        serializeBackup(journal, passphrase, { getRandomBytes: random.getBytes, onProgress }),
-      ),
-    );
-    if (status === 'saved') {
-      showToast('Backup saved');
-      navigation.popTo('Backup');
-    }
-  });
+  const [saveBackup, { isPending, errorMessage }] = useAsyncAction(
+    async ({ passphrase }: BackupFormOutput) => {
+      const name = `journal-backup-${store.getState().today}.json`;
+      const status = await backUpJournal(store, (journal) =>
+        exportFile({ name, mimeType: 'application/json' }, (onProgress) =>
+          serializeBackup(journal, passphrase, { getRandomBytes: random.getBytes, onProgress }),
+        ),
+      );
+      if (status === 'saved') {
+        showToast('Backup saved');
+        navigation.popTo('Backup');
+      }
+    },
+  );
 
-  if (fraction !== null) {
+  if (progressFraction !== null) {
     return (
       <ProgressScreen
         icon={isEncrypted ? Lock : Archive}
         title={isEncrypted ? 'Encrypting the backup' : 'Preparing the backup'}
         message="Keep the app open. Next, you choose where to save it."
-        fraction={fraction}
+        fraction={progressFraction}
       />
     );
   }
 
   const saveLabel = isEncrypted ? 'Save backup' : 'Save unencrypted backup';
-  const submit = handleSubmit((result) => save.run(result));
+  const submitForm = handleSubmit((result) => saveBackup(result));
   return (
     <Screen
       footer={
         <>
-          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
-          <Button label={saveLabel} isPending={save.isPending} onPress={submit} />
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+          <Button label={saveLabel} isPending={isPending} onPress={submitForm} />
         </>
       }
     >

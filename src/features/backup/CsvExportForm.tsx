@@ -36,12 +36,12 @@ export function CsvExportForm({
 }: CsvExportFormProps): ReactNode {
   const store = useStore();
   const { formatCount, decimalSeparator } = useFormatter();
-  const { fraction, exportFile } = useFileExport();
+  const { progressFraction, exportFile } = useFileExport();
   const [includesPrivateText, setIncludesPrivateText] = useState(false);
   const { singular, plural, privateText } = EXPORT_TEXTS[kind];
   const countText = formatCount(rowCount, singular, plural);
 
-  const save = useAsyncAction(async () => {
+  const [exportRows, { isPending, errorMessage }] = useAsyncAction(async () => {
     const name = `journal-${kind}-${store.getState().today}.csv`;
     const usesDecimalComma = decimalSeparator === ',';
     const status = await exportFile({ name, mimeType: 'text/csv' }, (onProgress) =>
@@ -52,13 +52,13 @@ export function CsvExportForm({
     }
   });
 
-  if (fraction !== null) {
+  if (progressFraction !== null) {
     return (
       <ProgressScreen
         icon={Sheet}
         title="Preparing the file"
         message="Next, you choose where to save it."
-        fraction={fraction}
+        fraction={progressFraction}
       />
     );
   }
@@ -67,13 +67,13 @@ export function CsvExportForm({
     rowCount === 0 ? (
       <Notice message={`No ${plural} match these choices.`} />
     ) : (
-      <Button label={`Export ${countText}`} isPending={save.isPending} onPress={save.run} />
+      <Button label={`Export ${countText}`} isPending={isPending} onPress={exportRows} />
     );
   return (
     <Screen
       footer={
         <>
-          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
           {primaryAction}
         </>
       }

@@ -21,7 +21,7 @@ export function DateRangeField({ period, range, onChange }: DateRangeFieldProps)
   const { formatDate } = useFormatter();
   const today = useStoreState((state) => state.today);
 
-  const pickDate = useAsyncAction(async (end: keyof DateRange) => {
+  const [pickDate] = useAsyncAction(async (end: keyof DateRange) => {
     const maximumDate = range.endDate > today ? range.endDate : today;
     const date = await datePicker.pickDate({ initialDate: range[end], maximumDate });
     if (date !== null) {
@@ -36,12 +36,12 @@ export function DateRangeField({ period, range, onChange }: DateRangeFieldProps)
         <ListRow
           label="From"
           value={formatDate(range.startDate, 'monthDayYear')}
-          onPress={() => pickDate.run('startDate')}
+          onPress={() => pickDate('startDate')}
         />
         <ListRow
           label="To"
           value={formatDate(range.endDate, 'monthDayYear')}
-          onPress={() => pickDate.run('endDate')}
+          onPress={() => pickDate('endDate')}
         />
       </CardList>
     </Section>

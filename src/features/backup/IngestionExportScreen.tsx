@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { sliceByRange } from '../../domain/journal/sortedRecords';
+import { sliceByDateRange } from '../../domain/journal/sortedRecords';
 import { serializeIngestionCsv } from '../../formats/csv/ingestionCsvExport';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { ListRow } from '../../ui/lists/ListRow';
@@ -22,7 +22,7 @@ export function IngestionExportScreen(): ReactNode {
   }
 
   const range = getExportRange(period, journal.ingestions, today);
-  const selectedIngestions = sliceByRange(journal.ingestions, range).filter(
+  const selectedIngestions = sliceByDateRange(journal.ingestions, range).filter(
     ({ substanceKey }) => selection === 'all' || selection.has(substanceKey),
   );
   return (

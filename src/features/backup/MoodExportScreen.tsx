@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { sliceByRange } from '../../domain/journal/sortedRecords';
+import { sliceByDateRange } from '../../domain/journal/sortedRecords';
 import { serializeMoodCsv } from '../../formats/csv/moodCsvExport';
 import { useStoreState } from '../../state/StoreContext';
 import { CsvExportForm } from './CsvExportForm';
@@ -16,7 +16,7 @@ export function MoodExportScreen(): ReactNode {
   }
 
   const range = getExportRange(period, moodEntries, today);
-  const selectedEntries = sliceByRange(moodEntries, range);
+  const selectedEntries = sliceByDateRange(moodEntries, range);
   return (
     <CsvExportForm
       kind="moods"

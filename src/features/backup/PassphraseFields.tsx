@@ -8,12 +8,12 @@ import { FormTextField } from '../../ui/fields/FormTextField';
 import { SwitchRow } from '../../ui/lists/SwitchRow';
 import {
   MIN_PASSPHRASE_LENGTH,
-  type BackupFormResult,
+  type BackupFormOutput,
   type BackupFormValues,
 } from './backupFormSchema';
 
 interface PassphraseFieldsProps {
-  control: Control<BackupFormValues, unknown, BackupFormResult>;
+  control: Control<BackupFormValues, unknown, BackupFormOutput>;
 }
 
 export function PassphraseFields({ control }: PassphraseFieldsProps): ReactNode {

@@ -21,7 +21,7 @@ export function SubstanceSelectionSheet({
   initialSelection,
   onSubmit,
 }: SubstanceSelectionSheetProps): ReactNode {
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const { formatCount } = useFormatter();
   const { ingestions, catalog } = useStoreState((state) => state.journal);
   const substances = useMemo(
@@ -41,7 +41,7 @@ export function SubstanceSelectionSheet({
 
   function submitSelection(): void {
     onSubmit(isAllSelected ? 'all' : new Set(selectedKeys));
-    close();
+    closeSheet();
   }
 
   return (

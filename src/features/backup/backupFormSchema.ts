@@ -23,4 +23,4 @@ export const backupFormSchema = z
   .transform(({ isEncrypted, passphrase }) => ({ passphrase: isEncrypted ? passphrase : null }));
 
 export type BackupFormValues = z.input<typeof backupFormSchema>;
-export type BackupFormResult = z.output<typeof backupFormSchema>;
+export type BackupFormOutput = z.output<typeof backupFormSchema>;

@@ -9,7 +9,7 @@ import { useStore } from '../../state/StoreContext';
 
 interface FileExport {
   /** The progress of `createText`, or null while it is not running. */
-  fraction: number | null;
+  progressFraction: number | null;
   exportFile(
     file: Omit<OutputFile, 'text'>,
     createText: (onProgress: ProgressListener) => Promise<string>,
@@ -21,11 +21,11 @@ export function useFileExport(): FileExport {
   const store = useStore();
   const navigation = useStackNavigation();
   const { files } = useServices();
-  const [fraction, setProgress] = useProgress();
+  const [progressFraction, setProgress] = useProgress();
   const [isCreating, setIsCreating] = useState(false);
 
   return {
-    fraction: isCreating ? fraction : null,
+    progressFraction: isCreating ? progressFraction : null,
 
     async exportFile(file, createText) {
       setProgress(0);

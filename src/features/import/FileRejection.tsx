@@ -5,7 +5,7 @@ import { useAnnouncement } from '../../ui/accessibility/useAnnouncement';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
 
-export function FileRefusal({ message }: { message: string }): ReactNode {
+export function FileRejection({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View accessible role="alert" style={styles.alert}>

@@ -80,7 +80,7 @@ describe('an unknown mood label', () => {
     expect(moodEntries[0]).toMatchObject({ date: '2026-12-02', mood: 2 });
   });
 
-  test('does not lose its chosen level without a question', async () => {
+  test('does not lose its chosen level without confirmation', async () => {
     await chooseFile(DAYLIO_FILE);
     await pressControl('radio', 'Low');
     await pressButton('Continue');
@@ -89,7 +89,7 @@ describe('an unknown mood label', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  test('closes the screen without a question once it is imported', async () => {
+  test('closes the screen without confirmation once it is imported', async () => {
     await chooseFile(DAYLIO_FILE);
     await pressControl('radio', 'Low');
     await pressButton('Continue');

@@ -2,14 +2,14 @@ import Download from 'lucide-react-native/icons/download';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
 import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { FileRefusal } from './FileRejection';
+import { FileRejection } from './FileRejection';
 import { ImportSources } from './ImportSources';
 import { MoodLevelsStep } from './MoodLevelsStep';
 import { PassphraseStep } from './PassphraseStep';
@@ -37,7 +37,10 @@ const ACTIVITIES = {
 };
 
 /** The two routes differ only in their first step: the content of a file decides how it is read. */
-export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Restore'>): ReactNode {
+export function ImportScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Import' | 'Restore'>): ReactNode {
   const formatter = useFormatter();
   const { step, activity, errorMessage, ...flow } = useImportFlow((plan) => {
     showToast(describeResult(plan, formatter));
@@ -47,14 +50,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Rest
   });
 
   if (activity !== null) {
-    return <ProgressScreen {...ACTIVITIES[activity]} fraction={flow.fraction} />;
+    return <ProgressScreen {...ACTIVITIES[activity]} fraction={flow.progressFraction} />;
   }
 
   const errorNotice = errorMessage !== null && <ErrorNotice message={errorMessage} />;
   const renderPickerFooter = (label: string): ReactNode => (
     <>
       {errorNotice}
-      <Button label={label} isPending={flow.isPending} onPress={flow.chooseFile} />
+      <Button label={label} isPending={flow.isPending} onPress={flow.pickFile} />
     </>
   );
   switch (step.kind) {
@@ -64,10 +67,10 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Rest
           {route.name === 'Restore' ? <RestoreIntroduction /> : <ImportSources />}
         </Screen>
       );
-    case 'refusal':
+    case 'rejection':
       return (
         <Screen footer={renderPickerFooter('Choose another file')}>
-          <FileRefusal message={step.message} />
+          <FileRejection message={step.message} />
         </Screen>
       );
     case 'passphrase':
@@ -78,7 +81,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Rest
           fieldError={step.fieldError}
           errorNotice={errorNotice}
           onSubmit={(passphrase) => flow.submitPassphrase(step.pickedFile, passphrase)}
-          onChooseFile={flow.chooseFile}
+          onPickFile={flow.pickFile}
         />
       );
     case 'moodLevels':
@@ -97,7 +100,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import' | 'Rest
           errorNotice={errorNotice}
           onConfirm={() => flow.confirmImport(step.preview)}
           onEditMoodLevels={() => flow.editMoodLevels(step)}
-          onChooseFile={flow.chooseFile}
+          onPickFile={flow.pickFile}
         />
       );
   }

@@ -15,7 +15,7 @@ interface PassphraseStepProps {
   fieldError?: string;
   errorNotice: ReactNode;
   onSubmit: (passphrase: string) => void;
-  onChooseFile: () => void;
+  onPickFile: () => void;
 }
 
 export function PassphraseStep({
@@ -24,7 +24,7 @@ export function PassphraseStep({
   fieldError,
   errorNotice,
   onSubmit,
-  onChooseFile,
+  onPickFile,
 }: PassphraseStepProps): ReactNode {
   const [passphrase, setPassphrase] = useState(initialPassphrase);
   const [isVisible, setIsVisible] = useState(false);
@@ -52,7 +52,7 @@ export function PassphraseStep({
       <CardList>
         <SwitchRow label="Show passphrase" isOn={isVisible} onChange={setIsVisible} />
       </CardList>
-      <Button variant="text" label="Choose another file" onPress={onChooseFile} />
+      <Button variant="text" label="Choose another file" onPress={onPickFile} />
     </Screen>
   );
 }

@@ -21,7 +21,7 @@ interface PreviewStepProps {
   errorNotice: ReactNode;
   onConfirm: () => void;
   onEditMoodLevels: () => void;
-  onChooseFile: () => void;
+  onPickFile: () => void;
 }
 
 export function PreviewStep({
@@ -30,7 +30,7 @@ export function PreviewStep({
   errorNotice,
   onConfirm,
   onEditMoodLevels,
-  onChooseFile,
+  onPickFile,
 }: PreviewStepProps): ReactNode {
   const formatter = useFormatter();
   const { dateRange, moodLabels } = plan;
@@ -42,7 +42,7 @@ export function PreviewStep({
   const primaryAction = canConfirm ? (
     <Button label={getConfirmLabel(plan, formatter)} onPress={onConfirm} />
   ) : (
-    <Button label="Choose another file" onPress={onChooseFile} />
+    <Button label="Choose another file" onPress={onPickFile} />
   );
   return (
     <Screen

@@ -18,7 +18,7 @@ export interface PlannedStep {
 
 export type ImportStep =
   | { kind: 'start' }
-  | { kind: 'refusal'; message: string }
+  | { kind: 'rejection'; message: string }
   | { kind: 'passphrase'; pickedFile: PickedFile; passphrase?: string; fieldError?: string }
   | PlannedStep;
 
@@ -29,7 +29,7 @@ export async function openFile(
   { passphrase, onProgress }: { passphrase?: string; onProgress: ProgressListener },
 ): Promise<ImportStep> {
   const { nowMs, journal } = store.getState();
-  // Beside decryption, planning a restore takes no time.
+  // Compared with decryption, the time for planning a restore is negligible.
   const planWeight = passphrase === undefined ? 1 : 0;
   const [onParseProgress, onPlanProgress] = splitProgress(onProgress, 1, planWeight);
   try {
@@ -47,7 +47,7 @@ export async function openFile(
       return { kind: 'passphrase', pickedFile, passphrase, fieldError: error.message };
     }
     if (error instanceof UserFacingError) {
-      return { kind: 'refusal', message: error.message };
+      return { kind: 'rejection', message: error.message };
     }
     throw error;
   }

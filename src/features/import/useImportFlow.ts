@@ -18,11 +18,11 @@ interface ImportFlow {
   step: ImportStep;
   /** While set, progress is shown in place of `step`. */
   activity: ImportActivity | null;
-  fraction: number;
+  progressFraction: number;
   /** Also true while the system picker is open or copies the file. */
   isPending: boolean;
   errorMessage: string | null;
-  chooseFile(): void;
+  pickFile(): void;
   submitPassphrase(pickedFile: PickedFile, passphrase: string): void;
   editMoodLevels(step: PlannedStep): void;
   submitMoodLevels(step: PlannedStep, levelsByMoodLabel: ReadonlyMap<string, MoodLevel>): void;
@@ -35,9 +35,9 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
   const { files } = useServices();
   const [step, setStep] = useState<ImportStep>({ kind: 'start' });
   const [activity, setActivity] = useState<ImportActivity | null>(null);
-  const [fraction, onProgress] = useProgress();
+  const [progressFraction, onProgress] = useProgress();
 
-  const { run, isPending, errorMessage } = useAsyncAction(
+  const [runTransition, { isPending, errorMessage }] = useAsyncAction(
     async (getNextStep: () => Promise<ImportStep>) => {
       onProgress(0);
       try {
@@ -52,12 +52,12 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
   return {
     step,
     activity,
-    fraction,
+    progressFraction,
     isPending,
     errorMessage,
 
-    chooseFile: () =>
-      run(async () => {
+    pickFile: () =>
+      runTransition(async () => {
         const result = await files.pickFile(MAX_FILE_BYTE_COUNT);
         if (result.status === 'canceled') {
           return step;
@@ -65,7 +65,7 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
         // An error must not appear beside the previous file.
         setStep({ kind: 'start' });
         if (result.status === 'tooLarge') {
-          return { kind: 'refusal', message: FILE_TOO_LARGE_MESSAGE };
+          return { kind: 'rejection', message: FILE_TOO_LARGE_MESSAGE };
         }
         setActivity('reading');
         const pickedFile = { name: result.name ?? 'Unnamed file', bytes: result.bytes };
@@ -73,23 +73,24 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
       }),
 
     submitPassphrase: (pickedFile, passphrase) =>
-      run(() => {
+      runTransition(() => {
         setStep({ kind: 'passphrase', pickedFile, passphrase });
         setActivity('decrypting');
         return openFile(store, pickedFile, { passphrase, onProgress });
       }),
 
-    editMoodLevels: (plannedStep) => run(async () => ({ ...plannedStep, kind: 'moodLevels' })),
+    editMoodLevels: (plannedStep) =>
+      runTransition(async () => ({ ...plannedStep, kind: 'moodLevels' })),
 
     submitMoodLevels: ({ fileName, preview: { file } }, levelsByMoodLabel) =>
-      run(async () => {
+      runTransition(async () => {
         setActivity('reading');
         const preview = await createImportPreview(store, { file, levelsByMoodLabel }, onProgress);
         return { kind: 'preview', fileName, preview };
       }),
 
     confirmImport: (preview) =>
-      run(async () => {
+      runTransition(async () => {
         setActivity('saving');
         onImported(await commitImport(store, preview, onProgress));
         return { kind: 'start' };

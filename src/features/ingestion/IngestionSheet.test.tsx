@@ -132,7 +132,7 @@ describe('time', () => {
     expect(screen.getByRole('button', { name: 'Date, Yesterday' })).toBeOnTheScreen();
   });
 
-  test('refuses a time more than 24 hours ahead', async () => {
+  test('rejects a time more than 24 hours ahead', async () => {
     const services = await openRepeat();
     services.datePicker.queueDate('2027-01-09');
     services.datePicker.queueTime({ hour: 23, minute: 0 });
@@ -144,7 +144,7 @@ describe('time', () => {
 });
 
 describe('editing', () => {
-  test('saves a change to an ingestion whose substance has left the reference', async () => {
+  test('saves a change to an ingestion whose substance is no longer in the reference', async () => {
     const services = await openEdit([
       { substanceRef: { kind: 'reference', id: 'retired' }, substanceName: 'Retired' },
     ]);

@@ -1,6 +1,6 @@
 import {
-  createFormValues,
-  toFormValues,
+  createIngestionFormValues,
+  toIngestionFormValues,
   type IngestionFormValues,
 } from '../../domain/ingestion/ingestionForm';
 import { getInitialTime } from '../../domain/ingestion/initialTime';
@@ -23,12 +23,12 @@ export function createEmptyValues(
   if (request.mode === 'draft') {
     const { draft, date } = request;
     const experience = { id: draft.id, ingestions: listDraftIngestions(journal, draft) };
-    return createFormValues(log, getInitialTime(journal, { experience, date }, nowMs));
+    return createIngestionFormValues(log, getInitialTime(journal, { experience, date }, nowMs));
   }
   const { experienceId } = request;
   const experience =
     experienceId === undefined ? undefined : findExperience(journal, experienceId)?.record;
-  return createFormValues(log, getInitialTime(journal, { experience }, nowMs));
+  return createIngestionFormValues(log, getInitialTime(journal, { experience }, nowMs));
 }
 
 /** Returns undefined if `request` names no substance. */
@@ -37,7 +37,7 @@ export function getInitialValues(
   state: StoreState,
 ): IngestionFormValues | undefined {
   if (request.mode !== 'log') {
-    return request.ingestion && toFormValues(request.ingestion, state.formatter);
+    return request.ingestion && toIngestionFormValues(request.ingestion, state.formatter);
   }
   const identity =
     request.substanceKey && findSubstanceIdentity(state.journal, request.substanceKey);

@@ -2,7 +2,7 @@ import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { MoodEntryRow } from '../../components/mood/MoodEntryRow';
 import type { MoodEntry } from '../../domain/schemas/moodEntry';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
@@ -16,7 +16,7 @@ import { TodayMoodCard } from './TodayMoodCard';
 const getEntryId = (entry: MoodEntry): string => entry.id;
 const renderEntryRow = (entry: MoodEntry): ReactNode => <MoodEntryRow entry={entry} />;
 
-export function MoodScreen({ navigation }: ScreenProps<'Mood'>): ReactNode {
+export function MoodScreen({ navigation }: StackScreenProps<'Mood'>): ReactNode {
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   const moodEntries = useStoreState((state) => state.journal.moodEntries);

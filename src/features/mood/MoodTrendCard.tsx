@@ -15,8 +15,8 @@ const TREND_DAY_COUNT = 14;
 
 function describeDay({ date, mood, substanceKeys }: DaySummary, formatter: Formatter): string {
   const moodText = mood === null ? 'no entry' : MOOD_LABELS[mood];
-  const useText = substanceKeys.length > 0 ? ', day with use' : '';
-  return `${formatter.formatDate(date, 'monthDay')}: ${moodText}${useText}`;
+  const usageText = substanceKeys.length > 0 ? ', day with use' : '';
+  return `${formatter.formatDate(date, 'monthDay')}: ${moodText}${usageText}`;
 }
 
 export function MoodTrendCard(): ReactNode {

@@ -101,7 +101,7 @@ test('moving an entry to a date that has one replaces it after confirmation', as
   expect(await findRowLabels()).toEqual(['Low mood, Tuesday, January 5, 2027, Slept badly.']);
 });
 
-test('a future date is refused', async () => {
+test('a future date is rejected', async () => {
   const services = await openMoodTab();
   await pressButton('Good');
   await pickDate(services, '2027-01-09');

@@ -26,14 +26,16 @@ function DeclineNotice(): ReactNode {
 }
 
 /** The buttons scroll with the text. On a small phone, a fixed footer would hide the checkboxes. */
-export function GateScreen(): ReactNode {
+export function AgeGateScreen(): ReactNode {
   const store = useStore();
   const { substanceColors } = useTheme();
   const isShortWindow = useIsShortWindow();
   const [isAdult, setIsAdult] = useState(false);
   const [hasUnderstood, setHasUnderstood] = useState(false);
   const [hasDeclined, setHasDeclined] = useState(false);
-  const accept = useAsyncAction(() => acceptDisclaimer(store));
+  const [saveAcceptance, { isPending, errorMessage }] = useAsyncAction(() =>
+    acceptDisclaimer(store),
+  );
   const canContinue = isAdult && hasUnderstood;
 
   function handleDecline(): void {
@@ -62,12 +64,12 @@ export function GateScreen(): ReactNode {
       </CardList>
       <Column gap="sm">
         {hasDeclined && !canContinue && <DeclineNotice />}
-        {accept.errorMessage !== null && <ErrorNotice message={accept.errorMessage} />}
+        {errorMessage !== null && <ErrorNotice message={errorMessage} />}
         <Button
           label="Continue"
           isDisabled={!canContinue}
-          isPending={accept.isPending}
-          onPress={accept.run}
+          isPending={isPending}
+          onPress={saveAcceptance}
         />
         <Button label="Decline" variant="neutralText" onPress={handleDecline} />
       </Column>

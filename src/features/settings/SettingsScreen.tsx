@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Screen } from '../../ui/screen/Screen';
@@ -11,7 +11,7 @@ import { DisplaySettings } from './DisplaySettings';
 import { InformationLinks } from './information/InformationLinks';
 import { JournalSettings } from './JournalSettings';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactNode {
   return (
     <TabScreen title="Settings">
       <Screen>

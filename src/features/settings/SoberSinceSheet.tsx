@@ -19,14 +19,14 @@ export function SoberSinceSheet(): ReactNode {
   const formatter = useFormatter();
   const soberSince = useStoreState((state) => state.journal.settings.soberSince);
   const pickSoberSince = usePickSoberSince();
-  const { close } = useCurrentSheet();
-  const clearDate = useAsyncAction(async () => {
+  const { closeSheet } = useCurrentSheet();
+  const [clearDate, { errorMessage }] = useAsyncAction(async () => {
     await updateSettings(store, { soberSince: null });
-    close();
+    closeSheet();
   });
 
   function pickDate(): void {
-    close();
+    closeSheet();
     pickSoberSince();
   }
 
@@ -46,11 +46,11 @@ export function SoberSinceSheet(): ReactNode {
             Your streak counts from this date or your latest logged use, whichever is later.
           </Text>
         </Card>
-        {clearDate.errorMessage !== null && <ErrorNotice message={clearDate.errorMessage} />}
+        {errorMessage !== null && <ErrorNotice message={errorMessage} />}
         <Column gap="xs">
           <Button label={soberSince === null ? 'Set date' : 'Change date'} onPress={pickDate} />
           {soberSince !== null && (
-            <Button label="Clear date" variant="destructiveText" onPress={clearDate.run} />
+            <Button label="Clear date" variant="destructiveText" onPress={clearDate} />
           )}
         </Column>
       </FittedSheetPage>

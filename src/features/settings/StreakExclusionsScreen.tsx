@@ -18,7 +18,7 @@ function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): Rea
   const isExcluded = useStoreState((state) =>
     state.journal.settings.streakExcluded.includes(substanceKey),
   );
-  const save = useAsyncAction((isChecked: boolean) =>
+  const [saveExclusion] = useAsyncAction((isChecked: boolean) =>
     setStreakExclusion(store, substanceKey, isChecked),
   );
   return (
@@ -26,7 +26,7 @@ function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): Rea
       label={name}
       description={matchedTerm === null ? undefined : `Matches “${matchedTerm}”`}
       isChecked={isExcluded}
-      onChange={save.run}
+      onChange={saveExclusion}
     />
   );
 }

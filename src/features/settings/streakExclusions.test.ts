@@ -17,7 +17,7 @@ describe('listExclusionOptions', () => {
     expect(options.slice(0, 2)).toMatchObject([{ name: 'Nicotine' }, { isPinned: false }]);
   });
 
-  test('finds a logged substance that has left the reference', () => {
+  test('finds a logged substance that is no longer in the reference', () => {
     const loggedSubstances = [{ substanceKey: 'reference:examplamine', name: 'Examplamine' }];
     expect(listExclusionOptions(CATALOG, loggedSubstances, [], 'exampla')).toMatchObject([
       { substanceKey: 'reference:examplamine' },

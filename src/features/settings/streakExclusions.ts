@@ -34,7 +34,7 @@ export function listExclusionOptions(
       matchedTerm,
     }),
   );
-  // A logged substance that has left the reference still counts toward the streak.
+  // A logged substance that is no longer in the reference still counts toward the streak.
   const uncatalogedMatches = loggedSubstances
     .filter(({ substanceKey }) => !catalog.has(substanceKey))
     .filter(({ name }) => foldText(name).includes(foldText(query)))

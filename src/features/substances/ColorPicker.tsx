@@ -22,7 +22,7 @@ export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): R
   const selectedColor = useStoreState(
     ({ journal }) => getPreference(journal.substancePreferences, substanceKey).color,
   );
-  const saveColor = useAsyncAction((color: SubstanceColor) =>
+  const [saveColor] = useAsyncAction((color: SubstanceColor) =>
     updateSubstancePreference(store, substanceKey, () => ({ color })),
   );
   return (
@@ -35,7 +35,7 @@ export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): R
               role="radio"
               aria-label={capitalize(color)}
               aria-checked={color === selectedColor}
-              onPress={() => saveColor.run(color)}
+              onPress={() => saveColor(color)}
               style={styles.cell}
             >
               <View style={[styles.swatch, { backgroundColor: substanceColors[color] }]}>

@@ -6,7 +6,7 @@ import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { CustomSubstanceInput } from '../../domain/substances/customSubstanceForm';
 import { getSubstanceKey } from '../../domain/substances/substance';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useStore } from '../../state/StoreContext';
 import { createCustomSubstance, updateCustomSubstance } from '../../state/substanceActions';
 import { Button } from '../../ui/controls/Button';
@@ -18,7 +18,7 @@ import { RemovalActions } from './RemovalActions';
 export function CustomSubstanceEditorScreen({
   navigation,
   route,
-}: ScreenProps<'CustomSubstanceEditor'>): ReactNode {
+}: StackScreenProps<'CustomSubstanceEditor'>): ReactNode {
   const { customSubstanceId, name = '' } = route.params;
   const store = useStore();
   // Read once, so that the form stays intact while the screen closes after a deletion or a merge.
@@ -57,14 +57,16 @@ export function CustomSubstanceEditorScreen({
 
   // The invalid field can be scrolled out of view.
   const reportInvalidField = (): void => showErrorToast('Not saved. Check the marked field.');
-  const save = useAsyncAction(handleSubmit(saveSubstance, reportInvalidField));
+  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
+    handleSubmit(saveSubstance, reportInvalidField),
+  );
 
   return (
     <Screen
       footer={
         <>
-          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
-          <Button label="Save" isPending={save.isPending} onPress={save.run} />
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+          <Button label="Save" isPending={isPending} onPress={submitForm} />
         </>
       }
     >

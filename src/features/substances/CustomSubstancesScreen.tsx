@@ -6,7 +6,7 @@ import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import { SUBSTANCE_GROUP_LABELS } from '../../domain/substances/groups';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import { sortByName } from '../../domain/text/sortByName';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/controls/FloatingButton';
@@ -20,7 +20,9 @@ import { useIngestionCounts } from './useIngestionCounts';
 
 const ADD_LABEL = 'Add custom substance';
 
-export function CustomSubstancesScreen({ navigation }: ScreenProps<'CustomSubstances'>): ReactNode {
+export function CustomSubstancesScreen({
+  navigation,
+}: StackScreenProps<'CustomSubstances'>): ReactNode {
   const formatter = useFormatter();
   const countIngestions = useIngestionCounts();
   const customSubstances = useStoreState((state) => state.journal.customSubstances);

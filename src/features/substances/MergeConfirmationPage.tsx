@@ -31,17 +31,17 @@ export function MergeConfirmationPage({
 }: MergeConfirmationPageProps): ReactNode {
   const store = useStore();
   const formatter = useFormatter();
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const countIngestions = useIngestionCounts();
   const streakExcluded = useStoreState((state) => state.journal.settings.streakExcluded);
   const isSourceExcluded = streakExcluded.includes(getSubstanceKey(source));
   const isTargetExcluded = streakExcluded.includes(getSubstanceKey(target));
   const affectsStreak = isSourceExcluded !== isTargetExcluded && countIngestions(source) > 0;
 
-  const merge = useAsyncAction(async () => {
+  const [mergeSubstances, { isPending, errorMessage }] = useAsyncAction(async () => {
     await mergeCustomSubstance(store, { source, target });
     showToast('Substances merged');
-    close();
+    closeSheet();
     onMerged();
   }, MERGE_FAILURE_MESSAGE);
 
@@ -61,12 +61,12 @@ export function MergeConfirmationPage({
       onBack={onBack}
       footer={
         <>
-          {merge.errorMessage !== null && <ErrorNotice message={merge.errorMessage} />}
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
           <Button
             label="Merge"
             variant="destructive"
-            isPending={merge.isPending}
-            onPress={merge.run}
+            isPending={isPending}
+            onPress={mergeSubstances}
           />
         </>
       }

@@ -36,7 +36,7 @@ export function MergeSheet({ source, onMerged }: MergeSheetProps): ReactNode {
     setTarget(substance);
   }
 
-  const noResult = (
+  const emptyState = (
     <EmptyState
       illustration={<IconIllustration icon={SearchX} />}
       title="No matches"
@@ -55,7 +55,7 @@ export function MergeSheet({ source, onMerged }: MergeSheetProps): ReactNode {
           items={matches}
           getKey={getMatchKey}
           renderRow={(match) => <SubstanceRow match={match} onPress={selectTarget} />}
-          listFooter={matches.length === 0 ? noResult : undefined}
+          listFooter={matches.length === 0 ? emptyState : undefined}
         />
       ) : (
         <MergeConfirmationPage

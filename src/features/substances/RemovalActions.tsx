@@ -29,7 +29,7 @@ export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): R
     [substance, journal, drafts],
   );
 
-  const deletion = useDeleteAction({
+  const [requestDeletion, { errorMessage }] = useDeleteAction({
     confirmTitle: 'Delete this substance and its custom units?',
     async onDelete() {
       await deleteCustomSubstance(store, substance);
@@ -47,11 +47,11 @@ export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): R
           onPress={() => openSheet(<MergeSheet source={substance} onMerged={onRemoved} />)}
         />
         {deletionBlocker === null && (
-          <ListRow icon={Trash} label="Delete substance" isDestructive onPress={deletion.run} />
+          <ListRow icon={Trash} label="Delete substance" isDestructive onPress={requestDeletion} />
         )}
       </CardList>
       {deletionBlocker !== null && <Footnote>{deletionBlocker}</Footnote>}
-      {deletion.errorMessage !== null && <ErrorNotice message={deletion.errorMessage} />}
+      {errorMessage !== null && <ErrorNotice message={errorMessage} />}
     </Section>
   );
 }

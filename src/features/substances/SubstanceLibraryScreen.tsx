@@ -5,7 +5,7 @@ import { hasClassName } from '../../domain/substances/classFilter';
 import { getMatchKey, searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
 import { foldText } from '../../domain/text/foldText';
 import { getIndexLetter } from '../../domain/text/sortByName';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
@@ -14,7 +14,9 @@ import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { SectionList } from '../../ui/lists/SectionList';
 import { ClassFilter } from './ClassFilter';
 
-export function SubstanceLibraryScreen({ navigation }: ScreenProps<'SubstanceLibrary'>): ReactNode {
+export function SubstanceLibraryScreen({
+  navigation,
+}: StackScreenProps<'SubstanceLibrary'>): ReactNode {
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const [query, setQuery] = useState('');
@@ -48,7 +50,7 @@ export function SubstanceLibraryScreen({ navigation }: ScreenProps<'SubstanceLib
   );
 
   const illustration = <IconIllustration icon={SearchX} />;
-  const noResult =
+  const emptyState =
     allMatches.length === 0 ? (
       <EmptyState
         illustration={illustration}
@@ -80,7 +82,7 @@ export function SubstanceLibraryScreen({ navigation }: ScreenProps<'SubstanceLib
         <>
           <SearchField label="Search by name or alias" value={query} onChangeText={setQuery} />
           <ClassFilter value={className} onChange={setClassName} />
-          {matches.length === 0 && noResult}
+          {matches.length === 0 && emptyState}
         </>
       }
     />

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { SubstanceReference } from '../../components/reference/SubstanceReference';
 import { isReferenceSubstance } from '../../domain/substances/substance';
-import type { ScreenProps } from '../../navigation/routes';
+import type { StackScreenProps } from '../../navigation/routes';
 import { useStoreState } from '../../state/StoreContext';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Screen } from '../../ui/screen/Screen';
@@ -11,7 +11,7 @@ import { ColorPicker } from './ColorPicker';
 export function SubstanceReferenceScreen({
   navigation,
   route,
-}: ScreenProps<'SubstanceReference'>): ReactNode {
+}: StackScreenProps<'SubstanceReference'>): ReactNode {
   const { substanceKey } = route.params;
   const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
   const ingestions = useStoreState((state) => state.journal.ingestions);

@@ -119,7 +119,7 @@ describe('the custom substance editor', () => {
     expect(await screen.findByRole('button', { name: /^Cold brew,/ })).toBeOnTheScreen();
   });
 
-  test('refuses a name of the reference', async () => {
+  test('rejects a name of the reference', async () => {
     await openCoffeeEditor();
 
     await enterText('Name', 'caffeine');

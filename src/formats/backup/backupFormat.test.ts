@@ -107,7 +107,7 @@ describe('an encrypted backup', () => {
     await expect(previewImport(file)).rejects.toThrow(PassphraseRequiredError);
   });
 
-  test('refuses a wrong passphrase', async () => {
+  test('rejects a wrong passphrase', async () => {
     const plan = previewImport(file, { passphrase: 'cafe lantern river' });
     await expect(plan).rejects.toThrow(WrongPassphraseError);
   });
@@ -131,7 +131,7 @@ describe('an encrypted backup', () => {
     await expect(plan).rejects.toThrow('This backup is damaged');
   });
 
-  test('is refused with a work factor above 18', async () => {
+  test('is rejected with a work factor above 18', async () => {
     const encryptedJournal = { scrypt: { ...scrypt, workFactor: 19 }, chunks };
     await expect(previewImport({ ...file, encryptedJournal })).rejects.toThrow(
       '“encryptedJournal.scrypt.workFactor” can’t be read',
@@ -139,7 +139,7 @@ describe('an encrypted backup', () => {
   });
 });
 
-describe('refusals', () => {
+describe('rejections', () => {
   const file = readBackupFixture('version-1-plain.json');
   const [experience] = file.journal.experiences;
 

@@ -34,7 +34,7 @@ async function parseEncryptedBackup(
   return parseBackupJournal(parseDecryptedText(text), onParseProgress);
 }
 
-/** The app's own backup. It is strict: one invalid field refuses the whole file. */
+/** The app's own backup. It is strict: one invalid field rejects the whole file. */
 export const backupFormat: JsonFormat = {
   matchesJson: (json) => hasKey(json, 'format') && json.format === BACKUP_HEADER.format,
 

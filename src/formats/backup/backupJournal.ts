@@ -18,7 +18,7 @@ const journalSchema = z.object({
   settings: settingsSchema,
 });
 
-/** Returns the validated value, or refuses the backup with the path of its first invalid field. */
+/** Returns the validated value, or rejects the backup with the path of its first invalid field. */
 export function requireBackupValue<Output>(
   schema: z.ZodType<Output>,
   json: unknown,

@@ -45,6 +45,6 @@ describe('an encrypted backup of several chunks', () => {
   });
 });
 
-test('refuses a backup that is too large to restore, counting bytes', async () => {
+test('rejects a backup that is too large to restore, counting bytes', async () => {
   await expect(createBackupText(buildLongJournal(1750), null)).rejects.toThrow('larger than 50 MB');
 });

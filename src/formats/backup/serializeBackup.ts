@@ -7,7 +7,7 @@ import { BACKUP_HEADER } from './backupHeader';
 import { encryptText, type EncryptionOptions } from './encryption';
 
 /**
- * Returns the text of a backup file, unencrypted if `passphrase` is null. Refuses a backup that
+ * Returns the text of a backup file, unencrypted if `passphrase` is null. Rejects a backup that
  * would be too large to restore.
  */
 export async function serializeBackup(

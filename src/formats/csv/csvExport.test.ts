@@ -101,7 +101,7 @@ describe('moods', () => {
     expect(moodEntries).toMatchObject([{ note: 'Sleep: 5 h' }]);
   });
 
-  test('refuses to import a level above 5', async () => {
+  test('rejects to import a level above 5', async () => {
     await expect(previewImport('Date,Mood (1 to 5)\n2027-01-07,7\n')).rejects.toThrow(
       'Row 2, mood: Mood must be a whole number from 1 to 5',
     );

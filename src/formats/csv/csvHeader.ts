@@ -37,7 +37,7 @@ function toColumn(cell: string, index: number): HeaderColumn {
   return { title, name: title.toLowerCase().replace(/[\s_-]+/g, '_') };
 }
 
-function listCandidates(text: string, delimiter: string): CsvHeader[] {
+function listHeaderCandidates(text: string, delimiter: string): CsvHeader[] {
   const config = { ...createParseConfig(delimiter), preview: MAX_HEADER_ROW_NUMBER };
   return Papa.parse(text.slice(0, MAX_SEARCHED_LENGTH), config).data.map((cells, index) => ({
     delimiter,
@@ -60,7 +60,7 @@ function assertUniqueColumns({ columns }: CsvHeader): void {
 
 /** Papa Parse guesses the delimiter from row widths, which a title row or a note misleads. */
 export function findHeader(text: string, matchesHeader: HeaderPredicate): CsvHeader | null {
-  const header = DELIMITERS.flatMap((delimiter) => listCandidates(text, delimiter)).find(
+  const header = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter)).find(
     (candidate) => matchesHeader(listColumnNames(candidate)),
   );
   if (header === undefined) {

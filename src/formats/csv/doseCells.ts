@@ -34,9 +34,9 @@ function normalizeCell(cell: string): string {
 }
 
 function parseYesOrNo(text: string): ParseResult<boolean> {
-  const value = /^(?:yes|y|true|1|x)$/i.test(text);
-  return value || /^(?:no|n|false|0|)$/i.test(text)
-    ? { value }
+  const isYes = /^(?:yes|y|true|1|x)$/i.test(text);
+  return isYes || /^(?:no|n|false|0|)$/i.test(text)
+    ? { value: isYes }
     : { error: `${quoteValue(text)} isn’t yes or no.` };
 }
 
@@ -52,7 +52,7 @@ function checkGrouping(text: string, usesDecimalComma: boolean): ParseResult<str
   return { value: text };
 }
 
-function selectUnit(doseCellUnit: string, unitCell: string): ParseResult<string> {
+function resolveUnitText(doseCellUnit: string, unitCell: string): ParseResult<string> {
   const [first = '', second = first] = [doseCellUnit, unitCell]
     .filter(Boolean)
     .map((text) => findUnit(text) ?? findIngredientUnit(text) ?? text);
@@ -86,7 +86,8 @@ export function readDoseFields(row: RowFields, context: DoseContext): DoseFields
   const dose = requireField(checkGrouping(numberText, context.usesDecimalComma), rowName, 'dose');
   const unitCell = normalizeCell(getKnownValue('unit'));
   const unit =
-    requireField(selectUnit(doseCellUnit, unitCell), rowName, 'unit') || (context.headerUnit ?? '');
+    requireField(resolveUnitText(doseCellUnit, unitCell), rowName, 'unit') ||
+    (context.headerUnit ?? '');
   const isEstimate =
     requireField(parseYesOrNo(getKnownValue('estimate')), rowName, 'estimate') ||
     estimateMark !== undefined;

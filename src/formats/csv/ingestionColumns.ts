@@ -46,7 +46,7 @@ export interface ColumnLayout {
 
 /** The cells of one row, by field. An absent column reads as empty. */
 export interface RowFields {
-  /** Names the row in a refusal. */
+  /** Names the row in an error message. */
   rowName: string;
   getValue(fieldName: FieldName): string;
   /** Reads a placeholder such as `?` or `n/a` as empty. */

@@ -56,13 +56,13 @@ describe('a hand-kept spreadsheet', () => {
     expect(ingestions).toHaveLength(1);
   });
 
-  test('refuses a decimal comma without quotes', async () => {
+  test('rejects a decimal comma without quotes', async () => {
     await expect(importLines('date,drug,dose (g),note', '2026-03-25,GHB,1,5,')).rejects.toThrow(
       'Row 2 has more cells than the header.',
     );
   });
 
-  test('refuses 1.500 in a file with semicolons', async () => {
+  test('rejects 1.500 in a file with semicolons', async () => {
     await expect(importLines('date;drug;dose', '2026-03-25;GHB;1.500 mg')).rejects.toThrow(
       'Row 2, dose: “1.500” is ambiguous.',
     );
@@ -117,6 +117,6 @@ test.each([
   [{ dose: '2 mg/kg' }, 'Row 2, unit: “mg/kg” isn’t a known unit.'],
   [{ dose: '2 g', unit: 'mg' }, 'The dose says “g”, but the unit says “mg”.'],
   [{ estimate: 'maybe' }, 'Row 2, estimate: “maybe” isn’t yes or no.'],
-])('refuses %j', async (cells, message) => {
+])('rejects %j', async (cells, message) => {
   await expect(importRow(cells)).rejects.toThrow(message);
 });

@@ -25,7 +25,7 @@ function isMidnight(text: string): boolean {
 }
 
 /** A spreadsheet can add midnight to a cell that holds only a date, so that is no second time. */
-function selectTime(timeCell: string, dateCellTime: string): ParseResult<string> {
+function resolveTimeText(timeCell: string, dateCellTime: string): ParseResult<string> {
   if (timeCell === '') {
     return { value: dateCellTime };
   }
@@ -57,7 +57,7 @@ export function readTimeText(row: RowFields, order: DayMonthOrder, counts: Reaso
   const { rowName, getValue } = row;
   const { dateText, timeText } = splitDateAndTime(getDateCell(row));
   const date = requireField(parseDateText(dateText, order), rowName, 'date');
-  const time = requireField(selectTime(getTimeCell(row), timeText), rowName, 'time');
+  const time = requireField(resolveTimeText(getTimeCell(row), timeText), rowName, 'time');
   const offset = requireField(parseUtcOffset(getValue('timeZone')), rowName, 'time zone');
   if (time === '') {
     addCount(counts, 'defaultTime');

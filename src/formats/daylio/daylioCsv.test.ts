@@ -87,11 +87,11 @@ test.each([
   ['2026-05-03,,good,,"Cut off', 'Row 2 has a misplaced or unclosed quote.'],
   ['2026-05-03,,go', 'Row 2 is incomplete'],
   ['2026-05-03,,good,,Soup, bread', 'Row 2 has more cells than the header.'],
-])('refuses the row %s', async (row, message) => {
+])('rejects the row %s', async (row, message) => {
   await expect(previewRows(row)).rejects.toThrow(message);
 });
 
-test('refuses a repeated column name', async () => {
+test('rejects a repeated column name', async () => {
   await expect(previewImport('full_date,mood,activities,Mood')).rejects.toThrow(
     'Two columns are named “Mood”.',
   );

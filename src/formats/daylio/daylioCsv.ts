@@ -20,7 +20,7 @@ interface TableContext {
 }
 
 /**
- * Refuses the file instead of skipping the row. Daylio writes no invalid date, so a spreadsheet has
+ * Rejects the file instead of skipping the row. Daylio writes no invalid date, so a spreadsheet has
  * rewritten the column, and skipping could drop days 1 to 12 of every month as ambiguous.
  */
 function parseRowDate({ rowNumber, cells }: CsvRow, order: DayMonthOrder): LocalDate {

@@ -1,6 +1,6 @@
 import { parseDose } from '../../domain/dose/parseDose';
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
-import { findTimeRangeViolation } from '../../domain/import/timeLimits';
+import { findTimeLimitViolation } from '../../domain/import/timeLimits';
 import type { ParseResult } from '../../domain/parseResult';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
 import type { Unit } from '../../domain/schemas/dose';
@@ -42,7 +42,7 @@ function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<Unit> {
 
 function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): ParseResult<number> {
   const result = parseTimeMs(text, timeZone);
-  return 'value' in result && findTimeRangeViolation(result.value, nowMs) === 'futureRecord'
+  return 'value' in result && findTimeLimitViolation(result.value, nowMs) === 'futureRecord'
     ? { error: `${quoteValue(text)} is more than 24 hours in the future.` }
     : result;
 }

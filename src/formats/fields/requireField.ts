@@ -10,7 +10,7 @@ export function quoteValue(text: string): string {
   return `“${truncateText(text, MAX_QUOTED_LENGTH)}”`;
 }
 
-/** Returns the value, or refuses the file with a message such as `Row 3, dose: …`. */
+/** Returns the value, or rejects the file with a message such as `Row 3, dose: …`. */
 export function requireField<Value>(
   result: ParseResult<Value>,
   recordName: string,

@@ -18,7 +18,7 @@ function describeTypeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   return isMissing ? MISSING_VALUE_MESSAGE : TYPE_MESSAGES[issue.expected];
 }
 
-/** Returns the validated record, or refuses the file with `recordName` and the invalid field. */
+/** Returns the validated record, or rejects the file with `recordName` and the invalid field. */
 export function requireRecord<Output>(
   schema: z.ZodType<Output>,
   json: unknown,

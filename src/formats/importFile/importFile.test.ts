@@ -54,7 +54,7 @@ test.each([
   ['time', '2026-03-04 25:00', '“2026-03-04 25:00” isn’t a date and time.'],
   ['time', '2027-01-10 08:00', '“2027-01-10 08:00” is more than 24 hours in the future.'],
   ['time', 1780000000, 'This must be text in quotes.'],
-])('refuses the %s %p and names its record', async (field, value, message) => {
+])('rejects the %s %p and names its record', async (field, value, message) => {
   await expect(previewIngestion({ [field]: value })).rejects.toThrow(
     `Experience 1, ingestion 1, ${field}: ${message}`,
   );
@@ -70,7 +70,7 @@ test.each([
     'Mood entry 1, date: “2027-01-09” is in the future',
     { moods: [{ date: '2027-01-09', mood: 3 }] },
   ],
-])('refuses a file with "%s"', async (message, content) => {
+])('rejects a file with "%s"', async (message, content) => {
   await expect(previewImport({ version: 1, ...content })).rejects.toThrow(message);
 });
 

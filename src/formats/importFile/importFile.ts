@@ -70,7 +70,7 @@ function parseMoodEntry(json: unknown, name: string, today: LocalDate): Imported
   };
 }
 
-/** The app's own JSON format. It is strict: the first invalid field refuses the whole file. */
+/** The app's own JSON format. It is strict: the first invalid field rejects the whole file. */
 export const importFileFormat: JsonFormat = {
   matchesJson: (json) => hasKey(json, 'experiences') || hasKey(json, 'moods'),
 

@@ -15,7 +15,7 @@ const componentSchema = z.object({
   originalUnit: z.string().nullish(),
   isEstimate: z.boolean().nullish(),
 });
-type Component = z.infer<typeof componentSchema>;
+type DoseComponent = z.infer<typeof componentSchema>;
 
 export const unitDefinitionSchema = z.object({
   id: foreignIdSchema,
@@ -51,7 +51,7 @@ export function isCustomSubstance({ doseComponents, substanceName }: UnitDefinit
   return !doseComponents?.length && !substanceName;
 }
 
-function listComponents(definition: UnitDefinition): Component[] {
+function listComponents(definition: UnitDefinition): DoseComponent[] {
   const { name, unit, substanceName, dose, originalUnit, doseComponents } = definition;
   if (isCustomSubstance(definition)) {
     return [{ substanceName: name, dose: 1, unit }];

@@ -11,7 +11,7 @@ import {
   type UnitDefinition,
 } from './customUnits';
 
-export interface JournalContext {
+export interface FileContext {
   definitionsById: ReadonlyMap<string, UnitDefinition>;
   counts: ReasonCounts;
   /** The running total, with mixtures expanded. */
@@ -70,7 +70,7 @@ export function convertCustomUnitDose(
   substanceName: string,
   count: number | null,
   unitId: string,
-  { definitionsById, counts }: JournalContext,
+  { definitionsById, counts }: FileContext,
 ): SubstanceDose[] {
   const definition = definitionsById.get(unitId);
   const ingredients = listIngredients(unitId, definitionsById);

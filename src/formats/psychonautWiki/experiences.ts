@@ -3,7 +3,7 @@ import type { ImportedExperience, ImportedTimedNote } from '../../domain/import/
 import { joinParagraphs } from '../../domain/import/importText';
 import type { Intensity } from '../../domain/schemas/timedNote';
 import { foreignNumberSchema, parseOrSkip, recordListSchema } from '../jsonRecords';
-import type { JournalContext } from './doses';
+import type { FileContext } from './doses';
 import { parseIngestion } from './ingestions';
 
 /** Some iOS versions wrote a rating's time as seconds since 2001, which is below this value. */
@@ -34,9 +34,9 @@ const ratingSchema = z.object({
   /** Absent on the overall rating. */
   time: foreignNumberSchema.nullish(),
 });
-type Rating = z.infer<typeof ratingSchema>;
+type ShulginRating = z.infer<typeof ratingSchema>;
 
-const timedNoteSchema = z.compile(
+const fileTimedNoteSchema = z.compile(
   z
     .object({ time: foreignNumberSchema, note: z.string().trim() })
     .transform(({ time, note }): ImportedTimedNote => ({
@@ -58,7 +58,7 @@ const recordSchema = z.compile(
   }),
 );
 
-function convertTimedRating({ option, time }: Rating): ImportedTimedNote[] {
+function convertTimedRating({ option, time }: ShulginRating): ImportedTimedNote[] {
   if (!time) {
     return [];
   }
@@ -66,11 +66,11 @@ function convertTimedRating({ option, time }: Rating): ImportedTimedNote[] {
   return [{ timeMs, text: '', intensity: SHULGIN_SCALE[option].intensity }];
 }
 
-function describeOverallRating({ option, time }: Rating): string | null {
+function describeOverallRating({ option, time }: ShulginRating): string | null {
   return time ? null : `Overall intensity: ${SHULGIN_SCALE[option].symbol}`;
 }
 
-export function parseExperience(json: unknown, context: JournalContext): ImportedExperience[] {
+export function parseExperience(json: unknown, context: FileContext): ImportedExperience[] {
   const { counts } = context;
   return parseOrSkip(recordSchema, json, counts).map((record) => {
     const ratings = record.ratings.flatMap((item) => parseOrSkip(ratingSchema, item, counts));
@@ -84,7 +84,7 @@ export function parseExperience(json: unknown, context: JournalContext): Importe
       isFavorite: record.isFavorite ?? false,
       ingestions: record.ingestions.flatMap((item) => parseIngestion(item, context)),
       timedNotes: record.timedNotes
-        .flatMap((item) => parseOrSkip(timedNoteSchema, item, counts))
+        .flatMap((item) => parseOrSkip(fileTimedNoteSchema, item, counts))
         .filter(({ text }) => text !== '')
         .concat(ratings.flatMap(convertTimedRating)),
     };

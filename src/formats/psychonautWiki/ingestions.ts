@@ -7,12 +7,7 @@ import { MINUTE_MS } from '../../domain/time/durations';
 import { findRoute } from '../fields/route';
 import { foreignIdSchema, foreignNumberSchema, parseOrSkip } from '../jsonRecords';
 import { assertEntryCount } from '../limits';
-import {
-  convertCustomUnitDose,
-  convertDose,
-  type JournalContext,
-  type SubstanceDose,
-} from './doses';
+import { convertCustomUnitDose, convertDose, type FileContext, type SubstanceDose } from './doses';
 
 /** A smaller timestamp is a placeholder or a count of seconds, not a day in early 1970. */
 const MIN_TIMESTAMP_MAGNITUDE = 1e10;
@@ -52,7 +47,7 @@ function findSkipReason(
   return Math.abs(record.time) < MIN_TIMESTAMP_MAGNITUDE ? 'invalidDate' : null;
 }
 
-function listDoses(record: IngestionRecord, context: JournalContext): SubstanceDose[] {
+function listDoses(record: IngestionRecord, context: FileContext): SubstanceDose[] {
   const substanceName = record.substanceName?.trim() ?? '';
   const amount = record.dose ?? null;
   const doses = record.customUnitId
@@ -66,7 +61,7 @@ function listDoses(record: IngestionRecord, context: JournalContext): SubstanceD
 }
 
 /** The deviation has the scale of `record.dose`, so with a custom unit it is a count too. */
-function describeDeviation(record: IngestionRecord, context: JournalContext): string | null {
+function describeDeviation(record: IngestionRecord, context: FileContext): string | null {
   const { estimatedDoseStandardDeviation: deviation, customUnitId, units } = record;
   if (!deviation) {
     return null;
@@ -81,7 +76,7 @@ function describeConsumption({ time, endTime }: IngestionRecord): string | null 
 }
 
 /** Returns one ingestion per substance taken: none if it is skipped, several for a mixture. */
-export function parseIngestion(json: unknown, context: JournalContext): ImportedIngestion[] {
+export function parseIngestion(json: unknown, context: FileContext): ImportedIngestion[] {
   const record = parseOrSkip(recordSchema, json, context.counts)[0];
   if (record === undefined) {
     return [];

@@ -96,7 +96,7 @@ describe('an experience', () => {
   });
 });
 
-test('refuses an export of custom substances', async () => {
+test('rejects an export of custom substances', async () => {
   await expect(previewImport({ exportSource: 'iOS Journal Custom Substances' })).rejects.toThrow(
     'only custom substances',
   );

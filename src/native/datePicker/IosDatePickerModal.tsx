@@ -15,24 +15,24 @@ const MODES = {
   time: { title: 'Choose a time', display: 'spinner' },
 } as const;
 
-export function IosDatePickerModal({ request, close }: PendingPick): ReactNode {
+export function IosDatePickerModal({ request, closePicker }: PendingPick): ReactNode {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const [value, setValue] = useState(request.value);
   const { title, display } = MODES[request.mode];
-  const cancel = (): void => close(null);
+  const cancelPick = (): void => closePicker(null);
 
   // A modal would stay above the lock screen, so leaving the app cancels the pick.
-  useEffect(() => lifecycle.subscribe(() => close(null)), [close]);
+  useEffect(() => lifecycle.subscribe(() => closePicker(null)), [closePicker]);
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={cancel}>
+    <Modal transparent animationType="fade" onRequestClose={cancelPick}>
       <Column isFlexible justify="flex-end" style={{ backgroundColor: colors.backdrop }}>
-        <Pressable aria-hidden onPress={cancel} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden onPress={cancelPick} style={StyleSheet.absoluteFill} />
         <Column
           // A flattened view is not the native parent of its children, and gets no escape gesture.
           collapsable={false}
-          onAccessibilityEscape={cancel}
+          onAccessibilityEscape={cancelPick}
           style={[styles.panel, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
         >
           <Text role="heading" weight="semibold" align="center">
@@ -49,8 +49,8 @@ export function IosDatePickerModal({ request, close }: PendingPick): ReactNode {
             style={styles.picker}
           />
           <Row gap="md" style={styles.actions}>
-            <Button label="Cancel" variant="text" isFlexible onPress={cancel} />
-            <Button label="Done" isFlexible onPress={() => close(value)} />
+            <Button label="Cancel" variant="text" isFlexible onPress={cancelPick} />
+            <Button label="Done" isFlexible onPress={() => closePicker(value)} />
           </Row>
         </Column>
       </Column>

@@ -5,7 +5,7 @@ import type { DatePickerRequest } from './datePickerRequest';
 export interface PendingPick {
   request: DatePickerRequest;
   /** Closes the picker. A null `value` cancels the pick. */
-  close(value: Date | null): void;
+  closePicker(value: Date | null): void;
 }
 
 /** iOS has no date dialog, so `ModalHost` renders a picker for the pick in this store. */
@@ -18,10 +18,10 @@ export function openIosDatePicker(request: DatePickerRequest): Promise<Date | nu
   }
   Keyboard.dismiss();
   return new Promise((resolve) => {
-    function close(value: Date | null): void {
+    function closePicker(value: Date | null): void {
       pendingPickStore.setState(null);
       resolve(value);
     }
-    pendingPickStore.setState({ request, close });
+    pendingPickStore.setState({ request, closePicker });
   });
 }

@@ -107,14 +107,14 @@ describe('pickFile', () => {
     await expect(pickFile(10)).rejects.toEqual({ code: 'ASYNC_OP_IN_PROGRESS' });
   });
 
-  test('refuses an oversized file without copying it', async () => {
+  test('rejects an oversized file without copying it', async () => {
     mockPickedFile({ content: '1234' });
 
     expect(await pickFile(3)).toEqual({ status: 'tooLarge', byteCount: 4 });
     expect(keepLocalCopy).not.toHaveBeenCalled();
   });
 
-  test.each([null, 0])('refuses an oversized file with a reported size of %s', async (size) => {
+  test.each([null, 0])('rejects an oversized file with a reported size of %s', async (size) => {
     mockPickedFile({ content: '1234', size });
 
     expect(await pickFile(3)).toEqual({ status: 'tooLarge', byteCount: 4 });

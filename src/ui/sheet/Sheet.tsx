@@ -22,11 +22,11 @@ interface SheetProps extends PropsWithChildren {
 /** The root of an element passed to `openSheet`. It holds a `SheetPage` or a `FittedSheetPage`. */
 export function Sheet({ isFullHeight = false, confirmClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { isClosing, close, unmount } = useCurrentSheet();
+  const { isClosing, closeSheet, unmountSheet } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
 
   // `forceClose` does nothing before the first layout, so unmounting cannot wait for `onClose`.
-  const handleAnimationEnd = useEffectEvent(unmount);
+  const handleAnimationEnd = useEffectEvent(unmountSheet);
   useEffect(() => {
     if (!isClosing) {
       return undefined;
@@ -38,7 +38,7 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
 
   async function requestClose(): Promise<void> {
     if (confirmClose === undefined || (await confirmClose())) {
-      close();
+      closeSheet();
     }
   }
 
@@ -63,7 +63,7 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
-          onClose={unmount}
+          onClose={unmountSheet}
         >
           {children}
         </BottomSheet>

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
   leading: { minWidth: SIDE_WIDTH },
   title: { flexGrow: 1 },
-  // Centers the title, and gives up its width first when the text is large.
+  // Centers the title, and shrinks first when the text is large.
   trailing: { width: SIDE_WIDTH, minWidth: SPACING.lg, flexShrink: 100 },
 });

@@ -42,13 +42,13 @@ export function SheetProvider({ subscribeToBackButton, children }: SheetProvider
     return {
       isClosing,
       subscribeToBackButton,
-      close() {
+      closeSheet() {
         Keyboard.dismiss();
         setSheets((current) =>
           current.map((sheet) => (sheet.key === key ? { ...sheet, isClosing: true } : sheet)),
         );
       },
-      unmount: () => setSheets((current) => current.filter((sheet) => sheet.key !== key)),
+      unmountSheet: () => setSheets((current) => current.filter((sheet) => sheet.key !== key)),
     };
   }
 

@@ -17,8 +17,8 @@ export function useOpenSheet(): OpenSheet {
 export interface CurrentSheet {
   isClosing: boolean;
   /** Starts the closing animation, without asking about unsaved changes. */
-  close: () => void;
-  unmount: () => void;
+  closeSheet: () => void;
+  unmountSheet: () => void;
   subscribeToBackButton: (handler: () => void) => () => void;
 }
 

@@ -27,7 +27,7 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
         </Card>
       ) : (
         <CardList>
-          {moodEntry !== null && <MoodEntryRow entry={moodEntry} isDateVisible={false} />}
+          {moodEntry !== null && <MoodEntryRow entry={moodEntry} showsDate={false} />}
           {experiences.map((experience) => (
             <ExperienceRow key={experience.record.id} experience={experience} />
           ))}

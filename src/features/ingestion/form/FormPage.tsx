@@ -4,7 +4,7 @@ import { CombinationNotices } from '../../../components/combinations/Combination
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { getDraft, getEditedIngestion } from '../request';
-import { DeleteButton } from '../save/DeleteIngestionButton';
+import { DeleteIngestionButton } from '../save/DeleteIngestionButton';
 import { SaveFooter } from '../save/SaveFooter';
 import type { Destination } from '../save/useDestination';
 import type { IngestionEntry } from '../useIngestionEntry';
@@ -49,7 +49,7 @@ export function FormPage({ entry, destination, onOpenPage }: FormPageProps): Rea
       <DoseCard entry={entry} onChangeUnit={() => onOpenPage('unit')} />
       <DetailsCard control={control} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
-      {request.mode === 'edit' && <DeleteButton request={request} />}
+      {request.mode === 'edit' && <DeleteIngestionButton request={request} />}
     </SheetPage>
   );
 }

@@ -12,25 +12,32 @@ import { showToast } from '../../../ui/feedback/toast';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import { useUndoToast } from './useUndoToast';
 
-export function DeleteButton({ request }: { request: EditRequest }): ReactNode {
+export function DeleteIngestionButton({ request }: { request: EditRequest }): ReactNode {
   const { experienceId, ingestion } = request;
   const store = useStore();
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const confirmDeleteLastIngestion = useConfirmDeleteLastIngestion();
   const showUndoToast = useUndoToast();
 
-  const { run } = useAsyncAction(async () => {
+  const [requestDeletion] = useAsyncAction(async () => {
     const isLast = findExperience(store.getState().journal, experienceId)?.ingestions.length === 1;
     if (!isLast) {
       await deleteIngestion(store, experienceId, ingestion.id);
       showUndoToast('Ingestion deleted', () => addIngestion(store, experienceId, ingestion));
-      close();
+      closeSheet();
     } else if (await confirmDeleteLastIngestion()) {
       await deleteExperience(store, experienceId);
       showToast('Experience deleted');
-      close();
+      closeSheet();
     }
   }, DELETE_FAILURE_MESSAGE);
 
-  return <Button variant="destructiveText" icon={Trash} label="Delete ingestion" onPress={run} />;
+  return (
+    <Button
+      variant="destructiveText"
+      icon={Trash}
+      label="Delete ingestion"
+      onPress={requestDeletion}
+    />
+  );
 }

@@ -21,27 +21,27 @@ export function SaveFooter({
   onChangeDestination,
 }: SaveFooterProps): ReactNode {
   const { request, form } = entry;
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const { label, saveIngestion } = useSaveCommand(request, destination.experience);
-  const save = useAsyncAction(
+  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
     form.handleSubmit(async (ingestion) => {
       await saveIngestion(ingestion);
-      close();
+      closeSheet();
     }),
   );
   return (
     <>
-      {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
+      {errorMessage !== null && <ErrorNotice message={errorMessage} />}
       <Row gap="sm" align="stretch" justify="flex-end" canWrap>
         <Column style={styles.saveButton}>
-          <Button label={label} isPending={save.isPending} onPress={save.run} />
+          <Button label={label} isPending={isPending} onPress={submitForm} />
         </Column>
         {request.mode === 'log' && destination.options.length > 0 && (
           <Button
             label="Change"
             accessibilityLabel="Change experience"
             variant="secondary"
-            isDisabled={save.isPending}
+            isDisabled={isPending}
             onPress={onChangeDestination}
           />
         )}

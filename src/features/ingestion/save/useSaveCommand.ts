@@ -29,7 +29,7 @@ export function useSaveCommand(
   const catalog = useStoreState((state) => state.journal.catalog);
   const showUndoToast = useUndoToast();
 
-  function reportLogged(experienceId: string, { id, substanceName }: Ingestion): void {
+  function showLoggedToast(experienceId: string, { id, substanceName }: Ingestion): void {
     showUndoToast(`${substanceName} logged`, () => deleteIngestion(store, experienceId, id));
   }
 
@@ -51,7 +51,7 @@ export function useSaveCommand(
     return {
       label: 'Save as new experience',
       async saveIngestion(ingestion) {
-        reportLogged(await startExperience(store, ingestion), ingestion);
+        showLoggedToast(await startExperience(store, ingestion), ingestion);
       },
     };
   }
@@ -60,7 +60,7 @@ export function useSaveCommand(
     label: `Add to “${truncateText(title, MAX_LABEL_TITLE_LENGTH)}”`,
     async saveIngestion(ingestion) {
       await addIngestion(store, destination.record.id, ingestion);
-      reportLogged(destination.record.id, ingestion);
+      showLoggedToast(destination.record.id, ingestion);
     },
   };
 }

@@ -32,7 +32,7 @@ export function CustomUnitSheet({
   const { editedUnit } = options;
   const { substance, substanceKey } = options.log;
   const store = useStore();
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const form = useCustomUnitForm(options);
   const { control } = form;
   const method = useController({ control, name: 'method' }).field;
@@ -48,7 +48,7 @@ export function CustomUnitSheet({
   async function deleteUnit(customUnitId: string): Promise<void> {
     await deleteCustomUnit(store, substanceKey, customUnitId);
     onDeleted?.();
-    close();
+    closeSheet();
   }
 
   return (

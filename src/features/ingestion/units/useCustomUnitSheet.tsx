@@ -18,12 +18,12 @@ export function useCustomUnitSheet(
 ): CustomUnitCommands {
   const openSheet = useOpenSheet();
 
-  function handleAdded(customUnit: CustomUnit): void {
+  function handleUnitAdded(customUnit: CustomUnit): void {
     setValues(selectUnit(values, toDoseUnit(customUnit)));
     onAdded?.();
   }
 
-  function handleChanged(previousUnit: CustomUnit, updatedUnit: CustomUnit | null): void {
+  function handleUnitChanged(previousUnit: CustomUnit, updatedUnit: CustomUnit | null): void {
     // An ingestion that already exists keeps the unit as it was logged.
     if (getEditedIngestion(request) === undefined) {
       setValues(replaceCustomUnit(values, previousUnit, updatedUnit));
@@ -33,7 +33,7 @@ export function useCustomUnitSheet(
   return {
     addCustomUnit: () =>
       openSheet(
-        <CustomUnitSheet log={log} initialUnit={values.amount.unit} onSaved={handleAdded} />,
+        <CustomUnitSheet log={log} initialUnit={values.amount.unit} onSaved={handleUnitAdded} />,
       ),
     editCustomUnit: (customUnit) =>
       openSheet(
@@ -41,8 +41,8 @@ export function useCustomUnitSheet(
           log={log}
           initialUnit={customUnit.unit}
           editedUnit={customUnit}
-          onSaved={(updatedUnit) => handleChanged(customUnit, updatedUnit)}
-          onDeleted={() => handleChanged(customUnit, null)}
+          onSaved={(updatedUnit) => handleUnitChanged(customUnit, updatedUnit)}
+          onDeleted={() => handleUnitChanged(customUnit, null)}
         />,
       ),
   };

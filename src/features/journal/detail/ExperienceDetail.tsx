@@ -3,7 +3,10 @@ import { CombinationNotices } from '../../../components/combinations/Combination
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
 import { checkCombinations } from '../../../domain/combinations/checkCombinations';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
-import { listEntries, type ExperienceEntry } from '../../../domain/journal/experienceEntries';
+import {
+  listExperienceEntries,
+  type ExperienceEntry,
+} from '../../../domain/journal/experienceEntries';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
@@ -13,10 +16,10 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { ExperienceActions } from './ExperienceActions';
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceReflection } from './ExperienceReflection';
-import { IngestionEntry } from './IngestionRow';
+import { IngestionRow } from './IngestionRow';
 import { SeriousCombinations } from './SeriousCombinations';
 import { SubstanceTotals } from './SubstanceTotals';
-import { TimedNoteEntry } from './TimedNoteRow';
+import { TimedNoteRow } from './TimedNoteRow';
 
 function getEntryKey({ kind, id }: ExperienceEntry): string {
   return `${kind}:${id}`;
@@ -31,7 +34,7 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
     () => checkCombinations(journal, record.ingestions),
     [journal, record],
   );
-  const entries = useMemo(() => listEntries(experience), [experience]);
+  const entries = useMemo(() => listExperienceEntries(experience), [experience]);
   const getDayTitle = useCallback(
     ({ timeMs }: ExperienceEntry) =>
       formatter.formatRelativeDate(getLocalDate(timeMs, formatter.timeZone), today),
@@ -40,9 +43,9 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
   const renderEntry = useCallback(
     (entry: ExperienceEntry) =>
       entry.kind === 'ingestion' ? (
-        <IngestionEntry ingestion={entry.ingestion} />
+        <IngestionRow ingestion={entry.ingestion} />
       ) : (
-        <TimedNoteEntry experience={experience} note={entry.note} />
+        <TimedNoteRow experience={experience} note={entry.note} />
       ),
     [experience],
   );

@@ -133,7 +133,7 @@ describe('timed notes', () => {
     expect((await readStoredExperience(services)).timedNotes).toEqual([]);
   });
 
-  test('refuses an empty note', async () => {
+  test('rejects an empty note', async () => {
     await openDetail();
     await pressButton('Add note');
     await pressButton('Save note');

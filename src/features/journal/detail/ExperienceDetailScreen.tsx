@@ -1,13 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import { findExperience } from '../../../domain/journal/snapshot';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
 import { ExperienceDetail } from './ExperienceDetail';
 
 export function ExperienceDetailScreen({
   route,
   navigation,
-}: ScreenProps<'ExperienceDetail'>): ReactNode {
+}: StackScreenProps<'ExperienceDetail'>): ReactNode {
   const { experienceId } = route.params;
   const experience = useStoreState(({ journal }) => findExperience(journal, experienceId));
   const isDeleted = experience === undefined;

@@ -19,10 +19,10 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
   const navigation = useStackNavigation();
   const record = useStoreState(({ journal }) => findExperience(journal, experienceId)?.record);
 
-  const toggleFavorite = useAsyncAction(() =>
+  const [toggleFavorite] = useAsyncAction(() =>
     updateExperience(store, experienceId, ({ isFavorite }) => ({ isFavorite: !isFavorite })),
   );
-  const deleteAction = useDeleteAction({
+  const [requestDeletion] = useDeleteAction({
     confirmTitle: 'Delete this experience?',
     async onDelete() {
       await deleteExperience(store, experienceId);
@@ -39,14 +39,14 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
         icon={Star}
         label={record.isFavorite ? 'Remove from favorites' : 'Add to favorites'}
         isFilled={record.isFavorite}
-        onPress={toggleFavorite.run}
+        onPress={toggleFavorite}
       />
       <IconButton
         icon={Pencil}
         label="Edit experience"
         onPress={() => navigation.navigate('ExperienceEditor', { experienceId })}
       />
-      <IconButton icon={Trash} label="Delete experience" onPress={deleteAction.run} />
+      <IconButton icon={Trash} label="Delete experience" onPress={requestDeletion} />
     </Row>
   );
 }

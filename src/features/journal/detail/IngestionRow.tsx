@@ -81,7 +81,7 @@ function DoseButton({ ingestion }: IngestionProps): ReactNode {
   );
 }
 
-export function IngestionEntry({ ingestion }: IngestionProps): ReactNode {
+export function IngestionRow({ ingestion }: IngestionProps): ReactNode {
   const catalog = useStoreState((state) => state.journal.catalog);
   const timeline = getTimeline(ingestion, catalog);
   const { note } = ingestion.record;
@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
   controls: { columnGap: SPACING.sm },
   control: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xxs },
   shrinkable: { flexShrink: 1 },
-  // Moves below a substance name that leaves it less than its basis.
+  // Wraps below the substance name if less than `flexBasis` of the row remains.
   dose: { flexBasis: '40%', flexGrow: 1 },
 });

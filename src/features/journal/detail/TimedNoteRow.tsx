@@ -15,12 +15,12 @@ import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 
-interface TimedNoteEntryProps {
+interface TimedNoteRowProps {
   experience: DatedExperience;
   note: TimedNote;
 }
 
-export function TimedNoteEntry({ experience, note }: TimedNoteEntryProps): ReactNode {
+export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode {
   const openSheet = useOpenSheet();
   const formatter = useFormatter();
   const timeMs = Date.parse(note.time);

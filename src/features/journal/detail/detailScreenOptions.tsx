@@ -1,10 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '../../../navigation/routes';
 import { ExperienceHeaderActions } from './ExperienceHeaderActions';
 
 export function getDetailScreenOptions({
   route,
-}: ScreenProps<'ExperienceDetail'>): NativeStackNavigationOptions {
+}: StackScreenProps<'ExperienceDetail'>): NativeStackNavigationOptions {
   return {
     title: '',
     headerRight: () => <ExperienceHeaderActions experienceId={route.params.experienceId} />,

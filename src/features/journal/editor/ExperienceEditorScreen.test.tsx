@@ -52,7 +52,7 @@ test('does not save without an ingestion', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent('Add at least one ingestion');
 });
 
-test('refuses a title of 81 characters', async () => {
+test('rejects a title of 81 characters', async () => {
   await startNewExperience('a'.repeat(81));
   expect(screen.getByRole('alert')).toHaveTextContent('A title can have up to 80 characters');
 });

@@ -6,7 +6,7 @@ import { useUnsavedDraft } from '../../../components/forms/useUnsavedDraft';
 import { toDatedIngestions } from '../../../domain/journal/datedRecords';
 import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import { getDefaultTitle } from '../../../domain/journal/experienceTitle';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteExperience, saveExperience } from '../../../state/experienceActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
@@ -21,7 +21,7 @@ import { useExperienceForm } from './useExperienceForm';
 export function ExperienceEditorScreen({
   navigation,
   route,
-}: ScreenProps<'ExperienceEditor'>): ReactNode {
+}: StackScreenProps<'ExperienceEditor'>): ReactNode {
   const store = useStore();
   const confirmDeleteLastIngestion = useConfirmDeleteLastIngestion();
   const formatter = useFormatter();
@@ -39,7 +39,7 @@ export function ExperienceEditorScreen({
     });
   }, [navigation, isNew]);
 
-  const save = useAsyncAction(
+  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
     form.handleSubmit(async (validDraft) => {
       await saveExperience(store, validDraft);
       releaseDraft();
@@ -49,7 +49,7 @@ export function ExperienceEditorScreen({
     }),
   );
 
-  const removeLastIngestion = useAsyncAction(async () => {
+  const [removeLastIngestion] = useAsyncAction(async () => {
     if (await confirmDeleteLastIngestion()) {
       await deleteExperience(store, draft.id);
       releaseDraft();
@@ -62,8 +62,8 @@ export function ExperienceEditorScreen({
     <Screen
       footer={
         <>
-          {save.errorMessage !== null && <ErrorNotice message={save.errorMessage} />}
-          <Button label="Save" isPending={save.isPending} onPress={save.run} />
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+          <Button label="Save" isPending={isPending} onPress={submitForm} />
         </>
       }
     >
@@ -72,7 +72,7 @@ export function ExperienceEditorScreen({
         draft={draft}
         ingestions={datedIngestions}
         date={route.params.date}
-        onRemoveLast={isNew ? undefined : removeLastIngestion.run}
+        onRemoveLast={isNew ? undefined : removeLastIngestion}
       />
       <CombinationNotices ingestions={ingestions} draft={draft} />
       <FormTextField

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import {
-  createDraft,
-  createExperience,
+  createExperienceDraft,
+  createEmptyExperience,
   listDraftIngestions,
 } from '../../../domain/journal/experienceDraft';
 import { findExperience } from '../../../domain/journal/snapshot';
@@ -14,7 +14,7 @@ import { findExperienceDraft } from '../../../state/draftActions';
 import type { Store } from '../../../state/store';
 import { useStore } from '../../../state/StoreContext';
 
-function createFormSchema(store: Store): z.ZodType<ExperienceDraft, ExperienceDraft> {
+function createExperienceFormSchema(store: Store): z.ZodType<ExperienceDraft, ExperienceDraft> {
   return experienceDraftSchema
     .extend(experienceSchema.pick({ title: true, notes: true }).shape)
     .refine((draft) => listDraftIngestions(store.getState().journal, draft).length > 0, {
@@ -35,7 +35,9 @@ function getInitialState(store: Store, experienceId: string = store.createId()):
   return {
     initialDraft:
       storedDraft ??
-      createDraft(experience ?? createExperience(experienceId, store.createTimestamp())),
+      createExperienceDraft(
+        experience ?? createEmptyExperience(experienceId, store.createTimestamp()),
+      ),
     isNew: experience === undefined,
     isRecovered: storedDraft !== undefined,
   };
@@ -56,7 +58,7 @@ export function useExperienceForm(experienceId: string | undefined): ExperienceF
   );
   const form = useForm({
     defaultValues: initialDraft,
-    resolver: zodResolver(createFormSchema(store)),
+    resolver: zodResolver(createExperienceFormSchema(store)),
     mode: 'onChange',
   });
   const draft = useWatch({ control: form.control, compute: (values) => values });

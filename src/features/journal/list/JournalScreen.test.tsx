@@ -107,11 +107,11 @@ test('a repeat dose takes three taps from launch', async () => {
       }),
     ],
   });
-  const press = jest.spyOn(userEvent, 'press');
+  const pressSpy = jest.spyOn(userEvent, 'press');
   await pressButton(/^Log Caffeine/);
   await pressButton('60 mg');
   await pressButton('Add to “Deadline”');
   const { experiences } = await readStoredJournal(services);
   expect(experiences[0].ingestions.map(({ dose }) => dose)).toEqual([60, 60]);
-  expect(press).toHaveBeenCalledTimes(3);
+  expect(pressSpy).toHaveBeenCalledTimes(3);
 });

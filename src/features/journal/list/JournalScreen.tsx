@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { prepareSearch } from '../../../domain/journal/searchExperiences';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
@@ -17,7 +17,7 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { FilteredExperiences } from './FilteredExperiences';
 import { JournalOverview } from './JournalOverview';
 
-export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactNode {
+export function JournalScreen({ navigation }: StackScreenProps<'Journal'>): ReactNode {
   const { backButton } = useServices();
   const store = useStore();
   const hasExperiences = useStoreState((state) => state.journal.experiences.length > 0);

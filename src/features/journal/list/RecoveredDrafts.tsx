@@ -31,7 +31,7 @@ function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
   const description = useStoreState((state) => describeDraft(draft, state));
   const confirmDiscard = useConfirmDiscard();
 
-  const discard = useAsyncAction(async () => {
+  const [discardDraft] = useAsyncAction(async () => {
     if (await confirmDiscard()) {
       await deleteDraft(store, draft.id);
     }
@@ -57,7 +57,7 @@ function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
         </Column>
       </Row>
       <Row gap="sm" canWrap>
-        <Button label="Discard draft" variant="neutralText" isFlexible onPress={discard.run} />
+        <Button label="Discard draft" variant="neutralText" isFlexible onPress={discardDraft} />
         <Button label="Open draft" variant="secondary" isFlexible onPress={openDraft} />
       </Row>
     </Card>

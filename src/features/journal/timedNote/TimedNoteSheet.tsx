@@ -23,7 +23,7 @@ interface TimedNoteSheetProps {
 
 export function TimedNoteSheet({ experience, note }: TimedNoteSheetProps): ReactNode {
   const store = useStore();
-  const sheet = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const form = useTimedNoteForm(experience, note);
   const { control } = form;
 
@@ -34,7 +34,7 @@ export function TimedNoteSheet({ experience, note }: TimedNoteSheetProps): React
 
   async function deleteNote(noteId: string): Promise<void> {
     await deleteTimedNote(store, experience.id, noteId);
-    sheet.close();
+    closeSheet();
     showToast('Note deleted');
   }
 

@@ -24,7 +24,7 @@ export function DateField({ control }: { control: MoodFormControl }): ReactNode 
     isCurrentYear ? 'longWeekdayMonthDay' : 'full',
   );
 
-  const pickAction = useAsyncAction(async () => {
+  const [pickDate] = useAsyncAction(async () => {
     Keyboard.dismiss();
     const date = await datePicker.pickDate({ initialDate: field.value, maximumDate: today });
     if (date !== null) {
@@ -39,7 +39,7 @@ export function DateField({ control }: { control: MoodFormControl }): ReactNode 
         accessibilityLabel={`Date, ${dateText}`}
         leading={<Icon icon={CalendarDays} size={16} />}
         trailing={<Icon icon={ChevronDown} color="secondaryText" size={16} />}
-        onPress={pickAction.run}
+        onPress={pickDate}
       />
       {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
     </Column>

@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { findChangedEntry } from '../../../domain/mood/moodDraft';
 import { findConflictingEntry } from '../../../domain/mood/moodEntries';
 import type { MoodFormOutput } from '../../../domain/mood/moodForm';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteMoodEntry, saveMoodEntry } from '../../../state/moodActions';
 import { useStore } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
@@ -25,7 +25,7 @@ function reportInvalidForm(): void {
   showErrorToast('Not saved. Check the marked field.');
 }
 
-export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>): ReactNode {
+export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEntry'>): ReactNode {
   const store = useStore();
   const openSheet = useOpenSheet();
   const { form, baseline, isNewEntry, usedTags, releaseDraft } = useMoodForm(route.params);
@@ -37,24 +37,26 @@ export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>)
     showToast(toastMessage);
   }
 
-  const saveAction = useAsyncAction(async (output: MoodFormOutput) => {
-    const entry = { id: baseline.id, ...output };
-    const { moodEntries } = store.getState().journal;
-    const conflictingEntry =
-      findConflictingEntry(moodEntries, entry) ?? findChangedEntry(moodEntries, baseline);
-    if (conflictingEntry === undefined) {
-      await saveMoodEntry(store, entry);
-      closeScreen('Mood saved');
-    } else {
-      openSheet(
-        <ReplaceEntrySheet
-          storedEntry={conflictingEntry}
-          newEntry={entry}
-          onReplaced={() => closeScreen('Mood entry replaced')}
-        />,
-      );
-    }
-  });
+  const [saveEntry, { isPending, errorMessage }] = useAsyncAction(
+    async (output: MoodFormOutput) => {
+      const entry = { id: baseline.id, ...output };
+      const { moodEntries } = store.getState().journal;
+      const conflictingEntry =
+        findConflictingEntry(moodEntries, entry) ?? findChangedEntry(moodEntries, baseline);
+      if (conflictingEntry === undefined) {
+        await saveMoodEntry(store, entry);
+        closeScreen('Mood saved');
+      } else {
+        openSheet(
+          <ReplaceEntrySheet
+            storedEntry={conflictingEntry}
+            newEntry={entry}
+            onReplaced={() => closeScreen('Mood entry replaced')}
+          />,
+        );
+      }
+    },
+  );
 
   async function deleteEntry(): Promise<void> {
     await deleteMoodEntry(store, baseline.id);
@@ -65,11 +67,11 @@ export function MoodEntryScreen({ navigation, route }: ScreenProps<'MoodEntry'>)
     <Screen
       footer={
         <>
-          {saveAction.errorMessage !== null && <ErrorNotice message={saveAction.errorMessage} />}
+          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
           <Button
             label="Save"
-            isPending={saveAction.isPending}
-            onPress={handleSubmit(saveAction.run, reportInvalidForm)}
+            isPending={isPending}
+            onPress={handleSubmit(saveEntry, reportInvalidForm)}
           />
         </>
       }

@@ -25,10 +25,10 @@ export function ReplaceEntrySheet({
   onReplaced,
 }: ReplaceEntrySheetProps): ReactNode {
   const store = useStore();
-  const { close } = useCurrentSheet();
-  const { run, isPending, errorMessage } = useAsyncAction(async () => {
+  const { closeSheet } = useCurrentSheet();
+  const [replaceEntry, { isPending, errorMessage }] = useAsyncAction(async () => {
     await saveMoodEntry(store, newEntry, storedEntry.id);
-    close();
+    closeSheet();
     onReplaced();
   });
 
@@ -47,7 +47,12 @@ export function ReplaceEntrySheet({
         </Section>
         <Footnote>A day has one entry. Replacing deletes the saved one.</Footnote>
         {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-        <Button label="Replace" variant="destructive" isPending={isPending} onPress={run} />
+        <Button
+          label="Replace"
+          variant="destructive"
+          isPending={isPending}
+          onPress={replaceEntry}
+        />
       </FittedSheetPage>
     </Sheet>
   );

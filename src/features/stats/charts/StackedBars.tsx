@@ -3,14 +3,14 @@ import { Pressable, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Row } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme/ThemeContext';
-import { layOutSegments, type Stack, type ValueAxis } from './timeChartLayout';
+import { layOutSegments, type BarStack, type ValueAxis } from './timeChartLayout';
 import type { BucketSelection } from './useBucketSelection';
 
 const CORNER_RADIUS = 2;
 const UNSELECTED_OPACITY = 0.45;
 
 interface StackedBarsProps {
-  stacks: readonly Stack[];
+  stacks: readonly BarStack[];
   axis: ValueAxis;
   width: number;
   height: number;

@@ -11,7 +11,7 @@ import { useLayoutSize } from '../../../ui/useLayoutSize';
 import { formatBucket, listAxisLabels } from '../text/dateLabels';
 import { GridLine } from './GridLine';
 import { StackedBars } from './StackedBars';
-import { createValueAxis, selectAxisLabels, type Stack } from './timeChartLayout';
+import { createValueAxis, selectAxisLabels, type BarStack } from './timeChartLayout';
 import type { BucketSelection } from './useBucketSelection';
 
 interface TimeChartProps<Value> {
@@ -20,7 +20,7 @@ interface TimeChartProps<Value> {
   plotHeight: number;
   /** The ticks of other charts. Room for their labels keeps the bars of all charts aligned. */
   alignedTicks?: readonly number[];
-  getStack: (value: Value) => Stack;
+  getStack: (value: Value) => BarStack;
   describeValue: (value: Value) => string;
 }
 

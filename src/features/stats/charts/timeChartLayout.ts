@@ -13,7 +13,7 @@ interface Segment {
 }
 
 /** The segments of one bar, from the bottom up. */
-export type Stack = readonly Segment[];
+export type BarStack = readonly Segment[];
 
 interface SegmentBox {
   stackIndex: number;
@@ -30,7 +30,7 @@ export interface ValueAxis {
 }
 
 /** The axis starts at 0. It has fractional ticks only if a total is fractional. */
-export function createValueAxis(stacks: readonly Stack[], height: number): ValueAxis {
+export function createValueAxis(stacks: readonly BarStack[], height: number): ValueAxis {
   const totals = stacks.map((stack) => stack.reduce((sum, { value }) => sum + value, 0));
   const scale = scaleLinear([0, Math.max(...totals)], [height, 0]).nice(TICK_COUNT);
   const ticks = scale.ticks(TICK_COUNT);
@@ -41,7 +41,7 @@ export function createValueAxis(stacks: readonly Stack[], height: number): Value
 }
 
 export function layOutSegments(
-  stacks: readonly Stack[],
+  stacks: readonly BarStack[],
   { getY }: ValueAxis,
   slotWidth: number,
 ): SegmentBox[] {

@@ -16,7 +16,7 @@ import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../../ui/sheet/SheetListPage';
 import { listFilterOptions, type FilterOption } from './filterOptions';
 
-const NO_RESULT = (
+const EMPTY_STATE = (
   <EmptyState
     illustration={<IconIllustration icon={SearchX} />}
     title="No matches"
@@ -34,7 +34,7 @@ function getSectionTitle({ value }: FilterOption): string {
 }
 
 export function FilterSheet({ filter, onChange }: FilterProps): ReactNode {
-  const { close } = useCurrentSheet();
+  const { closeSheet } = useCurrentSheet();
   const journal = useStoreState((state) => state.journal);
   const [query, setQuery] = useState('');
   const options = useMemo(() => listFilterOptions(journal), [journal]);
@@ -50,7 +50,7 @@ export function FilterSheet({ filter, onChange }: FilterProps): ReactNode {
         isSelected={value === filter}
         onPress={() => {
           onChange(value);
-          close();
+          closeSheet();
         }}
       />
     );
@@ -65,7 +65,7 @@ export function FilterSheet({ filter, onChange }: FilterProps): ReactNode {
         getKey={({ value }) => value}
         getSectionTitle={getSectionTitle}
         renderRow={renderOption}
-        listFooter={matches.length === 0 ? NO_RESULT : undefined}
+        listFooter={matches.length === 0 ? EMPTY_STATE : undefined}
       />
     </Sheet>
   );

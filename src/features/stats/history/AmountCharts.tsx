@@ -11,7 +11,7 @@ import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { BucketStepper } from '../charts/BucketStepper';
 import { TimeChart } from '../charts/TimeChart';
-import { createValueAxis, type Stack } from '../charts/timeChartLayout';
+import { createValueAxis, type BarStack } from '../charts/timeChartLayout';
 import { useBucketSelection } from '../charts/useBucketSelection';
 import { listMeasures } from './measures';
 
@@ -37,7 +37,7 @@ export function AmountCharts({
   const plotHeight = measures.length === 1 ? SINGLE_PLOT_HEIGHT : SHARED_PLOT_HEIGHT;
   const charts = measures.map(({ key, getValue, describeValue }) => {
     const color = key === 'unknown' ? colors.controlBorder : getSubstanceColor(substanceKey);
-    const getStack = (total: DoseTotal): Stack => [{ value: getValue(total), color }];
+    const getStack = (total: DoseTotal): BarStack => [{ value: getValue(total), color }];
     return { key, getStack, describeValue };
   });
   const alignedTicks = charts.flatMap(({ getStack }) => {

@@ -5,7 +5,7 @@ import { ExperienceList } from '../../../components/experience/ExperienceList';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
 import { useLastChangeMs } from '../../../state/useLastChangeMs';
 import { CardList } from '../../../ui/Card';
@@ -19,7 +19,7 @@ import { AmountsSection } from './AmountsSection';
 export function SubstanceHistoryScreen({
   navigation,
   route,
-}: ScreenProps<'SubstanceHistory'>): ReactNode {
+}: StackScreenProps<'SubstanceHistory'>): ReactNode {
   const { substanceKey } = route.params;
   const journal = useStoreState((state) => state.journal);
   const lastChangeMs = useLastChangeMs();

@@ -1,5 +1,5 @@
 import type { Formatter } from '../../../domain/formatting/formatter';
-import type { Bucket, Interval } from '../../../domain/statistics/buckets';
+import type { Bucket, BucketInterval } from '../../../domain/statistics/buckets';
 import type { DateRange } from '../../../domain/time/dateRange';
 import { getYear, type LocalDate } from '../../../domain/time/localDate';
 
@@ -37,7 +37,7 @@ export function formatDateRange(
 
 export function formatBucket(
   bucket: Bucket,
-  interval: Interval,
+  interval: BucketInterval,
   today: LocalDate,
   formatter: Formatter,
 ): string {
@@ -55,7 +55,7 @@ export function formatBucket(
 
 export function listAxisLabels(
   buckets: readonly Bucket[],
-  interval: Interval,
+  interval: BucketInterval,
   formatter: Formatter,
 ): string[] {
   const monthStyle = buckets.length > MAX_MONTHS_WITHOUT_YEAR ? 'monthYear' : 'month';

@@ -38,11 +38,11 @@ export function describeMoodByUse(
   if (!isComparable(useDays) || !isComparable(nonUseDays)) {
     return 'There are too few entries for a comparison.';
   }
-  const useText = `Mood averaged ${formatAverage(useDays, formatter)} on use days`;
+  const moodOnUseDaysText = `Mood averaged ${formatAverage(useDays, formatter)} on use days`;
   const nonUseAverage = formatAverage(nonUseDays, formatter);
   return isComparable(oneDayAfter)
-    ? `${useText}, ${formatAverage(oneDayAfter, formatter)} the day after, and ${nonUseAverage} across all non-use days.`
-    : `${useText} and ${nonUseAverage} on non-use days.`;
+    ? `${moodOnUseDaysText}, ${formatAverage(oneDayAfter, formatter)} the day after, and ${nonUseAverage} across all non-use days.`
+    : `${moodOnUseDaysText} and ${nonUseAverage} on non-use days.`;
 }
 
 export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {

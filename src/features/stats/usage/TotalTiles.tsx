@@ -10,7 +10,7 @@ export function TotalTiles({ statistics }: { statistics: Statistics }): ReactNod
   const { range, totals, previousTotals } = statistics;
   const formatter = useFormatter();
   const dayCount = countDaysInRange(range);
-  const describePrevious = (field: keyof Totals): string | undefined =>
+  const describePreviousTotal = (field: keyof Totals): string | undefined =>
     previousTotals === null
       ? undefined
       : `Prior ${dayCount} days: ${formatter.formatInteger(previousTotals[field])}`;
@@ -19,13 +19,13 @@ export function TotalTiles({ statistics }: { statistics: Statistics }): ReactNod
       <Tile
         label={pluralize(totals.experienceCount, 'Experience')}
         value={formatter.formatInteger(totals.experienceCount)}
-        detail={describePrevious('experienceCount')}
+        detail={describePreviousTotal('experienceCount')}
       />
       <Tile
         label="Days with use"
         value={formatter.formatInteger(totals.useDayCount)}
         suffix={`of ${formatter.formatInteger(dayCount)}`}
-        detail={describePrevious('useDayCount')}
+        detail={describePreviousTotal('useDayCount')}
       />
     </TileRow>
   );
