@@ -29,13 +29,13 @@ async function planFile(path: string): Promise<ImportPlan> {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const onProgress = (): void => {};
   const passphrase = process.env.BACKUP_PASSPHRASE;
-  const imported = await parseFile(readInputFile(path), {
+  const importedFile = await parseFile(readInputFile(path), {
     nowMs,
     timeZone,
     passphrase,
     onProgress,
   });
-  return planImport(imported, createSnapshot(EMPTY_JOURNAL, timeZone), {
+  return planImport(importedFile, createSnapshot(EMPTY_JOURNAL, timeZone), {
     nowMs,
     createId: randomUUID,
     levelsByMoodLabel: new Map(),

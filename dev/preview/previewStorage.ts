@@ -45,7 +45,7 @@ export async function openPreviewStorage(
 ): Promise<FakeStorage> {
   const sampleName = query.get('sample');
   const storage = createFakeStorage(createAsyncStorage(sampleName === null ? 'journal' : 'sample'));
-  // Each browser tab generates the sample again, so that its experience is active. A reload keeps it.
+  // Each tab generates the sample again, so that its experience is active. A reload keeps it.
   if (sampleName !== null && sessionStorage.getItem(SAMPLE_NAME_KEY) !== sampleName) {
     await storage.clear();
     await seedStorage(storage, generateSample(sampleName, clock));

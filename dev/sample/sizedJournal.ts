@@ -42,7 +42,7 @@ function generateLaterIngestion(occasion: Occasion, random: SeededRandom): Inges
   };
 }
 
-/** Picks `occasionCount` occasions, and adds ingestions to them until there are `ingestionCount`. */
+/** Picks `occasionCount` occasions, and adds ingestions until there are `ingestionCount`. */
 function generateOccasions(
   occasionCount: number,
   ingestionCount: number,

@@ -62,6 +62,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         <Screen name="Stats" component={StatsScreen} />
         <Screen name="Settings" component={SettingsScreen} />
       </Group>
+
       <Screen name="ExperienceEditor" component={ExperienceEditorScreen} />
       <Screen
         name="ExperienceDetail"
@@ -73,6 +74,54 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         component={HelperSummaryScreen}
         options={{ title: 'What I took' }}
       />
+
+      <Screen name="MoodEntry" component={MoodEntryScreen} options={{ title: 'Mood entry' }} />
+
+      <Screen
+        name="SubstanceHistory"
+        component={SubstanceHistoryScreen}
+        options={{ title: 'Your history' }}
+      />
+
+      <Screen
+        name="SubstanceLibrary"
+        component={SubstanceLibraryScreen}
+        options={{ title: 'Substance library' }}
+      />
+      <Screen
+        name="SubstanceReference"
+        component={SubstanceReferenceScreen}
+        options={{ title: 'Reference' }}
+      />
+      <Screen
+        name="CustomSubstances"
+        component={CustomSubstancesScreen}
+        options={{ title: 'Custom substances' }}
+      />
+      <Screen
+        name="CustomSubstanceEditor"
+        component={CustomSubstanceEditorScreen}
+        options={({ route }) => ({
+          title: route.params.customSubstanceId === undefined ? 'New substance' : 'Edit substance',
+        })}
+      />
+
+      <Screen name="Import" component={ImportScreen} />
+      <Screen name="Restore" component={ImportScreen} />
+
+      <Screen name="Backup" component={BackupScreen} options={{ title: 'Back up and export' }} />
+      <Screen
+        name="CreateBackup"
+        component={CreateBackupScreen}
+        options={{ title: 'New backup' }}
+      />
+      <Screen
+        name="IngestionExport"
+        component={IngestionExportScreen}
+        options={{ title: 'Export ingestions' }}
+      />
+      <Screen name="MoodExport" component={MoodExportScreen} options={{ title: 'Export moods' }} />
+
       <Screen
         name="StreakExclusions"
         component={StreakExclusionsScreen}
@@ -91,6 +140,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         component={DeleteAllDataScreen}
         options={{ title: 'Delete all data' }}
       />
+
       <Screen name="SetPin" component={SetPinScreen} options={{ title: 'App lock' }} />
       <Screen name="ChangePin" component={ChangePinScreen} options={{ title: 'Change PIN' }} />
       <Screen
@@ -98,48 +148,6 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         component={RemovePinScreen}
         options={{ title: 'Turn off app lock' }}
       />
-      <Screen
-        name="SubstanceLibrary"
-        component={SubstanceLibraryScreen}
-        options={{ title: 'Substance library' }}
-      />
-      <Screen
-        name="SubstanceReference"
-        component={SubstanceReferenceScreen}
-        options={{ title: 'Reference' }}
-      />
-      <Screen
-        name="SubstanceHistory"
-        component={SubstanceHistoryScreen}
-        options={{ title: 'Your history' }}
-      />
-      <Screen
-        name="CustomSubstances"
-        component={CustomSubstancesScreen}
-        options={{ title: 'Custom substances' }}
-      />
-      <Screen
-        name="CustomSubstanceEditor"
-        component={CustomSubstanceEditorScreen}
-        options={({ route }) => ({
-          title: route.params.customSubstanceId === undefined ? 'New substance' : 'Edit substance',
-        })}
-      />
-      <Screen name="MoodEntry" component={MoodEntryScreen} options={{ title: 'Mood entry' }} />
-      <Screen name="Import" component={ImportScreen} />
-      <Screen name="Restore" component={ImportScreen} />
-      <Screen name="Backup" component={BackupScreen} options={{ title: 'Back up and export' }} />
-      <Screen
-        name="CreateBackup"
-        component={CreateBackupScreen}
-        options={{ title: 'New backup' }}
-      />
-      <Screen
-        name="IngestionExport"
-        component={IngestionExportScreen}
-        options={{ title: 'Export ingestions' }}
-      />
-      <Screen name="MoodExport" component={MoodExportScreen} options={{ title: 'Export moods' }} />
     </Navigator>
   );
 }

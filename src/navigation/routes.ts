@@ -19,15 +19,17 @@ export type StackParamList = Record<TabRootName, undefined> & {
   /** `moodEntryId` names a stored entry or a draft. `date` and `mood` preset the form. */
   MoodEntry: { moodEntryId?: string; date?: LocalDate; mood?: MoodLevel };
 
+  SubstanceHistory: { substanceKey: SubstanceKey };
+
   SubstanceLibrary: undefined;
   SubstanceReference: { substanceKey: SubstanceKey };
-  SubstanceHistory: { substanceKey: SubstanceKey };
   CustomSubstances: undefined;
   /** Without `customSubstanceId` it adds a substance, and `name` presets the form. */
   CustomSubstanceEditor: { customSubstanceId?: string; name?: string };
 
   Import: undefined;
   Restore: undefined;
+
   Backup: undefined;
   CreateBackup: undefined;
   IngestionExport: undefined;

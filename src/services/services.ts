@@ -15,6 +15,8 @@ export type FilePickResult =
   | { status: 'tooLarge'; byteCount: number }
   | { status: 'canceled' };
 
+export type FileSaveStatus = 'saved' | 'canceled';
+
 export interface OutputFile {
   name: string;
   mimeType: string;
@@ -26,7 +28,7 @@ export interface OutputFile {
 export interface FilesService {
   /** Does not read a file that is larger than `maxByteCount`. */
   pickFile(maxByteCount: number): Promise<FilePickResult>;
-  saveFile(file: OutputFile): Promise<'saved' | 'canceled'>;
+  saveFile(file: OutputFile): Promise<FileSaveStatus>;
   /** Deletes the temporary copies that a killed process left behind. */
   deleteTemporaryFiles(): Promise<void>;
 }

@@ -1,10 +1,9 @@
 import type { Journal } from '../domain/journal/journal';
 import { toJournal } from '../domain/journal/snapshot';
 import { UserFacingError } from '../domain/userFacingError';
+import type { FileSaveStatus } from '../services/services';
 import { updateSettings } from './settingsActions';
 import type { Store } from './store';
-
-type SaveStatus = 'saved' | 'canceled';
 
 /**
  * Passes the journal to `saveJournal`, and stores `lastBackupAt` only if it was saved. The backup
@@ -12,8 +11,8 @@ type SaveStatus = 'saved' | 'canceled';
  */
 export async function backUpJournal(
   store: Store,
-  saveJournal: (journal: Journal) => Promise<SaveStatus>,
-): Promise<SaveStatus> {
+  saveJournal: (journal: Journal) => Promise<FileSaveStatus>,
+): Promise<FileSaveStatus> {
   const lastBackupAt = store.createTimestamp();
   const journal = toJournal(store.getState().journal);
   const status = await saveJournal({ ...journal, settings: { ...journal.settings, lastBackupAt } });

@@ -37,7 +37,7 @@ export function deleteDraft(store: Store, draftId: string): Promise<void> {
   });
 }
 
-/** Call before changing a stored ingestion, so that saving an older draft cannot undo the change. */
+/** Call before changing a stored ingestion, so that saving an older draft cannot revert it. */
 export async function discardIngestionDraft(
   store: Store,
   experienceId: string,

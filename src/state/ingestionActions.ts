@@ -36,7 +36,9 @@ export async function updateIngestion(
       throw new UserFacingError('This ingestion has been deleted.');
     }
     return {
-      ingestions: ingestions.map((stored) => (stored.id === ingestion.id ? ingestion : stored)),
+      ingestions: ingestions.map((storedIngestion) =>
+        storedIngestion.id === ingestion.id ? ingestion : storedIngestion,
+      ),
     };
   });
 }

@@ -40,8 +40,8 @@ export async function openIndexes(storage: StorageService): Promise<Indexes> {
     indexes[name] = index;
   }
 
-  // A removal can fail on a full disk, which must not stop the journal from opening. The next launch
-  // tries again.
+  // A removal can fail on a full disk, which must not stop the journal from opening. The next
+  // launch retries it.
   await Promise.allSettled([removeKeys(storage, unusedKeys)]);
   if (Object.keys(repairs).length > 0) {
     await storage.setMany(repairs);

@@ -1,14 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import {
-  addDays,
-  addMonths,
-  countDaysBetween,
-  getMonthStart,
-  getWeekday,
-  listDatesEndingOn,
-} from '../../../src/domain/time/localDate';
+import { listDatesInRange } from '../../../src/domain/time/dateRange';
+import { addDays, addMonths, getMonthStart, getWeekday } from '../../../src/domain/time/localDate';
 import type { DatePickOptions } from '../../../src/services/services';
 import { useFormatter } from '../../../src/state/StoreContext';
 import { Button } from '../../../src/ui/controls/Button';
@@ -28,10 +22,7 @@ export function DateDialog({ initialDate, maximumDate, onClose }: DateDialogProp
   const formatter = useFormatter();
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate));
   const nextMonthStart = addMonths(monthStart, 1);
-  const dates = listDatesEndingOn(
-    addDays(nextMonthStart, -1),
-    countDaysBetween(monthStart, nextMonthStart),
-  );
+  const dates = listDatesInRange({ startDate: monthStart, endDate: addDays(nextMonthStart, -1) });
   return (
     <Dialog label="Choose a date">
       <Row>

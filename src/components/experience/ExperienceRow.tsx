@@ -7,6 +7,7 @@ import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import { isExperienceActive } from '../../domain/timeline/running';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { Badge, ColorBadge } from '../../ui/Badge';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/graphics/Icon';
@@ -43,7 +44,7 @@ export const ExperienceRow = memo(function ExperienceRow({
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => navigation.navigate('ExperienceDetail', { experienceId: record.id })}
       style={styles.row}
     >

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
 import { useConfirmDiscard } from '../actions/useConfirm';
@@ -15,14 +15,16 @@ export function useDiscardGuard(
   const confirmDiscard = useConfirmDiscard();
   const isReleasedRef = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  async function handleRemoval(action: NavigationAction): Promise<void> {
     if (isReleasedRef.current) {
-      navigation.dispatch(data.action);
+      navigation.dispatch(action);
     } else if (await confirmDiscard()) {
       onDiscard?.();
-      navigation.dispatch(data.action);
+      navigation.dispatch(action);
     }
-  });
+  }
+
+  usePreventRemove(hasChanges, ({ data }) => void handleRemoval(data.action));
 
   return {
     releaseGuard() {

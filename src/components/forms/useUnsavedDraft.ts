@@ -30,9 +30,9 @@ export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDra
   }
 
   function updateStoredDraft(): void {
-    const write =
+    const pendingWrite =
       hasChanges && !isReleasedRef.current ? saveDraft(store, draft) : deleteDraft(store, draft.id);
-    write.catch(reportFailureOnce);
+    pendingWrite.catch(reportFailureOnce);
   }
 
   function releaseDraft(): void {

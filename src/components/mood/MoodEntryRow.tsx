@@ -3,6 +3,7 @@ import { truncateText } from '../../domain/formatting/text';
 import { MOOD_LABELS, type MoodEntry } from '../../domain/schemas/moodEntry';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../state/StoreContext';
+import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../ui/controls/Touchable';
 import { MoodEntrySummary } from './MoodEntrySummary';
 
@@ -29,7 +30,7 @@ export const MoodEntryRow = memo(function MoodEntryRow({
   ];
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => navigation.navigate('MoodEntry', { moodEntryId: entry.id })}
     >
       <MoodEntrySummary entry={entry} maxLineCount={2} showsDate={showsDate} />

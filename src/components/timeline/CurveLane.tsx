@@ -19,7 +19,7 @@ interface CurveLaneProps {
   label?: string;
 }
 
-/** Draws `series` on one baseline. A substance is one path, so its repeats do not darken the fill. */
+/** Draws `series` on one baseline. A substance is one path, so repeats do not darken the fill. */
 export function CurveLane({ series, height, label }: CurveLaneProps): ReactNode {
   const { colors } = useTheme();
   const { scale, width } = usePlot();

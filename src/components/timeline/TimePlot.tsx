@@ -1,10 +1,10 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isInRange, type TimeRange } from '../../domain/time/timeRange';
 import type { Tick } from '../../domain/timeline/axisTicks';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { MAX_FONT_SCALE } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
+import { useFontScale } from '../../ui/useFontScale';
 import { AxisLabels } from '../charts/AxisLabels';
 import { layOutLabels, layOutLineLabel } from '../charts/labelLayout';
 import { fitClockTicks, fitElapsedTicks } from './axisLayout';
@@ -32,7 +32,7 @@ export function TimePlot({
 }: TimePlotProps): ReactNode {
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const plot = useMemo(() => ({ scale: createTimeScale(range, width), width }), [range, width]);
   const metrics = useMemo(() => ({ width, fontScale }), [width, fontScale]);
   const clockTicks = useMemo(

@@ -18,7 +18,7 @@ function listNoticeLabels(...args) {
   );
 }
 
-/** Logs a substance of `storedGroup` at noon on 7 January, and checks one of `addedGroup` at `time`. */
+/** Stores a dose of `storedGroup` at noon on 7 January, and checks `addedGroup` at `time`. */
 function findSeverity(storedGroup, addedGroup, time, totalDuration = ONE_TO_THREE_HOURS) {
   const storedSubstance = buildCustomSubstance({
     name: 'Stored',

@@ -83,7 +83,7 @@ export function filterBySeverity(
   return items.filter(({ interaction }) => interaction.severity === severity);
 }
 
-/** Returns the items that match `query`, by name or by a substance's alias, in their given order. */
+/** Returns the items that match `query`, by name or alias, in the order of `items`. */
 export function searchInteractions(
   items: readonly InteractionListItem[],
   catalog: SubstanceCatalog,

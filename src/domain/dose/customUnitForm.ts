@@ -60,7 +60,8 @@ export function createCustomUnitFormSchema(
 ): z.ZodType<CustomUnitFields, CustomUnitFormValues> {
   const existingNames = [...UNITS, ...otherUnits.map(({ name }) => name)];
   const nameSchema = customUnitSchema.shape.name.refine(
-    (name) => !existingNames.some((existing) => existing.toLowerCase() === name.toLowerCase()),
+    (name) =>
+      !existingNames.some((existingName) => existingName.toLowerCase() === name.toLowerCase()),
     'There is already a unit with this name',
   );
   const fieldsSchema = z.discriminatedUnion('method', [

@@ -36,19 +36,25 @@ export function parseDoseInput(
   if (text.trim() === '') {
     return { value: { dose: null, unit, customUnit: null } };
   }
-  const count = parseDose(text, decimalSeparator);
-  if ('error' in count) {
-    return count;
+  const countResult = parseDose(text, decimalSeparator);
+  if ('error' in countResult) {
+    return countResult;
   }
   if (customUnit === null) {
-    return { value: { dose: count.value, unit, customUnit } };
+    return { value: { dose: countResult.value, unit, customUnit } };
   }
-  const total =
+  const totalResult =
     customUnit.amountPerUnit === null
       ? { value: null }
-      : validateDose(roundDose(count.value * customUnit.amountPerUnit));
-  if ('error' in total) {
-    return total;
+      : validateDose(roundDose(countResult.value * customUnit.amountPerUnit));
+  if ('error' in totalResult) {
+    return totalResult;
   }
-  return { value: { dose: total.value, unit, customUnit: { ...customUnit, count: count.value } } };
+  return {
+    value: {
+      dose: totalResult.value,
+      unit,
+      customUnit: { ...customUnit, count: countResult.value },
+    },
+  };
 }

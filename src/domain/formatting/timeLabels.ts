@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time/durations';
-import { countDaysBetween, type LocalDate } from '../time/localDate';
+import { countDaysBetween, getYear, type LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/localTime';
 import type { TimeRange } from '../time/timeRange';
 import { formatDuration } from './duration';
@@ -10,6 +10,12 @@ const MAX_WEEKDAY_DISTANCE_DAYS = 6;
 
 /** Matches ` PM – ` in `6:30 PM – 9:00 PM`, but not in `6:30 PM – Sat 9:00 PM`. */
 const REPEATED_DAY_PERIOD_PATTERN = / ([AP]M) – (?=[\d:]+ \1$)/;
+
+/** Returns `Friday, January 8`, with the year if it is not that of `today`. */
+export function formatLongDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {
+  const isCurrentYear = getYear(date) === getYear(today);
+  return formatter.formatDate(date, isCurrentYear ? 'longWeekdayMonthDay' : 'full');
+}
 
 /** Returns text such as `Yesterday · 9:41 PM`. */
 export function formatRelativeDateTime(

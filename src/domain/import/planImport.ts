@@ -19,34 +19,38 @@ interface PlanOptions {
   onProgress: ProgressListener;
 }
 
-/** Decides what `imported` adds to `snapshot`. Modifies neither, so it can be run again. */
+/** Decides what `importedFile` adds to `snapshot`. Modifies neither, so it can be run again. */
 export async function planImport(
-  imported: ImportedFile,
+  importedFile: ImportedFile,
   snapshot: JournalSnapshot,
   { nowMs, createId, levelsByMoodLabel, onProgress }: PlanOptions,
 ): Promise<ImportPlan> {
-  if ('backup' in imported) {
-    return planRestore(imported.backup, snapshot, createId);
+  if ('backup' in importedFile) {
+    return planRestore(importedFile.backup, snapshot, createId);
   }
   const importedAt = toIsoInstant(nowMs, snapshot.timeZone);
   const context: PlanContext = {
     snapshot,
-    source: imported.source,
+    source: importedFile.source,
     nowMs,
     importedAt,
     createId,
     levelsByMoodLabel,
     substanceMatcher: createSubstanceMatcher(snapshot, createId, importedAt),
-    counts: { ...imported.counts },
+    counts: { ...importedFile.counts },
   };
   const [onExperienceProgress, onMoodProgress] = splitProgress(
     onProgress,
-    imported.experiences.length,
-    imported.moodEntries.length,
+    importedFile.experiences.length,
+    importedFile.moodEntries.length,
   );
-  const experiences = await planExperiences(imported.experiences, context, onExperienceProgress);
+  const experiences = await planExperiences(
+    importedFile.experiences,
+    context,
+    onExperienceProgress,
+  );
   const { moodEntries, moodLabels } = await planMoodEntries(
-    imported.moodEntries,
+    importedFile.moodEntries,
     context,
     onMoodProgress,
   );
@@ -55,7 +59,7 @@ export async function planImport(
   assertWithinLimits(savedRecords, snapshot);
   return {
     kind: 'import',
-    source: imported.source,
+    source: importedFile.source,
     change: { savedRecords },
     ...summarizePlan(savedRecords, context.counts),
     unknownSubstances: customSubstances.map(({ name }) => name).sort(),

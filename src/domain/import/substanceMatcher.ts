@@ -44,8 +44,8 @@ function indexByAlias(): Map<string, Substance> {
 }
 
 /**
- * A current name takes precedence over a former one, and both over an alias. A file that is imported
- * again after a rename still has the former name.
+ * A current name takes precedence over a former one, and both over an alias. A file that is
+ * imported again after a rename still has the former name.
  */
 function indexByName({
   customSubstances,

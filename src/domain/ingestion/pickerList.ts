@@ -3,7 +3,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import { searchSubstances, type SubstanceMatch } from '../substances/search';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 
-/** Most of the reference is rare research chemicals, which would otherwise fill the first screen. */
+/** Most of the reference is rare research chemicals, which would fill the first screen. */
 const WIDELY_KNOWN_IDS = new Set([
   'alcohol',
   'amphetamine',

@@ -4,6 +4,7 @@ import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { createCatalog, type SubstanceCatalog } from '../substances/catalog';
+import { compareText } from '../text/compareText';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';
 
@@ -59,7 +60,9 @@ function updateExperiences(
   );
   const nextExperiencesById = new Map(experiencesById);
   removedExperiences.forEach(({ record }) => nextExperiencesById.delete(record.id));
-  savedExperiences.forEach((saved) => nextExperiencesById.set(saved.record.id, saved));
+  savedExperiences.forEach((experience) =>
+    nextExperiencesById.set(experience.record.id, experience),
+  );
   return {
     experiencesById: nextExperiencesById,
     experiences: updateSortedArray(
@@ -92,7 +95,7 @@ function updateMoodEntries(
       removedItems: moodEntries.filter(({ id }) => changedIds.has(id)),
       insertedItems: savedRecords?.moodEntries ?? [],
     },
-    (first, second) => Number(first.date < second.date) - Number(first.date > second.date),
+    (first, second) => compareText(second.date, first.date),
   );
 }
 

@@ -64,7 +64,7 @@ function listBuckets(range: DateRange, interval: BucketInterval, firstWeekday: n
   return buckets;
 }
 
-/** Splits `range` into the intervals that suit its length, and aggregates the ingestions of each. */
+/** Splits `range` into intervals that depend on its length, and aggregates `ingestions` in each. */
 export function createTimeSeries<Value>(
   ingestions: readonly DatedIngestion[],
   range: DateRange,

@@ -1,3 +1,4 @@
+import { groupBy } from '../arrays/groupBy';
 import type { SubstanceCatalog } from './catalog';
 import { isReferenceSubstance, type Substance } from './substance';
 
@@ -13,13 +14,10 @@ export function hasClassName(substance: Substance, className: string): boolean {
 
 /** Returns the classes that have members: `Custom`, then the largest first. */
 export function listClassNames(catalog: SubstanceCatalog): string[] {
-  const memberCounts = new Map<string, number>();
-  for (const className of [...catalog.values()].flatMap(getClassNames)) {
-    memberCounts.set(className, (memberCounts.get(className) ?? 0) + 1);
-  }
-  const hasCustomSubstances = memberCounts.delete(CUSTOM_CLASS_NAME);
-  const classNames = [...memberCounts]
-    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+  const occurrencesByName = groupBy([...catalog.values()].flatMap(getClassNames), (name) => name);
+  const hasCustomSubstances = occurrencesByName.delete(CUSTOM_CLASS_NAME);
+  const classNames = [...occurrencesByName.values()]
+    .sort((first, second) => second.length - first.length)
     .map(([className]) => className);
   return hasCustomSubstances ? [CUSTOM_CLASS_NAME, ...classNames] : classNames;
 }

@@ -33,7 +33,7 @@ export function getPreference(
   );
 }
 
-/** Adds a preference, with its own color, for each substance that `change` logs for the first time. */
+/** Adds a preference for each substance that `change` logs for the first time. */
 export function addMissingPreferences(
   change: JournalChange,
   storedPreferences: readonly SubstancePreference[],

@@ -1,3 +1,4 @@
+import { compareText } from './compareText';
 import { foldLetters } from './foldText';
 
 const LEADING_LETTER_PATTERN = /^[a-z]/;
@@ -15,7 +16,7 @@ function getSortKey(name: string): string {
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return items
     .map((item) => ({ item, key: getSortKey(item.name) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => compareText(first.key, second.key))
     .map(({ item }) => item);
 }
 

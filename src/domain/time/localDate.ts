@@ -1,5 +1,5 @@
 import { memoize } from '../memoize';
-import { DAY_MS } from './durations';
+import { DAY_MS, DAYS_PER_WEEK } from './durations';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */
 export type LocalDate = string;
@@ -31,7 +31,7 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
-  return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+  return addDays(date, -((getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
 }
 
 export function getMonthStart(date: LocalDate): LocalDate {

@@ -11,6 +11,10 @@ export interface TimeOfDay {
   minute: number;
 }
 
+export function toMinuteOfDay({ hour, minute }: TimeOfDay): number {
+  return hour * 60 + minute;
+}
+
 /** Returns the timestamp whose UTC fields equal the local fields of `timeMs`. */
 function toWallClockMs(timeMs: number, timeZone: string): number {
   return timeMs + getZoneOffsetMs(timeMs, timeZone);
@@ -31,10 +35,10 @@ export function getTimeOfDay(timeMs: number, timeZone: string): TimeOfDay {
  */
 function findOccurrences(
   date: LocalDate,
-  { hour, minute }: TimeOfDay,
+  timeOfDay: TimeOfDay,
   timeZone: string,
 ): [firstMs: number, lastMs: number] {
-  const wallClockMs = toEpochDay(date) * DAY_MS + (hour * 60 + minute) * MINUTE_MS;
+  const wallClockMs = toEpochDay(date) * DAY_MS + toMinuteOfDay(timeOfDay) * MINUTE_MS;
   const withPreviousOffsetMs = wallClockMs - getZoneOffsetMs(wallClockMs - DAY_MS, timeZone);
   const withNextOffsetMs = wallClockMs - getZoneOffsetMs(wallClockMs + DAY_MS, timeZone);
   const [firstMs = withPreviousOffsetMs, lastMs = firstMs] = [

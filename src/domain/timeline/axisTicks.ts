@@ -1,6 +1,6 @@
 import { formatDuration } from '../formatting/duration';
 import type { Formatter } from '../formatting/formatter';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../time/durations';
 import { addDays } from '../time/localDate';
 import { getLocalDate, getTimeOfDay, toInstantMs } from '../time/localTime';
 import { getDurationMs, isInRange, type TimeRange } from '../time/timeRange';
@@ -58,7 +58,7 @@ function formatClockTick(timeMs: number, range: TimeRange, formatter: Formatter)
   const isDayStart = date !== getLocalDate(timeMs - 1, formatter.timeZone);
   const dayCount = getDurationMs(range) / DAY_MS;
   if (isDayStart && dayCount > 1) {
-    return formatter.formatDate(date, dayCount < 7 ? 'weekday' : 'monthDay');
+    return formatter.formatDate(date, dayCount < DAYS_PER_WEEK ? 'weekday' : 'monthDay');
   }
   return formatter.formatCompactTime(timeMs);
 }

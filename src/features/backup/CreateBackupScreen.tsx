@@ -33,20 +33,20 @@ export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBacku
   });
   const { value: isEncrypted, onChange } = useController({ control, name: 'isEncrypted' }).field;
 
-  const [saveBackup, { isPending, errorMessage }] = useAsyncAction(
-    async ({ passphrase }: BackupFormOutput) => {
-      const name = `journal-backup-${store.getState().today}.json`;
-      const status = await backUpJournal(store, (journal) =>
-        exportFile({ name, mimeType: 'application/json' }, (onProgress) =>
-          serializeBackup(journal, passphrase, { getRandomBytes: random.getBytes, onProgress }),
-        ),
-      );
-      if (status === 'saved') {
-        showToast('Backup saved');
-        navigation.popTo('Backup');
-      }
-    },
-  );
+  async function saveBackup({ passphrase }: BackupFormOutput): Promise<void> {
+    const name = `journal-backup-${store.getState().today}.json`;
+    const status = await backUpJournal(store, (journal) =>
+      exportFile({ name, mimeType: 'application/json' }, (onProgress) =>
+        serializeBackup(journal, passphrase, { getRandomBytes: random.getBytes, onProgress }),
+      ),
+    );
+    if (status === 'saved') {
+      showToast('Backup saved');
+      navigation.popTo('Backup');
+    }
+  }
+
+  const [submitForm, { isPending, errorMessage }] = useAsyncAction(handleSubmit(saveBackup));
 
   if (progressFraction !== null) {
     return (
@@ -60,7 +60,6 @@ export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBacku
   }
 
   const saveLabel = isEncrypted ? 'Save backup' : 'Save unencrypted backup';
-  const submitForm = handleSubmit((result) => saveBackup(result));
   return (
     <Screen
       footer={

@@ -3,7 +3,7 @@ import { useProgress } from '../../components/actions/useProgress';
 import type { ProgressListener } from '../../domain/progress';
 import { UserFacingError } from '../../domain/userFacingError';
 import { useStackNavigation } from '../../navigation/routes';
-import type { OutputFile } from '../../services/services';
+import type { FileSaveStatus, OutputFile } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 import { useStore } from '../../state/StoreContext';
 
@@ -13,7 +13,7 @@ interface FileExport {
   exportFile(
     file: Omit<OutputFile, 'text'>,
     createText: (onProgress: ProgressListener) => Promise<string>,
-  ): Promise<'saved' | 'canceled'>;
+  ): Promise<FileSaveStatus>;
 }
 
 /** Creates a file's text with progress, then saves it through the system picker. */

@@ -2,18 +2,16 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { OptionRow } from '../../components/forms/OptionRow';
+import { formatWeekday } from '../../domain/formatting/weekday';
 import { getFirstWeekday } from '../../domain/time/firstWeekday';
-import { getWeekStart } from '../../domain/time/localDate';
 import { updateSettings } from '../../state/settingsActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 
 function useRegionalFirstWeekdayName(): string {
   const formatter = useFormatter();
-  const today = useStoreState((state) => state.today);
   const countryCode = useStoreState((state) => state.locale.countryCode);
-  const weekStartDate = getWeekStart(today, getFirstWeekday('region', countryCode));
-  return formatter.formatDate(weekStartDate, 'longWeekday');
+  return formatWeekday(getFirstWeekday('region', countryCode), 'longWeekday', formatter);
 }
 
 export function DisplaySettings(): ReactNode {

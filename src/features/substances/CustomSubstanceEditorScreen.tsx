@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { CustomSubstanceFields } from '../../components/customSubstance/CustomSubstanceFields';
 import { useCustomSubstanceForm } from '../../components/customSubstance/useCustomSubstanceForm';
+import { reportInvalidForm } from '../../components/forms/reportInvalidForm';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { CustomSubstanceInput } from '../../domain/substances/customSubstanceForm';
@@ -11,7 +12,7 @@ import { useStore } from '../../state/StoreContext';
 import { createCustomSubstance, updateCustomSubstance } from '../../state/substanceActions';
 import { Button } from '../../ui/controls/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
-import { showErrorToast, showToast } from '../../ui/feedback/toast';
+import { showToast } from '../../ui/feedback/toast';
 import { Screen } from '../../ui/screen/Screen';
 import { RemovalActions } from './RemovalActions';
 
@@ -55,10 +56,8 @@ export function CustomSubstanceEditorScreen({
     closeScreens(1);
   }
 
-  // The invalid field can be scrolled out of view.
-  const reportInvalidField = (): void => showErrorToast('Not saved. Check the marked field.');
   const [submitForm, { isPending, errorMessage }] = useAsyncAction(
-    handleSubmit(saveSubstance, reportInvalidField),
+    handleSubmit(saveSubstance, reportInvalidForm),
   );
 
   return (

@@ -7,7 +7,7 @@ import { UserFacingError } from '../../domain/userFacingError';
 import { DAMAGED_BACKUP_MESSAGE } from './backupErrors';
 import { createKey, keyHeaderSchema, recoverKey } from './passphraseKey';
 
-/** The cipher is synchronous, so chunks keep the UI responsive while a large journal is processed. */
+/** The cipher is synchronous, so chunks keep the UI responsive for a large journal. */
 const CHUNK_BYTE_COUNT = 256 * 1024;
 const NONCE_BYTE_COUNT = 24;
 /** Deriving the key takes about as long as processing this many chunks. */

@@ -4,6 +4,7 @@ import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import { flatMapInBatches } from '../../domain/progress';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
+import { toMinuteOfDay } from '../../domain/time/localTime';
 import { parseDate } from '../fields/date';
 import type { JsonFormat } from '../format';
 import {
@@ -65,7 +66,7 @@ function convertEntry(
       mood,
       tags: (entry.tags ?? []).flatMap((id) => tagsById.get(id) ?? []),
       note: joinParagraphs([entry.note_title?.trim(), convertHtmlToText(entry.note ?? '')]),
-      sortKey: (entry.hour ?? 0) * 60 + (entry.minute ?? 0),
+      sortKey: toMinuteOfDay({ hour: entry.hour ?? 0, minute: entry.minute ?? 0 }),
     },
   ];
 }

@@ -3,6 +3,7 @@ import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import { flatMapInBatches } from '../../domain/progress';
 import type { LocalDate } from '../../domain/time/localDate';
+import { toMinuteOfDay } from '../../domain/time/localTime';
 import type { CsvRow } from '../csv/csvTable';
 import { detectDayMonthOrder, parseDate, type DayMonthOrder } from '../fields/date';
 import { requireField } from '../fields/requireField';
@@ -47,7 +48,7 @@ function parseRow(row: CsvRow, context: TableContext): ImportedMoodEntry[] {
         convertHtmlToText(note),
         scales.split(LIST_SEPARATOR).join('\n'),
       ]),
-      sortKey: clockTime === null ? 0 : clockTime.hour * 60 + clockTime.minute,
+      sortKey: clockTime === null ? 0 : toMinuteOfDay(clockTime),
     },
   ];
 }

@@ -63,7 +63,7 @@ export function detectDayMonthOrder(cells: readonly string[]): DayMonthOrder {
   return hasDayFirst ? 'dayFirst' : 'monthFirst';
 }
 
-/** Accepts a date with exactly one interpretation: `2026-3-4`, `25/03/2026`, `Wed, 4th Mar 2026`. */
+/** Accepts only an unambiguous date: `2026-3-4`, `25/03/2026`, `Wed, 4th Mar 2026`. */
 export function parseDate(text: string, order: DayMonthOrder = 'unknown'): ParseResult<LocalDate> {
   if (text === '') {
     return { error: MISSING_VALUE_MESSAGE };

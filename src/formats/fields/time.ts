@@ -3,7 +3,7 @@ import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
 import type { ParseResult } from '../../domain/parseResult';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { getYear, toEpochDay } from '../../domain/time/localDate';
-import { toInstantMs, type TimeOfDay } from '../../domain/time/localTime';
+import { toInstantMs, toMinuteOfDay, type TimeOfDay } from '../../domain/time/localTime';
 import { parseDate } from './date';
 import { quoteValue } from './requireField';
 
@@ -85,6 +85,6 @@ export function parseTimeMs(text: string, timeZone: string): ParseResult<number>
   if (offsetMinutes === null) {
     return createTimeError(text);
   }
-  const utcMinutes = clockTime.hour * 60 + clockTime.minute - offsetMinutes;
+  const utcMinutes = toMinuteOfDay(clockTime) - offsetMinutes;
   return { value: toEpochDay(date.value) * DAY_MS + utcMinutes * MINUTE_MS + secondsMs };
 }

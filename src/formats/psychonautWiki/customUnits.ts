@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundDose } from '../../domain/dose/roundDose';
 import { foreignIdSchema, foreignNumberSchema } from '../jsonRecords';
 
 /** Bounds the expansion of one unit, which ends both a cycle and exponential nesting. */
@@ -41,9 +42,9 @@ export interface Ingredient {
   isEstimate: boolean;
 }
 
-/** Rounds to 12 significant digits, so that 3 × 0.1 equals a typed 0.3 in the duplicate check. */
+/** Rounds the product, so that 3 × 0.1 equals a typed 0.3 in the duplicate check. */
 export function multiplyAmounts(first: number | null, second: number | null): number | null {
-  return first === null || second === null ? null : Number((first * second).toPrecision(12));
+  return first === null || second === null ? null : roundDose(first * second);
 }
 
 /** A modern file defines a custom substance as a unit that has no content. */

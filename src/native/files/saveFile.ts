@@ -1,14 +1,10 @@
 import { saveDocuments } from '@react-native-documents/picker';
 import { FileSystem } from 'react-native-file-access';
-import type { OutputFile } from '../../services/services';
+import type { FileSaveStatus, OutputFile } from '../../services/services';
 import { runFilePicker } from './filePicker';
 import { createTemporaryDirectory } from './temporaryFiles';
 
-export async function saveFile({
-  name,
-  mimeType,
-  text,
-}: OutputFile): Promise<'saved' | 'canceled'> {
+export async function saveFile({ name, mimeType, text }: OutputFile): Promise<FileSaveStatus> {
   const directory = await createTemporaryDirectory();
   try {
     // iOS ignores `fileName` and proposes the name of the source file.

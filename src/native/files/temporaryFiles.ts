@@ -15,7 +15,7 @@ async function listPaths(directory: string): Promise<string[]> {
   return names.map((name) => `${directory}/${name}`);
 }
 
-/** iOS copies each picked file to `tmp/<bundle identifier>-Inbox`, and the library leaves it there. */
+/** iOS copies each picked file to `tmp/<bundle identifier>-Inbox`, and the library keeps it. */
 async function listInboxFiles(): Promise<string[]> {
   const paths = await listPaths(`${Util.dirname(Dirs.DocumentDir)}/tmp`);
   const inboxDirectory = paths.find((path) => path.endsWith('-Inbox'));

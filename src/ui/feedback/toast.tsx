@@ -66,8 +66,8 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
-  const duration = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
-  toast.custom(<Toast message={message} action={action} />, { duration });
+  const durationMs = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
+  toast.custom(<Toast message={message} action={action} />, { duration: durationMs });
 }
 
 /** Shown at the top, where the keyboard of the form that failed cannot cover it. */

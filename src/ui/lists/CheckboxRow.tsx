@@ -6,7 +6,7 @@ import { Icon } from '../graphics/Icon';
 import { useTheme } from '../theme/ThemeContext';
 import { RowContent, type RowContentProps } from './ListRow';
 
-interface CheckboxRowProps extends Pick<RowContentProps, 'label' | 'description' | 'value'> {
+interface CheckboxRowProps extends Pick<RowContentProps, 'label' | 'description'> {
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { joinLabelParts } from '../accessibility/joinLabelParts';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
 import { Column, Row } from '../layout';
@@ -59,7 +60,7 @@ export function ListRow({
 }: RowContentProps & { onPress: () => void }): ReactNode {
   return (
     <Touchable
-      aria-label={[content.label, content.value, content.description].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts([content.label, content.value, content.description])}
       onPress={() => onPress()}
     >
       <RowContent {...content}>

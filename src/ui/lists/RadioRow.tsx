@@ -4,7 +4,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
 import { RowContent, type RowContentProps } from './ListRow';
 
-interface RadioRowProps extends RowContentProps {
+interface RadioRowProps extends Omit<RowContentProps, 'isDestructive'> {
   isSelected: boolean;
   onPress: () => void;
 }

@@ -4,7 +4,7 @@ import { Touchable } from '../controls/Touchable';
 import { useTheme } from '../theme/ThemeContext';
 import { RowContent, type RowContentProps } from './ListRow';
 
-interface SwitchRowProps extends RowContentProps {
+interface SwitchRowProps extends Pick<RowContentProps, 'label' | 'description' | 'icon'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -17,7 +17,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ footer, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const distanceToWindowBottom = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const distanceToWindowBottom = useContext(TabBarLayoutContext)?.height ?? insets.bottom;
   const footerLayout = useLayoutSize();
   return (
     <Column isFlexible>
@@ -45,11 +45,11 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
 }
 
 /** A `Screen` outside the navigators, which must apply the safe areas itself. */
-export function StandaloneScreen(props: ScreenProps): ReactNode {
+export function StandaloneScreen({ children }: PropsWithChildren): ReactNode {
   const { colors } = useTheme();
   return (
     <SafeAreaView style={[styles.standalone, { backgroundColor: colors.background }]}>
-      <Screen {...props} />
+      <Screen>{children}</Screen>
     </SafeAreaView>
   );
 }

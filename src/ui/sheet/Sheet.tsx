@@ -6,7 +6,7 @@ import { SPACING } from '../theme/tokens';
 import { RequestCloseContext, useCurrentSheet } from './sheetContexts';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
-const ANIMATION = { duration: 250 };
+const SLIDE_ANIMATION = { duration: 250 };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps extends PropsWithChildren {
@@ -32,15 +32,16 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
       return undefined;
     }
     sheetRef.current?.forceClose();
-    const timer = setTimeout(handleAnimationEnd, ANIMATION.duration);
+    const timer = setTimeout(handleAnimationEnd, SLIDE_ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [isClosing]);
 
-  async function requestClose(): Promise<void> {
+  async function closeSheetIfConfirmed(): Promise<void> {
     if (confirmClose === undefined || (await confirmClose())) {
       closeSheet();
     }
   }
+  const requestClose = (): void => void closeSheetIfConfirmed();
 
   return (
     <RequestCloseContext value={requestClose}>
@@ -55,7 +56,7 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animationConfigs={ANIMATION}
+          animationConfigs={SLIDE_ANIMATION}
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           topInset={insets.top + SPACING.xl}

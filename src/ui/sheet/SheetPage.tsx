@@ -9,15 +9,12 @@ import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetScrollView, type SheetScrollViewProps } from './SheetScrollView';
 
-type SheetPageProps = PropsWithChildren<SheetHeaderProps>;
+interface SheetPageProps extends SheetHeaderProps, SheetScrollViewProps {
+  footer?: ReactNode;
+}
 
 /** The content of a full-height `Sheet`. The header and `footer` stay while the body scrolls. */
-export function SheetPage({
-  footer,
-  submitCount,
-  children,
-  ...header
-}: SheetPageProps & SheetScrollViewProps & { footer?: ReactNode }): ReactNode {
+export function SheetPage({ footer, submitCount, children, ...header }: SheetPageProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardInsetView minInset={insets.bottom}>
@@ -36,14 +33,17 @@ export function SheetPage({
  * The content of a `Sheet` that fits it. The sheet measures only its scroll view. It does not avoid
  * the keyboard, so a text input needs a `SheetPage`.
  */
-export function FittedSheetPage({ children, ...header }: SheetPageProps): ReactNode {
+export function FittedSheetPage({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     >
-      <SheetHeader {...header} />
+      <SheetHeader title={title} />
       <Column gap="md" style={styles.body}>
         {children}
       </Column>

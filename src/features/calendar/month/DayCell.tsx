@@ -5,6 +5,7 @@ import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -47,7 +48,7 @@ export const DayCell = memo(function DayCell({
 
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
       style={styles.cell}

@@ -7,20 +7,20 @@ import { SwitchRow } from '../../../ui/lists/SwitchRow';
 import type { IngestionForm } from '../useIngestionForm';
 
 export function DetailsCard({ control }: Pick<IngestionForm, 'control'>): ReactNode {
-  const time = useController({ control, name: 'time' });
-  const estimate = useController({ control, name: 'isEstimate' });
+  const timeController = useController({ control, name: 'time' });
+  const estimateController = useController({ control, name: 'isEstimate' });
   return (
     <CardList>
       <TimeField
-        value={time.field.value}
-        onChange={time.field.onChange}
-        errorMessage={time.fieldState.error?.message}
+        value={timeController.field.value}
+        onChange={timeController.field.onChange}
+        errorMessage={timeController.fieldState.error?.message}
       />
       <SwitchRow
         icon={EqualApproximately}
         label="Estimate"
-        isOn={estimate.field.value}
-        onChange={estimate.field.onChange}
+        isOn={estimateController.field.value}
+        onChange={estimateController.field.onChange}
       />
     </CardList>
   );

@@ -38,12 +38,14 @@ export function useSaveCommand(
     return { label, saveIngestion: request.onSubmit };
   }
   if (request.mode === 'edit') {
-    const { experienceId, ingestion: original } = request;
+    const { experienceId, ingestion: originalIngestion } = request;
     return {
       label: 'Save changes',
       async saveIngestion(ingestion) {
         await updateIngestion(store, experienceId, ingestion);
-        showUndoToast('Ingestion updated', () => updateIngestion(store, experienceId, original));
+        showUndoToast('Ingestion updated', () =>
+          updateIngestion(store, experienceId, originalIngestion),
+        );
       },
     };
   }

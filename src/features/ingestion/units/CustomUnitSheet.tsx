@@ -35,9 +35,9 @@ export function CustomUnitSheet({
   const { closeSheet } = useCurrentSheet();
   const form = useCustomUnitForm(options);
   const { control } = form;
-  const method = useController({ control, name: 'method' }).field;
+  const methodField = useController({ control, name: 'method' }).field;
   const isAlcohol = isMeasuredInEthanol(substance);
-  const StrengthFields = method.value === 'drink' ? DrinkFields : AmountFields;
+  const StrengthFields = methodField.value === 'drink' ? DrinkFields : AmountFields;
 
   async function saveUnit(fields: CustomUnitFields): Promise<void> {
     const savedUnit = { id: editedUnit?.id ?? store.createId(), ...fields };
@@ -69,8 +69,8 @@ export function CustomUnitSheet({
         <SegmentedControl
           accessibilityLabel="How to set the amount"
           options={METHODS}
-          value={method.value}
-          onChange={method.onChange}
+          value={methodField.value}
+          onChange={methodField.onChange}
         />
       )}
       <StrengthFields control={control} substance={substance} />

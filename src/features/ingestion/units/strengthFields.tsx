@@ -19,7 +19,7 @@ interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
 }
 
 export function AmountFields({ control, substance }: StrengthFieldsProps): ReactNode {
-  const unit = useController({ control, name: 'unit' }).field;
+  const unitField = useController({ control, name: 'unit' }).field;
   return (
     <>
       <FormTextField
@@ -33,8 +33,8 @@ export function AmountFields({ control, substance }: StrengthFieldsProps): React
       <UnitChips
         label="Measured in"
         substance={substance}
-        value={unit.value}
-        onChange={unit.onChange}
+        value={unitField.value}
+        onChange={unitField.onChange}
       />
     </>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { Formatter } from '../../../domain/formatting/formatter';
+import { formatLongDate } from '../../../domain/formatting/timeLabels';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
 import { DAY_MS } from '../../../domain/time/durations';
-import { getYear } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -22,8 +22,8 @@ export function ExperienceHeading({ experience }: { experience: DatedExperience 
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const nowMs = useStoreState((state) => state.nowMs);
-  const isCurrentYear = useStoreState(({ today }) => getYear(today) === getYear(startDate));
-  const dateText = formatter.formatDate(startDate, isCurrentYear ? 'longWeekdayMonthDay' : 'full');
+  const today = useStoreState((state) => state.today);
+  const dateText = formatLongDate(startDate, today, formatter);
   return (
     <Column gap="xxs">
       <Text role="heading" variant="title">

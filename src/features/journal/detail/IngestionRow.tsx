@@ -14,6 +14,7 @@ import { getTimeline } from '../../../domain/timeline/timeline';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
@@ -62,7 +63,7 @@ function DoseButton({ ingestion }: IngestionProps): ReactNode {
   const labelParts = [`Edit ${getSubstanceName(catalog, record)}`, doseText, bandLabel];
   return (
     <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={joinLabelParts(labelParts)}
       onPress={() => openIngestionSheet({ mode: 'edit', experienceId, ingestion: record })}
       style={[styles.control, styles.dose]}
     >

@@ -8,6 +8,7 @@ import {
   type SubstanceIngestions,
 } from '../../../domain/journal/groupBySubstance';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
@@ -25,12 +26,7 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
   const countText = formatter.formatCount(ingestions.length, 'ingestion');
   const labelParts = [`${name} total`, totalText, total.bandLabel, countText];
   return (
-    <Column
-      accessible
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      gap="xxs"
-      style={styles.row}
-    >
+    <Column accessible aria-label={joinLabelParts(labelParts)} gap="xxs" style={styles.row}>
       <Row gap="sm">
         <SubstanceDot substanceKey={substanceKey} />
         <Text weight="semibold" isFlexible>

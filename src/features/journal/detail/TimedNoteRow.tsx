@@ -7,6 +7,7 @@ import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { describeIntensity } from '../../../domain/timedNote/intensity';
 import { useFormatter } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Badge } from '../../../ui/Badge';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
@@ -28,7 +29,7 @@ export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode
   const intensityText = note.intensity === null ? null : describeIntensity(note.intensity);
   return (
     <Touchable
-      aria-label={[`Note at ${timeText}`, intensityText, note.text].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts([`Note at ${timeText}`, intensityText, note.text])}
       onPress={() => openSheet(<TimedNoteSheet experience={experience.record} note={note} />)}
       style={styles.entry}
     >

@@ -51,7 +51,8 @@ export function DraftIngestions({
       draft,
       ingestion,
       date,
-      onSubmit: (submitted) => field.onChange([...listOtherIngestions(submitted), submitted]),
+      onSubmit: (submittedIngestion) =>
+        field.onChange([...listOtherIngestions(submittedIngestion), submittedIngestion]),
     });
   }
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
-import { getYear } from '../../../domain/time/localDate';
+import { formatLongDate } from '../../../domain/formatting/timeLabels';
 import { useServices } from '../../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';
@@ -18,11 +18,7 @@ export function DateField({ control }: { control: MoodFormControl }): ReactNode 
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   const { field, fieldState } = useController({ control, name: 'date' });
-  const isCurrentYear = getYear(field.value) === getYear(today);
-  const dateText = formatter.formatDate(
-    field.value,
-    isCurrentYear ? 'longWeekdayMonthDay' : 'full',
-  );
+  const dateText = formatLongDate(field.value, today, formatter);
 
   const [pickDate] = useAsyncAction(async () => {
     Keyboard.dismiss();

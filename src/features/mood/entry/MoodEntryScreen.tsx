@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ConfirmedDeleteButton } from '../../../components/actions/ConfirmedDeleteButton';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { reportInvalidForm } from '../../../components/forms/reportInvalidForm';
 import { findChangedEntry } from '../../../domain/mood/moodDraft';
 import { findConflictingEntry } from '../../../domain/mood/moodEntries';
 import type { MoodFormOutput } from '../../../domain/mood/moodForm';
@@ -9,7 +10,7 @@ import { deleteMoodEntry, saveMoodEntry } from '../../../state/moodActions';
 import { useStore } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
 import { ErrorNotice } from '../../../ui/feedback/Notice';
-import { showErrorToast, showToast } from '../../../ui/feedback/toast';
+import { showToast } from '../../../ui/feedback/toast';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Screen } from '../../../ui/screen/Screen';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
@@ -19,11 +20,6 @@ import { ReplaceEntrySheet } from './ReplaceEntrySheet';
 import { SelectedMood } from './SelectedMood';
 import { TagsField } from './TagsField';
 import { useMoodForm } from './useMoodForm';
-
-/** The invalid field can be scrolled out of view, while Save is always visible. */
-function reportInvalidForm(): void {
-  showErrorToast('Not saved. Check the marked field.');
-}
 
 export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEntry'>): ReactNode {
   const store = useStore();
@@ -37,25 +33,27 @@ export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEnt
     showToast(toastMessage);
   }
 
-  const [saveEntry, { isPending, errorMessage }] = useAsyncAction(
-    async (output: MoodFormOutput) => {
-      const entry = { id: baseline.id, ...output };
-      const { moodEntries } = store.getState().journal;
-      const conflictingEntry =
-        findConflictingEntry(moodEntries, entry) ?? findChangedEntry(moodEntries, baseline);
-      if (conflictingEntry === undefined) {
-        await saveMoodEntry(store, entry);
-        closeScreen('Mood saved');
-      } else {
-        openSheet(
-          <ReplaceEntrySheet
-            storedEntry={conflictingEntry}
-            newEntry={entry}
-            onReplaced={() => closeScreen('Mood entry replaced')}
-          />,
-        );
-      }
-    },
+  async function saveEntry(output: MoodFormOutput): Promise<void> {
+    const entry = { id: baseline.id, ...output };
+    const { moodEntries } = store.getState().journal;
+    const conflictingEntry =
+      findConflictingEntry(moodEntries, entry) ?? findChangedEntry(moodEntries, baseline);
+    if (conflictingEntry === undefined) {
+      await saveMoodEntry(store, entry);
+      closeScreen('Mood saved');
+    } else {
+      openSheet(
+        <ReplaceEntrySheet
+          storedEntry={conflictingEntry}
+          newEntry={entry}
+          onReplaced={() => closeScreen('Mood entry replaced')}
+        />,
+      );
+    }
+  }
+
+  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
+    handleSubmit(saveEntry, reportInvalidForm),
   );
 
   async function deleteEntry(): Promise<void> {
@@ -68,11 +66,7 @@ export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEnt
       footer={
         <>
           {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-          <Button
-            label="Save"
-            isPending={isPending}
-            onPress={handleSubmit(saveEntry, reportInvalidForm)}
-          />
+          <Button label="Save" isPending={isPending} onPress={submitForm} />
         </>
       }
     >

@@ -20,12 +20,14 @@ export function InformationLinks(): ReactNode {
       <ListRow
         icon={ShieldCheck}
         label="Privacy policy"
-        onPress={() => openHostedPage(links, privacyPolicyUrl, () => navigate('PrivacyPolicy'))}
+        onPress={() =>
+          void openHostedPage(links, privacyPolicyUrl, () => navigate('PrivacyPolicy'))
+        }
       />
       <ListRow
         icon={LifeBuoy}
         label="Support"
-        onPress={() => openHostedPage(links, supportUrl, () => navigate('Support'))}
+        onPress={() => void openHostedPage(links, supportUrl, () => navigate('Support'))}
       />
       <ListRow
         icon={Smartphone}

@@ -1,6 +1,6 @@
 import type { LinksService } from '../../../services/services';
 
-/** Opens `url` in the system browser. Calls `showBundledPage` if `url` is null or cannot be opened. */
+/** Opens `url` in the system browser. Calls `showBundledPage` if `url` is null or opening fails. */
 export async function openHostedPage(
   links: LinksService,
   url: string | null,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AxisLabels } from '../../../components/charts/AxisLabels';
 import { estimateLabelWidth, layOutLabels } from '../../../components/charts/labelLayout';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
-import { MAX_FONT_SCALE } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { useFontScale } from '../../../ui/useFontScale';
 import { useLayoutSize } from '../../../ui/useLayoutSize';
 import { formatBucket, listAxisLabels } from '../text/dateLabels';
 import { GridLine } from './GridLine';
@@ -35,7 +35,7 @@ export function TimeChart<Value>({
 }: TimeChartProps<Value>): ReactNode {
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const { width, onLayout } = useLayoutSize();
   const getMaxLabelWidth = (labels: string[]): number =>
     Math.max(...labels.map((label) => estimateLabelWidth(label, fontScale)));

@@ -20,13 +20,13 @@ const SHARED_PLOT_HEIGHT = 72;
 
 interface AmountChartsProps {
   substanceKey: SubstanceKey;
-  amounts: AmountHistory;
+  amountHistory: AmountHistory;
 }
 
 /** Units that do not convert cannot share an axis, so each has its own chart. */
 export function AmountCharts({
   substanceKey,
-  amounts: { range, doseTotal, dosesOverTime },
+  amountHistory: { range, doseTotal, dosesOverTime },
 }: AmountChartsProps): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();

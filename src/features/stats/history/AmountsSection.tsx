@@ -21,22 +21,22 @@ export function AmountsSection({ substanceKey, pastIngestions }: AmountsSectionP
   const firstWeekday = useFirstWeekday();
   const today = useStoreState((state) => state.today);
   const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
-  const amounts = useMemo(() => {
+  const amountHistory = useMemo(() => {
     const range = getPeriodRange(period, pastIngestions, today);
     return getAmountHistory(pastIngestions, substance, range, firstWeekday);
   }, [period, pastIngestions, today, substance, firstWeekday]);
 
-  const hasUse = amounts.totals.ingestionCount > 0;
+  const hasUse = amountHistory.totals.ingestionCount > 0;
   return (
     <>
       <PeriodSelector period={period} onChange={setPeriod} />
       <Card
         title="Amounts over time"
         description={
-          hasUse ? describeTotals(amounts.totals, formatter) : 'Not logged in this period.'
+          hasUse ? describeTotals(amountHistory.totals, formatter) : 'Not logged in this period.'
         }
       >
-        {hasUse && <AmountCharts substanceKey={substanceKey} amounts={amounts} />}
+        {hasUse && <AmountCharts substanceKey={substanceKey} amountHistory={amountHistory} />}
       </Card>
     </>
   );

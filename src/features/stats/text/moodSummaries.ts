@@ -46,14 +46,14 @@ export function describeMoodByUse(
 }
 
 export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {
-  const [lowest, ...others] = moodByTag
+  const [lowestTagMood, ...otherTagMoods] = moodByTag
     .filter(isComparable)
     .sort((first, second) => first.average - second.average);
-  const highest = others.at(-1);
-  if (lowest === undefined || highest === undefined) {
+  const highestTagMood = otherTagMoods.at(-1);
+  if (lowestTagMood === undefined || highestTagMood === undefined) {
     return 'The average mood on the days with each tag.';
   }
   const describeTag = (mood: TagMood): string =>
     `${formatAverage(mood, formatter)} (“${mood.tag}”)`;
-  return `Tags with ${MIN_COMPARED_DAY_COUNT} or more entries range from ${describeTag(lowest)} to ${describeTag(highest)}.`;
+  return `Tags with ${MIN_COMPARED_DAY_COUNT} or more entries range from ${describeTag(lowestTagMood)} to ${describeTag(highestTagMood)}.`;
 }

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+import { MAX_FONT_SCALE } from './Text';
+
+/** Returns the device's font scale, limited as `Text` limits it. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
