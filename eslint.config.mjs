@@ -9,7 +9,7 @@ import typescript from 'typescript-eslint';
 
 /** For each directory of src, the other directories that it may import. */
 const ALLOWED_IMPORTS = {
-  app: ['features', 'components', 'navigation', 'ui', 'state', 'storage', 'services', 'domain'],
+  app: ['features', 'navigation', 'ui', 'state', 'storage', 'services', 'domain'],
   features: ['components', 'navigation', 'ui', 'state', 'formats', 'services', 'domain'],
   components: ['navigation', 'ui', 'state', 'services', 'domain'],
   navigation: ['domain'],
@@ -104,8 +104,16 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
+    languageOptions: { parserOptions: { project: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-unnecessary-condition': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
     },
   },
   {
@@ -131,6 +139,13 @@ export default defineConfig(
   {
     files: ['src/{domain,formats,storage}/**/*.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*'] }] },
+  },
+  {
+    // tsc does not check these files.
+    files: TEST_FILES,
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/ignore': ['node_modules'] },
+    rules: { 'import-x/named': 'error', 'import-x/no-unresolved': 'error' },
   },
   {
     files: ['**/*.test.{ts,tsx}', 'test/**/*.{js,ts,tsx}'],
