@@ -13,7 +13,7 @@ import {
 
 const source = buildCustomSubstance({ id: 'source', name: 'Camomile' });
 const target = buildCustomSubstance({ id: 'target', name: 'Chamomile' });
-const INPUT = { name: 'Valerian', defaultUnit: 'g', group: null, totalDuration: null };
+const SUBSTANCE_INPUT = { name: 'Valerian', defaultUnit: 'g', group: null, totalDuration: null };
 
 function buildSourceExperience() {
   return buildExperience({ ingestions: [{ substance: source }] });
@@ -33,8 +33,8 @@ test('of two overlapping creations with one name, the second is rejected', async
   const { store } = await openTestStore();
 
   const results = await Promise.allSettled([
-    createCustomSubstance(store, INPUT),
-    createCustomSubstance(store, { ...INPUT, name: 'VALERIAN' }),
+    createCustomSubstance(store, SUBSTANCE_INPUT),
+    createCustomSubstance(store, { ...SUBSTANCE_INPUT, name: 'VALERIAN' }),
   ]);
 
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
@@ -42,7 +42,9 @@ test('of two overlapping creations with one name, the second is rejected', async
 
 test('an update does not recreate a deleted substance', async () => {
   const { store } = await openTestStore();
-  await expect(updateCustomSubstance(store, 'deleted', INPUT)).rejects.toThrow('has been deleted');
+  await expect(updateCustomSubstance(store, 'deleted', SUBSTANCE_INPUT)).rejects.toThrow(
+    'has been deleted',
+  );
 });
 
 test('overlapping preference updates keep both changes', async () => {

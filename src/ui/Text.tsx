@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { useTheme } from './theme/ThemeContext';
 import { FONT_WEIGHTS, TYPOGRAPHY, type ColorName } from './theme/tokens';
 

@@ -54,8 +54,8 @@ const ACTIONS = {
     await updateSettings(store, { defaultUnit: 'g' });
     return { defaultUnit: 'g' };
   },
-  async reloadStore(system) {
-    system.store = await openStore(system.services);
+  async reloadStore(systemUnderTest) {
+    systemUnderTest.store = await openStore(systemUnderTest.services);
     return {};
   },
 };
@@ -88,11 +88,11 @@ test('random sequences of actions and reloads agree with a simple model', async 
   );
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 40, size: 'max' }), async (steps) => {
-      const system = await openTestStore();
+      const systemUnderTest = await openTestStore();
       const model = createModel();
       for (const [actionName, id, date] of steps) {
-        Object.assign(model, await ACTIONS[actionName](system, model, id, date));
-        expectJournalToMatch(system.store.getState().journal, model);
+        Object.assign(model, await ACTIONS[actionName](systemUnderTest, model, id, date));
+        expectJournalToMatch(systemUnderTest.store.getState().journal, model);
       }
     }),
     { seed: 1, numRuns: 60 },

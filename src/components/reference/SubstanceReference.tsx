@@ -35,7 +35,7 @@ interface SubstanceReferenceProps extends PropsWithChildren {
   substanceKey: SubstanceKey;
   /** Ignored if the reference has no figures for it. */
   initialRoute?: Route;
-  /** The links appear only with their handlers, which a sheet has no navigator for. */
+  /** A link is hidden without its handler. A sheet passes none, since it has no navigator. */
   onOpenHistory?: () => void;
   onOpenSubstance?: (substanceKey: SubstanceKey) => void;
 }

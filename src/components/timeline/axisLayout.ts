@@ -1,9 +1,9 @@
 import type { Formatter } from '../../domain/formatting/formatter';
 import type { TimeRange } from '../../domain/time/timeRange';
 import {
-  selectTickIntervalMs,
   listClockTicks,
   listElapsedTicks,
+  selectTickIntervalMs,
   type Tick,
 } from '../../domain/timeline/axisTicks';
 import { estimateLabelWidth, type ChartMetrics } from '../charts/labelLayout';

@@ -44,8 +44,8 @@ function listNearbyIngestions(
 }
 
 /**
- * Checks `ingestions` against each other, `draft` and the whole journal. Of the records with one
- * ID, that in `ingestions` replaces that in `draft`, which replaces the stored one.
+ * Checks `ingestions` against each other, `draft` and the whole journal. For records with the same
+ * ID, `ingestions` takes precedence over `draft`, and `draft` over `journal`.
  */
 export function checkCombinations(
   journal: JournalSnapshot,

@@ -12,7 +12,7 @@ interface DatasetSubject {
   lists: InteractionLists | undefined;
 }
 
-/** What the pair rule reads of one side of a combination. */
+/** One side of a combination, as `findProfileInteraction` takes it. */
 export interface InteractionProfile {
   groups: readonly InteractionGroup[];
   /** The substance itself, then its groups. */
@@ -35,7 +35,7 @@ export function createSubstanceProfile(substance: Substance): InteractionProfile
   if (!isReferenceSubstance(substance)) {
     return createGroupProfile(substance.group ? [substance.group] : []);
   }
-  // The dataset's lists say nothing of a variant, so a notice quotes them under the parent's name.
+  // The dataset's lists name no variant, so a variant takes the ID and name of its parent.
   const { id, name } = findParent(substance) ?? substance;
   const { groups, subjects } = createGroupProfile(substance.groups);
   return { groups, subjects: [{ id, name, lists: substance.interactions }, ...subjects] };

@@ -14,7 +14,7 @@ interface PlanSummary {
   dateRange: DateRange | null;
   newCounts: { experiences: number; ingestions: number; moodEntries: number };
   skipped: LabeledCount[];
-  /** What is imported, but merged, moved to a note or shortened. */
+  /** The imported values that were merged, moved to a note or shortened. */
   adjusted: LabeledCount[];
 }
 

@@ -34,7 +34,7 @@ export interface ImportedJournal {
   source: string;
   experiences: ImportedExperience[];
   moodEntries: ImportedMoodEntry[];
-  /** What the parser skipped or adjusted. */
+  /** The numbers of records that the parser skipped or adjusted. */
   counts: ReasonCounts;
 }
 

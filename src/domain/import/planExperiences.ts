@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../time/durations';
 import type { ImportedExperience } from './importedJournal';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-import { toStoredExperience, matchSubstance } from './storedExperience';
+import { matchSubstance, toStoredExperience } from './storedExperience';
 import { findTimeLimitViolation } from './timeLimits';
 
 function getDuplicateKey(

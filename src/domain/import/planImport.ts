@@ -19,7 +19,7 @@ interface PlanOptions {
   onProgress: ProgressListener;
 }
 
-/** Decides what `importedFile` adds to `snapshot`. Modifies neither, so it can be run again. */
+/** Returns the records that `importedFile` adds to `snapshot`. Modifies neither argument. */
 export async function planImport(
   importedFile: ImportedFile,
   snapshot: JournalSnapshot,

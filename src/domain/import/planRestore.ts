@@ -9,9 +9,9 @@ import { summarizePlan, type ImportPlan } from './importPlan';
 import { assertWithinLimits } from './planLimits';
 import { addCount, type ReasonCounts } from './reasons';
 import {
+  listRestoredPreferences,
   mapSubstanceKey,
   matchCustomSubstances,
-  listRestoredPreferences,
   type SubstanceMapping,
 } from './restoreSubstances';
 

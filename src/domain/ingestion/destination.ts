@@ -7,7 +7,7 @@ import { listRunningExperiences, listRunningIngestions } from '../timeline/runni
 /** How long before the start of a running experience an entry still joins it by default. */
 const MAX_LEAD_TIME_MS = 2 * HOUR_MS;
 
-/** Returns the experience that an entry at `timeMs` joins by default, if there is one. */
+/** Returns the experience that an entry at `timeMs` joins by default. Undefined means a new one. */
 export function findDefaultDestination(
   journal: JournalSnapshot,
   timeMs: number,

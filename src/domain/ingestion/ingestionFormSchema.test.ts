@@ -9,11 +9,11 @@ const OPTIONS = {
   timeZone: TIME_ZONE,
   decimalSeparator: '.',
 };
-const VALUES = toIngestionFormValues(buildIngestion(), buildFormatter());
+const FORM_VALUES = toIngestionFormValues(buildIngestion(), buildFormatter());
 const ZERO_AMOUNT = { text: '0', unit: 'mg', customUnit: null };
 
 function parseForm(fields) {
-  return createIngestionFormSchema(OPTIONS).safeParse({ ...VALUES, ...fields });
+  return createIngestionFormSchema(OPTIONS).safeParse({ ...FORM_VALUES, ...fields });
 }
 
 function parseTime(time) {
@@ -52,5 +52,5 @@ test('returns an unedited ingestion as it was stored, with its own offset', () =
 });
 
 test('previews an invalid dose as unknown', () => {
-  expect(previewIngestion({ ...VALUES, amount: ZERO_AMOUNT }, OPTIONS).dose).toBeNull();
+  expect(previewIngestion({ ...FORM_VALUES, amount: ZERO_AMOUNT }, OPTIONS).dose).toBeNull();
 });

@@ -10,11 +10,11 @@ const experience = buildExperience({
     { substance: 'Alcohol' },
   ],
 });
-const [morning, afternoon] = experience.ingestions;
+const [morningIngestion, afternoonIngestion] = experience.ingestions;
 const journal = buildSnapshot({ experiences: [experience] });
 
 function listDoses(unsavedChanges) {
-  const { ingestions } = createSubstanceLog(journal, morning, unsavedChanges);
+  const { ingestions } = createSubstanceLog(journal, morningIngestion, unsavedChanges);
   return ingestions.map(({ record }) => record.dose);
 }
 
@@ -27,22 +27,22 @@ test('lists only the ingestions of the substance, newest first', () => {
 });
 
 test('omits the ingestion being edited', () => {
-  expect(listDoses({ editedIngestionId: morning.id })).toEqual([95]);
+  expect(listDoses({ editedIngestionId: morningIngestion.id })).toEqual([95]);
 });
 
 test('includes an unsaved ingestion of the draft in time order', () => {
-  const noon = buildIngestion({ dose: 40, time: '2027-01-08T12:00:00+01:00' });
-  const draft = buildEditDraft({ ingestions: [noon] });
+  const noonIngestion = buildIngestion({ dose: 40, time: '2027-01-08T12:00:00+01:00' });
+  const draft = buildEditDraft({ ingestions: [noonIngestion] });
   expect(listDoses({ draft })).toEqual([95, 40, 60]);
 });
 
 test('replaces a stored ingestion with its version in the draft', () => {
-  const draft = buildEditDraft({ ingestions: [{ ...morning, dose: 70 }] });
+  const draft = buildEditDraft({ ingestions: [{ ...morningIngestion, dose: 70 }] });
   expect(listDoses({ draft })).toEqual([95, 70]);
 });
 
 test('omits an ingestion that the draft removed', () => {
-  const draft = buildEditDraft({ removedIngestionIds: [afternoon.id] });
+  const draft = buildEditDraft({ removedIngestionIds: [afternoonIngestion.id] });
   expect(listDoses({ draft })).toEqual([60]);
 });
 

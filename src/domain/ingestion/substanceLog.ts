@@ -8,7 +8,7 @@ import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getPreference } from '../substances/preferences';
 import type { Substance } from '../substances/substance';
 
-/** What the journal holds about the substance of the ingestion being entered. */
+/** The journal data for the substance of the ingestion being entered. */
 export interface SubstanceLog extends SubstanceIdentity {
   substanceKey: SubstanceKey;
   /** Undefined if its ID is no longer in the reference. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SUBSTANCE_GROUPS } from './customSubstance';
 
-/** Whatever an interaction list or a class rule names that is not one reference substance. */
+/** The subjects of interaction lists and class rules, other than single reference substances. */
 export const INTERACTION_GROUPS = [
   ...SUBSTANCE_GROUPS,
   '25x-nboh',

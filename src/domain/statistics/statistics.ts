@@ -50,7 +50,7 @@ export interface Statistics {
   streakSummary: StreakSummary | null;
 }
 
-/** Only ingestions count: an older mood, which may be imported, says nothing about use. */
+/** Ignores moods: an older one may be imported, and does not imply that use was logged. */
 function isRangeCovered(range: DateRange, ingestions: readonly DatedIngestion[]): boolean {
   const firstIngestion = ingestions.at(-1);
   return firstIngestion !== undefined && firstIngestion.date <= range.startDate;

@@ -3,7 +3,7 @@ import type { Streak } from './streak';
 
 const RECENT_DAY_COUNT = 30;
 
-/** `untracked` is a day before the first streak, about which the journal states nothing. */
+/** `untracked` is a day before the first streak, for which the journal has no data. */
 export type DayStatus = 'use' | 'sober' | 'untracked';
 
 /** Returns the status of today and the 29 days before, oldest first. */

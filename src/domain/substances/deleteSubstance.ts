@@ -5,7 +5,7 @@ import type { Draft } from '../schemas/drafts';
 import { toSubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceKey } from './substance';
 
-/** Returns the message that says why `substance` cannot be deleted, or null if it can. */
+/** Returns the reason why `substance` cannot be deleted, or null if it can. */
 export function describeDeletionBlocker(
   substance: CustomSubstance,
   { ingestions }: JournalSnapshot,

@@ -18,8 +18,8 @@ export interface SubstanceMerge {
 }
 
 /**
- * Returns an experience or a draft in which the ingestions of `source` belong to `target`. They keep
- * their `substanceName`, by which a repeated import recognizes them.
+ * Returns an experience or a draft in which the ingestions of `source` belong to `target`. They
+ * keep their `substanceName`, by which a repeated import recognizes them.
  */
 export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   parent: Parent,

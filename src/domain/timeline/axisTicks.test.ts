@@ -1,6 +1,6 @@
 import { buildFormatter } from '../../../test/builders';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
-import { selectTickIntervalMs, listClockTicks, listElapsedTicks } from './axisTicks';
+import { listClockTicks, listElapsedTicks, selectTickIntervalMs } from './axisTicks';
 
 function listClockLabels(start, end, intervalMs, timeZone = 'Europe/Berlin') {
   const range = { startMs: Date.parse(start), endMs: Date.parse(end) };

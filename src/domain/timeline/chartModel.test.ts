@@ -1,12 +1,12 @@
 import { buildCustomSubstance, buildTimedNote } from '../../../test/builders';
 import { buildChartModel } from '../../../test/chartBuilders';
 
-const START = '2027-01-08T12:00:00+01:00';
-const SMOKED_HEROIN = { substance: 'Heroin', route: 'smoked', time: START };
+const START_TIME = '2027-01-08T12:00:00+01:00';
+const SMOKED_HEROIN = { substance: 'Heroin', route: 'smoked', time: START_TIME };
 
 test('extends the axis to the longest total, past the end of the curve', () => {
   expect(buildChartModel({ ingestions: [SMOKED_HEROIN] }).range).toEqual({
-    startMs: Date.parse(START),
+    startMs: Date.parse(START_TIME),
     endMs: Date.parse('2027-01-08T17:00:00+01:00'),
   });
 });

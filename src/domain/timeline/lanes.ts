@@ -2,7 +2,7 @@ import type { ChartModel, Series } from './chartModel';
 import type { BarTimeline, CurveTimeline, Timeline } from './timeline';
 import { listZoomRanges } from './zoomRanges';
 
-/** More curves of different substances than this cannot be told apart on one baseline. */
+/** More curves of different substances than this are indistinguishable on one baseline. */
 const MAX_OVERLAID_CURVE_COUNT = 4;
 
 function filterSeries<Kind extends Timeline>(
@@ -22,7 +22,7 @@ export function listBarSeries(series: readonly Series[]): Series<BarTimeline>[] 
   return filterSeries(series, (timeline) => timeline.kind === 'bar');
 }
 
-/** True if one baseline would be crowded, or would hide a curve that is too short for the axis. */
+/** True if a shared lane would have too many curves, or one that is too short for the axis. */
 export function needsLanePerSubstance(model: ChartModel): boolean {
   const curveCount = listCurveSeries(model.series).flatMap(({ timelines }) => timelines).length;
   return (

@@ -43,7 +43,7 @@ export function listOverlapCandidates(
   return listIngestionsBetween(journal, startMs - getLongestDurationMs(journal.catalog), endMs);
 }
 
-/** Returns those that are active, possibly active, or without a timeline and under 24 hours old. */
+/** Running means active, possibly active, or without a timeline and under 24 hours old. */
 export function listRunningIngestions(journal: JournalSnapshot, nowMs: number): DatedIngestion[] {
   return listOverlapCandidates(journal, nowMs, nowMs).filter(
     (ingestion) => nowMs < getRunningEndMs(ingestion, journal.catalog),

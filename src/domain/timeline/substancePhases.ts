@@ -39,7 +39,7 @@ function describePhases(
   return timelines.length === pastIngestions.length ? PHASE_LABELS.ended : NO_TIMELINE_LABEL;
 }
 
-/** Names each substance's running phases at `timeMs`, that of the latest ingestion first. */
+/** Returns each substance's running phases at `timeMs`, newest ingestion first. */
 export function listSubstancePhases(
   experience: DatedExperience,
   catalog: SubstanceCatalog,

@@ -103,10 +103,14 @@ describe('locking', () => {
     expect(dismissKeyboard).toHaveBeenCalled();
   });
 
-  test('locks only after the selected time in the background', async () => {
+  test('stays unlocked before the selected timeout', async () => {
     const services = await selectOneMinuteTimeout();
     await simulateBackground(services, 59_000);
     expect(queryLockScreen()).toBeNull();
+  });
+
+  test('locks at the selected timeout', async () => {
+    const services = await selectOneMinuteTimeout();
     await simulateBackground(services, 60_000);
     expect(queryLockScreen()).toBeVisible();
   });

@@ -3,7 +3,7 @@ import { useServices } from '../../services/ServicesContext';
 import { lockApp, lockAppIfTimedOut } from '../../state/appLockActions';
 import { useStore } from '../../state/StoreContext';
 
-/** Locks the app after its timeout in the background. A timeout of 0 expires on leaving. */
+/** Locks the app after its timeout in the background. A timeout of 0 expires immediately. */
 export function useAutoLock(): { isInBackground: boolean } {
   const store = useStore();
   const { lifecycle } = useServices();

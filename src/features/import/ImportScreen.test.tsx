@@ -37,15 +37,27 @@ describe('choosing a file', () => {
 });
 
 describe('the preview', () => {
-  test('shows the dates, counts, skip reasons and unknown substances', async () => {
+  test('shows the file name and its dates', async () => {
     await chooseFile(JOURNAL_FILE);
     expect(await screen.findByText('export.json · Jun 2026')).toBeVisible();
-    expect(screen.getByLabelText('Ingestions, 2')).toBeVisible();
-    expect(screen.getByLabelText('Dose taken by someone else, 1')).toBeVisible();
-    expect(screen.getByText('Chamomile')).toBeVisible();
   });
 
-  test('says so when nothing is new', async () => {
+  test('counts the new records', async () => {
+    await chooseFile(JOURNAL_FILE);
+    expect(await screen.findByLabelText('Ingestions, 2')).toBeVisible();
+  });
+
+  test('counts the skipped records by reason', async () => {
+    await chooseFile(JOURNAL_FILE);
+    expect(await screen.findByLabelText('Dose taken by someone else, 1')).toBeVisible();
+  });
+
+  test('names an unknown substance', async () => {
+    await chooseFile(JOURNAL_FILE);
+    expect(await screen.findByText('Chamomile')).toBeVisible();
+  });
+
+  test('shows an empty state when nothing is new', async () => {
     const file = { version: 1, moods: [{ date: '2027-01-08', mood: 5 }] };
     await chooseFile(file, { moodEntries: [buildMoodEntry({ date: '2027-01-08' })] });
     expect(await screen.findByText('Nothing new to add')).toBeVisible();

@@ -39,7 +39,7 @@ export function describeResult(plan: ImportPlan, formatter: Formatter): string {
   return `${VERBS[plan.kind].past} ${list}`;
 }
 
-/** Says why `plan` adds nothing. */
+/** Returns the reason why `plan` adds nothing. */
 export function describeEmptyPlan({ moodLabels, skipped }: ImportPlan): string {
   if (moodLabels.length > 0) {
     return 'Choose mood levels to import these days.';

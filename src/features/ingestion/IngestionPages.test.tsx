@@ -96,14 +96,21 @@ describe('substance picker', () => {
     expect(await readIngestions(services)).toHaveLength(2);
   });
 
-  test('closes the picker, then the sheet, on Back', async () => {
+  test('returns from the picker to the form on Back', async () => {
     const services = await openPicker();
     await pickSubstance('MDMA');
     await pressButton('Substance, MDMA');
 
     await act(() => services.backButton.emitPress());
     expect(screen.getByLabelText('Dose')).toBeOnTheScreen();
+  });
 
+  test('closes the sheet on a second Back', async () => {
+    const services = await openPicker();
+    await pickSubstance('MDMA');
+    await pressButton('Substance, MDMA');
+
+    await act(() => services.backButton.emitPress());
     await act(() => services.backButton.emitPress());
     expect(screen.queryByLabelText('Dose')).not.toBeOnTheScreen();
   });

@@ -17,7 +17,7 @@ const YIELD_INTERVAL_MS = 50;
 const keyParametersSchema = z.object({
   workFactor: z.int().min(1).max(MAX_WORK_FACTOR),
   salt: z.hex().length(2 * SALT_BYTE_COUNT),
-  /** scrypt output that is not part of the key. It tells a wrong passphrase from damaged data. */
+  /** Extra scrypt output, which distinguishes a wrong passphrase from damaged data. */
   keyCheck: z.hex(),
 });
 type KeyParameters = z.infer<typeof keyParametersSchema>;

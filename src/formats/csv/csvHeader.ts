@@ -58,7 +58,7 @@ function assertUniqueColumns({ columns }: CsvHeader): void {
   }
 }
 
-/** Papa Parse guesses the delimiter from row widths, which a title row or a note misleads. */
+/** Tries each delimiter, because Papa Parse's detection by row width fails on a title row. */
 export function findHeader(text: string, matchesHeader: HeaderPredicate): CsvHeader | null {
   const header = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter)).find(
     (candidate) => matchesHeader(listColumnNames(candidate)),

@@ -16,7 +16,7 @@ import { describeExtraCells, listExtraColumns } from './extraColumns';
 import { findColumnLayout, readRowFields, type ColumnLayout } from './ingestionColumns';
 import { getDateCell, readTimeText } from './timeCells';
 
-/** What the whole table says about how to read each row. */
+/** The options for parsing a row, detected from the whole table. */
 interface TableContext extends ColumnLayout, DoseContext {
   dayMonthOrder: DayMonthOrder;
   extraColumns: readonly HeaderColumn[];
@@ -78,7 +78,7 @@ function toExperience(rows: readonly ParsedRow[]): ImportedExperience {
   };
 }
 
-/** One ingestion a row: the app's own export, or a spreadsheet that somebody kept. */
+/** One ingestion a row: the app's own export, or a user's spreadsheet. */
 export const ingestionCsvFormat: CsvFormat = {
   matchesHeader(columnNames) {
     const { substance, date, time } = findColumnLayout(columnNames).columnsByField;

@@ -32,7 +32,7 @@ function parseRow(
   };
 }
 
-/** The app's own mood export. A plain Mood column would not say which scale its numbers use. */
+/** The app's own mood export. A plain Mood column would not identify its scale. */
 export const moodCsvFormat: CsvFormat = {
   matchesHeader: (columnNames) =>
     columnNames.includes('date') && columnNames.includes(LEVEL_COLUMN_NAME),

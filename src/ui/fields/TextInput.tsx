@@ -1,7 +1,7 @@
 import { useContext, type ReactNode } from 'react';
 import {
-  TextInput as NativeTextInput,
   StyleSheet,
+  TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { TextInput as GestureTextInput } from 'react-native-gesture-handler';

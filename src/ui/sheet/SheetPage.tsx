@@ -30,8 +30,8 @@ export function SheetPage({ footer, submitCount, children, ...header }: SheetPag
 }
 
 /**
- * The content of a `Sheet` that fits it. The sheet measures only its scroll view. It does not avoid
- * the keyboard, so a text input needs a `SheetPage`.
+ * The content of a `Sheet` without `isFullHeight`, which takes its height from this scroll view. It
+ * does not avoid the keyboard, so a text input needs a `SheetPage`.
  */
 export function FittedSheetPage({
   title,

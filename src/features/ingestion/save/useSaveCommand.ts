@@ -19,7 +19,7 @@ interface SaveCommand {
   saveIngestion: (ingestion: Ingestion) => Promise<void> | void;
 }
 
-/** Returns what the primary button says and does in the mode of `request`. */
+/** Returns the label and the handler of the primary button for `request.mode`. */
 export function useSaveCommand(
   request: IngestionSheetRequest,
   destination: DatedExperience | null,

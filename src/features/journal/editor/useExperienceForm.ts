@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import {
-  createExperienceDraft,
   createEmptyExperience,
+  createExperienceDraft,
   listDraftIngestions,
 } from '../../../domain/journal/experienceDraft';
 import { findExperience } from '../../../domain/journal/snapshot';

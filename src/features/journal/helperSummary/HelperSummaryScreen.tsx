@@ -1,6 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { listCurrentSubstances } from '../../../domain/timeline/helperSummary';
+import { listCurrentSubstances } from '../../../domain/timeline/currentSubstances';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/graphics/Icon';

@@ -2,7 +2,7 @@ import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { sumCounts, type SubstanceCount } from '../../../domain/statistics/counts';
 import { applyOpacity } from '../../../ui/theme/tokens';
 
-/** More colors than this cannot be told apart in a narrow bar. */
+/** More colors than this are indistinguishable in a narrow bar. */
 const MAX_LAYER_COUNT = 6;
 
 /** The substances that share one color in a stacked bar. */

@@ -1,5 +1,5 @@
 import { buildExperience, buildSnapshot, NOW } from '../../../test/builders';
-import { listCurrentSubstances } from './helperSummary';
+import { listCurrentSubstances } from './currentSubstances';
 
 /** Puts each ingestion in an experience of its own. */
 function listNames(...ingestions) {
