@@ -38,6 +38,9 @@ export function updateSortedArray<Item>(
   if (changedItems.length === 0) {
     return items;
   }
+  if (items.length === 0) {
+    return [...insertedItems].sort(compareItems);
+  }
   const firstItem = changedItems.reduce((first, item) =>
     compareItems(item, first) < 0 ? item : first,
   );

@@ -46,6 +46,15 @@ function updateRecords<Item extends { id: string }>(
     : [...records.filter(({ id }) => !changedIds.has(id)), ...savedRecords];
 }
 
+/** Faster than `flatMap`, which matters when a launch passes every experience. */
+function listIngestions(experiences: readonly DatedExperience[]): DatedIngestion[] {
+  const ingestions: DatedIngestion[] = [];
+  for (const experience of experiences) {
+    ingestions.push(...experience.ingestions);
+  }
+  return ingestions;
+}
+
 function updateExperiences(
   { experiences, experiencesById, ingestions, timeZone }: JournalSnapshot,
   { savedRecords, deletedIds }: JournalChange,
@@ -73,8 +82,8 @@ function updateExperiences(
     ingestions: updateSortedArray(
       ingestions,
       {
-        removedItems: removedExperiences.flatMap((experience) => experience.ingestions),
-        insertedItems: savedExperiences.flatMap((experience) => experience.ingestions).reverse(),
+        removedItems: listIngestions(removedExperiences),
+        insertedItems: listIngestions(savedExperiences).reverse(),
       },
       (first, second) => second.timeMs - first.timeMs,
     ),
