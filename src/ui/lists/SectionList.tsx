@@ -2,7 +2,9 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { SPACING } from '../theme/tokens';
+import { ListCell } from './ListCell';
 import { SectionListItem } from './SectionListItem';
 
 interface SectionListProps<Item> {
@@ -44,13 +46,13 @@ export function SectionList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       // Enabled by default, it would keep a row that is inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_SCROLL_PROPS}
       contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
     />
   );

@@ -7,6 +7,7 @@ import { Column } from '../layout';
 import { useTheme } from '../theme/ThemeContext';
 import { SPACING } from '../theme/tokens';
 import { useLayoutSize } from '../useLayoutSize';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScrollProps';
 
 interface ScreenProps extends PropsWithChildren {
   /** Stays at the bottom, and above the keyboard. It holds the primary action. */
@@ -23,8 +24,7 @@ export function Screen({ footer, children }: ScreenProps): ReactNode {
     <Column isFlexible>
       <KeyboardAwareScrollView
         bottomOffset={footerLayout.height + SPACING.xxl}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.content}
       >
         {children}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { SectionListItem } from '../lists/SectionListItem';
+import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { SPACING } from '../theme/tokens';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetFooter } from './SheetFooter';
@@ -72,8 +73,7 @@ export function SheetListPage<Item>({
         ListFooterComponent={listFooter}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDERED_VIEWPORT_COUNT}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={[styles.list, { paddingBottom: listInset + SPACING.lg }]}
       />
       {footer !== undefined && <SheetFooter>{footer}</SheetFooter>}

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { Keyboard, TextInput, View, type HostInstance, type LayoutChangeEvent } from 'react-native';
 import { Column } from '../layout';
+import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { ErrorViewsContext } from './sheetContexts';
 
 export interface SheetScrollViewProps extends PropsWithChildren {
@@ -55,11 +56,7 @@ export function SheetScrollView({ submitCount, children }: SheetScrollViewProps)
 
   return (
     <Column isFlexible onLayout={handleViewportLayout}>
-      <BottomSheetScrollView
-        ref={scrollViewRef}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      >
+      <BottomSheetScrollView ref={scrollViewRef} {...KEYBOARD_SCROLL_PROPS}>
         <View ref={contentRef} collapsable={false} onLayout={centerFocusedInput}>
           <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
         </View>

@@ -1,0 +1,25 @@
+import { expect } from '@playwright/test';
+import { test } from './fixtures';
+
+test('the search field keeps its focus when typing scrolls the list to the top', async ({
+  app,
+}) => {
+  await app.openJournal();
+  await app.pressButton('Log an experience');
+  await app.pressButton('Add ingestion');
+  await app.getText('Alprazolam').hover();
+  const searchField = app.getControl('textbox', 'Search substances');
+  await searchField.pressSequentially('mdma', { delay: 100 });
+  await expect(searchField).toHaveValue('mdma');
+});
+
+test('fast typing shrinks a long list without an error', async ({ app }) => {
+  await app.openJournal();
+  await app.pressButton('Substance library');
+  const searchField = app.getControl('textbox', 'Search by name or alias');
+  for (const query of ['alcohol', 'mdma', '2cb', 'amine', 'caffeine']) {
+    await searchField.clear();
+    await searchField.pressSequentially(query);
+  }
+  await expect(app.getText('Caffeine')).toBeVisible();
+});
