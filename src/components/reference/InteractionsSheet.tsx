@@ -14,7 +14,6 @@ import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
 import { InteractionRow } from './InteractionRow';
@@ -43,7 +42,6 @@ export function InteractionsSheet({
   items,
   initialSeverity,
 }: InteractionsSheetProps): ReactNode {
-  const { closeSheet } = useCurrentSheet();
   const catalog = useStoreState((state) => state.journal.catalog);
   const [selectedSeverity, setSelectedSeverity] = useState(initialSeverity);
   const [query, setQuery] = useState('');
@@ -60,7 +58,7 @@ export function InteractionsSheet({
     <Sheet isFullHeight>
       <SheetListPage
         title={`With ${substanceName}`}
-        onBack={closeSheet}
+        isReadOnly
         toolbar={
           <>
             <SearchField label="Search combinations" value={query} onChangeText={setQuery} />

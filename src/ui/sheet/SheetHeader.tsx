@@ -11,11 +11,13 @@ import { useCurrentSheet, useRequestClose } from './sheetContexts';
 
 export interface SheetHeaderProps {
   title: string;
+  /** There is nothing to cancel, so the button reads Close. */
+  isReadOnly?: boolean;
   /** Set on an inner page. It replaces Cancel, and handles Android Back. */
   onBack?: () => void;
 }
 
-export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
+export function SheetHeader({ title, isReadOnly = false, onBack }: SheetHeaderProps): ReactNode {
   const { subscribeToBackButton } = useCurrentSheet();
   const requestClose = useRequestClose();
   const titleRef = useScreenReaderFocus();
@@ -30,7 +32,7 @@ export function SheetHeader({ title, onBack }: SheetHeaderProps): ReactNode {
     <Row style={styles.header}>
       <Row style={styles.leading}>
         {onBack === undefined ? (
-          <Button label="Cancel" variant="text" onPress={requestClose} />
+          <Button label={isReadOnly ? 'Close' : 'Cancel'} variant="text" onPress={requestClose} />
         ) : (
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
         )}

@@ -40,6 +40,13 @@ describe('experience', () => {
     expect(screen.getByRole('button', { name: 'Dangerous: Alcohol + GHB' })).toBeVisible();
   });
 
+  test('closes the combinations sheet with Close', async () => {
+    await openDetail({ ingestions: [{ substance: 'Alcohol' }, { substance: 'GHB' }] });
+    await pressButton('Dangerous: Alcohol + GHB');
+    await pressButton('Close');
+    expect(screen.getByRole('button', { name: 'Add note' })).toBeVisible();
+  });
+
   test('draws felt intensity for a substance without a timeline', async () => {
     const substance = buildCustomSubstance();
     await openDetail({

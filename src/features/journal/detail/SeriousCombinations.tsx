@@ -17,7 +17,7 @@ const SERIOUS_SEVERITIES = ['dangerous', 'unsafe'] as const;
 function CombinationsSheet({ ingestions }: { ingestions: readonly Ingestion[] }): ReactNode {
   return (
     <Sheet>
-      <FittedSheetPage title="Combinations">
+      <FittedSheetPage title="Combinations" isReadOnly>
         <CombinationNotices ingestions={ingestions} />
       </FittedSheetPage>
     </Sheet>
