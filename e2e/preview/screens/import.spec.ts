@@ -1,6 +1,8 @@
+import { expect } from '@playwright/test';
 import { buildExperience, buildMoodEntry, NOW } from '../../../test/builders';
 import { buildBackupFile, readBackupFixture } from '../../../test/fixtures/backupFiles';
 import { buildJournalFile, readImportFixture } from '../../../test/fixtures/importFiles';
+import { test } from '../fixtures';
 import { testScreen } from '../testScreen';
 
 const STORED_JOURNAL = { experiences: [buildExperience()] };
@@ -119,4 +121,13 @@ testScreen('restore-preview', async (app) => {
   };
   await importJson(app, buildBackupFile(backup), {});
   return app.getText('Will be added');
+});
+
+test('a double tap on Continue stops at the import preview', async ({ app, page }) => {
+  await importFile(app, 'daylio.csv', DAYLIO_FILE);
+  await app.pressButton('Continue');
+  await app.getText('Will be added').waitFor();
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(app.getControl('button', 'Import 1 mood entry')).toBeVisible();
 });

@@ -90,6 +90,7 @@ export function ImportScreen({
           preview={step.preview}
           errorNotice={errorNotice}
           onSubmit={(levelsByMoodLabel) => flow.submitMoodLevels(step, levelsByMoodLabel)}
+          onPickFile={flow.pickFile}
         />
       );
     case 'preview':

@@ -21,9 +21,15 @@ interface MoodLevelsStepProps {
   preview: ImportPreview;
   errorNotice: ReactNode;
   onSubmit: (levelsByMoodLabel: ReadonlyMap<string, MoodLevel>) => void;
+  onPickFile: () => void;
 }
 
-export function MoodLevelsStep({ preview, errorNotice, onSubmit }: MoodLevelsStepProps): ReactNode {
+export function MoodLevelsStep({
+  preview,
+  errorNotice,
+  onSubmit,
+  onPickFile,
+}: MoodLevelsStepProps): ReactNode {
   const { formatCount } = useFormatter();
   const [levels, setLevels] = useState(preview.levelsByMoodLabel);
   useDiscardGuard(levels.size > 0);
@@ -34,7 +40,9 @@ export function MoodLevelsStep({ preview, errorNotice, onSubmit }: MoodLevelsSte
       footer={
         <>
           {errorNotice}
+          {/* In the last position, a double tap would also press the preview's Import button. */}
           <Button label="Continue" onPress={() => onSubmit(levels)} />
+          <Button label="Choose another file" variant="text" onPress={onPickFile} />
         </>
       }
     >
