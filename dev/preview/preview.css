@@ -36,6 +36,14 @@ main [aria-hidden='true'][style*='display: none'] {
   visibility: hidden;
 }
 
+/* Stands in for the touch target of the phone's back button. */
+main a[aria-label$='back'] {
+  justify-content: center;
+  min-width: 44px;
+  min-height: 44px;
+  margin-inline: 4px !important;
+}
+
 /* Stands in for the phone's switch. The children are the track, the thumb and the input. */
 main div:has(> input[role='switch']) {
   width: 48px !important;

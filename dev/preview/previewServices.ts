@@ -22,7 +22,8 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
 
   const backButton = createFakeBackButton();
   document.addEventListener('keyup', (event) => {
-    if (event.key === 'Escape') {
+    // On a phone, Back does not reach the app while a system dialog is open.
+    if (event.key === 'Escape' && document.querySelector('[role="dialog"]') === null) {
       backButton.emitPress();
     }
   });

@@ -4,7 +4,7 @@ import { Touchable } from '../../../src/ui/controls/Touchable';
 import { Row } from '../../../src/ui/layout';
 import { Text } from '../../../src/ui/Text';
 import { useTheme } from '../../../src/ui/theme/ThemeContext';
-import { RADII } from '../../../src/ui/theme/tokens';
+import { MIN_TOUCH_SIZE, RADII } from '../../../src/ui/theme/tokens';
 
 interface GridOption {
   text: string;
@@ -54,5 +54,10 @@ export function OptionGrid({
 }
 
 const styles = StyleSheet.create({
-  cell: { height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  cell: {
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
 });
