@@ -35,14 +35,14 @@ function createAppDriver(page) {
   };
 }
 
-/** Every test fails on a console error, or on a request to anything but the preview server. */
+/** Every test fails on a console error or warning, or on a request to anything but the preview server. */
 export const test = baseTest.extend({
   app: async ({ page, baseURL }, runTest) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
     page.on('console', (message) => {
-      if (message.type() === 'error') {
-        problems.push(`Console error: ${message.text()}`);
+      if (['error', 'warning'].includes(message.type())) {
+        problems.push(`Console ${message.type()}: ${message.text()}`);
       }
     });
     page.on('request', (request) => {

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CardList } from '../../ui/Card';
 import { ErrorNotice } from '../../ui/feedback/Notice';
-import { dismissToasts } from '../../ui/feedback/toast';
 import { ListRow } from '../../ui/lists/ListRow';
 import { RadioRow } from '../../ui/lists/RadioRow';
 import { Footnote } from '../../ui/Section';
@@ -61,19 +60,12 @@ export function OptionRow<Value extends string | number | null>({
   ...setting
 }: OptionSheetProps<Value> & { icon: LucideIcon }): ReactNode {
   const openSheet = useOpenSheet();
-
-  function openOptions(): void {
-    // A toast would cover the options.
-    dismissToasts();
-    openSheet(<OptionSheet {...setting} />);
-  }
-
   return (
     <ListRow
       icon={icon}
       label={setting.title}
       value={setting.options.find(({ value }) => value === setting.value)?.label}
-      onPress={openOptions}
+      onPress={() => openSheet(<OptionSheet {...setting} />)}
     />
   );
 }

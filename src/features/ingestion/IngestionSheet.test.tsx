@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { failWrites } from '../../../dev/services/fakeStorage';
 import { buildExperience } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
@@ -73,6 +73,21 @@ describe('logging', () => {
     await pressButton('Save as new experience');
     await pressButton('Undo');
     expect(await readField(services, 'time')).toEqual([[LAST_WEEK]]);
+  });
+
+  test('dismisses the toast when it is tapped', async () => {
+    await openRepeat();
+    await pressButton(ADD_LABEL);
+    await userEvent.press(await screen.findByText('Caffeine logged'));
+    expect(screen.queryByText('Caffeine logged')).toBeNull();
+  });
+
+  test('dismisses the toast when the next sheet opens', async () => {
+    await openRepeat();
+    await pressButton(ADD_LABEL);
+    await screen.findByText('Caffeine logged');
+    await pressButton(/^Log Caffeine/);
+    expect(screen.queryByText('Caffeine logged')).toBeNull();
   });
 
   test('reports a failed save', async () => {

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext, useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { IsHiddenContext } from '../accessibility/IsHiddenContext';
@@ -14,6 +15,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 
 const ERROR_TOASTER_ID = 'errors';
+const ANIMATION = { enter: FadeIn, exit: FadeOut };
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -45,9 +47,12 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
       style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
     >
       <Icon icon={isError ? CircleAlert : CircleCheck} color="surface" />
-      <Text variant="subhead" weight="medium" color="surface" isFlexible style={styles.message}>
-        {message}
-      </Text>
+      {/* A tap uncovers the control beneath the toast. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={dismissToasts} style={styles.message}>
+        <Text variant="subhead" weight="medium" color="surface">
+          {message}
+        </Text>
+      </Pressable>
       {action !== undefined && (
         <Touchable
           onPress={() => {
@@ -91,6 +96,7 @@ export function ToastHost(): ReactNode {
     <>
       <Toaster
         position="bottom-center"
+        animation={ANIMATION}
         offset={insets.bottom + BOTTOM_OFFSET}
         visibleToasts={1}
         fullWindowOverlay={false}
@@ -98,6 +104,7 @@ export function ToastHost(): ReactNode {
       <Toaster
         id={ERROR_TOASTER_ID}
         position="top-center"
+        animation={ANIMATION}
         visibleToasts={1}
         fullWindowOverlay={false}
       />
@@ -112,7 +119,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  message: { paddingVertical: SPACING.lg },
+  message: { flex: 1, paddingVertical: SPACING.lg },
   action: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

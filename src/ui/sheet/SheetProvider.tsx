@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { dismissToasts } from '../feedback/toast';
 import { CurrentSheetContext, OpenSheetContext, type CurrentSheet } from './sheetContexts';
 
 interface SheetEntry {
@@ -27,7 +28,9 @@ export function SheetProvider({ subscribeToBackButton, children }: SheetProvider
   const topSheet = sheets.findLast(({ isClosing }) => !isClosing);
 
   const openSheet = useCallback((element: ReactElement) => {
+    // The keyboard and a toast would both cover the sheet's controls.
     Keyboard.dismiss();
+    dismissToasts();
     const entry = { key: nextKeyRef.current++, element, isClosing: false };
     setSheets((current) => {
       // A double tap must not open the same sheet twice.
