@@ -34,16 +34,16 @@ export function SheetPage({ footer, submitCount, children, ...header }: SheetPag
  * does not avoid the keyboard, so a text input needs a `SheetPage`.
  */
 export function FittedSheetPage({
-  title,
   children,
-}: PropsWithChildren<{ title: string }>): ReactNode {
+  ...header
+}: PropsWithChildren<SheetHeaderProps>): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     >
-      <SheetHeader title={title} />
+      <SheetHeader {...header} />
       <Column gap="md" style={styles.body}>
         {children}
       </Column>
