@@ -15,7 +15,7 @@ import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 
 const ERROR_TOASTER_ID = 'errors';
-const ANIMATION = { enter: FadeIn, exit: FadeOut };
+const FADE_ANIMATION = { enter: FadeIn, exit: FadeOut };
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -96,7 +96,7 @@ export function ToastHost(): ReactNode {
     <>
       <Toaster
         position="bottom-center"
-        animation={ANIMATION}
+        animation={FADE_ANIMATION}
         offset={insets.bottom + BOTTOM_OFFSET}
         visibleToasts={1}
         fullWindowOverlay={false}
@@ -104,7 +104,7 @@ export function ToastHost(): ReactNode {
       <Toaster
         id={ERROR_TOASTER_ID}
         position="top-center"
-        animation={ANIMATION}
+        animation={FADE_ANIMATION}
         visibleToasts={1}
         fullWindowOverlay={false}
       />

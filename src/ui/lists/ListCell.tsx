@@ -2,8 +2,8 @@ import { useLayoutEffect, useRef, type ComponentProps, type ReactNode } from 're
 import { View } from 'react-native';
 
 /**
- * A layout event can arrive after its cell was recycled or unmounted. FlashList's earlier `onLayout`
- * would then throw "index out of bounds" if the list has shrunk, so only the current one is called.
+ * A layout event can arrive after its cell was recycled or unmounted. FlashList's earlier
+ * `onLayout` throws "index out of bounds" if the list has shrunk, so only the latest is called.
  */
 export function ListCell({ onLayout, ...props }: ComponentProps<typeof View>): ReactNode {
   const onLayoutRef = useRef(onLayout);

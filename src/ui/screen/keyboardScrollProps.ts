@@ -1,7 +1,7 @@
 import { Keyboard, type ScrollViewProps } from 'react-native';
 
 /**
- * A tap reaches its control while the keyboard is open. Only the user's drag dismisses the keyboard,
+ * A tap reaches its control while the keyboard is open. Only a drag dismisses the keyboard,
  * never a scroll that typing causes, such as the jump to the first search result.
  */
 export const KEYBOARD_SCROLL_PROPS = {
