@@ -38,6 +38,7 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
-    build: { outDir: '../build/preview', emptyOutDir: true },
+    // In development mode, React Navigation warns about minified component names.
+    build: { outDir: '../build/preview', emptyOutDir: true, minify: mode === 'production' },
   };
 });
