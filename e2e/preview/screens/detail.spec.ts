@@ -101,7 +101,7 @@ testScreen('detail-zoomed', async (app) => {
 testScreen('detail-combinations', async (app) => {
   await openDetail(app, DANGEROUS_PAIR);
   await app.pressButton('Dangerous: Alcohol + GHB');
-  return app.getControl('button', 'Cancel');
+  return app.getControl('button', 'Close');
 });
 
 testScreen('detail-no-timeline', async (app) => {
