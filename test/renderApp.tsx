@@ -29,7 +29,7 @@ export async function launchApp(services = createTestServices()) {
   return services;
 }
 
-/** Starts the real App past the first-run gate. `journal` holds the arguments of `buildJournal`. */
+/** Starts the real App past the age gate. `journal` holds the arguments of `buildJournal`. */
 export async function renderApp(journal = {}, serviceOverrides = {}) {
   const services = createTestServices(serviceOverrides);
   await seedStorage(services.storage, buildJournal(journal));
