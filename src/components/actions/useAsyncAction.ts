@@ -3,6 +3,7 @@ import { UserFacingError } from '../../domain/userFacingError';
 import { showErrorToast } from '../../ui/feedback/toast';
 
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Check that the phone has free space, then try again.';
+export const PICKER_FAILURE_MESSAGE = 'Couldn’t open the picker. Please try again.';
 export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete. Nothing has changed. Please try again.';
 
 export function getErrorMessage(error: unknown, failureMessage: string): string {

@@ -19,9 +19,7 @@ import { Icon } from '../../ui/graphics/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import { useAsyncAction } from '../actions/useAsyncAction';
-
-const PICKER_FAILURE_MESSAGE = 'Couldn’t open the picker. Please try again.';
+import { PICKER_FAILURE_MESSAGE, useAsyncAction } from '../actions/useAsyncAction';
 
 const SHORTCUTS = [
   { value: 0, label: 'Now' },
