@@ -17,19 +17,20 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-const transformOptions = {
-  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
-};
+const SOURCE_FILE_PATTERN = '\\.(m?js|tsx?)$';
+const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
 
 module.exports = {
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/sequencer.js',
   testTimeout: 60_000,
   projects: [
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
-      ...transformOptions,
+      // These tests load no React Native code, so a faster transformer than Babel is enough.
+      transform: { [SOURCE_FILE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns,
     },
     {
       displayName: 'app',
@@ -40,7 +41,8 @@ module.exports = {
       moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-      ...transformOptions,
+      transform: { [SOURCE_FILE_PATTERN]: 'babel-jest' },
+      transformIgnorePatterns,
     },
   ],
 };

@@ -19,6 +19,8 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   saveDocuments: jest.fn(),
 }));
+// Node has its own `crypto.getRandomValues`.
+jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-file-access', () => ({
   Dirs: {},
   FileSystem: {},
