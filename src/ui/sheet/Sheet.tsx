@@ -59,7 +59,7 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
           animationConfigs={SLIDE_ANIMATION}
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-          topInset={insets.top + SPACING.xl}
+          topInset={insets.top + SPACING.md}
           enablePanDownToClose={confirmClose === undefined}
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
