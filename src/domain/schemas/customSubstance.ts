@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { unitSchema } from './dose';
 import { durationRangeSchema } from './durationRange';
-import { idSchema, instantSchema } from './fields';
+import { createNameSchema, idSchema, instantSchema } from './fields';
 
 export const MAX_SUBSTANCE_NAME_LENGTH = 60;
 
@@ -27,14 +27,7 @@ export type SubstanceGroup = (typeof SUBSTANCE_GROUPS)[number];
 export const customSubstanceSchema = z.object({
   id: idSchema,
   /** Unique within a journal, ignoring case. */
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name')
-    .max(
-      MAX_SUBSTANCE_NAME_LENGTH,
-      `A name can have up to ${MAX_SUBSTANCE_NAME_LENGTH} characters`,
-    ),
+  name: createNameSchema(MAX_SUBSTANCE_NAME_LENGTH),
   defaultUnit: unitSchema,
   group: z.enum(SUBSTANCE_GROUPS).nullable(),
   /** The user's own figure, for every route. */

@@ -13,3 +13,11 @@ export const localDateSchema = z.iso.date();
 export const noteSchema = z
   .string()
   .max(MAX_NOTE_LENGTH, 'A note can have up to 10,000 characters');
+
+export function createNameSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Enter a name')
+    .max(maxLength, `A name can have up to ${maxLength} characters`);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { doseSchema, unitSchema } from './dose';
-import { idSchema } from './fields';
+import { createNameSchema, idSchema } from './fields';
 import { substanceKeySchema } from './substanceRef';
 
 /** In the order in which new substances get them. */
@@ -22,14 +22,7 @@ export const MAX_CUSTOM_UNIT_NAME_LENGTH = 24;
 
 export const customUnitSchema = z.object({
   id: idSchema,
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Enter a name')
-    .max(
-      MAX_CUSTOM_UNIT_NAME_LENGTH,
-      `A name can have up to ${MAX_CUSTOM_UNIT_NAME_LENGTH} characters`,
-    ),
+  name: createNameSchema(MAX_CUSTOM_UNIT_NAME_LENGTH),
   /** The amount of `unit` in one custom unit. Null means unknown strength. */
   amountPerUnit: doseSchema.nullable(),
   unit: unitSchema,
