@@ -9,17 +9,29 @@ import typescript from 'typescript-eslint';
 
 /** For each directory of src, the other directories that it may import. */
 const ALLOWED_IMPORTS = {
-  app: ['features', 'navigation', 'ui', 'state', 'storage', 'services', 'domain'],
-  features: ['components', 'navigation', 'ui', 'state', 'formats', 'services', 'domain'],
-  components: ['navigation', 'ui', 'state', 'services', 'domain'],
+  app: ['features', 'navigation', 'ui', 'state', 'storage', 'services', 'locale', 'domain', 'lib'],
+  features: [
+    'components',
+    'navigation',
+    'ui',
+    'state',
+    'formats',
+    'services',
+    'locale',
+    'domain',
+    'lib',
+  ],
+  components: ['navigation', 'ui', 'state', 'services', 'locale', 'domain', 'lib'],
   navigation: ['domain'],
-  state: ['storage', 'services', 'domain'],
-  storage: ['services', 'domain'],
-  formats: ['domain'],
-  native: ['services', 'ui', 'domain'],
-  ui: [],
+  state: ['storage', 'services', 'locale', 'domain', 'lib'],
+  storage: ['services', 'domain', 'lib'],
+  formats: ['locale', 'domain', 'lib'],
+  native: ['services', 'ui', 'domain', 'lib'],
+  locale: ['domain', 'lib'],
+  domain: ['lib'],
+  ui: ['lib'],
   services: [],
-  domain: [],
+  lib: [],
 };
 
 const FEATURES = [
@@ -137,7 +149,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/{domain,formats,storage}/**/*.ts'],
+    files: ['src/{domain,formats,lib,locale,storage}/**/*.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', '@react-*'] }] },
   },
   {

@@ -8,10 +8,10 @@ import { planImport } from '../src/domain/import/planImport';
 import type { LabeledCount } from '../src/domain/import/reasons';
 import { EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
-import { UserFacingError } from '../src/domain/userFacingError';
 import { PassphraseRequiredError } from '../src/formats/backup/backupErrors';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../src/formats/limits';
 import { parseFile } from '../src/formats/parseFile';
+import { UserFacingError } from '../src/lib/userFacingError';
 
 function readInputFile(path: string): Uint8Array {
   const stats = statSync(path, { throwIfNoEntry: false });

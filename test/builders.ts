@@ -1,9 +1,9 @@
-import { createFormatter } from '../src/domain/formatting/formatter';
 import { createExperienceDraft } from '../src/domain/journal/experienceDraft';
 import { DEFAULT_SETTINGS, EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
 import { REFERENCE } from '../src/domain/substances/reference';
 import { getSubstanceRef } from '../src/domain/substances/substance';
+import { createFormatter } from '../src/locale/formatter';
 
 /** A Friday evening. */
 export const NOW = '2027-01-08T21:41:00+01:00';

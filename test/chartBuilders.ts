@@ -1,4 +1,4 @@
-import { createChartModel } from '../src/domain/timeline/chartModel';
+import { createChartModel } from '../src/components/timeline/chartModel';
 import { buildExperience, buildSnapshot } from './builders';
 
 /** Besides `customSubstances`, takes the arguments of `buildExperience`. */

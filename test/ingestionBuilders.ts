@@ -1,5 +1,5 @@
-import { createSubstanceLog } from '../src/domain/ingestion/substanceLog';
 import { toSubstanceKey } from '../src/domain/schemas/substanceRef';
+import { createSubstanceLog } from '../src/features/ingestion/substanceLog';
 import { buildExperience, buildIngestion, buildSnapshot } from './builders';
 
 export const PILL = { id: 'pill', name: 'pill', amountPerUnit: 20, unit: 'mg' };

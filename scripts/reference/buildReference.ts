@@ -1,5 +1,5 @@
 import { referenceFileSchema, type ReferenceFile } from '../../src/domain/schemas/reference';
-import { sortByName } from '../../src/domain/text/sortByName';
+import { sortByName } from '../../src/lib/text/sortByName';
 import { findStaleOverrides, findSubstanceProblems } from './checks';
 import type { DatasetEntry } from './datasetSchema';
 import { findGroup } from './groups';

@@ -1,9 +1,9 @@
+import { INTERACTION_GROUP_LABELS } from '../../src/domain/combinations/groups';
 import {
   INTERACTION_GROUPS,
   type InteractionGroup,
 } from '../../src/domain/schemas/interactionGroup';
-import { INTERACTION_GROUP_LABELS } from '../../src/domain/substances/groups';
-import { foldText } from '../../src/domain/text/foldText';
+import { foldText } from '../../src/lib/text/foldText';
 import { toSingular } from './names';
 
 const FAMILY_ID_PATTERNS: Partial<Record<InteractionGroup, RegExp>> = {

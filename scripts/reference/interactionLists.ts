@@ -1,6 +1,6 @@
 import { toGroupId } from '../../src/domain/schemas/interactionGroup';
 import type { InteractionLists } from '../../src/domain/schemas/reference';
-import { foldText } from '../../src/domain/text/foldText';
+import { foldText } from '../../src/lib/text/foldText';
 import type { DatasetEntry } from './datasetSchema';
 import { findGroup } from './groups';
 import { createSubstanceId } from './names';

@@ -1,4 +1,4 @@
-import { foldLetters } from '../../src/domain/text/foldText';
+import { foldLetters } from '../../src/lib/text/foldText';
 
 /** Journals store these IDs, so the ID of a given name must never change. */
 export function createSubstanceId(name: string): string {

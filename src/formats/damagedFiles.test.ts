@@ -11,7 +11,7 @@ import {
 import { customSubstanceSchema } from '../domain/schemas/customSubstance';
 import { experienceSchema } from '../domain/schemas/experience';
 import { moodEntrySchema } from '../domain/schemas/moodEntry';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 
 const SAMPLE_OPTIONS = { seed: 20270108, numRuns: 60 };
 

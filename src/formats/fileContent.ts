@@ -1,4 +1,4 @@
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import { decodeDaylioPayload, extractDaylioPayload } from './daylio/archive';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from './limits';
 

@@ -1,5 +1,5 @@
 import type { ImportedFile, ImportedJournal } from '../domain/import/importedJournal';
-import type { ProgressListener } from '../domain/progress';
+import type { ProgressListener } from '../lib/progress';
 import type { CsvTable } from './csv/csvTable';
 
 export interface ParseOptions {

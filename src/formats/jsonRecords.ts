@@ -1,20 +1,20 @@
 import { z } from 'zod';
 import { addCount, type ReasonCounts } from '../domain/import/reasons';
-import { unwrapParseResult } from '../domain/parseResult';
-import { UserFacingError } from '../domain/userFacingError';
+import { unwrapParseResult } from '../lib/parseResult';
+import { UserFacingError } from '../lib/userFacingError';
 import { parseDate } from './fields/date';
 import { assertEntryCount } from './limits';
 
 /** Other apps write the same ID as a number or as text. */
-export const foreignIdSchema = z.union([z.number(), z.string()]).transform(String);
+export const externalIdSchema = z.union([z.number(), z.string()]).transform(String);
 
 /** A tool that rewrites JSON can put its numbers in quotes. */
-export const foreignNumberSchema = z.union([
+export const externalNumberSchema = z.union([
   z.number(),
   z.string().regex(z.regexes.number).transform(Number).pipe(z.number()),
 ]);
 
-export const foreignDateSchema = z
+export const externalDateSchema = z
   .string()
   .transform((text, context) => unwrapParseResult(parseDate(text), context));
 

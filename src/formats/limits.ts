@@ -1,4 +1,4 @@
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 
 export const MAX_FILE_BYTE_COUNT = 50 * 1024 * 1024;
 

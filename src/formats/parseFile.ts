@@ -1,6 +1,6 @@
 import type { ImportedFile } from '../domain/import/importedJournal';
-import { yieldToEventLoop } from '../domain/progress';
-import { UserFacingError } from '../domain/userFacingError';
+import { yieldToEventLoop } from '../lib/progress';
+import { UserFacingError } from '../lib/userFacingError';
 import { backupFormat } from './backup/backupFormat';
 import { readCsvTable } from './csv/csvTable';
 import { ingestionCsvFormat } from './csv/ingestionCsvImport';

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import { addCount, type ReasonCounts } from '../domain/import/reasons';
-import { flatMapInBatches } from '../domain/progress';
 import { moodLevelSchema } from '../domain/schemas/moodEntry';
 import type { LocalDate } from '../domain/time/localDate';
+import { flatMapInBatches } from '../lib/progress';
 import type { JsonFormat } from './format';
 import {
-  foreignDateSchema,
-  foreignNumberSchema,
+  externalDateSchema,
+  externalNumberSchema,
   hasKey,
   parseOrSkip,
   recordListSchema,
@@ -28,11 +28,11 @@ const entrySchema = z.object({
 
 /** Generation 2 nests its entries. In the others, the day is the entry. */
 const daySchema = entrySchema.extend({
-  date: foreignDateSchema,
+  date: externalDateSchema,
   entries: z.array(entrySchema).min(1).nullish(),
 });
 
-const scoresSchema = z.array(foreignNumberSchema.pipe(moodLevelSchema)).min(1);
+const scoresSchema = z.array(externalNumberSchema.pipe(moodLevelSchema)).min(1);
 
 /** Returns one entry per score. The first holds the note and the tags. */
 function convertEntry(

@@ -2,16 +2,16 @@ import { z } from 'zod';
 import type { ImportedMoodEntry } from '../domain/import/importedJournal';
 import type { ReasonCounts } from '../domain/import/reasons';
 import { findTimeLimitViolation } from '../domain/import/timeLimits';
-import { flatMapInBatches } from '../domain/progress';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';
+import { flatMapInBatches } from '../lib/progress';
 import { parseTimeMs } from './fields/time';
 import type { JsonFormat, ParseOptions } from './format';
 import {
   countAttachments,
-  foreignDateSchema,
-  foreignIdSchema,
+  externalDateSchema,
+  externalIdSchema,
   hasKey,
   parseOrSkip,
   parseStructure,
@@ -42,7 +42,7 @@ const LEVELS_BY_RATING: Record<z.infer<typeof ratingSchema>, MoodLevel> = {
 
 const tagSchema = z
   .object({
-    id: foreignIdSchema.nullish(),
+    id: externalIdSchema.nullish(),
     title: z.string().nullish(),
     name: z.string().nullish(),
   })
@@ -60,7 +60,7 @@ const fileSchema = z.object({
 });
 
 const itemSchema = z.object({
-  date: foreignDateSchema,
+  date: externalDateSchema,
   dateTime: z.string().nullish(),
   rating: ratingSchema,
   message: z.string().nullish(),

@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { createStore, useStore as useZustandStore, type StoreApi } from 'zustand';
-import type { Formatter } from '../domain/formatting/formatter';
+import type { Formatter } from '../locale/formatter';
 import type { Store } from './store';
 import type { StoreState } from './storeState';
 

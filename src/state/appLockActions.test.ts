@@ -1,6 +1,6 @@
 import { failWrites, suspendCalls } from '../../dev/services/fakeStorage';
 import { openTestStore } from '../../test/storeServices';
-import { yieldToEventLoop } from '../domain/progress';
+import { yieldToEventLoop } from '../lib/progress';
 import { lockAppIfTimedOut, removePin, setLockTimeout, setPin, verifyPin } from './appLockActions';
 import { openStore } from './store';
 

@@ -1,6 +1,6 @@
 import type { Journal } from '../domain/journal/journal';
 import { toJournal } from '../domain/journal/snapshot';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import type { FileSaveStatus } from '../services/services';
 import { updateSettings } from './settingsActions';
 import type { Store } from './store';

@@ -1,6 +1,6 @@
 import type { CustomUnit } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
-import { sortByName } from '../domain/text/sortByName';
+import { sortByName } from '../lib/text/sortByName';
 import type { Store } from './store';
 import { updateSubstancePreference } from './substanceActions';
 

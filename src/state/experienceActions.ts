@@ -2,7 +2,7 @@ import { applyDraft, createEmptyExperience } from '../domain/journal/experienceD
 import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import { applyCompletedMerges } from './completedMerges';
 import { deleteDraft } from './draftActions';
 import type { Store } from './store';

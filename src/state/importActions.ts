@@ -2,8 +2,8 @@ import type { ImportedFile } from '../domain/import/importedJournal';
 import type { ImportPlan } from '../domain/import/importPlan';
 import { planImport } from '../domain/import/planImport';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
-import { splitProgress, type ProgressListener } from '../domain/progress';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
+import { splitProgress, type ProgressListener } from '../lib/progress';
 import type { Store } from './store';
 
 interface ImportRequest {

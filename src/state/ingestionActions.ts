@@ -1,7 +1,7 @@
 import { createEmptyExperience } from '../domain/journal/experienceDraft';
 import { findExperience } from '../domain/journal/snapshot';
 import type { Ingestion } from '../domain/schemas/ingestion';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import { discardIngestionDraft } from './draftActions';
 import { updateExperience } from './experienceActions';
 import type { Store } from './store';

@@ -1,5 +1,5 @@
 import { findConflictingEntry, type MoodEntryFields } from '../domain/mood/moodEntries';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import type { Store } from './store';
 
 /**

@@ -1,7 +1,7 @@
-import type { ProgressListener } from '../domain/progress';
 import type { Settings } from '../domain/schemas/settings';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
-import { UserFacingError } from '../domain/userFacingError';
+import type { ProgressListener } from '../lib/progress';
+import { UserFacingError } from '../lib/userFacingError';
 import type { FilesService } from '../services/services';
 import type { Store } from './store';
 

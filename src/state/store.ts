@@ -2,10 +2,10 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
 import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
-import type { ProgressListener } from '../domain/progress';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { toIsoInstant } from '../domain/time/localTime';
-import { UserFacingError } from '../domain/userFacingError';
+import type { ProgressListener } from '../lib/progress';
+import { UserFacingError } from '../lib/userFacingError';
 import { openRepository, type Repository } from '../storage/repository';
 import { createIdGenerator } from './idGenerator';
 import {

@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { createFormatter, type Formatter } from '../domain/formatting/formatter';
 import { createSnapshot, toJournal, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { AppLock } from '../domain/schemas/appLock';
 import type { Draft } from '../domain/schemas/drafts';
 import type { SubstanceMerge } from '../domain/substances/mergeSubstance';
 import type { LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';
+import { createFormatter, type Formatter } from '../locale/formatter';
 import type { LocaleSettings, Services } from '../services/services';
 import type { StoredData } from '../storage/readStoredData';
 

@@ -1,9 +1,8 @@
 import type { JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
-import type { CustomSubstance } from '../domain/schemas/customSubstance';
+import type { CustomSubstance, CustomSubstanceInput } from '../domain/schemas/customSubstance';
 import type { SubstancePreference } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
-import type { CustomSubstanceInput } from '../domain/substances/customSubstanceForm';
 import { describeDeletionBlocker, planDeletion } from '../domain/substances/deleteSubstance';
 import {
   planMerge,
@@ -13,7 +12,7 @@ import {
 import { describeNameConflict } from '../domain/substances/nameConflict';
 import { getPreference } from '../domain/substances/preferences';
 import { getSubstanceKey } from '../domain/substances/substance';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import type { Store } from './store';
 
 const DELETED_MESSAGE = 'This substance has been deleted.';

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from '../domain/arrays/splitIntoBatches';
+import { splitIntoBatches } from '../lib/arrays/splitIntoBatches';
 import type { StorageService } from '../services/services';
 
 /** SQLite binds one variable per key, and allows 999 on Android 11 and older. */

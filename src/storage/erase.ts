@@ -1,5 +1,5 @@
 import { countBytes } from '../domain/journal/limits';
-import { yieldToEventLoop, type ProgressListener } from '../domain/progress';
+import { yieldToEventLoop, type ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import { readValues } from './batches';
 import { FILLER_KEY_PREFIX } from './keys';

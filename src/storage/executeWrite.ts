@@ -1,5 +1,5 @@
-import { splitIntoBatches } from '../domain/arrays/splitIntoBatches';
-import { yieldToEventLoop, type ProgressListener } from '../domain/progress';
+import { splitIntoBatches } from '../lib/arrays/splitIntoBatches';
+import { yieldToEventLoop, type ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import { MAX_KEYS_PER_CALL, removeKeys } from './batches';
 import type { WritePlan } from './planWrite';

@@ -1,7 +1,7 @@
 import type { CollectionName, JournalChange } from '../domain/journal/journal';
 import { assertRecordCount } from '../domain/journal/limits';
-import { yieldToEventLoop } from '../domain/progress';
 import { settingsSchema } from '../domain/schemas/settings';
+import { yieldToEventLoop } from '../lib/progress';
 import type { StorageEntry } from './batches';
 import { COLLECTION_NAMES, RECORD_SCHEMAS, type Indexes } from './collections';
 import { getIndexKey, getRecordKey, SETTINGS_KEY } from './keys';

@@ -1,7 +1,7 @@
 import type { JournalChange } from '../domain/journal/journal';
-import type { ProgressListener } from '../domain/progress';
 import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
 import { draftsSchema, type Draft } from '../domain/schemas/drafts';
+import type { ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import type { StorageEntry } from './batches';
 import { EMPTY_INDEXES } from './collections';

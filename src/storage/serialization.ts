@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countBytes, MAX_RECORD_BYTE_COUNT } from '../domain/journal/limits';
-import { UserFacingError } from '../domain/userFacingError';
+import { UserFacingError } from '../lib/userFacingError';
 import type { StorageService } from '../services/services';
 import { readValues, type StorageEntry } from './batches';
 

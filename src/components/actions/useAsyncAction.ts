@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { UserFacingError } from '../../domain/userFacingError';
+import { UserFacingError } from '../../lib/userFacingError';
 import { showErrorToast } from '../../ui/feedback/toast';
 
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Check that the phone has free space, then try again.';

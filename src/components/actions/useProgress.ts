@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { ProgressListener } from '../../domain/progress';
+import type { ProgressListener } from '../../lib/progress';
 
 /** Holds progress in whole percent, because scrypt reports it 10,000 times. */
 export function useProgress(): [fraction: number, setProgress: ProgressListener] {

@@ -8,7 +8,7 @@ import {
   describeInteraction,
   INCOMPLETE_LIST_MESSAGE,
   SEVERITIES,
-} from '../../domain/interactions';
+} from '../../domain/combinations/interactions';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { useFormatter, useStoreState } from '../../state/StoreContext';

@@ -1,5 +1,5 @@
+import { SUBSTANCE_GROUP_LABELS } from '../../domain/combinations/groups';
 import { SUBSTANCE_GROUPS, type SubstanceGroup } from '../../domain/schemas/customSubstance';
-import { SUBSTANCE_GROUP_LABELS } from '../../domain/substances/groups';
 
 /** Few people know the group of their prescription. */
 const GROUP_EXAMPLES: Record<SubstanceGroup, string> = {

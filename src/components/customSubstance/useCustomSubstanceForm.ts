@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { CustomSubstance } from '../../domain/schemas/customSubstance';
+import type { CustomSubstanceInput, CustomSubstance } from '../../domain/schemas/customSubstance';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
 import {
   createCustomSubstanceFormSchema,
   toCustomSubstanceFormValues,
   type CustomSubstanceFormValues,
-  type CustomSubstanceInput,
-} from '../../domain/substances/customSubstanceForm';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
+} from './customSubstanceForm';
 
 export type CustomSubstanceForm = UseFormReturn<
   CustomSubstanceFormValues,

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { truncateText } from '../../domain/formatting/text';
 import { MOOD_LABELS, type MoodEntry } from '../../domain/schemas/moodEntry';
+import { truncateText } from '../../lib/text/transformText';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';

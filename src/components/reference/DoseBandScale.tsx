@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDoseBandLabel } from '../../domain/dose/doseBands';
-import { listDoseSegments } from '../../domain/dose/doseSegments';
-import { formatUnit } from '../../domain/dose/formatDose';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { RouteInfo } from '../../domain/schemas/reference';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
+import { formatUnit } from '../../locale/doseLabels';
 import { useFormatter } from '../../state/StoreContext';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/tokens';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
+import { listDoseSegments } from './doseSegments';
 
 const UNMARKED_OPACITY = 0.22;
 

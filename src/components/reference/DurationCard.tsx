@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RouteInfo } from '../../domain/schemas/reference';
-import {
-  arePhasesLongerThanTotal,
-  formatDurationRange,
-  listDurationRows,
-  type DurationRow,
-} from '../../domain/substances/durationRows';
 import { useFormatter } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII } from '../../ui/theme/tokens';
+import {
+  arePhasesLongerThanTotal,
+  formatDurationRange,
+  listDurationRows,
+  type DurationRow,
+} from './durationRows';
 
 const TEXT_COLUMN_WIDTH = 84;
 const BAR_HEIGHT = 8;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { describeInteraction } from '../../domain/combinations/interactions';
 import type { InteractionListItem } from '../../domain/combinations/listInteractions';
-import { describeInteraction } from '../../domain/interactions';
 import { IconTile } from '../../ui/graphics/IconTile';
 import { RowContent } from '../../ui/lists/ListRow';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';

@@ -1,10 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import {
+  INCOMPLETE_LIST_MESSAGE,
+  SEVERITIES,
+  type Severity,
+} from '../../domain/combinations/interactions';
+import {
   filterBySeverity,
   listInteractions,
   type InteractionListItem,
 } from '../../domain/combinations/listInteractions';
-import { INCOMPLETE_LIST_MESSAGE, SEVERITIES, type Severity } from '../../domain/interactions';
 import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';

@@ -1,11 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import {
+  INCOMPLETE_LIST_MESSAGE,
+  SEVERITIES,
+  type Severity,
+} from '../../domain/combinations/interactions';
+import {
   filterBySeverity,
   searchInteractions,
   type InteractionListItem,
 } from '../../domain/combinations/listInteractions';
-import { INCOMPLETE_LIST_MESSAGE, SEVERITIES, type Severity } from '../../domain/interactions';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';

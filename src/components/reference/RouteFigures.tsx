@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { listDoseBands } from '../../domain/dose/doseBands';
-import { formatUnit } from '../../domain/dose/formatDose';
 import type { ReferenceSubstance } from '../../domain/schemas/reference';
 import type { Route } from '../../domain/schemas/route';
 import {
@@ -8,6 +7,7 @@ import {
   getSubstanceKey,
   listReferenceRoutes,
 } from '../../domain/substances/substance';
+import { formatUnit } from '../../locale/doseLabels';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useSubstanceColors } from '../substance/useSubstanceColors';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { capitalize } from '../../domain/formatting/text';
 import type { Route } from '../../domain/schemas/route';
+import { capitalizeText } from '../../lib/text/transformText';
 import { Chip } from '../../ui/controls/Chip';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Row } from '../../ui/layout';
@@ -17,7 +17,7 @@ interface RouteSelectorProps {
 export function RouteSelector({ routes, value, onChange }: RouteSelectorProps): ReactNode {
   const options = routes.map((route) => ({
     value: route,
-    label: capitalize(route),
+    label: capitalizeText(route),
   }));
   if (options.length > 1 && options.length <= MAX_SEGMENT_COUNT) {
     return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-import type { Series } from '../../domain/timeline/chartModel';
 import type { BarTimeline } from '../../domain/timeline/timeline';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
+import type { Series } from './chartModel';
 import { Lane } from './Lane';
 import { createBarPath, getBarSpread } from './paths';
 import { usePlot } from './PlotContext';

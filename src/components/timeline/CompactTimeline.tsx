@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
-import { createChartModel } from '../../domain/timeline/chartModel';
-import { describeChart } from '../../domain/timeline/describeChart';
-import { listBarSeries, listCurveSeries } from '../../domain/timeline/lanes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import { BarLane } from './BarLane';
+import { createChartModel } from './chartModel';
 import { CurveLane } from './CurveLane';
+import { describeChart } from './describeChart';
+import { listBarSeries, listCurveSeries } from './lanes';
 import { TimePlot } from './TimePlot';
 
 const CURVE_HEIGHT = 68;

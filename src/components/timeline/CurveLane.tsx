@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Line, Path } from 'react-native-svg';
-import type { Series } from '../../domain/timeline/chartModel';
 import type { CurveTimeline } from '../../domain/timeline/timeline';
 import { CurveFill } from '../../ui/graphics/CurveFill';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
+import type { Series } from './chartModel';
 import { Lane } from './Lane';
 import { createBandPath, createCurvePath, getStrokeWidth } from './paths';
 import { usePlot } from './PlotContext';

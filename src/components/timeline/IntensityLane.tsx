@@ -1,9 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { Circle, Polyline, Rect } from 'react-native-svg';
-import { MAX_INTENSITY } from '../../domain/timedNote/intensity';
-import type { IntensityPoint } from '../../domain/timeline/chartModel';
+import { MAX_INTENSITY } from '../../locale/intensityLabels';
 import { useTheme } from '../../ui/theme/ThemeContext';
+import type { IntensityPoint } from './chartModel';
 import { Lane } from './Lane';
 import { usePlot } from './PlotContext';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle } from 'react-native-svg';
-import type { Series } from '../../domain/timeline/chartModel';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
+import type { Series } from './chartModel';
 import { usePlot } from './PlotContext';
 import { listMarkerPositions } from './timeScale';
 

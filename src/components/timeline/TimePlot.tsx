@@ -1,13 +1,13 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isInRange, type TimeRange } from '../../domain/time/timeRange';
-import type { Tick } from '../../domain/timeline/axisTicks';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { SPACING } from '../../ui/theme/tokens';
 import { useFontScale } from '../../ui/useFontScale';
 import { AxisLabels } from '../charts/AxisLabels';
 import { layOutLabels, layOutLineLabel } from '../charts/labelLayout';
 import { fitClockTicks, fitElapsedTicks } from './axisLayout';
+import type { Tick } from './axisTicks';
 import { LineLabel } from './LineLabel';
 import { PlotContext } from './PlotContext';
 import { createTimeScale } from './timeScale';

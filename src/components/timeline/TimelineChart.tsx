@@ -1,23 +1,23 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { formatCursorTime } from '../../domain/formatting/timeLabels';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
 import type { TimeRange } from '../../domain/time/timeRange';
-import { createChartModel } from '../../domain/timeline/chartModel';
-import { describeChart } from '../../domain/timeline/describeChart';
-import { listCurveSeries } from '../../domain/timeline/lanes';
-import { listZoomRanges } from '../../domain/timeline/zoomRanges';
+import { formatCursorTime } from '../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLayoutSize } from '../../ui/useLayoutSize';
+import { createChartModel } from './chartModel';
+import { describeChart } from './describeChart';
+import { listCurveSeries } from './lanes';
 import { PhaseLegend } from './PhaseLegend';
 import { TimelineLanes } from './TimelineLanes';
 import { TimePlot } from './TimePlot';
 import { useTimeCursor } from './useTimeCursor';
 import { ZoomControls } from './ZoomControls';
+import { listZoomRanges } from './zoomRanges';
 
 /** The card with the full chart. Renders nothing without a timeline or a felt intensity. */
 export function TimelineChart({ experience }: { experience: DatedExperience }): ReactNode {

@@ -1,14 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import type { ChartModel } from '../../domain/timeline/chartModel';
-import {
-  describeBarSource,
-  listBarSeries,
-  listCurveSeries,
-  needsLanePerSubstance,
-} from '../../domain/timeline/lanes';
 import { BarLane } from './BarLane';
+import type { ChartModel } from './chartModel';
 import { CurveLane } from './CurveLane';
 import { IntensityLane } from './IntensityLane';
+import { describeBarSource, listBarSeries, listCurveSeries, needsLanePerSubstance } from './lanes';
 import { NoteLane } from './NoteLane';
 
 const SHARED_LANE_HEIGHT = 132;

@@ -1,12 +1,7 @@
-import type { Formatter } from '../../domain/formatting/formatter';
 import type { TimeRange } from '../../domain/time/timeRange';
-import {
-  listClockTicks,
-  listElapsedTicks,
-  selectTickIntervalMs,
-  type Tick,
-} from '../../domain/timeline/axisTicks';
+import type { Formatter } from '../../locale/formatter';
 import { estimateLabelWidth, type ChartMetrics } from '../charts/labelLayout';
+import { listClockTicks, listElapsedTicks, selectTickIntervalMs, type Tick } from './axisTicks';
 import { createTimeScale } from './timeScale';
 
 const MIN_TICK_SPACING = 44;

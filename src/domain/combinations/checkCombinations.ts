@@ -1,4 +1,3 @@
-import { compareSeverity, type Interaction } from '../interactions';
 import { toDatedIngestion, type DatedIngestion } from '../journal/datedRecords';
 import { groupBySubstance } from '../journal/groupBySubstance';
 import type { JournalSnapshot } from '../journal/snapshot';
@@ -6,6 +5,7 @@ import type { ExperienceDraft } from '../schemas/drafts';
 import type { Ingestion } from '../schemas/ingestion';
 import { listOverlapCandidates } from '../timeline/running';
 import { findCombination, getExtendedEndMs, type Combination } from './findCombination';
+import { compareSeverity, type Interaction } from './interactions';
 
 const UNSAVED_EXPERIENCE_ID = 'unsaved';
 
@@ -22,22 +22,25 @@ interface CombinationReport {
   hasOverlap: boolean;
 }
 
-/** Returns `subjects` and their overlap candidates, with `draft` applied, newest first. */
+/** Returns `checkedIngestions` and their overlap candidates, with `draft` applied, newest first. */
 function listNearbyIngestions(
   journal: JournalSnapshot,
-  subjects: readonly DatedIngestion[],
+  checkedIngestions: readonly DatedIngestion[],
   draft: IngestionChanges,
 ): DatedIngestion[] {
   const storedIngestions = listOverlapCandidates(
     journal,
-    Math.min(...subjects.map(({ timeMs }) => timeMs)),
-    Math.max(...subjects.map((subject) => getExtendedEndMs(subject, journal.catalog))),
+    Math.min(...checkedIngestions.map(({ timeMs }) => timeMs)),
+    Math.max(...checkedIngestions.map((ingestion) => getExtendedEndMs(ingestion, journal.catalog))),
   );
   const draftIngestions = draft.ingestions.map((record) =>
     toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, journal.timeZone),
   );
   const candidatesById = new Map(
-    [...storedIngestions, ...draftIngestions, ...subjects].map((item) => [item.record.id, item]),
+    [...storedIngestions, ...draftIngestions, ...checkedIngestions].map((item) => [
+      item.record.id,
+      item,
+    ]),
   );
   draft.removedIngestionIds.forEach((id) => candidatesById.delete(id));
   return [...candidatesById.values()].sort((first, second) => second.timeMs - first.timeMs);
@@ -53,13 +56,16 @@ export function checkCombinations(
   draft: IngestionChanges = { ingestions: [], removedIngestionIds: [] },
 ): CombinationReport {
   const { catalog, timeZone } = journal;
-  const subjects = ingestions.map((record) =>
+  const checkedIngestions = ingestions.map((record) =>
     toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, timeZone),
   );
-  const otherGroups = groupBySubstance(listNearbyIngestions(journal, subjects, draft), catalog);
+  const otherGroups = groupBySubstance(
+    listNearbyIngestions(journal, checkedIngestions, draft),
+    catalog,
+  );
 
   const combinations = new Map<string, Combination>();
-  for (const group of groupBySubstance(subjects, catalog)) {
+  for (const group of groupBySubstance(checkedIngestions, catalog)) {
     for (const otherGroup of otherGroups) {
       const combination = findCombination(group, otherGroup, catalog);
       if (combination !== null && !combinations.has(combination.pairKey)) {

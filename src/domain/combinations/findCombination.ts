@@ -1,4 +1,3 @@
-import { findInteraction, type Interaction } from '../interactions';
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { SubstanceIngestions } from '../journal/groupBySubstance';
 import type { SubstanceCatalog } from '../substances/catalog';
@@ -6,6 +5,7 @@ import type { Substance } from '../substances/substance';
 import { DAY_MS } from '../time/durations';
 import { getRunningEndMs } from '../timeline/running';
 import { createSubstanceProfile } from './interactionProfile';
+import { findInteraction, type Interaction } from './interactions';
 
 /** Sedatives and MAOIs can still interact after their felt effects have ended. */
 const EXTENDED_DURATION_MS = DAY_MS;

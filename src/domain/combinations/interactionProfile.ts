@@ -1,8 +1,8 @@
 import { toGroupId, type InteractionGroup } from '../schemas/interactionGroup';
 import type { InteractionLists } from '../schemas/reference';
-import { expandGroups, INTERACTION_GROUP_LABELS } from '../substances/groups';
 import { findParent, REFERENCE } from '../substances/reference';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
+import { expandGroups, INTERACTION_GROUP_LABELS } from './groups';
 
 /** A substance or a group, as the dataset names it. */
 interface DatasetSubject {

@@ -1,20 +1,20 @@
+import { foldText } from '../../lib/text/foldText';
+import { sortByName } from '../../lib/text/sortByName';
+import type { JournalSnapshot } from '../journal/snapshot';
+import { INTERACTION_GROUPS } from '../schemas/interactionGroup';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import type { SubstanceCatalog } from '../substances/catalog';
+import { searchSubstances } from '../substances/search';
+import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
+import { INTERACTION_GROUP_LABELS } from './groups';
+import { createGroupProfile, createSubstanceProfile } from './interactionProfile';
 import {
   compareSeverity,
   findInteraction,
   findProfileInteraction,
   type Interaction,
   type Severity,
-} from '../interactions';
-import type { JournalSnapshot } from '../journal/snapshot';
-import { INTERACTION_GROUPS } from '../schemas/interactionGroup';
-import type { SubstanceKey } from '../schemas/substanceRef';
-import type { SubstanceCatalog } from '../substances/catalog';
-import { INTERACTION_GROUP_LABELS } from '../substances/groups';
-import { searchSubstances } from '../substances/search';
-import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
-import { foldText } from '../text/foldText';
-import { sortByName } from '../text/sortByName';
-import { createGroupProfile, createSubstanceProfile } from './interactionProfile';
+} from './interactions';
 
 const RELEVANCE_RANKS = { inJournal: 0, named: 1, other: 2 };
 

@@ -1,5 +1,6 @@
 import { buildFormatter, buildIngestion, getReferenceSubstance } from '../../../test/builders';
-import { formatDoseTotal, sumDoses } from './doseTotal';
+import { formatDoseTotal } from '../../locale/doseLabels';
+import { sumDoses } from './doseTotal';
 
 function getTotal(substanceName, parts) {
   const substance = getReferenceSubstance(substanceName);

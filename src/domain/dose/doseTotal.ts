@@ -1,14 +1,17 @@
-import { groupBy } from '../arrays/groupBy';
-import type { Formatter } from '../formatting/formatter';
+import { groupBy } from '../../lib/arrays/groupBy';
 import type { Unit } from '../schemas/dose';
 import type { Ingestion } from '../schemas/ingestion';
 import type { RouteInfo } from '../schemas/reference';
 import { findRouteInfo, isReferenceSubstance, type Substance } from '../substances/substance';
 import { getDoseBandLabel } from './doseBands';
-import { formatAmount, type Amount } from './formatDose';
 import { roundDose } from './roundDose';
 
 type DosePart = Pick<Ingestion, 'dose' | 'unit' | 'route' | 'isEstimate'>;
+
+export interface Amount {
+  dose: number;
+  unit: Unit;
+}
 
 export interface TotalAmount extends Amount {
   isEstimate: boolean;
@@ -91,19 +94,4 @@ export function convertSubtotal(subtotal: DoseTotal, total: DoseTotal): DoseTota
   return otherMasses.length > 0
     ? subtotal
     : { ...subtotal, amounts: sumByUnit(convertMasses(subtotal.amounts, mass?.unit)) };
-}
-
-/** Returns text such as `~155 mg` or `100 mg + 1 unknown`. */
-export function formatDoseTotal(
-  { amounts, unknownCount }: Omit<DoseTotal, 'bandLabel'>,
-  substance: Substance | undefined,
-  formatter: Formatter,
-): string {
-  if (amounts.length === 0) {
-    return formatter.formatCount(unknownCount, 'unknown dose');
-  }
-  const knownText = amounts
-    .map((amount) => (amount.isEstimate ? '~' : '') + formatAmount(amount, substance, formatter))
-    .join(' + ');
-  return unknownCount === 0 ? knownText : `${knownText} + ${unknownCount} unknown`;
 }

@@ -1,4 +1,4 @@
-import type { ParseResult } from '../parseResult';
+import type { ParseResult } from '../../lib/parseResult';
 import { doseSchema } from '../schemas/dose';
 
 const DECIMAL_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;

@@ -1,4 +1,4 @@
-import { truncateText } from '../formatting/text';
+import { truncateText } from '../../lib/text/transformText';
 import { MAX_NOTE_LENGTH } from '../schemas/fields';
 import { addCount, type ReasonCounts } from './reasons';
 

@@ -1,4 +1,4 @@
-import { flatMapInBatches, type ProgressListener } from '../progress';
+import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { SubstanceKey } from '../schemas/substanceRef';

@@ -1,5 +1,5 @@
+import { splitProgress, type ProgressListener } from '../../lib/progress';
 import type { JournalSnapshot } from '../journal/snapshot';
-import { splitProgress, type ProgressListener } from '../progress';
 import type { MoodLevel } from '../schemas/moodEntry';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedFile } from './importedJournal';

@@ -1,8 +1,8 @@
+import { UserFacingError } from '../../lib/userFacingError';
 import type { JournalRecords } from '../journal/journal';
 import { assertRecordCount, countBytes, MAX_RECORD_BYTE_COUNT } from '../journal/limits';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';
-import { UserFacingError } from '../userFacingError';
 
 /** A note takes at most 60 kB as JSON, so this many stay below `MAX_RECORD_BYTE_COUNT`. */
 const MAX_UNMEASURED_NOTE_COUNT = 12;

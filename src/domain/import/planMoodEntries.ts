@@ -1,6 +1,6 @@
-import { groupBy } from '../arrays/groupBy';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import { listDistinctTags } from '../mood/tags';
-import { flatMapInBatches, type ProgressListener } from '../progress';
 import {
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
@@ -32,7 +32,7 @@ function mergeTags(entries: readonly ImportedMoodEntry[]): string[] {
  * Returns no record if a label has no level. The mean of the other entries would be wrong, and
  * once stored it would block a later import of that date.
  */
-function planDate(
+function mergeMoodEntries(
   date: LocalDate,
   entries: readonly ImportedMoodEntry[],
   { levelsByMoodLabel, counts, createId, importedAt }: PlanContext,
@@ -97,7 +97,7 @@ export async function planMoodEntries(
   }
   const moodEntries = await flatMapInBatches(
     [...entriesByDate],
-    ([date, dateEntries]) => planDate(date, dateEntries, context),
+    ([date, dateEntries]) => mergeMoodEntries(date, dateEntries, context),
     onProgress,
   );
   return { moodEntries, moodLabels: listMoodLabels([...entriesByDate.values()].flat(), context) };

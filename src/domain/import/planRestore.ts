@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays/groupBy';
+import { groupBy } from '../../lib/arrays/groupBy';
 import type { Journal } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';

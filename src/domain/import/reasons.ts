@@ -1,4 +1,4 @@
-import { pluralize } from '../formatting/text';
+import { pluralize } from '../../lib/text/transformText';
 
 const SKIP_LABELS = {
   duplicateExperience: ['duplicate experience', 'duplicate experiences'],

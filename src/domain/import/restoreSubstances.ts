@@ -1,8 +1,8 @@
+import { foldLetters } from '../../lib/text/foldText';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { CustomUnit, SubstancePreference } from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
 import { getSubstanceKey, getSubstanceRef } from '../substances/substance';
-import { foldLetters } from '../text/foldText';
 
 /** Maps the key of a backup's custom substance to the stored substance that has its name. */
 export type SubstanceMapping = ReadonlyMap<SubstanceKey, SubstanceRef>;

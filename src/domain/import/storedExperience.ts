@@ -1,4 +1,4 @@
-import { truncateText } from '../formatting/text';
+import { truncateText } from '../../lib/text/transformText';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
 import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';

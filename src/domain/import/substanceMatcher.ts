@@ -1,10 +1,10 @@
+import { foldLetters } from '../../lib/text/foldText';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Unit } from '../schemas/dose';
 import type { SubstanceKey, SubstanceRef } from '../schemas/substanceRef';
 import { REFERENCE } from '../substances/reference';
 import { getSubstanceKey, getSubstanceRef, type Substance } from '../substances/substance';
-import { foldLetters } from '../text/foldText';
 
 export interface ResolvedSubstance {
   key: SubstanceKey;

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize } from '../../lib/memoize';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';

@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays/groupBy';
+import { groupBy } from '../../lib/arrays/groupBy';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceName, type SubstanceCatalog } from '../substances/catalog';
 import type { DatedIngestion } from './datedRecords';

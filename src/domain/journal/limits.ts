@@ -1,5 +1,5 @@
+import { UserFacingError } from '../../lib/userFacingError';
 import { HOUR_MS } from '../time/durations';
-import { UserFacingError } from '../userFacingError';
 import type { CollectionName } from './journal';
 
 /** Keeps an index of UUIDs below the 2 MB that Android can read as one value. */

@@ -1,10 +1,10 @@
-import { updateSortedArray } from '../arrays/sortedArray';
+import { updateSortedArray } from '../../lib/arrays/sortedArray';
+import { compareText } from '../../lib/text/compareText';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { createCatalog, type SubstanceCatalog } from '../substances/catalog';
-import { compareText } from '../text/compareText';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';
 

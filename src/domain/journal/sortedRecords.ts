@@ -1,6 +1,6 @@
 // The records of a `JournalSnapshot` are sorted newest first, so a time range is one slice of them.
 
-import { countLeadingItems } from '../arrays/sortedArray';
+import { findPartitionIndex } from '../../lib/arrays/sortedArray';
 import type { DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
 import type { DatedIngestion } from './datedRecords';
@@ -11,8 +11,8 @@ export function sliceByDateRange<Item extends { date: LocalDate }>(
   { startDate, endDate }: DateRange,
 ): Item[] {
   return records.slice(
-    countLeadingItems(records, ({ date }) => date > endDate),
-    countLeadingItems(records, ({ date }) => date >= startDate),
+    findPartitionIndex(records, ({ date }) => date > endDate),
+    findPartitionIndex(records, ({ date }) => date >= startDate),
   );
 }
 
@@ -20,7 +20,7 @@ export function listPastIngestions(
   ingestions: readonly DatedIngestion[],
   nowMs: number,
 ): DatedIngestion[] {
-  return ingestions.slice(countLeadingItems(ingestions, ({ timeMs }) => timeMs > nowMs));
+  return ingestions.slice(findPartitionIndex(ingestions, ({ timeMs }) => timeMs > nowMs));
 }
 
 /** Returns the ingestions with `startMs < timeMs <= endMs`, newest first. */
@@ -30,7 +30,7 @@ export function listIngestionsBetween(
   endMs: number,
 ): DatedIngestion[] {
   return ingestions.slice(
-    countLeadingItems(ingestions, ({ timeMs }) => timeMs > endMs),
-    countLeadingItems(ingestions, ({ timeMs }) => timeMs > startMs),
+    findPartitionIndex(ingestions, ({ timeMs }) => timeMs > endMs),
+    findPartitionIndex(ingestions, ({ timeMs }) => timeMs > startMs),
   );
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays/groupBy';
+import { groupBy } from '../../lib/arrays/groupBy';
 import type { MoodEntry } from '../schemas/moodEntry';
 
 export interface TagInput {

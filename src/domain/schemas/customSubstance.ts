@@ -35,3 +35,4 @@ export const customSubstanceSchema = z.object({
   createdAt: instantSchema,
 });
 export type CustomSubstance = z.infer<typeof customSubstanceSchema>;
+export type CustomSubstanceInput = Omit<CustomSubstance, 'id' | 'createdAt'>;

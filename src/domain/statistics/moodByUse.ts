@@ -1,4 +1,4 @@
-import { countLeadingItems } from '../arrays/sortedArray';
+import { findPartitionIndex } from '../../lib/arrays/sortedArray';
 import type { MoodEntry } from '../schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../time/localDate';
 import { getMoodAverage, type MoodAverage } from './moodStatistics';
@@ -14,7 +14,7 @@ export interface MoodByUse {
 
 /** Returns `Infinity` for a date before the first use. */
 function countDaysSinceUse(date: LocalDate, useDates: readonly LocalDate[]): number {
-  const latestUseDate = useDates[countLeadingItems(useDates, (useDate) => useDate <= date) - 1];
+  const latestUseDate = useDates[findPartitionIndex(useDates, (useDate) => useDate <= date) - 1];
   return latestUseDate === undefined ? Infinity : countDaysBetween(latestUseDate, date);
 }
 

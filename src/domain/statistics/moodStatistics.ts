@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays/groupBy';
+import { groupBy } from '../../lib/arrays/groupBy';
 import { getTagKey } from '../mood/tags';
 import { MOOD_LEVELS, moodLevelSchema, type MoodEntry, type MoodLevel } from '../schemas/moodEntry';
 

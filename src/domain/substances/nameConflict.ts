@@ -1,5 +1,5 @@
+import { foldLetters } from '../../lib/text/foldText';
 import { toSubstanceKey } from '../schemas/substanceRef';
-import { foldLetters } from '../text/foldText';
 import type { SubstanceCatalog } from './catalog';
 import { isReferenceSubstance } from './substance';
 
@@ -17,11 +17,13 @@ export function describeNameConflict(
   if (editedSubstance !== undefined && foldLetters(editedSubstance.name) === foldedName) {
     return null;
   }
-  const owner = [...catalog.values()].find((other) => foldLetters(other.name) === foldedName);
-  if (owner === undefined) {
+  const conflictingSubstance = [...catalog.values()].find(
+    (other) => foldLetters(other.name) === foldedName,
+  );
+  if (conflictingSubstance === undefined) {
     return null;
   }
-  return isReferenceSubstance(owner)
-    ? `“${owner.name}” is already in the reference`
-    : `You already have a substance named “${owner.name}”`;
+  return isReferenceSubstance(conflictingSubstance)
+    ? `“${conflictingSubstance.name}” is already in the reference`
+    : `You already have a substance named “${conflictingSubstance.name}”`;
 }

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
+import { foldText } from '../../lib/text/foldText';
+import { sortByName } from '../../lib/text/sortByName';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { foldText } from '../text/foldText';
-import { sortByName } from '../text/sortByName';
 import type { SubstanceCatalog } from './catalog';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from './substance';
 

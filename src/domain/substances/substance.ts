@@ -1,8 +1,8 @@
+import { SUBSTANCE_GROUP_LABELS } from '../combinations/groups';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { ReferenceSubstance, RouteInfo } from '../schemas/reference';
 import { ROUTES, type Route } from '../schemas/route';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
-import { SUBSTANCE_GROUP_LABELS } from './groups';
 
 export type Substance = ReferenceSubstance | CustomSubstance;
 

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize } from '../../lib/memoize';
 import { DAY_MS, DAYS_PER_WEEK } from './durations';
 
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */

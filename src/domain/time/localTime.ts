@@ -1,7 +1,7 @@
 // All conversion between instants and local time goes through this module. The local getters of
 // `Date` are not usable, because Hermes keeps the previous offset after a time zone change.
 
-import { memoize } from '../memoize';
+import { memoize } from '../../lib/memoize';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { addDays, fromEpochDay, toEpochDay, type LocalDate } from './localDate';
 import { getZoneOffsetMs } from './zoneOffset';

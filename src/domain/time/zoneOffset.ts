@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize } from '../../lib/memoize';
 import { DAY_MS } from './durations';
 
 /**

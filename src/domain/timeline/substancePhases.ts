@@ -1,4 +1,4 @@
-import { groupBy } from '../arrays/groupBy';
+import { groupBy } from '../../lib/arrays/groupBy';
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import { groupBySubstance } from '../journal/groupBySubstance';
 import type { SubstanceKey } from '../schemas/substanceRef';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import { sortByName } from '../../domain/text/sortByName';
+import { sortByName } from '../../lib/text/sortByName';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';

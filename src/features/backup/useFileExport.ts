@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useProgress } from '../../components/actions/useProgress';
-import type { ProgressListener } from '../../domain/progress';
-import { UserFacingError } from '../../domain/userFacingError';
+import type { ProgressListener } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import { useStackNavigation } from '../../navigation/routes';
 import type { FileSaveStatus, OutputFile } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { MoodPicker } from '../../components/mood/MoodPicker';
-import { truncateText } from '../../domain/formatting/text';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
+import { truncateText } from '../../lib/text/transformText';
 import type { ImportPreview } from '../../state/importActions';
 import { useFormatter } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';

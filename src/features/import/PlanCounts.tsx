@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { capitalize } from '../../domain/formatting/text';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { LabeledCount } from '../../domain/import/reasons';
+import { capitalizeText } from '../../lib/text/transformText';
 import { useFormatter } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { RowContent } from '../../ui/lists/ListRow';
@@ -63,7 +63,7 @@ export function ReasonCountList({ title, counts }: ReasonCountListProps): ReactN
     <Section title={title}>
       <CardList>
         {counts.map(({ reason, label, count }) => (
-          <CountRow key={reason} label={capitalize(label)} count={count} />
+          <CountRow key={reason} label={capitalizeText(label)} count={count} />
         ))}
       </CardList>
     </Section>

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import { addMissingPreferences, getPreference } from '../../domain/substances/preferences';
 import { getSubstanceKey } from '../../domain/substances/substance';
-import { sortByName } from '../../domain/text/sortByName';
+import { sortByName } from '../../lib/text/sortByName';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { ColorBadge } from '../../ui/Badge';
 import { Button } from '../../ui/controls/Button';

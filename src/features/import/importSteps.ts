@@ -1,7 +1,7 @@
-import { splitProgress, type ProgressListener } from '../../domain/progress';
-import { UserFacingError } from '../../domain/userFacingError';
 import { PassphraseRequiredError, WrongPassphraseError } from '../../formats/backup/backupErrors';
 import { parseFile } from '../../formats/parseFile';
+import { splitProgress, type ProgressListener } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import { createImportPreview, type ImportPreview } from '../../state/importActions';
 import type { Store } from '../../state/store';
 
@@ -23,7 +23,7 @@ export type ImportStep =
   | PlannedStep;
 
 /** Parses and plans `pickedFile`, and returns the next step that needs the user. */
-export async function openFile(
+export async function prepareImport(
   store: Store,
   pickedFile: PickedFile,
   { passphrase, onProgress }: { passphrase?: string; onProgress: ProgressListener },

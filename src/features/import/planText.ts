@@ -1,6 +1,6 @@
-import type { Formatter } from '../../domain/formatting/formatter';
 import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
 import type { DateRange } from '../../domain/time/dateRange';
+import type { Formatter } from '../../locale/formatter';
 
 const VERBS = {
   import: { imperative: 'Import', past: 'Added' },

@@ -7,7 +7,7 @@ import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../../formats/limit
 import { useServices } from '../../services/ServicesContext';
 import { commitImport, createImportPreview, type ImportPreview } from '../../state/importActions';
 import { useStore } from '../../state/StoreContext';
-import { openFile, type ImportStep, type PickedFile, type PlannedStep } from './importSteps';
+import { prepareImport, type ImportStep, type PickedFile, type PlannedStep } from './importSteps';
 
 const FAILURE_MESSAGE =
   'Couldn’t import this file. Your journal hasn’t changed. Check that the phone has free space, then try again.';
@@ -69,14 +69,14 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
         }
         setActivity('reading');
         const pickedFile = { name: result.name ?? 'Unnamed file', bytes: result.bytes };
-        return openFile(store, pickedFile, { onProgress });
+        return prepareImport(store, pickedFile, { onProgress });
       }),
 
     submitPassphrase: (pickedFile, passphrase) =>
       runTransition(() => {
         setStep({ kind: 'passphrase', pickedFile, passphrase });
         setActivity('decrypting');
-        return openFile(store, pickedFile, { passphrase, onProgress });
+        return prepareImport(store, pickedFile, { passphrase, onProgress });
       }),
 
     editMoodLevels: (plannedStep) =>

@@ -1,22 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { selectSubstance } from '../../domain/ingestion/ingestionForm';
 import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import { useStore } from '../../state/StoreContext';
 import { FormPage, type InnerPageName } from './form/FormPage';
+import { selectSubstance } from './form/ingestionForm';
 import { ReferencePage } from './picker/ReferencePage';
 import { SubstancePicker } from './picker/SubstancePicker';
 import { getSubstanceLog } from './request';
-import { DestinationPage } from './save/DestinationPage';
-import { useDestination } from './save/useDestination';
+import { TargetExperiencePage } from './save/TargetExperiencePage';
+import { useTargetExperience } from './save/useTargetExperience';
 import { UnitPage } from './units/UnitPage';
-import { useIngestionEntry, type IngestionEntryOptions } from './useIngestionEntry';
+import { useIngestionFormState, type IngestionFormStateOptions } from './useIngestionFormState';
 
 /** The form and its inner pages, once the ingestion has a substance. */
-export function IngestionPages(props: IngestionEntryOptions): ReactNode {
+export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
   const store = useStore();
-  const entry = useIngestionEntry(props);
-  const destination = useDestination(entry);
+  const formState = useIngestionFormState(props);
+  const targetExperience = useTargetExperience(formState);
   const [pageName, setPageName] = useState<InnerPageName | 'form'>('form');
   const showForm = (): void => setPageName('form');
 
@@ -26,27 +26,29 @@ export function IngestionPages(props: IngestionEntryOptions): ReactNode {
   }
 
   function changeSubstance(identity: SubstanceIdentity): void {
-    const log = getSubstanceLog(entry.request, store.getState().journal, identity);
-    entry.setValues(selectSubstance(entry.values, log));
+    const log = getSubstanceLog(formState.request, store.getState().journal, identity);
+    formState.setValues(selectSubstance(formState.values, log));
     showForm();
   }
 
   switch (pageName) {
     case 'form':
-      return <FormPage entry={entry} destination={destination} onOpenPage={openPage} />;
+      return (
+        <FormPage formState={formState} targetExperience={targetExperience} onOpenPage={openPage} />
+      );
     case 'substance':
       return <SubstancePicker onSelect={changeSubstance} onBack={showForm} />;
     case 'reference':
       return (
         <ReferencePage
-          substanceKey={entry.log.substanceKey}
-          initialRoute={entry.values.route ?? undefined}
+          substanceKey={formState.log.substanceKey}
+          initialRoute={formState.values.route ?? undefined}
           onBack={showForm}
         />
       );
     case 'unit':
-      return <UnitPage entry={entry} onBack={showForm} />;
-    case 'destination':
-      return <DestinationPage destination={destination} onBack={showForm} />;
+      return <UnitPage formState={formState} onBack={showForm} />;
+    case 'targetExperience':
+      return <TargetExperiencePage targetExperience={targetExperience} onBack={showForm} />;
   }
 }

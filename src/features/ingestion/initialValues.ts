@@ -1,8 +1,3 @@
-import {
-  createIngestionFormValues,
-  toIngestionFormValues,
-  type IngestionFormValues,
-} from '../../domain/ingestion/ingestionForm';
 import { getInitialTime } from '../../domain/ingestion/initialTime';
 import { listDraftIngestions } from '../../domain/journal/experienceDraft';
 import { findExperience } from '../../domain/journal/snapshot';
@@ -12,6 +7,11 @@ import {
 } from '../../domain/journal/substanceIdentity';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import type { StoreState } from '../../state/storeState';
+import {
+  createIngestionFormValues,
+  toIngestionFormValues,
+  type IngestionFormValues,
+} from './form/ingestionForm';
 import { getSubstanceLog } from './request';
 
 export function createEmptyValues(

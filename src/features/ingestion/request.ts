@@ -1,9 +1,9 @@
-import { createSubstanceLog, type SubstanceLog } from '../../domain/ingestion/substanceLog';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
+import { createSubstanceLog, type SubstanceLog } from './substanceLog';
 
 export function getEditedIngestion(request: IngestionSheetRequest): Ingestion | undefined {
   return request.mode === 'log' ? undefined : request.ingestion;

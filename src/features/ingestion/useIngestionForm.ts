@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { IngestionFormValues } from '../../domain/ingestion/ingestionForm';
-import { createIngestionFormSchema } from '../../domain/ingestion/ingestionFormSchema';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStore } from '../../state/StoreContext';
+import type { IngestionFormValues } from './form/ingestionForm';
+import { createIngestionFormSchema } from './form/ingestionFormSchema';
 import { getInitialValues } from './initialValues';
 import { getEditedIngestion } from './request';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { listDaySummaries, type DaySummary } from '../../domain/calendar/daySummaries';
-import type { Formatter } from '../../domain/formatting/formatter';
 import { MOOD_LABELS } from '../../domain/schemas/moodEntry';
 import { getRangeEndingOn } from '../../domain/time/dateRange';
+import type { Formatter } from '../../locale/formatter';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { useLastChangeMs } from '../../state/useLastChangeMs';
 import { Card } from '../../ui/Card';

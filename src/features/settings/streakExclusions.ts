@@ -1,10 +1,10 @@
-import type { Formatter } from '../../domain/formatting/formatter';
 import type { SubstanceIngestions } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { SubstanceCatalog } from '../../domain/substances/catalog';
 import { searchSubstances } from '../../domain/substances/search';
 import { getSubstanceKey } from '../../domain/substances/substance';
-import { foldText } from '../../domain/text/foldText';
+import { foldText } from '../../lib/text/foldText';
+import type { Formatter } from '../../locale/formatter';
 
 export interface ExclusionOption {
   substanceKey: SubstanceKey;

@@ -1,8 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
-import { listClassNames } from '../../domain/substances/classFilter';
 import { useStoreState } from '../../state/StoreContext';
 import { Chip } from '../../ui/controls/Chip';
 import { ChipScrollView } from '../../ui/controls/ChipScrollView';
+import { listClassNames } from './substanceClasses';
 
 interface ClassFilterProps {
   /** Null selects all classes. */

@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
-import { capitalize } from '../../domain/formatting/text';
 import { SUBSTANCE_COLORS, type SubstanceColor } from '../../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getPreference } from '../../domain/substances/preferences';
+import { capitalizeText } from '../../lib/text/transformText';
 import { useStore, useStoreState } from '../../state/StoreContext';
 import { updateSubstancePreference } from '../../state/substanceActions';
 import { Card } from '../../ui/Card';
@@ -33,7 +33,7 @@ export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): R
             <Touchable
               key={color}
               role="radio"
-              aria-label={capitalize(color)}
+              aria-label={capitalizeText(color)}
               aria-checked={color === selectedColor}
               onPress={() => saveColor(color)}
               style={styles.cell}

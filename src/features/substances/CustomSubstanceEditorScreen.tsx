@@ -4,8 +4,8 @@ import { CustomSubstanceFields } from '../../components/customSubstance/CustomSu
 import { useCustomSubstanceForm } from '../../components/customSubstance/useCustomSubstanceForm';
 import { reportInvalidForm } from '../../components/forms/reportInvalidForm';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import type { CustomSubstanceInput } from '../../domain/schemas/customSubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import type { CustomSubstanceInput } from '../../domain/substances/customSubstanceForm';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useStore } from '../../state/StoreContext';

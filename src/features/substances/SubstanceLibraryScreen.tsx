@@ -1,10 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { SubstanceRow } from '../../components/substance/SubstanceRow';
-import { hasClassName } from '../../domain/substances/classFilter';
 import { getMatchKey, searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
-import { foldText } from '../../domain/text/foldText';
-import { getIndexLetter } from '../../domain/text/sortByName';
+import { foldText } from '../../lib/text/foldText';
+import { getIndexLetter } from '../../lib/text/sortByName';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
@@ -13,6 +12,7 @@ import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { SectionList } from '../../ui/lists/SectionList';
 import { ClassFilter } from './ClassFilter';
+import { hasClassName } from './substanceClasses';
 
 export function SubstanceLibraryScreen({
   navigation,

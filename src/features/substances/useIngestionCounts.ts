@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { groupBy } from '../../domain/arrays/groupBy';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
+import { groupBy } from '../../lib/arrays/groupBy';
 import { useStoreState } from '../../state/StoreContext';
 
 /** Returns a function that gives the number of stored ingestions of a substance. */

@@ -1,4 +1,4 @@
-import { UserFacingError } from '../../domain/userFacingError';
+import { UserFacingError } from '../../lib/userFacingError';
 
 export const DAMAGED_BACKUP_MESSAGE =
   'This backup is damaged and can’t be restored. Choose another copy of it.';

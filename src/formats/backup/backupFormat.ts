@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Journal } from '../../domain/journal/journal';
-import { splitProgress } from '../../domain/progress';
-import { UserFacingError } from '../../domain/userFacingError';
+import { splitProgress } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import type { JsonFormat, ParseOptions } from '../format';
 import { hasKey } from '../jsonRecords';
 import { DAMAGED_BACKUP_MESSAGE, PassphraseRequiredError } from './backupErrors';

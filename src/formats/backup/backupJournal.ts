@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import type { Journal } from '../../domain/journal/journal';
-import { flatMapInBatches, type ProgressListener } from '../../domain/progress';
 import { customSubstanceSchema } from '../../domain/schemas/customSubstance';
 import { experienceSchema } from '../../domain/schemas/experience';
 import { moodEntrySchema } from '../../domain/schemas/moodEntry';
 import { settingsSchema } from '../../domain/schemas/settings';
 import { substancePreferenceSchema } from '../../domain/schemas/substancePreference';
-import { UserFacingError } from '../../domain/userFacingError';
+import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import { quoteValue } from '../fields/requireField';
 
 const journalSchema = z.object({

@@ -2,8 +2,8 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import { z } from 'zod';
-import { splitProgress, yieldToEventLoop, type ProgressListener } from '../../domain/progress';
-import { UserFacingError } from '../../domain/userFacingError';
+import { splitProgress, yieldToEventLoop, type ProgressListener } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import { DAMAGED_BACKUP_MESSAGE } from './backupErrors';
 import { createKey, keyHeaderSchema, recoverKey } from './passphraseKey';
 

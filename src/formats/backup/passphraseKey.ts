@@ -2,7 +2,7 @@ import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import type { ProgressListener } from '../../domain/progress';
+import type { ProgressListener } from '../../lib/progress';
 import { WrongPassphraseError } from './backupErrors';
 
 /** scrypt's N is 2 to this power. 15 takes 32 MiB, and about 6 s on Hermes. */

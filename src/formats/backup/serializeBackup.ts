@@ -1,7 +1,7 @@
 import type { Journal } from '../../domain/journal/journal';
 import { countBytes } from '../../domain/journal/limits';
-import { yieldToEventLoop } from '../../domain/progress';
-import { UserFacingError } from '../../domain/userFacingError';
+import { yieldToEventLoop } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { BACKUP_HEADER } from './backupHeader';
 import { encryptText, type EncryptionOptions } from './encryption';

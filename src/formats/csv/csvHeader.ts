@@ -1,5 +1,5 @@
 import Papa, { type ParseConfig } from 'papaparse';
-import { UserFacingError } from '../../domain/userFacingError';
+import { UserFacingError } from '../../lib/userFacingError';
 import { quoteValue } from '../fields/requireField';
 
 const DELIMITERS = [',', ';', '\t'];

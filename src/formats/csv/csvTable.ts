@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { UserFacingError } from '../../domain/userFacingError';
+import { UserFacingError } from '../../lib/userFacingError';
 import { assertEntryCount } from '../limits';
 import { createParseConfig, findHeader, type CsvHeader, type HeaderPredicate } from './csvHeader';
 

@@ -1,9 +1,9 @@
 import { parseDecimal, parseDose } from '../../domain/dose/parseDose';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import type { ParseResult } from '../../domain/parseResult';
 import type { Unit } from '../../domain/schemas/dose';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { customUnitSchema } from '../../domain/schemas/substancePreference';
+import type { ParseResult } from '../../lib/parseResult';
 import { quoteValue, requireField } from '../fields/requireField';
 import { requireRecord } from '../fields/requireRecord';
 import { findIngredientUnit, findUnit } from '../fields/unit';

@@ -1,11 +1,11 @@
 import memoizeOne from 'memoize-one';
-import { formatUnit } from '../../domain/dose/formatDose';
 import { parseDecimal } from '../../domain/dose/parseDose';
 import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { Experience } from '../../domain/schemas/experience';
 import { getSubstanceName, type SubstanceCatalog } from '../../domain/substances/catalog';
 import { toIsoInstant } from '../../domain/time/localTime';
+import { formatUnit } from '../../locale/doseLabels';
 import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
 
 interface IngestionRow extends DatedIngestion {

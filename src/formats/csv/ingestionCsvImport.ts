@@ -1,10 +1,10 @@
-import { groupBy } from '../../domain/arrays/groupBy';
 import type { ImportedExperience, ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount } from '../../domain/import/reasons';
 import { assertRecordCount } from '../../domain/journal/limits';
-import { flatMapInBatches } from '../../domain/progress';
 import { getLocalDate } from '../../domain/time/localTime';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { flatMapInBatches } from '../../lib/progress';
 import { detectDayMonthOrder, type DayMonthOrder } from '../fields/date';
 import { parseIngestionFields } from '../fields/ingestionFields';
 import { findRoute } from '../fields/route';

@@ -1,8 +1,8 @@
 import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import { flatMapInBatches } from '../../domain/progress';
 import { moodLevelSchema } from '../../domain/schemas/moodEntry';
+import { flatMapInBatches } from '../../lib/progress';
 import { detectDayMonthOrder, parseDate, type DayMonthOrder } from '../fields/date';
 import { requireField } from '../fields/requireField';
 import { requireRecord } from '../fields/requireRecord';

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { flatMapInBatches, type ProgressListener } from '../../domain/progress';
+import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import { FORMULA_START } from './formulaEscape';
 
 /** Without it, Excel reads UTF-8 as Windows-1252 and shows `µg` as `Âµg`. */

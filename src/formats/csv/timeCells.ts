@@ -1,6 +1,6 @@
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import type { ParseResult } from '../../domain/parseResult';
 import type { LocalDate } from '../../domain/time/localDate';
+import type { ParseResult } from '../../lib/parseResult';
 import { parseDate, type DayMonthOrder } from '../fields/date';
 import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from '../fields/requireField';
 import { parseClockTime, splitDateAndTime } from '../fields/time';

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import { unzipSync, type UnzipFileFilter, type Unzipped } from 'fflate';
-import { UserFacingError } from '../../domain/userFacingError';
+import { UserFacingError } from '../../lib/userFacingError';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 
 const PAYLOAD_NAME = 'backup.daylio';

@@ -2,14 +2,14 @@ import { z } from 'zod';
 import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import { flatMapInBatches } from '../../domain/progress';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import { toMinuteOfDay } from '../../domain/time/localTime';
+import { flatMapInBatches } from '../../lib/progress';
 import { parseDate } from '../fields/date';
 import type { JsonFormat } from '../format';
 import {
   countAttachments,
-  foreignIdSchema,
+  externalIdSchema,
   hasKey,
   parseOrSkip,
   parseStructure,
@@ -23,8 +23,8 @@ const SOURCE = 'Daylio';
 const LEVELS_BY_GROUP_ID: Partial<Record<number, MoodLevel>> = { 1: 5, 2: 4, 3: 3, 4: 2, 5: 1 };
 
 const backupSchema = z.object({
-  customMoods: z.array(z.object({ id: foreignIdSchema, mood_group_id: z.number() })),
-  tags: z.array(z.object({ id: foreignIdSchema, name: z.string().nullish() })).nullish(),
+  customMoods: z.array(z.object({ id: externalIdSchema, mood_group_id: z.number() })),
+  tags: z.array(z.object({ id: externalIdSchema, name: z.string().nullish() })).nullish(),
   dayEntries: recordListSchema,
 });
 
@@ -36,8 +36,8 @@ const entrySchema = z.object({
   hour: z.int().nullish(),
   minute: z.int().nullish(),
   /** An ID in `customMoods`, not a level. */
-  mood: foreignIdSchema,
-  tags: z.array(foreignIdSchema).nullish(),
+  mood: externalIdSchema,
+  tags: z.array(externalIdSchema).nullish(),
   note_title: z.string().nullish(),
   note: z.string().nullish(),
   assets: z.unknown().optional(),

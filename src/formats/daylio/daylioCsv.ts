@@ -1,9 +1,9 @@
 import type { ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import { flatMapInBatches } from '../../domain/progress';
 import type { LocalDate } from '../../domain/time/localDate';
 import { toMinuteOfDay } from '../../domain/time/localTime';
+import { flatMapInBatches } from '../../lib/progress';
 import type { CsvRow } from '../csv/csvTable';
 import { detectDayMonthOrder, parseDate, type DayMonthOrder } from '../fields/date';
 import { requireField } from '../fields/requireField';

@@ -1,7 +1,7 @@
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
-import type { ParseResult } from '../../domain/parseResult';
 import { localDateSchema } from '../../domain/schemas/fields';
 import type { LocalDate } from '../../domain/time/localDate';
+import type { ParseResult } from '../../lib/parseResult';
 import { findMonths } from './monthNames';
 import { MISSING_VALUE_MESSAGE, quoteValue } from './requireField';
 
@@ -68,14 +68,16 @@ export function parseDate(text: string, order: DayMonthOrder = 'unknown'): Parse
   if (text === '') {
     return { error: MISSING_VALUE_MESSAGE };
   }
-  const bareText = text.trim().replace(LEADING_WEEKDAY, '').replace(ORDINAL_DAY, '$1');
-  const dates = listInterpretations(bareText, order)
+  const normalizedText = text.trim().replace(LEADING_WEEKDAY, '').replace(ORDINAL_DAY, '$1');
+  const dates = listInterpretations(normalizedText, order)
     .filter(({ year }) => year >= MIN_IMPORT_YEAR)
     .map(toLocalDate)
     .filter((date) => localDateSchema.safeParse(date).success);
   const date = dates[0];
   if (date === undefined) {
-    const problem = TWO_DIGIT_YEAR.test(bareText) ? 'has no four-digit year' : 'isn’t a valid date';
+    const problem = TWO_DIGIT_YEAR.test(normalizedText)
+      ? 'has no four-digit year'
+      : 'isn’t a valid date';
     return { error: `${quoteValue(text)} ${problem}. Write it as YYYY-MM-DD.` };
   }
   if (dates.some((otherDate) => otherDate !== date)) {

@@ -1,9 +1,9 @@
 import { parseDose } from '../../domain/dose/parseDose';
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
 import { findTimeLimitViolation } from '../../domain/import/timeLimits';
-import type { ParseResult } from '../../domain/parseResult';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
 import type { Unit } from '../../domain/schemas/dose';
+import type { ParseResult } from '../../lib/parseResult';
 import type { ParseOptions } from '../format';
 import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from './requireField';
 import { parseRoute } from './route';

@@ -1,6 +1,6 @@
-import { truncateText } from '../../domain/formatting/text';
-import type { ParseResult } from '../../domain/parseResult';
-import { UserFacingError } from '../../domain/userFacingError';
+import type { ParseResult } from '../../lib/parseResult';
+import { truncateText } from '../../lib/text/transformText';
+import { UserFacingError } from '../../lib/userFacingError';
 
 const MAX_QUOTED_LENGTH = 40;
 

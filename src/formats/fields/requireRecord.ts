@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { UserFacingError } from '../../domain/userFacingError';
+import { UserFacingError } from '../../lib/userFacingError';
 import { MISSING_VALUE_MESSAGE } from './requireField';
 
 const TYPE_MESSAGES: Partial<Record<string, string>> = {

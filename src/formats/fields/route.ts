@@ -1,5 +1,5 @@
-import type { ParseResult } from '../../domain/parseResult';
 import { ROUTES, type Route } from '../../domain/schemas/route';
+import type { ParseResult } from '../../lib/parseResult';
 import { quoteValue } from './requireField';
 
 const ROUTES_BY_SPELLING = new Map<string, Route>([

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
-import type { ParseResult } from '../../domain/parseResult';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { getYear, toEpochDay } from '../../domain/time/localDate';
 import { toInstantMs, toMinuteOfDay, type TimeOfDay } from '../../domain/time/localTime';
+import type { ParseResult } from '../../lib/parseResult';
 import { parseDate } from './date';
 import { quoteValue } from './requireField';
 

@@ -1,5 +1,5 @@
-import type { ParseResult } from '../../domain/parseResult';
 import { UNITS, type Unit } from '../../domain/schemas/dose';
+import type { ParseResult } from '../../lib/parseResult';
 import { quoteValue } from './requireField';
 
 const UNIT_SPELLINGS: Record<Unit, readonly string[]> = {

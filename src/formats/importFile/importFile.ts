@@ -4,10 +4,10 @@ import type {
   ImportedMoodEntry,
 } from '../../domain/import/importedJournal';
 import { assertRecordCount } from '../../domain/journal/limits';
-import type { ParseResult } from '../../domain/parseResult';
-import { flatMapInBatches, splitProgress } from '../../domain/progress';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/localTime';
+import type { ParseResult } from '../../lib/parseResult';
+import { flatMapInBatches, splitProgress } from '../../lib/progress';
 import { parseDate } from '../fields/date';
 import { parseIngestionFields } from '../fields/ingestionFields';
 import { quoteValue, requireField } from '../fields/requireField';

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { roundDose } from '../../domain/dose/roundDose';
-import { foreignIdSchema, foreignNumberSchema } from '../jsonRecords';
+import { externalIdSchema, externalNumberSchema } from '../jsonRecords';
 
 /** Bounds the expansion of one unit, which ends both a cycle and exponential nesting. */
 const MAX_COMPONENT_COUNT = 50;
 
 const componentSchema = z.object({
   substanceName: z.string().trim().nullish(),
-  customUnitId: foreignIdSchema.nullish(),
-  dose: foreignNumberSchema.nullish(),
-  amount: foreignNumberSchema.nullish(),
+  customUnitId: externalIdSchema.nullish(),
+  dose: externalNumberSchema.nullish(),
+  amount: externalNumberSchema.nullish(),
   substanceUnit: z.string().nullish(),
   units: z.string().nullish(),
   unit: z.string().nullish(),
@@ -19,14 +19,14 @@ const componentSchema = z.object({
 type DoseComponent = z.infer<typeof componentSchema>;
 
 export const unitDefinitionSchema = z.object({
-  id: foreignIdSchema,
+  id: externalIdSchema,
   /** The product, mixture or custom substance. */
   name: z.string().trim().nullish(),
   /** The label of one unit, such as `pill`. */
   unit: z.string().trim().nullish(),
   unitPlural: z.string().trim().nullish(),
   substanceName: z.string().trim().nullish(),
-  dose: foreignNumberSchema.nullish(),
+  dose: externalNumberSchema.nullish(),
   originalUnit: z.string().nullish(),
   isEstimate: z.boolean().nullish(),
   doseComponents: z.array(componentSchema).nullish(),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ImportedExperience, ImportedTimedNote } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import type { Intensity } from '../../domain/schemas/timedNote';
-import { foreignNumberSchema, parseOrSkip, recordListSchema } from '../jsonRecords';
+import { externalNumberSchema, parseOrSkip, recordListSchema } from '../jsonRecords';
 import type { FileContext } from './doses';
 import { parseIngestion } from './ingestions';
 
@@ -32,13 +32,13 @@ const ratingSchema = z.object({
     .transform((option) => option.replaceAll('_', '').toLowerCase())
     .pipe(optionSchema),
   /** Absent on the overall rating. */
-  time: foreignNumberSchema.nullish(),
+  time: externalNumberSchema.nullish(),
 });
 type ShulginRating = z.infer<typeof ratingSchema>;
 
 const fileTimedNoteSchema = z.compile(
   z
-    .object({ time: foreignNumberSchema, note: z.string().trim() })
+    .object({ time: externalNumberSchema, note: z.string().trim() })
     .transform(({ time, note }): ImportedTimedNote => ({
       timeMs: time,
       text: note,

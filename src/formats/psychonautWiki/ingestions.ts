@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { formatDuration } from '../../domain/formatting/duration';
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount } from '../../domain/import/reasons';
 import { MINUTE_MS } from '../../domain/time/durations';
+import { formatDuration } from '../../locale/duration';
 import { findRoute } from '../fields/route';
-import { foreignIdSchema, foreignNumberSchema, parseOrSkip } from '../jsonRecords';
+import { externalIdSchema, externalNumberSchema, parseOrSkip } from '../jsonRecords';
 import { assertEntryCount } from '../limits';
 import { convertCustomUnitDose, convertDose, type FileContext, type SubstanceDose } from './doses';
 
@@ -15,21 +15,21 @@ const MIN_TIMESTAMP_MAGNITUDE = 1e10;
 const recordSchema = z.compile(
   z.object({
     substanceName: z.string().nullish(),
-    time: foreignNumberSchema,
+    time: externalNumberSchema,
     /** The end of the consumption, not of the effects. */
-    endTime: foreignNumberSchema.nullish(),
+    endTime: externalNumberSchema.nullish(),
     administrationRoute: z.string().nullish(),
     /** With `customUnitId`, a count of that unit, whatever `units` says. */
-    dose: foreignNumberSchema.nullish(),
+    dose: externalNumberSchema.nullish(),
     units: z.string().nullish(),
-    customUnitId: foreignIdSchema.nullish(),
+    customUnitId: externalIdSchema.nullish(),
     isDoseAnEstimate: z.boolean().nullish(),
-    estimatedDoseStandardDeviation: foreignNumberSchema.nullish(),
+    estimatedDoseStandardDeviation: externalNumberSchema.nullish(),
     notes: z.string().nullish(),
     consumerName: z.string().nullish(),
     isUnconfirmed: z.boolean().nullish(),
     // The Journal Plus fork writes these two in place of the previous two.
-    profileId: foreignIdSchema.nullish(),
+    profileId: externalIdSchema.nullish(),
     isConfirmed: z.boolean().nullish(),
   }),
 );

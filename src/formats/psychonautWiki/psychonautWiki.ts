@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { groupBy } from '../../domain/arrays/groupBy';
 import type { ReasonCounts } from '../../domain/import/reasons';
 import { assertRecordCount } from '../../domain/journal/limits';
-import { flatMapInBatches } from '../../domain/progress';
-import { UserFacingError } from '../../domain/userFacingError';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { flatMapInBatches } from '../../lib/progress';
+import { UserFacingError } from '../../lib/userFacingError';
 import type { JsonFormat } from '../format';
 import { hasKey, parseOrSkip, parseStructure, recordListSchema } from '../jsonRecords';
 import { unitDefinitionSchema } from './customUnits';

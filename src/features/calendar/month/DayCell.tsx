@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SubstanceDots } from '../../../components/substance/SubstanceDots';
-import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -11,6 +10,7 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
+import type { CalendarDay } from './calendarMonth';
 
 function getNumberColor({ date, moodEntry }: CalendarDay, today: LocalDate): ColorName {
   if (moodEntry !== null) {

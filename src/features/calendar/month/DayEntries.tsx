@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { ExperienceRow } from '../../../components/experience/ExperienceRow';
 import { MoodEntryRow } from '../../../components/mood/MoodEntryRow';
-import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
@@ -10,6 +9,7 @@ import { Button } from '../../../ui/controls/Button';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import type { CalendarDay } from './calendarMonth';
 
 export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
   const { date, moodEntry, experiences } = day;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { CalendarDay } from '../../../domain/calendar/calendarMonth';
-import type { MonthGrid } from '../../../domain/calendar/monthGrid';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { Column, Row } from '../../../ui/layout';
+import type { MonthGrid } from '../monthGrid';
+import type { CalendarDay } from './calendarMonth';
 import { DayCell } from './DayCell';
 
 interface DayGridProps {

@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { getCalendarMonth } from '../../../domain/calendar/calendarMonth';
 import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
@@ -9,6 +8,7 @@ import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { Legend, MoodScale } from '../Legend';
 import { PeriodPager } from '../PeriodPager';
+import { getCalendarMonth } from './calendarMonth';
 import { DayEntries } from './DayEntries';
 import { DayGrid } from './DayGrid';
 import { WeekdayHeader } from './WeekdayHeader';

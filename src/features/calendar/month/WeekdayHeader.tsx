@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatWeekday } from '../../../domain/formatting/weekday';
 import { listWeekdays } from '../../../domain/time/firstWeekday';
+import { formatWeekday } from '../../../locale/weekday';
 import { useFormatter } from '../../../state/StoreContext';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { DaySummary } from '../../../domain/calendar/daySummaries';
-import type { MonthGrid } from '../../../domain/calendar/monthGrid';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import { getMonthStart } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -10,6 +9,7 @@ import { Touchable } from '../../../ui/controls/Touchable';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { SPACING } from '../../../ui/theme/tokens';
+import type { MonthGrid } from '../monthGrid';
 import { describeDays, type DayCategory } from './dayCategories';
 
 const MAX_ROW_COUNT = 6;

@@ -1,13 +1,13 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { splitIntoBatches } from '../../../domain/arrays/splitIntoBatches';
-import { getCalendarYear } from '../../../domain/calendar/calendarYear';
 import type { LocalDate } from '../../../domain/time/localDate';
+import { splitIntoBatches } from '../../../lib/arrays/splitIntoBatches';
 import { useStoreState } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
 import { useLastChangeMs } from '../../../state/useLastChangeMs';
 import { Column, Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
+import { getCalendarYear } from './calendarYear';
 import type { DayCategory } from './dayCategories';
 import { MonthThumbnail } from './MonthThumbnail';
 

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { listYearsWithData } from '../../../domain/calendar/calendarYear';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
@@ -11,6 +10,7 @@ import { Section } from '../../../ui/Section';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { Legend, MoodScale } from '../Legend';
 import { PeriodPager } from '../PeriodPager';
+import { listYearsWithData } from './calendarYear';
 import { listDayCategories, type YearMetric } from './dayCategories';
 import { YearGrid } from './YearGrid';
 

@@ -1,6 +1,6 @@
 import type { DaySummary } from '../../../domain/calendar/daySummaries';
-import type { Formatter } from '../../../domain/formatting/formatter';
 import { MOOD_LABELS, MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
+import type { Formatter } from '../../../locale/formatter';
 import { applyOpacity, MOOD_COLORS, type Theme } from '../../../ui/theme/tokens';
 
 /** The days that share one color in the year view. */

@@ -10,21 +10,21 @@ import { useCustomUnitSheet } from '../units/useCustomUnitSheet';
 import { DoseField, type DoseFieldProps } from './DoseField';
 import { DoseHistory } from './DoseHistory';
 
-export function DoseCard({ entry, onChangeUnit }: DoseFieldProps): ReactNode {
-  const { addCustomUnit } = useCustomUnitSheet(entry);
-  const { substance, customUnits } = entry.log;
-  const { route } = entry.values;
+export function DoseCard({ formState, onChangeUnit }: DoseFieldProps): ReactNode {
+  const { addCustomUnit } = useCustomUnitSheet(formState);
+  const { substance, customUnits } = formState.log;
+  const { route } = formState.values;
   const routeInfo = route === null ? undefined : findRouteInfo(substance, route);
   return (
     <Card>
-      <DoseField entry={entry} onChangeUnit={onChangeUnit} />
+      <DoseField formState={formState} onChangeUnit={onChangeUnit} />
       {route === null && (
         <Text variant="caption" color="secondaryText">
           Reference ranges and the timeline depend on the route.
         </Text>
       )}
       {substance !== undefined && routeInfo !== undefined && (
-        <DoseBandScale substance={substance} routeInfo={routeInfo} amount={entry.preview} />
+        <DoseBandScale substance={substance} routeInfo={routeInfo} amount={formState.preview} />
       )}
       {isMeasuredInEthanol(substance) && customUnits.length === 0 && (
         <Button
@@ -34,7 +34,7 @@ export function DoseCard({ entry, onChangeUnit }: DoseFieldProps): ReactNode {
           onPress={addCustomUnit}
         />
       )}
-      <DoseHistory entry={entry} />
+      <DoseHistory formState={formState} />
     </Card>
   );
 }

@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { formatDose, formatUnit } from '../../../domain/dose/formatDose';
-import { truncateText } from '../../../domain/formatting/text';
+import { truncateText } from '../../../lib/text/transformText';
+import { formatDose, formatUnit } from '../../../locale/doseLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';
 import { FieldError } from '../../../ui/fields/FieldError';
@@ -13,19 +13,19 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
-import type { IngestionEntry } from '../useIngestionEntry';
+import type { IngestionFormState } from '../useIngestionFormState';
 
 /** The number is already large. At a higher scale, a long one would be cut off beside its unit. */
 const MAX_AMOUNT_FONT_SCALE = 1.2;
 const MAX_UNIT_LABEL_LENGTH = 13;
 
 export interface DoseFieldProps {
-  entry: IngestionEntry;
+  formState: IngestionFormState;
   onChangeUnit: () => void;
 }
 
-export function DoseField({ entry, onChangeUnit }: DoseFieldProps): ReactNode {
-  const { form, values, log, preview } = entry;
+export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNode {
+  const { form, values, log, preview } = formState;
   const { colors } = useTheme();
   const formatter = useFormatter();
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });

@@ -1,18 +1,18 @@
 import { useMemo, type ReactNode } from 'react';
-import { formatDose } from '../../../domain/dose/formatDose';
-import { listDoseHistory } from '../../../domain/ingestion/doseHistory';
-import { selectHistoryEntry } from '../../../domain/ingestion/ingestionForm';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
+import { formatDose } from '../../../locale/doseLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Separator } from '../../../ui/Card';
 import { Chip } from '../../../ui/controls/Chip';
 import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import type { IngestionEntry } from '../useIngestionEntry';
+import type { IngestionFormState } from '../useIngestionFormState';
+import { selectHistoryEntry } from './ingestionForm';
+import { listDoseHistory } from './previousDoses';
 
-export function DoseHistory({ entry }: { entry: IngestionEntry }): ReactNode {
-  const { values, setValues, log } = entry;
+export function DoseHistory({ formState }: { formState: IngestionFormState }): ReactNode {
+  const { values, setValues, log } = formState;
   const formatter = useFormatter();
   const history = useMemo(() => listDoseHistory(log.ingestions), [log.ingestions]);
   if (history.length === 0) {

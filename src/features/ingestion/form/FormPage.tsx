@@ -6,24 +6,24 @@ import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { getDraft, getEditedIngestion } from '../request';
 import { DeleteIngestionButton } from '../save/DeleteIngestionButton';
 import { SaveFooter } from '../save/SaveFooter';
-import type { Destination } from '../save/useDestination';
-import type { IngestionEntry } from '../useIngestionEntry';
+import type { TargetExperience } from '../save/useTargetExperience';
+import type { IngestionFormState } from '../useIngestionFormState';
 import { DetailsCard } from './DetailsCard';
 import { DoseCard } from './DoseCard';
 import { RecentDosesNotice } from './RecentDosesNotice';
 import { RouteField } from './RouteField';
 import { SubstanceField } from './SubstanceField';
 
-export type InnerPageName = 'substance' | 'reference' | 'unit' | 'destination';
+export type InnerPageName = 'substance' | 'reference' | 'unit' | 'targetExperience';
 
 interface FormPageProps {
-  entry: IngestionEntry;
-  destination: Destination;
+  formState: IngestionFormState;
+  targetExperience: TargetExperience;
   onOpenPage: (pageName: InnerPageName) => void;
 }
 
-export function FormPage({ entry, destination, onOpenPage }: FormPageProps): ReactNode {
-  const { request, form, log, preview } = entry;
+export function FormPage({ formState, targetExperience, onOpenPage }: FormPageProps): ReactNode {
+  const { request, form, log, preview } = formState;
   const { control } = form;
   const { submitCount } = useFormState({ control });
   return (
@@ -32,9 +32,9 @@ export function FormPage({ entry, destination, onOpenPage }: FormPageProps): Rea
       submitCount={submitCount}
       footer={
         <SaveFooter
-          entry={entry}
-          destination={destination}
-          onChangeDestination={() => onOpenPage('destination')}
+          formState={formState}
+          targetExperience={targetExperience}
+          onChangeTargetExperience={() => onOpenPage('targetExperience')}
         />
       }
     >
@@ -45,8 +45,8 @@ export function FormPage({ entry, destination, onOpenPage }: FormPageProps): Rea
       />
       <CombinationNotices ingestions={[preview]} draft={getDraft(request)} />
       <RecentDosesNotice log={log} preview={preview} />
-      <RouteField entry={entry} />
-      <DoseCard entry={entry} onChangeUnit={() => onOpenPage('unit')} />
+      <RouteField formState={formState} />
+      <DoseCard formState={formState} onChangeUnit={() => onOpenPage('unit')} />
       <DetailsCard control={control} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {request.mode === 'edit' && <DeleteIngestionButton request={request} />}

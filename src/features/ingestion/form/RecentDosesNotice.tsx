@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { describeRecentDoses } from '../../../domain/ingestion/recentDoses';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Notice } from '../../../ui/feedback/Notice';
-import type { IngestionEntry } from '../useIngestionEntry';
+import type { IngestionFormState } from '../useIngestionFormState';
+import { describeRecentDoses } from './recentDoses';
 
 export function RecentDosesNotice({
   log,
   preview,
-}: Pick<IngestionEntry, 'log' | 'preview'>): ReactNode {
+}: Pick<IngestionFormState, 'log' | 'preview'>): ReactNode {
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
   const nowMs = useStoreState((state) => state.nowMs);

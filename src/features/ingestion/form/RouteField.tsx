@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { capitalize } from '../../../domain/formatting/text';
-import { selectRoute } from '../../../domain/ingestion/ingestionForm';
 import { ROUTES } from '../../../domain/schemas/route';
 import { listReferenceRoutes } from '../../../domain/substances/substance';
+import { capitalizeText } from '../../../lib/text/transformText';
 import { Chip } from '../../../ui/controls/Chip';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { Column, Row } from '../../../ui/layout';
 import { Footnote } from '../../../ui/Section';
-import type { IngestionEntry } from '../useIngestionEntry';
+import type { IngestionFormState } from '../useIngestionFormState';
+import { selectRoute } from './ingestionForm';
 
 /** Offers the routes with reference data, and the others under "More". */
-export function RouteField({ entry }: { entry: IngestionEntry }): ReactNode {
-  const { form, values, setValues, log } = entry;
+export function RouteField({ formState }: { formState: IngestionFormState }): ReactNode {
+  const { form, values, setValues, log } = formState;
   const { error } = useController({ control: form.control, name: 'route' }).fieldState;
   const [isExpanded, setIsExpanded] = useState(false);
   const referenceRoutes = listReferenceRoutes(log.substance);
@@ -26,7 +26,7 @@ export function RouteField({ entry }: { entry: IngestionEntry }): ReactNode {
           <Chip
             key={route}
             role="radio"
-            label={capitalize(route)}
+            label={capitalizeText(route)}
             isSelected={route === values.route}
             onPress={() => setValues(selectRoute(values, route, log))}
           />

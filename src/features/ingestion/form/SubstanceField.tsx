@@ -3,7 +3,6 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
-import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
 import { getClassLabel } from '../../../domain/substances/substance';
 import { CardList } from '../../../ui/Card';
 import { Touchable } from '../../../ui/controls/Touchable';
@@ -12,6 +11,7 @@ import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import type { SubstanceLog } from '../substanceLog';
 
 interface SubstanceFieldProps {
   log: SubstanceLog;

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
-import { getPickerList } from '../../../domain/ingestion/pickerList';
 import {
   toSubstanceIdentity,
   type SubstanceIdentity,
@@ -18,6 +17,7 @@ import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SheetListPage } from '../../../ui/sheet/SheetListPage';
 import { AddAsCustom } from './AddAsCustom';
 import { CustomSubstanceSheet } from './CustomSubstanceSheet';
+import { getPickerList } from './pickerList';
 import { ReferencePage } from './ReferencePage';
 
 interface SubstancePickerProps {

@@ -5,24 +5,24 @@ import { Button } from '../../../ui/controls/Button';
 import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { Column, Row } from '../../../ui/layout';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import type { IngestionEntry } from '../useIngestionEntry';
-import type { Destination } from './useDestination';
+import type { IngestionFormState } from '../useIngestionFormState';
 import { useSaveCommand } from './useSaveCommand';
+import type { TargetExperience } from './useTargetExperience';
 
 interface SaveFooterProps {
-  entry: IngestionEntry;
-  destination: Destination;
-  onChangeDestination: () => void;
+  formState: IngestionFormState;
+  targetExperience: TargetExperience;
+  onChangeTargetExperience: () => void;
 }
 
 export function SaveFooter({
-  entry,
-  destination,
-  onChangeDestination,
+  formState,
+  targetExperience,
+  onChangeTargetExperience,
 }: SaveFooterProps): ReactNode {
-  const { request, form } = entry;
+  const { request, form } = formState;
   const { closeSheet } = useCurrentSheet();
-  const { label, saveIngestion } = useSaveCommand(request, destination.experience);
+  const { label, saveIngestion } = useSaveCommand(request, targetExperience.experience);
   const [submitForm, { isPending, errorMessage }] = useAsyncAction(
     form.handleSubmit(async (ingestion) => {
       await saveIngestion(ingestion);
@@ -36,13 +36,13 @@ export function SaveFooter({
         <Column style={styles.saveButton}>
           <Button label={label} isPending={isPending} onPress={submitForm} />
         </Column>
-        {request.mode === 'log' && destination.options.length > 0 && (
+        {request.mode === 'log' && targetExperience.options.length > 0 && (
           <Button
             label="Change"
             accessibilityLabel="Change experience"
             variant="secondary"
             isDisabled={isPending}
-            onPress={onChangeDestination}
+            onPress={onChangeTargetExperience}
           />
         )}
       </Row>

@@ -1,7 +1,7 @@
-import { truncateText } from '../../../domain/formatting/text';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
-import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
+import { truncateText } from '../../../lib/text/transformText';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
 import type { IngestionSheetRequest } from '../../../navigation/ingestionSheet';
 import {
   addIngestion,
@@ -22,7 +22,7 @@ interface SaveCommand {
 /** Returns the label and the handler of the primary button for `request.mode`. */
 export function useSaveCommand(
   request: IngestionSheetRequest,
-  destination: DatedExperience | null,
+  targetExperience: DatedExperience | null,
 ): SaveCommand {
   const store = useStore();
   const formatter = useFormatter();
@@ -49,7 +49,7 @@ export function useSaveCommand(
       },
     };
   }
-  if (destination === null) {
+  if (targetExperience === null) {
     return {
       label: 'Save as new experience',
       async saveIngestion(ingestion) {
@@ -57,12 +57,12 @@ export function useSaveCommand(
       },
     };
   }
-  const title = getExperienceTitle(destination, catalog, formatter);
+  const title = getExperienceTitle(targetExperience, catalog, formatter);
   return {
     label: `Add to “${truncateText(title, MAX_LABEL_TITLE_LENGTH)}”`,
     async saveIngestion(ingestion) {
-      await addIngestion(store, destination.record.id, ingestion);
-      showLoggedToast(destination.record.id, ingestion);
+      await addIngestion(store, targetExperience.record.id, ingestion);
+      showLoggedToast(targetExperience.record.id, ingestion);
     },
   };
 }

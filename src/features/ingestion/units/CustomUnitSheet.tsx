@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ConfirmedDeleteButton } from '../../../components/actions/ConfirmedDeleteButton';
 import { FormSheet } from '../../../components/forms/FormSheet';
-import type { CustomUnitFields } from '../../../domain/dose/customUnitForm';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { deleteCustomUnit, saveCustomUnit } from '../../../state/customUnitActions';
@@ -11,6 +10,7 @@ import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
+import type { CustomUnitFields } from './customUnitForm';
 import { AmountFields, DrinkFields } from './strengthFields';
 import { useCustomUnitForm, type CustomUnitFormOptions } from './useCustomUnitForm';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatUnit } from '../../../domain/dose/formatDose';
 import { UNITS, type Unit } from '../../../domain/schemas/dose';
 import type { Substance } from '../../../domain/substances/substance';
+import { formatUnit } from '../../../locale/doseLabels';
 import { Chip } from '../../../ui/controls/Chip';
 import { Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';

@@ -3,9 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import { formatAmount, formatUnit } from '../../../domain/dose/formatDose';
-import { selectUnit } from '../../../domain/ingestion/ingestionForm';
 import { UNITS } from '../../../domain/schemas/dose';
+import { formatAmount, formatUnit } from '../../../locale/doseLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
@@ -14,11 +13,12 @@ import { ListRow } from '../../../ui/lists/ListRow';
 import { RadioRow } from '../../../ui/lists/RadioRow';
 import { Section } from '../../../ui/Section';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
-import type { IngestionEntry } from '../useIngestionEntry';
+import { selectUnit } from '../form/ingestionForm';
+import type { IngestionFormState } from '../useIngestionFormState';
 import { useCustomUnitSheet } from './useCustomUnitSheet';
 
 interface UnitPageProps {
-  entry: IngestionEntry;
+  formState: IngestionFormState;
   onBack: () => void;
 }
 
@@ -27,8 +27,8 @@ interface UnitRowProps extends UnitPageProps {
   value?: string;
 }
 
-function UnitRow({ entry, onBack, doseUnit, value }: UnitRowProps): ReactNode {
-  const { values, setValues, log } = entry;
+function UnitRow({ formState, onBack, doseUnit, value }: UnitRowProps): ReactNode {
+  const { values, setValues, log } = formState;
   const { unit, customUnit } = doseUnit;
   const formatter = useFormatter();
   const formatStrength = (dose: number | null): string =>
@@ -48,10 +48,10 @@ function UnitRow({ entry, onBack, doseUnit, value }: UnitRowProps): ReactNode {
 }
 
 export function UnitPage(props: UnitPageProps): ReactNode {
-  const { entry, onBack } = props;
-  const { addCustomUnit, editCustomUnit } = useCustomUnitSheet(entry, onBack);
-  const { substance, customUnits } = entry.log;
-  const { amount } = entry.values;
+  const { formState, onBack } = props;
+  const { addCustomUnit, editCustomUnit } = useCustomUnitSheet(formState, onBack);
+  const { substance, customUnits } = formState.log;
+  const { amount } = formState.values;
   const isUnitOutdated =
     amount.customUnit !== null &&
     !customUnits.some((customUnit) => isSameDoseUnit(toDoseUnit(customUnit), amount));

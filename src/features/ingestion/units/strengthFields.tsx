@@ -1,16 +1,13 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import {
-  previewEthanolGrams,
-  type CustomUnitFormValues,
-} from '../../../domain/dose/customUnitForm';
-import { formatAmount } from '../../../domain/dose/formatDose';
 import type { Substance } from '../../../domain/substances/substance';
+import { formatAmount } from '../../../locale/doseLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Column, Row } from '../../../ui/layout';
+import { previewEthanolGrams, type CustomUnitFormValues } from './customUnitForm';
 import { UnitChips } from './UnitChips';
 import type { CustomUnitForm } from './useCustomUnitForm';
 

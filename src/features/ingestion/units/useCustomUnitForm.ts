@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import type { Unit } from '../../../domain/schemas/dose';
+import type { CustomUnit } from '../../../domain/schemas/substancePreference';
+import { useFormatter } from '../../../state/StoreContext';
+import type { SubstanceLog } from '../substanceLog';
 import {
   createCustomUnitFormSchema,
   type CustomUnitFields,
   type CustomUnitFormValues,
-} from '../../../domain/dose/customUnitForm';
-import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import type { SubstanceLog } from '../../../domain/ingestion/substanceLog';
-import type { Unit } from '../../../domain/schemas/dose';
-import type { CustomUnit } from '../../../domain/schemas/substancePreference';
-import { useFormatter } from '../../../state/StoreContext';
+} from './customUnitForm';
 
 export type CustomUnitForm = UseFormReturn<CustomUnitFormValues, unknown, CustomUnitFields>;
 

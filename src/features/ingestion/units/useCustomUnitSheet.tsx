@@ -1,9 +1,9 @@
 import { toDoseUnit } from '../../../domain/dose/doseUnit';
-import { replaceCustomUnit, selectUnit } from '../../../domain/ingestion/ingestionForm';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { replaceCustomUnit, selectUnit } from '../form/ingestionForm';
 import { getEditedIngestion } from '../request';
-import type { IngestionEntry } from '../useIngestionEntry';
+import type { IngestionFormState } from '../useIngestionFormState';
 import { CustomUnitSheet } from './CustomUnitSheet';
 
 interface CustomUnitCommands {
@@ -13,7 +13,7 @@ interface CustomUnitCommands {
 }
 
 export function useCustomUnitSheet(
-  { request, values, setValues, log }: IngestionEntry,
+  { request, values, setValues, log }: IngestionFormState,
   onAdded?: () => void,
 ): CustomUnitCommands {
   const openSheet = useOpenSheet();

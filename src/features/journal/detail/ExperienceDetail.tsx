@@ -3,10 +3,6 @@ import { CombinationNotices } from '../../../components/combinations/Combination
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
 import { checkCombinations } from '../../../domain/combinations/checkCombinations';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
-import {
-  listExperienceEntries,
-  type ExperienceEntry,
-} from '../../../domain/journal/experienceEntries';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
@@ -14,6 +10,7 @@ import { SectionList } from '../../../ui/lists/SectionList';
 import { Section } from '../../../ui/Section';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ExperienceActions } from './ExperienceActions';
+import { listExperienceEntries, type ExperienceEntry } from './experienceEntries';
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceReflection } from './ExperienceReflection';
 import { IngestionRow } from './IngestionRow';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { Formatter } from '../../../domain/formatting/formatter';
-import { formatLongDate } from '../../../domain/formatting/timeLabels';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
-import { getExperienceTitle } from '../../../domain/journal/experienceTitle';
 import { DAY_MS } from '../../../domain/time/durations';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
+import type { Formatter } from '../../../locale/formatter';
+import { formatLongDate } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { getDoseBandLabel } from '../../../domain/dose/doseBands';
-import { formatDose } from '../../../domain/dose/formatDose';
-import { capitalize } from '../../../domain/formatting/text';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { findRouteInfo } from '../../../domain/substances/substance';
 import { NO_TIMELINE_LABEL } from '../../../domain/timeline/phase';
 import { getTimeline } from '../../../domain/timeline/timeline';
+import { capitalizeText } from '../../../lib/text/transformText';
+import { formatDose } from '../../../locale/doseLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -30,7 +30,7 @@ function SubstanceLink({ ingestion: { record, substanceKey, timeMs } }: Ingestio
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const name = useStoreState(({ journal }) => getSubstanceName(journal.catalog, record));
-  const details = [formatter.formatTime(timeMs), capitalize(record.route)];
+  const details = [formatter.formatTime(timeMs), capitalizeText(record.route)];
   return (
     <Touchable
       role="link"

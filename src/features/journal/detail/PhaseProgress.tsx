@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
-import { formatTimeRange } from '../../../domain/formatting/timeLabels';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getPhase, PHASE_LABELS } from '../../../domain/timeline/phase';
-import { listPhaseSegments } from '../../../domain/timeline/phaseSegments';
 import type { Timeline } from '../../../domain/timeline/timeline';
+import { formatTimeRange } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { listPhaseSegments } from './phaseSegments';
 
 interface PhaseProgressProps {
   ingestion: DatedIngestion;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
-import { formatDoseTotal, sumDoses } from '../../../domain/dose/doseTotal';
+import { sumDoses } from '../../../domain/dose/doseTotal';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import {
   groupBySubstance,
   type SubstanceIngestions,
 } from '../../../domain/journal/groupBySubstance';
+import { formatDoseTotal } from '../../../locale/doseLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../../ui/Card';

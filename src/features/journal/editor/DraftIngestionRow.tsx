@@ -3,11 +3,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
-import { formatDose } from '../../../domain/dose/formatDose';
-import { capitalize } from '../../../domain/formatting/text';
-import { formatRelativeDateTime } from '../../../domain/formatting/timeLabels';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
+import { capitalizeText } from '../../../lib/text/transformText';
+import { formatDose } from '../../../locale/doseLabels';
+import { formatRelativeDateTime } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { Touchable } from '../../../ui/controls/Touchable';
@@ -32,7 +32,7 @@ export function DraftIngestionRow({
   const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
   const name = getSubstanceName(catalog, record);
-  const doseText = `${formatDose(record, catalog.get(substanceKey), formatter)} · ${capitalize(record.route)}`;
+  const doseText = `${formatDose(record, catalog.get(substanceKey), formatter)} · ${capitalizeText(record.route)}`;
   const timeText = formatRelativeDateTime(timeMs, today, formatter);
   return (
     <Row style={styles.row}>

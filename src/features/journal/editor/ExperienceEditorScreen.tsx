@@ -5,7 +5,7 @@ import { useConfirmDeleteLastIngestion } from '../../../components/experience/us
 import { useUnsavedDraft } from '../../../components/forms/useUnsavedDraft';
 import { toDatedIngestions } from '../../../domain/journal/datedRecords';
 import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
-import { getDefaultTitle } from '../../../domain/journal/experienceTitle';
+import { getDefaultTitle } from '../../../locale/experienceTitle';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteExperience, saveExperience } from '../../../state/experienceActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';

@@ -1,12 +1,12 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { listCurrentSubstances } from '../../../domain/timeline/currentSubstances';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/Screen';
 import { Text } from '../../../ui/Text';
+import { listCurrentSubstances } from './currentSubstances';
 import { SubstanceSummary } from './SubstanceSummary';
 
 /** For someone else to read at arm's length, so all text is large and at full contrast. */

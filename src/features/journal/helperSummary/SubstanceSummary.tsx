@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { formatDoseTotal, sumDoses } from '../../../domain/dose/doseTotal';
-import { formatDose } from '../../../domain/dose/formatDose';
-import { formatTimeWithDay } from '../../../domain/formatting/timeLabels';
+import { sumDoses } from '../../../domain/dose/doseTotal';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { SubstanceIngestions } from '../../../domain/journal/groupBySubstance';
 import { isReferenceSubstance, type Substance } from '../../../domain/substances/substance';
+import { formatDoseTotal, formatDose } from '../../../locale/doseLabels';
+import { formatTimeWithDay } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card, Separator } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { ExperienceList } from '../../../components/experience/ExperienceList';
-import { searchExperiences } from '../../../domain/journal/searchExperiences';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Screen } from '../../../ui/screen/Screen';
 import { Footnote } from '../../../ui/Section';
 import { NoResults } from './emptyStates';
+import { searchExperiences } from './searchExperiences';
 
 interface FilteredExperiencesProps {
   query: string;

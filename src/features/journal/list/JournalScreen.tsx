@@ -5,7 +5,6 @@ import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { prepareSearch } from '../../../domain/journal/searchExperiences';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useStore, useStoreState } from '../../../state/StoreContext';
@@ -16,6 +15,7 @@ import { TabScreen } from '../../../ui/screen/TabScreen';
 import { SPACING } from '../../../ui/theme/tokens';
 import { FilteredExperiences } from './FilteredExperiences';
 import { JournalOverview } from './JournalOverview';
+import { prepareSearch } from './searchExperiences';
 
 export function JournalScreen({ navigation }: StackScreenProps<'Journal'>): ReactNode {
   const { backButton } = useServices();

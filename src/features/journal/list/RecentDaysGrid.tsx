@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { pluralize } from '../../../domain/formatting/text';
-import type { DayStatus } from '../../../domain/streak/recentDays';
+import { pluralize } from '../../../lib/text/transformText';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { SPACING } from '../../../ui/theme/tokens';
+import type { DayStatus } from './recentDays';
 
 const DOT_SIZE = 10;
 const COLUMN_COUNT = 10;

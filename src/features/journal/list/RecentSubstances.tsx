@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
-import { truncateText } from '../../../domain/formatting/text';
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
+import { truncateText } from '../../../lib/text/transformText';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';

@@ -1,15 +1,15 @@
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { pluralize } from '../../../domain/formatting/text';
-import { listRecentDayStatuses } from '../../../domain/streak/recentDays';
-import { describeRecentUse } from '../../../domain/streak/recentUse';
 import { getStreakSummary } from '../../../domain/streak/streak';
+import { pluralize } from '../../../lib/text/transformText';
+import { describeRecentUse } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useLastChangeMs } from '../../../state/useLastChangeMs';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
+import { listRecentDayStatuses } from './recentDays';
 import { RecentDaysGrid } from './RecentDaysGrid';
 import { StreakStartCard } from './StreakStartCard';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { INTENSITIES, type Intensity } from '../../../domain/schemas/timedNote';
-import { INTENSITY_LABELS } from '../../../domain/timedNote/intensity';
+import { INTENSITY_LABELS } from '../../../locale/intensityLabels';
 import { Chip } from '../../../ui/controls/Chip';
 import { Column, Row } from '../../../ui/layout';
 import { Footnote, Section } from '../../../ui/Section';

@@ -5,7 +5,6 @@ import { FormSheet } from '../../../components/forms/FormSheet';
 import { TimeField } from '../../../components/forms/TimeField';
 import type { Experience } from '../../../domain/schemas/experience';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
-import type { TimedNoteFields } from '../../../domain/timedNote/timedNoteForm';
 import { useStore } from '../../../state/StoreContext';
 import { deleteTimedNote, saveTimedNote } from '../../../state/timedNoteActions';
 import { CardList } from '../../../ui/Card';
@@ -13,6 +12,7 @@ import { showToast } from '../../../ui/feedback/toast';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import { IntensityField } from './IntensityField';
+import type { TimedNoteFields } from './timedNoteForm';
 import { useTimedNoteForm } from './useTimedNoteForm';
 
 interface TimedNoteSheetProps {

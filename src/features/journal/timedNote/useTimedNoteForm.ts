@@ -4,13 +4,13 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { getInitialTime } from '../../../domain/ingestion/initialTime';
 import type { Experience } from '../../../domain/schemas/experience';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
+import { useServices } from '../../../services/ServicesContext';
+import { useStoreState } from '../../../state/StoreContext';
 import {
   createTimedNoteFormSchema,
   type TimedNoteFields,
   type TimedNoteFormValues,
-} from '../../../domain/timedNote/timedNoteForm';
-import { useServices } from '../../../services/ServicesContext';
-import { useStoreState } from '../../../state/StoreContext';
+} from './timedNoteForm';
 
 export function useTimedNoteForm(
   experience: Experience,

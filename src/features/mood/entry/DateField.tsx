@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { PICKER_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
-import { formatLongDate } from '../../../domain/formatting/timeLabels';
+import { formatLongDate } from '../../../locale/timeLabels';
 import { useServices } from '../../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';

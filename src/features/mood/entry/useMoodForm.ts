@@ -2,21 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useUnsavedDraft } from '../../../components/forms/useUnsavedDraft';
-import {
-  createEmptyMoodDraft,
-  hasMoodChanges,
-  toMoodDraft,
-  type MoodDraft,
-} from '../../../domain/mood/moodDraft';
-import {
-  createMoodFormSchema,
-  type MoodFormOutput,
-  type MoodFormValues,
-} from '../../../domain/mood/moodForm';
 import { listDistinctTags, resolveTags } from '../../../domain/mood/tags';
 import type { StackParamList } from '../../../navigation/routes';
 import type { Store } from '../../../state/store';
 import { useStore, useStoreState } from '../../../state/StoreContext';
+import { createEmptyMoodDraft, hasMoodChanges, toMoodDraft, type MoodDraft } from './moodDraft';
+import { createMoodFormSchema, type MoodFormOutput, type MoodFormValues } from './moodForm';
 
 type RouteParams = StackParamList['MoodEntry'];
 

@@ -5,7 +5,7 @@ import {
   isSingleSubstance,
   type SubstanceFilter,
 } from '../../../domain/statistics/substanceFilter';
-import { foldText } from '../../../domain/text/foldText';
+import { foldText } from '../../../lib/text/foldText';
 import { useStoreState } from '../../../state/StoreContext';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
 import { SearchField } from '../../../ui/fields/SearchField';

@@ -5,7 +5,7 @@ import {
   isSingleSubstance,
   type SubstanceFilter,
 } from '../../../domain/statistics/substanceFilter';
-import { sortByName } from '../../../domain/text/sortByName';
+import { sortByName } from '../../../lib/text/sortByName';
 import { formatExclusions } from '../text/exclusions';
 
 const GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
-import { formatDoseTotal, type DoseTotal } from '../../../domain/dose/doseTotal';
+import { type DoseTotal } from '../../../domain/dose/doseTotal';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { AmountHistory } from '../../../domain/statistics/amountHistory';
+import { formatDoseTotal } from '../../../locale/doseLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

@@ -1,6 +1,7 @@
-import { formatDoseTotal, type DoseTotal, type TotalAmount } from '../../../domain/dose/doseTotal';
-import type { Formatter } from '../../../domain/formatting/formatter';
+import { type DoseTotal, type TotalAmount } from '../../../domain/dose/doseTotal';
 import type { Substance } from '../../../domain/substances/substance';
+import { formatDoseTotal } from '../../../locale/doseLabels';
+import type { Formatter } from '../../../locale/formatter';
 
 /** A part of a total that can be drawn on one axis: one unit, or the unknown doses. */
 interface Measure {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pluralize } from '../../../domain/formatting/text';
+import { pluralize } from '../../../lib/text/transformText';
 import { Button } from '../../../ui/controls/Button';
 import { SPACING } from '../../../ui/theme/tokens';
 

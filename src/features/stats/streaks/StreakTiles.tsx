@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { pluralize } from '../../../domain/formatting/text';
-import { describeRecentUse } from '../../../domain/streak/recentUse';
 import type { StreakSummary } from '../../../domain/streak/streak';
+import { pluralize } from '../../../lib/text/transformText';
+import { describeRecentUse } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Tile, TileRow } from '../layout/Tile';
 import { formatDateRange, formatShortDate } from '../text/dateLabels';

@@ -1,7 +1,7 @@
-import type { Formatter } from '../../../domain/formatting/formatter';
 import type { Bucket, BucketInterval } from '../../../domain/statistics/buckets';
 import type { DateRange } from '../../../domain/time/dateRange';
 import { getYear, type LocalDate } from '../../../domain/time/localDate';
+import type { Formatter } from '../../../locale/formatter';
 
 const NO_BREAK_SPACE = '\u00A0';
 /** A period of one year touches 13 months. More months need their year on the axis. */

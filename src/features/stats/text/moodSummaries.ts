@@ -1,10 +1,10 @@
-import type { Formatter } from '../../../domain/formatting/formatter';
 import type { MoodByUse } from '../../../domain/statistics/moodByUse';
 import {
   roundAverage,
   type MoodAverage,
   type TagMood,
 } from '../../../domain/statistics/moodStatistics';
+import type { Formatter } from '../../../locale/formatter';
 
 /** A smaller sample is shown as a figure, but no sentence compares it with another. */
 const MIN_COMPARED_DAY_COUNT = 5;

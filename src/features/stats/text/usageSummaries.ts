@@ -1,8 +1,8 @@
-import type { Formatter } from '../../../domain/formatting/formatter';
-import { formatWeekday } from '../../../domain/formatting/weekday';
 import { findMostFrequent, type Totals } from '../../../domain/statistics/counts';
 import type { Statistics } from '../../../domain/statistics/statistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
+import type { Formatter } from '../../../locale/formatter';
+import { formatWeekday } from '../../../locale/weekday';
 
 export function describeTotals(
   { ingestionCount, useDayCount }: Totals,

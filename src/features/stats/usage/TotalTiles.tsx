@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { pluralize } from '../../../domain/formatting/text';
 import type { Totals } from '../../../domain/statistics/counts';
 import type { Statistics } from '../../../domain/statistics/statistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
+import { pluralize } from '../../../lib/text/transformText';
 import { useFormatter } from '../../../state/StoreContext';
 import { Tile, TileRow } from '../layout/Tile';
 

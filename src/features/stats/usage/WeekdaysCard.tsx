@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { formatWeekday } from '../../../domain/formatting/weekday';
 import { findMostFrequent } from '../../../domain/statistics/counts';
 import type { Statistics } from '../../../domain/statistics/statistics';
+import { formatWeekday } from '../../../locale/weekday';
 import { useFormatter } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { useTheme } from '../../../ui/theme/ThemeContext';

@@ -1,0 +1,120 @@
+import { buildExperience, buildMoodEntry, buildSnapshot } from '../../../../test/builders';
+import { getCalendarMonth } from './calendarMonth';
+
+const buildExperienceAt = (time, title = 'Evening') =>
+  buildExperience({ title, ingestions: [{ time }] });
+
+function listDays(journal, monthStart) {
+  return getCalendarMonth(buildSnapshot(journal), monthStart, 0).days;
+}
+
+function listExperienceDates(journal, monthStart) {
+  return listDays(journal, monthStart).flatMap(({ date, experiences }) =>
+    experiences.map(() => date),
+  );
+}
+
+test.each([
+  ['2027-01-01', 31],
+  ['2027-04-01', 30],
+  ['2027-02-01', 28],
+  ['2028-02-01', 29],
+  ['2100-02-01', 28],
+])('the month that starts on %s has %i days', (monthStart, expectedDayCount) => {
+  expect(listDays({}, monthStart)).toHaveLength(expectedDayCount);
+});
+
+test.each([
+  [0, 5],
+  [1, 4],
+  [5, 0],
+  [6, 6],
+])(
+  'with first weekday %i, a month that starts on Friday starts in column %i',
+  (firstWeekday, expectedIndex) => {
+    const month = getCalendarMonth(buildSnapshot(), '2027-01-01', firstWeekday);
+    expect(month.firstColumnIndex).toBe(expectedIndex);
+  },
+);
+
+test('includes the moods of the first and last day, and none of the adjacent months', () => {
+  const moodEntries = ['2026-11-30', '2026-12-01', '2026-12-31', '2027-01-01'].map((date) =>
+    buildMoodEntry({ date }),
+  );
+  const days = listDays({ moodEntries }, '2026-12-01');
+  expect(days.flatMap(({ moodEntry }) => moodEntry?.date ?? [])).toEqual([
+    '2026-12-01',
+    '2026-12-31',
+  ]);
+});
+
+test('an experience that crosses midnight is on the date of its first ingestion only', () => {
+  const ingestions = [{ time: '2027-01-03T00:30:00+01:00' }, { time: '2027-01-02T23:59:00+01:00' }];
+  const experiences = [buildExperience({ ingestions })];
+  expect(listExperienceDates({ experiences }, '2027-01-01')).toEqual(['2027-01-02']);
+});
+
+test('an experience at local midnight belongs to the month that begins', () => {
+  const experiences = [buildExperienceAt('2026-12-31T23:00:00Z')];
+  expect(listExperienceDates({ experiences }, '2026-12-01')).toEqual([]);
+  expect(listExperienceDates({ experiences }, '2027-01-01')).toEqual(['2027-01-01']);
+});
+
+test('the day on which daylight saving starts has 23 hours', () => {
+  const times = ['2026-03-28T23:00:00Z', '2026-03-29T21:59:00Z', '2026-03-29T22:00:00Z'];
+  const experiences = times.map((time) => buildExperienceAt(time));
+  expect(listExperienceDates({ experiences }, '2026-03-01')).toEqual([
+    '2026-03-29',
+    '2026-03-29',
+    '2026-03-30',
+  ]);
+});
+
+test('the day on which daylight saving ends has 25 hours', () => {
+  const times = ['2026-10-24T22:00:00Z', '2026-10-25T22:59:00Z', '2026-10-25T23:00:00Z'];
+  const experiences = times.map((time) => buildExperienceAt(time));
+  expect(listExperienceDates({ experiences }, '2026-10-01')).toEqual([
+    '2026-10-25',
+    '2026-10-25',
+    '2026-10-26',
+  ]);
+});
+
+test('includes an experience on 29 February', () => {
+  const experiences = [buildExperienceAt('2024-02-29T23:30:00+01:00')];
+  expect(listExperienceDates({ experiences }, '2024-02-01')).toEqual(['2024-02-29']);
+});
+
+test.each([
+  ['Europe/Berlin', '2027-01-05'],
+  ['America/Los_Angeles', '2027-01-04'],
+])('an experience logged at 00:30 in Berlin, viewed in %s, is on %s', (timeZone, expectedDate) => {
+  const experiences = [buildExperienceAt('2027-01-05T00:30:00+01:00')];
+  expect(listExperienceDates({ experiences, timeZone }, '2027-01-01')).toEqual([expectedDate]);
+});
+
+test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
+  'a mood keeps its date in %s',
+  (timeZone) => {
+    const moodEntries = [buildMoodEntry({ date: '2027-01-01', mood: 5 })];
+    expect(listDays({ moodEntries, timeZone }, '2027-01-01')[0].moodEntry.mood).toBe(5);
+  },
+);
+
+test('lists the experiences of a day oldest first', () => {
+  const experiences = [
+    buildExperienceAt('2027-01-01T20:00:00+01:00', 'Dinner'),
+    buildExperienceAt('2027-01-01T08:00:00+01:00', 'Breakfast'),
+  ];
+  const [day] = listDays({ experiences }, '2027-01-01');
+  expect(day.experiences.map(({ record }) => record.title)).toEqual(['Breakfast', 'Dinner']);
+});
+
+test('lists each substance of a day once', () => {
+  const ingestions = ['Alcohol', 'Caffeine', 'Alcohol'].map((substance) => ({
+    substance,
+    time: '2027-01-01T20:00:00+01:00',
+  }));
+  const [day] = listDays({ experiences: [buildExperience({ ingestions })] }, '2027-01-01');
+  expect(day.substanceKeys).toEqual(['reference:alcohol', 'reference:caffeine']);
+});

@@ -1,0 +1,106 @@
+import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
+import type { SubstanceIdentity } from '../../../domain/journal/substanceIdentity';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
+import type { Route } from '../../../domain/schemas/route';
+import type { CustomUnit } from '../../../domain/schemas/substancePreference';
+import { toSubstanceKey } from '../../../domain/schemas/substanceRef';
+import type { TimeSelection } from '../../../domain/time/timeSelection';
+import type { Formatter } from '../../../locale/formatter';
+import type { SubstanceLog } from '../substanceLog';
+import { getDefaultRoute, getDefaultUnit } from './defaults';
+import { toDoseInput, type DoseInput } from './doseInput';
+
+export interface IngestionFormValues extends SubstanceIdentity {
+  route: Route | null;
+  amount: DoseInput;
+  /** A unit that the user chose stays when the route changes. */
+  isUnitChosen: boolean;
+  isEstimate: boolean;
+  time: TimeSelection;
+  note: string;
+}
+
+export function createIngestionFormValues(
+  log: SubstanceLog,
+  time: TimeSelection,
+): IngestionFormValues {
+  const route = getDefaultRoute(log);
+  return {
+    substanceRef: log.substanceRef,
+    substanceName: log.substanceName,
+    route,
+    amount: { text: '', ...getDefaultUnit(log, route) },
+    isUnitChosen: false,
+    isEstimate: false,
+    time,
+    note: '',
+  };
+}
+
+export function toIngestionFormValues(
+  ingestion: Ingestion,
+  formatter: Formatter,
+): IngestionFormValues {
+  const { substanceRef, substanceName, route, isEstimate, time, note } = ingestion;
+  return {
+    substanceRef,
+    substanceName,
+    route,
+    amount: toDoseInput(ingestion, formatter),
+    isUnitChosen: true,
+    isEstimate,
+    time: { kind: 'dateTime', timeMs: Date.parse(time) },
+    note,
+  };
+}
+
+/** Only the time and the note carry over to another substance. */
+export function selectSubstance(
+  values: IngestionFormValues,
+  log: SubstanceLog,
+): IngestionFormValues {
+  return toSubstanceKey(values.substanceRef) === log.substanceKey
+    ? values
+    : { ...createIngestionFormValues(log, values.time), note: values.note };
+}
+
+/** Clears the amount if the unit changes with the route. */
+export function selectRoute(
+  values: IngestionFormValues,
+  route: Route,
+  log: SubstanceLog,
+): IngestionFormValues {
+  const defaultUnit = getDefaultUnit(log, route);
+  const keepsUnit =
+    values.isUnitChosen || route === values.route || isSameDoseUnit(values.amount, defaultUnit);
+  return { ...values, route, amount: keepsUnit ? values.amount : { text: '', ...defaultUnit } };
+}
+
+export function selectUnit(
+  values: IngestionFormValues,
+  { unit, customUnit }: DoseUnit,
+): IngestionFormValues {
+  return { ...values, amount: { text: values.amount.text, unit, customUnit }, isUnitChosen: true };
+}
+
+export function selectHistoryEntry(
+  values: IngestionFormValues,
+  entry: Ingestion,
+  formatter: Formatter,
+): IngestionFormValues {
+  return { ...values, route: entry.route, amount: toDoseInput(entry, formatter) };
+}
+
+/** Follows a change of the selected custom unit. A null `updatedUnit` means that it was deleted. */
+export function replaceCustomUnit(
+  values: IngestionFormValues,
+  previousUnit: CustomUnit,
+  updatedUnit: CustomUnit | null,
+): IngestionFormValues {
+  if (!isSameDoseUnit(values.amount, toDoseUnit(previousUnit))) {
+    return values;
+  }
+  return updatedUnit === null
+    ? { ...values, amount: { text: '', unit: previousUnit.unit, customUnit: null } }
+    : selectUnit(values, toDoseUnit(updatedUnit));
+}

@@ -1,0 +1,95 @@
+import { buildFormatter, buildIngestion, buildSnapshot, NOW } from '../../../../test/builders';
+import { buildSubstanceLog } from '../../../../test/ingestionBuilders';
+import { describeRecentDoses } from './recentDoses';
+
+function describeUse(substance, ingestions, entry = {}) {
+  return describeRecentDoses({
+    journal: buildSnapshot(),
+    log: buildSubstanceLog(substance, { ingestions }),
+    entry: buildIngestion({ substance, ...entry }),
+    nowMs: Date.parse(NOW),
+    formatter: buildFormatter(),
+  });
+}
+
+test('states nothing for a substance that was never logged', () => {
+  expect(describeUse('Caffeine', [])).toEqual([]);
+});
+
+test('states that the last ingestion is still active', () => {
+  const [sentence] = describeUse('Caffeine', [{ time: '2027-01-08T19:36:00+01:00' }]);
+  expect(sentence).toBe('Last logged 2 h 5 min ago and still active.');
+});
+
+test('states that smoked heroin may still be active after 4 hours', () => {
+  const [sentence] = describeUse('Heroin', [
+    { route: 'smoked', time: '2027-01-08T17:41:00+01:00' },
+  ]);
+  expect(sentence).toBe('Last logged 4 h ago and may still be active.');
+});
+
+test('counts an earlier ingestion that outlasts the last one as active', () => {
+  const [sentence] = describeUse('Fentanyl', [
+    { route: 'transdermal', time: '2027-01-07T15:41:00+01:00' },
+    { route: 'sublingual', time: '2027-01-08T15:41:00+01:00' },
+  ]);
+  expect(sentence).toBe('Last logged 6 h ago and still active.');
+});
+
+test('totals three entries of 70 mg MDMA across experiences, with their band', () => {
+  const ingestions = [
+    { dose: 70, time: '2027-01-08T18:00:00+01:00' },
+    { dose: 70, time: '2027-01-08T20:00:00+01:00' },
+  ];
+  expect(describeUse('MDMA', ingestions, { dose: 70 })).toContain(
+    'With this entry: 210 mg in 24 hours (Heavy).',
+  );
+});
+
+test('totals the earlier ingestions alone while the entry has no amount', () => {
+  const ingestions = [{ dose: 95, isEstimate: true, time: '2027-01-08T08:00:00+01:00' }];
+  expect(describeUse('Caffeine', ingestions, { dose: null })).toContain(
+    'Already logged: ~95 mg in 24 hours (Common).',
+  );
+});
+
+test('states no total once the last ingestion is 24 hours old', () => {
+  expect(describeUse('Caffeine', [{ time: '2027-01-07T21:41:00+01:00' }])).toEqual([
+    'Last logged 24 h ago.',
+  ]);
+});
+
+test('describes a back-dated entry as of its own time', () => {
+  const ingestions = [
+    { dose: 20, time: '2027-01-02T09:00:00+01:00' },
+    { dose: 500, time: '2027-01-08T09:00:00+01:00' },
+  ];
+  expect(
+    describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-02T10:00:00+01:00' }),
+  ).toEqual([
+    'Logged 1 h earlier, still active then.',
+    'With this entry: 80 mg in 24 hours (Common).',
+  ]);
+});
+
+test('totals the last 24 hours when a later ingestion follows a back-dated entry', () => {
+  const ingestions = [{ dose: 100, time: '2027-01-08T21:30:00+01:00' }];
+  expect(
+    describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-08T20:41:00+01:00' }),
+  ).toEqual(['With this entry: 160 mg in the last 24 hours (Strong).']);
+});
+
+test('names both periods for an entry between two ingestions', () => {
+  const ingestions = [
+    { dose: 20, time: '2027-01-07T20:00:00+01:00' },
+    { dose: 100, time: '2027-01-08T21:30:00+01:00' },
+  ];
+  const [, ...totals] = describeUse('Caffeine', ingestions, {
+    dose: 60,
+    time: '2027-01-08T12:00:00+01:00',
+  });
+  expect(totals).toEqual([
+    'With this entry: 80 mg in the 24 hours until then (Common).',
+    'With this entry: 160 mg in the last 24 hours (Strong).',
+  ]);
+});

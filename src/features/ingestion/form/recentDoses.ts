@@ -1,0 +1,103 @@
+import { sumDoses } from '../../../domain/dose/doseTotal';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import type { JournalSnapshot } from '../../../domain/journal/snapshot';
+import { listIngestionsBetween } from '../../../domain/journal/sortedRecords';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
+import { DAY_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { getTimelineStatus } from '../../../domain/timeline/phase';
+import { listRunningIngestions } from '../../../domain/timeline/running';
+import { getTimeline } from '../../../domain/timeline/timeline';
+import { formatDoseTotal } from '../../../locale/doseLabels';
+import { formatDuration } from '../../../locale/duration';
+import type { Formatter } from '../../../locale/formatter';
+import type { SubstanceLog } from '../substanceLog';
+import { hasAmount } from './doseInput';
+
+interface RecentDosesInput {
+  journal: JournalSnapshot;
+  log: SubstanceLog;
+  /** The ingestion being entered. */
+  entry: Ingestion;
+  nowMs: number;
+  formatter: Formatter;
+}
+
+/** `journal` holds only the ingestions of `log`. */
+interface RecentDosesContext extends RecentDosesInput {
+  entryMs: number;
+  isEntryNow: boolean;
+}
+
+function describeInterval(
+  previousMs: number,
+  { entryMs, isEntryNow, nowMs, formatter }: RecentDosesContext,
+): string {
+  if (isEntryNow) {
+    return `Last logged ${formatter.formatTimeAgo(previousMs, nowMs)}`;
+  }
+  const intervalMs = entryMs - previousMs;
+  return intervalMs < MINUTE_MS
+    ? 'Also logged at this time'
+    : `Logged ${formatDuration(intervalMs)} earlier`;
+}
+
+/** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
+function describeActivity({ journal, entryMs, isEntryNow }: RecentDosesContext): string {
+  const statuses = listRunningIngestions(journal, entryMs).flatMap((ingestion) => {
+    const timeline = getTimeline(ingestion, journal.catalog);
+    return timeline === null ? [] : getTimelineStatus(timeline, entryMs);
+  });
+  if (statuses.includes('active')) {
+    return isEntryNow ? ' and still active' : ', still active then';
+  }
+  if (statuses.includes('possiblyActive')) {
+    return isEntryNow ? ' and may still be active' : ', possibly still active then';
+  }
+  return '';
+}
+
+function describeTotal(
+  ingestions: readonly DatedIngestion[],
+  periodText: string,
+  { entry, log, formatter }: RecentDosesContext,
+): string {
+  const records = ingestions.map(({ record }) => record);
+  const total = sumDoses(hasAmount(entry) ? [...records, entry] : records, log.substance);
+  const totalText = formatDoseTotal(total, log.substance, formatter);
+  const bandText = total.bandLabel === null ? '' : ` (${total.bandLabel})`;
+  const prefix = hasAmount(entry) ? 'With this entry' : 'Already logged';
+  return `${prefix}: ${totalText} in ${periodText}${bandText}.`;
+}
+
+/**
+ * Returns sentences about the substance's other ingestions, as of the time of `entry`. If later
+ * ingestions share the last 24 hours with a back-dated entry, their total is stated too.
+ */
+export function describeRecentDoses(input: RecentDosesInput): string[] {
+  const { log, entry, nowMs } = input;
+  const journal = { ...input.journal, ingestions: log.ingestions };
+  const entryMs = Date.parse(entry.time);
+  const isEntryNow = Math.abs(entryMs - nowMs) < MINUTE_MS;
+  const context = { ...input, journal, entryMs, isEntryNow };
+  const sentences: string[] = [];
+
+  const previousIngestion = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
+  if (previousIngestion !== undefined) {
+    sentences.push(
+      `${describeInterval(previousIngestion.timeMs, context)}${describeActivity(context)}.`,
+    );
+  }
+
+  const ingestionsBeforeEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
+  const ingestionsBeforeNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
+  const hasLaterTotal =
+    entryMs > nowMs - DAY_MS && ingestionsBeforeNow.some(({ timeMs }) => timeMs > entryMs);
+  if (ingestionsBeforeEntry.length > 0) {
+    const periodText = hasLaterTotal ? 'the 24 hours until then' : '24 hours';
+    sentences.push(describeTotal(ingestionsBeforeEntry, periodText, context));
+  }
+  if (hasLaterTotal) {
+    sentences.push(describeTotal(ingestionsBeforeNow, 'the last 24 hours', context));
+  }
+  return sentences;
+}

@@ -1,0 +1,48 @@
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildSnapshot,
+  NOW,
+} from '../../../../test/builders';
+import { getPickerList } from './pickerList';
+
+const NOW_MS = Date.parse(NOW);
+const JOURNAL = buildSnapshot({
+  experiences: [buildExperience({ ingestions: [{ substance: 'Caffeine' }] })],
+  customSubstances: [buildCustomSubstance({ name: 'Chamomile' })],
+});
+
+test('opens on widely known substances in an empty journal', () => {
+  const { items } = getPickerList(buildSnapshot(), '', NOW_MS);
+  expect(items.slice(0, 10).map(({ substance }) => substance.name)).toEqual([
+    'Alcohol',
+    'Amphetamine',
+    'Caffeine',
+    'Cannabis',
+    'Cocaine',
+    'Ketamine',
+    'LSD',
+    'MDMA',
+    'Nicotine',
+    'Psilocybin mushrooms',
+  ]);
+});
+
+test('lists recent and custom substances before the remaining widely known ones', () => {
+  const { items } = getPickerList(JOURNAL, '', NOW_MS);
+  expect(items.slice(0, 5).map((item) => [item.sectionTitle, item.substance.name])).toEqual([
+    ['Recent', 'Caffeine'],
+    ['Custom', 'Chamomile'],
+    ['Widely known', 'Alcohol'],
+    ['Widely known', 'Amphetamine'],
+    ['Widely known', 'Cannabis'],
+  ]);
+});
+
+test.each([
+  ['', false],
+  ['caffeine', false],
+  ['caff', true],
+])('for the query "%s", canAddAsCustom is %s', (query, expectedValue) => {
+  expect(getPickerList(JOURNAL, query, NOW_MS).canAddAsCustom).toBe(expectedValue);
+});

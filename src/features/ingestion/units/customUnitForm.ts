@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { calculateEthanolGrams } from '../../../domain/dose/ethanol';
+import { parseDecimal, parseDose } from '../../../domain/dose/parseDose';
+import { MAX_DOSE, UNITS, unitSchema } from '../../../domain/schemas/dose';
+import { customUnitSchema, type CustomUnit } from '../../../domain/schemas/substancePreference';
+import { unwrapParseResult } from '../../../lib/parseResult';
+
+interface DrinkInput {
+  volumeMilliliters: string;
+  percentByVolume: string;
+}
+
+export interface CustomUnitFormValues extends DrinkInput, Pick<CustomUnit, 'name' | 'unit'> {
+  /** Whether the strength is entered as an amount, or calculated for a drink. */
+  method: 'amount' | 'drink';
+  amountPerUnit: string;
+}
+
+export type CustomUnitFields = Omit<CustomUnit, 'id'>;
+
+function createDecimalSchema(decimalSeparator: string): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .min(1, 'Enter a number')
+    .transform((text, context) => unwrapParseResult(parseDecimal(text, decimalSeparator), context));
+}
+
+function createDrinkShape(
+  decimalSeparator: string,
+): Record<keyof DrinkInput, z.ZodType<number, string>> {
+  return {
+    volumeMilliliters: createDecimalSchema(decimalSeparator).pipe(
+      z
+        .number()
+        .positive('Volume must be greater than 0')
+        .max(MAX_DOSE, 'Volume must be 100,000 mL or less'),
+    ),
+    percentByVolume: createDecimalSchema(decimalSeparator).pipe(
+      z
+        .number()
+        .positive('Strength must be greater than 0')
+        .max(100, 'Strength must be 100% or less'),
+    ),
+  };
+}
+
+/** Returns null while the volume or the strength is not valid. */
+export function previewEthanolGrams(input: DrinkInput, decimalSeparator: string): number | null {
+  const drink = z.object(createDrinkShape(decimalSeparator)).safeParse(input).data;
+  return drink === undefined
+    ? null
+    : calculateEthanolGrams(drink.volumeMilliliters, drink.percentByVolume);
+}
+
+/** `otherUnits` are the substance's custom units, without the one being edited. */
+export function createCustomUnitFormSchema(
+  otherUnits: readonly CustomUnit[],
+  decimalSeparator: string,
+): z.ZodType<CustomUnitFields, CustomUnitFormValues> {
+  const existingNames = [...UNITS, ...otherUnits.map(({ name }) => name)];
+  const nameSchema = customUnitSchema.shape.name.refine(
+    (name) =>
+      !existingNames.some((existingName) => existingName.toLowerCase() === name.toLowerCase()),
+    'There is already a unit with this name',
+  );
+  const fieldsSchema = z.discriminatedUnion('method', [
+    z.object({
+      method: z.literal('amount'),
+      name: nameSchema,
+      unit: unitSchema,
+      amountPerUnit: z
+        .string()
+        .trim()
+        .transform((text, context) =>
+          text === '' ? null : unwrapParseResult(parseDose(text, decimalSeparator), context),
+        ),
+    }),
+    z.object({
+      method: z.literal('drink'),
+      name: nameSchema,
+      ...createDrinkShape(decimalSeparator),
+    }),
+  ]);
+  return z
+    .transform((values: CustomUnitFormValues): z.input<typeof fieldsSchema> => values)
+    .pipe(fieldsSchema)
+    .transform((fields): CustomUnitFields => {
+      if (fields.method === 'amount') {
+        return { name: fields.name, amountPerUnit: fields.amountPerUnit, unit: fields.unit };
+      }
+      const amountPerUnit = calculateEthanolGrams(fields.volumeMilliliters, fields.percentByVolume);
+      return { name: fields.name, amountPerUnit, unit: 'g' };
+    });
+}

@@ -1,0 +1,24 @@
+import type { DatedExperience, DatedIngestion } from '../../../domain/journal/datedRecords';
+import type { TimedNote } from '../../../domain/schemas/timedNote';
+
+export type ExperienceEntry = { id: string; timeMs: number } & (
+  { kind: 'ingestion'; ingestion: DatedIngestion } | { kind: 'note'; note: TimedNote }
+);
+
+/** Returns the ingestions and timed notes, oldest first. At equal times, ingestions come first. */
+export function listExperienceEntries({ ingestions, record }: DatedExperience): ExperienceEntry[] {
+  return [
+    ...ingestions.map((ingestion): ExperienceEntry => ({
+      kind: 'ingestion',
+      id: ingestion.record.id,
+      timeMs: ingestion.timeMs,
+      ingestion,
+    })),
+    ...record.timedNotes.map((note): ExperienceEntry => ({
+      kind: 'note',
+      id: note.id,
+      timeMs: Date.parse(note.time),
+      note,
+    })),
+  ].sort((first, second) => first.timeMs - second.timeMs);
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { timedNoteSchema, type TimedNote } from '../../../domain/schemas/timedNote';
+import { toIsoInstant } from '../../../domain/time/localTime';
+import { resolveTimeMs, type TimeSelection } from '../../../domain/time/timeSelection';
+
+export type TimedNoteFields = Omit<TimedNote, 'id'>;
+
+export interface TimedNoteFormValues extends Omit<TimedNoteFields, 'time'> {
+  time: TimeSelection;
+}
+
+export function createTimedNoteFormSchema(
+  nowMs: number,
+  timeZone: string,
+): z.ZodType<TimedNoteFields, TimedNoteFormValues> {
+  return timedNoteSchema
+    .pick({ intensity: true })
+    .extend({
+      text: z.string().trim().pipe(timedNoteSchema.shape.text),
+      time: z
+        .custom<TimeSelection>()
+        .refine((time) => resolveTimeMs(time, nowMs) <= nowMs, 'A note can’t be in the future')
+        .transform((time) => toIsoInstant(resolveTimeMs(time, nowMs), timeZone)),
+    })
+    .refine(({ text, intensity }) => text !== '' || intensity !== null, {
+      path: ['text'],
+      error: 'Write a note or choose an intensity',
+    });
+}

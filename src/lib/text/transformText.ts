@@ -1,0 +1,21 @@
+const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
+
+/** Never pass a unit: upper-case `µg` looks like `MG`. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function pluralize(
+  count: number,
+  singular: string,
+  plural: string = `${singular}s`,
+): string {
+  return count === 1 ? singular : plural;
+}
+
+/** Ends text that is longer than `maxLength` with an ellipsis. Never splits a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength
+    ? text
+    : `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
+}

@@ -1,0 +1,24 @@
+import type { DatedExperience, DatedIngestion } from '../domain/journal/datedRecords';
+import { getSubstanceName, type SubstanceCatalog } from '../domain/substances/catalog';
+import type { Formatter } from './formatter';
+
+/**
+ * Returns the title of an experience that the user left untitled. It is derived, not stored, so it
+ * follows a corrected substance or date.
+ */
+export function getDefaultTitle(
+  firstIngestion: DatedIngestion,
+  catalog: SubstanceCatalog,
+  formatter: Formatter,
+): string {
+  const substanceName = getSubstanceName(catalog, firstIngestion.record);
+  return `${substanceName}, ${formatter.formatDate(firstIngestion.date, 'monthDay')}`;
+}
+
+export function getExperienceTitle(
+  { record, firstIngestion }: DatedExperience,
+  catalog: SubstanceCatalog,
+  formatter: Formatter,
+): string {
+  return record.title === '' ? getDefaultTitle(firstIngestion, catalog, formatter) : record.title;
+}
