@@ -3,99 +3,17 @@ import { previewImport } from '../../../test/fixtures/importFiles';
 import { PassphraseRequiredError, WrongPassphraseError } from './backupErrors';
 
 // Every later release must open the version 1 fixtures. Never regenerate them.
-const VERSION_1_CHANGE = {
-  savedRecords: {
-    experiences: [
-      {
-        id: 'experience-1',
-        title: 'Late shift',
-        notes: 'Slept badly.\nCafé was closed ☕',
-        rating: 4,
-        isFavorite: true,
-        createdAt: '2026-11-02T21:31:00+01:00',
-        updatedAt: '2026-11-03T08:00:00+01:00',
-        importedFrom: null,
-        ingestions: [
-          {
-            id: 'ingestion-1',
-            substanceRef: { kind: 'reference', id: 'caffeine' },
-            substanceName: 'Caffeine',
-            route: 'oral',
-            dose: 120,
-            unit: 'mg',
-            customUnit: { name: 'cup', amountPerUnit: 80, count: 1.5 },
-            isEstimate: true,
-            time: '2026-11-02T21:30:00+01:00',
-            note: 'Filter',
-          },
-          {
-            id: 'ingestion-2',
-            substanceRef: { kind: 'custom', id: 'substance-1' },
-            substanceName: 'Vitamin B12',
-            route: 'sublingual',
-            dose: null,
-            unit: 'µg',
-            customUnit: null,
-            isEstimate: false,
-            time: '2026-11-02T23:45:00+01:00',
-            note: '',
-          },
-        ],
-        timedNotes: [
-          { id: 'note-1', time: '2026-11-02T22:10:00+01:00', text: 'Alert.', intensity: 2 },
-        ],
-      },
-    ],
-    moodEntries: [
-      {
-        id: 'mood-1',
-        date: '2026-12-03',
-        mood: 2,
-        tags: ['tired'],
-        note: 'Short night.',
-        updatedAt: '2026-12-03T20:00:00+01:00',
-      },
-    ],
-    customSubstances: [
-      {
-        id: 'substance-1',
-        name: 'Vitamin B12',
-        defaultUnit: 'µg',
-        group: null,
-        totalDuration: { min: 1, max: 2, unit: 'hours' },
-        createdAt: '2026-11-02T23:44:00+01:00',
-      },
-    ],
-    substancePreferences: [
-      {
-        id: 'reference:caffeine',
-        color: 'brown',
-        customUnits: [{ id: 'unit-1', name: 'cup', amountPerUnit: 80, unit: 'mg' }],
-      },
-      { id: 'custom:substance-1', color: 'pink', customUnits: [] },
-    ],
-  },
-  settings: {
-    disclaimerAcceptedAt: '2026-11-01T09:00:00+01:00',
-    streakExcluded: ['custom:substance-1'],
-    soberSince: '2026-10-01',
-    defaultUnit: 'g',
-    appearance: 'system',
-    weekStart: 'monday',
-    lastBackupAt: '2026-12-27T10:00:00+01:00',
-  },
-};
+// `toMatchObject` accepts an added field, and fails on a lost or changed value.
+describe.each(['version-1', 'version-1-complete'])('%s', (fixtureName) => {
+  const { settings, ...records } = readBackupFixture(`${fixtureName}-plain.json`).journal;
 
-describe('version 1', () => {
-  test('opens an unencrypted backup', async () => {
-    const { change } = await previewImport(readBackupFixture('version-1-plain.json'));
-    expect(change).toMatchObject(VERSION_1_CHANGE);
-  });
-
-  test('opens an encrypted backup', async () => {
-    const file = readBackupFixture('version-1-encrypted.json');
+  test.each(['plain', 'encrypted'])('restores every value of the %s backup', async (variant) => {
+    const file = readBackupFixture(`${fixtureName}-${variant}.json`);
     const { change } = await previewImport(file, { passphrase: FIXTURE_PASSPHRASE });
-    expect(change).toMatchObject(VERSION_1_CHANGE);
+    expect(change).toMatchObject({
+      savedRecords: records,
+      settings: { ...settings, referenceVersion: expect.any(String) },
+    });
   });
 });
 
