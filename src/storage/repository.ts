@@ -4,6 +4,7 @@ import { draftsSchema, type Draft } from '../domain/schemas/drafts';
 import type { ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import type { StorageEntry } from './batches';
+import { createCheckedStorage } from './checkedStorage';
 import { EMPTY_INDEXES } from './collections';
 import { countStoredBytes, overwriteDeletedData } from './erase';
 import { executeWrite } from './executeWrite';
@@ -27,8 +28,9 @@ export interface Repository {
 
 /** Rejects if a read fails, so that no write is possible without the stored data. */
 export async function openRepository(
-  storage: StorageService,
+  storageService: StorageService,
 ): Promise<{ repository: Repository; storedData: StoredData }> {
+  const storage = createCheckedStorage(storageService);
   let indexes = await openIndexes(storage);
   const storedData = await readStoredData(storage, indexes);
   const unreadableKeys = new Set(storedData.unreadableKeys);

@@ -1,0 +1,2 @@
+/** A call to the storage service failed. `cause` is the error of the service. */
+export class StorageError extends Error {}
