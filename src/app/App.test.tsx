@@ -33,7 +33,7 @@ describe('startup', () => {
 
   test('asks for an update when a newer version wrote the data', async () => {
     const services = createTestServices();
-    await services.storage.setMany({ schemaVersion: '2' });
+    await services.storage.setMany({ schemaVersion: '3' });
     await launchApp(services);
     expect(await screen.findByText('Update the app')).toBeVisible();
   });

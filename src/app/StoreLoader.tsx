@@ -3,7 +3,7 @@ import type { Services } from '../services/services';
 import { useServices } from '../services/ServicesContext';
 import { openStore, type Store } from '../state/store';
 import { StoreProvider } from '../state/StoreContext';
-import { NewerSchemaVersionError } from '../storage/schemaVersion';
+import { NewerSchemaVersionError } from '../storage/readStoredData';
 import { LoadingScreen, NewerVersionScreen, ReadFailureScreen } from './startupScreens';
 
 type StartupState =

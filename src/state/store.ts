@@ -70,6 +70,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
         await repository.writeChange(change, onProgress);
         setState((state) => ({
           journal: applyChange(state.journal, change),
+          drafts: change.drafts ?? state.drafts,
           unreadableRecordCount: repository.countUnreadableRecords(),
           ...readClock(services, state.journal.timeZone),
         }));

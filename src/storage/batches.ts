@@ -19,6 +19,20 @@ export async function readValues(
   return values;
 }
 
+export async function readValue(storage: StorageService, key: string): Promise<string | null> {
+  return (await storage.getMany([key]))[key] ?? null;
+}
+
+/** Writes `entries` in order. Only the entries of one call are atomic. */
+export async function writeEntries(
+  storage: StorageService,
+  entries: readonly StorageEntry[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(entries, MAX_KEYS_PER_CALL)) {
+    await storage.setMany(Object.fromEntries(batch));
+  }
+}
+
 export async function removeKeys(storage: StorageService, keys: readonly string[]): Promise<void> {
   for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
     await storage.removeMany(batch);

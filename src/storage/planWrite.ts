@@ -1,10 +1,16 @@
-import type { CollectionName, JournalChange } from '../domain/journal/journal';
+import {
+  COLLECTION_NAMES,
+  RECORD_SCHEMAS,
+  type CollectionName,
+  type JournalChange,
+} from '../domain/journal/journal';
 import { assertRecordCount } from '../domain/journal/limits';
+import { draftsSchema } from '../domain/schemas/drafts';
 import { settingsSchema } from '../domain/schemas/settings';
 import { yieldToEventLoop } from '../lib/progress';
 import type { StorageEntry } from './batches';
-import { COLLECTION_NAMES, RECORD_SCHEMAS, type Indexes } from './collections';
-import { getIndexKey, getRecordKey, SETTINGS_KEY } from './keys';
+import { serializeIndex, type Indexes } from './indexes';
+import { DRAFTS_KEY, getRecordKey, SETTINGS_KEY } from './keys';
 import { serializeRecord } from './serialization';
 
 const RECORDS_PER_YIELD = 500;
@@ -12,7 +18,7 @@ const RECORDS_PER_YIELD = 500;
 export interface WritePlan {
   insertedEntries: StorageEntry[];
   replacedEntries: StorageEntry[];
-  /** The changed indexes and the settings. Writing them commits the change. */
+  /** The changed indexes, settings and drafts. Writing them commits the change. */
   commitEntries: StorageEntry[];
   deletedKeys: string[];
   nextIndexes: Indexes;
@@ -40,22 +46,25 @@ function updateIndex(
 
 /** Validates and serializes `change`. Throws if a record is invalid or a limit is exceeded. */
 export async function planWrite(indexes: Indexes, change: JournalChange): Promise<WritePlan> {
-  const nextIndexes = { ...indexes };
+  const nextIndexes = new Map(indexes);
   const insertedEntries: StorageEntry[] = [];
   const replacedEntries: StorageEntry[] = [];
-  const commitEntries =
-    change.settings === undefined
-      ? []
-      : [serializeRecord(SETTINGS_KEY, change.settings, settingsSchema)];
+  const commitEntries: StorageEntry[] = [];
+  if (change.settings !== undefined) {
+    commitEntries.push(serializeRecord(SETTINGS_KEY, change.settings, settingsSchema));
+  }
+  if (change.drafts !== undefined) {
+    commitEntries.push(serializeRecord(DRAFTS_KEY, change.drafts, draftsSchema));
+  }
 
-  for (const name of COLLECTION_NAMES) {
-    const nextIndex = updateIndex(name, indexes[name], change);
+  for (const [name, index] of indexes) {
+    const nextIndex = updateIndex(name, index, change);
     if (nextIndex !== null) {
-      nextIndexes[name] = nextIndex;
-      commitEntries.push([getIndexKey(name), JSON.stringify([...nextIndex])]);
+      nextIndexes.set(name, nextIndex);
+      commitEntries.push(serializeIndex(name, nextIndex));
     }
     for (const record of change.savedRecords?.[name] ?? []) {
-      const entries = indexes[name].has(record.id) ? replacedEntries : insertedEntries;
+      const entries = index.has(record.id) ? replacedEntries : insertedEntries;
       entries.push(serializeRecord(getRecordKey(name, record.id), record, RECORD_SCHEMAS[name]));
       if (entries.length % RECORDS_PER_YIELD === 0) {
         await yieldToEventLoop();

@@ -1,66 +1,202 @@
-import { DEFAULT_SETTINGS, type CollectionName, type Journal } from '../domain/journal/journal';
+import { z } from 'zod';
+import {
+  DEFAULT_SETTINGS,
+  readCollections,
+  RECORD_SCHEMAS,
+  type CollectionName,
+  type Journal,
+  type RecordTypes,
+} from '../domain/journal/journal';
+import { migrateValue, SCHEMA_VERSION } from '../domain/migrations/migrateValue';
+import type { ValueKind } from '../domain/migrations/migration';
 import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
 import { draftsSchema, type Draft } from '../domain/schemas/drafts';
-import { settingsSchema } from '../domain/schemas/settings';
+import { settingsSchema, type Settings } from '../domain/schemas/settings';
 import { REFERENCE } from '../domain/substances/reference';
 import type { StorageService } from '../services/services';
-import { readValues } from './batches';
-import { RECORD_SCHEMAS, type Indexes, type StoredRecord } from './collections';
-import { APP_LOCK_KEYS, DRAFTS_KEY, getRecordKey, SETTINGS_KEY } from './keys';
-import { parseValue, readValue } from './serialization';
+import { readValue, readValues, type StorageEntry } from './batches';
+import { readIndex } from './indexes';
+import {
+  APP_LOCK_KEYS,
+  DRAFTS_KEY,
+  FILLER_KEY_PREFIX,
+  getRecordKey,
+  SCHEMA_VERSION_KEY,
+  SETTINGS_KEY,
+} from './keys';
+import { parseJson } from './serialization';
+
+export const SCHEMA_VERSION_ENTRY: StorageEntry = [SCHEMA_VERSION_KEY, String(SCHEMA_VERSION)];
+
+export class NewerSchemaVersionError extends Error {}
 
 export interface StoredData {
   journal: Journal;
   appLock: AppLock | null;
   drafts: readonly Draft[];
-  /** The keys of records that are corrupt, or indexed but absent. */
+  /** The keys of values that are corrupt, in whole or in part. */
   unreadableKeys: readonly string[];
 }
 
-/** Reads and validates everything that `indexes` list. It writes nothing. */
+/** What the reads find out about storage itself. */
+interface StorageStatus {
+  indexes: Map<CollectionName, ReadonlySet<string>>;
+  /** Rebuilt indexes and migrated values, then the schema version, which commits the migration. */
+  pendingEntries: StorageEntry[];
+  orphanKeys: string[];
+}
+
+interface ReadContext extends StorageStatus {
+  storage: StorageService;
+  storedKeys: readonly string[];
+  version: number;
+  unreadableKeys: string[];
+}
+
+/** Throws if a newer release wrote the data. */
+async function readSchemaVersion(storage: StorageService): Promise<number | undefined> {
+  const json = parseJson(await readValue(storage, SCHEMA_VERSION_KEY));
+  const version = z.int().positive().safeParse(json).data;
+  if (version !== undefined && version > SCHEMA_VERSION) {
+    throw new NewerSchemaVersionError(
+      `schemaVersion is ${version}, expected at most ${SCHEMA_VERSION}`,
+    );
+  }
+  return version;
+}
+
+/** Returns the JSON of `text` in the current version. A changed value becomes a pending entry. */
+function migrateEntry(
+  { version, pendingEntries }: ReadContext,
+  kind: ValueKind,
+  key: string,
+  text: string | null,
+): unknown {
+  const json = parseJson(text);
+  const migratedJson =
+    kind === 'drafts' && Array.isArray(json)
+      ? json.map((draft) => migrateValue(kind, draft, version))
+      : migrateValue(kind, json, version);
+  if (migratedJson !== json) {
+    const migratedText = JSON.stringify(migratedJson);
+    if (migratedText !== text) {
+      pendingEntries.push([key, migratedText]);
+    }
+  }
+  return migratedJson;
+}
+
+async function readRecords<Name extends CollectionName>(
+  context: ReadContext,
+  name: Name,
+): Promise<RecordTypes[Name][]> {
+  const { index, repairedEntries, orphanKeys } = await readIndex(
+    context.storage,
+    name,
+    context.storedKeys,
+  );
+  context.indexes.set(name, index);
+  context.pendingEntries = context.pendingEntries.concat(repairedEntries);
+  context.orphanKeys = context.orphanKeys.concat(orphanKeys);
+
+  const keys = [...index].map((id) => getRecordKey(name, id));
+  const texts = await readValues(context.storage, keys);
+  const records: RecordTypes[Name][] = [];
+  keys.forEach((key, keyIndex) => {
+    const json = migrateEntry(context, name, key, texts[keyIndex] ?? null);
+    const record = RECORD_SCHEMAS[name].safeParse(json).data;
+    if (record !== undefined && getRecordKey(name, record.id) === key) {
+      records.push(record);
+    } else {
+      context.unreadableKeys.push(key);
+    }
+  });
+  return records;
+}
+
+async function readSettings(context: ReadContext): Promise<Settings> {
+  const text = await readValue(context.storage, SETTINGS_KEY);
+  if (text === null) {
+    return DEFAULT_SETTINGS;
+  }
+  const json = migrateEntry(context, 'settings', SETTINGS_KEY, text);
+  const result = settingsSchema.safeParse(json);
+  if (!result.success) {
+    context.unreadableKeys.push(SETTINGS_KEY);
+  }
+  return {
+    ...(result.data ?? recoverSettings(json)),
+    referenceVersion: REFERENCE.referenceVersion,
+  };
+}
+
+/** Keeps each valid field, and each valid item of a list. The other fields get their defaults. */
+function recoverSettings(json: unknown): Settings {
+  let settings = DEFAULT_SETTINGS;
+  for (const [field, value] of Object.entries(z.looseObject({}).catch({}).parse(json))) {
+    const applyValue = (candidate: unknown): Settings | undefined =>
+      settingsSchema.safeParse({ ...settings, [field]: candidate }).data;
+    const validValue = Array.isArray(value)
+      ? value.filter((item) => applyValue([item]) !== undefined)
+      : value;
+    settings = applyValue(validValue) ?? settings;
+  }
+  return settings;
+}
+
+async function readDrafts(context: ReadContext): Promise<Draft[]> {
+  const text = await readValue(context.storage, DRAFTS_KEY);
+  const json = text === null ? [] : migrateEntry(context, 'drafts', DRAFTS_KEY, text);
+  const result = draftsSchema.safeParse(json);
+  if (result.success) {
+    return result.data;
+  }
+  context.unreadableKeys.push(DRAFTS_KEY);
+  return Array.isArray(json)
+    ? json.flatMap((draft) => draftsSchema.safeParse([draft]).data ?? [])
+    : [];
+}
+
+async function readAppLock({ storage, unreadableKeys }: ReadContext): Promise<AppLock | null> {
+  let appLock: AppLock | null = null;
+  for (const key of APP_LOCK_KEYS) {
+    const text = await readValue(storage, key);
+    const result = appLockSchema.safeParse(parseJson(text));
+    if (result.success) {
+      appLock ??= result.data;
+    } else if (text !== null) {
+      unreadableKeys.push(key);
+    }
+  }
+  return appLock;
+}
+
+/** Reads, migrates and validates everything in one pass. It writes nothing. */
 export async function readStoredData(
   storage: StorageService,
-  indexes: Indexes,
-): Promise<StoredData> {
-  const settings = await readValue(storage, SETTINGS_KEY, settingsSchema);
-  const drafts = await readValue(storage, DRAFTS_KEY, draftsSchema);
-  const appLocks = await Promise.all(
-    APP_LOCK_KEYS.map((key) => readValue(storage, key, appLockSchema)),
-  );
-  const unreadableKeys = [settings, drafts, ...appLocks]
-    .filter(({ isCorrupt }) => isCorrupt)
-    .map(({ key }) => key);
-
-  async function readCollection<Name extends CollectionName>(
-    name: Name,
-  ): Promise<StoredRecord<Name>[]> {
-    const keys = [...indexes[name]].map((id) => getRecordKey(name, id));
-    const values = await readValues(storage, keys);
-    const records: StoredRecord<Name>[] = [];
-    keys.forEach((key, index) => {
-      const record = parseValue(values[index] ?? null, RECORD_SCHEMAS[name]);
-      if (record !== null && getRecordKey(name, record.id) === key) {
-        records.push(record);
-      } else {
-        unreadableKeys.push(key);
-      }
-    });
-    return records;
-  }
-
-  return {
-    journal: {
-      experiences: await readCollection('experiences'),
-      moodEntries: await readCollection('moodEntries'),
-      customSubstances: await readCollection('customSubstances'),
-      substancePreferences: await readCollection('substancePreferences'),
-      settings: {
-        ...(settings.value ?? DEFAULT_SETTINGS),
-        referenceVersion: REFERENCE.referenceVersion,
-      },
-    },
-    appLock: appLocks.find(({ value }) => value !== null)?.value ?? null,
-    drafts: drafts.value ?? [],
-    unreadableKeys,
+): Promise<StorageStatus & { storedData: StoredData }> {
+  const storedVersion = await readSchemaVersion(storage);
+  const storedKeys = await storage.getAllKeys();
+  const context: ReadContext = {
+    storage,
+    storedKeys,
+    // A migration can change the meaning of a current record, so it needs a readable version.
+    version: storedVersion ?? SCHEMA_VERSION,
+    indexes: new Map(),
+    pendingEntries: [],
+    orphanKeys: storedKeys.filter((key) => key.startsWith(FILLER_KEY_PREFIX)),
+    unreadableKeys: [],
   };
+  const records = await readCollections((name) => readRecords(context, name));
+  const storedData = {
+    journal: { ...records, settings: await readSettings(context) },
+    drafts: await readDrafts(context),
+    appLock: await readAppLock(context),
+    unreadableKeys: context.unreadableKeys,
+  };
+  const { indexes, pendingEntries, orphanKeys } = context;
+  if (storedVersion !== SCHEMA_VERSION) {
+    pendingEntries.push(SCHEMA_VERSION_ENTRY);
+  }
+  return { storedData, indexes, pendingEntries, orphanKeys };
 }

@@ -1,6 +1,4 @@
 import { createFakeStorage } from '../../dev/services/fakeStorage';
-import completeBackup from '../../test/fixtures/backup/version-1-complete-plain.json';
-import smallBackup from '../../test/fixtures/backup/version-1-plain.json';
 import completeDump from '../../test/fixtures/storage/version-1-complete.json';
 import smallDump from '../../test/fixtures/storage/version-1.json';
 import { isCorrectPin } from '../domain/appLock/pin';
@@ -9,20 +7,28 @@ import { openRepository } from './repository';
 // A dump is what users' phones hold. Never change one: add a migration instead.
 // `toMatchObject` accepts an added field, and fails on a lost or changed value.
 describe.each([
-  ['small', smallDump, smallBackup],
-  ['complete', completeDump, completeBackup],
-])('the %s dump of version 1', (_name, dump, { journal }) => {
+  ['small', smallDump],
+  ['complete', completeDump],
+])('the %s dump of version 1', (_name, dump) => {
   async function readDump() {
     const storage = createFakeStorage();
     await storage.setMany(dump);
     return (await openRepository(storage)).storedData;
   }
 
-  test('opens with every value of its journal', async () => {
-    expect((await readDump()).journal).toMatchObject({
-      ...journal,
-      settings: { ...journal.settings, referenceVersion: expect.any(String) },
-    });
+  test.each(['experiences', 'moodEntries', 'customSubstances', 'substancePreferences'])(
+    'opens with every value of its %s',
+    async (name) => {
+      const records = JSON.parse(dump[`index:${name}`]).map((id) =>
+        JSON.parse(dump[`${name}:${id}`]),
+      );
+      expect((await readDump()).journal[name]).toMatchObject(records);
+    },
+  );
+
+  test('opens with every setting', async () => {
+    const { referenceVersion, ...settings } = JSON.parse(dump.settings);
+    expect((await readDump()).journal.settings).toMatchObject(settings);
   });
 
   test('opens with every value of its drafts', async () => {

@@ -1,17 +1,16 @@
-import type { JournalChange } from '../domain/journal/journal';
+import { COLLECTION_NAMES, type JournalChange } from '../domain/journal/journal';
 import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
 import { draftsSchema, type Draft } from '../domain/schemas/drafts';
 import type { ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
-import type { StorageEntry } from './batches';
+import { removeKeys, writeEntries, type StorageEntry } from './batches';
 import { createCheckedStorage } from './checkedStorage';
-import { EMPTY_INDEXES } from './collections';
 import { countStoredBytes, overwriteDeletedData } from './erase';
 import { executeWrite } from './executeWrite';
+import { EMPTY_INDEXES, serializeIndex, type Indexes } from './indexes';
 import { APP_LOCK_KEYS, DRAFTS_KEY } from './keys';
-import { openIndexes } from './openIndexes';
 import { planWrite } from './planWrite';
-import { readStoredData, type StoredData } from './readStoredData';
+import { readStoredData, SCHEMA_VERSION_ENTRY, type StoredData } from './readStoredData';
 import { serializeRecord } from './serialization';
 
 /** Calls must not overlap. The store's write queue ensures that. */
@@ -31,52 +30,70 @@ export async function openRepository(
   storageService: StorageService,
 ): Promise<{ repository: Repository; storedData: StoredData }> {
   const storage = createCheckedStorage(storageService);
-  let indexes = await openIndexes(storage);
-  const storedData = await readStoredData(storage, indexes);
+  const { storedData, ...status } = await readStoredData(storage);
   const unreadableKeys = new Set(storedData.unreadableKeys);
+  let indexes: Indexes = status.indexes;
+  let pendingEntries = status.pendingEntries;
+
+  /** Precedes every other write, so that storage of an older version never gets a current value. */
+  async function writePendingEntries(): Promise<void> {
+    await writeEntries(storage, pendingEntries);
+    pendingEntries = [];
+  }
 
   function markEntriesReadable(entries: readonly StorageEntry[]): void {
     entries.forEach(([key]) => unreadableKeys.delete(key));
   }
 
-  async function writeEntries(entries: readonly StorageEntry[]): Promise<void> {
-    await storage.setMany(Object.fromEntries(entries));
+  async function replaceEntries(entries: readonly StorageEntry[]): Promise<void> {
+    await writePendingEntries();
+    await writeEntries(storage, entries);
     markEntriesReadable(entries);
   }
+
+  // A full disk must not stop the journal from opening. The next launch retries the removal, and
+  // the next write the pending entries.
+  await Promise.allSettled([removeKeys(storage, status.orphanKeys)]);
+  await Promise.allSettled([writePendingEntries()]);
 
   const repository: Repository = {
     async writeChange(change, onProgress) {
       const plan = await planWrite(indexes, change);
+      await writePendingEntries();
       await executeWrite(storage, plan, onProgress);
       indexes = plan.nextIndexes;
-      markEntriesReadable(plan.replacedEntries);
+      markEntriesReadable([...plan.replacedEntries, ...plan.commitEntries]);
     },
 
     async writeAppLock(appLock) {
       if (appLock === null) {
         await storage.removeMany(APP_LOCK_KEYS);
       } else {
-        await writeEntries(
+        await replaceEntries(
           APP_LOCK_KEYS.map((key) => serializeRecord(key, appLock, appLockSchema)),
         );
       }
     },
 
     async writeDrafts(drafts) {
-      await writeEntries([serializeRecord(DRAFTS_KEY, drafts, draftsSchema)]);
+      await replaceEntries([serializeRecord(DRAFTS_KEY, drafts, draftsSchema)]);
     },
 
     async deleteAllKeys() {
       const byteCount = await countStoredBytes(storage);
       await storage.clear();
       indexes = EMPTY_INDEXES;
+      pendingEntries = [
+        ...COLLECTION_NAMES.map((name) => serializeIndex(name, [])),
+        SCHEMA_VERSION_ENTRY,
+      ];
       unreadableKeys.clear();
       return byteCount;
     },
 
     async finishDeletion(deletedByteCount, onProgress) {
       await overwriteDeletedData(storage, deletedByteCount, onProgress);
-      indexes = await openIndexes(storage);
+      await writePendingEntries();
     },
 
     countUnreadableRecords: () => unreadableKeys.size,

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { countBytes, MAX_RECORD_BYTE_COUNT } from '../domain/journal/limits';
 import { UserFacingError } from '../lib/userFacingError';
-import type { StorageService } from '../services/services';
-import { readValues, type StorageEntry } from './batches';
+import type { StorageEntry } from './batches';
 
 /** Validates `record` first, so that nothing is written that a later launch could not read. */
 export function serializeRecord(key: string, record: unknown, schema: z.ZodType): StorageEntry {
@@ -17,31 +16,14 @@ export function serializeRecord(key: string, record: unknown, schema: z.ZodType)
   return [key, value];
 }
 
-/** Returns null if `value` is absent, is not JSON, or does not match `schema`. */
-export function parseValue<Value>(value: string | null, schema: z.ZodType<Value>): Value | null {
-  if (value === null) {
-    return null;
+/** Returns undefined, which no stored schema accepts, if `text` is absent or is not JSON. */
+export function parseJson(text: string | null): unknown {
+  if (text === null) {
+    return undefined;
   }
   try {
-    return schema.parse(JSON.parse(value));
+    return JSON.parse(text);
   } catch {
-    return null;
+    return undefined;
   }
-}
-
-export interface ReadResult<Value> {
-  key: string;
-  /** Null if the key is absent or corrupt. */
-  value: Value | null;
-  isCorrupt: boolean;
-}
-
-export async function readValue<Value>(
-  storage: StorageService,
-  key: string,
-  schema: z.ZodType<Value>,
-): Promise<ReadResult<Value>> {
-  const [storedValue = null] = await readValues(storage, [key]);
-  const value = parseValue(storedValue, schema);
-  return { key, value, isCorrupt: storedValue !== null && value === null };
 }

@@ -1,18 +1,29 @@
-import type { CustomSubstance } from '../schemas/customSubstance';
-import type { Experience } from '../schemas/experience';
-import type { MoodEntry } from '../schemas/moodEntry';
+import { z } from 'zod';
+import { customSubstanceSchema } from '../schemas/customSubstance';
+import type { Draft } from '../schemas/drafts';
+import { experienceSchema } from '../schemas/experience';
+import { moodEntrySchema } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
-import type { SubstancePreference } from '../schemas/substancePreference';
+import { substancePreferenceSchema } from '../schemas/substancePreference';
 import { REFERENCE } from '../substances/reference';
 
-export interface JournalRecords {
-  experiences: readonly Experience[];
-  moodEntries: readonly MoodEntry[];
-  customSubstances: readonly CustomSubstance[];
-  substancePreferences: readonly SubstancePreference[];
-}
+/** The record schema of each collection. Storage and backups follow this table. */
+const collectionsSchema = z.object({
+  experiences: experienceSchema,
+  moodEntries: moodEntrySchema,
+  customSubstances: customSubstanceSchema,
+  substancePreferences: substancePreferenceSchema,
+});
 
-export type CollectionName = keyof JournalRecords;
+export type RecordTypes = z.infer<typeof collectionsSchema>;
+export type CollectionName = keyof RecordTypes;
+
+export const COLLECTION_NAMES: readonly CollectionName[] = collectionsSchema.keyof().options;
+
+export const RECORD_SCHEMAS: { [Name in CollectionName]: z.ZodType<RecordTypes[Name]> } =
+  collectionsSchema.shape;
+
+export type JournalRecords = { [Name in CollectionName]: readonly RecordTypes[Name][] };
 
 /** Everything that is stored and backed up, except the app lock and the drafts. */
 export interface Journal extends JournalRecords {
@@ -25,6 +36,8 @@ export interface JournalChange {
   savedRecords?: Partial<JournalRecords>;
   deletedIds?: Partial<Record<CollectionName, readonly string[]>>;
   settings?: Settings;
+  /** Replaces all drafts. */
+  drafts?: readonly Draft[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -39,10 +52,22 @@ export const DEFAULT_SETTINGS: Settings = {
   referenceVersion: REFERENCE.referenceVersion,
 };
 
-export const EMPTY_JOURNAL: Journal = {
+export const EMPTY_RECORDS: JournalRecords = {
   experiences: [],
   moodEntries: [],
   customSubstances: [],
   substancePreferences: [],
-  settings: DEFAULT_SETTINGS,
 };
+
+export const EMPTY_JOURNAL: Journal = { ...EMPTY_RECORDS, settings: DEFAULT_SETTINGS };
+
+/** Calls `readCollection` for each collection in turn. */
+export async function readCollections(
+  readCollection: <Name extends CollectionName>(name: Name) => Promise<RecordTypes[Name][]>,
+): Promise<JournalRecords> {
+  let records = EMPTY_RECORDS;
+  for (const name of COLLECTION_NAMES) {
+    records = { ...records, [name]: await readCollection(name) };
+  }
+  return records;
+}

@@ -62,7 +62,7 @@ describe('rejections', () => {
   const [experience] = file.journal.experiences;
 
   test('asks for an update when the version is newer, whatever else the file holds', async () => {
-    await expect(previewImport({ format: 'journal-backup', version: 2 })).rejects.toThrow(
+    await expect(previewImport({ format: 'journal-backup', version: 3 })).rejects.toThrow(
       'A newer version of the app made this backup.',
     );
   });

@@ -23,6 +23,7 @@ function parseDecryptedText(text: string): unknown {
 
 async function parseEncryptedBackup(
   json: unknown,
+  version: number,
   { passphrase, onProgress }: ParseOptions,
 ): Promise<Journal> {
   const { encryptedJournal } = requireBackupValue(encryptedBackupSchema, json);
@@ -31,7 +32,7 @@ async function parseEncryptedBackup(
   }
   const [onDecryptProgress, onParseProgress] = splitProgress(onProgress, 9, 1);
   const text = await decryptText(encryptedJournal, passphrase, onDecryptProgress);
-  return parseBackupJournal(parseDecryptedText(text), onParseProgress);
+  return parseBackupJournal(parseDecryptedText(text), version, onParseProgress);
 }
 
 /** The app's own backup. It is strict: one invalid field rejects the whole file. */
@@ -39,14 +40,15 @@ export const backupFormat: JsonFormat = {
   matchesJson: (json) => hasKey(json, 'format') && json.format === BACKUP_HEADER.format,
 
   async parseJson(json, options) {
-    if (requireBackupValue(versionSchema, json).version > BACKUP_HEADER.version) {
+    const { version } = requireBackupValue(versionSchema, json);
+    if (version > BACKUP_HEADER.version) {
       throw new UserFacingError(
         'A newer version of the app made this backup. Update the app, then restore it.',
       );
     }
     const backup = hasKey(json, 'journal')
-      ? await parseBackupJournal(json.journal, options.onProgress)
-      : await parseEncryptedBackup(json, options);
+      ? await parseBackupJournal(json.journal, version, options.onProgress)
+      : await parseEncryptedBackup(json, version, options);
     return { backup };
   },
 };

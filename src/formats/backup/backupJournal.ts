@@ -1,21 +1,19 @@
 import { z } from 'zod';
-import type { Journal } from '../../domain/journal/journal';
-import { customSubstanceSchema } from '../../domain/schemas/customSubstance';
-import { experienceSchema } from '../../domain/schemas/experience';
-import { moodEntrySchema } from '../../domain/schemas/moodEntry';
+import { readCollections, RECORD_SCHEMAS, type Journal } from '../../domain/journal/journal';
+import { migrateValue } from '../../domain/migrations/migrateValue';
 import { settingsSchema } from '../../domain/schemas/settings';
-import { substancePreferenceSchema } from '../../domain/schemas/substancePreference';
 import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
 import { quoteValue } from '../fields/requireField';
 
-const journalSchema = z.object({
-  /** Validated in batches, because they are most of a backup. */
-  experiences: z.array(z.unknown()),
-  moodEntries: z.array(moodEntrySchema),
-  customSubstances: z.array(customSubstanceSchema),
-  substancePreferences: z.array(substancePreferenceSchema),
-  settings: settingsSchema,
+const recordsSchema = z.array(z.unknown());
+
+/** What a backup of any version holds. A collection that was added later can be absent. */
+const journalSchema = z.looseObject({
+  experiences: recordsSchema,
+  moodEntries: recordsSchema,
+  customSubstances: recordsSchema,
+  substancePreferences: recordsSchema,
 });
 
 /** Returns the validated value, or rejects the backup with the path of its first invalid field. */
@@ -44,19 +42,33 @@ function assertUniqueIds(records: readonly { id: string }[]): void {
   }
 }
 
+/** Migrates a journal of `version`, and validates it. */
 export async function parseBackupJournal(
   json: unknown,
+  version: number,
   onProgress: ProgressListener,
 ): Promise<Journal> {
-  const { settings, ...collections } = requireBackupValue(journalSchema, json, ['journal']);
-  const experiences = await flatMapInBatches(
-    collections.experiences,
-    (record, index) => [
-      requireBackupValue(experienceSchema, record, ['journal', 'experiences', index]),
-    ],
-    onProgress,
+  const journal = requireBackupValue(journalSchema, json, ['journal']);
+  const settings = requireBackupValue(
+    settingsSchema,
+    migrateValue('settings', journal.settings, version),
+    ['journal', 'settings'],
   );
-  const records = { ...collections, experiences };
-  Object.values(records).forEach(assertUniqueIds);
-  return { ...records, settings };
+  const collections = await readCollections(async (name) => {
+    const path = ['journal', name];
+    const records = await flatMapInBatches(
+      requireBackupValue(recordsSchema.default([]), journal[name], path),
+      (record, index) => [
+        requireBackupValue(RECORD_SCHEMAS[name], migrateValue(name, record, version), [
+          ...path,
+          index,
+        ]),
+      ],
+      // The experiences are most of a backup.
+      name === 'experiences' ? onProgress : () => {},
+    );
+    assertUniqueIds(records);
+    return records;
+  });
+  return { ...collections, settings };
 }

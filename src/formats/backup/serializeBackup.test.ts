@@ -31,7 +31,7 @@ describe('an encrypted backup of several chunks', () => {
     const chunk = expect.stringMatching(/^[\w+/]+=*$/);
     expect(JSON.parse(text)).toEqual({
       format: 'journal-backup',
-      version: 1,
+      version: 2,
       encryptedJournal: {
         scrypt: { workFactor: 15, salt: hex, keyCheck: hex, checksum: hex },
         chunks: [chunk, chunk, chunk],
