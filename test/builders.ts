@@ -108,6 +108,7 @@ export function buildSnapshot({ timeZone = TIME_ZONE, ...journal } = {}) {
 export function buildFormatter(overrides = {}) {
   return createFormatter({
     timeZone: TIME_ZONE,
+    countryCode: 'US',
     uses24HourClock: false,
     dateOrder: 'monthFirst',
     decimalSeparator: '.',

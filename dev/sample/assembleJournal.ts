@@ -27,7 +27,7 @@ export function assembleJournal(
       {
         id: 'reference:alcohol',
         color: 'indigo',
-        customUnits: [{ id: random.createId(), ...GLASS, unit: 'g' }],
+        customUnits: [{ id: random.createId(), ...GLASS, unit: 'g', doseBasis: 'ethanol' }],
       },
       { id: 'reference:caffeine', color: 'orange', customUnits: [] },
       { id: 'reference:cannabis', color: 'green', customUnits: [] },

@@ -1,7 +1,10 @@
 import type { Ingestion } from '../../src/domain/schemas/ingestion';
 import type { TimedNote } from '../../src/domain/schemas/timedNote';
 
-export interface IngestionTemplate extends Pick<Ingestion, 'route' | 'dose' | 'unit'> {
+export interface IngestionTemplate extends Pick<
+  Ingestion,
+  'route' | 'dose' | 'unit' | 'doseBasis'
+> {
   substanceId: string;
   elapsedMinutes: number;
   isEstimate?: boolean;
@@ -42,14 +45,22 @@ const WINE = {
   route: 'oral',
   dose: 14,
   unit: 'g',
+  doseBasis: 'ethanol',
   customUnit: { ...GLASS, count: 1 },
 } as const;
-const BEER = { substanceId: 'alcohol', route: 'oral', dose: 20, unit: 'g' } as const;
+const BEER = {
+  substanceId: 'alcohol',
+  route: 'oral',
+  dose: 20,
+  unit: 'g',
+  doseBasis: 'ethanol',
+} as const;
 const CANNABIS = {
   substanceId: 'cannabis',
   route: 'smoked',
   dose: 3,
   unit: 'mg',
+  doseBasis: 'THC',
   isEstimate: true,
 } as const;
 const CIGARETTE = {

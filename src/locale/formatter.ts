@@ -8,6 +8,7 @@ import { formatDuration } from './duration';
 
 export interface FormatOptions {
   timeZone: string;
+  countryCode: string;
   uses24HourClock: boolean;
   dateOrder: DateOrder;
   decimalSeparator: string;

@@ -8,7 +8,12 @@ import type { ReasonCounts } from './reasons';
 // A parser returns valid doses, units, routes and dates. Text lengths, tag counts, time ranges,
 // substance names and duplicates are left to `planImport`.
 
-export interface ImportedIngestion extends Omit<Ingestion, 'id' | 'substanceRef' | 'time'> {
+export interface ImportedIngestion extends Omit<
+  Ingestion,
+  'id' | 'substanceRef' | 'time' | 'doseBasis'
+> {
+  /** Null if the file says that the dose has none. If absent, the substance's name decides. */
+  doseBasis?: string | null;
   timeMs: number;
 }
 

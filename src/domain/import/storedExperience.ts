@@ -1,8 +1,10 @@
 import { truncateText } from '../../lib/text/transformText';
+import { inferIngredient } from '../dose/doseBasis';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
 import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { TimedNote } from '../schemas/timedNote';
+import type { Substance } from '../substances/substance';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from './importedJournal';
 import { joinParagraphs, truncateNote } from './importText';
@@ -16,6 +18,15 @@ export function matchSubstance(
 ): ResolvedSubstance {
   const name = truncateText(ingestion.substanceName, MAX_SUBSTANCE_NAME_LENGTH);
   return context.substanceMatcher.matchName(name, ingestion.unit);
+}
+
+function resolveDoseBasis(
+  { doseBasis, substanceName, unit }: ImportedIngestion,
+  substance: Substance | undefined,
+): string | undefined {
+  return doseBasis === undefined
+    ? inferIngredient(substanceName, unit, substance)
+    : (doseBasis ?? undefined);
 }
 
 function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
@@ -32,6 +43,7 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
     route: ingestion.route,
     dose: ingestion.dose,
     unit: ingestion.unit,
+    doseBasis: resolveDoseBasis(ingestion, context.snapshot.catalog.get(substance.key)),
     customUnit: ingestion.customUnit,
     isEstimate: ingestion.isEstimate,
     time: toIsoInstant(ingestion.timeMs, context.snapshot.timeZone),

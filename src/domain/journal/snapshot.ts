@@ -4,7 +4,7 @@ import type { CustomSubstance } from '../schemas/customSubstance';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
-import { createCatalog, type SubstanceCatalog } from '../substances/catalog';
+import { createCatalog, hasSameOwnFields, type SubstanceCatalog } from '../substances/catalog';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';
 
@@ -34,15 +34,15 @@ function getChangedIds(
   return new Set([...deletedIds, ...savedRecords.map(({ id }) => id)]);
 }
 
-/** Returns the updated records, or null if there is nothing to save or delete. */
+/** Returns `records` itself if there is nothing to save or delete. */
 function updateRecords<Item extends { id: string }>(
   records: readonly Item[],
   savedRecords: readonly Item[] = [],
   deletedIds: readonly string[] = [],
-): Item[] | null {
+): readonly Item[] {
   const changedIds = getChangedIds(savedRecords, deletedIds);
   return changedIds.size === 0
-    ? null
+    ? records
     : [...records.filter(({ id }) => !changedIds.has(id)), ...savedRecords];
 }
 
@@ -120,13 +120,18 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
     savedRecords.substancePreferences,
     deletedIds.substancePreferences,
   );
+  const hasSameCatalog =
+    customSubstances === snapshot.customSubstances &&
+    hasSameOwnFields(substancePreferences, snapshot.substancePreferences);
   return {
     timeZone: snapshot.timeZone,
     ...updateExperiences(snapshot, change),
     moodEntries: updateMoodEntries(snapshot.moodEntries, change),
-    customSubstances: customSubstances ?? snapshot.customSubstances,
-    catalog: customSubstances === null ? snapshot.catalog : createCatalog(customSubstances),
-    substancePreferences: substancePreferences ?? snapshot.substancePreferences,
+    customSubstances,
+    catalog: hasSameCatalog
+      ? snapshot.catalog
+      : createCatalog(customSubstances, substancePreferences),
+    substancePreferences,
     settings: change.settings ?? snapshot.settings,
   };
 }

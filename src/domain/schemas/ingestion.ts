@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { doseSchema, unitSchema } from './dose';
+import { baseUnitSchema, doseSchema } from './dose';
 import { idSchema, instantSchema, noteSchema } from './fields';
 import { routeSchema } from './route';
 import { customUnitSchema } from './substancePreference';
@@ -18,7 +18,7 @@ export const ingestionSchema = z.object({
   route: routeSchema,
   /** The total amount in `unit`, also when `customUnit` is set. Null means unknown. */
   dose: doseSchema.nullable(),
-  unit: unitSchema,
+  ...baseUnitSchema.shape,
   customUnit: loggedCustomUnitSchema.nullable(),
   isEstimate: z.boolean(),
   time: instantSchema,

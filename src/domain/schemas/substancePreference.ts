@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { doseSchema, unitSchema } from './dose';
+import { SUBSTANCE_GROUPS } from './customSubstance';
+import { baseUnitSchema, doseSchema } from './dose';
+import { durationRangeSchema } from './durationRange';
 import { createNameSchema, idSchema } from './fields';
 import { substanceKeySchema } from './substanceRef';
 
@@ -25,7 +27,7 @@ export const customUnitSchema = z.object({
   name: createNameSchema(MAX_CUSTOM_UNIT_NAME_LENGTH),
   /** The amount of `unit` in one custom unit. Null means unknown strength. */
   amountPerUnit: doseSchema.nullable(),
-  unit: unitSchema,
+  ...baseUnitSchema.shape,
 });
 export type CustomUnit = z.infer<typeof customUnitSchema>;
 
@@ -34,5 +36,9 @@ export const substancePreferenceSchema = z.object({
   id: substanceKeySchema,
   color: z.enum(SUBSTANCE_COLORS),
   customUnits: z.array(customUnitSchema),
+  /** The user's own group for a reference substance that has none. */
+  group: z.enum(SUBSTANCE_GROUPS).optional(),
+  /** The user's own figure for a reference substance, on each route without timeline data. */
+  totalDuration: durationRangeSchema.optional(),
 });
 export type SubstancePreference = z.infer<typeof substancePreferenceSchema>;

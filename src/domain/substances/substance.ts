@@ -2,13 +2,17 @@ import { SUBSTANCE_GROUP_LABELS } from '../combinations/groups';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { ReferenceSubstance, RouteInfo } from '../schemas/reference';
 import { ROUTES, type Route } from '../schemas/route';
+import type { SubstancePreference } from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
 
-export type Substance = ReferenceSubstance | CustomSubstance;
+/** What the user has added to a reference entry. The catalog copies it from the preference. */
+export type OwnFields = Pick<SubstancePreference, 'group' | 'totalDuration'>;
+
+export type Substance = (ReferenceSubstance & OwnFields) | CustomSubstance;
 
 export function isReferenceSubstance(
   substance: Substance | undefined,
-): substance is ReferenceSubstance {
+): substance is ReferenceSubstance & OwnFields {
   return substance !== undefined && 'routes' in substance;
 }
 

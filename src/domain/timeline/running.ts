@@ -11,12 +11,11 @@ import { createRouteTimeline, getTimeline, toRangeMs } from './timeline';
 const RUNNING_DURATION_WITHOUT_TIMELINE_MS = DAY_MS;
 
 function listLongestDurationsMs(substance: Substance): number[] {
-  if (isReferenceSubstance(substance)) {
-    return substance.routes.flatMap(
-      (routeInfo) => createRouteTimeline(0, routeInfo)?.latestEndMs ?? [],
-    );
-  }
-  return substance.totalDuration === null ? [] : [toRangeMs(substance.totalDuration).max];
+  const routes = isReferenceSubstance(substance) ? substance.routes : [];
+  return [
+    ...routes.flatMap((routeInfo) => createRouteTimeline(0, routeInfo)?.latestEndMs ?? []),
+    ...(substance.totalDuration ? [toRangeMs(substance.totalDuration).max] : []),
+  ];
 }
 
 const getLongestDurationMs = memoizeOne((catalog: SubstanceCatalog): number =>

@@ -2,7 +2,7 @@ import type { DatedIngestion } from '../journal/datedRecords';
 import type { DurationRange } from '../schemas/durationRange';
 import type { RouteInfo } from '../schemas/reference';
 import type { SubstanceCatalog } from '../substances/catalog';
-import { findRouteInfo, isReferenceSubstance } from '../substances/substance';
+import { findRouteInfo } from '../substances/substance';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 /** The instants at which the phases end. The level there is 0, 1, 1 and 0. */
@@ -110,9 +110,7 @@ export function getTimeline(
   catalog: SubstanceCatalog,
 ): Timeline | null {
   const substance = catalog.get(substanceKey);
-  if (substance !== undefined && !isReferenceSubstance(substance)) {
-    return createBar(timeMs, substance.totalDuration, 'user');
-  }
   const routeInfo = findRouteInfo(substance, record.route);
-  return routeInfo === undefined ? null : createRouteTimeline(timeMs, routeInfo);
+  const referenceTimeline = routeInfo && createRouteTimeline(timeMs, routeInfo);
+  return referenceTimeline ?? createBar(timeMs, substance?.totalDuration ?? null, 'user');
 }

@@ -36,7 +36,8 @@ describe('ingestions', () => {
   });
 
   test('names the ingredient that a dose measures', async () => {
-    expect(await exportIngestion({ substance: 'Alcohol', unit: 'g' })).toContain('"g ethanol"');
+    const ingestion = { substance: 'Alcohol', unit: 'g', doseBasis: 'ethanol' };
+    expect(await exportIngestion(ingestion)).toContain('"g ethanol"');
   });
 
   test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\tA', '\rA', '=1+\n1', ' =1'])(

@@ -4,9 +4,10 @@ import type { Unit } from '../../domain/schemas/dose';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { customUnitSchema } from '../../domain/schemas/substancePreference';
 import type { ParseResult } from '../../lib/parseResult';
+import { formatBaseUnit } from '../../locale/unitLabels';
 import { quoteValue, requireField } from '../fields/requireField';
 import { requireRecord } from '../fields/requireRecord';
-import { findIngredientUnit, findUnit } from '../fields/unit';
+import { findBaseUnit, findUnit } from '../fields/unit';
 import type { RowFields } from './ingestionColumns';
 
 /** As a spreadsheet writes it: `8.00E+01`. */
@@ -52,12 +53,21 @@ function checkGrouping(text: string, usesDecimalComma: boolean): ParseResult<str
   return { value: text };
 }
 
+function normalizeUnitText(text: string): string {
+  const baseUnit = findBaseUnit(text);
+  return baseUnit === undefined ? text : formatBaseUnit(baseUnit);
+}
+
+/** `5 mg` agrees with a unit cell that also says what it measures, such as `mg THC`. */
 function resolveUnitText(doseCellUnit: string, unitCell: string): ParseResult<string> {
   const [first = '', second = first] = [doseCellUnit, unitCell]
     .filter(Boolean)
-    .map((text) => findUnit(text) ?? findIngredientUnit(text) ?? text);
-  return first === second
-    ? { value: first }
+    .map(normalizeUnitText);
+  if (first === second || findBaseUnit(first)?.unit === second) {
+    return { value: first };
+  }
+  return findBaseUnit(second)?.unit === first
+    ? { value: second }
     : { error: `The dose says ${quoteValue(first)}, but the unit says ${quoteValue(second)}.` };
 }
 

@@ -5,7 +5,7 @@ import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { Experience } from '../../domain/schemas/experience';
 import { getSubstanceName, type SubstanceCatalog } from '../../domain/substances/catalog';
 import { toIsoInstant } from '../../domain/time/localTime';
-import { formatUnit } from '../../locale/doseLabels';
+import { formatBaseUnit } from '../../locale/unitLabels';
 import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
 
 interface IngestionRow extends DatedIngestion {
@@ -42,10 +42,7 @@ function createColumns(
     { header: 'Time', getCell: ({ timeMs }) => formatInstant(timeMs).slice(11, 16) },
     { header: 'Substance', getCell: ({ record }) => getSubstanceName(catalog, record) },
     { header: 'Dose', getCell: ({ record }) => formatNumber(record.dose) },
-    {
-      header: 'Unit',
-      getCell: ({ record, substanceKey }) => formatUnit(record.unit, catalog.get(substanceKey)),
-    },
+    { header: 'Unit', getCell: ({ record }) => formatBaseUnit(record) },
     { header: 'Route', getCell: ({ record }) => record.route },
     { header: 'Estimate', getCell: ({ record }) => (record.isEstimate ? 'yes' : 'no') },
     { header: 'Custom unit', getCell: ({ record }) => record.customUnit?.name ?? '' },

@@ -62,6 +62,10 @@ function parseRow(row: CsvRow, context: TableContext, options: ParseOptions): Pa
     ]),
   };
   const ingestion = { ...parseIngestionFields(ingestionFields, rowName, options), customUnit };
+  // The app's own export names every dose basis in its unit.
+  if (getValue('experienceId') !== '') {
+    ingestion.doseBasis ??= null;
+  }
   const title = getText('title');
   const experienceKey =
     getValue('experienceId') || `${getLocalDate(ingestion.timeMs, options.timeZone)} ${title}`;

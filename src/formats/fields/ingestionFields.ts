@@ -2,7 +2,7 @@ import { parseDose } from '../../domain/dose/parseDose';
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
 import { findTimeLimitViolation } from '../../domain/import/timeLimits';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
-import type { Unit } from '../../domain/schemas/dose';
+import type { BaseUnit } from '../../domain/schemas/dose';
 import type { ParseResult } from '../../lib/parseResult';
 import type { ParseOptions } from '../format';
 import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from './requireField';
@@ -33,11 +33,11 @@ function parseDoseText(text: string): ParseResult<number> {
 }
 
 /** A missing unit never defaults to mg, which would multiply a dose in µg by 1,000. */
-function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<Unit> {
+function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<BaseUnit> {
   if (unit !== '') {
     return parseUnit(unit);
   }
-  return dose === '' ? { value: 'other' } : { error: 'A dose needs a unit.' };
+  return dose === '' ? { value: { unit: 'other' } } : { error: 'A dose needs a unit.' };
 }
 
 function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): ParseResult<number> {
@@ -58,7 +58,7 @@ export function parseIngestionFields(
     substanceName: requireField(parseSubstanceName(substance), recordName, 'substance'),
     route: route === '' ? 'other' : requireField(parseRoute(route), recordName, 'route'),
     dose: dose === '' ? null : requireField(parseDoseText(dose), recordName, 'dose'),
-    unit: requireField(parseDoseUnit(fields), recordName, 'unit'),
+    ...requireField(parseDoseUnit(fields), recordName, 'unit'),
     timeMs: requireField(parseIngestionTime(time, options), recordName, 'time'),
     customUnit: null,
     isEstimate,

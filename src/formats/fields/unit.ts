@@ -1,4 +1,5 @@
-import { UNITS, type Unit } from '../../domain/schemas/dose';
+import { findIngredient } from '../../domain/dose/doseBasis';
+import { UNITS, type BaseUnit, type Unit } from '../../domain/schemas/dose';
 import type { ParseResult } from '../../lib/parseResult';
 import { quoteValue } from './requireField';
 
@@ -17,27 +18,33 @@ const UNITS_BY_SPELLING = new Map(
   UNITS.flatMap((unit) => UNIT_SPELLINGS[unit].map((spelling) => [spelling, unit] as const)),
 );
 
-/** These measure the active ingredient, as the reference's dose bands do. */
-const UNITS_BY_INGREDIENT_LABEL = new Map<string, Unit>([
-  ['mg thc', 'mg'],
-  ['mg (thc)', 'mg'],
-  ['mg psilocybin', 'mg'],
-  ['g ethanol', 'g'],
-  ['ml etoh', 'mL'],
-]);
-
-export function findIngredientUnit(text: string): Unit | undefined {
-  return UNITS_BY_INGREDIENT_LABEL.get(text.trim().toLowerCase());
-}
+/** Matches `mg THC` and `mg (THC)`. */
+const UNIT_WITH_INGREDIENT = /^(\S+) \(?([^()]+)\)?$/;
+/** Matches `g of tobacco`. */
+const UNIT_WITH_MATERIAL = /^(\S+) of (.+)$/;
 
 /** Matches the whole text, ignoring case: `mg/kg` is not `mg`. */
 export function findUnit(text: string): Unit | undefined {
   return UNITS_BY_SPELLING.get(text.trim().toLowerCase());
 }
 
-export function parseUnit(text: string): ParseResult<Unit> {
-  const unit = findUnit(text);
-  return unit === undefined
+/** Reads a unit with what it measures: `mg`, `mg THC` or `g of tobacco`. */
+export function findBaseUnit(text: string): BaseUnit | undefined {
+  const plainUnit = findUnit(text);
+  if (plainUnit !== undefined) {
+    return { unit: plainUnit };
+  }
+  const materialMatch = UNIT_WITH_MATERIAL.exec(text.trim());
+  const [, unitText = '', basisText = ''] =
+    materialMatch ?? UNIT_WITH_INGREDIENT.exec(text.trim()) ?? [];
+  const unit = findUnit(unitText);
+  const doseBasis = findIngredient(basisText) ?? materialMatch?.[2];
+  return unit === undefined || doseBasis === undefined ? undefined : { unit, doseBasis };
+}
+
+export function parseUnit(text: string): ParseResult<BaseUnit> {
+  const baseUnit = findBaseUnit(text);
+  return baseUnit === undefined
     ? { error: `${quoteValue(text)} isn’t a known unit. Use one of: ${UNITS.join(', ')}.` }
-    : { value: unit };
+    : { value: baseUnit };
 }

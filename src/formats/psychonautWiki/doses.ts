@@ -1,9 +1,9 @@
 import type { ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
-import { MAX_DOSE } from '../../domain/schemas/dose';
+import { MAX_DOSE, type BaseUnit } from '../../domain/schemas/dose';
 import { ingestionSchema } from '../../domain/schemas/ingestion';
-import { findIngredientUnit, findUnit } from '../fields/unit';
+import { findBaseUnit } from '../fields/unit';
 import {
   isCustomSubstance,
   listIngredients,
@@ -21,6 +21,21 @@ export interface FileContext {
 /** `note` holds what the other fields cannot express. */
 export type SubstanceDose = Omit<ImportedIngestion, 'route' | 'timeMs'>;
 
+/** Journal labels these ingredients with a plain unit, as do the dose bands that it shows. */
+const IMPLIED_UNITS_BY_SUBSTANCE = new Map<string, BaseUnit>([
+  ['cannabis', { unit: 'mg', doseBasis: 'THC' }],
+  ['psilocybin mushrooms', { unit: 'mg', doseBasis: 'psilocybin' }],
+  ['alcohol', { unit: 'g', doseBasis: 'ethanol' }],
+]);
+
+function findJournalUnit(substanceName: string, unitText: string): BaseUnit | undefined {
+  const baseUnit = findBaseUnit(unitText);
+  const impliedUnit = IMPLIED_UNITS_BY_SUBSTANCE.get(substanceName.toLowerCase());
+  return baseUnit !== undefined && baseUnit.unit === impliedUnit?.unit
+    ? { ...impliedUnit, ...baseUnit }
+    : baseUnit;
+}
+
 function describeAmount(amount: number | null, unitText: string): string {
   return amount === null ? '' : `Logged as ${amount} ${unitText}`.trim();
 }
@@ -31,19 +46,19 @@ export function convertDose(
   unitText: string,
   counts: ReasonCounts,
 ): SubstanceDose {
-  const plainUnit = findUnit(unitText);
-  const unit = plainUnit ?? findIngredientUnit(unitText);
+  const baseUnit = findJournalUnit(substanceName, unitText);
   const isOutOfRange = amount !== null && !(amount > 0 && amount <= MAX_DOSE);
-  const losesUnitText = amount !== null && unitText !== '' && plainUnit === undefined;
+  const losesUnitText = amount !== null && unitText !== '' && baseUnit === undefined;
   if (isOutOfRange) {
     addCount(counts, 'movedDose');
-  } else if (losesUnitText && unit === undefined) {
+  } else if (losesUnitText) {
     addCount(counts, 'movedUnit');
   }
   return {
     substanceName,
     dose: isOutOfRange ? null : amount,
-    unit: unit ?? 'other',
+    unit: baseUnit?.unit ?? 'other',
+    doseBasis: baseUnit?.doseBasis,
     customUnit: null,
     isEstimate: false,
     note: isOutOfRange || losesUnitText ? describeAmount(amount, unitText) : '',

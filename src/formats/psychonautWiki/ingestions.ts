@@ -96,6 +96,7 @@ export function parseIngestion(json: unknown, context: FileContext): ImportedIng
     route: route ?? 'other',
     dose: dose.dose,
     unit: dose.unit,
+    doseBasis: dose.doseBasis,
     customUnit: dose.customUnit,
     isEstimate: dose.isEstimate || record.isDoseAnEstimate === true,
     timeMs: Math.trunc(record.time),
