@@ -7,6 +7,11 @@ export interface DoseUnit {
   customUnit: Pick<CustomUnit, 'name' | 'amountPerUnit'> | null;
 }
 
+/** Ignores case but not accents: “rose” and “rosé” are two units. */
+export function isSameUnitName(first: string, second: string): boolean {
+  return first.normalize().toLowerCase() === second.normalize().toLowerCase();
+}
+
 export function toDoseUnit({ name, amountPerUnit, unit }: CustomUnit): DoseUnit {
   return { unit, customUnit: { name, amountPerUnit } };
 }

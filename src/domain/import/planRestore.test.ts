@@ -103,18 +103,30 @@ describe('a custom substance whose name is stored under another ID', () => {
   });
 });
 
-test('adds only the missing custom units to a stored preference', () => {
-  const id = 'reference:caffeine';
-  const cup = { id: 'cup', name: 'cup', amountPerUnit: 80, unit: 'mg' };
-  const canUnit = { id: 'can', name: 'can', amountPerUnit: 32, unit: 'mg' };
-  const storedCup = { id: 'stored-cup', name: 'Cup', amountPerUnit: 95, unit: 'mg' };
-  const plan = createPlan(
-    { substancePreferences: [{ id, color: 'red', customUnits: [cup, canUnit] }] },
-    { substancePreferences: [{ id, color: 'blue', customUnits: [storedCup] }] },
-  );
-  expect(plan.substancePreferences).toEqual([
-    { id, color: 'blue', customUnits: [storedCup, canUnit] },
-  ]);
+describe('a custom unit of the backup', () => {
+  const id = 'reference:alcohol';
+  const storedUnit = { id: 'stored', name: 'rose', amountPerUnit: 12, unit: 'g' };
+
+  function restoreUnit(unit) {
+    return createPlan(
+      { substancePreferences: [{ id, color: 'red', customUnits: [unit] }] },
+      { substancePreferences: [{ id, color: 'blue', customUnits: [storedUnit] }] },
+    ).substancePreferences;
+  }
+
+  test('named “rosé” is added beside a stored “rose”', () => {
+    const unit = { ...storedUnit, id: 'restored', name: 'rosé' };
+    expect(restoreUnit(unit)).toEqual([{ id, color: 'blue', customUnits: [storedUnit, unit] }]);
+  });
+
+  test('is numbered if a stored unit has its name for another amount', () => {
+    const [{ customUnits }] = restoreUnit({ ...storedUnit, id: 'restored', amountPerUnit: 20 });
+    expect(customUnits).toMatchObject([storedUnit, { name: 'rose 2', amountPerUnit: 20 }]);
+  });
+
+  test('is skipped if it was edited after the backup', () => {
+    expect(restoreUnit({ ...storedUnit, name: 'wine', amountPerUnit: 20 })).toEqual([]);
+  });
 });
 
 describe('settings', () => {

@@ -1,7 +1,11 @@
 import { foldLetters } from '../../lib/text/foldText';
 import type { CustomSubstance } from '../schemas/customSubstance';
-import type { CustomUnit, SubstancePreference } from '../schemas/substancePreference';
+import {
+  substancePreferenceSchema,
+  type SubstancePreference,
+} from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
+import { combinePreferences } from '../substances/combinePreferences';
 import { getSubstanceKey, getSubstanceRef } from '../substances/substance';
 
 /** Maps the key of a backup's custom substance to the stored substance that has its name. */
@@ -34,11 +38,12 @@ export function matchCustomSubstances(
   return { newSubstances, mapping };
 }
 
-function hasCustomUnit({ customUnits }: SubstancePreference, { id, name }: CustomUnit): boolean {
-  return customUnits.some((unit) => unit.id === id || foldLetters(unit.name) === foldLetters(name));
+/** Parsing puts the fields in the schema's order, so equal preferences give equal text. */
+function serializePreference(preference: SubstancePreference): string {
+  return JSON.stringify(substancePreferenceSchema.parse(preference));
 }
 
-/** Returns the preferences to save. A stored one keeps its values and gains the units it lacks. */
+/** Returns the preferences to save. A stored one keeps its values and gains those it lacks. */
 export function listRestoredPreferences(
   backupPreferences: readonly SubstancePreference[],
   storedPreferences: readonly SubstancePreference[],
@@ -53,9 +58,9 @@ export function listRestoredPreferences(
       savedById.set(id, { ...preference, id });
       continue;
     }
-    const newUnits = preference.customUnits.filter((unit) => !hasCustomUnit(current, unit));
-    if (newUnits.length > 0) {
-      savedById.set(id, { ...current, customUnits: [...current.customUnits, ...newUnits] });
+    const combined = combinePreferences(current, preference);
+    if (serializePreference(combined) !== serializePreference(current)) {
+      savedById.set(id, combined);
     }
   }
   return [...savedById.values()];

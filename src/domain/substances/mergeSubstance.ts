@@ -2,12 +2,9 @@ import type { JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Ingestion } from '../schemas/ingestion';
-import {
-  MAX_CUSTOM_UNIT_NAME_LENGTH,
-  type CustomUnit,
-  type SubstancePreference,
-} from '../schemas/substancePreference';
+import type { SubstancePreference } from '../schemas/substancePreference';
 import { toSubstanceKey } from '../schemas/substanceRef';
+import { combinePreferences } from './combinePreferences';
 import { planDeletion } from './deleteSubstance';
 import { getPreference } from './preferences';
 import { getSubstanceKey, getSubstanceRef, type Substance } from './substance';
@@ -34,25 +31,6 @@ export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   return { ...parent, ingestions };
 }
 
-/** Skips an identical unit. A different unit with a duplicate name gets a suffix: `pill 2`. */
-function appendCustomUnit(units: CustomUnit[], addedUnit: CustomUnit): CustomUnit[] {
-  let name = addedUnit.name;
-  for (let ordinal = 2; ; ordinal++) {
-    const existingUnit = units.find((unit) => unit.name.toLowerCase() === name.toLowerCase());
-    if (existingUnit === undefined) {
-      return [...units, { ...addedUnit, name }];
-    }
-    if (
-      existingUnit.amountPerUnit === addedUnit.amountPerUnit &&
-      existingUnit.unit === addedUnit.unit
-    ) {
-      return units;
-    }
-    const suffix = ` ${ordinal}`;
-    name = addedUnit.name.slice(0, MAX_CUSTOM_UNIT_NAME_LENGTH - suffix.length) + suffix;
-  }
-}
-
 /** A target without a preference takes the color of the source. */
 function mergePreferences(
   preferences: readonly SubstancePreference[],
@@ -64,13 +42,7 @@ function mergePreferences(
   if (targetPreference === undefined) {
     return { ...sourcePreference, id: targetKey };
   }
-  return {
-    ...targetPreference,
-    customUnits: sourcePreference.customUnits.reduce(
-      appendCustomUnit,
-      targetPreference.customUnits,
-    ),
-  };
+  return combinePreferences(targetPreference, sourcePreference);
 }
 
 /** The target keeps its own streak exclusion, which then also applies to the merged ingestions. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isSameUnitName } from '../../../domain/dose/doseUnit';
 import { calculateEthanolGrams } from '../../../domain/dose/ethanol';
 import { parseDecimal, parseDose } from '../../../domain/dose/parseDose';
 import { MAX_DOSE, UNITS, unitSchema } from '../../../domain/schemas/dose';
@@ -60,8 +61,7 @@ export function createCustomUnitFormSchema(
 ): z.ZodType<CustomUnitFields, CustomUnitFormValues> {
   const existingNames = [...UNITS, ...otherUnits.map(({ name }) => name)];
   const nameSchema = customUnitSchema.shape.name.refine(
-    (name) =>
-      !existingNames.some((existingName) => existingName.toLowerCase() === name.toLowerCase()),
+    (name) => !existingNames.some((existingName) => isSameUnitName(existingName, name)),
     'There is already a unit with this name',
   );
   const fieldsSchema = z.discriminatedUnion('method', [
