@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { addCount, type ReasonCounts } from '../domain/import/reasons';
-import { unwrapParseResult } from '../lib/parseResult';
-import { UserFacingError } from '../lib/userFacingError';
+import { requireValidData, unwrapParseResult } from '../lib/parseResult';
 import { parseDate } from './fields/date';
 import { assertEntryCount } from './limits';
 
@@ -37,12 +36,10 @@ export function parseStructure<Output>(
   json: unknown,
   source: string,
 ): Output {
-  const result = schema.safeParse(json);
-  if (!result.success) {
-    const path = result.error.issues[0]?.path.join('.');
-    throw new UserFacingError(`This ${source} file is damaged: “${path}” can’t be read.`);
-  }
-  return result.data;
+  return requireValidData(
+    schema.safeParse(json),
+    ({ path }) => `This ${source} file is damaged: “${path.join('.')}” can’t be read.`,
+  );
 }
 
 /** Returns `record` as a list of one, or counts it as skipped and returns an empty list. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UserFacingError } from './userFacingError';
 
 export type ParseResult<Value> = { value: Value } | { error: string };
 
@@ -12,4 +13,16 @@ export function unwrapParseResult<Value>(
     return z.NEVER;
   }
   return result.value;
+}
+
+/** Returns the data of a zod result, or throws its first issue as a `UserFacingError`. */
+export function requireValidData<Output>(
+  result: z.ZodSafeParseResult<Output>,
+  describeIssue: (issue: z.core.$ZodIssue) => string,
+): Output {
+  if (result.success) {
+    return result.data;
+  }
+  const [firstMessage] = result.error.issues.map(describeIssue);
+  throw new UserFacingError(firstMessage);
 }

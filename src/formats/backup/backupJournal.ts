@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { readCollections, RECORD_SCHEMAS, type Journal } from '../../domain/journal/journal';
 import { migrateValue } from '../../domain/migrations/migrateValue';
 import { settingsSchema } from '../../domain/schemas/settings';
+import { requireValidData } from '../../lib/parseResult';
 import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
 import { quoteValue } from '../fields/requireField';
@@ -22,12 +23,10 @@ export function requireBackupValue<Output>(
   json: unknown,
   path: readonly PropertyKey[] = [],
 ): Output {
-  const result = schema.safeParse(json);
-  if (result.success) {
-    return result.data;
-  }
-  const [fieldPath] = result.error.issues.map((issue) => [...path, ...issue.path].join('.'));
-  throw new UserFacingError(`This backup is damaged: “${fieldPath}” can’t be read.`);
+  return requireValidData(
+    schema.safeParse(json),
+    (issue) => `This backup is damaged: “${[...path, ...issue.path].join('.')}” can’t be read.`,
+  );
 }
 
 function assertUniqueIds(records: readonly { id: string }[]): void {

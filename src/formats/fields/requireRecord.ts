@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { UserFacingError } from '../../lib/userFacingError';
+import { requireValidData } from '../../lib/parseResult';
 import { MISSING_VALUE_MESSAGE } from './requireField';
 
 const TYPE_MESSAGES: Partial<Record<string, string>> = {
@@ -24,12 +24,8 @@ export function requireRecord<Output>(
   json: unknown,
   recordName: string,
 ): Output {
-  const result = schema.safeParse(json, { error: describeTypeIssue });
-  if (result.success) {
-    return result.data;
-  }
-  const [firstMessage] = result.error.issues.map(
+  return requireValidData(
+    schema.safeParse(json, { error: describeTypeIssue }),
     ({ path, message }) => `${[recordName, ...path.slice(0, 1)].join(', ')}: ${message}`,
   );
-  throw new UserFacingError(firstMessage);
 }
