@@ -35,8 +35,9 @@ async function planFile(path: string): Promise<ImportPlan> {
     passphrase,
     onProgress,
   });
-  return planImport(importedFile, createSnapshot(EMPTY_JOURNAL, timeZone), {
+  return planImport(importedFile, createSnapshot(EMPTY_JOURNAL), {
     nowMs,
+    timeZone,
     createId: randomUUID,
     levelsByMoodLabel: new Map(),
     onProgress,

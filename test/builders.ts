@@ -1,8 +1,10 @@
 import { createExperienceDraft } from '../src/domain/journal/experienceDraft';
+import { getJournalHistory } from '../src/domain/journal/history';
 import { DEFAULT_SETTINGS, EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
 import { REFERENCE } from '../src/domain/substances/reference';
 import { getSubstanceRef } from '../src/domain/substances/substance';
+import { getToday } from '../src/domain/time/journalDate';
 import { createFormatter } from '../src/locale/formatter';
 
 /** A Friday evening. */
@@ -101,14 +103,23 @@ export function buildJournal({ settings = {}, ...records } = {}) {
   };
 }
 
-export function buildSnapshot({ timeZone = TIME_ZONE, ...journal } = {}) {
-  return createSnapshot(buildJournal(journal), timeZone);
+export function buildSnapshot(journal = {}) {
+  return createSnapshot(buildJournal(journal));
+}
+
+/** Returns the journal as a phone in `timeZone` has it at `now`. */
+export function buildHistory({ now = NOW, timeZone = TIME_ZONE, ...journal } = {}) {
+  const snapshot = buildSnapshot(journal);
+  const nowMs = Date.parse(now);
+  const today = getToday({ nowMs, timeZone }, snapshot.settings.dayStartHour);
+  return getJournalHistory(snapshot, nowMs, today);
 }
 
 export function buildFormatter(overrides = {}) {
   return createFormatter({
     timeZone: TIME_ZONE,
     countryCode: 'US',
+    dayStartHour: 0,
     uses24HourClock: false,
     dateOrder: 'monthFirst',
     decimalSeparator: '.',

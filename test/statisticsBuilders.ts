@@ -1,5 +1,5 @@
 import { getStatistics } from '../src/domain/statistics/statistics';
-import { buildExperience, buildMoodEntry, buildSnapshot, NOW } from './builders';
+import { buildExperience, buildHistory, buildMoodEntry, NOW } from './builders';
 
 /** Returns one experience for each date, with one ingestion at about noon. */
 export function buildUses(substance, dates, ingestion = {}) {
@@ -13,11 +13,12 @@ export function buildMoods(moodsByDate) {
   return Object.entries(moodsByDate).map(([date, mood]) => buildMoodEntry({ date, mood }));
 }
 
-/** `journal` holds the arguments of `buildSnapshot`. The default period starts on 2026-12-10. */
+/** `journal` holds the arguments of `buildHistory`. The default period starts on 2026-12-10. */
 export function buildStatistics(journal, { now = NOW, ...options } = {}) {
-  return getStatistics(
-    buildSnapshot(journal),
-    { period: 30, filter: 'all', firstWeekday: 1, ...options },
-    Date.parse(now),
-  );
+  return getStatistics(buildHistory({ ...journal, now }), {
+    period: 30,
+    filter: 'all',
+    firstWeekday: 1,
+    ...options,
+  });
 }

@@ -1,4 +1,3 @@
-import { buildSnapshot } from '../../test/builders';
 import { previewImport, readImportFixture } from '../../test/fixtures/importFiles';
 
 test('reads the records of all three generations', async () => {
@@ -10,8 +9,8 @@ test('reads the records of all three generations', async () => {
 });
 
 test('keeps an unpadded date west of Greenwich', async () => {
-  const snapshot = buildSnapshot({ timeZone: 'America/Los_Angeles' });
-  const plan = await previewImport([{ date: '2026-1-1', scores: [3] }], { snapshot });
+  const timeZone = 'America/Los_Angeles';
+  const plan = await previewImport([{ date: '2026-1-1', scores: [3] }], { timeZone });
   expect(plan.moodEntries).toMatchObject([{ date: '2026-01-01' }]);
 });
 

@@ -30,7 +30,7 @@ test.each([
   ['2027-01-08T19:36:00+01:00', '2 h 5 min ago'],
   ['2027-01-05T23:00:00+01:00', '3 days ago'],
 ])('formats the time since %s as "%s"', (time, expectedText) => {
-  expect(buildFormatter().formatTimeAgo(Date.parse(time), Date.parse(NOW))).toBe(expectedText);
+  expect(buildFormatter().formatTimeAgo(time, Date.parse(NOW))).toBe(expectedText);
 });
 
 test('writes a number with the decimal separator and no grouping', () => {

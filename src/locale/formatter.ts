@@ -1,7 +1,9 @@
 import dayjs from 'dayjs';
 import { DAY_MS, MINUTE_MS } from '../domain/time/durations';
+import { getJournalDate, getToday } from '../domain/time/journalDate';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
-import { getLocalDate, getTimeOfDay } from '../domain/time/localTime';
+import { getTimeOfDay } from '../domain/time/localTime';
+import { memoize } from '../lib/memoize';
 import { pluralize } from '../lib/text/transformText';
 import { DATE_PATTERNS, type DateOrder, type DateStyle } from './datePatterns';
 import { formatDuration } from './duration';
@@ -9,6 +11,7 @@ import { formatDuration } from './duration';
 export interface FormatOptions {
   timeZone: string;
   countryCode: string;
+  dayStartHour: number;
   uses24HourClock: boolean;
   dateOrder: DateOrder;
   decimalSeparator: string;
@@ -24,8 +27,8 @@ export interface Formatter extends FormatOptions {
   formatTime(timeMs: number): string;
   /** As `formatTime`, but `9 PM` for a full hour on a 12-hour clock. For chart axes. */
   formatCompactTime(timeMs: number): string;
-  /** `just now`, `2 h 5 min ago`, or calendar days from 48 hours on: `3 days ago`. */
-  formatTimeAgo(timeMs: number, nowMs: number): string;
+  /** For a stored `time`: `just now`, `2 h 5 min ago`, or from 48 hours on `3 days ago`. */
+  formatTimeAgo(time: string, nowMs: number): string;
   /** Never groups digits, because `1,500` is ambiguous as a dose. */
   formatNumber(value: number): string;
   formatFixed(value: number, fractionDigits: number): string;
@@ -33,6 +36,8 @@ export interface Formatter extends FormatOptions {
   formatInteger(value: number): string;
   /** `1 day` or `1,200 days`. */
   formatCount(count: number, singular: string, plural?: string): string;
+  /** Returns the formatter for the clock times of `timeZone`. It keeps its identity. */
+  withTimeZone(timeZone: string): Formatter;
 }
 
 const RELATIVE_DAY_LABELS = new Map([
@@ -49,7 +54,14 @@ const DECIMAL_FORMAT = new Intl.NumberFormat('en-US', {
 const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 
 export function createFormatter(options: FormatOptions): Formatter {
-  const { timeZone, uses24HourClock, dateOrder, decimalSeparator, groupingSeparator } = options;
+  const {
+    timeZone,
+    dayStartHour,
+    uses24HourClock,
+    dateOrder,
+    decimalSeparator,
+    groupingSeparator,
+  } = options;
 
   function formatDate(date: LocalDate, style: DateStyle): string {
     return dayjs(date).format(DATE_PATTERNS[dateOrder][style]);
@@ -71,8 +83,8 @@ export function createFormatter(options: FormatOptions): Formatter {
     return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
   }
 
-  function formatTimeAgo(timeMs: number, nowMs: number): string {
-    const elapsedMs = nowMs - timeMs;
+  function formatTimeAgo(time: string, nowMs: number): string {
+    const elapsedMs = nowMs - Date.parse(time);
     if (elapsedMs < MINUTE_MS) {
       return 'just now';
     }
@@ -80,8 +92,8 @@ export function createFormatter(options: FormatOptions): Formatter {
       return `${formatDuration(elapsedMs)} ago`;
     }
     const dayCount = countDaysBetween(
-      getLocalDate(timeMs, timeZone),
-      getLocalDate(nowMs, timeZone),
+      getJournalDate(time, dayStartHour),
+      getToday({ nowMs, timeZone }, dayStartHour),
     );
     return `${formatCount(dayCount, 'day')} ago`;
   }
@@ -106,5 +118,8 @@ export function createFormatter(options: FormatOptions): Formatter {
       value.toFixed(fractionDigits).replace('.', decimalSeparator),
     formatInteger,
     formatCount,
+    withTimeZone: memoize((otherZone: string) =>
+      createFormatter({ ...options, timeZone: otherZone }),
+    ),
   };
 }

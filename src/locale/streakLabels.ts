@@ -5,11 +5,11 @@ const ELAPSED_TIME_LIMIT_MS = 48 * HOUR_MS;
 
 /** A streak of "1 day" can be minutes old. Returns the elapsed time, or null from 48 hours on. */
 export function describeRecentUse(
-  lastUseMs: number | null,
+  lastUseTime: string | null,
   nowMs: number,
   formatter: Formatter,
 ): string | null {
-  return lastUseMs !== null && nowMs - lastUseMs < ELAPSED_TIME_LIMIT_MS
-    ? `Last use ${formatter.formatTimeAgo(lastUseMs, nowMs)}`
+  return lastUseTime !== null && nowMs - Date.parse(lastUseTime) < ELAPSED_TIME_LIMIT_MS
+    ? `Last use ${formatter.formatTimeAgo(lastUseTime, nowMs)}`
     : null;
 }

@@ -1,7 +1,9 @@
-import { MINUTE_MS } from '../domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '../domain/time/durations';
+import { getJournalDate } from '../domain/time/journalDate';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
-import { getLocalDate } from '../domain/time/localTime';
+import { getEntryZone, getLocalDate, getOffsetZone } from '../domain/time/localTime';
 import type { TimeRange } from '../domain/time/timeRange';
+import { getZoneOffsetMs } from '../domain/time/zoneOffset';
 import { formatDuration } from './duration';
 import type { Formatter } from './formatter';
 
@@ -17,17 +19,7 @@ export function formatLongDate(date: LocalDate, today: LocalDate, formatter: For
   return formatter.formatDate(date, isCurrentYear ? 'longWeekdayMonthDay' : 'full');
 }
 
-/** Returns text such as `Yesterday · 9:41 PM`. */
-export function formatRelativeDateTime(
-  timeMs: number,
-  today: LocalDate,
-  formatter: Formatter,
-): string {
-  const date = getLocalDate(timeMs, formatter.timeZone);
-  return `${formatter.formatRelativeDate(date, today)} · ${formatter.formatTime(timeMs)}`;
-}
-
-/** Returns `9:41 PM` on `baseDate`, and otherwise `Sat 9:41 PM` or `Jan 16 9:41 PM`. */
+/** Returns `9:41 PM` on the calendar date `baseDate`, else `Sat 9:41 PM` or `Jan 16 9:41 PM`. */
 export function formatTimeWithDay(
   timeMs: number,
   baseDate: LocalDate,
@@ -40,6 +32,46 @@ export function formatTimeWithDay(
   }
   const isNear = Math.abs(countDaysBetween(baseDate, date)) <= MAX_WEEKDAY_DISTANCE_DAYS;
   return `${formatter.formatDate(date, isNear ? 'weekday' : 'monthDay')} ${timeText}`;
+}
+
+/** Returns the offset of the stored instant `time`: `UTC`, `UTC−5` or `UTC+5:45`. */
+export function formatUtcOffset(time: string): string {
+  const offsetMs = getZoneOffsetMs(Date.parse(time), getOffsetZone(time));
+  if (offsetMs === 0) {
+    return 'UTC';
+  }
+  const hours = Math.floor(Math.abs(offsetMs) / HOUR_MS);
+  const minutes = (Math.abs(offsetMs) % HOUR_MS) / MINUTE_MS;
+  const minutesText = minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`;
+  return `UTC${offsetMs < 0 ? '−' : '+'}${hours}${minutesText}`;
+}
+
+/** Returns the clock time at which an entry was logged, and its offset if the device's differs. */
+export function formatEntryTimeParts(
+  time: string,
+  formatter: Formatter,
+): { clockText: string; offsetText: string | null } {
+  const entryZone = getEntryZone(time, formatter.timeZone);
+  const journalDate = getJournalDate(time, formatter.dayStartHour);
+  return {
+    clockText: formatTimeWithDay(Date.parse(time), journalDate, formatter.withTimeZone(entryZone)),
+    offsetText: entryZone === formatter.timeZone ? null : formatUtcOffset(time),
+  };
+}
+
+/**
+ * Formats the stored instant `time` for display beside its journal date: `9:41 PM`, `9:41 PM UTC−5`
+ * if it was logged in another zone, or `Sat 1:00 AM` between midnight and the day start.
+ */
+export function formatEntryTime(time: string, formatter: Formatter): string {
+  const { clockText, offsetText } = formatEntryTimeParts(time, formatter);
+  return offsetText === null ? clockText : `${clockText} ${offsetText}`;
+}
+
+/** Formats the stored instant `time` with its journal date: `Yesterday · 9:41 PM`. */
+export function formatEntryDateTime(time: string, today: LocalDate, formatter: Formatter): string {
+  const date = getJournalDate(time, formatter.dayStartHour);
+  return `${formatter.formatRelativeDate(date, today)} · ${formatEntryTime(time, formatter)}`;
 }
 
 /** Names the day of the start if it is not `baseDate`, and of the end if it is not the start's. */

@@ -22,8 +22,8 @@ export async function createImportPreview(
   { file, levelsByMoodLabel }: ImportRequest,
   onProgress: ProgressListener,
 ): Promise<ImportPreview> {
-  const { journal, nowMs } = store.getState();
-  const options = { nowMs, createId: store.createId, levelsByMoodLabel, onProgress };
+  const { journal, nowMs, timeZone } = store.getState();
+  const options = { nowMs, timeZone, createId: store.createId, levelsByMoodLabel, onProgress };
   const plan = await planImport(file, journal, options);
   return { file, levelsByMoodLabel, plan, baseJournal: journal };
 }

@@ -9,6 +9,7 @@ import {
 import { REFERENCE } from '../domain/substances/reference';
 import { saveDraft } from './draftActions';
 import { saveExperience, updateExperience } from './experienceActions';
+import { updateSettings } from './settingsActions';
 import { openStore } from './store';
 
 test('publishes nothing when the write fails', async () => {
@@ -55,11 +56,22 @@ test('gives the first ten substances different colors', async () => {
   ).toBe(10);
 });
 
-test('dates the journal again after a zone change', async () => {
+test('a zone change moves today and keeps the snapshot', async () => {
   const { store, services } = await openTestStore({ experiences: [buildExperience()] });
+  const { journal } = store.getState();
   services.clock.setTimeZone('Asia/Tokyo');
   store.refreshDeviceState();
-  expect(store.getState().journal.experiences[0].startDate).toBe('2027-01-09');
+  expect(store.getState().today).toBe('2027-01-09');
+  expect(store.getState().journal).toBe(journal);
+});
+
+test('a day start of 22:00 moves 21:41 to the previous date, for today and the journal', async () => {
+  const { store } = await openTestStore({ experiences: [buildExperience()] });
+  await updateSettings(store, { dayStartHour: 22 });
+  expect(store.getState()).toMatchObject({
+    today: '2027-01-07',
+    journal: { ingestions: [{ date: '2027-01-07' }] },
+  });
 });
 
 describe('deleteAllData', () => {

@@ -10,7 +10,6 @@ import { openRepository, type Repository } from '../storage/repository';
 import { createIdGenerator } from './idGenerator';
 import {
   createInitialState,
-  readClock,
   readDeviceState,
   type StoreServices,
   type StoreState,
@@ -72,7 +71,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
           journal: applyChange(state.journal, change),
           drafts: change.drafts ?? state.drafts,
           unreadableRecordCount: repository.countUnreadableRecords(),
-          ...readClock(services, state.journal.timeZone),
+          ...readDeviceState(services, change.settings ?? state.journal.settings, state),
         }));
       }),
 
@@ -97,10 +96,11 @@ export async function openStore(services: StoreServices): Promise<Store> {
         }
       }),
 
-    refreshDeviceState: () => setState((state) => readDeviceState(state, services)),
+    refreshDeviceState: () =>
+      setState((state) => readDeviceState(services, state.journal.settings, state)),
 
     createId: createIdGenerator(services.random),
 
-    createTimestamp: () => toIsoInstant(services.clock.getNowMs(), getState().journal.timeZone),
+    createTimestamp: () => toIsoInstant(services.clock.getNowMs(), getState().timeZone),
   };
 }

@@ -1,23 +1,28 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { createSnapshot, toJournal, type JournalSnapshot } from '../domain/journal/snapshot';
+import { createSnapshot, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { AppLock } from '../domain/schemas/appLock';
 import type { Draft } from '../domain/schemas/drafts';
+import type { Settings } from '../domain/schemas/settings';
 import type { SubstanceMerge } from '../domain/substances/mergeSubstance';
+import { getToday } from '../domain/time/journalDate';
 import type { LocalDate } from '../domain/time/localDate';
-import { getLocalDate } from '../domain/time/localTime';
+import type { DeviceTime } from '../domain/time/localTime';
 import { createFormatter, type Formatter } from '../locale/formatter';
 import type { LocaleSettings, Services } from '../services/services';
 import type { StoredData } from '../storage/readStoredData';
 
 export type StoreServices = Pick<Services, 'storage' | 'clock' | 'locale' | 'random'>;
 
-export interface StoreState {
-  journal: JournalSnapshot;
-  /** Refreshed each minute, on each commit and on return to the foreground. */
-  nowMs: number;
+/** Refreshed each minute, on each commit and on return to the foreground. */
+interface DeviceState extends DeviceTime {
+  /** The journal date of `nowMs`. */
   today: LocalDate;
   locale: LocaleSettings;
   formatter: Formatter;
+}
+
+export interface StoreState extends DeviceState {
+  journal: JournalSnapshot;
   unreadableRecordCount: number;
   appLock: AppLock | null;
   isLocked: boolean;
@@ -28,46 +33,42 @@ export interface StoreState {
   completedMerges: readonly SubstanceMerge[];
 }
 
-export function readClock(
-  { clock }: StoreServices,
-  timeZone: string,
-): Pick<StoreState, 'nowMs' | 'today'> {
-  const nowMs = clock.getNowMs();
-  return { nowMs, today: getLocalDate(nowMs, timeZone) };
+/** Reads the clock, zone and locale. What equals `previousState` keeps its identity. */
+export function readDeviceState(
+  services: StoreServices,
+  { dayStartHour }: Settings,
+  previousState?: DeviceState,
+): DeviceState {
+  const nowMs = services.clock.getNowMs();
+  const timeZone = services.clock.getTimeZone();
+  const locale = services.locale.getSettings();
+  const hasSameFormat =
+    previousState?.timeZone === timeZone &&
+    previousState.formatter.dayStartHour === dayStartHour &&
+    shallow(previousState.locale, locale);
+  return {
+    nowMs,
+    timeZone,
+    today: getToday({ nowMs, timeZone }, dayStartHour),
+    locale: hasSameFormat ? previousState.locale : locale,
+    formatter: hasSameFormat
+      ? previousState.formatter
+      : createFormatter({ ...locale, timeZone, dayStartHour }),
+  };
 }
 
 export function createInitialState(
   { journal, appLock, drafts, unreadableKeys }: StoredData,
   services: StoreServices,
 ): StoreState {
-  const timeZone = services.clock.getTimeZone();
-  const locale = services.locale.getSettings();
   return {
-    journal: createSnapshot(journal, timeZone),
-    ...readClock(services, timeZone),
-    locale,
-    formatter: createFormatter({ ...locale, timeZone }),
+    journal: createSnapshot(journal),
+    ...readDeviceState(services, journal.settings),
     unreadableRecordCount: unreadableKeys.length,
     appLock,
     isLocked: appLock !== null,
     drafts,
     recoveredDraftIds: drafts.map(({ id }) => id),
     completedMerges: [],
-  };
-}
-
-/** Reads the clock, zone and locale again. What has not changed keeps its identity. */
-export function readDeviceState(state: StoreState, services: StoreServices): Partial<StoreState> {
-  const timeZone = services.clock.getTimeZone();
-  const locale = services.locale.getSettings();
-  const hasSameZone = timeZone === state.journal.timeZone;
-  if (hasSameZone && shallow(locale, state.locale)) {
-    return readClock(services, timeZone);
-  }
-  return {
-    ...readClock(services, timeZone),
-    locale,
-    formatter: createFormatter({ ...locale, timeZone }),
-    journal: hasSameZone ? state.journal : createSnapshot(toJournal(state.journal), timeZone),
   };
 }

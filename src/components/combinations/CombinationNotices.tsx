@@ -11,6 +11,7 @@ import {
 } from '../../domain/combinations/interactions';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
+import { formatEntryTime } from '../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { Notice } from '../../ui/feedback/Notice';
@@ -32,7 +33,7 @@ function NoticeBanner({ notice, showsTime }: NoticeBannerProps): ReactNode {
   const { name, otherName, otherIngestion, interaction } = notice;
   const { label, icon, tone } = SEVERITY_STYLES[interaction.severity];
   const date = formatter.formatRelativeDate(otherIngestion.date, today);
-  const timeLine = `\n${otherName}: ${date}, ${formatter.formatTime(otherIngestion.timeMs)}`;
+  const timeLine = `\n${otherName}: ${date}, ${formatEntryTime(otherIngestion.record.time, formatter)}`;
   return (
     <View accessible>
       <Notice

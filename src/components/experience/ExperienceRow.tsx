@@ -5,6 +5,7 @@ import type { DatedExperience } from '../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import { isExperienceActive } from '../../domain/timeline/running';
 import { getExperienceTitle } from '../../locale/experienceTitle';
+import { formatEntryTimeParts } from '../../locale/timeLabels';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
@@ -22,7 +23,7 @@ export const ExperienceRow = memo(function ExperienceRow({
 }: {
   experience: DatedExperience;
 }): ReactNode {
-  const { record, startMs, startDate } = experience;
+  const { record, firstIngestion, startMs, startDate } = experience;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const getSubstanceColor = useSubstanceColors();
@@ -32,10 +33,12 @@ export const ExperienceRow = memo(function ExperienceRow({
 
   const title = getExperienceTitle(experience, catalog, formatter);
   const substances = groupBySubstance(experience.ingestions, catalog);
+  const { clockText, offsetText } = formatEntryTimeParts(firstIngestion.record.time, formatter);
   const labelParts = [
     title,
     formatter.formatDate(startDate, 'full'),
-    formatter.formatTime(startMs),
+    clockText,
+    offsetText,
     ...substances.map(({ name }) => name),
     isActive && 'Active',
     isUpcoming && 'Upcoming',
@@ -63,7 +66,7 @@ export const ExperienceRow = memo(function ExperienceRow({
           </Text>
           {record.isFavorite && <Icon icon={Star} size={14} isFilled />}
           <Text variant="footnote" color="secondaryText" isTabular>
-            {formatter.formatTime(startMs)}
+            {clockText}
           </Text>
         </Row>
         <Row gap="xs" canWrap>
@@ -72,6 +75,11 @@ export const ExperienceRow = memo(function ExperienceRow({
           ))}
           {isActive && <Badge label="Active" tone="accent" />}
           {isUpcoming && <Badge label="Upcoming" tone="neutral" />}
+          {offsetText !== null && (
+            <Text variant="caption" color="secondaryText" style={styles.offset}>
+              {offsetText}
+            </Text>
+          )}
         </Row>
       </Column>
     </Touchable>
@@ -81,4 +89,5 @@ export const ExperienceRow = memo(function ExperienceRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 14 },
   date: { minWidth: 32, paddingTop: SPACING.xxs },
+  offset: { marginLeft: 'auto' },
 });

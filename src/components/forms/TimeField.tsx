@@ -2,14 +2,17 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_FUTURE_INGESTION_MS } from '../../domain/journal/limits';
-import { getLocalDate, getTimeOfDay } from '../../domain/time/localTime';
+import type { TimeSelection } from '../../domain/schemas/timeSelection';
+import { getJournalDate } from '../../domain/time/journalDate';
+import { getEntryZone, getTimeOfDay, toIsoInstant } from '../../domain/time/localTime';
 import {
-  resolveTimeMs,
   selectDate,
   selectMinutesAgo,
   selectTimeOfDay,
-  type TimeSelection,
+  toStoredTime,
+  type SelectionContext,
 } from '../../domain/time/timeSelection';
+import { formatEntryTime } from '../../locale/timeLabels';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Chip } from '../../ui/controls/Chip';
@@ -45,36 +48,44 @@ function getShortcutValue(selection: TimeSelection): number | null {
 interface TimeFieldProps {
   value: TimeSelection;
   onChange: (selection: TimeSelection) => void;
+  /** The stored times of the experience's other doses, oldest first. */
+  doseTimes: readonly string[];
   errorMessage?: string;
 }
 
 /** A row of a `CardList` that shows an entry's day and time, with their pickers and shortcuts. */
-export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): ReactNode {
+export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFieldProps): ReactNode {
   const { clock, datePicker } = useServices();
   const { width } = useWindowDimensions();
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
-  const { timeZone } = formatter;
-  const timeMs = resolveTimeMs(value, nowMs);
-  const date = getLocalDate(timeMs, timeZone);
+  const { timeZone, dayStartHour } = formatter;
+  const time = toStoredTime(value, { nowMs, timeZone });
+  const entryZone = getEntryZone(time, timeZone);
+  const date = getJournalDate(time, dayStartHour);
   const dateText = formatter.formatRelativeDate(date, today);
-  const timeText = formatter.formatTime(timeMs);
+  const timeText = formatEntryTime(time, formatter);
+
+  function readContext(): SelectionContext {
+    return { nowMs: clock.getNowMs(), timeZone, dayStartHour };
+  }
 
   const [pickDate] = useAsyncAction(async () => {
     Keyboard.dismiss();
-    const maximumDate = getLocalDate(nowMs + MAX_FUTURE_INGESTION_MS, timeZone);
+    const maximumTime = toIsoInstant(nowMs + MAX_FUTURE_INGESTION_MS, entryZone);
+    const maximumDate = getJournalDate(maximumTime, dayStartHour);
     const pickedDate = await datePicker.pickDate({ initialDate: date, maximumDate });
     if (pickedDate !== null) {
-      onChange(selectDate(value, pickedDate, clock.getNowMs(), timeZone));
+      onChange(selectDate(value, pickedDate, readContext()));
     }
   }, PICKER_FAILURE_MESSAGE);
 
   const [pickTime] = useAsyncAction(async () => {
     Keyboard.dismiss();
-    const pickedTime = await datePicker.pickTime(getTimeOfDay(timeMs, timeZone));
+    const pickedTime = await datePicker.pickTime(getTimeOfDay(Date.parse(time), entryZone));
     if (pickedTime !== null) {
-      onChange(selectTimeOfDay(value, pickedTime, clock.getNowMs(), timeZone));
+      onChange(selectTimeOfDay(value, pickedTime, doseTimes, readContext()));
     }
   }, PICKER_FAILURE_MESSAGE);
 
@@ -95,7 +106,7 @@ export function TimeField({ value, onChange, errorMessage }: TimeFieldProps): Re
         accessibilityLabel="Time shortcuts"
         options={width < MIN_SINGLE_LINE_WINDOW_WIDTH ? TWO_LINE_SHORTCUTS : SHORTCUTS}
         value={getShortcutValue(value)}
-        onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, clock.getNowMs()))}
+        onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, readContext()))}
       />
     </Column>
   );

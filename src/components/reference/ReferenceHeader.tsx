@@ -17,16 +17,18 @@ import { useSubstanceColors } from '../substance/useSubstanceColors';
 const MAX_LARGE_TITLE_LENGTH = 14;
 
 interface UsageSummaryProps {
-  lastTimeMs: number;
+  lastTime: string;
   count: number;
   onPress?: () => void;
 }
 
-function UsageSummary({ lastTimeMs, count, onPress }: UsageSummaryProps): ReactNode {
+function UsageSummary({ lastTime, count, onPress }: UsageSummaryProps): ReactNode {
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   const timeText =
-    lastTimeMs > nowMs ? 'Upcoming' : `Last logged ${formatter.formatTimeAgo(lastTimeMs, nowMs)}`;
+    Date.parse(lastTime) > nowMs
+      ? 'Upcoming'
+      : `Last logged ${formatter.formatTimeAgo(lastTime, nowMs)}`;
   const summary = (
     <Text variant="footnote" color={onPress === undefined ? 'secondaryText' : 'accent'}>
       {`${timeText} · ${count === 1 ? 'once' : formatter.formatCount(count, 'time')}`}
@@ -76,7 +78,7 @@ export function ReferenceHeader({ substanceKey, onOpenHistory }: ReferenceHeader
         )}
         {lastIngestion !== undefined && (
           <UsageSummary
-            lastTimeMs={lastIngestion.timeMs}
+            lastTime={lastIngestion.record.time}
             count={ingestions.length}
             onPress={onOpenHistory}
           />

@@ -1,10 +1,10 @@
-import { buildExperience, buildMoodEntry, buildSnapshot, NOW } from '../../../test/builders';
+import { buildExperience, buildHistory, buildMoodEntry } from '../../../test/builders';
 import { listDaySummaries } from './daySummaries';
 
 const RANGE = { startDate: '2027-01-06', endDate: '2027-01-08' };
 
 function listDays(journal) {
-  return listDaySummaries(buildSnapshot(journal), RANGE, Date.parse(NOW));
+  return listDaySummaries(buildHistory(journal), RANGE);
 }
 
 function listUseDates(times) {

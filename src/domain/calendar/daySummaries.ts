@@ -1,7 +1,7 @@
 import { groupBy } from '../../lib/arrays/groupBy';
 import type { DatedIngestion } from '../journal/datedRecords';
-import type { JournalSnapshot } from '../journal/snapshot';
-import { listPastIngestions, sliceByDateRange } from '../journal/sortedRecords';
+import type { JournalHistory } from '../journal/history';
+import { listIngestionsOnDates } from '../journal/sortedRecords';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
@@ -21,13 +21,12 @@ export function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[])
 
 /** Returns the mood and the use of each day in `range`, oldest first. */
 export function listDaySummaries(
-  { moodEntries, ingestions }: JournalSnapshot,
+  { moodEntries, pastIngestions }: JournalHistory,
   range: DateRange,
-  nowMs: number,
 ): DaySummary[] {
   const entriesByDate = indexEntriesByDate(moodEntries, range);
-  const pastIngestions = listPastIngestions(sliceByDateRange(ingestions, range), nowMs);
-  const ingestionsByDate = groupBy(pastIngestions.reverse(), ({ date }) => date);
+  const ingestions = listIngestionsOnDates(pastIngestions, range);
+  const ingestionsByDate = groupBy(ingestions.reverse(), ({ date }) => date);
   return listDatesInRange(range).map((date) => ({
     date,
     mood: entriesByDate.get(date)?.mood ?? null,

@@ -34,7 +34,7 @@ function listNearbyIngestions(
     Math.max(...checkedIngestions.map((ingestion) => getExtendedEndMs(ingestion, journal.catalog))),
   );
   const draftIngestions = draft.ingestions.map((record) =>
-    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, journal.timeZone),
+    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, journal.settings.dayStartHour),
   );
   const candidatesById = new Map(
     [...storedIngestions, ...draftIngestions, ...checkedIngestions].map((item) => [
@@ -55,9 +55,9 @@ export function checkCombinations(
   ingestions: readonly Ingestion[],
   draft: IngestionChanges = { ingestions: [], removedIngestionIds: [] },
 ): CombinationReport {
-  const { catalog, timeZone } = journal;
+  const { catalog, settings } = journal;
   const checkedIngestions = ingestions.map((record) =>
-    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, timeZone),
+    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, settings.dayStartHour),
   );
   const otherGroups = groupBySubstance(
     listNearbyIngestions(journal, checkedIngestions, draft),

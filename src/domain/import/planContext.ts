@@ -8,6 +8,7 @@ export interface PlanContext {
   snapshot: JournalSnapshot;
   source: string;
   nowMs: number;
+  timeZone: string;
   /** `nowMs` in its stored form. */
   importedAt: string;
   createId: () => string;

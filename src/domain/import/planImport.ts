@@ -13,6 +13,7 @@ import { createSubstanceMatcher } from './substanceMatcher';
 
 interface PlanOptions {
   nowMs: number;
+  timeZone: string;
   createId: () => string;
   /** The user's assignments, keyed by `MoodLabel.label`. */
   levelsByMoodLabel: ReadonlyMap<string, MoodLevel>;
@@ -23,16 +24,17 @@ interface PlanOptions {
 export async function planImport(
   importedFile: ImportedFile,
   snapshot: JournalSnapshot,
-  { nowMs, createId, levelsByMoodLabel, onProgress }: PlanOptions,
+  { nowMs, timeZone, createId, levelsByMoodLabel, onProgress }: PlanOptions,
 ): Promise<ImportPlan> {
   if ('backup' in importedFile) {
     return planRestore(importedFile.backup, snapshot, createId);
   }
-  const importedAt = toIsoInstant(nowMs, snapshot.timeZone);
+  const importedAt = toIsoInstant(nowMs, timeZone);
   const context: PlanContext = {
     snapshot,
     source: importedFile.source,
     nowMs,
+    timeZone,
     importedAt,
     createId,
     levelsByMoodLabel,

@@ -86,7 +86,7 @@ export async function planMoodEntries(
   onProgress: ProgressListener,
 ): Promise<{ moodEntries: MoodEntry[]; moodLabels: MoodLabel[] }> {
   const { snapshot, nowMs, counts } = context;
-  const today = getLocalDate(nowMs, snapshot.timeZone);
+  const today = getLocalDate(nowMs, context.timeZone);
   const pastEntries = entries.filter(({ date }) => date <= today);
   addCount(counts, 'futureRecord', entries.length - pastEntries.length);
   const entriesByDate = groupBy(pastEntries, ({ date }) => date);

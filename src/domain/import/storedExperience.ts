@@ -46,7 +46,7 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
     doseBasis: resolveDoseBasis(ingestion, context.snapshot.catalog.get(substance.key)),
     customUnit: ingestion.customUnit,
     isEstimate: ingestion.isEstimate,
-    time: toIsoInstant(ingestion.timeMs, context.snapshot.timeZone),
+    time: toIsoInstant(ingestion.timeMs, context.timeZone),
     note: truncateNote(note, context.counts),
   };
 }
@@ -54,7 +54,7 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
 function toStoredTimedNote(timedNote: ImportedTimedNote, context: PlanContext): TimedNote {
   return {
     id: context.createId(),
-    time: toIsoInstant(timedNote.timeMs, context.snapshot.timeZone),
+    time: toIsoInstant(timedNote.timeMs, context.timeZone),
     text: truncateNote(timedNote.text, context.counts),
     intensity: timedNote.intensity,
   };

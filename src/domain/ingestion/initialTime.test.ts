@@ -1,13 +1,17 @@
-import { buildExperience, buildSnapshot, NOW } from '../../../test/builders';
+import { buildExperience, buildSnapshot, NOW, TIME_ZONE } from '../../../test/builders';
 import { getInitialTime } from './initialTime';
 
-function getInitialTimeFor(ingestions, date) {
+function getInitialTimeFor(ingestions, date, settings) {
   const experience = buildExperience({ ingestions });
-  return getInitialTime(buildSnapshot(), { experience, date }, Date.parse(NOW));
+  return getInitialTime(
+    buildSnapshot({ settings }),
+    { experience, date },
+    { nowMs: Date.parse(NOW), timeZone: TIME_ZONE },
+  );
 }
 
 function buildDateTime(time) {
-  return { kind: 'dateTime', timeMs: Date.parse(time) };
+  return { kind: 'dateTime', time };
 }
 
 test('opens at "Now" for today', () => {
@@ -15,7 +19,16 @@ test('opens at "Now" for today', () => {
 });
 
 test('opens on a past day at the current time of day', () => {
-  expect(getInitialTimeFor([], '2027-01-02')).toEqual(buildDateTime('2027-01-02T21:41:00+01:00'));
+  expect(getInitialTimeFor([], '2027-01-02')).toEqual({
+    kind: 'date',
+    time: '2027-01-02T21:41:00+01:00',
+  });
+});
+
+test('opens within a past journal day that starts at 22:00', () => {
+  expect(getInitialTimeFor([], '2027-01-02', { dayStartHour: 22 }).time).toBe(
+    '2027-01-03T21:41:00+01:00',
+  );
 });
 
 test('opens at the last ingestion of a draft for yesterday', () => {
@@ -35,4 +48,13 @@ test('opens at "Now" while a patch from two days ago is active', () => {
 test('opens at the last ingestion of an experience from last week', () => {
   const ingestions = [{ time: '2027-01-01T22:00:00+01:00' }, { time: '2027-01-01T20:00:00+01:00' }];
   expect(getInitialTimeFor(ingestions)).toEqual(buildDateTime('2027-01-01T22:00:00+01:00'));
+});
+
+test('opens at the last ingestion of an experience that ended today in another zone', () => {
+  const time = '2027-01-08T08:00:00+09:00';
+  expect(getInitialTimeFor([{ time }])).toEqual(buildDateTime(time));
+});
+
+test('opens at "Now" in a running experience from another zone', () => {
+  expect(getInitialTimeFor([{ time: '2027-01-08T20:00:00+00:00' }])).toEqual({ kind: 'now' });
 });

@@ -1,10 +1,13 @@
 import { toDatedIngestions } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';
+import type { Ingestion } from '../schemas/ingestion';
+import type { TimeSelection } from '../schemas/timeSelection';
 import { DAY_MS } from '../time/durations';
+import { getToday } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
-import { getLocalDate } from '../time/localTime';
-import { selectDate, type TimeSelection } from '../time/timeSelection';
+import { getEntryZone, type DeviceTime } from '../time/localTime';
+import { selectDate } from '../time/timeSelection';
 import { getRunningEndMs } from '../timeline/running';
 
 interface EntryContext {
@@ -14,24 +17,34 @@ interface EntryContext {
   date?: LocalDate;
 }
 
+/** Returns the stored times of `ingestions`, oldest first. */
+export function listDoseTimes(ingestions: readonly Ingestion[]): string[] {
+  return ingestions
+    .map(({ time }) => time)
+    .sort((first, second) => Date.parse(first) - Date.parse(second));
+}
+
 /**
- * Returns the time at which a new entry opens: now, unless it belongs to a past day or to an
- * experience that is over and more than 24 hours old. Then it continues from the last ingestion.
+ * Returns the time at which a new entry opens: now, unless it belongs to a past day or to a finished
+ * experience that is over 24 hours old or from another zone. Then it continues from the last dose.
  */
 export function getInitialTime(
-  { catalog, timeZone }: JournalSnapshot,
+  { catalog, settings: { dayStartHour } }: JournalSnapshot,
   { experience, date }: EntryContext,
-  nowMs: number,
+  { nowMs, timeZone }: DeviceTime,
 ): TimeSelection {
   const nowSelection: TimeSelection = { kind: 'now' };
-  const isPastDay = date !== undefined && date < getLocalDate(nowMs, timeZone);
-  if (experience === undefined || experience.ingestions.length === 0) {
-    return isPastDay ? selectDate(nowSelection, date, nowMs, timeZone) : nowSelection;
+  const isPastDay = date !== undefined && date < getToday({ nowMs, timeZone }, dayStartHour);
+  const ingestions = experience === undefined ? [] : toDatedIngestions(experience, dayStartHour);
+  const lastIngestion = ingestions.at(-1);
+  if (lastIngestion === undefined) {
+    return isPastDay
+      ? selectDate(nowSelection, date, { nowMs, timeZone, dayStartHour })
+      : nowSelection;
   }
-  const ingestions = toDatedIngestions(experience, timeZone);
-  const lastTimeMs = Math.max(...ingestions.map(({ timeMs }) => timeMs));
-  const isCurrent =
-    nowMs - lastTimeMs < DAY_MS ||
-    ingestions.some((ingestion) => nowMs < getRunningEndMs(ingestion, catalog));
-  return isCurrent && !isPastDay ? nowSelection : { kind: 'dateTime', timeMs: lastTimeMs };
+  const { time } = lastIngestion.record;
+  const isRunning = ingestions.some((ingestion) => nowMs < getRunningEndMs(ingestion, catalog));
+  const isRecent =
+    nowMs - lastIngestion.timeMs < DAY_MS && getEntryZone(time, timeZone) === timeZone;
+  return (isRunning || isRecent) && !isPastDay ? nowSelection : { kind: 'dateTime', time };
 }

@@ -2,8 +2,8 @@ import { memoize } from '../../lib/memoize';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
+import { getJournalDate } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
-import { getLocalDate } from '../time/localTime';
 
 /** An ingestion with the values that loops over the journal need, computed once. */
 export interface DatedIngestion {
@@ -11,6 +11,7 @@ export interface DatedIngestion {
   experienceId: string;
   substanceKey: SubstanceKey;
   timeMs: number;
+  /** The journal date. After travel, a later ingestion can have an earlier date. */
   date: LocalDate;
 }
 
@@ -31,30 +32,29 @@ const getSharedSubstanceKey = memoize((kind: SubstanceRef['kind']) =>
 export function toDatedIngestion(
   record: Ingestion,
   experienceId: string,
-  timeZone: string,
+  dayStartHour: number,
 ): DatedIngestion {
-  const timeMs = Date.parse(record.time);
   return {
     record,
     experienceId,
     substanceKey: getSharedSubstanceKey(record.substanceRef.kind)(record.substanceRef.id),
-    timeMs,
-    date: getLocalDate(timeMs, timeZone),
+    timeMs: Date.parse(record.time),
+    date: getJournalDate(record.time, dayStartHour),
   };
 }
 
 /** Returns the ingestions of an experience or of its draft, oldest first. */
 export function toDatedIngestions(
   { id, ingestions }: Pick<Experience, 'id' | 'ingestions'>,
-  timeZone: string,
+  dayStartHour: number,
 ): DatedIngestion[] {
   return ingestions
-    .map((ingestion) => toDatedIngestion(ingestion, id, timeZone))
+    .map((ingestion) => toDatedIngestion(ingestion, id, dayStartHour))
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 
-export function toDatedExperience(record: Experience, timeZone: string): DatedExperience {
-  const ingestions = toDatedIngestions(record, timeZone);
+export function toDatedExperience(record: Experience, dayStartHour: number): DatedExperience {
+  const ingestions = toDatedIngestions(record, dayStartHour);
   const firstIngestion = ingestions[0];
   if (firstIngestion === undefined) {
     throw new Error(`Experience ${record.id}: ingestions.length is 0, expected at least 1`);

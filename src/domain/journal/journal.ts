@@ -48,6 +48,8 @@ export const DEFAULT_SETTINGS: Settings = {
   defaultUnit: 'mg',
   appearance: 'system',
   weekStart: 'region',
+  dayStartHour: 0,
+  substanceFilter: 'allButExcluded',
   lastBackupAt: null,
   referenceVersion: REFERENCE.referenceVersion,
 };

@@ -9,11 +9,10 @@ import { toDatedExperience, type DatedExperience, type DatedIngestion } from './
 import type { Journal, JournalChange } from './journal';
 
 /**
- * The immutable in-memory journal, sorted and dated in one time zone. A field keeps its identity
- * until its records change, so it can be a memoization key.
+ * The immutable in-memory journal, sorted and dated. A field keeps its identity until its records
+ * change, so it can be a memoization key.
  */
 export interface JournalSnapshot {
-  timeZone: string;
   /** Newest first. */
   experiences: readonly DatedExperience[];
   experiencesById: ReadonlyMap<string, DatedExperience>;
@@ -56,7 +55,7 @@ function listIngestions(experiences: readonly DatedExperience[]): DatedIngestion
 }
 
 function updateExperiences(
-  { experiences, experiencesById, ingestions, timeZone }: JournalSnapshot,
+  { experiences, experiencesById, ingestions, settings }: JournalSnapshot,
   { savedRecords, deletedIds }: JournalChange,
 ): Pick<JournalSnapshot, 'experiences' | 'experiencesById' | 'ingestions'> {
   const changedIds = getChangedIds(savedRecords?.experiences, deletedIds?.experiences);
@@ -65,7 +64,7 @@ function updateExperiences(
   }
   const removedExperiences = [...changedIds].flatMap((id) => experiencesById.get(id) ?? []);
   const savedExperiences = (savedRecords?.experiences ?? []).map((record) =>
-    toDatedExperience(record, timeZone),
+    toDatedExperience(record, settings.dayStartHour),
   );
   const nextExperiencesById = new Map(experiencesById);
   removedExperiences.forEach(({ record }) => nextExperiencesById.delete(record.id));
@@ -123,8 +122,7 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
   const hasSameCatalog =
     customSubstances === snapshot.customSubstances &&
     hasSameOwnFields(substancePreferences, snapshot.substancePreferences);
-  return {
-    timeZone: snapshot.timeZone,
+  const nextSnapshot: JournalSnapshot = {
     ...updateExperiences(snapshot, change),
     moodEntries: updateMoodEntries(snapshot.moodEntries, change),
     customSubstances,
@@ -134,14 +132,14 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
     substancePreferences,
     settings: change.settings ?? snapshot.settings,
   };
+  // The date of every ingestion depends on `dayStartHour`.
+  return nextSnapshot.settings.dayStartHour === snapshot.settings.dayStartHour
+    ? nextSnapshot
+    : createSnapshot(toJournal(nextSnapshot));
 }
 
-export function createSnapshot(
-  { settings, ...records }: Journal,
-  timeZone: string,
-): JournalSnapshot {
+export function createSnapshot({ settings, ...records }: Journal): JournalSnapshot {
   const emptySnapshot: JournalSnapshot = {
-    timeZone,
     experiences: [],
     experiencesById: new Map(),
     ingestions: [],

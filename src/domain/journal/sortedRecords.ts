@@ -1,31 +1,39 @@
 // The records of a `JournalSnapshot` are sorted newest first, so a time range is one slice of them.
+// A date range is not: after travel, the dates of ingestions are only approximately in order.
 
 import { findPartitionIndex } from '../../lib/arrays/sortedArray';
-import type { DateRange } from '../time/dateRange';
-import type { LocalDate } from '../time/localDate';
+import type { MoodEntry } from '../schemas/moodEntry';
+import { getEnclosingRange, type DateRange } from '../time/dateRange';
+import { DAY_MS } from '../time/durations';
 import type { DatedIngestion } from './datedRecords';
 import type { JournalSnapshot } from './snapshot';
 
-export function sliceByDateRange<Item extends { date: LocalDate }>(
-  records: readonly Item[],
+/**
+ * An upper bound on the distance between an instant and the UTC midnight of its journal date. The
+ * offset, the day start and the time since the day start each add less than one day.
+ */
+const MAX_DATE_DISTANCE_MS = 3 * DAY_MS;
+
+export function sliceByDateRange(
+  moodEntries: readonly MoodEntry[],
   { startDate, endDate }: DateRange,
-): Item[] {
-  return records.slice(
-    findPartitionIndex(records, ({ date }) => date > endDate),
-    findPartitionIndex(records, ({ date }) => date >= startDate),
+): MoodEntry[] {
+  return moodEntries.slice(
+    findPartitionIndex(moodEntries, ({ date }) => date > endDate),
+    findPartitionIndex(moodEntries, ({ date }) => date >= startDate),
   );
 }
 
-export function listPastIngestions(
+export function countUpcomingIngestions(
   ingestions: readonly DatedIngestion[],
   nowMs: number,
-): DatedIngestion[] {
-  return ingestions.slice(findPartitionIndex(ingestions, ({ timeMs }) => timeMs > nowMs));
+): number {
+  return findPartitionIndex(ingestions, ({ timeMs }) => timeMs > nowMs);
 }
 
 /** Returns the ingestions with `startMs < timeMs <= endMs`, newest first. */
 export function listIngestionsBetween(
-  { ingestions }: JournalSnapshot,
+  { ingestions }: Pick<JournalSnapshot, 'ingestions'>,
   startMs: number,
   endMs: number,
 ): DatedIngestion[] {
@@ -33,4 +41,30 @@ export function listIngestionsBetween(
     findPartitionIndex(ingestions, ({ timeMs }) => timeMs > endMs),
     findPartitionIndex(ingestions, ({ timeMs }) => timeMs > startMs),
   );
+}
+
+/** Returns the ingestions whose journal date is in `range`, newest first. */
+export function listIngestionsOnDates(
+  ingestions: readonly DatedIngestion[],
+  { startDate, endDate }: DateRange,
+): DatedIngestion[] {
+  return listIngestionsBetween(
+    { ingestions },
+    Date.parse(startDate) - MAX_DATE_DISTANCE_MS,
+    Date.parse(endDate) + MAX_DATE_DISTANCE_MS,
+  ).filter(({ date }) => startDate <= date && date <= endDate);
+}
+
+/** Returns the range from the earliest journal date to the latest, or null without an ingestion. */
+export function getDateSpan(ingestions: readonly DatedIngestion[]): DateRange | null {
+  const outerDates = [...ingestions.slice(0, 1), ...ingestions.slice(-1)]
+    .flatMap(({ date }) =>
+      listIngestionsBetween(
+        { ingestions },
+        Date.parse(date) - MAX_DATE_DISTANCE_MS,
+        Date.parse(date) + MAX_DATE_DISTANCE_MS,
+      ),
+    )
+    .map(({ date }) => date);
+  return getEnclosingRange(outerDates);
 }

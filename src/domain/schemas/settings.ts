@@ -12,6 +12,12 @@ export const settingsSchema = z.object({
   defaultUnit: unitSchema,
   appearance: z.enum(['system', 'light', 'dark']),
   weekStart: z.enum(['region', 'monday', 'saturday', 'sunday']),
+  /** The hour at which a journal day starts. An earlier time belongs to the previous date. */
+  dayStartHour: z.int().min(0).max(23).default(0),
+  /** The substances that Calendar and Stats show. */
+  substanceFilter: z
+    .union([z.enum(['all', 'allButExcluded']), substanceKeySchema])
+    .default('allButExcluded'),
   lastBackupAt: instantSchema.nullable(),
   referenceVersion: z.string(),
 });

@@ -1,6 +1,6 @@
 import { convertSubtotal, sumDoses, type DoseTotal } from '../dose/doseTotal';
 import type { DatedIngestion } from '../journal/datedRecords';
-import { sliceByDateRange } from '../journal/sortedRecords';
+import { listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Substance } from '../substances/substance';
 import type { DateRange } from '../time/dateRange';
 import { createTimeSeries, type TimeSeries } from './buckets';
@@ -26,7 +26,7 @@ export function getAmountHistory(
       ingestions.map(({ record }) => record),
       substance,
     );
-  const periodIngestions = sliceByDateRange(pastIngestions, range);
+  const periodIngestions = listIngestionsOnDates(pastIngestions, range);
   const doseTotal = sumIngestions(periodIngestions);
   return {
     range,

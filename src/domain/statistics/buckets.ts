@@ -1,5 +1,5 @@
 import type { DatedIngestion } from '../journal/datedRecords';
-import { sliceByDateRange } from '../journal/sortedRecords';
+import { listIngestionsOnDates } from '../journal/sortedRecords';
 import { countDaysInRange, type DateRange } from '../time/dateRange';
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../time/durations';
 import { addDays, addMonths, getMonthStart, getWeekStart, type LocalDate } from '../time/localDate';
@@ -76,7 +76,7 @@ export function createTimeSeries<Value>(
     interval,
     buckets: listBuckets(range, interval, firstWeekday).map((bucket) => ({
       ...bucket,
-      value: aggregateIngestions(sliceByDateRange(ingestions, bucket)),
+      value: aggregateIngestions(listIngestionsOnDates(ingestions, bucket)),
     })),
   };
 }

@@ -4,15 +4,15 @@ import { addDays, type LocalDate } from '../time/localDate';
 /** A number of days that ends today, or all time. */
 export type Period = 30 | 90 | 365 | 'all';
 
-/** All time starts with the oldest of `pastRecords`, which are sorted newest first. */
+/** All time starts on `firstDate`, the earliest date with a record, if there is one. */
 export function getPeriodRange(
   period: Period,
-  pastRecords: readonly { date: LocalDate }[],
-  today: LocalDate,
+  firstDate: LocalDate | undefined,
+  endDate: LocalDate,
 ): DateRange {
   return period === 'all'
-    ? { startDate: pastRecords.at(-1)?.date ?? today, endDate: today }
-    : getRangeEndingOn(today, period);
+    ? { startDate: firstDate ?? endDate, endDate }
+    : getRangeEndingOn(endDate, period);
 }
 
 /** Returns the range of equal length that ends on the day before `range`. */

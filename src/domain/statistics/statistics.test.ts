@@ -25,10 +25,18 @@ describe('period', () => {
     expect(buildStatistics({ experiences }).totals.ingestionCount).toBe(expectedCount);
   });
 
-  test('starts at midnight in the current zone', () => {
+  test('includes an ingestion by its own date, not by the date in the current zone', () => {
     const experiences = [buildExperience({ ingestions: [{ time: '2026-12-10T01:00:00+01:00' }] })];
     const { totals } = buildStatistics({ experiences, timeZone: 'America/New_York' });
-    expect(totals.ingestionCount).toBe(0);
+    expect(totals.ingestionCount).toBe(1);
+  });
+
+  test('ends on the date of a past ingestion that is dated after today', () => {
+    const experiences = [buildExperience({ ingestions: [{ time: '2027-01-09T01:00:00+09:00' }] })];
+    expect(buildStatistics({ experiences })).toMatchObject({
+      range: { startDate: '2026-12-11', endDate: '2027-01-09' },
+      totals: { useDayCount: 1 },
+    });
   });
 
   test('does not limit the longest streak', () => {

@@ -1,9 +1,7 @@
-import type { DatedIngestion } from '../journal/datedRecords';
-import type { JournalSnapshot } from '../journal/snapshot';
-import { listPastIngestions, sliceByDateRange } from '../journal/sortedRecords';
+import type { JournalHistory } from '../journal/history';
+import { getDateSpan, listIngestionsOnDates, sliceByDateRange } from '../journal/sortedRecords';
 import { getStreakSummary, listUseDates, type StreakSummary } from '../streak/streak';
 import type { DateRange } from '../time/dateRange';
-import { getLocalDate } from '../time/localTime';
 import { createTimeSeries, type TimeSeries } from './buckets';
 import {
   countBySubstance,
@@ -50,29 +48,24 @@ export interface Statistics {
   streakSummary: StreakSummary | null;
 }
 
-/** Ignores moods: an older one may be imported, and does not imply that use was logged. */
-function isRangeCovered(range: DateRange, ingestions: readonly DatedIngestion[]): boolean {
-  const firstIngestion = ingestions.at(-1);
-  return firstIngestion !== undefined && firstIngestion.date <= range.startDate;
-}
-
 export function getStatistics(
-  journal: JournalSnapshot,
+  history: JournalHistory,
   { period, filter, firstWeekday }: StatisticsOptions,
-  nowMs: number,
 ): Statistics {
-  const { catalog, moodEntries, settings, timeZone } = journal;
-  const today = getLocalDate(nowMs, timeZone);
-  const pastIngestions = listPastIngestions(journal.ingestions, nowMs);
-  const range = getPeriodRange(period, pastIngestions, today);
+  const { catalog, moodEntries, settings, pastIngestions, endDate } = history;
+  const firstUseDate = getDateSpan(pastIngestions)?.startDate;
+  const range = getPeriodRange(period, firstUseDate, endDate);
   const previousRange = getPreviousRange(range);
+  // Ignores moods: an older one may be imported, and does not imply that use was logged.
+  const coversPreviousRange = firstUseDate !== undefined && firstUseDate <= previousRange.startDate;
 
   const isIncluded = createFilterPredicate(filter, settings.streakExcluded);
   const includedIngestions = pastIngestions.filter(({ substanceKey }) => isIncluded(substanceKey));
-  const useDates = listUseDates(pastIngestions, nowMs, isIncluded);
-  const periodIngestions = sliceByDateRange(includedIngestions, range);
+  const useDates = listUseDates(includedIngestions);
+  const periodIngestions = listIngestionsOnDates(includedIngestions, range);
   const periodUseDates = useDates.filter((date) => date >= range.startDate);
-  const periodMoods = sliceByDateRange(moodEntries, getPeriodRange(period, moodEntries, today));
+  const moodRange = getPeriodRange(period, moodEntries.at(-1)?.date, endDate);
+  const periodMoods = sliceByDateRange(moodEntries, moodRange);
   const ingestionsOverTime = createTimeSeries(periodIngestions, range, firstWeekday, (ingestions) =>
     countBySubstance(ingestions, catalog),
   );
@@ -80,8 +73,8 @@ export function getStatistics(
   return {
     range,
     totals: countTotals(periodIngestions),
-    previousTotals: isRangeCovered(previousRange, pastIngestions)
-      ? countTotals(sliceByDateRange(includedIngestions, previousRange))
+    previousTotals: coversPreviousRange
+      ? countTotals(listIngestionsOnDates(includedIngestions, previousRange))
       : null,
     // Adding up the buckets avoids another pass over the ingestions.
     ingestionsBySubstance: mergeSubstanceCounts(
@@ -93,6 +86,6 @@ export function getStatistics(
     moodByUse: useDates.length === 0 ? null : getMoodByUse(periodMoods, useDates),
     moodDistribution: countByMood(periodMoods),
     moodByTag: getMoodByTag(periodMoods),
-    streakSummary: getStreakSummary(journal, nowMs),
+    streakSummary: getStreakSummary(history),
   };
 }

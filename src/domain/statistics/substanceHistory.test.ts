@@ -1,9 +1,9 @@
-import { buildSnapshot, NOW } from '../../../test/builders';
+import { buildHistory } from '../../../test/builders';
 import { buildUses } from '../../../test/statisticsBuilders';
 import { getSubstanceHistory } from './substanceHistory';
 
 function getHistory(journal, substanceKey = 'reference:alcohol') {
-  return getSubstanceHistory(buildSnapshot(journal), substanceKey, Date.parse(NOW));
+  return getSubstanceHistory(buildHistory(journal), substanceKey);
 }
 
 const experiences = [

@@ -1,9 +1,7 @@
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
-import type { JournalSnapshot } from '../journal/snapshot';
-import { listPastIngestions } from '../journal/sortedRecords';
+import type { JournalHistory } from '../journal/history';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { listStreaks, listUseDates, summarizeStreaks, type StreakSummary } from '../streak/streak';
-import { getLocalDate } from '../time/localTime';
 
 interface SubstanceHistory {
   /** Newest first, with the upcoming ones. */
@@ -15,20 +13,16 @@ interface SubstanceHistory {
 }
 
 export function getSubstanceHistory(
-  journal: JournalSnapshot,
+  history: JournalHistory,
   substanceKey: SubstanceKey,
-  nowMs: number,
 ): SubstanceHistory {
-  const ingestions = journal.ingestions.filter(
-    (ingestion) => ingestion.substanceKey === substanceKey,
-  );
-  const pastIngestions = listPastIngestions(ingestions, nowMs);
-  const experienceIds = new Set(ingestions.map(({ experienceId }) => experienceId));
-  const useDates = listUseDates(ingestions, nowMs, (key) => key === substanceKey);
-  const today = getLocalDate(nowMs, journal.timeZone);
+  const hasSubstance = (ingestion: DatedIngestion): boolean =>
+    ingestion.substanceKey === substanceKey;
+  const pastIngestions = history.pastIngestions.filter(hasSubstance);
+  const streaks = listStreaks(listUseDates(pastIngestions), history.today);
   return {
-    experiences: journal.experiences.filter(({ record }) => experienceIds.has(record.id)),
+    experiences: history.experiences.filter(({ ingestions }) => ingestions.some(hasSubstance)),
     pastIngestions,
-    breaks: summarizeStreaks(listStreaks(useDates, today), pastIngestions[0]?.timeMs ?? null),
+    breaks: summarizeStreaks(streaks, pastIngestions[0]?.record.time ?? null),
   };
 }

@@ -1,11 +1,11 @@
-import { buildExperience, buildSnapshot, NOW } from '../../../test/builders';
+import { buildExperience, buildHistory, NOW } from '../../../test/builders';
 import { getStreakSummary } from './streak';
 
-function getSummary({ useTimes, now = NOW, ...journal }) {
+function getSummary({ useTimes, ...journal }) {
   const experiences = useTimes.map((time) =>
     buildExperience({ ingestions: [{ substance: 'Caffeine', time }] }),
   );
-  return getStreakSummary(buildSnapshot({ experiences, ...journal }), Date.parse(now));
+  return getStreakSummary(buildHistory({ experiences, ...journal }));
 }
 
 test.each([
@@ -19,13 +19,37 @@ test.each([
   expect(getSummary({ useTimes: [useTime], now }).current.dayCount).toBe(expectedDayCount);
 });
 
+test.each(['America/New_York', 'Europe/London'])(
+  'a use on Monday evening in New York is 4 days before Friday in %s',
+  (timeZone) => {
+    const useTimes = ['2027-01-04T21:00:00-05:00'];
+    expect(getSummary({ useTimes, timeZone }).current.dayCount).toBe(4);
+  },
+);
+
+test('a past use that is dated after today gives 0 days', () => {
+  expect(getSummary({ useTimes: ['2027-01-09T01:00:00+09:00'] }).current.dayCount).toBe(0);
+});
+
+test('orders the days with use by date, where travel reverses their times', () => {
+  const useTimes = [
+    '2027-01-02T01:00:00+09:00',
+    '2027-01-01T20:00:00-10:00',
+    '2027-01-02T20:00:00-10:00',
+  ];
+  expect(getSummary({ useTimes }).streaks).toEqual([
+    { startDate: '2027-01-01', endDate: '2027-01-02', dayCount: 1 },
+    { startDate: '2027-01-02', endDate: '2027-01-08', dayCount: 6 },
+  ]);
+});
+
 test.each([
-  ['Europe/Berlin', 0],
-  ['America/New_York', 1],
-])('dates the use in the current zone, %s', (timeZone, expectedDayCount) => {
-  expect(getSummary({ useTimes: ['2027-01-08T01:00:00+01:00'], timeZone }).current.dayCount).toBe(
-    expectedDayCount,
-  );
+  ['2027-01-08T04:59:00+01:00', 0],
+  ['2027-01-08T05:00:00+01:00', 1],
+])('with a day start of 05:00, a use at 01:00 is at %s %i days ago', (now, expectedDayCount) => {
+  const useTimes = ['2027-01-08T01:00:00+01:00'];
+  const summary = getSummary({ useTimes, now, settings: { dayStartHour: 5 } });
+  expect(summary.current.dayCount).toBe(expectedDayCount);
 });
 
 test('ignores a future ingestion', () => {
@@ -65,7 +89,7 @@ test('of equal streaks, the latest is the longest', () => {
 test('starts from the "sober since" date without any use', () => {
   expect(getSummary({ useTimes: [], settings: { soberSince: '2026-12-29' } })).toMatchObject({
     current: { dayCount: 10 },
-    lastUseMs: null,
+    lastUseTime: null,
   });
 });
 

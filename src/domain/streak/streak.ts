@@ -1,8 +1,7 @@
 import type { DatedIngestion } from '../journal/datedRecords';
-import type { JournalSnapshot } from '../journal/snapshot';
+import type { JournalHistory } from '../journal/history';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { countDaysBetween, type LocalDate } from '../time/localDate';
-import { getLocalDate } from '../time/localTime';
+import { countDaysBetween, getLaterDate, type LocalDate } from '../time/localDate';
 
 export type SubstancePredicate = (substanceKey: SubstanceKey) => boolean;
 
@@ -20,7 +19,7 @@ export interface StreakSummary {
   /** The latest of the longest streaks. It can be `current`. */
   longest: Streak;
   /** Null when only the "sober since" date starts the streak. */
-  lastUseMs: number | null;
+  lastUseTime: string | null;
 }
 
 /** The predicate is true for a substance that counts toward the streak. */
@@ -29,30 +28,27 @@ export function createStreakPredicate(streakExcluded: readonly SubstanceKey[]): 
   return (substanceKey) => !excludedKeys.has(substanceKey);
 }
 
-/**
- * Returns the dates with a past ingestion of an included substance, oldest first. `ingestions` are
- * sorted newest first.
- */
+/** Returns the distinct dates of the included `ingestions`, oldest first. */
 export function listUseDates(
   ingestions: readonly DatedIngestion[],
-  nowMs: number,
-  isIncluded: SubstancePredicate,
+  isIncluded: SubstancePredicate = () => true,
 ): LocalDate[] {
-  const useDates: LocalDate[] = [];
+  const useDates = new Set<LocalDate>();
   let previousDate: LocalDate | null = null;
-  ingestions.forEach((ingestion) => {
-    const { date } = ingestion;
-    if (date !== previousDate && ingestion.timeMs <= nowMs && isIncluded(ingestion.substanceKey)) {
-      useDates.push(date);
+  ingestions.forEach(({ date, substanceKey }) => {
+    // Most ingestions share the date of their neighbor, and need neither set lookup.
+    if (date !== previousDate && isIncluded(substanceKey)) {
+      useDates.add(date);
       previousDate = date;
     }
   });
-  return useDates.reverse();
+  return [...useDates].sort();
 }
 
+/** A last use that is dated after `today` gives a current streak of 0 days. */
 export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDate): Streak[] {
   return sortedUseDates.map((startDate, index) => {
-    const endDate = sortedUseDates[index + 1] ?? today;
+    const endDate = sortedUseDates[index + 1] ?? getLaterDate(startDate, today);
     return { startDate, endDate, dayCount: countDaysBetween(startDate, endDate) };
   });
 }
@@ -60,7 +56,7 @@ export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDa
 /** Returns null if `streaks` is empty. */
 export function summarizeStreaks(
   streaks: Streak[],
-  lastUseMs: number | null,
+  lastUseTime: string | null,
 ): StreakSummary | null {
   const current = streaks.at(-1);
   if (current === undefined) {
@@ -69,25 +65,23 @@ export function summarizeStreaks(
   const longest = streaks.reduce((earlier, later) =>
     later.dayCount >= earlier.dayCount ? later : earlier,
   );
-  return { streaks, current, longest, lastUseMs };
+  return { streaks, current, longest, lastUseTime };
 }
 
 /** Returns null if no ingestion qualifies and no "sober since" date is set. */
-export function getStreakSummary(
-  { ingestions, settings, timeZone }: JournalSnapshot,
-  nowMs: number,
-): StreakSummary | null {
+export function getStreakSummary({
+  pastIngestions,
+  settings,
+  today,
+}: JournalHistory): StreakSummary | null {
   const { soberSince, streakExcluded } = settings;
-  const today = getLocalDate(nowMs, timeZone);
   const isIncluded = createStreakPredicate(streakExcluded);
 
-  const useDates = listUseDates(ingestions, nowMs, isIncluded);
+  const useDates = listUseDates(pastIngestions, isIncluded);
   if (soberSince !== null && soberSince <= today && !useDates.includes(soberSince)) {
     useDates.push(soberSince);
     useDates.sort();
   }
-  const lastUse = ingestions.find(
-    ({ timeMs, substanceKey }) => timeMs <= nowMs && isIncluded(substanceKey),
-  );
-  return summarizeStreaks(listStreaks(useDates, today), lastUse?.timeMs ?? null);
+  const lastUse = pastIngestions.find(({ substanceKey }) => isIncluded(substanceKey));
+  return summarizeStreaks(listStreaks(useDates, today), lastUse?.record.time ?? null);
 }

@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, listDatesEndingOn, type LocalDate } from './localDate';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  listDatesEndingOn,
+  type LocalDate,
+} from './localDate';
 
 /** Both dates are inclusive. */
 export interface DateRange {
@@ -8,6 +15,13 @@ export interface DateRange {
 
 export function countDaysInRange({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
+}
+
+/** Returns the shortest range that contains all of `dates`, or null if there are none. */
+export function getEnclosingRange(dates: readonly LocalDate[]): DateRange | null {
+  return dates.length === 0
+    ? null
+    : { startDate: dates.reduce(getEarlierDate), endDate: dates.reduce(getLaterDate) };
 }
 
 export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRange {

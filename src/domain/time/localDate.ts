@@ -20,6 +20,14 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
+export function getEarlierDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLaterDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
 /** Returns `dayCount` consecutive dates that end with `endDate`, oldest first. */
 export function listDatesEndingOn(endDate: LocalDate, dayCount: number): LocalDate[] {
   return Array.from({ length: dayCount }, (_, index) => addDays(endDate, index + 1 - dayCount));

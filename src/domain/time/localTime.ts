@@ -1,14 +1,19 @@
 // All conversion between instants and local time goes through this module. The local getters of
 // `Date` are not usable, because Hermes keeps the previous offset after a time zone change.
 
-import { memoize } from '../../lib/memoize';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { addDays, fromEpochDay, toEpochDay, type LocalDate } from './localDate';
-import { getZoneOffsetMs } from './zoneOffset';
+import { getZoneOffsetMs, toOffsetZone } from './zoneOffset';
 
 export interface TimeOfDay {
   hour: number;
   minute: number;
+}
+
+/** A reading of the device's clock. */
+export interface DeviceTime {
+  nowMs: number;
+  timeZone: string;
 }
 
 export function toMinuteOfDay({ hour, minute }: TimeOfDay): number {
@@ -20,6 +25,7 @@ function toWallClockMs(timeMs: number, timeZone: string): number {
   return timeMs + getZoneOffsetMs(timeMs, timeZone);
 }
 
+/** Returns the calendar date. The day of an entry is `getJournalDate`. */
 export function getLocalDate(timeMs: number, timeZone: string): LocalDate {
   return fromEpochDay(Math.floor(toWallClockMs(timeMs, timeZone) / DAY_MS));
 }
@@ -33,7 +39,7 @@ export function getTimeOfDay(timeMs: number, timeZone: string): TimeOfDay {
  * Returns the first and the last instant of a local time. They differ in the hour that repeats when
  * daylight saving ends. A time that daylight saving skips moves forward by the length of the gap.
  */
-function findOccurrences(
+export function findOccurrences(
   date: LocalDate,
   timeOfDay: TimeOfDay,
   timeZone: string,
@@ -67,13 +73,23 @@ export function findLatestOccurrenceMs(
   return Math.max(...occurrences.filter((timeMs) => timeMs <= nowMs));
 }
 
-const formatOffset = memoize((offsetMs: number): string => {
-  const magnitudeText = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
-  return `${offsetMs < 0 ? '-' : '+'}${magnitudeText}`;
-});
-
 /** Returns the stored form of an instant, in whole seconds: `2027-01-08T21:41:00+01:00`. */
 export function toIsoInstant(timeMs: number, timeZone: string): string {
   const offsetMs = Math.round(getZoneOffsetMs(timeMs, timeZone) / MINUTE_MS) * MINUTE_MS;
-  return new Date(timeMs + offsetMs).toISOString().slice(0, 19) + formatOffset(offsetMs);
+  return new Date(timeMs + offsetMs).toISOString().slice(0, 19) + toOffsetZone(offsetMs);
+}
+
+/** Returns the offset of the stored instant `time`, as a zone: `+01:00`. */
+export function getOffsetZone(time: string): string {
+  return time.endsWith('Z') ? '+00:00' : time.slice(-6);
+}
+
+/**
+ * Returns the zone in which an entry at the stored instant `time` is shown and edited. That is
+ * `deviceZone` if it had the stored offset at that instant, and otherwise the stored offset.
+ */
+export function getEntryZone(time: string, deviceZone: string): string {
+  const offsetZone = getOffsetZone(time);
+  const deviceOffsetZone = getOffsetZone(toIsoInstant(Date.parse(time), deviceZone));
+  return offsetZone === deviceOffsetZone ? deviceZone : offsetZone;
 }

@@ -1,5 +1,9 @@
+// A `timeZone` is an IANA name such as `Europe/Berlin`, or a fixed offset such as `-05:00`.
+
 import { memoize } from '../../lib/memoize';
 import { DAY_MS } from './durations';
+
+const OFFSET_ZONE_PATTERN = /^[+-]\d\d:\d\d$/;
 
 /**
  * `Intl` is too slow to call once per ingestion, so offsets are sampled and cached at the
@@ -40,6 +44,11 @@ function computeOffsetMs(timeMs: number, timeZone: string): number {
 
 /** The returned function takes a day since 1970-01-01, in UTC. */
 function createDayOffsetLookup(timeZone: string): (epochDay: number) => number | 'transition' {
+  if (OFFSET_ZONE_PATTERN.test(timeZone)) {
+    const fixedOffsetMs =
+      Date.parse('1970-01-01T00:00Z') - Date.parse(`1970-01-01T00:00${timeZone}`);
+    return () => fixedOffsetMs;
+  }
   const getSampledOffsetMs = memoize((epochDay: number) =>
     computeOffsetMs(epochDay * DAY_MS, timeZone),
   );
@@ -62,3 +71,9 @@ export function getZoneOffsetMs(timeMs: number, timeZone: string): number {
   const offsetMs = getDayOffsetLookup(timeZone)(Math.floor(timeMs / DAY_MS));
   return offsetMs === 'transition' ? computeOffsetMs(timeMs, timeZone) : offsetMs;
 }
+
+/** Returns the zone that is always `offsetMs` ahead of UTC: `+05:45`. */
+export const toOffsetZone = memoize((offsetMs: number): string => {
+  const magnitudeText = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${offsetMs < 0 ? '-' : '+'}${magnitudeText}`;
+});

@@ -1,4 +1,4 @@
-import { buildCustomSubstance, buildIngestion, NOW, TIME_ZONE } from '../../../test/builders';
+import { buildCustomSubstance, buildIngestion, NOW } from '../../../test/builders';
 import { toDatedIngestion } from '../journal/datedRecords';
 import { createCatalog } from '../substances/catalog';
 import { MINUTE_MS } from '../time/durations';
@@ -14,7 +14,7 @@ const ALL_PHASES = {
 };
 
 function buildTimeline(ingestion, customSubstances = []) {
-  const datedIngestion = toDatedIngestion(buildIngestion(ingestion), 'experience-id', TIME_ZONE);
+  const datedIngestion = toDatedIngestion(buildIngestion(ingestion), 'experience-id', 0);
   return getTimeline(datedIngestion, createCatalog(customSubstances));
 }
 

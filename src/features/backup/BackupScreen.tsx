@@ -24,7 +24,7 @@ function useLastBackupText(): { title: string; subtitle: string } {
   const timeMs = Date.parse(lastBackupAt);
   const dateText = formatDate(getLocalDate(timeMs, timeZone), 'monthDayYear');
   return {
-    title: `Backed up ${formatTimeAgo(timeMs, nowMs)}`,
+    title: `Backed up ${formatTimeAgo(lastBackupAt, nowMs)}`,
     subtitle: `${dateText} · ${formatTime(timeMs)}`,
   };
 }

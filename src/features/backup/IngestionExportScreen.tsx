@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { sliceByDateRange } from '../../domain/journal/sortedRecords';
+import { getDateSpan, listIngestionsOnDates } from '../../domain/journal/sortedRecords';
 import { serializeIngestionCsv } from '../../formats/csv/ingestionCsvExport';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { useJournalHistory } from '../../state/useJournalHistory';
 import { ListRow } from '../../ui/lists/ListRow';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { CsvExportForm } from './CsvExportForm';
@@ -14,15 +15,16 @@ export function IngestionExportScreen(): ReactNode {
   const openSheet = useOpenSheet();
   const { formatInteger } = useFormatter();
   const journal = useStoreState((state) => state.journal);
-  const today = useStoreState((state) => state.today);
+  const { endDate } = useJournalHistory();
   const [period, setPeriod] = useState<ExportPeriod>('all');
   const [selection, setSelection] = useState<SubstanceSelection>('all');
-  if (journal.ingestions.length === 0) {
+  const dateSpan = getDateSpan(journal.ingestions);
+  if (dateSpan === null) {
     return <NothingToExport message="Your journal has no ingestions." />;
   }
 
-  const range = getExportRange(period, journal.ingestions, today);
-  const selectedIngestions = sliceByDateRange(journal.ingestions, range).filter(
+  const range = getExportRange(period, dateSpan, endDate);
+  const selectedIngestions = listIngestionsOnDates(journal.ingestions, range).filter(
     ({ substanceKey }) => selection === 'all' || selection.has(substanceKey),
   );
   return (

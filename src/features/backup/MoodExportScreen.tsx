@@ -1,21 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { sliceByDateRange } from '../../domain/journal/sortedRecords';
+import { getEnclosingRange } from '../../domain/time/dateRange';
 import { serializeMoodCsv } from '../../formats/csv/moodCsvExport';
-import { useStoreState } from '../../state/StoreContext';
+import { useJournalHistory } from '../../state/useJournalHistory';
 import { CsvExportForm } from './CsvExportForm';
 import { DateRangeField } from './DateRangeField';
 import { getExportRange, type ExportPeriod } from './exportPeriod';
 import { NothingToExport } from './NothingToExport';
 
 export function MoodExportScreen(): ReactNode {
-  const moodEntries = useStoreState((state) => state.journal.moodEntries);
-  const today = useStoreState((state) => state.today);
+  const { moodEntries, endDate } = useJournalHistory();
   const [period, setPeriod] = useState<ExportPeriod>('all');
-  if (moodEntries.length === 0) {
+  const dateSpan = getEnclosingRange(moodEntries.map(({ date }) => date));
+  if (dateSpan === null) {
     return <NothingToExport message="Your journal has no mood entries." />;
   }
 
-  const range = getExportRange(period, moodEntries, today);
+  const range = getExportRange(period, dateSpan, endDate);
   const selectedEntries = sliceByDateRange(moodEntries, range);
   return (
     <CsvExportForm

@@ -3,8 +3,8 @@ import { getExportRange, moveRangeEnd } from './exportPeriod';
 const RANGE = { startDate: '2026-03-01', endDate: '2026-03-31' };
 
 test('all time includes a record of tomorrow', () => {
-  const records = [{ date: '2027-01-09' }, { date: '2026-03-14' }];
-  expect(getExportRange('all', records, '2027-01-08')).toEqual({
+  const dateSpan = { startDate: '2026-03-14', endDate: '2027-01-09' };
+  expect(getExportRange('all', dateSpan, '2027-01-08')).toEqual({
     startDate: '2026-03-14',
     endDate: '2027-01-09',
   });

@@ -1,21 +1,20 @@
 import { getPeriodRange, type Period } from '../../domain/statistics/period';
 import type { DateRange } from '../../domain/time/dateRange';
-import type { LocalDate } from '../../domain/time/localDate';
+import { getLaterDate, type LocalDate } from '../../domain/time/localDate';
 
 export type ExportPeriod = Period | DateRange;
 
-/** `records` are newest first. All time includes upcoming records. */
+/** `dateSpan` covers the dates of all records. All time includes the upcoming ones. */
 export function getExportRange(
   period: ExportPeriod,
-  records: readonly { date: LocalDate }[],
-  today: LocalDate,
+  dateSpan: DateRange,
+  endDate: LocalDate,
 ): DateRange {
   if (typeof period === 'object') {
     return period;
   }
-  const range = getPeriodRange(period, records, today);
-  const latestDate = records[0]?.date ?? today;
-  return period === 'all' && latestDate > today ? { ...range, endDate: latestDate } : range;
+  const periodEndDate = period === 'all' ? getLaterDate(endDate, dateSpan.endDate) : endDate;
+  return getPeriodRange(period, dateSpan.startDate, periodEndDate);
 }
 
 /** Sets one end of `range`. The other end follows if it would be on the wrong side. */

@@ -28,12 +28,12 @@ export async function prepareImport(
   pickedFile: PickedFile,
   { passphrase, onProgress }: { passphrase?: string; onProgress: ProgressListener },
 ): Promise<ImportStep> {
-  const { nowMs, journal } = store.getState();
+  const { nowMs, timeZone } = store.getState();
   // Compared with decryption, the time for planning a restore is negligible.
   const planWeight = passphrase === undefined ? 1 : 0;
   const [onParseProgress, onPlanProgress] = splitProgress(onProgress, 1, planWeight);
   try {
-    const options = { nowMs, timeZone: journal.timeZone, passphrase, onProgress: onParseProgress };
+    const options = { nowMs, timeZone, passphrase, onProgress: onParseProgress };
     const file = await parseFile(pickedFile.bytes, options);
     const request = { file, levelsByMoodLabel: new Map() };
     const preview = await createImportPreview(store, request, onPlanProgress);

@@ -16,19 +16,20 @@ import { getSubstanceLog } from './request';
 
 export function createEmptyValues(
   request: IngestionSheetRequest,
-  { journal, nowMs }: StoreState,
+  state: StoreState,
   identity: SubstanceIdentity,
 ): IngestionFormValues {
+  const { journal } = state;
   const log = getSubstanceLog(request, journal, identity);
   if (request.mode === 'draft') {
     const { draft, date } = request;
     const experience = { id: draft.id, ingestions: listDraftIngestions(journal, draft) };
-    return createIngestionFormValues(log, getInitialTime(journal, { experience, date }, nowMs));
+    return createIngestionFormValues(log, getInitialTime(journal, { experience, date }, state));
   }
   const { experienceId } = request;
   const experience =
     experienceId === undefined ? undefined : findExperience(journal, experienceId)?.record;
-  return createIngestionFormValues(log, getInitialTime(journal, { experience }, nowMs));
+  return createIngestionFormValues(log, getInitialTime(journal, { experience }, state));
 }
 
 /** Returns undefined if `request` names no substance. */

@@ -1,4 +1,7 @@
-import type { JournalSnapshot } from '../../domain/journal/snapshot';
+import { listDoseTimes } from '../../domain/ingestion/initialTime';
+import type { DatedExperience } from '../../domain/journal/datedRecords';
+import { listDraftIngestions } from '../../domain/journal/experienceDraft';
+import { findExperience, type JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
@@ -11,6 +14,30 @@ export function getEditedIngestion(request: IngestionSheetRequest): Ingestion | 
 
 export function getDraft(request: IngestionSheetRequest): ExperienceDraft | undefined {
   return request.mode === 'draft' ? request.draft : undefined;
+}
+
+function listExperienceIngestions(
+  request: IngestionSheetRequest,
+  journal: JournalSnapshot,
+  targetExperience: DatedExperience | null,
+): readonly Ingestion[] {
+  if (request.mode === 'draft') {
+    return listDraftIngestions(journal, request.draft);
+  }
+  const experience =
+    request.mode === 'edit' ? findExperience(journal, request.experienceId) : targetExperience;
+  return experience?.record.ingestions ?? [];
+}
+
+/** Returns the stored times of the other doses in the entry's experience, oldest first. */
+export function listOtherDoseTimes(
+  request: IngestionSheetRequest,
+  journal: JournalSnapshot,
+  targetExperience: DatedExperience | null,
+): string[] {
+  const editedId = getEditedIngestion(request)?.id;
+  const ingestions = listExperienceIngestions(request, journal, targetExperience);
+  return listDoseTimes(ingestions.filter(({ id }) => id !== editedId));
 }
 
 export function getSubstanceLog(

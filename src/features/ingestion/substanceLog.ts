@@ -25,7 +25,7 @@ interface UnsavedChanges {
 }
 
 function listSubstanceIngestions(
-  { ingestions, timeZone }: JournalSnapshot,
+  { ingestions, settings }: JournalSnapshot,
   substanceKey: SubstanceKey,
   draft: ExperienceDraft | undefined,
 ): DatedIngestion[] {
@@ -36,7 +36,7 @@ function listSubstanceIngestions(
     return storedIngestions;
   }
   const draftIds = new Set([...draft.ingestions.map(({ id }) => id), ...draft.removedIngestionIds]);
-  return toDatedIngestions(draft, timeZone)
+  return toDatedIngestions(draft, settings.dayStartHour)
     .reverse()
     .filter(hasSubstance)
     .concat(storedIngestions.filter(({ record }) => !draftIds.has(record.id)))

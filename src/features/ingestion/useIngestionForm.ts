@@ -30,7 +30,6 @@ export function useIngestionForm(request: IngestionSheetRequest): {
     resolver: (values, context, options) => {
       const schema = createIngestionFormSchema({
         ingestionId,
-        storedTime: editedIngestion?.time,
         nowMs: clock.getNowMs(),
         timeZone,
         decimalSeparator,

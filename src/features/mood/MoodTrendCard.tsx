@@ -4,8 +4,8 @@ import { listDaySummaries, type DaySummary } from '../../domain/calendar/daySumm
 import { MOOD_LABELS } from '../../domain/schemas/moodEntry';
 import { getRangeEndingOn } from '../../domain/time/dateRange';
 import type { Formatter } from '../../locale/formatter';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { useLastChangeMs } from '../../state/useLastChangeMs';
+import { useFormatter } from '../../state/StoreContext';
+import { useJournalHistory } from '../../state/useJournalHistory';
 import { Card } from '../../ui/Card';
 import { LegendItem } from '../../ui/graphics/LegendItem';
 import { useTheme } from '../../ui/theme/ThemeContext';
@@ -22,10 +22,8 @@ function describeDay({ date, mood, substanceKeys }: DaySummary, formatter: Forma
 export function MoodTrendCard(): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const journal = useStoreState((state) => state.journal);
-  const today = useStoreState((state) => state.today);
-  const lastChangeMs = useLastChangeMs();
-  const days = listDaySummaries(journal, getRangeEndingOn(today, TREND_DAY_COUNT), lastChangeMs);
+  const history = useJournalHistory();
+  const days = listDaySummaries(history, getRangeEndingOn(history.endDate, TREND_DAY_COUNT));
   const description = days.map((day) => describeDay(day, formatter)).join('. ');
   return (
     <Card

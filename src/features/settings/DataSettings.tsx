@@ -14,9 +14,7 @@ const UNREADABLE_RECORDS_DESCRIPTION =
 
 function selectLastBackupLabel({ journal, formatter, nowMs }: StoreState): string {
   const { lastBackupAt } = journal.settings;
-  return lastBackupAt === null
-    ? 'No backup'
-    : formatter.formatTimeAgo(Date.parse(lastBackupAt), nowMs);
+  return lastBackupAt === null ? 'No backup' : formatter.formatTimeAgo(lastBackupAt, nowMs);
 }
 
 export function DataSettings(): ReactNode {

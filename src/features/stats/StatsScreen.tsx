@@ -4,9 +4,8 @@ import { PeriodSelector } from '../../components/PeriodSelector';
 import type { Period } from '../../domain/statistics/period';
 import { getStatistics } from '../../domain/statistics/statistics';
 import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
-import { useStoreState } from '../../state/StoreContext';
 import { useFirstWeekday } from '../../state/useFirstWeekday';
-import { useLastChangeMs } from '../../state/useLastChangeMs';
+import { useJournalHistory } from '../../state/useJournalHistory';
 import { Screen } from '../../ui/screen/Screen';
 import { TabScreen } from '../../ui/screen/TabScreen';
 import { SPACING } from '../../ui/theme/tokens';
@@ -21,12 +20,11 @@ import { UsageSection } from './usage/UsageSection';
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>(30);
   const [filter, setFilter] = useState<SubstanceFilter>('all');
-  const journal = useStoreState((state) => state.journal);
   const firstWeekday = useFirstWeekday();
-  const lastChangeMs = useLastChangeMs();
+  const history = useJournalHistory();
   const statistics = useMemo(
-    () => getStatistics(journal, { period, filter, firstWeekday }, lastChangeMs),
-    [journal, period, filter, firstWeekday, lastChangeMs],
+    () => getStatistics(history, { period, filter, firstWeekday }),
+    [history, period, filter, firstWeekday],
   );
 
   const { totals, overallMood, moodByUse, streakSummary } = statistics;
@@ -36,7 +34,7 @@ export function StatsScreen(): ReactNode {
     <TabScreen
       title="Stats"
       actions={
-        journal.ingestions.length > 0 && <FilterButton filter={filter} onChange={setFilter} />
+        history.ingestions.length > 0 && <FilterButton filter={filter} onChange={setFilter} />
       }
     >
       <View style={styles.periodSelector}>

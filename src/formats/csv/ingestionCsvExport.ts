@@ -1,11 +1,10 @@
-import memoizeOne from 'memoize-one';
 import { parseDecimal } from '../../domain/dose/parseDose';
 import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { Experience } from '../../domain/schemas/experience';
 import { getSubstanceName, type SubstanceCatalog } from '../../domain/substances/catalog';
-import { toIsoInstant } from '../../domain/time/localTime';
 import { formatBaseUnit } from '../../locale/unitLabels';
+import { getOffsetZone } from '../../domain/time/localTime';
 import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
 
 interface IngestionRow extends DatedIngestion {
@@ -13,6 +12,12 @@ interface IngestionRow extends DatedIngestion {
   /** Only this row holds the experience's notes, which can be long. */
   isFirstOfExperience: boolean;
 }
+
+/** `Date` stays the calendar date, so that it gives the right instant together with `Time`. */
+const JOURNAL_DATE_COLUMN: CsvColumn<IngestionRow> = {
+  header: 'Journal date',
+  getCell: ({ date }) => date,
+};
 
 /** Keeps every digit and writes no exponent. 1.125 becomes `1,1250`, since `1,125` can be 1125. */
 function formatExactNumber(value: number, usesDecimalComma: boolean): string {
@@ -31,15 +36,13 @@ function formatExactNumber(value: number, usesDecimalComma: boolean): string {
 
 function createColumns(
   catalog: SubstanceCatalog,
-  timeZone: string,
   usesDecimalComma: boolean,
 ): CsvColumn<IngestionRow>[] {
   const formatNumber = (value: number | null | undefined): string =>
     typeof value === 'number' ? formatExactNumber(value, usesDecimalComma) : '';
-  const formatInstant = memoizeOne((timeMs: number) => toIsoInstant(timeMs, timeZone));
   return [
-    { header: 'Date', getCell: ({ date }) => date },
-    { header: 'Time', getCell: ({ timeMs }) => formatInstant(timeMs).slice(11, 16) },
+    { header: 'Date', getCell: ({ record }) => record.time.slice(0, 10) },
+    { header: 'Time', getCell: ({ record }) => record.time.slice(11, 16) },
     { header: 'Substance', getCell: ({ record }) => getSubstanceName(catalog, record) },
     { header: 'Dose', getCell: ({ record }) => formatNumber(record.dose) },
     { header: 'Unit', getCell: ({ record }) => formatBaseUnit(record) },
@@ -61,7 +64,7 @@ function createColumns(
       getCell: (row) => (row.isFirstOfExperience ? row.experience.notes : ''),
       isPrivate: true,
     },
-    { header: 'Time zone', getCell: ({ timeMs }) => `UTC${formatInstant(timeMs).slice(19)}` },
+    { header: 'Time zone', getCell: ({ record }) => `UTC${getOffsetZone(record.time)}` },
     { header: 'Experience ID', getCell: ({ experienceId }) => experienceId },
   ];
 }
@@ -69,7 +72,7 @@ function createColumns(
 /** Writes a row for each of `ingestions`, which belong to `journal`, oldest first. */
 export function serializeIngestionCsv(
   ingestions: readonly DatedIngestion[],
-  { experiences, catalog, timeZone }: JournalSnapshot,
+  { experiences, catalog, settings }: JournalSnapshot,
   options: CsvOptions,
 ): Promise<string> {
   const selectedIngestions = new Set(ingestions);
@@ -84,5 +87,9 @@ export function serializeIngestionCsv(
         })),
     )
     .sort((first, second) => first.timeMs - second.timeMs);
-  return serializeCsv(rows, createColumns(catalog, timeZone, options.usesDecimalComma), options);
+  const columns = [
+    ...(settings.dayStartHour === 0 ? [] : [JOURNAL_DATE_COLUMN]),
+    ...createColumns(catalog, options.usesDecimalComma),
+  ];
+  return serializeCsv(rows, columns, options);
 }

@@ -55,51 +55,15 @@ test('an experience that crosses midnight is on the date of its first ingestion 
 });
 
 test('an experience at local midnight belongs to the month that begins', () => {
-  const experiences = [buildExperienceAt('2026-12-31T23:00:00Z')];
+  const experiences = [buildExperienceAt('2027-01-01T00:00:00+01:00')];
   expect(listExperienceDates({ experiences }, '2026-12-01')).toEqual([]);
   expect(listExperienceDates({ experiences }, '2027-01-01')).toEqual(['2027-01-01']);
-});
-
-test('the day on which daylight saving starts has 23 hours', () => {
-  const times = ['2026-03-28T23:00:00Z', '2026-03-29T21:59:00Z', '2026-03-29T22:00:00Z'];
-  const experiences = times.map((time) => buildExperienceAt(time));
-  expect(listExperienceDates({ experiences }, '2026-03-01')).toEqual([
-    '2026-03-29',
-    '2026-03-29',
-    '2026-03-30',
-  ]);
-});
-
-test('the day on which daylight saving ends has 25 hours', () => {
-  const times = ['2026-10-24T22:00:00Z', '2026-10-25T22:59:00Z', '2026-10-25T23:00:00Z'];
-  const experiences = times.map((time) => buildExperienceAt(time));
-  expect(listExperienceDates({ experiences }, '2026-10-01')).toEqual([
-    '2026-10-25',
-    '2026-10-25',
-    '2026-10-26',
-  ]);
 });
 
 test('includes an experience on 29 February', () => {
   const experiences = [buildExperienceAt('2024-02-29T23:30:00+01:00')];
   expect(listExperienceDates({ experiences }, '2024-02-01')).toEqual(['2024-02-29']);
 });
-
-test.each([
-  ['Europe/Berlin', '2027-01-05'],
-  ['America/Los_Angeles', '2027-01-04'],
-])('an experience logged at 00:30 in Berlin, viewed in %s, is on %s', (timeZone, expectedDate) => {
-  const experiences = [buildExperienceAt('2027-01-05T00:30:00+01:00')];
-  expect(listExperienceDates({ experiences, timeZone }, '2027-01-01')).toEqual([expectedDate]);
-});
-
-test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
-  'a mood keeps its date in %s',
-  (timeZone) => {
-    const moodEntries = [buildMoodEntry({ date: '2027-01-01', mood: 5 })];
-    expect(listDays({ moodEntries, timeZone }, '2027-01-01')[0].moodEntry.mood).toBe(5);
-  },
-);
 
 test('lists the experiences of a day oldest first', () => {
   const experiences = [

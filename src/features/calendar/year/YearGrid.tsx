@@ -2,9 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { splitIntoBatches } from '../../../lib/arrays/splitIntoBatches';
-import { useStoreState } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
-import { useLastChangeMs } from '../../../state/useLastChangeMs';
+import { useJournalHistory } from '../../../state/useJournalHistory';
 import { Column, Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
 import { getCalendarYear } from './calendarYear';
@@ -23,11 +22,10 @@ interface YearGridProps {
 export function YearGrid({ year, categories, onOpenMonth }: YearGridProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const firstWeekday = useFirstWeekday();
-  const journal = useStoreState((state) => state.journal);
-  const lastChangeMs = useLastChangeMs();
+  const history = useJournalHistory();
   const months = useMemo(
-    () => getCalendarYear(journal, year, firstWeekday, lastChangeMs),
-    [journal, year, firstWeekday, lastChangeMs],
+    () => getCalendarYear(history, year, firstWeekday),
+    [history, year, firstWeekday],
   );
   const columnCount = height / width >= TALL_WINDOW_RATIO ? 3 : 4;
 

@@ -1,10 +1,13 @@
-import { buildExperience, buildMoodEntry, buildSnapshot, NOW } from '../../../../test/builders';
+import {
+  buildExperience,
+  buildHistory,
+  buildMoodEntry,
+  buildSnapshot,
+} from '../../../../test/builders';
 import { getCalendarYear, listYearsWithData } from './calendarYear';
 
 function listYearDays(journal, year) {
-  return getCalendarYear(buildSnapshot(journal), year, 0, Date.parse(NOW)).flatMap(
-    ({ days }) => days,
-  );
+  return getCalendarYear(buildHistory(journal), year, 0).flatMap(({ days }) => days);
 }
 
 test.each([

@@ -1,19 +1,19 @@
 import { listDaySummaries, type DaySummary } from '../../../domain/calendar/daySummaries';
+import type { JournalHistory } from '../../../domain/journal/history';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import { MONTHS_PER_YEAR } from '../../../domain/time/durations';
 import { addMonths, getYear } from '../../../domain/time/localDate';
 import { createMonthGrid, type MonthGrid } from '../monthGrid';
 
 export function getCalendarYear(
-  journal: JournalSnapshot,
+  history: JournalHistory,
   year: number,
   firstWeekday: number,
-  nowMs: number,
 ): MonthGrid<DaySummary>[] {
   const yearStart = `${String(year).padStart(4, '0')}-01-01`;
   return Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) =>
     createMonthGrid(addMonths(yearStart, monthIndex), firstWeekday, (range) =>
-      listDaySummaries(journal, range, nowMs),
+      listDaySummaries(history, range),
     ),
   );
 }

@@ -6,7 +6,11 @@ import { CardList } from '../../../ui/Card';
 import { SwitchRow } from '../../../ui/lists/SwitchRow';
 import type { IngestionForm } from '../useIngestionForm';
 
-export function DetailsCard({ control }: Pick<IngestionForm, 'control'>): ReactNode {
+interface DetailsCardProps extends Pick<IngestionForm, 'control'> {
+  doseTimes: readonly string[];
+}
+
+export function DetailsCard({ control, doseTimes }: DetailsCardProps): ReactNode {
   const timeController = useController({ control, name: 'time' });
   const estimateController = useController({ control, name: 'isEstimate' });
   return (
@@ -14,6 +18,7 @@ export function DetailsCard({ control }: Pick<IngestionForm, 'control'>): ReactN
       <TimeField
         value={timeController.field.value}
         onChange={timeController.field.onChange}
+        doseTimes={doseTimes}
         errorMessage={timeController.fieldState.error?.message}
       />
       <SwitchRow

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
+import { useStoreState } from '../../../state/StoreContext';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
-import { getDraft, getEditedIngestion } from '../request';
+import { getDraft, getEditedIngestion, listOtherDoseTimes } from '../request';
 import { DeleteIngestionButton } from '../save/DeleteIngestionButton';
 import { SaveFooter } from '../save/SaveFooter';
 import type { TargetExperience } from '../save/useTargetExperience';
@@ -26,6 +27,11 @@ export function FormPage({ formState, targetExperience, onOpenPage }: FormPagePr
   const { request, form, log, preview } = formState;
   const { control } = form;
   const { submitCount } = useFormState({ control });
+  const journal = useStoreState((state) => state.journal);
+  const doseTimes = useMemo(
+    () => listOtherDoseTimes(request, journal, targetExperience.experience),
+    [request, journal, targetExperience.experience],
+  );
   return (
     <SheetPage
       title={getEditedIngestion(request) === undefined ? 'Add ingestion' : 'Edit ingestion'}
@@ -47,7 +53,7 @@ export function FormPage({ formState, targetExperience, onOpenPage }: FormPagePr
       <RecentDosesNotice log={log} preview={preview} />
       <RouteField formState={formState} />
       <DoseCard formState={formState} onChangeUnit={() => onOpenPage('unit')} />
-      <DetailsCard control={control} />
+      <DetailsCard control={control} doseTimes={doseTimes} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {request.mode === 'edit' && <DeleteIngestionButton request={request} />}
     </SheetPage>

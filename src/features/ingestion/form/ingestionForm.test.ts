@@ -31,7 +31,10 @@ describe('selectSubstance', () => {
   });
 
   test('keeps the time and the note', () => {
-    const fields = { time: { kind: 'dateTime', timeMs: 1000 }, note: 'After dinner' };
+    const fields = {
+      time: { kind: 'dateTime', time: '2027-01-08T20:00:00+01:00' },
+      note: 'After dinner',
+    };
     const values = { ...enterAmount(cannabisLog, '1'), ...fields };
     expect(selectSubstance(values, buildSubstanceLog('LSD'))).toMatchObject(fields);
   });

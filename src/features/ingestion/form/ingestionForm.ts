@@ -4,7 +4,7 @@ import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { Route } from '../../../domain/schemas/route';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { toSubstanceKey } from '../../../domain/schemas/substanceRef';
-import type { TimeSelection } from '../../../domain/time/timeSelection';
+import type { TimeSelection } from '../../../domain/schemas/timeSelection';
 import type { Formatter } from '../../../locale/formatter';
 import type { SubstanceLog } from '../substanceLog';
 import { getDefaultRoute, getDefaultUnit } from './defaults';
@@ -49,7 +49,7 @@ export function toIngestionFormValues(
     amount: toDoseInput(ingestion, formatter),
     isUnitChosen: true,
     isEstimate,
-    time: { kind: 'dateTime', timeMs: Date.parse(time) },
+    time: { kind: 'dateTime', time },
     note,
   };
 }

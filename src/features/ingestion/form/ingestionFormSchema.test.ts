@@ -17,7 +17,7 @@ function parseForm(fields) {
 }
 
 function parseTime(time) {
-  return parseForm({ time: { kind: 'dateTime', timeMs: Date.parse(time) } });
+  return parseForm({ time: { kind: 'dateTime', time } });
 }
 
 test('stores "Now" with the local offset', () => {
@@ -47,7 +47,7 @@ test('returns an unedited ingestion as it was stored, with its own offset', () =
     id: 'entry',
     time: '2026-07-04T20:15:30-04:00',
   });
-  const schema = createIngestionFormSchema({ ...OPTIONS, storedTime: ingestion.time });
+  const schema = createIngestionFormSchema(OPTIONS);
   expect(schema.parse(toIngestionFormValues(ingestion, buildFormatter()))).toEqual(ingestion);
 });
 

@@ -2,29 +2,17 @@ import { z } from 'zod';
 import { MAX_FUTURE_INGESTION_MS } from '../../../domain/journal/limits';
 import { ingestionSchema, type Ingestion } from '../../../domain/schemas/ingestion';
 import { ROUTES, routeSchema } from '../../../domain/schemas/route';
-import { toIsoInstant } from '../../../domain/time/localTime';
-import { resolveTimeMs, type TimeSelection } from '../../../domain/time/timeSelection';
+import type { TimeSelection } from '../../../domain/schemas/timeSelection';
+import { resolveTimeMs, toStoredTime } from '../../../domain/time/timeSelection';
 import { unwrapParseResult } from '../../../lib/parseResult';
 import { parseDoseInput, type DoseInput } from './doseInput';
 import type { IngestionFormValues } from './ingestionForm';
 
 interface IngestionFormOptions {
   ingestionId: string;
-  /** The stored time of an edited ingestion. If the instant is unchanged, so is its offset. */
-  storedTime?: string;
   nowMs: number;
   timeZone: string;
   decimalSeparator: string;
-}
-
-function toStoredTime(
-  time: TimeSelection,
-  { storedTime, nowMs, timeZone }: IngestionFormOptions,
-): string {
-  const timeMs = resolveTimeMs(time, nowMs);
-  return storedTime !== undefined && Date.parse(storedTime) === timeMs
-    ? storedTime
-    : toIsoInstant(timeMs, timeZone);
 }
 
 export function createIngestionFormSchema(

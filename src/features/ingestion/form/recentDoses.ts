@@ -29,13 +29,13 @@ interface RecentDosesContext extends RecentDosesInput {
 }
 
 function describeInterval(
-  previousMs: number,
+  previousIngestion: DatedIngestion,
   { entryMs, isEntryNow, nowMs, formatter }: RecentDosesContext,
 ): string {
   if (isEntryNow) {
-    return `Last logged ${formatter.formatTimeAgo(previousMs, nowMs)}`;
+    return `Last logged ${formatter.formatTimeAgo(previousIngestion.record.time, nowMs)}`;
   }
-  const intervalMs = entryMs - previousMs;
+  const intervalMs = entryMs - previousIngestion.timeMs;
   return intervalMs < MINUTE_MS
     ? 'Also logged at this time'
     : `Logged ${formatDuration(intervalMs)} earlier`;
@@ -83,9 +83,7 @@ export function describeRecentDoses(input: RecentDosesInput): string[] {
 
   const previousIngestion = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
   if (previousIngestion !== undefined) {
-    sentences.push(
-      `${describeInterval(previousIngestion.timeMs, context)}${describeActivity(context)}.`,
-    );
+    sentences.push(`${describeInterval(previousIngestion, context)}${describeActivity(context)}.`);
   }
 
   const ingestionsBeforeEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
-import { formatRelativeDateTime } from '../../../locale/timeLabels';
+import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
@@ -35,7 +35,11 @@ export function TargetExperiencePage({
             <RadioRow
               key={experience.record.id}
               label={getExperienceTitle(experience, catalog, formatter)}
-              description={formatRelativeDateTime(experience.startMs, today, formatter)}
+              description={formatEntryDateTime(
+                experience.firstIngestion.record.time,
+                today,
+                formatter,
+              )}
               isSelected={experience === targetExperience.experience}
               onPress={() => selectExperience(experience.record.id)}
             />

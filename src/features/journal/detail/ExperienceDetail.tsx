@@ -3,7 +3,7 @@ import { CombinationNotices } from '../../../components/combinations/Combination
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
 import { checkCombinations } from '../../../domain/combinations/checkCombinations';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
-import { getLocalDate } from '../../../domain/time/localTime';
+import { getJournalDate } from '../../../domain/time/journalDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { SectionList } from '../../../ui/lists/SectionList';
@@ -33,8 +33,8 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
   );
   const entries = useMemo(() => listExperienceEntries(experience), [experience]);
   const getDayTitle = useCallback(
-    ({ timeMs }: ExperienceEntry) =>
-      formatter.formatRelativeDate(getLocalDate(timeMs, formatter.timeZone), today),
+    ({ time }: ExperienceEntry) =>
+      formatter.formatRelativeDate(getJournalDate(time, formatter.dayStartHour), today),
     [formatter, today],
   );
   const renderEntry = useCallback(

@@ -3,34 +3,38 @@ import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { DAY_MS } from '../../../domain/time/durations';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
 import type { Formatter } from '../../../locale/formatter';
-import { formatLongDate } from '../../../locale/timeLabels';
+import { formatEntryTime, formatLongDate } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
-function describeStart(startMs: number, nowMs: number, formatter: Formatter): string {
+function describeStart(
+  { startMs, firstIngestion }: DatedExperience,
+  nowMs: number,
+  formatter: Formatter,
+): string {
+  const { time } = firstIngestion.record;
   if (nowMs < startMs) {
-    return `starts at ${formatter.formatTime(startMs)}`;
+    return `starts at ${formatEntryTime(time, formatter)}`;
   }
   return nowMs - startMs < DAY_MS
-    ? `started ${formatter.formatTimeAgo(startMs, nowMs)}`
-    : formatter.formatTime(startMs);
+    ? `started ${formatter.formatTimeAgo(time, nowMs)}`
+    : formatEntryTime(time, formatter);
 }
 
 export function ExperienceHeading({ experience }: { experience: DatedExperience }): ReactNode {
-  const { startMs, startDate } = experience;
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
-  const dateText = formatLongDate(startDate, today, formatter);
+  const dateText = formatLongDate(experience.startDate, today, formatter);
   return (
     <Column gap="xxs">
       <Text role="heading" variant="title">
         {getExperienceTitle(experience, catalog, formatter)}
       </Text>
       <Text variant="subhead" color="secondaryText">
-        {dateText} · {describeStart(startMs, nowMs, formatter)}
+        {dateText} · {describeStart(experience, nowMs, formatter)}
       </Text>
     </Column>
   );

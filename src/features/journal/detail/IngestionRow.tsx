@@ -11,6 +11,7 @@ import { NO_TIMELINE_LABEL } from '../../../domain/timeline/phase';
 import { getTimeline } from '../../../domain/timeline/timeline';
 import { capitalizeText } from '../../../lib/text/transformText';
 import { formatDose } from '../../../locale/doseLabels';
+import { formatEntryTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -26,11 +27,11 @@ interface IngestionProps {
   ingestion: DatedIngestion;
 }
 
-function SubstanceLink({ ingestion: { record, substanceKey, timeMs } }: IngestionProps): ReactNode {
+function SubstanceLink({ ingestion: { record, substanceKey } }: IngestionProps): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const name = useStoreState(({ journal }) => getSubstanceName(journal.catalog, record));
-  const details = [formatter.formatTime(timeMs), capitalizeText(record.route)];
+  const details = [formatEntryTime(record.time, formatter), capitalizeText(record.route)];
   return (
     <Touchable
       role="link"

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { describeIntensity } from '../../../locale/intensityLabels';
-import { formatElapsedTime } from '../../../locale/timeLabels';
+import { formatElapsedTime, formatEntryTime } from '../../../locale/timeLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Badge } from '../../../ui/Badge';
@@ -25,7 +25,7 @@ export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode
   const openSheet = useOpenSheet();
   const formatter = useFormatter();
   const timeMs = Date.parse(note.time);
-  const timeText = formatter.formatTime(timeMs);
+  const timeText = formatEntryTime(note.time, formatter);
   const intensityText = note.intensity === null ? null : describeIntensity(note.intensity);
   return (
     <Touchable

@@ -1,9 +1,9 @@
-import { buildExperience, buildTimedNote, TIME_ZONE } from '../../../../test/builders';
+import { buildExperience, buildTimedNote } from '../../../../test/builders';
 import { toDatedExperience } from '../../../domain/journal/datedRecords';
 import { listExperienceEntries } from './experienceEntries';
 
 function listEntryIds(experience) {
-  return listExperienceEntries(toDatedExperience(buildExperience(experience), TIME_ZONE)).map(
+  return listExperienceEntries(toDatedExperience(buildExperience(experience), 0)).map(
     ({ id }) => id,
   );
 }

@@ -1,7 +1,7 @@
 import type { DatedExperience, DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 
-export type ExperienceEntry = { id: string; timeMs: number } & (
+export type ExperienceEntry = { id: string; time: string; timeMs: number } & (
   { kind: 'ingestion'; ingestion: DatedIngestion } | { kind: 'note'; note: TimedNote }
 );
 
@@ -11,12 +11,14 @@ export function listExperienceEntries({ ingestions, record }: DatedExperience): 
     ...ingestions.map((ingestion): ExperienceEntry => ({
       kind: 'ingestion',
       id: ingestion.record.id,
+      time: ingestion.record.time,
       timeMs: ingestion.timeMs,
       ingestion,
     })),
     ...record.timedNotes.map((note): ExperienceEntry => ({
       kind: 'note',
       id: note.id,
+      time: note.time,
       timeMs: Date.parse(note.time),
       note,
     })),

@@ -7,7 +7,7 @@ import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { capitalizeText } from '../../../lib/text/transformText';
 import { formatDose } from '../../../locale/doseLabels';
-import { formatRelativeDateTime } from '../../../locale/timeLabels';
+import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { Touchable } from '../../../ui/controls/Touchable';
@@ -27,13 +27,13 @@ export function DraftIngestionRow({
   onEdit,
   onRemove,
 }: DraftIngestionRowProps): ReactNode {
-  const { record, substanceKey, timeMs } = ingestion;
+  const { record, substanceKey } = ingestion;
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
   const name = getSubstanceName(catalog, record);
   const doseText = `${formatDose(record, catalog.get(substanceKey), formatter)} · ${capitalizeText(record.route)}`;
-  const timeText = formatRelativeDateTime(timeMs, today, formatter);
+  const timeText = formatEntryDateTime(record.time, today, formatter);
   return (
     <Row style={styles.row}>
       <Touchable

@@ -29,7 +29,10 @@ export function ExperienceEditorScreen({
   const { form, draft, isNew, hasChanges } = useExperienceForm(route.params.experienceId);
   const { releaseDraft } = useUnsavedDraft(draft, hasChanges);
   const ingestions = listDraftIngestions(journal, draft);
-  const datedIngestions = toDatedIngestions({ id: draft.id, ingestions }, journal.timeZone);
+  const datedIngestions = toDatedIngestions(
+    { id: draft.id, ingestions },
+    journal.settings.dayStartHour,
+  );
   const [firstIngestion] = datedIngestions;
 
   useLayoutEffect(() => {

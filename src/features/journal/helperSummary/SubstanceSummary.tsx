@@ -3,6 +3,7 @@ import { sumDoses } from '../../../domain/dose/doseTotal';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { SubstanceIngestions } from '../../../domain/journal/groupBySubstance';
 import { isReferenceSubstance, type Substance } from '../../../domain/substances/substance';
+import { getLocalDate } from '../../../domain/time/localTime';
 import { formatDoseTotal, formatDose } from '../../../locale/doseLabels';
 import { formatTimeWithDay } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -19,7 +20,8 @@ function IngestionSummary({ ingestion, substance }: IngestionSummaryProps): Reac
   const { record, timeMs } = ingestion;
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
-  const today = useStoreState((state) => state.today);
+  // A helper reads the device's clock and calendar, and does not know the user's day start.
+  const calendarDate = getLocalDate(nowMs, formatter.timeZone);
   return (
     <>
       <Separator />
@@ -28,7 +30,8 @@ function IngestionSummary({ ingestion, substance }: IngestionSummaryProps): Reac
           {formatDose(record, substance, formatter)}, {record.route}
         </Text>
         <Text variant="heading" weight="medium">
-          {formatTimeWithDay(timeMs, today, formatter)} · {formatter.formatTimeAgo(timeMs, nowMs)}
+          {formatTimeWithDay(timeMs, calendarDate, formatter)} ·{' '}
+          {formatter.formatTimeAgo(record.time, nowMs)}
         </Text>
       </Column>
     </>

@@ -25,7 +25,7 @@ export function RecentSubstances(): ReactNode {
     <Section title="Recent">
       <ChipScrollView>
         {substances.map(({ substanceKey, name, ingestions: [latestIngestion] }) => {
-          const timeAgo = formatter.formatTimeAgo(latestIngestion.timeMs, nowMs);
+          const timeAgo = formatter.formatTimeAgo(latestIngestion.record.time, nowMs);
           return (
             <Chip
               key={substanceKey}

@@ -7,7 +7,7 @@ import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { isExperienceActive } from '../../../domain/timeline/running';
 import { listSubstancePhases } from '../../../domain/timeline/substancePhases';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
-import { formatRelativeDateTime } from '../../../locale/timeLabels';
+import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Badge } from '../../../ui/Badge';
@@ -38,7 +38,7 @@ export function RunningExperienceCard({ experience }: { experience: DatedExperie
               {getExperienceTitle(experience, catalog, formatter)}
             </Text>
             <Text variant="footnote" color="secondaryText">
-              {formatRelativeDateTime(experience.startMs, today, formatter)}
+              {formatEntryDateTime(experience.firstIngestion.record.time, today, formatter)}
             </Text>
           </Column>
           {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}

@@ -4,7 +4,7 @@ import { getStreakSummary } from '../../../domain/streak/streak';
 import { pluralize } from '../../../lib/text/transformText';
 import { describeRecentUse } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { useLastChangeMs } from '../../../state/useLastChangeMs';
+import { useJournalHistory } from '../../../state/useJournalHistory';
 import { Card } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -15,17 +15,15 @@ import { StreakStartCard } from './StreakStartCard';
 
 export function StreakCard(): ReactNode {
   const formatter = useFormatter();
-  const journal = useStoreState((state) => state.journal);
   const nowMs = useStoreState((state) => state.nowMs);
-  const today = useStoreState((state) => state.today);
-  const lastChangeMs = useLastChangeMs();
-  const summary = useMemo(() => getStreakSummary(journal, lastChangeMs), [journal, lastChangeMs]);
+  const history = useJournalHistory();
+  const summary = useMemo(() => getStreakSummary(history), [history]);
   if (summary === null) {
     return <StreakStartCard />;
   }
 
-  const { current, longest, lastUseMs, streaks } = summary;
-  const recentUseText = describeRecentUse(lastUseMs, nowMs, formatter);
+  const { current, longest, lastUseTime, streaks } = summary;
+  const recentUseText = describeRecentUse(lastUseTime, nowMs, formatter);
   return (
     <Card background="accentBackground">
       <Row gap="md" justify="space-between" canWrap>
@@ -45,7 +43,7 @@ export function StreakCard(): ReactNode {
           </Text>
         </Column>
         <Column align="flex-end">
-          <RecentDaysGrid dayStatuses={listRecentDayStatuses(streaks, today)} />
+          <RecentDaysGrid dayStatuses={listRecentDayStatuses(streaks, history.today)} />
           {recentUseText !== null && (
             <Text variant="footnote" color="secondaryText">
               {recentUseText}

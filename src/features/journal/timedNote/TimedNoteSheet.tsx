@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { ConfirmedDeleteButton } from '../../../components/actions/ConfirmedDeleteButton';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TimeField } from '../../../components/forms/TimeField';
+import { listDoseTimes } from '../../../domain/ingestion/initialTime';
 import type { Experience } from '../../../domain/schemas/experience';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { useStore } from '../../../state/StoreContext';
@@ -62,7 +63,12 @@ export function TimedNoteSheet({ experience, note }: TimedNoteSheetProps): React
           control={control}
           name="time"
           render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <TimeField value={value} onChange={onChange} errorMessage={error?.message} />
+            <TimeField
+              value={value}
+              onChange={onChange}
+              doseTimes={listDoseTimes(experience.ingestions)}
+              errorMessage={error?.message}
+            />
           )}
         />
       </CardList>

@@ -25,7 +25,10 @@ test('accepts an intensity of 0 without text', () => {
 test.each([
   ['Write a note or choose an intensity', { text: ' ' }],
   ['A note can have up to 10,000 characters', { text: 'a'.repeat(10_001) }],
-  ['A note can’t be in the future', { time: { kind: 'dateTime', timeMs: Date.parse(NOW) + 1 } }],
+  [
+    'A note can’t be in the future',
+    { time: { kind: 'dateTime', time: '2027-01-08T21:41:01+01:00' } },
+  ],
 ])('rejects with "%s"', (expectedMessage, values) => {
   expect(parseForm(values).error.issues).toMatchObject([{ message: expectedMessage }]);
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timedNoteSchema, type TimedNote } from '../../../domain/schemas/timedNote';
-import { toIsoInstant } from '../../../domain/time/localTime';
-import { resolveTimeMs, type TimeSelection } from '../../../domain/time/timeSelection';
+import type { TimeSelection } from '../../../domain/schemas/timeSelection';
+import { resolveTimeMs, toStoredTime } from '../../../domain/time/timeSelection';
 
 export type TimedNoteFields = Omit<TimedNote, 'id'>;
 
@@ -20,7 +20,7 @@ export function createTimedNoteFormSchema(
       time: z
         .custom<TimeSelection>()
         .refine((time) => resolveTimeMs(time, nowMs) <= nowMs, 'A note can’t be in the future')
-        .transform((time) => toIsoInstant(resolveTimeMs(time, nowMs), timeZone)),
+        .transform((time) => toStoredTime(time, { nowMs, timeZone })),
     })
     .refine(({ text, intensity }) => text !== '' || intensity !== null, {
       path: ['text'],

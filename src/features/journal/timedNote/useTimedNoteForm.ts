@@ -18,18 +18,19 @@ export function useTimedNoteForm(
 ): UseFormReturn<TimedNoteFormValues, unknown, TimedNoteFields> {
   const { clock } = useServices();
   const journal = useStoreState((state) => state.journal);
+  const timeZone = useStoreState((state) => state.timeZone);
   const [defaultValues] = useState<TimedNoteFormValues>(() => ({
     text: note?.text ?? '',
     intensity: note?.intensity ?? null,
     time:
       note === undefined
-        ? getInitialTime(journal, { experience }, clock.getNowMs())
-        : { kind: 'dateTime', timeMs: Date.parse(note.time) },
+        ? getInitialTime(journal, { experience }, { nowMs: clock.getNowMs(), timeZone })
+        : { kind: 'dateTime', time: note.time },
   }));
   return useForm<TimedNoteFormValues, unknown, TimedNoteFields>({
     defaultValues,
     // The schema is created for each validation, so "Now" is the time of saving.
     resolver: (...args) =>
-      zodResolver(createTimedNoteFormSchema(clock.getNowMs(), journal.timeZone))(...args),
+      zodResolver(createTimedNoteFormSchema(clock.getNowMs(), timeZone))(...args),
   });
 }

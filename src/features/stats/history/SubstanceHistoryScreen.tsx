@@ -6,8 +6,7 @@ import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useStoreState } from '../../../state/StoreContext';
-import { useLastChangeMs } from '../../../state/useLastChangeMs';
+import { useJournalHistory } from '../../../state/useJournalHistory';
 import { CardList } from '../../../ui/Card';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/lists/ListRow';
@@ -21,11 +20,10 @@ export function SubstanceHistoryScreen({
   route,
 }: StackScreenProps<'SubstanceHistory'>): ReactNode {
   const { substanceKey } = route.params;
-  const journal = useStoreState((state) => state.journal);
-  const lastChangeMs = useLastChangeMs();
+  const history = useJournalHistory();
   const { experiences, pastIngestions, breaks } = useMemo(
-    () => getSubstanceHistory(journal, substanceKey, lastChangeMs),
-    [journal, substanceKey, lastChangeMs],
+    () => getSubstanceHistory(history, substanceKey),
+    [history, substanceKey],
   );
 
   const header = (
@@ -33,7 +31,7 @@ export function SubstanceHistoryScreen({
       <Row gap="sm">
         <SubstanceDot substanceKey={substanceKey} size={14} />
         <Text role="heading" variant="title">
-          {resolveSubstanceName(journal, substanceKey)}
+          {resolveSubstanceName(history, substanceKey)}
         </Text>
       </Row>
       {breaks === null ? (

@@ -13,14 +13,14 @@ interface StreakTilesProps {
 }
 
 export function StreakTiles({
-  summary: { current, longest, lastUseMs },
+  summary: { current, longest, lastUseTime },
   currentLabel,
   longestLabel,
 }: StreakTilesProps): ReactNode {
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   const recentUseText = useStoreState(({ nowMs }) =>
-    describeRecentUse(lastUseMs, nowMs, formatter),
+    describeRecentUse(lastUseTime, nowMs, formatter),
   );
   const currentDatesText =
     current.dayCount === 0
