@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { seedStorage } from '../dev/seedStorage';
+import { consoleErrorLog } from '../dev/services/consoleErrorLog';
 import { createFakeBackButton } from '../dev/services/fakeBackButton';
 import { createFakeDatePicker } from '../dev/services/fakeDatePicker';
 import { createFakeFiles } from '../dev/services/fakeFiles';
@@ -19,6 +20,7 @@ export function createTestServices(overrides = {}) {
     links: { openUrl: jest.fn().mockResolvedValue(undefined) },
     lifecycle: createFakeLifecycle(storeServices.clock),
     backButton: createFakeBackButton(),
+    errorLog: consoleErrorLog,
     ...overrides,
   };
 }

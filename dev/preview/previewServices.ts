@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 import type { ClockService, Services } from '../../src/services/services';
 import { browserFiles } from '../services/browserFiles';
+import { consoleErrorLog } from '../services/consoleErrorLog';
 import { createFakeBackButton } from '../services/fakeBackButton';
 import { createFakeLifecycle } from '../services/fakeLifecycle';
 import { createFakeLocale, GERMAN_SETTINGS } from '../services/fakeLocale';
@@ -38,5 +39,6 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     random: webCryptoRandom,
     lifecycle,
     backButton,
+    errorLog: consoleErrorLog,
   };
 }

@@ -4,6 +4,7 @@ import { backButton } from './backButton';
 import { clock } from './clock';
 import { datePicker } from './datePicker/datePicker';
 import { dialogs } from './dialogs';
+import { errorLog } from './errorLog';
 import { pickFile } from './files/pickFile';
 import { saveFile } from './files/saveFile';
 import { deleteTemporaryFiles } from './files/temporaryFiles';
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
     random,
     lifecycle,
     backButton,
+    errorLog,
     ModalHost,
   };
 }

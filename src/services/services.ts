@@ -109,6 +109,11 @@ export interface BackButtonService {
   exitApp(): void;
 }
 
+export interface ErrorLogService {
+  /** Records a programming error. Its message can hold journal content, so a phone omits it. */
+  recordError(error: unknown): void;
+}
+
 /** Everything that only a phone has. An entry point passes one implementation to `App`. */
 export interface Services {
   storage: StorageService;
@@ -121,6 +126,7 @@ export interface Services {
   random: RandomService;
   lifecycle: LifecycleService;
   backButton: BackButtonService;
+  errorLog: ErrorLogService;
   /** Renders the service UI that has no imperative system API, such as the iOS date picker. */
   ModalHost: ComponentType;
 }

@@ -1,14 +1,9 @@
 import { useRef, useState } from 'react';
-import { UserFacingError } from '../../lib/userFacingError';
-import { showErrorToast } from '../../ui/feedback/toast';
+import { dismissErrorToast } from '../../ui/feedback/toast';
+import { useReportFailure } from './useReportFailure';
 
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Check that the phone has free space, then try again.';
-export const PICKER_FAILURE_MESSAGE = 'Couldn’t open the picker. Please try again.';
 export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete. Nothing has changed. Please try again.';
-
-export function getErrorMessage(error: unknown, failureMessage: string): string {
-  return error instanceof UserFacingError ? error.message : failureMessage;
-}
 
 interface ActionState {
   isPending: boolean;
@@ -23,12 +18,13 @@ export type AsyncAction<Arguments extends unknown[]> = [
 
 /**
  * Runs `action` for a control, and reports its failure in a toast. `startAction` does nothing while
- * an earlier call is pending, so a double tap runs `action` once.
+ * an earlier call is pending.
  */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<void>,
-  failureMessage: string = SAVE_FAILURE_MESSAGE,
+  storageFailureMessage: string = SAVE_FAILURE_MESSAGE,
 ): AsyncAction<Arguments> {
+  const reportFailure = useReportFailure();
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // Two taps can arrive before the render that `isPending` causes.
@@ -41,12 +37,11 @@ export function useAsyncAction<Arguments extends unknown[]>(
     isPendingRef.current = true;
     setIsPending(true);
     setErrorMessage(null);
+    dismissErrorToast();
     try {
       await action(...args);
     } catch (error) {
-      const message = getErrorMessage(error, failureMessage);
-      setErrorMessage(message);
-      showErrorToast(message);
+      setErrorMessage(reportFailure(error, storageFailureMessage));
     } finally {
       isPendingRef.current = false;
       setIsPending(false);

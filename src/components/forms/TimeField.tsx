@@ -22,7 +22,7 @@ import { Icon } from '../../ui/graphics/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import { PICKER_FAILURE_MESSAGE, useAsyncAction } from '../actions/useAsyncAction';
+import { useAsyncAction } from '../actions/useAsyncAction';
 
 const SHORTCUTS = [
   { value: 0, label: 'Now' },
@@ -79,7 +79,7 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
     if (pickedDate !== null) {
       onChange(selectDate(value, pickedDate, readContext()));
     }
-  }, PICKER_FAILURE_MESSAGE);
+  });
 
   const [pickTime] = useAsyncAction(async () => {
     Keyboard.dismiss();
@@ -87,7 +87,7 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
     if (pickedTime !== null) {
       onChange(selectTimeOfDay(value, pickedTime, doseTimes, readContext()));
     }
-  }, PICKER_FAILURE_MESSAGE);
+  });
 
   return (
     <Column gap="sm" style={styles.field}>

@@ -3,8 +3,7 @@ import type { Draft } from '../../domain/schemas/drafts';
 import { useServices } from '../../services/ServicesContext';
 import { deleteDraft, saveDraft } from '../../state/draftActions';
 import { useStore } from '../../state/StoreContext';
-import { showErrorToast } from '../../ui/feedback/toast';
-import { getErrorMessage } from '../actions/useAsyncAction';
+import { useReportFailure } from '../actions/useReportFailure';
 import { useDiscardGuard } from './useDiscardGuard';
 
 const WRITE_DELAY_MS = 500;
@@ -16,6 +15,7 @@ const WRITE_DELAY_MS = 500;
 export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDraft: () => void } {
   const store = useStore();
   const { lifecycle } = useServices();
+  const reportFailure = useReportFailure();
   const { releaseGuard } = useDiscardGuard(hasChanges, releaseDraft);
   const isReleasedRef = useRef(false);
   const hasReportedFailureRef = useRef(false);
@@ -23,9 +23,7 @@ export function useUnsavedDraft(draft: Draft, hasChanges: boolean): { releaseDra
   function reportFailureOnce(error: unknown): void {
     if (!hasReportedFailureRef.current) {
       hasReportedFailureRef.current = true;
-      showErrorToast(
-        getErrorMessage(error, 'Couldn’t update the draft. Check that the phone has free space.'),
-      );
+      reportFailure(error, 'Couldn’t update the draft. Check that the phone has free space.');
     }
   }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PICKER_FAILURE_MESSAGE, useAsyncAction } from '../../components/actions/useAsyncAction';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { PeriodSelector } from '../../components/PeriodSelector';
 import type { DateRange } from '../../domain/time/dateRange';
 import { useServices } from '../../services/ServicesContext';
@@ -27,7 +27,7 @@ export function DateRangeField({ period, range, onChange }: DateRangeFieldProps)
     if (date !== null) {
       onChange(moveRangeEnd(range, end, date));
     }
-  }, PICKER_FAILURE_MESSAGE);
+  });
 
   return (
     <Section title="Dates">

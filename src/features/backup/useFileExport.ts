@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useProgress } from '../../components/actions/useProgress';
 import type { ProgressListener } from '../../lib/progress';
+import { StorageError } from '../../lib/storageError';
 import { UserFacingError } from '../../lib/userFacingError';
 import { useStackNavigation } from '../../navigation/routes';
 import type { FileSaveStatus, OutputFile } from '../../services/services';
@@ -35,7 +36,9 @@ export function useFileExport(): FileExport {
       if (!navigation.isFocused() || store.getState().isLocked) {
         throw new UserFacingError('No file was saved, because you left before it was ready.');
       }
-      return files.saveFile({ ...file, text });
+      return files.saveFile({ ...file, text }).catch((cause: unknown) => {
+        throw new StorageError('files.saveFile failed', { cause });
+      });
     },
   };
 }

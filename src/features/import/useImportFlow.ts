@@ -4,6 +4,7 @@ import { useProgress } from '../../components/actions/useProgress';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { MoodLevel } from '../../domain/schemas/moodEntry';
 import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../../formats/limits';
+import { StorageError } from '../../lib/storageError';
 import { useServices } from '../../services/ServicesContext';
 import { commitImport, createImportPreview, type ImportPreview } from '../../state/importActions';
 import { useStore } from '../../state/StoreContext';
@@ -58,7 +59,9 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
 
     pickFile: () =>
       runTransition(async () => {
-        const result = await files.pickFile(MAX_FILE_BYTE_COUNT);
+        const result = await files.pickFile(MAX_FILE_BYTE_COUNT).catch((cause: unknown) => {
+          throw new StorageError('files.pickFile failed', { cause });
+        });
         if (result.status === 'canceled') {
           return step;
         }

@@ -70,14 +70,25 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
   );
 }
 
+let errorToastId: string | number | null = null;
+
+export function dismissErrorToast(): void {
+  if (errorToastId !== null) {
+    toast.dismiss(errorToastId);
+    errorToastId = null;
+  }
+}
+
 export function showToast(message: string, action?: ToastAction): void {
+  dismissErrorToast();
   const durationMs = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
   toast.custom(<Toast message={message} action={action} />, { duration: durationMs });
 }
 
 /** Shown at the top, where the keyboard of the form that failed cannot cover it. */
 export function showErrorToast(message: string): void {
-  toast.custom(<Toast message={message} isError />, {
+  dismissErrorToast();
+  errorToastId = toast.custom(<Toast message={message} isError />, {
     duration: DURATION_MS,
     toasterId: ERROR_TOASTER_ID,
   });
@@ -85,6 +96,7 @@ export function showErrorToast(message: string): void {
 
 export function dismissToasts(): void {
   toast.dismiss();
+  errorToastId = null;
 }
 
 /** A full-window overlay would draw above the lock screen and confine VoiceOver to the toast. */

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { PICKER_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { formatLongDate } from '../../../locale/timeLabels';
 import { useServices } from '../../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -26,7 +26,7 @@ export function DateField({ control }: { control: MoodFormControl }): ReactNode 
     if (date !== null) {
       field.onChange(date);
     }
-  }, PICKER_FAILURE_MESSAGE);
+  });
 
   return (
     <Column gap="sm" align="center">
