@@ -1,4 +1,4 @@
-import type { Unit } from '../schemas/dose';
+import { UNITS, type Unit } from '../schemas/dose';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 
 export const ETHANOL = 'ethanol';
@@ -26,6 +26,10 @@ export function isBandUnit(unit: Unit, substance: Substance | undefined): boolea
   return (
     isReferenceSubstance(substance) && substance.routes.some(({ doseUnit }) => doseUnit === unit)
   );
+}
+
+export function listBandUnits(substance: Substance | undefined): Unit[] {
+  return UNITS.filter((unit) => isBandUnit(unit, substance));
 }
 
 /**

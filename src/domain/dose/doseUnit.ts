@@ -1,9 +1,8 @@
-import type { Unit } from '../schemas/dose';
+import type { BaseUnit } from '../schemas/dose';
 import type { CustomUnit } from '../schemas/substancePreference';
 
 /** What an entered number counts: `unit`, or a custom unit whose strength is in `unit`. */
-export interface DoseUnit {
-  unit: Unit;
+export interface DoseUnit extends BaseUnit {
   customUnit: Pick<CustomUnit, 'name' | 'amountPerUnit'> | null;
 }
 
@@ -12,13 +11,14 @@ export function isSameUnitName(first: string, second: string): boolean {
   return first.normalize().toLowerCase() === second.normalize().toLowerCase();
 }
 
-export function toDoseUnit({ name, amountPerUnit, unit }: CustomUnit): DoseUnit {
-  return { unit, customUnit: { name, amountPerUnit } };
+export function toDoseUnit({ name, amountPerUnit, unit, doseBasis }: CustomUnit): DoseUnit {
+  return { unit, doseBasis, customUnit: { name, amountPerUnit } };
 }
 
 export function isSameDoseUnit(first: DoseUnit, second: DoseUnit): boolean {
   return (
     first.unit === second.unit &&
+    first.doseBasis === second.doseBasis &&
     first.customUnit?.name === second.customUnit?.name &&
     first.customUnit?.amountPerUnit === second.customUnit?.amountPerUnit
   );

@@ -1,9 +1,10 @@
-import { isReferenceSubstance, type Substance } from '../substances/substance';
+import type { Substance } from '../substances/substance';
+import { ETHANOL, getBandBasis } from './doseBasis';
 
-const ETHANOL_GRAMS_PER_MILLILITER = 0.789;
+export const ETHANOL_GRAMS_PER_MILLILITER = 0.789;
 
 export function isMeasuredInEthanol(substance: Substance | undefined): boolean {
-  return isReferenceSubstance(substance) && substance.doseBasis === 'ethanol';
+  return getBandBasis(substance) === ETHANOL;
 }
 
 /** Returns the mass of ethanol in a drink, to three significant digits. */

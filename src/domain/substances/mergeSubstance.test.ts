@@ -5,6 +5,7 @@ import {
   getReferenceSubstance,
 } from '../../../test/builders';
 import { applyChange, toJournal } from '../journal/snapshot';
+import { getTimeline } from '../timeline/timeline';
 import { planMerge } from './mergeSubstance';
 
 const source = buildCustomSubstance({ id: 'coffee', name: 'Coffee' });
@@ -76,5 +77,82 @@ describe('a custom unit of the source', () => {
 
   test('is numbered if the target uses its name for another amount', () => {
     expect(mergeCustomUnits({ cup: 60 }, { cup: 95 })).toEqual({ cup: 95, 'cup 2': 60 });
+  });
+});
+
+describe('the dose basis', () => {
+  const cannabis = getReferenceSubstance('Cannabis');
+
+  function mergeIntoCannabis(doseBases) {
+    const ingestions = [
+      { substance: source, dose: 200, unit: 'mg' },
+      { substance: source, dose: 1, unit: 'g' },
+    ];
+    const customUnits = [{ id: 'gummy', name: 'gummy', amountPerUnit: 5, unit: 'mg' }];
+    const snapshot = buildSnapshot({
+      customSubstances: [source],
+      experiences: [buildExperience({ ingestions })],
+      substancePreferences: [{ id: 'custom:coffee', color: 'teal', customUnits }],
+    });
+    return planMerge(snapshot, { source, target: cannabis, doseBases }).savedRecords;
+  }
+
+  test('of a merged dose is the material by default', () => {
+    const { ingestions } = mergeIntoCannabis({}).experiences[0];
+    expect(ingestions.map(({ doseBasis }) => doseBasis)).toEqual([undefined, undefined]);
+  });
+
+  test('that is chosen for mg does not apply to g', () => {
+    const { ingestions } = mergeIntoCannabis({ mg: 'THC' }).experiences[0];
+    expect(ingestions.map(({ doseBasis }) => doseBasis)).toEqual(['THC', undefined]);
+  });
+
+  test('that is chosen applies to the strength of a custom unit', () => {
+    const [{ customUnits }] = mergeIntoCannabis({ mg: 'THC' }).substancePreferences;
+    expect(customUnits).toMatchObject([{ amountPerUnit: 5, unit: 'mg', doseBasis: 'THC' }]);
+  });
+});
+
+describe('the group and duration of the source', () => {
+  const totalDuration = { min: 2, max: 4, unit: 'hours' };
+  const blend = buildCustomSubstance({ name: 'Blend', group: 'depressant', totalDuration });
+
+  function mergeBlend(mergeTarget, otherSubstances = []) {
+    const snapshot = buildSnapshot({
+      customSubstances: [blend, ...otherSubstances],
+      experiences: [buildExperience({ ingestions: [{ substance: blend, route: 'oral' }] })],
+    });
+    return applyChange(snapshot, planMerge(snapshot, { source: blend, target: mergeTarget }));
+  }
+
+  test('go to a reference target that has none', () => {
+    const { catalog } = mergeBlend(getReferenceSubstance('Serotonin'));
+    expect(catalog.get('reference:serotonin')).toMatchObject({
+      group: 'depressant',
+      totalDuration,
+    });
+  });
+
+  test('keep the timeline on a route without reference figures', () => {
+    const { ingestions, catalog } = mergeBlend(getReferenceSubstance('Serotonin'));
+    expect(getTimeline(ingestions[0], catalog)).toMatchObject({
+      kind: 'bar',
+      source: 'user',
+      typicalEndMs: Date.parse('2027-01-09T00:41:00+01:00'),
+    });
+  });
+
+  test('do not replace the timeline of the reference', () => {
+    const { ingestions, catalog } = mergeBlend(target);
+    expect(getTimeline(ingestions[0], catalog).kind).toBe('curve');
+  });
+
+  test('do not add a group to a reference target that has one', () => {
+    expect(mergeBlend(target).catalog.get('reference:caffeine').group).toBeUndefined();
+  });
+
+  test('fill only the empty fields of a custom target', () => {
+    const tea = buildCustomSubstance({ name: 'Tea', group: 'stimulant' });
+    expect(mergeBlend(tea, [tea]).customSubstances).toEqual([{ ...tea, totalDuration }]);
   });
 });

@@ -1,17 +1,30 @@
 import type { JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
+import type { BaseUnit, Unit } from '../schemas/dose';
 import type { Ingestion } from '../schemas/ingestion';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { toSubstanceKey } from '../schemas/substanceRef';
 import { combinePreferences } from './combinePreferences';
 import { planDeletion } from './deleteSubstance';
 import { getPreference } from './preferences';
-import { getSubstanceKey, getSubstanceRef, type Substance } from './substance';
+import {
+  getSubstanceKey,
+  getSubstanceRef,
+  isReferenceSubstance,
+  type OwnFields,
+  type Substance,
+} from './substance';
 
 export interface SubstanceMerge {
   source: CustomSubstance;
   target: Substance;
+  /** What the source's amounts in each unit measure. See `listBasisChoices`. */
+  doseBases?: Partial<Record<Unit, string>>;
+}
+
+function applyDoseBasis<Item extends BaseUnit>(item: Item, { doseBases }: SubstanceMerge): Item {
+  return { ...item, doseBasis: item.doseBasis ?? doseBases?.[item.unit] };
 }
 
 /**
@@ -20,29 +33,44 @@ export interface SubstanceMerge {
  */
 export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   parent: Parent,
-  { source, target }: SubstanceMerge,
+  merge: SubstanceMerge,
 ): Parent {
-  const sourceKey = getSubstanceKey(source);
+  const sourceKey = getSubstanceKey(merge.source);
   const ingestions = parent.ingestions.map((ingestion) =>
     toSubstanceKey(ingestion.substanceRef) === sourceKey
-      ? { ...ingestion, substanceRef: getSubstanceRef(target) }
+      ? { ...applyDoseBasis(ingestion, merge), substanceRef: getSubstanceRef(merge.target) }
       : ingestion,
   );
   return { ...parent, ingestions };
 }
 
+/** A custom target holds its group and duration itself, not in its preference. */
+function getInheritedFields({ source, target }: SubstanceMerge): OwnFields {
+  if (!isReferenceSubstance(target)) {
+    return {};
+  }
+  return {
+    group: target.groups.length === 0 ? (source.group ?? undefined) : undefined,
+    totalDuration: source.totalDuration ?? undefined,
+  };
+}
+
 /** A target without a preference takes the color of the source. */
 function mergePreferences(
   preferences: readonly SubstancePreference[],
-  { source, target }: SubstanceMerge,
+  merge: SubstanceMerge,
 ): SubstancePreference {
-  const sourcePreference = getPreference(preferences, getSubstanceKey(source));
-  const targetKey = getSubstanceKey(target);
-  const targetPreference = preferences.find(({ id }) => id === targetKey);
-  if (targetPreference === undefined) {
-    return { ...sourcePreference, id: targetKey };
-  }
-  return combinePreferences(targetPreference, sourcePreference);
+  const sourcePreference = getPreference(preferences, getSubstanceKey(merge.source));
+  const movedPreference = {
+    ...sourcePreference,
+    ...getInheritedFields(merge),
+    id: getSubstanceKey(merge.target),
+    customUnits: sourcePreference.customUnits.map((unit) => applyDoseBasis(unit, merge)),
+  };
+  const targetPreference = preferences.find(({ id }) => id === movedPreference.id);
+  return targetPreference === undefined
+    ? movedPreference
+    : combinePreferences(targetPreference, movedPreference);
 }
 
 /** The target keeps its own streak exclusion, which then also applies to the merged ingestions. */
@@ -52,8 +80,15 @@ export function planMerge(journal: JournalSnapshot, merge: SubstanceMerge): Jour
     .filter(({ ingestions }) => ingestions.some(({ substanceKey }) => substanceKey === sourceKey))
     .map(({ record }) => reassignIngestions(record, merge));
   const substancePreferences = [mergePreferences(journal.substancePreferences, merge)];
+  const customSubstances = journal.customSubstances
+    .filter((substance) => getSubstanceKey(substance) === getSubstanceKey(merge.target))
+    .map((target) => ({
+      ...target,
+      group: target.group ?? merge.source.group,
+      totalDuration: target.totalDuration ?? merge.source.totalDuration,
+    }));
   return {
     ...planDeletion(journal, merge.source),
-    savedRecords: { experiences, substancePreferences },
+    savedRecords: { experiences, substancePreferences, customSubstances },
   };
 }

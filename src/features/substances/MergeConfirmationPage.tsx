@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { SubstanceDot } from '../../components/substance/SubstanceDot';
+import { listBasisChoices, type BasisChoice } from '../../domain/substances/mergeBases';
 import type { SubstanceMerge } from '../../domain/substances/mergeSubstance';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
@@ -11,6 +12,7 @@ import { useIsWithinDoubleTap } from '../../ui/controls/useIsWithinDoubleTap';
 import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
 import { RowContent } from '../../ui/lists/ListRow';
+import { RadioRow } from '../../ui/lists/RadioRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetPage } from '../../ui/sheet/SheetPage';
@@ -18,7 +20,37 @@ import { useIngestionCounts } from './useIngestionCounts';
 
 const MERGE_FAILURE_MESSAGE = 'Couldn’t finish the merge. No ingestion was lost. Please try again.';
 
-interface MergeConfirmationPageProps extends SubstanceMerge {
+type MergedSubstances = Pick<SubstanceMerge, 'source' | 'target'>;
+
+interface BasisFieldProps extends MergedSubstances {
+  choice: BasisChoice;
+  value: string | undefined;
+  onChange: (doseBasis: string | undefined) => void;
+}
+
+function BasisField({ source, target, choice, value, onChange }: BasisFieldProps): ReactNode {
+  const { unit, materialBasis, ingredientBasis } = choice;
+  return (
+    <Section title={`Your doses in ${unit} measure`}>
+      <CardList>
+        <RadioRow
+          label={`${source.name} as a whole`}
+          description="Not compared with the reference ranges"
+          isSelected={value === materialBasis}
+          onPress={() => onChange(materialBasis)}
+        />
+        <RadioRow
+          label={`Pure ${ingredientBasis ?? target.name}`}
+          description="What the reference ranges measure"
+          isSelected={value === ingredientBasis}
+          onPress={() => onChange(ingredientBasis)}
+        />
+      </CardList>
+    </Section>
+  );
+}
+
+interface MergeConfirmationPageProps extends MergedSubstances {
   onBack: () => void;
   onMerged: () => void;
 }
@@ -40,9 +72,15 @@ export function MergeConfirmationPage({
   const isSourceExcluded = streakExcluded.includes(getSubstanceKey(source));
   const isTargetExcluded = streakExcluded.includes(getSubstanceKey(target));
   const affectsStreak = isSourceExcluded !== isTargetExcluded && countIngestions(source) > 0;
+  const [basisChoices] = useState(() =>
+    listBasisChoices(store.getState().journal, { source, target }),
+  );
+  const [doseBases, setDoseBases] = useState(() =>
+    Object.fromEntries(basisChoices.map(({ unit, defaultBasis }) => [unit, defaultBasis])),
+  );
 
   const [mergeSubstances, { isPending, errorMessage }] = useAsyncAction(async () => {
-    await mergeCustomSubstance(store, { source, target });
+    await mergeCustomSubstance(store, { source, target, doseBases });
     showToast('Substances merged');
     closeSheet();
     onMerged();
@@ -82,10 +120,20 @@ export function MergeConfirmationPage({
       <Section title="Into">
         {renderSubstance(target)}
         <Footnote>
-          The ingestions and custom units move here, and use this substance’s timelines and
-          combination notices. Doses, times and notes stay the same.
+          The ingestions and custom units move here. Doses, times and notes stay the same, and so do
+          your own group and duration where this substance has none.
         </Footnote>
       </Section>
+      {basisChoices.map((choice) => (
+        <BasisField
+          key={choice.unit}
+          source={source}
+          target={target}
+          choice={choice}
+          value={doseBases[choice.unit]}
+          onChange={(doseBasis) => setDoseBases({ ...doseBases, [choice.unit]: doseBasis })}
+        />
+      ))}
       {affectsStreak && (
         <Notice
           tone="warning"
