@@ -1,5 +1,5 @@
 import { buildReference } from './buildReference';
-import { datasetSchema } from './datasetSchema';
+import { psychonautWikiSchema } from './psychonautWikiSchema';
 import overridesJson from './overrides.json';
 import { overridesSchema } from './overridesSchema';
 import { serializeReference } from './serializeReference';
@@ -18,8 +18,11 @@ function buildEntry({ classNames = null, dangerousLabels = [], ...fields }) {
 }
 
 function runBuild(entries, overrides = {}) {
-  const dataset = datasetSchema.parse({ substances: entries.map(buildEntry) });
-  return buildReference(dataset.substances, overridesSchema.parse(overrides));
+  const dataset = psychonautWikiSchema.parse({ substances: entries.map(buildEntry) });
+  return buildReference(
+    { wikiEntries: dataset.substances, medicineList: { medicines: [], ambiguous_brands: [] } },
+    overridesSchema.parse(overrides),
+  );
 }
 
 function buildCorrections(fields) {
@@ -145,9 +148,10 @@ describe('the build fails on', () => {
   });
 });
 
-test('the serialized file parses to the same reference', () => {
-  const reference = runBuild([{}, { name: 'Otheramine' }]);
-  expect(JSON.parse(serializeReference(reference))).toEqual(reference);
+test('the serialized file omits the fields that have their default', () => {
+  expect(JSON.parse(serializeReference(runBuild([{}]))).substances).toEqual([
+    { id: 'examplamine', name: 'Examplamine', aliases: [], className: null, routes: [] },
+  ]);
 });
 
 test('the overrides file matches its schema', () => {

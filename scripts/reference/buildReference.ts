@@ -1,15 +1,18 @@
 import { referenceFileSchema, type ReferenceFile } from '../../src/domain/schemas/reference';
 import { sortByName } from '../../src/lib/text/sortByName';
 import { findStaleOverrides, findSubstanceProblems } from './checks';
-import type { DatasetEntry } from './datasetSchema';
-import { findGroup } from './groups';
+import { applyClasses, applyCorrections, applyUsageTypes } from './corrections';
 import {
-  convertInteractionLists,
-  createLabelResolver,
-  type LabelResolver,
-} from './interactionLists';
+  addMedicines,
+  assignExtendedReleaseBrands,
+  linkIngredients,
+  resolveMedicineNames,
+  type MedicineList,
+} from './medicines';
 import type { Overrides } from './overridesSchema';
-import { convertSubstance } from './substances';
+import { addPsychonautWikiEntries, applyInteractionLists } from './psychonautWiki';
+import type { WikiEntry } from './psychonautWikiSchema';
+import { addSubstance, type SubstanceTable } from './substanceTable';
 import { applyVariants } from './variants';
 
 /** The date on which the export was fetched. The export does not record it. */
@@ -27,37 +30,42 @@ const ATTRIBUTION: ReferenceFile['attribution'] = {
     'medically reviewed.',
 };
 
-function convertClassPages(
-  excludedEntries: readonly DatasetEntry[],
-  resolveLabel: LabelResolver,
-): ReferenceFile['groupInteractions'] {
-  const groupInteractions: ReferenceFile['groupInteractions'] = {};
-  for (const entry of excludedEntries) {
-    const group = findGroup(entry.name);
-    const lists = convertInteractionLists(entry, resolveLabel);
-    if (group !== undefined && Object.values(lists).some((ids) => ids.length > 0)) {
-      groupInteractions[group] = lists;
-    }
-  }
-  return groupInteractions;
+interface Datasets {
+  wikiEntries: readonly WikiEntry[];
+  medicineList: MedicineList;
 }
 
 /** Throws if an override is stale or the corrected data still has a defect. */
 export function buildReference(
-  entries: readonly DatasetEntry[],
+  { wikiEntries, medicineList }: Datasets,
   overrides: Overrides,
 ): ReferenceFile {
-  const excludedNames = new Set(overrides.exclusions.flatMap(({ names }) => names));
-  const excludedEntries = entries.filter(({ name }) => excludedNames.has(name));
-  const includedEntries = entries.filter(({ name }) => !excludedNames.has(name));
-  const resolveLabel = createLabelResolver(includedEntries, overrides.labels);
-  const substances = applyVariants(
-    includedEntries.map((entry) => convertSubstance(entry, overrides.corrections, resolveLabel)),
-    overrides.variants.flatMap((override) => override.entries),
-  );
+  const table: SubstanceTable = new Map();
+  addPsychonautWikiEntries(table, wikiEntries, overrides);
+  const medicines = resolveMedicineNames(table, medicineList.medicines, overrides);
+  addMedicines(table, { ...medicineList, medicines });
+  for (const name of overrides.additions.flatMap(({ names }) => names)) {
+    addSubstance(table, name);
+  }
 
+  applyCorrections(table, overrides);
+  applyClasses(table, overrides);
+  const groupInteractions = applyInteractionLists(table, wikiEntries, overrides);
+
+  // Products and variants copy the classes, groups and lists that the steps above have set.
+  linkIngredients(table, medicines);
+  applyVariants(table, [
+    ...assignExtendedReleaseBrands(table, medicines),
+    ...overrides.variants.flatMap(({ entries }) => entries),
+  ]);
+  applyUsageTypes(table, overrides);
+
+  const substances = [...table.values()].map((substance) => ({
+    ...substance,
+    className: substance.classNames[0] ?? null,
+  }));
   const problems = [
-    ...findStaleOverrides(entries, overrides),
+    ...findStaleOverrides(wikiEntries, overrides),
     ...findSubstanceProblems(substances),
   ];
   if (problems.length > 0) {
@@ -66,7 +74,7 @@ export function buildReference(
   return referenceFileSchema.parse({
     referenceVersion: REFERENCE_VERSION,
     attribution: ATTRIBUTION,
-    groupInteractions: convertClassPages(excludedEntries, resolveLabel),
+    groupInteractions,
     substances: sortByName(substances),
   });
 }

@@ -1,26 +1,23 @@
 import { durationRangeSchema } from '../../src/domain/schemas/durationRange';
 import type { ReferenceSubstance, RouteInfo } from '../../src/domain/schemas/reference';
-import type { DatasetEntry } from './datasetSchema';
+import type { WikiEntry } from './psychonautWikiSchema';
 import type { Overrides } from './overridesSchema';
 
-/** Returns a message for each entry, alias or route that an override names and the export lacks. */
+/** Returns a message for each page or route that an override removes and the export lacks. */
 export function findStaleOverrides(
-  entries: readonly DatasetEntry[],
+  entries: readonly WikiEntry[],
   { exclusions, corrections }: Overrides,
 ): string[] {
-  const problems = [...exclusions, ...corrections]
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const problems = exclusions
     .flatMap(({ names }) => names)
-    .filter((name) => !entries.some((entry) => entry.name === name))
+    .filter((name) => !entriesByName.has(name))
     .map((name) => `An override names the missing entry "${name}"`);
 
-  for (const { names, removeAliases, removeFigures } of corrections) {
-    for (const { name, commonNames, roas } of entries.filter((entry) =>
-      names.includes(entry.name),
-    )) {
-      for (const alias of removeAliases.filter((candidate) => !commonNames.includes(candidate))) {
-        problems.push(`An override names the missing alias "${alias}" of "${name}"`);
-      }
-      if (removeFigures && !roas.some((route) => route.name === removeFigures.route)) {
+  for (const { names, removeFigures } of corrections) {
+    for (const name of names) {
+      const routes = entriesByName.get(name)?.roas ?? [];
+      if (removeFigures && !routes.some((route) => route.name === removeFigures.route)) {
         problems.push(`An override names the missing route "${removeFigures.route}" of "${name}"`);
       }
     }

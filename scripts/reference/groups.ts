@@ -16,7 +16,7 @@ const FAMILY_ID_PATTERNS: Partial<Record<InteractionGroup, RegExp>> = {
 };
 
 function normalizeLabel(label: string): string {
-  return toSingular(foldText(label)).replace(/^substituted/, '');
+  return toSingular(foldText(label)).replace(/^(substituted|sedating)/, '');
 }
 
 const GROUPS_BY_LABEL = new Map(
@@ -28,10 +28,10 @@ export function findGroup(label: string): InteractionGroup | undefined {
   return GROUPS_BY_LABEL.get(normalizeLabel(label));
 }
 
-/** Returns the groups that follow from a substance's family and classes. */
-export function deriveGroups(id: string, classNames: readonly string[]): InteractionGroup[] {
-  return [
-    ...INTERACTION_GROUPS.filter((group) => FAMILY_ID_PATTERNS[group]?.test(id)),
-    ...classNames.flatMap((className) => findGroup(className) ?? []),
-  ];
+export function listClassGroups(classNames: readonly string[]): InteractionGroup[] {
+  return classNames.flatMap((className) => findGroup(className) ?? []);
+}
+
+export function listFamilyGroups(substanceId: string): InteractionGroup[] {
+  return INTERACTION_GROUPS.filter((group) => FAMILY_ID_PATTERNS[group]?.test(substanceId));
 }

@@ -1,23 +1,22 @@
 import { toGroupId } from '../../src/domain/schemas/interactionGroup';
-import type { InteractionLists } from '../../src/domain/schemas/reference';
+import type { InteractionLists, ReferenceSubstance } from '../../src/domain/schemas/reference';
 import { foldText } from '../../src/lib/text/foldText';
-import type { DatasetEntry } from './datasetSchema';
+import type { WikiEntry } from './psychonautWikiSchema';
 import { findGroup } from './groups';
-import { createSubstanceId } from './names';
 import type { Overrides } from './overridesSchema';
 
 /** Returns the substance ID or group ID that a label names, or undefined if it is unknown. */
 export type LabelResolver = (label: string) => string | undefined;
 
-/** The resolver tries a substance name, then a group, then an alias that has a single owner. */
+/** The resolver tries a group, then a substance name, then an alias that has a single owner. */
 export function createLabelResolver(
-  entries: readonly DatasetEntry[],
+  substances: readonly ReferenceSubstance[],
   labelOverrides: Overrides['labels'],
 ): LabelResolver {
-  const idsByName = new Map(entries.map(({ name }) => [foldText(name), createSubstanceId(name)]));
-  const aliasOwners = entries.map(({ name, commonNames }) => ({
-    id: createSubstanceId(name),
-    foldedAliases: commonNames.map(foldText),
+  const idsByName = new Map(substances.map(({ id, name }) => [foldText(name), id]));
+  const aliasOwners = substances.map(({ id, aliases }) => ({
+    id,
+    foldedAliases: aliases.map(foldText),
   }));
 
   function findAliasOwnerId(foldedLabel: string): string | undefined {
@@ -29,12 +28,12 @@ export function createLabelResolver(
     const override = labelOverrides.find(({ labels }) => labels.includes(label));
     const foldedLabel = foldText(override?.replacement ?? label);
     const group = findGroup(foldedLabel);
-    return idsByName.get(foldedLabel) ?? (group ? toGroupId(group) : findAliasOwnerId(foldedLabel));
+    return group ? toGroupId(group) : (idsByName.get(foldedLabel) ?? findAliasOwnerId(foldedLabel));
   };
 }
 
 export function convertInteractionLists(
-  entry: DatasetEntry,
+  entry: WikiEntry,
   resolveLabel: LabelResolver,
 ): InteractionLists {
   function resolveLabels(labels: readonly string[]): string[] {

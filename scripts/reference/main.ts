@@ -2,16 +2,37 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { buildReference } from './buildReference';
-import { datasetSchema } from './datasetSchema';
+import classes from './classes.json';
+import { medicinesSchema } from './medicines';
 import overridesJson from './overrides.json';
 import { overridesSchema } from './overridesSchema';
+import { psychonautWikiSchema } from './psychonautWikiSchema';
 import { serializeReference } from './serializeReference';
 
 const OUTPUT_PATH = path.join(__dirname, '../../assets/reference.json');
 
-function writeReference(exportPath: string): void {
-  const dataset = datasetSchema.parse(JSON.parse(readFileSync(exportPath, 'utf8')));
-  const reference = buildReference(dataset.substances, overridesSchema.parse(overridesJson));
+function readSource<Data>(filePath: string, schema: z.ZodType<Data>): Data {
+  const result = schema.safeParse(JSON.parse(readFileSync(filePath, 'utf8')));
+  if (!result.success) {
+    throw new Error(`${filePath} does not match its schema:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}
+
+const [psychonautWikiPath, medicinesPath] = process.argv.slice(2);
+if (psychonautWikiPath === undefined || medicinesPath === undefined) {
+  console.error('Usage: npm run reference:build -- PSYCHONAUTWIKI_PATH MEDICINES_PATH');
+  process.exit(2);
+}
+
+try {
+  const reference = buildReference(
+    {
+      wikiEntries: readSource(psychonautWikiPath, psychonautWikiSchema).substances,
+      medicineList: readSource(medicinesPath, medicinesSchema),
+    },
+    overridesSchema.parse({ ...overridesJson, classes }),
+  );
   writeFileSync(OUTPUT_PATH, serializeReference(reference));
 
   const { substances } = reference;
@@ -19,18 +40,8 @@ function writeReference(exportPath: string): void {
   console.log(
     `Wrote ${substances.length} substances, ${countWithRoutes} with route data, to ${OUTPUT_PATH}`,
   );
-}
-
-const exportPath = process.argv[2];
-if (exportPath === undefined) {
-  console.error('Usage: npm run reference:build -- EXPORT_PATH');
-  process.exit(2);
-}
-
-try {
-  writeReference(exportPath);
 } catch (error) {
-  console.error(`Cannot build the reference from ${exportPath}`);
+  console.error('Cannot build the reference');
   console.error(error instanceof z.ZodError ? z.prettifyError(error) : String(error));
   process.exit(1);
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { interactionGroupSchema } from '../../src/domain/schemas/interactionGroup';
 import { routeSchema } from '../../src/domain/schemas/route';
+import { usageTypeSchema } from '../../src/domain/schemas/usageType';
 
 const DOSE_FIELDS = ['threshold', 'light', 'common', 'strong', 'heavy'] as const;
 const DURATION_FIELDS = ['onset', 'comeup', 'peak', 'offset', 'total', 'afterglow'] as const;
@@ -14,9 +15,11 @@ const correctionSchema = overrideSchema.extend({
   /** Replaces the psychoactive classes. The first one labels the substance. */
   classNames: namesSchema.optional(),
   addGroups: z.array(interactionGroupSchema).default([]),
+  addAliases: namesSchema.default([]),
   removeAliases: namesSchema.default([]),
   searchTerms: namesSchema.default([]),
   doseBasis: z.string().optional(),
+  isMedicine: z.boolean().optional(),
   removeFigures: z
     .strictObject({
       route: routeSchema,
@@ -37,6 +40,17 @@ export type Variant = z.infer<typeof variantSchema>;
 export const overridesSchema = z.strictObject({
   description: z.string().optional(),
   exclusions: z.array(overrideSchema.extend({ names: namesSchema })).default([]),
+  /** From the name in the list of medicines or in dose.wiki to the name of our entry. */
+  renames: z
+    .array(overrideSchema.extend({ names: z.record(z.string(), z.string()) }))
+    .default([])
+    .transform((renames) => new Map(renames.flatMap(({ names }) => Object.entries(names)))),
+  additions: z.array(overrideSchema.extend({ names: namesSchema })).default([]),
+  /** The members of each class. A substance gets its classes in the order of the keys. */
+  classes: z.record(z.string(), namesSchema).default({}),
+  usageTypes: z
+    .array(overrideSchema.extend({ names: namesSchema, usageType: usageTypeSchema }))
+    .default([]),
   corrections: z.array(correctionSchema).default([]),
   variants: z.array(overrideSchema.extend({ entries: z.array(variantSchema) })).default([]),
   labels: z

@@ -1,6 +1,6 @@
 import type { DurationRange } from '../../src/domain/schemas/durationRange';
 import type { RouteInfo } from '../../src/domain/schemas/reference';
-import type { DatasetPhase, DatasetRoute } from './datasetSchema';
+import type { WikiPhase, WikiRoute } from './psychonautWikiSchema';
 import type { Correction } from './overridesSchema';
 
 const GREEK_MU = '\u03bc';
@@ -10,7 +10,7 @@ function convertSecondsToMinutes(seconds: number): number {
   return Number((seconds / 60).toFixed(4));
 }
 
-function convertPhase(phase: DatasetPhase): DurationRange | null {
+function convertPhase(phase: WikiPhase): DurationRange | null {
   if (!phase || phase.min === null || phase.max === null) {
     return null;
   }
@@ -33,7 +33,7 @@ function convertPhase(phase: DatasetPhase): DurationRange | null {
   }
 }
 
-function convertRoute({ name, dose, duration }: DatasetRoute): RouteInfo {
+function convertRoute({ name, dose, duration }: WikiRoute): RouteInfo {
   const bounds = {
     threshold: dose?.threshold ?? null,
     lightMin: dose?.light?.min ?? null,
@@ -60,7 +60,7 @@ function hasFigure(figures: Record<string, number | DurationRange | null>): bool
   return Object.values(figures).some((figure) => figure !== null);
 }
 
-function correctRoute(route: DatasetRoute, corrections: readonly Correction[]): DatasetRoute {
+function correctRoute(route: WikiRoute, corrections: readonly Correction[]): WikiRoute {
   const removedFields = corrections.flatMap(({ removeFigures }) =>
     removeFigures?.route === route.name ? removeFigures.fields : [],
   );
@@ -74,7 +74,7 @@ function correctRoute(route: DatasetRoute, corrections: readonly Correction[]): 
 
 /** Returns the corrected routes, without those that have no figure. */
 export function convertRoutes(
-  routes: readonly DatasetRoute[],
+  routes: readonly WikiRoute[],
   corrections: readonly Correction[],
 ): RouteInfo[] {
   return routes

@@ -13,20 +13,16 @@ export const INTERACTION_GROUPS = [
   'amphetamine',
   'antidepressant',
   'barbiturate',
-  'bupropion',
   'cholinergic',
   'cyp2c19-substrate',
   'deliriant',
   'dox',
-  'grapefruit',
   'hepatotoxic',
   'hormonal-birth-control',
   'protease-inhibitor',
-  'ritonavir',
   'sedative',
   'serotonergic',
   'serotonin-releaser',
-  'trazodone',
 ] as const;
 
 export const interactionGroupSchema = z.enum(INTERACTION_GROUPS);

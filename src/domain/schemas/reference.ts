@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { durationRangeSchema } from './durationRange';
 import { interactionGroupSchema } from './interactionGroup';
 import { routeSchema } from './route';
+import { usageTypeSchema } from './usageType';
 
-// These schemas check types only, since every app start runs them on the whole file. The reference
-// build and the tests of the bundled file check the values.
+// The reference build and the tests run these schemas. The app imports only their types.
 
 const doseBoundSchema = z.number().nullable();
 
@@ -50,10 +50,19 @@ const referenceSubstanceSchema = z.object({
   classNames: z.array(z.string()),
   /** The ingredient that the dose bands measure, such as `THC`. */
   doseBasis: z.string().nullable(),
-  /** For a plant or an extended-release form, the substance whose classes and lists it shares. */
+  /** For a plant or another form, the substance whose classes and lists it shares. */
   parentId: z.string().nullable(),
+  /** For a combination product. It has the groups of all its ingredients, and no lists. */
+  ingredientIds: z.array(z.string()),
+  /** Also true of a supplement. */
+  isMedicine: z.boolean(),
+  /** The default: see `getUsageType`. */
+  usageType: usageTypeSchema,
   groups: z.array(interactionGroupSchema),
   interactions: interactionListsSchema,
+  /** How the substance is usually taken, the most common route first. Empty where unknown. */
+  usualRoutes: z.array(routeSchema),
+  /** The routes that have figures. */
   routes: z.array(routeInfoSchema),
 });
 export type ReferenceSubstance = z.infer<typeof referenceSubstanceSchema>;

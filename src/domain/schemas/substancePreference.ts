@@ -4,6 +4,7 @@ import { baseUnitSchema, doseSchema } from './dose';
 import { durationRangeSchema } from './durationRange';
 import { createNameSchema, idSchema } from './fields';
 import { substanceKeySchema } from './substanceRef';
+import { usageTypeSchema } from './usageType';
 
 /** In the order in which new substances get them. */
 export const SUBSTANCE_COLORS = [
@@ -40,5 +41,7 @@ export const substancePreferenceSchema = z.object({
   group: z.enum(SUBSTANCE_GROUPS).optional(),
   /** The user's own figure for a reference substance, on each route without timeline data. */
   totalDuration: durationRangeSchema.optional(),
+  /** Absent until the user chooses one: see `getUsageType`. */
+  usageType: usageTypeSchema.optional(),
 });
 export type SubstancePreference = z.infer<typeof substancePreferenceSchema>;

@@ -1,5 +1,5 @@
-import referenceJson from '../../../assets/reference.json';
 import { getReferenceSubstance } from '../../../test/builders';
+import releasedDoseBases from '../../../test/fixtures/reference/releasedDoseBases.json';
 import { INTERACTION_GROUPS, toGroupId } from '../schemas/interactionGroup';
 import { referenceFileSchema } from '../schemas/reference';
 import { REFERENCE } from './reference';
@@ -17,7 +17,12 @@ function findAliasOwners(alias) {
 
 describe('the bundled file', () => {
   test('matches the schema and has no other fields', () => {
-    expect(referenceFileSchema.parse(referenceJson)).toEqual(referenceJson);
+    expect(referenceFileSchema.parse(REFERENCE)).toEqual(REFERENCE);
+  });
+
+  test('keeps every released ID, with its dose basis', () => {
+    const doseBases = Object.fromEntries(substances.map(({ id, doseBasis }) => [id, doseBasis]));
+    expect(doseBases).toMatchObject(releasedDoseBases);
   });
 
   test('credits its authors and names its license', () => {

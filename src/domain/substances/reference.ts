@@ -1,7 +1,12 @@
 import referenceJson from '../../../assets/reference.json';
-import { referenceFileSchema, type ReferenceSubstance } from '../schemas/reference';
+import type { ReferenceFile, ReferenceSubstance } from '../schemas/reference';
+import { SUBSTANCE_DEFAULTS } from './referenceDefaults';
 
-export const REFERENCE = referenceFileSchema.parse(referenceJson);
+/** The build and `reference.test.ts` validate the bundled file, so that no launch has to. */
+export const REFERENCE = {
+  ...referenceJson,
+  substances: referenceJson.substances.map((entry) => ({ ...SUBSTANCE_DEFAULTS, ...entry })),
+} as ReferenceFile;
 
 const SUBSTANCES_BY_ID = new Map(
   REFERENCE.substances.map((substance) => [substance.id, substance]),
@@ -9,4 +14,9 @@ const SUBSTANCES_BY_ID = new Map(
 
 export function findParent({ parentId }: ReferenceSubstance): ReferenceSubstance | undefined {
   return parentId === null ? undefined : SUBSTANCES_BY_ID.get(parentId);
+}
+
+/** Returns an empty list for a substance that is not a combination product. */
+export function listIngredients({ ingredientIds }: ReferenceSubstance): ReferenceSubstance[] {
+  return ingredientIds.flatMap((id) => SUBSTANCES_BY_ID.get(id) ?? []);
 }

@@ -12,9 +12,9 @@ function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> 
 const rangeSchema = z.object({ min: z.number().nullable(), max: z.number().nullable() });
 
 const phaseSchema = rangeSchema.extend({ units: z.string() }).nullish();
-export type DatasetPhase = z.infer<typeof phaseSchema>;
+export type WikiPhase = z.infer<typeof phaseSchema>;
 
-const datasetRouteSchema = z.object({
+const wikiRouteSchema = z.object({
   name: routeSchema,
   dose: z
     .object({
@@ -37,21 +37,21 @@ const datasetRouteSchema = z.object({
     })
     .nullish(),
 });
-export type DatasetRoute = z.infer<typeof datasetRouteSchema>;
+export type WikiRoute = z.infer<typeof wikiRouteSchema>;
 
 const namesSchema = createListSchema(z.string());
 const labelsSchema = createListSchema(z.object({ name: z.string() }).transform(({ name }) => name));
 
-const datasetEntrySchema = z.object({
+const entrySchema = z.object({
   name: z.string(),
   commonNames: namesSchema,
   class: z.object({ chemical: namesSchema, psychoactive: namesSchema }).nullable(),
-  roas: createListSchema(datasetRouteSchema),
+  roas: createListSchema(wikiRouteSchema),
   dangerousInteractions: labelsSchema,
   unsafeInteractions: labelsSchema,
   uncertainInteractions: labelsSchema,
 });
-export type DatasetEntry = z.infer<typeof datasetEntrySchema>;
+export type WikiEntry = z.infer<typeof entrySchema>;
 
 /** The fields that the build reads from an export of the PsychonautWiki API. */
-export const datasetSchema = z.object({ substances: z.array(datasetEntrySchema) });
+export const psychonautWikiSchema = z.object({ substances: z.array(entrySchema) });

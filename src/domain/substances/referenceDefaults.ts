@@ -1,0 +1,15 @@
+import type { ReferenceSubstance } from '../schemas/reference';
+
+/** `assets/reference.json` omits each field of a substance that has the value given here. */
+export const SUBSTANCE_DEFAULTS = {
+  searchTerms: [],
+  classNames: [],
+  doseBasis: null,
+  parentId: null,
+  ingredientIds: [],
+  isMedicine: false,
+  usageType: 'occasional',
+  groups: [],
+  interactions: { dangerous: [], unsafe: [], uncertain: [] },
+  usualRoutes: [],
+} satisfies Partial<ReferenceSubstance>;
