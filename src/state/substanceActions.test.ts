@@ -13,7 +13,7 @@ import {
 
 const source = buildCustomSubstance({ id: 'source', name: 'Camomile' });
 const target = buildCustomSubstance({ id: 'target', name: 'Chamomile' });
-const SUBSTANCE_INPUT = { name: 'Valerian', defaultUnit: 'g', group: null, totalDuration: null };
+const SUBSTANCE_INPUT = { name: 'Skullcap', defaultUnit: 'g', group: null, totalDuration: null };
 
 function buildSourceExperience() {
   return buildExperience({ ingestions: [{ substance: source }] });
@@ -34,7 +34,7 @@ test('of two overlapping creations with one name, the second is rejected', async
 
   const results = await Promise.allSettled([
     createCustomSubstance(store, SUBSTANCE_INPUT),
-    createCustomSubstance(store, { ...SUBSTANCE_INPUT, name: 'VALERIAN' }),
+    createCustomSubstance(store, { ...SUBSTANCE_INPUT, name: 'SKULLCAP' }),
   ]);
 
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);

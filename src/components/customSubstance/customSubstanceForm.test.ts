@@ -10,7 +10,7 @@ const catalog = createCatalog([
   buildCustomSubstance({ id: 'predates-reference', name: 'Kratom' }),
 ]);
 
-function parseForm({ id, name = 'Valerian', min = '', max = '' }) {
+function parseForm({ id, name = 'Skullcap', min = '', max = '' }) {
   return createCustomSubstanceFormSchema(catalog, '.', id).safeParse({
     name,
     defaultUnit: 'mg',
@@ -21,7 +21,7 @@ function parseForm({ id, name = 'Valerian', min = '', max = '' }) {
 
 describe('the name', () => {
   test('is trimmed', () => {
-    expect(parseForm({ name: ' Valerian ' }).data.name).toBe('Valerian');
+    expect(parseForm({ name: ' Skullcap ' }).data.name).toBe('Skullcap');
   });
 
   test.each([

@@ -1,6 +1,6 @@
-import referenceJson from '../../../assets/reference.json';
 import { buildCustomSubstance, getReferenceSubstance } from '../../../test/builders';
 import { SUBSTANCE_GROUPS } from '../schemas/customSubstance';
+import { REFERENCE } from '../substances/reference';
 import { describeInteraction, findInteraction } from './interactions';
 
 /** Each argument is a reference name, or the group of a new custom substance. */
@@ -119,7 +119,7 @@ test('a custom substance without a group gets no notice', () => {
 
 describe('over all records of the bundled file and all custom groups', () => {
   const substances = [
-    ...referenceJson.substances,
+    ...REFERENCE.substances,
     ...SUBSTANCE_GROUPS.map((group) => buildCustomSubstance({ name: group, group })),
   ];
 

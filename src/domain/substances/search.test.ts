@@ -80,7 +80,7 @@ describe('matches', () => {
 
 describe('matchedTerm', () => {
   test.each([
-    ['xan', 'Xanax'],
+    ['xana', 'Xanax'],
     ['coff', 'coffee'],
     ['lsd', null],
   ])('for "%s" is %s', (query, expected) => {

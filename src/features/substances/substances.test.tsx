@@ -38,7 +38,7 @@ describe('the library', () => {
   });
 
   test('adds a search without results as a custom substance', async () => {
-    await searchLibrary('Sertraline');
+    await searchLibrary('Zimelidine');
 
     await pressButton('Add as custom');
     await pressButton('Group, None');
@@ -46,7 +46,7 @@ describe('the library', () => {
     await pressButton('Save');
 
     expect(
-      await screen.findByRole('button', { name: 'Sertraline, Custom, SSRI' }),
+      await screen.findByRole('button', { name: 'Zimelidine, Custom, SSRI' }),
     ).toBeOnTheScreen();
   });
 });
@@ -168,7 +168,7 @@ describe('the custom substance editor', () => {
     const services = await openCoffeeEditor();
 
     await pressButton('Merge into another substance');
-    await pressButton(/^Alcohol,/);
+    await pressButton(/^Acetaminophen,/);
     await pressButton('Merge');
 
     expect((await readStoredJournal(services)).customSubstances).toEqual([coffee]);
