@@ -38,5 +38,6 @@ export function combinePreferences(
       .reduce(appendCustomUnit, primary.customUnits),
     group: primary.group ?? secondary.group,
     totalDuration: primary.totalDuration ?? secondary.totalDuration,
+    usageType: primary.usageType ?? secondary.usageType,
   } satisfies Record<keyof SubstancePreference, unknown>;
 }
