@@ -23,8 +23,10 @@ interface IndexReadResult {
 }
 
 /**
- * A record that a valid index does not list was never committed, or was deleted. A missing or
- * corrupt index is rebuilt from `storedKeys`, which on first launch gives an empty one.
+ * A record is written before its index lists it, and removed after. So an intact index lists only
+ * stored records, each once, and a record that it omits was never committed, or was deleted.
+ *
+ * Any other index is no evidence against a record: it is rebuilt from `storedKeys`.
  */
 export async function readIndex(
   storage: StorageService,
@@ -35,14 +37,25 @@ export async function readIndex(
   const listedIds = indexSchema.safeParse(
     parseJson(await readValue(storage, getIndexKey(name))),
   ).data;
-  if (listedIds === undefined) {
+  const index = new Set(listedIds);
+  const unlistedIds = storedIds.filter((id) => !index.has(id));
+  const isIntact = listedIds?.length === storedIds.length - unlistedIds.length;
+  if (isIntact) {
     return {
-      index: new Set(storedIds),
-      repairedEntries: [serializeIndex(name, storedIds)],
-      orphanKeys: [],
+      index,
+      repairedEntries: [],
+      orphanKeys: unlistedIds.map((id) => getRecordKey(name, id)),
     };
   }
-  const index = new Set(listedIds);
-  const orphanKeys = storedIds.filter((id) => !index.has(id)).map((id) => getRecordKey(name, id));
-  return { index, repairedEntries: [], orphanKeys };
+
+  // An absent record is lost unless an unlisted one accounts for it. A placeholder keeps it counted.
+  const storedIdSet = new Set(storedIds);
+  const lostIds = unlistedIds.length === 0 ? [...index].filter((id) => !storedIdSet.has(id)) : [];
+  const rebuiltIndex = new Set([...storedIds, ...lostIds]);
+  const placeholders = lostIds.map((id): StorageEntry => [getRecordKey(name, id), 'null']);
+  return {
+    index: rebuiltIndex,
+    repairedEntries: [...placeholders, serializeIndex(name, rebuiltIndex)],
+    orphanKeys: [],
+  };
 }
