@@ -44,10 +44,11 @@ export async function openPreviewStorage(
   clock: ClockService,
 ): Promise<FakeStorage> {
   const sampleName = query.get('sample');
-  const storage = createFakeStorage(createAsyncStorage(sampleName === null ? 'journal' : 'sample'));
+  const database = createAsyncStorage(sampleName === null ? 'journal' : 'sample');
+  const storage = createFakeStorage(database);
   // Each tab generates the sample again, so that its experience is active. A reload keeps it.
   if (sampleName !== null && sessionStorage.getItem(SAMPLE_NAME_KEY) !== sampleName) {
-    await storage.clear();
+    await database.clear();
     await seedStorage(storage, generateSample(sampleName, clock));
     sessionStorage.setItem(SAMPLE_NAME_KEY, sampleName);
   }

@@ -23,7 +23,7 @@ function createFailure(failingMethods: readonly StorageMethod[]): StorageInterce
 }
 
 export const failReads = createFailure(['getAllKeys', 'getMany']);
-export const failWrites = createFailure(['setMany', 'removeMany', 'clear']);
+export const failWrites = createFailure(['setMany', 'removeMany']);
 export const suspendCalls: StorageInterceptor = () => new Promise(() => {});
 
 export function createMemoryStorage(): StorageService {
@@ -41,7 +41,6 @@ export function createMemoryStorage(): StorageService {
     setMany: async (entries) =>
       Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
     removeMany: async (keys) => keys.forEach((key) => values.delete(key)),
-    clear: async () => values.clear(),
   };
 }
 
@@ -86,10 +85,6 @@ export function createFakeStorage(backend: StorageService = createMemoryStorage(
       await interceptCall?.('removeMany');
       assertKeyCount(keys);
       await backend.removeMany(keys);
-    },
-    async clear() {
-      await interceptCall?.('clear');
-      await backend.clear();
     },
   };
 }

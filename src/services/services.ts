@@ -7,7 +7,6 @@ export interface StorageService {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
-  clear(): Promise<void>;
 }
 
 export type FilePickResult =

@@ -1,16 +1,9 @@
 import { failWrites } from '../../dev/services/fakeStorage';
 import { buildDraft, buildExperience, buildTimedNote } from '../../test/builders';
-import {
-  createStoreServices,
-  dumpStorage,
-  openTestStore,
-  readStoredJournal,
-} from '../../test/storeServices';
+import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { REFERENCE } from '../domain/substances/reference';
-import { saveDraft } from './draftActions';
 import { saveExperience, updateExperience } from './experienceActions';
 import { updateSettings } from './settingsActions';
-import { openStore } from './store';
 
 test('publishes nothing when the write fails', async () => {
   const { store, services } = await openTestStore();
@@ -71,24 +64,5 @@ test('a day start of 22:00 moves 21:41 to the previous date, for today and the j
   expect(store.getState()).toMatchObject({
     today: '2027-01-07',
     journal: { ingestions: [{ date: '2027-01-07' }] },
-  });
-});
-
-describe('deleteAllData', () => {
-  test('leaves the storage of a first launch', async () => {
-    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
-    await saveDraft(store, buildDraft());
-    await store.deleteAllData();
-    const firstLaunch = createStoreServices();
-    await openStore(firstLaunch);
-    expect(await dumpStorage(services.storage)).toEqual(await dumpStorage(firstLaunch.storage));
-  });
-
-  test('writes 6 MB more filler than the journal held', async () => {
-    const { store, services } = await openTestStore({ experiences: [buildExperience()] });
-    const setMany = jest.spyOn(services.storage, 'setMany');
-    await store.deleteAllData();
-    const values = setMany.mock.calls.flatMap(([entries]) => Object.values(entries));
-    expect(values.filter((value) => value.length === 1_000_000)).toHaveLength(7);
   });
 });

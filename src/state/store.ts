@@ -5,20 +5,29 @@ import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { toIsoInstant } from '../domain/time/localTime';
 import type { ProgressListener } from '../lib/progress';
+import { StorageError } from '../lib/storageError';
 import { UserFacingError } from '../lib/userFacingError';
+import { IndeterminateWriteError } from '../storage/checkedStorage';
 import { openRepository, type Repository } from '../storage/repository';
 import { createIdGenerator } from './idGenerator';
 import {
   createInitialState,
   readDeviceState,
+  toStoredState,
   type StoreServices,
   type StoreState,
 } from './storeState';
 
+const EMPTY_DATA = { journal: EMPTY_JOURNAL, appLock: null, drafts: [], unreadableKeys: [] };
+const OVERWRITE_FAILURE_MESSAGE =
+  'Your journal is deleted, but overwriting it failed. The app tries again when it starts.';
+
+type Write<Result> = (repository: Repository) => Promise<Result>;
+
 /** The actions in this directory are functions that take a `Store`. */
 export interface Store extends StoreApi<StoreState> {
   /** Runs `runWrite` after all earlier writes have finished. */
-  enqueueWrite<Result>(runWrite: (repository: Repository) => Promise<Result>): Promise<Result>;
+  enqueueWrite<Result>(runWrite: Write<Result>): Promise<Result>;
   /**
    * Writes a change atomically, then publishes the new snapshot. `createChange` runs in the write
    * queue, so it receives the result of every earlier commit.
@@ -36,22 +45,57 @@ export interface Store extends StoreApi<StoreState> {
 }
 
 export async function openStore(services: StoreServices): Promise<Store> {
-  const { repository, storedData } = await openRepository(services.storage);
-  const stateStore = createStore(() => createInitialState(storedData, services));
+  const opened = await openRepository(services.storage);
+  const stateStore = createStore(() => createInitialState(opened.storedData, services));
   const { getState, setState } = stateStore;
   const runInOrder = pLimit(1);
   let deletionCount = 0;
+  /** Null while the state can differ from storage. */
+  let currentRepository: Repository | null = opened.repository;
 
-  function enqueueWrite<Result>(
-    runWrite: (repository: Repository) => Promise<Result>,
-  ): Promise<Result> {
+  async function reloadStoredData(): Promise<Repository> {
+    const { repository, storedData } = await openRepository(services.storage);
+    setState(({ isLocked }) => ({
+      ...toStoredState(storedData),
+      isLocked: isLocked && storedData.appLock !== null,
+    }));
+    return repository;
+  }
+
+  async function runWithRepository<Result>(runWrite: Write<Result>): Promise<Result> {
+    currentRepository ??= await reloadStoredData();
+    try {
+      return await runWrite(currentRepository);
+    } catch (error) {
+      if (error instanceof IndeterminateWriteError) {
+        currentRepository = null;
+      }
+      throw error;
+    }
+  }
+
+  function enqueueWrite<Result>(runWrite: Write<Result>): Promise<Result> {
     const deletionCountAtRequest = deletionCount;
     return runInOrder(() => {
       if (deletionCount !== deletionCountAtRequest) {
         throw new UserFacingError('All data was deleted, including your latest change.');
       }
-      return runWrite(repository);
+      return runWithRepository(runWrite);
     });
+  }
+
+  async function eraseData(repository: Repository, onProgress?: ProgressListener): Promise<void> {
+    await repository.commitErasure();
+    try {
+      await repository.finishErasure(onProgress);
+    } catch (cause) {
+      throw cause instanceof StorageError
+        ? new UserFacingError(OVERWRITE_FAILURE_MESSAGE, { cause })
+        : cause;
+    } finally {
+      deletionCount += 1;
+      setState(createInitialState(EMPTY_DATA, services));
+    }
   }
 
   return {
@@ -60,7 +104,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
     enqueueWrite,
 
     commitChange: (createChange, onProgress) =>
-      enqueueWrite(async () => {
+      enqueueWrite(async (repository) => {
         const { journal } = getState();
         const change = addMissingPreferences(
           await createChange(journal),
@@ -76,25 +120,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
       }),
 
     deleteAllData: (onProgress) =>
-      runInOrder(async () => {
-        const deletedByteCount = await repository.deleteAllKeys();
-        try {
-          await repository.finishDeletion(deletedByteCount, onProgress);
-        } catch (error) {
-          throw new UserFacingError(
-            'Your journal is deleted, but overwriting it failed. Deleting the app removes what’s left.',
-            { cause: error },
-          );
-        } finally {
-          deletionCount += 1;
-          setState(
-            createInitialState(
-              { journal: EMPTY_JOURNAL, appLock: null, drafts: [], unreadableKeys: [] },
-              services,
-            ),
-          );
-        }
-      }),
+      runInOrder(() => runWithRepository((repository) => eraseData(repository, onProgress))),
 
     refreshDeviceState: () =>
       setState((state) => readDeviceState(services, state.journal.settings, state)),

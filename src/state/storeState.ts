@@ -57,18 +57,27 @@ export function readDeviceState(
   };
 }
 
-export function createInitialState(
-  { journal, appLock, drafts, unreadableKeys }: StoredData,
-  services: StoreServices,
-): StoreState {
+/** Returns the fields that mirror storage. */
+export function toStoredState({
+  journal,
+  appLock,
+  drafts,
+  unreadableKeys,
+}: StoredData): Pick<StoreState, 'journal' | 'appLock' | 'drafts' | 'unreadableRecordCount'> {
   return {
     journal: createSnapshot(journal),
-    ...readDeviceState(services, journal.settings),
-    unreadableRecordCount: unreadableKeys.length,
     appLock,
-    isLocked: appLock !== null,
     drafts,
-    recoveredDraftIds: drafts.map(({ id }) => id),
+    unreadableRecordCount: unreadableKeys.length,
+  };
+}
+
+export function createInitialState(storedData: StoredData, services: StoreServices): StoreState {
+  return {
+    ...toStoredState(storedData),
+    ...readDeviceState(services, storedData.journal.settings),
+    isLocked: storedData.appLock !== null,
+    recoveredDraftIds: storedData.drafts.map(({ id }) => id),
     completedMerges: [],
   };
 }

@@ -1,7 +1,9 @@
 import { splitIntoBatches } from '../lib/arrays/splitIntoBatches';
 import { yieldToEventLoop, type ProgressListener } from '../lib/progress';
+import { StorageError } from '../lib/storageError';
 import type { StorageService } from '../services/services';
-import { MAX_KEYS_PER_CALL, removeKeys } from './batches';
+import { MAX_KEYS_PER_CALL, removeKeys, writeEntries } from './batches';
+import { IndeterminateWriteError } from './checkedStorage';
 import type { WritePlan } from './planWrite';
 
 /**
@@ -16,23 +18,28 @@ export async function executeWrite(
 ): Promise<void> {
   const freeKeyCount = MAX_KEYS_PER_CALL - commitEntries.length;
   const commitBatch = [...replacedEntries.slice(-freeKeyCount), ...commitEntries];
-  const batches = splitIntoBatches(
-    [...insertedEntries, ...replacedEntries.slice(0, -freeKeyCount)],
-    MAX_KEYS_PER_CALL,
-  );
+  const overflowEntries = replacedEntries.slice(0, -freeKeyCount);
+  const batches = splitIntoBatches([...insertedEntries, ...overflowEntries], MAX_KEYS_PER_CALL);
 
-  for (const [batchIndex, batch] of batches.entries()) {
-    await storage.setMany(Object.fromEntries(batch));
-    if (onProgress !== undefined) {
-      onProgress((batchIndex + 1) / batches.length);
-      await yieldToEventLoop();
+  try {
+    for (const [batchIndex, batch] of batches.entries()) {
+      await writeEntries(storage, batch);
+      if (onProgress !== undefined) {
+        onProgress((batchIndex + 1) / batches.length);
+        await yieldToEventLoop();
+      }
     }
-  }
-  if (commitBatch.length > 0) {
-    await storage.setMany(Object.fromEntries(commitBatch));
+    await writeEntries(storage, commitBatch);
+  } catch (cause) {
+    if (cause instanceof StorageError && overflowEntries.length > 0) {
+      throw new IndeterminateWriteError(
+        `Up to ${overflowEntries.length} records were replaced before a failed commit`,
+        { cause },
+      );
+    }
+    throw cause;
   }
 
-  // The change is committed, so a failed removal must not fail it. `openIndexes` removes what is
-  // left at the next launch.
+  // The change is committed, so a failed removal must not fail it. The next launch removes the rest.
   await Promise.allSettled([removeKeys(storage, deletedKeys)]);
 }

@@ -161,7 +161,7 @@ async function readAppLock({ storage, unreadableKeys }: ReadContext): Promise<Ap
   let appLock: AppLock | null = null;
   for (const key of APP_LOCK_KEYS) {
     const text = await readValue(storage, key);
-    const result = appLockSchema.safeParse(parseJson(text));
+    const result = appLockSchema.nullable().safeParse(parseJson(text));
     if (result.success) {
       appLock ??= result.data;
     } else if (text !== null) {

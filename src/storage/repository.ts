@@ -1,16 +1,16 @@
-import { COLLECTION_NAMES, type JournalChange } from '../domain/journal/journal';
+import type { JournalChange } from '../domain/journal/journal';
 import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
 import { draftsSchema, type Draft } from '../domain/schemas/drafts';
 import type { ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import { removeKeys, writeEntries, type StorageEntry } from './batches';
 import { createCheckedStorage } from './checkedStorage';
-import { countStoredBytes, overwriteDeletedData } from './erase';
+import { commitErasure, removeErasedKeys, runPendingOverwrite } from './erase';
 import { executeWrite } from './executeWrite';
-import { EMPTY_INDEXES, serializeIndex, type Indexes } from './indexes';
+import { EMPTY_INDEXES, type Indexes } from './indexes';
 import { APP_LOCK_KEYS, DRAFTS_KEY } from './keys';
 import { planWrite } from './planWrite';
-import { readStoredData, SCHEMA_VERSION_ENTRY, type StoredData } from './readStoredData';
+import { readStoredData, type StoredData } from './readStoredData';
 import { serializeRecord } from './serialization';
 
 /** Calls must not overlap. The store's write queue ensures that. */
@@ -18,10 +18,10 @@ export interface Repository {
   writeChange(change: JournalChange, onProgress?: ProgressListener): Promise<void>;
   writeAppLock(appLock: AppLock | null): Promise<void>;
   writeDrafts(drafts: readonly Draft[]): Promise<void>;
-  /** Deletes every key in one transaction. Resolves to the number of bytes deleted. */
-  deleteAllKeys(): Promise<number>;
-  /** Removes the cleared text from the database files and writes the empty indexes. */
-  finishDeletion(deletedByteCount: number, onProgress?: ProgressListener): Promise<void>;
+  /** Empties the journal, the drafts and the lock in one transaction. */
+  commitErasure(): Promise<void>;
+  /** Gets the erased text out of the database files. No write may come between the two calls. */
+  finishErasure(onProgress?: ProgressListener): Promise<void>;
   countUnreadableRecords(): number;
 }
 
@@ -51,9 +51,14 @@ export async function openRepository(
     markEntriesReadable(entries);
   }
 
+  async function removeDeletedData(): Promise<void> {
+    await removeKeys(storage, status.orphanKeys);
+    await runPendingOverwrite(storage);
+  }
+
   // A full disk must not stop the journal from opening. The next launch retries the removal, and
   // the next write the pending entries.
-  await Promise.allSettled([removeKeys(storage, status.orphanKeys)]);
+  await Promise.allSettled([removeDeletedData()]);
   await Promise.allSettled([writePendingEntries()]);
 
   const repository: Repository = {
@@ -79,21 +84,16 @@ export async function openRepository(
       await replaceEntries([serializeRecord(DRAFTS_KEY, drafts, draftsSchema)]);
     },
 
-    async deleteAllKeys() {
-      const byteCount = await countStoredBytes(storage);
-      await storage.clear();
+    async commitErasure() {
+      await commitErasure(storage);
       indexes = EMPTY_INDEXES;
-      pendingEntries = [
-        ...COLLECTION_NAMES.map((name) => serializeIndex(name, [])),
-        SCHEMA_VERSION_ENTRY,
-      ];
+      pendingEntries = [];
       unreadableKeys.clear();
-      return byteCount;
     },
 
-    async finishDeletion(deletedByteCount, onProgress) {
-      await overwriteDeletedData(storage, deletedByteCount, onProgress);
-      await writePendingEntries();
+    async finishErasure(onProgress) {
+      await removeErasedKeys(storage);
+      await runPendingOverwrite(storage, onProgress);
     },
 
     countUnreadableRecords: () => unreadableKeys.size,
