@@ -90,7 +90,7 @@ describe('Delete all data', () => {
   }
 
   function failOverwrite(method) {
-    return method === 'setMany' ? failWrites(method) : undefined;
+    return method === 'removeMany' ? failWrites(method) : undefined;
   }
 
   test('stays disabled until DELETE is typed in full', async () => {
@@ -120,7 +120,7 @@ describe('Delete all data', () => {
     await openTab('Settings');
     // Leaving the app makes the editor request a write of its draft.
     storage.setInterceptor((method) =>
-      method === 'clear' ? lifecycle.emitState('background') : undefined,
+      method === 'removeMany' ? lifecycle.emitState('background') : undefined,
     );
     await pressButton('Delete everything');
     await screen.findByText('I am an adult');
