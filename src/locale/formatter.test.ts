@@ -43,3 +43,29 @@ test.each([
 ])('formats a count of %d', (count, expectedText) => {
   expect(buildFormatter({ groupingSeparator: '.' }).formatCount(count, 'day')).toBe(expectedText);
 });
+
+test('pads each group of digits with zeros', () => {
+  expect(buildFormatter().formatInteger(1_002_030)).toBe('1,002,030');
+});
+
+test.each([
+  [0.1 + 0.2, '0.3'],
+  [0.00000015, '0.00000015'],
+  [100_000, '100000'],
+])('writes %d as %s', (value, expectedText) => {
+  expect(buildFormatter().formatNumber(value)).toBe(expectedText);
+});
+
+test.each([
+  [false, '6 PM'],
+  [true, '18:00'],
+])('with uses24HourClock %s, formats hour 18 as %s', (uses24HourClock, expectedText) => {
+  expect(buildFormatter({ uses24HourClock }).formatHour(18)).toBe(expectedText);
+});
+
+test.each([
+  ['2027-01-04T21:00:00-05:00', 0],
+  ['2027-01-05T01:00:00+01:00', 5],
+])('counts 4 journal days since %s with a day start of %i', (time, dayStartHour) => {
+  expect(buildFormatter({ dayStartHour }).formatTimeAgo(time, Date.parse(NOW))).toBe('4 days ago');
+});

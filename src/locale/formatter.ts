@@ -2,7 +2,8 @@ import dayjs from 'dayjs';
 import { DAY_MS, MINUTE_MS } from '../domain/time/durations';
 import { getJournalDate, getToday } from '../domain/time/journalDate';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
-import { getTimeOfDay } from '../domain/time/localTime';
+import { getTimeOfDay, type TimeOfDay } from '../domain/time/localTime';
+import type { TimeRange } from '../domain/time/timeRange';
 import { memoize } from '../lib/memoize';
 import { pluralize } from '../lib/text/transformText';
 import { DATE_PATTERNS, type DateOrder, type DateStyle } from './datePatterns';
@@ -25,8 +26,12 @@ export interface Formatter extends FormatOptions {
   formatRelativeDate(date: LocalDate, today: LocalDate): string;
   /** `9:41 PM` or `21:41`. */
   formatTime(timeMs: number): string;
+  /** `9 PM` or `21:00`. */
+  formatHour(hour: number): string;
   /** As `formatTime`, but `9 PM` for a full hour on a 12-hour clock. For chart axes. */
   formatCompactTime(timeMs: number): string;
+  /** `6:30–9:00 PM`, `11:00 AM – 1:00 PM` or `18:30 – 21:00`. */
+  formatSameDayRange(range: TimeRange): string;
   /** For a stored `time`: `just now`, `2 h 5 min ago`, or from 48 hours on `3 days ago`. */
   formatTimeAgo(time: string, nowMs: number): string;
   /** Never groups digits, because `1,500` is ambiguous as a dose. */
@@ -46,12 +51,32 @@ const RELATIVE_DAY_LABELS = new Map([
   [1, 'Tomorrow'],
 ]);
 
-// 12 significant digits hide floating-point error in sums and products.
-const DECIMAL_FORMAT = new Intl.NumberFormat('en-US', {
-  useGrouping: false,
-  maximumSignificantDigits: 12,
-});
-const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
+/** Hides floating-point error in sums and products. */
+const MAX_SIGNIFICANT_DIGITS = 12;
+/** The limit of `toFixed`. */
+const MAX_FRACTION_DIGITS = 100;
+const DIGIT_GROUP_BASE = 1000;
+
+function getDayPeriod(hour: number): string {
+  return hour < 12 ? 'AM' : 'PM';
+}
+
+function toTwelveHour(hour: number): number {
+  return hour % 12 || 12;
+}
+
+function padDigits(value: number, digitCount: number): string {
+  return String(value).padStart(digitCount, '0');
+}
+
+/** Returns the fewest fraction digits that represent `value` exactly. */
+function countFractionDigits(value: number): number {
+  let digitCount = 0;
+  while (digitCount < MAX_FRACTION_DIGITS && Number(value.toFixed(digitCount)) !== value) {
+    digitCount += 1;
+  }
+  return digitCount;
+}
 
 export function createFormatter(options: FormatOptions): Formatter {
   const {
@@ -74,13 +99,35 @@ export function createFormatter(options: FormatOptions): Formatter {
     );
   }
 
+  function formatClockDigits({ hour, minute }: TimeOfDay): string {
+    const hourText = uses24HourClock ? padDigits(hour, 2) : toTwelveHour(hour);
+    return `${hourText}:${padDigits(minute, 2)}`;
+  }
+
+  function formatHour(hour: number): string {
+    return uses24HourClock
+      ? formatClockDigits({ hour, minute: 0 })
+      : `${toTwelveHour(hour)} ${getDayPeriod(hour)}`;
+  }
+
   function formatTime(timeMs: number): string {
+    const timeOfDay = getTimeOfDay(timeMs, timeZone);
+    const digits = formatClockDigits(timeOfDay);
+    return uses24HourClock ? digits : `${digits} ${getDayPeriod(timeOfDay.hour)}`;
+  }
+
+  function formatCompactTime(timeMs: number): string {
     const { hour, minute } = getTimeOfDay(timeMs, timeZone);
-    const minuteText = String(minute).padStart(2, '0');
-    if (uses24HourClock) {
-      return `${String(hour).padStart(2, '0')}:${minuteText}`;
-    }
-    return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
+    return minute === 0 ? formatHour(hour) : formatTime(timeMs);
+  }
+
+  function formatSameDayRange({ startMs, endMs }: TimeRange): string {
+    const start = getTimeOfDay(startMs, timeZone);
+    const end = getTimeOfDay(endMs, timeZone);
+    const sharesDayPeriod = !uses24HourClock && getDayPeriod(start.hour) === getDayPeriod(end.hour);
+    return sharesDayPeriod
+      ? `${formatClockDigits(start)}–${formatTime(endMs)}`
+      : `${formatTime(startMs)} – ${formatTime(endMs)}`;
   }
 
   function formatTimeAgo(time: string, nowMs: number): string {
@@ -98,8 +145,24 @@ export function createFormatter(options: FormatOptions): Formatter {
     return `${formatCount(dayCount, 'day')} ago`;
   }
 
+  function formatFixed(value: number, fractionDigits: number): string {
+    // Hermes has no `NumberFormat.formatToParts` on iOS, so the parts come from `toFixed`.
+    const integerAndFractionParts = value.toFixed(fractionDigits).split('.');
+    return integerAndFractionParts.join(decimalSeparator);
+  }
+
+  function formatNumber(value: number): string {
+    const roundedValue = Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS));
+    return formatFixed(roundedValue, countFractionDigits(roundedValue));
+  }
+
   function formatInteger(value: number): string {
-    return INTEGER_FORMAT.format(value).replaceAll(',', groupingSeparator);
+    const count = Math.round(value);
+    if (count < DIGIT_GROUP_BASE) {
+      return String(count);
+    }
+    const leadingGroups = formatInteger(Math.floor(count / DIGIT_GROUP_BASE));
+    return `${leadingGroups}${groupingSeparator}${padDigits(count % DIGIT_GROUP_BASE, 3)}`;
   }
 
   function formatCount(count: number, singular: string, plural?: string): string {
@@ -111,11 +174,12 @@ export function createFormatter(options: FormatOptions): Formatter {
     formatDate,
     formatRelativeDate,
     formatTime,
-    formatCompactTime: (timeMs) => formatTime(timeMs).replace(':00 ', ' '),
+    formatHour,
+    formatCompactTime,
+    formatSameDayRange,
     formatTimeAgo,
-    formatNumber: (value) => DECIMAL_FORMAT.format(value).replace('.', decimalSeparator),
-    formatFixed: (value, fractionDigits) =>
-      value.toFixed(fractionDigits).replace('.', decimalSeparator),
+    formatNumber,
+    formatFixed,
     formatInteger,
     formatCount,
     withTimeZone: memoize((otherZone: string) =>

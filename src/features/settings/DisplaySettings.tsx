@@ -7,6 +7,7 @@ import { formatWeekday } from '../../locale/weekday';
 import { updateSettings } from '../../state/settingsActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
+import { DayStartRow } from './DayStartRow';
 
 function useRegionalFirstWeekdayName(): string {
   const formatter = useFormatter();
@@ -43,6 +44,7 @@ export function DisplaySettings(): ReactNode {
         value={settings.weekStart}
         onSave={(weekStart) => updateSettings(store, { weekStart })}
       />
+      <DayStartRow />
     </CardList>
   );
 }

@@ -21,6 +21,7 @@ describe('preferences', () => {
   test.each([
     [/^Default units/, 'µg', { defaultUnit: 'µg' }],
     [/^Week start/, 'Saturday', { weekStart: 'saturday' }],
+    ['My day starts at, Midnight', '6 PM', { dayStartHour: 18 }],
   ])('%s stores the option %s', async (rowName, optionName, expectedSettings) => {
     const services = await openSettings();
     await pressButton(rowName);
