@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '../domain/time/durations';
+import { floorToMinute, HOUR_MS, MINUTE_MS } from '../domain/time/durations';
 import { getJournalDate } from '../domain/time/journalDate';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
 import { getEntryZone, getLocalDate, getOffsetZone } from '../domain/time/localTime';
@@ -10,13 +10,25 @@ import type { Formatter } from './formatter';
 /** Beyond this distance, a weekday name is ambiguous. */
 const MAX_WEEKDAY_DISTANCE_DAYS = 6;
 
-/** Matches ` PM – ` in `6:30 PM – 9:00 PM`, but not in `6:30 PM – Sat 9:00 PM`. */
-const REPEATED_DAY_PERIOD_PATTERN = / ([AP]M) – (?=[\d:]+ \1$)/;
-
 /** Returns `Friday, January 8`, with the year if it is not that of `today`. */
 export function formatLongDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {
   const isCurrentYear = getYear(date) === getYear(today);
   return formatter.formatDate(date, isCurrentYear ? 'longWeekdayMonthDay' : 'full');
+}
+
+/** Returns `timeText`, after the name of the calendar date of `timeMs` unless that is `baseDate`. */
+function prefixDay(
+  timeText: string,
+  timeMs: number,
+  baseDate: LocalDate,
+  formatter: Formatter,
+): string {
+  const date = getLocalDate(timeMs, formatter.timeZone);
+  if (date === baseDate) {
+    return timeText;
+  }
+  const isNear = Math.abs(countDaysBetween(baseDate, date)) <= MAX_WEEKDAY_DISTANCE_DAYS;
+  return `${formatter.formatDate(date, isNear ? 'weekday' : 'monthDay')} ${timeText}`;
 }
 
 /** Returns `9:41 PM` on the calendar date `baseDate`, else `Sat 9:41 PM` or `Jan 16 9:41 PM`. */
@@ -25,18 +37,19 @@ export function formatTimeWithDay(
   baseDate: LocalDate,
   formatter: Formatter,
 ): string {
-  const date = getLocalDate(timeMs, formatter.timeZone);
-  const timeText = formatter.formatTime(timeMs);
-  if (date === baseDate) {
-    return timeText;
-  }
-  const isNear = Math.abs(countDaysBetween(baseDate, date)) <= MAX_WEEKDAY_DISTANCE_DAYS;
-  return `${formatter.formatDate(date, isNear ? 'weekday' : 'monthDay')} ${timeText}`;
+  return prefixDay(formatter.formatTime(timeMs), timeMs, baseDate, formatter);
 }
 
-/** Returns the offset of the stored instant `time`: `UTC`, `UTC−5` or `UTC+5:45`. */
-export function formatUtcOffset(time: string): string {
-  const offsetMs = getZoneOffsetMs(Date.parse(time), getOffsetZone(time));
+/**
+ * Returns the offset of the stored instant `time`, such as `UTC−5` or `UTC+5:45`, or null if the
+ * device's zone had the same offset at that instant.
+ */
+export function formatForeignOffset(time: string, { timeZone }: Formatter): string | null {
+  const entryZone = getEntryZone(time, timeZone);
+  if (entryZone === timeZone) {
+    return null;
+  }
+  const offsetMs = getZoneOffsetMs(Date.parse(time), entryZone);
   if (offsetMs === 0) {
     return 'UTC';
   }
@@ -46,25 +59,23 @@ export function formatUtcOffset(time: string): string {
   return `UTC${offsetMs < 0 ? '−' : '+'}${hours}${minutesText}`;
 }
 
-/** Returns the clock time at which an entry was logged, and its offset if the device's differs. */
-export function formatEntryTimeParts(
-  time: string,
-  formatter: Formatter,
-): { clockText: string; offsetText: string | null } {
-  const entryZone = getEntryZone(time, formatter.timeZone);
+/**
+ * Returns the clock time of the stored instant `time`, for display beside its journal date:
+ * `9:41 PM`, or `Sat 1:00 AM` between midnight and the day start.
+ */
+export function formatEntryClockTime(time: string, formatter: Formatter): string {
   const journalDate = getJournalDate(time, formatter.dayStartHour);
-  return {
-    clockText: formatTimeWithDay(Date.parse(time), journalDate, formatter.withTimeZone(entryZone)),
-    offsetText: entryZone === formatter.timeZone ? null : formatUtcOffset(time),
-  };
+  return formatTimeWithDay(
+    Date.parse(time),
+    journalDate,
+    formatter.withTimeZone(getOffsetZone(time)),
+  );
 }
 
-/**
- * Formats the stored instant `time` for display beside its journal date: `9:41 PM`, `9:41 PM UTC−5`
- * if it was logged in another zone, or `Sat 1:00 AM` between midnight and the day start.
- */
+/** As `formatEntryClockTime`, but `9:41 PM UTC−5` for a time that was logged in another zone. */
 export function formatEntryTime(time: string, formatter: Formatter): string {
-  const { clockText, offsetText } = formatEntryTimeParts(time, formatter);
+  const clockText = formatEntryClockTime(time, formatter);
+  const offsetText = formatForeignOffset(time, formatter);
   return offsetText === null ? clockText : `${clockText} ${offsetText}`;
 }
 
@@ -76,17 +87,45 @@ export function formatEntryDateTime(time: string, today: LocalDate, formatter: F
 
 /** Names the day of the start if it is not `baseDate`, and of the end if it is not the start's. */
 export function formatTimeRange(
-  { startMs, endMs }: TimeRange,
+  range: TimeRange,
   baseDate: LocalDate,
   formatter: Formatter,
 ): string {
+  const { startMs, endMs } = range;
   const startText = formatTimeWithDay(startMs, baseDate, formatter);
   if (startMs === endMs) {
     return startText;
   }
   const startDate = getLocalDate(startMs, formatter.timeZone);
-  const endText = formatTimeWithDay(endMs, startDate, formatter);
-  return `${startText} – ${endText}`.replace(REPEATED_DAY_PERIOD_PATTERN, '–');
+  return startDate === getLocalDate(endMs, formatter.timeZone)
+    ? prefixDay(formatter.formatSameDayRange(range), startMs, baseDate, formatter)
+    : `${startText} – ${formatTimeWithDay(endMs, startDate, formatter)}`;
+}
+
+/**
+ * Says where the stored instant `time` falls: relative to `firstDoseTime`, the earliest other dose
+ * of its experience, or without one relative to now.
+ */
+export function describeTimePosition(
+  time: string,
+  firstDoseTime: string | undefined,
+  nowMs: number,
+  formatter: Formatter,
+): string {
+  // Whole minutes, so that a duration is the difference between two displayed times.
+  const timeMs = floorToMinute(Date.parse(time));
+  if (firstDoseTime === undefined) {
+    return timeMs > nowMs
+      ? `${formatDuration(timeMs - floorToMinute(nowMs))} from now`
+      : formatter.formatTimeAgo(time, nowMs);
+  }
+  const elapsedMs = timeMs - floorToMinute(Date.parse(firstDoseTime));
+  if (elapsedMs === 0) {
+    return 'same time as the first dose';
+  }
+  return elapsedMs > 0
+    ? `${formatDuration(elapsedMs)} after the first dose`
+    : `${formatDuration(-elapsedMs)} before the next logged dose`;
 }
 
 /** Describes a time relative to the first ingestion: `1 h 29 min in` or `10 min before`. */

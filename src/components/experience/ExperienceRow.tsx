@@ -5,7 +5,7 @@ import type { DatedExperience } from '../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import { isExperienceActive } from '../../domain/timeline/running';
 import { getExperienceTitle } from '../../locale/experienceTitle';
-import { formatEntryTimeParts } from '../../locale/timeLabels';
+import { formatEntryClockTime, formatForeignOffset } from '../../locale/timeLabels';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
@@ -33,7 +33,8 @@ export const ExperienceRow = memo(function ExperienceRow({
 
   const title = getExperienceTitle(experience, catalog, formatter);
   const substances = groupBySubstance(experience.ingestions, catalog);
-  const { clockText, offsetText } = formatEntryTimeParts(firstIngestion.record.time, formatter);
+  const clockText = formatEntryClockTime(firstIngestion.record.time, formatter);
+  const offsetText = formatForeignOffset(firstIngestion.record.time, formatter);
   const labelParts = [
     title,
     formatter.formatDate(startDate, 'full'),

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { MAX_FUTURE_INGESTION_MS } from '../../domain/journal/limits';
 import type { TimeSelection } from '../../domain/schemas/timeSelection';
+import { MINUTE_MS } from '../../domain/time/durations';
 import { getJournalDate } from '../../domain/time/journalDate';
 import { getEntryZone, getTimeOfDay, toIsoInstant } from '../../domain/time/localTime';
 import {
@@ -12,7 +13,8 @@ import {
   toStoredTime,
   type SelectionContext,
 } from '../../domain/time/timeSelection';
-import { formatEntryTime } from '../../locale/timeLabels';
+import { formatDuration } from '../../locale/duration';
+import { describeTimePosition, formatEntryTime } from '../../locale/timeLabels';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Chip } from '../../ui/controls/Chip';
@@ -24,19 +26,21 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../actions/useAsyncAction';
 
-const SHORTCUTS = [
-  { value: 0, label: 'Now' },
-  { value: 15, label: '15 min ago' },
-  { value: 30, label: '30 min ago' },
-  { value: 60, label: '1 h ago' },
-];
+const SHORTCUT_MINUTES = [15, 30, 60];
 
 /** In a narrower window, the four shortcuts share one row only with two-line labels. */
 const MIN_SINGLE_LINE_WINDOW_WIDTH = 375;
-const TWO_LINE_SHORTCUTS = SHORTCUTS.map(({ value, label }) => ({
-  value,
-  label: label.replace(' ago', '\nago'),
-}));
+
+function listShortcuts(windowWidth: number): { value: number; label: string }[] {
+  const separator = windowWidth < MIN_SINGLE_LINE_WINDOW_WIDTH ? '\n' : ' ';
+  return [
+    { value: 0, label: 'Now' },
+    ...SHORTCUT_MINUTES.map((minutes) => ({
+      value: minutes,
+      label: `${formatDuration(minutes * MINUTE_MS)}${separator}ago`,
+    })),
+  ];
+}
 
 function getShortcutValue(selection: TimeSelection): number | null {
   if (selection.kind === 'now') {
@@ -66,6 +70,7 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
   const date = getJournalDate(time, dayStartHour);
   const dateText = formatter.formatRelativeDate(date, today);
   const timeText = formatEntryTime(time, formatter);
+  const shortcutValue = getShortcutValue(value);
 
   function readContext(): SelectionContext {
     return { nowMs: clock.getNowMs(), timeZone, dayStartHour };
@@ -96,16 +101,21 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
           <Icon icon={Clock} />
           <Text>Time</Text>
         </Row>
-        <Row gap="sm" canWrap style={styles.pickers}>
+        <Row gap="sm" justify="flex-end" canWrap style={styles.pickers}>
           <Chip label={dateText} accessibilityLabel={`Date, ${dateText}`} onPress={pickDate} />
           <Chip label={timeText} accessibilityLabel={`Time, ${timeText}`} onPress={pickTime} />
         </Row>
       </Row>
+      {shortcutValue === null && (
+        <Text variant="footnote" color="secondaryText" align="right">
+          {describeTimePosition(time, doseTimes[0], nowMs, formatter)}
+        </Text>
+      )}
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
       <SegmentedControl
         accessibilityLabel="Time shortcuts"
-        options={width < MIN_SINGLE_LINE_WINDOW_WIDTH ? TWO_LINE_SHORTCUTS : SHORTCUTS}
-        value={getShortcutValue(value)}
+        options={listShortcuts(width)}
+        value={shortcutValue}
         onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, readContext()))}
       />
     </Column>
@@ -114,5 +124,5 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
 
 const styles = StyleSheet.create({
   field: { paddingVertical: SPACING.md },
-  pickers: { flexShrink: 1 },
+  pickers: { flexShrink: 1, marginLeft: 'auto' },
 });

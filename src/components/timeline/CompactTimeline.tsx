@@ -30,7 +30,7 @@ export function CompactTimeline({ experience }: { experience: DatedExperience })
       aria-label={describeChart(model, nowMs, formatter)}
       onLayout={onLayout}
     >
-      <TimePlot range={model.range} width={width}>
+      <TimePlot range={model.range} width={width} formatter={formatter}>
         {curveSeries.length > 0 && <CurveLane series={curveSeries} height={CURVE_HEIGHT} />}
         {listBarSeries(model.series).map((series) => (
           <BarLane key={series.substanceKey} series={series} />

@@ -1,8 +1,10 @@
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isInRange, type TimeRange } from '../../domain/time/timeRange';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { SPACING } from '../../ui/theme/tokens';
+import type { Formatter } from '../../locale/formatter';
+import { useStoreState } from '../../state/StoreContext';
+import { useTheme } from '../../ui/theme/ThemeContext';
+import { SPACING, type ColorName } from '../../ui/theme/tokens';
 import { useFontScale } from '../../ui/useFontScale';
 import { AxisLabels } from '../charts/AxisLabels';
 import { layOutLabels, layOutLineLabel } from '../charts/labelLayout';
@@ -11,11 +13,26 @@ import type { Tick } from './axisTicks';
 import { LineLabel } from './LineLabel';
 import { PlotContext } from './PlotContext';
 import { createTimeScale } from './timeScale';
-import { VerticalLine } from './VerticalLine';
+
+interface VerticalLineProps {
+  x: number;
+  width: number;
+  color: ColorName;
+}
+
+/** Spans the height of its parent. It is a view, so moving it redraws no SVG. */
+export function VerticalLine({ x, width, color }: VerticalLineProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.line, { left: x - width / 2, width, backgroundColor: colors[color] }]} />
+  );
+}
 
 interface TimePlotProps extends PropsWithChildren {
   range: TimeRange;
   width: number;
+  /** Formats in the zone of the time axis. */
+  formatter: Formatter;
   /** If set, the time elapsed since this instant is shown above the lanes. */
   originMs?: number;
   /** Its label replaces that of the now line. */
@@ -26,11 +43,11 @@ interface TimePlotProps extends PropsWithChildren {
 export function TimePlot({
   range,
   width,
+  formatter,
   originMs,
   cursor = null,
   children,
 }: TimePlotProps): ReactNode {
-  const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   const fontScale = useFontScale();
   const plot = useMemo(() => ({ scale: createTimeScale(range, width), width }), [range, width]);
@@ -75,6 +92,7 @@ export function TimePlot({
 
 const styles = StyleSheet.create({
   plot: { pointerEvents: 'none' },
+  line: { position: 'absolute', top: 0, bottom: 0 },
   lanes: { paddingTop: SPACING.sm },
   elapsedTicks: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
   grid: { position: 'absolute', top: SPACING.md, left: 0, right: 0, bottom: 0 },

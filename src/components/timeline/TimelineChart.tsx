@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
 import type { TimeRange } from '../../domain/time/timeRange';
-import { formatCursorTime } from '../../locale/timeLabels';
+import { formatCursorTime, formatForeignOffset } from '../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLayoutSize } from '../../ui/useLayoutSize';
-import { createChartModel } from './chartModel';
+import { createChartModel, getChartZone } from './chartModel';
 import { describeChart } from './describeChart';
 import { listCurveSeries } from './lanes';
 import { PhaseLegend } from './PhaseLegend';
@@ -19,9 +19,30 @@ import { useTimeCursor } from './useTimeCursor';
 import { ZoomControls } from './ZoomControls';
 import { listZoomRanges } from './zoomRanges';
 
+interface ZoneCaptionProps {
+  experience: DatedExperience;
+  chartZone: string;
+}
+
+/** Names the zone of the time axis, for an experience that began in another zone. */
+function ZoneCaption({ experience, chartZone }: ZoneCaptionProps): ReactNode {
+  const formatter = useFormatter();
+  const offsetText = formatForeignOffset(experience.firstIngestion.record.time, formatter);
+  return (
+    offsetText !== null && (
+      <Text variant="caption" color="secondaryText">
+        {chartZone === formatter.timeZone
+          ? 'The chart uses your current time zone.'
+          : `Times are as logged, in ${offsetText}.`}
+      </Text>
+    )
+  );
+}
+
 /** The card with the full chart. Renders nothing without a timeline or a felt intensity. */
 export function TimelineChart({ experience }: { experience: DatedExperience }): ReactNode {
-  const formatter = useFormatter();
+  const timeZone = useStoreState((state) => getChartZone(experience, state.journal.catalog, state));
+  const formatter = useFormatter().withTimeZone(timeZone);
   const catalog = useStoreState((state) => state.journal.catalog);
   const nowMs = useStoreState((state) => state.nowMs);
   const model = useMemo(
@@ -57,7 +78,13 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
       <Column gap="xs">
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View accessible role="img" aria-label={description} onLayout={onLayout}>
-            <TimePlot range={range} width={width} originMs={model.originMs} cursor={cursor}>
+            <TimePlot
+              range={range}
+              width={width}
+              formatter={formatter}
+              originMs={model.originMs}
+              cursor={cursor}
+            >
               <TimelineLanes model={model} />
             </TimePlot>
           </View>
@@ -68,9 +95,15 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
             Shading is the range. Drag to read any time.
           </Text>
         )}
+        <ZoneCaption experience={experience} chartZone={timeZone} />
       </Column>
       {zoomRanges.length > 0 && (
-        <ZoomControls ranges={zoomRanges} selectedRange={zoomRange} onSelect={setSelectedRange} />
+        <ZoomControls
+          ranges={zoomRanges}
+          formatter={formatter}
+          selectedRange={zoomRange}
+          onSelect={setSelectedRange}
+        />
       )}
     </Card>
   );

@@ -5,7 +5,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { getLocalDate } from '../../domain/time/localTime';
 import type { TimeRange } from '../../domain/time/timeRange';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
+import type { Formatter } from '../../locale/formatter';
+import { useStoreState } from '../../state/StoreContext';
 import { Chip } from '../../ui/controls/Chip';
 import { IconButton } from '../../ui/controls/IconButton';
 import { Icon } from '../../ui/graphics/Icon';
@@ -14,13 +15,19 @@ import { Text } from '../../ui/Text';
 
 interface ZoomControlsProps {
   ranges: readonly TimeRange[];
+  /** Formats in the zone of the time axis. */
+  formatter: Formatter;
   /** An element of `ranges`, or undefined while the whole experience is shown. */
   selectedRange: TimeRange | undefined;
   onSelect: (range: TimeRange | undefined) => void;
 }
 
-export function ZoomControls({ ranges, selectedRange, onSelect }: ZoomControlsProps): ReactNode {
-  const formatter = useFormatter();
+export function ZoomControls({
+  ranges,
+  formatter,
+  selectedRange,
+  onSelect,
+}: ZoomControlsProps): ReactNode {
   const nowMs = useStoreState((state) => state.nowMs);
   if (selectedRange === undefined) {
     const latestRange = ranges.findLast(({ startMs }) => startMs <= nowMs) ?? ranges[0];

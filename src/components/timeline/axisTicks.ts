@@ -1,4 +1,10 @@
-import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  floorToMinute,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../domain/time/durations';
 import { addDays } from '../../domain/time/localDate';
 import { getLocalDate, getTimeOfDay, toInstantMs } from '../../domain/time/localTime';
 import { getDurationMs, isInRange, type TimeRange } from '../../domain/time/timeRange';
@@ -37,7 +43,7 @@ function listMultiplesMs(range: TimeRange, originMs: number, intervalMs: number)
 /** Steps by elapsed time, so the hour that repeats when daylight saving ends has ticks too. */
 function listMinuteTicksMs(range: TimeRange, intervalMs: number, timeZone: string): number[] {
   const { minute } = getTimeOfDay(range.startMs, timeZone);
-  const hourStartMs = (Math.floor(range.startMs / MINUTE_MS) - minute) * MINUTE_MS;
+  const hourStartMs = floorToMinute(range.startMs) - minute * MINUTE_MS;
   return listMultiplesMs(range, hourStartMs, intervalMs);
 }
 

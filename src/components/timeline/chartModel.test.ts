@@ -1,5 +1,12 @@
-import { buildCustomSubstance, buildTimedNote } from '../../../test/builders';
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildSnapshot,
+  buildTimedNote,
+  NOW,
+} from '../../../test/builders';
 import { buildChartModel } from '../../../test/chartBuilders';
+import { getChartZone } from './chartModel';
 
 const START_TIME = '2027-01-08T12:00:00+01:00';
 const SMOKED_HEROIN = { substance: 'Heroin', route: 'smoked', time: START_TIME };
@@ -47,3 +54,18 @@ test('sorts the intensity points by time', () => {
   const model = buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes });
   expect(model.intensityPoints.map(({ intensity }) => intensity)).toEqual([4, 1]);
 });
+
+test.each([
+  ['running', '2027-01-08T15:00:00-05:00', 'Europe/Berlin'],
+  ['upcoming', '2027-01-08T18:00:00-05:00', 'Europe/Berlin'],
+  ['finished', '2027-01-01T21:00:00-05:00', '-05:00'],
+])(
+  'the chart of a New York experience that is %s (%s) uses the zone %s',
+  (_status, time, expectedZone) => {
+    const { experiences, catalog } = buildSnapshot({
+      experiences: [buildExperience({ ingestions: [{ time }] })],
+    });
+    const deviceTime = { nowMs: Date.parse(NOW), timeZone: 'Europe/Berlin' };
+    expect(getChartZone(experiences[0], catalog, deviceTime)).toBe(expectedZone);
+  },
+);

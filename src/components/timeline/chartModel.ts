@@ -4,7 +4,9 @@ import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { Intensity, TimedNote } from '../../domain/schemas/timedNote';
 import type { SubstanceCatalog } from '../../domain/substances/catalog';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
+import { getEntryZone, type DeviceTime } from '../../domain/time/localTime';
 import { extendRange, getDurationMs, isInRange, type TimeRange } from '../../domain/time/timeRange';
+import { haveAllEnded } from '../../domain/timeline/running';
 import { getTimeline, type Timeline } from '../../domain/timeline/timeline';
 
 /** The timelines of one substance, oldest first. */
@@ -81,4 +83,15 @@ export function createChartModel(
     noteTimesMs: noteTimesMs.filter((timeMs) => isInRange(timeMs, range)),
     intensityPoints,
   };
+}
+
+/** Returns the zone of the time axis: the device's until the experience ends, then its own. */
+export function getChartZone(
+  { firstIngestion, ingestions }: DatedExperience,
+  catalog: SubstanceCatalog,
+  { nowMs, timeZone }: DeviceTime,
+): string {
+  return haveAllEnded(ingestions, catalog, nowMs)
+    ? getEntryZone(firstIngestion.record.time, timeZone)
+    : timeZone;
 }

@@ -8,7 +8,7 @@ import { getToday } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
 import { getEntryZone, type DeviceTime } from '../time/localTime';
 import { selectDate } from '../time/timeSelection';
-import { getRunningEndMs } from '../timeline/running';
+import { haveAllEnded } from '../timeline/running';
 
 interface EntryContext {
   /** The stored experience or the draft that the entry is added to. */
@@ -43,7 +43,7 @@ export function getInitialTime(
       : nowSelection;
   }
   const { time } = lastIngestion.record;
-  const isRunning = ingestions.some((ingestion) => nowMs < getRunningEndMs(ingestion, catalog));
+  const isRunning = !haveAllEnded(ingestions, catalog, nowMs);
   const isRecent =
     nowMs - lastIngestion.timeMs < DAY_MS && getEntryZone(time, timeZone) === timeZone;
   return (isRunning || isRecent) && !isPastDay ? nowSelection : { kind: 'dateTime', time };

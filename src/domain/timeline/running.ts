@@ -33,6 +33,15 @@ export function getRunningEndMs(ingestion: DatedIngestion, catalog: SubstanceCat
   );
 }
 
+/** Returns true if none of `ingestions` is running or upcoming. */
+export function haveAllEnded(
+  ingestions: readonly DatedIngestion[],
+  catalog: SubstanceCatalog,
+  nowMs: number,
+): boolean {
+  return ingestions.every((ingestion) => getRunningEndMs(ingestion, catalog) <= nowMs);
+}
+
 /** Returns the ingestions that are recent enough to have an effect between the two instants. */
 export function listOverlapCandidates(
   journal: JournalSnapshot,

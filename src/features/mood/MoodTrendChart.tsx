@@ -6,7 +6,9 @@ import { MoodFace } from '../../components/mood/MoodFace';
 import { MoodLine } from '../../components/mood/MoodLine';
 import { SubstanceDots } from '../../components/substance/SubstanceDots';
 import type { DaySummary } from '../../domain/calendar/daySummaries';
-import { useFormatter } from '../../state/StoreContext';
+import { getWeekday } from '../../domain/time/localDate';
+import { getWeekdayInitial } from '../../locale/weekday';
+import { useStoreState } from '../../state/StoreContext';
 import { ChartLabel } from '../../ui/graphics/ChartLabel';
 import { Column, Row } from '../../ui/layout';
 import { useTheme } from '../../ui/theme/ThemeContext';
@@ -46,21 +48,21 @@ function TrendPlot({ days, width }: { days: readonly DaySummary[]; width: number
   );
 }
 
-function DayLabel({ day, isToday }: { day: DaySummary; isToday: boolean }): ReactNode {
-  const formatter = useFormatter();
+function DayLabel({ day }: { day: DaySummary }): ReactNode {
+  const isToday = useStoreState(({ today }) => day.date === today);
   return (
     <Column isFlexible gap="xs">
       <Column align="center" gap="xxs" style={styles.dots}>
         <SubstanceDots substanceKeys={day.substanceKeys} />
       </Column>
       <ChartLabel color={isToday ? 'text' : 'secondaryText'} weight={isToday ? 'bold' : 'regular'}>
-        {formatter.formatDate(day.date, 'weekday').charAt(0)}
+        {getWeekdayInitial(getWeekday(day.date))}
       </ChartLabel>
     </Column>
   );
 }
 
-/** `days` ends with today. The line is interrupted at a day with no entry. */
+/** The line is interrupted at a day with no entry. */
 export function MoodTrendChart({ days }: { days: readonly DaySummary[] }): ReactNode {
   const { width, onLayout } = useLayoutSize();
   return (
@@ -73,8 +75,8 @@ export function MoodTrendChart({ days }: { days: readonly DaySummary[] }): React
       <Column isFlexible gap="xs" onLayout={onLayout}>
         <TrendPlot days={days} width={width} />
         <Row align="flex-end">
-          {days.map((day, index) => (
-            <DayLabel key={day.date} day={day} isToday={index === days.length - 1} />
+          {days.map((day) => (
+            <DayLabel key={day.date} day={day} />
           ))}
         </Row>
       </Column>

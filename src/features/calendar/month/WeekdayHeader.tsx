@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { listWeekdays } from '../../../domain/time/firstWeekday';
-import { formatWeekday } from '../../../locale/weekday';
+import { formatWeekday, getWeekdayInitial } from '../../../locale/weekday';
 import { useFormatter } from '../../../state/StoreContext';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -9,21 +9,18 @@ import { SPACING } from '../../../ui/theme/tokens';
 
 export function WeekdayHeader({ firstWeekday }: { firstWeekday: number }): ReactNode {
   const formatter = useFormatter();
-  const weekdayNames = listWeekdays(firstWeekday).map((weekday) =>
-    formatWeekday(weekday, 'longWeekday', formatter),
-  );
   return (
     <Row style={styles.header}>
-      {weekdayNames.map((name) => (
+      {listWeekdays(firstWeekday).map((weekday) => (
         <Text
-          key={name}
-          aria-label={name}
+          key={weekday}
+          aria-label={formatWeekday(weekday, 'longWeekday', formatter)}
           variant="caption"
           color="secondaryText"
           align="center"
           isFlexible
         >
-          {name.charAt(0)}
+          {getWeekdayInitial(weekday)}
         </Text>
       ))}
     </Row>

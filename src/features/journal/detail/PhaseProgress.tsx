@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { getEntryZone } from '../../../domain/time/localTime';
 import { getPhase, PHASE_LABELS } from '../../../domain/timeline/phase';
 import type { Timeline } from '../../../domain/timeline/timeline';
+import type { Formatter } from '../../../locale/formatter';
 import { formatTimeRange } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column, Row } from '../../../ui/layout';
@@ -40,14 +42,28 @@ function SegmentedBar({ ingestion, timeline }: PhaseProgressProps): ReactNode {
   );
 }
 
+/** An end that is still ahead is in the device's zone. A past one is in the zone of the ingestion. */
+function formatEndRange(
+  { ingestion, timeline }: PhaseProgressProps,
+  hasEnded: boolean,
+  formatter: Formatter,
+): string {
+  const endRange = { startMs: timeline.earliestEndMs, endMs: timeline.latestEndMs };
+  const entryZone = getEntryZone(ingestion.record.time, formatter.timeZone);
+  if (hasEnded) {
+    return formatTimeRange(endRange, ingestion.date, formatter.withTimeZone(entryZone));
+  }
+  const rangeText = formatTimeRange(endRange, ingestion.date, formatter);
+  return entryZone === formatter.timeZone ? rangeText : `${rangeText} your time`;
+}
+
 /** The current phase and the range in which the effects end, with a bar until they have ended. */
 export function PhaseProgress({ ingestion, timeline }: PhaseProgressProps): ReactNode {
   const formatter = useFormatter();
   const phase = useStoreState(({ nowMs }) => getPhase(timeline, nowMs));
-  const endRange = { startMs: timeline.earliestEndMs, endMs: timeline.latestEndMs };
   const isUserDuration = timeline.kind === 'bar' && timeline.source === 'user';
   const endPrefix = isUserDuration ? 'By your own duration, ends' : 'Typically ends';
-  const endText = `${endPrefix} ${formatTimeRange(endRange, ingestion.date, formatter)}`;
+  const endText = `${endPrefix} ${formatEndRange({ ingestion, timeline }, phase === 'ended', formatter)}`;
   return (
     <Column gap="sm">
       {phase !== 'ended' && <SegmentedBar ingestion={ingestion} timeline={timeline} />}
