@@ -23,3 +23,26 @@ export function buildSubstanceLog(substance, { ingestions = [], customUnits = []
   });
   return createSubstanceLog(journal, identity);
 }
+
+/** Returns the dose fields of `count` custom units. Their strength is in mg, or unknown. */
+export function buildCount(count, name, amountPerUnit = null) {
+  return {
+    dose: amountPerUnit && count * amountPerUnit,
+    customUnit: { name, amountPerUnit, count },
+  };
+}
+
+export function buildEthanol(grams) {
+  return { dose: grams, unit: 'g', doseBasis: 'ethanol' };
+}
+
+/** Returns ingestions of `substance`, and a journal in which it has the fields of `preference`. */
+export function buildDoses(substance, doses, preference = {}) {
+  const id = toSubstanceKey(buildIngestion({ substance }).substanceRef);
+  return {
+    ingestions: doses.map((fields) => buildIngestion({ substance, ...fields })),
+    journal: buildSnapshot({
+      substancePreferences: [{ id, color: 'indigo', customUnits: [], ...preference }],
+    }),
+  };
+}

@@ -1,3 +1,4 @@
+import { addFormerNames } from '../domain/dose/customUnits';
 import type { CustomUnit } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import { sortByName } from '../lib/text/sortByName';
@@ -10,9 +11,14 @@ export function saveCustomUnit(
   substanceKey: SubstanceKey,
   customUnit: CustomUnit,
 ): Promise<void> {
-  return updateSubstancePreference(store, substanceKey, ({ customUnits }) => ({
-    customUnits: sortByName([...customUnits.filter(({ id }) => id !== customUnit.id), customUnit]),
-  }));
+  return updateSubstancePreference(store, substanceKey, ({ customUnits }) => {
+    const storedUnit = customUnits.find(({ id }) => id === customUnit.id);
+    const savedUnit =
+      storedUnit === undefined ? customUnit : addFormerNames(customUnit, storedUnit);
+    return {
+      customUnits: sortByName([...customUnits.filter((unit) => unit !== storedUnit), savedUnit]),
+    };
+  });
 }
 
 export function deleteCustomUnit(

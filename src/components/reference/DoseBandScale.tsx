@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDoseBandLabel } from '../../domain/dose/doseBands';
-import type { Ingestion } from '../../domain/schemas/ingestion';
+import type { DoseBand } from '../../domain/dose/doseBands';
 import type { RouteInfo } from '../../domain/schemas/reference';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
-import { formatUnit } from '../../locale/doseLabels';
+import { DOSE_BAND_LABELS } from '../../locale/doseLabels';
+import { formatBandUnit } from '../../locale/unitLabels';
 import { useFormatter } from '../../state/StoreContext';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -17,12 +17,12 @@ const UNMARKED_OPACITY = 0.22;
 interface DoseBandScaleProps {
   substance: Substance;
   routeInfo: RouteInfo;
-  /** Marks the band of this dose, and adds a caption. Without it, higher bands are darker. */
-  amount?: Pick<Ingestion, 'dose' | 'unit'>;
+  /** The band of a dose, or null if the dose has none. Without it, higher bands are darker. */
+  markedBand?: DoseBand | null;
 }
 
 /** Renders nothing for a route without dose bands. */
-export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScaleProps): ReactNode {
+export function DoseBandScale({ substance, routeInfo, markedBand }: DoseBandScaleProps): ReactNode {
   const formatter = useFormatter();
   const getSubstanceColor = useSubstanceColors();
   const segments = listDoseSegments(routeInfo, formatter);
@@ -31,11 +31,14 @@ export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScalePro
   }
 
   const backgroundColor = getSubstanceColor(getSubstanceKey(substance));
-  const unit = formatUnit(routeInfo.doseUnit, substance);
-  const markedLabel = amount === undefined ? null : getDoseBandLabel(amount, routeInfo);
-  const isOffScale = markedLabel !== null && segments.every(({ label }) => label !== markedLabel);
+  const unit = formatBandUnit(routeInfo, substance);
+  const markedLabel = markedBand ? DOSE_BAND_LABELS[markedBand] : null;
+  const isOffScale = markedLabel !== null && segments.every(({ band }) => band !== markedBand);
+  const rangeTexts = segments.map(
+    ({ band, boundText }) => `${DOSE_BAND_LABELS[band]} ${boundText} ${unit}`,
+  );
   const description = [
-    `Dose ranges: ${segments.map(({ label, boundText }) => `${label} ${boundText} ${unit}`).join(', ')}.`,
+    `Dose ranges: ${rangeTexts.join(', ')}.`,
     markedLabel !== null && `This dose: ${markedLabel}.`,
   ];
 
@@ -49,12 +52,12 @@ export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScalePro
         canWrap
         style={styles.scale}
       >
-        {segments.map(({ label, boundText }, index) => {
-          const isMarked = label === markedLabel;
+        {segments.map(({ band, boundText }, index) => {
+          const isMarked = band === markedBand;
           const markOpacity = isMarked ? 1 : UNMARKED_OPACITY;
-          const opacity = amount === undefined ? (index + 1) / segments.length : markOpacity;
+          const opacity = markedBand === undefined ? (index + 1) / segments.length : markOpacity;
           return (
-            <View key={label} style={styles.segment}>
+            <View key={band} style={styles.segment}>
               <View style={[styles.bar, { backgroundColor, opacity }]} />
               <Text
                 variant="caption"
@@ -62,7 +65,7 @@ export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScalePro
                 weight={isMarked ? 'semibold' : 'regular'}
                 style={styles.label}
               >
-                {label}
+                {DOSE_BAND_LABELS[band]}
               </Text>
               <Text variant="caption" weight="medium">
                 {boundText}
@@ -74,11 +77,6 @@ export function DoseBandScale({ substance, routeInfo, amount }: DoseBandScalePro
       {isOffScale && (
         <Text variant="footnote" weight="semibold">
           {markedLabel}
-        </Text>
-      )}
-      {amount !== undefined && (
-        <Text variant="caption" color="secondaryText">
-          Reference ranges in {unit}, for information only.
         </Text>
       )}
     </Column>

@@ -7,7 +7,7 @@ import {
   getSubstanceKey,
   listReferenceRoutes,
 } from '../../domain/substances/substance';
-import { formatUnit } from '../../locale/doseLabels';
+import { formatBandUnit } from '../../locale/unitLabels';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
@@ -46,7 +46,7 @@ export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): Re
           title="Dose ranges"
           accessory={
             <Text variant="subhead" color="secondaryText" align="right">
-              {formatUnit(routeInfo.doseUnit, substance)}
+              {formatBandUnit(routeInfo, substance)}
             </Text>
           }
         >

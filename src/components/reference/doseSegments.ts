@@ -1,9 +1,9 @@
-import { listDoseBands } from '../../domain/dose/doseBands';
+import { listDoseBands, type DoseBand } from '../../domain/dose/doseBands';
 import type { RouteInfo } from '../../domain/schemas/reference';
 import type { Formatter } from '../../locale/formatter';
 
 interface DoseSegment {
-  label: string;
+  band: DoseBand;
   /** The lower bound. The last band also shows how it ends: `500+` or `700–1000`. */
   boundText: string;
 }
@@ -16,8 +16,8 @@ function formatScaleEnd({ heavy, lastBandMax }: RouteInfo, formatter: Formatter)
 }
 
 export function listDoseSegments(routeInfo: RouteInfo, formatter: Formatter): DoseSegment[] {
-  return listDoseBands(routeInfo).map(({ label, min }, index, bands) => {
+  return listDoseBands(routeInfo).map(({ band, min }, index, bands) => {
     const suffix = index === bands.length - 1 ? formatScaleEnd(routeInfo, formatter) : '';
-    return { label, boundText: formatter.formatNumber(min) + suffix };
+    return { band, boundText: formatter.formatNumber(min) + suffix };
   });
 }

@@ -9,10 +9,14 @@ const MICROGRAMS_BY_UNIT = new Map([
 ]);
 
 /** Returns undefined for a unit that is not a mass. Pure ethanol has a known density. */
-export function getMicrogramsPerUnit({ unit, doseBasis }: BaseUnit): number | undefined {
+function getMicrogramsPerUnit({ unit, doseBasis }: BaseUnit): number | undefined {
   return unit === 'mL' && doseBasis === ETHANOL
     ? ETHANOL_GRAMS_PER_MILLILITER * 1_000_000
     : MICROGRAMS_BY_UNIT.get(unit);
+}
+
+export function isMass(baseUnit: BaseUnit): boolean {
+  return getMicrogramsPerUnit(baseUnit) !== undefined;
 }
 
 /** Returns null if the units do not convert. A material never converts to its ingredient. */

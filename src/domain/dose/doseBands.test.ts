@@ -1,6 +1,9 @@
-import { getDoseBandLabel } from './doseBands';
+import { buildIngestion, getReferenceSubstance } from '../../../test/builders';
+import { buildDoses } from '../../../test/ingestionBuilders';
+import { getDoseBand } from './doseBands';
 
 const ALL_BANDS = {
+  route: 'oral',
   doseUnit: 'mg',
   threshold: 10,
   lightMin: 20,
@@ -11,32 +14,65 @@ const ALL_BANDS = {
 };
 const LOWER_BANDS = { ...ALL_BANDS, strongMin: null, heavy: null, lastBandMax: 150 };
 
-test.each([
-  [9, 'Below threshold'],
-  [10, 'Threshold'],
-  [20, 'Light'],
-  [149, 'Common'],
-  [150, 'Strong'],
-  [5000, 'Heavy'],
-])('labels %d mg "%s"', (dose, expectedLabel) => {
-  expect(getDoseBandLabel({ dose, unit: 'mg' }, ALL_BANDS)).toBe(expectedLabel);
-});
+function getBand(fields, routeInfo = ALL_BANDS, usageType = 'occasional') {
+  const substance = { ...getReferenceSubstance('Caffeine'), routes: [routeInfo], usageType };
+  const journal = {
+    catalog: new Map([['reference:caffeine', substance]]),
+    substancePreferences: [],
+  };
+  return getDoseBand(buildIngestion(fields), journal);
+}
 
 test.each([
-  [150, 'Common'],
-  [151, 'Above listed range'],
-])('labels %d mg "%s" when the upper bands are missing', (dose, expectedLabel) => {
-  expect(getDoseBandLabel({ dose, unit: 'mg' }, LOWER_BANDS)).toBe(expectedLabel);
+  [9, 'belowThreshold'],
+  [10, 'threshold'],
+  [20, 'light'],
+  [149, 'common'],
+  [150, 'strong'],
+  [5000, 'heavy'],
+])('%d mg is %s', (dose, expectedBand) => {
+  expect(getBand({ dose })).toBe(expectedBand);
 });
 
-test('has no label below the first band when the threshold is unknown', () => {
-  expect(getDoseBandLabel({ dose: 5, unit: 'mg' }, { ...ALL_BANDS, threshold: null })).toBeNull();
+test.each([
+  [150, 'common'],
+  [151, 'aboveListedRange'],
+])('%d mg is %s when the upper bands are missing', (dose, expectedBand) => {
+  expect(getBand({ dose }, LOWER_BANDS)).toBe(expectedBand);
 });
 
-test('has no label when the units differ', () => {
-  expect(getDoseBandLabel({ dose: 100, unit: 'µg' }, ALL_BANDS)).toBeNull();
+test('has no band below the first one when the threshold is unknown', () => {
+  expect(getBand({ dose: 5 }, { ...ALL_BANDS, threshold: null })).toBeNull();
 });
 
-test('has no label for an unknown dose', () => {
-  expect(getDoseBandLabel({ dose: null, unit: 'mg' }, ALL_BANDS)).toBeNull();
+test('has no band when the units differ', () => {
+  expect(getBand({ dose: 100, unit: 'µg' })).toBeNull();
+});
+
+test('has no band for an unknown dose', () => {
+  expect(getBand({ dose: null })).toBeNull();
+});
+
+test.each([
+  ['Psilocybin mushrooms', 'psilocybin', 'heavy'],
+  ['Psilocybin mushrooms', undefined, null],
+  ['Caffeine', undefined, 'strong'],
+  ['Caffeine', 'Guarana', null],
+])('200 mg of %s with the basis %s has the band %s', (substance, doseBasis, expectedBand) => {
+  const { ingestions, journal } = buildDoses(substance, [{ dose: 200, doseBasis }]);
+  expect(getDoseBand(ingestions[0], journal)).toBe(expectedBand);
+});
+
+describe('a medication', () => {
+  test.each([9, 100, 499])('has no band at %d mg', (dose) => {
+    expect(getBand({ dose }, ALL_BANDS, 'medication')).toBeNull();
+  });
+
+  test('is heavy from 500 mg', () => {
+    expect(getBand({ dose: 500 }, ALL_BANDS, 'medication')).toBe('heavy');
+  });
+
+  test('can be above the listed range, which is not known to be below Heavy', () => {
+    expect(getBand({ dose: 151 }, LOWER_BANDS, 'medication')).toBe('aboveListedRange');
+  });
 });

@@ -1,97 +1,79 @@
-import { groupBy } from '../../lib/arrays/groupBy';
-import type { Unit } from '../schemas/dose';
+import { UNITS } from '../schemas/dose';
 import type { Ingestion } from '../schemas/ingestion';
-import type { RouteInfo } from '../schemas/reference';
-import { findRouteInfo, isReferenceSubstance, type Substance } from '../substances/substance';
-import { getDoseBandLabel } from './doseBands';
-import { roundDose } from './roundDose';
+import { toSubstanceKey } from '../schemas/substanceRef';
+import { findRouteInfo } from '../substances/substance';
+import { getDoseBand, type DoseBand } from './doseBands';
+import {
+  findBaseMeasure,
+  findCountedMeasure,
+  getCustomUnits,
+  groupByMeasure,
+  measureDoses,
+  type DoseJournal,
+  type MeasuredAmount,
+} from './measures';
 
-type DosePart = Pick<Ingestion, 'dose' | 'unit' | 'route' | 'isEstimate'>;
-
-export interface Amount {
-  dose: number;
-  unit: Unit;
-}
-
-export interface TotalAmount extends Amount {
-  isEstimate: boolean;
-}
-
+/** Accounts for every dose: each is in one of `amounts`, or in `unknownCount`. */
 export interface DoseTotal {
-  /** One sum for each unit that does not convert to another. */
-  amounts: TotalAmount[];
+  /** One sum for each unit that does not convert to another. A dose of unknown strength is a count. */
+  amounts: MeasuredAmount[];
+  /** The same doses as the only amount, if all of them were counted in one unit of known strength. */
+  equivalentCount: MeasuredAmount | null;
   unknownCount: number;
-  bandLabel: string | null;
+  band: DoseBand | null;
 }
 
-/** Largest unit first. */
-const MICROGRAMS_BY_UNIT = new Map<Unit, number>([
-  ['g', 1_000_000],
-  ['mg', 1000],
-  ['µg', 1],
-]);
+function listAmounts(ingestions: readonly Ingestion[], journal: DoseJournal): MeasuredAmount[] {
+  const customUnits = getCustomUnits(ingestions, journal);
+  return groupByMeasure(ingestions, (ingestion) => [
+    findBaseMeasure(ingestion) ?? findCountedMeasure(ingestion, customUnits),
+  ]).map(({ measure, members }) => measureDoses(members, measure, journal));
+}
 
-/** Converts masses to `preferredUnit`, or else to the largest mass unit among `amounts`. */
-function convertMasses(amounts: TotalAmount[], preferredUnit: string | undefined): TotalAmount[] {
-  const massUnits = [...MICROGRAMS_BY_UNIT];
-  const target =
-    massUnits.find(([unit]) => unit === preferredUnit) ??
-    massUnits.find(([unit]) => amounts.some((amount) => amount.unit === unit));
-  if (target === undefined) {
-    return amounts;
+function findEquivalentCount(
+  ingestions: readonly Ingestion[],
+  journal: DoseJournal,
+): MeasuredAmount | null {
+  const knownIngestions = ingestions.filter(({ dose }) => dose !== null);
+  const [firstIngestion] = knownIngestions;
+  const measure =
+    firstIngestion && findCountedMeasure(firstIngestion, getCustomUnits(ingestions, journal));
+  const count = measure && measureDoses(knownIngestions, measure, journal);
+  return count?.unmeasuredCount === 0 ? count : null;
+}
+
+/** A total has a band only if all doses share a route and convert to the unit of its bands. */
+function findTotalBand(ingestions: readonly Ingestion[], journal: DoseJournal): DoseBand | null {
+  const [first] = ingestions;
+  if (first === undefined || ingestions.some(({ route }) => route !== first.route)) {
+    return null;
   }
-  const [targetUnit, targetMicrograms] = target;
-  return amounts.map((amount) => {
-    const micrograms = MICROGRAMS_BY_UNIT.get(amount.unit);
-    return micrograms === undefined
-      ? amount
-      : { ...amount, dose: (amount.dose * micrograms) / targetMicrograms, unit: targetUnit };
-  });
-}
-
-function sumByUnit(amounts: TotalAmount[]): TotalAmount[] {
-  return [...groupBy(amounts, ({ unit }) => unit)].map(([unit, parts]) => ({
-    dose: roundDose(parts.reduce((sum, { dose }) => sum + dose, 0)),
-    unit,
-    isEstimate: parts.some(({ isEstimate }) => isEstimate),
-  }));
-}
-
-function findSharedRouteInfo(
-  parts: readonly DosePart[],
-  substance: Substance | undefined,
-): RouteInfo | undefined {
-  const [route, ...otherRoutes] = new Set(parts.map((part) => part.route));
-  return route !== undefined && otherRoutes.length === 0
-    ? findRouteInfo(substance, route)
-    : undefined;
+  const routeInfo = findRouteInfo(
+    journal.catalog.get(toSubstanceKey(first.substanceRef)),
+    first.route,
+  );
+  const unit = UNITS.find((candidate) => candidate === routeInfo?.doseUnit);
+  if (unit === undefined) {
+    return null;
+  }
+  const sum = measureDoses(
+    ingestions,
+    { kind: 'baseUnit', unit, doseBasis: first.doseBasis },
+    journal,
+  );
+  return sum.unmeasuredCount === 0
+    ? getDoseBand({ ...first, dose: sum.value, unit }, journal)
+    : null;
 }
 
 /** Adds up ingestions of one substance. */
-export function sumDoses(parts: readonly DosePart[], substance: Substance | undefined): DoseTotal {
-  const routeInfo = findSharedRouteInfo(parts, substance);
-  const knownAmounts = parts.flatMap(({ dose, unit, isEstimate }) =>
-    dose === null ? [] : [{ dose, unit, isEstimate }],
-  );
-  // With a dose basis, mg measures the ingredient and g the material, so the two do not convert.
-  const hasDoseBasis = isReferenceSubstance(substance) && substance.doseBasis !== null;
-  const amounts = sumByUnit(
-    hasDoseBasis ? knownAmounts : convertMasses(knownAmounts, routeInfo?.doseUnit),
-  );
-  const unknownCount = parts.length - knownAmounts.length;
-  const wholeAmount = unknownCount === 0 && amounts.length === 1 ? amounts[0] : undefined;
+export function sumDoses(ingestions: readonly Ingestion[], journal: DoseJournal): DoseTotal {
+  const amounts = listAmounts(ingestions, journal);
+  const knownCount = amounts.reduce((sum, { measuredCount }) => sum + measuredCount, 0);
   return {
     amounts,
-    unknownCount,
-    bandLabel: wholeAmount === undefined ? null : getDoseBandLabel(wholeAmount, routeInfo),
+    equivalentCount: amounts.length === 1 ? findEquivalentCount(ingestions, journal) : null,
+    unknownCount: ingestions.length - knownCount,
+    band: findTotalBand(ingestions, journal),
   };
-}
-
-/** Converts `subtotal`, the sum of some of the parts of `total`, to the units of `total`. */
-export function convertSubtotal(subtotal: DoseTotal, total: DoseTotal): DoseTotal {
-  const [mass, ...otherMasses] = total.amounts.filter(({ unit }) => MICROGRAMS_BY_UNIT.has(unit));
-  // A total has several masses only if they do not convert.
-  return otherMasses.length > 0
-    ? subtotal
-    : { ...subtotal, amounts: sumByUnit(convertMasses(subtotal.amounts, mass?.unit)) };
 }

@@ -15,10 +15,13 @@ export function toDoseUnit({ name, amountPerUnit, unit, doseBasis }: CustomUnit)
   return { unit, doseBasis, customUnit: { name, amountPerUnit } };
 }
 
+export function isSameBaseUnit(first: BaseUnit, second: BaseUnit): boolean {
+  return first.unit === second.unit && first.doseBasis === second.doseBasis;
+}
+
 export function isSameDoseUnit(first: DoseUnit, second: DoseUnit): boolean {
   return (
-    first.unit === second.unit &&
-    first.doseBasis === second.doseBasis &&
+    isSameBaseUnit(first, second) &&
     first.customUnit?.name === second.customUnit?.name &&
     first.customUnit?.amountPerUnit === second.customUnit?.amountPerUnit
   );

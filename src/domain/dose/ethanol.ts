@@ -1,7 +1,23 @@
+import type { BaseUnit } from '../schemas/dose';
+import type { DrinkStandard } from '../schemas/measure';
 import type { Substance } from '../substances/substance';
 import { ETHANOL, getBandBasis } from './doseBasis';
 
 export const ETHANOL_GRAMS_PER_MILLILITER = 0.789;
+
+export const ETHANOL_GRAMS: BaseUnit = { unit: 'g', doseBasis: ETHANOL };
+
+export const STANDARD_DRINK_GRAMS: Record<DrinkStandard, number> = {
+  us: 14,
+  uk: 8,
+  international: 10,
+};
+
+const DRINK_STANDARDS_BY_COUNTRY: Partial<Record<string, DrinkStandard>> = { US: 'us', GB: 'uk' };
+
+export function getDrinkStandard(countryCode: string): DrinkStandard {
+  return DRINK_STANDARDS_BY_COUNTRY[countryCode] ?? 'international';
+}
 
 export function isMeasuredInEthanol(substance: Substance | undefined): boolean {
   return getBandBasis(substance) === ETHANOL;

@@ -67,3 +67,7 @@ export function toDatedExperience(record: Experience, dayStartHour: number): Dat
     ingestions,
   };
 }
+
+export function listRecords(ingestions: readonly DatedIngestion[]): Ingestion[] {
+  return ingestions.map(({ record }) => record);
+}

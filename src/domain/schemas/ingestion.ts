@@ -6,9 +6,10 @@ import { customUnitSchema } from './substancePreference';
 import { substanceRefSchema } from './substanceRef';
 
 /** A copy of the custom unit as it was when logged, so editing the unit never changes history. */
-const loggedCustomUnitSchema = customUnitSchema
-  .pick({ name: true, amountPerUnit: true })
-  .extend({ count: doseSchema });
+const loggedCustomUnitSchema = customUnitSchema.pick({ name: true, amountPerUnit: true }).extend({
+  /** Null means unknown. */
+  count: doseSchema.nullable(),
+});
 
 export const ingestionSchema = z.object({
   id: idSchema,

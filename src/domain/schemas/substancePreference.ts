@@ -29,6 +29,8 @@ export const customUnitSchema = z.object({
   /** The amount of `unit` in one custom unit. Null means unknown strength. */
   amountPerUnit: doseSchema.nullable(),
   ...baseUnitSchema.shape,
+  /** Links the unit to the ingestions that were logged before it was renamed. */
+  formerNames: z.array(z.string()).optional(),
 });
 export type CustomUnit = z.infer<typeof customUnitSchema>;
 

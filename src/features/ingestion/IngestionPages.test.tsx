@@ -116,18 +116,35 @@ describe('substance picker', () => {
   });
 });
 
+test('logs 200 mg of mushrooms without an ingredient or a band', async () => {
+  await openPicker();
+  await pickSubstance('Psilocybin mushrooms');
+  await enterText('Dose', '200');
+  await pressButton('Unit, mg psilocybin');
+  await pressControl('radio', 'mg');
+  await pressButton(ADD_LABEL);
+  expect(
+    await screen.findByRole('button', { name: 'Edit Psilocybin mushrooms, 200 mg' }),
+  ).toBeOnTheScreen();
+});
+
 describe('custom units', () => {
-  test('logs two drinks of 330 mL at 5% as 26 g', async () => {
+  test('logs one calculated drink, not the number typed before', async () => {
     const services = await openPicker();
     await pickSubstance('Alcohol');
+    await enterText('Dose', '500');
     await pressButton('Calculate from a drink');
     await enterText('Name', 'bottle');
     await enterText('Volume (mL)', '330');
     await enterText('Strength (%)', '5');
     await pressButton('Save unit');
-    await enterText('Dose', '2');
     await pressButton(ADD_LABEL);
-    expect((await readIngestions(services))[1]).toMatchObject({ dose: 26, unit: 'g' });
+    expect((await readIngestions(services))[1]).toMatchObject({
+      dose: 13,
+      unit: 'g',
+      doseBasis: 'ethanol',
+      customUnit: { name: 'bottle', count: 1 },
+    });
   });
 
   test('counts a new unit of unknown strength', async () => {
@@ -153,6 +170,20 @@ describe('custom units', () => {
       substancePreferences: [{ customUnits: [{ amountPerUnit: 25 }] }],
       experiences: [{ ingestions: [LOGGED_PILLS] }],
     });
+  });
+
+  test('opens the next entry in a renamed unit', async () => {
+    await openDetail();
+    await pressButton(/^Edit Caffeine/);
+    await openPillEditor();
+    await enterText('Name', 'tablet');
+    await pressButton('Save unit');
+    await pressButton('Back');
+    await pressButton('Cancel');
+
+    await pressButton('Add ingestion');
+    await pickSubstance('Caffeine');
+    expect(screen.getByRole('button', { name: 'Unit, tablet' })).toBeOnTheScreen();
   });
 
   test('returns to the standard unit when the selected unit is deleted', async () => {

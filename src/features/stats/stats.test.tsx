@@ -116,16 +116,29 @@ describe('substance history', () => {
     expect(await screen.findAllByRole('button', { name: /^Evening, / })).toHaveLength(2);
   });
 
-  test('shows a total for each unit and for the unknown doses', async () => {
+  describe('with doses in several units', () => {
     const ingestions = [
-      { substance: 'Alcohol', dose: 14, unit: 'g' },
+      { substance: 'Alcohol', dose: 28, unit: 'g', doseBasis: 'ethanol' },
       { substance: 'Alcohol', dose: 330, unit: 'mL' },
       { substance: 'Alcohol', dose: null },
     ];
-    await openAlcoholHistory({ experiences: [buildExperience({ ingestions })] });
-    expect(screen.getByText('14 g ethanol in total')).toBeOnTheScreen();
-    expect(screen.getByText('330 mL in total')).toBeOnTheScreen();
-    expect(screen.getByText('1 unknown dose in total')).toBeOnTheScreen();
+    const experiences = [buildExperience({ ingestions })];
+
+    test('defines the standard drink, and says what the total leaves out', async () => {
+      await openAlcoholHistory({ experiences });
+      expect(screen.getByText('2 US standard drinks in total')).toBeOnTheScreen();
+      expect(
+        screen.getByText(
+          'A US standard drink is 14 g of ethanol. Not included: 2 doses of unknown size or in another unit.',
+        ),
+      ).toBeOnTheScreen();
+    });
+
+    test('reads the history in the chosen unit', async () => {
+      await openAlcoholHistory({ experiences });
+      await pressControl('radio', 'mL');
+      expect(screen.getByText('330 mL in total')).toBeOnTheScreen();
+    });
   });
 
   test('opens the substance reference', async () => {

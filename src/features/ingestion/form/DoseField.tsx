@@ -2,8 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
 import { truncateText } from '../../../lib/text/transformText';
-import { formatDose, formatUnit } from '../../../locale/doseLabels';
+import { formatDose, formatStandardDrinks } from '../../../locale/doseLabels';
+import type { Formatter } from '../../../locale/formatter';
+import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';
 import { FieldError } from '../../../ui/fields/FieldError';
@@ -24,14 +27,25 @@ export interface DoseFieldProps {
   onChangeUnit: () => void;
 }
 
+/** Returns what the number and its unit do not show, or empty text. */
+function describeEquivalents(ingestion: Ingestion, formatter: Formatter): string {
+  const { dose, customUnit } = ingestion;
+  const parts = [
+    customUnit === null ? null : formatDose(ingestion, formatter),
+    dose === null ? null : formatStandardDrinks(dose, ingestion, formatter),
+  ];
+  return parts.filter((part) => part !== null).join(' · ');
+}
+
 export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNode {
-  const { form, values, log, preview } = formState;
+  const { form, values, preview } = formState;
   const { colors } = useTheme();
   const formatter = useFormatter();
   const { field, fieldState } = useController({ control: form.control, name: 'amount' });
   const [isFocused, setIsFocused] = useState(false);
   const { amount } = values;
-  const unitLabel = amount.customUnit?.name ?? formatUnit(amount.unit, log.substance);
+  const unitLabel = amount.customUnit?.name ?? formatBaseUnit(amount);
+  const equivalentText = describeEquivalents(preview, formatter);
   const errorMessage = fieldState.error?.message;
   const validBorderColor = isFocused ? colors.accent : colors.controlBorder;
   const borderColor = errorMessage === undefined ? validBorderColor : colors.danger;
@@ -66,9 +80,9 @@ export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNod
         </Row>
       </Row>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      {preview.customUnit !== null && (
+      {equivalentText !== '' && (
         <Text variant="subhead" weight="medium">
-          {formatDose(preview, log.substance, formatter)}
+          {equivalentText}
         </Text>
       )}
     </Column>

@@ -14,14 +14,14 @@ import { listDoseHistory } from './previousDoses';
 export function DoseHistory({ formState }: { formState: IngestionFormState }): ReactNode {
   const { values, setValues, log } = formState;
   const formatter = useFormatter();
-  const history = useMemo(() => listDoseHistory(log.ingestions), [log.ingestions]);
+  const history = useMemo(() => listDoseHistory(log), [log]);
   if (history.length === 0) {
     return null;
   }
 
   const canChangeRoute = history.some(({ route }) => route !== values.route);
   function formatLabel(ingestion: Ingestion): string {
-    const doseText = formatDose({ ...ingestion, isEstimate: false }, log.substance, formatter);
+    const doseText = formatDose({ ...ingestion, isEstimate: false }, formatter);
     return canChangeRoute ? `${doseText} · ${ingestion.route}` : doseText;
   }
 

@@ -1,5 +1,10 @@
 import { buildCustomSubstance } from '../../../../test/builders';
-import { buildSubstanceLog, LOGGED_PILLS, PILL } from '../../../../test/ingestionBuilders';
+import {
+  buildCount,
+  buildSubstanceLog,
+  LOGGED_PILLS,
+  PILL,
+} from '../../../../test/ingestionBuilders';
 import { getDefaultRoute, getDefaultUnit } from './defaults';
 
 describe('getDefaultRoute', () => {
@@ -65,6 +70,34 @@ describe('getDefaultUnit', () => {
       customUnits: [{ ...PILL, amountPerUnit: 25 }],
     });
     expect(getDefaultUnit(log, 'oral').customUnit).toEqual({ name: 'pill', amountPerUnit: 25 });
+  });
+
+  test('returns the custom unit last used after its name and strength changed', () => {
+    const log = buildSubstanceLog('Caffeine', {
+      ingestions: [LOGGED_PILLS],
+      customUnits: [{ ...PILL, name: 'tablet', amountPerUnit: 25, formerNames: ['pill'] }],
+    });
+    expect(getDefaultUnit(log, 'oral').customUnit).toEqual({ name: 'tablet', amountPerUnit: 25 });
+  });
+
+  test('returns the counted unit of an imported dose', () => {
+    const log = buildSubstanceLog('LSD', {
+      ingestions: [{ ...buildCount(2, 'tabs'), unit: 'other' }],
+    });
+    expect(getDefaultUnit(log, 'oral').customUnit).toEqual({ name: 'tabs', amountPerUnit: null });
+  });
+
+  test('starts with the ingredient that the bands measure', () => {
+    expect(getDefaultUnit(buildSubstanceLog('Cannabis'), 'oral')).toEqual({
+      unit: 'mg',
+      doseBasis: 'THC',
+      customUnit: null,
+    });
+  });
+
+  test('stays with the material after a dose of it', () => {
+    const log = buildSubstanceLog('Psilocybin mushrooms', { ingestions: [{ dose: 200 }] });
+    expect(getDefaultUnit(log, 'oral')).toEqual({ unit: 'mg', customUnit: null });
   });
 
   test('returns the standard unit if the custom unit last used is deleted', () => {

@@ -1,5 +1,8 @@
+import { findCustomUnit } from '../../../domain/dose/customUnits';
+import { getBandBasis } from '../../../domain/dose/doseBasis';
 import { toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
 import { UNITS, type Unit } from '../../../domain/schemas/dose';
+import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { Route } from '../../../domain/schemas/route';
 import {
   isReferenceSubstance,
@@ -7,7 +10,6 @@ import {
   type Substance,
 } from '../../../domain/substances/substance';
 import type { SubstanceLog } from '../substanceLog';
-import { hasAmount } from './doseInput';
 
 /** Returns null where the user must choose, because a wrong route draws a wrong timeline. */
 export function getDefaultRoute({ substance, ingestions }: SubstanceLog): Route | null {
@@ -33,17 +35,32 @@ function findSubstanceUnit(
   return (routeUnits.find((routeUnit) => routeUnit.route === route) ?? routeUnits[0])?.unit;
 }
 
-/** A custom unit that was last used is returned as it is defined now. */
+/** A custom unit is returned with its current name and strength. */
+function getLastUnit(
+  { unit, doseBasis, customUnit }: Ingestion,
+  { customUnits }: SubstanceLog,
+): DoseUnit {
+  const currentUnit = customUnit && findCustomUnit(customUnits, customUnit.name);
+  if (currentUnit) {
+    return toDoseUnit(currentUnit);
+  }
+  // An imported count, such as “2 tabs”, has no definition and no standard unit to fall back to.
+  if (customUnit !== null && unit === 'other') {
+    return { unit, customUnit: { name: customUnit.name, amountPerUnit: customUnit.amountPerUnit } };
+  }
+  return { unit, doseBasis, customUnit: null };
+}
+
 export function getDefaultUnit(log: SubstanceLog, route: Route | null): DoseUnit {
-  const lastRecord = log.ingestions.find(
-    ({ record }) => record.route === route && hasAmount(record),
-  )?.record;
-  const customUnit = log.customUnits.find(({ name }) => name === lastRecord?.customUnit?.name);
-  if (customUnit !== undefined) {
-    return toDoseUnit(customUnit);
+  const lastIngestion = log.ingestions.find(
+    ({ record }) => record.route === route && (record.dose !== null || record.customUnit !== null),
+  );
+  if (lastIngestion !== undefined) {
+    return getLastUnit(lastIngestion.record, log);
   }
   return {
-    unit: lastRecord?.unit ?? findSubstanceUnit(log.substance, route) ?? log.settingsUnit,
+    unit: findSubstanceUnit(log.substance, route) ?? log.settingsUnit,
+    doseBasis: getBandBasis(log.substance),
     customUnit: null,
   };
 }

@@ -8,8 +8,10 @@ function parseText(text, customUnit = null) {
   return parseDoseInput({ text, unit: 'mg', customUnit }, '.');
 }
 
-test('parses blank text as an unknown dose, without its custom unit', () => {
-  expect(parseText(' ', PILL)).toEqual({ value: { dose: null, unit: 'mg', customUnit: null } });
+test('parses blank text as an unknown count of its custom unit', () => {
+  expect(parseText(' ', PILL)).toEqual({
+    value: { dose: null, unit: 'mg', customUnit: { ...PILL, count: null } },
+  });
 });
 
 test('multiplies a count by the strength of its custom unit', () => {
@@ -39,6 +41,8 @@ test('rejects a product above the dose limit', () => {
 test.each([
   { dose: 1500, unit: 'mg', customUnit: null },
   { dose: null, unit: 'µg', customUnit: null },
+  { dose: 5, unit: 'mg', doseBasis: 'THC', customUnit: null },
+  { dose: null, unit: 'mg', customUnit: { ...PILL, count: null } },
   { dose: 30, unit: 'mg', customUnit: { ...PILL, count: 1.5 } },
 ])('parses a logged dose of $dose $unit back from its input', (loggedDose) => {
   const input = toDoseInput(loggedDose, buildFormatter({ decimalSeparator: ',' }));

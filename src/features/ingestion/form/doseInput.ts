@@ -5,7 +5,7 @@ import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { ParseResult } from '../../../lib/parseResult';
 import type { Formatter } from '../../../locale/formatter';
 
-type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'customUnit'>;
+type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'doseBasis' | 'customUnit'>;
 
 /** A dose as the user enters it. */
 export interface DoseInput extends DoseUnit {
@@ -14,34 +14,42 @@ export interface DoseInput extends DoseUnit {
 
 /** A count of a custom unit of unknown strength is an amount, though its dose is unknown. */
 export function hasAmount({ dose, customUnit }: LoggedDose): boolean {
-  return dose !== null || customUnit !== null;
+  return (customUnit?.count ?? dose) !== null;
 }
 
 export function toDoseInput(
-  { dose, unit, customUnit }: LoggedDose,
+  { dose, unit, doseBasis, customUnit }: LoggedDose,
   formatter: Formatter,
 ): DoseInput {
-  if (customUnit === null) {
-    return { text: dose === null ? '' : formatter.formatNumber(dose), unit, customUnit };
-  }
-  const { count, ...definition } = customUnit;
-  return { text: formatter.formatNumber(count), unit, customUnit: definition };
+  const enteredNumber = customUnit === null ? dose : customUnit.count;
+  return {
+    text: enteredNumber === null ? '' : formatter.formatNumber(enteredNumber),
+    unit,
+    doseBasis,
+    customUnit: customUnit && { name: customUnit.name, amountPerUnit: customUnit.amountPerUnit },
+  };
+}
+
+/** An unknown dose keeps its custom unit, which still says what was taken. */
+export function toUnknownDose({ unit, doseBasis, customUnit }: DoseUnit): LoggedDose {
+  return { dose: null, unit, doseBasis, customUnit: customUnit && { ...customUnit, count: null } };
 }
 
 /** Blank text is an unknown dose. So is a count of a custom unit of unknown strength. */
 export function parseDoseInput(
-  { text, unit, customUnit }: DoseInput,
+  input: DoseInput,
   decimalSeparator: string,
 ): ParseResult<LoggedDose> {
+  const { text, customUnit, ...baseUnit } = input;
   if (text.trim() === '') {
-    return { value: { dose: null, unit, customUnit: null } };
+    return { value: toUnknownDose(input) };
   }
   const countResult = parseDose(text, decimalSeparator);
   if ('error' in countResult) {
     return countResult;
   }
   if (customUnit === null) {
-    return { value: { dose: countResult.value, unit, customUnit } };
+    return { value: { dose: countResult.value, ...baseUnit, customUnit } };
   }
   const totalResult =
     customUnit.amountPerUnit === null
@@ -53,7 +61,7 @@ export function parseDoseInput(
   return {
     value: {
       dose: totalResult.value,
-      unit,
+      ...baseUnit,
       customUnit: { ...customUnit, count: countResult.value },
     },
   };

@@ -4,6 +4,7 @@ import {
   createIngestionFormValues,
   replaceCustomUnit,
   selectHistoryEntry,
+  selectNewCustomUnit,
   selectRoute,
   selectSubstance,
   selectUnit,
@@ -47,7 +48,7 @@ describe('selectSubstance', () => {
 describe('selectRoute', () => {
   test('clears the amount when the unit changes with the route', () => {
     const { amount } = selectRoute(enterAmount(cannabisLog, '0.3'), 'oral', cannabisLog);
-    expect(amount).toEqual({ text: '', unit: 'mg', customUnit: null });
+    expect(amount).toEqual({ text: '', unit: 'mg', doseBasis: 'THC', customUnit: null });
   });
 
   test('keeps the amount when the unit stays', () => {
@@ -76,6 +77,37 @@ describe('selectRoute', () => {
       cannabisLog,
     );
     expect(amount).toMatchObject({ text: '1', unit: 'g' });
+  });
+});
+
+describe('selectUnit', () => {
+  const GRAMS = { unit: 'g', customUnit: null };
+  const CUPS = { unit: 'mg', customUnit: { name: 'cup', amountPerUnit: 95 } };
+  const amountValues = enterAmount(buildSubstanceLog('Caffeine'), '500');
+  const countValues = toIngestionFormValues(buildIngestion(LOGGED_PILLS), formatter);
+
+  test('keeps an amount in another standard unit', () => {
+    expect(selectUnit(amountValues, GRAMS).amount.text).toBe('500');
+  });
+
+  test('keeps a count in another custom unit', () => {
+    expect(selectUnit(countValues, CUPS).amount.text).toBe('1.5');
+  });
+
+  test('does not turn an amount into a count', () => {
+    expect(selectUnit(amountValues, CUPS).amount.text).toBe('');
+  });
+
+  test('does not turn a count into an amount', () => {
+    expect(selectUnit(countValues, GRAMS).amount.text).toBe('');
+  });
+});
+
+test('a new custom unit starts with a count of 1, whatever was typed', () => {
+  const values = enterAmount(buildSubstanceLog('Caffeine'), '500');
+  expect(selectNewCustomUnit(values, PILL).amount).toMatchObject({
+    text: '1',
+    customUnit: { name: 'pill' },
   });
 });
 

@@ -76,11 +76,22 @@ export function selectRoute(
   return { ...values, route, amount: keepsUnit ? values.amount : { text: '', ...defaultUnit } };
 }
 
+/** Clears a number that would change from an amount to a count, or from a count to an amount. */
 export function selectUnit(
   values: IngestionFormValues,
-  { unit, customUnit }: DoseUnit,
+  { unit, doseBasis, customUnit }: DoseUnit,
 ): IngestionFormValues {
-  return { ...values, amount: { text: values.amount.text, unit, customUnit }, isUnitChosen: true };
+  const keepsNumber = (customUnit === null) === (values.amount.customUnit === null);
+  const text = keepsNumber ? values.amount.text : '';
+  return { ...values, amount: { text, unit, doseBasis, customUnit }, isUnitChosen: true };
+}
+
+/** The user has just described what they took, so the count starts at 1. */
+export function selectNewCustomUnit(
+  values: IngestionFormValues,
+  customUnit: CustomUnit,
+): IngestionFormValues {
+  return { ...values, amount: { text: '1', ...toDoseUnit(customUnit) }, isUnitChosen: true };
 }
 
 export function selectHistoryEntry(
@@ -100,7 +111,8 @@ export function replaceCustomUnit(
   if (!isSameDoseUnit(values.amount, toDoseUnit(previousUnit))) {
     return values;
   }
-  return updatedUnit === null
-    ? { ...values, amount: { text: '', unit: previousUnit.unit, customUnit: null } }
-    : selectUnit(values, toDoseUnit(updatedUnit));
+  return selectUnit(
+    values,
+    updatedUnit === null ? { ...values.amount, customUnit: null } : toDoseUnit(updatedUnit),
+  );
 }

@@ -5,7 +5,7 @@ import { ROUTES, routeSchema } from '../../../domain/schemas/route';
 import type { TimeSelection } from '../../../domain/schemas/timeSelection';
 import { resolveTimeMs, toStoredTime } from '../../../domain/time/timeSelection';
 import { unwrapParseResult } from '../../../lib/parseResult';
-import { parseDoseInput, type DoseInput } from './doseInput';
+import { parseDoseInput, toUnknownDose, type DoseInput } from './doseInput';
 import type { IngestionFormValues } from './ingestionForm';
 
 interface IngestionFormOptions {
@@ -57,7 +57,7 @@ export function previewIngestion(
   return {
     id: options.ingestionId,
     ...fields,
-    ...('value' in result ? result.value : { dose: null, unit: amount.unit, customUnit: null }),
+    ...('value' in result ? result.value : toUnknownDose(amount)),
     route: route ?? 'other',
     time: toStoredTime(time, options),
   };

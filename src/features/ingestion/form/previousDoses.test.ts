@@ -1,13 +1,13 @@
-import { buildSubstanceLog } from '../../../../test/ingestionBuilders';
+import { buildSubstanceLog, LOGGED_PILLS, PILL } from '../../../../test/ingestionBuilders';
 import { listDoseHistory } from './previousDoses';
 
 /** `entries` are logged on consecutive days, oldest first. */
-function listHistory(entries) {
+function listHistory(entries, customUnits = []) {
   const ingestions = entries.map((fields, index) => ({
     time: `2027-01-0${index + 1}T09:00:00+01:00`,
     ...fields,
   }));
-  return listDoseHistory(buildSubstanceLog('Caffeine', { ingestions }).ingestions);
+  return listDoseHistory(buildSubstanceLog('Caffeine', { ingestions, customUnits }));
 }
 
 function listDoses(doses) {
@@ -36,4 +36,9 @@ test('lists each count of a unit of unknown strength', () => {
     customUnit: { name: 'puff', amountPerUnit: null, count },
   }));
   expect(listHistory(puffs).map(({ customUnit }) => customUnit.count)).toEqual([2, 1]);
+});
+
+test('lists a renamed unit under its current name', () => {
+  const [entry] = listHistory([LOGGED_PILLS], [{ ...PILL, name: 'tablet', formerNames: ['pill'] }]);
+  expect(entry.customUnit).toEqual({ name: 'tablet', amountPerUnit: 20, count: 1.5 });
 });

@@ -1,9 +1,13 @@
+import { getCountedName } from '../../../domain/dose/customUnits';
 import { isSameDoseUnit } from '../../../domain/dose/doseUnit';
-import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
+import type { CustomUnit } from '../../../domain/schemas/substancePreference';
+import type { SubstanceLog } from '../substanceLog';
 import { hasAmount } from './doseInput';
 
 const MAX_ENTRY_COUNT = 5;
+/** Bounds the search in a history that repeats one dose. */
+const MAX_SEARCHED_COUNT = 500;
 
 function isSameDose(first: Ingestion, second: Ingestion): boolean {
   return (
@@ -14,10 +18,18 @@ function isSameDose(first: Ingestion, second: Ingestion): boolean {
   );
 }
 
-/** Returns the first ingestion of each distinct amount and route, in the order of `ingestions`. */
-export function listDoseHistory(ingestions: readonly DatedIngestion[]): Ingestion[] {
+function applyUnitRename(record: Ingestion, customUnits: readonly CustomUnit[]): Ingestion {
+  const { customUnit } = record;
+  return customUnit === null
+    ? record
+    : { ...record, customUnit: { ...customUnit, name: getCountedName(customUnit, customUnits) } };
+}
+
+/** Returns the latest ingestion of each distinct amount and route, newest first. */
+export function listDoseHistory({ ingestions, customUnits }: SubstanceLog): Ingestion[] {
   const entries: Ingestion[] = [];
-  for (const { record } of ingestions) {
+  for (const ingestion of ingestions.slice(0, MAX_SEARCHED_COUNT)) {
+    const record = applyUnitRename(ingestion.record, customUnits);
     if (hasAmount(record) && !entries.some((entry) => isSameDose(entry, record))) {
       entries.push(record);
     }

@@ -1,5 +1,5 @@
 import { sumDoses } from '../../../domain/dose/doseTotal';
-import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import { listIngestionsBetween } from '../../../domain/journal/sortedRecords';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
@@ -7,7 +7,7 @@ import { DAY_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { getTimelineStatus } from '../../../domain/timeline/phase';
 import { listRunningIngestions } from '../../../domain/timeline/running';
 import { getTimeline } from '../../../domain/timeline/timeline';
-import { formatDoseTotal } from '../../../locale/doseLabels';
+import { DOSE_BAND_LABELS, formatDoseTotal } from '../../../locale/doseLabels';
 import { formatDuration } from '../../../locale/duration';
 import type { Formatter } from '../../../locale/formatter';
 import type { SubstanceLog } from '../substanceLog';
@@ -59,12 +59,12 @@ function describeActivity({ journal, entryMs, isEntryNow }: RecentDosesContext):
 function describeTotal(
   ingestions: readonly DatedIngestion[],
   periodText: string,
-  { entry, log, formatter }: RecentDosesContext,
+  { entry, journal, formatter }: RecentDosesContext,
 ): string {
-  const records = ingestions.map(({ record }) => record);
-  const total = sumDoses(hasAmount(entry) ? [...records, entry] : records, log.substance);
-  const totalText = formatDoseTotal(total, log.substance, formatter);
-  const bandText = total.bandLabel === null ? '' : ` (${total.bandLabel})`;
+  const records = listRecords(ingestions);
+  const total = sumDoses(hasAmount(entry) ? [...records, entry] : records, journal);
+  const totalText = formatDoseTotal(total, formatter);
+  const bandText = total.band === null ? '' : ` (${DOSE_BAND_LABELS[total.band]})`;
   const prefix = hasAmount(entry) ? 'With this entry' : 'Already logged';
   return `${prefix}: ${totalText} in ${periodText}${bandText}.`;
 }

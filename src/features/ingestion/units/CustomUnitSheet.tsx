@@ -76,7 +76,7 @@ export function CustomUnitSheet({
       <StrengthFields control={control} substance={substance} />
       {editedUnit !== undefined && (
         <>
-          <Notice message="Entries that you already logged keep their amounts." />
+          <Notice message="Entries that you already logged keep their amounts. If you only rename the unit, totals count them under the new name." />
           <ConfirmedDeleteButton
             label="Delete unit"
             confirmTitle="Delete this unit?"

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import { UNITS } from '../../../domain/schemas/dose';
-import { formatAmount, formatUnit } from '../../../locale/doseLabels';
+import { formatExactAmount } from '../../../locale/doseLabels';
+import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
@@ -15,6 +15,7 @@ import { Section } from '../../../ui/Section';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { selectUnit } from '../form/ingestionForm';
 import type { IngestionFormState } from '../useIngestionFormState';
+import { listUnitGroups } from './unitGroups';
 import { useCustomUnitSheet } from './useCustomUnitSheet';
 
 interface UnitPageProps {
@@ -28,14 +29,14 @@ interface UnitRowProps extends UnitPageProps {
 }
 
 function UnitRow({ formState, onBack, doseUnit, value }: UnitRowProps): ReactNode {
-  const { values, setValues, log } = formState;
-  const { unit, customUnit } = doseUnit;
+  const { values, setValues } = formState;
+  const { customUnit } = doseUnit;
   const formatter = useFormatter();
   const formatStrength = (dose: number | null): string =>
-    dose === null ? 'Unknown strength' : formatAmount({ dose, unit }, log.substance, formatter);
+    dose === null ? 'Unknown strength' : formatExactAmount(dose, doseUnit, formatter);
   return (
     <RadioRow
-      label={customUnit?.name ?? formatUnit(unit, log.substance)}
+      label={customUnit?.name ?? formatBaseUnit(doseUnit)}
       description={customUnit === null ? undefined : formatStrength(customUnit.amountPerUnit)}
       value={value}
       isSelected={isSameDoseUnit(doseUnit, values.amount)}
@@ -85,13 +86,19 @@ export function UnitPage(props: UnitPageProps): ReactNode {
           />
         </CardList>
       </Section>
-      <Section title="Standard units">
-        <CardList>
-          {UNITS.map((unit) => (
-            <UnitRow key={unit} {...props} doseUnit={{ unit, customUnit: null }} />
-          ))}
-        </CardList>
-      </Section>
+      {listUnitGroups(substance, amount).map(({ title, baseUnits }) => (
+        <Section key={title} title={title}>
+          <CardList>
+            {baseUnits.map((baseUnit) => (
+              <UnitRow
+                key={baseUnit.unit}
+                {...props}
+                doseUnit={{ ...baseUnit, customUnit: null }}
+              />
+            ))}
+          </CardList>
+        </Section>
+      ))}
     </SheetPage>
   );
 }

@@ -10,7 +10,7 @@ function parseForm(values) {
     name: 'pill',
     method: 'amount',
     amountPerUnit: '',
-    unit: 'mg',
+    baseUnit: { unit: 'mg' },
     volumeMilliliters: '330',
     percentByVolume: '5',
     ...values,
@@ -25,6 +25,12 @@ test('parses a name and an amount', () => {
   });
 });
 
+test('records that the strength measures the ingredient', () => {
+  expect(
+    parseForm({ amountPerUnit: '5', baseUnit: { unit: 'mg', doseBasis: 'THC' } }).data.doseBasis,
+  ).toBe('THC');
+});
+
 test('parses an empty amount as unknown strength', () => {
   expect(parseForm({ amountPerUnit: '' }).data.amountPerUnit).toBeNull();
 });
@@ -34,6 +40,7 @@ test('calculates 13 g of ethanol for 330 mL at 5%', () => {
     name: 'beer',
     amountPerUnit: 13,
     unit: 'g',
+    doseBasis: 'ethanol',
   });
 });
 

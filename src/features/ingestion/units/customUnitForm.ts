@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { isSameUnitName } from '../../../domain/dose/doseUnit';
-import { calculateEthanolGrams } from '../../../domain/dose/ethanol';
+import { calculateEthanolGrams, ETHANOL_GRAMS } from '../../../domain/dose/ethanol';
 import { parseDecimal, parseDose } from '../../../domain/dose/parseDose';
-import { MAX_DOSE, UNITS, unitSchema } from '../../../domain/schemas/dose';
+import { baseUnitSchema, MAX_DOSE, UNITS, type BaseUnit } from '../../../domain/schemas/dose';
 import { customUnitSchema, type CustomUnit } from '../../../domain/schemas/substancePreference';
 import { unwrapParseResult } from '../../../lib/parseResult';
 
@@ -11,10 +11,11 @@ interface DrinkInput {
   percentByVolume: string;
 }
 
-export interface CustomUnitFormValues extends DrinkInput, Pick<CustomUnit, 'name' | 'unit'> {
+export interface CustomUnitFormValues extends DrinkInput, Pick<CustomUnit, 'name'> {
   /** Whether the strength is entered as an amount, or calculated for a drink. */
   method: 'amount' | 'drink';
   amountPerUnit: string;
+  baseUnit: BaseUnit;
 }
 
 export type CustomUnitFields = Omit<CustomUnit, 'id'>;
@@ -68,7 +69,7 @@ export function createCustomUnitFormSchema(
     z.object({
       method: z.literal('amount'),
       name: nameSchema,
-      unit: unitSchema,
+      baseUnit: baseUnitSchema,
       amountPerUnit: z
         .string()
         .trim()
@@ -87,9 +88,9 @@ export function createCustomUnitFormSchema(
     .pipe(fieldsSchema)
     .transform((fields): CustomUnitFields => {
       if (fields.method === 'amount') {
-        return { name: fields.name, amountPerUnit: fields.amountPerUnit, unit: fields.unit };
+        return { name: fields.name, amountPerUnit: fields.amountPerUnit, ...fields.baseUnit };
       }
       const amountPerUnit = calculateEthanolGrams(fields.volumeMilliliters, fields.percentByVolume);
-      return { name: fields.name, amountPerUnit, unit: 'g' };
+      return { name: fields.name, amountPerUnit, ...ETHANOL_GRAMS };
     });
 }

@@ -1,14 +1,19 @@
 import Calculator from 'lucide-react-native/icons/calculator';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { isSameBaseUnit } from '../../../domain/dose/doseUnit';
+import { ETHANOL_GRAMS } from '../../../domain/dose/ethanol';
 import type { Substance } from '../../../domain/substances/substance';
-import { formatAmount } from '../../../locale/doseLabels';
+import { formatExactAmount, formatStandardDrinks } from '../../../locale/doseLabels';
+import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
+import { Chip } from '../../../ui/controls/Chip';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Column, Row } from '../../../ui/layout';
+import { Section } from '../../../ui/Section';
 import { previewEthanolGrams, type CustomUnitFormValues } from './customUnitForm';
-import { UnitChips } from './UnitChips';
+import { listUnitGroups } from './unitGroups';
 import type { CustomUnitForm } from './useCustomUnitForm';
 
 interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
@@ -16,7 +21,8 @@ interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
 }
 
 export function AmountFields({ control, substance }: StrengthFieldsProps): ReactNode {
-  const unitField = useController({ control, name: 'unit' }).field;
+  const unitField = useController({ control, name: 'baseUnit' }).field;
+  const [unitGroups] = useState(() => listUnitGroups(substance, unitField.value));
   return (
     <>
       <FormTextField
@@ -27,17 +33,29 @@ export function AmountFields({ control, substance }: StrengthFieldsProps): React
         hint="Leave empty if you don’t know the strength."
         keyboardType="decimal-pad"
       />
-      <UnitChips
-        label="Measured in"
-        substance={substance}
-        value={unitField.value}
-        onChange={unitField.onChange}
-      />
+      {unitGroups.map(({ title, baseUnits }) => {
+        const label = unitGroups.length === 1 ? 'Measured in' : title;
+        return (
+          <Section key={label} title={label}>
+            <Row role="radiogroup" aria-label={label} gap="sm" canWrap>
+              {baseUnits.map((baseUnit) => (
+                <Chip
+                  key={baseUnit.unit}
+                  role="radio"
+                  label={formatBaseUnit(baseUnit)}
+                  isSelected={isSameBaseUnit(baseUnit, unitField.value)}
+                  onPress={() => unitField.onChange(baseUnit)}
+                />
+              ))}
+            </Row>
+          </Section>
+        );
+      })}
     </>
   );
 }
 
-export function DrinkFields({ control, substance }: StrengthFieldsProps): ReactNode {
+export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
   const formatter = useFormatter();
   const grams = useWatch({
     control,
@@ -70,7 +88,8 @@ export function DrinkFields({ control, substance }: StrengthFieldsProps): ReactN
         <Notice
           tone="accent"
           icon={Calculator}
-          title={`${formatAmount({ dose: grams, unit: 'g' }, substance, formatter)} in one`}
+          title={`${formatExactAmount(grams, ETHANOL_GRAMS, formatter)} in one`}
+          message={formatStandardDrinks(grams, ETHANOL_GRAMS, formatter) ?? undefined}
         />
       )}
     </>

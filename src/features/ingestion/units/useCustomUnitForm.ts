@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import type { Unit } from '../../../domain/schemas/dose';
+import type { BaseUnit } from '../../../domain/schemas/dose';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { useFormatter } from '../../../state/StoreContext';
 import type { SubstanceLog } from '../substanceLog';
@@ -16,7 +16,7 @@ export type CustomUnitForm = UseFormReturn<CustomUnitFormValues, unknown, Custom
 export interface CustomUnitFormOptions {
   log: SubstanceLog;
   /** The unit in which the strength is measured when the form opens. */
-  initialUnit: Unit;
+  initialUnit: BaseUnit;
   /** Without it, the form adds a unit. */
   editedUnit?: CustomUnit;
 }
@@ -35,7 +35,7 @@ export function useCustomUnitForm({
       name: editedUnit?.name ?? '',
       method: editedUnit === undefined && isMeasuredInEthanol(log.substance) ? 'drink' : 'amount',
       amountPerUnit: amountPerUnit === null ? '' : formatter.formatNumber(amountPerUnit),
-      unit: initialUnit,
+      baseUnit: { unit: initialUnit.unit, doseBasis: initialUnit.doseBasis },
       volumeMilliliters: '',
       percentByVolume: '',
     },

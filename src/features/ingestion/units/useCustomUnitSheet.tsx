@@ -1,7 +1,6 @@
-import { toDoseUnit } from '../../../domain/dose/doseUnit';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
-import { replaceCustomUnit, selectUnit } from '../form/ingestionForm';
+import { replaceCustomUnit, selectNewCustomUnit } from '../form/ingestionForm';
 import { getEditedIngestion } from '../request';
 import type { IngestionFormState } from '../useIngestionFormState';
 import { CustomUnitSheet } from './CustomUnitSheet';
@@ -19,7 +18,7 @@ export function useCustomUnitSheet(
   const openSheet = useOpenSheet();
 
   function handleUnitAdded(customUnit: CustomUnit): void {
-    setValues(selectUnit(values, toDoseUnit(customUnit)));
+    setValues(selectNewCustomUnit(values, customUnit));
     onAdded?.();
   }
 
@@ -33,13 +32,13 @@ export function useCustomUnitSheet(
   return {
     addCustomUnit: () =>
       openSheet(
-        <CustomUnitSheet log={log} initialUnit={values.amount.unit} onSaved={handleUnitAdded} />,
+        <CustomUnitSheet log={log} initialUnit={values.amount} onSaved={handleUnitAdded} />,
       ),
     editCustomUnit: (customUnit) =>
       openSheet(
         <CustomUnitSheet
           log={log}
-          initialUnit={customUnit.unit}
+          initialUnit={customUnit}
           editedUnit={customUnit}
           onSaved={(updatedUnit) => handleUnitChanged(customUnit, updatedUnit)}
           onDeleted={() => handleUnitChanged(customUnit, null)}

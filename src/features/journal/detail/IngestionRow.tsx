@@ -3,14 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
-import { getDoseBandLabel } from '../../../domain/dose/doseBands';
+import { getDoseBand } from '../../../domain/dose/doseBands';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
-import { findRouteInfo } from '../../../domain/substances/substance';
 import { NO_TIMELINE_LABEL } from '../../../domain/timeline/phase';
 import { getTimeline } from '../../../domain/timeline/timeline';
 import { capitalizeText } from '../../../lib/text/transformText';
-import { formatDose } from '../../../locale/doseLabels';
+import { DOSE_BAND_LABELS, formatDose } from '../../../locale/doseLabels';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -54,13 +53,13 @@ function SubstanceLink({ ingestion: { record, substanceKey } }: IngestionProps):
 }
 
 function DoseButton({ ingestion }: IngestionProps): ReactNode {
-  const { record, substanceKey, experienceId } = ingestion;
+  const { record, experienceId } = ingestion;
   const openIngestionSheet = useOpenIngestionSheet();
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
-  const substance = catalog.get(substanceKey);
-  const doseText = formatDose(record, substance, formatter);
-  const bandLabel = getDoseBandLabel(record, findRouteInfo(substance, record.route));
+  const band = useStoreState(({ journal }) => getDoseBand(record, journal));
+  const doseText = formatDose(record, formatter);
+  const bandLabel = band && DOSE_BAND_LABELS[band];
   const labelParts = [`Edit ${getSubstanceName(catalog, record)}`, doseText, bandLabel];
   return (
     <Touchable

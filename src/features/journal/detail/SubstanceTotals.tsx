@@ -2,30 +2,31 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { sumDoses } from '../../../domain/dose/doseTotal';
-import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { getDrinkStandard } from '../../../domain/dose/ethanol';
+import { hasEthanolAmount } from '../../../domain/dose/measures';
+import { listRecords, type DatedExperience } from '../../../domain/journal/datedRecords';
 import {
   groupBySubstance,
   type SubstanceIngestions,
 } from '../../../domain/journal/groupBySubstance';
-import { formatDoseTotal } from '../../../locale/doseLabels';
+import { DOSE_BAND_LABELS, formatDoseTotal } from '../../../locale/doseLabels';
+import { describeStandardDrink } from '../../../locale/unitLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/layout';
-import { Section } from '../../../ui/Section';
+import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 
 function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): ReactNode {
   const formatter = useFormatter();
-  const substance = useStoreState(({ journal }) => journal.catalog.get(substanceKey));
-  const total = sumDoses(
-    ingestions.map(({ record }) => record),
-    substance,
-  );
-  const totalText = formatDoseTotal(total, substance, formatter);
+  const journal = useStoreState((state) => state.journal);
+  const total = sumDoses(listRecords(ingestions), journal);
+  const totalText = formatDoseTotal(total, formatter);
+  const bandLabel = total.band && DOSE_BAND_LABELS[total.band];
   const countText = formatter.formatCount(ingestions.length, 'ingestion');
-  const labelParts = [`${name} total`, totalText, total.bandLabel, countText];
+  const labelParts = [`${name} total`, totalText, bandLabel, countText];
   return (
     <Column accessible aria-label={joinLabelParts(labelParts)} gap="xxs" style={styles.row}>
       <Row gap="sm">
@@ -42,7 +43,7 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
           {countText}
         </Text>
         <Text variant="footnote" color="secondaryText" align="right">
-          {total.bandLabel}
+          {bandLabel}
         </Text>
       </Row>
     </Column>
@@ -51,6 +52,7 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
 
 /** Lists only repeated substances, because any other total would equal its one dose. */
 export function SubstanceTotals({ experience }: { experience: DatedExperience }): ReactNode {
+  const { countryCode } = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const groups = groupBySubstance(experience.ingestions, catalog).filter(
     ({ ingestions }) => ingestions.length > 1,
@@ -58,6 +60,9 @@ export function SubstanceTotals({ experience }: { experience: DatedExperience })
   if (groups.length === 0) {
     return null;
   }
+  const hasStandardDrinks = groups.some(({ ingestions }) =>
+    ingestions.some(({ record }) => hasEthanolAmount(record)),
+  );
   return (
     <Section title="Totals">
       <CardList>
@@ -65,6 +70,9 @@ export function SubstanceTotals({ experience }: { experience: DatedExperience })
           <TotalRow key={group.substanceKey} {...group} />
         ))}
       </CardList>
+      {hasStandardDrinks && (
+        <Footnote>{describeStandardDrink(getDrinkStandard(countryCode))}</Footnote>
+      )}
     </Section>
   );
 }

@@ -32,7 +32,7 @@ export function DraftIngestionRow({
   const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
   const name = getSubstanceName(catalog, record);
-  const doseText = `${formatDose(record, catalog.get(substanceKey), formatter)} · ${capitalizeText(record.route)}`;
+  const doseText = `${formatDose(record, formatter)} · ${capitalizeText(record.route)}`;
   const timeText = formatEntryDateTime(record.time, today, formatter);
   return (
     <Row style={styles.row}>

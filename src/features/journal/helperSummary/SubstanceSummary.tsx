@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { sumDoses } from '../../../domain/dose/doseTotal';
-import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { SubstanceIngestions } from '../../../domain/journal/groupBySubstance';
-import { isReferenceSubstance, type Substance } from '../../../domain/substances/substance';
+import { isReferenceSubstance } from '../../../domain/substances/substance';
 import { getLocalDate } from '../../../domain/time/localTime';
 import { formatDoseTotal, formatDose } from '../../../locale/doseLabels';
 import { formatTimeWithDay } from '../../../locale/timeLabels';
@@ -11,12 +11,7 @@ import { Card, Separator } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
-interface IngestionSummaryProps {
-  ingestion: DatedIngestion;
-  substance: Substance | undefined;
-}
-
-function IngestionSummary({ ingestion, substance }: IngestionSummaryProps): ReactNode {
+function IngestionSummary({ ingestion }: { ingestion: DatedIngestion }): ReactNode {
   const { record, timeMs } = ingestion;
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
@@ -27,7 +22,7 @@ function IngestionSummary({ ingestion, substance }: IngestionSummaryProps): Reac
       <Separator />
       <Column accessible gap="xxs">
         <Text variant="title">
-          {formatDose(record, substance, formatter)}, {record.route}
+          {formatDose(record, formatter)}, {record.route}
         </Text>
         <Text variant="heading" weight="medium">
           {formatTimeWithDay(timeMs, calendarDate, formatter)} ·{' '}
@@ -44,11 +39,9 @@ export function SubstanceSummary({
   ingestions,
 }: SubstanceIngestions): ReactNode {
   const formatter = useFormatter();
-  const substance = useStoreState(({ journal }) => journal.catalog.get(substanceKey));
-  const total = sumDoses(
-    ingestions.map(({ record }) => record),
-    substance,
-  );
+  const journal = useStoreState((state) => state.journal);
+  const substance = journal.catalog.get(substanceKey);
+  const total = sumDoses(listRecords(ingestions), journal);
   return (
     <Card>
       <Column gap="xxs">
@@ -62,12 +55,12 @@ export function SubstanceSummary({
         )}
         {ingestions.length > 1 && (
           <Text variant="heading" weight="bold">
-            Total: {formatDoseTotal(total, substance, formatter)}
+            Total: {formatDoseTotal(total, formatter)}
           </Text>
         )}
       </Column>
       {ingestions.map((ingestion) => (
-        <IngestionSummary key={ingestion.record.id} ingestion={ingestion} substance={substance} />
+        <IngestionSummary key={ingestion.record.id} ingestion={ingestion} />
       ))}
     </Card>
   );

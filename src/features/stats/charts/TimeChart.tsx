@@ -18,8 +18,8 @@ interface TimeChartProps<Value> {
   series: TimeSeries<Value>;
   selection: BucketSelection;
   plotHeight: number;
-  /** The ticks of other charts. Room for their labels keeps the bars of all charts aligned. */
-  alignedTicks?: readonly number[];
+  /** Without it, the ticks are counts. */
+  formatTick?: (tick: number) => string;
   getStack: (value: Value) => BarStack;
   describeValue: (value: Value) => string;
 }
@@ -29,7 +29,7 @@ export function TimeChart<Value>({
   series: { buckets, interval },
   selection,
   plotHeight,
-  alignedTicks = [],
+  formatTick,
   getStack,
   describeValue,
 }: TimeChartProps<Value>): ReactNode {
@@ -43,7 +43,8 @@ export function TimeChart<Value>({
   const height = plotHeight * fontScale;
   const stacks = buckets.map(({ value }) => getStack(value));
   const axis = createValueAxis(stacks, height);
-  const tickLabels = [...axis.ticks, ...alignedTicks].map(formatter.formatNumber);
+  const getTickLabel = formatTick ?? formatter.formatInteger;
+  const tickLabels = axis.ticks.map(getTickLabel);
   const tickLabelWidth = getMaxLabelWidth(tickLabels) + SPACING.xs;
   const plotWidth = Math.max(0, width - tickLabelWidth);
   const slotWidth = plotWidth / buckets.length;
@@ -70,7 +71,7 @@ export function TimeChart<Value>({
           <GridLine
             key={tick}
             y={axis.getY(tick)}
-            label={formatter.formatNumber(tick)}
+            label={getTickLabel(tick)}
             labelWidth={tickLabelWidth}
           />
         ))}

@@ -1,16 +1,20 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { PeriodSelector } from '../../../components/PeriodSelector';
-import type { DatedIngestion } from '../../../domain/journal/datedRecords';
-import { getDateSpan } from '../../../domain/journal/sortedRecords';
+import { listMeasures } from '../../../domain/dose/defaultMeasure';
+import { getMeasureKey } from '../../../domain/dose/measures';
+import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
+import { getDateSpan, listIngestionsOnDates } from '../../../domain/journal/sortedRecords';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
-import { getAmountHistory } from '../../../domain/statistics/amountHistory';
+import { countTotals } from '../../../domain/statistics/counts';
 import { getPeriodRange, type Period } from '../../../domain/statistics/period';
-import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { useFirstWeekday } from '../../../state/useFirstWeekday';
+import { formatMeasure } from '../../../locale/unitLabels';
+import { useFormatter } from '../../../state/StoreContext';
 import { useJournalHistory } from '../../../state/useJournalHistory';
 import { Card } from '../../../ui/Card';
+import { Chip } from '../../../ui/controls/Chip';
+import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
 import { describeTotals } from '../text/usageSummaries';
-import { AmountCharts } from './AmountCharts';
+import { AmountChart } from './AmountChart';
 
 interface AmountsSectionProps {
   substanceKey: SubstanceKey;
@@ -19,26 +23,54 @@ interface AmountsSectionProps {
 
 export function AmountsSection({ substanceKey, pastIngestions }: AmountsSectionProps): ReactNode {
   const [period, setPeriod] = useState<Period>('all');
+  const [chosenMeasureKey, setChosenMeasureKey] = useState<string | null>(null);
   const formatter = useFormatter();
-  const firstWeekday = useFirstWeekday();
-  const { endDate } = useJournalHistory();
-  const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
-  const amountHistory = useMemo(() => {
-    const range = getPeriodRange(period, getDateSpan(pastIngestions)?.startDate, endDate);
-    return getAmountHistory(pastIngestions, substance, range, firstWeekday);
-  }, [period, pastIngestions, endDate, substance, firstWeekday]);
+  const history = useJournalHistory();
+  const { range, totals, measures } = useMemo(() => {
+    const periodRange = getPeriodRange(
+      period,
+      getDateSpan(pastIngestions)?.startDate,
+      history.endDate,
+    );
+    const ingestions = listIngestionsOnDates(pastIngestions, periodRange);
+    return {
+      range: periodRange,
+      totals: countTotals(ingestions),
+      measures: listMeasures(listRecords(ingestions), history, formatter.countryCode),
+    };
+  }, [period, pastIngestions, history, formatter]);
+  const measure = measures.find((item) => getMeasureKey(item) === chosenMeasureKey) ?? measures[0];
 
-  const hasUse = amountHistory.totals.ingestionCount > 0;
   return (
     <>
       <PeriodSelector period={period} onChange={setPeriod} />
       <Card
         title="Amounts over time"
         description={
-          hasUse ? describeTotals(amountHistory.totals, formatter) : 'Not logged in this period.'
+          measure === undefined ? 'Not logged in this period.' : describeTotals(totals, formatter)
         }
       >
-        {hasUse && <AmountCharts substanceKey={substanceKey} amountHistory={amountHistory} />}
+        {measures.length > 1 && (
+          <ChipScrollView>
+            {measures.map((item) => (
+              <Chip
+                key={getMeasureKey(item)}
+                role="radio"
+                label={formatMeasure(item)}
+                isSelected={item === measure}
+                onPress={() => setChosenMeasureKey(getMeasureKey(item))}
+              />
+            ))}
+          </ChipScrollView>
+        )}
+        {measure !== undefined && (
+          <AmountChart
+            substanceKey={substanceKey}
+            pastIngestions={pastIngestions}
+            measure={measure}
+            range={range}
+          />
+        )}
       </Card>
     </>
   );
