@@ -36,6 +36,16 @@ main [aria-hidden='true'][style*='display: none'] {
   visibility: hidden;
 }
 
+/* On a phone, a vertical drag on a chart scrolls the screen. Gesture handler's web build blocks it. */
+main [role='img'][style*='touch-action: none'] {
+  touch-action: pan-y !important;
+}
+
+/* A press reports its position in the page, of which the app can fill only a part. */
+#double-tap-overlay {
+  position: fixed;
+}
+
 /* Stands in for the touch target of the phone's back button. */
 main a[aria-label$='back'] {
   justify-content: center;

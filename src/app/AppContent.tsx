@@ -5,6 +5,7 @@ import { IngestionSheetProvider } from '../features/ingestion/IngestionSheetProv
 import { AgeGateScreen } from '../features/onboarding/AgeGateScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStoreState } from '../state/StoreContext';
+import { DoubleTapGuard } from '../ui/controls/DoubleTapGuard';
 import { ToastHost } from '../ui/feedback/toast';
 import { SheetProvider } from '../ui/sheet/SheetProvider';
 import { TabNavigator } from './TabNavigator';
@@ -22,16 +23,18 @@ export function AppContent(): ReactNode {
   }, [appearance]);
 
   return (
-    <AppLockGuard>
-      {/* The key discards the open sheets when all data is deleted. */}
-      <SheetProvider key={String(isAgeConfirmed)} subscribeToBackButton={backButton.subscribe}>
-        <IngestionSheetProvider>
-          {isAgeConfirmed ? <TabNavigator /> : <AgeGateScreen />}
-        </IngestionSheetProvider>
-      </SheetProvider>
-      <ToastHost />
-      {/* A native modal would draw above the lock screen. */}
-      {!isLocked && <ModalHost />}
-    </AppLockGuard>
+    <DoubleTapGuard>
+      <AppLockGuard>
+        {/* The key discards the open sheets when all data is deleted. */}
+        <SheetProvider key={String(isAgeConfirmed)} subscribeToBackButton={backButton.subscribe}>
+          <IngestionSheetProvider>
+            {isAgeConfirmed ? <TabNavigator /> : <AgeGateScreen />}
+          </IngestionSheetProvider>
+        </SheetProvider>
+        <ToastHost />
+        {/* A native modal would draw above the lock screen. */}
+        {!isLocked && <ModalHost />}
+      </AppLockGuard>
+    </DoubleTapGuard>
   );
 }

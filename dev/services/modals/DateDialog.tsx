@@ -29,6 +29,7 @@ export function DateDialog({ initialDate, maximumDate, onClose }: DateDialogProp
         <IconButton
           icon={ChevronLeft}
           label="Earlier month"
+          isRepeatable
           onPress={() => setMonthStart(addMonths(monthStart, -1))}
         />
         <Text variant="heading" align="center" isFlexible>
@@ -38,6 +39,7 @@ export function DateDialog({ initialDate, maximumDate, onClose }: DateDialogProp
           icon={ChevronRight}
           label="Later month"
           isDisabled={nextMonthStart > maximumDate}
+          isRepeatable
           onPress={() => setMonthStart(nextMonthStart)}
         />
       </Row>

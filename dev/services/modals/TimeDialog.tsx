@@ -32,6 +32,7 @@ export function TimeDialog({ initialTime, onClose }: TimeDialogProps): ReactNode
           icon={Minus}
           label="One minute earlier"
           isDisabled={minute === 0}
+          isRepeatable
           onPress={() => setMinute(minute - 1)}
         />
         <Text variant="largeTitle" isTabular>
@@ -41,6 +42,7 @@ export function TimeDialog({ initialTime, onClose }: TimeDialogProps): ReactNode
           icon={Plus}
           label="One minute later"
           isDisabled={minute === 59}
+          isRepeatable
           onPress={() => setMinute(minute + 1)}
         />
       </Row>

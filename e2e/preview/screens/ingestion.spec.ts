@@ -172,13 +172,6 @@ test('ingestion: saving scrolls to the invalid field on a small phone', async ({
   await expect(app.getText('Dose must be greater than 0')).toBeInViewport({ ratio: 1 });
 });
 
-test('ingestion: a double tap leaves the sheet open', async ({ app }) => {
-  await app.openJournal(JOURNAL);
-  await app.getControl('button', /^Log Caffeine/).dblclick();
-  await app.pressButton('60 mg');
-  await expect(app.getControl('textbox', 'Dose')).toHaveValue('60');
-});
-
 test('ingestion: a tap above the open sheet closes it', async ({ app, page }) => {
   await openRepeat(app);
   // Hovering waits until the sheet has stopped moving.

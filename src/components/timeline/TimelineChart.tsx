@@ -76,7 +76,7 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
     <Card>
       <PhaseLegend experience={experience} timeMs={cursorMs ?? nowMs} />
       <Column gap="xs">
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={gesture}>
           <View accessible role="img" aria-label={description} onLayout={onLayout}>
             <TimePlot
               range={range}

@@ -56,6 +56,7 @@ export function ZoomControls({
             icon={ChevronLeft}
             label="Earlier effects"
             isDisabled={index === 0}
+            isRepeatable
             onPress={() => onSelect(ranges[index - 1])}
           />
         )}
@@ -67,6 +68,7 @@ export function ZoomControls({
             icon={ChevronRight}
             label="Later effects"
             isDisabled={index === ranges.length - 1}
+            isRepeatable
             onPress={() => onSelect(ranges[index + 1])}
           />
         )}

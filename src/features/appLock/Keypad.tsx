@@ -26,6 +26,7 @@ export function Keypad({ isDisabled, onDigit, onBackspace }: KeypadProps): React
       <Touchable
         key={digit}
         disabled={isDisabled}
+        isRepeatable
         onPress={() => onDigit(digit)}
         style={[styles.key, { backgroundColor: colors.surface }]}
       >
@@ -49,6 +50,7 @@ export function Keypad({ isDisabled, onDigit, onBackspace }: KeypadProps): React
         <Touchable
           aria-label="Delete last digit"
           disabled={isDisabled}
+          isRepeatable
           onPress={onBackspace}
           style={styles.key}
         >

@@ -42,9 +42,15 @@ export function PeriodPager({
           <IconButton
             icon={ChevronLeft}
             label={`Previous ${unit}`}
+            isRepeatable
             onPress={() => changePage(-1)}
           />
-          <IconButton icon={ChevronRight} label={`Next ${unit}`} onPress={() => changePage(1)} />
+          <IconButton
+            icon={ChevronRight}
+            label={`Next ${unit}`}
+            isRepeatable
+            onPress={() => changePage(1)}
+          />
         </Row>
       </Row>
       <GestureDetector gesture={gesture}>

@@ -8,7 +8,6 @@ import { useFormatter, useStore, useStoreState } from '../../state/StoreContext'
 import { mergeCustomSubstance } from '../../state/substanceActions';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
-import { useIsWithinDoubleTap } from '../../ui/controls/useIsWithinDoubleTap';
 import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
 import { RowContent } from '../../ui/lists/ListRow';
@@ -66,8 +65,6 @@ export function MergeConfirmationPage({
   const formatter = useFormatter();
   const { closeSheet } = useCurrentSheet();
   const countIngestions = useIngestionCounts();
-  // The Merge button appears in the position of the previous page's last row.
-  const isWithinDoubleTap = useIsWithinDoubleTap();
   const streakExcluded = useStoreState((state) => state.journal.settings.streakExcluded);
   const isSourceExcluded = streakExcluded.includes(getSubstanceKey(source));
   const isTargetExcluded = streakExcluded.includes(getSubstanceKey(target));
@@ -106,7 +103,6 @@ export function MergeConfirmationPage({
           <Button
             label="Merge"
             variant="destructive"
-            isDisabled={isWithinDoubleTap}
             isPending={isPending}
             onPress={mergeSubstances}
           />

@@ -50,7 +50,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { minHeight },

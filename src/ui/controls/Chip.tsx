@@ -43,7 +43,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, { backgroundColor }]}
     >
       {role === 'checkbox' && isSelected ? <Icon icon={Check} size={16} /> : leading}

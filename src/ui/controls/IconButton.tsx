@@ -12,6 +12,7 @@ interface IconButtonProps {
   color?: ColorName;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -21,12 +22,14 @@ export function IconButton({
   color,
   isFilled,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={styles.button}
     >
       <Icon icon={icon} color={color} size={22} isFilled={isFilled} />

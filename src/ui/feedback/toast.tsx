@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { IsHiddenContext } from '../accessibility/IsHiddenContext';
 import { useAnnouncement } from '../accessibility/useAnnouncement';
+import { useGuardedPress } from '../controls/DoubleTapGuard';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
 import { Row } from '../layout';
@@ -36,6 +37,7 @@ interface ToastProps {
 function Toast({ message, isError = false, action }: ToastProps): ReactNode {
   const { colors } = useTheme();
   const isHidden = useContext(IsHiddenContext);
+  const handleMessagePress = useGuardedPress(dismissToasts);
   useAnnouncement(message);
   // The library wraps a toast in a live region, whose text Android could speak.
   if (isHidden) {
@@ -48,7 +50,12 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
     >
       <Icon icon={isError ? CircleAlert : CircleCheck} color="surface" />
       {/* A tap uncovers the control beneath the toast. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={dismissToasts} style={styles.message}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={handleMessagePress}
+        style={styles.message}
+      >
         <Text variant="subhead" weight="medium" color="surface">
           {message}
         </Text>

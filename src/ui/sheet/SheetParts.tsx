@@ -2,26 +2,17 @@ import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorh
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useGuardedPress } from '../controls/DoubleTapGuard';
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { useRequestClose } from './sheetContexts';
 
-/** `animatedIndex` runs from -1 when closed to 0 when open. */
-const MIN_OPEN_INDEX = -0.01;
-
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
   const { colors } = useTheme();
-  const requestClose = useRequestClose();
+  const handlePress = useGuardedPress(useRequestClose());
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
   }));
-
-  // The second tap of a double tap must not close the sheet that the first tap is opening.
-  function handlePress(): void {
-    if (animatedIndex.get() >= MIN_OPEN_INDEX) {
-      requestClose();
-    }
-  }
 
   return (
     <Animated.View

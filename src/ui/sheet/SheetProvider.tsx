@@ -33,7 +33,7 @@ export function SheetProvider({ subscribeToBackButton, children }: SheetProvider
     dismissToasts();
     const entry = { key: nextKeyRef.current++, element, isClosing: false };
     setSheets((current) => {
-      // A double tap must not open the same sheet twice.
+      // Two taps can arrive before the first one has been rendered.
       const isOpen = current.some(
         (sheet) => !sheet.isClosing && sheet.element.type === element.type,
       );
@@ -78,6 +78,6 @@ export function SheetProvider({ subscribeToBackButton, children }: SheetProvider
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  // Absorbs the second tap of a double tap, which would reach the sheet or the screen beneath it.
+  // The controls of a closing sheet accept no tap.
   closing: { pointerEvents: 'box-only' },
 });

@@ -46,6 +46,7 @@ export function BucketStepper<Value>({
         icon={ChevronLeft}
         label={`Previous ${interval}`}
         isDisabled={position === 0}
+        isRepeatable
         onPress={() => selectIndex(position - 1)}
       />
       <Column accessible isFlexible>
@@ -60,6 +61,7 @@ export function BucketStepper<Value>({
         icon={ChevronRight}
         label={`Next ${interval}`}
         isDisabled={bucket === undefined}
+        isRepeatable
         onPress={() => selectIndex(position + 1)}
       />
     </Row>
