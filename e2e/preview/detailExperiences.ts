@@ -22,7 +22,7 @@ export function buildRepeats(ingestion, clockTimes, day) {
 }
 
 export const NITROUS = { substance: 'Nitrous', route: 'inhaled', dose: 8, unit: 'g' };
-const ALCOHOL = { substance: 'Alcohol', dose: 14, unit: 'g' };
+const ALCOHOL = { substance: 'Alcohol', dose: 14, unit: 'g', doseBasis: 'ethanol' };
 export const NICOTINE = { substance: 'Nicotine', route: 'smoked', dose: 1 };
 
 export const PATCH = {

@@ -142,7 +142,10 @@ testScreen('substance-history', async (app) => {
 testScreen('substance-history-mixed-units', async (app) => {
   await openStats(app, 'All time', {
     experiences: [
-      ...buildUses('Cannabis', ['2026-10-03', '2026-11-14', '2026-11-13'], { dose: 7.5 }),
+      ...buildUses('Cannabis', ['2026-10-03', '2026-11-14', '2026-11-13'], {
+        dose: 7.5,
+        doseBasis: 'THC',
+      }),
       ...buildUses('Cannabis', ['2026-10-24', '2027-01-05'], {
         dose: 0.25,
         unit: 'g',
