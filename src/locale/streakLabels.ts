@@ -1,3 +1,5 @@
+import type { JournalSnapshot } from '../domain/journal/snapshot';
+import { resolveSubstanceName } from '../domain/journal/substanceIdentity';
 import { HOUR_MS } from '../domain/time/durations';
 import type { Formatter } from './formatter';
 
@@ -12,4 +14,10 @@ export function describeRecentUse(
   return lastUseTime !== null && nowMs - Date.parse(lastUseTime) < ELAPSED_TIME_LIMIT_MS
     ? `Last use ${formatter.formatTimeAgo(lastUseTime, nowMs)}`
     : null;
+}
+
+/** Names the substances that do not count toward the streak. Returns null if there is none. */
+export function formatExclusions(journal: JournalSnapshot): string | null {
+  const names = journal.settings.streakExcluded.map((key) => resolveSubstanceName(journal, key));
+  return names.length === 0 ? null : names.join(', ');
 }

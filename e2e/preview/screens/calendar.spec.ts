@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildExperience, buildMoodEntry } from '../../../test/builders';
+import { buildCustomSubstance, buildExperience, buildMoodEntry } from '../../../test/builders';
 import { test } from '../fixtures';
 import { testScreen } from '../testScreen';
 
@@ -56,8 +56,22 @@ testScreen('calendar-month', async (app) => {
 });
 
 testScreen('calendar-overfull', async (app) => {
-  const substances = ['Caffeine', 'Alcohol', 'Nicotine', 'Cannabis', 'Melatonin'];
+  const tea = buildCustomSubstance({
+    name: 'Homemade chamomile, valerian root and lemon balm evening tea',
+  });
+  const substances = [
+    tea,
+    'Caffeine',
+    'Alcohol',
+    'Nicotine',
+    'Cannabis',
+    'Melatonin',
+    'Ketamine',
+    'MDMA',
+    'LSD',
+  ];
   await openCalendar(app, {
+    customSubstances: [tea],
     moodEntries: [buildMoodEntry({ mood: 1, tags: ['work', 'tired'] })],
     experiences: [
       buildExperience({
@@ -67,6 +81,21 @@ testScreen('calendar-overfull', async (app) => {
     ],
   });
   return app.getControl('button', 'Previous month');
+});
+
+testScreen('calendar-continued-and-hidden', async (app) => {
+  const buildDrinks = (title, times) =>
+    buildExperience({ title, ingestions: times.map((time) => ({ substance: 'Alcohol', time })) });
+  await openCalendar(app, {
+    experiences: [
+      buildDrinks('Night out', ['2027-01-02T21:00:00+01:00', '2027-01-03T00:30:00+01:00']),
+      buildDrinks('Birthday', ['2027-01-09T19:00:00+01:00']),
+      buildExperience({ ingestions: [{ time: '2027-01-03T10:00:00+01:00' }] }),
+    ],
+    settings: { streakExcluded: ['reference:caffeine'] },
+  });
+  await app.pressButton(/^Sunday, January 3,/);
+  return app.getControl('button', 'Show 1 entry hidden by the filter');
 });
 
 testScreen('calendar-future-day', async (app) => {
@@ -88,6 +117,23 @@ testScreen('calendar-year-use', async (app) => {
   await app.pressControl('radio', 'Use');
   await app.pressButton('Previous year');
   return app.getControl('button', 'Previous year');
+});
+
+testScreen('calendar-year-one-substance', async (app) => {
+  await openSampleCalendar(app);
+  await app.pressButton(/^Filter/);
+  await app.pressControl('radio', 'Alcohol');
+  await app.pressControl('radio', 'Year');
+  await app.pressControl('radio', 'Use');
+  await app.pressButton('Previous year');
+  return app.getControl('button', 'Filter: Alcohol');
+});
+
+testScreen('calendar-year-selector', async (app) => {
+  await openSampleCalendar(app);
+  await app.pressControl('radio', 'Year');
+  await app.pressButton('2027, choose a year');
+  return app.getControl('radio', '2026');
 });
 
 testScreen('calendar-year-empty', async (app) => {

@@ -17,12 +17,17 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
 
+interface ExperienceRowProps {
+  experience: DatedExperience;
+  /** A line below the substances. */
+  caption?: string;
+}
+
 /** A row for a card list. It opens the experience. */
 export const ExperienceRow = memo(function ExperienceRow({
   experience,
-}: {
-  experience: DatedExperience;
-}): ReactNode {
+  caption,
+}: ExperienceRowProps): ReactNode {
   const { record, firstIngestion, startMs, startDate } = experience;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
@@ -41,6 +46,7 @@ export const ExperienceRow = memo(function ExperienceRow({
     clockText,
     offsetText,
     ...substances.map(({ name }) => name),
+    caption,
     isActive && 'Active',
     isUpcoming && 'Upcoming',
     record.isFavorite && 'Favorite',
@@ -82,6 +88,11 @@ export const ExperienceRow = memo(function ExperienceRow({
             </Text>
           )}
         </Row>
+        {caption !== undefined && (
+          <Text variant="footnote" color="secondaryText">
+            {caption}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );

@@ -19,7 +19,7 @@ interface OptionSheetProps<Value> {
   onSave: (value: Value) => void | Promise<void>;
 }
 
-function OptionSheet<Value>({
+export function OptionSheet<Value>({
   title,
   footnote,
   options,

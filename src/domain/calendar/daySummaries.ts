@@ -5,13 +5,14 @@ import { listIngestionsOnDates } from '../journal/sortedRecords';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
+import { applyStoredFilter } from '../statistics/substanceFilter';
 import { listDatesInRange, type DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
 
 export interface DaySummary {
   date: LocalDate;
   mood: MoodLevel | null;
-  /** The substances with a past ingestion on `date`, in the order of their first use. */
+  /** The substances that pass the filter and were taken on `date`, in the order of first use. */
   substanceKeys: SubstanceKey[];
 }
 
@@ -21,11 +22,11 @@ export function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[])
 
 /** Returns the mood and the use of each day in `range`, oldest first. */
 export function listDaySummaries(
-  { moodEntries, pastIngestions }: JournalHistory,
+  { moodEntries, pastIngestions, settings }: JournalHistory,
   range: DateRange,
 ): DaySummary[] {
   const entriesByDate = indexEntriesByDate(moodEntries, range);
-  const ingestions = listIngestionsOnDates(pastIngestions, range);
+  const ingestions = applyStoredFilter(listIngestionsOnDates(pastIngestions, range), settings);
   const ingestionsByDate = groupBy(ingestions.reverse(), ({ date }) => date);
   return listDatesInRange(range).map((date) => ({
     date,

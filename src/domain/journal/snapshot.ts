@@ -170,3 +170,12 @@ export function findExperience(
 ): DatedExperience | undefined {
   return snapshot.experiencesById.get(experienceId);
 }
+
+/** Returns the distinct experiences that `ingestions` belong to, in the order of `ingestions`. */
+export function listExperiencesOf(
+  snapshot: JournalSnapshot,
+  ingestions: readonly DatedIngestion[],
+): DatedExperience[] {
+  const experienceIds = new Set(ingestions.map(({ experienceId }) => experienceId));
+  return [...experienceIds].flatMap((experienceId) => findExperience(snapshot, experienceId) ?? []);
+}

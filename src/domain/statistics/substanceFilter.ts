@@ -1,10 +1,19 @@
+import type { DatedIngestion } from '../journal/datedRecords';
+import type { Settings } from '../schemas/settings';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { createStreakPredicate, type SubstancePredicate } from '../streak/streak';
 
-export type SubstanceFilter = 'all' | 'allButExcluded' | SubstanceKey;
+export type SubstanceFilter = Settings['substanceFilter'];
 
 export function isSingleSubstance(filter: SubstanceFilter): filter is SubstanceKey {
   return filter !== 'all' && filter !== 'allButExcluded';
+}
+
+/** Returns false if the stored filter passes every substance. */
+export function isFilterActive({ substanceFilter, streakExcluded }: Settings): boolean {
+  return substanceFilter === 'allButExcluded'
+    ? streakExcluded.length > 0
+    : substanceFilter !== 'all';
 }
 
 export function createFilterPredicate(
@@ -15,4 +24,12 @@ export function createFilterPredicate(
     return (substanceKey) => substanceKey === filter;
   }
   return filter === 'all' ? () => true : createStreakPredicate(streakExcluded);
+}
+
+export function applyStoredFilter(
+  ingestions: readonly DatedIngestion[],
+  { substanceFilter, streakExcluded }: Settings,
+): DatedIngestion[] {
+  const isIncluded = createFilterPredicate(substanceFilter, streakExcluded);
+  return ingestions.filter(({ substanceKey }) => isIncluded(substanceKey));
 }

@@ -1,6 +1,6 @@
 import memoizeOne from 'memoize-one';
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
-import { findExperience, type JournalSnapshot } from '../journal/snapshot';
+import { listExperiencesOf, type JournalSnapshot } from '../journal/snapshot';
 import { listIngestionsBetween } from '../journal/sortedRecords';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
@@ -60,10 +60,7 @@ export function listRunningIngestions(journal: JournalSnapshot, nowMs: number): 
 
 /** Returns the running experiences, the one with the latest running ingestion first. */
 export function listRunningExperiences(journal: JournalSnapshot, nowMs: number): DatedExperience[] {
-  const experienceIds = new Set(
-    listRunningIngestions(journal, nowMs).map(({ experienceId }) => experienceId),
-  );
-  return [...experienceIds].flatMap((experienceId) => findExperience(journal, experienceId) ?? []);
+  return listExperiencesOf(journal, listRunningIngestions(journal, nowMs));
 }
 
 export function isExperienceActive(

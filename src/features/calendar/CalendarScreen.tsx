@@ -20,8 +20,11 @@ export function CalendarScreen(): ReactNode {
   const hasMoodEntries = useStoreState((state) => state.journal.moodEntries.length > 0);
   const [yearMetric, setYearMetric] = useState<YearMetric>(hasMoodEntries ? 'mood' : 'use');
   const [unit, setUnit] = useState<PeriodUnit>('month');
-  // Null selects today, also after the date changes at midnight.
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
+  // Today is held as null, so that the selection moves on when the next day starts.
+  if (pickedDate === today) {
+    setPickedDate(null);
+  }
   const selectedDate = pickedDate ?? today;
   const selectedYear = getYear(selectedDate);
 

@@ -1,13 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { MoodFace } from '../../components/mood/MoodFace';
 import { MOOD_LABELS, MOOD_LEVELS } from '../../domain/schemas/moodEntry';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
 
 /** Hidden from screen readers, because each day and month has a label that needs no legend. */
 export function Legend({ children }: PropsWithChildren): ReactNode {
   return (
-    <Row aria-hidden canWrap gap="sm" justify="space-evenly">
+    <Row aria-hidden canWrap justify="center" style={styles.legend}>
       {children}
     </Row>
   );
@@ -30,3 +32,7 @@ export function MoodScale(): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
+});

@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -7,9 +8,11 @@ import Animated from 'react-native-reanimated';
 import { useAnnouncement } from '../../ui/accessibility/useAnnouncement';
 import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/graphics/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/tokens';
 import { usePageSwipe, type PageStep } from './usePageSwipe';
 
 export type PeriodUnit = 'month' | 'year';
@@ -19,6 +22,8 @@ interface PeriodPagerProps extends PropsWithChildren {
   unit: PeriodUnit;
   onStep: (step: PageStep) => void;
   onSelectToday: () => void;
+  /** Makes the title a button that opens a list of periods. */
+  onPressTitle?: () => void;
 }
 
 /** One month or year at the top of a `Card`. Its arrows or a horizontal swipe change the period. */
@@ -27,6 +32,7 @@ export function PeriodPager({
   unit,
   onStep,
   onSelectToday,
+  onPressTitle,
   children,
 }: PeriodPagerProps): ReactNode {
   const { gesture, pageStyle, changePage } = usePageSwipe(onStep);
@@ -34,9 +40,20 @@ export function PeriodPager({
   return (
     <View style={styles.pager}>
       <Row canWrap justify="space-between" style={styles.header}>
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
+        {onPressTitle === undefined ? (
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+        ) : (
+          <Touchable
+            aria-label={`${title}, choose a ${unit}`}
+            onPress={onPressTitle}
+            style={styles.titleButton}
+          >
+            <Text variant="heading">{title}</Text>
+            <Icon icon={ChevronDown} size={18} />
+          </Touchable>
+        )}
         <Row style={styles.buttons}>
           <Button label="Today" variant="text" onPress={onSelectToday} />
           <IconButton
@@ -64,6 +81,12 @@ const styles = StyleSheet.create({
   // Cancels the card's padding, so that a sliding page is clipped at the card's edge.
   pager: { marginHorizontal: -SPACING.lg, marginTop: -SPACING.sm, overflow: 'hidden' },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xxs },
+  titleButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE,
+  },
   buttons: { marginLeft: 'auto' },
   page: { paddingHorizontal: SPACING.sm },
 });

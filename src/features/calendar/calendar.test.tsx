@@ -48,8 +48,9 @@ test('Today returns to the current month and selects today', async () => {
   expect(await findSelectedDay('Friday, January 8, 2027, today')).toBeOnTheScreen();
 });
 
-test('the selection follows today past midnight', async () => {
+test('a selected today follows the clock past midnight', async () => {
   const services = await openCalendar();
+  await pressButton('Friday, January 8, 2027, today');
   services.clock.advanceTime(3 * HOUR_MS);
   await advanceTime(services, MINUTE_MS);
   expect(await findSelectedDay('Saturday, January 9, 2027, today')).toBeOnTheScreen();
@@ -80,6 +81,25 @@ test('an experience added from a past day starts on that day', async () => {
   expect(await screen.findByRole('button', { name: 'Date, Sun, Jan 3' })).toBeOnTheScreen();
 });
 
+test('a day names the dose of an experience that began the evening before', async () => {
+  const ingestions = [
+    { substance: 'Caffeine', time: '2027-01-02T21:00:00+01:00' },
+    { substance: 'Alcohol', time: '2027-01-03T00:30:00+01:00' },
+  ];
+  await openCalendar({ experiences: [buildExperience({ ingestions })] });
+  await pressButton('Sunday, January 3, 2027, 1 experience');
+  expect(screen.getByText('On this day: Alcohol at 12:30 AM')).toBeOnTheScreen();
+});
+
+test('a day offers the entries that the filter hides', async () => {
+  await openCalendar({
+    experiences: [buildExperience({ title: 'Espresso' })],
+    settings: { streakExcluded: ['reference:caffeine'] },
+  });
+  await pressButton('Show 1 entry hidden by the filter');
+  expect(screen.getByRole('button', { name: /^Espresso, Friday/ })).toBeOnTheScreen();
+});
+
 test('a future day offers nothing to add', async () => {
   await openCalendar();
   await pressButton('Saturday, January 9, 2027');
@@ -89,6 +109,7 @@ test('a future day offers nothing to add', async () => {
 test('the year view opens a month of any year with data', async () => {
   await openCalendar({ moodEntries: [buildMoodEntry({ date: '2012-02-29', mood: 2 })] });
   await pressControl('radio', 'Year');
+  await pressButton('2027, choose a year');
   await pressControl('radio', '2012');
   await pressButton('February 2012, 1 day with Low mood');
   expect(await screen.findByLabelText('Wednesday, February 29, 2012, Low mood')).toBeOnTheScreen();

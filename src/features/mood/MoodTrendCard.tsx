@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getFilterLabel } from '../../components/filter/filterOptions';
 import { listDaySummaries, type DaySummary } from '../../domain/calendar/daySummaries';
 import { MOOD_LABELS } from '../../domain/schemas/moodEntry';
+import { isFilterActive } from '../../domain/statistics/substanceFilter';
 import { getRangeEndingOn } from '../../domain/time/dateRange';
 import type { Formatter } from '../../locale/formatter';
 import { useFormatter } from '../../state/StoreContext';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { Card } from '../../ui/Card';
 import { LegendItem } from '../../ui/graphics/LegendItem';
+import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { MoodTrendChart } from './MoodTrendChart';
 
@@ -33,6 +36,11 @@ export function MoodTrendCard(): ReactNode {
       <View accessible role="img" aria-label={`Mood trend. ${description}.`}>
         <MoodTrendChart days={days} />
       </View>
+      {isFilterActive(history.settings) && (
+        <Text variant="caption" color="secondaryText">
+          Filtered as in Calendar: {getFilterLabel(history.settings.substanceFilter, history)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,9 +1,11 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import type { Period } from '../../domain/statistics/period';
-import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
+import { isFilterActive } from '../../domain/statistics/substanceFilter';
 import { useStackNavigation } from '../../navigation/routes';
-import { useStoreState } from '../../state/StoreContext';
+import { updateSettings } from '../../state/settingsActions';
+import { useStore, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
@@ -13,11 +15,9 @@ const TITLE = 'Not enough data yet';
 
 interface NotEnoughDataProps {
   period: Period;
-  filter: SubstanceFilter;
   /** True if mood or streak figures follow. */
   hasOtherFigures: boolean;
   onChangePeriod: (period: Period) => void;
-  onChangeFilter: (filter: SubstanceFilter) => void;
 }
 
 interface Explanation {
@@ -27,14 +27,17 @@ interface Explanation {
 
 function useExplanation({
   period,
-  filter,
   hasOtherFigures,
   onChangePeriod,
-  onChangeFilter,
 }: NotEnoughDataProps): Explanation {
+  const store = useStore();
   const navigation = useStackNavigation();
   const hasPastUse = useStoreState(({ journal, nowMs }) =>
     journal.ingestions.some(({ timeMs }) => timeMs <= nowMs),
+  );
+  const isFiltered = useStoreState(({ journal }) => isFilterActive(journal.settings));
+  const [showAllSubstances] = useAsyncAction(() =>
+    updateSettings(store, { substanceFilter: 'all' }),
   );
   // Someone who records only moods or sobriety is not prompted to log use.
   if (!hasPastUse && hasOtherFigures) {
@@ -52,14 +55,13 @@ function useExplanation({
   if (period === 'all') {
     return {
       message: 'No past experience matches this filter.',
-      action: { label: 'Show all substances', onPress: () => onChangeFilter('all') },
+      action: { label: 'Show all substances', onPress: showAllSubstances },
     };
   }
   return {
-    message:
-      filter === 'all'
-        ? `No use is logged in the last ${period} days.`
-        : `No use in the last ${period} days matches this filter.`,
+    message: isFiltered
+      ? `No use in the last ${period} days matches this filter.`
+      : `No use is logged in the last ${period} days.`,
     action: { label: 'Show all time', onPress: () => onChangePeriod('all') },
   };
 }

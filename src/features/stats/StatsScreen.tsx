@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FilterRow } from '../../components/filter/FilterButton';
 import { PeriodSelector } from '../../components/PeriodSelector';
 import type { Period } from '../../domain/statistics/period';
 import { getStatistics } from '../../domain/statistics/statistics';
-import type { SubstanceFilter } from '../../domain/statistics/substanceFilter';
+import { isFilterActive } from '../../domain/statistics/substanceFilter';
 import { useFirstWeekday } from '../../state/useFirstWeekday';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { Screen } from '../../ui/screen/Screen';
 import { TabScreen } from '../../ui/screen/TabScreen';
 import { SPACING } from '../../ui/theme/tokens';
-import { FilterButton } from './filter/FilterButton';
 import { MoodByUseCard } from './mood/MoodByUseCard';
 import { MoodSection } from './mood/MoodSection';
 import { NotEnoughData } from './NotEnoughData';
@@ -19,9 +19,9 @@ import { UsageSection } from './usage/UsageSection';
 
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>(30);
-  const [filter, setFilter] = useState<SubstanceFilter>('all');
   const firstWeekday = useFirstWeekday();
   const history = useJournalHistory();
+  const filter = history.settings.substanceFilter;
   const statistics = useMemo(
     () => getStatistics(history, { period, filter, firstWeekday }),
     [history, period, filter, firstWeekday],
@@ -31,29 +31,23 @@ export function StatsScreen(): ReactNode {
   const hasUse = totals.experienceCount > 0;
   const hasMoods = overallMood.dayCount > 0;
   return (
-    <TabScreen
-      title="Stats"
-      actions={
-        history.ingestions.length > 0 && <FilterButton filter={filter} onChange={setFilter} />
-      }
-    >
+    <TabScreen title="Stats">
       <View style={styles.periodSelector}>
         <PeriodSelector period={period} onChange={setPeriod} />
       </View>
       <Screen>
+        <FilterRow />
         {hasUse ? (
           <TotalTiles statistics={statistics} />
         ) : (
           <NotEnoughData
             period={period}
-            filter={filter}
             hasOtherFigures={hasMoods || streakSummary !== null}
             onChangePeriod={setPeriod}
-            onChangeFilter={setFilter}
           />
         )}
         {hasMoods && moodByUse !== null && (
-          <MoodByUseCard moodByUse={moodByUse} isFiltered={filter !== 'all'} />
+          <MoodByUseCard moodByUse={moodByUse} isFiltered={isFilterActive(history.settings)} />
         )}
         {hasUse && <UsageSection statistics={statistics} />}
         {(hasUse || hasMoods) && <MoodSection statistics={statistics} />}

@@ -27,6 +27,21 @@ describe('ingestions', () => {
     );
   });
 
+  test('writes the date, time and offset at which an ingestion was logged', async () => {
+    const text = await exportIngestion({ time: '2027-01-01T21:00:00-05:00' });
+    expect(text).toMatch(/^"2027-01-01","21:00",.*"UTC-05:00"/m);
+  });
+
+  test('starts with the journal date when the day starts at 05:00', async () => {
+    const snapshot = buildSnapshot({
+      experiences: [buildExperience({ ingestions: [{ time: '2027-01-02T01:00:00+01:00' }] })],
+      settings: { dayStartHour: 5 },
+    });
+    expect(await serializeIngestionCsv(snapshot.ingestions, snapshot, DEFAULT_OPTIONS)).toMatch(
+      /"Journal date","Date","Time",.*\n"2027-01-01","2027-01-02","01:00"/,
+    );
+  });
+
   test('uses semicolons with a decimal comma', async () => {
     const text = await exportIngestion(
       { dose: 2.5 },

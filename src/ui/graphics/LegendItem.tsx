@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { Dot } from './Dot';
@@ -6,7 +7,7 @@ import { Dot } from './Dot';
 /** Names one color of a chart. */
 export function LegendItem({ label, color }: { label: string; color: string }): ReactNode {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.item}>
       <Dot color={color} />
       <Text variant="caption" color="secondaryText">
         {label}
@@ -14,3 +15,7 @@ export function LegendItem({ label, color }: { label: string; color: string }): 
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { flexShrink: 1 },
+});

@@ -10,7 +10,8 @@ import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
-import type { CalendarDay } from './calendarMonth';
+import { hasOnlyUpcomingUse, type CalendarDay } from './calendarMonth';
+import { UpcomingMarker } from './MonthLegend';
 
 function getNumberColor({ date, moodEntry }: CalendarDay, today: LocalDate): ColorName {
   if (moodEntry !== null) {
@@ -33,7 +34,7 @@ export const DayCell = memo(function DayCell({
   isSelected,
   onSelect,
 }: DayCellProps): ReactNode {
-  const { date, moodEntry, experiences, substanceKeys } = day;
+  const { date, moodEntry, experiences, hiddenExperiences, substanceKeys } = day;
   const { colors } = useTheme();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
@@ -44,6 +45,9 @@ export const DayCell = memo(function DayCell({
     isToday && 'today',
     moodEntry !== null && `${MOOD_LABELS[moodEntry.mood]} mood`,
     experiences.length > 0 && formatter.formatCount(experiences.length, 'experience'),
+    hasOnlyUpcomingUse(day) && 'upcoming',
+    hiddenExperiences.length > 0 &&
+      `${formatter.formatInteger(hiddenExperiences.length)} hidden by the filter`,
   ];
 
   return (
@@ -77,6 +81,7 @@ export const DayCell = memo(function DayCell({
       </View>
       <Row gap="xxs" style={styles.dots}>
         <SubstanceDots substanceKeys={substanceKeys} />
+        {hasOnlyUpcomingUse(day) && <UpcomingMarker />}
       </Row>
     </Touchable>
   );

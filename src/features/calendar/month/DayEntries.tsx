@@ -1,25 +1,69 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ExperienceRow } from '../../../components/experience/ExperienceRow';
 import { MoodEntryRow } from '../../../components/mood/MoodEntryRow';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
+import type { SubstanceCatalog } from '../../../domain/substances/catalog';
+import type { LocalDate } from '../../../domain/time/localDate';
+import type { Formatter } from '../../../locale/formatter';
+import { formatEntryTime } from '../../../locale/timeLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { Row } from '../../../ui/layout';
-import { Section } from '../../../ui/Section';
+import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 import type { CalendarDay } from './calendarMonth';
 
+/** Names the doses on `date` of an experience that began on another day. */
+function describeContinuation(
+  { startDate, ingestions }: DatedExperience,
+  date: LocalDate,
+  catalog: SubstanceCatalog,
+  formatter: Formatter,
+): string | undefined {
+  const dayIngestions = ingestions.filter((ingestion) => ingestion.date === date);
+  const [firstIngestion] = dayIngestions;
+  if (date === startDate || firstIngestion === undefined) {
+    return undefined;
+  }
+  const names = groupBySubstance(dayIngestions, catalog).map(({ name }) => name);
+  const timeText = formatEntryTime(firstIngestion.record.time, formatter);
+  return `On this day: ${names.join(', ')} ${dayIngestions.length === 1 ? 'at' : 'from'} ${timeText}`;
+}
+
+function HiddenEntriesRow({ count, onShow }: { count: number; onShow: () => void }): ReactNode {
+  const formatter = useFormatter();
+  const label = `${formatter.formatCount(count, 'entry', 'entries')} hidden by the filter`;
+  return (
+    <Touchable aria-label={`Show ${label}`} onPress={onShow} style={styles.hiddenRow}>
+      <Text variant="subhead" color="secondaryText" isFlexible>
+        {label}
+      </Text>
+      <Text variant="subhead" color="accent" weight="semibold">
+        Show
+      </Text>
+    </Touchable>
+  );
+}
+
 export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
-  const { date, moodEntry, experiences } = day;
+  const { date, moodEntry, experiences, hiddenExperiences } = day;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const isFuture = useStoreState(({ today }) => date > today);
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const [showsHidden, setShowsHidden] = useState(false);
+  const allExperiences = [...experiences, ...hiddenExperiences];
 
   return (
     <Section title={formatter.formatDate(date, 'longWeekdayMonthDay')}>
-      {moodEntry === null && experiences.length === 0 ? (
+      {moodEntry === null && allExperiences.length === 0 ? (
         <Card>
           <Text variant="subhead" color="secondaryText" align="center">
             {isFuture ? 'This day is in the future.' : 'No entries for this day.'}
@@ -28,9 +72,19 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
       ) : (
         <CardList>
           {moodEntry !== null && <MoodEntryRow entry={moodEntry} showsDate={false} />}
-          {experiences.map((experience) => (
-            <ExperienceRow key={experience.record.id} experience={experience} />
+          {(showsHidden ? allExperiences : experiences).map((experience) => (
+            <ExperienceRow
+              key={experience.record.id}
+              experience={experience}
+              caption={describeContinuation(experience, date, catalog, formatter)}
+            />
           ))}
+          {!showsHidden && hiddenExperiences.length > 0 && (
+            <HiddenEntriesRow
+              count={hiddenExperiences.length}
+              onShow={() => setShowsHidden(true)}
+            />
+          )}
         </CardList>
       )}
       {!isFuture && (
@@ -53,6 +107,18 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
           />
         </Row>
       )}
+      {formatter.dayStartHour > 0 && (
+        <Footnote>Your day starts at {formatter.formatHour(formatter.dayStartHour)}.</Footnote>
+      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  hiddenRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+  },
+});

@@ -1,16 +1,16 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { FilterRow } from '../../../components/filter/FilterButton';
 import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time/localDate';
-import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { useFormatter } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
+import { useJournalHistory } from '../../../state/useJournalHistory';
 import { Card } from '../../../ui/Card';
-import { LegendItem } from '../../../ui/graphics/LegendItem';
-import { useTheme } from '../../../ui/theme/ThemeContext';
-import { Legend, MoodScale } from '../Legend';
 import { PeriodPager } from '../PeriodPager';
 import { getCalendarMonth } from './calendarMonth';
 import { DayEntries } from './DayEntries';
 import { DayGrid } from './DayGrid';
+import { MonthLegend } from './MonthLegend';
 import { WeekdayHeader } from './WeekdayHeader';
 
 /** The narrowest window in which "September 2026" fits beside the pager's buttons. */
@@ -30,21 +30,21 @@ export function MonthView({
   onSelectMonth,
   onSelectToday,
 }: MonthViewProps): ReactNode {
-  const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const firstWeekday = useFirstWeekday();
-  const journal = useStoreState((state) => state.journal);
+  const history = useJournalHistory();
   const monthStart = getMonthStart(selectedDate);
   const month = useMemo(
-    () => getCalendarMonth(journal, monthStart, firstWeekday),
-    [journal, monthStart, firstWeekday],
+    () => getCalendarMonth(history, monthStart, firstWeekday),
+    [history, monthStart, firstWeekday],
   );
   const selectedDay = month.days.find(({ date }) => date === selectedDate);
   const titleStyle = width / fontScale < LONG_TITLE_MIN_WIDTH ? 'monthYear' : 'longMonthYear';
 
   return (
     <>
+      <FilterRow />
       <Card>
         <PeriodPager
           title={formatter.formatDate(monthStart, titleStyle)}
@@ -55,12 +55,9 @@ export function MonthView({
           <WeekdayHeader firstWeekday={firstWeekday} />
           <DayGrid month={month} selectedDate={selectedDate} onSelectDate={onSelectDate} />
         </PeriodPager>
-        <Legend>
-          <MoodScale />
-          <LegendItem label="Experience" color={colors.secondaryText} />
-        </Legend>
+        <MonthLegend days={month.days} />
       </Card>
-      {selectedDay !== undefined && <DayEntries day={selectedDay} />}
+      {selectedDay !== undefined && <DayEntries key={selectedDate} day={selectedDay} />}
     </>
   );
 }

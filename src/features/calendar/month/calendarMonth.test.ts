@@ -1,11 +1,12 @@
-import { buildExperience, buildMoodEntry, buildSnapshot } from '../../../../test/builders';
-import { getCalendarMonth } from './calendarMonth';
+import { buildExperience, buildHistory, buildMoodEntry } from '../../../../test/builders';
+import { buildUses } from '../../../../test/statisticsBuilders';
+import { getCalendarMonth, hasOnlyUpcomingUse, listSubstancesByDayCount } from './calendarMonth';
 
 const buildExperienceAt = (time, title = 'Evening') =>
   buildExperience({ title, ingestions: [{ time }] });
 
 function listDays(journal, monthStart) {
-  return getCalendarMonth(buildSnapshot(journal), monthStart, 0).days;
+  return getCalendarMonth(buildHistory(journal), monthStart, 0).days;
 }
 
 function listExperienceDates(journal, monthStart) {
@@ -32,7 +33,7 @@ test.each([
 ])(
   'with first weekday %i, a month that starts on Friday starts in column %i',
   (firstWeekday, expectedIndex) => {
-    const month = getCalendarMonth(buildSnapshot(), '2027-01-01', firstWeekday);
+    const month = getCalendarMonth(buildHistory(), '2027-01-01', firstWeekday);
     expect(month.firstColumnIndex).toBe(expectedIndex);
   },
 );
@@ -48,10 +49,10 @@ test('includes the moods of the first and last day, and none of the adjacent mon
   ]);
 });
 
-test('an experience that crosses midnight is on the date of its first ingestion only', () => {
+test('an experience that crosses midnight is on each date with an ingestion', () => {
   const ingestions = [{ time: '2027-01-03T00:30:00+01:00' }, { time: '2027-01-02T23:59:00+01:00' }];
   const experiences = [buildExperience({ ingestions })];
-  expect(listExperienceDates({ experiences }, '2027-01-01')).toEqual(['2027-01-02']);
+  expect(listExperienceDates({ experiences }, '2027-01-01')).toEqual(['2027-01-02', '2027-01-03']);
 });
 
 test('an experience at local midnight belongs to the month that begins', () => {
@@ -81,4 +82,42 @@ test('lists each substance of a day once', () => {
   }));
   const [day] = listDays({ experiences: [buildExperience({ ingestions })] }, '2027-01-01');
   expect(day.substanceKeys).toEqual(['reference:alcohol', 'reference:caffeine']);
+});
+
+test('a day has only its own substances, also from an experience of the previous month', () => {
+  const ingestions = [
+    { substance: 'Caffeine', time: '2026-12-31T22:00:00+01:00' },
+    { substance: 'Alcohol', time: '2027-01-01T00:10:00+01:00' },
+  ];
+  const [day] = listDays({ experiences: [buildExperience({ ingestions })] }, '2027-01-01');
+  expect(day.substanceKeys).toEqual(['reference:alcohol']);
+});
+
+test('an upcoming ingestion is listed, but is not use', () => {
+  const days = listDays({ experiences: buildUses('Alcohol', ['2027-01-09']) }, '2027-01-01');
+  expect(days.filter(hasOnlyUpcomingUse)).toMatchObject([{ date: '2027-01-09' }]);
+});
+
+test.each([
+  [{ streakExcluded: ['reference:caffeine'] }],
+  [{ substanceFilter: 'reference:alcohol' }],
+])('with the settings %j, an experience of caffeine is hidden', (settings) => {
+  const experiences = [buildExperienceAt('2027-01-01T08:00:00+01:00', 'Espresso')];
+  const [day] = listDays({ experiences, settings }, '2027-01-01');
+  expect(day).toMatchObject({
+    substanceKeys: [],
+    experiences: [],
+    hiddenExperiences: [{ record: { title: 'Espresso' } }],
+  });
+});
+
+test('the legend starts with the substance that has the most days', () => {
+  const experiences = [
+    ...buildUses('Alcohol', ['2027-01-01']),
+    ...buildUses('Caffeine', ['2027-01-02', '2027-01-03']),
+  ];
+  expect(listSubstancesByDayCount(listDays({ experiences }, '2027-01-01'))).toEqual([
+    'reference:caffeine',
+    'reference:alcohol',
+  ]);
 });

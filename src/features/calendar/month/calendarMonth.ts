@@ -1,45 +1,60 @@
-import { listDistinctSubstanceKeys } from '../../../domain/calendar/daySummaries';
+import { listDaySummaries, type DaySummary } from '../../../domain/calendar/daySummaries';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
-import type { JournalSnapshot } from '../../../domain/journal/snapshot';
+import type { JournalHistory } from '../../../domain/journal/history';
+import { listExperiencesOf } from '../../../domain/journal/snapshot';
+import { listIngestionsOnDates } from '../../../domain/journal/sortedRecords';
 import { indexEntriesByDate } from '../../../domain/mood/moodEntries';
 import type { MoodEntry } from '../../../domain/schemas/moodEntry';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
-import { listDatesInRange, type DateRange } from '../../../domain/time/dateRange';
+import { applyStoredFilter } from '../../../domain/statistics/substanceFilter';
+import type { DateRange } from '../../../domain/time/dateRange';
 import type { LocalDate } from '../../../domain/time/localDate';
+import { excludeExperiences } from '../../../domain/timeline/running';
 import { groupBy } from '../../../lib/arrays/groupBy';
 import { createMonthGrid, type MonthGrid } from '../monthGrid';
 
-export interface CalendarDay {
-  date: LocalDate;
+export interface CalendarDay extends DaySummary {
   moodEntry: MoodEntry | null;
-  /** The experiences whose first ingestion is on `date`, oldest first. */
+  /** Those with a past or upcoming ingestion on `date` that passes the filter, oldest first. */
   experiences: DatedExperience[];
-  /** The distinct substances of `experiences`. */
-  substanceKeys: SubstanceKey[];
+  /** Those whose ingestions on `date` all fail the filter, oldest first. */
+  hiddenExperiences: DatedExperience[];
 }
 
-function listCalendarDays(journal: JournalSnapshot, range: DateRange): CalendarDay[] {
-  const entriesByDate = indexEntriesByDate(journal.moodEntries, range);
-  const rangeExperiences = journal.experiences.filter(
-    ({ startDate }) => startDate >= range.startDate && startDate <= range.endDate,
-  );
-  const experiencesByDate = groupBy(rangeExperiences.reverse(), ({ startDate }) => startDate);
-  return listDatesInRange(range).map((date) => {
-    const experiences = experiencesByDate.get(date) ?? [];
+/** Such a day has an entry to show, but is not yet a day with use. */
+export function hasOnlyUpcomingUse({ experiences, substanceKeys }: CalendarDay): boolean {
+  return experiences.length > 0 && substanceKeys.length === 0;
+}
+
+/** Returns the substances of `days`, the one with the most days of use first. */
+export function listSubstancesByDayCount(days: readonly CalendarDay[]): SubstanceKey[] {
+  const substanceKeys = days.flatMap((day) => day.substanceKeys);
+  return [...groupBy(substanceKeys, (substanceKey) => substanceKey).values()]
+    .sort((firstGroup, secondGroup) => secondGroup.length - firstGroup.length)
+    .map(([substanceKey]) => substanceKey);
+}
+
+function listCalendarDays(history: JournalHistory, range: DateRange): CalendarDay[] {
+  const entriesByDate = indexEntriesByDate(history.moodEntries, range);
+  const rangeIngestions = listIngestionsOnDates(history.ingestions, range).reverse();
+  const ingestionsByDate = groupBy(rangeIngestions, ({ date }) => date);
+  return listDaySummaries(history, range).map((summary) => {
+    const ingestions = ingestionsByDate.get(summary.date) ?? [];
+    const experiences = listExperiencesOf(history, applyStoredFilter(ingestions, history.settings));
     return {
-      date,
-      moodEntry: entriesByDate.get(date) ?? null,
+      ...summary,
+      moodEntry: entriesByDate.get(summary.date) ?? null,
       experiences,
-      substanceKeys: listDistinctSubstanceKeys(experiences.flatMap(({ ingestions }) => ingestions)),
+      hiddenExperiences: excludeExperiences(listExperiencesOf(history, ingestions), experiences),
     };
   });
 }
 
 /** `monthStart` is the first day of the month. `firstWeekday` is 0 for Sunday. */
 export function getCalendarMonth(
-  journal: JournalSnapshot,
+  history: JournalHistory,
   monthStart: LocalDate,
   firstWeekday: number,
 ): MonthGrid<CalendarDay> {
-  return createMonthGrid(monthStart, firstWeekday, (range) => listCalendarDays(journal, range));
+  return createMonthGrid(monthStart, firstWeekday, (range) => listCalendarDays(history, range));
 }

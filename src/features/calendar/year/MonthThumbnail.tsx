@@ -69,8 +69,8 @@ export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailPro
             fill="none"
             stroke={colors.separator}
           />
-          {visibleCategories.map(({ label, color, includesDay }) => (
-            <Path key={label} d={createDaysPath(month, includesDay)} fill={color} />
+          {visibleCategories.map(({ color, includesDay }) => (
+            <Path key={color} d={createDaysPath(month, includesDay)} fill={color} />
           ))}
           {isCurrentMonth && (
             <Path

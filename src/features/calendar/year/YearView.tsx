@@ -1,17 +1,17 @@
-import { useMemo, type ReactNode } from 'react';
-import type { LocalDate } from '../../../domain/time/localDate';
+import type { ReactNode } from 'react';
+import { FilterButton } from '../../../components/filter/FilterButton';
+import { OptionSheet } from '../../../components/forms/OptionRow';
+import { getYear, type LocalDate } from '../../../domain/time/localDate';
 import { useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/controls/Chip';
-import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { LegendItem } from '../../../ui/graphics/LegendItem';
-import { Section } from '../../../ui/Section';
-import { useTheme } from '../../../ui/theme/ThemeContext';
+import { Row } from '../../../ui/layout';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Legend, MoodScale } from '../Legend';
 import { PeriodPager } from '../PeriodPager';
-import { listYearsWithData } from './calendarYear';
-import { listDayCategories, type YearMetric } from './dayCategories';
+import { listSelectableYears } from './calendarYear';
+import { useDayCategories, type YearMetric } from './dayCategories';
 import { YearGrid } from './YearGrid';
 
 const METRIC_OPTIONS = [
@@ -36,19 +36,38 @@ export function YearView({
   onSelectToday,
   onOpenMonth,
 }: YearViewProps): ReactNode {
-  const theme = useTheme();
+  const openSheet = useOpenSheet();
   const journal = useStoreState((state) => state.journal);
-  const yearsWithData = useMemo(() => listYearsWithData(journal), [journal]);
-  const categories = listDayCategories(metric, theme);
+  const today = useStoreState((state) => state.today);
+  const categories = useDayCategories(metric);
+
+  function openYearSheet(): void {
+    const options = listSelectableYears(journal, [year, getYear(today)]).map((value) => ({
+      value,
+      label: String(value),
+    }));
+    openSheet(<OptionSheet title="Year" options={options} value={year} onSave={onSelectYear} />);
+  }
 
   return (
     <>
+      <Row canWrap justify="space-between">
+        <SegmentedControl
+          accessibilityLabel="Color days by"
+          options={METRIC_OPTIONS}
+          value={metric}
+          onChange={onSelectMetric}
+          fitsContent
+        />
+        {metric === 'use' && journal.ingestions.length > 0 && <FilterButton />}
+      </Row>
       <Card>
         <PeriodPager
           title={String(year)}
           unit="year"
           onStep={(step) => onSelectYear(year + step)}
           onSelectToday={onSelectToday}
+          onPressTitle={openYearSheet}
         >
           <YearGrid year={year} categories={categories} onOpenMonth={onOpenMonth} />
         </PeriodPager>
@@ -57,32 +76,11 @@ export function YearView({
             <MoodScale />
           ) : (
             categories.map(({ label, color }) => (
-              <LegendItem key={label} label={label} color={color} />
+              <LegendItem key={color} label={label} color={color} />
             ))
           )}
         </Legend>
-        <SegmentedControl
-          accessibilityLabel="Color days by"
-          options={METRIC_OPTIONS}
-          value={metric}
-          onChange={onSelectMetric}
-        />
       </Card>
-      {yearsWithData.some((dataYear) => dataYear !== year) && (
-        <Section title="Years with entries">
-          <ChipScrollView>
-            {yearsWithData.map((dataYear) => (
-              <Chip
-                key={dataYear}
-                role="radio"
-                label={String(dataYear)}
-                isSelected={dataYear === year}
-                onPress={() => onSelectYear(dataYear)}
-              />
-            ))}
-          </ChipScrollView>
-        </Section>
-      )}
     </>
   );
 }

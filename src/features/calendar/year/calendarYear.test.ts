@@ -4,7 +4,7 @@ import {
   buildMoodEntry,
   buildSnapshot,
 } from '../../../../test/builders';
-import { getCalendarYear, listYearsWithData } from './calendarYear';
+import { getCalendarYear, listSelectableYears } from './calendarYear';
 
 function listYearDays(journal, year) {
   return getCalendarYear(buildHistory(journal), year, 0).flatMap(({ days }) => days);
@@ -32,10 +32,10 @@ test('use after midnight counts on its own date, also in a new year', () => {
   expect(firstDay.substanceKeys).toEqual(['reference:caffeine']);
 });
 
-test('lists each year with a mood or an experience once, newest first', () => {
+test('lists the required years and each year with an entry once, newest first', () => {
   const journal = buildSnapshot({
     moodEntries: ['2019-05-01', '2019-06-01', '2027-01-02'].map((date) => buildMoodEntry({ date })),
     experiences: [buildExperience({ ingestions: [{ time: '2023-07-01T12:00:00+02:00' }] })],
   });
-  expect(listYearsWithData(journal)).toEqual([2027, 2023, 2019]);
+  expect(listSelectableYears(journal, [2027, 2025])).toEqual([2027, 2025, 2023, 2019]);
 });

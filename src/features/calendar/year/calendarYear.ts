@@ -1,6 +1,7 @@
 import { listDaySummaries, type DaySummary } from '../../../domain/calendar/daySummaries';
 import type { JournalHistory } from '../../../domain/journal/history';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
+import { listUseDates } from '../../../domain/streak/streak';
 import { MONTHS_PER_YEAR } from '../../../domain/time/durations';
 import { addMonths, getYear } from '../../../domain/time/localDate';
 import { createMonthGrid, type MonthGrid } from '../monthGrid';
@@ -18,11 +19,12 @@ export function getCalendarYear(
   );
 }
 
-/** Returns the years that have a mood entry or the start of an experience, newest first. */
-export function listYearsWithData({ moodEntries, experiences }: JournalSnapshot): number[] {
-  const years = new Set([
-    ...moodEntries.map(({ date }) => getYear(date)),
-    ...experiences.map(({ startDate }) => getYear(startDate)),
-  ]);
+/** Returns `requiredYears` and the years with a mood entry or an ingestion, newest first. */
+export function listSelectableYears(
+  { moodEntries, ingestions }: JournalSnapshot,
+  requiredYears: readonly number[],
+): number[] {
+  const dates = [...moodEntries.map(({ date }) => date), ...listUseDates(ingestions)];
+  const years = new Set([...requiredYears, ...dates.map(getYear)]);
   return [...years].sort((first, second) => second - first);
 }

@@ -1,7 +1,12 @@
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { DaySummary } from '../../../domain/calendar/daySummaries';
+import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import { MOOD_LABELS, MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
+import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
 import type { Formatter } from '../../../locale/formatter';
-import { applyOpacity, MOOD_COLORS, type Theme } from '../../../ui/theme/tokens';
+import { useStoreState } from '../../../state/StoreContext';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { applyOpacity, MOOD_COLORS } from '../../../ui/theme/tokens';
 
 /** The days that share one color in the year view. */
 export interface DayCategory {
@@ -12,13 +17,26 @@ export interface DayCategory {
 
 export type YearMetric = 'mood' | 'use';
 
-export function listDayCategories(metric: YearMetric, { colors }: Theme): DayCategory[] {
+export function useDayCategories(metric: YearMetric): DayCategory[] {
+  const { colors } = useTheme();
+  const getSubstanceColor = useSubstanceColors();
+  const journal = useStoreState((state) => state.journal);
+  const { substanceFilter } = journal.settings;
   if (metric === 'mood') {
     return MOOD_LEVELS.map((mood) => ({
       label: `${MOOD_LABELS[mood]} mood`,
       color: MOOD_COLORS[mood],
       includesDay: (day) => day.mood === mood,
     }));
+  }
+  if (isSingleSubstance(substanceFilter)) {
+    return [
+      {
+        label: resolveSubstanceName(journal, substanceFilter),
+        color: getSubstanceColor(substanceFilter),
+        includesDay: ({ substanceKeys }) => substanceKeys.length > 0,
+      },
+    ];
   }
   // With a single color, a substance that is taken daily would hide all other use.
   return [
@@ -50,5 +68,5 @@ export function describeDays(
     const dayCount = days.filter(includesDay).length;
     return dayCount === 0 ? [] : `${formatter.formatCount(dayCount, 'day')} with ${label}`;
   });
-  return parts.length === 0 ? 'nothing logged' : parts.join(', ');
+  return parts.length === 0 ? 'no marked days' : parts.join(', ');
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { listPastStreaks, MIN_PAST_STREAK_DAY_COUNT } from '../../../domain/streak/pastStreaks';
 import type { StreakSummary } from '../../../domain/streak/streak';
+import { formatExclusions } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Footnote } from '../../../ui/Section';
@@ -10,7 +11,6 @@ import { LabeledBar } from '../charts/LabeledBar';
 import { CardSection } from '../layout/CardSection';
 import { ExpandableList } from '../layout/ExpandableList';
 import { formatDateRange } from '../text/dateLabels';
-import { formatExclusions } from '../text/exclusions';
 import { StreakTiles } from './StreakTiles';
 
 function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {

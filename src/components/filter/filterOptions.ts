@@ -1,12 +1,8 @@
-import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
-import type { JournalSnapshot } from '../../../domain/journal/snapshot';
-import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
-import {
-  isSingleSubstance,
-  type SubstanceFilter,
-} from '../../../domain/statistics/substanceFilter';
-import { sortByName } from '../../../lib/text/sortByName';
-import { formatExclusions } from '../text/exclusions';
+import type { JournalSnapshot } from '../../domain/journal/snapshot';
+import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
+import { isSingleSubstance, type SubstanceFilter } from '../../domain/statistics/substanceFilter';
+import { sortByName } from '../../lib/text/sortByName';
+import { formatExclusions } from '../../locale/streakLabels';
 
 const GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };
 
@@ -20,10 +16,20 @@ export function getFilterLabel(filter: SubstanceFilter, journal: JournalSnapshot
   return isSingleSubstance(filter) ? resolveSubstanceName(journal, filter) : GROUP_LABELS[filter];
 }
 
-/** Returns the two groups, then each logged substance by name. */
+/** Returns the two groups, then by name each substance that is logged or selected. */
 export function listFilterOptions(journal: JournalSnapshot): FilterOption[] {
   const exclusionsText = formatExclusions(journal);
-  const substances = sortByName(groupBySubstance(journal.ingestions, journal.catalog));
+  const { substanceFilter } = journal.settings;
+  const substanceKeys = new Set(journal.ingestions.map(({ substanceKey }) => substanceKey));
+  if (isSingleSubstance(substanceFilter)) {
+    substanceKeys.add(substanceFilter);
+  }
+  const substances = sortByName(
+    [...substanceKeys].map((substanceKey) => ({
+      substanceKey,
+      name: resolveSubstanceName(journal, substanceKey),
+    })),
+  );
   return [
     { value: 'all', label: GROUP_LABELS.all },
     {
