@@ -3,7 +3,6 @@ import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
 import { UserFacingError } from '../lib/userFacingError';
-import { applyCompletedMerges } from './completedMerges';
 import { deleteDraft } from './draftActions';
 import type { Store } from './store';
 
@@ -13,7 +12,7 @@ export function saveExperience(store: Store, draft: ExperienceDraft): Promise<vo
     const timestamp = store.createTimestamp();
     const experience =
       findExperience(journal, draft.id)?.record ?? createEmptyExperience(draft.id, timestamp);
-    const editedExperience = applyDraft(experience, applyCompletedMerges(store.getState(), draft));
+    const editedExperience = applyDraft(experience, draft);
     return { savedRecords: { experiences: [{ ...editedExperience, updatedAt: timestamp }] } };
   });
 }

@@ -2,6 +2,7 @@ import { failWrites } from '../../dev/services/fakeStorage';
 import { buildDraft, buildExperience, buildTimedNote } from '../../test/builders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { REFERENCE } from '../domain/substances/reference';
+import { saveDraft } from './draftActions';
 import { saveExperience, updateExperience } from './experienceActions';
 import { updateSettings } from './settingsActions';
 
@@ -17,6 +18,13 @@ test('reads the clock again on a save', async () => {
   services.clock.advanceTime(30_000);
   await saveExperience(store, buildDraft());
   expect(store.getState().nowMs).toBe(Date.parse('2027-01-08T21:41:30+01:00'));
+});
+
+test('keeps the snapshot when only a draft is saved', async () => {
+  const { store } = await openTestStore({ experiences: [buildExperience()] });
+  const { journal } = store.getState();
+  await saveDraft(store, buildDraft());
+  expect(store.getState().journal).toBe(journal);
 });
 
 test('keeps all of several overlapping saves', async () => {

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
-import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
+import type { JournalSnapshot } from '../domain/journal/snapshot';
 import { addMissingPreferences } from '../domain/substances/preferences';
+import { replayRemovals } from '../domain/substances/replayRemovals';
 import { toIsoInstant } from '../domain/time/localTime';
 import type { ProgressListener } from '../lib/progress';
 import { StorageError } from '../lib/storageError';
@@ -11,6 +12,7 @@ import { IndeterminateWriteError } from '../storage/checkedStorage';
 import { openRepository, type Repository } from '../storage/repository';
 import { createIdGenerator } from './idGenerator';
 import {
+  applyChangeToState,
   createInitialState,
   readDeviceState,
   toStoredState,
@@ -105,17 +107,15 @@ export async function openStore(services: StoreServices): Promise<Store> {
 
     commitChange: (createChange, onProgress) =>
       enqueueWrite(async (repository) => {
-        const { journal } = getState();
+        const { journal, substanceRemovals } = getState();
         const change = addMissingPreferences(
-          await createChange(journal),
+          replayRemovals(await createChange(journal), journal, substanceRemovals),
           journal.substancePreferences,
         );
         await repository.writeChange(change, onProgress);
         setState((state) => ({
-          journal: applyChange(state.journal, change),
-          drafts: change.drafts ?? state.drafts,
+          ...applyChangeToState(state, change, services),
           unreadableRecordCount: repository.countUnreadableRecords(),
-          ...readDeviceState(services, change.settings ?? state.journal.settings, state),
         }));
       }),
 

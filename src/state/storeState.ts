@@ -1,9 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { createSnapshot, type JournalSnapshot } from '../domain/journal/snapshot';
+import type { JournalChange } from '../domain/journal/journal';
+import { applyChange, createSnapshot, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { AppLock } from '../domain/schemas/appLock';
 import type { Draft } from '../domain/schemas/drafts';
 import type { Settings } from '../domain/schemas/settings';
-import type { SubstanceMerge } from '../domain/substances/mergeSubstance';
+import type { SubstanceRemoval } from '../domain/substances/replayRemovals';
 import { getToday } from '../domain/time/journalDate';
 import type { LocalDate } from '../domain/time/localDate';
 import type { DeviceTime } from '../domain/time/localTime';
@@ -27,10 +28,10 @@ export interface StoreState extends DeviceState {
   appLock: AppLock | null;
   isLocked: boolean;
   drafts: readonly Draft[];
-  /** The drafts that an earlier launch stored. */
+  /** The drafts that were stored before App was mounted. */
   recoveredDraftIds: readonly string[];
-  /** The merges since this launch, oldest first. */
-  completedMerges: readonly SubstanceMerge[];
+  /** The latest merge or deletion of each custom substance since this launch, oldest first. */
+  substanceRemovals: readonly SubstanceRemoval[];
 }
 
 /** Reads the clock, zone and locale. What equals `previousState` keeps its identity. */
@@ -78,6 +79,28 @@ export function createInitialState(storedData: StoredData, services: StoreServic
     ...readDeviceState(services, storedData.journal.settings),
     isLocked: storedData.appLock !== null,
     recoveredDraftIds: storedData.drafts.map(({ id }) => id),
-    completedMerges: [],
+    substanceRemovals: [],
+  };
+}
+
+/** A change of drafts alone keeps the journal and the clock, so typing recomputes neither. */
+export function applyChangeToState(
+  state: StoreState,
+  change: JournalChange,
+  services: StoreServices,
+): Partial<StoreState> {
+  const journal = applyChange(state.journal, change);
+  const { drafts } = change;
+  return {
+    ...(!shallow(journal, state.journal) && {
+      journal,
+      ...readDeviceState(services, journal.settings, state),
+    }),
+    ...(drafts !== undefined && {
+      drafts,
+      recoveredDraftIds: state.recoveredDraftIds.filter((id) =>
+        drafts.some((draft) => draft.id === id),
+      ),
+    }),
   };
 }

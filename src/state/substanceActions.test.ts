@@ -1,7 +1,14 @@
-import { buildCustomSubstance, buildDraft, buildExperience } from '../../test/builders';
+import {
+  buildCustomSubstance,
+  buildDraft,
+  buildExperience,
+  getReferenceSubstance,
+} from '../../test/builders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { saveDraft } from './draftActions';
 import { saveExperience } from './experienceActions';
+import { addIngestion, deleteIngestion } from './ingestionActions';
+import { setStreakExclusion } from './settingsActions';
 import { openStore } from './store';
 import {
   createCustomSubstance,
@@ -65,7 +72,10 @@ describe('deleteCustomSubstance', () => {
   test('leaves no reference to the substance', async () => {
     const { store, services } = await openStoreWithSubstances({
       substancePreferences: [{ id: 'custom:source', color: 'teal', customUnits: [] }],
-      settings: { streakExcluded: ['custom:source', 'reference:caffeine'] },
+      settings: {
+        streakExcluded: ['custom:source', 'reference:caffeine'],
+        substanceFilter: 'custom:source',
+      },
     });
 
     await deleteCustomSubstance(store, source);
@@ -73,8 +83,15 @@ describe('deleteCustomSubstance', () => {
     expect(await readStoredJournal(services)).toMatchObject({
       customSubstances: [target],
       substancePreferences: [],
-      settings: { streakExcluded: ['reference:caffeine'] },
+      settings: { streakExcluded: ['reference:caffeine'], substanceFilter: 'allButExcluded' },
     });
+  });
+
+  test('drops a preference that is saved afterward', async () => {
+    const { store } = await openStoreWithSubstances();
+    await deleteCustomSubstance(store, source);
+    await updateSubstancePreference(store, 'custom:source', () => ({ color: 'teal' }));
+    expect(store.getState().journal.substancePreferences).toEqual([]);
   });
 
   test('rejects a substance that has ingestions', async () => {
@@ -127,8 +144,88 @@ describe('mergeCustomSubstance', () => {
     expect(listSubstanceIds((await readStoredJournal(services)).experiences)).toEqual(['source']);
   });
 
+  test('makes the substance filter follow', async () => {
+    const { store } = await openStoreWithSubstances({
+      settings: { substanceFilter: 'custom:source' },
+    });
+    await mergeCustomSubstance(store, { source, target });
+    expect(store.getState().journal.settings.substanceFilter).toBe('custom:target');
+  });
+
   test('rejects a target that has been deleted', async () => {
     const { store } = await openTestStore({ customSubstances: [source] });
     await expect(mergeCustomSubstance(store, { source, target })).rejects.toThrow('been deleted');
+  });
+});
+
+describe('undoing the deletion of an ingestion', () => {
+  /** Deletes the only ingestion of `source`, runs `changeSubstances`, and stores it again. */
+  async function undoDeletionAfter(changeSubstances) {
+    const experience = buildExperience({
+      ingestions: [{ substance: 'LSD' }, { substance: source }],
+    });
+    const [, ingestion] = experience.ingestions;
+    const { store, services } = await openStoreWithSubstances({ experiences: [experience] });
+    await deleteIngestion(store, experience.id, ingestion.id);
+    await changeSubstances(store);
+    await addIngestion(store, experience.id, ingestion);
+    return readStoredJournal(services);
+  }
+
+  test('after a merge gives it the target', async () => {
+    const { experiences } = await undoDeletionAfter((store) =>
+      mergeCustomSubstance(store, { source, target }),
+    );
+    expect(listSubstanceIds(experiences)).toEqual(['lsd', 'target']);
+  });
+
+  test('after two merges gives it the last target', async () => {
+    const { experiences } = await undoDeletionAfter(async (store) => {
+      await mergeCustomSubstance(store, { source, target });
+      await mergeCustomSubstance(store, {
+        source: target,
+        target: getReferenceSubstance('Caffeine'),
+      });
+    });
+    expect(listSubstanceIds(experiences)).toEqual(['lsd', 'caffeine']);
+  });
+
+  test('after its substance was deleted brings the substance back', async () => {
+    const { customSubstances } = await undoDeletionAfter((store) =>
+      deleteCustomSubstance(store, source),
+    );
+    expect(customSubstances).toEqual([target, source]);
+  });
+
+  test('after its substance was deleted and created again gives it the new one', async () => {
+    const { experiences, customSubstances } = await undoDeletionAfter(async (store) => {
+      await deleteCustomSubstance(store, source);
+      await createCustomSubstance(store, { ...SUBSTANCE_INPUT, name: 'CAMOMILE' });
+    });
+    expect(customSubstances.map(({ name }) => name)).toEqual(['Chamomile', 'CAMOMILE']);
+    expect(listSubstanceIds(experiences)).toEqual(['lsd', customSubstances[1].id]);
+  });
+});
+
+describe('a write that is queued behind a merge', () => {
+  async function writeAfterMerge(write) {
+    const { store, services } = await openStoreWithSubstances();
+    await Promise.all([mergeCustomSubstance(store, { source, target }), write(store)]);
+    return readStoredJournal(services);
+  }
+
+  test('gives its custom unit to the target', async () => {
+    const customUnits = [{ id: 'cup', name: 'cup', amountPerUnit: 2, unit: 'g' }];
+    const { substancePreferences } = await writeAfterMerge((store) =>
+      updateSubstancePreference(store, 'custom:source', () => ({ customUnits })),
+    );
+    expect(substancePreferences).toMatchObject([{ id: 'custom:target', customUnits }]);
+  });
+
+  test('stores no streak exclusion of the source', async () => {
+    const { settings } = await writeAfterMerge((store) =>
+      setStreakExclusion(store, 'custom:source', true),
+    );
+    expect(settings.streakExcluded).toEqual([]);
   });
 });

@@ -4,18 +4,27 @@ import type { CustomSubstance, CustomSubstanceInput } from '../domain/schemas/cu
 import type { SubstancePreference } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import { describeDeletionBlocker, planDeletion } from '../domain/substances/deleteSubstance';
-import {
-  planMerge,
-  reassignIngestions,
-  type SubstanceMerge,
-} from '../domain/substances/mergeSubstance';
+import { planMerge } from '../domain/substances/mergeSubstance';
 import { describeNameConflict } from '../domain/substances/nameConflict';
 import { getPreference } from '../domain/substances/preferences';
+import type { SubstanceRemoval } from '../domain/substances/replayRemovals';
 import { getSubstanceKey } from '../domain/substances/substance';
+import type { SubstanceMerge } from '../domain/substances/substanceUsage';
 import { UserFacingError } from '../lib/userFacingError';
 import type { Store } from './store';
 
 const DELETED_MESSAGE = 'This substance has been deleted.';
+
+function requireCustomSubstance(
+  journal: JournalSnapshot,
+  customSubstanceId: string,
+): CustomSubstance {
+  const substance = journal.customSubstances.find(({ id }) => id === customSubstanceId);
+  if (substance === undefined) {
+    throw new UserFacingError(DELETED_MESSAGE);
+  }
+  return substance;
+}
 
 function planSave({ catalog }: JournalSnapshot, substance: CustomSubstance): JournalChange {
   const conflict = describeNameConflict(catalog, substance);
@@ -39,37 +48,30 @@ export function updateCustomSubstance(
   customSubstanceId: string,
   input: CustomSubstanceInput,
 ): Promise<void> {
-  return store.commitChange((journal) => {
-    const substance = journal.customSubstances.find(({ id }) => id === customSubstanceId);
-    if (substance === undefined) {
-      throw new UserFacingError(DELETED_MESSAGE);
-    }
-    return planSave(journal, { ...substance, ...input });
-  });
+  return store.commitChange((journal) =>
+    planSave(journal, { ...requireCustomSubstance(journal, customSubstanceId), ...input }),
+  );
+}
+
+/** A removal has no effect while its source exists, so it can be recorded before its write. */
+function recordRemoval(store: Store, removal: SubstanceRemoval): void {
+  store.setState(({ substanceRemovals }) => ({
+    substanceRemovals: [
+      ...substanceRemovals.filter(({ source }) => source.id !== removal.source.id),
+      removal,
+    ],
+  }));
 }
 
 export function deleteCustomSubstance(store: Store, substance: CustomSubstance): Promise<void> {
   return store.commitChange((journal) => {
-    const blocker = describeDeletionBlocker(substance, journal, store.getState().drafts);
+    const source = requireCustomSubstance(journal, substance.id);
+    const blocker = describeDeletionBlocker(source, journal, store.getState().drafts);
     if (blocker !== null) {
       throw new UserFacingError(blocker);
     }
-    return planDeletion(journal, substance);
-  });
-}
-
-function reassignStoredDrafts(store: Store, merge: SubstanceMerge): Promise<void> {
-  return store.enqueueWrite(async (repository) => {
-    const state = store.getState();
-    const substanceKeys = [merge.source, merge.target].map(getSubstanceKey);
-    if (!substanceKeys.every((key) => state.journal.catalog.has(key))) {
-      throw new UserFacingError(DELETED_MESSAGE);
-    }
-    const drafts = state.drafts.map((draft) =>
-      draft.kind === 'experience' ? reassignIngestions(draft, merge) : draft,
-    );
-    await repository.writeDrafts(drafts);
-    store.setState({ drafts });
+    recordRemoval(store, { source, target: null });
+    return planDeletion(journal, source);
   });
 }
 
@@ -77,10 +79,15 @@ function reassignStoredDrafts(store: Store, merge: SubstanceMerge): Promise<void
  * The last write deletes the source. After an interruption, each ingestion therefore belongs to one
  * of two existing substances, and the merge can be run again.
  */
-export async function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
-  await reassignStoredDrafts(store, merge);
-  await store.commitChange((journal) => planMerge(journal, merge));
-  store.setState(({ completedMerges }) => ({ completedMerges: [...completedMerges, merge] }));
+export function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
+  return store.commitChange((journal) => {
+    const substanceKeys = [merge.source, merge.target].map(getSubstanceKey);
+    if (!substanceKeys.every((key) => journal.catalog.has(key))) {
+      throw new UserFacingError(DELETED_MESSAGE);
+    }
+    recordRemoval(store, merge);
+    return planMerge(journal, merge, store.getState().drafts);
+  });
 }
 
 /** `getChangedFields` receives the latest stored version, so overlapping updates lose nothing. */

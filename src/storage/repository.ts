@@ -1,6 +1,5 @@
 import type { JournalChange } from '../domain/journal/journal';
 import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
-import { draftsSchema, type Draft } from '../domain/schemas/drafts';
 import type { ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import { removeKeys, writeEntries, type StorageEntry } from './batches';
@@ -8,7 +7,7 @@ import { createCheckedStorage } from './checkedStorage';
 import { commitErasure, removeErasedKeys, runPendingOverwrite } from './erase';
 import { executeWrite } from './executeWrite';
 import { EMPTY_INDEXES, type Indexes } from './indexes';
-import { APP_LOCK_KEYS, DRAFTS_KEY } from './keys';
+import { APP_LOCK_KEYS } from './keys';
 import { planWrite } from './planWrite';
 import { readStoredData, type StoredData } from './readStoredData';
 import { serializeRecord } from './serialization';
@@ -17,7 +16,6 @@ import { serializeRecord } from './serialization';
 export interface Repository {
   writeChange(change: JournalChange, onProgress?: ProgressListener): Promise<void>;
   writeAppLock(appLock: AppLock | null): Promise<void>;
-  writeDrafts(drafts: readonly Draft[]): Promise<void>;
   /** Empties the journal, the drafts and the lock in one transaction. */
   commitErasure(): Promise<void>;
   /** Gets the erased text out of the database files. No write may come between the two calls. */
@@ -45,12 +43,6 @@ export async function openRepository(
     entries.forEach(([key]) => unreadableKeys.delete(key));
   }
 
-  async function replaceEntries(entries: readonly StorageEntry[]): Promise<void> {
-    await writePendingEntries();
-    await writeEntries(storage, entries);
-    markEntriesReadable(entries);
-  }
-
   async function removeDeletedData(): Promise<void> {
     await removeKeys(storage, status.orphanKeys);
     await runPendingOverwrite(storage);
@@ -71,17 +63,12 @@ export async function openRepository(
     },
 
     async writeAppLock(appLock) {
-      if (appLock === null) {
-        await storage.removeMany(APP_LOCK_KEYS);
-      } else {
-        await replaceEntries(
-          APP_LOCK_KEYS.map((key) => serializeRecord(key, appLock, appLockSchema)),
-        );
-      }
-    },
-
-    async writeDrafts(drafts) {
-      await replaceEntries([serializeRecord(DRAFTS_KEY, drafts, draftsSchema)]);
+      const entries = APP_LOCK_KEYS.map((key) =>
+        serializeRecord(key, appLock, appLockSchema.nullable()),
+      );
+      await writePendingEntries();
+      await writeEntries(storage, entries);
+      markEntriesReadable(entries);
     },
 
     async commitErasure() {

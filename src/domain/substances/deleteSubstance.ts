@@ -1,9 +1,10 @@
-import type { JournalChange } from '../journal/journal';
+import { DEFAULT_SETTINGS, type JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Draft } from '../schemas/drafts';
-import { toSubstanceKey } from '../schemas/substanceRef';
-import { getSubstanceKey } from './substance';
+import type { Settings } from '../schemas/settings';
+import { getSubstanceKey, type Substance } from './substance';
+import { DRAFT_USAGE } from './substanceUsage';
 
 /** Returns the reason why `substance` cannot be deleted, or null if it can. */
 export function describeDeletionBlocker(
@@ -15,23 +16,35 @@ export function describeDeletionBlocker(
   if (ingestions.some(({ substanceKey }) => substanceKey === key)) {
     return 'This substance has ingestions, so it can’t be deleted.';
   }
-  const isUsedInDraft = drafts
-    .flatMap((draft) => (draft.kind === 'experience' ? draft.ingestions : []))
-    .some(({ substanceRef }) => toSubstanceKey(substanceRef) === key);
-  return isUsedInDraft
+  return drafts.some((draft) => DRAFT_USAGE.usesSubstance(draft, key))
     ? 'An unsaved experience uses this substance, so it can’t be deleted.'
     : null;
 }
 
-/** Deletes the substance with its preference and its streak exclusion. */
+/** Returns `settings` without the key of `source`. `target` is null for a deletion. */
+export function replaceSubstanceInSettings(
+  settings: Settings,
+  source: CustomSubstance,
+  target: Substance | null,
+): Settings {
+  const sourceKey = getSubstanceKey(source);
+  const nextFilter = target === null ? DEFAULT_SETTINGS.substanceFilter : getSubstanceKey(target);
+  return {
+    ...settings,
+    streakExcluded: settings.streakExcluded.filter((key) => key !== sourceKey),
+    substanceFilter: settings.substanceFilter === sourceKey ? nextFilter : settings.substanceFilter,
+  };
+}
+
 export function planDeletion(
   { settings }: JournalSnapshot,
   substance: CustomSubstance,
 ): JournalChange {
-  const substanceKey = getSubstanceKey(substance);
-  const streakExcluded = settings.streakExcluded.filter((key) => key !== substanceKey);
   return {
-    deletedIds: { customSubstances: [substance.id], substancePreferences: [substanceKey] },
-    settings: { ...settings, streakExcluded },
+    deletedIds: {
+      customSubstances: [substance.id],
+      substancePreferences: [getSubstanceKey(substance)],
+    },
+    settings: replaceSubstanceInSettings(settings, substance, null),
   };
 }

@@ -2,9 +2,9 @@ import { convertAmount } from '../dose/convertAmount';
 import { getBandBasis, inferIngredient, listBandUnits } from '../dose/doseBasis';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { UNITS, type BaseUnit, type Unit } from '../schemas/dose';
-import type { SubstanceMerge } from './mergeSubstance';
 import { getPreference } from './preferences';
 import { getSubstanceKey } from './substance';
+import type { SubstanceMerge } from './substanceUsage';
 
 /** The two readings of the source's amounts in `unit`, each as a `doseBasis` of the target. */
 export interface BasisChoice {

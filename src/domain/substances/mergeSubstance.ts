@@ -1,48 +1,18 @@
 import type { JournalChange } from '../journal/journal';
-import type { JournalSnapshot } from '../journal/snapshot';
-import type { CustomSubstance } from '../schemas/customSubstance';
-import type { BaseUnit, Unit } from '../schemas/dose';
-import type { Ingestion } from '../schemas/ingestion';
+import { toJournal, type JournalSnapshot } from '../journal/snapshot';
+import type { Draft } from '../schemas/drafts';
 import type { SubstancePreference } from '../schemas/substancePreference';
-import { toSubstanceKey } from '../schemas/substanceRef';
 import { combinePreferences } from './combinePreferences';
-import { planDeletion } from './deleteSubstance';
+import { planDeletion, replaceSubstanceInSettings } from './deleteSubstance';
 import { getPreference } from './preferences';
+import { getSubstanceKey, isReferenceSubstance, type OwnFields } from './substance';
 import {
-  getSubstanceKey,
-  getSubstanceRef,
-  isReferenceSubstance,
-  type OwnFields,
-  type Substance,
-} from './substance';
-
-export interface SubstanceMerge {
-  source: CustomSubstance;
-  target: Substance;
-  /** What the source's amounts in each unit measure. See `listBasisChoices`. */
-  doseBases?: Partial<Record<Unit, string>>;
-}
-
-function applyDoseBasis<Item extends BaseUnit>(item: Item, { doseBases }: SubstanceMerge): Item {
-  return { ...item, doseBasis: item.doseBasis ?? doseBases?.[item.unit] };
-}
-
-/**
- * Returns an experience or a draft in which the ingestions of `source` belong to `target`. They
- * keep their `substanceName`, by which a repeated import recognizes them.
- */
-export function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
-  parent: Parent,
-  merge: SubstanceMerge,
-): Parent {
-  const sourceKey = getSubstanceKey(merge.source);
-  const ingestions = parent.ingestions.map((ingestion) =>
-    toSubstanceKey(ingestion.substanceRef) === sourceKey
-      ? { ...applyDoseBasis(ingestion, merge), substanceRef: getSubstanceRef(merge.target) }
-      : ingestion,
-  );
-  return { ...parent, ingestions };
-}
+  applyDoseBasis,
+  DRAFT_USAGE,
+  filterRecordsBySubstance,
+  reassignRecords,
+  type SubstanceMerge,
+} from './substanceUsage';
 
 /** A custom target holds its group and duration itself, not in its preference. */
 function getInheritedFields({ source, target }: SubstanceMerge): OwnFields {
@@ -57,38 +27,75 @@ function getInheritedFields({ source, target }: SubstanceMerge): OwnFields {
 
 /** A target without a preference takes the color of the source. */
 function mergePreferences(
-  preferences: readonly SubstancePreference[],
+  savedPreferences: readonly SubstancePreference[],
+  storedPreferences: readonly SubstancePreference[],
   merge: SubstanceMerge,
-): SubstancePreference {
-  const sourcePreference = getPreference(preferences, getSubstanceKey(merge.source));
+): readonly SubstancePreference[] {
+  const sourceKey = getSubstanceKey(merge.source);
+  const targetKey = getSubstanceKey(merge.target);
+  const sourcePreference = savedPreferences.find(({ id }) => id === sourceKey);
+  if (sourcePreference === undefined) {
+    return savedPreferences;
+  }
   const movedPreference = {
     ...sourcePreference,
     ...getInheritedFields(merge),
-    id: getSubstanceKey(merge.target),
+    id: targetKey,
     customUnits: sourcePreference.customUnits.map((unit) => applyDoseBasis(unit, merge)),
   };
-  const targetPreference = preferences.find(({ id }) => id === movedPreference.id);
-  return targetPreference === undefined
-    ? movedPreference
-    : combinePreferences(targetPreference, movedPreference);
+  const targetPreference = [...savedPreferences, ...storedPreferences].find(
+    ({ id }) => id === targetKey,
+  );
+  return [
+    ...savedPreferences.filter(({ id }) => id !== sourceKey && id !== targetKey),
+    targetPreference === undefined
+      ? movedPreference
+      : combinePreferences(targetPreference, movedPreference),
+  ];
+}
+
+/** Returns `change` with the target wherever it names the source. */
+export function applyMerge(
+  change: JournalChange,
+  journal: JournalSnapshot,
+  merge: SubstanceMerge,
+): JournalChange {
+  const { savedRecords = {}, settings, drafts } = change;
+  return {
+    ...change,
+    savedRecords: {
+      ...reassignRecords(savedRecords, merge),
+      substancePreferences: mergePreferences(
+        savedRecords.substancePreferences ?? [],
+        journal.substancePreferences,
+        merge,
+      ),
+    },
+    settings: settings && replaceSubstanceInSettings(settings, merge.source, merge.target),
+    drafts: drafts?.map((draft) => DRAFT_USAGE.reassignSubstance(draft, merge)),
+  };
 }
 
 /** The target keeps its own streak exclusion, which then also applies to the merged ingestions. */
-export function planMerge(journal: JournalSnapshot, merge: SubstanceMerge): JournalChange {
+export function planMerge(
+  journal: JournalSnapshot,
+  merge: SubstanceMerge,
+  drafts?: readonly Draft[],
+): JournalChange {
   const sourceKey = getSubstanceKey(merge.source);
-  const experiences = journal.experiences
-    .filter(({ ingestions }) => ingestions.some(({ substanceKey }) => substanceKey === sourceKey))
-    .map(({ record }) => reassignIngestions(record, merge));
-  const substancePreferences = [mergePreferences(journal.substancePreferences, merge)];
-  const customSubstances = journal.customSubstances
-    .filter((substance) => getSubstanceKey(substance) === getSubstanceKey(merge.target))
-    .map((target) => ({
-      ...target,
-      group: target.group ?? merge.source.group,
-      totalDuration: target.totalDuration ?? merge.source.totalDuration,
-    }));
+  const savedRecords = {
+    ...filterRecordsBySubstance(toJournal(journal), sourceKey),
+    substancePreferences: [getPreference(journal.substancePreferences, sourceKey)],
+    customSubstances: journal.customSubstances
+      .filter((substance) => getSubstanceKey(substance) === getSubstanceKey(merge.target))
+      .map((target) => ({
+        ...target,
+        group: target.group ?? merge.source.group,
+        totalDuration: target.totalDuration ?? merge.source.totalDuration,
+      })),
+  };
   return {
     ...planDeletion(journal, merge.source),
-    savedRecords: { experiences, substancePreferences, customSubstances },
+    ...applyMerge({ savedRecords, settings: journal.settings, drafts }, journal, merge),
   };
 }

@@ -1,0 +1,99 @@
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type JournalRecords,
+  type RecordTypes,
+} from '../journal/journal';
+import type { CustomSubstance } from '../schemas/customSubstance';
+import type { BaseUnit, Unit } from '../schemas/dose';
+import type { Draft } from '../schemas/drafts';
+import type { Ingestion } from '../schemas/ingestion';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
+import { getSubstanceKey, getSubstanceRef, type Substance } from './substance';
+
+export interface SubstanceMerge {
+  source: CustomSubstance;
+  target: Substance;
+  /** What the source's amounts in each unit measure. See `listBasisChoices`. */
+  doseBases?: Partial<Record<Unit, string>>;
+}
+
+export function applyDoseBasis<Item extends BaseUnit>(
+  item: Item,
+  { doseBases }: SubstanceMerge,
+): Item {
+  return { ...item, doseBasis: item.doseBasis ?? doseBases?.[item.unit] };
+}
+
+/**
+ * Returns an experience or a draft in which the ingestions of `source` belong to `target`. They
+ * keep their `substanceName`, by which a repeated import recognizes them.
+ */
+function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
+  parent: Parent,
+  merge: SubstanceMerge,
+): Parent {
+  const sourceKey = getSubstanceKey(merge.source);
+  const ingestions = parent.ingestions.map((ingestion) =>
+    toSubstanceKey(ingestion.substanceRef) === sourceKey
+      ? { ...applyDoseBasis(ingestion, merge), substanceRef: getSubstanceRef(merge.target) }
+      : ingestion,
+  );
+  return { ...parent, ingestions };
+}
+
+function hasIngestionOf({ ingestions }: { ingestions: Ingestion[] }, key: SubstanceKey): boolean {
+  return ingestions.some(({ substanceRef }) => toSubstanceKey(substanceRef) === key);
+}
+
+/** How a stored value names substances. */
+interface SubstanceUsage<Item> {
+  usesSubstance(item: Item, key: SubstanceKey): boolean;
+  reassignSubstance(item: Item, merge: SubstanceMerge): Item;
+}
+
+const RECORD_USAGES: { [Name in CollectionName]: SubstanceUsage<RecordTypes[Name]> | null } = {
+  experiences: { usesSubstance: hasIngestionOf, reassignSubstance: reassignIngestions },
+  moodEntries: null,
+  // These two describe a substance, and are deleted with it.
+  customSubstances: null,
+  substancePreferences: null,
+};
+
+export const DRAFT_USAGE: SubstanceUsage<Draft> = {
+  usesSubstance: (draft, key) => draft.kind === 'experience' && hasIngestionOf(draft, key),
+  reassignSubstance: (draft, merge) =>
+    draft.kind === 'experience' ? reassignIngestions(draft, merge) : draft,
+};
+
+type Records = Partial<JournalRecords>;
+
+/** Returns the result of `transform` for each collection whose records name substances. */
+function transformCollections(
+  records: Records,
+  transform: <Item>(items: readonly Item[], usage: SubstanceUsage<Item>) => Item[],
+): Records {
+  function transformCollection<Name extends CollectionName>(result: Records, name: Name): Records {
+    const usage: SubstanceUsage<RecordTypes[Name]> | null = RECORD_USAGES[name];
+    const items: JournalRecords[Name] | undefined = records[name];
+    return usage === null || items === undefined
+      ? result
+      : { ...result, [name]: transform(items, usage) };
+  }
+  return COLLECTION_NAMES.reduce(transformCollection, {});
+}
+
+export function filterRecordsBySubstance(records: Records, key: SubstanceKey): Records {
+  return transformCollections(records, (items, usage) =>
+    items.filter((item) => usage.usesSubstance(item, key)),
+  );
+}
+
+export function reassignRecords(records: Records, merge: SubstanceMerge): Records {
+  return {
+    ...records,
+    ...transformCollections(records, (items, usage) =>
+      items.map((item) => usage.reassignSubstance(item, merge)),
+    ),
+  };
+}
