@@ -38,10 +38,10 @@ export async function renderApp(journal = {}, serviceOverrides = {}) {
   return launchApp(services);
 }
 
-/** Simulates a killed process and the next launch. */
+/** Simulates a killed process and the next launch. A new `services` object gets a new store. */
 export async function restartApp(services) {
   await screen.unmount();
-  await launchApp(services);
+  await launchApp({ ...services });
 }
 
 /** Advances the clock service and the timers together. */

@@ -1,24 +1,49 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StorageError } from '../lib/storageError';
 import type { Services } from '../services/services';
 import { useServices } from '../services/ServicesContext';
 import { openStore, type Store } from '../state/store';
 import { StoreProvider } from '../state/StoreContext';
 import { NewerSchemaVersionError } from '../storage/readStoredData';
-import { LoadingScreen, NewerVersionScreen, ReadFailureScreen } from './startupScreens';
+import { LoadingScreen, NewerVersionScreen, StartupFailureScreen } from './startupScreens';
 
 type StartupState =
-  { status: 'loading' | 'failed' | 'newerVersion' } | { status: 'ready'; store: Store };
+  | { status: 'loading' | 'newerVersion' }
+  | { status: 'failed'; isStorageFailure: boolean }
+  | { status: 'ready'; store: Store };
+
+/**
+ * Android mounts App again when it recreates the activity. A second store would remove the records
+ * that the first has written but not yet committed.
+ */
+const storesByServices = new WeakMap<Services, Promise<Store>>();
+
+async function launchStore(services: Services): Promise<Store> {
+  // A temporary file that cannot be deleted must not keep the journal closed. Each launch retries.
+  const fileDeletion = Promise.allSettled([services.files.deleteTemporaryFiles()]);
+  const [store] = await Promise.all([openStore(services), fileDeletion]);
+  return store;
+}
 
 async function runStartup(services: Services): Promise<StartupState> {
-  // A temporary file that cannot be deleted must not keep the journal closed. Each launch retries.
-  const [result] = await Promise.allSettled([
-    openStore(services),
-    services.files.deleteTemporaryFiles(),
-  ]);
-  if (result.status === 'fulfilled') {
-    return { status: 'ready', store: result.value };
+  const pendingStore = storesByServices.get(services) ?? launchStore(services);
+  storesByServices.set(services, pendingStore);
+  try {
+    const store = await pendingStore;
+    // The forms of an earlier mount are gone.
+    store.setState(({ drafts }) => ({ recoveredDraftIds: drafts.map(({ id }) => id) }));
+    return { status: 'ready', store };
+  } catch (error) {
+    storesByServices.delete(services);
+    if (error instanceof NewerSchemaVersionError) {
+      return { status: 'newerVersion' };
+    }
+    const isStorageFailure = error instanceof StorageError;
+    if (!isStorageFailure) {
+      services.errorLog.recordError(error);
+    }
+    return { status: 'failed', isStorageFailure };
   }
-  return { status: result.reason instanceof NewerSchemaVersionError ? 'newerVersion' : 'failed' };
 }
 
 /** Renders `children` once the whole journal has been read. */
@@ -36,7 +61,12 @@ export function StoreLoader({ children }: PropsWithChildren): ReactNode {
     case 'loading':
       return <LoadingScreen />;
     case 'failed':
-      return <ReadFailureScreen onRetry={() => setStartup({ status: 'loading' })} />;
+      return (
+        <StartupFailureScreen
+          isStorageFailure={startup.isStorageFailure}
+          onRetry={() => setStartup({ status: 'loading' })}
+        />
+      );
     case 'newerVersion':
       return <NewerVersionScreen />;
     case 'ready':

@@ -30,13 +30,26 @@ export function LoadingScreen(): ReactNode {
   );
 }
 
-export function ReadFailureScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+const STORAGE_FAILURE_MESSAGE =
+  'The phone’s storage didn’t answer. Your entries have not been changed. If this repeats, check that the phone has free space.';
+const UNEXPECTED_FAILURE_MESSAGE =
+  'Something went wrong in the app. Your entries are still on this phone, and deleting the app would remove them. If this repeats, check for an update.';
+
+interface StartupFailureScreenProps {
+  isStorageFailure: boolean;
+  onRetry: () => void;
+}
+
+export function StartupFailureScreen({
+  isStorageFailure,
+  onRetry,
+}: StartupFailureScreenProps): ReactNode {
   return (
     <StandaloneScreen>
       <EmptyState
         illustration={<IconIllustration icon={CircleAlert} tone="warning" />}
         title="Couldn’t open your journal"
-        message="The phone’s storage didn’t answer. Your entries have not been changed. If this repeats, check that the phone has free space."
+        message={isStorageFailure ? STORAGE_FAILURE_MESSAGE : UNEXPECTED_FAILURE_MESSAGE}
       >
         <Button label="Try again" onPress={onRetry} />
       </EmptyState>
