@@ -30,7 +30,7 @@ const ALLOWED_IMPORTS = {
   locale: ['domain', 'lib'],
   domain: ['lib'],
   ui: ['lib'],
-  services: [],
+  services: ['lib'],
   lib: [],
 };
 

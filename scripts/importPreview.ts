@@ -2,46 +2,101 @@
 // and BACKUP_PASSPHRASE to open an encrypted backup.
 
 import { randomUUID } from 'node:crypto';
-import { readFileSync, statSync } from 'node:fs';
+import { openAsBlob, statSync } from 'node:fs';
+import { z } from 'zod';
+import { createBlobSource } from '../dev/services/blobSource';
 import type { ImportPlan } from '../src/domain/import/importPlan';
 import { planImport } from '../src/domain/import/planImport';
+import {
+  COLUMN_FIELDS,
+  DATE_FIELD_ORDERS,
+  type ImportAnswers,
+  type ImportQuestion,
+  type NameMatch,
+} from '../src/domain/import/questions';
 import type { LabeledCount } from '../src/domain/import/reasons';
 import { EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
+import { unitSchema } from '../src/domain/schemas/dose';
+import { moodLevelSchema } from '../src/domain/schemas/moodEntry';
+import { substanceKeySchema } from '../src/domain/schemas/substanceRef';
+import { createCatalog, getSubstanceName } from '../src/domain/substances/catalog';
+import { getSubstanceKey, type Substance } from '../src/domain/substances/substance';
 import { PassphraseRequiredError } from '../src/formats/backup/backupErrors';
-import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../src/formats/limits';
+import { readFileContent } from '../src/formats/fileContent';
 import { parseFile } from '../src/formats/parseFile';
+import type { ByteSource } from '../src/lib/byteSource';
 import { UserFacingError } from '../src/lib/userFacingError';
 
-function readInputFile(path: string): Uint8Array {
-  const stats = statSync(path, { throwIfNoEntry: false });
-  if (stats === undefined || stats.isDirectory()) {
-    throw new UserFacingError(`There is no file at ${path}`);
-  }
-  if (stats.size > MAX_FILE_BYTE_COUNT) {
-    throw new UserFacingError(FILE_TOO_LARGE_MESSAGE);
-  }
-  return readFileSync(path);
+function createMapSchema<Value>(
+  valueSchema: z.ZodType<Value>,
+): z.ZodType<Map<string, Value | null>> {
+  return z
+    .record(z.string(), valueSchema.nullable())
+    .transform((record) => new Map(Object.entries(record)));
 }
 
-async function planFile(path: string): Promise<ImportPlan> {
-  const nowMs = Date.now();
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const onProgress = (): void => {};
-  const passphrase = process.env.BACKUP_PASSPHRASE;
-  const importedFile = await parseFile(readInputFile(path), {
-    nowMs,
-    timeZone,
-    passphrase,
-    onProgress,
-  });
-  return planImport(importedFile, createSnapshot(EMPTY_JOURNAL), {
-    nowMs,
-    timeZone,
+const answersSchema = z
+  .strictObject({
+    columns: z.array(z.enum(COLUMN_FIELDS)),
+    splitDose: z.enum(['oneCell', 'twoCells']),
+    dateOrder: z.enum(DATE_FIELD_ORDERS),
+    decimalSeparator: z.enum(['.', ',']),
+    doseUnits: createMapSchema(unitSchema),
+    unreadableRows: z.array(z.int()),
+    substances: createMapSchema(substanceKeySchema),
+    moodLevels: createMapSchema(moodLevelSchema),
+  })
+  .partial();
+
+function parseAnswers(text: string): ImportAnswers {
+  try {
+    return answersSchema.parse(JSON.parse(text));
+  } catch (cause) {
+    const detail = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
+    throw new UserFacingError(`ANSWERS is invalid. ${detail}`, { cause });
+  }
+}
+
+async function openInputFile(path: string): Promise<ByteSource> {
+  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
+    throw new UserFacingError(`There is no file at ${path}`);
+  }
+  return createBlobSource(await openAsBlob(path));
+}
+
+async function planFile(path: string, answers: ImportAnswers): Promise<ImportPlan> {
+  const options = {
+    nowMs: Date.now(),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    answers,
+    passphrase: process.env.BACKUP_PASSPHRASE,
     createId: randomUUID,
-    levelsByMoodLabel: new Map(),
-    onProgress,
-  });
+    onProgress: (): void => {},
+  };
+  const content = await readFileContent(await openInputFile(path), options.onProgress);
+  return planImport(await parseFile(content, options), createSnapshot(EMPTY_JOURNAL), options);
+}
+
+function describeSubstance(substance: Substance): object {
+  return { key: getSubstanceKey(substance), name: substance.name };
+}
+
+function describeMatch({ name, ingestionCount, substance, candidates }: NameMatch): object {
+  return {
+    name,
+    ingestionCount,
+    substance: substance && describeSubstance(substance),
+    candidates: candidates.map(describeSubstance),
+  };
+}
+
+function describeQuestion({ isOpen, ...question }: ImportQuestion): object {
+  if (question.kind !== 'substances') {
+    return question;
+  }
+  const matches = question.matches.filter(({ candidates }) => candidates.length > 0);
+  return { ...question, matches: matches.map(describeMatch) };
 }
 
 function indexByReason(counts: readonly LabeledCount[]): Record<string, number> {
@@ -50,7 +105,10 @@ function indexByReason(counts: readonly LabeledCount[]): Record<string, number> 
 
 /** Leaves out IDs and creation times, so that every run prints the same text. */
 function formatPlan(plan: ImportPlan): string {
-  const { experiences, moodEntries } = plan.change.savedRecords;
+  const { experiences, moodEntries, customSubstances } = plan.change.savedRecords;
+  const catalog = createCatalog(customSubstances);
+  const matches = plan.questions.find((question) => question.kind === 'substances')?.matches ?? [];
+  const labels = plan.questions.find((question) => question.kind === 'moodLevels')?.labels ?? [];
   const report = {
     source: plan.source,
     dateRange: plan.dateRange,
@@ -59,7 +117,10 @@ function formatPlan(plan: ImportPlan): string {
       title,
       notes,
       isFavorite,
-      ingestions: ingestions.map(({ id, substanceRef, ...ingestion }) => ingestion),
+      ingestions: ingestions.map((ingestion) => {
+        const { id, substanceRef, ...fields } = ingestion;
+        return { ...fields, substanceName: getSubstanceName(catalog, ingestion) };
+      }),
       timedNotes: timedNotes.map(({ id, ...timedNote }) => timedNote),
     })),
     moodEntries: moodEntries
@@ -67,17 +128,23 @@ function formatPlan(plan: ImportPlan): string {
       .sort((first, second) => first.date.localeCompare(second.date)),
     skipped: indexByReason(plan.skipped),
     adjusted: indexByReason(plan.adjusted),
-    unknownSubstances: plan.unknownSubstances,
-    unassignedMoodLabels: plan.moodLabels.map(({ label, entryCount }) => ({ label, entryCount })),
+    unknownSubstances: matches.flatMap(({ name, substance }) => (substance ? [] : name)).sort(),
+    unassignedMoodLabels: labels.flatMap(({ level, ...label }) => (level ? [] : label)),
+    nameMatches: matches.map(describeMatch),
+    openQuestions: plan.questions.filter(({ isOpen }) => isOpen).map(describeQuestion),
   };
   return JSON.stringify(report, null, 2);
 }
 
-async function printPreview([path, ...extraArguments]: readonly string[]): Promise<void> {
+async function printPreview([
+  path,
+  answersText = '{}',
+  ...extraArguments
+]: readonly string[]): Promise<void> {
   if (path === undefined || extraArguments.length > 0) {
-    throw new UserFacingError('Usage: npm run -s import:preview -- FILE');
+    throw new UserFacingError('Usage: npm run -s import:preview -- FILE [ANSWERS]');
   }
-  console.log(formatPlan(await planFile(path)));
+  console.log(formatPlan(await planFile(path, parseAnswers(answersText))));
 }
 
 printPreview(process.argv.slice(2)).catch((error: unknown) => {

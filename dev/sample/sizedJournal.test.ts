@@ -1,6 +1,5 @@
-import { parseFile } from '../../src/formats/parseFile';
 import { NOW, TIME_ZONE } from '../../test/builders';
-import { toFileBytes } from '../../test/fixtures/importFiles';
+import { parseContent } from '../../test/fixtures/importFiles';
 import { createFakeClock } from '../services/fakeClock';
 import { generateSizedExport } from './sizedExport';
 import { generateSizedJournal } from './sizedJournal';
@@ -27,7 +26,7 @@ test('generates the same journal each time', () => {
 });
 
 test('generates an export that the importer reads in full', async () => {
-  const file = await parseFile(toFileBytes(generateSizedExport('small', clock)), {
+  const file = await parseContent(generateSizedExport('small', clock), {
     nowMs: clock.getNowMs(),
     timeZone: TIME_ZONE,
     onProgress: jest.fn(),

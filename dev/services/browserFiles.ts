@@ -1,4 +1,5 @@
 import type { FilesService } from '../../src/services/services';
+import { createBlobSource } from './blobSource';
 
 function chooseFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
@@ -12,15 +13,16 @@ function chooseFile(): Promise<File | undefined> {
 
 /** Picks with the browser's file dialog, and saves as a download. */
 export const browserFiles: FilesService = {
-  async pickFile(maxByteCount) {
+  async pickFile(readFile) {
     const file = await chooseFile();
     if (file === undefined) {
-      return { status: 'canceled' };
+      return null;
     }
-    if (file.size > maxByteCount) {
-      return { status: 'tooLarge', byteCount: file.size };
-    }
-    return { status: 'picked', name: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
+    return readFile({
+      name: file.name,
+      reportedByteCount: file.size,
+      openSource: async () => createBlobSource(file),
+    });
   },
 
   async saveFile({ name, mimeType, text }) {

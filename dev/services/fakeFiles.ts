@@ -1,3 +1,4 @@
+import { createByteSource } from '../../src/lib/byteSource';
 import type { FilesService, OutputFile } from '../../src/services/services';
 
 interface InputFile {
@@ -17,15 +18,16 @@ export function createFakeFiles(): FakeFiles {
   return {
     savedFiles,
     queueFile: (file) => queuedFiles.push(file),
-    async pickFile(maxByteCount) {
+    async pickFile(readFile) {
       const file = queuedFiles.shift();
       if (file === undefined) {
-        return { status: 'canceled' };
+        return null;
       }
-      const byteCount = file.bytes.length;
-      return byteCount > maxByteCount
-        ? { status: 'tooLarge', byteCount }
-        : { status: 'picked', ...file };
+      return readFile({
+        name: file.name,
+        reportedByteCount: file.bytes.length,
+        openSource: async () => createByteSource(file.bytes),
+      });
     },
     async saveFile(file) {
       savedFiles.push(file);

@@ -35,6 +35,8 @@ const ALL_FILES = [
   ...JSON_FILES,
   ['daylio.csv', readImportFixture('daylio.csv')],
   ['spreadsheet.csv', readImportFixture('spreadsheet.csv')],
+  ['typed-cells.csv', readImportFixture('spreadsheets/typed-cells.csv')],
+  ['no-header.csv', readImportFixture('spreadsheets/no-header.csv')],
   ['moods.csv', readImportFixture('moods.csv')],
   ['a Daylio archive', buildDaylioArchive(readImportFixture('daylio-backup.json'))],
   ['a Daylio payload', encodeDaylioPayload(readImportFixture('daylio-backup.json'))],

@@ -1,11 +1,14 @@
 import type { ImportedFile, ImportedJournal } from '../domain/import/importedJournal';
+import type { ImportAnswers } from '../domain/import/questions';
 import type { ProgressListener } from '../lib/progress';
-import type { CsvTable } from './csv/csvTable';
+import type { CsvRow } from './csv/csvRows';
+import type { CsvTable, TableStart } from './csv/csvTable';
 
 export interface ParseOptions {
   nowMs: number;
   /** The zone of a time that has no offset. */
   timeZone: string;
+  answers: ImportAnswers;
   /** For an encrypted backup. */
   passphrase?: string;
   onProgress: ProgressListener;
@@ -17,7 +20,7 @@ export interface JsonFormat {
 }
 
 export interface CsvFormat {
-  /** `columnNames` are in lower snake case. */
-  matchesHeader(columnNames: readonly string[]): boolean;
+  /** Returns null if the file that begins with `sampleRows` is not in this format. */
+  findTableStart(sampleRows: readonly CsvRow[]): TableStart | null;
   parseTable(table: CsvTable, options: ParseOptions): Promise<ImportedJournal>;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addCount, type ReasonCounts } from '../domain/import/reasons';
+import { addCount, type Reason, type ReasonCounts } from '../domain/import/reasons';
 import { requireValidData, unwrapParseResult } from '../lib/parseResult';
 import { parseDate } from './fields/date';
 import { assertEntryCount } from './limits';
@@ -25,6 +25,9 @@ export const recordListSchema = z
     assertEntryCount(records?.length ?? 0);
     return records ?? [];
   });
+
+/** A value that is only counted, so any form will do. */
+export const droppedValueSchema = z.unknown().optional();
 
 export function hasKey<Key extends string>(json: unknown, key: Key): json is Record<Key, unknown> {
   return typeof json === 'object' && json !== null && key in json;
@@ -60,9 +63,9 @@ export function parseOrSkip<Output>(
   return [result.data];
 }
 
-/** The journal stores no photos or recordings, so the preview reports them as skipped. */
-export function countAttachments(attachments: unknown, counts: ReasonCounts): void {
-  if (Array.isArray(attachments)) {
-    addCount(counts, 'attachment', attachments.length);
+/** Counts a value for which the journal has no field: each item of a list, or any other value once. */
+export function countDropped(counts: ReasonCounts, reason: Reason, value: unknown): void {
+  if (value) {
+    addCount(counts, reason, Array.isArray(value) ? value.length : 1);
   }
 }

@@ -1,18 +1,19 @@
 import type { ImportedFile } from '../domain/import/importedJournal';
-import { yieldToEventLoop } from '../lib/progress';
+import { splitProgress } from '../lib/progress';
 import { UserFacingError } from '../lib/userFacingError';
 import { backupFormat } from './backup/backupFormat';
+import { normalizeLineEnds, readCsvSample } from './csv/csvRows';
 import { readCsvTable } from './csv/csvTable';
-import { ingestionCsvFormat } from './csv/ingestionCsvImport';
-import { moodCsvFormat } from './csv/moodCsvImport';
 import { daylioBackupFormat } from './daylio/daylioBackup';
 import { daylioCsvFormat } from './daylio/daylioCsv';
-import { readFileContent } from './fileContent';
+import type { FileContent } from './fileContent';
 import type { CsvFormat, JsonFormat, ParseOptions } from './format';
 import { importFileFormat } from './importFile/importFile';
+import { hasKey } from './jsonRecords';
 import { pixelsFormat } from './pixels';
 import { pixyFormat } from './pixy';
 import { psychonautWikiFormat } from './psychonautWiki/psychonautWiki';
+import { spreadsheetFormat } from './spreadsheet/spreadsheet';
 
 /** The first match wins. `importFileFormat` is last, because other formats share its keys. */
 const JSON_FORMATS: readonly JsonFormat[] = [
@@ -24,27 +25,43 @@ const JSON_FORMATS: readonly JsonFormat[] = [
   importFileFormat,
 ];
 
-const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, ingestionCsvFormat, moodCsvFormat];
+const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, spreadsheetFormat];
 
-/** Detects the format from the content. Rejects with a `UserFacingError` that names the problem. */
-export async function parseFile(bytes: Uint8Array, options: ParseOptions): Promise<ImportedFile> {
-  // Decoding is one synchronous step, so the progress screen has to render before it.
-  await yieldToEventLoop();
-  const content = readFileContent(bytes);
-  if (content.kind === 'json') {
-    const format = JSON_FORMATS.find(({ matchesJson }) => matchesJson(content.json));
-    if (format !== undefined) {
-      return format.parseJson(content.json, options);
-    }
-  } else {
-    for (const format of CSV_FORMATS) {
-      const table = readCsvTable(content.text, format.matchesHeader);
-      if (table !== null) {
-        return format.parseTable(table, options);
-      }
+const UNKNOWN_FORMAT_MESSAGE =
+  'This file’s format isn’t recognized. Choose a supported app’s unchanged export, or a CSV with a column of dates.';
+
+function parseJson(json: unknown, options: ParseOptions): Promise<ImportedFile> {
+  if (hasKey(json, 'piruExportVersion')) {
+    throw new UserFacingError(
+      'This is a Piru backup. In Piru, export as “PsychonautWiki Format”, and choose that file.',
+    );
+  }
+  const format = JSON_FORMATS.find(({ matchesJson }) => matchesJson(json));
+  if (format === undefined) {
+    throw new UserFacingError(UNKNOWN_FORMAT_MESSAGE);
+  }
+  return format.parseJson(json, options);
+}
+
+async function parseCsv(text: string, options: ParseOptions): Promise<ImportedFile> {
+  const { delimiter, rows } = readCsvSample(text);
+  for (const format of CSV_FORMATS) {
+    const tableStart = format.findTableStart(rows);
+    if (tableStart !== null) {
+      const [onReadProgress, onProgress] = splitProgress(options.onProgress, 1, 4);
+      const table = await readCsvTable(text, { ...tableStart, delimiter }, onReadProgress);
+      return format.parseTable(table, { ...options, onProgress });
     }
   }
-  throw new UserFacingError(
-    'This file’s format isn’t recognized. Choose a supported app’s unchanged export, or a CSV with Date and Substance columns.',
-  );
+  throw new UserFacingError(UNKNOWN_FORMAT_MESSAGE);
+}
+
+/** Detects the format from the content. Rejects with a `UserFacingError` that names the problem. */
+export async function parseFile(
+  content: FileContent,
+  options: ParseOptions,
+): Promise<ImportedFile> {
+  return content.kind === 'json'
+    ? parseJson(content.json, options)
+    : parseCsv(normalizeLineEnds(content.text), options);
 }

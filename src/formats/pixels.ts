@@ -6,6 +6,8 @@ import type { LocalDate } from '../domain/time/localDate';
 import { flatMapInBatches } from '../lib/progress';
 import type { JsonFormat } from './format';
 import {
+  countDropped,
+  droppedValueSchema,
   externalDateSchema,
   externalNumberSchema,
   hasKey,
@@ -22,6 +24,7 @@ const entrySchema = z.object({
   value: z.unknown().optional(),
   scores: z.array(z.unknown()).nullish(),
   notes: z.string().nullish(),
+  isHighlighted: droppedValueSchema,
   emotions: z.array(z.string()).nullish(),
   tags: z.array(z.object({ entries: z.array(z.string()).nullish() })).nullish(),
 });
@@ -44,6 +47,7 @@ function convertEntry(
     addCount(counts, 'nonMoodRecord');
     return [];
   }
+  countDropped(counts, 'favoriteMark', entry.isHighlighted);
   const scores = parseOrSkip(scoresSchema, entry.scores ?? [entry.value ?? entry.mood], counts);
   const categoryTags = (entry.tags ?? []).flatMap((category) => category.entries ?? []);
   return scores.flat().map((mood, index) => ({

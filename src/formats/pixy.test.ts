@@ -54,3 +54,16 @@ test('reports photos as skipped', async () => {
   const { skipped } = await previewImport({ items, settings: {} });
   expect(skipped).toMatchObject([{ reason: 'attachment', count: 1 }]);
 });
+
+test('counts what the journal has no field for', async () => {
+  const item = { date: '2026-01-05', rating: 'good' };
+  const items = [
+    { ...item, sleep: { quality: 'bad' }, people: [{ id: 'a' }, { id: 'b' }] },
+    { ...item, sleep: { quality: null }, location: { name: 'Home' } },
+  ];
+  expect((await previewImport({ items, settings: {} })).skipped).toMatchObject([
+    { reason: 'sleepRating', count: 1 },
+    { reason: 'person', count: 2 },
+    { reason: 'location', count: 1 },
+  ]);
+});

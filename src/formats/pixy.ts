@@ -6,10 +6,11 @@ import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
 import { getLocalDate } from '../domain/time/localTime';
 import { flatMapInBatches } from '../lib/progress';
-import { parseTimeMs } from './fields/time';
+import { parseDateTime } from './fields/time';
 import type { JsonFormat, ParseOptions } from './format';
 import {
-  countAttachments,
+  countDropped,
+  droppedValueSchema,
   externalDateSchema,
   externalIdSchema,
   hasKey,
@@ -66,7 +67,11 @@ const itemSchema = z.object({
   message: z.string().nullish(),
   tags: z.array(tagSchema).nullish(),
   emotions: z.array(z.string()).nullish(),
-  photos: z.unknown().optional(),
+  sleep: droppedValueSchema,
+  people: droppedValueSchema,
+  photos: droppedValueSchema,
+  location: droppedValueSchema,
+  menstruation: droppedValueSchema,
 });
 
 /** A time zone explains a difference of one day. Beyond that, Pixy shows the date of `timeMs`. */
@@ -75,21 +80,29 @@ function resolveDate(date: LocalDate, timeMs: number, timeZone: string): LocalDa
   return Math.abs(countDaysBetween(date, localDate)) > 1 ? localDate : date;
 }
 
+function countDroppedValues(item: z.infer<typeof itemSchema>, counts: ReasonCounts): void {
+  countDropped(counts, 'sleepRating', hasKey(item.sleep, 'quality') && item.sleep.quality);
+  countDropped(counts, 'person', item.people);
+  countDropped(counts, 'attachment', item.photos);
+  countDropped(counts, 'location', item.location);
+  countDropped(counts, 'menstruation', item.menstruation);
+}
+
 function convertItem(
   item: z.infer<typeof itemSchema>,
   titlesByTagId: ReadonlyMap<Tag['id'], Tag['title']>,
   { nowMs, timeZone }: ParseOptions,
 ): ImportedMoodEntry {
-  const time = parseTimeMs(item.dateTime ?? '', timeZone);
-  const hasValidTime = 'value' in time && findTimeLimitViolation(time.value, nowMs) === null;
+  const time = parseDateTime(item.dateTime ?? '', timeZone);
+  const hasValidTime = 'value' in time && findTimeLimitViolation(time.value.timeMs, nowMs) === null;
   const tags = (item.tags ?? []).flatMap(({ id, title }) => titlesByTagId.get(id) ?? title ?? []);
   const emotions = (item.emotions ?? []).map((key) => key.replaceAll('_', ' '));
   return {
-    date: hasValidTime ? resolveDate(item.date, time.value, timeZone) : item.date,
+    date: hasValidTime ? resolveDate(item.date, time.value.timeMs, timeZone) : item.date,
     mood: LEVELS_BY_RATING[item.rating],
     tags: [...tags, ...emotions],
     note: item.message ?? '',
-    sortKey: hasValidTime ? time.value : 0,
+    sortKey: hasValidTime ? time.value.timeMs : 0,
   };
 }
 
@@ -105,7 +118,7 @@ export const pixyFormat: JsonFormat = {
       items,
       (record) =>
         parseOrSkip(itemSchema, record, counts).map((item) => {
-          countAttachments(item.photos, counts);
+          countDroppedValues(item, counts);
           return convertItem(item, titlesByTagId, options);
         }),
       options.onProgress,

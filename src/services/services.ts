@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ByteSource } from '../lib/byteSource';
 
 /** A key-value store. Each call is one transaction. */
 export interface StorageService {
@@ -9,10 +10,13 @@ export interface StorageService {
   removeMany(keys: string[]): Promise<void>;
 }
 
-export type FilePickResult =
-  | { status: 'picked'; name: string | null; bytes: Uint8Array }
-  | { status: 'tooLarge'; byteCount: number }
-  | { status: 'canceled' };
+export interface PickedFile {
+  name: string | null;
+  /** An Android document provider can omit or understate it. */
+  reportedByteCount: number | null;
+  /** Makes a temporary copy, which can take seconds for a large file. */
+  openSource(): Promise<ByteSource>;
+}
 
 export type FileSaveStatus = 'saved' | 'canceled';
 
@@ -25,8 +29,11 @@ export interface OutputFile {
 
 /** File access through the system pickers. No temporary copy outlives a call. */
 export interface FilesService {
-  /** Does not read a file that is larger than `maxByteCount`. */
-  pickFile(maxByteCount: number): Promise<FilePickResult>;
+  /**
+   * Resolves to the result of `readFile`, or to null when canceled. The file can be read only until
+   * `readFile` settles.
+   */
+  pickFile<Result>(readFile: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
   saveFile(file: OutputFile): Promise<FileSaveStatus>;
   /** Deletes the temporary copies that a killed process left behind. */
   deleteTemporaryFiles(): Promise<void>;

@@ -1,14 +1,14 @@
 import type { ImportedFile } from '../domain/import/importedJournal';
 import type { ImportPlan } from '../domain/import/importPlan';
 import { planImport } from '../domain/import/planImport';
+import type { ImportAnswers } from '../domain/import/questions';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
-import type { MoodLevel } from '../domain/schemas/moodEntry';
 import { splitProgress, type ProgressListener } from '../lib/progress';
 import type { Store } from './store';
 
 interface ImportRequest {
   file: ImportedFile;
-  levelsByMoodLabel: ReadonlyMap<string, MoodLevel>;
+  answers: ImportAnswers;
 }
 
 export interface ImportPreview extends ImportRequest {
@@ -19,13 +19,13 @@ export interface ImportPreview extends ImportRequest {
 
 export async function createImportPreview(
   store: Store,
-  { file, levelsByMoodLabel }: ImportRequest,
+  { file, answers }: ImportRequest,
   onProgress: ProgressListener,
 ): Promise<ImportPreview> {
   const { journal, nowMs, timeZone } = store.getState();
-  const options = { nowMs, timeZone, createId: store.createId, levelsByMoodLabel, onProgress };
+  const options = { nowMs, timeZone, createId: store.createId, answers, onProgress };
   const plan = await planImport(file, journal, options);
-  return { file, levelsByMoodLabel, plan, baseJournal: journal };
+  return { file, answers, plan, baseJournal: journal };
 }
 
 /**

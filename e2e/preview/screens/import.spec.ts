@@ -22,6 +22,13 @@ const DAYLIO_FILE = [
   '2026-11-01,20:00,good,,',
 ].join('\n');
 
+const UNITLESS_FILE = [
+  'Date,Drug,Dose',
+  '2026-03-25,Caffeine,80',
+  '2026-03-26,Caffeine,120',
+  '2026-03-26,Kratom,2.5',
+].join('\n');
+
 async function openImport(app, journal = STORED_JOURNAL) {
   await app.openJournal(journal);
   await app.openTab('Settings');
@@ -38,6 +45,10 @@ async function importFile(app, name, content, journal) {
   ).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
 }
 
+function importSpreadsheet(app, name) {
+  return importFile(app, name, readImportFixture(`spreadsheets/${name}`));
+}
+
 function importJson(app, json, journal) {
   return importFile(app, 'Journal.json', JSON.stringify(json), journal);
 }
@@ -52,9 +63,49 @@ testScreen('import-invalid-file', async (app) => {
   return app.getText('Can’t import this file');
 });
 
-testScreen('import-invalid-cell', async (app) => {
-  await importFile(app, 'My log.csv', 'Date,Substance\n03/04/2026,Caffeine\n');
-  return app.getText('Can’t import this file');
+testScreen('import-columns', async (app) => {
+  await importSpreadsheet(app, 'unknown-headers.csv');
+  return app.getText('Which column is which?');
+});
+
+testScreen('import-column-fields', async (app) => {
+  await importSpreadsheet(app, 'no-header.csv');
+  await app.pressButton('Column 3, Dose');
+  return app.getControl('radio', 'Dose');
+});
+
+testScreen('import-date-order', async (app) => {
+  await importSpreadsheet(app, 'ambiguous-order.csv');
+  await app.pressControl('radio', 'Friday, January 2, 2026');
+  return app.getText('Which date is 1/2/2026?');
+});
+
+testScreen('import-split-dose', async (app) => {
+  await importFile(app, 'My log.csv', 'Date,Drug,Dose (g),Note\n2026-03-25,Kratom,1,5\n');
+  return app.getText('Is “1,5” one dose?');
+});
+
+testScreen('import-dose-units', async (app) => {
+  await importFile(app, 'My log.csv', UNITLESS_FILE);
+  await app.page.getByRole('radio', { name: 'mg' }).first().click();
+  return app.getText('Which unit is it?');
+});
+
+testScreen('import-unreadable-rows', async (app) => {
+  await importSpreadsheet(app, 'typed-cells.csv');
+  return app.getText('1 row can’t be read');
+});
+
+testScreen('import-names', async (app) => {
+  await importSpreadsheet(app, 'everyday-names.csv');
+  return app.getText('What do these names mean?');
+});
+
+testScreen('import-name-search', async (app) => {
+  await importSpreadsheet(app, 'everyday-names.csv');
+  await app.pressButton('Continue');
+  await app.pressButton(/^Adderall/);
+  return app.getText('Import “Adderall” as');
 });
 
 testScreen('import-preview', async (app) => {
@@ -64,7 +115,7 @@ testScreen('import-preview', async (app) => {
 
 testScreen('import-preview-adjusted', async (app) => {
   await importFile(app, 'My log.csv', readImportFixture('spreadsheet.csv'));
-  return app.getText('Not in the reference, added as custom');
+  return app.getText('Substances');
 });
 
 testScreen('import-preview-overfull', async (app) => {
@@ -72,7 +123,7 @@ testScreen('import-preview-overfull', async (app) => {
     substanceName: index === 0 ? 'A blend with a very long name '.repeat(2) : `Blend ${index}`,
   }));
   await importJson(app, buildJournalFile([{ ingestions }]));
-  return app.getControl('button', 'Show more (6)');
+  return app.getControl('button', 'Show more (10)');
 });
 
 testScreen('import-nothing-new', async (app) => {
@@ -130,4 +181,13 @@ test('a double tap on Continue stops at the import preview', async ({ app, page 
   await page.mouse.down();
   await page.mouse.up();
   await expect(app.getControl('button', 'Import 1 mood entry')).toBeVisible();
+});
+
+test('Back returns to the previous question, with its answer', async ({ app }) => {
+  await importFile(app, 'My log.csv', 'Date,Drug,Dose\n1/2/2026,Caffeine,80\n');
+  await app.pressControl('radio', 'Friday, January 2, 2026');
+  await app.pressButton('Continue');
+  await app.getText('Which unit is it?').waitFor();
+  await app.page.getByLabel(/back$/).click();
+  await expect(app.getControl('radio', 'Friday, January 2, 2026')).toBeChecked();
 });

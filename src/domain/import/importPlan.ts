@@ -1,7 +1,7 @@
 import type { JournalRecords } from '../journal/journal';
 import type { Settings } from '../schemas/settings';
 import type { DateRange } from '../time/dateRange';
-import type { MoodLabel } from './planMoodEntries';
+import type { ImportQuestion } from './questions';
 import {
   listAdjustedCounts,
   listSkippedCounts,
@@ -21,12 +21,10 @@ interface PlanSummary {
 export interface ImportPlan extends PlanSummary {
   kind: 'import' | 'restore';
   source: string;
-  /** Deletes nothing. Only a restore has settings and substance preferences. */
+  /** Deletes nothing. Only a restore has settings. */
   change: { savedRecords: JournalRecords; settings?: Settings };
-  /** The names that become custom substances. */
-  unknownSubstances: string[];
-  /** Most frequent first. A date is skipped while one of its labels has no level. */
-  moodLabels: MoodLabel[];
+  /** In the order in which they are asked. */
+  questions: ImportQuestion[];
 }
 
 function getDateRange({ experiences, moodEntries }: JournalRecords): DateRange | null {

@@ -2,24 +2,36 @@ import type { Journal } from '../journal/journal';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { MoodEntry, MoodLevel } from '../schemas/moodEntry';
+import type { Route } from '../schemas/route';
+import type { SubstanceColor } from '../schemas/substancePreference';
 import type { TimedNote } from '../schemas/timedNote';
+import type { ImportQuestion } from './questions';
 import type { ReasonCounts } from './reasons';
 
 // A parser returns valid doses, units, routes and dates. Text lengths, tag counts, time ranges,
 // substance names and duplicates are left to `planImport`.
 
-export interface ImportedIngestion extends Omit<
+export interface ImportedTime {
+  timeMs: number;
+  /** The local offset that the file states, such as `-05:00`. Without one, the phone's zone applies. */
+  timeZone?: string;
+}
+
+export interface ImportedDose extends Pick<
   Ingestion,
-  'id' | 'substanceRef' | 'time' | 'doseBasis'
+  'dose' | 'unit' | 'customUnit' | 'isEstimate'
 > {
   /** Null if the file says that the dose has none. If absent, the substance's name decides. */
   doseBasis?: string | null;
-  timeMs: number;
 }
 
-export interface ImportedTimedNote extends Pick<TimedNote, 'text' | 'intensity'> {
-  timeMs: number;
+export interface ImportedIngestion
+  extends ImportedTime, ImportedDose, Pick<Ingestion, 'substanceName' | 'note'> {
+  /** Null takes the substance's only route, if it has one. */
+  route: Route | null;
 }
+
+export interface ImportedTimedNote extends ImportedTime, Pick<TimedNote, 'text' | 'intensity'> {}
 
 export interface ImportedExperience extends Pick<Experience, 'title' | 'notes' | 'isFavorite'> {
   ingestions: ImportedIngestion[];
@@ -41,6 +53,12 @@ export interface ImportedJournal {
   moodEntries: ImportedMoodEntry[];
   /** The numbers of records that the parser skipped or adjusted. */
   counts: ReasonCounts;
+  /** In the order in which they are asked. */
+  questions?: ImportQuestion[];
+  /** By label. Each applies until the user chooses another level. */
+  suggestedMoodLevels?: ReadonlyMap<string, MoodLevel>;
+  /** By substance name. */
+  substanceColors?: ReadonlyMap<string, SubstanceColor>;
 }
 
 /** The app's own backup needs no conversion: it holds stored records. */

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../time/durations';
 import type { ImportedExperience } from './importedJournal';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-import { matchSubstance, toStoredExperience } from './storedExperience';
+import { toStoredExperience } from './storedExperience';
 import { findTimeLimitViolation } from './timeLimits';
 
 function getDuplicateKey(
@@ -40,7 +40,11 @@ function planExperience(
 ): Experience[] {
   const candidates = filterByTimeLimits(experience.ingestions, context).map((ingestion) => ({
     ingestion,
-    key: getDuplicateKey(matchSubstance(ingestion, context).key, ingestion.timeMs, ingestion),
+    key: getDuplicateKey(
+      context.substanceMatcher.resolveName(ingestion.substanceName).key,
+      ingestion.timeMs,
+      ingestion,
+    ),
   }));
   const newCandidates = candidates.filter(({ key }) => !knownKeys.has(key));
   if (newCandidates.length === 0) {

@@ -14,7 +14,7 @@ test('summarizes the new records', async () => {
     source: 'JSON file',
     dateRange: { startDate: '2026-11-02', endDate: '2026-12-06' },
     newCounts: { experiences: 2, ingestions: 3, moodEntries: 1 },
-    unknownSubstances: ['Chamomile'],
+    customSubstances: [{ name: 'Chamomile' }],
     skipped: [],
   });
 });

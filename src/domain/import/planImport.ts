@@ -1,44 +1,63 @@
 import { splitProgress, type ProgressListener } from '../../lib/progress';
 import type { JournalSnapshot } from '../journal/snapshot';
-import type { MoodLevel } from '../schemas/moodEntry';
+import type { SubstancePreference } from '../schemas/substancePreference';
+import { getPreference } from '../substances/preferences';
+import { getSubstanceKey } from '../substances/substance';
 import { toIsoInstant } from '../time/localTime';
-import type { ImportedFile } from './importedJournal';
+import type { ImportedFile, ImportedJournal } from './importedJournal';
 import { summarizePlan, type ImportPlan } from './importPlan';
 import type { PlanContext } from './planContext';
 import { planExperiences } from './planExperiences';
 import { assertWithinLimits } from './planLimits';
 import { planMoodEntries } from './planMoodEntries';
 import { planRestore } from './planRestore';
+import type { ImportAnswers } from './questions';
 import { createSubstanceMatcher } from './substanceMatcher';
 
 interface PlanOptions {
   nowMs: number;
   timeZone: string;
   createId: () => string;
-  /** The user's assignments, keyed by `MoodLabel.label`. */
-  levelsByMoodLabel: ReadonlyMap<string, MoodLevel>;
+  answers: ImportAnswers;
   onProgress: ProgressListener;
+}
+
+/** A substance that the journal already holds keeps its color. */
+function listColorPreferences(
+  { substanceColors }: ImportedJournal,
+  { namesBySavedKey, snapshot: { substancePreferences } }: PlanContext,
+): SubstancePreference[] {
+  return [...namesBySavedKey].flatMap(([key, name]) => {
+    const color = substanceColors?.get(name);
+    return color === undefined || substancePreferences.some(({ id }) => id === key)
+      ? []
+      : { ...getPreference(substancePreferences, key), color };
+  });
 }
 
 /** Returns the records that `importedFile` adds to `snapshot`. Modifies neither argument. */
 export async function planImport(
   importedFile: ImportedFile,
   snapshot: JournalSnapshot,
-  { nowMs, timeZone, createId, levelsByMoodLabel, onProgress }: PlanOptions,
+  { nowMs, timeZone, createId, answers, onProgress }: PlanOptions,
 ): Promise<ImportPlan> {
   if ('backup' in importedFile) {
     return planRestore(importedFile.backup, snapshot, createId);
   }
   const importedAt = toIsoInstant(nowMs, timeZone);
+  const matchOptions = { snapshot, answers, createId, importedAt };
+  const ingestions = importedFile.experiences.flatMap((experience) => experience.ingestions);
   const context: PlanContext = {
-    snapshot,
+    ...matchOptions,
     source: importedFile.source,
     nowMs,
     timeZone,
-    importedAt,
-    createId,
-    levelsByMoodLabel,
-    substanceMatcher: createSubstanceMatcher(snapshot, createId, importedAt),
+    levelsByMoodLabel: new Map([
+      ...(importedFile.suggestedMoodLevels ?? []),
+      ...(answers.moodLevels ?? []),
+    ]),
+    substanceMatcher: createSubstanceMatcher(ingestions, matchOptions),
+    namesBySavedKey: new Map(),
     counts: { ...importedFile.counts },
   };
   const [onExperienceProgress, onMoodProgress] = splitProgress(
@@ -51,20 +70,26 @@ export async function planImport(
     context,
     onExperienceProgress,
   );
-  const { moodEntries, moodLabels } = await planMoodEntries(
+  const { moodEntries, questions: moodQuestions } = await planMoodEntries(
     importedFile.moodEntries,
     context,
     onMoodProgress,
   );
-  const customSubstances = context.substanceMatcher.createdSubstances;
-  const savedRecords = { experiences, moodEntries, customSubstances, substancePreferences: [] };
+  const { newSubstances, questions: nameQuestions } = context.substanceMatcher;
+  const savedRecords = {
+    experiences,
+    moodEntries,
+    customSubstances: newSubstances.filter((substance) =>
+      context.namesBySavedKey.has(getSubstanceKey(substance)),
+    ),
+    substancePreferences: listColorPreferences(importedFile, context),
+  };
   assertWithinLimits(savedRecords, snapshot);
   return {
     kind: 'import',
     source: importedFile.source,
     change: { savedRecords },
     ...summarizePlan(savedRecords, context.counts),
-    unknownSubstances: customSubstances.map(({ name }) => name).sort(),
-    moodLabels,
+    questions: [...(importedFile.questions ?? []), ...nameQuestions, ...moodQuestions],
   };
 }

@@ -42,7 +42,7 @@ test('keeps the stored entry of a date', async () => {
   const snapshot = buildSnapshot({ moodEntries: [buildMoodEntry({ date: '2026-05-03' })] });
   expect(await previewRows(['2026-05-03,08:00,sleepy,,'], { snapshot })).toMatchObject({
     moodEntries: [],
-    moodLabels: [],
+    questions: [],
     skipped: [{ reason: 'existingMoodDate', count: 1 }],
   });
 });
@@ -60,15 +60,16 @@ describe('a label without a level', () => {
   test('skips its whole date and is reported', async () => {
     expect(await previewRows(rows)).toMatchObject({
       moodEntries: [],
-      moodLabels: [{ label: 'sleepy', entryCount: 1, level: null }],
+      openQuestions: [{ labels: [{ label: 'sleepy', entryCount: 1, level: null }] }],
       skipped: [{ reason: 'unassignedMoodDate', count: 1 }],
     });
   });
 
   test('takes the level that the user assigns', async () => {
-    expect(await previewRows(rows, { levelsByMoodLabel: new Map([['sleepy', 1]]) })).toMatchObject({
+    const answers = { moodLevels: new Map([['sleepy', 1]]) };
+    expect(await previewRows(rows, { answers })).toMatchObject({
       moodEntries: [{ mood: 3 }],
-      moodLabels: [{ label: 'sleepy', entryCount: 1, level: 1 }],
+      questions: [{ isOpen: false, labels: [{ label: 'sleepy', level: 1 }] }],
     });
   });
 });

@@ -13,15 +13,8 @@ import { getLocalDate } from '../time/localTime';
 import type { ImportedMoodEntry } from './importedJournal';
 import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
+import type { ImportQuestion } from './questions';
 import { addCount } from './reasons';
-
-/** A mood label whose level the file does not state. */
-export interface MoodLabel {
-  label: string;
-  entryCount: number;
-  /** The level that the user assigned, or null. */
-  level: MoodLevel | null;
-}
 
 function mergeTags(entries: readonly ImportedMoodEntry[]): string[] {
   const tags = entries.flatMap((entry) => entry.tags.map((tag) => tag.trim())).filter(Boolean);
@@ -40,7 +33,7 @@ function mergeMoodEntries(
   const levels = entries.map(({ mood }) =>
     typeof mood === 'string' ? levelsByMoodLabel.get(mood) : mood,
   );
-  if (!levels.every((level) => level !== undefined)) {
+  if (!levels.every((level) => typeof level === 'number')) {
     addCount(counts, 'unassignedMoodDate');
     return [];
   }
@@ -69,22 +62,35 @@ function mergeMoodEntries(
   ];
 }
 
-function listMoodLabels(entries: readonly ImportedMoodEntry[], context: PlanContext): MoodLabel[] {
-  const labels = entries.map(({ mood }) => mood).filter((mood) => typeof mood === 'string');
-  return [...groupBy(labels.sort(), (label) => label)]
+/** Returns the number that `label` begins with. A word sorts after any number. */
+function getScore(label: string): number {
+  return /^\d/.test(label) ? parseFloat(label) : Number.MAX_VALUE;
+}
+
+function listMoodQuestions(
+  entries: readonly ImportedMoodEntry[],
+  { answers, levelsByMoodLabel }: PlanContext,
+): ImportQuestion[] {
+  const texts = entries.map(({ mood }) => mood).filter((mood) => typeof mood === 'string');
+  const labels = [...groupBy(texts.sort(), (text) => text)]
     .map(([label, occurrences]) => ({
       label,
       entryCount: occurrences.length,
-      level: context.levelsByMoodLabel.get(label) ?? null,
+      level: levelsByMoodLabel.get(label) ?? null,
     }))
-    .sort((first, second) => second.entryCount - first.entryCount);
+    .sort(
+      (first, second) =>
+        getScore(first.label) - getScore(second.label) || second.entryCount - first.entryCount,
+    );
+  const isOpen = labels.some(({ label }) => !answers.moodLevels?.has(label));
+  return labels.length === 0 ? [] : [{ kind: 'moodLevels', isOpen, labels }];
 }
 
 export async function planMoodEntries(
   entries: readonly ImportedMoodEntry[],
   context: PlanContext,
   onProgress: ProgressListener,
-): Promise<{ moodEntries: MoodEntry[]; moodLabels: MoodLabel[] }> {
+): Promise<{ moodEntries: MoodEntry[]; questions: ImportQuestion[] }> {
   const { snapshot, nowMs, counts } = context;
   const today = getLocalDate(nowMs, context.timeZone);
   const pastEntries = entries.filter(({ date }) => date <= today);
@@ -100,5 +106,5 @@ export async function planMoodEntries(
     ([date, dateEntries]) => mergeMoodEntries(date, dateEntries, context),
     onProgress,
   );
-  return { moodEntries, moodLabels: listMoodLabels([...entriesByDate.values()].flat(), context) };
+  return { moodEntries, questions: listMoodQuestions([...entriesByDate.values()].flat(), context) };
 }

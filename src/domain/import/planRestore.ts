@@ -99,7 +99,6 @@ export function planRestore(
     source: 'Backup',
     change: { savedRecords, settings: getRestoredSettings(backup, snapshot, mapping) },
     ...summarizePlan(savedRecords, counts),
-    unknownSubstances: [],
-    moodLabels: [],
+    questions: [],
   };
 }

@@ -15,6 +15,23 @@ const SKIP_LABELS = {
   unassignedMoodDate: ['day with a mood that has no level', 'days with a mood that has no level'],
   nonMoodRecord: ['entry that isn’t a mood', 'entries that aren’t moods'],
   attachment: ['photo or recording', 'photos and recordings'],
+  sleepRating: ['sleep rating', 'sleep ratings'],
+  scaleValue: ['value on a scale', 'values on scales'],
+  goalEntry: ['goal check-in', 'goal check-ins'],
+  importantDay: ['important day', 'important days'],
+  favoriteMark: ['favorite mark of a mood', 'favorite marks of moods'],
+  person: ['person named in an entry', 'people named in entries'],
+  location: ['map location', 'map locations'],
+  menstruation: ['period entry', 'period entries'],
+  stomachFullness: ['stomach fullness value', 'stomach fullness values'],
+  journalTag: ['tag', 'tags'],
+  substanceDetails: [
+    'substance’s description or own figures',
+    'substances’ descriptions or own figures',
+  ],
+  substanceColor: ['unknown substance color', 'unknown substance colors'],
+  ignoredColumn: ['column left out', 'columns left out'],
+  unreadableRow: ['row that can’t be read', 'rows that can’t be read'],
   futureRecord: ['entry dated in the future', 'entries dated in the future'],
   invalidDate: [
     'entry with an invalid or ambiguous date',
@@ -27,6 +44,11 @@ const ADJUSTMENT_LABELS = {
   mergedMoodDate: ['day’s moods merged into one entry', 'days’ moods merged into one entry each'],
   movedTag: ['extra or long tag moved to the note', 'extra or long tags moved to the note'],
   movedDose: ['out-of-range dose moved to the note', 'out-of-range doses moved to the note'],
+  movedDoseText: [
+    'unknown dose, with its text in the note',
+    'unknown doses, with their text in the note',
+  ],
+  movedTime: ['unreadable time, set to noon and noted', 'unreadable times, set to noon and noted'],
   defaultTime: ['ingestion with no time, set to noon', 'ingestions with no time, set to noon'],
   countedDose: [
     'dose in an unknown unit, kept as a count',
@@ -46,7 +68,7 @@ const ADJUSTMENT_LABELS = {
   shortenedNote: ['note cut to 10,000 characters', 'notes cut to 10,000 characters'],
 } as const;
 
-type Reason = keyof typeof SKIP_LABELS | keyof typeof ADJUSTMENT_LABELS;
+export type Reason = keyof typeof SKIP_LABELS | keyof typeof ADJUSTMENT_LABELS;
 
 /** A reason that never applied is absent. */
 export type ReasonCounts = Partial<Record<Reason, number>>;

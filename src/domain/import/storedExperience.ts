@@ -3,50 +3,57 @@ import { inferIngredient } from '../dose/doseBasis';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
 import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
+import type { Route } from '../schemas/route';
 import type { TimedNote } from '../schemas/timedNote';
-import type { Substance } from '../substances/substance';
+import { listReferenceRoutes, type Substance } from '../substances/substance';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from './importedJournal';
 import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-import type { ResolvedSubstance } from './substanceMatcher';
 
-export function matchSubstance(
-  ingestion: ImportedIngestion,
-  context: PlanContext,
-): ResolvedSubstance {
-  const name = truncateText(ingestion.substanceName, MAX_SUBSTANCE_NAME_LENGTH);
-  return context.substanceMatcher.matchName(name, ingestion.unit);
+function findOnlyRoute(substance: Substance): Route | undefined {
+  const routes = listReferenceRoutes(substance);
+  return routes.length === 1 ? routes[0] : undefined;
 }
 
 function resolveDoseBasis(
   { doseBasis, substanceName, unit }: ImportedIngestion,
-  substance: Substance | undefined,
+  substance: Substance,
 ): string | undefined {
   return doseBasis === undefined
     ? inferIngredient(substanceName, unit, substance)
     : (doseBasis ?? undefined);
 }
 
+/**
+ * Another name for the substance is kept twice: in the note for the user, and as `substanceName`
+ * for the next import.
+ */
 function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
-  const substance = matchSubstance(ingestion, context);
+  const writtenName = ingestion.substanceName;
+  const { substance, key, ref, hasSameName } = context.substanceMatcher.resolveName(writtenName);
+  context.namesBySavedKey.set(key, writtenName);
   let { note } = ingestion;
-  if (ingestion.substanceName.length > MAX_SUBSTANCE_NAME_LENGTH) {
+  if (!hasSameName) {
+    note = joinParagraphs([note, `Logged as ${writtenName}`]);
+  } else if (writtenName.length > MAX_SUBSTANCE_NAME_LENGTH) {
     addCount(context.counts, 'shortenedName');
-    note = joinParagraphs([ingestion.substanceName, note]);
+    note = joinParagraphs([writtenName, note]);
   }
   return {
     id: context.createId(),
-    substanceRef: substance.ref,
-    substanceName: substance.name,
-    route: ingestion.route,
+    substanceRef: ref,
+    substanceName: hasSameName
+      ? substance.name
+      : truncateText(writtenName, MAX_SUBSTANCE_NAME_LENGTH),
+    route: ingestion.route ?? findOnlyRoute(substance) ?? 'other',
     dose: ingestion.dose,
     unit: ingestion.unit,
-    doseBasis: resolveDoseBasis(ingestion, context.snapshot.catalog.get(substance.key)),
+    doseBasis: resolveDoseBasis(ingestion, substance),
     customUnit: ingestion.customUnit,
     isEstimate: ingestion.isEstimate,
-    time: toIsoInstant(ingestion.timeMs, context.timeZone),
+    time: toIsoInstant(ingestion.timeMs, ingestion.timeZone ?? context.timeZone),
     note: truncateNote(note, context.counts),
   };
 }
@@ -54,7 +61,7 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
 function toStoredTimedNote(timedNote: ImportedTimedNote, context: PlanContext): TimedNote {
   return {
     id: context.createId(),
-    time: toIsoInstant(timedNote.timeMs, context.timeZone),
+    time: toIsoInstant(timedNote.timeMs, timedNote.timeZone ?? context.timeZone),
     text: truncateNote(timedNote.text, context.counts),
     intensity: timedNote.intensity,
   };

@@ -1,101 +1,181 @@
+import memoizeOne from 'memoize-one';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { memoize } from '../../lib/memoize';
 import { foldLetters } from '../../lib/text/foldText';
+import { truncateText } from '../../lib/text/transformText';
+import { assertRecordCount } from '../journal/limits';
 import type { JournalSnapshot } from '../journal/snapshot';
-import type { CustomSubstance } from '../schemas/customSubstance';
-import type { Unit } from '../schemas/dose';
+import { MAX_SUBSTANCE_NAME_LENGTH, type CustomSubstance } from '../schemas/customSubstance';
 import type { SubstanceKey, SubstanceRef } from '../schemas/substanceRef';
-import { REFERENCE } from '../substances/reference';
-import { getSubstanceKey, getSubstanceRef, type Substance } from '../substances/substance';
+import {
+  getSubstanceKey,
+  getSubstanceRef,
+  isReferenceSubstance,
+  type Substance,
+} from '../substances/substance';
+import type { ImportedIngestion } from './importedJournal';
+import type { ImportAnswers, ImportQuestion, NameMatch } from './questions';
+import { hasFittingUnits, isEverydayWord, listTermOwners } from './referenceTerms';
 
 export interface ResolvedSubstance {
+  substance: Substance;
   key: SubstanceKey;
   ref: SubstanceRef;
-  name: string;
+  /** False if the file has another name for it, such as a brand. */
+  hasSameName: boolean;
 }
 
 export interface SubstanceMatcher {
-  /** Creates a custom substance with `defaultUnit` if `name` matches none. */
-  matchName(name: string, defaultUnit: Unit): ResolvedSubstance;
-  createdSubstances: readonly CustomSubstance[];
+  /** `name` is that of one of the matched ingestions. */
+  resolveName(name: string): ResolvedSubstance;
+  /** One for each name that matches no substance. */
+  newSubstances: CustomSubstance[];
+  questions: ImportQuestion[];
 }
+
+interface MatchOptions {
+  snapshot: JournalSnapshot;
+  answers: ImportAnswers;
+  createId: () => string;
+  importedAt: string;
+}
+
+type NameGroup = readonly [ImportedIngestion, ...ImportedIngestion[]];
 
 /** Starts from `foldLetters`, as the uniqueness rule does, so a created name never conflicts. */
 function normalizeName(name: string): string {
-  return foldLetters(name)
+  return foldLetters(truncateText(name, MAX_SUBSTANCE_NAME_LENGTH))
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Pd}/gu, '-')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** An alias of several substances is left out. */
-function indexByAlias(): Map<string, Substance> {
-  const substancesByAlias = new Map<string, Substance>();
-  const sharedAliases = new Set<string>();
-  for (const substance of REFERENCE.substances) {
-    for (const alias of new Set(substance.aliases.map(normalizeName))) {
-      if (substancesByAlias.has(alias)) {
-        sharedAliases.add(alias);
-      }
-      substancesByAlias.set(alias, substance);
-    }
-  }
-  sharedAliases.forEach((alias) => substancesByAlias.delete(alias));
-  return substancesByAlias;
+/** A custom substance can have a name that the reference gained later. It keeps its history. */
+function indexByName({ catalog }: JournalSnapshot): Map<string, Substance> {
+  return new Map([...catalog.values()].map((item) => [normalizeName(item.name), item]));
 }
 
 /**
- * A current name takes precedence over a former one, and both over an alias. A file that is
- * imported again after a rename still has the former name.
+ * Returns a function that finds the substance last stored under a name: before a rename or a merge,
+ * or by an earlier import. `Coke` in mg is no precedent for `Coke` in mL.
  */
-function indexByName({
-  customSubstances,
+function createLoggedNameLookup({
   ingestions,
   catalog,
-}: JournalSnapshot): Map<string, Substance> {
-  const substancesByName = indexByAlias();
-  for (const { substanceKey, record } of ingestions) {
-    const substance = catalog.get(substanceKey);
-    if (substance !== undefined && substance.name !== record.substanceName) {
-      substancesByName.set(normalizeName(record.substanceName), substance);
+}: JournalSnapshot): (group: NameGroup) => Substance | undefined {
+  const getName = memoize(normalizeName);
+  const indexIngestions = memoizeOne(() =>
+    groupBy(ingestions, ({ record }) => getName(record.substanceName)),
+  );
+  return (group) => {
+    const logged = indexIngestions().get(getName(group[0].substanceName)) ?? [];
+    const latest = logged.at(-1);
+    const substance = latest && catalog.get(latest.substanceKey);
+    if (substance === undefined) {
+      return undefined;
     }
-  }
-  for (const substance of [...customSubstances, ...REFERENCE.substances]) {
-    substancesByName.set(normalizeName(substance.name), substance);
-  }
-  return substancesByName;
+    const loggedDoses = logged.map(({ record }) => record);
+    return hasFittingUnits(group, substance) || !hasFittingUnits(loggedDoses, substance)
+      ? substance
+      : undefined;
+  };
 }
 
-export function createSubstanceMatcher(
-  snapshot: JournalSnapshot,
-  createId: () => string,
-  createdAt: string,
-): SubstanceMatcher {
-  const substancesByName = indexByName(snapshot);
-  const matchesBySpelling = new Map<string, ResolvedSubstance>();
-  const createdSubstances: CustomSubstance[] = [];
+/** An alias applies if it has one owner, is no everyday word, and its units fit. */
+function matchByReference(group: NameGroup): Pick<NameMatch, 'substance' | 'candidates'> {
+  const name = group[0].substanceName;
+  const owners = listTermOwners(name);
+  const [aliasOwner, otherAliasOwner] = new Set(
+    owners.filter(({ isSearchTerm }) => !isSearchTerm).map(({ substance }) => substance),
+  );
+  const isCertain =
+    aliasOwner !== undefined &&
+    otherAliasOwner === undefined &&
+    !isEverydayWord(name) &&
+    hasFittingUnits(group, aliasOwner);
+  return isCertain
+    ? { substance: aliasOwner, candidates: [] }
+    : { substance: null, candidates: [...new Set(owners.map(({ substance }) => substance))] };
+}
 
-  function createSubstance(name: string, defaultUnit: Unit): CustomSubstance {
-    const id = createId();
-    const substance = { id, name, defaultUnit, group: null, totalDuration: null, createdAt };
-    createdSubstances.push(substance);
-    substancesByName.set(normalizeName(name), substance);
+function listNameMatches(
+  groups: readonly NameGroup[],
+  { snapshot, answers }: MatchOptions,
+): NameMatch[] {
+  const substancesByName = indexByName(snapshot);
+  const findByLoggedName = createLoggedNameLookup(snapshot);
+  return groups.map((group) => {
+    const sample = group.find(({ dose, customUnit }) => dose ?? customUnit) ?? group[0];
+    const name = truncateText(group[0].substanceName, MAX_SUBSTANCE_NAME_LENGTH);
+    const namesake = substancesByName.get(normalizeName(name));
+    const knownSubstance = namesake ?? findByLoggedName(group);
+    const { substance, candidates } =
+      knownSubstance === undefined
+        ? matchByReference(group)
+        : { substance: knownSubstance, candidates: [] };
+    const answer = answers.substances?.get(name);
+    const answeredSubstance = answer && snapshot.catalog.get(answer);
+    return {
+      name,
+      ingestionCount: group.length,
+      sampleDose: { ...sample, doseBasis: sample.doseBasis ?? undefined },
+      substance: answer === undefined ? substance : (answeredSubstance ?? namesake ?? null),
+      candidates,
+      canBeCustom: namesake === undefined,
+    };
+  });
+}
+
+/** Matches each distinct name of `ingestions`, ignoring case and accents. */
+export function createSubstanceMatcher(
+  ingestions: readonly ImportedIngestion[],
+  options: MatchOptions,
+): SubstanceMatcher {
+  const getName = memoize(normalizeName);
+  const groups = groupBy(ingestions, ({ substanceName }) => getName(substanceName));
+  assertRecordCount('substancePreferences', groups.size);
+  const matches = listNameMatches([...groups.values()], options);
+  const newSubstances: CustomSubstance[] = [];
+
+  function createSubstance({ name, sampleDose }: NameMatch): CustomSubstance {
+    const substance = {
+      id: options.createId(),
+      name,
+      defaultUnit: sampleDose.unit,
+      group: null,
+      totalDuration: null,
+      createdAt: options.importedAt,
+    };
+    newSubstances.push(substance);
     return substance;
   }
 
-  function matchName(name: string, defaultUnit: Unit): ResolvedSubstance {
-    let match = matchesBySpelling.get(name);
-    if (match === undefined) {
-      const substance =
-        substancesByName.get(normalizeName(name)) ?? createSubstance(name, defaultUnit);
-      match = {
-        key: getSubstanceKey(substance),
-        ref: getSubstanceRef(substance),
-        name: substance.name,
-      };
-      matchesBySpelling.set(name, match);
+  const substancesByName = new Map(
+    matches.map((match) => [getName(match.name), match.substance ?? createSubstance(match)]),
+  );
+  const resolveName = memoize((name: string): ResolvedSubstance => {
+    const substance = substancesByName.get(getName(name));
+    if (substance === undefined) {
+      throw new Error('name is not the substanceName of a matched ingestion');
     }
-    return match;
-  }
-
-  return { matchName, createdSubstances };
+    const hasSameName = getName(substance.name) === getName(name);
+    return {
+      substance,
+      key: getSubstanceKey(substance),
+      ref: getSubstanceRef(substance),
+      hasSameName,
+    };
+  });
+  const isOpen = matches.some(
+    ({ name, candidates }) => candidates.length > 0 && !options.answers.substances?.has(name),
+  );
+  const sortedMatches = [...matches].sort(
+    (first, second) => second.ingestionCount - first.ingestionCount,
+  );
+  return {
+    resolveName,
+    newSubstances,
+    questions: matches.length === 0 ? [] : [{ kind: 'substances', isOpen, matches: sortedMatches }],
+  };
 }

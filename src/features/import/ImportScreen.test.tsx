@@ -116,6 +116,46 @@ describe('an unknown mood label', () => {
   });
 });
 
+describe('a spreadsheet', () => {
+  async function readStoredIngestions(services) {
+    await screen.findByText(/^Added/);
+    return (await readStoredJournal(services)).experiences.flatMap(({ ingestions }) => ingestions);
+  }
+
+  test('is imported with the field that the user gives a column', async () => {
+    const services = await chooseFile('2026-03-25,Caffeine,Exam\n');
+    await pressButton('Column 3, Note');
+    await pressControl('radio', 'Leave out');
+    await pressButton('Continue');
+    await pressButton('Import 1 experience');
+    expect(await readStoredIngestions(services)).toMatchObject([{ note: '' }]);
+  });
+
+  test('is imported with an answer that was changed from the preview', async () => {
+    const services = await chooseFile('Date,Substance\n1/2/2026,Caffeine\n');
+    await pressControl('radio', 'Friday, January 2, 2026');
+    await pressButton('Continue');
+    await pressButton('Dates, Month first');
+    await pressControl('radio', 'Sunday, February 1, 2026');
+    await pressButton('Continue');
+    await pressButton('Import 1 experience');
+    expect(await readStoredIngestions(services)).toMatchObject([
+      { time: '2026-02-01T12:00:00+01:00' },
+    ]);
+  });
+
+  test('is imported with a match that was changed in the preview', async () => {
+    const services = await chooseFile('Date,Substance\n2026-03-25,Adderall\n');
+    await pressButton(/^Adderall, Amphetamine/);
+    await pressButton('Keep as a custom substance');
+    await screen.findByRole('button', { name: /^Adderall, New custom/ });
+    await pressButton('Import 1 experience');
+    expect(await readStoredIngestions(services)).toMatchObject([
+      { substanceRef: { kind: 'custom' } },
+    ]);
+  });
+});
+
 describe('an encrypted backup', () => {
   async function unlockBackup(passphrase) {
     const services = await chooseFile(readBackupFixture('low-work-factor.json'));

@@ -9,13 +9,12 @@ import { ErrorNotice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
 import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { Screen } from '../../ui/screen/Screen';
-import { FileRejection } from './FileRejection';
-import { ImportSources } from './ImportSources';
-import { MoodLevelsStep } from './MoodLevelsStep';
+import { FileRejection, ImportSources, RestoreIntroduction } from './FileChoice';
+import type { PlannedStep } from './importSteps';
 import { PassphraseStep } from './PassphraseStep';
 import { describeResult } from './planText';
 import { PreviewStep } from './PreviewStep';
-import { RestoreIntroduction } from './RestoreIntroduction';
+import { QuestionStep } from './questions/QuestionStep';
 import { useImportFlow } from './useImportFlow';
 
 const ACTIVITIES = {
@@ -60,6 +59,39 @@ export function ImportScreen({
       <Button label={label} isPending={flow.isPending} onPress={flow.pickFile} />
     </>
   );
+
+  function renderPlannedStep(plannedStep: PlannedStep): ReactNode {
+    const { file, preview, questionHistory } = plannedStep;
+    const { questions } = preview.plan;
+    const question = questions.find(({ kind }) => kind === questionHistory.at(-1));
+    const hasAnswers = Object.keys(preview.answers).length > 0;
+    const stepProps = { hasAnswers, errorNotice, isPending: flow.isPending };
+    if (question === undefined) {
+      return (
+        <PreviewStep
+          {...stepProps}
+          fileName={file.name}
+          plan={preview.plan}
+          onConfirm={() => flow.confirmImport(preview)}
+          onOpenQuestion={(kind) => flow.showQuestion(plannedStep, [kind])}
+          onAnswer={(answeredQuestion) => flow.submitAnswer(plannedStep, answeredQuestion)}
+          onPickFile={flow.pickFile}
+        />
+      );
+    }
+    const canGoBack = questionHistory.length > 1 || !questions.some(({ isOpen }) => isOpen);
+    const goBack = (): void => flow.showQuestion(plannedStep, questionHistory.slice(0, -1));
+    return (
+      <QuestionStep
+        key={questionHistory.length}
+        {...stepProps}
+        question={question}
+        onSubmit={(answeredQuestion) => flow.submitAnswer(plannedStep, answeredQuestion)}
+        onBack={canGoBack ? goBack : null}
+      />
+    );
+  }
+
   switch (step.kind) {
     case 'start':
       return (
@@ -76,33 +108,15 @@ export function ImportScreen({
     case 'passphrase':
       return (
         <PassphraseStep
-          fileName={step.pickedFile.name}
+          fileName={step.file.name}
           initialPassphrase={step.passphrase}
           fieldError={step.fieldError}
           errorNotice={errorNotice}
-          onSubmit={(passphrase) => flow.submitPassphrase(step.pickedFile, passphrase)}
+          onSubmit={(passphrase) => flow.submitPassphrase(step.file, passphrase)}
           onPickFile={flow.pickFile}
         />
       );
-    case 'moodLevels':
-      return (
-        <MoodLevelsStep
-          preview={step.preview}
-          errorNotice={errorNotice}
-          onSubmit={(levelsByMoodLabel) => flow.submitMoodLevels(step, levelsByMoodLabel)}
-          onPickFile={flow.pickFile}
-        />
-      );
-    case 'preview':
-      return (
-        <PreviewStep
-          fileName={step.fileName}
-          plan={step.preview.plan}
-          errorNotice={errorNotice}
-          onConfirm={() => flow.confirmImport(step.preview)}
-          onEditMoodLevels={() => flow.editMoodLevels(step)}
-          onPickFile={flow.pickFile}
-        />
-      );
+    case 'planned':
+      return renderPlannedStep(step);
   }
 }

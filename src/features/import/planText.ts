@@ -40,8 +40,8 @@ export function describeResult(plan: ImportPlan, formatter: Formatter): string {
 }
 
 /** Returns the reason why `plan` adds nothing. */
-export function describeEmptyPlan({ moodLabels, skipped }: ImportPlan): string {
-  if (moodLabels.length > 0) {
+export function describeEmptyPlan({ questions, skipped }: ImportPlan): string {
+  if (questions.some(({ kind }) => kind === 'moodLevels')) {
     return 'Choose mood levels to import these days.';
   }
   return skipped.length > 0

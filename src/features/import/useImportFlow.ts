@@ -2,16 +2,24 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { useProgress } from '../../components/actions/useProgress';
 import type { ImportPlan } from '../../domain/import/importPlan';
-import type { MoodLevel } from '../../domain/schemas/moodEntry';
-import { FILE_TOO_LARGE_MESSAGE, MAX_FILE_BYTE_COUNT } from '../../formats/limits';
-import { StorageError } from '../../lib/storageError';
+import { toAnswers, type ImportQuestion, type QuestionKind } from '../../domain/import/questions';
 import { useServices } from '../../services/ServicesContext';
-import { commitImport, createImportPreview, type ImportPreview } from '../../state/importActions';
+import { commitImport, type ImportPreview } from '../../state/importActions';
 import { useStore } from '../../state/StoreContext';
-import { prepareImport, type ImportStep, type PickedFile, type PlannedStep } from './importSteps';
+import {
+  planFile,
+  prepareImport,
+  readPickedFile,
+  type ImportStep,
+  type OpenedFile,
+  type PlannedStep,
+} from './importSteps';
 
 const FAILURE_MESSAGE =
   'Couldn’t import this file. Your journal hasn’t changed. Check that the phone has free space, then try again.';
+
+/** A smaller file is planned again so fast that a progress screen would only flash. */
+const MIN_PROGRESS_BYTE_COUNT = 100_000;
 
 type ImportActivity = 'reading' | 'decrypting' | 'saving';
 
@@ -20,13 +28,14 @@ interface ImportFlow {
   /** While set, progress is shown in place of `step`. */
   activity: ImportActivity | null;
   progressFraction: number;
-  /** Also true while the system picker is open or copies the file. */
+  /** Also true while the system picker is open. */
   isPending: boolean;
   errorMessage: string | null;
   pickFile(): void;
-  submitPassphrase(pickedFile: PickedFile, passphrase: string): void;
-  editMoodLevels(step: PlannedStep): void;
-  submitMoodLevels(step: PlannedStep, levelsByMoodLabel: ReadonlyMap<string, MoodLevel>): void;
+  submitPassphrase(file: OpenedFile, passphrase: string): void;
+  /** Shows the last question of `questionHistory`, or the preview if it is empty. */
+  showQuestion(step: PlannedStep, questionHistory: QuestionKind[]): void;
+  submitAnswer(step: PlannedStep, answeredQuestion: ImportQuestion): void;
   confirmImport(preview: ImportPreview): void;
 }
 
@@ -59,37 +68,30 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
 
     pickFile: () =>
       runTransition(async () => {
-        const result = await files.pickFile(MAX_FILE_BYTE_COUNT).catch((cause: unknown) => {
-          throw new StorageError('files.pickFile failed', { cause });
+        const nextStep = await files.pickFile((pickedFile) => {
+          // An error must not appear beside the previous file.
+          setStep({ kind: 'start' });
+          setActivity('reading');
+          return readPickedFile(store, pickedFile, onProgress);
         });
-        if (result.status === 'canceled') {
-          return step;
-        }
-        // An error must not appear beside the previous file.
-        setStep({ kind: 'start' });
-        if (result.status === 'tooLarge') {
-          return { kind: 'rejection', message: FILE_TOO_LARGE_MESSAGE };
-        }
-        setActivity('reading');
-        const pickedFile = { name: result.name ?? 'Unnamed file', bytes: result.bytes };
-        return prepareImport(store, pickedFile, { onProgress });
+        return nextStep ?? step;
       }),
 
-    submitPassphrase: (pickedFile, passphrase) =>
+    submitPassphrase: (file, passphrase) =>
       runTransition(() => {
-        setStep({ kind: 'passphrase', pickedFile, passphrase });
+        setStep({ kind: 'passphrase', file, passphrase });
         setActivity('decrypting');
-        return prepareImport(store, pickedFile, { passphrase, onProgress });
+        return prepareImport(store, file, { passphrase, onProgress });
       }),
 
-    editMoodLevels: (plannedStep) =>
-      runTransition(async () => ({ ...plannedStep, kind: 'moodLevels' })),
+    showQuestion: (plannedStep, questionHistory) =>
+      runTransition(async () => ({ ...plannedStep, questionHistory })),
 
-    submitMoodLevels: ({ fileName, preview: { file } }, levelsByMoodLabel) =>
-      runTransition(async () => {
-        setActivity('reading');
-        const preview = await createImportPreview(store, { file, levelsByMoodLabel }, onProgress);
-        return { kind: 'preview', fileName, preview };
+    submitAnswer: ({ file, preview, questionHistory }, answeredQuestion) =>
+      runTransition(() => {
+        setActivity(file.byteCount < MIN_PROGRESS_BYTE_COUNT ? null : 'reading');
+        const answers = { ...preview.answers, ...toAnswers(answeredQuestion) };
+        return planFile(store, file, { answers, questionHistory, onProgress });
       }),
 
     confirmImport: (preview) =>

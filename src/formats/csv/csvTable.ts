@@ -1,98 +1,123 @@
-import Papa from 'papaparse';
-import { UserFacingError } from '../../lib/userFacingError';
-import { assertEntryCount } from '../limits';
-import { createParseConfig, findHeader, type CsvHeader, type HeaderPredicate } from './csvHeader';
+import type { ImportAnswers, ImportQuestion, UnreadableRow } from '../../domain/import/questions';
+import type { ParseResult } from '../../lib/parseResult';
+import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
+import { assertColumnCount } from '../limits';
+import { describeRow, getCellText, readCsvRows, type CsvRow } from './csvRows';
 
-/** `1,5` without quotes, once it is split into two cells and joined again. */
-const SPLIT_DECIMAL = /(?:^|,)\s*\d+,\d/;
+/** A spreadsheet can have a title and other rows above its header. */
+const MAX_HEADER_ROW_COUNT = 10;
 
-export interface CsvRow {
-  /** As a spreadsheet numbers it: from 1, counting the header and empty rows. */
-  rowNumber: number;
-  /** Trimmed text by column name. */
-  cells: Partial<Record<string, string>>;
-  untrimmedCells: Partial<Record<string, string>>;
+export interface TableStart {
+  header: CsvRow | null;
+  firstRowNumber: number;
+}
+
+export interface CsvColumn {
+  index: number;
+  /** As the header writes it, or else `Column 3`. */
+  title: string;
 }
 
 export interface CsvTable {
-  header: CsvHeader;
-  /** The non-empty rows below the header. */
+  delimiter: string;
+  header: CsvRow | null;
+  /** The columns that have a value in one of `rows`. */
+  columns: readonly CsvColumn[];
+  /** The rows below the header that are neither empty nor a repeat of it. */
   rows: readonly CsvRow[];
+  /** The last row, if it is the only short one and has no line end. */
+  truncatedRow: CsvRow | null;
 }
 
-interface RawRow {
-  rowNumber: number;
-  cells: readonly string[];
+/** Returns `title` as lower-case letters and digits. */
+export function foldTitle(title: string): string {
+  return title.toLowerCase().replace(/[^\p{L}\d]/gu, '');
 }
 
-function hasText(cell: string): boolean {
-  return cell.trim() !== '';
+/** `isHeader` receives the trimmed text of a row's cells. */
+export function findHeaderStart(
+  sampleRows: readonly CsvRow[],
+  isHeader: (titles: readonly string[]) => boolean,
+): TableStart | null {
+  const header = sampleRows
+    .slice(0, MAX_HEADER_ROW_COUNT)
+    .find(({ cells }) => isHeader([...cells.values()].map((cell) => cell.trim())));
+  return header === undefined ? null : { header, firstRowNumber: header.rowNumber + 1 };
 }
 
-/** In a file whose first line ends with LF, a carriage return is part of a cell's text. */
-function normalizeLineEnds(text: string): string {
-  return /^[^\n\r]*\r/.test(text) ? text.replace(/\r\n?/g, '\n') : text;
+/** Files that were pasted together repeat their header. */
+function isHeaderRepeat(row: CsvRow, header: CsvRow | null): boolean {
+  return (
+    row.cells.size === header?.cells.size &&
+    [...row.cells.keys()].every((index) => getCellText(row, index) === getCellText(header, index))
+  );
 }
 
-/** Drops empty rows as it reads, because a spreadsheet can write a million of them. */
-function readRawRows(text: string, header: CsvHeader): RawRow[] {
-  const rows: RawRow[] = [];
-  let rowNumber = 0;
-  Papa.parse<string[]>(text, {
-    ...createParseConfig(header.delimiter),
-    step({ data: cells, errors }) {
-      rowNumber += 1;
-      if (errors.length > 0) {
-        throw new UserFacingError(
-          `Row ${rowNumber} has a misplaced or unclosed quote. Correct it, or export the file again.`,
-        );
+function listColumns(rows: readonly CsvRow[], header: CsvRow | null): CsvColumn[] {
+  const indexes = new Set<number>();
+  rows.forEach(({ cells }) => cells.forEach((_text, index) => indexes.add(index)));
+  assertColumnCount(indexes.size);
+  return [...indexes]
+    .filter((index) => header === null || index < header.cellCount)
+    .sort((first, second) => first - second)
+    .map((index) => ({ index, title: header?.cells.get(index)?.trim() ?? `Column ${index + 1}` }));
+}
+
+export async function readCsvTable(
+  text: string,
+  { delimiter, header, firstRowNumber }: TableStart & { delimiter: string },
+  onProgress: ProgressListener,
+): Promise<CsvTable> {
+  const rows = (await readCsvRows(text, delimiter, onProgress)).filter(
+    (row) => row.rowNumber >= firstRowNumber && !isHeaderRepeat(row, header),
+  );
+  const firstShortRow = rows.find((row) => row.cellCount < (header?.cellCount ?? 0)) ?? null;
+  const truncatedRow = firstShortRow === rows.at(-1) && !text.endsWith('\n') ? firstShortRow : null;
+  return { delimiter, header, columns: listColumns(rows, header), rows, truncatedRow };
+}
+
+/** Rejects a row whose cells can be incomplete or in the wrong columns. */
+function checkRowWidth(row: CsvRow, { header, truncatedRow }: CsvTable): { error: string } | null {
+  if (row === truncatedRow) {
+    return { error: 'It is incomplete, so the file may be cut off.' };
+  }
+  const width = header?.cellCount ?? Infinity;
+  return row.cellCount > width && [...row.cells.keys()].some((index) => index >= width)
+    ? { error: 'It has more cells than the header, so a value may have been split in two.' }
+    : null;
+}
+
+interface ParsedRows<Value> {
+  values: Value[];
+  unreadableRowCount: number;
+  /** Lists the unreadable rows, if there are any. */
+  questions: ImportQuestion[];
+}
+
+/** Calls `parseRow` for each row in order. A row with an error is skipped. */
+export async function parseRows<Value>(
+  table: CsvTable,
+  parseRow: (row: CsvRow) => ParseResult<Value>,
+  { answers, onProgress }: { answers: ImportAnswers; onProgress: ProgressListener },
+): Promise<ParsedRows<Value>> {
+  const rows: UnreadableRow[] = [];
+  const values = await flatMapInBatches(
+    table.rows,
+    (row) => {
+      const result = checkRowWidth(row, table) ?? parseRow(row);
+      if ('value' in result) {
+        return [result.value];
       }
-      if (rowNumber > header.rowNumber && cells.some(hasText)) {
-        rows.push({ rowNumber, cells });
-        assertEntryCount(rows.length);
-      }
+      rows.push({ rowNumber: row.rowNumber, text: describeRow(row), problem: result.error });
+      return [];
     },
-  });
-  // Short rows are allowed, unless the only one is the last and has no line end.
-  const firstShortRow = rows.find(({ cells }) => cells.length < header.columns.length);
-  if (firstShortRow?.rowNumber === rowNumber) {
-    throw new UserFacingError(
-      `Row ${rowNumber} is incomplete, so the file may be cut off. If it isn’t, end the row with a line break.`,
-    );
-  }
-  return rows;
-}
-
-/** Trailing empty cells are allowed, unless a decimal comma can have shifted the row. */
-function assertRowWidth({ rowNumber, cells }: RawRow, { columns, delimiter }: CsvHeader): void {
-  const surplusCells = cells.slice(columns.length);
-  if (surplusCells.length === 0) {
-    return;
-  }
-  if (surplusCells.some(hasText) || SPLIT_DECIMAL.test(cells.join(delimiter))) {
-    throw new UserFacingError(
-      `Row ${rowNumber} has more cells than the header. Put quotes around a text or number that contains the separator.`,
-    );
-  }
-}
-
-function toCsvRow({ rowNumber, cells }: RawRow, { columns }: CsvHeader): CsvRow {
-  const row: CsvRow = { rowNumber, cells: {}, untrimmedCells: {} };
-  columns.forEach(({ name }, index) => {
-    row.cells[name] = cells[index]?.trim();
-    row.untrimmedCells[name] = cells[index];
-  });
-  return row;
-}
-
-/** Returns null if no row satisfies `matchesHeader`. */
-export function readCsvTable(text: string, matchesHeader: HeaderPredicate): CsvTable | null {
-  const normalizedText = normalizeLineEnds(text);
-  const header = findHeader(normalizedText, matchesHeader);
-  if (header === null) {
-    return null;
-  }
-  const rawRows = readRawRows(normalizedText, header);
-  rawRows.forEach((row) => assertRowWidth(row, header));
-  return { header, rows: rawRows.map((row) => toCsvRow(row, header)) };
+    onProgress,
+  );
+  const skippedRowNumbers = new Set(answers.unreadableRows);
+  const isOpen = rows.some(({ rowNumber }) => !skippedRowNumbers.has(rowNumber));
+  return {
+    values,
+    unreadableRowCount: rows.length,
+    questions: rows.length === 0 ? [] : [{ kind: 'unreadableRows', isOpen, rows }],
+  };
 }

@@ -46,3 +46,15 @@ test('reports photos and recordings as skipped', async () => {
   });
   expect(plan.skipped).toMatchObject([{ reason: 'attachment', count: 2 }]);
 });
+
+test('reports scale values and goal check-ins as skipped', async () => {
+  const plan = await previewImport({
+    customMoods: [{ id: 1, mood_group_id: 1 }],
+    dayEntries: [{ year: 2026, month: 0, day: 1, mood: 1, scaleValues: [{}] }],
+    goalEntries: [{}, {}],
+  });
+  expect(plan.skipped).toMatchObject([
+    { reason: 'scaleValue', count: 1 },
+    { reason: 'goalEntry', count: 2 },
+  ]);
+});

@@ -8,7 +8,8 @@ import { flatMapInBatches } from '../../lib/progress';
 import { parseDate } from '../fields/date';
 import type { JsonFormat } from '../format';
 import {
-  countAttachments,
+  countDropped,
+  droppedValueSchema,
   externalIdSchema,
   hasKey,
   parseOrSkip,
@@ -26,6 +27,8 @@ const backupSchema = z.object({
   customMoods: z.array(z.object({ id: externalIdSchema, mood_group_id: z.number() })),
   tags: z.array(z.object({ id: externalIdSchema, name: z.string().nullish() })).nullish(),
   dayEntries: recordListSchema,
+  goalEntries: droppedValueSchema,
+  milestones: droppedValueSchema,
 });
 
 const entrySchema = z.object({
@@ -40,7 +43,9 @@ const entrySchema = z.object({
   tags: z.array(externalIdSchema).nullish(),
   note_title: z.string().nullish(),
   note: z.string().nullish(),
-  assets: z.unknown().optional(),
+  assets: droppedValueSchema,
+  scaleValues: droppedValueSchema,
+  isFavorite: droppedValueSchema,
 });
 
 interface BackupContext {
@@ -59,7 +64,9 @@ function convertEntry(
     addCount(counts, 'error' in date ? 'invalidDate' : 'unreadableRecord');
     return [];
   }
-  countAttachments(entry.assets, counts);
+  countDropped(counts, 'attachment', entry.assets);
+  countDropped(counts, 'scaleValue', entry.scaleValues);
+  countDropped(counts, 'favoriteMark', entry.isFavorite);
   return [
     {
       date: date.value,
@@ -75,8 +82,14 @@ export const daylioBackupFormat: JsonFormat = {
   matchesJson: (json) => hasKey(json, 'dayEntries'),
 
   async parseJson(json, { onProgress }) {
-    const { customMoods, tags, dayEntries } = parseStructure(backupSchema, json, SOURCE);
+    const { customMoods, tags, dayEntries, goalEntries, milestones } = parseStructure(
+      backupSchema,
+      json,
+      SOURCE,
+    );
     const counts: ReasonCounts = {};
+    countDropped(counts, 'goalEntry', goalEntries);
+    countDropped(counts, 'importantDay', milestones);
     const context: BackupContext = {
       levelsByMoodId: new Map(
         customMoods.map((mood) => [mood.id, LEVELS_BY_GROUP_ID[mood.mood_group_id]]),

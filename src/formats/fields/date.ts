@@ -1,84 +1,93 @@
+import type { DateFieldOrder } from '../../domain/import/questions';
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
 import { localDateSchema } from '../../domain/schemas/fields';
 import type { LocalDate } from '../../domain/time/localDate';
 import type { ParseResult } from '../../lib/parseResult';
-import { findMonths } from './monthNames';
 import { MISSING_VALUE_MESSAGE, quoteValue } from './requireField';
 
-const YEAR_FIRST = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
-const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})$/;
-const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-.\s]{1,2}(\p{L}{3,9})[-.,\s]{1,3}(\d{4})$/u;
-const MONTH_NAME_THEN_DAY = /^(\p{L}{3,9})[.\s]{1,2}(\d{1,2})[,\s]{1,2}(\d{4})$/u;
-const YEAR_LAST_START = /^(\d{1,2})[-/.](\d{1,2})[-/.]\d{4}/;
-const TWO_DIGIT_YEAR = /^\d{1,2}[-/.\s](?:\d{1,2}|\p{L}{3,9})[-/.\s]\d\d$/u;
-const LEADING_WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}[.,]?\s/i;
-const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b/i;
+const NUMERIC_DATE = /^(\d{1,4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,4})\.?$/;
+const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-./\s]{0,2}(\p{L}{3,9})[-./,\s]{0,3}(\d{2,4})$/u;
+const MONTH_NAME_THEN_DAY = /^(\p{L}{3,9})[-./\s]{1,2}(\d{1,2})[-/,\s]{1,2}(\d{2,4})$/u;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}[.,]?\s/i;
+const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of)?/i;
 
-export type DayMonthOrder = 'dayFirst' | 'monthFirst' | 'unknown';
+/** English, German, French and Italian. */
+const MONTH_NAMES = [
+  ['january', 'januar', 'janvier', 'gennaio'],
+  ['february', 'februar', 'février', 'febbraio'],
+  ['march', 'märz', 'mrz', 'mars', 'marzo'],
+  ['april', 'avril', 'aprile'],
+  ['may', 'mai', 'maggio'],
+  ['june', 'juni', 'juin', 'giugno'],
+  ['july', 'juli', 'juillet', 'luglio'],
+  ['august', 'août', 'agosto'],
+  ['september', 'septembre', 'settembre'],
+  ['october', 'oktober', 'octobre', 'ottobre'],
+  ['november', 'novembre'],
+  ['december', 'dezember', 'décembre', 'dicembre'],
+];
 
-interface DateFields {
-  year: number;
-  month: number;
-  day: number;
+export interface DateReading {
+  /** Null where the text itself fixes the order, by a leading four-digit year or a month name. */
+  order: DateFieldOrder | null;
+  date: LocalDate;
 }
 
-type Capture = string | undefined;
+type DateFields = [order: DateFieldOrder | null, year: string, month: string, day: string];
 
-function toDateFields(year: Capture, month: Capture | number, day: Capture): DateFields {
-  return { year: Number(year), month: Number(month), day: Number(day) };
-}
-
-/** Returns every way to read `text`, including those that are not calendar dates. */
-function listInterpretations(text: string, order: DayMonthOrder): DateFields[] {
-  const yearFirst = YEAR_FIRST.exec(text);
-  if (yearFirst !== null) {
-    return [toDateFields(yearFirst[1], yearFirst[2], yearFirst[3])];
+function listDateFields(text: string): DateFields[] {
+  const [, first, second = '', third = ''] = NUMERIC_DATE.exec(text) ?? [];
+  if (first?.length === 4) {
+    return [[null, first, second, third]];
   }
-  const yearLast = YEAR_LAST.exec(text);
-  if (yearLast !== null) {
-    const [, first, second, year] = yearLast;
-    const monthFirst = toDateFields(year, first, second);
-    const dayFirst = toDateFields(year, second, first);
-    return order === 'unknown' ? [monthFirst, dayFirst] : [{ monthFirst, dayFirst }[order]];
+  if (first !== undefined) {
+    return [
+      ['dayFirst', third, second, first],
+      ['monthFirst', third, first, second],
+      ['yearFirst', first, second, third],
+    ];
   }
-  const dayFirstText = text.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3');
-  const [, day, monthName, year] = DAY_THEN_MONTH_NAME.exec(dayFirstText) ?? [];
-  return monthName === undefined
-    ? []
-    : findMonths(monthName).map((month) => toDateFields(year, month, day));
+  const dayFirstText = text.replace(MONTH_NAME_THEN_DAY, '$2 $1 $3').toLowerCase();
+  const [, day = '', monthPrefix, year = ''] = DAY_THEN_MONTH_NAME.exec(dayFirstText) ?? [];
+  if (monthPrefix === undefined) {
+    return [];
+  }
+  return MONTH_NAMES.flatMap((names, index): DateFields[] =>
+    names.some((name) => name.startsWith(monthPrefix)) ? [[null, year, `${index + 1}`, day]] : [],
+  );
 }
 
-function toLocalDate({ year, month, day }: DateFields): LocalDate {
-  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+function expandYear(text: string, latestYear: number | undefined): number {
+  const year = Number(text);
+  return text.length === 2 && latestYear !== undefined
+    ? latestYear - ((latestYear - year) % 100)
+    : year;
 }
 
-/** One date such as 25/03/2026 settles the order for its column, unless another contradicts it. */
-export function detectDayMonthOrder(cells: readonly string[]): DayMonthOrder {
-  const matches = cells.map((cell) => YEAR_LAST_START.exec(cell));
-  const hasDayFirst = matches.some((match) => Number(match?.[1]) > 12);
-  const hasMonthFirst = matches.some((match) => Number(match?.[2]) > 12);
-  if (hasDayFirst === hasMonthFirst) {
-    return 'unknown';
-  }
-  return hasDayFirst ? 'dayFirst' : 'monthFirst';
+/**
+ * Returns each calendar date that `text` can mean. A two-digit year is read only if `latestYear` is
+ * given, as the last year up to it that ends in those digits.
+ */
+export function listDateReadings(text: string, latestYear?: number): DateReading[] {
+  const normalizedText = text.trim().replace(WEEKDAY, '').replace(ORDINAL_DAY, '$1');
+  return listDateFields(normalizedText).flatMap(([order, yearText, month, day]) => {
+    const year = expandYear(yearText, latestYear);
+    const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+    return year >= MIN_IMPORT_YEAR && localDateSchema.safeParse(date).success
+      ? { order, date }
+      : [];
+  });
 }
 
 /** Accepts only an unambiguous date: `2026-3-4`, `25/03/2026`, `Wed, 4th Mar 2026`. */
-export function parseDate(text: string, order: DayMonthOrder = 'unknown'): ParseResult<LocalDate> {
+export function parseDate(text: string): ParseResult<LocalDate> {
   if (text === '') {
     return { error: MISSING_VALUE_MESSAGE };
   }
-  const normalizedText = text.trim().replace(LEADING_WEEKDAY, '').replace(ORDINAL_DAY, '$1');
-  const dates = listInterpretations(normalizedText, order)
-    .filter(({ year }) => year >= MIN_IMPORT_YEAR)
-    .map(toLocalDate)
-    .filter((date) => localDateSchema.safeParse(date).success);
+  const dates = listDateReadings(text).map(({ date }) => date);
   const date = dates[0];
   if (date === undefined) {
-    const problem = TWO_DIGIT_YEAR.test(normalizedText)
-      ? 'has no four-digit year'
-      : 'isn’t a valid date';
-    return { error: `${quoteValue(text)} ${problem}. Write it as YYYY-MM-DD.` };
+    return { error: `${quoteValue(text)} isn’t a valid date. Write it as YYYY-MM-DD.` };
   }
   if (dates.some((otherDate) => otherDate !== date)) {
     return {

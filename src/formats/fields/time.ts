@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import type { ImportedTime } from '../../domain/import/importedJournal';
 import { MIN_IMPORT_YEAR } from '../../domain/import/timeLimits';
-import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
-import { getYear, toEpochDay } from '../../domain/time/localDate';
-import { toInstantMs, toMinuteOfDay, type TimeOfDay } from '../../domain/time/localTime';
+import { getYear, type LocalDate } from '../../domain/time/localDate';
+import { getOffsetZone, toInstantMs, type TimeOfDay } from '../../domain/time/localTime';
 import type { ParseResult } from '../../lib/parseResult';
 import { parseDate } from './date';
 import { quoteValue } from './requireField';
@@ -13,8 +13,8 @@ const HOUR_WITH_DAY_PERIOD = /^(\d{1,2})\s?([ap]\.?m\.?)$/i;
 /** Excludes `0.25`, which is how a spreadsheet stores 06:00. */
 const TIME_WITHOUT_COLON = /^([1-9]|\d\d)[.h](\d\d)/;
 const DATE_THEN_TIME = /^(.{6,40}?)(?:T|,?\s)(\d{1,2}(?::|[.h]\d\d$|\s?[ap]\.?m).*)$/i;
-const TRAILING_OFFSET = /\s?(Z|UTC|[+-][\d:]{2,5})$/i;
-const NUMERIC_OFFSET = /^([+-])(0\d|1[0-4])(?::?([0-5]\d))?$/;
+const TRAILING_OFFSET = /\s?(Z|UTC|GMT|(?:UTC|GMT)?[+-][\d:]{1,5})$/i;
+const UTC_OFFSET = /^(?:Z|UTC|GMT)?\s?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 
 interface ClockTime extends TimeOfDay {
   second: number;
@@ -42,13 +42,14 @@ export function parseClockTime(text: string): ClockTime | null {
   };
 }
 
-function parseOffsetMinutes(text: string): number | null {
-  const match = NUMERIC_OFFSET.exec(text);
+/** Converts `UTC+1` to the zone `+01:00`. Returns null if `text` is not an offset. */
+export function parseOffsetZone(text: string): string | null {
+  const match = UTC_OFFSET.exec(text);
   if (match === null) {
-    return /^(Z|UTC)$/i.test(text) ? 0 : null;
+    return null;
   }
-  const minutes = Number(match[2]) * 60 + Number(match[3] ?? 0);
-  return match[1] === '-' ? -minutes : minutes;
+  const [, sign = '+', hours = '0', minutes = '00'] = match;
+  return `${sign}${hours.padStart(2, '0')}:${minutes}`;
 }
 
 /** `timeText` includes any offset. It is empty if `text` has no time. */
@@ -57,34 +58,39 @@ export function splitDateAndTime(text: string): { dateText: string; timeText: st
   return { dateText, timeText };
 }
 
-function createTimeError(text: string): { error: string } {
-  return { error: `${quoteValue(text)} isn’t a date and time. Write it like 2026-03-25 21:30.` };
+/**
+ * Reads a time of day on `date`, or returns null. Without an offset it is local to `defaultZone`.
+ * A bare `Z` or `UTC` does not say where the user was, so it gives no `timeZone`.
+ */
+export function parseTimeOnDate(
+  date: LocalDate,
+  timeText: string,
+  defaultZone: string,
+): ImportedTime | null {
+  const offsetText = TRAILING_OFFSET.exec(timeText)?.[1] ?? '';
+  const timeZone = offsetText === '' ? defaultZone : parseOffsetZone(offsetText);
+  const clockTime = parseClockTime(timeText.replace(TRAILING_OFFSET, ''));
+  if (clockTime === null || timeZone === null) {
+    return null;
+  }
+  const timeMs = toInstantMs(date, clockTime, timeZone) + clockTime.second * 1000;
+  return /\d/.test(offsetText) ? { timeMs, timeZone } : { timeMs };
 }
 
-/** Parses a date with a time of day. A time without an offset is local to `timeZone`. */
-export function parseTimeMs(text: string, timeZone: string): ParseResult<number> {
+/** Parses an unambiguous date with a time of day, as `parseTimeOnDate` reads it. */
+export function parseDateTime(text: string, defaultZone: string): ParseResult<ImportedTime> {
   // Exported files are mostly ISO 8601, which the engine parses several times faster.
   if (ISO_INSTANT.test(text) && getYear(text) >= MIN_IMPORT_YEAR) {
-    return { value: Date.parse(text) };
+    const timeZone = text.endsWith('Z') ? undefined : getOffsetZone(text);
+    return { value: { timeMs: Date.parse(text), timeZone } };
   }
   const { dateText, timeText } = splitDateAndTime(text);
   const date = parseDate(dateText);
   if ('error' in date) {
     return date;
   }
-  const clockTime = parseClockTime(timeText.replace(TRAILING_OFFSET, ''));
-  if (clockTime === null) {
-    return createTimeError(text);
-  }
-  const secondsMs = clockTime.second * 1000;
-  const offsetText = TRAILING_OFFSET.exec(timeText)?.[1];
-  if (offsetText === undefined) {
-    return { value: toInstantMs(date.value, clockTime, timeZone) + secondsMs };
-  }
-  const offsetMinutes = parseOffsetMinutes(offsetText);
-  if (offsetMinutes === null) {
-    return createTimeError(text);
-  }
-  const utcMinutes = toMinuteOfDay(clockTime) - offsetMinutes;
-  return { value: toEpochDay(date.value) * DAY_MS + utcMinutes * MINUTE_MS + secondsMs };
+  const time = parseTimeOnDate(date.value, timeText, defaultZone);
+  return time === null
+    ? { error: `${quoteValue(text)} isn’t a date and time. Write it like 2026-03-25 21:30.` }
+    : { value: time };
 }

@@ -9,11 +9,11 @@ import { getLocalDate } from '../../domain/time/localTime';
 import type { ParseResult } from '../../lib/parseResult';
 import { flatMapInBatches, splitProgress } from '../../lib/progress';
 import { parseDate } from '../fields/date';
-import { parseIngestionFields } from '../fields/ingestionFields';
 import { quoteValue, requireField } from '../fields/requireField';
 import { requireRecord } from '../fields/requireRecord';
 import type { JsonFormat, ParseOptions } from '../format';
 import { hasKey } from '../jsonRecords';
+import { parseIngestionFields } from './ingestionFields';
 import {
   fileExperienceSchema,
   fileIngestionSchema,

@@ -1,4 +1,4 @@
-import type { ImportedIngestion } from '../../domain/import/importedJournal';
+import type { ImportedDose, ImportedIngestion } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import { MAX_DOSE, type BaseUnit } from '../../domain/schemas/dose';
@@ -19,7 +19,7 @@ export interface FileContext {
 }
 
 /** `note` holds what the other fields cannot express. */
-export type SubstanceDose = Omit<ImportedIngestion, 'route' | 'timeMs'>;
+export type SubstanceDose = ImportedDose & Pick<ImportedIngestion, 'substanceName' | 'note'>;
 
 /** Journal labels these ingredients with a plain unit, as do the dose bands that it shows. */
 const IMPLIED_UNITS_BY_SUBSTANCE = new Map<string, BaseUnit>([

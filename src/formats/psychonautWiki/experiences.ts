@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import type { ImportedExperience, ImportedTimedNote } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
+import type { ReasonCounts } from '../../domain/import/reasons';
 import type { Intensity } from '../../domain/schemas/timedNote';
-import { externalNumberSchema, parseOrSkip, recordListSchema } from '../jsonRecords';
+import {
+  countDropped,
+  droppedValueSchema,
+  externalNumberSchema,
+  parseOrSkip,
+  recordListSchema,
+} from '../jsonRecords';
 import type { FileContext } from './doses';
 import { parseIngestion } from './ingestions';
 
@@ -37,13 +44,7 @@ const ratingSchema = z.object({
 type ShulginRating = z.infer<typeof ratingSchema>;
 
 const fileTimedNoteSchema = z.compile(
-  z
-    .object({ time: externalNumberSchema, note: z.string().trim() })
-    .transform(({ time, note }): ImportedTimedNote => ({
-      timeMs: time,
-      text: note,
-      intensity: null,
-    })),
+  z.object({ time: externalNumberSchema, note: z.string().trim(), photos: droppedValueSchema }),
 );
 
 const recordSchema = z.compile(
@@ -51,12 +52,18 @@ const recordSchema = z.compile(
     title: z.string().nullish(),
     text: z.string().nullish(),
     isFavorite: z.boolean().nullish(),
-    location: z.object({ name: z.string().nullish() }).nullish(),
+    location: z.object({ name: z.string().nullish(), latitude: droppedValueSchema }).nullish(),
     ingestions: recordListSchema,
     ratings: recordListSchema,
     timedNotes: recordListSchema,
   }),
 );
+
+function parseTimedNote(json: unknown, counts: ReasonCounts): ImportedTimedNote[] {
+  const record = parseOrSkip(fileTimedNoteSchema, json, counts)[0];
+  countDropped(counts, 'attachment', record?.photos);
+  return record?.note ? [{ timeMs: record.time, text: record.note, intensity: null }] : [];
+}
 
 function convertTimedRating({ option, time }: ShulginRating): ImportedTimedNote[] {
   if (!time) {
@@ -73,6 +80,7 @@ function describeOverallRating({ option, time }: ShulginRating): string | null {
 export function parseExperience(json: unknown, context: FileContext): ImportedExperience[] {
   const { counts } = context;
   return parseOrSkip(recordSchema, json, counts).map((record) => {
+    countDropped(counts, 'location', record.location?.latitude);
     const ratings = record.ratings.flatMap((item) => parseOrSkip(ratingSchema, item, counts));
     return {
       title: record.title?.trim() ?? '',
@@ -84,8 +92,7 @@ export function parseExperience(json: unknown, context: FileContext): ImportedEx
       isFavorite: record.isFavorite ?? false,
       ingestions: record.ingestions.flatMap((item) => parseIngestion(item, context)),
       timedNotes: record.timedNotes
-        .flatMap((item) => parseOrSkip(fileTimedNoteSchema, item, counts))
-        .filter(({ text }) => text !== '')
+        .flatMap((item) => parseTimedNote(item, counts))
         .concat(ratings.flatMap(convertTimedRating)),
     };
   });

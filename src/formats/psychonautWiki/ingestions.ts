@@ -5,7 +5,13 @@ import { addCount } from '../../domain/import/reasons';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { formatDuration } from '../../locale/duration';
 import { findRoute } from '../fields/route';
-import { externalIdSchema, externalNumberSchema, parseOrSkip } from '../jsonRecords';
+import {
+  countDropped,
+  droppedValueSchema,
+  externalIdSchema,
+  externalNumberSchema,
+  parseOrSkip,
+} from '../jsonRecords';
 import { assertEntryCount } from '../limits';
 import { convertCustomUnitDose, convertDose, type FileContext, type SubstanceDose } from './doses';
 
@@ -26,6 +32,7 @@ const recordSchema = z.compile(
     isDoseAnEstimate: z.boolean().nullish(),
     estimatedDoseStandardDeviation: externalNumberSchema.nullish(),
     notes: z.string().nullish(),
+    stomachFullness: droppedValueSchema,
     consumerName: z.string().nullish(),
     isUnconfirmed: z.boolean().nullish(),
     // The Journal Plus fork writes these two in place of the previous two.
@@ -86,6 +93,7 @@ export function parseIngestion(json: unknown, context: FileContext): ImportedIng
     addCount(context.counts, skipReason);
     return [];
   }
+  countDropped(context.counts, 'stomachFullness', record.stomachFullness);
   const routeText = record.administrationRoute || 'other';
   const route = findRoute(routeText);
   if (route === undefined) {

@@ -122,3 +122,21 @@ describe('the flat layout', () => {
     ]);
   });
 });
+
+test('counts what the journal has no field for', async () => {
+  const location = { name: 'Home', latitude: 47.5, longitude: 7.6 };
+  const { skipped } = await previewImport({
+    ...buildJournalFile([{ location, ingestions: [{ stomachFullness: 'EMPTY' }] }]),
+    tags: [{}, {}],
+    customSubstances: [
+      { name: 'Mate', description: 'Loose leaf' },
+      { name: 'Kava', description: '' },
+    ],
+  });
+  expect(skipped).toMatchObject([
+    { reason: 'location', count: 1 },
+    { reason: 'stomachFullness', count: 1 },
+    { reason: 'journalTag', count: 2 },
+    { reason: 'substanceDetails', count: 1 },
+  ]);
+});

@@ -5,7 +5,15 @@ import { groupBy } from '../../lib/arrays/groupBy';
 import { flatMapInBatches } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
 import type { JsonFormat } from '../format';
-import { hasKey, parseOrSkip, parseStructure, recordListSchema } from '../jsonRecords';
+import {
+  countDropped,
+  droppedValueSchema,
+  hasKey,
+  parseOrSkip,
+  parseStructure,
+  recordListSchema,
+} from '../jsonRecords';
+import { parseSubstanceColors } from './colors';
 import { unitDefinitionSchema } from './customUnits';
 import { parseExperience } from './experiences';
 
@@ -17,7 +25,12 @@ const fileSchema = z.object({
   /** Only in the flat layout. */
   ingestions: recordListSchema,
   customUnits: recordListSchema,
+  substanceCompanions: recordListSchema.catch([]),
+  customSubstances: recordListSchema.catch([]),
+  tags: droppedValueSchema,
 });
+
+const nonEmptySchema = z.union([z.string().min(1), z.array(z.unknown()).min(1)]);
 
 function hasJournalExperience(json: unknown): boolean {
   return (
@@ -45,6 +58,16 @@ function nestIngestions(
   });
   const orphanGroups = [...ingestionsByExperienceId.values()];
   return [...nestedExperiences, ...orphanGroups.map((orphans) => ({ ingestions: orphans }))];
+}
+
+function countDroppedValues(file: z.infer<typeof fileSchema>, counts: ReasonCounts): void {
+  const hasDetails = (record: unknown): boolean =>
+    ['description', 'note', 'roaInfos'].some(
+      (key) => hasKey(record, key) && nonEmptySchema.safeParse(record[key]).success,
+    );
+  const definitions = [...file.customSubstances, ...file.customUnits];
+  countDropped(counts, 'substanceDetails', definitions.filter(hasDetails));
+  countDropped(counts, 'journalTag', file.tags);
 }
 
 /** The flat, legacy and modern layouts, which Piru and the forks of Journal write too. */
@@ -75,6 +98,8 @@ export const psychonautWikiFormat: JsonFormat = {
       (record) => parseExperience(record, context),
       onProgress,
     );
-    return { source: SOURCE, experiences, moodEntries: [], counts };
+    countDroppedValues(file, counts);
+    const substanceColors = parseSubstanceColors(file.substanceCompanions, counts);
+    return { source: SOURCE, experiences, moodEntries: [], counts, substanceColors };
   },
 };

@@ -1,15 +1,32 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
+import { useTheme } from '../theme/ThemeContext';
 import { RowContent, type RowContentProps } from './ListRow';
 
 interface RadioRowProps extends Omit<RowContentProps, 'isDestructive'> {
   isSelected: boolean;
+  /** Shows a radio button in place of the check mark, for a choice that a button then confirms. */
+  hasIndicator?: boolean;
   onPress: () => void;
 }
 
-export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactNode {
+function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const border = isSelected
+    ? { borderWidth: 7, borderColor: colors.accent }
+    : { borderWidth: 2, borderColor: colors.controlBorder };
+  return <View style={[styles.indicator, border]} />;
+}
+
+export function RadioRow({
+  isSelected,
+  hasIndicator = false,
+  onPress,
+  ...content
+}: RadioRowProps): ReactNode {
   return (
     <Touchable
       role="radio"
@@ -18,7 +35,15 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
       accessibilityHint={content.description}
       onPress={onPress}
     >
-      <RowContent {...content}>{isSelected && <Icon icon={Check} />}</RowContent>
+      {hasIndicator ? (
+        <RowContent {...content} leading={<RadioIndicator isSelected={isSelected} />} />
+      ) : (
+        <RowContent {...content}>{isSelected && <Icon icon={Check} />}</RowContent>
+      )}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { width: 24, height: 24, borderRadius: 12 },
+});

@@ -1,14 +1,14 @@
 import { parseDose } from '../../domain/dose/parseDose';
-import type { ImportedIngestion } from '../../domain/import/importedJournal';
+import type { ImportedIngestion, ImportedTime } from '../../domain/import/importedJournal';
 import { findTimeLimitViolation } from '../../domain/import/timeLimits';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
 import type { BaseUnit } from '../../domain/schemas/dose';
 import type { ParseResult } from '../../lib/parseResult';
 import type { ParseOptions } from '../format';
-import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from './requireField';
-import { parseRoute } from './route';
-import { parseTimeMs } from './time';
-import { parseUnit } from './unit';
+import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from '../fields/requireField';
+import { parseRoute } from '../fields/route';
+import { parseDateTime } from '../fields/time';
+import { parseUnit } from '../fields/unit';
 
 /** Trimmed text as a person writes it. An absent field is empty. */
 interface IngestionFields extends Pick<ImportedIngestion, 'isEstimate' | 'note'> {
@@ -40,9 +40,12 @@ function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<BaseUnit> {
   return dose === '' ? { value: { unit: 'other' } } : { error: 'A dose needs a unit.' };
 }
 
-function parseIngestionTime(text: string, { nowMs, timeZone }: ParseOptions): ParseResult<number> {
-  const result = parseTimeMs(text, timeZone);
-  return 'value' in result && findTimeLimitViolation(result.value, nowMs) === 'futureRecord'
+function parseIngestionTime(
+  text: string,
+  { nowMs, timeZone }: ParseOptions,
+): ParseResult<ImportedTime> {
+  const result = parseDateTime(text, timeZone);
+  return 'value' in result && findTimeLimitViolation(result.value.timeMs, nowMs) === 'futureRecord'
     ? { error: `${quoteValue(text)} is more than 24 hours in the future.` }
     : result;
 }
@@ -59,7 +62,7 @@ export function parseIngestionFields(
     route: route === '' ? 'other' : requireField(parseRoute(route), recordName, 'route'),
     dose: dose === '' ? null : requireField(parseDoseText(dose), recordName, 'dose'),
     ...requireField(parseDoseUnit(fields), recordName, 'unit'),
-    timeMs: requireField(parseIngestionTime(time, options), recordName, 'time'),
+    ...requireField(parseIngestionTime(time, options), recordName, 'time'),
     customUnit: null,
     isEstimate,
     note,

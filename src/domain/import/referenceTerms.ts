@@ -1,0 +1,74 @@
+import memoizeOne from 'memoize-one';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { foldText } from '../../lib/text/foldText';
+import { ETHANOL, isBandUnit } from '../dose/doseBasis';
+import type { Unit } from '../schemas/dose';
+import type { ReferenceSubstance } from '../schemas/reference';
+import { REFERENCE } from '../substances/reference';
+import { isReferenceSubstance, type Substance } from '../substances/substance';
+import type { ImportedDose } from './importedJournal';
+
+/** The reference's aliases that a log can also hold as a food, a drink or any other common word. */
+const EVERYDAY_WORDS = new Set(
+  `aces acid aurora bathsalts beans beautiful bees blotter blow boat brown bud buttons cactus cat
+  circles clam coke colour crack crank crystal dragonfly drone dust eternity eve flak flux foxtrot
+  foxy gear girl glass grass gravel green herb ice intermezzo jaguar jet juice junk kitty lambda lean
+  nexus nitro nos pea pep pot purple quack rolls rosy sass sauce shard smack snow sonata specialk speed
+  spice syrup tabs tictac toad tree tweak vegetal weed wet white zoom`.split(/\s+/),
+);
+
+/** A shorter alias, such as `K` or `T`, abbreviates many things. */
+const MIN_ALIAS_LENGTH = 3;
+
+const MASS_UNITS: readonly Unit[] = ['µg', 'mg', 'g'];
+const DRINK_UNIT =
+  /^(?:bottle|can|cup|drink|glass|mug|pint|shot|lit(?:er|re)|[cd]?l|(?:fl )?oz)(?:e?s)?\b/i;
+
+interface TermOwner {
+  substance: ReferenceSubstance;
+  /** True for a word that only leads to the substance: tea is not caffeine. */
+  isSearchTerm: boolean;
+}
+
+const indexTerms = memoizeOne(() =>
+  groupBy(
+    REFERENCE.substances.flatMap((substance) => [
+      ...[substance.name, ...substance.aliases].map((term) => ({
+        term,
+        substance,
+        isSearchTerm: false,
+      })),
+      ...substance.searchTerms.map((term) => ({ term, substance, isSearchTerm: true })),
+    ]),
+    ({ term }) => foldText(term),
+  ),
+);
+
+/** Returns the reference substances that have `text` as a name, an alias or a search term. */
+export function listTermOwners(text: string): TermOwner[] {
+  return indexTerms().get(foldText(text)) ?? [];
+}
+
+export function isEverydayWord(alias: string): boolean {
+  const word = foldText(alias);
+  return word.length < MIN_ALIAS_LENGTH || EVERYDAY_WORDS.has(word);
+}
+
+/** False for 330 mL or a can of cocaine, and for 4 mg of LSD. An unknown dose fits anything. */
+function hasFittingUnit(
+  { dose, unit, customUnit }: ImportedDose,
+  substance: ReferenceSubstance,
+): boolean {
+  if (dose === null) {
+    const isDrink = customUnit !== null && DRINK_UNIT.test(customUnit.name);
+    return !isDrink || substance.doseBasis === ETHANOL;
+  }
+  // The bands of an ingredient say nothing about the weight of its material.
+  const hasOwnBands =
+    substance.doseBasis === null && substance.routes.some(({ doseUnit }) => doseUnit !== '');
+  return hasOwnBands ? isBandUnit(unit, substance) : MASS_UNITS.includes(unit);
+}
+
+export function hasFittingUnits(doses: readonly ImportedDose[], substance: Substance): boolean {
+  return !isReferenceSubstance(substance) || doses.every((dose) => hasFittingUnit(dose, substance));
+}

@@ -1,0 +1,115 @@
+import type { DateFieldOrder, ImportQuestion } from '../../../domain/import/questions';
+import { pluralize } from '../../../lib/text/transformText';
+import type { Formatter } from '../../../locale/formatter';
+
+export const DATE_ORDER_LABELS: Record<DateFieldOrder, string> = {
+  dayFirst: 'Day first',
+  monthFirst: 'Month first',
+  yearFirst: 'Year first',
+};
+
+interface QuestionText {
+  title: string;
+  message: string;
+  submitLabel?: string;
+  /** The preview's row for the question. */
+  summary: { label: string; value?: string };
+}
+
+function describeChosenCount(values: readonly unknown[], { formatInteger }: Formatter): string {
+  const chosenCount = values.filter((value) => value !== null).length;
+  return `${formatInteger(chosenCount)} of ${formatInteger(values.length)} chosen`;
+}
+
+export function describeQuestion(question: ImportQuestion, formatter: Formatter): QuestionText {
+  switch (question.kind) {
+    case 'columns': {
+      const { columns } = question;
+      const usedCount = columns.filter(({ field }) => field !== 'ignored').length;
+      return {
+        title: 'Which column is which?',
+        message: 'Tap a column to change how it is imported.',
+        summary: { label: 'Columns', value: `${usedCount} of ${columns.length} used` },
+      };
+    }
+    case 'splitDose': {
+      const labels = { oneCell: 'One number', twoCells: 'Two cells' };
+      const text = `“${question.example.doseText},${question.example.nextText}”`;
+      return {
+        title: `Is ${text} one dose?`,
+        message:
+          'This file also uses commas between cells. Your answer applies to all rows like it.',
+        summary: {
+          label: `Doses like ${text}`,
+          value: question.answer ? labels[question.answer] : undefined,
+        },
+      };
+    }
+    case 'dateOrder':
+      return {
+        title: `Which date is ${question.example.text}?`,
+        message: 'Your answer applies to all dates like it.',
+        summary: {
+          label: 'Dates',
+          value: question.answer ? DATE_ORDER_LABELS[question.answer] : undefined,
+        },
+      };
+    case 'decimalSeparator': {
+      const { example, readings } = question;
+      const reading = readings.find(({ answer }) => answer === question.answer);
+      return {
+        title: `How much is ${example.text}?`,
+        message: 'Your answer applies to all doses like it.',
+        summary: {
+          label: `Doses like “${example.text}”`,
+          value: reading && formatter.formatNumber(reading.value),
+        },
+      };
+    }
+    case 'doseUnits':
+      return {
+        title: 'Which unit is it?',
+        message:
+          'These doses have no unit. Unless you choose one, they are imported as unknown, with the number in the note.',
+        summary: {
+          label: 'Units',
+          value: describeChosenCount(
+            question.substances.map(({ unit }) => unit),
+            formatter,
+          ),
+        },
+      };
+    case 'unreadableRows': {
+      const rowCount = question.rows.length;
+      return {
+        title: `${formatter.formatCount(rowCount, 'row')} can’t be read`,
+        message: `You can skip ${pluralize(rowCount, 'it', 'them')} now, and import a corrected file later.`,
+        submitLabel: `Skip ${formatter.formatCount(rowCount, 'row')}`,
+        summary: {
+          label: 'Unreadable rows',
+          value: `${formatter.formatInteger(rowCount)} skipped`,
+        },
+      };
+    }
+    case 'substances': {
+      const nameCount = question.matches.filter(({ candidates }) => candidates.length > 0).length;
+      return {
+        title: pluralize(nameCount, 'What does this name mean?', 'What do these names mean?'),
+        message: 'A name that you keep becomes a custom substance.',
+        summary: { label: 'Substances' },
+      };
+    }
+    case 'moodLevels':
+      return {
+        title: 'Which face is each mood?',
+        message: 'The file doesn’t say. Days with a mood that has no face are skipped.',
+        summary: {
+          label: 'Mood levels',
+          value: describeChosenCount(
+            question.labels.map(({ level }) => level),
+            formatter,
+          ),
+        },
+      };
+  }
+}

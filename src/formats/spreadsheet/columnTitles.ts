@@ -1,0 +1,80 @@
+import { COLUMN_FIELDS, type ColumnField } from '../../domain/import/questions';
+import { foldTitle } from '../csv/csvTable';
+import { findBaseUnit, findUnit } from '../fields/unit';
+
+/** Stands for `Dose (mg)`, `Amount in g` and the like. */
+const DOSE_WITH_UNIT = 'dose with unit';
+const DOSE_TITLES = ['dose', DOSE_WITH_UNIT, 'dosage', 'amount', 'quantity', 'qty'];
+const DOSE_TITLE_START = new RegExp(`^(?:${DOSE_TITLES.join('|')})(?:in)?(.+)$`);
+const NAME_THEN_UNIT = /^(.*?)\s*(?:[([](.+)[)\]]|(?:^|[\s_/,])(?:in\s)?(\p{L}+))$/u;
+
+/** The title under which the app's own export states its scale. */
+export const MOOD_LEVEL_TITLE = 'mood1to5';
+
+/**
+ * The titles of each field, as `foldTitle` returns them. An earlier one takes precedence: beside
+ * `Dose (mg)`, a `Quantity` column counts pills.
+ */
+const TITLES_BY_FIELD: Partial<Record<ColumnField, readonly string[]>> = {
+  date: ['date', 'datetime', 'dateandtime', 'datetaken', 'timestamp', 'takenat', 'when', 'day'],
+  time: ['time', 'timetaken', 'timeofday', 'time24h'],
+  dayPeriod: ['ampm'],
+  timeZone: ['timezone', 'utcoffset'],
+  substance: [
+    'substance',
+    'substancename',
+    'drug',
+    'drugname',
+    'medication',
+    'medicine',
+    'compound',
+  ],
+  dose: DOSE_TITLES,
+  unit: ['unit', 'units', 'doseunit', 'doseunits', 'dosageunit'],
+  route: ['route', 'roa', 'routeofadministration', 'administrationroute', 'method'],
+  estimate: ['estimate', 'estimated', 'isestimate', 'approximate', 'approx'],
+  customUnit: ['customunit'],
+  customUnitCount: ['customunitcount'],
+  customUnitAmount: ['customunitamount'],
+  mood: [MOOD_LEVEL_TITLE, 'mood', 'mood15', 'mood110', 'moodlevel', 'moodscore', 'moodrating'],
+  tags: ['tags'],
+  title: ['title', 'experiencetitle', 'session', 'occasion', 'event'],
+  experienceNotes: ['experiencenotes'],
+  experienceId: ['experienceid'],
+  note: ['note', 'notes', 'comment', 'comments', 'remarks'],
+};
+
+export interface TitleParts {
+  name: string;
+  /** Empty if the title has no unit. */
+  unitText: string;
+}
+
+/** Splits `Caffeine (mg)`, `Amount in g`, `DoseMg` and `mg`. */
+export function splitTitle(title: string): TitleParts {
+  const [, name = '', bracketedText, lastWord = ''] = NAME_THEN_UNIT.exec(title) ?? [];
+  const unitText = (bracketedText ?? lastWord).replace(/^in /, '');
+  if (findBaseUnit(unitText) !== undefined) {
+    return { name: name || title, unitText };
+  }
+  const joinedUnit = findUnit(DOSE_TITLE_START.exec(foldTitle(title))?.[1] ?? '');
+  return { name: title, unitText: joinedUnit ?? '' };
+}
+
+function getTitleKey(title: string): string {
+  const foldedTitle = foldTitle(title);
+  const isDoseWithUnit =
+    DOSE_TITLE_START.test(foldedTitle) &&
+    !TITLES_BY_FIELD.unit?.includes(foldedTitle) &&
+    splitTitle(title).unitText !== '';
+  return isDoseWithUnit ? DOSE_WITH_UNIT : foldedTitle;
+}
+
+/** Of two titles for one field, the one with the lower `rank` gets it. */
+export function findTitleField(title: string): { field: ColumnField; rank: number } | undefined {
+  const key = getTitleKey(title);
+  return COLUMN_FIELDS.map((field) => ({
+    field,
+    rank: TITLES_BY_FIELD[field]?.indexOf(key) ?? -1,
+  })).find(({ rank }) => rank >= 0);
+}

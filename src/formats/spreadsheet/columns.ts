@@ -1,0 +1,187 @@
+import {
+  hasRequiredFields,
+  type AssignedColumn,
+  type ColumnField,
+  type ImportAnswers,
+  type ImportQuestion,
+} from '../../domain/import/questions';
+import { listTermOwners } from '../../domain/import/referenceTerms';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { getCellText, type CsvRow } from '../csv/csvRows';
+import { foldTitle, type CsvColumn, type CsvTable } from '../csv/csvTable';
+import { isDateCell } from '../csv/dateCells';
+import { findRoute } from '../fields/route';
+import { parseClockTime } from '../fields/time';
+import { findBaseUnit } from '../fields/unit';
+import { findTitleField, MOOD_LEVEL_TITLE, splitTitle, type TitleParts } from './columnTitles';
+import { splitDoseCell } from './doseNumbers';
+import { findMoodLevel } from './moodCells';
+import { removePlaceholder } from './sheetRow';
+
+const EXAMINED_VALUE_COUNT = 20;
+const SAMPLE_VALUE_COUNT = 3;
+
+export interface SheetColumn extends CsvColumn {
+  field: ColumnField;
+  titleParts: TitleParts;
+}
+
+export interface ColumnAssignment {
+  columns: SheetColumn[];
+  question: ImportQuestion;
+}
+
+interface ExaminedColumn extends SheetColumn {
+  /** The first distinct values. */
+  values: string[];
+}
+
+type ColumnPredicate = (column: ExaminedColumn) => boolean;
+
+function matchMostValues(isMatch: (value: string) => unknown): ColumnPredicate {
+  return ({ values }) => values.filter(isMatch).length > values.length / 2;
+}
+
+const hasDates = matchMostValues(isDateCell);
+// `2.50` is a valid time of day too.
+const hasTimes = matchMostValues((value) => /[^\d.]/.test(value) && parseClockTime(value));
+const hasDoses = matchMostValues((value) => findBaseUnit(splitDoseCell(value)?.unitText ?? ''));
+const hasNumbers = matchMostValues(splitDoseCell);
+const hasMoods = matchMostValues((value) => /^\d\d?$/.test(value) || findMoodLevel(value));
+const hasSubstances = matchMostValues((value) => listTermOwners(value).length > 0);
+
+function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[] {
+  const values = new Set<string>();
+  for (const row of rows) {
+    const value = removePlaceholder(getCellText(row, columnIndex));
+    if (value !== '' && values.add(value).size === EXAMINED_VALUE_COUNT) {
+      break;
+    }
+  }
+  return [...values];
+}
+
+/** Row numbers, and the columns that the app's own exports derive from others, say nothing new. */
+function isRedundant(column: ExaminedColumn, table: CsvTable): boolean {
+  const { title, values } = column;
+  if (title === '#' || title === 'Column 1') {
+    return values.every((value) => /^\d+$/.test(value)) && !hasDates(column);
+  }
+  const hasLevels = table.columns.some((other) => foldTitle(other.title) === MOOD_LEVEL_TITLE);
+  return foldTitle(title) === 'journaldate' || (foldTitle(title) === 'mood' && hasLevels);
+}
+
+function findColumn(
+  columns: readonly ExaminedColumn[],
+  field: ColumnField,
+): ExaminedColumn | undefined {
+  return columns.find((column) => column.field === field);
+}
+
+/** Returns false if two columns have the same claim to a field. */
+function assignByTitle(columns: readonly ExaminedColumn[]): boolean {
+  const claims = columns
+    .flatMap((column) => {
+      const claim = findTitleField(column.title);
+      return claim === undefined ? [] : { ...claim, column };
+    })
+    // A `Day` column can hold weekdays.
+    .filter(({ field, column }) => field !== 'date' || hasDates(column) || !columns.some(hasDates))
+    .sort((first, second) => first.rank - second.rank);
+  const claimsByField = [...groupBy(claims, ({ field }) => field).values()];
+  for (const [{ column, field }] of claimsByField) {
+    column.field = field;
+  }
+  const timeColumn = findColumn(columns, 'time');
+  if (findColumn(columns, 'date') === undefined && timeColumn && hasDates(timeColumn)) {
+    timeColumn.field = 'date';
+  }
+  return claimsByField.every(([first, second]) => first.rank !== second?.rank);
+}
+
+/** Where every mood stands beside a substance, it describes the experience and not the day. */
+function unassignExperienceMoods(
+  columns: readonly ExaminedColumn[],
+  rows: readonly CsvRow[],
+): void {
+  const hasValue = (row: CsvRow, field: ColumnField): boolean =>
+    removePlaceholder(getCellText(row, findColumn(columns, field)?.index)) !== '';
+  if (!rows.some((row) => hasValue(row, 'mood') && !hasValue(row, 'substance'))) {
+    for (const column of columns.filter(({ field }) => field === 'mood' || field === 'tags')) {
+      column.field = 'extra';
+    }
+  }
+}
+
+function assignByValues(columns: readonly ExaminedColumn[]): void {
+  const listUnassigned = (): ExaminedColumn[] => columns.filter(({ field }) => field === 'extra');
+  const isComplete = (): boolean => hasRequiredFields(columns.map(({ field }) => field));
+  function assignFirst(field: ColumnField, isMatch: ColumnPredicate): void {
+    const column = listUnassigned().find(isMatch);
+    if (column !== undefined && findColumn(columns, field) === undefined) {
+      column.field = field;
+    }
+  }
+
+  const hasKnownTitles = isComplete();
+  assignFirst('date', hasDates);
+  if (findColumn(columns, 'substance') === undefined) {
+    for (const column of listUnassigned()) {
+      const isSubstanceTitle = listTermOwners(column.titleParts.name).length > 0;
+      column.field = isSubstanceTitle ? 'substanceDose' : 'extra';
+    }
+  }
+  assignFirst('substance', hasSubstances);
+  assignFirst('time', hasTimes);
+  assignFirst('dose', hasDoses);
+  assignFirst('unit', matchMostValues(findBaseUnit));
+  assignFirst('route', matchMostValues(findRoute));
+  if (hasKnownTitles) {
+    return;
+  }
+  const [subjectColumn] = isComplete() ? [] : listUnassigned();
+  if (subjectColumn !== undefined) {
+    subjectColumn.field = hasMoods(subjectColumn) ? 'mood' : 'substance';
+  }
+  if (findColumn(columns, 'substance') !== undefined) {
+    assignFirst('dose', hasNumbers);
+  }
+  assignFirst('note', (column) => column === columns.at(-1) && !hasNumbers(column));
+}
+
+function toAssignedColumn({ title, values, field }: ExaminedColumn): AssignedColumn {
+  return { title, sampleValues: values.slice(0, SAMPLE_VALUE_COUNT), field };
+}
+
+/** Gives each column a field. The question is open unless the titles alone decide them. */
+export function assignColumns(table: CsvTable, answers: ImportAnswers): ColumnAssignment {
+  const columns = table.columns
+    .map((column): ExaminedColumn => ({
+      ...column,
+      field: 'extra',
+      titleParts: splitTitle(column.title),
+      values: listFirstValues(table.rows, column.index),
+    }))
+    .filter((column) => !isRedundant(column, table));
+  const hasDistinctTitles = assignByTitle(columns);
+  unassignExperienceMoods(columns, table.rows);
+  const titleFields = columns.map(({ field }) => field);
+  assignByValues(columns);
+  const isSettled =
+    hasDistinctTitles &&
+    hasRequiredFields(titleFields) &&
+    columns.every(({ field }, index) => field === titleFields[index]);
+
+  const answeredColumns = columns.map((column, index) => ({
+    ...column,
+    field: answers.columns?.[index] ?? column.field,
+  }));
+  return {
+    columns: answeredColumns,
+    question: {
+      kind: 'columns',
+      isOpen: !isSettled && answers.columns === undefined,
+      columns: answeredColumns.map(toAssignedColumn),
+    },
+  };
+}

@@ -1,0 +1,188 @@
+import type { ImportedIngestion, ImportedMoodEntry } from '../../domain/import/importedJournal';
+import { joinParagraphs } from '../../domain/import/importText';
+import type { ColumnField } from '../../domain/import/questions';
+import { findTimeLimitViolation } from '../../domain/import/timeLimits';
+import type { Route } from '../../domain/schemas/route';
+import type { ParseResult } from '../../lib/parseResult';
+import { getCellText } from '../csv/csvRows';
+import type { DateColumn } from '../csv/dateColumn';
+import { findRoute } from '../fields/route';
+import type { ParseOptions } from '../format';
+import type { SheetColumn } from './columns';
+import {
+  NO_PATTERN,
+  parseDoseCells,
+  YES_PATTERN,
+  type DoseContext,
+  type DoseEntry,
+} from './doseCells';
+import { parseMoodCells } from './moodCells';
+import { removePlaceholder, type Adjustment, type SheetRow } from './sheetRow';
+import { parseRowTime, type RowDate, type RowTime } from './timeCells';
+
+/** How a daily log says that nothing was taken. `Unknown` and `?` are substances. */
+const NOTHING_TAKEN = /^(?:[-–—]*|none|nothing|sober|n\/a|0(?:[.,]0+)?(?: ?\p{L}+)?)$/iu;
+
+/** Any other cell of a row that has only a mood goes into the mood's note. */
+const MOOD_ROW_FIELDS: readonly ColumnField[] = [
+  'date',
+  'time',
+  'dayPeriod',
+  'timeZone',
+  'substance',
+  'substanceDose',
+  'mood',
+  'tags',
+  'note',
+  'ignored',
+];
+
+export interface RowContext extends DoseContext, ParseOptions {
+  columns: readonly SheetColumn[];
+  dateColumn: DateColumn;
+  hasStatedMoodScale: boolean;
+}
+
+interface AdjustedIngestion {
+  ingestion: ImportedIngestion;
+  adjustments: Adjustment[];
+}
+
+export interface RowRecords {
+  row: SheetRow;
+  ingestions: AdjustedIngestion[];
+  moodEntry?: ImportedMoodEntry;
+}
+
+function listDoseEntries(row: SheetRow, columns: readonly SheetColumn[]): DoseEntry[] {
+  const entries = columns
+    .filter(({ field }) => field === 'substanceDose')
+    .flatMap(({ index, titleParts }) => {
+      const text = getCellText(row.source, index);
+      if (NOTHING_TAKEN.test(text) || NO_PATTERN.test(text)) {
+        return [];
+      }
+      const { name, unitText } = titleParts;
+      const isCheckMark = text !== '1' && YES_PATTERN.test(text);
+      const doseText = isCheckMark ? '' : removePlaceholder(text);
+      return { substanceName: name, doseText, titleUnitText: unitText };
+    });
+  const substanceName = row.getValue('substance');
+  if (row.isOwnExport ? substanceName === '' : NOTHING_TAKEN.test(substanceName)) {
+    return entries;
+  }
+  const titleUnitText = columns.find(({ field }) => field === 'dose')?.titleParts.unitText ?? '';
+  return [{ substanceName, doseText: row.getKnownValue('dose'), titleUnitText }, ...entries];
+}
+
+/** Returns a line such as `Place: Home` for each of `columns` that has a value. */
+function describeCells({ source }: SheetRow, columns: readonly SheetColumn[]): string {
+  return columns
+    .filter(({ index }) => source.cells.has(index))
+    .map(({ index, title }) => `${title}: ${getCellText(source, index)}`)
+    .join('\n');
+}
+
+function readRoute(text: string): { route: Route | null; adjustment?: Adjustment } {
+  const route = text === '' ? null : findRoute(text);
+  return route === undefined
+    ? { route: 'other', adjustment: { reason: 'movedRoute', noteText: `Route: ${text}` } }
+    : { route };
+}
+
+function parseIngestion(
+  entry: DoseEntry,
+  row: SheetRow,
+  { timeMs, timeZone, adjustment: timeAdjustment }: RowTime,
+  context: RowContext,
+): ParseResult<AdjustedIngestion> {
+  if (findTimeLimitViolation(timeMs, context.nowMs) === 'futureRecord') {
+    return { error: 'It is more than 24 hours in the future.' };
+  }
+  const result = parseDoseCells(entry, row, context);
+  if ('error' in result) {
+    return result;
+  }
+  const { adjustment: doseAdjustment, ...dose } = result.value;
+  const { adjustment: routeAdjustment, route } = readRoute(row.getKnownValue('route'));
+  const adjustments = [doseAdjustment, timeAdjustment, routeAdjustment].filter(
+    (adjustment) => adjustment !== undefined,
+  );
+  const noteColumns = context.columns.filter(
+    ({ field }) => field === 'extra' || (field === 'tags' && row.getKnownValue('mood') === ''),
+  );
+  const ingestion = {
+    ...dose,
+    // The app's own export names every dose basis in its unit.
+    doseBasis: row.isOwnExport ? (dose.doseBasis ?? null) : dose.doseBasis,
+    substanceName: entry.substanceName,
+    route,
+    timeMs,
+    timeZone,
+    note: joinParagraphs([
+      row.getText('note'),
+      ...adjustments.map(({ noteText }) => noteText),
+      describeCells(row, noteColumns),
+    ]),
+  };
+  return { value: { ingestion, adjustments } };
+}
+
+function createMoodNote(row: SheetRow, columns: readonly SheetColumn[]): string {
+  const noteColumns = columns.filter(({ field }) =>
+    field === 'dose' ? !NOTHING_TAKEN.test(row.getValue('dose')) : !MOOD_ROW_FIELDS.includes(field),
+  );
+  return joinParagraphs([row.getText('note'), describeCells(row, noteColumns)]);
+}
+
+/** For a row without an ingestion, returns an error if it has values that nothing would keep. */
+function checkUnusedValues(
+  row: SheetRow,
+  columns: readonly SheetColumn[],
+): { error: string } | null {
+  const hasSubstances = columns.some(
+    ({ field }) => field === 'substance' || field === 'substanceDose',
+  );
+  const hasDose = hasSubstances && !NOTHING_TAKEN.test(row.getKnownValue('dose'));
+  const hasText = createMoodNote(row, columns) !== '' || row.getValue('tags') !== '';
+  return hasDose || (hasText && row.getKnownValue('mood') === '')
+    ? { error: `It has no ${hasSubstances ? 'substance' : 'mood'}.` }
+    : null;
+}
+
+/** A row holds any number of ingestions and up to one mood. With only a date it holds nothing. */
+export function parseRowRecords(
+  row: SheetRow,
+  { dateText, timeText }: RowDate,
+  context: RowContext,
+): ParseResult<RowRecords> {
+  const date = context.dateColumn.parseDateText(dateText);
+  if ('error' in date) {
+    return date;
+  }
+  const time = parseRowTime(row, { date: date.value, timeText }, context.timeZone);
+  if ('error' in time) {
+    return time;
+  }
+  const results = listDoseEntries(row, context.columns).map((entry) =>
+    parseIngestion(entry, row, time.value, context),
+  );
+  const failure =
+    results.length === 0
+      ? checkUnusedValues(row, context.columns)
+      : results.find((result) => 'error' in result);
+  if (failure) {
+    return failure;
+  }
+  const ingestions = results.filter((result) => 'value' in result).map(({ value }) => value);
+  if (row.getKnownValue('mood') === '') {
+    return { value: { row, ingestions } };
+  }
+  const mood = parseMoodCells(row, context.hasStatedMoodScale);
+  if ('error' in mood) {
+    return mood;
+  }
+  const note = ingestions.length === 0 ? createMoodNote(row, context.columns) : '';
+  const moodEntry = { ...mood.value, date: date.value, note, sortKey: time.value.timeMs };
+  return { value: { row, ingestions, moodEntry } };
+}
