@@ -21,7 +21,7 @@ import {
   roundToThreeDigits,
   scaleAmount,
 } from './readableAmounts';
-import { formatBaseUnit, STANDARD_DRINK_NAMES } from './unitLabels';
+import { findMaterialName, formatBaseUnit, STANDARD_DRINK_NAMES } from './unitLabels';
 
 /** `compact` shortens `5 US standard drinks` to `5 drinks`. */
 type AmountStyle = 'full' | 'compact';
@@ -160,13 +160,26 @@ function formatTotalAmount(
     : `${formatMeasureValue(equivalentCount.value, equivalentCount.measure, formatter)} (${amountText})`;
 }
 
+/** Without the material's name, `200 mg + 5 mg psilocybin` reads as 205 mg of psilocybin. */
+function nameMaterial(amounts: readonly MeasuredAmount[]): MeasuredAmount[] {
+  const [doseBasis] = amounts.flatMap(({ measure }) =>
+    measure.kind === 'baseUnit' ? (findMaterialName(measure.doseBasis) ?? []) : [],
+  );
+  return amounts.map((amount) => {
+    const { measure } = amount;
+    const isMaterial =
+      measure.kind === 'baseUnit' && measure.doseBasis === undefined && canScaleUnit(measure.unit);
+    return isMaterial ? { ...amount, measure: { ...measure, doseBasis } } : amount;
+  });
+}
+
 /** Returns text such as `3 pills (60 mg)`, `2 UK units (16 g ethanol)` or `9 puffs + 1 unknown`. */
 export function formatDoseTotal(total: DoseTotal, formatter: Formatter): string {
   const { amounts, unknownCount } = total;
   if (amounts.length === 0) {
     return formatter.formatCount(unknownCount, 'unknown dose');
   }
-  const knownText = amounts
+  const knownText = nameMaterial(amounts)
     .map((amount) => formatTotalAmount(amount, total, formatter))
     .join(' + ');
   return unknownCount === 0

@@ -12,6 +12,17 @@ export const STANDARD_DRINK_NAMES: Record<DrinkStandard, { full: string; compact
   international: { full: 'standard drink', compact: 'drink' },
 };
 
+const MATERIALS_BY_INGREDIENT = new Map<string | undefined, string>([
+  ['THC', 'cannabis'],
+  ['psilocybin', 'mushrooms'],
+  ['ethanol', 'drink'],
+]);
+
+/** Returns what contains the ingredient `doseBasis`, to follow “of”. */
+export function findMaterialName(doseBasis: string | undefined): string | undefined {
+  return MATERIALS_BY_INGREDIENT.get(doseBasis);
+}
+
 /** Returns text such as `mg`, `mg THC` or `g of Tobacco`. */
 export function formatBaseUnit({ unit, doseBasis }: { unit: string; doseBasis?: string }): string {
   if (doseBasis === undefined) {

@@ -28,7 +28,7 @@ test('converts between µg and mg', () => {
 test('does not add a material to its ingredient', () => {
   const doses = [{ dose: 20, doseBasis: 'psilocybin' }, { dose: 200 }];
   expect(getTotal('Psilocybin mushrooms', doses)).toEqual({
-    text: '20 mg psilocybin + 200 mg',
+    text: '20 mg psilocybin + 200 mg of mushrooms',
     band: null,
   });
 });
@@ -65,7 +65,7 @@ test('does not mark an exact unit beside an estimated one', () => {
     { dose: 22.5, doseBasis: 'THC' },
     { dose: 0.5, unit: 'g', isEstimate: true },
   ];
-  expect(getTotal('Cannabis', doses).text).toBe('22.5 mg THC + ~0.5 g');
+  expect(getTotal('Cannabis', doses).text).toBe('22.5 mg THC + ~0.5 g of cannabis');
 });
 
 test('has no band when the routes differ', () => {
@@ -103,7 +103,7 @@ describe('alcohol', () => {
 
   test('does not read the volume of a drink as ethanol', () => {
     expect(getTotal('Alcohol', [buildEthanol(14), { dose: 330, unit: 'mL' }]).text).toBe(
-      '1 US standard drink (14 g ethanol) + 330 mL',
+      '1 US standard drink (14 g ethanol) + 330 mL of drink',
     );
   });
 });

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import { truncateText } from '../../../lib/text/transformText';
-import { formatDose, formatStandardDrinks } from '../../../locale/doseLabels';
+import { formatDose, formatExactAmount, formatStandardDrinks } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
@@ -27,14 +27,16 @@ export interface DoseFieldProps {
   onChangeUnit: () => void;
 }
 
-/** Returns what the number and its unit do not show, or empty text. */
-function describeEquivalents(ingestion: Ingestion, formatter: Formatter): string {
+/** Returns what the typed number amounts to, or null if it needs no explanation. */
+function describeEquivalents(ingestion: Ingestion, formatter: Formatter): string | null {
   const { dose, customUnit } = ingestion;
-  const parts = [
-    customUnit === null ? null : formatDose(ingestion, formatter),
-    dose === null ? null : formatStandardDrinks(dose, ingestion, formatter),
-  ];
-  return parts.filter((part) => part !== null).join(' · ');
+  const drinksText = dose === null ? null : formatStandardDrinks(dose, ingestion, formatter);
+  if (customUnit === null) {
+    return drinksText;
+  }
+  return dose === null || drinksText === null
+    ? formatDose(ingestion, formatter)
+    : `${formatExactAmount(dose, ingestion, formatter)} · ${drinksText}`;
 }
 
 export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNode {
@@ -80,7 +82,7 @@ export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNod
         </Row>
       </Row>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      {equivalentText !== '' && (
+      {equivalentText !== null && (
         <Text variant="subhead" weight="medium">
           {equivalentText}
         </Text>

@@ -1,21 +1,16 @@
 import { getBandBasis, listBandUnits } from '../../../domain/dose/doseBasis';
 import { UNITS, type BaseUnit } from '../../../domain/schemas/dose';
 import type { Substance } from '../../../domain/substances/substance';
+import { findMaterialName } from '../../../locale/unitLabels';
 
 interface UnitGroup {
   title: string;
   baseUnits: BaseUnit[];
 }
 
-const MATERIAL_NAMES_BY_ID: Partial<Record<string, string>> = {
-  alcohol: 'drink',
-  cannabis: 'cannabis',
-  'psilocybin-mushrooms': 'mushrooms',
-};
-
 /** Returns what an amount without a `doseBasis` measures, to follow “amount of”. */
-export function getMaterialName({ id, name }: Substance): string {
-  return MATERIAL_NAMES_BY_ID[id] ?? name;
+export function getMaterialName(substance: Substance): string {
+  return findMaterialName(getBandBasis(substance)) ?? substance.name;
 }
 
 /** Returns the standard units by what they measure. One of them is `selectedUnit`. */

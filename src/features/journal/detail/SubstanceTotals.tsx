@@ -29,11 +29,11 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
   const labelParts = [`${name} total`, totalText, bandLabel, countText];
   return (
     <Column accessible aria-label={joinLabelParts(labelParts)} gap="xxs" style={styles.row}>
-      <Row gap="sm">
-        <SubstanceDot substanceKey={substanceKey} />
-        <Text weight="semibold" isFlexible>
-          {name}
-        </Text>
+      <Row canWrap style={styles.heading}>
+        <Row gap="sm" style={styles.name}>
+          <SubstanceDot substanceKey={substanceKey} />
+          <Text weight="semibold">{name}</Text>
+        </Row>
         <Text weight="semibold" align="right" isTabular style={styles.total}>
           {totalText}
         </Text>
@@ -79,5 +79,7 @@ export function SubstanceTotals({ experience }: { experience: DatedExperience })
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  total: { maxWidth: '60%' },
+  heading: { columnGap: SPACING.md },
+  name: { flexShrink: 1 },
+  total: { flexGrow: 1 },
 });
