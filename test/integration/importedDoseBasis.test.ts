@@ -1,9 +1,10 @@
 import { REFERENCE } from '../../src/domain/substances/reference';
 import { findBaseUnit } from '../../src/formats/fields/unit';
+import { buildExperience, buildSnapshot } from '../builders';
 import { previewImport } from '../fixtures/importFiles';
 
-async function importDoseBasis(file) {
-  const { experiences } = await previewImport(file);
+async function importDoseBasis(file, options) {
+  const { experiences } = await previewImport(file, options);
   return experiences[0].ingestions[0].doseBasis;
 }
 
@@ -19,6 +20,15 @@ test.each([
 ])('a spreadsheet row "%s, %s" has the basis %s', async (substance, dose, expectedBasis) => {
   const text = `Date,Substance,Dose,Route\n2026-05-04,${substance},${dose},oral\n`;
   expect(await importDoseBasis(text)).toBe(expectedBasis);
+});
+
+test('a row for a merged material keeps measuring that material', async () => {
+  const ingestions = [
+    { substance: 'Nicotine', substanceName: 'Rolling mix', unit: 'g', doseBasis: 'Rolling mix' },
+  ];
+  const snapshot = buildSnapshot({ experiences: [buildExperience({ ingestions })] });
+  const text = 'Date,Substance,Dose,Route\n2026-05-04,Rolling mix,1 g,smoked\n';
+  expect(await importDoseBasis(text, { snapshot })).toBe('Rolling mix');
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { foldText } from '../../lib/text/foldText';
 import { UNITS, type Unit } from '../schemas/dose';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 
@@ -32,17 +33,28 @@ export function listBandUnits(substance: Substance | undefined): Unit[] {
   return UNITS.filter((unit) => isBandUnit(unit, substance));
 }
 
+function hasName(substance: Substance, writtenName: string): boolean {
+  const aliases = isReferenceSubstance(substance) ? substance.aliases : [];
+  return [substance.name, ...aliases].some((name) => foldText(name) === foldText(writtenName));
+}
+
 /**
- * Returns the ingredient of `substance` if an amount that was recorded under `writtenName` measures
- * it. `THC 5 mg` does. `Weed 200 mg` and `Psilocybin 2 g` are weights of the material.
+ * Returns the `doseBasis` of an amount that was recorded under `writtenName`, and that an import or
+ * a merge assigns to `substance`. `THC 5 mg` measures the ingredient. `Weed 200 mg`,
+ * `Psilocybin 2 g` and `Tobacco 1 g` are weights of a material.
  */
-export function inferIngredient(
+export function inferDoseBasis(
   writtenName: string,
   unit: Unit,
-  substance: Substance | undefined,
+  substance: Substance,
 ): string | undefined {
-  const ingredient = findIngredient(writtenName);
-  return ingredient === getBandBasis(substance) && isBandUnit(unit, substance)
-    ? ingredient
-    : undefined;
+  const ingredient = getBandBasis(substance);
+  if (ingredient !== undefined) {
+    return findIngredient(writtenName) === ingredient && isBandUnit(unit, substance)
+      ? ingredient
+      : undefined;
+  }
+  const exceedsBandUnit =
+    unit === 'g' && (isBandUnit('mg', substance) || isBandUnit('µg', substance));
+  return exceedsBandUnit && !hasName(substance, writtenName) ? writtenName : undefined;
 }

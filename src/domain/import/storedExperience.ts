@@ -1,5 +1,5 @@
 import { truncateText } from '../../lib/text/transformText';
-import { inferIngredient } from '../dose/doseBasis';
+import { inferDoseBasis } from '../dose/doseBasis';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
 import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
@@ -22,7 +22,7 @@ function resolveDoseBasis(
   substance: Substance,
 ): string | undefined {
   return doseBasis === undefined
-    ? inferIngredient(substanceName, unit, substance)
+    ? inferDoseBasis(substanceName, unit, substance)
     : (doseBasis ?? undefined);
 }
 

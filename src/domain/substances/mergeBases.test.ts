@@ -36,6 +36,8 @@ test.each([
   ['Hash', 'mg', 'Cannabis', undefined],
   ['THC', 'mg', 'Cannabis', 'THC'],
   ['Coffee', 'mg', 'Caffeine', undefined],
+  ['Coffee', 'g', 'Caffeine', 'Coffee'],
+  ['molly', 'g', 'MDMA', undefined],
 ])(
   'the default basis of %s in %s, merged into %s, is %s',
   (sourceName, unit, targetName, expected) => {

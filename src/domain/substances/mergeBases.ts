@@ -1,5 +1,5 @@
 import { convertAmount } from '../dose/convertAmount';
-import { getBandBasis, inferIngredient, listBandUnits } from '../dose/doseBasis';
+import { getBandBasis, inferDoseBasis, listBandUnits } from '../dose/doseBasis';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { UNITS, type BaseUnit, type Unit } from '../schemas/dose';
 import { getPreference } from './preferences';
@@ -17,14 +17,12 @@ export interface BasisChoice {
 function findBasisChoice(unit: Unit, { source, target }: SubstanceMerge): BasisChoice | null {
   const ingredientBasis = getBandBasis(target);
   const bandUnits = listBandUnits(target);
+  const defaultBasis = inferDoseBasis(source.name, unit, target);
   if (ingredientBasis !== undefined) {
-    const defaultBasis = inferIngredient(source.name, unit, target);
     return bandUnits.includes(unit)
       ? { unit, materialBasis: undefined, ingredientBasis, defaultBasis }
       : null;
   }
-  // Tobacco in g, merged into nicotine with its bands in mg, is a weight of tobacco.
-  const defaultBasis = bandUnits.includes(unit) ? undefined : source.name;
   return bandUnits.some((bandUnit) => convertAmount(1, { unit }, { unit: bandUnit }) !== null)
     ? { unit, materialBasis: source.name, ingredientBasis, defaultBasis }
     : null;

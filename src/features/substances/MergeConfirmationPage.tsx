@@ -68,6 +68,7 @@ export function MergeConfirmationPage({
   const streakExcluded = useStoreState((state) => state.journal.settings.streakExcluded);
   const isSourceExcluded = streakExcluded.includes(getSubstanceKey(source));
   const isTargetExcluded = streakExcluded.includes(getSubstanceKey(target));
+  const hasOwnFields = source.group !== null || source.totalDuration !== null;
   const affectsStreak = isSourceExcluded !== isTargetExcluded && countIngestions(source) > 0;
   const [basisChoices] = useState(() =>
     listBasisChoices(store.getState().journal, { source, target }),
@@ -116,8 +117,8 @@ export function MergeConfirmationPage({
       <Section title="Into">
         {renderSubstance(target)}
         <Footnote>
-          The ingestions and custom units move here. Doses, times and notes stay the same, and so do
-          your own group and duration where this substance has none.
+          The ingestions and custom units move here. Doses, times and notes stay the same.
+          {hasOwnFields && ' Your own group and duration apply where this substance has none.'}
         </Footnote>
       </Section>
       {basisChoices.map((choice) => (
