@@ -1,10 +1,22 @@
 import { referenceFileSchema, type ReferenceFile } from '../../src/domain/schemas/reference';
 import { sortByName } from '../../src/lib/text/sortByName';
 import { findStaleOverrides, findSubstanceProblems } from './checks';
-import { applyClasses, applyCorrections, applyUsageTypes } from './corrections';
+import {
+  applyClasses,
+  applyCorrections,
+  applySearchTerms,
+  applyUsageTypes,
+  applyUsualRoutes,
+} from './corrections';
+import {
+  addDoseWikiEntries,
+  applyDoseWikiFigures,
+  selectRecords,
+  type DoseWikiRecord,
+} from './doseWiki';
+import { applyCurveFits, applySharedDurations } from './durations';
 import {
   addMedicines,
-  assignExtendedReleaseBrands,
   linkIngredients,
   resolveMedicineNames,
   type MedicineList,
@@ -12,41 +24,29 @@ import {
 import type { Overrides } from './overridesSchema';
 import { addPsychonautWikiEntries, applyInteractionLists } from './psychonautWiki';
 import type { WikiEntry } from './psychonautWikiSchema';
+import { ATTRIBUTION, REFERENCE_VERSION } from './sources';
 import { addSubstance, type SubstanceTable } from './substanceTable';
-import { applyVariants } from './variants';
-
-/** The date on which the export was fetched. The export does not record it. */
-const REFERENCE_VERSION = '2026-11-17';
-
-const ATTRIBUTION: ReferenceFile['attribution'] = {
-  sourceName: 'PsychonautWiki',
-  sourceUrl: 'https://psychonautwiki.org',
-  authors: 'PsychonautWiki contributors',
-  licenseName: 'CC BY-SA 4.0',
-  licenseUrl: 'https://creativecommons.org/licenses/by-sa/4.0/',
-  changes:
-    'Adapted for this app: units were converted, some entries and figures were removed, and ' +
-    'some names and classes were corrected or added. The changes are model-curated and not ' +
-    'medically reviewed.',
-};
+import { applyExtendedReleaseBrands, applyVariant } from './variants';
 
 interface Datasets {
   wikiEntries: readonly WikiEntry[];
   medicineList: MedicineList;
+  doseWikiRecords: readonly DoseWikiRecord[];
 }
 
 /** Throws if an override is stale or the corrected data still has a defect. */
 export function buildReference(
-  { wikiEntries, medicineList }: Datasets,
+  { wikiEntries, medicineList, doseWikiRecords }: Datasets,
   overrides: Overrides,
 ): ReferenceFile {
   const table: SubstanceTable = new Map();
   addPsychonautWikiEntries(table, wikiEntries, overrides);
   const medicines = resolveMedicineNames(table, medicineList.medicines, overrides);
   addMedicines(table, { ...medicineList, medicines });
-  for (const name of overrides.additions.flatMap(({ names }) => names)) {
-    addSubstance(table, name);
-  }
+  const records = selectRecords(doseWikiRecords, overrides);
+  addDoseWikiEntries(table, records);
+  applyDoseWikiFigures(table, records, overrides.figures);
+  overrides.additions.flatMap(({ names }) => names).forEach((name) => addSubstance(table, name));
 
   applyCorrections(table, overrides);
   applyClasses(table, overrides);
@@ -54,18 +54,26 @@ export function buildReference(
 
   // Products and variants copy the classes, groups and lists that the steps above have set.
   linkIngredients(table, medicines);
-  applyVariants(table, [
-    ...assignExtendedReleaseBrands(table, medicines),
-    ...overrides.variants.flatMap(({ entries }) => entries),
-  ]);
+  overrides.variants.forEach((variant) => applyVariant(table, variant));
+  applyExtendedReleaseBrands(table, medicines, overrides);
+
+  applySharedDurations(table, overrides.sharedDurations);
+  applyCurveFits(table);
+  applyUsualRoutes(table, overrides);
   applyUsageTypes(table, overrides);
+  applySearchTerms(table, overrides);
 
   const substances = [...table.values()].map((substance) => ({
     ...substance,
     className: substance.classNames[0] ?? null,
+    brands: substance.isMedicine ? substance.brands : [],
   }));
+  const otherNames = [
+    ...medicineList.medicines.map(({ name }) => name),
+    ...doseWikiRecords.map(({ title }) => title),
+  ];
   const problems = [
-    ...findStaleOverrides(wikiEntries, overrides),
+    ...findStaleOverrides(wikiEntries, otherNames, overrides),
     ...findSubstanceProblems(substances),
   ];
   if (problems.length > 0) {
@@ -75,6 +83,7 @@ export function buildReference(
     referenceVersion: REFERENCE_VERSION,
     attribution: ATTRIBUTION,
     groupInteractions,
+    classSearchTerms: overrides.searchTerms.byClass,
     substances: sortByName(substances),
   });
 }

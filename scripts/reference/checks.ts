@@ -3,15 +3,18 @@ import type { ReferenceSubstance, RouteInfo } from '../../src/domain/schemas/ref
 import type { WikiEntry } from './psychonautWikiSchema';
 import type { Overrides } from './overridesSchema';
 
-/** Returns a message for each page or route that an override removes and the export lacks. */
+/**
+ * Returns a message for each entry or route that an override removes or renames and the datasets
+ * lack. `otherNames` are those of the two datasets besides PsychonautWiki.
+ */
 export function findStaleOverrides(
   entries: readonly WikiEntry[],
-  { exclusions, corrections }: Overrides,
+  otherNames: readonly string[],
+  { exclusions, renames, corrections }: Overrides,
 ): string[] {
   const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
-  const problems = exclusions
-    .flatMap(({ names }) => names)
-    .filter((name) => !entriesByName.has(name))
+  const problems = [...exclusions.flatMap(({ names }) => names), ...renames.keys()]
+    .filter((name) => !entriesByName.has(name) && !otherNames.includes(name))
     .map((name) => `An override names the missing entry "${name}"`);
 
   for (const { names, removeFigures } of corrections) {
@@ -26,18 +29,9 @@ export function findStaleOverrides(
 }
 
 function findRouteProblems(name: string, routeInfo: RouteInfo): string[] {
-  const {
-    route,
-    doseUnit,
-    threshold,
-    lightMin,
-    commonMin,
-    strongMin,
-    heavy,
-    lastBandMax,
-    ...phases
-  } = routeInfo;
-  const problems = Object.entries(phases)
+  const { route, threshold, lightMin, commonMin, strongMin, heavy, lastBandMax } = routeInfo;
+  const { onset, comeup, peak, offset, total, afterglow } = routeInfo;
+  const problems = Object.entries({ onset, comeup, peak, offset, total, afterglow })
     .filter(([, range]) => range !== null && !durationRangeSchema.safeParse(range).success)
     .map(
       ([phase, range]) => `The ${route} ${phase} of "${name}" is invalid: ${JSON.stringify(range)}`,

@@ -1,4 +1,5 @@
 import type { ReferenceSubstance } from '../../src/domain/schemas/reference';
+import { ROUTES } from '../../src/domain/schemas/route';
 import type { UsageType } from '../../src/domain/schemas/usageType';
 import { listClassGroups, listFamilyGroups } from './groups';
 import type { Overrides } from './overridesSchema';
@@ -23,7 +24,6 @@ export function applyCorrections(table: SubstanceTable, { corrections }: Overrid
       }
       removeAliases(substance, correction.removeAliases);
       addAliases(substance, correction.addAliases);
-      substance.searchTerms = mergeLists(substance.searchTerms, correction.searchTerms);
       substance.classNames = correction.classNames ?? substance.classNames;
       substance.groups = mergeLists(correction.addGroups, substance.groups);
       substance.doseBasis = correction.doseBasis ?? substance.doseBasis;
@@ -64,4 +64,29 @@ export function applyUsageTypes(table: SubstanceTable, { usageTypes }: Overrides
       getSubstance(table, name).usageType = usageType;
     }
   }
+}
+
+/** Without an override or a record in the list of medicines, every route with figures is usual. */
+export function applyUsualRoutes(table: SubstanceTable, { usualRoutes }: Overrides): void {
+  for (const substance of table.values()) {
+    if (substance.usualRoutes.length === 0) {
+      const routes = substance.routes.map(({ route }) => route);
+      substance.usualRoutes = ROUTES.filter((route) => routes.includes(route));
+    }
+  }
+  for (const { names, routes } of usualRoutes) {
+    for (const name of names) {
+      getSubstance(table, name).usualRoutes = routes;
+    }
+  }
+}
+
+export function applySearchTerms(table: SubstanceTable, { searchTerms }: Overrides): void {
+  for (const [name, terms] of Object.entries(searchTerms.bySubstance)) {
+    const substance = getSubstance(table, name);
+    substance.searchTerms = mergeLists(terms, substance.searchTerms);
+  }
+  searchTerms.wellKnown.forEach((name, index) => {
+    getSubstance(table, name).wellKnownRank = index;
+  });
 }

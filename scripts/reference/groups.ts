@@ -8,7 +8,7 @@ import { toSingular } from './names';
 
 const FAMILY_ID_PATTERNS: Partial<Record<InteractionGroup, RegExp>> = {
   '25x-nboh': /^25[a-z]-nboh$/,
-  '25x-nbome': /^25[a-z]-nbome$/,
+  '25x-nbome': /-nbome$/,
   '2c-t-x': /^2c-t\b/,
   '2c-x': /^2c-(?!t\b)/,
   '5-meo-xxt': /^5-meo-[a-z]+t$/,

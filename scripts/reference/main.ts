@@ -3,10 +3,12 @@ import path from 'node:path';
 import { z } from 'zod';
 import { buildReference } from './buildReference';
 import classes from './classes.json';
+import { doseWikiSchema } from './doseWiki';
 import { medicinesSchema } from './medicines';
 import overridesJson from './overrides.json';
 import { overridesSchema } from './overridesSchema';
 import { psychonautWikiSchema } from './psychonautWikiSchema';
+import searchTerms from './searchTerms.json';
 import { serializeReference } from './serializeReference';
 
 const OUTPUT_PATH = path.join(__dirname, '../../assets/reference.json');
@@ -19,9 +21,11 @@ function readSource<Data>(filePath: string, schema: z.ZodType<Data>): Data {
   return result.data;
 }
 
-const [psychonautWikiPath, medicinesPath] = process.argv.slice(2);
-if (psychonautWikiPath === undefined || medicinesPath === undefined) {
-  console.error('Usage: npm run reference:build -- PSYCHONAUTWIKI_PATH MEDICINES_PATH');
+const [psychonautWikiPath, medicinesPath, doseWikiPath] = process.argv.slice(2);
+if (psychonautWikiPath === undefined || medicinesPath === undefined || doseWikiPath === undefined) {
+  console.error(
+    'Usage: npm run reference:build -- PSYCHONAUTWIKI_PATH MEDICINES_PATH DOSEWIKI_PATH',
+  );
   process.exit(2);
 }
 
@@ -30,8 +34,9 @@ try {
     {
       wikiEntries: readSource(psychonautWikiPath, psychonautWikiSchema).substances,
       medicineList: readSource(medicinesPath, medicinesSchema),
+      doseWikiRecords: readSource(doseWikiPath, doseWikiSchema).records,
     },
-    overridesSchema.parse({ ...overridesJson, classes }),
+    overridesSchema.parse({ ...overridesJson, classes, searchTerms }),
   );
   writeFileSync(OUTPUT_PATH, serializeReference(reference));
 

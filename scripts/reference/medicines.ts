@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import type { ReferenceSubstance } from '../../src/domain/schemas/reference';
 import { routeSchema, type Route } from '../../src/domain/schemas/route';
-import type { Overrides, Variant } from './overridesSchema';
+import { foldText } from '../../src/lib/text/foldText';
+import type { Overrides } from './overridesSchema';
 import {
   addAliases,
   addSubstance,
@@ -39,12 +39,12 @@ const medicineSchema = z.object({
     z.string().transform((label) => routeSchema.parse(ROUTES_BY_LABEL[label] ?? label)),
   ),
 });
-type Medicine = z.infer<typeof medicineSchema>;
+export type Medicine = z.infer<typeof medicineSchema>;
 
 /** The fields that the build reads from the list of medicines. */
 export const medicinesSchema = z.object({
   medicines: z.array(medicineSchema),
-  /** Brands whose ingredients vary by product or country. */
+  /** Brands whose ingredients vary by product or country, the most common composition first. */
   ambiguous_brands: z.array(z.object({ brand: z.string(), compositions: namesSchema })),
 });
 export type MedicineList = z.infer<typeof medicinesSchema>;
@@ -78,8 +78,11 @@ export function addMedicines(
 ): void {
   for (const medicine of medicines) {
     const substance = table.get(medicine.name) ?? addSubstance(table, medicine.name);
-    addAliases(substance, [...medicine.generic_names, ...medicine.brands]);
-    substance.searchTerms = Object.values(medicine.localized_names);
+    substance.brands = mergeLists(medicine.brands, medicine.generic_names, substance.brands);
+    addAliases(substance, substance.brands);
+    substance.searchTerms = Object.values(medicine.localized_names).filter(
+      (term) => foldText(term) !== foldText(medicine.name),
+    );
     substance.isMedicine = true;
     substance.usualRoutes = listUsualRoutes(medicine);
   }
@@ -90,7 +93,8 @@ export function addMedicines(
   }
   for (const { brand, compositions } of ambiguousBrands) {
     for (const substance of compositions.flatMap((name) => table.get(name) ?? [])) {
-      substance.searchTerms = [...substance.searchTerms, brand];
+      const term = substance.name === compositions[0] ? brand : `${brand} (some products)`;
+      substance.searchTerms = [...substance.searchTerms, term];
     }
   }
 }
@@ -106,24 +110,4 @@ export function linkIngredients(table: SubstanceTable, medicines: readonly Medic
       removeAliases(ingredient, product.aliases);
     }
   }
-}
-
-/**
- * Returns a variant for the extended-release brands of each medicine that has figures, which are
- * those of its immediate-release form. Any other medicine takes these brands as aliases.
- */
-export function assignExtendedReleaseBrands(
-  table: SubstanceTable,
-  medicines: readonly Medicine[],
-): Variant[] {
-  const variants: Variant[] = [];
-  for (const { name, extended_release_brands: aliases } of medicines) {
-    const substance = getSubstance(table, name);
-    if (substance.routes.length === 0) {
-      addAliases(substance, aliases);
-    } else if (aliases.length > 0) {
-      variants.push({ name: `${name} (extended-release)`, parent: name, aliases });
-    }
-  }
-  return variants;
 }

@@ -7,11 +7,14 @@ export function createSubstanceId(name: string): string {
     .replace(/^-|-$/g, '');
 }
 
-/** Drops remarks, as in `Vicodin (with paracetamol)`, and aliases that only repeat `name`. */
+/** Returns `Vicodin` for `Vicodin (with paracetamol)`. */
+export function removeRemark(name: string): string {
+  return name.replace(/ \(.*$/, '');
+}
+
+/** Drops remarks, and aliases that only repeat `name`. */
 export function cleanAliases(name: string, aliases: readonly string[]): string[] {
-  return aliases
-    .map((alias) => alias.replace(/ \(.*$/, ''))
-    .filter((alias) => alias.toLowerCase() !== name.toLowerCase());
+  return aliases.map(removeRemark).filter((alias) => alias.toLowerCase() !== name.toLowerCase());
 }
 
 /** The dataset names a class both ways: `Stimulants`, but `Depressant`. */

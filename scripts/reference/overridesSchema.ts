@@ -17,7 +17,6 @@ const correctionSchema = overrideSchema.extend({
   addGroups: z.array(interactionGroupSchema).default([]),
   addAliases: namesSchema.default([]),
   removeAliases: namesSchema.default([]),
-  searchTerms: namesSchema.default([]),
   doseBasis: z.string().optional(),
   isMedicine: z.boolean().optional(),
   removeFigures: z
@@ -37,6 +36,36 @@ const variantSchema = z.strictObject({
 });
 export type Variant = z.infer<typeof variantSchema>;
 
+/** Figures to take from the reviewed dose.wiki record of `name`. */
+const figureSelectionSchema = z.strictObject({
+  name: z.string(),
+  route: routeSchema,
+  /** The source's label of the route in lower case, where it differs from `route`. */
+  sourceRoute: z.string().optional(),
+  take: z.enum(['doses', 'durations', 'dosesAndDurations']),
+});
+export type FigureSelection = z.infer<typeof figureSelectionSchema>;
+
+/** A route that takes the durations of another route, or of the same route of another entry. */
+const sharedDurationsSchema = z.strictObject({
+  name: z.string(),
+  route: routeSchema,
+  fromName: z.string().optional(),
+  fromRoute: routeSchema.optional(),
+});
+export type SharedDurations = z.infer<typeof sharedDurationsSchema>;
+
+/** A section whose entries are grouped by reason. It parses to a flat list of the entries. */
+function createSectionSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Entry[]> {
+  return z
+    .array(overrideSchema.extend({ entries: z.array(entrySchema) }))
+    .transform((overrides) => overrides.flatMap(({ entries }) => entries))
+    .default([]);
+}
+
+const namesByKeySchema = z.record(z.string(), namesSchema).default({});
+
+/** `overrides.json`, with `classes.json` as `classes` and `searchTerms.json` as `searchTerms`. */
 export const overridesSchema = z.strictObject({
   description: z.string().optional(),
   exclusions: z.array(overrideSchema.extend({ names: namesSchema })).default([]),
@@ -46,15 +75,34 @@ export const overridesSchema = z.strictObject({
     .default([])
     .transform((renames) => new Map(renames.flatMap(({ names }) => Object.entries(names)))),
   additions: z.array(overrideSchema.extend({ names: namesSchema })).default([]),
-  /** The members of each class. A substance gets its classes in the order of the keys. */
-  classes: z.record(z.string(), namesSchema).default({}),
+  corrections: z.array(correctionSchema).default([]),
+  figures: createSectionSchema(figureSelectionSchema),
+  sharedDurations: createSectionSchema(sharedDurationsSchema),
+  variants: createSectionSchema(variantSchema),
+  /** By substance name, the brands that the list of medicines lacks. */
+  extendedReleaseBrands: namesByKeySchema,
+  usualRoutes: z
+    .array(z.strictObject({ names: namesSchema, routes: z.array(routeSchema) }))
+    .default([]),
   usageTypes: z
     .array(overrideSchema.extend({ names: namesSchema, usageType: usageTypeSchema }))
     .default([]),
-  corrections: z.array(correctionSchema).default([]),
-  variants: z.array(overrideSchema.extend({ entries: z.array(variantSchema) })).default([]),
   labels: z
     .array(overrideSchema.extend({ labels: namesSchema, replacement: z.string() }))
     .default([]),
+  /** The members of each class. A substance gets its classes in the order of the keys. */
+  classes: namesByKeySchema,
+  searchTerms: z
+    .strictObject({
+      /** The best-known substance first. */
+      wellKnown: namesSchema.default([]),
+      bySubstance: namesByKeySchema,
+      byClass: namesByKeySchema,
+    })
+    .prefault({}),
 });
 export type Overrides = z.infer<typeof overridesSchema>;
+
+export function isExcluded(name: string, { exclusions }: Overrides): boolean {
+  return exclusions.some(({ names }) => names.includes(name));
+}

@@ -2,21 +2,17 @@ import type { ReferenceFile } from '../../src/domain/schemas/reference';
 import { findGroup, listClassGroups } from './groups';
 import { convertInteractionLists, createLabelResolver } from './interactionLists';
 import { cleanAliases, toSingular } from './names';
-import type { Overrides } from './overridesSchema';
+import { isExcluded, type Overrides } from './overridesSchema';
 import type { WikiEntry } from './psychonautWikiSchema';
 import { convertRoutes } from './routes';
 import { addSubstance, getSubstance, type SubstanceTable } from './substanceTable';
-
-function isExcluded({ name }: WikiEntry, { exclusions }: Overrides): boolean {
-  return exclusions.some(({ names }) => names.includes(name));
-}
 
 export function addPsychonautWikiEntries(
   table: SubstanceTable,
   entries: readonly WikiEntry[],
   overrides: Overrides,
 ): void {
-  for (const entry of entries.filter((candidate) => !isExcluded(candidate, overrides))) {
+  for (const entry of entries.filter(({ name }) => !isExcluded(name, overrides))) {
     const { chemical = [], psychoactive = [] } = entry.class ?? {};
     const corrections = overrides.corrections.filter(({ names }) => names.includes(entry.name));
     const substance = addSubstance(table, entry.name);
@@ -38,7 +34,7 @@ export function applyInteractionLists(
   for (const entry of entries) {
     const lists = convertInteractionLists(entry, resolveLabel);
     const group = findGroup(entry.name);
-    if (!isExcluded(entry, overrides)) {
+    if (!isExcluded(entry.name, overrides)) {
       getSubstance(table, entry.name).interactions = lists;
     } else if (group !== undefined && Object.values(lists).some((ids) => ids.length > 0)) {
       groupInteractions[group] = lists;

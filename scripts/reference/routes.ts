@@ -1,10 +1,38 @@
 import type { DurationRange } from '../../src/domain/schemas/durationRange';
-import type { RouteInfo } from '../../src/domain/schemas/reference';
+import type {
+  Doses,
+  Durations,
+  FigureSource,
+  ReferenceSubstance,
+  RouteInfo,
+} from '../../src/domain/schemas/reference';
+import type { Route } from '../../src/domain/schemas/route';
 import type { WikiPhase, WikiRoute } from './psychonautWikiSchema';
 import type { Correction } from './overridesSchema';
 
 const GREEK_MU = '\u03bc';
 const MICRO_SIGN = '\u00b5';
+
+const NO_DOSES: Doses = {
+  doseUnit: '',
+  threshold: null,
+  lightMin: null,
+  commonMin: null,
+  strongMin: null,
+  heavy: null,
+  lastBandMax: null,
+  doseSource: null,
+};
+
+const NO_DURATIONS: Durations = {
+  onset: null,
+  comeup: null,
+  peak: null,
+  offset: null,
+  total: null,
+  afterglow: null,
+  durationSource: null,
+};
 
 function convertSecondsToMinutes(seconds: number): number {
   return Number((seconds / 60).toFixed(4));
@@ -15,7 +43,8 @@ function convertPhase(phase: WikiPhase): DurationRange | null {
     return null;
   }
   const { min, max, units } = phase;
-  switch (units.toLowerCase().replace(/s$/, '')) {
+  // dose.wiki has the misspelling `houres`.
+  switch (units.toLowerCase().replace('houres', 'hours').replace(/s$/, '')) {
     case 'second':
       return {
         min: convertSecondsToMinutes(min),
@@ -33,7 +62,7 @@ function convertPhase(phase: WikiPhase): DurationRange | null {
   }
 }
 
-function convertRoute({ name, dose, duration }: WikiRoute): RouteInfo {
+export function convertDoses(dose: WikiRoute['dose'], source: FigureSource): Doses {
   const bounds = {
     threshold: dose?.threshold ?? null,
     lightMin: dose?.light?.min ?? null,
@@ -41,12 +70,20 @@ function convertRoute({ name, dose, duration }: WikiRoute): RouteInfo {
     strongMin: dose?.strong?.min ?? null,
     heavy: dose?.heavy ?? null,
   };
-  const lastBand = dose?.strong ?? dose?.common ?? dose?.light;
+  if (!dose || !hasFigure(bounds)) {
+    return NO_DOSES;
+  }
+  const lastBand = dose.strong ?? dose.common ?? dose.light;
   return {
-    route: name,
-    doseUnit: dose && hasFigure(bounds) ? dose.units.replace(GREEK_MU, MICRO_SIGN) : '',
+    doseUnit: dose.units.replace(GREEK_MU, MICRO_SIGN),
     ...bounds,
     lastBandMax: bounds.heavy === null ? (lastBand?.max ?? null) : null,
+    doseSource: source,
+  };
+}
+
+export function convertDurations(duration: WikiRoute['duration'], source: FigureSource): Durations {
+  const phases = {
     onset: convertPhase(duration?.onset),
     comeup: convertPhase(duration?.comeup),
     peak: convertPhase(duration?.peak),
@@ -54,6 +91,7 @@ function convertRoute({ name, dose, duration }: WikiRoute): RouteInfo {
     total: convertPhase(duration?.total),
     afterglow: convertPhase(duration?.afterglow),
   };
+  return { ...phases, durationSource: hasFigure(phases) ? source : null };
 }
 
 function hasFigure(figures: Record<string, number | DurationRange | null>): boolean {
@@ -78,6 +116,24 @@ export function convertRoutes(
   corrections: readonly Correction[],
 ): RouteInfo[] {
   return routes
-    .map((route) => convertRoute(correctRoute(route, corrections)))
-    .filter(({ route, doseUnit, ...figures }) => hasFigure(figures));
+    .map((route) => correctRoute(route, corrections))
+    .map(({ name, dose, duration }) => ({
+      route: name,
+      ...convertDoses(dose, 'psychonautwiki'),
+      ...convertDurations(duration, 'psychonautwiki'),
+    }))
+    .filter(({ doseSource, durationSource }) => doseSource !== null || durationSource !== null);
+}
+
+/** Overwrites `figures` on `route`, which is added if the substance lacks it. */
+export function setRouteFigures(
+  substance: ReferenceSubstance,
+  route: Route,
+  figures: Partial<RouteInfo>,
+): void {
+  const routeInfo = substance.routes.find((candidate) => candidate.route === route);
+  substance.routes = [
+    ...substance.routes.filter((candidate) => candidate !== routeInfo),
+    { route, ...NO_DOSES, ...NO_DURATIONS, ...routeInfo, ...figures },
+  ];
 }

@@ -41,7 +41,9 @@ export function addAliases(substance: ReferenceSubstance, aliases: readonly stri
 
 export function removeAliases(substance: ReferenceSubstance, aliases: readonly string[]): void {
   const foldedAliases = aliases.map(foldText);
-  substance.aliases = substance.aliases.filter((alias) => !foldedAliases.includes(foldText(alias)));
+  const isKept = (alias: string): boolean => !foldedAliases.includes(foldText(alias));
+  substance.aliases = substance.aliases.filter(isKept);
+  substance.brands = substance.brands.filter(isKept);
 }
 
 /** Returns the items of all `lists` in order, each once. */

@@ -6,12 +6,8 @@ import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII } from '../../ui/theme/tokens';
-import {
-  arePhasesLongerThanTotal,
-  formatDurationRange,
-  listDurationRows,
-  type DurationRow,
-} from './durationRows';
+import { formatDurationRange, listDurationRows, type DurationRow } from './durationRows';
+import { describeSource, listDurationNotes } from './figureNotes';
 
 const TEXT_COLUMN_WIDTH = 84;
 const BAR_HEIGHT = 8;
@@ -41,6 +37,10 @@ export function DurationCard({
 }): ReactNode {
   const formatter = useFormatter();
   const { fontScale } = useWindowDimensions();
+  if (routeInfo.durationSource === null) {
+    return <Card title="Duration" description="Not listed for this route." />;
+  }
+  const notes = listDurationNotes(routeInfo, formatter);
   // Equal text columns keep the bars of all rows on one axis.
   const columnStyle = { width: TEXT_COLUMN_WIDTH * fontScale };
   return (
@@ -58,11 +58,14 @@ export function DurationCard({
           </Row>
         ))}
       </Column>
-      {arePhasesLongerThanTotal(routeInfo) && (
-        <Text variant="caption" color="secondaryText">
-          In the source, the phases add up to more than the total.
+      {notes.length > 0 && (
+        <Text variant="footnote" color="secondaryText">
+          {notes.join(' ')}
         </Text>
       )}
+      <Text variant="caption" color="secondaryText">
+        {describeSource(routeInfo.durationSource)}
+      </Text>
     </Card>
   );
 }

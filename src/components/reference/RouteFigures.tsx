@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { listDoseBands } from '../../domain/dose/doseBands';
 import type { ReferenceSubstance } from '../../domain/schemas/reference';
 import type { Route } from '../../domain/schemas/route';
 import {
@@ -13,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
 import { DoseBandScale } from './DoseBandScale';
 import { DurationCard } from './DurationCard';
+import { describeSource } from './figureNotes';
 import { RouteSelector } from './RouteSelector';
 
 interface RouteFiguresProps {
@@ -23,7 +23,7 @@ interface RouteFiguresProps {
 /** The dose bands and durations of one route at a time. */
 export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): ReactNode {
   const getSubstanceColor = useSubstanceColors();
-  const routes = listReferenceRoutes(substance);
+  const routes = listReferenceRoutes(substance).filter((route) => findRouteInfo(substance, route));
   const [selectedRoute, setSelectedRoute] = useState(
     routes.find((route) => route === initialRoute) ?? routes[0],
   );
@@ -32,14 +32,14 @@ export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): Re
     return (
       <Card
         title="No dose or duration data"
-        description="The reference has no figures for this entry, so its ingestions have no timeline."
+        description="The reference has no figures for this entry."
       />
     );
   }
   return (
     <>
       <RouteSelector routes={routes} value={routeInfo.route} onChange={setSelectedRoute} />
-      {listDoseBands(routeInfo).length === 0 ? (
+      {routeInfo.doseSource === null ? (
         <Card title="Dose ranges" description="Not listed for this route." />
       ) : (
         <Card
@@ -51,6 +51,9 @@ export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): Re
           }
         >
           <DoseBandScale substance={substance} routeInfo={routeInfo} />
+          <Text variant="caption" color="secondaryText">
+            {describeSource(routeInfo.doseSource)}
+          </Text>
         </Card>
       )}
       <DurationCard routeInfo={routeInfo} color={getSubstanceColor(getSubstanceKey(substance))} />

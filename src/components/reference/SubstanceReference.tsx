@@ -2,17 +2,17 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import type { Route } from '../../domain/schemas/route';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import { findParent, REFERENCE } from '../../domain/substances/reference';
-import { getSubstanceKey, isReferenceSubstance } from '../../domain/substances/substance';
+import { REFERENCE } from '../../domain/substances/reference';
+import { isReferenceSubstance } from '../../domain/substances/substance';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card, CardList } from '../../ui/Card';
-import { Button } from '../../ui/controls/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { formatDurationRange } from './durationRows';
 import { InteractionsCard } from './InteractionsCard';
 import { ReferenceHeader } from './ReferenceHeader';
+import { RelatedSubstances } from './RelatedSubstances';
 import { RouteFigures } from './RouteFigures';
 
 function CustomFigures({ substance }: { substance: CustomSubstance }): ReactNode {
@@ -28,6 +28,17 @@ function CustomFigures({ substance }: { substance: CustomSubstance }): ReactNode
         />
       </CardList>
     </Section>
+  );
+}
+
+function Attribution(): ReactNode {
+  const { psychonautwiki, dosewiki } = REFERENCE.attribution.figureSources;
+  return (
+    <Footnote>
+      Data from the {psychonautwiki.name} contributors ({psychonautwiki.licenseName}),{' '}
+      {dosewiki.name} and public lists of medicines, credited in About. Adapted for this app,
+      incomplete and not medically reviewed.
+    </Footnote>
   );
 }
 
@@ -62,36 +73,21 @@ export function SubstanceReference({
     );
   }
 
-  const parent = isReferenceSubstance(substance) ? findParent(substance) : undefined;
-  const { authors, licenseName } = REFERENCE.attribution;
   return (
     <>
       {header}
       <Notice message="Community reference, not medical advice. Talk to a healthcare professional." />
       {isReferenceSubstance(substance) ? (
-        <RouteFigures key={substanceKey} substance={substance} initialRoute={initialRoute} />
+        <>
+          <RouteFigures key={substanceKey} substance={substance} initialRoute={initialRoute} />
+          <RelatedSubstances substance={substance} onOpenSubstance={onOpenSubstance} />
+        </>
       ) : (
         <CustomFigures substance={substance} />
       )}
-      {parent !== undefined && (
-        <Card
-          title={`Related to ${parent.name}`}
-          description={`The class and combinations are those of ${parent.name}. Its doses and durations do not apply to this entry.`}
-        >
-          {onOpenSubstance !== undefined && (
-            <Button
-              variant="secondary"
-              label={`Open ${parent.name}`}
-              onPress={() => onOpenSubstance(getSubstanceKey(parent))}
-            />
-          )}
-        </Card>
-      )}
       <InteractionsCard substance={substance} />
       {children}
-      <Footnote>
-        Data from {authors}, {licenseName}. Adapted for this app and not medically reviewed.
-      </Footnote>
+      <Attribution />
     </>
   );
 }

@@ -47,15 +47,6 @@ export function listDurationRows(routeInfo: RouteInfo): DurationRow[] {
   ];
 }
 
-/** Whether even the shortest durations of the phases add up to more than the longest total. */
-export function arePhasesLongerThanTotal(routeInfo: RouteInfo): boolean {
-  const shortestSumMs = PHASES.flatMap((phase) => routeInfo[phase] ?? []).reduce(
-    (sumMs, range) => sumMs + toRangeMs(range).min,
-    0,
-  );
-  return routeInfo.total !== null && shortestSumMs > toRangeMs(routeInfo.total).max;
-}
-
 /** The reference stores seconds as fractions of a minute. */
 function toDisplayBound(
   value: number,

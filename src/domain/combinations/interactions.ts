@@ -133,7 +133,7 @@ export function describeInteraction(
   if (interaction.source === 'class') {
     return interaction.noticeText;
   }
-  const credit = `Listed by ${REFERENCE.attribution.sourceName}`;
+  const credit = `Listed by ${REFERENCE.attribution.figureSources.psychonautwiki.name}`;
   const otherNames = [...new Set([interaction.listedBy, interaction.listedAs])].filter(
     (name) => !pairNames.includes(name),
   );

@@ -55,7 +55,8 @@ test('starts a severity with logged substances', () => {
 });
 
 test('lists groups and named substances before the members of groups', () => {
-  expect(listNames('LSD').slice(0, 6)).toEqual([
+  expect(listNames('LSD').slice(0, 7)).toEqual([
+    'Lithium',
     'Lithium',
     'Deliriants',
     'Ritonavir',

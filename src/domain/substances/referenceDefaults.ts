@@ -2,7 +2,9 @@ import type { ReferenceSubstance } from '../schemas/reference';
 
 /** `assets/reference.json` omits each field of a substance that has the value given here. */
 export const SUBSTANCE_DEFAULTS = {
+  brands: [],
   searchTerms: [],
+  wellKnownRank: null,
   classNames: [],
   doseBasis: null,
   parentId: null,

@@ -98,7 +98,7 @@ describe('hasExactMatch', () => {
   });
 
   test.each([
-    ['a part of a name', 'bromazolam'],
+    ['a part of a name', 'mazolam'],
     ['a search term', 'tea'],
     ['a blank query', ''],
   ])('is false for %s', (_description, query) => {

@@ -41,6 +41,12 @@ export function getClassLabel(substance: Substance): string | null {
   return substance.group === null ? 'Custom' : `Custom, ${SUBSTANCE_GROUP_LABELS[substance.group]}`;
 }
 
+export function listUsualRoutes(substance: Substance | undefined): Route[] {
+  return isReferenceSubstance(substance) ? substance.usualRoutes : [];
+}
+
+/** Returns the usual routes, the most common first, then the other routes that have figures. */
 export function listReferenceRoutes(substance: Substance | undefined): Route[] {
-  return ROUTES.filter((route) => findRouteInfo(substance, route) !== undefined);
+  const routesWithFigures = ROUTES.filter((route) => findRouteInfo(substance, route) !== undefined);
+  return [...new Set([...listUsualRoutes(substance), ...routesWithFigures])];
 }

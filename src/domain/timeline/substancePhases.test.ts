@@ -35,8 +35,8 @@ test('omits ended and upcoming ingestions beside a running one', () => {
 
 test('a later ingestion that has ended does not hide an active one', () => {
   const phaseTexts = listPhaseTexts(
-    { substance: 'Caffeine', route: 'oral', time: '2027-01-08T08:30:00+01:00' },
-    { substance: 'Caffeine', route: 'smoked', time: '2027-01-08T10:30:00+01:00' },
+    { substance: 'Caffeine', route: 'oral', time: '2027-01-08T11:30:00+01:00' },
+    { substance: 'Caffeine', route: 'smoked', time: '2027-01-08T12:30:00+01:00' },
   );
   expect(phaseTexts).toEqual(['Offset']);
 });

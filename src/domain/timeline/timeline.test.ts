@@ -1,9 +1,11 @@
 import { buildCustomSubstance, buildIngestion, NOW } from '../../../test/builders';
+import { expandGroups } from '../combinations/groups';
 import { toDatedIngestion } from '../journal/datedRecords';
 import { createCatalog } from '../substances/catalog';
+import { REFERENCE } from '../substances/reference';
 import { MINUTE_MS } from '../time/durations';
 import { getPhase } from './phase';
-import { createRouteTimeline, getTimeline } from './timeline';
+import { createRouteTimeline, getTimeline, toRangeMs } from './timeline';
 
 const ALL_PHASES = {
   onset: { min: 20, max: 40, unit: 'minutes' },
@@ -74,4 +76,84 @@ test('marks the bar of a custom duration as the user’s', () => {
 
 test('has no timeline for an ID that is no longer in the reference', () => {
   expect(buildTimeline({ substanceRef: { kind: 'reference', id: 'removed' } })).toBeNull();
+});
+
+test('scales the peak and offset of a fitted curve to its total, and keeps the earlier phases', () => {
+  const total = { min: 172.5, max: 172.5, unit: 'minutes' };
+  expect(
+    createRouteTimeline(0, { ...ALL_PHASES, total, curveFit: 'fittedToTotal' }).typical,
+  ).toEqual({
+    onsetEndMs: 30 * MINUTE_MS,
+    comeupEndMs: 52.5 * MINUTE_MS,
+    peakEndMs: 127.5 * MINUTE_MS,
+    offsetEndMs: 172.5 * MINUTE_MS,
+  });
+});
+
+describe('in the bundled reference', () => {
+  const routes = REFERENCE.substances.flatMap(({ name, groups, routes: routeInfos }) =>
+    routeInfos.map((routeInfo) => ({
+      name,
+      groups,
+      routeInfo,
+      timeline: createRouteTimeline(0, routeInfo),
+    })),
+  );
+  const curves = routes.filter(({ timeline }) => timeline?.kind === 'curve');
+  const isSedative = ({ groups }) => expandGroups(groups).includes('sedative');
+
+  test.each([
+    ['Caffeine', 'oral', 120, 300],
+    ['Heroin', 'smoked', 180, 300],
+    ['Codeine', 'oral', 390, 705],
+    ['Oxycodone + Acetaminophen', 'oral', 130, 480],
+    ['Bromazolam', 'oral', 300, 480],
+  ])('%s, %s ends after %d to %d minutes', (substance, route, minMinutes, maxMinutes) => {
+    expect(buildTimeline({ substance, route, time: NOW })).toMatchObject({
+      earliestEndMs: Date.parse(NOW) + minMinutes * MINUTE_MS,
+      latestEndMs: Date.parse(NOW) + maxMinutes * MINUTE_MS,
+    });
+  });
+
+  test.each(['Nicotine', 'Cannabis'])('vaped %s has the curve of the smoked route', (substance) => {
+    expect(buildTimeline({ substance, route: 'inhaled' }).typical).toEqual(
+      buildTimeline({ substance, route: 'smoked' }).typical,
+    );
+  });
+
+  test('the phases of every curve are in order', () => {
+    const unorderedCurves = curves.filter(({ timeline: { earliest, typical, latest } }) =>
+      [earliest, typical, latest].some(
+        ({ comeupEndMs, peakEndMs, offsetEndMs }) =>
+          !(comeupEndMs < peakEndMs && peakEndMs <= offsetEndMs),
+      ),
+    );
+    expect(unorderedCurves).toEqual([]);
+  });
+
+  test('no curve typically ends before its total', () => {
+    const shortCurves = curves.filter(
+      ({ routeInfo: { total }, timeline }) =>
+        total !== null && timeline.typicalEndMs < toRangeMs(total).min,
+    );
+    expect(shortCurves).toEqual([]);
+  });
+
+  test('only the curve of a sedative typically ends after its total', () => {
+    const longCurves = curves.filter(
+      ({ routeInfo: { total }, timeline }) =>
+        total !== null && timeline.typicalEndMs > toRangeMs(total).max,
+    );
+    expect(longCurves.filter((curve) => !isSedative(curve))).toEqual([]);
+  });
+
+  test('no curve of an opioid or another sedative is shortened by a minute or more', () => {
+    const shortenedCurves = curves.filter(isSedative).filter(({ routeInfo, timeline }) => {
+      const unfittedTimeline = createRouteTimeline(0, { ...routeInfo, curveFit: undefined });
+      return ['earliestEndMs', 'typicalEndMs', 'latestEndMs'].some(
+        (field) => unfittedTimeline[field] - timeline[field] >= MINUTE_MS,
+      );
+    });
+    expect(shortenedCurves).toEqual([]);
+  });
 });

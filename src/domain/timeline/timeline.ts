@@ -68,7 +68,7 @@ function createBar(
 
 function createCurve(
   startMs: number,
-  { onset, comeup, peak, offset, total }: RouteInfo,
+  { onset, comeup, peak, offset, total, curveFit }: RouteInfo,
 ): CurveTimeline | null {
   if (onset === null || comeup === null || peak === null || offset === null) {
     return null;
@@ -76,13 +76,14 @@ function createCurve(
   const getPoints = (bound: keyof RangeMs): CurvePoints => {
     const onsetEndMs = startMs + toRangeMs(onset)[bound];
     const comeupEndMs = onsetEndMs + toRangeMs(comeup)[bound];
-    const peakEndMs = comeupEndMs + toRangeMs(peak)[bound];
-    return {
-      onsetEndMs,
-      comeupEndMs,
-      peakEndMs,
-      offsetEndMs: peakEndMs + toRangeMs(offset)[bound],
-    };
+    const peakMs = toRangeMs(peak)[bound];
+    const peakAndOffsetMs = peakMs + toRangeMs(offset)[bound];
+    const offsetEndMs =
+      curveFit === 'fittedToTotal' && total !== null
+        ? startMs + toRangeMs(total)[bound]
+        : comeupEndMs + peakAndOffsetMs;
+    const scaleFactor = (offsetEndMs - comeupEndMs) / peakAndOffsetMs;
+    return { onsetEndMs, comeupEndMs, peakEndMs: comeupEndMs + peakMs * scaleFactor, offsetEndMs };
   };
   const earliest = getPoints('min');
   const typical = getPoints('midpoint');

@@ -78,7 +78,7 @@ describe('substance picker', () => {
 
   test('requires a route for a new substance with several', async () => {
     await openPicker();
-    await pickSubstance('Ketamine');
+    await pickSubstance('Cannabis');
     await pressButton(ADD_LABEL);
     expect(screen.getByRole('alert')).toHaveTextContent('Choose a route');
   });

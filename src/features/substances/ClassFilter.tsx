@@ -1,18 +1,18 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStoreState } from '../../state/StoreContext';
 import { Chip } from '../../ui/controls/Chip';
 import { ChipScrollView } from '../../ui/controls/ChipScrollView';
-import { listClassNames } from './substanceClasses';
+import { LIBRARY_CLASSES, type LibraryClass } from './substanceClasses';
 
 interface ClassFilterProps {
   /** Null selects all classes. */
-  value: string | null;
-  onChange: (className: string | null) => void;
+  value: LibraryClass | null;
+  onChange: (className: LibraryClass | null) => void;
 }
 
 export function ClassFilter({ value, onChange }: ClassFilterProps): ReactNode {
-  const catalog = useStoreState((state) => state.journal.catalog);
-  const classNames = useMemo(() => listClassNames(catalog), [catalog]);
+  const hasCustomSubstances = useStoreState(({ journal }) => journal.customSubstances.length > 0);
+  const classNames = LIBRARY_CLASSES.filter((name) => name !== 'Custom' || hasCustomSubstances);
   return (
     <ChipScrollView>
       {[null, ...classNames].map((className) => (

@@ -12,7 +12,7 @@ import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { SectionList } from '../../ui/lists/SectionList';
 import { ClassFilter } from './ClassFilter';
-import { hasClassName } from './substanceClasses';
+import { listLibraryClasses, type LibraryClass } from './substanceClasses';
 
 export function SubstanceLibraryScreen({
   navigation,
@@ -20,13 +20,13 @@ export function SubstanceLibraryScreen({
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const [query, setQuery] = useState('');
-  const [className, setClassName] = useState<string | null>(null);
+  const [className, setClassName] = useState<LibraryClass | null>(null);
 
   const allMatches = useMemo(() => searchSubstances(catalog, query).matches, [catalog, query]);
   const matches = useMemo(
     () =>
       allMatches.filter(
-        ({ substance }) => className === null || hasClassName(substance, className),
+        ({ substance }) => className === null || listLibraryClasses(substance).includes(className),
       ),
     [allMatches, className],
   );

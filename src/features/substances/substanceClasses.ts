@@ -1,23 +1,29 @@
-import type { SubstanceCatalog } from '../../domain/substances/catalog';
 import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
-import { groupBy } from '../../lib/arrays/groupBy';
 
-const CUSTOM_CLASS_NAME = 'Custom';
+const CLASS_NAMES = [
+  'Depressant',
+  'Stimulant',
+  'Cannabinoid',
+  'Psychedelic',
+  'Opioid',
+  'Dissociative',
+  'Entactogen',
+  'Deliriant',
+  'Nootropic',
+  'Supplement',
+] as const;
 
-function getClassNames(substance: Substance): readonly string[] {
-  return isReferenceSubstance(substance) ? substance.classNames : [CUSTOM_CLASS_NAME];
-}
+/** The classes by which the library is browsed. A substance is in at least one. */
+export const LIBRARY_CLASSES = ['Custom', 'Medicine', ...CLASS_NAMES, 'Other'] as const;
+export type LibraryClass = (typeof LIBRARY_CLASSES)[number];
 
-export function hasClassName(substance: Substance, className: string): boolean {
-  return getClassNames(substance).includes(className);
-}
-
-/** Returns the classes that have members: `Custom`, then the largest first. */
-export function listClassNames(catalog: SubstanceCatalog): string[] {
-  const occurrencesByName = groupBy([...catalog.values()].flatMap(getClassNames), (name) => name);
-  const hasCustomSubstances = occurrencesByName.delete(CUSTOM_CLASS_NAME);
-  const classNames = [...occurrencesByName.values()]
-    .sort((first, second) => second.length - first.length)
-    .map(([className]) => className);
-  return hasCustomSubstances ? [CUSTOM_CLASS_NAME, ...classNames] : classNames;
+export function listLibraryClasses(substance: Substance): LibraryClass[] {
+  if (!isReferenceSubstance(substance)) {
+    return ['Custom'];
+  }
+  const classNames = CLASS_NAMES.filter((className) => substance.classNames.includes(className));
+  if (substance.isMedicine && !classNames.includes('Supplement')) {
+    return ['Medicine', ...classNames];
+  }
+  return classNames.length === 0 ? ['Other'] : classNames;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { ROUTES } from '../../../domain/schemas/route';
-import { listReferenceRoutes } from '../../../domain/substances/substance';
+import { findRouteInfo, listReferenceRoutes } from '../../../domain/substances/substance';
 import { capitalizeText } from '../../../lib/text/transformText';
 import { Chip } from '../../../ui/controls/Chip';
 import { FieldError } from '../../../ui/fields/FieldError';
@@ -10,7 +10,7 @@ import { Footnote } from '../../../ui/Section';
 import type { IngestionFormState } from '../useIngestionFormState';
 import { selectRoute } from './ingestionForm';
 
-/** Offers the routes with reference data, and the others under "More". */
+/** Offers the usual routes and those with figures, and the others under "More". */
 export function RouteField({ formState }: { formState: IngestionFormState }): ReactNode {
   const { form, values, setValues, log } = formState;
   const { error } = useController({ control: form.control, name: 'route' }).fieldState;
@@ -19,6 +19,11 @@ export function RouteField({ formState }: { formState: IngestionFormState }): Re
   const otherRoutes = ROUTES.filter((route) => !referenceRoutes.includes(route));
   const selectedOtherRoutes = otherRoutes.filter((route) => route === values.route);
   const visibleRoutes = [...referenceRoutes, ...(isExpanded ? otherRoutes : selectedOtherRoutes)];
+  const routesWithFigures = referenceRoutes.filter((route) => findRouteInfo(log.substance, route));
+  const hasFiguresOnlyForOtherRoutes =
+    values.route !== null &&
+    routesWithFigures.length > 0 &&
+    !routesWithFigures.includes(values.route);
   return (
     <Column gap="sm">
       <Row role="radiogroup" aria-label="Route" gap="sm" canWrap>
@@ -36,7 +41,7 @@ export function RouteField({ formState }: { formState: IngestionFormState }): Re
         )}
       </Row>
       {error?.message !== undefined && <FieldError message={error.message} />}
-      {referenceRoutes.length > 0 && selectedOtherRoutes.length > 0 && (
+      {hasFiguresOnlyForOtherRoutes && (
         <Footnote>The reference has no dose ranges or timeline for this route.</Footnote>
       )}
     </Column>

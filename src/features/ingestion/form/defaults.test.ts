@@ -10,22 +10,26 @@ import { getDefaultRoute, getDefaultUnit } from './defaults';
 describe('getDefaultRoute', () => {
   test('returns the route last used for the substance', () => {
     const ingestions = [
-      { route: 'oral', time: '2027-01-01T10:00:00+01:00' },
-      { route: 'insufflated', time: '2027-01-02T10:00:00+01:00' },
+      { route: 'insufflated', time: '2027-01-01T10:00:00+01:00' },
+      { route: 'oral', time: '2027-01-02T10:00:00+01:00' },
     ];
-    expect(getDefaultRoute(buildSubstanceLog('Ketamine', { ingestions }))).toBe('insufflated');
+    expect(getDefaultRoute(buildSubstanceLog('Ketamine', { ingestions }))).toBe('oral');
   });
 
-  test('returns the only route with data', () => {
-    expect(getDefaultRoute(buildSubstanceLog('LSD'))).toBe('sublingual');
+  test.each([
+    ['LSD', 'sublingual'],
+    ['Ketamine', 'insufflated'],
+    ['Poppers', 'inhaled'],
+  ])('returns the only usual route of %s, %s', (name, expected) => {
+    expect(getDefaultRoute(buildSubstanceLog(name))).toBe(expected);
   });
 
   test('returns oral for a substance without route data', () => {
     expect(getDefaultRoute(buildSubstanceLog(buildCustomSubstance()))).toBe('oral');
   });
 
-  test('returns null for several routes and no history', () => {
-    expect(getDefaultRoute(buildSubstanceLog('Ketamine'))).toBeNull();
+  test('returns null for several usual routes and no history', () => {
+    expect(getDefaultRoute(buildSubstanceLog('Cannabis'))).toBeNull();
   });
 });
 

@@ -6,18 +6,18 @@ import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { Route } from '../../../domain/schemas/route';
 import {
   isReferenceSubstance,
-  listReferenceRoutes,
+  listUsualRoutes,
   type Substance,
 } from '../../../domain/substances/substance';
 import type { SubstanceLog } from '../substanceLog';
 
-/** Returns null where the user must choose, because a wrong route draws a wrong timeline. */
+/** Returns null where several routes are usual, because a wrong one draws a wrong timeline. */
 export function getDefaultRoute({ substance, ingestions }: SubstanceLog): Route | null {
   const [lastIngestion] = ingestions;
   if (lastIngestion !== undefined) {
     return lastIngestion.record.route;
   }
-  const [firstRoute = 'oral', ...otherRoutes] = listReferenceRoutes(substance);
+  const [firstRoute = 'oral', ...otherRoutes] = listUsualRoutes(substance);
   return otherRoutes.length === 0 ? firstRoute : null;
 }
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { listTimelineNotes } from '../../../components/reference/figureNotes';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { findRouteInfo } from '../../../domain/substances/substance';
 import { getEntryZone } from '../../../domain/time/localTime';
 import { getPhase, PHASE_LABELS } from '../../../domain/timeline/phase';
 import type { Timeline } from '../../../domain/timeline/timeline';
@@ -57,6 +59,21 @@ function formatEndRange(
   return entryZone === formatter.timeZone ? rangeText : `${rangeText} your time`;
 }
 
+function TimelineNotes({ ingestion }: { ingestion: DatedIngestion }): ReactNode {
+  const formatter = useFormatter();
+  const routeInfo = useStoreState(({ journal }) =>
+    findRouteInfo(journal.catalog.get(ingestion.substanceKey), ingestion.record.route),
+  );
+  const notes = routeInfo === undefined ? [] : listTimelineNotes(routeInfo, formatter);
+  return (
+    notes.length > 0 && (
+      <Text variant="caption" color="secondaryText">
+        {notes.join(' ')}
+      </Text>
+    )
+  );
+}
+
 /** The current phase and the range in which the effects end, with a bar until they have ended. */
 export function PhaseProgress({ ingestion, timeline }: PhaseProgressProps): ReactNode {
   const formatter = useFormatter();
@@ -81,6 +98,7 @@ export function PhaseProgress({ ingestion, timeline }: PhaseProgressProps): Reac
           {endText}
         </Text>
       </Row>
+      {phase !== 'ended' && <TimelineNotes ingestion={ingestion} />}
     </Column>
   );
 }

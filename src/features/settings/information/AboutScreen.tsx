@@ -12,8 +12,8 @@ import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 
 export function AboutScreen(): ReactNode {
-  const { sourceName, sourceUrl, authors, licenseName, licenseUrl, changes } =
-    REFERENCE.attribution;
+  const { figureSources, medicineSources, changes } = REFERENCE.attribution;
+  const sources = [...Object.values(figureSources), ...medicineSources];
   return (
     <Screen>
       <Column gap="sm" align="center">
@@ -28,12 +28,11 @@ export function AboutScreen(): ReactNode {
       </CardList>
       <Section title="Reference data">
         <CardList>
-          <RowContent label={`By the ${authors}`} description={sourceUrl} />
-          <RowContent label={`Licensed under ${licenseName}`} description={licenseUrl} />
+          {sources.map(({ name, licenseName, credit }) => (
+            <RowContent key={name} label={name} description={`${licenseName} · ${credit}`} />
+          ))}
         </CardList>
-        <Footnote>
-          {changes} {sourceName} does not endorse this app.
-        </Footnote>
+        <Footnote>{changes} None of these sources endorses this app.</Footnote>
       </Section>
       <Section title="Built with">
         <CardList>

@@ -1,0 +1,40 @@
+import { buildFormatter, getReferenceSubstance } from '../../../test/builders';
+import { findRouteInfo } from '../../domain/substances/substance';
+import { listDurationNotes, listTimelineNotes } from './figureNotes';
+
+function getRouteInfo(name, route) {
+  return findRouteInfo(getReferenceSubstance(name), route);
+}
+
+test.each([
+  ['Alcohol', 'oral', []],
+  ['Nicotine', 'inhaled', ['Uses the durations listed for the smoked route.']],
+  ['Oxycodone + Acetaminophen', 'oral', ['Uses the durations listed for Oxycodone.']],
+  [
+    'Caffeine',
+    'oral',
+    [
+      'In the source, the phases add up to 7.3–13.2 h, but the total is 2–5 h.',
+      'The timeline’s peak and offset are fitted to the total.',
+    ],
+  ],
+  [
+    'Codeine',
+    'oral',
+    [
+      'In the source, the phases add up to 6.5–11.8 h, but the total is 3–6 h.',
+      'The timeline follows the longer of the two.',
+    ],
+  ],
+  ['Kratom', 'oral', ['In the source, the phases add up to 4.3–8.7 h, but the total is 2–4 h.']],
+])('the duration notes of %s, %s are %j', (name, route, expected) => {
+  expect(listDurationNotes(getRouteInfo(name, route), buildFormatter())).toEqual(expected);
+});
+
+test.each([
+  ['Alcohol', []],
+  ['Caffeine', ['Fitted to the source’s total of 2–5 h.']],
+  ['Codeine', ['The source also gives a shorter total of 3–6 h.']],
+])('the timeline notes of oral %s are %j', (name, expected) => {
+  expect(listTimelineNotes(getRouteInfo(name, 'oral'), buildFormatter())).toEqual(expected);
+});
