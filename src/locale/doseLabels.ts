@@ -12,6 +12,7 @@ import { findNounForms } from '../domain/dose/unitNouns';
 import type { BaseUnit } from '../domain/schemas/dose';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import type { Measure } from '../domain/schemas/measure';
+import type { AmountAverage } from '../domain/statistics/amountHistory';
 import { pluralize } from '../lib/text/transformText';
 import type { Formatter } from './formatter';
 import {
@@ -64,7 +65,7 @@ export function formatDose(
     return amountText ?? 'Unknown dose';
   }
   if (customUnit.count === null) {
-    return `Unknown dose (${customUnit.name})`;
+    return amountText ?? `Unknown dose (${customUnit.name})`;
   }
   const countText = `${formatter.formatNumber(customUnit.count)} × ${customUnit.name}`;
   return amountText === null ? markEstimate(countText, isEstimate) : `${countText} (${amountText})`;
@@ -115,7 +116,7 @@ export function formatMeasuredAmount(
 
 /** Returns text such as `10.4 cigarettes a day` or `14 drinks a week`. */
 export function formatAverage(
-  { value, interval }: { value: number; interval: 'day' | 'week' },
+  { value, interval }: AmountAverage,
   measure: Measure,
   formatter: Formatter,
 ): string {

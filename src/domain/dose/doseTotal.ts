@@ -15,9 +15,9 @@ import {
 
 /** Accounts for every dose: each is in one of `amounts`, or in `unknownCount`. */
 export interface DoseTotal {
-  /** One sum for each unit that does not convert to another. A dose of unknown strength is a count. */
+  /** One sum for each unit that converts to no other. Doses of unknown strength are counted. */
   amounts: MeasuredAmount[];
-  /** The same doses as the only amount, if all of them were counted in one unit of known strength. */
+  /** The only amount as a count, if all of its doses were counted in one unit. */
   equivalentCount: MeasuredAmount | null;
   unknownCount: number;
   band: DoseBand | null;

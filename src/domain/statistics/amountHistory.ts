@@ -28,7 +28,7 @@ interface AmountHistoryOptions {
 }
 
 /** The average is daily if most days have use, or if it covers less than a week. */
-export function getAmountAverage(
+function getAmountAverage(
   totalValue: number,
   dayCount: number,
   useDayCount: number,

@@ -31,7 +31,7 @@ export interface DoseFieldProps {
 function describeEquivalents(ingestion: Ingestion, formatter: Formatter): string | null {
   const { dose, customUnit } = ingestion;
   const drinksText = dose === null ? null : formatStandardDrinks(dose, ingestion, formatter);
-  if (customUnit === null) {
+  if (customUnit === null || customUnit.count === null) {
     return drinksText;
   }
   return dose === null || drinksText === null

@@ -48,3 +48,12 @@ test.each([
   const input = toDoseInput(loggedDose, buildFormatter({ decimalSeparator: ',' }));
   expect(parseDoseInput(input, ',')).toEqual({ value: loggedDose });
 });
+
+test('edits a known dose without a count as an amount', () => {
+  const loggedDose = { dose: 30, unit: 'mg', customUnit: { ...PILL, count: null } };
+  expect(toDoseInput(loggedDose, buildFormatter())).toEqual({
+    text: '30',
+    unit: 'mg',
+    customUnit: null,
+  });
+});

@@ -21,13 +21,14 @@ export function toDoseInput(
   { dose, unit, doseBasis, customUnit }: LoggedDose,
   formatter: Formatter,
 ): DoseInput {
-  const enteredNumber = customUnit === null ? dose : customUnit.count;
-  return {
-    text: enteredNumber === null ? '' : formatter.formatNumber(enteredNumber),
-    unit,
-    doseBasis,
-    customUnit: customUnit && { name: customUnit.name, amountPerUnit: customUnit.amountPerUnit },
-  };
+  const enteredNumber = customUnit?.count ?? dose;
+  const text = enteredNumber === null ? '' : formatter.formatNumber(enteredNumber);
+  // An imported dose can name a custom unit without a count. Its number is then the amount.
+  if (customUnit === null || (customUnit.count === null && dose !== null)) {
+    return { text, unit, doseBasis, customUnit: null };
+  }
+  const { count, ...definition } = customUnit;
+  return { text, unit, doseBasis, customUnit: definition };
 }
 
 /** An unknown dose keeps its custom unit, which still says what was taken. */
