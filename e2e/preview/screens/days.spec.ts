@@ -31,12 +31,12 @@ testScreen('days-journal', async (app) => {
 testScreen('days-other-zone-detail', async (app) => {
   await app.openJournal(JOURNAL);
   await app.pressButton(/^New York/);
-  return app.getText('Times are as logged, in UTC−5.');
+  return app.getText('The chart is in UTC−5, as logged.');
 });
 
 testScreen('days-other-zone-time-field', async (app) => {
   await app.openJournal(JOURNAL);
   await app.pressButton(/^New York/);
   await app.pressButton(/^Edit Alcohol/);
-  return app.getText('2 h after the first dose');
+  return app.getText('UTC−5 · 2 h after the first dose');
 });

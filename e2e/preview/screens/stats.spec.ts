@@ -45,7 +45,6 @@ function getCard(app, title) {
 
 testScreen('stats', async (app) => {
   await openStats(app, '90 days');
-  await selectFilter(app, 'All but exclusions');
   return app.getText('Days with use');
 });
 
@@ -75,6 +74,7 @@ testScreen('stats-by-day', async (app) => {
 
 testScreen('stats-selected-week', async (app) => {
   await openStats(app, '90 days');
+  await selectFilter(app, 'All substances');
   await app.getControl('img', /ingestions/).click();
   return getCard(app, 'Use over time').filter({ hasText: /Caffeine: \d+/ });
 });

@@ -51,8 +51,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: SPACING.sm,
+    gap: 6,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.xxs,
   },
 });

@@ -14,7 +14,11 @@ import {
   type SelectionContext,
 } from '../../domain/time/timeSelection';
 import { formatDuration } from '../../locale/duration';
-import { describeTimePosition, formatEntryTime } from '../../locale/timeLabels';
+import {
+  describeTimePosition,
+  formatEntryClockTime,
+  formatForeignOffset,
+} from '../../locale/timeLabels';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Chip } from '../../ui/controls/Chip';
@@ -69,7 +73,8 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
   const entryZone = getEntryZone(time, timeZone);
   const date = getJournalDate(time, dayStartHour);
   const dateText = formatter.formatRelativeDate(date, today);
-  const timeText = formatEntryTime(time, formatter);
+  const timeText = formatEntryClockTime(time, formatter);
+  const offsetText = formatForeignOffset(time, formatter);
   const shortcutValue = getShortcutValue(value);
 
   function readContext(): SelectionContext {
@@ -108,6 +113,7 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
       </Row>
       {shortcutValue === null && (
         <Text variant="footnote" color="secondaryText" align="right">
+          {offsetText !== null && `${offsetText} · `}
           {describeTimePosition(time, doseTimes[0], nowMs, formatter)}
         </Text>
       )}

@@ -32,8 +32,8 @@ function ZoneCaption({ experience, chartZone }: ZoneCaptionProps): ReactNode {
     offsetText !== null && (
       <Text variant="caption" color="secondaryText">
         {chartZone === formatter.timeZone
-          ? 'The chart uses your current time zone.'
-          : `Times are as logged, in ${offsetText}.`}
+          ? 'The chart is in your current time zone.'
+          : `The chart is in ${offsetText}, as logged.`}
       </Text>
     )
   );

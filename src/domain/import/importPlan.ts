@@ -1,6 +1,6 @@
 import type { JournalRecords } from '../journal/journal';
 import type { Settings } from '../schemas/settings';
-import type { DateRange } from '../time/dateRange';
+import { getEnclosingRange, type DateRange } from '../time/dateRange';
 import type { ImportQuestion } from './questions';
 import {
   listAdjustedCounts,
@@ -33,10 +33,7 @@ function getDateRange({ experiences, moodEntries }: JournalRecords): DateRange |
     // A stored time has a local offset, so it starts with its local date.
     ingestions.forEach(({ time }) => dates.add(time.slice(0, 10)));
   }
-  const sortedDates = [...dates].sort();
-  const startDate = sortedDates.at(0);
-  const endDate = sortedDates.at(-1);
-  return startDate === undefined || endDate === undefined ? null : { startDate, endDate };
+  return getEnclosingRange([...dates]);
 }
 
 export function summarizePlan(newRecords: JournalRecords, counts: ReasonCounts): PlanSummary {

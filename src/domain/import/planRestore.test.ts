@@ -78,7 +78,7 @@ describe('a custom substance whose name is stored under another ID', () => {
       customSubstances: [substance],
       experiences: [buildExperience({ ingestions: [{ substance }] })],
       substancePreferences: [{ id: 'custom:old', color: 'red', customUnits: [] }],
-      settings: { streakExcluded: ['custom:old'] },
+      settings: { streakExcluded: ['custom:old'], substanceFilter: 'custom:old' },
     },
     { customSubstances: [buildCustomSubstance({ id: 'stored', name: 'CHAMOMILE' })] },
   );
@@ -96,6 +96,10 @@ describe('a custom substance whose name is stored under another ID', () => {
 
   test('passes its preference to the stored substance', () => {
     expect(plan.substancePreferences).toMatchObject([{ id: 'custom:stored', color: 'red' }]);
+  });
+
+  test('passes the substance filter to the stored substance', () => {
+    expect(plan.change.settings.substanceFilter).toBe('custom:stored');
   });
 
   test('passes its streak exclusion to the stored substance', () => {

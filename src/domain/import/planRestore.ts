@@ -5,6 +5,7 @@ import type { Experience } from '../schemas/experience';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import { toSubstanceKey } from '../schemas/substanceRef';
+import { isSingleSubstance } from '../statistics/substanceFilter';
 import { summarizePlan, type ImportPlan } from './importPlan';
 import { assertWithinLimits } from './planLimits';
 import { addCount, type ReasonCounts } from './reasons';
@@ -54,10 +55,14 @@ function getRestoredSettings(
   if (experiences.length > 0 || moodEntries.length > 0) {
     return undefined;
   }
+  const { substanceFilter } = backup.settings;
   const restoredSettings: Settings = {
     ...settings,
     ...backup.settings,
     streakExcluded: backup.settings.streakExcluded.map((key) => mapSubstanceKey(key, mapping)),
+    substanceFilter: isSingleSubstance(substanceFilter)
+      ? mapSubstanceKey(substanceFilter, mapping)
+      : substanceFilter,
     // The user entered this date, so it is kept like a record.
     soberSince: settings.soberSince ?? backup.settings.soberSince,
     // These two describe the installation, not the journal.

@@ -7,7 +7,6 @@ export type LocalDate = string;
 /** Returns the number of days since 1970-01-01. */
 export const toEpochDay = memoize((date: LocalDate): number => Date.parse(date) / DAY_MS);
 
-/** Memoized, so that the records of one day share one string, which is also faster to compare. */
 export const fromEpochDay = memoize((epochDay: number): LocalDate =>
   new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
 );

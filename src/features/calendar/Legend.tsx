@@ -34,5 +34,5 @@ export function MoodScale(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  legend: { columnGap: SPACING.md, rowGap: SPACING.xs, marginHorizontal: -SPACING.sm },
 });

@@ -65,7 +65,7 @@ function DayStartSheet(): ReactNode {
     <Sheet>
       <FittedSheetPage title={TITLE}>
         <Text variant="subhead" style={styles.introduction}>
-          The time between midnight and this hour counts as part of the day before.
+          Times between midnight and the hour you choose count as the day before.
         </Text>
         {errorMessage !== null && <ErrorNotice message={errorMessage} />}
         <Row role="radiogroup" aria-label={TITLE} gap="sm" canWrap>

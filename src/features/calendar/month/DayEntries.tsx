@@ -56,9 +56,12 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
   const { date, moodEntry, experiences, hiddenExperiences } = day;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
-  const isFuture = useStoreState(({ today }) => date > today);
+  const today = useStoreState((state) => state.today);
   const catalog = useStoreState((state) => state.journal.catalog);
   const [showsHidden, setShowsHidden] = useState(false);
+  const isFuture = date > today;
+  // Without a date, a dose opens at "Now", also if the day ends while the editor is open.
+  const editorParams = date === today ? {} : { date };
   const allExperiences = [...experiences, ...hiddenExperiences];
 
   return (
@@ -103,7 +106,7 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
             variant="secondary"
             icon={Plus}
             isFlexible
-            onPress={() => navigation.navigate('ExperienceEditor', { date })}
+            onPress={() => navigation.navigate('ExperienceEditor', editorParams)}
           />
         </Row>
       )}

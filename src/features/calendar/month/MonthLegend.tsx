@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
+import { truncateText } from '../../../lib/text/transformText';
 import { useStoreState } from '../../../state/StoreContext';
 import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { Column, Row } from '../../../ui/layout';
@@ -12,6 +13,7 @@ import { hasOnlyUpcomingUse, listSubstancesByDayCount, type CalendarDay } from '
 
 /** A longer legend would push the selected day, which names all its substances, off the screen. */
 const MAX_SUBSTANCE_COUNT = 8;
+const MAX_NAME_LENGTH = 24;
 
 export function UpcomingMarker(): ReactNode {
   const { colors } = useTheme();
@@ -31,7 +33,7 @@ export function MonthLegend({ days }: { days: readonly CalendarDay[] }): ReactNo
           {substanceKeys.slice(0, MAX_SUBSTANCE_COUNT).map((substanceKey) => (
             <LegendItem
               key={substanceKey}
-              label={resolveSubstanceName(journal, substanceKey)}
+              label={truncateText(resolveSubstanceName(journal, substanceKey), MAX_NAME_LENGTH)}
               color={getSubstanceColor(substanceKey)}
             />
           ))}

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { listPastStreaks, MIN_PAST_STREAK_DAY_COUNT } from '../../../domain/streak/pastStreaks';
-import type { StreakSummary } from '../../../domain/streak/streak';
+import {
+  listPastStreaks,
+  MIN_PAST_STREAK_DAY_COUNT,
+  type StreakSummary,
+} from '../../../domain/streak/streak';
 import { formatExclusions } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
