@@ -106,3 +106,15 @@ test('lockAppIfTimedOut does nothing without a PIN', async () => {
   lockAppIfTimedOut(store, 86_400_000);
   expect(store.getState().isLocked).toBe(false);
 });
+
+test.each([
+  ['stays unlocked 1 ms before the timeout', 60_000, 59_999, false],
+  ['locks at the timeout', 60_000, 60_000, true],
+  ['locks immediately with a timeout of 0', 0, 0, true],
+  ['locks when the clock was set back', 60_000, -1, true],
+])('the app %s', async (_description, timeoutMs, backgroundDurationMs, isLocked) => {
+  const { store } = await openStoreWithPin();
+  await setLockTimeout(store, timeoutMs);
+  lockAppIfTimedOut(store, backgroundDurationMs);
+  expect(store.getState().isLocked).toBe(isLocked);
+});

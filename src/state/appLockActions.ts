@@ -1,4 +1,3 @@
-import { hasLockTimeoutExpired } from '../domain/appLock/lockTimeout';
 import { hashPin, isCorrectPin, PIN_SALT_BYTE_COUNT } from '../domain/appLock/pin';
 import { getRemainingDelayMs, NO_FAILED_ATTEMPTS } from '../domain/appLock/retryDelay';
 import type { AppLock } from '../domain/schemas/appLock';
@@ -74,6 +73,11 @@ export function verifyPin(store: Store, pin: string, nowMs: number): Promise<boo
 /** Does nothing without a PIN. */
 export function lockApp(store: Store): void {
   store.setState(({ appLock }) => ({ isLocked: appLock !== null }));
+}
+
+/** A negative `backgroundDurationMs` means that the clock was set back, so the time is unknown. */
+function hasLockTimeoutExpired(timeoutMs: number, backgroundDurationMs: number): boolean {
+  return backgroundDurationMs < 0 || backgroundDurationMs >= timeoutMs;
 }
 
 export function lockAppIfTimedOut(store: Store, backgroundDurationMs: number): void {

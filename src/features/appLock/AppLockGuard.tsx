@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
-import { useStoreState } from '../../state/StoreContext';
+import { useServices } from '../../services/ServicesContext';
+import { lockApp, lockAppIfTimedOut } from '../../state/appLockActions';
+import { useStore, useStoreState } from '../../state/StoreContext';
 import { IsHiddenContext } from '../../ui/accessibility/IsHiddenContext';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { LockScreen } from './LockScreen';
-import { useAutoLock } from './useAutoLock';
 
 /** `pointerEvents` stops neither `autoFocus` nor a hardware keyboard. */
 const INERT_PROPS: ViewProps = {
@@ -12,6 +13,31 @@ const INERT_PROPS: ViewProps = {
   onFocus: () => Keyboard.dismiss(),
   onClickCapture: (event) => event.stopPropagation(),
 };
+
+/** Locks the app after its timeout in the background. A timeout of 0 expires immediately. */
+function useAutoLock(): { isInBackground: boolean } {
+  const store = useStore();
+  const { lifecycle } = useServices();
+  const [isInBackground, setIsInBackground] = useState(false);
+
+  useEffect(() => {
+    let backgroundStartMs = 0;
+    const unsubscribe = lifecycle.subscribe((state, changedAtMs) => {
+      if (state === 'background') {
+        backgroundStartMs = changedAtMs;
+      }
+      lockAppIfTimedOut(store, changedAtMs - backgroundStartMs);
+      setIsInBackground(state === 'background');
+    });
+    return () => {
+      unsubscribe();
+      // The crash screen unmounts this hook, and no time in the background is measured there.
+      lockApp(store);
+    };
+  }, [lifecycle, store]);
+
+  return { isInBackground };
+}
 
 /**
  * Covers `children` with the lock screen. They stay mounted and laid out, so that forms and sheets

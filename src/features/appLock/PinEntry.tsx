@@ -11,7 +11,19 @@ import { useIsShortWindow } from '../../ui/screen/useIsShortWindow';
 import { Text } from '../../ui/Text';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
-import { RetryCountdown } from './RetryCountdown';
+
+function RetryCountdown({ remainingSeconds }: { remainingSeconds: number }): ReactNode {
+  const minutes = Math.floor(remainingSeconds / 60);
+  const seconds = String(remainingSeconds % 60).padStart(2, '0');
+  return (
+    <Column gap="xs" align="center">
+      <FieldError message="Too many wrong attempts" />
+      <Text role="timer" weight="semibold" align="center" isTabular>
+        Try again in {minutes}:{seconds}
+      </Text>
+    </Column>
+  );
+}
 
 interface PinStatusProps {
   hint: string;
