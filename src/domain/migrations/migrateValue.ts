@@ -13,5 +13,5 @@ export function migrateValue(kind: ValueKind, json: unknown, sourceVersion: numb
   }
   return MIGRATIONS.filter(({ targetVersion }) => targetVersion > sourceVersion)
     .flatMap(({ steps }) => steps[kind] ?? [])
-    .reduce<unknown>((value, step) => step.safeParse(value).data ?? value, json);
+    .reduce<unknown>((value, step) => step(value), json);
 }

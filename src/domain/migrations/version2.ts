@@ -1,18 +1,22 @@
 import { z } from 'zod';
-import type { Migration } from './migration';
+import { createStep, type Migration } from './migration';
 
 /** In version 1, a double tap could store two ingestions with one ID, and an edit then hit both. */
-const distinctIngestionIdsStep = z
-  .looseObject({ ingestions: z.array(z.looseObject({ id: z.string() })) })
-  .refine(({ ingestions }) => new Set(ingestions.map(({ id }) => id)).size < ingestions.length)
-  .transform((parent) => ({
-    ...parent,
-    ingestions: parent.ingestions.map((ingestion, index) =>
-      parent.ingestions.findIndex(({ id }) => id === ingestion.id) === index
+const distinctIngestionIdsStep = createStep(
+  z.object({ ingestions: z.array(z.object({ id: z.string() })) }),
+  (parent) => {
+    const ids = parent.ingestions.map(({ id }) => id);
+    if (new Set(ids).size === ids.length) {
+      return parent;
+    }
+    const ingestions = parent.ingestions.map((ingestion, index) =>
+      ids.indexOf(ingestion.id) === index
         ? ingestion
         : { ...ingestion, id: `${ingestion.id}-${index}` },
-    ),
-  }));
+    );
+    return { ...parent, ingestions };
+  },
+);
 
 /** Version 1 showed these units as an ingredient. The table does not follow reference updates. */
 const IMPLIED_DOSE_BASES = new Map([
@@ -27,28 +31,29 @@ function addDoseBasis(record: { unit: string }, substanceKey: string): object {
   return doseBasis === undefined ? record : { ...record, doseBasis };
 }
 
-const doseFieldsSchema = z.looseObject({
-  substanceRef: z.looseObject({ kind: z.string(), id: z.string() }),
+const doseFieldsSchema = z.object({
+  substanceRef: z.object({ kind: z.string(), id: z.string() }),
   unit: z.string(),
 });
 
-function addIngestionDoseBasis(ingestion: z.infer<typeof doseFieldsSchema>): object {
-  const { kind, id } = ingestion.substanceRef;
-  return addDoseBasis(ingestion, `${kind}:${id}`);
-}
+const ingestionDoseBasisStep = createStep(
+  z.object({ ingestions: z.array(doseFieldsSchema) }),
+  (parent) => {
+    const ingestions = parent.ingestions.map((ingestion) =>
+      addDoseBasis(ingestion, `${ingestion.substanceRef.kind}:${ingestion.substanceRef.id}`),
+    );
+    const isUnchanged = ingestions.every((item, index) => item === parent.ingestions[index]);
+    return isUnchanged ? parent : { ...parent, ingestions };
+  },
+);
 
-const ingestionDoseBasisStep = z
-  .looseObject({ ingestions: z.array(doseFieldsSchema) })
-  .refine(({ ingestions }) => ingestions.some((item) => addIngestionDoseBasis(item) !== item))
-  .transform((parent) => ({ ...parent, ingestions: parent.ingestions.map(addIngestionDoseBasis) }));
-
-const customUnitDoseBasisStep = z
-  .looseObject({ id: z.string(), customUnits: z.array(z.looseObject({ unit: z.string() })) })
-  .refine(({ id, customUnits }) => customUnits.some((item) => addDoseBasis(item, id) !== item))
-  .transform((preference) => ({
+const customUnitDoseBasisStep = createStep(
+  z.object({ id: z.string(), customUnits: z.array(z.object({ unit: z.string() })) }),
+  (preference) => ({
     ...preference,
     customUnits: preference.customUnits.map((item) => addDoseBasis(item, preference.id)),
-  }));
+  }),
+);
 
 export const VERSION_2_MIGRATION: Migration = {
   substancePreferences: [customUnitDoseBasisStep],
