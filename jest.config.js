@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   '@borewit',
   'd3-[^/]+',
   'internmap',
+  'leven',
   'lucide-react-native',
   'memoize-one',
   'p-limit',

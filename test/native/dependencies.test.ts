@@ -21,6 +21,7 @@ const ALLOWED_DEPENDENCIES = [
   'dayjs',
   'fflate',
   'html-entities',
+  'leven',
   'lucide-react-native',
   'memoize-one',
   'p-limit',

@@ -1,12 +1,14 @@
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import { isSingleSubstance, type SubstanceFilter } from '../../domain/statistics/substanceFilter';
+import { searchItems, type MatchDetails, type SearchItem } from '../../domain/substances/search';
 import { sortByName } from '../../lib/text/sortByName';
 import { formatExclusions } from '../../locale/streakLabels';
+import { describeMatch } from '../substance/matchLabels';
 
 const GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };
 
-export interface FilterOption {
+export interface FilterOption extends MatchDetails {
   value: SubstanceFilter;
   label: string;
   description?: string;
@@ -16,20 +18,23 @@ export function getFilterLabel(filter: SubstanceFilter, journal: JournalSnapshot
   return isSingleSubstance(filter) ? resolveSubstanceName(journal, filter) : GROUP_LABELS[filter];
 }
 
-/** Returns the two groups, then by name each substance that is logged or selected. */
-export function listFilterOptions(journal: JournalSnapshot): FilterOption[] {
-  const exclusionsText = formatExclusions(journal);
+/** Returns by name each substance that is logged or selected. */
+export function listFilterSubstances(journal: JournalSnapshot): SearchItem[] {
   const { substanceFilter } = journal.settings;
   const substanceKeys = new Set(journal.ingestions.map(({ substanceKey }) => substanceKey));
   if (isSingleSubstance(substanceFilter)) {
     substanceKeys.add(substanceFilter);
   }
-  const substances = sortByName(
+  return sortByName(
     [...substanceKeys].map((substanceKey) => ({
       substanceKey,
       name: resolveSubstanceName(journal, substanceKey),
     })),
   );
+}
+
+function listGroupOptions(journal: JournalSnapshot): FilterOption[] {
+  const exclusionsText = formatExclusions(journal);
   return [
     { value: 'all', label: GROUP_LABELS.all },
     {
@@ -40,6 +45,22 @@ export function listFilterOptions(journal: JournalSnapshot): FilterOption[] {
           ? 'You have no streak exclusions. They are chosen in Settings.'
           : `Leaves out your streak exclusions: ${exclusionsText}.`,
     },
-    ...substances.map(({ substanceKey, name }) => ({ value: substanceKey, label: name })),
   ];
+}
+
+/** Returns the `substances` that match `query`. The two groups precede them while it is blank. */
+export function listFilterOptions(
+  journal: JournalSnapshot,
+  substances: readonly SearchItem[],
+  query: string,
+): FilterOption[] {
+  const substanceOptions = searchItems(journal, substances, query).map((match) => ({
+    value: match.substanceKey,
+    label: match.name,
+    description: describeMatch(match),
+    isSuggestion: match.isSuggestion,
+  }));
+  return query.trim() === ''
+    ? [...listGroupOptions(journal), ...substanceOptions]
+    : substanceOptions;
 }

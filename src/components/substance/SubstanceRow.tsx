@@ -4,6 +4,7 @@ import { getClassLabel, type Substance } from '../../domain/substances/substance
 import { Touchable } from '../../ui/controls/Touchable';
 import { Column, Row } from '../../ui/layout';
 import { ListRow, RowContent } from '../../ui/lists/ListRow';
+import { describeMatch } from './matchLabels';
 
 interface SubstanceRowProps {
   match: SubstanceMatch;
@@ -14,9 +15,8 @@ interface SubstanceRowProps {
 
 /** A search result in a card list, with its class and the alias that matched. */
 export function SubstanceRow({ match, onPress, trailing }: SubstanceRowProps): ReactNode {
-  const { substance, matchedTerm } = match;
-  const matchLabel = matchedTerm === null ? null : `Matches “${matchedTerm}”`;
-  const details = [getClassLabel(substance), matchLabel].filter((detail) => detail !== null);
+  const { substance } = match;
+  const details = [getClassLabel(substance) ?? [], describeMatch(match) ?? []].flat();
   const description = details.length === 0 ? undefined : details.join(' · ');
   const handlePress = (): void => onPress(substance);
   if (trailing === undefined) {

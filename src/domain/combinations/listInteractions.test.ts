@@ -76,7 +76,7 @@ test('lists nothing for naloxone', () => {
 
 test.each([
   ['a substance by its alias', 'ativan', ['Lorazepam']],
-  ['a group by its name', 'maois', ['MAOIs']],
+  ['a group by its name', 'serotonergic med', ['Serotonergic medicines']],
   ['nothing that has no notice', 'narcan', []],
 ])('searchInteractions finds %s', (_description, query, expected) => {
   const items = searchInteractions(listItems('Tramadol'), journal.catalog, query);

@@ -4,7 +4,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import { INTERACTION_GROUPS } from '../schemas/interactionGroup';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
-import { searchSubstances } from '../substances/search';
+import { findMatchingKeys } from '../substances/search';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
 import { INTERACTION_GROUP_LABELS } from './groups';
 import { createGroupProfile, createSubstanceProfile } from './interactionProfile';
@@ -90,10 +90,10 @@ export function searchInteractions(
   query: string,
 ): InteractionListItem[] {
   const foldedQuery = foldText(query);
-  const matchingSubstances = new Set(
-    searchSubstances(catalog, query).matches.map(({ substance }) => substance),
-  );
+  const matchingKeys = findMatchingKeys(catalog, query);
   return items.filter(({ name, substance }) =>
-    substance === null ? foldText(name).includes(foldedQuery) : matchingSubstances.has(substance),
+    substance === null
+      ? foldText(name).includes(foldedQuery)
+      : matchingKeys.has(getSubstanceKey(substance)),
   );
 }

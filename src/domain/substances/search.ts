@@ -1,88 +1,190 @@
 import memoizeOne from 'memoize-one';
-import { foldText } from '../../lib/text/foldText';
 import { sortByName } from '../../lib/text/sortByName';
+import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from './catalog';
-import { getSubstanceKey, isReferenceSubstance, type Substance } from './substance';
+import { findMatch, findSimilarTerm, type TermMatch } from './searchMatch';
+import { listSearchTerms, parseQuery, type SearchQuery, type SearchTerm } from './searchText';
+import { isReferenceSubstance, type Substance } from './substance';
 
-export interface SubstanceMatch {
+const MAX_SUGGESTION_COUNT = 5;
+
+/** A query this short, such as `met`, is more likely unfinished than the name of a rare substance. */
+const MAX_SHORT_QUERY_LENGTH = 3;
+
+const MATCH_RANKS = {
+  exact: 0,
+  class: 1,
+  familiarPrefix: 2,
+  rareExact: 3,
+  rarePrefix: 4,
+  words: 5,
+};
+
+/** The familiarity ranks before and after those of the well-known substances. */
+const OWN_RANK = -1;
+const RARE_RANK = Number.MAX_SAFE_INTEGER;
+
+export type SearchContext = Pick<JournalSnapshot, 'catalog' | 'substancePreferences'>;
+
+export interface SearchItem {
+  substanceKey: SubstanceKey;
+  name: string;
+}
+
+interface CatalogItem extends SearchItem {
   substance: Substance;
-  /** The alias or search term that matched, or null if the name did. */
-  matchedTerm: string | null;
 }
 
-interface SubstanceSearchResult {
-  matches: SubstanceMatch[];
-  /** Whether the query is a name or an alias. A search term is not: tea is not caffeine. */
-  hasExactMatch: boolean;
+export interface MatchDetails {
+  /** The alias or search term that matched. Absent if the name or a class did. */
+  matchedTerm?: string;
+  /** The query is a whole name or alias. A search term is neither: tea is not caffeine. */
+  isExactName?: boolean;
+  /** The query only resembles the term. */
+  isSuggestion?: boolean;
 }
 
-const MATCH_RANKS = { exact: 0, prefix: 1, substring: 2 };
-const FIELD_RANKS = { name: 0, alias: 1, searchTerm: 2 };
+export type SubstanceMatch = CatalogItem & MatchDetails;
 
-interface IndexEntry extends SubstanceMatch {
-  foldedText: string;
-  fieldRank: number;
+interface Candidate<Item> {
+  item: Item;
+  terms: SearchTerm[];
+  familiarityRank: number;
 }
 
-function createIndexEntries(substance: Substance): IndexEntry[] {
-  const createEntry = (matchedTerm: string | null, fieldRank: number): IndexEntry => ({
-    substance,
-    matchedTerm,
-    foldedText: foldText(matchedTerm ?? substance.name),
-    fieldRank,
+interface RankedCandidate<Item> {
+  candidate: Candidate<Item>;
+  term: SearchTerm;
+  rank: number;
+}
+
+function listCandidates<Item extends SearchItem>(
+  { catalog, substancePreferences }: SearchContext,
+  items: readonly Item[],
+): Candidate<Item>[] {
+  // A substance gets a preference when it is first logged.
+  const loggedKeys = new Set(substancePreferences.map(({ id }) => id));
+  return items.map((item) => {
+    const substance = catalog.get(item.substanceKey);
+    const familiarityRank =
+      isReferenceSubstance(substance) && !loggedKeys.has(item.substanceKey)
+        ? (substance.wellKnownRank ?? RARE_RANK)
+        : OWN_RANK;
+    return { item, terms: listSearchTerms(substance, item.name), familiarityRank };
   });
-  const nameEntry = createEntry(null, FIELD_RANKS.name);
-  if (!isReferenceSubstance(substance)) {
-    return [nameEntry];
-  }
-  return [
-    nameEntry,
-    ...substance.aliases.map((alias) => createEntry(alias, FIELD_RANKS.alias)),
-    ...substance.searchTerms.map((term) => createEntry(term, FIELD_RANKS.searchTerm)),
-  ];
 }
 
-const getSearchIndex = memoizeOne((catalog: SubstanceCatalog) =>
-  sortByName([...catalog.values()]).flatMap(createIndexEntries),
-);
-
-function getMatchRank({ foldedText }: IndexEntry, foldedQuery: string): number {
-  if (foldedText === foldedQuery) {
-    return MATCH_RANKS.exact;
+function getMatchRank({ kind, term }: TermMatch, isRare: boolean, query: SearchQuery): number {
+  if (kind === 'words') {
+    return MATCH_RANKS.words;
   }
-  return foldedText.startsWith(foldedQuery) ? MATCH_RANKS.prefix : MATCH_RANKS.substring;
+  if (kind === 'prefix') {
+    return isRare ? MATCH_RANKS.rarePrefix : MATCH_RANKS.familiarPrefix;
+  }
+  if (term.kind === 'class') {
+    return MATCH_RANKS.class;
+  }
+  const isShortQuery = query.foldedText.length <= MAX_SHORT_QUERY_LENGTH;
+  return isRare && isShortQuery ? MATCH_RANKS.rareExact : MATCH_RANKS.exact;
+}
+
+function listMatches<Item>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+): RankedCandidate<Item>[] {
+  return candidates.flatMap((candidate) => {
+    const match = findMatch(candidate.terms, query);
+    if (match === null) {
+      return [];
+    }
+    const rank = getMatchRank(match, candidate.familiarityRank === RARE_RANK, query);
+    return { candidate, term: match.term, rank };
+  });
+}
+
+/** Returns only the nearest candidates. */
+function listSuggestions<Item>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+): RankedCandidate<Item>[] {
+  const suggestions = candidates.flatMap((candidate) => {
+    const similar = findSimilarTerm(candidate.terms, query);
+    return similar === null ? [] : { candidate, term: similar.term, rank: similar.distance };
+  });
+  const bestRank = Math.min(...suggestions.map(({ rank }) => rank));
+  return suggestions.filter(({ rank }) => rank === bestRank);
+}
+
+/** A row shows the name and the classes of its substance, but not these terms. */
+function isOtherName({ kind }: SearchTerm): boolean {
+  return kind === 'alias' || kind === 'searchTerm';
+}
+
+/** Orders by rank, then a name before an alias, then own and well-known substances first. */
+function compareCandidates<Item>(
+  first: RankedCandidate<Item>,
+  second: RankedCandidate<Item>,
+): number {
+  return (
+    first.rank - second.rank ||
+    Number(isOtherName(first.term)) - Number(isOtherName(second.term)) ||
+    first.candidate.familiarityRank - second.candidate.familiarityRank
+  );
 }
 
 /**
- * Returns each matching substance once: exact before prefix before substring, then name before
- * alias before search term, then by name. An empty query matches every substance.
+ * Returns the `items` that match `text`, the best first, or suggestions if none does. A blank `text`
+ * returns all `items` in their order.
  */
-export function searchSubstances(catalog: SubstanceCatalog, query: string): SubstanceSearchResult {
-  const foldedQuery = foldText(query);
-  const entries = getSearchIndex(catalog)
-    .filter(({ foldedText }) => foldedText.includes(foldedQuery))
-    .sort(
-      (first, second) =>
-        getMatchRank(first, foldedQuery) - getMatchRank(second, foldedQuery) ||
-        first.fieldRank - second.fieldRank,
-    );
-
-  const bestMatches = new Map<Substance, SubstanceMatch>();
-  for (const { substance, matchedTerm } of entries) {
-    if (!bestMatches.has(substance)) {
-      bestMatches.set(substance, { substance, matchedTerm });
-    }
+export function searchItems<Item extends SearchItem>(
+  context: SearchContext,
+  items: readonly Item[],
+  text: string,
+): readonly (Item & MatchDetails)[] {
+  const query = parseQuery(text);
+  if (query.foldedText === '') {
+    return items;
   }
-  return {
-    matches: [...bestMatches.values()],
-    hasExactMatch: entries.some(
-      ({ foldedText, fieldRank }) =>
-        foldedText === foldedQuery && fieldRank !== FIELD_RANKS.searchTerm,
-    ),
-  };
+  const candidates = listCandidates(context, items);
+  const matches = listMatches(candidates, query).sort(compareCandidates);
+  const isSuggestion = matches.length === 0;
+  const results = isSuggestion
+    ? listSuggestions(candidates, query).sort(compareCandidates).slice(0, MAX_SUGGESTION_COUNT)
+    : matches;
+  return results.map(({ candidate, term }) => ({
+    ...candidate.item,
+    matchedTerm: isOtherName(term) ? term.text : undefined,
+    isExactName:
+      term.foldedText === query.foldedText && !['searchTerm', 'class'].includes(term.kind),
+    isSuggestion,
+  }));
 }
 
-export function getMatchKey({ substance }: SubstanceMatch): SubstanceKey {
-  return getSubstanceKey(substance);
+/** Returns every substance of `catalog`, sorted by name. */
+export const listCatalogItems = memoizeOne((catalog: SubstanceCatalog): CatalogItem[] =>
+  sortByName(
+    [...catalog].map(([substanceKey, substance]) => ({
+      substanceKey,
+      name: substance.name,
+      substance,
+    })),
+  ),
+);
+
+/** `searchItems` over the whole catalog. */
+export function searchSubstances(context: SearchContext, text: string): readonly SubstanceMatch[] {
+  return searchItems(context, listCatalogItems(context.catalog), text);
+}
+
+/** Returns the matches without ranks or suggestions, for a list that has its own order. */
+export function findMatchingKeys(catalog: SubstanceCatalog, text: string): Set<SubstanceKey> {
+  const query = parseQuery(text);
+  const matchingKeys = new Set<SubstanceKey>();
+  catalog.forEach((substance, substanceKey) => {
+    if (findMatch(listSearchTerms(substance, substance.name), query) !== null) {
+      matchingKeys.add(substanceKey);
+    }
+  });
+  return matchingKeys;
 }

@@ -1,6 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { describeMatch } from '../../components/substance/matchLabels';
+import { SubstanceSearchPage } from '../../components/substance/SubstanceSearchPage';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { searchItems } from '../../domain/substances/search';
 import { sortByName } from '../../lib/text/sortByName';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
@@ -8,7 +11,6 @@ import { Button } from '../../ui/controls/Button';
 import { CheckboxRow } from '../../ui/lists/CheckboxRow';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
-import { SheetListPage } from '../../ui/sheet/SheetListPage';
 
 export type SubstanceSelection = ReadonlySet<SubstanceKey> | 'all';
 
@@ -23,7 +25,9 @@ export function SubstanceSelectionSheet({
 }: SubstanceSelectionSheetProps): ReactNode {
   const { closeSheet } = useCurrentSheet();
   const { formatCount } = useFormatter();
-  const { ingestions, catalog } = useStoreState((state) => state.journal);
+  const journal = useStoreState((state) => state.journal);
+  const { ingestions, catalog } = journal;
+  const [query, setQuery] = useState('');
   const substances = useMemo(
     () => sortByName(groupBySubstance(ingestions, catalog)),
     [ingestions, catalog],
@@ -46,23 +50,29 @@ export function SubstanceSelectionSheet({
 
   return (
     <Sheet isFullHeight>
-      <SheetListPage
+      <SubstanceSearchPage
         title="Substances"
+        query={query}
+        onChangeQuery={setQuery}
         toolbar={
-          <CardList>
-            <CheckboxRow
-              label="All substances"
-              isChecked={isAllSelected}
-              onChange={(isChecked) => setSelectedKeys(isChecked ? allKeys : [])}
-            />
-          </CardList>
+          query === '' && (
+            <CardList>
+              <CheckboxRow
+                label="All substances"
+                isChecked={isAllSelected}
+                onChange={(isChecked) => setSelectedKeys(isChecked ? allKeys : [])}
+              />
+            </CardList>
+          )
         }
-        items={substances}
+        items={searchItems(journal, substances, query)}
         getKey={({ substanceKey }) => substanceKey}
         renderRow={(substance) => (
           <CheckboxRow
             label={substance.name}
-            description={formatCount(substance.ingestions.length, 'ingestion')}
+            description={
+              describeMatch(substance) ?? formatCount(substance.ingestions.length, 'ingestion')
+            }
             isChecked={selectedKeys.includes(substance.substanceKey)}
             onChange={(isChecked) => toggleKey(substance.substanceKey, isChecked)}
           />

@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
+import { describeMatch, SUGGESTIONS_TITLE } from '../../components/substance/matchLabels';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import { setStreakExclusion } from '../../state/settingsActions';
 import { useStore, useStoreState } from '../../state/StoreContext';
@@ -13,7 +14,7 @@ import { SectionList } from '../../ui/lists/SectionList';
 import { Footnote } from '../../ui/Section';
 import { listExclusionOptions, type ExclusionOption } from './streakExclusions';
 
-function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): ReactNode {
+function ExclusionRow({ substanceKey, name, ...match }: ExclusionOption): ReactNode {
   const store = useStore();
   const isExcluded = useStoreState((state) =>
     state.journal.settings.streakExcluded.includes(substanceKey),
@@ -24,7 +25,7 @@ function ExclusionRow({ substanceKey, name, matchedTerm }: ExclusionOption): Rea
   return (
     <CheckboxRow
       label={name}
-      description={matchedTerm === null ? undefined : `Matches “${matchedTerm}”`}
+      description={describeMatch(match)}
       isChecked={isExcluded}
       onChange={saveExclusion}
     />
@@ -47,13 +48,20 @@ function NoOptions({ query }: { query: string }): ReactNode {
   );
 }
 
+function getSectionTitle({ isSuggestion, isPinned }: ExclusionOption): string {
+  if (isSuggestion) {
+    return SUGGESTIONS_TITLE;
+  }
+  return isPinned ? 'Your substances' : 'Not logged';
+}
+
 const getKey = ({ substanceKey }: ExclusionOption): string => substanceKey;
-const getSectionTitle = ({ isPinned }: ExclusionOption): string =>
-  isPinned ? 'Your substances' : 'Not logged';
 const renderRow = (option: ExclusionOption): ReactNode => <ExclusionRow {...option} />;
 
 export function StreakExclusionsScreen(): ReactNode {
-  const { catalog, ingestions, settings } = useStoreState((state) => state.journal);
+  const { catalog, substancePreferences, ingestions, settings } = useStoreState(
+    (state) => state.journal,
+  );
   // The order uses the exclusions as of the last search, so a row does not move when it is tapped.
   const [search, setSearch] = useState({ query: '', excludedKeys: settings.streakExcluded });
   const loggedSubstances = useMemo(
@@ -61,8 +69,14 @@ export function StreakExclusionsScreen(): ReactNode {
     [ingestions, catalog],
   );
   const options = useMemo(
-    () => listExclusionOptions(catalog, loggedSubstances, search.excludedKeys, search.query),
-    [catalog, loggedSubstances, search],
+    () =>
+      listExclusionOptions(
+        { catalog, substancePreferences },
+        loggedSubstances,
+        search.excludedKeys,
+        search.query,
+      ),
+    [catalog, substancePreferences, loggedSubstances, search],
   );
   return (
     <SectionList

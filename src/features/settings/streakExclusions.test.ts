@@ -1,25 +1,24 @@
-import { buildFormatter } from '../../../test/builders';
-import { createCatalog } from '../../domain/substances/catalog';
+import { buildFormatter, buildSnapshot } from '../../../test/builders';
 import { listExclusionOptions, summarizeExclusions } from './streakExclusions';
 
-const CATALOG = createCatalog([]);
+const JOURNAL = buildSnapshot();
 
 describe('listExclusionOptions', () => {
   test('lists only logged and excluded substances without a query', () => {
     const loggedSubstances = [{ substanceKey: 'reference:nicotine', name: 'Nicotine' }];
-    const options = listExclusionOptions(CATALOG, loggedSubstances, ['reference:caffeine'], '');
+    const options = listExclusionOptions(JOURNAL, loggedSubstances, ['reference:caffeine'], '');
     expect(options.map(({ name }) => name)).toEqual(['Caffeine', 'Nicotine']);
   });
 
   test('lists a logged match before the other matches', () => {
     const loggedSubstances = [{ substanceKey: 'reference:nicotine', name: 'Nicotine' }];
-    const options = listExclusionOptions(CATALOG, loggedSubstances, [], 'ine');
+    const options = listExclusionOptions(JOURNAL, loggedSubstances, [], 'ni');
     expect(options.slice(0, 2)).toMatchObject([{ name: 'Nicotine' }, { isPinned: false }]);
   });
 
   test('finds a logged substance that is no longer in the reference', () => {
     const loggedSubstances = [{ substanceKey: 'reference:examplamine', name: 'Examplamine' }];
-    expect(listExclusionOptions(CATALOG, loggedSubstances, [], 'exampla')).toMatchObject([
+    expect(listExclusionOptions(JOURNAL, loggedSubstances, [], 'exampla')).toMatchObject([
       { substanceKey: 'reference:examplamine' },
     ]);
   });
@@ -31,5 +30,7 @@ test.each([
   [['reference:examplamine'], '1 substance'],
   [['reference:caffeine', 'reference:nicotine'], '2 substances'],
 ])('summarizes the exclusions %j as "%s"', (excludedKeys, expectedSummary) => {
-  expect(summarizeExclusions(excludedKeys, CATALOG, buildFormatter())).toBe(expectedSummary);
+  expect(summarizeExclusions(excludedKeys, JOURNAL.catalog, buildFormatter())).toBe(
+    expectedSummary,
+  );
 });

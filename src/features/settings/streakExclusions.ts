@@ -1,15 +1,15 @@
-import type { SubstanceIngestions } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { SubstanceCatalog } from '../../domain/substances/catalog';
-import { searchSubstances } from '../../domain/substances/search';
-import { getSubstanceKey } from '../../domain/substances/substance';
-import { foldText } from '../../lib/text/foldText';
+import {
+  listCatalogItems,
+  searchItems,
+  type MatchDetails,
+  type SearchContext,
+  type SearchItem,
+} from '../../domain/substances/search';
 import type { Formatter } from '../../locale/formatter';
 
-export interface ExclusionOption {
-  substanceKey: SubstanceKey;
-  name: string;
-  matchedTerm: string | null;
+export interface ExclusionOption extends SearchItem, MatchDetails {
   isPinned: boolean;
 }
 
@@ -18,28 +18,21 @@ export interface ExclusionOption {
  * an empty `query` lists only those.
  */
 export function listExclusionOptions(
-  catalog: SubstanceCatalog,
-  loggedSubstances: readonly SubstanceIngestions[],
+  context: SearchContext,
+  loggedSubstances: readonly SearchItem[],
   excludedKeys: readonly SubstanceKey[],
   query: string,
 ): ExclusionOption[] {
+  const { catalog } = context;
   const pinnedKeys = new Set([
     ...loggedSubstances.map(({ substanceKey }) => substanceKey),
     ...excludedKeys,
   ]);
-  const catalogMatches = searchSubstances(catalog, query).matches.map(
-    ({ substance, matchedTerm }) => ({
-      substanceKey: getSubstanceKey(substance),
-      name: substance.name,
-      matchedTerm,
-    }),
-  );
   // A logged substance that is no longer in the reference still counts toward the streak.
-  const uncatalogedMatches = loggedSubstances
-    .filter(({ substanceKey }) => !catalog.has(substanceKey))
-    .filter(({ name }) => foldText(name).includes(foldText(query)))
-    .map(({ substanceKey, name }) => ({ substanceKey, name, matchedTerm: null }));
-  return [...catalogMatches, ...uncatalogedMatches]
+  const uncatalogedItems = loggedSubstances.filter(
+    ({ substanceKey }) => !catalog.has(substanceKey),
+  );
+  return searchItems(context, [...listCatalogItems(catalog), ...uncatalogedItems], query)
     .map((match) => ({ ...match, isPinned: pinnedKeys.has(match.substanceKey) }))
     .filter(({ isPinned }) => isPinned || query !== '')
     .sort((first, second) => Number(second.isPinned) - Number(first.isPinned));

@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { SUGGESTIONS_TITLE } from '../../components/substance/matchLabels';
 import { SubstanceRow } from '../../components/substance/SubstanceRow';
-import { getMatchKey, searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
+import { searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
 import { foldText } from '../../lib/text/foldText';
 import { getIndexLetter } from '../../lib/text/sortByName';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -14,15 +15,17 @@ import { SectionList } from '../../ui/lists/SectionList';
 import { ClassFilter } from './ClassFilter';
 import { listLibraryClasses, type LibraryClass } from './substanceClasses';
 
+const getKey = ({ substanceKey }: SubstanceMatch): string => substanceKey;
+
 export function SubstanceLibraryScreen({
   navigation,
 }: StackScreenProps<'SubstanceLibrary'>): ReactNode {
   const formatter = useFormatter();
-  const catalog = useStoreState((state) => state.journal.catalog);
+  const journal = useStoreState((state) => state.journal);
   const [query, setQuery] = useState('');
   const [className, setClassName] = useState<LibraryClass | null>(null);
 
-  const allMatches = useMemo(() => searchSubstances(catalog, query).matches, [catalog, query]);
+  const allMatches = useMemo(() => searchSubstances(journal, query), [journal, query]);
   const matches = useMemo(
     () =>
       allMatches.filter(
@@ -34,7 +37,8 @@ export function SubstanceLibraryScreen({
   const isFiltered = foldText(query) !== '' || className !== null;
   const resultTitle = isFiltered ? formatter.formatCount(matches.length, 'substance') : null;
   const getSectionTitle = useCallback(
-    ({ substance }: SubstanceMatch) => resultTitle ?? getIndexLetter(substance.name),
+    ({ name, isSuggestion }: SubstanceMatch) =>
+      isSuggestion ? SUGGESTIONS_TITLE : (resultTitle ?? getIndexLetter(name)),
     [resultTitle],
   );
   const renderRow = useCallback(
@@ -42,12 +46,16 @@ export function SubstanceLibraryScreen({
       <SubstanceRow
         match={match}
         onPress={() =>
-          navigation.navigate('SubstanceReference', { substanceKey: getMatchKey(match) })
+          navigation.navigate('SubstanceReference', { substanceKey: match.substanceKey })
         }
       />
     ),
     [navigation],
   );
+
+  function addAsCustom(): void {
+    navigation.navigate('CustomSubstanceEditor', { name: query.trim() });
+  }
 
   const illustration = <IconIllustration icon={SearchX} />;
   const emptyState =
@@ -57,10 +65,7 @@ export function SubstanceLibraryScreen({
         title="Not in reference"
         message="No name or alias matches your search."
       >
-        <Button
-          label="Add as custom"
-          onPress={() => navigation.navigate('CustomSubstanceEditor', { name: query.trim() })}
-        />
+        <Button label="Add as custom" onPress={addAsCustom} />
       </EmptyState>
     ) : (
       <EmptyState
@@ -75,7 +80,7 @@ export function SubstanceLibraryScreen({
   return (
     <SectionList
       items={matches}
-      getKey={getMatchKey}
+      getKey={getKey}
       getSectionTitle={getSectionTitle}
       renderRow={renderRow}
       header={
@@ -84,6 +89,11 @@ export function SubstanceLibraryScreen({
           <ClassFilter value={className} onChange={setClassName} />
           {matches.length === 0 && emptyState}
         </>
+      }
+      footer={
+        matches[0]?.isSuggestion ? (
+          <Button variant="text" label="Add as custom" onPress={addAsCustom} />
+        ) : undefined
       }
     />
   );

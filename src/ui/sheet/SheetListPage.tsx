@@ -14,7 +14,7 @@ import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 const INITIAL_ROW_COUNT = 14;
 const RENDERED_VIEWPORT_COUNT = 7;
 
-interface SheetListPageProps<Item> extends SheetHeaderProps {
+export interface SheetListPageProps<Item> extends SheetHeaderProps {
   /** Stays above the list. */
   toolbar: ReactNode;
   items: readonly Item[];

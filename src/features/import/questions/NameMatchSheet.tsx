@@ -1,14 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
+import { SubstanceSearchPage } from '../../../components/substance/SubstanceSearchPage';
 import type { NameMatch } from '../../../domain/import/questions';
-import { getMatchKey, searchSubstances } from '../../../domain/substances/search';
+import { searchSubstances } from '../../../domain/substances/search';
 import type { Substance } from '../../../domain/substances/substance';
 import { useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
-import { SearchField } from '../../../ui/fields/SearchField';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import { SheetListPage } from '../../../ui/sheet/SheetListPage';
 
 interface NameMatchSheetProps {
   match: NameMatch;
@@ -18,9 +17,9 @@ interface NameMatchSheetProps {
 
 export function NameMatchSheet({ match, onSelect }: NameMatchSheetProps): ReactNode {
   const { closeSheet } = useCurrentSheet();
-  const catalog = useStoreState((state) => state.journal.catalog);
+  const journal = useStoreState((state) => state.journal);
   const [query, setQuery] = useState(match.name);
-  const { matches } = useMemo(() => searchSubstances(catalog, query), [catalog, query]);
+  const matches = useMemo(() => searchSubstances(journal, query), [journal, query]);
 
   function selectSubstance(substance: Substance | null): void {
     onSelect(substance);
@@ -29,11 +28,12 @@ export function NameMatchSheet({ match, onSelect }: NameMatchSheetProps): ReactN
 
   return (
     <Sheet isFullHeight>
-      <SheetListPage
+      <SubstanceSearchPage
         title={`Import “${match.name}” as`}
-        toolbar={<SearchField label="Search substances" value={query} onChangeText={setQuery} />}
+        query={query}
+        onChangeQuery={setQuery}
         items={matches}
-        getKey={getMatchKey}
+        getKey={({ substanceKey }) => substanceKey}
         renderRow={(item) => <SubstanceRow match={item} onPress={selectSubstance} />}
         footer={
           match.canBeCustom ? (

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
+import { SubstanceSearchPage } from '../../../components/substance/SubstanceSearchPage';
 import {
   toSubstanceIdentity,
   type SubstanceIdentity,
@@ -12,9 +13,7 @@ import { getSubstanceKey, type Substance } from '../../../domain/substances/subs
 import { useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
 import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
-import { SearchField } from '../../../ui/fields/SearchField';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
-import { SheetListPage } from '../../../ui/sheet/SheetListPage';
 import { AddAsCustom } from './AddAsCustom';
 import { CustomSubstanceSheet } from './CustomSubstanceSheet';
 import { getPickerList } from './pickerList';
@@ -56,24 +55,23 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
     return <ReferencePage substanceKey={referenceKey} onBack={() => setReferenceKey(null)} />;
   }
   return (
-    <SheetListPage
+    <SubstanceSearchPage
       title="Choose substance"
       onBack={onBack}
+      query={searchText}
+      onChangeQuery={setSearchText}
       toolbar={
-        <>
-          <SearchField label="Search substances" value={searchText} onChangeText={setSearchText} />
-          {query === '' && (
-            <Button
-              variant="secondary"
-              icon={Plus}
-              label="Add custom substance"
-              onPress={addCustomSubstance}
-            />
-          )}
-        </>
+        query === '' && (
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label="Add custom substance"
+            onPress={addCustomSubstance}
+          />
+        )
       }
       items={items}
-      getKey={({ sectionTitle, substance }) => `${sectionTitle}/${getSubstanceKey(substance)}`}
+      getKey={({ sectionTitle, substanceKey }) => `${sectionTitle}/${substanceKey}`}
       getSectionTitle={({ sectionTitle }) => sectionTitle}
       renderRow={(item) => (
         <SubstanceRow

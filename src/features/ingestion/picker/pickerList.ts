@@ -1,21 +1,15 @@
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import { searchSubstances, type SubstanceMatch } from '../../../domain/substances/search';
-import { isReferenceSubstance, type Substance } from '../../../domain/substances/substance';
+import {
+  getSubstanceKey,
+  isReferenceSubstance,
+  type Substance,
+} from '../../../domain/substances/substance';
+import { sortByName } from '../../../lib/text/sortByName';
 
-/** Most of the reference is rare research chemicals, which would fill the first screen. */
-const WIDELY_KNOWN_IDS = new Set([
-  'alcohol',
-  'amphetamine',
-  'caffeine',
-  'cannabis',
-  'cocaine',
-  'ketamine',
-  'lsd',
-  'mdma',
-  'nicotine',
-  'psilocybin-mushrooms',
-]);
+/** Most of the reference is rare substances, which would otherwise fill the first screen. */
+const WIDELY_KNOWN_COUNT = 10;
 
 interface PickerItem extends SubstanceMatch {
   sectionTitle: string;
@@ -27,24 +21,29 @@ interface PickerList {
 }
 
 function createSection(sectionTitle: string, substances: readonly Substance[]): PickerItem[] {
-  return substances.map((substance) => ({ sectionTitle, substance, matchedTerm: null }));
+  return substances.map((substance) => ({
+    sectionTitle,
+    substance,
+    substanceKey: getSubstanceKey(substance),
+    name: substance.name,
+  }));
 }
 
 function listBrowsableItems(journal: JournalSnapshot, nowMs: number): PickerItem[] {
-  const substances = searchSubstances(journal.catalog, '').matches.map(
-    ({ substance }) => substance,
-  );
   const recentSubstances = listRecentSubstances(journal, nowMs).flatMap(
     ({ substanceKey }) => journal.catalog.get(substanceKey) ?? [],
   );
-  const otherSubstances = substances.filter((substance) => !recentSubstances.includes(substance));
-  const customSubstances = otherSubstances.filter((substance) => !isReferenceSubstance(substance));
-  const widelyKnownSubstances = otherSubstances.filter(({ id }) => WIDELY_KNOWN_IDS.has(id));
+  const isNotRecent = (substance: Substance): boolean => !recentSubstances.includes(substance);
+  // The catalog has the reference in its file's order, which is by name.
+  const referenceSubstances = [...journal.catalog.values()].filter(isReferenceSubstance);
+  const widelyKnownSubstances = referenceSubstances.filter(
+    ({ wellKnownRank }) => wellKnownRank !== null && wellKnownRank < WIDELY_KNOWN_COUNT,
+  );
   return [
     ...createSection('Recent', recentSubstances),
-    ...createSection('Custom', customSubstances),
-    ...createSection('Widely known', widelyKnownSubstances),
-    ...createSection('Reference, A to Z', substances.filter(isReferenceSubstance)),
+    ...createSection('Custom', sortByName(journal.customSubstances).filter(isNotRecent)),
+    ...createSection('Widely known', widelyKnownSubstances.filter(isNotRecent)),
+    ...createSection('Reference, A to Z', referenceSubstances),
   ];
 }
 
@@ -53,9 +52,9 @@ export function getPickerList(journal: JournalSnapshot, query: string, nowMs: nu
   if (query === '') {
     return { items: listBrowsableItems(journal, nowMs), canAddAsCustom: false };
   }
-  const { matches, hasExactMatch } = searchSubstances(journal.catalog, query);
+  const matches = searchSubstances(journal, query);
   return {
     items: matches.map((match) => ({ ...match, sectionTitle: 'Results' })),
-    canAddAsCustom: !hasExactMatch,
+    canAddAsCustom: !matches.some(({ isExactName }) => isExactName),
   };
 }

@@ -1,9 +1,7 @@
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { Experience } from '../../../domain/schemas/experience';
-import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { SubstanceCatalog } from '../../../domain/substances/catalog';
-import { searchSubstances } from '../../../domain/substances/search';
-import { getSubstanceKey } from '../../../domain/substances/substance';
+import { findMatchingKeys } from '../../../domain/substances/search';
 import { splitIntoBatches } from '../../../lib/arrays/splitIntoBatches';
 import { memoize } from '../../../lib/memoize';
 import { yieldToEventLoop } from '../../../lib/progress';
@@ -28,24 +26,12 @@ export async function prepareSearch(experiences: readonly DatedExperience[]): Pr
   }
 }
 
-/** A row does not show aliases, so a match in the middle of one would look like a wrong result. */
-function findSubstanceKeys(catalog: SubstanceCatalog, term: string): Set<SubstanceKey> {
-  const foldedTerm = foldText(term);
-  if (foldedTerm === '') {
-    return new Set();
-  }
-  const matches = searchSubstances(catalog, term).matches.filter(
-    ({ matchedTerm }) => matchedTerm === null || foldText(matchedTerm).startsWith(foldedTerm),
-  );
-  return new Set(matches.map(({ substance }) => getSubstanceKey(substance)));
-}
-
 function createMatcher(
   catalog: SubstanceCatalog,
   term: string,
 ): (experience: DatedExperience) => boolean {
   const foldedTerm = foldLetters(term);
-  const substanceKeys = findSubstanceKeys(catalog, term);
+  const substanceKeys = foldText(term) === '' ? new Set() : findMatchingKeys(catalog, term);
   return ({ record, ingestions }) =>
     getSearchText(record).includes(foldedTerm) ||
     (substanceKeys.size > 0 &&

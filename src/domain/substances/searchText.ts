@@ -1,0 +1,81 @@
+import { memoize } from '../../lib/memoize';
+import { foldLetters, foldText } from '../../lib/text/foldText';
+import type { ReferenceSubstance } from '../schemas/reference';
+import { REFERENCE } from './reference';
+import { isReferenceSubstance, type Substance } from './substance';
+
+/** A shorter part of a query is an alias only by chance: `AL` in `als`, `E` in `vitamin E`. */
+const MIN_FORM_LENGTH = 3;
+
+/** A text by which search finds a substance. */
+export interface SearchTerm {
+  kind: 'name' | 'customName' | 'alias' | 'searchTerm' | 'class';
+  text: string;
+  foldedText: string;
+}
+
+export interface SearchQuery {
+  foldedText: string;
+  /** `foldedText`, and the singulars that it could be a plural of. */
+  forms: string[];
+  words: string[];
+  /** The `forms` of each word that is long enough to be a name on its own. */
+  wordForms: string[];
+}
+
+/** Also removes the plus sign between the ingredients of a combination product. */
+function foldName(name: string): string {
+  return foldText(name).replaceAll('+', '');
+}
+
+function splitIntoWords(text: string): string[] {
+  return foldLetters(text)
+    .split(/[\s\p{P}\p{Cf}+]/u)
+    .filter((word) => word !== '');
+}
+
+/** Returns `foldedText`, then the singulars that it could be a plural of. */
+function listForms(foldedText: string): string[] {
+  const singulars = [
+    foldedText.replace(/s$/, ''),
+    foldedText.replace(/es$/, ''),
+    foldedText.replace(/ies$/, 'y'),
+  ];
+  return [...new Set([foldedText, ...singulars.filter(({ length }) => length >= MIN_FORM_LENGTH)])];
+}
+
+export function parseQuery(text: string): SearchQuery {
+  const foldedText = foldName(text);
+  const words = splitIntoWords(text);
+  const wordForms = words.filter(({ length }) => length >= MIN_FORM_LENGTH).flatMap(listForms);
+  return { foldedText, forms: listForms(foldedText), words, wordForms };
+}
+
+function createTerm(kind: SearchTerm['kind'], text: string): SearchTerm {
+  return { kind, text, foldedText: foldName(text) };
+}
+
+const listClassTerms = memoize((className: string) =>
+  [className, ...(REFERENCE.classSearchTerms[className] ?? [])].map((text) =>
+    createTerm('class', text),
+  ),
+);
+
+const listReferenceTerms = memoize(
+  ({ name, aliases, searchTerms, classNames }: ReferenceSubstance) => [
+    createTerm('name', name),
+    ...aliases.map((text) => createTerm('alias', text)),
+    ...searchTerms.map((text) => createTerm('searchTerm', text)),
+    ...classNames.flatMap(listClassTerms),
+  ],
+  new WeakMap(),
+);
+
+/** A custom substance, or one that has left the reference, is found by `name` alone. */
+export function listSearchTerms(substance: Substance | undefined, name: string): SearchTerm[] {
+  return isReferenceSubstance(substance)
+    ? listReferenceTerms(substance)
+    : [createTerm('customName', name)];
+}
+
+export const listTermWords = memoize(({ text }: SearchTerm) => splitIntoWords(text), new WeakMap());
