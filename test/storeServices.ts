@@ -33,3 +33,16 @@ export async function readStoredJournal(services) {
 export async function dumpStorage(storage) {
   return storage.getMany(await storage.getAllKeys());
 }
+
+/** Runs `operation` while storage fails from the call with `stopIndex` on. Returns the call count. */
+export async function runUntilStorageCall(storage, stopIndex, operation) {
+  let callCount = 0;
+  storage.setInterceptor(() => {
+    if (callCount++ >= stopIndex) {
+      throw new Error(`Injected failure of storage call ${callCount}`);
+    }
+  });
+  await Promise.allSettled([operation()]);
+  storage.setInterceptor(null);
+  return callCount;
+}

@@ -4,6 +4,13 @@ import type { StorageService } from '../services/services';
 /** Storage may hold part or all of a failed write, so what was read before it can be stale. */
 export class IndeterminateWriteError extends StorageError {}
 
+/** For `catch`, where a later launch or write retries the failed call. */
+export function ignoreStorageError(error: unknown): void {
+  if (!(error instanceof StorageError)) {
+    throw error;
+  }
+}
+
 async function runCall<Result>(method: string, call: () => Promise<Result>): Promise<Result> {
   try {
     return await call();

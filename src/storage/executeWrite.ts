@@ -3,7 +3,7 @@ import { yieldToEventLoop, type ProgressListener } from '../lib/progress';
 import { StorageError } from '../lib/storageError';
 import type { StorageService } from '../services/services';
 import { MAX_KEYS_PER_CALL, removeKeys, writeEntries } from './batches';
-import { IndeterminateWriteError } from './checkedStorage';
+import { ignoreStorageError, IndeterminateWriteError } from './checkedStorage';
 import type { WritePlan } from './planWrite';
 
 /**
@@ -41,5 +41,5 @@ export async function executeWrite(
   }
 
   // The change is committed, so a failed removal must not fail it. The next launch removes the rest.
-  await Promise.allSettled([removeKeys(storage, deletedKeys)]);
+  await removeKeys(storage, deletedKeys).catch(ignoreStorageError);
 }

@@ -3,7 +3,7 @@ import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
 import type { ProgressListener } from '../lib/progress';
 import type { StorageService } from '../services/services';
 import { removeKeys, writeEntries, type StorageEntry } from './batches';
-import { createCheckedStorage } from './checkedStorage';
+import { createCheckedStorage, ignoreStorageError } from './checkedStorage';
 import { commitErasure, removeErasedKeys, runPendingOverwrite } from './erase';
 import { executeWrite } from './executeWrite';
 import { EMPTY_INDEXES, type Indexes } from './indexes';
@@ -50,8 +50,8 @@ export async function openRepository(
 
   // A full disk must not stop the journal from opening. The next launch retries the removal, and
   // the next write the pending entries.
-  await Promise.allSettled([removeDeletedData()]);
-  await Promise.allSettled([writePendingEntries()]);
+  await removeDeletedData().catch(ignoreStorageError);
+  await writePendingEntries().catch(ignoreStorageError);
 
   const repository: Repository = {
     async writeChange(change, onProgress) {

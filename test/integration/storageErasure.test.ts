@@ -6,7 +6,7 @@ import { acceptDisclaimer } from '../../src/state/settingsActions';
 import { openStore } from '../../src/state/store';
 import { buildExperience, buildJournal } from '../builders';
 import completeDump from '../fixtures/storage/version-1-complete.json';
-import { createStoreServices, dumpStorage } from '../storeServices';
+import { createStoreServices, dumpStorage, runUntilStorageCall } from '../storeServices';
 
 /** Returns a function that counts the 1 MB values written since this call. */
 function spyOnFillers(storage) {
@@ -22,14 +22,7 @@ async function interruptDeletion(stopIndex) {
   const services = createStoreServices();
   await services.storage.setMany(completeDump);
   const store = await openStore(services);
-  let callCount = 0;
-  services.storage.setInterceptor(() => {
-    if (callCount++ >= stopIndex) {
-      throw new Error(`Injected failure of storage call ${callCount}`);
-    }
-  });
-  await Promise.allSettled([store.deleteAllData()]);
-  services.storage.setInterceptor(null);
+  const callCount = await runUntilStorageCall(services.storage, stopIndex, store.deleteAllData);
   return { services, store, callCount };
 }
 

@@ -5,7 +5,7 @@ import { buildExperience } from '../builders';
 import { readBackupFixture } from '../fixtures/backupFiles';
 import { previewImport } from '../fixtures/importFiles';
 import versionOneDump from '../fixtures/storage/version-1-complete.json';
-import { dumpStorage } from '../storeServices';
+import { dumpStorage, runUntilStorageCall } from '../storeServices';
 
 /** Returns the version 1 dump with more experiences to rewrite than fit into one storage call. */
 function buildLargeDump() {
@@ -33,14 +33,7 @@ async function createStorage(dump = versionOneDump) {
 /** Launches on `dump`, stops at the storage call with `stopIndex`, and launches again. */
 async function relaunchAfterStop(dump, stopIndex) {
   const storage = await createStorage(dump);
-  let callCount = 0;
-  storage.setInterceptor(() => {
-    if (callCount++ >= stopIndex) {
-      throw new Error(`Injected failure of storage call ${callCount}`);
-    }
-  });
-  await Promise.allSettled([openRepository(storage)]);
-  storage.setInterceptor(null);
+  const callCount = await runUntilStorageCall(storage, stopIndex, () => openRepository(storage));
   const { storedData } = await openRepository(storage);
   return { callCount, result: { storedData, dump: await dumpStorage(storage) } };
 }

@@ -1,4 +1,5 @@
 import { splitProgress, type ProgressListener } from '../../lib/progress';
+import { EMPTY_RECORDS } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { getPreference } from '../substances/preferences';
@@ -77,6 +78,7 @@ export async function planImport(
   );
   const { newSubstances, questions: nameQuestions } = context.substanceMatcher;
   const savedRecords = {
+    ...EMPTY_RECORDS,
     experiences,
     moodEntries,
     customSubstances: newSubstances.filter((substance) =>
