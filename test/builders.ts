@@ -1,4 +1,4 @@
-import { createExperienceDraft } from '../src/domain/journal/experienceDraft';
+import { createEmptyDraft } from '../src/domain/journal/experienceDraft';
 import { getJournalHistory } from '../src/domain/journal/history';
 import { DEFAULT_SETTINGS, EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
@@ -66,8 +66,20 @@ export function buildExperience({ ingestions = [{}], ...overrides } = {}) {
 }
 
 /** Returns the draft that creates `experience`. */
-export function buildDraft(experience = buildExperience()) {
-  return { ...createExperienceDraft(experience), ingestions: experience.ingestions };
+export function buildDraft({ id, title, notes, rating, ingestions } = buildExperience()) {
+  return { ...createEmptyDraft(id), title, notes, rating, ingestions };
+}
+
+/** Returns the draft of a quick entry. `fields` holds the arguments of `buildIngestion`. */
+export function buildIngestionDraft({ target = { mode: 'log' }, ...fields } = {}) {
+  const { id, dose, unit, customUnit, time, ...values } = buildIngestion(fields);
+  const amount = { text: String(dose), unit, customUnit };
+  return {
+    kind: 'ingestion',
+    id,
+    target,
+    values: { ...values, amount, isUnitChosen: false, time: { kind: 'dateTime', time } },
+  };
 }
 
 export function buildMoodEntry(overrides = {}) {

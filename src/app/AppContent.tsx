@@ -1,7 +1,7 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Appearance } from 'react-native';
 import { AppLockGuard } from '../features/appLock/AppLockGuard';
-import { IngestionSheetProvider } from '../features/ingestion/IngestionSheetProvider';
+import { IngestionSheetProvider } from '../features/ingestion/IngestionSheet';
 import { AgeGateScreen } from '../features/onboarding/AgeGateScreen';
 import { useServices } from '../services/ServicesContext';
 import { useStoreState } from '../state/StoreContext';

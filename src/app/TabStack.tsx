@@ -75,7 +75,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         options={{ title: 'What I took' }}
       />
 
-      <Screen name="MoodEntry" component={MoodEntryScreen} options={{ title: 'Mood entry' }} />
+      <Screen name="MoodEntry" component={MoodEntryScreen} />
 
       <Screen
         name="SubstanceHistory"

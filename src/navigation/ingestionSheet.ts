@@ -1,23 +1,27 @@
 import { createContext, useContext } from 'react';
+import type { FormSave } from '../domain/journal/formSave';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
-import type { LocalDate } from '../domain/time/localDate';
 
-/** Adds or edits an ingestion of the editor's draft. The sheet stores nothing. */
-interface DraftRequest {
+interface RecoveryOptions {
+  /** The stored draft to continue. An edited ingestion always continues its own. */
+  ingestionDraftId?: string;
+}
+
+/** Adds or edits an ingestion of the editor's draft. The journal does not change. */
+interface DraftRequest extends RecoveryOptions {
   mode: 'draft';
   draft: ExperienceDraft;
   ingestion?: Ingestion;
-  /** The day of a new ingestion, when the editor was opened for a past day. */
-  date?: LocalDate;
-  onSubmit: (ingestion: Ingestion) => void;
+  onSubmit: (save: FormSave<Ingestion>) => void;
 }
 
 /** Stores a new ingestion: in `experienceId`, or else in the running experience or a new one. */
-interface LogRequest {
+interface LogRequest extends RecoveryOptions {
   mode: 'log';
-  experienceId?: string;
+  /** Null stands for a new experience. */
+  experienceId?: string | null;
   substanceKey?: SubstanceKey;
 }
 

@@ -1,23 +1,22 @@
 import { addFormerNames } from '../domain/dose/customUnits';
+import { resolveFormSave, upsertById, type FormSave } from '../domain/journal/formSave';
 import type { CustomUnit } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import { sortByName } from '../lib/text/sortByName';
 import type { Store } from './store';
 import { updateSubstancePreference } from './substanceActions';
 
-/** Adds `customUnit`, or replaces the unit with its ID. */
 export function saveCustomUnit(
   store: Store,
   substanceKey: SubstanceKey,
-  customUnit: CustomUnit,
+  save: FormSave<CustomUnit>,
 ): Promise<void> {
   return updateSubstancePreference(store, substanceKey, ({ customUnits }) => {
+    const customUnit = resolveFormSave(customUnits, save, 'unit');
     const storedUnit = customUnits.find(({ id }) => id === customUnit.id);
     const savedUnit =
       storedUnit === undefined ? customUnit : addFormerNames(customUnit, storedUnit);
-    return {
-      customUnits: sortByName([...customUnits.filter((unit) => unit !== storedUnit), savedUnit]),
-    };
+    return { customUnits: sortByName(upsertById(customUnits, savedUnit)) };
   });
 }
 

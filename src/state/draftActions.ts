@@ -1,39 +1,51 @@
-import { omitIngestionChange } from '../domain/journal/experienceDraft';
-import type { Draft, ExperienceDraft } from '../domain/schemas/drafts';
+import { upsertById } from '../domain/journal/formSave';
+import type { JournalChange } from '../domain/journal/journal';
+import type { Draft, IngestionDraft } from '../domain/schemas/drafts';
+import { isSameValue } from '../lib/changedFields';
 import type { Store } from './store';
 
-export function findExperienceDraft(
+export type DraftChange = Pick<JournalChange, 'drafts'>;
+
+export function findDraft<Kind extends Draft['kind']>(
   store: Store,
-  experienceId: string,
-): ExperienceDraft | undefined {
+  kind: Kind,
+  id: string,
+): Extract<Draft, { kind: Kind }> | undefined {
   const { drafts } = store.getState();
-  return drafts
-    .filter((draft) => draft.kind === 'experience')
-    .find(({ id }) => id === experienceId);
+  return drafts.find(
+    (draft): draft is Extract<Draft, { kind: Kind }> => draft.kind === kind && draft.id === id,
+  );
+}
+
+/** True for the draft of an Ingestion sheet that was open above the editor of `experienceId`. */
+export function isEditorSheetDraft(draft: Draft, experienceId: string): draft is IngestionDraft {
+  return (
+    draft.kind === 'ingestion' &&
+    draft.target.mode === 'draft' &&
+    draft.target.experienceId === experienceId
+  );
+}
+
+/** Returns the part of a change that stores `drafts`. It is empty if they are already stored. */
+export function planDrafts(store: Store, drafts: readonly Draft[]): DraftChange {
+  return isSameValue(drafts, store.getState().drafts) ? {} : { drafts };
+}
+
+/** Call it inside `createChange`, and spread the result into the change. */
+export function planDraftRemoval(store: Store, isRemoved: (draft: Draft) => boolean): DraftChange {
+  const { drafts } = store.getState();
+  return planDrafts(
+    store,
+    drafts.filter((draft) => !isRemoved(draft)),
+  );
 }
 
 export function saveDraft(store: Store, draft: Draft): Promise<void> {
-  return store.commitChange(() => ({
-    drafts: [...store.getState().drafts.filter(({ id }) => id !== draft.id), draft],
-  }));
+  return store.commitChange(() => planDrafts(store, upsertById(store.getState().drafts, draft)));
 }
 
 export function deleteDraft(store: Store, draftId: string): Promise<void> {
-  return store.commitChange(() => {
-    const { drafts } = store.getState();
-    const otherDrafts = drafts.filter(({ id }) => id !== draftId);
-    return otherDrafts.length < drafts.length ? { drafts: otherDrafts } : {};
-  });
-}
-
-/** Call before changing a stored ingestion, so that saving an older draft cannot revert it. */
-export async function discardIngestionDraft(
-  store: Store,
-  experienceId: string,
-  ingestionId: string,
-): Promise<void> {
-  const draft = findExperienceDraft(store, experienceId);
-  if (draft !== undefined) {
-    await saveDraft(store, omitIngestionChange(draft, ingestionId));
-  }
+  return store.commitChange(() =>
+    planDraftRemoval(store, (draft) => draft.id === draftId || isEditorSheetDraft(draft, draftId)),
+  );
 }

@@ -1,19 +1,82 @@
 import { applyDraft, createEmptyExperience } from '../domain/journal/experienceDraft';
+import { createDeletedError, createDuplicateError } from '../domain/journal/formSave';
+import type { JournalChange } from '../domain/journal/journal';
 import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
-import { UserFacingError } from '../lib/userFacingError';
-import { deleteDraft } from './draftActions';
+import { isEditorSheetDraft, planDraftRemoval } from './draftActions';
 import type { Store } from './store';
+import { commitUndoableChange, type Undo } from './undo';
 
-/** Creates the experience with the draft's ID, or updates it if it exists. */
+// The `plan` functions read the store, so call them inside `createChange`.
+
+function findStoredExperience(store: Store, experienceId: string): Experience | undefined {
+  return findExperience(store.getState().journal, experienceId)?.record;
+}
+
+export function requireExperience(store: Store, experienceId: string): Experience {
+  const experience = findStoredExperience(store, experienceId);
+  if (experience === undefined) {
+    throw createDeletedError('experience');
+  }
+  return experience;
+}
+
+/** Throws if `experience` gains an ingestion whose ID the journal already holds. */
+export function planExperienceSave(store: Store, experience: Experience): JournalChange {
+  const storedIds = new Set(
+    findStoredExperience(store, experience.id)?.ingestions.map(({ id }) => id),
+  );
+  const ids = experience.ingestions.map(({ id }) => id);
+  if (
+    new Set(ids).size < ids.length ||
+    ids.some((id) => !storedIds.has(id) && store.hasIngestion(id))
+  ) {
+    throw createDuplicateError('ingestion');
+  }
+  return { savedRecords: { experiences: [{ ...experience, updatedAt: store.createTimestamp() }] } };
+}
+
+type GetChangedFields = (experience: Experience) => Partial<Experience>;
+
+export function planExperienceUpdate(
+  store: Store,
+  experienceId: string,
+  getChangedFields: GetChangedFields,
+): JournalChange {
+  const experience = requireExperience(store, experienceId);
+  return planExperienceSave(store, { ...experience, ...getChangedFields(experience) });
+}
+
+/** Also deletes the drafts that edit `experience` or its entries, since they hold copies of them. */
+export function planExperienceDeletion(store: Store, experience: Experience): JournalChange {
+  const recordIds = new Set([experience, ...experience.ingestions].map(({ id }) => id));
+  return {
+    deletedIds: { experiences: [experience.id] },
+    ...planDraftRemoval(
+      store,
+      (draft) =>
+        recordIds.has(draft.kind === 'timedNote' ? draft.experienceId : draft.id) ||
+        isEditorSheetDraft(draft, experience.id),
+    ),
+  };
+}
+
+/** Stores what `draft` changed, and removes the stored draft in the same commit. */
 export function saveExperience(store: Store, draft: ExperienceDraft): Promise<void> {
-  return store.commitChange((journal) => {
-    const timestamp = store.createTimestamp();
+  return store.commitChange(() => {
     const experience =
-      findExperience(journal, draft.id)?.record ?? createEmptyExperience(draft.id, timestamp);
-    const editedExperience = applyDraft(experience, draft);
-    return { savedRecords: { experiences: [{ ...editedExperience, updatedAt: timestamp }] } };
+      draft.original === undefined
+        ? (findStoredExperience(store, draft.id) ??
+          createEmptyExperience(draft.id, store.createTimestamp()))
+        : requireExperience(store, draft.id);
+    return {
+      ...planExperienceSave(store, applyDraft(experience, draft)),
+      ...planDraftRemoval(
+        store,
+        ({ id }) => id === draft.id || draft.removedIngestionIds.includes(id),
+      ),
+    };
   });
 }
 
@@ -21,24 +84,15 @@ export function saveExperience(store: Store, draft: ExperienceDraft): Promise<vo
 export function updateExperience(
   store: Store,
   experienceId: string,
-  getChangedFields: (experience: Experience) => Partial<Experience>,
+  getChangedFields: GetChangedFields,
 ): Promise<void> {
-  return store.commitChange((journal) => {
-    const experience = findExperience(journal, experienceId)?.record;
-    if (experience === undefined) {
-      throw new UserFacingError('This experience has been deleted.');
-    }
-    const updatedExperience = {
-      ...experience,
-      ...getChangedFields(experience),
-      updatedAt: store.createTimestamp(),
-    };
-    return { savedRecords: { experiences: [updatedExperience] } };
-  });
+  return store.commitChange(() => planExperienceUpdate(store, experienceId, getChangedFields));
 }
 
-/** Also deletes the draft, which holds a copy of the title and notes. */
-export async function deleteExperience(store: Store, experienceId: string): Promise<void> {
-  await deleteDraft(store, experienceId);
-  await store.commitChange(() => ({ deletedIds: { experiences: [experienceId] } }));
+/** Does nothing for an unknown ID. */
+export function deleteExperience(store: Store, experienceId: string): Promise<Undo> {
+  return commitUndoableChange(store, () => {
+    const experience = findStoredExperience(store, experienceId);
+    return experience === undefined ? {} : planExperienceDeletion(store, experience);
+  });
 }

@@ -1,7 +1,7 @@
 import { buildExperience, buildIngestion } from '../../test/builders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { createExperienceDraft } from '../domain/journal/experienceDraft';
-import { findExperienceDraft, saveDraft } from './draftActions';
+import { findDraft, saveDraft } from './draftActions';
 import { deleteExperience, saveExperience } from './experienceActions';
 import {
   addIngestion,
@@ -12,6 +12,7 @@ import {
 
 const experience = buildExperience({ ingestions: [{ dose: 60 }, { dose: 95 }] });
 const [firstIngestion] = experience.ingestions;
+const DOSE_EDIT = { original: firstIngestion, edited: { ...firstIngestion, dose: 70 } };
 
 async function readDoses(services) {
   const { experiences } = await readStoredJournal(services);
@@ -27,24 +28,42 @@ test('keeps both of two ingestions that are added concurrently', async () => {
   expect(await readDoses(services)).toEqual([[60, 95, 1, 2]]);
 });
 
+test.each([
+  ['its own', (store) => addIngestion(store, experience.id, firstIngestion)],
+  ['a new', (store) => startExperience(store, firstIngestion)],
+])('refuses to add a stored ingestion to %s experience', async (_target, addAgain) => {
+  const { store } = await openTestStore({ experiences: [experience] });
+  await expect(addAgain(store)).rejects.toThrow('This ingestion is already saved.');
+});
+
+test('stores an ingestion once when it is submitted twice', async () => {
+  const { store, services } = await openTestStore();
+  await Promise.allSettled([
+    startExperience(store, firstIngestion),
+    startExperience(store, firstIngestion),
+  ]);
+  expect(await readDoses(services)).toEqual([[60]]);
+});
+
 test('updates only the ingestion with the same ID', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
-  await updateIngestion(store, experience.id, { ...firstIngestion, dose: 70 });
+  await updateIngestion(store, experience.id, DOSE_EDIT);
   expect(await readDoses(services)).toEqual([[70, 95]]);
 });
 
 test('rejects to update a deleted ingestion', async () => {
   const { store } = await openTestStore({ experiences: [experience] });
   await deleteIngestion(store, experience.id, firstIngestion.id);
-  await expect(updateIngestion(store, experience.id, firstIngestion)).rejects.toThrow(
+  await expect(updateIngestion(store, experience.id, DOSE_EDIT)).rejects.toThrow(
     'This ingestion has been deleted.',
   );
 });
 
 test('deletes an experience with its last ingestion', async () => {
-  const { store, services } = await openTestStore();
-  const experienceId = await startExperience(store, firstIngestion);
-  await deleteIngestion(store, experienceId, firstIngestion.id);
+  const { store, services } = await openTestStore({
+    experiences: [{ ...experience, ingestions: [firstIngestion] }],
+  });
+  await deleteIngestion(store, experience.id, firstIngestion.id);
   expect(await readDoses(services)).toEqual([]);
 });
 
@@ -64,7 +83,7 @@ describe('with an older draft of the experience', () => {
   }
 
   function saveStoredDraft(store) {
-    return saveExperience(store, findExperienceDraft(store, experience.id));
+    return saveExperience(store, findDraft(store, 'experience', experience.id));
   }
 
   test('a deleted ingestion stays deleted although the draft edited it', async () => {
@@ -79,7 +98,7 @@ describe('with an older draft of the experience', () => {
     ['removed', { removedIngestionIds: [firstIngestion.id] }],
   ])('an update is kept although the draft %s the ingestion', async (_change, draftFields) => {
     const { store, services } = await openStoreWithDraft(draftFields);
-    await updateIngestion(store, experience.id, { ...firstIngestion, dose: 70 });
+    await updateIngestion(store, experience.id, DOSE_EDIT);
     await saveStoredDraft(store);
     expect(await readDoses(services)).toEqual([[70, 95]]);
   });

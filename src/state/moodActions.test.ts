@@ -11,7 +11,7 @@ async function readMoodEntries(services) {
 
 test('stores a new entry with the current time', async () => {
   const { store, services } = await openTestStore();
-  await saveMoodEntry(store, NEW_FIELDS);
+  await saveMoodEntry(store, { edited: NEW_FIELDS });
   expect(await readMoodEntries(services)).toEqual([
     { ...NEW_FIELDS, updatedAt: '2027-01-08T21:41:00+01:00' },
   ]);
@@ -19,34 +19,44 @@ test('stores a new entry with the current time', async () => {
 
 test('updates the entry with the same ID', async () => {
   const { store, services } = await openTestStore({ moodEntries: [STORED_ENTRY] });
-  await saveMoodEntry(store, { ...STORED_ENTRY, mood: 5 });
+  await saveMoodEntry(store, { original: STORED_ENTRY, edited: { ...STORED_ENTRY, mood: 5 } });
   expect(await readMoodEntries(services)).toMatchObject([{ id: 'stored', mood: 5 }]);
+});
+
+test('refuses a new entry with a stored ID', async () => {
+  const { store } = await openTestStore({ moodEntries: [STORED_ENTRY] });
+  await expect(saveMoodEntry(store, { edited: STORED_ENTRY })).rejects.toThrow(
+    'This mood entry is already saved.',
+  );
 });
 
 test('rejects a second entry on a date', async () => {
   const { store } = await openTestStore({ moodEntries: [STORED_ENTRY] });
-  await expect(saveMoodEntry(store, NEW_FIELDS)).rejects.toThrow(
+  await expect(saveMoodEntry(store, { edited: NEW_FIELDS })).rejects.toThrow(
     'That day already has a mood entry',
   );
 });
 
 test('replaces the entry that the caller names', async () => {
   const { store, services } = await openTestStore({ moodEntries: [STORED_ENTRY] });
-  await saveMoodEntry(store, NEW_FIELDS, 'stored');
+  await saveMoodEntry(store, { edited: NEW_FIELDS, replacedEntryId: 'stored' });
   expect(await readMoodEntries(services)).toMatchObject([{ id: 'new' }]);
 });
 
 test('keeps the named entry if it is on another date', async () => {
   const { store, services } = await openTestStore({ moodEntries: [STORED_ENTRY] });
-  await saveMoodEntry(store, { ...NEW_FIELDS, date: '2027-01-07' }, 'stored');
+  await saveMoodEntry(store, {
+    edited: { ...NEW_FIELDS, date: '2027-01-07' },
+    replacedEntryId: 'stored',
+  });
   expect(await readMoodEntries(services)).toMatchObject([{ id: 'stored' }, { id: 'new' }]);
 });
 
 test('overlapping saves on one date store only the first', async () => {
   const { store, services } = await openTestStore();
   await Promise.allSettled([
-    saveMoodEntry(store, NEW_FIELDS),
-    saveMoodEntry(store, { ...NEW_FIELDS, id: 'second' }),
+    saveMoodEntry(store, { edited: NEW_FIELDS }),
+    saveMoodEntry(store, { edited: { ...NEW_FIELDS, id: 'second' } }),
   ]);
   expect(await readMoodEntries(services)).toMatchObject([{ id: 'new' }]);
 });

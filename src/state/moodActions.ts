@@ -1,29 +1,36 @@
+import { resolveFormSave, type FormSave } from '../domain/journal/formSave';
 import { findConflictingEntry, type MoodEntryFields } from '../domain/mood/moodEntries';
 import { UserFacingError } from '../lib/userFacingError';
+import { planDraftRemoval } from './draftActions';
 import type { Store } from './store';
+import { commitUndoableChange, type Undo } from './undo';
 
-/**
- * Creates or updates the entry with `fields.id`. A date has one entry, so another entry on
- * `fields.date` is deleted if its ID is `replacedEntryId`, and makes the save fail otherwise.
- */
-export function saveMoodEntry(
-  store: Store,
-  fields: MoodEntryFields,
-  replacedEntryId?: string,
-): Promise<void> {
-  return store.commitChange(({ moodEntries }) => {
-    const savedRecords = { moodEntries: [{ ...fields, updatedAt: store.createTimestamp() }] };
-    const conflictingEntry = findConflictingEntry(moodEntries, fields);
-    if (conflictingEntry === undefined) {
-      return { savedRecords };
-    }
-    if (conflictingEntry.id !== replacedEntryId) {
+interface MoodSave extends FormSave<MoodEntryFields> {
+  /** A date has one entry. Another one is deleted if it has this ID, and else fails the save. */
+  replacedEntryId?: string;
+  /** The form's draft, if its ID is not that of `edited`. */
+  draftId?: string;
+}
+
+export function saveMoodEntry(store: Store, save: MoodSave): Promise<Undo> {
+  const { replacedEntryId, draftId = save.edited.id } = save;
+  return commitUndoableChange(store, ({ moodEntries }) => {
+    const entry = resolveFormSave<MoodEntryFields>(moodEntries, save, 'mood entry');
+    const conflictingEntry = findConflictingEntry(moodEntries, entry);
+    if (conflictingEntry !== undefined && conflictingEntry.id !== replacedEntryId) {
       throw new UserFacingError('That day already has a mood entry, so nothing was saved.');
     }
-    return { savedRecords, deletedIds: { moodEntries: [conflictingEntry.id] } };
+    return {
+      savedRecords: { moodEntries: [{ ...entry, updatedAt: store.createTimestamp() }] },
+      deletedIds: conflictingEntry && { moodEntries: [conflictingEntry.id] },
+      ...planDraftRemoval(store, ({ id }) => id === draftId || id === conflictingEntry?.id),
+    };
   });
 }
 
-export function deleteMoodEntry(store: Store, moodEntryId: string): Promise<void> {
-  return store.commitChange(() => ({ deletedIds: { moodEntries: [moodEntryId] } }));
+export function deleteMoodEntry(store: Store, moodEntryId: string): Promise<Undo> {
+  return commitUndoableChange(store, () => ({
+    deletedIds: { moodEntries: [moodEntryId] },
+    ...planDraftRemoval(store, ({ id }) => id === moodEntryId),
+  }));
 }

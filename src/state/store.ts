@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
+import type { Experience } from '../domain/schemas/experience';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { replayRemovals } from '../domain/substances/replayRemovals';
 import { toIsoInstant } from '../domain/time/localTime';
@@ -40,6 +41,7 @@ export interface Store extends StoreApi<StoreState> {
   ): Promise<void>;
   /** A write that is requested during the deletion rejects, since it can hold deleted content. */
   deleteAllData(onProgress?: ProgressListener): Promise<void>;
+  hasIngestion(ingestionId: string): boolean;
   refreshDeviceState(): void;
   createId(): string;
   /** Returns the current time in its stored form. */
@@ -54,6 +56,16 @@ export async function openStore(services: StoreServices): Promise<Store> {
   let deletionCount = 0;
   /** Null while the state can differ from storage. */
   let currentRepository: Repository | null = opened.repository;
+
+  /** Every ingestion ID that has been read or written, so that a new one needs no search. */
+  const knownIngestionIds = new Set<string>();
+
+  function addKnownIngestionIds(experiences: readonly Experience[] = []): void {
+    for (const { ingestions } of experiences) {
+      ingestions.forEach(({ id }) => knownIngestionIds.add(id));
+    }
+  }
+  addKnownIngestionIds(opened.storedData.journal.experiences);
 
   async function reloadStoredData(): Promise<Repository> {
     const { repository, storedData } = await openRepository(services.storage);
@@ -112,6 +124,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
           replayRemovals(await createChange(journal), journal, substanceRemovals),
           journal.substancePreferences,
         );
+        addKnownIngestionIds(change.savedRecords?.experiences);
         await repository.writeChange(change, onProgress);
         setState((state) => ({
           ...applyChangeToState(state, change, services),
@@ -121,6 +134,10 @@ export async function openStore(services: StoreServices): Promise<Store> {
 
     deleteAllData: (onProgress) =>
       runInOrder(() => runWithRepository((repository) => eraseData(repository, onProgress))),
+
+    hasIngestion: (ingestionId) =>
+      knownIngestionIds.has(ingestionId) &&
+      getState().journal.ingestions.some(({ record }) => record.id === ingestionId),
 
     refreshDeviceState: () =>
       setState((state) => readDeviceState(services, state.journal.settings, state)),

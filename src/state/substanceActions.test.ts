@@ -49,7 +49,8 @@ test('of two overlapping creations with one name, the second is rejected', async
 
 test('an update does not recreate a deleted substance', async () => {
   const { store } = await openTestStore();
-  await expect(updateCustomSubstance(store, 'deleted', SUBSTANCE_INPUT)).rejects.toThrow(
+  const original = buildCustomSubstance();
+  await expect(updateCustomSubstance(store, { original, edited: original })).rejects.toThrow(
     'has been deleted',
   );
 });
@@ -102,7 +103,7 @@ describe('deleteCustomSubstance', () => {
   test('rejects a substance that a draft uses', async () => {
     const { store } = await openStoreWithSubstances();
     await saveDraft(store, buildDraft(buildSourceExperience()));
-    await expect(deleteCustomSubstance(store, source)).rejects.toThrow('An unsaved experience');
+    await expect(deleteCustomSubstance(store, source)).rejects.toThrow('An unsaved entry');
   });
 });
 

@@ -1,3 +1,4 @@
+import { resolveFormSave } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import type { CustomSubstance, CustomSubstanceInput } from '../domain/schemas/customSubstance';
@@ -10,6 +11,7 @@ import { getPreference } from '../domain/substances/preferences';
 import type { SubstanceRemoval } from '../domain/substances/replayRemovals';
 import { getSubstanceKey } from '../domain/substances/substance';
 import type { SubstanceMerge } from '../domain/substances/substanceUsage';
+import type { Edit } from '../lib/changedFields';
 import { UserFacingError } from '../lib/userFacingError';
 import type { Store } from './store';
 
@@ -43,13 +45,9 @@ export async function createCustomSubstance(
   return substance;
 }
 
-export function updateCustomSubstance(
-  store: Store,
-  customSubstanceId: string,
-  input: CustomSubstanceInput,
-): Promise<void> {
+export function updateCustomSubstance(store: Store, edit: Edit<CustomSubstance>): Promise<void> {
   return store.commitChange((journal) =>
-    planSave(journal, { ...requireCustomSubstance(journal, customSubstanceId), ...input }),
+    planSave(journal, resolveFormSave(journal.customSubstances, edit, 'substance')),
   );
 }
 

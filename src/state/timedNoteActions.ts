@@ -1,18 +1,28 @@
+import { resolveFormSave, upsertById, type FormSave } from '../domain/journal/formSave';
 import type { TimedNote } from '../domain/schemas/timedNote';
-import { updateExperience } from './experienceActions';
+import { planDraftRemoval } from './draftActions';
+import { planExperienceUpdate } from './experienceActions';
 import type { Store } from './store';
+import { commitUndoableChange, type Undo } from './undo';
 
-/** Adds `note`, or replaces the one with its ID. */
-export function saveTimedNote(store: Store, experienceId: string, note: TimedNote): Promise<void> {
-  return updateExperience(store, experienceId, ({ timedNotes }) => ({
-    timedNotes: timedNotes.some(({ id }) => id === note.id)
-      ? timedNotes.map((storedNote) => (storedNote.id === note.id ? note : storedNote))
-      : [...timedNotes, note],
+export function saveTimedNote(
+  store: Store,
+  experienceId: string,
+  save: FormSave<TimedNote>,
+): Promise<void> {
+  return store.commitChange(() => ({
+    ...planExperienceUpdate(store, experienceId, ({ timedNotes }) => ({
+      timedNotes: upsertById(timedNotes, resolveFormSave(timedNotes, save, 'note')),
+    })),
+    ...planDraftRemoval(store, ({ id }) => id === save.edited.id),
   }));
 }
 
-export function deleteTimedNote(store: Store, experienceId: string, noteId: string): Promise<void> {
-  return updateExperience(store, experienceId, ({ timedNotes }) => ({
-    timedNotes: timedNotes.filter(({ id }) => id !== noteId),
+export function deleteTimedNote(store: Store, experienceId: string, noteId: string): Promise<Undo> {
+  return commitUndoableChange(store, () => ({
+    ...planExperienceUpdate(store, experienceId, ({ timedNotes }) => ({
+      timedNotes: timedNotes.filter(({ id }) => id !== noteId),
+    })),
+    ...planDraftRemoval(store, ({ id }) => id === noteId),
   }));
 }

@@ -85,7 +85,11 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
     ['a deletion', (store) => deleteExperience(store, 'e1')],
     [
       'a mood replacement',
-      (store) => saveMoodEntry(store, buildMoodEntry({ id: 'm2', mood: 5 }), 'm1'),
+      (store) =>
+        saveMoodEntry(store, {
+          edited: buildMoodEntry({ id: 'm2', mood: 5 }),
+          replacedEntryId: 'm1',
+        }),
     ],
     ['an import', (store) => importFile(store, IMPORT_FILE)],
     ['a restore', (store) => importFile(store, BACKUP_FILE)],

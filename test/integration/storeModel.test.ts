@@ -38,7 +38,11 @@ const ACTIONS = {
   },
   async saveMoodEntry({ store }, { moodEntries }, id, date) {
     const replacedEntry = moodEntries.find((entry) => entry.date === date);
-    await saveMoodEntry(store, buildMoodEntry({ id, date }), replacedEntry?.id);
+    await saveMoodEntry(store, {
+      original: store.getState().journal.moodEntries.find((entry) => entry.id === id),
+      edited: buildMoodEntry({ id, date }),
+      replacedEntryId: replacedEntry?.id,
+    });
     return {
       moodEntries: [
         ...moodEntries.filter((entry) => entry.id !== id && entry.date !== date),

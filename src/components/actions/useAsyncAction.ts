@@ -5,7 +5,7 @@ import { useReportFailure } from './useReportFailure';
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save. Check that the phone has free space, then try again.';
 export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete. Nothing has changed. Please try again.';
 
-interface ActionState {
+export interface ActionState {
   isPending: boolean;
   /** The last failure, for an `ErrorNotice`. */
   errorMessage: string | null;

@@ -4,16 +4,22 @@ import { useConfirm } from './useConfirm';
 export interface DeleteActionOptions {
   /** Shown in a system alert, so it must not hold journal content. */
   confirmTitle: string;
+  /** Set if `onDelete` offers Undo. */
+  isUndoable?: boolean;
   onDelete: () => Promise<void>;
 }
 
 /** Returns an action that runs `onDelete` once the user has confirmed. */
-export function useDeleteAction({ confirmTitle, onDelete }: DeleteActionOptions): AsyncAction<[]> {
+export function useDeleteAction({
+  confirmTitle,
+  isUndoable = false,
+  onDelete,
+}: DeleteActionOptions): AsyncAction<[]> {
   const requestConfirmation = useConfirm();
   return useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: confirmTitle,
-      message: 'This can’t be undone.',
+      message: isUndoable ? 'You can undo this only for a few seconds.' : 'This can’t be undone.',
       confirmLabel: 'Delete',
       cancelLabel: 'Cancel',
       isDestructive: true,

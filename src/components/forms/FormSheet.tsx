@@ -1,16 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button } from '../../ui/controls/Button';
-import { ErrorNotice } from '../../ui/feedback/Notice';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetPage } from '../../ui/sheet/SheetPage';
-import { useAsyncAction } from '../actions/useAsyncAction';
 import { useConfirmDiscard } from '../actions/useConfirm';
+import { SaveButton } from './SaveButton';
+import { useFormSubmission } from './useFormSubmission';
 
 interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithChildren {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
+  /** The form started from a stored draft, so it has changes without being touched. */
+  isRecovered?: boolean;
   saveLabel: string;
   onSave: (output: Output) => Promise<void>;
 }
@@ -19,30 +20,25 @@ interface FormSheetProps<Values extends FieldValues, Output> extends PropsWithCh
 export function FormSheet<Values extends FieldValues, Output>({
   title,
   form,
+  isRecovered = false,
   saveLabel,
   onSave,
   children,
 }: FormSheetProps<Values, Output>): ReactNode {
   const { closeSheet } = useCurrentSheet();
   const confirmDiscard = useConfirmDiscard();
-  const { isDirty, submitCount } = useFormState({ control: form.control });
-  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
-    form.handleSubmit(async (output) => {
-      await onSave(output);
-      closeSheet();
-    }),
-  );
+  const { isDirty } = useFormState({ control: form.control });
+  const submission = useFormSubmission(form, async (output) => {
+    await onSave(output);
+    closeSheet();
+    return 'saved';
+  });
   return (
-    <Sheet isFullHeight confirmClose={isDirty ? confirmDiscard : undefined}>
+    <Sheet isFullHeight confirmClose={isDirty || isRecovered ? confirmDiscard : undefined}>
       <SheetPage
         title={title}
-        submitCount={submitCount}
-        footer={
-          <>
-            {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-            <Button label={saveLabel} isPending={isPending} onPress={submitForm} />
-          </>
-        }
+        submitCount={submission.submitCount}
+        footer={<SaveButton submission={submission} saveLabel={saveLabel} />}
       >
         {children}
       </SheetPage>

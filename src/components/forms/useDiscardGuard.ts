@@ -1,6 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
+import { dismissToasts } from '../../ui/feedback/toast';
 import { useConfirmDiscard } from '../actions/useConfirm';
 
 /**
@@ -19,6 +20,8 @@ export function useDiscardGuard(
     if (isReleasedRef.current) {
       navigation.dispatch(action);
     } else if (await confirmDiscard()) {
+      // A remaining toast would describe a change that has just been discarded.
+      dismissToasts();
       onDiscard?.();
       navigation.dispatch(action);
     }

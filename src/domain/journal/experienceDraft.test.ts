@@ -1,5 +1,5 @@
 import { buildExperience, buildIngestion } from '../../../test/builders';
-import { applyDraft, createExperienceDraft } from './experienceDraft';
+import { applyDraft, createExperienceDraft, saveDraftIngestion } from './experienceDraft';
 
 const EXPERIENCE = buildExperience({ ingestions: [{ dose: 60 }, { dose: 95 }] });
 const [FIRST, SECOND] = EXPERIENCE.ingestions;
@@ -34,4 +34,37 @@ test('keeps an edit that was made after the draft was opened', () => {
 
 test('does not restore an ingestion that was deleted after the draft was opened', () => {
   expect(listSavedDoses([SECOND])).toEqual([95]);
+});
+
+describe('with an ingestion whose note the draft edited', () => {
+  const DRAFT = saveDraftIngestion(createExperienceDraft(EXPERIENCE), {
+    original: FIRST,
+    edited: { ...FIRST, note: 'Espresso.' },
+  });
+
+  test('keeps a dose that was changed since', () => {
+    const { ingestions } = applyDraft(
+      { ...EXPERIENCE, ingestions: [{ ...FIRST, dose: 70 }] },
+      DRAFT,
+    );
+    expect(ingestions).toMatchObject([{ dose: 70, note: 'Espresso.' }]);
+  });
+
+  test('does not restore it after its deletion', () => {
+    expect(listSavedDoses([SECOND], DRAFT)).toEqual([95]);
+  });
+});
+
+test('never combines the dose of the draft with a unit that was changed since', () => {
+  const edit = { original: FIRST, edited: { ...FIRST, dose: 150 } };
+  const draft = saveDraftIngestion(createExperienceDraft(EXPERIENCE), edit);
+  const stored = { ...EXPERIENCE, ingestions: [{ ...FIRST, dose: 0.06, unit: 'g' }] };
+  expect(applyDraft(stored, draft).ingestions).toMatchObject([{ dose: 150, unit: 'mg' }]);
+});
+
+test('keeps an added ingestion that the draft then edited', () => {
+  const added = buildIngestion({ dose: 5 });
+  const draft = saveDraftIngestion(createExperienceDraft(EXPERIENCE), { edited: added });
+  const edit = { original: added, edited: { ...added, dose: 6 } };
+  expect(listSavedDoses([FIRST], saveDraftIngestion(draft, edit))).toEqual([60, 6]);
 });

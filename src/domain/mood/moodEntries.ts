@@ -1,7 +1,7 @@
 import { sliceByDateRange } from '../journal/sortedRecords';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { DateRange } from '../time/dateRange';
-import type { LocalDate } from '../time/localDate';
+import { addDays, type LocalDate } from '../time/localDate';
 
 /** A validated entry that has not been stored yet. */
 export type MoodEntryFields = Omit<MoodEntry, 'updatedAt'>;
@@ -20,4 +20,18 @@ export function indexEntriesByDate(
   range: DateRange,
 ): Map<LocalDate, MoodEntry> {
   return new Map(sliceByDateRange(moodEntries, range).map((entry) => [entry.date, entry]));
+}
+
+/** Returns the latest date before `today` that has no entry. `moodEntries` is newest first. */
+export function findLatestMissingDate(
+  moodEntries: readonly MoodEntry[],
+  today: LocalDate,
+): LocalDate {
+  let missingDate = addDays(today, -1);
+  for (const { date } of moodEntries) {
+    if (date === missingDate) {
+      missingDate = addDays(date, -1);
+    }
+  }
+  return missingDate;
 }

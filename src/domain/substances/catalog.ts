@@ -46,6 +46,9 @@ export function createCatalog(
 }
 
 /** Returns the substance's current name, or the name snapshot if it is not in `catalog`. */
-export function getSubstanceName(catalog: SubstanceCatalog, ingestion: Ingestion): string {
+export function getSubstanceName(
+  catalog: SubstanceCatalog,
+  ingestion: Pick<Ingestion, 'substanceRef' | 'substanceName'>,
+): string {
   return catalog.get(toSubstanceKey(ingestion.substanceRef))?.name ?? ingestion.substanceName;
 }

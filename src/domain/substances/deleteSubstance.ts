@@ -17,7 +17,7 @@ export function describeDeletionBlocker(
     return 'This substance has ingestions, so it can’t be deleted.';
   }
   return drafts.some((draft) => DRAFT_USAGE.usesSubstance(draft, key))
-    ? 'An unsaved experience uses this substance, so it can’t be deleted.'
+    ? 'An unsaved entry uses this substance, so it can’t be deleted.'
     : null;
 }
 

@@ -6,7 +6,7 @@ import {
 } from '../journal/journal';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { BaseUnit, Unit } from '../schemas/dose';
-import type { Draft } from '../schemas/drafts';
+import type { Draft, IngestionDraft } from '../schemas/drafts';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceKey, getSubstanceRef, type Substance } from './substance';
@@ -60,10 +60,21 @@ const RECORD_USAGES: { [Name in CollectionName]: SubstanceUsage<RecordTypes[Name
   substancePreferences: null,
 };
 
+function isIngestionDraftOf(draft: Draft, key: SubstanceKey): draft is IngestionDraft {
+  return draft.kind === 'ingestion' && toSubstanceKey(draft.values.substanceRef) === key;
+}
+
 export const DRAFT_USAGE: SubstanceUsage<Draft> = {
-  usesSubstance: (draft, key) => draft.kind === 'experience' && hasIngestionOf(draft, key),
-  reassignSubstance: (draft, merge) =>
-    draft.kind === 'experience' ? reassignIngestions(draft, merge) : draft,
+  usesSubstance: (draft, key) =>
+    draft.kind === 'experience' ? hasIngestionOf(draft, key) : isIngestionDraftOf(draft, key),
+  reassignSubstance(draft, merge) {
+    if (isIngestionDraftOf(draft, getSubstanceKey(merge.source))) {
+      const substanceRef = getSubstanceRef(merge.target);
+      const amount = applyDoseBasis(draft.values.amount, merge);
+      return { ...draft, values: { ...draft.values, substanceRef, amount } };
+    }
+    return draft.kind === 'experience' ? reassignIngestions(draft, merge) : draft;
+  },
 };
 
 type Records = Partial<JournalRecords>;

@@ -42,19 +42,22 @@ export function haveAllEnded(
   return ingestions.every((ingestion) => getRunningEndMs(ingestion, catalog) <= nowMs);
 }
 
+/** The journal, or any other list of ingestions that is sorted newest first. */
+type IngestionSource = Pick<JournalSnapshot, 'ingestions' | 'catalog'>;
+
 /** Returns the ingestions that are recent enough to have an effect between the two instants. */
 export function listOverlapCandidates(
-  journal: JournalSnapshot,
+  source: IngestionSource,
   startMs: number,
   endMs: number,
 ): DatedIngestion[] {
-  return listIngestionsBetween(journal, startMs - getLongestDurationMs(journal.catalog), endMs);
+  return listIngestionsBetween(source, startMs - getLongestDurationMs(source.catalog), endMs);
 }
 
 /** Running means active, possibly active, or without a timeline and under 24 hours old. */
-export function listRunningIngestions(journal: JournalSnapshot, nowMs: number): DatedIngestion[] {
-  return listOverlapCandidates(journal, nowMs, nowMs).filter(
-    (ingestion) => nowMs < getRunningEndMs(ingestion, journal.catalog),
+export function listRunningIngestions(source: IngestionSource, nowMs: number): DatedIngestion[] {
+  return listOverlapCandidates(source, nowMs, nowMs).filter(
+    (ingestion) => nowMs < getRunningEndMs(ingestion, source.catalog),
   );
 }
 

@@ -3,19 +3,18 @@ import Archive from 'lucide-react-native/icons/archive';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useAsyncAction } from '../../components/actions/useAsyncAction';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useFormSubmission, type SubmitStatus } from '../../components/forms/useFormSubmission';
 import { serializeBackup } from '../../formats/backup/serializeBackup';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 import { backUpJournal } from '../../state/backupActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
-import { Button } from '../../ui/controls/Button';
-import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
+import { Notice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
 import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { ProgressScreen } from '../../ui/screen/ProgressScreen';
-import { Screen } from '../../ui/screen/Screen';
 import { backupFormSchema, type BackupFormOutput } from './backupFormSchema';
 import { PassphraseFields } from './PassphraseFields';
 import { UnencryptedNotice } from './UnencryptedNotice';
@@ -27,13 +26,14 @@ export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBacku
   const { formatCount } = useFormatter();
   const unreadableRecordCount = useStoreState((state) => state.unreadableRecordCount);
   const { progressFraction, exportFile } = useFileExport();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(backupFormSchema),
     defaultValues: { isEncrypted: true, passphrase: '', repeatedPassphrase: '' },
   });
+  const { control } = form;
   const { value: isEncrypted, onChange } = useController({ control, name: 'isEncrypted' }).field;
 
-  async function saveBackup({ passphrase }: BackupFormOutput): Promise<void> {
+  async function saveBackup({ passphrase }: BackupFormOutput): Promise<SubmitStatus> {
     const name = `journal-backup-${store.getState().today}.json`;
     const status = await backUpJournal(store, (journal) =>
       exportFile({ name, mimeType: 'application/json' }, (onProgress) =>
@@ -44,9 +44,10 @@ export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBacku
       showToast('Backup saved');
       navigation.popTo('Backup');
     }
+    return status;
   }
 
-  const [submitForm, { isPending, errorMessage }] = useAsyncAction(handleSubmit(saveBackup));
+  const submission = useFormSubmission(form, saveBackup);
 
   if (progressFraction !== null) {
     return (
@@ -61,14 +62,7 @@ export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBacku
 
   const saveLabel = isEncrypted ? 'Save backup' : 'Save unencrypted backup';
   return (
-    <Screen
-      footer={
-        <>
-          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-          <Button label={saveLabel} isPending={isPending} onPress={submitForm} />
-        </>
-      }
-    >
+    <FormScreen submission={submission} saveLabel={saveLabel}>
       {unreadableRecordCount > 0 && (
         <Notice
           tone="warning"
@@ -79,6 +73,6 @@ export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBacku
         <SwitchRow icon={Lock} label="Encrypt backup" isOn={isEncrypted} onChange={onChange} />
       </CardList>
       {isEncrypted ? <PassphraseFields control={control} /> : <UnencryptedNotice />}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { ReferencePage } from './picker/ReferencePage';
 import { SubstancePicker } from './picker/SubstancePicker';
 import { getSubstanceLog } from './request';
 import { TargetExperiencePage } from './save/TargetExperiencePage';
+import { useIngestionSave } from './save/useIngestionSave';
 import { useTargetExperience } from './save/useTargetExperience';
 import { UnitPage } from './units/UnitPage';
 import { useIngestionFormState, type IngestionFormStateOptions } from './useIngestionFormState';
@@ -17,6 +18,7 @@ export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
   const store = useStore();
   const formState = useIngestionFormState(props);
   const targetExperience = useTargetExperience(formState);
+  const saveProps = useIngestionSave(formState, targetExperience);
   const [pageName, setPageName] = useState<InnerPageName | 'form'>('form');
   const showForm = (): void => setPageName('form');
 
@@ -34,7 +36,12 @@ export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
   switch (pageName) {
     case 'form':
       return (
-        <FormPage formState={formState} targetExperience={targetExperience} onOpenPage={openPage} />
+        <FormPage
+          formState={formState}
+          targetExperience={targetExperience}
+          onOpenPage={openPage}
+          {...saveProps}
+        />
       );
     case 'substance':
       return <SubstancePicker onSelect={changeSubstance} onBack={showForm} />;

@@ -1,35 +1,37 @@
-import type { ReactNode } from 'react';
+import { useCallback, type PropsWithChildren, type ReactNode } from 'react';
 import { useConfirmDiscard } from '../../components/actions/useConfirm';
-import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
-import { StoreProvider, useStore } from '../../state/StoreContext';
+import {
+  OpenIngestionSheetContext,
+  type IngestionSheetRequest,
+} from '../../navigation/ingestionSheet';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
+import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { IngestionPages } from './IngestionPages';
-import { createEmptyValues } from './initialValues';
 import { SubstancePicker } from './picker/SubstancePicker';
 import { useIngestionForm } from './useIngestionForm';
 
-export function IngestionSheet({ request }: { request: IngestionSheetRequest }): ReactNode {
-  const store = useStore();
-  const { isClosing } = useCurrentSheet();
+function IngestionSheet({ request }: { request: IngestionSheetRequest }): ReactNode {
   const confirmDiscard = useConfirmDiscard();
-  const { form, ingestionId } = useIngestionForm(request);
-  const { defaultValues, isDirty, isSubmitting } = form.formState;
-  const hasSubstance = defaultValues?.substanceRef !== undefined;
+  const { hasSubstance, selectFirstSubstance, ...formProps } = useIngestionForm(request);
   return (
-    <Sheet isFullHeight confirmClose={isDirty ? confirmDiscard : undefined}>
+    <Sheet isFullHeight confirmClose={formProps.hasChanges ? confirmDiscard : undefined}>
       {hasSubstance ? (
-        // Paused, so that the closing sheet does not count the ingestion that it has just saved.
-        <StoreProvider store={store} isPaused={isSubmitting || isClosing}>
-          <IngestionPages request={request} form={form} ingestionId={ingestionId} />
-        </StoreProvider>
+        <IngestionPages request={request} {...formProps} />
       ) : (
-        <SubstancePicker
-          onSelect={(identity) =>
-            form.reset(createEmptyValues(request, store.getState(), identity))
-          }
-        />
+        <SubstancePicker onSelect={selectFirstSubstance} />
       )}
     </Sheet>
+  );
+}
+
+/** Lets other features open the Ingestion sheet without importing it. */
+export function IngestionSheetProvider({ children }: PropsWithChildren): ReactNode {
+  const openSheet = useOpenSheet();
+  const openIngestionSheet = useCallback(
+    (request: IngestionSheetRequest) => openSheet(<IngestionSheet request={request} />),
+    [openSheet],
+  );
+  return (
+    <OpenIngestionSheetContext value={openIngestionSheet}>{children}</OpenIngestionSheetContext>
   );
 }

@@ -1,5 +1,5 @@
 import { listDoseTimes } from '../../domain/ingestion/initialTime';
-import type { DatedExperience } from '../../domain/journal/datedRecords';
+import { listRecords, type DatedExperience } from '../../domain/journal/datedRecords';
 import { listDraftIngestions } from '../../domain/journal/experienceDraft';
 import { findExperience, type JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
@@ -22,7 +22,7 @@ function listExperienceIngestions(
   targetExperience: DatedExperience | null,
 ): readonly Ingestion[] {
   if (request.mode === 'draft') {
-    return listDraftIngestions(journal, request.draft);
+    return listRecords(listDraftIngestions(journal, request.draft));
   }
   const experience =
     request.mode === 'edit' ? findExperience(journal, request.experienceId) : targetExperience;

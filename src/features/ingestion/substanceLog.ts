@@ -1,4 +1,5 @@
-import { toDatedIngestions, type DatedIngestion } from '../../domain/journal/datedRecords';
+import { type DatedIngestion } from '../../domain/journal/datedRecords';
+import { overlayDraft } from '../../domain/journal/experienceDraft';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import type { Unit } from '../../domain/schemas/dose';
@@ -24,25 +25,6 @@ interface UnsavedChanges {
   editedIngestionId?: string;
 }
 
-function listSubstanceIngestions(
-  { ingestions, settings }: JournalSnapshot,
-  substanceKey: SubstanceKey,
-  draft: ExperienceDraft | undefined,
-): DatedIngestion[] {
-  const hasSubstance = (ingestion: DatedIngestion): boolean =>
-    ingestion.substanceKey === substanceKey;
-  const storedIngestions = ingestions.filter(hasSubstance);
-  if (draft === undefined) {
-    return storedIngestions;
-  }
-  const draftIds = new Set([...draft.ingestions.map(({ id }) => id), ...draft.removedIngestionIds]);
-  return toDatedIngestions(draft, settings.dayStartHour)
-    .reverse()
-    .filter(hasSubstance)
-    .concat(storedIngestions.filter(({ record }) => !draftIds.has(record.id)))
-    .sort((first, second) => second.timeMs - first.timeMs);
-}
-
 export function createSubstanceLog(
   journal: JournalSnapshot,
   { substanceRef, substanceName }: SubstanceIdentity,
@@ -50,14 +32,14 @@ export function createSubstanceLog(
 ): SubstanceLog {
   const substanceKey = toSubstanceKey(substanceRef);
   const substance = journal.catalog.get(substanceKey);
+  const isListed = (ingestion: DatedIngestion): boolean =>
+    ingestion.substanceKey === substanceKey && ingestion.record.id !== editedIngestionId;
   return {
     substanceRef,
     substanceName: substance?.name ?? substanceName,
     substanceKey,
     substance,
-    ingestions: listSubstanceIngestions(journal, substanceKey, draft).filter(
-      ({ record }) => record.id !== editedIngestionId,
-    ),
+    ingestions: overlayDraft(journal, journal.ingestions.filter(isListed), draft).filter(isListed),
     customUnits: getPreference(journal.substancePreferences, substanceKey).customUnits,
     settingsUnit: journal.settings.defaultUnit,
   };

@@ -1,28 +1,101 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { getInitialTime } from '../../domain/ingestion/initialTime';
+import { listRecords } from '../../domain/journal/datedRecords';
+import { listDraftIngestions } from '../../domain/journal/experienceDraft';
+import { findExperience } from '../../domain/journal/snapshot';
+import {
+  findSubstanceIdentity,
+  type SubstanceIdentity,
+} from '../../domain/journal/substanceIdentity';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import { useServices } from '../../services/ServicesContext';
+import { findDraft } from '../../state/draftActions';
+import type { Store } from '../../state/store';
 import { useFormatter, useStore } from '../../state/StoreContext';
-import type { IngestionFormValues } from './form/ingestionForm';
+import type { StoreState } from '../../state/storeState';
+import {
+  createIngestionFormValues,
+  toIngestionFormValues,
+  type IngestionFormValues,
+} from './form/ingestionForm';
 import { createIngestionFormSchema } from './form/ingestionFormSchema';
-import { getInitialValues } from './initialValues';
-import { getEditedIngestion } from './request';
+import { getEditedIngestion, getSubstanceLog } from './request';
+
+function createEmptyValues(
+  request: IngestionSheetRequest,
+  state: StoreState,
+  identity: SubstanceIdentity,
+): IngestionFormValues {
+  const { journal } = state;
+  const log = getSubstanceLog(request, journal, identity);
+  if (request.mode === 'draft') {
+    const { draft } = request;
+    const { date } = draft;
+    const experience = {
+      id: draft.id,
+      ingestions: listRecords(listDraftIngestions(journal, draft)),
+    };
+    return createIngestionFormValues(log, getInitialTime(journal, { experience, date }, state));
+  }
+  const { experienceId } = request;
+  const experience =
+    typeof experienceId === 'string' ? findExperience(journal, experienceId)?.record : undefined;
+  return createIngestionFormValues(log, getInitialTime(journal, { experience }, state));
+}
+
+/** Returns undefined if `request` names no substance. */
+function getRequestedValues(
+  request: IngestionSheetRequest,
+  state: StoreState,
+): IngestionFormValues | undefined {
+  if (request.mode !== 'log') {
+    return request.ingestion && toIngestionFormValues(request.ingestion, state.formatter);
+  }
+  const identity =
+    request.substanceKey && findSubstanceIdentity(state.journal, request.substanceKey);
+  return identity && createEmptyValues(request, state, identity);
+}
+
+interface InitialState {
+  ingestionId: string;
+  defaultValues: IngestionFormValues | undefined;
+  isRecovered: boolean;
+}
+
+function getInitialState(request: IngestionSheetRequest, store: Store): InitialState {
+  const ingestionId =
+    request.mode === 'edit'
+      ? request.ingestion.id
+      : (request.ingestionDraftId ?? getEditedIngestion(request)?.id ?? store.createId());
+  const storedDraft = findDraft(store, 'ingestion', ingestionId);
+  return {
+    ingestionId,
+    defaultValues: storedDraft?.values ?? getRequestedValues(request, store.getState()),
+    isRecovered: storedDraft !== undefined,
+  };
+}
 
 export type IngestionForm = UseFormReturn<IngestionFormValues, unknown, Ingestion>;
 
-/** If `request` names no substance, the form has no values until it is reset with one. */
-export function useIngestionForm(request: IngestionSheetRequest): {
+interface IngestionFormResult {
   form: IngestionForm;
   ingestionId: string;
-} {
+  hasChanges: boolean;
+  /** While false, the form has no values. */
+  hasSubstance: boolean;
+  selectFirstSubstance: (identity: SubstanceIdentity) => void;
+}
+
+export function useIngestionForm(request: IngestionSheetRequest): IngestionFormResult {
   const store = useStore();
   const { clock } = useServices();
   const { timeZone, decimalSeparator } = useFormatter();
-  const editedIngestion = getEditedIngestion(request);
-  const [ingestionId] = useState(() => editedIngestion?.id ?? store.createId());
-  const [defaultValues] = useState(() => getInitialValues(request, store.getState()));
+  const [{ ingestionId, defaultValues, isRecovered }] = useState(() =>
+    getInitialState(request, store),
+  );
 
   const form: IngestionForm = useForm({
     defaultValues,
@@ -37,5 +110,12 @@ export function useIngestionForm(request: IngestionSheetRequest): {
       return zodResolver(schema)(values, context, options);
     },
   });
-  return { form, ingestionId };
+  return {
+    form,
+    ingestionId,
+    hasChanges: form.formState.isDirty || isRecovered,
+    hasSubstance: form.formState.defaultValues?.substanceRef !== undefined,
+    selectFirstSubstance: (identity) =>
+      form.reset(createEmptyValues(request, store.getState(), identity)),
+  };
 }

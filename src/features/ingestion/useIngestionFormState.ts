@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import type { Ingestion } from '../../domain/schemas/ingestion';
+import { getPreference } from '../../domain/substances/preferences';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import type { IngestionFormValues } from './form/ingestionForm';
 import { previewIngestion } from './form/ingestionFormSchema';
 import { getSubstanceLog } from './request';
@@ -13,10 +14,11 @@ export interface IngestionFormStateOptions {
   request: IngestionSheetRequest;
   form: IngestionForm;
   ingestionId: string;
+  hasChanges: boolean;
 }
 
 /** The ingestion being entered, as the pages of the sheet read and change it. */
-export interface IngestionFormState extends Omit<IngestionFormStateOptions, 'ingestionId'> {
+export interface IngestionFormState extends IngestionFormStateOptions {
   values: IngestionFormValues;
   setValues: (values: IngestionFormValues) => void;
   log: SubstanceLog;
@@ -24,29 +26,35 @@ export interface IngestionFormState extends Omit<IngestionFormStateOptions, 'ing
   preview: Ingestion;
 }
 
-export function useIngestionFormState({
-  request,
-  form,
-  ingestionId,
-}: IngestionFormStateOptions): IngestionFormState {
-  const journal = useStoreState((state) => state.journal);
+export function useIngestionFormState(options: IngestionFormStateOptions): IngestionFormState {
+  const { request, form, ingestionId } = options;
+  const store = useStore();
+  const preferences = useStoreState((state) => state.journal.substancePreferences);
   const nowMs = useStoreState((state) => state.nowMs);
   const { timeZone, decimalSeparator } = useFormatter();
   const { control } = form;
   const { isSubmitted } = useFormState({ control });
   const values = useWatch({ control, compute: (current: IngestionFormValues) => current });
 
-  // The form copies `substanceRef` on each keystroke, and creating the log reads the whole journal.
+  // The log is read once for each substance, so it never counts the ingestion that the sheet saves.
+  // The form copies `substanceRef` on each keystroke, so the dependencies are its fields.
   const { kind, id } = values.substanceRef;
   const { substanceName } = values;
-  const log = useMemo(
-    () => getSubstanceLog(request, journal, { substanceRef: { kind, id }, substanceName }),
-    [request, journal, kind, id, substanceName],
+  const initialLog = useMemo(
+    () =>
+      getSubstanceLog(request, store.getState().journal, {
+        substanceRef: { kind, id },
+        substanceName,
+      }),
+    [request, store, kind, id, substanceName],
   );
+  const log = useMemo(() => {
+    const { customUnits } = getPreference(preferences, initialLog.substanceKey);
+    return { ...initialLog, customUnits };
+  }, [initialLog, preferences]);
 
   return {
-    request,
-    form,
+    ...options,
     values,
     setValues: (nextValues) =>
       form.setValues(nextValues, { shouldDirty: true, shouldValidate: isSubmitted }),

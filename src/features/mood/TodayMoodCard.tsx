@@ -1,11 +1,16 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { MoodPicker } from '../../components/mood/MoodPicker';
+import { findLatestMissingDate } from '../../domain/mood/moodEntries';
 import { MOOD_LABELS, type MoodEntry, type MoodLevel } from '../../domain/schemas/moodEntry';
 import { useStackNavigation } from '../../navigation/routes';
+import { useStore } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
+import { Button } from '../../ui/controls/Button';
 import { Text } from '../../ui/Text';
 
 export function TodayMoodCard({ savedEntry }: { savedEntry?: MoodEntry }): ReactNode {
+  const store = useStore();
   const navigation = useStackNavigation();
 
   /** The saved face opens its entry. Another face starts a new entry, which can replace it. */
@@ -16,22 +21,35 @@ export function TodayMoodCard({ savedEntry }: { savedEntry?: MoodEntry }): React
     );
   }
 
+  function addEarlierDay(): void {
+    const { journal, today } = store.getState();
+    navigation.navigate('MoodEntry', { date: findLatestMissingDate(journal.moodEntries, today) });
+  }
+
   return (
-    <Card
-      title="How was today?"
-      accessory={
-        savedEntry !== undefined && (
-          <Text variant="caption" color="secondaryText">
-            Saved as {MOOD_LABELS[savedEntry.mood]}
-          </Text>
-        )
-      }
-    >
-      <MoodPicker
-        optionRole="button"
-        selectedMood={savedEntry?.mood ?? null}
-        onSelect={openEntry}
+    <>
+      <Card
+        title="How was today?"
+        accessory={
+          savedEntry !== undefined && (
+            <Text variant="caption" color="secondaryText">
+              Saved as {MOOD_LABELS[savedEntry.mood]}
+            </Text>
+          )
+        }
+      >
+        <MoodPicker
+          optionRole="button"
+          selectedMood={savedEntry?.mood ?? null}
+          onSelect={openEntry}
+        />
+      </Card>
+      <Button
+        label="Add another day"
+        icon={CalendarPlus}
+        variant="secondary"
+        onPress={addEarlierDay}
       />
-    </Card>
+    </>
   );
 }

@@ -71,12 +71,32 @@ test('Save includes a tag that was typed but not added', async () => {
   expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, rain']);
 });
 
-test('the replace prompt shows the entry that it would replace', async () => {
-  await openMoodTab([TODAY_ENTRY]);
+test('another face keeps the day’s tags and note', async () => {
+  await openMoodTab([{ ...TODAY_ENTRY, tags: ['work'] }]);
   await pressButton('Good');
   await pressButton('Save');
-  await screen.findByText('Replace entry?');
-  expect(screen.getByText('Slept badly.')).toBeOnTheScreen();
+  await pressButton('Replace');
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, work, Slept badly.']);
+});
+
+test('a saved entry with a new date can be added as a second entry', async () => {
+  const services = await openMoodTab([buildMoodEntry({ mood: 4 })]);
+  await pressButton('Good');
+  await pickDate(services, '2027-01-07');
+  await pressButton('Save');
+  await pressButton('Add as a new entry');
+  expect(await findRowLabels()).toEqual([
+    'Good mood, Friday, January 8, 2027',
+    'Good mood, Thursday, January 7, 2027',
+  ]);
+});
+
+test('Add another day records the latest day without an entry', async () => {
+  await openMoodTab([TODAY_ENTRY, buildMoodEntry({ date: '2027-01-07' }), EARLIER_ENTRY]);
+  await pressButton('Add another day');
+  await pressControl('radio', 'Good');
+  await pressButton('Save');
+  expect(await findRowLabels()).toContain('Good mood, Wednesday, January 6, 2027');
 });
 
 test('Save asks before it overwrites an edit from another tab', async () => {
@@ -87,6 +107,7 @@ test('Save asks before it overwrites an edit from another tab', async () => {
   await enterText('Note', 'Better by evening.');
   await pressButton('Save');
   await openTab('Mood');
+  await enterText('Note', 'Still tired.');
   await pressButton('Save');
   await screen.findByText('Replace entry?');
   expect(screen.getByText('Better by evening.')).toBeOnTheScreen();
@@ -97,6 +118,7 @@ test('moving an entry to a date that has one replaces it after confirmation', as
   await pressButton(/^Low mood/);
   await pickDate(services, '2027-01-05');
   await pressButton('Save');
+  await pressButton('Move the saved entry');
   await pressButton('Replace');
   expect(await findRowLabels()).toEqual(['Low mood, Tuesday, January 5, 2027, Slept badly.']);
 });

@@ -1,19 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { CustomSubstanceFields } from '../../components/customSubstance/CustomSubstanceFields';
 import { useCustomSubstanceForm } from '../../components/customSubstance/useCustomSubstanceForm';
-import { reportInvalidForm } from '../../components/forms/reportInvalidForm';
+import { FormScreen } from '../../components/forms/FormScreen';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import type { CustomSubstanceInput } from '../../domain/schemas/customSubstance';
+import { useFormSubmission } from '../../components/forms/useFormSubmission';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getSubstanceKey } from '../../domain/substances/substance';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useStore } from '../../state/StoreContext';
 import { createCustomSubstance, updateCustomSubstance } from '../../state/substanceActions';
-import { Button } from '../../ui/controls/Button';
-import { ErrorNotice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
-import { Screen } from '../../ui/screen/Screen';
 import { RemovalActions } from './RemovalActions';
 
 export function CustomSubstanceEditorScreen({
@@ -26,8 +22,8 @@ export function CustomSubstanceEditorScreen({
   const [substance] = useState(() =>
     store.getState().journal.customSubstances.find(({ id }) => id === customSubstanceId),
   );
-  const { control, formState, handleSubmit } = useCustomSubstanceForm(substance ?? { name });
-  const { releaseGuard } = useDiscardGuard(formState.isDirty);
+  const form = useCustomSubstanceForm(substance ?? { name });
+  const { releaseGuard } = useDiscardGuard(form.formState.isDirty);
 
   function closeScreens(screenCount: number): void {
     releaseGuard();
@@ -46,36 +42,29 @@ export function CustomSubstanceEditorScreen({
     closeScreens(earlierRoutes.length - destinationIndex);
   }
 
-  async function saveSubstance(input: CustomSubstanceInput): Promise<void> {
+  const submission = useFormSubmission(form, async (input) => {
     if (substance === undefined) {
       await createCustomSubstance(store, input);
     } else {
-      await updateCustomSubstance(store, substance.id, input);
+      await updateCustomSubstance(store, {
+        original: substance,
+        edited: { ...substance, ...input },
+      });
     }
     showToast('Substance saved');
     closeScreens(1);
-  }
-
-  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
-    handleSubmit(saveSubstance, reportInvalidForm),
-  );
+    return 'saved';
+  });
 
   return (
-    <Screen
-      footer={
-        <>
-          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-          <Button label="Save" isPending={isPending} onPress={submitForm} />
-        </>
-      }
-    >
-      <CustomSubstanceFields control={control} />
+    <FormScreen submission={submission} saveLabel="Save">
+      <CustomSubstanceFields control={form.control} />
       {substance !== undefined && (
         <RemovalActions
           substance={substance}
           onRemoved={() => closeSubstanceScreens(getSubstanceKey(substance))}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -29,13 +29,15 @@ export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): R
     [substance, journal, drafts],
   );
 
+  async function deleteSubstance(): Promise<void> {
+    await deleteCustomSubstance(store, substance);
+    showToast('Substance deleted');
+    onRemoved();
+  }
+
   const [requestDeletion, { errorMessage }] = useDeleteAction({
     confirmTitle: 'Delete this substance and its custom units?',
-    async onDelete() {
-      await deleteCustomSubstance(store, substance);
-      showToast('Substance deleted');
-      onRemoved();
-    },
+    onDelete: deleteSubstance,
   });
 
   return (

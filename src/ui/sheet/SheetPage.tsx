@@ -2,14 +2,15 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { FormScrollProps } from '../fields/formScroll';
 import { Column } from '../layout';
 import { SPACING } from '../theme/tokens';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
-import { SheetScrollView, type SheetScrollViewProps } from './SheetScrollView';
+import { SheetScrollView } from './SheetScrollView';
 
-interface SheetPageProps extends SheetHeaderProps, SheetScrollViewProps {
+interface SheetPageProps extends SheetHeaderProps, FormScrollProps, PropsWithChildren {
   footer?: ReactNode;
 }
 

@@ -1,46 +1,29 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-import { Keyboard, TextInput, View, type HostInstance, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { ErrorViewsContext, useFormScroll, type FormScrollProps } from '../fields/formScroll';
 import { Column } from '../layout';
 import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
-import { ErrorViewsContext } from './sheetContexts';
-
-export interface SheetScrollViewProps extends PropsWithChildren {
-  /** The form's `submitCount`. Each submit scrolls to the first `FieldError`, if there is one. */
-  submitCount?: number;
-}
 
 /** The page shrinks to the space above the keyboard, and this keeps the focused input inside it. */
-export function SheetScrollView({ submitCount, children }: SheetScrollViewProps): ReactNode {
+export function SheetScrollView({
+  submitCount,
+  children,
+}: PropsWithChildren<FormScrollProps>): ReactNode {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
-  const contentRef = useRef<HostInstance>(null);
-  const viewportHeightRef = useRef(0);
-  const [errorViews] = useState(() => new Set<HostInstance>());
-
-  function centerView(view: HostInstance | null | undefined): void {
-    if (contentRef.current !== null) {
-      view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const y = Math.max(0, top - (viewportHeightRef.current - height) / 2);
-        scrollViewRef.current?.scrollTo({ y, animated: false });
-      });
-    }
-  }
+  const { contentRef, errorViews, centerView, onViewportLayout } = useFormScroll(submitCount, (y) =>
+    scrollViewRef.current?.scrollTo({ y, animated: false }),
+  );
 
   function centerFocusedInput(): void {
-    if (Keyboard.isVisible()) {
-      centerView(TextInput.State.currentlyFocusedInput());
+    const focusedInput = Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
+    if (focusedInput) {
+      centerView(focusedInput);
     }
   }
 
-  function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
-    viewportHeightRef.current = nativeEvent.layout.height;
+  function handleViewportLayout(event: LayoutChangeEvent): void {
+    onViewportLayout(event);
     centerFocusedInput();
   }
 
@@ -50,9 +33,6 @@ export function SheetScrollView({ submitCount, children }: SheetScrollViewProps)
     const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
     return () => subscription.remove();
   }, []);
-
-  const handleSubmit = useEffectEvent(() => centerView([...errorViews][0]));
-  useEffect(() => handleSubmit(), [submitCount]);
 
   return (
     <Column isFlexible onLayout={handleViewportLayout}>

@@ -1,5 +1,4 @@
-import { createContext, useCallback, useContext, type ReactElement, type RefCallback } from 'react';
-import type { HostInstance } from 'react-native';
+import { createContext, useContext, type ReactElement } from 'react';
 
 /** The element's props are fixed when it opens. A sheet reads changing data from the store. */
 type OpenSheet = (sheet: ReactElement) => void;
@@ -41,20 +40,4 @@ export function useRequestClose(): () => void {
     throw new Error('useRequestClose requires a Sheet');
   }
   return requestClose;
-}
-
-export const ErrorViewsContext = createContext<Set<HostInstance> | null>(null);
-
-/** Returns the ref that lets an enclosing `SheetPage` scroll to a validation message. */
-export function useErrorViewRef(): RefCallback<HostInstance> {
-  const errorViews = useContext(ErrorViewsContext);
-  return useCallback(
-    (view: HostInstance) => {
-      errorViews?.add(view);
-      return () => {
-        errorViews?.delete(view);
-      };
-    },
-    [errorViews],
-  );
 }

@@ -1,12 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
+import { SaveButton, type SaveButtonProps } from '../../../components/forms/SaveButton';
 import { useStoreState } from '../../../state/StoreContext';
+import { Button } from '../../../ui/controls/Button';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { getDraft, getEditedIngestion, listOtherDoseTimes } from '../request';
 import { DeleteIngestionButton } from '../save/DeleteIngestionButton';
-import { SaveFooter } from '../save/SaveFooter';
 import type { TargetExperience } from '../save/useTargetExperience';
 import type { IngestionFormState } from '../useIngestionFormState';
 import { DetailsCard } from './DetailsCard';
@@ -17,16 +17,21 @@ import { SubstanceField } from './SubstanceField';
 
 export type InnerPageName = 'substance' | 'reference' | 'unit' | 'targetExperience';
 
-interface FormPageProps {
+interface FormPageProps extends SaveButtonProps {
   formState: IngestionFormState;
   targetExperience: TargetExperience;
   onOpenPage: (pageName: InnerPageName) => void;
 }
 
-export function FormPage({ formState, targetExperience, onOpenPage }: FormPageProps): ReactNode {
+export function FormPage({
+  formState,
+  targetExperience,
+  submission,
+  saveLabel,
+  onOpenPage,
+}: FormPageProps): ReactNode {
   const { request, form, log, preview } = formState;
   const { control } = form;
-  const { submitCount } = useFormState({ control });
   const journal = useStoreState((state) => state.journal);
   const doseTimes = useMemo(
     () => listOtherDoseTimes(request, journal, targetExperience.experience),
@@ -35,13 +40,19 @@ export function FormPage({ formState, targetExperience, onOpenPage }: FormPagePr
   return (
     <SheetPage
       title={getEditedIngestion(request) === undefined ? 'Add ingestion' : 'Edit ingestion'}
-      submitCount={submitCount}
+      submitCount={submission.submitCount}
       footer={
-        <SaveFooter
-          formState={formState}
-          targetExperience={targetExperience}
-          onChangeTargetExperience={() => onOpenPage('targetExperience')}
-        />
+        <SaveButton submission={submission} saveLabel={saveLabel}>
+          {request.mode === 'log' && targetExperience.options.length > 0 && (
+            <Button
+              label="Change"
+              accessibilityLabel="Change experience"
+              variant="secondary"
+              isDisabled={submission.isPending}
+              onPress={() => onOpenPage('targetExperience')}
+            />
+          )}
+        </SaveButton>
       }
     >
       <SubstanceField

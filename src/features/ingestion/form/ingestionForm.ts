@@ -1,5 +1,5 @@
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
-import type { SubstanceIdentity } from '../../../domain/journal/substanceIdentity';
+import type { IngestionDraft } from '../../../domain/schemas/drafts';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { Route } from '../../../domain/schemas/route';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
@@ -8,17 +8,9 @@ import type { TimeSelection } from '../../../domain/schemas/timeSelection';
 import type { Formatter } from '../../../locale/formatter';
 import type { SubstanceLog } from '../substanceLog';
 import { getDefaultRoute, getDefaultUnit } from './defaults';
-import { toDoseInput, type DoseInput } from './doseInput';
+import { toDoseInput } from './doseInput';
 
-export interface IngestionFormValues extends SubstanceIdentity {
-  route: Route | null;
-  amount: DoseInput;
-  /** A unit that the user chose stays when the route changes. */
-  isUnitChosen: boolean;
-  isEstimate: boolean;
-  time: TimeSelection;
-  note: string;
-}
+export type IngestionFormValues = IngestionDraft['values'];
 
 export function createIngestionFormValues(
   log: SubstanceLog,

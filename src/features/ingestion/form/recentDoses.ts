@@ -22,7 +22,6 @@ interface RecentDosesInput {
   formatter: Formatter;
 }
 
-/** `journal` holds only the ingestions of `log`. */
 interface RecentDosesContext extends RecentDosesInput {
   entryMs: number;
   isEntryNow: boolean;
@@ -42,9 +41,14 @@ function describeInterval(
 }
 
 /** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
-function describeActivity({ journal, entryMs, isEntryNow }: RecentDosesContext): string {
-  const statuses = listRunningIngestions(journal, entryMs).flatMap((ingestion) => {
-    const timeline = getTimeline(ingestion, journal.catalog);
+function describeActivity({
+  journal: { catalog },
+  log: { ingestions },
+  entryMs,
+  isEntryNow,
+}: RecentDosesContext): string {
+  const statuses = listRunningIngestions({ ingestions, catalog }, entryMs).flatMap((ingestion) => {
+    const timeline = getTimeline(ingestion, catalog);
     return timeline === null ? [] : getTimelineStatus(timeline, entryMs);
   });
   if (statuses.includes('active')) {
@@ -75,10 +79,9 @@ function describeTotal(
  */
 export function describeRecentDoses(input: RecentDosesInput): string[] {
   const { log, entry, nowMs } = input;
-  const journal = { ...input.journal, ingestions: log.ingestions };
   const entryMs = Date.parse(entry.time);
   const isEntryNow = Math.abs(entryMs - nowMs) < MINUTE_MS;
-  const context = { ...input, journal, entryMs, isEntryNow };
+  const context = { ...input, entryMs, isEntryNow };
   const sentences: string[] = [];
 
   const previousIngestion = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
@@ -86,8 +89,8 @@ export function describeRecentDoses(input: RecentDosesInput): string[] {
     sentences.push(`${describeInterval(previousIngestion, context)}${describeActivity(context)}.`);
   }
 
-  const ingestionsBeforeEntry = listIngestionsBetween(journal, entryMs - DAY_MS, entryMs);
-  const ingestionsBeforeNow = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs);
+  const ingestionsBeforeEntry = listIngestionsBetween(log, entryMs - DAY_MS, entryMs);
+  const ingestionsBeforeNow = listIngestionsBetween(log, nowMs - DAY_MS, nowMs);
   const hasLaterTotal =
     entryMs > nowMs - DAY_MS && ingestionsBeforeNow.some(({ timeMs }) => timeMs > entryMs);
   if (ingestionsBeforeEntry.length > 0) {

@@ -41,7 +41,7 @@ export function CustomUnitSheet({
 
   async function saveUnit(fields: CustomUnitFields): Promise<void> {
     const savedUnit = { id: editedUnit?.id ?? store.createId(), ...fields };
-    await saveCustomUnit(store, substanceKey, savedUnit);
+    await saveCustomUnit(store, substanceKey, { original: editedUnit, edited: savedUnit });
     onSaved(savedUnit);
   }
 

@@ -4,12 +4,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { useDeleteAction } from '../../../components/actions/useDeleteAction';
+import { useUndoToast } from '../../../components/actions/useUndoToast';
 import { findExperience } from '../../../domain/journal/snapshot';
 import { useStackNavigation } from '../../../navigation/routes';
 import { deleteExperience, updateExperience } from '../../../state/experienceActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
-import { showToast } from '../../../ui/feedback/toast';
 import { Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
 
@@ -17,6 +17,7 @@ import { SPACING } from '../../../ui/theme/tokens';
 export function ExperienceHeaderActions({ experienceId }: { experienceId: string }): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
+  const showUndoToast = useUndoToast();
   const record = useStoreState(({ journal }) => findExperience(journal, experienceId)?.record);
 
   const [toggleFavorite] = useAsyncAction(() =>
@@ -24,10 +25,9 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
   );
   const [requestDeletion] = useDeleteAction({
     confirmTitle: 'Delete this experience?',
-    async onDelete() {
-      await deleteExperience(store, experienceId);
-      showToast('Experience deleted');
-    },
+    isUndoable: true,
+    onDelete: async () =>
+      showUndoToast('Experience deleted', await deleteExperience(store, experienceId)),
   });
 
   if (record === undefined) {

@@ -30,7 +30,7 @@ export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode
   return (
     <Touchable
       aria-label={joinLabelParts([`Note at ${timeText}`, intensityText, note.text])}
-      onPress={() => openSheet(<TimedNoteSheet experience={experience.record} note={note} />)}
+      onPress={() => openSheet(<TimedNoteSheet experience={experience.record} noteId={note.id} />)}
       style={styles.entry}
     >
       <Row gap="sm">

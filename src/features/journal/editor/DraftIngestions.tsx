@@ -1,68 +1,97 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { saveDraftIngestion } from '../../../domain/journal/experienceDraft';
+import type { FormSave } from '../../../domain/journal/formSave';
 import type { ExperienceDraft } from '../../../domain/schemas/drafts';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
-import type { LocalDate } from '../../../domain/time/localDate';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
+import { isEditorSheetDraft } from '../../../state/draftActions';
+import { useStore } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
+import { showToast } from '../../../ui/feedback/toast';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { IconTile } from '../../../ui/graphics/IconTile';
 import { RowContent } from '../../../ui/lists/ListRow';
 import { Section } from '../../../ui/Section';
 import { DraftIngestionRow } from './DraftIngestionRow';
+import type { ExperienceForm } from './useExperienceForm';
 
 /** The rows are not virtualized, and an imported experience can have thousands. */
 const PAGE_SIZE = 25;
 
 interface DraftIngestionsProps {
-  control: Control<ExperienceDraft>;
-  draft: ExperienceDraft;
-  /** The stored ingestions with the changes of `draft`, oldest first. */
+  experienceForm: ExperienceForm;
+  /** The stored ingestions with the changes of the draft, oldest first. */
   ingestions: readonly DatedIngestion[];
-  /** The day on which new ingestions start. */
-  date: LocalDate | undefined;
   /** Called instead of removing the only ingestion. */
   onRemoveLast: (() => void) | undefined;
 }
 
 export function DraftIngestions({
-  control,
-  draft,
+  experienceForm: { form, draft, writeDraft },
   ingestions,
-  date,
   onRemoveLast,
 }: DraftIngestionsProps): ReactNode {
+  const store = useStore();
   const openIngestionSheet = useOpenIngestionSheet();
-  const { field, fieldState } = useController({ control, name: 'ingestions' });
-  const { field: removedIdsField } = useController({ control, name: 'removedIngestionIds' });
+  const { fieldState } = useController({ control: form.control, name: 'ingestions' });
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
-  function listOtherIngestions(ingestion: Ingestion): Ingestion[] {
-    return draft.ingestions.filter(({ id }) => id !== ingestion.id);
+  function updateDraft(fields: Partial<ExperienceDraft>): void {
+    form.setValues(fields, { shouldValidate: true });
   }
 
-  function openSheet(ingestion?: Ingestion): void {
+  function saveIngestion(save: FormSave<Ingestion>): void {
+    const nextDraft = saveDraftIngestion(draft, save);
+    updateDraft(nextDraft);
+    // The sheet deletes its own draft next.
+    writeDraft(nextDraft);
+  }
+
+  function openSheet(ingestionId?: string): void {
     openIngestionSheet({
       mode: 'draft',
       draft,
-      ingestion,
-      date,
-      onSubmit: (submittedIngestion) =>
-        field.onChange([...listOtherIngestions(submittedIngestion), submittedIngestion]),
+      ingestion: ingestions.find(({ record }) => record.id === ingestionId)?.record,
+      ingestionDraftId: ingestionId,
+      onSubmit: saveIngestion,
     });
   }
 
-  function removeIngestion(ingestion: Ingestion): void {
+  const reopenUnsavedSheet = useEffectEvent(() => {
+    const sheetDraft = store.getState().drafts.find((item) => isEditorSheetDraft(item, draft.id));
+    if (sheetDraft !== undefined) {
+      openSheet(sheetDraft.id);
+    }
+  });
+  useEffect(() => reopenUnsavedSheet(), []);
+
+  /** `draft` is the one before the removal, and other rows can have changed since. */
+  function restoreIngestion(ingestionId: string): void {
+    const current = form.getValues();
+    updateDraft({
+      ingestions: [
+        ...current.ingestions,
+        ...draft.ingestions.filter(({ id }) => id === ingestionId),
+      ],
+      removedIngestionIds: current.removedIngestionIds.filter((id) => id !== ingestionId),
+    });
+  }
+
+  function removeIngestion(ingestionId: string): void {
     if (ingestions.length === 1 && onRemoveLast !== undefined) {
       onRemoveLast();
       return;
     }
-    field.onChange(listOtherIngestions(ingestion));
-    removedIdsField.onChange([...draft.removedIngestionIds, ingestion.id]);
+    updateDraft({
+      ingestions: draft.ingestions.filter(({ id }) => id !== ingestionId),
+      removedIngestionIds: [...draft.removedIngestionIds, ingestionId],
+    });
+    showToast('Ingestion removed', { label: 'Undo', onPress: () => restoreIngestion(ingestionId) });
   }
 
   return (
@@ -86,8 +115,8 @@ export function DraftIngestions({
           <DraftIngestionRow
             key={ingestion.record.id}
             ingestion={ingestion}
-            onEdit={() => openSheet(ingestion.record)}
-            onRemove={() => removeIngestion(ingestion.record)}
+            onEdit={() => openSheet(ingestion.record.id)}
+            onRemove={() => removeIngestion(ingestion.record.id)}
           />
         ))}
       </CardList>

@@ -1,22 +1,34 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
+import { useConfirm } from '../../../components/actions/useConfirm';
+import { useUndoToast } from '../../../components/actions/useUndoToast';
 import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
 import { useConfirmDeleteLastIngestion } from '../../../components/experience/useConfirmDeleteLastIngestion';
-import { useUnsavedDraft } from '../../../components/forms/useUnsavedDraft';
-import { toDatedIngestions } from '../../../domain/journal/datedRecords';
-import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useFormSubmission } from '../../../components/forms/useFormSubmission';
+import { listRecords } from '../../../domain/journal/datedRecords';
+import { hasDraftConflict, listDraftIngestions } from '../../../domain/journal/experienceDraft';
+import { findExperience } from '../../../domain/journal/snapshot';
 import { getDefaultTitle } from '../../../locale/experienceTitle';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteExperience, saveExperience } from '../../../state/experienceActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
+import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { showToast } from '../../../ui/feedback/toast';
+import { FieldError } from '../../../ui/fields/FieldError';
 import { FormTextField } from '../../../ui/fields/FormTextField';
-import { Screen } from '../../../ui/screen/Screen';
 import { DraftIngestions } from './DraftIngestions';
 import { RatingInput } from './RatingInput';
 import { useExperienceForm } from './useExperienceForm';
+
+const CONFLICT_CONFIRMATION = {
+  title: 'Replace the other changes?',
+  message: 'The title, notes or rating that you changed here was also changed on another screen.',
+  confirmLabel: 'Replace',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 export function ExperienceEditorScreen({
   navigation,
@@ -26,14 +38,14 @@ export function ExperienceEditorScreen({
   const confirmDeleteLastIngestion = useConfirmDeleteLastIngestion();
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
-  const { form, draft, isNew, hasChanges } = useExperienceForm(route.params.experienceId);
-  const { releaseDraft } = useUnsavedDraft(draft, hasChanges);
+  const requestConfirmation = useConfirm();
+  const showUndoToast = useUndoToast();
+  const experienceForm = useExperienceForm(route.params);
+  const { form, draft, releaseDraft } = experienceForm;
+  const storedExperience = findExperience(journal, draft.id)?.record;
+  const isNew = draft.original === undefined;
   const ingestions = listDraftIngestions(journal, draft);
-  const datedIngestions = toDatedIngestions(
-    { id: draft.id, ingestions },
-    journal.settings.dayStartHour,
-  );
-  const [firstIngestion] = datedIngestions;
+  const [firstIngestion] = ingestions;
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -42,42 +54,42 @@ export function ExperienceEditorScreen({
     });
   }, [navigation, isNew]);
 
-  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
-    form.handleSubmit(async (validDraft) => {
-      await saveExperience(store, validDraft);
-      releaseDraft();
-      // Returns to the detail that opened the editor, or replaces the editor with it.
-      navigation.popTo('ExperienceDetail', { experienceId: draft.id });
-      showToast('Experience saved');
-    }),
-  );
+  const submission = useFormSubmission(form, async (validDraft) => {
+    const hasConflict =
+      storedExperience !== undefined && hasDraftConflict(storedExperience, validDraft);
+    if (hasConflict && !(await requestConfirmation(CONFLICT_CONFIRMATION))) {
+      return 'canceled';
+    }
+    await saveExperience(store, validDraft);
+    releaseDraft();
+    // Returns to the detail that opened the editor, or replaces the editor with it.
+    navigation.popTo('ExperienceDetail', { experienceId: draft.id });
+    showToast('Experience saved');
+    return 'saved';
+  });
 
   const [removeLastIngestion] = useAsyncAction(async () => {
     if (await confirmDeleteLastIngestion()) {
-      await deleteExperience(store, draft.id);
+      showUndoToast('Experience deleted', await deleteExperience(store, draft.id));
       releaseDraft();
       navigation.popToTop();
-      showToast('Experience deleted');
     }
   }, DELETE_FAILURE_MESSAGE);
 
   return (
-    <Screen
-      footer={
-        <>
-          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-          <Button label="Save" isPending={isPending} onPress={submitForm} />
-        </>
-      }
-    >
-      <DraftIngestions
-        control={form.control}
-        draft={draft}
-        ingestions={datedIngestions}
-        date={route.params.date}
-        onRemoveLast={isNew ? undefined : removeLastIngestion}
-      />
-      <CombinationNotices ingestions={ingestions} draft={draft} />
+    <FormScreen submission={submission} saveLabel="Save">
+      {isNew || storedExperience !== undefined ? (
+        <DraftIngestions
+          experienceForm={experienceForm}
+          ingestions={ingestions}
+          onRemoveLast={isNew ? undefined : removeLastIngestion}
+        />
+      ) : (
+        <Card>
+          <FieldError message="This experience has been deleted, so it can’t be saved." />
+        </Card>
+      )}
+      <CombinationNotices ingestions={listRecords(ingestions)} draft={draft} />
       <FormTextField
         control={form.control}
         name="title"
@@ -99,6 +111,6 @@ export function ExperienceEditorScreen({
         rating={draft.rating}
         onChange={(rating) => form.setValue('rating', rating, { shouldDirty: true })}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -2,15 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { useScreenDraft, type DraftControls } from '../../../components/forms/draftHooks';
 import {
-  createEmptyExperience,
+  createEmptyDraft,
   createExperienceDraft,
   listDraftIngestions,
 } from '../../../domain/journal/experienceDraft';
 import { findExperience } from '../../../domain/journal/snapshot';
 import { experienceDraftSchema, type ExperienceDraft } from '../../../domain/schemas/drafts';
 import { experienceSchema, NO_INGESTION_MESSAGE } from '../../../domain/schemas/experience';
-import { findExperienceDraft } from '../../../state/draftActions';
+import { isSameValue } from '../../../lib/changedFields';
+import type { StackParamList } from '../../../navigation/routes';
+import { findDraft } from '../../../state/draftActions';
 import type { Store } from '../../../state/store';
 import { useStore } from '../../../state/StoreContext';
 
@@ -23,44 +26,47 @@ function createExperienceFormSchema(store: Store): z.ZodType<ExperienceDraft, Ex
     });
 }
 
+type RouteParams = StackParamList['ExperienceEditor'];
+
 interface InitialState {
-  initialDraft: ExperienceDraft;
-  isNew: boolean;
-  isRecovered: boolean;
+  /** Any difference from it is an unsaved change. */
+  baseline: ExperienceDraft;
+  defaultValues: ExperienceDraft;
 }
 
-function getInitialState(store: Store, experienceId: string = store.createId()): InitialState {
+function getInitialState(
+  store: Store,
+  { experienceId = store.createId(), date }: RouteParams,
+): InitialState {
   const experience = findExperience(store.getState().journal, experienceId)?.record;
-  const storedDraft = findExperienceDraft(store, experienceId);
+  const baseline =
+    experience === undefined
+      ? { ...createEmptyDraft(experienceId), date }
+      : createExperienceDraft(experience);
   return {
-    initialDraft:
-      storedDraft ??
-      createExperienceDraft(
-        experience ?? createEmptyExperience(experienceId, store.createTimestamp()),
-      ),
-    isNew: experience === undefined,
-    isRecovered: storedDraft !== undefined,
+    baseline,
+    defaultValues: { ...baseline, ...findDraft(store, 'experience', experienceId) },
   };
 }
 
-interface ExperienceForm {
+export interface ExperienceForm extends DraftControls {
   form: UseFormReturn<ExperienceDraft>;
   draft: ExperienceDraft;
-  isNew: boolean;
-  hasChanges: boolean;
 }
 
 /** Starts from the stored draft with `experienceId`, else from that experience, else empty. */
-export function useExperienceForm(experienceId: string | undefined): ExperienceForm {
+export function useExperienceForm(params: RouteParams): ExperienceForm {
   const store = useStore();
-  const [{ initialDraft, isNew, isRecovered }] = useState(() =>
-    getInitialState(store, experienceId),
-  );
+  const [{ baseline, defaultValues }] = useState(() => getInitialState(store, params));
   const form = useForm({
-    defaultValues: initialDraft,
+    defaultValues,
     resolver: zodResolver(createExperienceFormSchema(store)),
     mode: 'onChange',
   });
   const draft = useWatch({ control: form.control, compute: (values) => values });
-  return { form, draft, isNew, hasChanges: form.formState.isDirty || isRecovered };
+  const draftControls = useScreenDraft(draft, {
+    hasChanges: !isSameValue(draft, baseline),
+    isSubmitting: form.formState.isSubmitting,
+  });
+  return { form, draft, ...draftControls };
 }

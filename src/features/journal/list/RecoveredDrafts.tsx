@@ -4,30 +4,90 @@ import { useShallow } from 'zustand/react/shallow';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { useConfirmDiscard } from '../../../components/actions/useConfirm';
 import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
-import type { Draft } from '../../../domain/schemas/drafts';
+import { createDeletedError } from '../../../domain/journal/formSave';
+import type { Draft, IngestionDraft } from '../../../domain/schemas/drafts';
+import { getSubstanceName } from '../../../domain/substances/catalog';
+import { toStoredTime } from '../../../domain/time/timeSelection';
+import { formatEntryDateTime } from '../../../locale/timeLabels';
+import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
-import { deleteDraft } from '../../../state/draftActions';
+import { deleteDraft, isEditorSheetDraft } from '../../../state/draftActions';
+import { requireExperience } from '../../../state/experienceActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import type { StoreState } from '../../../state/storeState';
 import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
 import { IconTile } from '../../../ui/graphics/IconTile';
 import { Column, Row } from '../../../ui/layout';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
+import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 
-const DRAFT_TITLES = { experience: 'Unsaved experience', moodEntry: 'Unsaved mood entry' };
+const DRAFT_TITLES: Record<Draft['kind'], string> = {
+  experience: 'Unsaved experience',
+  ingestion: 'Unsaved ingestion',
+  timedNote: 'Unsaved note',
+  moodEntry: 'Unsaved mood entry',
+};
 
-function describeDraft(draft: Draft, { journal, formatter }: StoreState): string {
+function describeDraft(draft: Draft, state: StoreState): string {
+  const { journal, formatter, today } = state;
   if (draft.kind === 'moodEntry') {
     return formatter.formatDate(draft.date, 'longWeekdayMonthDay');
   }
-  const ingestionCount = listDraftIngestions(journal, draft).length;
-  return draft.title.trim() || formatter.formatCount(ingestionCount, 'ingestion');
+  if (draft.kind === 'experience') {
+    const ingestionCount = listDraftIngestions(journal, draft).length;
+    return draft.title.trim() || formatter.formatCount(ingestionCount, 'ingestion');
+  }
+  const timeText = formatEntryDateTime(toStoredTime(draft.values.time, state), today, formatter);
+  return draft.kind === 'ingestion'
+    ? `${getSubstanceName(journal.catalog, draft.values)} · ${timeText}`
+    : timeText;
+}
+
+/** Returns a function that opens the form in which a draft was written. */
+function useOpenDraft(): (draft: Draft) => void {
+  const store = useStore();
+  const navigation = useStackNavigation();
+  const openSheet = useOpenSheet();
+  const openIngestionSheet = useOpenIngestionSheet();
+
+  function openIngestionDraft({ id, target }: IngestionDraft): void {
+    if (target.mode === 'log') {
+      openIngestionSheet({ ...target, ingestionDraftId: id });
+    } else if (target.mode === 'draft') {
+      const { experienceId, date } = target;
+      navigation.navigate('ExperienceEditor', { experienceId, date });
+    } else {
+      const { ingestions } = requireExperience(store, target.experienceId);
+      const ingestion = ingestions.find((item) => item.id === id);
+      if (ingestion === undefined) {
+        throw createDeletedError('ingestion');
+      }
+      openIngestionSheet({ ...target, ingestion });
+    }
+  }
+
+  const [openDraft] = useAsyncAction(async (draft: Draft) => {
+    switch (draft.kind) {
+      case 'experience':
+        return navigation.navigate('ExperienceEditor', { experienceId: draft.id });
+      case 'moodEntry':
+        return navigation.navigate('MoodEntry', { moodEntryId: draft.id });
+      case 'ingestion':
+        return openIngestionDraft(draft);
+      case 'timedNote': {
+        const experience = requireExperience(store, draft.experienceId);
+        return openSheet(<TimedNoteSheet experience={experience} noteId={draft.id} />);
+      }
+    }
+  });
+  return openDraft;
 }
 
 function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
   const store = useStore();
-  const navigation = useStackNavigation();
+  const openDraft = useOpenDraft();
   const description = useStoreState((state) => describeDraft(draft, state));
   const confirmDiscard = useConfirmDiscard();
 
@@ -37,28 +97,25 @@ function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
     }
   }, DELETE_FAILURE_MESSAGE);
 
-  function openDraft(): void {
-    if (draft.kind === 'experience') {
-      navigation.navigate('ExperienceEditor', { experienceId: draft.id });
-    } else {
-      navigation.navigate('MoodEntry', { moodEntryId: draft.id });
-    }
-  }
-
   return (
     <Card>
       <Row gap="md">
         <IconTile icon={FilePenLine} tone="warning" />
         <Column isFlexible>
           <Text weight="semibold">{DRAFT_TITLES[draft.kind]}</Text>
-          <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+          <Text variant="footnote" color="secondaryText" numberOfLines={2}>
             {description}
           </Text>
         </Column>
       </Row>
       <Row gap="sm" canWrap>
         <Button label="Discard draft" variant="neutralText" isFlexible onPress={discardDraft} />
-        <Button label="Open draft" variant="secondary" isFlexible onPress={openDraft} />
+        <Button
+          label="Open draft"
+          variant="secondary"
+          isFlexible
+          onPress={() => openDraft(draft)}
+        />
       </Row>
     </Card>
   );
@@ -70,5 +127,8 @@ export function RecoveredDrafts(): ReactNode {
       drafts.filter(({ id }) => recoveredDraftIds.includes(id)),
     ),
   );
-  return recoveredDrafts.map((draft) => <RecoveredDraftCard key={draft.id} draft={draft} />);
+  // An editor reopens the sheet that was above it, so the two share a card.
+  return recoveredDrafts
+    .filter((draft) => !recoveredDrafts.some(({ id }) => isEditorSheetDraft(draft, id)))
+    .map((draft) => <RecoveredDraftCard key={draft.id} draft={draft} />);
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { ConfirmedDeleteButton } from '../../../components/actions/ConfirmedDeleteButton';
+import { useUndoToast } from '../../../components/actions/useUndoToast';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TimeField } from '../../../components/forms/TimeField';
 import { listDoseTimes } from '../../../domain/ingestion/initialTime';
 import type { Experience } from '../../../domain/schemas/experience';
-import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { useStore } from '../../../state/StoreContext';
 import { deleteTimedNote, saveTimedNote } from '../../../state/timedNoteActions';
 import { CardList } from '../../../ui/Card';
@@ -18,31 +18,32 @@ import { useTimedNoteForm } from './useTimedNoteForm';
 
 interface TimedNoteSheetProps {
   experience: Experience;
-  /** The note to edit. Without it, the sheet adds one. */
-  note?: TimedNote;
+  /** Names a stored note or a draft. Without it, the sheet adds a note. */
+  noteId?: string;
 }
 
-export function TimedNoteSheet({ experience, note }: TimedNoteSheetProps): ReactNode {
+export function TimedNoteSheet({ experience, noteId }: TimedNoteSheetProps): ReactNode {
   const store = useStore();
   const { closeSheet } = useCurrentSheet();
-  const form = useTimedNoteForm(experience, note);
+  const showUndoToast = useUndoToast();
+  const { form, id, original, isRecovered } = useTimedNoteForm(experience, noteId);
   const { control } = form;
 
   async function saveNote(fields: TimedNoteFields): Promise<void> {
-    await saveTimedNote(store, experience.id, { id: note?.id ?? store.createId(), ...fields });
+    await saveTimedNote(store, experience.id, { original, edited: { id, ...fields } });
     showToast('Note saved');
   }
 
-  async function deleteNote(noteId: string): Promise<void> {
-    await deleteTimedNote(store, experience.id, noteId);
+  async function deleteNote(): Promise<void> {
+    showUndoToast('Note deleted', await deleteTimedNote(store, experience.id, id));
     closeSheet();
-    showToast('Note deleted');
   }
 
   return (
     <FormSheet
-      title={note === undefined ? 'Add note' : 'Edit note'}
+      title={original === undefined ? 'Add note' : 'Edit note'}
       form={form}
+      isRecovered={isRecovered}
       saveLabel="Save note"
       onSave={saveNote}
     >
@@ -72,11 +73,12 @@ export function TimedNoteSheet({ experience, note }: TimedNoteSheetProps): React
           )}
         />
       </CardList>
-      {note !== undefined && (
+      {original !== undefined && (
         <ConfirmedDeleteButton
           label="Delete note"
           confirmTitle="Delete this note?"
-          onDelete={() => deleteNote(note.id)}
+          isUndoable
+          onDelete={deleteNote}
         />
       )}
     </FormSheet>

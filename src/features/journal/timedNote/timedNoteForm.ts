@@ -1,13 +1,12 @@
 import { z } from 'zod';
+import type { TimedNoteDraft } from '../../../domain/schemas/drafts';
 import { timedNoteSchema, type TimedNote } from '../../../domain/schemas/timedNote';
 import type { TimeSelection } from '../../../domain/schemas/timeSelection';
 import { resolveTimeMs, toStoredTime } from '../../../domain/time/timeSelection';
 
 export type TimedNoteFields = Omit<TimedNote, 'id'>;
 
-export interface TimedNoteFormValues extends Omit<TimedNoteFields, 'time'> {
-  time: TimeSelection;
-}
+export type TimedNoteFormValues = TimedNoteDraft['values'];
 
 export function createTimedNoteFormSchema(
   nowMs: number,

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
+import type { LocalDate } from '../../../domain/time/localDate';
 import { formatLongDate } from '../../../locale/timeLabels';
 import { useServices } from '../../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -13,7 +14,12 @@ import { Icon } from '../../../ui/graphics/Icon';
 import { Column } from '../../../ui/layout';
 import type { MoodFormControl } from './useMoodForm';
 
-export function DateField({ control }: { control: MoodFormControl }): ReactNode {
+interface DateFieldProps {
+  control: MoodFormControl;
+  onChange: (date: LocalDate) => void;
+}
+
+export function DateField({ control, onChange }: DateFieldProps): ReactNode {
   const { datePicker } = useServices();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
@@ -24,7 +30,7 @@ export function DateField({ control }: { control: MoodFormControl }): ReactNode 
     Keyboard.dismiss();
     const date = await datePicker.pickDate({ initialDate: field.value, maximumDate: today });
     if (date !== null) {
-      field.onChange(date);
+      onChange(date);
     }
   });
 

@@ -1,87 +1,106 @@
-import type { ReactNode } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { ConfirmedDeleteButton } from '../../../components/actions/ConfirmedDeleteButton';
-import { useAsyncAction } from '../../../components/actions/useAsyncAction';
-import { reportInvalidForm } from '../../../components/forms/reportInvalidForm';
+import { useUndoToast } from '../../../components/actions/useUndoToast';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useFormSubmission } from '../../../components/forms/useFormSubmission';
+import { MoodPicker } from '../../../components/mood/MoodPicker';
 import { findConflictingEntry } from '../../../domain/mood/moodEntries';
+import type { MoodDraft } from '../../../domain/schemas/drafts';
+import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { deleteMoodEntry, saveMoodEntry } from '../../../state/moodActions';
-import { useStore } from '../../../state/StoreContext';
-import { Button } from '../../../ui/controls/Button';
-import { ErrorNotice } from '../../../ui/feedback/Notice';
-import { showToast } from '../../../ui/feedback/toast';
+import { deleteMoodEntry } from '../../../state/moodActions';
+import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
+import { Card } from '../../../ui/Card';
+import { Notice } from '../../../ui/feedback/Notice';
+import { FieldError } from '../../../ui/fields/FieldError';
 import { FormTextField } from '../../../ui/fields/FormTextField';
-import { Screen } from '../../../ui/screen/Screen';
-import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { DateField } from './DateField';
-import { findChangedEntry } from './moodDraft';
-import { MoodField } from './MoodField';
-import type { MoodFormOutput } from './moodForm';
-import { ReplaceEntrySheet } from './ReplaceEntrySheet';
 import { SelectedMood } from './SelectedMood';
 import { TagsField } from './TagsField';
-import { useMoodForm } from './useMoodForm';
+import { useMoodForm, type MoodFormControl } from './useMoodForm';
+import { useSaveMood } from './useSaveMood';
+
+function EditedEntryNotice({ entryId }: { entryId: string }): ReactNode {
+  const formatter = useFormatter();
+  const entry = useStoreState(({ journal }) =>
+    journal.moodEntries.find(({ id }) => id === entryId),
+  );
+  if (entry === undefined) {
+    return <Notice tone="warning" message="This entry has been deleted." />;
+  }
+  const dateText = formatter.formatDate(entry.date, 'monthDay');
+  return (
+    <Notice
+      tone="accent"
+      icon={Pencil}
+      message={`Editing ${dateText}, saved as ${MOOD_LABELS[entry.mood]}.`}
+    />
+  );
+}
+
+function ReplacedEntryNotice({ draft }: { draft: MoodDraft }): ReactNode {
+  const entry = useStoreState(({ journal }) => findConflictingEntry(journal.moodEntries, draft));
+  return entry && <Notice message={`This day is already saved as ${MOOD_LABELS[entry.mood]}.`} />;
+}
+
+function MoodField({ control }: { control: MoodFormControl }): ReactNode {
+  const { field, fieldState } = useController({ control, name: 'mood' });
+  return (
+    <Card>
+      <MoodPicker optionRole="radio" selectedMood={field.value} onSelect={field.onChange} />
+      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+    </Card>
+  );
+}
 
 export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEntry'>): ReactNode {
   const store = useStore();
-  const openSheet = useOpenSheet();
-  const { form, baseline, isNewEntry, usedTags, releaseDraft } = useMoodForm(route.params);
-  const { control, handleSubmit } = form;
+  const saveMood = useSaveMood();
+  const showUndoToast = useUndoToast();
+  const { form, draft, original, usedTags, changeDate, releaseDraft } = useMoodForm(route.params);
+  const { control } = form;
+  const isNew = original === undefined;
 
-  function closeScreen(toastMessage: string): void {
+  useLayoutEffect(() => {
+    navigation.setOptions({ title: isNew ? 'New mood entry' : 'Edit mood entry' });
+  }, [navigation, isNew]);
+
+  function closeScreen(): void {
     releaseDraft();
     navigation.pop();
-    showToast(toastMessage);
   }
 
-  async function saveEntry(output: MoodFormOutput): Promise<void> {
-    const entry = { id: baseline.id, ...output };
-    const { moodEntries } = store.getState().journal;
-    const conflictingEntry =
-      findConflictingEntry(moodEntries, entry) ?? findChangedEntry(moodEntries, baseline);
-    if (conflictingEntry === undefined) {
-      await saveMoodEntry(store, entry);
-      closeScreen('Mood saved');
-    } else {
-      openSheet(
-        <ReplaceEntrySheet
-          storedEntry={conflictingEntry}
-          newEntry={entry}
-          onReplaced={() => closeScreen('Mood entry replaced')}
-        />,
-      );
+  const submission = useFormSubmission(form, async (output) => {
+    const status = await saveMood({ original, edited: { ...original, id: draft.id, ...output } });
+    if (status === 'saved') {
+      closeScreen();
     }
-  }
-
-  const [submitForm, { isPending, errorMessage }] = useAsyncAction(
-    handleSubmit(saveEntry, reportInvalidForm),
-  );
+    return status;
+  });
 
   async function deleteEntry(): Promise<void> {
-    await deleteMoodEntry(store, baseline.id);
-    closeScreen('Mood entry deleted');
+    showUndoToast('Mood entry deleted', await deleteMoodEntry(store, draft.id));
+    closeScreen();
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-          <Button label="Save" isPending={isPending} onPress={submitForm} />
-        </>
-      }
-    >
+    <FormScreen submission={submission} saveLabel="Save">
+      {isNew ? <ReplacedEntryNotice draft={draft} /> : <EditedEntryNotice entryId={draft.id} />}
       <SelectedMood control={control} />
-      <DateField control={control} />
+      <DateField control={control} onChange={changeDate} />
       <MoodField control={control} />
       <TagsField control={control} usedTags={usedTags} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
-      {!isNewEntry && (
+      {!isNew && (
         <ConfirmedDeleteButton
           label="Delete entry"
           confirmTitle="Delete this mood entry?"
+          isUndoable
           onDelete={deleteEntry}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -26,16 +26,18 @@ export function TagsField({ control, usedTags }: TagsFieldProps): ReactNode {
   const errorMessage = fieldState.error?.message;
   const [isInputVisible, setIsInputVisible] = useState(false);
   // Tags are only appended, so a chip keeps its index when it is selected or deselected.
-  const [visibleTags, setVisibleTags] = useState(
+  const [offeredTags, setOfferedTags] = useState(
     () => new Set([...selectedTags, ...usedTags.slice(0, INITIAL_TAG_COUNT)]),
   );
+  const visibleTags = new Set([...offeredTags, ...selectedTags]);
   const hiddenTags = usedTags.filter((tag) => !visibleTags.has(tag));
 
   function showTags(tags: readonly string[]): void {
-    setVisibleTags(new Set([...visibleTags, ...tags]));
+    setOfferedTags(new Set([...visibleTags, ...tags]));
   }
 
   function toggleTag(tag: string): void {
+    showTags([tag]);
     field.onChange({
       selectedTags: selectedTags.includes(tag)
         ? selectedTags.filter((selectedTag) => selectedTag !== tag)

@@ -1,5 +1,5 @@
 import { buildMoodEntry } from '../../../../test/builders';
-import { hasMoodChanges, toMoodDraft } from './moodDraft';
+import { createMoodDraft, hasMoodChanges, moveNewDraft, toMoodDraft } from './moodDraft';
 
 const BASELINE = toMoodDraft(
   buildMoodEntry({ date: '2027-01-08', mood: 3, tags: ['work', 'rain'] }),
@@ -17,4 +17,28 @@ test.each([
 
 test('the same tags in another order are not a change', () => {
   expect(hasMoodChanges({ ...BASELINE, tags: ['rain', 'work'] }, BASELINE)).toBe(false);
+});
+
+describe('a new entry whose date changes', () => {
+  const ENTRIES = [
+    buildMoodEntry({ date: '2027-01-08', tags: ['work'], note: 'Slept badly.' }),
+    buildMoodEntry({ date: '2027-01-06', tags: ['rain'], note: 'Long walk.' }),
+  ];
+  const DRAFT = { ...createMoodDraft(ENTRIES, 'new', '2027-01-08'), mood: 4 };
+
+  test('leaves the saved tags and note with their day', () => {
+    expect(moveNewDraft(ENTRIES, DRAFT, '2027-01-07')).toMatchObject({
+      date: '2027-01-07',
+      mood: 4,
+      tags: [],
+      note: '',
+    });
+  });
+
+  test('keeps a typed note, and takes the saved tags of its new day', () => {
+    expect(moveNewDraft(ENTRIES, { ...DRAFT, note: 'Calm.' }, '2027-01-06')).toMatchObject({
+      tags: ['rain'],
+      note: 'Calm.',
+    });
+  });
 });

@@ -1,33 +1,41 @@
-import type { Draft } from '../../../domain/schemas/drafts';
+import type { MoodEntryFields } from '../../../domain/mood/moodEntries';
+import type { MoodDraft } from '../../../domain/schemas/drafts';
 import type { MoodEntry } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
+import { applyChangedFields, isSameValue } from '../../../lib/changedFields';
 
-export type MoodDraft = Extract<Draft, { kind: 'moodEntry' }>;
-
-export function createEmptyMoodDraft(id: string, date: LocalDate): MoodDraft {
-  return { kind: 'moodEntry', id, date, mood: null, tags: [], note: '' };
-}
-
-export function toMoodDraft({ id, date, mood, tags, note }: MoodEntry): MoodDraft {
+export function toMoodDraft({ id, date, mood, tags, note }: MoodEntryFields): MoodDraft {
   return { kind: 'moodEntry', id, date, mood, tags, note };
 }
 
-export function hasMoodChanges(draft: MoodDraft, baseline: MoodDraft): boolean {
-  return (
-    draft.date !== baseline.date ||
-    draft.mood !== baseline.mood ||
-    draft.note !== baseline.note ||
-    draft.tags.some((tag) => !baseline.tags.includes(tag)) ||
-    baseline.tags.some((tag) => !draft.tags.includes(tag))
-  );
+/** A new entry starts with the tags and note of the entry that it would replace. */
+export function createMoodDraft(
+  moodEntries: readonly MoodEntry[],
+  id: string,
+  date: LocalDate,
+): MoodDraft {
+  const replacedEntry = moodEntries.find((entry) => entry.date === date);
+  return replacedEntry === undefined
+    ? { kind: 'moodEntry', id, date, mood: null, tags: [], note: '' }
+    : { ...toMoodDraft(replacedEntry), id, mood: null };
 }
 
-/** Returns the stored entry of `baseline` if another tab has changed it since. */
-export function findChangedEntry(
+/** Moves the draft of a new entry to `date`. Only what the user entered moves with it. */
+export function moveNewDraft(
   moodEntries: readonly MoodEntry[],
-  baseline: MoodDraft,
-): MoodEntry | undefined {
-  return moodEntries.find(
-    (entry) => entry.id === baseline.id && hasMoodChanges(toMoodDraft(entry), baseline),
-  );
+  draft: MoodDraft,
+  date: LocalDate,
+): MoodDraft {
+  return applyChangedFields(createMoodDraft(moodEntries, draft.id, date), {
+    original: createMoodDraft(moodEntries, draft.id, draft.date),
+    edited: draft,
+  });
+}
+
+export function hasMoodChanges(draft: MoodDraft, baseline: MoodDraft): boolean {
+  const sortTags = ({ tags, ...fields }: MoodDraft): MoodDraft => ({
+    ...fields,
+    tags: [...tags].sort(),
+  });
+  return !isSameValue(sortTags(draft), sortTags(baseline));
 }

@@ -1,52 +1,50 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useUnsavedDraft } from '../../../components/forms/useUnsavedDraft';
+import { useScreenDraft } from '../../../components/forms/draftHooks';
 import { listDistinctTags, resolveTags } from '../../../domain/mood/tags';
+import type { MoodDraft } from '../../../domain/schemas/drafts';
+import type { MoodEntry } from '../../../domain/schemas/moodEntry';
+import type { LocalDate } from '../../../domain/time/localDate';
 import type { StackParamList } from '../../../navigation/routes';
+import { findDraft } from '../../../state/draftActions';
 import type { Store } from '../../../state/store';
 import { useStore, useStoreState } from '../../../state/StoreContext';
-import { createEmptyMoodDraft, hasMoodChanges, toMoodDraft, type MoodDraft } from './moodDraft';
+import { createMoodDraft, hasMoodChanges, moveNewDraft, toMoodDraft } from './moodDraft';
 import { createMoodFormSchema, type MoodFormOutput, type MoodFormValues } from './moodForm';
 
 type RouteParams = StackParamList['MoodEntry'];
 
 interface InitialState {
-  isNewEntry: boolean;
-  /** The stored entry, or an empty one. Any difference from it is an unsaved change. */
+  /** The stored entry as the form opened it. Undefined for a new entry. */
+  original: MoodEntry | undefined;
+  /** Any difference from it is an unsaved change. */
   baseline: MoodDraft;
   defaultValues: MoodFormValues;
 }
 
-function getInitialState(store: Store, params: RouteParams): InitialState {
-  const { journal, drafts, today } = store.getState();
-  const entryId = params.moodEntryId ?? store.createId();
-  const storedEntry = journal.moodEntries.find(({ id }) => id === entryId);
-  const storedDraft = drafts
-    .filter((draft) => draft.kind === 'moodEntry')
-    .find(({ id }) => id === entryId);
-  const isNewEntry = storedEntry === undefined;
-  const baseline = isNewEntry
-    ? createEmptyMoodDraft(entryId, params.date ?? today)
-    : toMoodDraft(storedEntry);
-  const { date, mood, tags, note } = storedDraft ?? baseline;
-  return {
-    isNewEntry,
-    baseline,
-    defaultValues: {
-      date,
-      mood: params.mood ?? mood,
-      tags: { selectedTags: tags, typedText: '' },
-      note,
-    },
-  };
+function toFormValues({ kind, id, tags, ...fields }: MoodDraft): MoodFormValues {
+  return { ...fields, tags: { selectedTags: tags, typedText: '' } };
 }
 
-interface MoodForm {
+function getInitialState(store: Store, params: RouteParams): InitialState {
+  const { journal, today } = store.getState();
+  const entryId = params.moodEntryId ?? store.createId();
+  const original = journal.moodEntries.find(({ id }) => id === entryId);
+  const baseline =
+    original === undefined
+      ? createMoodDraft(journal.moodEntries, entryId, params.date ?? today)
+      : toMoodDraft(original);
+  const draft = findDraft(store, 'moodEntry', entryId) ?? baseline;
+  const defaultValues = toFormValues({ ...draft, mood: params.mood ?? draft.mood });
+  return { original, baseline, defaultValues };
+}
+
+interface MoodForm extends Pick<InitialState, 'original'> {
   form: UseFormReturn<MoodFormValues, unknown, MoodFormOutput>;
-  baseline: MoodDraft;
-  isNewEntry: boolean;
+  draft: MoodDraft;
   usedTags: readonly string[];
+  changeDate: (date: LocalDate) => void;
   releaseDraft: () => void;
 }
 
@@ -57,7 +55,7 @@ export function useMoodForm(params: RouteParams): MoodForm {
   const store = useStore();
   const today = useStoreState((state) => state.today);
   const moodEntries = useStoreState((state) => state.journal.moodEntries);
-  const [{ isNewEntry, baseline, defaultValues }] = useState(() => getInitialState(store, params));
+  const [{ original, baseline, defaultValues }] = useState(() => getInitialState(store, params));
   // The edited entry is first, so that none of its tags is offered in a second spelling.
   const usedTags = useMemo(
     () => listDistinctTags([baseline, ...moodEntries]),
@@ -65,22 +63,25 @@ export function useMoodForm(params: RouteParams): MoodForm {
   );
 
   // After a time zone change, a stored date can be later than today. That entry stays editable.
-  const maximumDate = !isNewEntry && baseline.date > today ? baseline.date : today;
+  const maximumDate = original !== undefined && original.date > today ? original.date : today;
   const resolver = useMemo(
     () => zodResolver(createMoodFormSchema(maximumDate, usedTags)),
     [maximumDate, usedTags],
   );
   const form = useForm({ defaultValues, resolver, mode: 'onChange' });
 
-  const [date, mood, tags, note] = useWatch({
-    control: form.control,
-    name: ['date', 'mood', 'tags', 'note'],
+  const values = useWatch({ control: form.control, compute: (current: MoodFormValues) => current });
+  const draft = { ...baseline, ...values, tags: resolveTags(values.tags, usedTags) };
+  const { releaseDraft } = useScreenDraft(draft, {
+    hasChanges: hasMoodChanges(draft, baseline),
+    isSubmitting: form.formState.isSubmitting,
   });
-  const draft = useMemo(
-    () => ({ ...baseline, date, mood, tags: resolveTags(tags, usedTags), note }),
-    [baseline, date, mood, tags, note, usedTags],
-  );
-  const { releaseDraft } = useUnsavedDraft(draft, hasMoodChanges(draft, baseline));
 
-  return { form, baseline, isNewEntry, usedTags, releaseDraft };
+  function changeDate(date: LocalDate): void {
+    const nextDraft =
+      original === undefined ? moveNewDraft(moodEntries, draft, date) : { ...draft, date };
+    form.setValues(toFormValues(nextDraft), { shouldValidate: true });
+  }
+
+  return { form, draft, original, usedTags, changeDate, releaseDraft };
 }
