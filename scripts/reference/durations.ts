@@ -1,9 +1,21 @@
-import { expandGroups } from '../../src/domain/combinations/groups';
+import type { InteractionGroup } from '../../src/domain/schemas/interactionGroup';
 import type { RouteInfo } from '../../src/domain/schemas/reference';
 import { createRouteTimeline, toRangeMs } from '../../src/domain/timeline/timeline';
 import type { SharedDurations } from './overridesSchema';
 import { setRouteFigures } from './routes';
 import { getSubstance, type SubstanceTable } from './substanceTable';
+
+const SEDATIVE_GROUPS: readonly InteractionGroup[] = [
+  'antihistamine',
+  'antipsychotic',
+  'barbiturate',
+  'benzodiazepine',
+  'depressant',
+  'gabapentinoid',
+  'opioid',
+  'sedative',
+  'tricyclic',
+];
 
 /** Copies the durations of another route or substance, and records where they come from. */
 export function applySharedDurations(
@@ -48,7 +60,7 @@ function getCurveFit(routeInfo: RouteInfo, isSedative: boolean): RouteInfo['curv
  */
 export function applyCurveFits(table: SubstanceTable): void {
   for (const { routes, groups } of table.values()) {
-    const isSedative = expandGroups(groups).includes('sedative');
+    const isSedative = groups.some((group) => SEDATIVE_GROUPS.includes(group));
     for (const routeInfo of routes) {
       routeInfo.curveFit = getCurveFit(routeInfo, isSedative);
     }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
+  getFocusedRouteNameFromRoute,
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
@@ -52,15 +53,18 @@ export function TabNavigator(): ReactNode {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Tab.Navigator
-        screenOptions={{
+        screenOptions={({ route }) => ({
           headerShown: false,
           tabBarInactiveTintColor: theme.colors.secondaryText,
           tabBarLabelPosition: 'below-icon',
           // Five scaled labels do not fit a phone's width.
           tabBarAllowFontScaling: false,
           tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
-          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-        }}
+          tabBarStyle: {
+            height: TAB_BAR_HEIGHT + insets.bottom,
+            display: getFocusedRouteNameFromRoute(route) === 'HelperSummary' ? 'none' : 'flex',
+          },
+        })}
       >
         {TABS.map(({ rootName, icon }) => (
           <Tab.Screen

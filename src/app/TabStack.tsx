@@ -26,6 +26,7 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StreakExclusionsScreen } from '../features/settings/StreakExclusionsScreen';
 import { SubstanceHistoryScreen } from '../features/stats/history/SubstanceHistoryScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
+import { CombinationCheckScreen } from '../features/substances/combinationCheck/CombinationCheckScreen';
 import { CustomSubstanceEditorScreen } from '../features/substances/CustomSubstanceEditorScreen';
 import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesScreen';
 import { SubstanceLibraryScreen } from '../features/substances/SubstanceLibraryScreen';
@@ -87,6 +88,11 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         name="SubstanceLibrary"
         component={SubstanceLibraryScreen}
         options={{ title: 'Substance library' }}
+      />
+      <Screen
+        name="CombinationCheck"
+        component={CombinationCheckScreen}
+        options={{ title: 'Check a combination' }}
       />
       <Screen
         name="SubstanceReference"

@@ -22,6 +22,7 @@ export type StackParamList = Record<TabRootName, undefined> & {
   SubstanceHistory: { substanceKey: SubstanceKey };
 
   SubstanceLibrary: undefined;
+  CombinationCheck: undefined;
   SubstanceReference: { substanceKey: SubstanceKey };
   CustomSubstances: undefined;
   /** Without `customSubstanceId` it adds a substance, and `name` presets the form. */

@@ -1,3 +1,4 @@
+import { recordSeenCombinations } from '../domain/combinations/seenCombinations';
 import { applyDraft, createEmptyExperience } from '../domain/journal/experienceDraft';
 import { createDeletedError, createDuplicateError } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
@@ -34,7 +35,12 @@ export function planExperienceSave(store: Store, experience: Experience): Journa
   ) {
     throw createDuplicateError('ingestion');
   }
-  return { savedRecords: { experiences: [{ ...experience, updatedAt: store.createTimestamp() }] } };
+  // A new ingestion comes from a form that showed its notices.
+  const newIngestions = experience.ingestions.filter(({ id }) => !storedIds.has(id));
+  return {
+    savedRecords: { experiences: [{ ...experience, updatedAt: store.createTimestamp() }] },
+    ...recordSeenCombinations(store.getState().journal, newIngestions),
+  };
 }
 
 type GetChangedFields = (experience: Experience) => Partial<Experience>;

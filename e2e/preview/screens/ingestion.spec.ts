@@ -78,7 +78,7 @@ testScreen('ingestion-failed-save', async (app) => {
 testScreen('ingestion-combination', async (app) => {
   const ingestions = [{ substance: 'GHB', dose: 1, unit: 'g', time: '2027-01-08T21:00:00+01:00' }];
   await openSubstance(app, 'Alcohol', { experiences: [buildExperience({ ingestions })] });
-  return app.getText(/Alcohol \+ GHB/);
+  return app.getText('Dangerous with GHB, taken 41 min ago');
 });
 
 testScreen('ingestion-overfull', async (app) => {

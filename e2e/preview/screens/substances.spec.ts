@@ -130,21 +130,21 @@ testScreen('reference-removed', async (app) => {
 
 testScreen('combinations-list', async (app) => {
   await openReference(app, 'Tramadol');
-  await pressRow(app, 'Dangerous');
+  await app.pressButton('All combinations');
   return app.getText('With Tramadol');
 });
 
 testScreen('combinations-no-result', async (app) => {
   await openReference(app, 'Tramadol');
-  await pressRow(app, 'Dangerous');
-  await app.enterText('Search combinations', 'Ibuprofen');
+  await app.pressButton('All combinations');
+  await app.enterText('Search combinations', 'Metformin');
   return app.getText('Not in this list');
 });
 
 testScreen('combinations-notices', async (app) => {
   await app.openJournal(JOURNAL);
   await app.pressButton(/^Long evening/);
-  return app.getText(/^The list is incomplete/);
+  return app.getText(/^Combination notices are incomplete/);
 });
 
 testScreen('combinations-unlisted', async (app) => {

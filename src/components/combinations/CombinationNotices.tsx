@@ -1,100 +1,98 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  checkCombinations,
-  type CombinationNotice,
-} from '../../domain/combinations/checkCombinations';
-import {
-  describeInteraction,
-  INCOMPLETE_LIST_MESSAGE,
-  SEVERITIES,
-} from '../../domain/combinations/interactions';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import type { CombinationNotice } from '../../domain/combinations/checkCombinations';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
-import { formatEntryTime } from '../../locale/timeLabels';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Button } from '../../ui/controls/Button';
-import { Notice } from '../../ui/feedback/Notice';
+import { useFormatter } from '../../state/StoreContext';
+import { CardList } from '../../ui/Card';
+import { Touchable } from '../../ui/controls/Touchable';
+import { Icon } from '../../ui/graphics/Icon';
 import { Column } from '../../ui/layout';
+import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote } from '../../ui/Section';
+import { TONES } from '../../ui/theme/tones';
+import { NoticeBanners } from './NoticeBanners';
+import { INCOMPLETE_LIST_MESSAGE } from './noticeText';
 import { SEVERITY_STYLES } from './severityStyles';
+import { useCombinationNotices, type NoticeReport } from './useCombinationNotices';
 
-const COLLAPSED_NOTICE_COUNT = 2;
-
-interface NoticeBannerProps {
-  notice: CombinationNotice;
-  /** States when the other substance was logged. */
-  showsTime: boolean;
+/** The serious notices, which belong above everything that they concern. */
+export function OpenNotices({ report }: { report: NoticeReport }): ReactNode {
+  return <NoticeBanners notices={report.openNotices} formatTitle={report.formatTitle} />;
 }
 
-function NoticeBanner({ notice, showsTime }: NoticeBannerProps): ReactNode {
-  const formatter = useFormatter();
-  const today = useStoreState((state) => state.today);
-  const { name, otherName, otherIngestion, interaction } = notice;
-  const { label, icon, tone } = SEVERITY_STYLES[interaction.severity];
-  const date = formatter.formatRelativeDate(otherIngestion.date, today);
-  const timeLine = `\n${otherName}: ${date}, ${formatEntryTime(otherIngestion.record.time, formatter)}`;
-  return (
-    <View accessible>
-      <Notice
-        tone={tone}
-        icon={icon}
-        title={`${label}: ${name} + ${otherName}`}
-        message={describeInteraction(interaction, [name, otherName]) + (showsTime ? timeLine : '')}
-      />
-    </View>
-  );
+interface CollapsibleNoticesProps extends Pick<NoticeReport, 'formatTitle'> {
+  label: string;
+  /** Most severe first. */
+  notices: readonly CombinationNotice[];
 }
 
-/** Returns text such as `1 dangerous, 2 uncertain`. */
-function formatSeverityCounts(notices: readonly CombinationNotice[]): string {
-  return SEVERITIES.flatMap((severity) => {
-    const count = notices.filter(({ interaction }) => interaction.severity === severity).length;
-    return count === 0 ? [] : `${count} ${severity}`;
-  }).join(', ');
-}
-
-interface CombinationNoticesProps {
-  /** Stored or unsaved. Every notice involves one of them. */
-  ingestions: readonly Ingestion[];
-  /** The editor's draft, whose ingestions replace or remove the stored ones with the same IDs. */
-  draft?: ExperienceDraft;
-}
-
-/** Renders nothing unless two different substances overlap. */
-export function CombinationNotices({ ingestions, draft }: CombinationNoticesProps): ReactNode {
-  const journal = useStoreState((state) => state.journal);
+function CollapsibleNotices({ label, notices, formatTitle }: CollapsibleNoticesProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { notices, hasOverlap } = useMemo(
-    () => checkCombinations(journal, ingestions, draft),
-    [journal, ingestions, draft],
+  const [firstNotice] = notices;
+  if (firstNotice === undefined) {
+    return null;
+  }
+  const { icon, tone } = SEVERITY_STYLES[firstNotice.interaction.severity];
+  return (
+    <>
+      <CardList>
+        <Touchable
+          aria-label={label}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          <RowContent label={label} leading={<Icon icon={icon} color={TONES[tone].foreground} />}>
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" size={18} />
+          </RowContent>
+        </Touchable>
+      </CardList>
+      {isExpanded && <NoticeBanners notices={notices} formatTitle={formatTitle} />}
+    </>
   );
+}
+
+/** The other notices and the limits of the list. Renders nothing unless two substances overlap. */
+export function CollapsedNotices({ report }: { report: NoticeReport }): ReactNode {
+  const formatter = useFormatter();
+  const { hasOverlap, openNotices, seenNotices, uncertainNotices, formatTitle } = report;
   if (!hasOverlap) {
     return null;
   }
-  if (notices.length === 0) {
-    return <Footnote>This combination isn’t listed. {INCOMPLETE_LIST_MESSAGE}</Footnote>;
-  }
-
-  const visibleNotices = isExpanded ? notices : notices.slice(0, COLLAPSED_NOTICE_COUNT);
-  const overflowCounts = formatSeverityCounts(notices.slice(COLLAPSED_NOTICE_COUNT));
+  const isUnlisted = openNotices.length + seenNotices.length + uncertainNotices.length === 0;
   return (
     <Column gap="sm">
-      {visibleNotices.map((notice) => (
-        <NoticeBanner
-          key={notice.pairKey}
-          notice={notice}
-          showsTime={!ingestions.includes(notice.otherIngestion.record)}
-        />
-      ))}
-      {notices.length > COLLAPSED_NOTICE_COUNT && (
-        <Button
-          variant="text"
-          label={isExpanded ? 'Show fewer' : `Show more: ${overflowCounts}`}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-      <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
+      <CollapsibleNotices
+        label={`${formatter.formatCount(seenNotices.length, 'notice')} for your regular medicines`}
+        notices={seenNotices}
+        formatTitle={formatTitle}
+      />
+      <CollapsibleNotices
+        label={formatter.formatCount(uncertainNotices.length, 'uncertain combination')}
+        notices={uncertainNotices}
+        formatTitle={formatTitle}
+      />
+      <Footnote>
+        {isUnlisted && 'This combination isn’t listed. '}
+        {INCOMPLETE_LIST_MESSAGE}
+      </Footnote>
     </Column>
+  );
+}
+
+interface CombinationNoticesProps {
+  ingestions: readonly Ingestion[];
+  draft: ExperienceDraft;
+}
+
+/** Both parts, one below the other. */
+export function CombinationNotices({ ingestions, draft }: CombinationNoticesProps): ReactNode {
+  const report = useCombinationNotices(ingestions, draft);
+  return (
+    <>
+      <OpenNotices report={report} />
+      <CollapsedNotices report={report} />
+    </>
   );
 }

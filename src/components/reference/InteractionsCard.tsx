@@ -1,80 +1,77 @@
 import { useMemo, type ReactNode } from 'react';
-import {
-  INCOMPLETE_LIST_MESSAGE,
-  SEVERITIES,
-  type Severity,
-} from '../../domain/combinations/interactions';
-import {
-  filterBySeverity,
-  listInteractions,
-  type InteractionListItem,
-} from '../../domain/combinations/listInteractions';
-import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
+import { StyleSheet } from 'react-native';
+import { isCheckable } from '../../domain/combinations/interactionProfile';
+import { listInteractions } from '../../domain/combinations/listInteractions';
+import type { Severity } from '../../domain/combinations/rules';
+import type { Substance } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
+import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../ui/Card';
+import { Touchable } from '../../ui/controls/Touchable';
 import { IconTile } from '../../ui/graphics/IconTile';
+import { Column } from '../../ui/layout';
 import { ListRow, RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
+import { INCOMPLETE_LIST_MESSAGE } from '../combinations/noticeText';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
 import { InteractionsSheet } from './InteractionsSheet';
-
-const PREVIEW_NAME_COUNT = 4;
-
-function formatPreview(items: readonly InteractionListItem[]): string {
-  const names = items.slice(0, PREVIEW_NAME_COUNT).map(({ name }) => name);
-  const remainingCount = items.length - names.length;
-  return names.join(', ') + (remainingCount > 0 ? ` and ${remainingCount} more` : '');
-}
+import { summarizeInteractions } from './interactionSummary';
 
 function EmptyRow({ substance }: { substance: Substance }): ReactNode {
-  return isReferenceSubstance(substance) || substance.group !== null ? (
+  return isCheckable(substance) ? (
     <RowContent label="None listed" />
   ) : (
     <RowContent label="Not checked" description="This substance has no group." />
   );
 }
 
-/** One row for each severity, which opens the full list. */
+/** The first risks of each severity. Each row opens the full list. */
 export function InteractionsCard({ substance }: { substance: Substance }): ReactNode {
   const openSheet = useOpenSheet();
-  const catalog = useStoreState((state) => state.journal.catalog);
-  const ingestions = useStoreState((state) => state.journal.ingestions);
-  const items = useMemo(
-    () => listInteractions(substance, { catalog, ingestions }),
-    [substance, catalog, ingestions],
-  );
+  const journal = useStoreState((state) => state.journal);
+  const items = useMemo(() => listInteractions(substance, journal), [substance, journal]);
+  const rows = useMemo(() => summarizeInteractions(items), [items]);
+  const [firstRow] = rows;
 
-  function renderSeverityRow(severity: Severity): ReactNode {
-    const severityItems = filterBySeverity(items, severity);
-    if (severityItems.length === 0) {
-      return null;
-    }
-    const { label, icon, tone } = SEVERITY_STYLES[severity];
-    const sheet = (
-      <InteractionsSheet substanceName={substance.name} items={items} initialSeverity={severity} />
-    );
-    return (
-      <ListRow
-        key={severity}
-        leading={<IconTile icon={icon} tone={tone} size={36} />}
-        label={label}
-        description={formatPreview(severityItems)}
-        onPress={() => openSheet(sheet)}
-      />
+  function openList(severity: Severity): void {
+    openSheet(
+      <InteractionsSheet substanceName={substance.name} items={items} initialSeverity={severity} />,
     );
   }
 
   return (
     <Section title="Combinations">
       <CardList>
-        {items.length === 0 ? (
+        {rows.map(({ severity, title, risk }) => (
+          <Touchable
+            key={title}
+            aria-label={joinLabelParts([title, risk])}
+            onPress={() => openList(severity)}
+            style={styles.row}
+          >
+            <IconTile {...SEVERITY_STYLES[severity]} size={32} />
+            <Column isFlexible>
+              <Text weight="semibold">{title}</Text>
+              <Text variant="footnote" color="secondaryText">
+                {risk}
+              </Text>
+            </Column>
+          </Touchable>
+        ))}
+        {firstRow === undefined ? (
           <EmptyRow substance={substance} />
         ) : (
-          SEVERITIES.map(renderSeverityRow)
+          <ListRow label="All combinations" onPress={() => openList(firstRow.severity)} />
         )}
       </CardList>
       <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+});

@@ -1,36 +1,60 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
-  INCOMPLETE_LIST_MESSAGE,
-  SEVERITIES,
-  type Severity,
-} from '../../domain/combinations/interactions';
-import {
-  filterBySeverity,
   searchInteractions,
   type InteractionListItem,
 } from '../../domain/combinations/listInteractions';
-import { getSubstanceKey } from '../../domain/substances/substance';
+import type { Severity } from '../../domain/combinations/rules';
 import { useStoreState } from '../../state/StoreContext';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { IconTile } from '../../ui/graphics/IconTile';
+import { Column, Row } from '../../ui/layout';
 import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
+import {
+  describeRisk,
+  formatSources,
+  INCOMPLETE_LIST_MESSAGE,
+  SEVERITY_LABELS,
+} from '../combinations/noticeText';
 import { SEVERITY_STYLES } from '../combinations/severityStyles';
-import { InteractionRow } from './InteractionRow';
 
-function getItemKey({ name, substance }: InteractionListItem): string {
-  return substance === null ? name : getSubstanceKey(substance);
+interface InteractionRowProps {
+  item: InteractionListItem;
+  showsSeverity: boolean;
+}
+
+function InteractionRow({ item, showsSeverity }: InteractionRowProps): ReactNode {
+  const { name, interaction } = item;
+  const { severity, source } = interaction;
+  return (
+    <Row accessible gap="md" align="flex-start" style={styles.row}>
+      <IconTile {...SEVERITY_STYLES[severity]} size={32} />
+      <Column isFlexible gap="xxs">
+        <Text weight="semibold">
+          {showsSeverity ? `${SEVERITY_LABELS[severity]}: ${name}` : name}
+        </Text>
+        <Text variant="footnote">{describeRisk(interaction)}</Text>
+        <Text variant="caption" color="secondaryText">
+          {formatSources([source])}
+        </Text>
+      </Column>
+    </Row>
+  );
 }
 
 const EMPTY_STATE = (
   <EmptyState
     illustration={<IconIllustration icon={SearchX} tone="neutral" />}
     title="Not in this list"
-    message="The list is incomplete, so this does not mean safe. A medicine may be under its group, such as SSRIs."
+    message="The list is incomplete, so this does not mean safe."
   />
 );
 
@@ -50,13 +74,15 @@ export function InteractionsSheet({
   const [selectedSeverity, setSelectedSeverity] = useState(initialSeverity);
   const [query, setQuery] = useState('');
 
-  const severityOptions = SEVERITIES.filter(
-    (value) => filterBySeverity(items, value).length > 0,
-  ).map((value) => ({ value, label: SEVERITY_STYLES[value].label }));
+  const severities = new Set(items.map(({ interaction }) => interaction.severity));
+  const severityOptions = [...severities].map((value) => ({
+    value,
+    label: SEVERITY_LABELS[value],
+  }));
   const isSearching = query !== '';
   const visibleItems = isSearching
     ? searchInteractions(items, catalog, query)
-    : filterBySeverity(items, selectedSeverity);
+    : items.filter(({ interaction }) => interaction.severity === selectedSeverity);
 
   return (
     <Sheet isFullHeight>
@@ -77,10 +103,8 @@ export function InteractionsSheet({
           </>
         }
         items={visibleItems}
-        getKey={getItemKey}
-        renderRow={(item) => (
-          <InteractionRow substanceName={substanceName} item={item} showsSeverity={isSearching} />
-        )}
+        getKey={({ id }) => id}
+        renderRow={(item) => <InteractionRow item={item} showsSeverity={isSearching} />}
         listFooter={
           visibleItems.length === 0 ? EMPTY_STATE : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
         }
@@ -88,3 +112,7 @@ export function InteractionsSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+});

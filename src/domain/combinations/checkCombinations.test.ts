@@ -4,6 +4,8 @@ import {
   buildIngestion,
   buildSnapshot,
 } from '../../../test/builders';
+import { buildDoseSnapshot } from '../../../test/combinationBuilders';
+import { createExperienceDraft } from '../journal/experienceDraft';
 import { checkCombinations } from './checkCombinations';
 
 const ONE_TO_THREE_HOURS = { min: 1, max: 3, unit: 'hours' };
@@ -52,7 +54,7 @@ describe('overlap with another experience', () => {
     ['2027-01-07T09:01:00Z', 'dangerous'],
     ['2027-01-07T09:00:00Z', null],
   ])('includes a stored ingestion that comes later: %s', (time, expected) => {
-    expect(findSeverity('psychedelic', 'lithium', time)).toBe(expected);
+    expect(findSeverity('lithium', 'psychedelic', time)).toBe(expected);
   });
 
   test.each([
@@ -67,7 +69,7 @@ describe('overlap with another experience', () => {
     ['opioid', 'benzodiazepine', '2027-01-08T12:00:00Z', null],
     ['opioid', 'benzodiazepine', '2027-01-06T12:01:00Z', 'dangerous'],
     ['depressant', 'gabapentinoid', '2027-01-08T11:59:00Z', 'unsafe'],
-    ['maoi', 'stimulant', '2027-01-08T11:59:00Z', 'unsafe'],
+    ['maoi', 'stimulant', '2027-01-08T11:59:00Z', 'dangerous'],
   ])('lasts 24 hours for %s with %s: %s', (storedGroup, addedGroup, time, expected) => {
     expect(findSeverity(storedGroup, addedGroup, time)).toBe(expected);
   });
@@ -76,13 +78,92 @@ describe('overlap with another experience', () => {
     expect(findSeverity('stimulant', 'maoi', '2027-01-07T16:00:00Z')).toBeNull();
   });
 
-  test('is not extended for an opioid in an uncertain pair', () => {
-    expect(findSeverity('opioid', 'stimulant', '2027-01-07T16:00:00Z')).toBeNull();
+  test('is not extended for a sedative in an uncertain pair', () => {
+    expect(findSeverity('benzodiazepine', 'stimulant', '2027-01-07T16:00:00Z')).toBeNull();
   });
 
   test('keeps a timeline that is longer than 24 hours', () => {
     const threeDays = { min: 72, max: 72, unit: 'hours' };
     expect(findSeverity('opioid', 'opioid', '2027-01-10T11:00:00Z', threeDays)).toBe('unsafe');
+  });
+});
+
+/** Checks `entry` at the current time against `doses`: see `buildDoseSnapshot`. */
+function findNotice(doses, entry) {
+  const ingestion = buildIngestion(typeof entry === 'string' ? { substance: entry } : entry);
+  return checkCombinations(buildDoseSnapshot(doses), [ingestion]).notices[0];
+}
+
+describe('a washout period', () => {
+  test.each([
+    ['Fluoxetine', 21, 'Phenelzine', 35],
+    ['Olanzapine + Fluoxetine', 34, 'Ayahuasca', 35],
+    ['Phenelzine', 13, 'MDMA', 14],
+    ['Disulfiram', 10, 'Alcohol', 14],
+    ['Tadalafil', 1.5, 'Poppers', 2],
+    ['Heroin', 4, 'Naltrexone', 7],
+  ])('keeps %s, taken %d days before %s', (substance, daysAgo, entry, days) => {
+    expect(findNotice([{ substance, daysAgo }], entry).washouts).toMatchObject([
+      { substanceName: substance, days },
+    ]);
+  });
+
+  test.each([
+    ['after its last day', 'Fluoxetine', 35, 'Phenelzine'],
+    ['to a substance that it does not name', 'Sertraline', 10, 'Tramadol'],
+    ['to a reversible MAOI', 'Moclobemide', 2, 'MDMA'],
+    ['to an uncertain pair', 'Fluoxetine', 2, 'Ibuprofen'],
+    ['in the opposite order', 'Poppers', 1.5, 'Tadalafil'],
+  ])('does not apply %s', (_description, substance, daysAgo, entry) => {
+    expect(findNotice([{ substance, daysAgo }], entry)).toBeUndefined();
+  });
+
+  test('can depend on the route', () => {
+    const injection = { substance: 'Naltrexone', route: 'intramuscular', daysAgo: 25 };
+    expect(findNotice([injection], 'Heroin').washouts).toMatchObject([{ days: 30 }]);
+  });
+
+  test('is not stated for doses under a day apart', () => {
+    expect(findNotice([{ substance: 'Fluoxetine', daysAgo: 0.5 }], 'Phenelzine').washouts).toEqual(
+      [],
+    );
+  });
+});
+
+describe('a medicine without a timeline', () => {
+  const listDoses = (...ages) =>
+    ages.map((daysAgo) => ({ substance: 'Isosorbide mononitrate', daysAgo }));
+
+  test('counts 36 hours after the last of its daily doses', () => {
+    expect(findNotice(listDoses(1.5, 2.5, 3.5), 'Sildenafil').interaction.severity).toBe(
+      'dangerous',
+    );
+  });
+
+  test('stops counting 3 days after the last of its daily doses', () => {
+    expect(findNotice(listDoses(3, 4, 5), 'Sildenafil')).toBeUndefined();
+  });
+
+  test('does not count 36 hours after a single dose', () => {
+    expect(findNotice(listDoses(1.5), 'Sildenafil')).toBeUndefined();
+  });
+});
+
+describe('the route', () => {
+  test.each([
+    ['oral', 'dangerous'],
+    ['transdermal', undefined],
+  ])('%s makes ketoconazole with alprazolam %s', (route, expected) => {
+    const notice = findNotice([{ substance: 'Ketoconazole', route }], 'Alprazolam');
+    expect(notice?.interaction.severity).toBe(expected);
+  });
+
+  test.each([
+    ['oral', 'dangerous'],
+    ['intravenous', 'unsafe'],
+  ])('%s makes midazolam with ritonavir %s', (route, expected) => {
+    const notice = findNotice([{ substance: 'Ritonavir' }], { substance: 'Midazolam', route });
+    expect(notice.interaction.severity).toBe(expected);
   });
 });
 
@@ -92,11 +173,18 @@ describe('notices', () => {
     expect(listNoticeLabels(buildSnapshot(), ingestions)).toEqual(['Alcohol + GHB: dangerous']);
   });
 
+  test('name the dose before a past entry, not a later one', () => {
+    const doses = [0, 1, 2].map((daysAgo) => ({ substance: 'Sertraline', daysAgo }));
+    const notice = findNotice(doses, { substance: 'Tramadol', time: '2027-01-07T08:00:00+01:00' });
+    expect(notice.otherIngestion.date).toBe('2027-01-06');
+  });
+
   test('start with the most severe', () => {
     const ingestions = buildIngestions('Cannabis', 'LSD', 'Tramadol');
     expect(listNoticeLabels(buildSnapshot(), ingestions)).toEqual([
       'LSD + Tramadol: unsafe',
       'Cannabis + LSD: uncertain',
+      'Cannabis + Tramadol: uncertain',
     ]);
   });
 });
@@ -128,9 +216,8 @@ describe('hasOverlap', () => {
 });
 
 describe('unsaved ingestions', () => {
-  const journal = buildSnapshot({
-    experiences: [buildExperience({ ingestions: [{ id: 'stored', substance: 'Alcohol' }] })],
-  });
+  const experience = buildExperience({ ingestions: [{ id: 'stored', substance: 'Alcohol' }] });
+  const journal = buildSnapshot({ experiences: [experience] });
   const ghbIngestions = buildIngestions('GHB');
 
   test('replace the stored one with the same ID', () => {
@@ -139,13 +226,13 @@ describe('unsaved ingestions', () => {
   });
 
   test('ignore one that the draft has removed', () => {
-    const draft = { ingestions: [], removedIngestionIds: ['stored'] };
+    const draft = { ...createExperienceDraft(experience), removedIngestionIds: ['stored'] };
     expect(listNoticeLabels(journal, ghbIngestions, draft)).toEqual([]);
   });
 
   test('are checked against the version in the draft', () => {
     const editedIngestion = buildIngestion({ id: 'stored', substance: 'GBL' });
-    const draft = { ingestions: [editedIngestion], removedIngestionIds: [] };
-    expect(listNoticeLabels(journal, ghbIngestions, draft)).toEqual(['GHB + GBL: unsafe']);
+    const draft = { ...createExperienceDraft(experience), ingestions: [editedIngestion] };
+    expect(listNoticeLabels(journal, ghbIngestions, draft)).toEqual(['GHB + GBL: dangerous']);
   });
 });

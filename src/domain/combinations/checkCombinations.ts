@@ -1,18 +1,32 @@
+import { groupBy } from '../../lib/arrays/groupBy';
 import { toDatedIngestion, type DatedIngestion } from '../journal/datedRecords';
-import { groupBySubstance } from '../journal/groupBySubstance';
+import { overlayDraft } from '../journal/experienceDraft';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { ExperienceDraft } from '../schemas/drafts';
 import type { Ingestion } from '../schemas/ingestion';
-import { listOverlapCandidates } from '../timeline/running';
-import { findCombination, getExtendedEndMs, type Combination } from './findCombination';
-import { compareSeverity, type Interaction } from './interactions';
+import { getRunningEndMs, listOverlapCandidates } from '../timeline/running';
+import { findDoseOverlap, groupIntoSeries, type DoseOverlap, type DoseSeries } from './doseOverlap';
+import {
+  compareSeverity,
+  findProfileInteraction,
+  isSerious,
+  type Interaction,
+} from './interactions';
+import { getLongestWashoutMs, type Washout } from './washouts';
 
 const UNSAVED_EXPERIENCE_ID = 'unsaved';
 
-type IngestionChanges = Pick<ExperienceDraft, 'ingestions' | 'removedIngestionIds'>;
-
-export interface CombinationNotice extends Combination {
+export interface PairNotice {
+  name: string;
+  otherName: string;
   interaction: Interaction;
+  /** The periods to state with the notice. */
+  washouts: Washout[];
+}
+
+export interface CombinationNotice extends PairNotice, DoseOverlap {
+  /** The same for both orders of the two substances. */
+  pairKey: string;
 }
 
 interface CombinationReport {
@@ -22,28 +36,55 @@ interface CombinationReport {
   hasOverlap: boolean;
 }
 
-/** Returns `checkedIngestions` and their overlap candidates, with `draft` applied, newest first. */
+/** Returns the stored ingestions that are near enough to overlap one of `ingestions`. */
 function listNearbyIngestions(
   journal: JournalSnapshot,
-  checkedIngestions: readonly DatedIngestion[],
-  draft: IngestionChanges,
+  ingestions: readonly DatedIngestion[],
 ): DatedIngestion[] {
-  const storedIngestions = listOverlapCandidates(
-    journal,
-    Math.min(...checkedIngestions.map(({ timeMs }) => timeMs)),
-    Math.max(...checkedIngestions.map((ingestion) => getExtendedEndMs(ingestion, journal.catalog))),
+  const washoutMs = getLongestWashoutMs();
+  let startMs = Infinity;
+  let endMs = -Infinity;
+  for (const ingestion of ingestions) {
+    const { timeMs } = ingestion;
+    startMs = Math.min(startMs, timeMs - washoutMs);
+    endMs = Math.max(endMs, timeMs + washoutMs, getRunningEndMs(ingestion, journal.catalog));
+  }
+  return listOverlapCandidates(journal, startMs, endMs);
+}
+
+function findPairNotice(
+  journal: JournalSnapshot,
+  checked: DoseSeries,
+  other: DoseSeries,
+): CombinationNotice | null {
+  const interaction = findProfileInteraction(checked.profile, other.profile);
+  if (interaction === null) {
+    return null;
+  }
+  const overlap = findDoseOverlap(journal, checked, other, { hasWashouts: isSerious(interaction) });
+  return (
+    overlap && {
+      ...overlap,
+      pairKey: [checked.substanceKey, other.substanceKey].sort().join(' '),
+      name: checked.name,
+      otherName: other.name,
+      interaction,
+    }
   );
-  const draftIngestions = draft.ingestions.map((record) =>
-    toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, journal.settings.dayStartHour),
+}
+
+export function isOtherLater({ ingestion, otherIngestion }: DoseOverlap): boolean {
+  return otherIngestion.timeMs > ingestion.timeMs;
+}
+
+/** Two substances can have several notices: one for each order and each pair of routes. */
+function deduplicateNotices(notices: readonly CombinationNotice[]): CombinationNotice[] {
+  const sortedNotices = [...notices].sort(
+    (first, second) =>
+      compareSeverity(first.interaction, second.interaction) ||
+      Number(isOtherLater(first)) - Number(isOtherLater(second)),
   );
-  const candidatesById = new Map(
-    [...storedIngestions, ...draftIngestions, ...checkedIngestions].map((item) => [
-      item.record.id,
-      item,
-    ]),
-  );
-  draft.removedIngestionIds.forEach((id) => candidatesById.delete(id));
-  return [...candidatesById.values()].sort((first, second) => second.timeMs - first.timeMs);
+  return [...groupBy(sortedNotices, ({ pairKey }) => pairKey).values()].map(([notice]) => notice);
 }
 
 /**
@@ -53,30 +94,32 @@ function listNearbyIngestions(
 export function checkCombinations(
   journal: JournalSnapshot,
   ingestions: readonly Ingestion[],
-  draft: IngestionChanges = { ingestions: [], removedIngestionIds: [] },
+  draft?: ExperienceDraft,
 ): CombinationReport {
   const { catalog, settings } = journal;
   const checkedIngestions = ingestions.map((record) =>
     toDatedIngestion(record, UNSAVED_EXPERIENCE_ID, settings.dayStartHour),
   );
-  const otherGroups = groupBySubstance(
-    listNearbyIngestions(journal, checkedIngestions, draft),
-    catalog,
+  const ingestionsById = new Map(
+    overlayDraft(journal, listNearbyIngestions(journal, checkedIngestions), draft)
+      .concat(checkedIngestions)
+      .map((ingestion) => [ingestion.record.id, ingestion]),
   );
 
-  const combinations = new Map<string, Combination>();
-  for (const group of groupBySubstance(checkedIngestions, catalog)) {
-    for (const otherGroup of otherGroups) {
-      const combination = findCombination(group, otherGroup, catalog);
-      if (combination !== null && !combinations.has(combination.pairKey)) {
-        combinations.set(combination.pairKey, combination);
-      }
-    }
-  }
-  return {
-    notices: [...combinations.values()]
-      .filter((combination): combination is CombinationNotice => combination.interaction !== null)
-      .sort((first, second) => compareSeverity(first.interaction, second.interaction)),
-    hasOverlap: combinations.size > 0,
-  };
+  const allSeries = groupIntoSeries([...ingestionsById.values()], catalog);
+  const pairs = groupIntoSeries(checkedIngestions, catalog).flatMap((checked) =>
+    allSeries
+      .filter(({ substanceKey }) => substanceKey !== checked.substanceKey)
+      .map((other) => [checked, other] as const),
+  );
+  const notices = deduplicateNotices(
+    pairs.flatMap(([checked, other]) => findPairNotice(journal, checked, other) ?? []),
+  );
+  const hasOverlap =
+    notices.length > 0 ||
+    pairs.some(
+      ([checked, other]) =>
+        findDoseOverlap(journal, checked, other, { hasWashouts: false }) !== null,
+    );
+  return { notices, hasOverlap };
 }

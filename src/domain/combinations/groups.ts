@@ -55,24 +55,3 @@ export const INTERACTION_GROUP_LABELS: Record<InteractionGroup, string> = {
   stimulant: 'Stimulants',
   tricyclic: 'Tricyclic antidepressants',
 };
-
-/** For a group, all the broader groups that contain it. */
-const SUPERGROUPS: Partial<Record<InteractionGroup, InteractionGroup[]>> = {
-  antihistamine: ['sedative'],
-  antipsychotic: ['sedative'],
-  barbiturate: ['depressant', 'sedative'],
-  benzodiazepine: ['depressant', 'sedative'],
-  depressant: ['sedative'],
-  gabapentinoid: ['depressant', 'sedative'],
-  lithium: ['serotonergic'],
-  maoi: ['antidepressant', 'serotonergic'],
-  opioid: ['depressant', 'sedative'],
-  snri: ['antidepressant', 'serotonergic'],
-  ssri: ['antidepressant', 'serotonergic'],
-  tricyclic: ['antidepressant', 'sedative', 'serotonergic'],
-};
-
-/** Returns `groups`, then the broader groups that contain them. */
-export function expandGroups(groups: readonly InteractionGroup[]): InteractionGroup[] {
-  return [...new Set([...groups, ...groups.flatMap((group) => SUPERGROUPS[group] ?? [])])];
-}

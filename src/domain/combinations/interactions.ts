@@ -1,141 +1,163 @@
-import type { InteractionGroup } from '../schemas/interactionGroup';
-import { REFERENCE } from '../substances/reference';
 import { getSubstanceKey, type Substance } from '../substances/substance';
-import { createSubstanceProfile, type InteractionProfile } from './interactionProfile';
+import {
+  findPair,
+  getSubstanceProfile,
+  isProfileMatch,
+  type InteractionProfile,
+  type Subject,
+} from './interactionProfile';
+import { getRulesFile, SEVERITIES, type Rule, type Severity } from './rules';
 
-/** Highest first. */
-export const SEVERITIES = ['dangerous', 'unsafe', 'uncertain'] as const;
-export type Severity = (typeof SEVERITIES)[number];
+const UNSPECIFIED_RISK = 'Their effects together are hard to predict.';
+const DEFAULT_SHARED_INGREDIENT_RULE = {
+  severity: 'uncertain',
+  risk: 'The doses add up.',
+} as const;
 
-export const INCOMPLETE_LIST_MESSAGE = 'The list is incomplete. No notice does not mean safe.';
+/** Of equally severe findings, the one with the first of these sources is shown. */
+const SOURCES = ['label', 'dataset', 'model'] as const;
 
-interface ClassRule {
-  groups: readonly [InteractionGroup, InteractionGroup];
-  noticeText: string;
-}
+/** What supports the pair. The risk sentence is always the app's own. */
+export type InteractionSource = (typeof SOURCES)[number];
 
-/** A pair with one substance in each of `groups` is at least `unsafe`. The first match is named. */
-const CLASS_RULES: readonly ClassRule[] = [
-  {
-    groups: ['opioid', 'opioid'],
-    noticeText: 'Both are opioids. Their effects add up, and can slow or stop breathing.',
-  },
-  {
-    groups: ['sedative', 'sedative'],
-    noticeText:
-      'Both depress the central nervous system. Their effects add up, and can cause ' +
-      'unconsciousness and slowed breathing.',
-  },
-  {
-    groups: ['serotonergic', 'serotonergic'],
-    noticeText:
-      'Both raise serotonin levels. Together they can cause serotonin syndrome, which can be fatal.',
-  },
-  {
-    groups: ['dissociative', 'depressant'],
-    noticeText:
-      'A dissociative adds to a depressant. Together they can cause unconsciousness and slowed breathing.',
-  },
-  {
-    groups: ['maoi', 'stimulant'],
-    noticeText:
-      'An MAOI can intensify a stimulant. Together they can cause very high blood pressure.',
-  },
-];
-
-interface DatasetInteraction {
-  source: 'dataset';
+interface Finding {
   severity: Severity;
-  /** The substance or class whose list has the entry, such as `MDMA`. */
-  listedBy: string;
-  /** The entry that covers the other substance, such as `MAOIs`. */
-  listedAs: string;
+  risk: string;
+  condition?: string;
+  source: InteractionSource;
 }
 
-/** The app's own rule, which must not be credited to the dataset. */
-interface ClassInteraction extends ClassRule {
-  source: 'class';
-  severity: 'unsafe';
+export interface Interaction extends Omit<Finding, 'condition'> {
+  /** Sentences that limit the risk in ways that the journal cannot check. */
+  conditions: string[];
+  sharedIngredientNames: string[];
 }
 
-export type Interaction = DatasetInteraction | ClassInteraction;
-
-/** Orders the more severe interaction first. */
-export function compareSeverity(first: Interaction, second: Interaction): number {
+/** Orders the more severe one first. */
+export function compareSeverity(
+  first: { severity: Severity },
+  second: { severity: Severity },
+): number {
   return SEVERITIES.indexOf(first.severity) - SEVERITIES.indexOf(second.severity);
 }
 
-function findListing(
-  listingProfile: InteractionProfile,
-  other: InteractionProfile,
-  severity: Severity,
-): DatasetInteraction | null {
-  for (const { name, lists } of listingProfile.subjects) {
-    const listedSubject = other.subjects.find(({ id }) => lists?.[severity].includes(id));
-    if (listedSubject !== undefined) {
-      return { source: 'dataset', severity, listedBy: name, listedAs: listedSubject.name };
-    }
-  }
-  return null;
+export function isSerious({ severity }: { severity: Severity }): boolean {
+  return severity !== 'uncertain';
 }
 
-function findClassInteraction(
+function getRuleSource(
+  { labels }: Rule,
   first: InteractionProfile,
   second: InteractionProfile,
-): ClassInteraction | null {
-  const rule = CLASS_RULES.find(
-    ({ groups: [group, otherGroup] }) =>
-      (first.groups.includes(group) && second.groups.includes(otherGroup)) ||
-      (second.groups.includes(group) && first.groups.includes(otherGroup)),
+): InteractionSource {
+  const hasLabel = labels.some(
+    ({ of, names }) =>
+      (isProfileMatch(first, of) && isProfileMatch(second, names)) ||
+      (isProfileMatch(second, of) && isProfileMatch(first, names)),
   );
-  return rule === undefined ? null : { source: 'class', severity: 'unsafe', ...rule };
+  return hasLabel ? 'label' : 'model';
+}
+
+function isListingIgnored(listingSubject: Subject, listedSubject: Subject): boolean {
+  return getRulesFile().ignoredListings.some(
+    ({ listedBy, listedAs }) => listedBy.has(listingSubject.id) && listedAs.has(listedSubject.id),
+  );
+}
+
+function hasListing(
+  listingProfile: InteractionProfile,
+  listedProfile: InteractionProfile,
+  severity: Severity,
+): boolean {
+  return listingProfile.subjects.some((listingSubject) => {
+    const listedIds = listingSubject.interactions?.[severity];
+    return (
+      listedIds !== undefined &&
+      listedProfile.subjects.some(
+        (subject) => listedIds.includes(subject.id) && !isListingIgnored(listingSubject, subject),
+      )
+    );
+  });
+}
+
+/** The dataset gives only a severity, so the risk comes from `rule` or from `datasetRisks`. */
+function checkDataset(
+  first: InteractionProfile,
+  second: InteractionProfile,
+  rule: Rule | undefined,
+): Finding | undefined {
+  const severity = SEVERITIES.find(
+    (value) => hasListing(first, second, value) || hasListing(second, first, value),
+  );
+  if (severity === undefined) {
+    return undefined;
+  }
+  const { serious, uncertain } = getRulesFile().datasetRisks;
+  const pairRisk =
+    rule !== undefined && isSerious(rule)
+      ? rule
+      : (findPair(isSerious({ severity }) ? serious : uncertain, first, second) ?? rule);
+  return { severity, risk: pairRisk?.risk ?? UNSPECIFIED_RISK, source: 'dataset' };
+}
+
+function checkSharedIngredient(ingredient: Substance): Finding {
+  const profile = getSubstanceProfile(ingredient);
+  const { severity, risk } =
+    getRulesFile().sharedIngredients.rules.find(({ ingredients }) =>
+      isProfileMatch(profile, ingredients),
+    ) ?? DEFAULT_SHARED_INGREDIENT_RULE;
+  return { severity, risk, source: 'model' };
+}
+
+function findTopicalCondition(profiles: readonly InteractionProfile[]): string | undefined {
+  const { substances, condition } = getRulesFile().topicalForms;
+  const canBeTopical = profiles.some(
+    (profile) => profile.route === undefined && isProfileMatch(profile, substances),
+  );
+  return canBeTopical ? condition : undefined;
 }
 
 export function findProfileInteraction(
   first: InteractionProfile,
   second: InteractionProfile,
 ): Interaction | null {
-  const findEitherListing = (severity: Severity): DatasetInteraction | null =>
-    findListing(first, second, severity) ?? findListing(second, first, severity);
-  return (
-    findEitherListing('dangerous') ??
-    findEitherListing('unsafe') ??
-    findClassInteraction(first, second) ??
-    findEitherListing('uncertain')
+  const rule = findPair(getRulesFile().rules, first, second);
+  const sharedIngredients = first.ingredients.filter(
+    (item) =>
+      second.ingredients.includes(item) && !getRulesFile().sharedIngredients.except.has(item.id),
   );
-}
-
-/**
- * Returns the most severe notice for two different substances. Argument order decides only whose
- * list is quoted where both have the entry. Null means that nothing is listed, not that it is safe.
- */
-export function findInteraction(
-  firstSubstance: Substance,
-  secondSubstance: Substance,
-): Interaction | null {
-  if (getSubstanceKey(firstSubstance) === getSubstanceKey(secondSubstance)) {
+  const findings: (Finding | undefined)[] = [
+    rule && { ...rule, source: getRuleSource(rule, first, second) },
+    checkDataset(first, second, rule),
+    ...sharedIngredients.map(checkSharedIngredient),
+  ];
+  const [finding] = findings
+    .filter((candidate) => candidate !== undefined)
+    .sort(
+      (one, other) =>
+        compareSeverity(one, other) || SOURCES.indexOf(one.source) - SOURCES.indexOf(other.source),
+    );
+  if (finding === undefined) {
     return null;
   }
-  return findProfileInteraction(
-    createSubstanceProfile(firstSubstance),
-    createSubstanceProfile(secondSubstance),
-  );
+  const { severity, risk, condition, source } = finding;
+  return {
+    severity,
+    risk,
+    source,
+    conditions: [condition, findTopicalCondition([first, second])].filter(
+      (sentence) => sentence !== undefined,
+    ),
+    sharedIngredientNames: sharedIngredients.map(({ name }) => name),
+  };
 }
 
 /**
- * Returns the text below a title that shows `pairNames` and the severity. It credits the dataset
- * only for what its lists say, and names a group or parent through which they cover the pair.
+ * Returns the most severe notice for two different substances, by any route. Null means that
+ * nothing is listed, not that the pair is safe.
  */
-export function describeInteraction(
-  interaction: Interaction,
-  pairNames: readonly string[],
-): string {
-  if (interaction.source === 'class') {
-    return interaction.noticeText;
-  }
-  const credit = `Listed by ${REFERENCE.attribution.figureSources.psychonautwiki.name}`;
-  const otherNames = [...new Set([interaction.listedBy, interaction.listedAs])].filter(
-    (name) => !pairNames.includes(name),
-  );
-  return otherNames.length === 0 ? `${credit}.` : `${credit} under ${otherNames.join(' and ')}.`;
+export function findInteraction(first: Substance, second: Substance): Interaction | null {
+  return getSubstanceKey(first) === getSubstanceKey(second)
+    ? null
+    : findProfileInteraction(getSubstanceProfile(first), getSubstanceProfile(second));
 }

@@ -1,86 +1,95 @@
 import { foldText } from '../../lib/text/foldText';
 import { sortByName } from '../../lib/text/sortByName';
 import type { JournalSnapshot } from '../journal/snapshot';
-import { INTERACTION_GROUPS } from '../schemas/interactionGroup';
-import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { findMatchingKeys } from '../substances/search';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
-import { INTERACTION_GROUP_LABELS } from './groups';
-import { createGroupProfile, createSubstanceProfile } from './interactionProfile';
+import {
+  createGroupProfile,
+  getSubstanceProfile,
+  isProfileMatch,
+  listGroupSubjects,
+  type InteractionProfile,
+} from './interactionProfile';
 import {
   compareSeverity,
   findInteraction,
   findProfileInteraction,
   type Interaction,
-  type Severity,
 } from './interactions';
+import { getRulesFile, SEVERITIES } from './rules';
 
-const RELEVANCE_RANKS = { inJournal: 0, named: 1, other: 2 };
+/** Bounds the search for the user's own substances: 3 months at 24 doses a day. */
+const MAX_SCANNED_INGESTION_COUNT = 2200;
+
+/** `named` is what a rule or a list names itself; `member` is covered through its group. */
+const RELEVANCES = ['inJournal', 'named', 'member'] as const;
 
 export interface InteractionListItem {
+  /** A substance ID or a group ID. */
+  id: string;
   name: string;
-  /** Null for a group or a label that has no entry, such as SSRIs or Grapefruit. */
+  /** Null for a group, such as SSRIs. */
   substance: Substance | null;
   interaction: Interaction;
+  relevance: (typeof RELEVANCES)[number];
 }
 
-function listGroupItems(substance: Substance): InteractionListItem[] {
-  const profile = createSubstanceProfile(substance);
-  return INTERACTION_GROUPS.flatMap((group) => {
-    const interaction = findProfileInteraction(profile, createGroupProfile([group]));
-    return interaction
-      ? { name: INTERACTION_GROUP_LABELS[group], substance: null, interaction }
-      : [];
-  });
-}
-
-function listSubstanceItems(
-  substance: Substance,
-  catalog: SubstanceCatalog,
-): InteractionListItem[] {
-  return [...catalog.values()].flatMap((other) => {
-    const interaction = findInteraction(substance, other);
-    return interaction ? { name: other.name, substance: other, interaction } : [];
-  });
-}
-
-function getRelevanceRank(
-  { name, substance, interaction }: InteractionListItem,
-  loggedKeys: ReadonlySet<SubstanceKey>,
-): number {
-  if (substance === null) {
-    return RELEVANCE_RANKS.named;
-  }
-  if (!isReferenceSubstance(substance) || loggedKeys.has(getSubstanceKey(substance))) {
-    return RELEVANCE_RANKS.inJournal;
-  }
-  const isListedByName = interaction.source === 'dataset' && interaction.listedAs === name;
-  return isListedByName ? RELEVANCE_RANKS.named : RELEVANCE_RANKS.other;
+/** Returns the IDs that the rules, then the dataset's lists, name opposite `profile`. */
+function listNamedIds(profile: InteractionProfile): string[] {
+  const ruleIds = getRulesFile().rules.flatMap(({ first, second }) => [
+    ...(isProfileMatch(profile, first) ? second : []),
+    ...(isProfileMatch(profile, second) ? first : []),
+  ]);
+  const datasetIds = profile.subjects.flatMap(({ interactions }) =>
+    SEVERITIES.flatMap((severity) => interactions?.[severity] ?? []),
+  );
+  return [...new Set([...ruleIds, ...datasetIds])];
 }
 
 /**
- * Returns everything that gets a notice with `substance`, most severe first. A list can have over
- * 200 items, so each severity starts with custom and logged substances, then groups and the
- * substances that its own lists name, then the rest. Each part is sorted by name.
+ * Returns everything that gets a notice with `substance`, most severe first. A list can have
+ * hundreds of items, so each severity is ordered by relevance.
  */
 export function listInteractions(
   substance: Substance,
-  { catalog, ingestions }: Pick<JournalSnapshot, 'catalog' | 'ingestions'>,
+  journal: JournalSnapshot,
 ): InteractionListItem[] {
-  const loggedKeys = new Set(ingestions.map(({ substanceKey }) => substanceKey));
-  return sortByName([...listGroupItems(substance), ...listSubstanceItems(substance, catalog)]).sort(
+  const profile = getSubstanceProfile(substance);
+  const namedIndexes = new Map(listNamedIds(profile).map((id, index) => [id, index]));
+  const loggedKeys = new Set(
+    journal.ingestions
+      .slice(0, MAX_SCANNED_INGESTION_COUNT)
+      .map(({ substanceKey }) => substanceKey),
+  );
+
+  const groupItems = listGroupSubjects()
+    .filter(({ id }) => namedIndexes.has(id))
+    .flatMap(({ id, name }): InteractionListItem[] => {
+      const interaction = findProfileInteraction(profile, createGroupProfile(id));
+      return interaction ? [{ id, name, substance: null, interaction, relevance: 'named' }] : [];
+    });
+  const substanceItems = [...journal.catalog].flatMap(([key, other]): InteractionListItem[] => {
+    const { id, name } = other;
+    const interaction = findInteraction(substance, other);
+    const isInJournal = !isReferenceSubstance(other) || loggedKeys.has(key);
+    const listedRelevance = namedIndexes.has(id) ? 'named' : 'member';
+    const relevance = isInJournal ? 'inJournal' : listedRelevance;
+    return interaction ? [{ id, name, substance: other, interaction, relevance }] : [];
+  });
+
+  // Lithium is both a substance and a group.
+  const distinctGroupItems = groupItems.filter(
+    (group) => !substanceItems.some(({ name }) => name === group.name),
+  );
+  const getNamedIndex = ({ id }: InteractionListItem): number =>
+    namedIndexes.get(id) ?? namedIndexes.size;
+  return sortByName([...distinctGroupItems, ...substanceItems]).sort(
     (first, second) =>
       compareSeverity(first.interaction, second.interaction) ||
-      getRelevanceRank(first, loggedKeys) - getRelevanceRank(second, loggedKeys),
+      RELEVANCES.indexOf(first.relevance) - RELEVANCES.indexOf(second.relevance) ||
+      getNamedIndex(first) - getNamedIndex(second),
   );
-}
-
-export function filterBySeverity(
-  items: readonly InteractionListItem[],
-  severity: Severity,
-): InteractionListItem[] {
-  return items.filter(({ interaction }) => interaction.severity === severity);
 }
 
 /** Returns the items that match `query`, by name or alias, in the order of `items`. */

@@ -50,6 +50,7 @@ export const DEFAULT_SETTINGS: Settings = {
   weekStart: 'region',
   dayStartHour: 0,
   substanceFilter: 'allButExcluded',
+  seenCombinations: [],
   lastBackupAt: null,
   referenceVersion: REFERENCE.referenceVersion,
 };

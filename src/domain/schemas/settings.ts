@@ -18,6 +18,8 @@ export const settingsSchema = z.object({
   substanceFilter: z
     .union([z.enum(['all', 'allButExcluded']), substanceKeySchema])
     .default('allButExcluded'),
+  /** The serious notices between two medications that were shown in full: see `getSeenKey`. */
+  seenCombinations: z.array(z.string()).default([]),
   lastBackupAt: instantSchema.nullable(),
   referenceVersion: z.string(),
 });

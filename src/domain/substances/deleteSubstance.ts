@@ -32,6 +32,9 @@ export function replaceSubstanceInSettings(
   return {
     ...settings,
     streakExcluded: settings.streakExcluded.filter((key) => key !== sourceKey),
+    seenCombinations: settings.seenCombinations.filter(
+      (key) => !key.split(' ').includes(sourceKey),
+    ),
     substanceFilter: settings.substanceFilter === sourceKey ? nextFilter : settings.substanceFilter,
   };
 }

@@ -12,6 +12,10 @@ const SUBSTANCES_BY_ID = new Map(
   REFERENCE.substances.map((substance) => [substance.id, substance]),
 );
 
+export function findReferenceSubstance(id: string): ReferenceSubstance | undefined {
+  return SUBSTANCES_BY_ID.get(id);
+}
+
 export function findParent({ parentId }: ReferenceSubstance): ReferenceSubstance | undefined {
   return parentId === null ? undefined : SUBSTANCES_BY_ID.get(parentId);
 }

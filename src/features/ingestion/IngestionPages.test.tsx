@@ -86,7 +86,7 @@ describe('substance picker', () => {
   test('shows a combination notice before saving', async () => {
     await openPicker({ substance: 'GHB' });
     await pickSubstance('Alcohol');
-    expect(screen.getByText(/Alcohol \+ GHB/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Dangerous with GHB, taken/)).toBeOnTheScreen();
   });
 
   test('saves despite a combination notice', async () => {

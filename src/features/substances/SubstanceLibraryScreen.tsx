@@ -13,6 +13,7 @@ import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { SectionList } from '../../ui/lists/SectionList';
 import { ClassFilter } from './ClassFilter';
+import { CombinationCheckRow } from './combinationCheck/CombinationCheckRow';
 import { listLibraryClasses, type LibraryClass } from './substanceClasses';
 
 const getKey = ({ substanceKey }: SubstanceMatch): string => substanceKey;
@@ -86,6 +87,7 @@ export function SubstanceLibraryScreen({
       header={
         <>
           <SearchField label="Search by name or alias" value={query} onChangeText={setQuery} />
+          {query === '' && <CombinationCheckRow />}
           <ClassFilter value={className} onChange={setClassName} />
           {matches.length === 0 && emptyState}
         </>

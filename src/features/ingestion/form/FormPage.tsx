@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
+import { CollapsedNotices, OpenNotices } from '../../../components/combinations/CombinationNotices';
+import { useCombinationNotices } from '../../../components/combinations/useCombinationNotices';
 import { SaveButton, type SaveButtonProps } from '../../../components/forms/SaveButton';
 import { useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
@@ -37,6 +38,7 @@ export function FormPage({
     () => listOtherDoseTimes(request, journal, targetExperience.experience),
     [request, journal, targetExperience.experience],
   );
+  const noticeReport = useCombinationNotices([preview], getDraft(request));
   return (
     <SheetPage
       title={getEditedIngestion(request) === undefined ? 'Add ingestion' : 'Edit ingestion'}
@@ -60,11 +62,12 @@ export function FormPage({
         onChange={() => onOpenPage('substance')}
         onOpenReference={() => onOpenPage('reference')}
       />
-      <CombinationNotices ingestions={[preview]} draft={getDraft(request)} />
+      <OpenNotices report={noticeReport} />
       <RecentDosesNotice log={log} preview={preview} />
       <RouteField formState={formState} />
       <DoseCard formState={formState} onChangeUnit={() => onOpenPage('unit')} />
       <DetailsCard control={control} doseTimes={doseTimes} />
+      <CollapsedNotices report={noticeReport} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {request.mode === 'edit' && <DeleteIngestionButton request={request} />}
     </SheetPage>

@@ -1,20 +1,18 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { CombinationNotices } from '../../../components/combinations/CombinationNotices';
+import { CollapsedNotices, OpenNotices } from '../../../components/combinations/CombinationNotices';
+import { useCombinationNotices } from '../../../components/combinations/useCombinationNotices';
 import { TimelineChart } from '../../../components/timeline/TimelineChart';
-import { checkCombinations } from '../../../domain/combinations/checkCombinations';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { getJournalDate } from '../../../domain/time/journalDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { SectionList } from '../../../ui/lists/SectionList';
-import { Section } from '../../../ui/Section';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ExperienceActions } from './ExperienceActions';
 import { listExperienceEntries, type ExperienceEntry } from './experienceEntries';
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceReflection } from './ExperienceReflection';
 import { IngestionRow } from './IngestionRow';
-import { SeriousCombinations } from './SeriousCombinations';
 import { SubstanceTotals } from './SubstanceTotals';
 import { TimedNoteRow } from './TimedNoteRow';
 
@@ -26,11 +24,7 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
   const { record } = experience;
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
-  const journal = useStoreState((state) => state.journal);
-  const { notices, hasOverlap } = useMemo(
-    () => checkCombinations(journal, record.ingestions),
-    [journal, record],
-  );
+  const noticeReport = useCombinationNotices(record.ingestions);
   const entries = useMemo(() => listExperienceEntries(experience), [experience]);
   const getDayTitle = useCallback(
     ({ time }: ExperienceEntry) =>
@@ -55,7 +49,7 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
       header={
         <>
           <ExperienceHeading experience={experience} />
-          <SeriousCombinations ingestions={record.ingestions} notices={notices} />
+          <OpenNotices report={noticeReport} />
           <TimelineChart experience={experience} />
           <ExperienceActions experience={record} />
           <SubstanceTotals experience={experience} />
@@ -63,11 +57,7 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
       }
       footer={
         <Column gap="md">
-          {hasOverlap && (
-            <Section title="Combinations">
-              <CombinationNotices ingestions={record.ingestions} />
-            </Section>
-          )}
+          <CollapsedNotices report={noticeReport} />
           <ExperienceReflection experience={record} />
         </Column>
       }

@@ -1,20 +1,45 @@
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NoticeBanners } from '../../../components/combinations/NoticeBanners';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Card } from '../../../ui/Card';
+import { Card, CardList } from '../../../ui/Card';
 import { Icon } from '../../../ui/graphics/Icon';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/Screen';
+import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { listCurrentSubstances } from './currentSubstances';
+import { createHelperSummary, type HelperItem } from './helperSummary';
 import { SubstanceSummary } from './SubstanceSummary';
 
-/** For someone else to read at arm's length, so all text is large and at full contrast. */
+interface SummarySectionProps {
+  title: string;
+  items: readonly HelperItem[];
+}
+
+function SummarySection({ title, items }: SummarySectionProps): ReactNode {
+  return (
+    items.length > 0 && (
+      <Section title={title}>
+        <CardList>
+          {items.map((item) => (
+            <SubstanceSummary key={item.substanceKey} item={item} size="compact" />
+          ))}
+        </CardList>
+      </Section>
+    )
+  );
+}
+
+/** For someone else to read, so the tab bar with the rest of the journal is hidden. */
 export function HelperSummaryScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
   const nowMs = useStoreState((state) => state.nowMs);
-  const substances = listCurrentSubstances(journal, nowMs);
+  const { notices, current, regular, earlier } = createHelperSummary(journal, nowMs);
+  const hasCurrentDose = [...current, ...regular].some(({ isCurrent }) => isCurrent);
   return (
     <Screen>
       <Card background="text">
@@ -25,23 +50,27 @@ export function HelperSummaryScreen(): ReactNode {
           </Text>
         </Row>
       </Card>
-      <Column gap="xs">
-        <Text variant="heading" weight="medium">
-          {substances.length === 0
-            ? 'Nothing logged was taken in the last 24 hours or is still active.'
-            : 'Taken in the last 24 hours, or possibly still active:'}
-        </Text>
-        {/* Names every substance before any scrolling. */}
-        {substances.length > 1 && (
-          <Text variant="title">{substances.map(({ name }) => name).join(', ')}</Text>
-        )}
-      </Column>
-      {substances.map((substance) => (
-        <SubstanceSummary key={substance.substanceKey} {...substance} />
-      ))}
-      <Text>
-        As of {formatter.formatTime(nowMs)}. Only what was logged on this phone is listed.
-      </Text>
+      <NoticeBanners notices={notices} size="large" />
+      {!hasCurrentDose && (
+        <Card>
+          <Text variant="heading">Nothing is logged for the last 24 hours.</Text>
+        </Card>
+      )}
+      {current.length > 0 && (
+        <CardList>
+          {current.map((item) => (
+            <SubstanceSummary key={item.substanceKey} item={item} size="large" />
+          ))}
+        </CardList>
+      )}
+      <SummarySection title="Regular medication" items={regular} />
+      <SummarySection title="Taken earlier" items={earlier} />
+      <Footnote>
+        As of {formatter.formatTime(nowMs)}. Doses and totals cover the last 24 hours and what may
+        still be active. Only what was logged on this phone is listed. The notices are incomplete
+        and not medically reviewed.
+      </Footnote>
+      <View style={{ height: insets.bottom }} />
     </Screen>
   );
 }

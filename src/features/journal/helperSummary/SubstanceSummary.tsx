@@ -1,67 +1,103 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { sumDoses } from '../../../domain/dose/doseTotal';
 import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
-import type { SubstanceIngestions } from '../../../domain/journal/groupBySubstance';
-import { isReferenceSubstance } from '../../../domain/substances/substance';
 import { getLocalDate } from '../../../domain/time/localTime';
-import { formatDoseTotal, formatDose } from '../../../locale/doseLabels';
+import { formatDoseTotal } from '../../../locale/doseLabels';
 import { formatTimeWithDay } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Card, Separator } from '../../../ui/Card';
-import { Column } from '../../../ui/layout';
+import { Button } from '../../../ui/controls/Button';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { describeDose, describeSubstance } from './helperLabels';
+import type { HelperItem } from './helperSummary';
 
-function IngestionSummary({ ingestion }: { ingestion: DatedIngestion }): ReactNode {
+/** An older dose is collapsed, unless it has a note. */
+const VISIBLE_DOSE_COUNT = 4;
+
+const TEXT_VARIANTS = {
+  large: { name: 'title', description: 'body', total: 'heading' },
+  compact: { name: 'heading', description: 'subhead', total: 'body' },
+} as const;
+
+interface SubstanceSummaryProps {
+  item: HelperItem;
+  size: keyof typeof TEXT_VARIANTS;
+}
+
+function DoseLine({
+  ingestion,
+  isCurrent,
+}: {
+  ingestion: DatedIngestion;
+  isCurrent: boolean;
+}): ReactNode {
   const { record, timeMs } = ingestion;
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   // A helper reads the device's clock and calendar, and does not know the user's day start.
   const calendarDate = getLocalDate(nowMs, formatter.timeZone);
   return (
-    <>
-      <Separator />
-      <Column accessible gap="xxs">
-        <Text variant="title">
-          {formatDose(record, formatter)}, {record.route}
-        </Text>
-        <Text variant="heading" weight="medium">
-          {formatTimeWithDay(timeMs, calendarDate, formatter)} ·{' '}
+    <Column accessible>
+      <Row canWrap style={styles.wrappingRow}>
+        <Text weight="bold">{describeDose(record, formatter)}</Text>
+        <Text>
+          {!isCurrent && 'Last logged '}
+          {formatTimeWithDay(timeMs, calendarDate, formatter)},{' '}
           {formatter.formatTimeAgo(record.time, nowMs)}
         </Text>
-      </Column>
-    </>
+      </Row>
+      {record.note !== '' && <Text>“{record.note}”</Text>}
+    </Column>
   );
 }
 
-export function SubstanceSummary({
-  substanceKey,
-  name,
-  ingestions,
-}: SubstanceIngestions): ReactNode {
+export function SubstanceSummary({ item, size }: SubstanceSummaryProps): ReactNode {
+  const { substanceKey, name, ingestions } = item;
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const variants = TEXT_VARIANTS[size];
   const substance = journal.catalog.get(substanceKey);
+  const description = substance === undefined ? '' : describeSubstance(substance);
   const total = sumDoses(listRecords(ingestions), journal);
+  const visibleIngestions = ingestions.filter(
+    ({ record }, index) => isExpanded || index < VISIBLE_DOSE_COUNT || record.note !== '',
+  );
+  const hiddenCount = ingestions.length - visibleIngestions.length;
   return (
-    <Card>
-      <Column gap="xxs">
-        <Text role="heading" variant="largeTitle">
+    <Column gap="sm" style={styles.container}>
+      <Column>
+        <Text role="heading" variant={variants.name}>
           {name}
         </Text>
-        {isReferenceSubstance(substance) && substance.className !== null && (
-          <Text variant="heading" weight="medium">
-            {substance.className}
-          </Text>
-        )}
-        {ingestions.length > 1 && (
-          <Text variant="heading" weight="bold">
-            Total: {formatDoseTotal(total, formatter)}
+        {description !== '' && (
+          <Text variant={variants.description} color="secondaryText">
+            {description}
           </Text>
         )}
       </Column>
-      {ingestions.map((ingestion) => (
-        <IngestionSummary key={ingestion.record.id} ingestion={ingestion} />
+      {ingestions.length > 1 && (
+        <Text variant={variants.total} weight="bold">
+          Total {formatDoseTotal(total, formatter)}
+        </Text>
+      )}
+      {visibleIngestions.map((ingestion) => (
+        <DoseLine key={ingestion.record.id} ingestion={ingestion} isCurrent={item.isCurrent} />
       ))}
-    </Card>
+      {hiddenCount > 0 && (
+        <Button
+          variant="secondary"
+          label={`Show ${formatter.formatCount(hiddenCount, 'earlier dose')}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: SPACING.lg },
+  wrappingRow: { columnGap: SPACING.md },
+});

@@ -6,6 +6,7 @@ import { excludeExperiences, listRunningExperiences } from '../../../domain/time
 import { useStoreState } from '../../../state/StoreContext';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
 import { Screen } from '../../../ui/screen/Screen';
+import { HelperSummaryRow } from '../helperSummary/HelperSummaryRow';
 import { NoExperiences } from './emptyStates';
 import { NewExperienceButton } from './NewExperienceButton';
 import { RecentSubstances } from './RecentSubstances';
@@ -48,6 +49,7 @@ export function JournalOverview(): ReactNode {
             {runningExperiences.map((experience) => (
               <RunningExperienceCard key={experience.record.id} experience={experience} />
             ))}
+            <HelperSummaryRow />
             <RecentSubstances />
           </>
         }

@@ -1,4 +1,3 @@
-import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
@@ -14,7 +13,6 @@ import { Badge } from '../../../ui/Badge';
 import { CardList } from '../../../ui/Card';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Column, Row } from '../../../ui/layout';
-import { ListRow } from '../../../ui/lists/ListRow';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 
@@ -57,11 +55,6 @@ export function RunningExperienceCard({ experience }: { experience: DatedExperie
           )}
         </Row>
       </Touchable>
-      <ListRow
-        icon={HeartHandshake}
-        label="Show to a helper"
-        onPress={() => navigation.navigate('HelperSummary')}
-      />
     </CardList>
   );
 }

@@ -1,0 +1,123 @@
+import type { CombinationNotice, PairNotice } from '../../domain/combinations/checkCombinations';
+import type { Interaction, InteractionSource } from '../../domain/combinations/interactions';
+import type { Severity } from '../../domain/combinations/rules';
+import type { Washout } from '../../domain/combinations/washouts';
+import type { Ingestion } from '../../domain/schemas/ingestion';
+import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
+import { groupBy } from '../../lib/arrays/groupBy';
+import { formatDuration } from '../../locale/duration';
+
+export const INCOMPLETE_LIST_MESSAGE =
+  'Combination notices are incomplete and not medically reviewed. No notice does not mean safe.';
+
+export const SEVERITY_LABELS: Record<Severity, string> = {
+  dangerous: 'Dangerous',
+  unsafe: 'Unsafe',
+  uncertain: 'Uncertain',
+};
+
+const SOURCE_LABELS: Record<InteractionSource, string> = {
+  label: 'drug label',
+  dataset: 'PsychonautWiki',
+  model: 'our model-curated rule',
+};
+
+/** An entry this close to the current time describes the other dose as "ago". */
+const CURRENT_ENTRY_TOLERANCE_MS = 10 * MINUTE_MS;
+
+export interface BannerText {
+  severity: Severity;
+  /** One for each pair. */
+  titles: string[];
+  message: string;
+  sourceText: string;
+}
+
+export function formatSources(sources: readonly InteractionSource[]): string {
+  return `Source: ${[...new Set(sources.map((source) => SOURCE_LABELS[source]))].join(', ')}`;
+}
+
+export function describeRisk({ sharedIngredientNames, risk, conditions }: Interaction): string {
+  const sharedSentences =
+    sharedIngredientNames.length === 0
+      ? []
+      : [`Both contain ${sharedIngredientNames.join(' and ').toLowerCase()}.`];
+  return [...sharedSentences, risk, ...conditions].join(' ');
+}
+
+function describeWashout({ substanceName, days }: Washout): string {
+  const period = days > 7 && days % 7 === 0 ? `${days / 7} weeks` : `${days} days`;
+  return `${substanceName} can still interact ${period} after a dose.`;
+}
+
+/** The name of a combination product has a plus sign of its own. */
+export function formatPairNames(names: readonly [string, string]): string {
+  return [...names].sort().join(names.some((name) => name.includes('+')) ? ' with ' : ' + ');
+}
+
+export function formatPairTitle({ name, otherName, interaction }: PairNotice): string {
+  return `${SEVERITY_LABELS[interaction.severity]}: ${formatPairNames([name, otherName])}`;
+}
+
+/** Rounds down to whole days from 2 days on. */
+function formatGap(gapMs: number): string {
+  return formatDuration(gapMs < 2 * DAY_MS ? gapMs : gapMs - (gapMs % DAY_MS));
+}
+
+function describeOtherTime(
+  { ingestion, otherIngestion }: CombinationNotice,
+  nowMs: number,
+): string {
+  const isTaken = otherIngestion.timeMs <= nowMs;
+  if (isTaken && Math.abs(nowMs - ingestion.timeMs) < CURRENT_ENTRY_TOLERANCE_MS) {
+    const elapsedMs = nowMs - otherIngestion.timeMs;
+    return elapsedMs < MINUTE_MS ? 'taken just now' : `taken ${formatGap(elapsedMs)} ago`;
+  }
+  const verb = isTaken ? 'taken' : 'upcoming';
+  const gapMs = ingestion.timeMs - otherIngestion.timeMs;
+  if (Math.abs(gapMs) < MINUTE_MS) {
+    return `${verb} at the same time`;
+  }
+  return `${verb} ${formatGap(Math.abs(gapMs))} ${gapMs > 0 ? 'earlier' : 'later'}`;
+}
+
+/**
+ * Returns `Dangerous with Alprazolam, taken 2 h ago` for one checked ingestion. For several it
+ * names both substances, and gives the time of a dose that is not among them.
+ */
+export function formatNoticeTitle(
+  notice: CombinationNotice,
+  checkedIngestions: readonly Ingestion[],
+  nowMs: number,
+): string {
+  const { interaction, name, otherName, otherIngestion } = notice;
+  if (checkedIngestions.includes(otherIngestion.record)) {
+    return formatPairTitle(notice);
+  }
+  const label = SEVERITY_LABELS[interaction.severity];
+  const subject = checkedIngestions.length === 1 ? label : `${label}: ${name}`;
+  return `${subject} with ${otherName}, ${describeOtherTime(notice, nowMs)}`;
+}
+
+/** Notices with the same severity and risk share a banner. */
+export function listBannerTexts<Notice extends PairNotice>(
+  notices: readonly Notice[],
+  formatTitle: (notice: Notice) => string,
+): BannerText[] {
+  const groups = groupBy(
+    notices,
+    ({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`,
+  );
+  return [...groups.values()].map((group) => {
+    const { interaction } = group[0];
+    const washouts = group.flatMap((notice) => notice.washouts);
+    const sources = group.map((notice) => notice.interaction.source);
+    const hasModelWashout = washouts.some(({ source }) => source === 'model');
+    return {
+      severity: interaction.severity,
+      titles: [...new Set(group.map(formatTitle))],
+      message: [describeRisk(interaction), ...new Set(washouts.map(describeWashout))].join(' '),
+      sourceText: formatSources(hasModelWashout ? [...sources, 'model'] : sources),
+    };
+  });
+}

@@ -1,0 +1,24 @@
+import { getReferenceSubstance } from '../../../test/builders';
+import { buildDoseSnapshot } from '../../../test/combinationBuilders';
+import { listInteractions } from '../../domain/combinations/listInteractions';
+import { summarizeInteractions } from './interactionSummary';
+
+function listRows(name, doses = []) {
+  return summarizeInteractions(
+    listInteractions(getReferenceSubstance(name), buildDoseSnapshot(doses)),
+  );
+}
+
+test('names the groups and substances that share a risk in one row', () => {
+  expect(listRows('Poppers')[0]).toEqual({
+    severity: 'dangerous',
+    title: 'Dangerous: PDE5 inhibitors, Riociguat, Nitrates',
+    risk: 'Blood pressure can fall far enough to cause fainting, a heart attack or a stroke.',
+  });
+});
+
+test('starts a severity with what is in the journal', () => {
+  expect(listRows('Alcohol', [{ substance: 'Sertraline' }]).at(-1).title).toMatch(
+    /^Uncertain: Sertraline \(in your journal\)/,
+  );
+});

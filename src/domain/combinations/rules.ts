@@ -1,0 +1,85 @@
+import memoizeOne from 'memoize-one';
+import { z } from 'zod';
+import rulesJson from '../../../assets/combinationRules.json';
+import { routeSchema } from '../schemas/route';
+
+/** Highest first. */
+export const SEVERITIES = ['dangerous', 'unsafe', 'uncertain'] as const;
+export type Severity = (typeof SEVERITIES)[number];
+
+/** Substance IDs and group IDs (see `toGroupId`). A substance matches if any of them covers it. */
+const subjectsSchema = z.array(z.string()).transform((ids): Subjects => new Set(ids));
+export type Subjects = ReadonlySet<string>;
+
+const routesSchema = z.array(routeSchema);
+
+/** `members` and `except` can name the reference's groups and the groups before this one. */
+const groupSchema = z.strictObject({
+  id: z.string(),
+  /** Absent for a group of the reference, which `INTERACTION_GROUP_LABELS` names. */
+  name: z.string().optional(),
+  members: subjectsSchema.prefault([]),
+  except: subjectsSchema.prefault([]),
+  note: z.string().optional(),
+});
+
+const pairRiskSchema = z.strictObject({
+  first: subjectsSchema,
+  firstRoutes: routesSchema.optional(),
+  second: subjectsSchema,
+  secondRoutes: routesSchema.optional(),
+  risk: z.string(),
+});
+export type PairRisk = z.infer<typeof pairRiskSchema>;
+
+const ruleSchema = pairRiskSchema.extend({
+  severity: z.enum(SEVERITIES),
+  condition: z.string().optional(),
+  /** The pairs of the rule that a drug label supports. Its other pairs are model-curated. */
+  labels: z.array(z.strictObject({ of: subjectsSchema, names: subjectsSchema })).default([]),
+  note: z.string().optional(),
+});
+export type Rule = z.infer<typeof ruleSchema>;
+
+const washoutSchema = z.strictObject({
+  after: subjectsSchema,
+  routes: routesSchema.optional(),
+  /** Absent if the period applies to every serious pair. */
+  before: subjectsSchema.optional(),
+  days: z.int().positive(),
+  source: z.enum(['label', 'model']),
+});
+export type WashoutRule = z.infer<typeof washoutSchema>;
+
+const rulesFileSchema = z.strictObject({
+  about: z.string(),
+  groups: z.array(groupSchema),
+  /** Most severe first. The first match applies. */
+  rules: z.array(ruleSchema),
+  sharedIngredients: z.strictObject({
+    except: subjectsSchema,
+    rules: z.array(
+      z.strictObject({
+        ingredients: subjectsSchema,
+        severity: z.enum(SEVERITIES),
+        risk: z.string(),
+      }),
+    ),
+  }),
+  washouts: z.array(washoutSchema),
+  topicalForms: z.strictObject({
+    substances: subjectsSchema,
+    routes: routesSchema,
+    condition: z.string(),
+  }),
+  /** Sentences for the pairs that only the dataset lists. The first match applies. */
+  datasetRisks: z.strictObject({
+    serious: z.array(pairRiskSchema),
+    uncertain: z.array(pairRiskSchema),
+  }),
+  ignoredListings: z.array(
+    z.strictObject({ listedBy: subjectsSchema, listedAs: subjectsSchema, note: z.string() }),
+  ),
+});
+
+export const getRulesFile = memoizeOne(() => rulesFileSchema.parse(rulesJson));

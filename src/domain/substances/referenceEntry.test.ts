@@ -1,0 +1,13 @@
+import { buildCustomSubstance } from '../../../test/builders';
+import { findReferenceEntry } from './referenceEntry';
+
+test.each([
+  ['a name in any case', 'sertraline', 'sertraline'],
+  ['a brand', 'Zoloft', 'sertraline'],
+  ['another generic name', 'Paracetamol', 'acetaminophen'],
+  ['the brand of a combination product', 'Percocet', 'oxycodone-acetaminophen'],
+  ['no street name', 'Coke', undefined],
+  ['no search term', 'Coffee', undefined],
+])('a custom substance matches by %s', (_description, name, expectedId) => {
+  expect(findReferenceEntry(buildCustomSubstance({ name }))?.id).toBe(expectedId);
+});
