@@ -3,8 +3,8 @@ import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { Experience } from '../../domain/schemas/experience';
 import { getSubstanceName, type SubstanceCatalog } from '../../domain/substances/catalog';
-import { formatBaseUnit } from '../../locale/unitLabels';
 import { getOffsetZone } from '../../domain/time/localTime';
+import { formatBaseUnit } from '../../locale/unitLabels';
 import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
 
 interface IngestionRow extends DatedIngestion {

@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { isSameBaseUnit } from '../../../domain/dose/doseUnit';
 import { ETHANOL_GRAMS } from '../../../domain/dose/ethanol';
 import type { Substance } from '../../../domain/substances/substance';
-import { formatExactAmount, formatStandardDrinks } from '../../../locale/doseLabels';
+import { formatExactAmount, formatStandardDrinks } from '../../../locale/amountLabels';
 import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';

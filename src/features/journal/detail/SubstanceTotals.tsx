@@ -9,7 +9,7 @@ import {
   groupBySubstance,
   type SubstanceIngestions,
 } from '../../../domain/journal/groupBySubstance';
-import { DOSE_BAND_LABELS, formatDoseTotal } from '../../../locale/doseLabels';
+import { describeDoseTotal, DOSE_BAND_LABELS } from '../../../locale/doseLabels';
 import { describeStandardDrink } from '../../../locale/unitLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
@@ -23,10 +23,10 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
   const total = sumDoses(listRecords(ingestions), journal);
-  const totalText = formatDoseTotal(total, formatter);
+  const { text: totalText, equivalentText } = describeDoseTotal(total, formatter);
   const bandLabel = total.band && DOSE_BAND_LABELS[total.band];
   const countText = formatter.formatCount(ingestions.length, 'ingestion');
-  const labelParts = [`${name} total`, totalText, bandLabel, countText];
+  const labelParts = [`${name} total`, totalText, equivalentText, bandLabel, countText];
   return (
     <Column accessible aria-label={joinLabelParts(labelParts)} gap="xxs" style={styles.row}>
       <Row canWrap style={styles.heading}>
@@ -40,7 +40,7 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
       </Row>
       <Row gap="sm" justify="space-between">
         <Text variant="footnote" color="secondaryText">
-          {countText}
+          {equivalentText === null ? countText : `${countText} · ${equivalentText}`}
         </Text>
         <Text variant="footnote" color="secondaryText" align="right">
           {bandLabel}

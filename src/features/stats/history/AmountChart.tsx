@@ -8,11 +8,11 @@ import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getAmountHistory } from '../../../domain/statistics/amountHistory';
 import type { DateRange } from '../../../domain/time/dateRange';
 import {
-  formatAverage,
+  formatAmountAverage,
   formatAxisValue,
-  formatCompactAmount,
   formatMeasuredAmount,
-} from '../../../locale/doseLabels';
+} from '../../../locale/amountLabels';
+import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { describeStandardDrink } from '../../../locale/unitLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -79,7 +79,7 @@ export function AmountChart({
         </Text>
         {average !== null && (
           <Text variant="subhead" color="secondaryText">
-            {`${formatAverage(average, measure, formatter)}, averaged over ${formatter.formatCount(average.dayCount, 'day')}`}
+            {`${formatAmountAverage(average, measure, formatter)}, averaged over ${formatter.formatCount(average.dayCount, 'day')}`}
           </Text>
         )}
       </Column>
