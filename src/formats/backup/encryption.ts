@@ -10,6 +10,8 @@ import { createKey, keyHeaderSchema, recoverKey } from './passphraseKey';
 /** The cipher is synchronous, so chunks keep the UI responsive for a large journal. */
 const CHUNK_BYTE_COUNT = 256 * 1024;
 const NONCE_BYTE_COUNT = 24;
+/** A chunk's nonce and tag as base64, with its padding, quotes and comma. */
+const CHUNK_OVERHEAD_BYTE_COUNT = 60;
 /** Deriving the key takes about as long as processing this many chunks. */
 const KEY_PROGRESS_WEIGHT = 50;
 
@@ -30,12 +32,17 @@ function getAssociatedData(chunkIndex: number, chunkCount: number): Uint8Array {
   return utf8ToBytes(`${chunkIndex}/${chunkCount}`);
 }
 
-export async function encryptText(
-  text: string,
+/** Returns an upper bound for the size, as JSON, of the chunks that `byteCount` bytes become. */
+export function countEncryptedBytes(byteCount: number): number {
+  const chunkCount = Math.ceil(byteCount / CHUNK_BYTE_COUNT);
+  return Math.ceil((byteCount * 4) / 3) + chunkCount * CHUNK_OVERHEAD_BYTE_COUNT;
+}
+
+export async function encryptBytes(
+  bytes: Uint8Array,
   passphrase: string,
   { getRandomBytes, onProgress }: EncryptionOptions,
 ): Promise<EncryptedData> {
-  const bytes = utf8ToBytes(text);
   const chunkCount = Math.ceil(bytes.length / CHUNK_BYTE_COUNT);
   const [onKeyProgress, onChunkProgress] = splitProgress(
     onProgress,

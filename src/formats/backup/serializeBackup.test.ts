@@ -48,3 +48,11 @@ describe('an encrypted backup of several chunks', () => {
 test('rejects a backup that is too large to restore, counting bytes', async () => {
   await expect(createBackupText(buildLongJournal(1750), null)).rejects.toThrow('larger than 50 MB');
 });
+
+test('rejects a backup that only its encryption makes too large, before it begins', async () => {
+  const onProgress = jest.fn();
+  await expect(createBackupText(buildLongJournal(1300), PASSPHRASE, onProgress)).rejects.toThrow(
+    'larger than 50 MB',
+  );
+  expect(onProgress).not.toHaveBeenCalled();
+});

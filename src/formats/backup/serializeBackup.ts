@@ -1,14 +1,26 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Journal } from '../../domain/journal/journal';
 import { countBytes } from '../../domain/journal/limits';
 import { yieldToEventLoop } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
 import { MAX_FILE_BYTE_COUNT } from '../limits';
 import { BACKUP_HEADER } from './backupHeader';
-import { encryptText, type EncryptionOptions } from './encryption';
+import { countEncryptedBytes, encryptBytes, type EncryptionOptions } from './encryption';
+
+/** More than the header and the key parameters take. */
+const HEADER_BYTE_COUNT = 1024;
+
+function assertRestorableSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_BYTE_COUNT) {
+    throw new UserFacingError(
+      'This backup would be larger than 50 MB, the most that can be restored, so it wasn’t saved. A CSV export has no such limit.',
+    );
+  }
+}
 
 /**
  * Returns the text of a backup file, unencrypted if `passphrase` is null. Rejects a backup that
- * would be too large to restore.
+ * would be too large to restore, before it is encrypted.
  */
 export async function serializeBackup(
   journal: Journal,
@@ -17,15 +29,13 @@ export async function serializeBackup(
 ): Promise<string> {
   // Serializing is one synchronous step, so the progress screen has to render before it.
   await yieldToEventLoop();
-  const body =
-    passphrase === null
-      ? { journal }
-      : { encryptedJournal: await encryptText(JSON.stringify(journal), passphrase, options) };
-  const text = JSON.stringify({ ...BACKUP_HEADER, ...body });
-  if (countBytes(text) > MAX_FILE_BYTE_COUNT) {
-    throw new UserFacingError(
-      'This backup would be larger than 50 MB, the most that can be restored, so it wasn’t saved. A CSV export has no such limit.',
-    );
+  if (passphrase === null) {
+    const text = JSON.stringify({ ...BACKUP_HEADER, journal });
+    assertRestorableSize(countBytes(text));
+    return text;
   }
-  return text;
+  const bytes = utf8ToBytes(JSON.stringify(journal));
+  assertRestorableSize(HEADER_BYTE_COUNT + countEncryptedBytes(bytes.length));
+  const encryptedJournal = await encryptBytes(bytes, passphrase, options);
+  return JSON.stringify({ ...BACKUP_HEADER, encryptedJournal });
 }
