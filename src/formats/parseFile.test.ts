@@ -33,6 +33,11 @@ test.each([
   ['unknown JSON', { recipes: [] }, 'isn’t recognized'],
   ['a Piru backup', { piruExportVersion: 2, sessions: [] }, '“PsychonautWiki Format”'],
   ['values in 201 columns', `2026-03-25${',x'.repeat(200)}`, 'more than 200 columns'],
+  [
+    'an endless row',
+    `Date,Drug\n2026-03-25,"${'x'.repeat(2_000_000)}`,
+    'Row 2 has an unclosed quote',
+  ],
   ['unknown CSV', 'name,price\ntea,2', 'isn’t recognized'],
   ['another ZIP archive', zipSync({ 'a.txt': new Uint8Array(1) }), 'not a Daylio backup'],
   ['a file over 50 MB', new Uint8Array(50 * 1024 * 1024 + 1), 'larger than 50 MB'],

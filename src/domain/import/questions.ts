@@ -92,8 +92,8 @@ export interface NameMatch {
   substance: Substance | null;
   /** The substances that the name can mean, if it is not certain to mean one of them. */
   candidates: Substance[];
-  /** False if a substance already has the name. */
-  canBeCustom: boolean;
+  /** The substance that already has the name, so that no custom substance can get it. */
+  namesake: Substance | null;
 }
 
 /** A mood label whose level the file does not state. */

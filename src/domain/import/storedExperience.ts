@@ -3,19 +3,13 @@ import { inferDoseBasis } from '../dose/doseBasis';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../schemas/customSubstance';
 import { MAX_TITLE_LENGTH, type Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
-import type { Route } from '../schemas/route';
 import type { TimedNote } from '../schemas/timedNote';
-import { listReferenceRoutes, type Substance } from '../substances/substance';
+import type { Substance } from '../substances/substance';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from './importedJournal';
 import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
-
-function findOnlyRoute(substance: Substance): Route | undefined {
-  const routes = listReferenceRoutes(substance);
-  return routes.length === 1 ? routes[0] : undefined;
-}
 
 function resolveDoseBasis(
   { doseBasis, substanceName, unit }: ImportedIngestion,
@@ -32,7 +26,8 @@ function resolveDoseBasis(
  */
 function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
   const writtenName = ingestion.substanceName;
-  const { substance, key, ref, hasSameName } = context.substanceMatcher.resolveName(writtenName);
+  const { substance, key, ref, hasSameName, defaultRoute } =
+    context.substanceMatcher.resolveName(writtenName);
   context.namesBySavedKey.set(key, writtenName);
   let { note } = ingestion;
   if (!hasSameName) {
@@ -47,7 +42,7 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
     substanceName: hasSameName
       ? substance.name
       : truncateText(writtenName, MAX_SUBSTANCE_NAME_LENGTH),
-    route: ingestion.route ?? findOnlyRoute(substance) ?? 'other',
+    route: ingestion.route ?? defaultRoute,
     dose: ingestion.dose,
     unit: ingestion.unit,
     doseBasis: resolveDoseBasis(ingestion, substance),

@@ -6,11 +6,12 @@ import { truncateText } from '../../lib/text/transformText';
 import { assertRecordCount } from '../journal/limits';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { MAX_SUBSTANCE_NAME_LENGTH, type CustomSubstance } from '../schemas/customSubstance';
+import type { Route } from '../schemas/route';
 import type { SubstanceKey, SubstanceRef } from '../schemas/substanceRef';
 import {
   getSubstanceKey,
   getSubstanceRef,
-  isReferenceSubstance,
+  listReferenceRoutes,
   type Substance,
 } from '../substances/substance';
 import type { ImportedIngestion } from './importedJournal';
@@ -23,6 +24,8 @@ export interface ResolvedSubstance {
   ref: SubstanceRef;
   /** False if the file has another name for it, such as a brand. */
   hasSameName: boolean;
+  /** The substance's only route, or else `other`. */
+  defaultRoute: Route;
 }
 
 export interface SubstanceMatcher {
@@ -122,9 +125,20 @@ function listNameMatches(
       sampleDose: { ...sample, doseBasis: sample.doseBasis ?? undefined },
       substance: answer === undefined ? substance : (answeredSubstance ?? namesake ?? null),
       candidates,
-      canBeCustom: namesake === undefined,
+      namesake: namesake ?? null,
     };
   });
+}
+
+function toResolvedSubstance(name: string, substance: Substance): ResolvedSubstance {
+  const [firstRoute = 'other', ...otherRoutes] = listReferenceRoutes(substance);
+  return {
+    substance,
+    key: getSubstanceKey(substance),
+    ref: getSubstanceRef(substance),
+    hasSameName: normalizeName(substance.name) === normalizeName(name),
+    defaultRoute: otherRoutes.length === 0 ? firstRoute : 'other',
+  };
 }
 
 /** Matches each distinct name of `ingestions`, ignoring case and accents. */
@@ -159,13 +173,7 @@ export function createSubstanceMatcher(
     if (substance === undefined) {
       throw new Error('name is not the substanceName of a matched ingestion');
     }
-    const hasSameName = getName(substance.name) === getName(name);
-    return {
-      substance,
-      key: getSubstanceKey(substance),
-      ref: getSubstanceRef(substance),
-      hasSameName,
-    };
+    return toResolvedSubstance(name, substance);
   });
   const isOpen = matches.some(
     ({ name, candidates }) => candidates.length > 0 && !options.answers.substances?.has(name),

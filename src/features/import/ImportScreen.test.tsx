@@ -146,7 +146,7 @@ describe('a spreadsheet', () => {
 
   test('is imported with a match that was changed in the preview', async () => {
     const services = await chooseFile('Date,Substance\n2026-03-25,Adderall\n');
-    await pressButton(/^Adderall, Amphetamine/);
+    await pressButton('Adderall, Imported as Amphetamine');
     await pressButton('Keep as a custom substance');
     await screen.findByRole('button', { name: /^Adderall, New custom/ });
     await pressButton('Import 1 experience');

@@ -74,6 +74,9 @@ export function PreviewStep({
         />
       )}
       <ReasonCountList title={canConfirm ? 'Will be skipped' : 'Skipped'} counts={plan.skipped} />
+      {nameQuestion !== undefined && (
+        <NameMatches question={nameQuestion} change={plan.change} onChange={onAnswer} />
+      )}
       {canConfirm && <ReasonCountList title="Will be adjusted" counts={plan.adjusted} />}
       {otherQuestions.length > 0 && (
         <Section title="How the file is read">
@@ -87,9 +90,6 @@ export function PreviewStep({
             ))}
           </CardList>
         </Section>
-      )}
-      {nameQuestion !== undefined && (
-        <NameMatches question={nameQuestion} change={plan.change} onChange={onAnswer} />
       )}
     </Screen>
   );

@@ -11,6 +11,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 1_000_000;
 const SAMPLE_LINE_COUNT = 100;
 const CHUNK_LENGTH = 256 * 1024;
+/** An unfinished row is parsed again with each chunk, so its length bounds the time. */
+const MAX_ROW_LENGTH = 1024 * 1024;
 const MAX_ROW_TEXT_LENGTH = 120;
 
 export interface CsvRow {
@@ -111,6 +113,7 @@ export async function readCsvRows(
 ): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
   let rowCount = 0;
+  let readLength = 0;
   await parseInChunks(text, delimiter, ({ data, errors, meta }) => {
     data.forEach((values, index) => {
       rowCount += 1;
@@ -126,6 +129,12 @@ export async function readCsvRows(
         rows.push(row);
       }
     });
+    readLength += CHUNK_LENGTH;
+    if (readLength - meta.cursor > MAX_ROW_LENGTH) {
+      throw new UserFacingError(
+        `Row ${rowCount + 1} has an unclosed quote, or is longer than the limit of 1 MB.`,
+      );
+    }
     onProgress(meta.cursor / text.length);
   });
   return rows;

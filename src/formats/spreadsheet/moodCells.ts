@@ -18,10 +18,13 @@ export function findMoodLevel(text: string): MoodLevel | undefined {
 
 /** Unless the column's title states the scale, as in the app's own export, a number is a label. */
 export function parseMoodCells(
-  { getValue }: SheetRow,
+  { getValue, getKnownValue }: SheetRow,
   hasStatedScale: boolean,
-): ParseResult<Pick<ImportedMoodEntry, 'mood' | 'tags'>> {
-  const text = getValue('mood').normalize('NFKC').toLowerCase();
+): ParseResult<Pick<ImportedMoodEntry, 'mood' | 'tags'> | null> {
+  const text = getKnownValue('mood').normalize('NFKC').toLowerCase();
+  if (text === '') {
+    return { value: null };
+  }
   const tags = getValue('tags').split(hasStatedScale ? TAG_SEPARATOR : TYPED_TAG_SEPARATOR);
   if (!hasStatedScale) {
     return { value: { mood: findMoodLevel(text) ?? text, tags } };

@@ -1,10 +1,11 @@
 import type { ImportedIngestion, ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { joinParagraphs } from '../../domain/import/importText';
 import type { ColumnField } from '../../domain/import/questions';
+import { addCount, type ReasonCounts } from '../../domain/import/reasons';
 import { findTimeLimitViolation } from '../../domain/import/timeLimits';
 import type { Route } from '../../domain/schemas/route';
 import type { ParseResult } from '../../lib/parseResult';
-import { getCellText } from '../csv/csvRows';
+import { getCellText, type CsvRow } from '../csv/csvRows';
 import type { DateColumn } from '../csv/dateColumn';
 import { findRoute } from '../fields/route';
 import type { ParseOptions } from '../format';
@@ -41,6 +42,8 @@ export interface RowContext extends DoseContext, ParseOptions {
   columns: readonly SheetColumn[];
   dateColumn: DateColumn;
   hasStatedMoodScale: boolean;
+  /** Collects the adjustments of the rows that can be read. */
+  counts: ReasonCounts;
 }
 
 interface AdjustedIngestion {
@@ -49,9 +52,9 @@ interface AdjustedIngestion {
 }
 
 export interface RowRecords {
-  row: SheetRow;
-  ingestions: AdjustedIngestion[];
-  moodEntry?: ImportedMoodEntry;
+  row: CsvRow;
+  ingestions: ImportedIngestion[];
+  moodEntry: ImportedMoodEntry | null;
 }
 
 function listDoseEntries(row: SheetRow, columns: readonly SheetColumn[]): DoseEntry[] {
@@ -103,7 +106,14 @@ function parseIngestion(
   if ('error' in result) {
     return result;
   }
-  const { adjustment: doseAdjustment, ...dose } = result.value;
+  const {
+    dose,
+    unit,
+    doseBasis,
+    customUnit,
+    isEstimate,
+    adjustment: doseAdjustment,
+  } = result.value;
   const { adjustment: routeAdjustment, route } = readRoute(row.getKnownValue('route'));
   const adjustments = [doseAdjustment, timeAdjustment, routeAdjustment].filter(
     (adjustment) => adjustment !== undefined,
@@ -112,9 +122,12 @@ function parseIngestion(
     ({ field }) => field === 'extra' || (field === 'tags' && row.getKnownValue('mood') === ''),
   );
   const ingestion = {
-    ...dose,
+    dose,
+    unit,
     // The app's own export names every dose basis in its unit.
-    doseBasis: row.isOwnExport ? (dose.doseBasis ?? null) : dose.doseBasis,
+    doseBasis: row.isOwnExport ? (doseBasis ?? null) : doseBasis,
+    customUnit,
+    isEstimate,
     substanceName: entry.substanceName,
     route,
     timeMs,
@@ -174,15 +187,21 @@ export function parseRowRecords(
   if (failure) {
     return failure;
   }
-  const ingestions = results.filter((result) => 'value' in result).map(({ value }) => value);
-  if (row.getKnownValue('mood') === '') {
-    return { value: { row, ingestions } };
-  }
   const mood = parseMoodCells(row, context.hasStatedMoodScale);
   if ('error' in mood) {
     return mood;
   }
-  const note = ingestions.length === 0 ? createMoodNote(row, context.columns) : '';
-  const moodEntry = { ...mood.value, date: date.value, note, sortKey: time.value.timeMs };
-  return { value: { row, ingestions, moodEntry } };
+  const values = results.filter((result) => 'value' in result).map(({ value }) => value);
+  for (const { reason } of values.flatMap(({ adjustments }) => adjustments)) {
+    addCount(context.counts, reason);
+  }
+  const moodEntry = mood.value && {
+    ...mood.value,
+    date: date.value,
+    note: values.length === 0 ? createMoodNote(row, context.columns) : '',
+    sortKey: time.value.timeMs,
+  };
+  return {
+    value: { row: row.source, ingestions: values.map(({ ingestion }) => ingestion), moodEntry },
+  };
 }

@@ -81,37 +81,34 @@ function usesDecimalComma({ delimiter, rows }: CsvTable, columns: readonly Sheet
 /** Rows with the same experience ID form one experience. Without one, the date and title decide. */
 function groupExperiences(
   records: readonly RowRecords[],
+  columnIndexes: ColumnIndexes,
   defaultZone: string,
 ): ImportedExperience[] {
-  const entries = records.flatMap(({ row, ingestions }) =>
-    ingestions.map(({ ingestion }) => ({ row, ingestion })),
-  );
+  const entries = records.flatMap(({ row, ingestions }) => {
+    const { getValue, getText } = toSheetRow(row, columnIndexes);
+    const title = getText('title');
+    return ingestions.map((ingestion) => {
+      const date = getLocalDate(ingestion.timeMs, ingestion.timeZone ?? defaultZone);
+      const key = getValue('experienceId') || `${date} ${title}`;
+      return { key, title, notes: getText('experienceNotes'), ingestion };
+    });
+  });
   assertEntryCount(entries.length);
-  const groups = groupBy(
-    entries,
-    ({ row, ingestion: { timeMs, timeZone = defaultZone } }) =>
-      row.getValue('experienceId') || `${getLocalDate(timeMs, timeZone)} ${row.getText('title')}`,
-  );
+  const groups = groupBy(entries, ({ key }) => key);
   assertRecordCount('experiences', groups.size);
   return [...groups.values()].map((group) => ({
-    title: group.map(({ row }) => row.getText('title')).find(Boolean) ?? '',
-    notes: joinParagraphs([...new Set(group.map(({ row }) => row.getText('experienceNotes')))]),
+    title: group.find(({ title }) => title !== '')?.title ?? '',
+    notes: joinParagraphs([...new Set(group.map(({ notes }) => notes))]),
     isFavorite: false,
     ingestions: group.map(({ ingestion }) => ingestion),
     timedNotes: [],
   }));
 }
 
-function countAdjustments(
-  records: readonly RowRecords[],
-  columns: readonly SheetColumn[],
-): ReasonCounts {
+function countUnusedColumns(columns: readonly SheetColumn[]): ReasonCounts {
   const counts: ReasonCounts = {};
   addCount(counts, 'movedColumn', columns.filter(({ field }) => field === 'extra').length);
   addCount(counts, 'ignoredColumn', columns.filter(({ field }) => field === 'ignored').length);
-  for (const { adjustments } of records.flatMap(({ ingestions }) => ingestions)) {
-    adjustments.forEach(({ reason }) => addCount(counts, reason));
-  }
   return counts;
 }
 
@@ -131,6 +128,7 @@ async function parseSheet(
     dateColumn: readDateColumn(table.rows, (row) => getRowDate(row).dateText, options),
     usesDecimalComma: usesDecimalComma(table, columns),
     unitlessDoses: new Map(),
+    counts: countUnusedColumns(columns),
     hasStatedMoodScale: columns.some(
       ({ field, title }) => field === 'mood' && foldTitle(title) === MOOD_LEVEL_TITLE,
     ),
@@ -143,14 +141,13 @@ async function parseSheet(
         : parseRowRecords(toSheetRow(row, columnIndexes), getRowDate(row), context),
     options,
   );
-  const counts = countAdjustments(records, columns);
-  addCount(counts, 'unreadableRow', parsedRows.unreadableRowCount);
+  addCount(context.counts, 'unreadableRow', parsedRows.unreadableRowCount);
   const moodEntries = records.flatMap(({ moodEntry }) => moodEntry ?? []);
   return {
     source: SOURCE,
-    experiences: groupExperiences(records, options.timeZone),
+    experiences: groupExperiences(records, columnIndexes, options.timeZone),
     moodEntries,
-    counts,
+    counts: context.counts,
     suggestedMoodLevels: suggestMoodLevels(moodEntries),
     questions: [
       question,

@@ -74,7 +74,7 @@ function resolveTimeText(
   // A spreadsheet can also add a date to a cell that holds only a time.
   const text = parseClockTime(cellText) === null ? splitDateCell(cellText).timeText : cellText;
   if (text !== '') {
-    return hasOtherTime(dateCellTime, text)
+    return dateCellTime !== '' && hasOtherTime(dateCellTime, text)
       ? { error: `It has two times, ${quoteValue(dateCellTime)} and ${quoteValue(text)}.` }
       : { value: { text } };
   }
@@ -109,5 +109,5 @@ export function parseRowTime(
   const time = parseTimeOnDate(date, text, timeZone ?? defaultZone);
   return time === null
     ? { error: `${quoteValue(text)} isn’t a time of day.` }
-    : { value: { timeZone, ...time, adjustment } };
+    : { value: { timeMs: time.timeMs, timeZone: time.timeZone ?? timeZone, adjustment } };
 }

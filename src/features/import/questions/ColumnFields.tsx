@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { OptionSheet } from '../../../components/forms/OptionRow';
 import {
   isRepeatableField,
   type AssignedColumn,
@@ -19,57 +18,10 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { TONES } from '../../../ui/theme/tones';
+import { ColumnFieldSheet, FIELD_LABELS } from './ColumnFieldSheet';
 import type { QuestionProps } from './questionProps';
 
 const MAX_TEXT_LENGTH = 30;
-
-const FIELD_LABELS: Record<ColumnField, string> = {
-  date: 'Date',
-  time: 'Time',
-  dayPeriod: 'AM or PM',
-  timeZone: 'Time zone',
-  substance: 'Substance',
-  dose: 'Dose',
-  substanceDose: 'Doses of one substance',
-  unit: 'Unit',
-  route: 'Route',
-  estimate: 'Estimate',
-  customUnit: 'Custom unit',
-  customUnitCount: 'Unit count',
-  customUnitAmount: 'Amount per unit',
-  mood: 'Mood',
-  tags: 'Mood tags',
-  title: 'Title',
-  experienceNotes: 'Experience notes',
-  experienceId: 'Experience ID',
-  note: 'Note',
-  extra: 'Add to note',
-  ignored: 'Leave out',
-};
-
-const FIELD_DESCRIPTIONS: Partial<Record<ColumnField, string>> = {
-  date: 'With or without a time',
-  substanceDose: 'Named after the column',
-  extra: 'With the column’s name before it',
-};
-
-/** The other fields are found only by their titles. */
-const OFFERED_FIELDS: readonly ColumnField[] = [
-  'date',
-  'time',
-  'substance',
-  'dose',
-  'unit',
-  'route',
-  'note',
-  'title',
-  'mood',
-  'tags',
-  'estimate',
-  'substanceDose',
-  'extra',
-  'ignored',
-];
 
 /** A column that loses its field to `changedColumn` goes to the note. */
 function assignField(
@@ -96,27 +48,27 @@ function ColumnRow({ column, onSelect }: ColumnRowProps): ReactNode {
   const { colors } = useTheme();
   const openSheet = useOpenSheet();
   const title = truncateText(column.title, MAX_TEXT_LENGTH);
-  const samples = column.sampleValues
+  const sampleText = column.sampleValues
     .map((value) => truncateText(value, MAX_TEXT_LENGTH).replace(/\s+/g, ' '))
     .join(' · ');
-  const options = [...new Set([...OFFERED_FIELDS, column.field])].map((field) => ({
-    value: field,
-    label: FIELD_LABELS[field],
-    description: FIELD_DESCRIPTIONS[field],
-  }));
   const tone =
     column.field === 'extra' || column.field === 'ignored' ? TONES.neutral : TONES.accent;
   return (
     <Touchable
       aria-label={joinLabelParts([title, FIELD_LABELS[column.field]])}
-      accessibilityHint={samples}
+      accessibilityHint={sampleText}
       onPress={() =>
         openSheet(
-          <OptionSheet title={title} options={options} value={column.field} onSave={onSelect} />,
+          <ColumnFieldSheet
+            title={title}
+            sampleText={sampleText}
+            selectedField={column.field}
+            onSelect={onSelect}
+          />,
         )
       }
     >
-      <RowContent label={title} description={samples}>
+      <RowContent label={title} description={sampleText}>
         <Row gap="xs" style={[styles.field, { backgroundColor: colors[tone.background] }]}>
           <Text variant="subhead" weight="semibold" color={tone.foreground}>
             {FIELD_LABELS[column.field]}

@@ -83,7 +83,7 @@ export function describeQuestion(question: ImportQuestion, formatter: Formatter)
       const rowCount = question.rows.length;
       return {
         title: `${formatter.formatCount(rowCount, 'row')} can’t be read`,
-        message: `You can skip ${pluralize(rowCount, 'it', 'them')} now, and import a corrected file later.`,
+        message: `Skip ${pluralize(rowCount, 'it', 'them')}, or correct the file and choose it again.`,
         submitLabel: `Skip ${formatter.formatCount(rowCount, 'row')}`,
         summary: {
           label: 'Unreadable rows',
@@ -101,8 +101,8 @@ export function describeQuestion(question: ImportQuestion, formatter: Formatter)
     }
     case 'moodLevels':
       return {
-        title: 'Which face is each mood?',
-        message: 'The file doesn’t say. Days with a mood that has no face are skipped.',
+        title: 'What does each mood mean?',
+        message: 'The file doesn’t give their levels. A day is skipped if its mood has none.',
         summary: {
           label: 'Mood levels',
           value: describeChosenCount(

@@ -1,13 +1,19 @@
+import Search from 'lucide-react-native/icons/search';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ImportPlan } from '../../../domain/import/importPlan';
 import type { ImportQuestion, NameMatch } from '../../../domain/import/questions';
 import { addMissingPreferences, getPreference } from '../../../domain/substances/preferences';
-import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
+import {
+  getSubstanceKey,
+  isReferenceSubstance,
+  type Substance,
+} from '../../../domain/substances/substance';
 import { formatDose } from '../../../locale/doseLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Dot } from '../../../ui/graphics/Dot';
+import { Icon } from '../../../ui/graphics/Icon';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { RadioRow } from '../../../ui/lists/RadioRow';
 import { Section } from '../../../ui/Section';
@@ -51,6 +57,7 @@ function NameOptions({ match, onSelect }: NameOptionsProps): ReactNode {
             />
           ))}
           <ListRow
+            leading={<Icon icon={Search} size={24} />}
             label="Something else"
             onPress={() => openSheet(<NameMatchSheet match={match} onSelect={onSelect} />)}
           />
@@ -77,13 +84,22 @@ export function UncertainNames({ question, onChange }: QuestionProps<'substances
   );
 }
 
-/** Lists every name with its substance, in the color that `change` gives it. */
+function describeMatch({ substance, namesake }: NameMatch): string {
+  if (substance === null) {
+    return 'New custom substance';
+  }
+  if (substance !== namesake) {
+    return `Imported as ${substance.name}`;
+  }
+  return isReferenceSubstance(substance) ? 'In the reference' : 'Your custom substance';
+}
+
+/** Lists every name in the color that `change` gives it. Names that need no checking are last. */
 export function NameMatches({
   question,
   onChange,
   change,
 }: QuestionProps<'substances'> & Pick<ImportPlan, 'change'>): ReactNode {
-  const { formatCount } = useFormatter();
   const { substanceColors } = useTheme();
   const openSheet = useOpenSheet();
   const storedPreferences = useStoreState((state) => state.journal.substancePreferences);
@@ -108,16 +124,19 @@ export function NameMatches({
         key={match.name}
         leading={color && <Dot color={substanceColors[color]} size={10} />}
         label={match.name}
-        value={match.substance?.name ?? 'New custom'}
-        description={formatCount(match.ingestionCount, 'ingestion')}
+        description={describeMatch(match)}
         onPress={() => openSheet(<NameMatchSheet match={match} onSelect={selectSubstance} />)}
       />
     );
   }
 
+  const sortedMatches = [
+    ...question.matches.filter(({ namesake }) => namesake === null),
+    ...question.matches.filter(({ namesake }) => namesake !== null),
+  ];
   return (
     <Section title="Substances">
-      <PagedItems items={question.matches}>
+      <PagedItems items={sortedMatches}>
         {(matches) => <CardList>{matches.map(renderRow)}</CardList>}
       </PagedItems>
     </Section>

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import type { ColumnField } from '../../../domain/import/questions';
+import { Card } from '../../../ui/Card';
+import { Chip } from '../../../ui/controls/Chip';
+import { Row } from '../../../ui/layout';
+import { Footnote } from '../../../ui/Section';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
+import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
+import { Text } from '../../../ui/Text';
+
+export const FIELD_LABELS: Record<ColumnField, string> = {
+  date: 'Date',
+  time: 'Time',
+  dayPeriod: 'AM or PM',
+  timeZone: 'Time zone',
+  substance: 'Substance',
+  dose: 'Dose',
+  substanceDose: 'One substance',
+  unit: 'Unit',
+  route: 'Route',
+  estimate: 'Estimate',
+  customUnit: 'Custom unit',
+  customUnitCount: 'Unit count',
+  customUnitAmount: 'Amount per unit',
+  mood: 'Mood',
+  tags: 'Mood tags',
+  title: 'Title',
+  experienceNotes: 'Experience notes',
+  experienceId: 'Experience ID',
+  note: 'Note',
+  extra: 'Add to note',
+  ignored: 'Leave out',
+};
+
+/** The other fields are found only by their titles. */
+const OFFERED_FIELDS: readonly ColumnField[] = [
+  'date',
+  'time',
+  'substance',
+  'dose',
+  'unit',
+  'route',
+  'note',
+  'title',
+  'mood',
+  'tags',
+  'estimate',
+  'substanceDose',
+  'extra',
+  'ignored',
+];
+
+interface ColumnFieldSheetProps {
+  title: string;
+  sampleText: string;
+  selectedField: ColumnField;
+  onSelect: (field: ColumnField) => void;
+}
+
+export function ColumnFieldSheet({
+  title,
+  sampleText,
+  selectedField,
+  onSelect,
+}: ColumnFieldSheetProps): ReactNode {
+  const { closeSheet } = useCurrentSheet();
+
+  function selectField(field: ColumnField): void {
+    onSelect(field);
+    closeSheet();
+  }
+
+  return (
+    <Sheet>
+      <FittedSheetPage title={title}>
+        {sampleText !== '' && (
+          <Card background="controlBackground">
+            <Text variant="subhead">{sampleText}</Text>
+          </Card>
+        )}
+        <Row canWrap gap="sm" role="radiogroup" aria-label={title}>
+          {[...new Set([...OFFERED_FIELDS, selectedField])].map((field) => (
+            <Chip
+              key={field}
+              role="radio"
+              label={FIELD_LABELS[field]}
+              isSelected={field === selectedField}
+              onPress={() => selectField(field)}
+            />
+          ))}
+        </Row>
+        <Footnote>
+          “One substance” is for a column of doses that is named like “Caffeine (mg)”.
+        </Footnote>
+      </FittedSheetPage>
+    </Sheet>
+  );
+}
