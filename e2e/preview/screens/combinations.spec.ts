@@ -56,12 +56,20 @@ testScreen('combination-check-unlisted', async (app) => {
   return app.getText('Not listed does not mean safe');
 });
 
+testScreen('combination-reference', async (app) => {
+  await app.openJournal({ experiences: buildDoseExperiences([{ substance: 'Sertraline' }]) });
+  await app.pressButton('Substance library');
+  await app.page.getByRole('textbox').last().fill('Alcohol');
+  await app.pressButton(/^Alcohol,/);
+  return app.getText(/^Combination notices are incomplete/);
+});
+
 testScreen('combination-regular-medicines', async (app) => {
   await app.openJournal({
     experiences: buildDoseExperiences([
       ...listDailyDoses('Lithium', 600, 1),
       ...listDailyDoses('Lisinopril', 10, 0.5),
-      { substance: 'Sertraline', daysAgo: 0.5 },
+      { substance: 'Caffeine', daysAgo: 0.05 },
     ]),
     settings: { seenCombinations: ['reference:lisinopril reference:lithium unsafe'] },
   });

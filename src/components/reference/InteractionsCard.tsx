@@ -31,8 +31,12 @@ function EmptyRow({ substance }: { substance: Substance }): ReactNode {
 /** The first risks of each severity. Each row opens the full list. */
 export function InteractionsCard({ substance }: { substance: Substance }): ReactNode {
   const openSheet = useOpenSheet();
-  const journal = useStoreState((state) => state.journal);
-  const items = useMemo(() => listInteractions(substance, journal), [substance, journal]);
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const ingestions = useStoreState((state) => state.journal.ingestions);
+  const items = useMemo(
+    () => listInteractions(substance, { catalog, ingestions }),
+    [substance, catalog, ingestions],
+  );
   const rows = useMemo(() => summarizeInteractions(items), [items]);
   const [firstRow] = rows;
 

@@ -55,7 +55,7 @@ describe('the lists of the dataset', () => {
   });
 
   test('lose an entry that the rules file ignores', () => {
-    expect(findPairInteraction('Diazepam', 'Amphetamine').severity).toBe('uncertain');
+    expect(findPairInteraction('Tyrosine', 'Amphetamine')).toBeNull();
   });
 });
 

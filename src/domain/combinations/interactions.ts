@@ -1,3 +1,4 @@
+import { memoize } from '../../lib/memoize';
 import { getSubstanceKey, type Substance } from '../substances/substance';
 import {
   findPair,
@@ -44,6 +45,15 @@ export function compareSeverity(
 export function isSerious({ severity }: { severity: Severity }): boolean {
   return severity !== 'uncertain';
 }
+
+/** Cached, since a reference page checks one substance against the whole catalog. */
+const listCandidateRules = memoize(
+  (subjects: readonly Subject[]) =>
+    getRulesFile().rules.filter(({ first, second }) =>
+      subjects.some(({ id }) => first.has(id) || second.has(id)),
+    ),
+  new WeakMap(),
+);
 
 function getRuleSource(
   { labels }: Rule,
@@ -121,7 +131,7 @@ export function findProfileInteraction(
   first: InteractionProfile,
   second: InteractionProfile,
 ): Interaction | null {
-  const rule = findPair(getRulesFile().rules, first, second);
+  const rule = findPair(listCandidateRules(first.subjects), first, second);
   const sharedIngredients = first.ingredients.filter(
     (item) =>
       second.ingredients.includes(item) && !getRulesFile().sharedIngredients.except.has(item.id),

@@ -53,7 +53,7 @@ function listNamedIds(profile: InteractionProfile): string[] {
  */
 export function listInteractions(
   substance: Substance,
-  journal: JournalSnapshot,
+  journal: Pick<JournalSnapshot, 'catalog' | 'ingestions'>,
 ): InteractionListItem[] {
   const profile = getSubstanceProfile(substance);
   const namedIndexes = new Map(listNamedIds(profile).map((id, index) => [id, index]));
