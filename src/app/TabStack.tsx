@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ChangePinScreen } from '../features/appLock/ChangePinScreen';
 import { RemovePinScreen } from '../features/appLock/RemovePinScreen';
@@ -32,10 +33,21 @@ import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesS
 import { SubstanceLibraryScreen } from '../features/substances/SubstanceLibraryScreen';
 import { SubstanceReferenceScreen } from '../features/substances/SubstanceReferenceScreen';
 import type { StackParamList, TabRootName } from '../navigation/routes';
+import { StoreProvider, useStore } from '../state/StoreContext';
 import { useTheme } from '../ui/theme/ThemeContext';
-import { FocusedStoreProvider } from './FocusedStoreProvider';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<StackParamList>();
+
+/** Passes store updates to a screen only while it is focused. */
+function FocusedStoreProvider({ children }: PropsWithChildren): ReactNode {
+  const store = useStore();
+  const isFocused = useIsFocused();
+  return (
+    <StoreProvider store={store} isPaused={!isFocused}>
+      {children}
+    </StoreProvider>
+  );
+}
 
 export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
   const { colors } = useTheme();
