@@ -16,7 +16,7 @@ export interface DaySummary {
   substanceKeys: SubstanceKey[];
 }
 
-export function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[]): SubstanceKey[] {
+function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[]): SubstanceKey[] {
   return [...new Set(ingestions.map(({ substanceKey }) => substanceKey))];
 }
 

@@ -57,6 +57,7 @@ export function listIngestionsOnDates(
 
 /** Returns the range from the earliest journal date to the latest, or null without an ingestion. */
 export function getDateSpan(ingestions: readonly DatedIngestion[]): DateRange | null {
+  // Only the ingestions near the newest and the oldest one can have a later or earlier date.
   const outerDates = [...ingestions.slice(0, 1), ...ingestions.slice(-1)]
     .flatMap(({ date }) =>
       listIngestionsBetween(
