@@ -4,7 +4,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from './catalog';
 import { findMatch, findSimilarTerm, type TermMatch } from './searchMatch';
-import { listSearchTerms, parseQuery, type SearchQuery, type SearchTerm } from './searchText';
+import { getTermIndex, parseQuery, type SearchQuery, type SearchTerm } from './searchText';
 import { isReferenceSubstance, type Substance } from './substance';
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -47,32 +47,24 @@ export interface MatchDetails {
 
 export type SubstanceMatch = CatalogItem & MatchDetails;
 
-interface Candidate<Item> {
+interface RankedItem<Item> {
   item: Item;
-  terms: SearchTerm[];
+  term: SearchTerm;
+  /** One of `MATCH_RANKS`, or the distance of a suggestion. */
+  rank: number;
   familiarityRank: number;
 }
 
-interface RankedCandidate<Item> {
-  candidate: Candidate<Item>;
-  term: SearchTerm;
-  rank: number;
-}
-
-function listCandidates<Item extends SearchItem>(
+function getFamiliarityRank(
   { catalog, substancePreferences }: SearchContext,
-  items: readonly Item[],
-): Candidate<Item>[] {
+  substanceKey: SubstanceKey,
+): number {
+  const substance = catalog.get(substanceKey);
   // A substance gets a preference when it is first logged.
-  const loggedKeys = new Set(substancePreferences.map(({ id }) => id));
-  return items.map((item) => {
-    const substance = catalog.get(item.substanceKey);
-    const familiarityRank =
-      isReferenceSubstance(substance) && !loggedKeys.has(item.substanceKey)
-        ? (substance.wellKnownRank ?? RARE_RANK)
-        : OWN_RANK;
-    return { item, terms: listSearchTerms(substance, item.name), familiarityRank };
-  });
+  const isLogged = substancePreferences.some(({ id }) => id === substanceKey);
+  return isReferenceSubstance(substance) && !isLogged
+    ? (substance.wellKnownRank ?? RARE_RANK)
+    : OWN_RANK;
 }
 
 function getMatchRank({ kind, term }: TermMatch, isRare: boolean, query: SearchQuery): number {
@@ -89,29 +81,40 @@ function getMatchRank({ kind, term }: TermMatch, isRare: boolean, query: SearchQ
   return isRare && isShortQuery ? MATCH_RANKS.rareExact : MATCH_RANKS.exact;
 }
 
-function listMatches<Item>(
-  candidates: Candidate<Item>[],
+function listMatches<Item extends SearchItem>(
+  context: SearchContext,
+  items: readonly Item[],
   query: SearchQuery,
-): RankedCandidate<Item>[] {
-  return candidates.flatMap((candidate) => {
-    const match = findMatch(candidate.terms, query);
-    if (match === null) {
-      return [];
+): RankedItem<Item>[] {
+  const matches: RankedItem<Item>[] = [];
+  for (const item of items) {
+    const match = findMatch(getTermIndex(context.catalog.get(item.substanceKey), item.name), query);
+    if (match !== null) {
+      const familiarityRank = getFamiliarityRank(context, item.substanceKey);
+      const rank = getMatchRank(match, familiarityRank === RARE_RANK, query);
+      matches.push({ item, term: match.term, rank, familiarityRank });
     }
-    const rank = getMatchRank(match, candidate.familiarityRank === RARE_RANK, query);
-    return { candidate, term: match.term, rank };
-  });
+  }
+  return matches;
 }
 
-/** Returns only the nearest candidates. */
-function listSuggestions<Item>(
-  candidates: Candidate<Item>[],
+/** Returns the items at the smallest distance from `query`. */
+function listSuggestions<Item extends SearchItem>(
+  context: SearchContext,
+  items: readonly Item[],
   query: SearchQuery,
-): RankedCandidate<Item>[] {
-  const suggestions = candidates.flatMap((candidate) => {
-    const similar = findSimilarTerm(candidate.terms, query);
-    return similar === null ? [] : { candidate, term: similar.term, rank: similar.distance };
-  });
+): RankedItem<Item>[] {
+  const suggestions: RankedItem<Item>[] = [];
+  for (const item of items) {
+    const similar = findSimilarTerm(
+      getTermIndex(context.catalog.get(item.substanceKey), item.name),
+      query,
+    );
+    if (similar !== null) {
+      const familiarityRank = getFamiliarityRank(context, item.substanceKey);
+      suggestions.push({ item, term: similar.term, rank: similar.distance, familiarityRank });
+    }
+  }
   const bestRank = Math.min(...suggestions.map(({ rank }) => rank));
   return suggestions.filter(({ rank }) => rank === bestRank);
 }
@@ -122,14 +125,11 @@ function isOtherName({ kind }: SearchTerm): boolean {
 }
 
 /** Orders by rank, then a name before an alias, then own and well-known substances first. */
-function compareCandidates<Item>(
-  first: RankedCandidate<Item>,
-  second: RankedCandidate<Item>,
-): number {
+function compareRankedItems<Item>(first: RankedItem<Item>, second: RankedItem<Item>): number {
   return (
     first.rank - second.rank ||
     Number(isOtherName(first.term)) - Number(isOtherName(second.term)) ||
-    first.candidate.familiarityRank - second.candidate.familiarityRank
+    first.familiarityRank - second.familiarityRank
   );
 }
 
@@ -146,14 +146,13 @@ export function searchItems<Item extends SearchItem>(
   if (query.foldedText === '') {
     return items;
   }
-  const candidates = listCandidates(context, items);
-  const matches = listMatches(candidates, query).sort(compareCandidates);
+  const matches = listMatches(context, items, query).sort(compareRankedItems);
   const isSuggestion = matches.length === 0;
   const results = isSuggestion
-    ? listSuggestions(candidates, query).sort(compareCandidates).slice(0, MAX_SUGGESTION_COUNT)
+    ? listSuggestions(context, items, query).sort(compareRankedItems).slice(0, MAX_SUGGESTION_COUNT)
     : matches;
-  return results.map(({ candidate, term }) => ({
-    ...candidate.item,
+  return results.map(({ item, term }) => ({
+    ...item,
     matchedTerm: isOtherName(term) ? term.text : undefined,
     isExactName:
       term.foldedText === query.foldedText && !['searchTerm', 'class'].includes(term.kind),
@@ -182,7 +181,7 @@ export function findMatchingKeys(catalog: SubstanceCatalog, text: string): Set<S
   const query = parseQuery(text);
   const matchingKeys = new Set<SubstanceKey>();
   catalog.forEach((substance, substanceKey) => {
-    if (findMatch(listSearchTerms(substance, substance.name), query) !== null) {
+    if (findMatch(getTermIndex(substance, substance.name), query) !== null) {
       matchingKeys.add(substanceKey);
     }
   });

@@ -1,5 +1,5 @@
 import leven from 'leven';
-import { listTermWords, type SearchQuery, type SearchTerm } from './searchText';
+import { listTermWords, type SearchQuery, type SearchTerm, type TermIndex } from './searchText';
 
 /** A single letter starts too many words. */
 const MIN_WORD_QUERY_LENGTH = 2;
@@ -35,7 +35,10 @@ function hasAllWords(term: SearchTerm, { words }: SearchQuery): boolean {
 }
 
 /** Returns the best match among `terms`. The start of a class counts only as a match of words. */
-export function findMatch(terms: readonly SearchTerm[], query: SearchQuery): TermMatch | null {
+export function findMatch({ terms, joinedText }: TermIndex, query: SearchQuery): TermMatch | null {
+  if (!joinedText.includes(query.stem)) {
+    return null;
+  }
   const exactTerm = terms.find(({ foldedText }) => query.forms.includes(foldedText));
   if (exactTerm !== undefined) {
     return { kind: 'exact', term: exactTerm };
@@ -65,10 +68,6 @@ function countEdits(first: string, second: string, maxEditCount: number): number
 
 /** The query can be unfinished, so leaving out the end of `foldedTerm` counts as one edit. */
 function getSpellingDistance(foldedQuery: string, foldedTerm: string): number {
-  // A misspelling rarely changes both of the first two letters, and this skips most terms.
-  if (foldedQuery[0] !== foldedTerm[0] && foldedQuery[1] !== foldedTerm[1]) {
-    return Infinity;
-  }
   const { length } = foldedQuery;
   const maxEditCount = Math.min(Math.floor(length / CHARACTERS_PER_EDIT), MAX_EDIT_COUNT);
   const distance = countEdits(foldedQuery, foldedTerm, maxEditCount);
@@ -83,8 +82,11 @@ function getSpellingDistance(foldedQuery: string, foldedTerm: string): number {
 }
 
 function getDistance({ kind, foldedText }: SearchTerm, query: SearchQuery): number {
+  // A misspelling rarely changes both of the first two letters, and this skips most terms.
+  const hasSimilarStart =
+    foldedText[0] === query.foldedText[0] || foldedText[1] === query.foldedText[1];
   return Math.min(
-    getSpellingDistance(query.foldedText, foldedText),
+    hasSimilarStart ? getSpellingDistance(query.foldedText, foldedText) : Infinity,
     kind === 'name' && foldedText.includes(query.foldedText) ? SUBSTRING_DISTANCE : Infinity,
     query.wordForms.includes(foldedText) ? SHARED_WORD_DISTANCE : Infinity,
   );
@@ -94,10 +96,7 @@ function getDistance({ kind, foldedText }: SearchTerm, query: SearchQuery): numb
  * Returns the term that is nearest to `query`: a near spelling, a name that contains it, or one of
  * its words, as in `Xanax 2 mg`.
  */
-export function findSimilarTerm(
-  terms: readonly SearchTerm[],
-  query: SearchQuery,
-): SimilarTerm | null {
+export function findSimilarTerm({ terms }: TermIndex, query: SearchQuery): SimilarTerm | null {
   let nearest: SimilarTerm | null = null;
   for (const term of terms) {
     const distance = getDistance(term, query);

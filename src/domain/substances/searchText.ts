@@ -14,11 +14,20 @@ export interface SearchTerm {
   foldedText: string;
 }
 
+/** The terms of one substance. */
+export interface TermIndex {
+  terms: SearchTerm[];
+  /** Lets a search reject most substances with one comparison. */
+  joinedText: string;
+}
+
 export interface SearchQuery {
   foldedText: string;
   /** `foldedText`, and the singulars that it could be a plural of. */
   forms: string[];
   words: string[];
+  /** The start of the first word, which every matching term contains. */
+  stem: string;
   /** The `forms` of each word that is long enough to be a name on its own. */
   wordForms: string[];
 }
@@ -48,7 +57,9 @@ export function parseQuery(text: string): SearchQuery {
   const foldedText = foldName(text);
   const words = splitIntoWords(text);
   const wordForms = words.filter(({ length }) => length >= MIN_FORM_LENGTH).flatMap(listForms);
-  return { foldedText, forms: listForms(foldedText), words, wordForms };
+  const [firstWord = ''] = words;
+  const stem = firstWord.replace(/(ie|e)?s$/, '');
+  return { foldedText, forms: listForms(foldedText), words, stem, wordForms };
 }
 
 function createTerm(kind: SearchTerm['kind'], text: string): SearchTerm {
@@ -61,21 +72,26 @@ const listClassTerms = memoize((className: string) =>
   ),
 );
 
-const listReferenceTerms = memoize(
-  ({ name, aliases, searchTerms, classNames }: ReferenceSubstance) => [
-    createTerm('name', name),
-    ...aliases.map((text) => createTerm('alias', text)),
-    ...searchTerms.map((text) => createTerm('searchTerm', text)),
-    ...classNames.flatMap(listClassTerms),
-  ],
+const getReferenceIndex = memoize(
+  ({ name, aliases, searchTerms, classNames }: ReferenceSubstance) => {
+    const terms = [
+      createTerm('name', name),
+      ...aliases.map((text) => createTerm('alias', text)),
+      ...searchTerms.map((text) => createTerm('searchTerm', text)),
+      ...classNames.flatMap(listClassTerms),
+    ];
+    return { terms, joinedText: terms.map(({ foldedText }) => foldedText).join(' ') };
+  },
   new WeakMap(),
 );
 
 /** A custom substance, or one that has left the reference, is found by `name` alone. */
-export function listSearchTerms(substance: Substance | undefined, name: string): SearchTerm[] {
-  return isReferenceSubstance(substance)
-    ? listReferenceTerms(substance)
-    : [createTerm('customName', name)];
+export function getTermIndex(substance: Substance | undefined, name: string): TermIndex {
+  if (isReferenceSubstance(substance)) {
+    return getReferenceIndex(substance);
+  }
+  const term = createTerm('customName', name);
+  return { terms: [term], joinedText: term.foldedText };
 }
 
 export const listTermWords = memoize(({ text }: SearchTerm) => splitIntoWords(text), new WeakMap());
