@@ -119,6 +119,12 @@ testScreen('ingestion-picker-alias', async (app) => {
   return app.getText('MDMA');
 });
 
+testScreen('ingestion-picker-suggestion', async (app) => {
+  await openPicker(app);
+  await app.enterText('Search substances', 'zanax');
+  return app.getText(/Suggestion: “Xanax”/);
+});
+
 testScreen('ingestion-picker-no-match', async (app) => {
   await openPicker(app);
   await app.enterText('Search substances', 'Chamomile');

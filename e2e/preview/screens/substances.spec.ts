@@ -88,8 +88,13 @@ testScreen('library-search', async (app) => {
   return app.getControl('radio', 'All');
 });
 
+testScreen('library-suggestions', async (app) => {
+  await openLibrary(app, 'adderall 20');
+  return app.getControl('button', 'Add as custom');
+});
+
 testScreen('library-no-result', async (app) => {
-  await openLibrary(app, 'Ashwagandha');
+  await openLibrary(app, 'Chamomile');
   return app.getText('Not in reference');
 });
 
@@ -106,7 +111,9 @@ for (const [stateName, name] of [
   ['reference-missing-band', '25I-NBOH'],
   ['reference-missing-phases', 'Fentanyl'],
   ['reference-variant', 'Methylphenidate (extended-release)'],
-  ['reference-custom', 'Sertraline'],
+  ['reference-medicine', 'Ibuprofen'],
+  ['reference-product', 'Codeine + Acetaminophen'],
+  ['reference-two-sources', 'Zolpidem'],
   ['reference-long-name', LONG_NAME],
 ]) {
   testScreen(stateName, async (app) => {
@@ -114,6 +121,12 @@ for (const [stateName, name] of [
     return app.getControl('heading', name);
   });
 }
+
+testScreen('reference-custom', async (app) => {
+  await openLibrary(app, 'Sertraline');
+  await app.pressButton('Sertraline, Custom, SSRI');
+  return app.getText('Your own figures');
+});
 
 testScreen('reference-color', async (app) => {
   await openReference(app, 'Tramadol');
