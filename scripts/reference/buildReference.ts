@@ -4,6 +4,7 @@ import { findStaleOverrides, findSubstanceProblems } from './checks';
 import {
   applyClasses,
   applyCorrections,
+  applyDefaultUnits,
   applySearchTerms,
   applyUsageTypes,
   applyUsualRoutes,
@@ -60,6 +61,7 @@ export function buildReference(
   applySharedDurations(table, overrides.sharedDurations);
   applyCurveFits(table);
   applyUsualRoutes(table, overrides);
+  applyDefaultUnits(table, overrides);
   applyUsageTypes(table, overrides);
   applySearchTerms(table, overrides);
 

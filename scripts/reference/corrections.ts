@@ -81,6 +81,14 @@ export function applyUsualRoutes(table: SubstanceTable, { usualRoutes }: Overrid
   }
 }
 
+export function applyDefaultUnits(table: SubstanceTable, { defaultUnits }: Overrides): void {
+  for (const { names, unit } of defaultUnits) {
+    for (const name of names) {
+      getSubstance(table, name).defaultUnit = unit;
+    }
+  }
+}
+
 export function applySearchTerms(table: SubstanceTable, { searchTerms }: Overrides): void {
   for (const [name, terms] of Object.entries(searchTerms.bySubstance)) {
     const substance = getSubstance(table, name);

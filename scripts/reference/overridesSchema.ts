@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { unitSchema } from '../../src/domain/schemas/dose';
 import { interactionGroupSchema } from '../../src/domain/schemas/interactionGroup';
 import { routeSchema } from '../../src/domain/schemas/route';
 import { usageTypeSchema } from '../../src/domain/schemas/usageType';
@@ -84,6 +85,7 @@ export const overridesSchema = z.strictObject({
   usualRoutes: z
     .array(z.strictObject({ names: namesSchema, routes: z.array(routeSchema) }))
     .default([]),
+  defaultUnits: z.array(z.strictObject({ names: namesSchema, unit: unitSchema })).default([]),
   usageTypes: z
     .array(overrideSchema.extend({ names: namesSchema, usageType: usageTypeSchema }))
     .default([]),

@@ -122,7 +122,7 @@ testScreen('ingestion-picker-alias', async (app) => {
 testScreen('ingestion-picker-suggestion', async (app) => {
   await openPicker(app);
   await app.enterText('Search substances', 'zanax');
-  return app.getText(/Suggestion: “Xanax”/);
+  return app.getText(/Similar name: “Xanax”/);
 });
 
 testScreen('ingestion-picker-no-match', async (app) => {

@@ -16,7 +16,7 @@ interface SubstanceRowProps {
 /** A search result in a card list, with its class and the alias that matched. */
 export function SubstanceRow({ match, onPress, trailing }: SubstanceRowProps): ReactNode {
   const { substance } = match;
-  const details = [getClassLabel(substance) ?? [], describeMatch(match) ?? []].flat();
+  const details = [describeMatch(match) ?? [], getClassLabel(substance) ?? []].flat();
   const description = details.length === 0 ? undefined : details.join(' · ');
   const handlePress = (): void => onPress(substance);
   if (trailing === undefined) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { unitSchema } from './dose';
 import { durationRangeSchema } from './durationRange';
 import { interactionGroupSchema } from './interactionGroup';
 import { routeSchema } from './route';
@@ -75,6 +76,8 @@ const referenceSubstanceSchema = z.object({
   classNames: z.array(z.string()),
   /** The ingredient that the dose bands measure, such as `THC`. */
   doseBasis: z.string().nullable(),
+  /** For a substance that has no dose bands, and is not measured in mg. */
+  defaultUnit: unitSchema.nullable(),
   /** For a plant or another form, the substance whose classes and lists it shares. */
   parentId: z.string().nullable(),
   /** For a combination product. It has the groups of all its ingredients, and no lists. */

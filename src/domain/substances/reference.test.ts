@@ -161,6 +161,13 @@ describe('corrections', () => {
     expect(owners).toMatchObject([{ parentId, routes: [] }]);
   });
 
+  test.each(['Sudafed', 'NyQuil', 'Spice', 'Fish oil'])(
+    'keep %s, whose content varies, out of the aliases that import applies',
+    (term) => {
+      expect(findAliasOwners(term)).toEqual([]);
+    },
+  );
+
   test('give "Shrooms" to Psilocybin mushrooms alone', () => {
     expect(findAliasOwners('Shrooms')).toEqual(['Psilocybin mushrooms']);
   });

@@ -7,6 +7,7 @@ export const SUBSTANCE_DEFAULTS = {
   wellKnownRank: null,
   classNames: [],
   doseBasis: null,
+  defaultUnit: null,
   parentId: null,
   ingredientIds: [],
   isMedicine: false,

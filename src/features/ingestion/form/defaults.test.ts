@@ -34,6 +34,12 @@ describe('getDefaultRoute', () => {
 });
 
 describe('getDefaultUnit', () => {
+  test('returns the default unit of a medicine without bands', () => {
+    expect(getDefaultUnit(buildSubstanceLog('Insulin glargine'), 'subcutaneous').unit).toBe(
+      'units',
+    );
+  });
+
   test.each([
     ['LSD', 'sublingual'],
     ['LSD', 'oral'],

@@ -32,7 +32,9 @@ function findSubstanceUnit(
     const unit = UNITS.find((candidate) => candidate === routeInfo.doseUnit);
     return unit === undefined ? [] : [{ route: routeInfo.route, unit }];
   });
-  return (routeUnits.find((routeUnit) => routeUnit.route === route) ?? routeUnits[0])?.unit;
+  const bandUnit = (routeUnits.find((routeUnit) => routeUnit.route === route) ?? routeUnits[0])
+    ?.unit;
+  return bandUnit ?? substance.defaultUnit ?? undefined;
 }
 
 /** A custom unit is returned with its current name and strength. */
