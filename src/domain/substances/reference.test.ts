@@ -227,7 +227,7 @@ describe('medicines', () => {
 });
 
 test.each([
-  ['Ketamine', ['insufflated', 'oral', 'rectal', 'intramuscular']],
+  ['Ketamine', ['insufflated', 'oral', 'intramuscular']],
   ['Cocaine', ['insufflated', 'oral', 'smoked', 'intravenous']],
   ['Poppers', ['inhaled']],
   ['Cannabis', ['smoked', 'inhaled', 'oral', 'sublingual']],

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import type { MatchDetails } from '../../../domain/substances/search';
 import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
 import { IconTile } from '../../../ui/graphics/IconTile';
@@ -9,14 +10,17 @@ import { Text } from '../../../ui/Text';
 const LABEL = 'Not in reference — add as custom';
 
 interface AddAsCustomProps {
-  hasMatches: boolean;
+  query: string;
+  /** Absent if the search has no result. */
+  bestMatch: MatchDetails | undefined;
   onPress: () => void;
 }
 
 /** The no-result state is compact, so that its button stays above the open keyboard. */
-export function AddAsCustom({ hasMatches, onPress }: AddAsCustomProps): ReactNode {
-  if (hasMatches) {
-    return <Button variant="text" label={LABEL} onPress={onPress} />;
+export function AddAsCustom({ query, bestMatch, onPress }: AddAsCustomProps): ReactNode {
+  if (bestMatch !== undefined) {
+    const label = bestMatch.isSuggestion ? LABEL : `Add “${query}” as custom`;
+    return <Button variant="text" label={label} onPress={onPress} />;
   }
   return (
     <Card>

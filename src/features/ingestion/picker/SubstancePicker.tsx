@@ -88,7 +88,7 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
       )}
       listFooter={
         canAddAsCustom ? (
-          <AddAsCustom hasMatches={items.length > 0} onPress={addCustomSubstance} />
+          <AddAsCustom query={query} bestMatch={items[0]} onPress={addCustomSubstance} />
         ) : undefined
       }
     />
