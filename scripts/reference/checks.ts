@@ -1,7 +1,7 @@
 import { durationRangeSchema } from '../../src/domain/schemas/durationRange';
 import type { ReferenceSubstance, RouteInfo } from '../../src/domain/schemas/reference';
-import type { WikiEntry } from './psychonautWikiSchema';
 import type { Overrides } from './overridesSchema';
+import type { WikiEntry } from './psychonautWikiSchema';
 
 /**
  * Returns a message for each entry or route that an override removes or renames and the datasets

@@ -1,9 +1,9 @@
 import { toGroupId } from '../../src/domain/schemas/interactionGroup';
 import type { InteractionLists, ReferenceSubstance } from '../../src/domain/schemas/reference';
 import { foldText } from '../../src/lib/text/foldText';
-import type { WikiEntry } from './psychonautWikiSchema';
 import { findGroup } from './groups';
 import type { Overrides } from './overridesSchema';
+import type { WikiEntry } from './psychonautWikiSchema';
 
 /** Returns the substance ID or group ID that a label names, or undefined if it is unknown. */
 export type LabelResolver = (label: string) => string | undefined;

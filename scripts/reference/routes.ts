@@ -7,8 +7,8 @@ import type {
   RouteInfo,
 } from '../../src/domain/schemas/reference';
 import type { Route } from '../../src/domain/schemas/route';
-import type { WikiPhase, WikiRoute } from './psychonautWikiSchema';
 import type { Correction } from './overridesSchema';
+import type { WikiPhase, WikiRoute } from './psychonautWikiSchema';
 
 const GREEK_MU = '\u03bc';
 const MICRO_SIGN = '\u00b5';
