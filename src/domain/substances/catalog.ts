@@ -14,7 +14,7 @@ function listOwnFields(preferences: readonly SubstancePreference[]): [SubstanceK
       id,
       { group, totalDuration },
     ])
-    .filter(([, ownFields]) => Object.values(ownFields).some(Boolean));
+    .filter(([, ownFields]) => Object.values<unknown>(ownFields).some(Boolean));
 }
 
 /** True if the two lists of preferences give the same catalog. */

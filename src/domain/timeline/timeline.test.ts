@@ -1,5 +1,4 @@
 import { buildCustomSubstance, buildIngestion, NOW } from '../../../test/builders';
-import { expandGroups } from '../combinations/groups';
 import { toDatedIngestion } from '../journal/datedRecords';
 import { createCatalog } from '../substances/catalog';
 import { REFERENCE } from '../substances/reference';
@@ -91,16 +90,17 @@ test('scales the peak and offset of a fitted curve to its total, and keeps the e
 });
 
 describe('in the bundled reference', () => {
-  const routes = REFERENCE.substances.flatMap(({ name, groups, routes: routeInfos }) =>
+  const routes = REFERENCE.substances.flatMap(({ name, classNames, routes: routeInfos }) =>
     routeInfos.map((routeInfo) => ({
       name,
-      groups,
+      classNames,
       routeInfo,
       timeline: createRouteTimeline(0, routeInfo),
     })),
   );
   const curves = routes.filter(({ timeline }) => timeline?.kind === 'curve');
-  const isSedative = ({ groups }) => expandGroups(groups).includes('sedative');
+  const isSedative = ({ classNames }) =>
+    classNames.includes('Opioid') || classNames.includes('Depressant');
 
   test.each([
     ['Caffeine', 'oral', 120, 300],
