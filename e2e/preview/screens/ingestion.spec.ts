@@ -62,7 +62,7 @@ testScreen('ingestion-back-dated', async (app) => {
 });
 
 testScreen('ingestion-validation', async (app) => {
-  await openSubstance(app, 'Ketamine');
+  await openSubstance(app, 'Cannabis');
   await app.enterText('Dose', '0');
   await app.pressButton(/^Add to/);
   return app.getText('Dose must be greater than 0');

@@ -60,7 +60,7 @@ export function DurationCard({
       </Column>
       {notes.length > 0 && (
         <Text variant="footnote" color="secondaryText">
-          {notes.join(' ')}
+          {notes.join('\n')}
         </Text>
       )}
       <Text variant="caption" color="secondaryText">

@@ -36,12 +36,12 @@ describe('listDurationRows', () => {
 });
 
 test.each([
-  [5, 10, 'minutes', '5–10\u00a0min'],
-  [1.5, 2.5, 'hours', '1.5–2.5\u00a0h'],
-  [4, 4, 'hours', '4\u00a0h'],
-  [0.0833, 0.25, 'minutes', '5–15\u00a0s'],
-  [0.25, 2, 'minutes', '15 s–2\u00a0min'],
-  [0, 0.5, 'minutes', '0–30\u00a0s'],
+  [5, 10, 'minutes', '5–10 min'],
+  [1.5, 2.5, 'hours', '1.5–2.5 h'],
+  [4, 4, 'hours', '4 h'],
+  [0.0833, 0.25, 'minutes', '5–15 s'],
+  [0.25, 2, 'minutes', '15 s–2 min'],
+  [0, 0.5, 'minutes', '0–30 s'],
 ])('formatDurationRange shows %d to %d %s as %s', (min, max, unit, expected) => {
   expect(formatDurationRange({ min, max, unit }, buildFormatter())).toBe(expected);
 });

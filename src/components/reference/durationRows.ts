@@ -6,7 +6,6 @@ import type { Formatter } from '../../locale/formatter';
 
 const PHASES = ['onset', 'comeup', 'peak', 'offset'] as const;
 const SECONDS_PER_MINUTE = 60;
-const NO_BREAK_SPACE = '\u00a0';
 
 export interface DurationRow {
   label: string;
@@ -65,7 +64,7 @@ function toDisplayBound(
 export function formatDurationRange(range: DurationRange, { formatNumber }: Formatter): string {
   const min = toDisplayBound(range.min, range.unit);
   const max = toDisplayBound(range.max, range.unit);
-  const maxText = `${formatNumber(max.value)}${NO_BREAK_SPACE}${max.symbol}`;
+  const maxText = `${formatNumber(max.value)} ${max.symbol}`;
   if (range.min === range.max) {
     return maxText;
   }

@@ -14,7 +14,7 @@ test.each([
     'Caffeine',
     'oral',
     [
-      'In the source, the phases add up to 7.3–13.2\u00a0h, but the total is 2–5\u00a0h.',
+      'In the source, the phases add up to 7.3–13.2 h, but the total is 2–5 h.',
       'The timeline’s peak and offset are fitted to the total.',
     ],
   ],
@@ -22,23 +22,19 @@ test.each([
     'Codeine',
     'oral',
     [
-      'In the source, the phases add up to 6.5–11.8\u00a0h, but the total is 3–6\u00a0h.',
+      'In the source, the phases add up to 6.5–11.8 h, but the total is 3–6 h.',
       'The timeline follows the longer of the two.',
     ],
   ],
-  [
-    'Kratom',
-    'oral',
-    ['In the source, the phases add up to 4.3–8.7\u00a0h, but the total is 2–4\u00a0h.'],
-  ],
+  ['Kratom', 'oral', ['In the source, the phases add up to 4.3–8.7 h, but the total is 2–4 h.']],
 ])('the duration notes of %s, %s are %j', (name, route, expected) => {
   expect(listDurationNotes(getRouteInfo(name, route), buildFormatter())).toEqual(expected);
 });
 
 test.each([
   ['Alcohol', []],
-  ['Caffeine', ['Fitted to the source’s total of 2–5\u00a0h.']],
-  ['Codeine', ['The source also gives a shorter total of 3–6\u00a0h.']],
+  ['Caffeine', ['Fitted to the source’s total of 2–5 h.']],
+  ['Codeine', ['The source also gives a shorter total of 3–6 h.']],
 ])('the timeline notes of oral %s are %j', (name, expected) => {
   expect(listTimelineNotes(getRouteInfo(name, 'oral'), buildFormatter())).toEqual(expected);
 });

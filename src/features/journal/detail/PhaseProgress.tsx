@@ -68,7 +68,7 @@ function TimelineNotes({ ingestion }: { ingestion: DatedIngestion }): ReactNode 
   return (
     notes.length > 0 && (
       <Text variant="caption" color="secondaryText">
-        {notes.join(' ')}
+        {notes.join('\n')}
       </Text>
     )
   );
