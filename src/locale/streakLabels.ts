@@ -1,6 +1,9 @@
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import { resolveSubstanceName } from '../domain/journal/substanceIdentity';
+import type { GapStatus } from '../domain/schemas/settings';
+import { countDaysInRange, type DateRange } from '../domain/time/dateRange';
 import { HOUR_MS } from '../domain/time/durations';
+import { addDays } from '../domain/time/localDate';
 import type { Formatter } from './formatter';
 
 const ELAPSED_TIME_LIMIT_MS = 48 * HOUR_MS;
@@ -20,4 +23,15 @@ export function describeRecentUse(
 export function formatExclusions(journal: JournalSnapshot): string | null {
   const names = journal.settings.streakExcluded.map((key) => resolveSubstanceName(journal, key));
   return names.length === 0 ? null : names.join(', ');
+}
+
+export const GAP_STATUS_MESSAGES: Record<GapStatus, string> = {
+  notLogged: 'Marked as not logged',
+  sober: 'Counted as sober',
+};
+
+export function describeImportGap(gap: DateRange, formatter: Formatter): string {
+  const lastDate = formatter.formatDate(addDays(gap.startDate, -1), 'monthDayYear');
+  const dayCount = formatter.formatCount(countDaysInRange(gap), 'day');
+  return `Your imported history ends on ${lastDate}. The ${dayCount} after it have no entries.`;
 }

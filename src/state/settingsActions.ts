@@ -1,9 +1,12 @@
+import type { JournalChange } from '../domain/journal/journal';
+import type { JournalSnapshot } from '../domain/journal/snapshot';
 import type { Settings } from '../domain/schemas/settings';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import type { ProgressListener } from '../lib/progress';
 import { UserFacingError } from '../lib/userFacingError';
 import type { FilesService } from '../services/services';
 import type { Store } from './store';
+import { commitUndoableChange, type Undo } from './undo';
 
 export function updateSettings(store: Store, changedSettings: Partial<Settings>): Promise<void> {
   return store.commitChange(({ settings }) => ({ settings: { ...settings, ...changedSettings } }));
@@ -25,6 +28,19 @@ export function setStreakExclusion(
     const otherKeys = settings.streakExcluded.filter((key) => key !== substanceKey);
     const streakExcluded = isExcluded ? [...otherKeys, substanceKey] : otherKeys;
     return { settings: { ...settings, streakExcluded } };
+  });
+}
+
+/** Records `promptId` as answered, in one commit with the change that the answer makes. */
+export function answerPrompt(
+  store: Store,
+  promptId: string,
+  planChange: (journal: JournalSnapshot) => JournalChange = () => ({}),
+): Promise<Undo> {
+  return commitUndoableChange(store, (journal) => {
+    const { settings = journal.settings, ...change } = planChange(journal);
+    const answeredPrompts = [...settings.answeredPrompts, promptId];
+    return { ...change, settings: { ...settings, answeredPrompts } };
   });
 }
 

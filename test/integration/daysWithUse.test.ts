@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { getDateSpan, listIngestionsOnDates } from '../../src/domain/journal/sortedRecords';
 import { getStatistics } from '../../src/domain/statistics/statistics';
-import { getStreakSummary } from '../../src/domain/streak/streak';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { toIsoInstant } from '../../src/domain/time/localTime';
 import { getExportRange } from '../../src/features/backup/exportPeriod';
@@ -92,7 +91,7 @@ async function listUseDatesByView(history) {
   const yearMonths = [2026, 2027].flatMap((year) => getCalendarYear(history, year, FIRST_WEEKDAY));
   return {
     journal: sortDistinctDates(journalIngestions.map(({ date }) => date)),
-    streak: getStreakSummary(history).streaks.map(({ startDate }) => startDate),
+    streak: history.pastDays.map(({ date }) => date),
     monthDots: listCalendarDates(months, 'substanceKeys'),
     monthLists: listCalendarDates(months, 'experiences'),
     year: listCalendarDates(yearMonths, 'substanceKeys'),

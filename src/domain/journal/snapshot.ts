@@ -5,8 +5,10 @@ import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { createCatalog, hasSameOwnFields, type SubstanceCatalog } from '../substances/catalog';
+import { getEnclosingRange } from '../time/dateRange';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';
+import { updateLoggedDays, type LoggedDay } from './loggedDays';
 
 /**
  * The immutable in-memory journal, sorted and dated. A field keeps its identity until its records
@@ -18,6 +20,8 @@ export interface JournalSnapshot {
   experiencesById: ReadonlyMap<string, DatedExperience>;
   /** The ingestions of all experiences, newest first. Some can be in the future. */
   ingestions: readonly DatedIngestion[];
+  /** The days of `ingestions`, oldest first. */
+  loggedDays: readonly LoggedDay[];
   /** Newest first. */
   moodEntries: readonly MoodEntry[];
   customSubstances: readonly CustomSubstance[];
@@ -55,12 +59,12 @@ function listIngestions(experiences: readonly DatedExperience[]): DatedIngestion
 }
 
 function updateExperiences(
-  { experiences, experiencesById, ingestions, settings }: JournalSnapshot,
+  { experiences, experiencesById, ingestions, loggedDays, settings }: JournalSnapshot,
   { savedRecords, deletedIds }: JournalChange,
-): Pick<JournalSnapshot, 'experiences' | 'experiencesById' | 'ingestions'> {
+): Pick<JournalSnapshot, 'experiences' | 'experiencesById' | 'ingestions' | 'loggedDays'> {
   const changedIds = getChangedIds(savedRecords?.experiences, deletedIds?.experiences);
   if (changedIds.size === 0) {
-    return { experiences, experiencesById, ingestions };
+    return { experiences, experiencesById, ingestions, loggedDays };
   }
   const removedExperiences = [...changedIds].flatMap((id) => experiencesById.get(id) ?? []);
   const savedExperiences = (savedRecords?.experiences ?? []).map((record) =>
@@ -71,6 +75,16 @@ function updateExperiences(
   savedExperiences.forEach((experience) =>
     nextExperiencesById.set(experience.record.id, experience),
   );
+  const removedItems = listIngestions(removedExperiences);
+  const insertedItems = listIngestions(savedExperiences).reverse();
+  const nextIngestions = updateSortedArray(
+    ingestions,
+    { removedItems, insertedItems },
+    (first, second) => second.timeMs - first.timeMs,
+  );
+  const changedRange = getEnclosingRange(
+    insertedItems.concat(removedItems).map(({ date }) => date),
+  );
   return {
     experiencesById: nextExperiencesById,
     experiences: updateSortedArray(
@@ -78,14 +92,8 @@ function updateExperiences(
       { removedItems: removedExperiences, insertedItems: savedExperiences },
       (first, second) => second.startMs - first.startMs,
     ),
-    ingestions: updateSortedArray(
-      ingestions,
-      {
-        removedItems: listIngestions(removedExperiences),
-        insertedItems: listIngestions(savedExperiences).reverse(),
-      },
-      (first, second) => second.timeMs - first.timeMs,
-    ),
+    ingestions: nextIngestions,
+    loggedDays: updateLoggedDays(loggedDays, nextIngestions, changedRange),
   };
 }
 
@@ -143,6 +151,7 @@ export function createSnapshot({ settings, ...records }: Journal): JournalSnapsh
     experiences: [],
     experiencesById: new Map(),
     ingestions: [],
+    loggedDays: [],
     moodEntries: [],
     customSubstances: [],
     catalog: createCatalog([]),

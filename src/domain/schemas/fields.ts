@@ -10,6 +10,8 @@ export const instantSchema = z.iso.datetime({ offset: true });
 /** A calendar date as `YYYY-MM-DD`. */
 export const localDateSchema = z.iso.date();
 
+export const dateRangeSchema = z.object({ startDate: localDateSchema, endDate: localDateSchema });
+
 export const noteSchema = z
   .string()
   .max(MAX_NOTE_LENGTH, 'A note can have up to 10,000 characters');

@@ -1,14 +1,21 @@
 import { z } from 'zod';
 import { unitSchema } from './dose';
-import { instantSchema, localDateSchema } from './fields';
+import { dateRangeSchema, instantSchema, localDateSchema } from './fields';
 import { substanceKeySchema } from './substanceRef';
+
+const gapStatusSchema = z.enum(['notLogged', 'sober']);
+export type GapStatus = z.infer<typeof gapStatusSchema>;
 
 export const settingsSchema = z.object({
   ageConfirmed: z.boolean(),
   disclaimerAcceptedAt: instantSchema.nullable(),
   streakExcluded: z.array(substanceKeySchema),
-  /** Counts as a day with use for the streak alone. */
+  /** The start date of the sober streak, and its earlier ones: see `StartDates`. */
   soberSince: localDateSchema.nullable(),
+  earlierSoberStarts: z.array(dateRangeSchema).default([]),
+  /** What the user says about days without logged use. */
+  markedGaps: z.array(dateRangeSchema.extend({ status: gapStatusSchema })).default([]),
+  isStreakHidden: z.boolean().default(false),
   defaultUnit: unitSchema,
   appearance: z.enum(['system', 'light', 'dark']),
   weekStart: z.enum(['region', 'monday', 'saturday', 'sunday']),
@@ -20,6 +27,8 @@ export const settingsSchema = z.object({
     .default('allButExcluded'),
   /** The serious notices between two medications that were shown in full: see `getSeenKey`. */
   seenCombinations: z.array(z.string()).default([]),
+  /** The IDs of the Journal prompts that were answered or dismissed. */
+  answeredPrompts: z.array(z.string()).default([]),
   lastBackupAt: instantSchema.nullable(),
   referenceVersion: z.string(),
 });

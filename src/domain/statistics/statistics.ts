@@ -1,6 +1,8 @@
 import type { JournalHistory } from '../journal/history';
+import { listUseDates } from '../journal/loggedDays';
 import { getDateSpan, listIngestionsOnDates, sliceByDateRange } from '../journal/sortedRecords';
-import { getStreakSummary, listUseDates, type StreakSummary } from '../streak/streak';
+import { getSoberStreak } from '../streak/soberStreak';
+import type { StreakSummary } from '../streak/streak';
 import type { DateRange } from '../time/dateRange';
 import { createTimeSeries, type TimeSeries } from './buckets';
 import {
@@ -61,7 +63,7 @@ export function getStatistics(
 
   const isIncluded = createFilterPredicate(filter, settings.streakExcluded);
   const includedIngestions = pastIngestions.filter(({ substanceKey }) => isIncluded(substanceKey));
-  const useDates = listUseDates(includedIngestions);
+  const useDates = listUseDates(history.pastDays, isIncluded);
   const periodIngestions = listIngestionsOnDates(includedIngestions, range);
   const periodUseDates = useDates.filter((date) => date >= range.startDate);
   const moodRange = getPeriodRange(period, moodEntries.at(-1)?.date, endDate);
@@ -86,6 +88,6 @@ export function getStatistics(
     moodByUse: useDates.length === 0 ? null : getMoodByUse(periodMoods, useDates),
     moodDistribution: countByMood(periodMoods),
     moodByTag: getMoodByTag(periodMoods),
-    streakSummary: getStreakSummary(history),
+    streakSummary: getSoberStreak(history).summary,
   };
 }

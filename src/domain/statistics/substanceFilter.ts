@@ -1,7 +1,8 @@
 import type { DatedIngestion } from '../journal/datedRecords';
+import type { SubstancePredicate } from '../journal/loggedDays';
 import type { Settings } from '../schemas/settings';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { createStreakPredicate, type SubstancePredicate } from '../streak/streak';
+import { createStreakPredicate } from '../streak/soberStreak';
 
 export type SubstanceFilter = Settings['substanceFilter'];
 

@@ -1,7 +1,8 @@
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { listStreaks, listUseDates, summarizeStreaks, type StreakSummary } from '../streak/streak';
+import { getBreakSummary } from '../streak/breaks';
+import type { StreakSummary } from '../streak/streak';
 
 interface SubstanceHistory {
   /** Newest first, with the upcoming ones. */
@@ -19,10 +20,9 @@ export function getSubstanceHistory(
   const hasSubstance = (ingestion: DatedIngestion): boolean =>
     ingestion.substanceKey === substanceKey;
   const pastIngestions = history.pastIngestions.filter(hasSubstance);
-  const streaks = listStreaks(listUseDates(pastIngestions), history.today);
   return {
     experiences: history.experiences.filter(({ ingestions }) => ingestions.some(hasSubstance)),
     pastIngestions,
-    breaks: summarizeStreaks(streaks, pastIngestions[0]?.record.time ?? null),
+    breaks: getBreakSummary(history, substanceKey),
   };
 }

@@ -1,98 +1,142 @@
-import type { DatedIngestion } from '../journal/datedRecords';
-import type { JournalHistory } from '../journal/history';
-import type { SubstanceKey } from '../schemas/substanceRef';
-import { countDaysBetween, getLaterDate, type LocalDate } from '../time/localDate';
+import { updateSortedArray } from '../../lib/arrays/sortedArray';
+import { compareText } from '../../lib/text/compareText';
+import { isDateInRange, type DateRange } from '../time/dateRange';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  getLaterDate,
+  type LocalDate,
+} from '../time/localDate';
 
-export type SubstancePredicate = (substanceKey: SubstanceKey) => boolean;
+/** Uses on consecutive days are 1 day apart, with no day without use between them. */
+export const MIN_STREAK_DAY_COUNT = 2;
 
-/** The gap from one day with use to the next, or to today. */
-export interface Streak {
-  startDate: LocalDate;
-  endDate: LocalDate;
+/** It ends on the first day that is not sober, or today. `dayCount` is the dates' difference. */
+export interface Streak extends DateRange {
   dayCount: number;
+  /** What `startDate` is: a day with use, a start date, or the day after a gap. */
+  origin: 'use' | 'startDate' | 'gap';
 }
 
 export interface StreakSummary {
-  /** Oldest first. The last one is `current`. */
-  streaks: Streak[];
   current: Streak;
-  /** The latest of the longest streaks. It can be `current`. */
-  longest: Streak;
-  /** Null when only the "sober since" date starts the streak. */
-  lastUseTime: string | null;
+  /** The ended streaks of at least `MIN_STREAK_DAY_COUNT` days, newest first. */
+  pastStreaks: Streak[];
+  /** The latest of the longest streaks. Null if none has `MIN_STREAK_DAY_COUNT` days. */
+  longest: Streak | null;
 }
 
-/** The predicate is true for a substance that counts toward the streak. */
-export function createStreakPredicate(streakExcluded: readonly SubstanceKey[]): SubstancePredicate {
-  const excludedKeys = new Set(streakExcluded);
-  return (substanceKey) => !excludedKeys.has(substanceKey);
+/** The dates from which the user says that they have stopped. */
+export interface StartDates {
+  startDate: LocalDate | null;
+  /** Each runs from an earlier start date to the lapse that ended it, logged or not. */
+  earlierStarts: readonly DateRange[];
 }
 
-/** Returns the distinct dates of the included `ingestions`, oldest first. */
-export function listUseDates(
-  ingestions: readonly DatedIngestion[],
-  isIncluded: SubstancePredicate = () => true,
-): LocalDate[] {
-  const useDates = new Set<LocalDate>();
-  let previousDate: LocalDate | null = null;
-  ingestions.forEach(({ date, substanceKey }) => {
-    // Most ingestions share the date of their neighbor, and need neither set lookup.
-    if (date !== previousDate && isIncluded(substanceKey)) {
-      useDates.add(date);
-      previousDate = date;
+interface Boundary extends DateRange {
+  kind: 'use' | 'startDate' | 'lapse';
+}
+
+export function listStartDates({ startDate, earlierStarts }: StartDates): LocalDate[] {
+  return earlierStarts.map((range) => range.startDate).concat(startDate ?? []);
+}
+
+function createStreak(origin: Streak['origin'], startDate: LocalDate, endDate: LocalDate): Streak {
+  return { origin, startDate, endDate, dayCount: countDaysBetween(startDate, endDate) };
+}
+
+/** Oldest first. On one date, a use replaces the other kinds, and a lapse precedes a start date. */
+function listBoundaries(
+  useRanges: readonly DateRange[],
+  startDates: StartDates,
+  today: LocalDate,
+): readonly Boundary[] {
+  const toBoundaries = (kind: Boundary['kind'], dates: LocalDate[]): Boundary[] =>
+    dates
+      .filter((date) => date <= today && !useRanges.some((range) => isDateInRange(date, range)))
+      .map((date) => ({ kind, startDate: date, endDate: date }));
+  const lapseDates = startDates.earlierStarts.map(({ endDate }) => endDate);
+  return updateSortedArray<Boundary>(
+    useRanges.map(({ startDate, endDate }) => ({ kind: 'use', startDate, endDate })),
+    {
+      insertedItems: [
+        ...toBoundaries('lapse', lapseDates),
+        ...toBoundaries('startDate', listStartDates(startDates)),
+      ],
+      removedItems: [],
+    },
+    (first, second) => compareText(first.startDate, second.startDate),
+  );
+}
+
+/**
+ * Divides the time without logged use, oldest first. It is not sober from a use to a start date,
+ * or after a lapse that was not logged. `useRanges` is a result of `listUseRanges`.
+ */
+export function divideTimeWithoutUse(
+  useRanges: readonly DateRange[],
+  startDates: StartDates,
+  today: LocalDate,
+): { streaks: Streak[]; rangesBeforeStart: DateRange[] } {
+  const streaks: Streak[] = [];
+  const ranges: DateRange[] = [];
+  const boundaries = listBoundaries(useRanges, startDates, today);
+  boundaries.forEach(({ kind, endDate: startDate }, index) => {
+    const next = boundaries[index + 1];
+    // After travel west, the last use can be dated after `today`.
+    const endDate = next?.startDate ?? getLaterDate(startDate, today);
+    if (kind === 'lapse') {
+      ranges.push({ startDate, endDate: addDays(endDate, -1) });
+      streaks.push(createStreak('gap', endDate, endDate));
+    } else if (kind === 'use' && next?.kind === 'startDate') {
+      ranges.push({ startDate: addDays(startDate, 1), endDate: addDays(endDate, -1) });
+    } else {
+      streaks.push(createStreak(kind, startDate, endDate));
     }
   });
-  return [...useDates].sort();
+  return { streaks, rangesBeforeStart: ranges.filter((range) => range.startDate <= range.endDate) };
 }
 
-/** A last use that is dated after `today` gives a current streak of 0 days. */
-export function listStreaks(sortedUseDates: readonly LocalDate[], today: LocalDate): Streak[] {
-  return sortedUseDates.map((startDate, index) => {
-    const endDate = sortedUseDates[index + 1] ?? getLaterDate(startDate, today);
-    return { startDate, endDate, dayCount: countDaysBetween(startDate, endDate) };
-  });
+function splitStreak(streak: Streak, gap: DateRange): Streak | Streak[] {
+  const { origin, startDate, endDate } = streak;
+  if (gap.endDate < startDate || gap.startDate > endDate) {
+    return streak;
+  }
+  return [
+    createStreak(origin, startDate, getLaterDate(startDate, gap.startDate)),
+    createStreak('gap', getEarlierDate(addDays(gap.endDate, 1), endDate), endDate),
+  ];
 }
 
-/** Returns null if `streaks` is empty. */
+/** Removes the days of `gaps` from `streaks`, which are oldest first. Null if there are none. */
 export function summarizeStreaks(
   streaks: Streak[],
-  lastUseTime: string | null,
+  gaps: readonly DateRange[],
 ): StreakSummary | null {
-  const current = streaks.at(-1);
+  const splitStreaks = gaps.reduce<Streak[]>(
+    (result, gap) => result.flatMap((streak) => splitStreak(streak, gap)),
+    streaks,
+  );
+  const current = splitStreaks.at(-1);
   if (current === undefined) {
     return null;
   }
-  const longest = streaks.reduce((earlier, later) =>
-    later.dayCount >= earlier.dayCount ? later : earlier,
-  );
-  return { streaks, current, longest, lastUseTime };
+  const counted = splitStreaks.filter(({ dayCount }) => dayCount >= MIN_STREAK_DAY_COUNT).reverse();
+  return {
+    current,
+    pastStreaks: counted.filter((streak) => streak !== current),
+    longest: counted.reduce<Streak | null>(
+      (longest, streak) => (longest && longest.dayCount >= streak.dayCount ? longest : streak),
+      null,
+    ),
+  };
 }
 
-/** Returns null if no ingestion qualifies and no "sober since" date is set. */
-export function getStreakSummary({
-  pastIngestions,
-  settings,
-  today,
-}: JournalHistory): StreakSummary | null {
-  const { soberSince, streakExcluded } = settings;
-  const isIncluded = createStreakPredicate(streakExcluded);
-
-  const useDates = listUseDates(pastIngestions, isIncluded);
-  if (soberSince !== null && soberSince <= today && !useDates.includes(soberSince)) {
-    useDates.push(soberSince);
-    useDates.sort();
-  }
-  const lastUse = pastIngestions.find(({ substanceKey }) => isIncluded(substanceKey));
-  return summarizeStreaks(listStreaks(useDates, today), lastUse?.record.time ?? null);
-}
-
-/** Uses on consecutive days are 1 day apart, with no day without use between them. */
-export const MIN_PAST_STREAK_DAY_COUNT = 2;
-
-/** Returns the ended streaks, newest first. `streaks` ends with the current one. */
-export function listPastStreaks(streaks: readonly Streak[]): Streak[] {
-  return streaks
-    .slice(0, -1)
-    .filter(({ dayCount }) => dayCount >= MIN_PAST_STREAK_DAY_COUNT)
-    .reverse();
+/** Returns the completed days without use in a streak of at least `MIN_STREAK_DAY_COUNT` days. */
+export function getSoberRange({ origin, startDate, endDate }: Streak): DateRange {
+  return {
+    startDate: origin === 'use' ? addDays(startDate, 1) : startDate,
+    endDate: addDays(endDate, -1),
+  };
 }

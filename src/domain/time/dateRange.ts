@@ -13,6 +13,10 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
+  return startDate <= date && date <= endDate;
+}
+
 export function countDaysInRange({ startDate, endDate }: DateRange): number {
   return countDaysBetween(startDate, endDate) + 1;
 }

@@ -1,7 +1,6 @@
 import { listDaySummaries, type DaySummary } from '../../../domain/calendar/daySummaries';
 import type { JournalHistory } from '../../../domain/journal/history';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
-import { listUseDates } from '../../../domain/streak/streak';
 import { MONTHS_PER_YEAR } from '../../../domain/time/durations';
 import { addMonths, getYear } from '../../../domain/time/localDate';
 import { createMonthGrid, type MonthGrid } from '../monthGrid';
@@ -21,10 +20,10 @@ export function getCalendarYear(
 
 /** Returns `requiredYears` and the years with a mood entry or an ingestion, newest first. */
 export function listSelectableYears(
-  { moodEntries, ingestions }: JournalSnapshot,
+  { moodEntries, loggedDays }: JournalSnapshot,
   requiredYears: readonly number[],
 ): number[] {
-  const dates = [...moodEntries.map(({ date }) => date), ...listUseDates(ingestions)];
+  const dates = [...moodEntries, ...loggedDays].map(({ date }) => date);
   const years = new Set([...requiredYears, ...dates.map(getYear)]);
   return [...years].sort((first, second) => second - first);
 }

@@ -7,6 +7,7 @@ import { useStoreState } from '../../../state/StoreContext';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
 import { Screen } from '../../../ui/screen/Screen';
 import { HelperSummaryRow } from '../helperSummary/HelperSummaryRow';
+import { PromptRow } from '../prompts/PromptRow';
 import { NoExperiences } from './emptyStates';
 import { NewExperienceButton } from './NewExperienceButton';
 import { RecentSubstances } from './RecentSubstances';
@@ -30,6 +31,7 @@ export function JournalOverview(): ReactNode {
       <Screen>
         <RecoveredDrafts />
         <StreakCard />
+        <PromptRow />
         <NoExperiences />
         {/* Inside the content, the button cannot cover the actions on a small screen. */}
         <View style={{ height: FLOATING_BUTTON_CLEARANCE / 2 }} />
@@ -51,6 +53,7 @@ export function JournalOverview(): ReactNode {
             ))}
             <HelperSummaryRow />
             <RecentSubstances />
+            <PromptRow />
           </>
         }
       />

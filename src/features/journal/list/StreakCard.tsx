@@ -1,6 +1,7 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getStreakSummary } from '../../../domain/streak/streak';
+import { findLastUseTime } from '../../../domain/journal/history';
+import { createStreakPredicate, getSoberStreak } from '../../../domain/streak/soberStreak';
 import { pluralize } from '../../../lib/text/transformText';
 import { describeRecentUse } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -17,12 +18,16 @@ export function StreakCard(): ReactNode {
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   const history = useJournalHistory();
-  const summary = useMemo(() => getStreakSummary(history), [history]);
+  const { summary } = getSoberStreak(history);
   if (summary === null) {
     return <StreakStartCard />;
   }
 
-  const { current, longest, lastUseTime, streaks } = summary;
+  const { current, longest } = summary;
+  const lastUseTime = findLastUseTime(
+    history,
+    createStreakPredicate(history.settings.streakExcluded),
+  );
   const recentUseText = describeRecentUse(lastUseTime, nowMs, formatter);
   return (
     <Card background="accentBackground">
@@ -39,11 +44,11 @@ export function StreakCard(): ReactNode {
             </Text>
           </Text>
           <Text variant="footnote" color="secondaryText">
-            Longest {formatter.formatCount(longest.dayCount, 'day')}
+            Longest {formatter.formatCount(longest?.dayCount ?? 0, 'day')}
           </Text>
         </Column>
         <Column align="flex-end">
-          <RecentDaysGrid dayStatuses={listRecentDayStatuses(streaks, history.today)} />
+          <RecentDaysGrid dayStatuses={listRecentDayStatuses(history)} />
           {recentUseText !== null && (
             <Text variant="footnote" color="secondaryText">
               {recentUseText}

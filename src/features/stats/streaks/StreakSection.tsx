@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  listPastStreaks,
-  MIN_PAST_STREAK_DAY_COUNT,
-  type StreakSummary,
-} from '../../../domain/streak/streak';
+import { MIN_STREAK_DAY_COUNT, type StreakSummary } from '../../../domain/streak/streak';
 import { formatExclusions } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
@@ -20,14 +16,14 @@ function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
-  const pastStreaks = listPastStreaks(summary.streaks);
-  if (pastStreaks.length === 0) {
+  const { pastStreaks, longest } = summary;
+  if (pastStreaks.length === 0 || longest === null) {
     return null;
   }
   return (
     <Card
       title="Past streaks"
-      description={`${formatter.formatCount(pastStreaks.length, 'streak')} of ${MIN_PAST_STREAK_DAY_COUNT} days or more.`}
+      description={`${formatter.formatCount(pastStreaks.length, 'streak')} of ${MIN_STREAK_DAY_COUNT} days or more.`}
     >
       <ExpandableList
         items={pastStreaks}
@@ -37,7 +33,7 @@ function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {
             <LabeledBar
               label={formatDateRange(streak, today, formatter)}
               value={formatter.formatCount(streak.dayCount, 'day')}
-              fraction={streak.dayCount / summary.longest.dayCount}
+              fraction={streak.dayCount / longest.dayCount}
               color={colors.accent}
             />
           </View>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StreakSummary } from '../../../domain/streak/streak';
 import { pluralize } from '../../../lib/text/transformText';
-import { describeRecentUse } from '../../../locale/streakLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Tile, TileRow } from '../layout/Tile';
 import { formatDateRange, formatShortDate } from '../text/dateLabels';
@@ -13,15 +12,13 @@ interface StreakTilesProps {
 }
 
 export function StreakTiles({
-  summary: { current, longest, lastUseTime },
+  summary: { current, longest },
   currentLabel,
   longestLabel,
 }: StreakTilesProps): ReactNode {
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
-  const recentUseText = useStoreState(({ nowMs }) =>
-    describeRecentUse(lastUseTime, nowMs, formatter),
-  );
+  const longestDayCount = longest?.dayCount ?? 0;
   const currentDatesText =
     current.dayCount === 0
       ? 'Today'
@@ -32,13 +29,13 @@ export function StreakTiles({
         label={currentLabel}
         value={formatter.formatInteger(current.dayCount)}
         suffix={pluralize(current.dayCount, 'day')}
-        detail={recentUseText ?? currentDatesText}
+        detail={currentDatesText}
       />
       <Tile
         label={longestLabel}
-        value={formatter.formatInteger(longest.dayCount)}
-        suffix={pluralize(longest.dayCount, 'day')}
-        detail={longest === current ? currentDatesText : formatDateRange(longest, today, formatter)}
+        value={formatter.formatInteger(longestDayCount)}
+        suffix={pluralize(longestDayCount, 'day')}
+        detail={longest === null ? 'None yet' : formatDateRange(longest, today, formatter)}
       />
     </TileRow>
   );

@@ -1,0 +1,83 @@
+import { findPartitionIndex } from '../../lib/arrays/sortedArray';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import type { DateRange } from '../time/dateRange';
+import { toEpochDay, type LocalDate } from '../time/localDate';
+import type { DatedIngestion } from './datedRecords';
+import { listIngestionsOnDates } from './sortedRecords';
+
+export type SubstancePredicate = (substanceKey: SubstanceKey) => boolean;
+
+/** A date with at least one ingestion. */
+export interface LoggedDay {
+  date: LocalDate;
+  epochDay: number;
+  substanceKeys: SubstanceKey[];
+}
+
+/** Oldest first. */
+function listLoggedDays(ingestions: readonly DatedIngestion[]): LoggedDay[] {
+  const daysByDate = new Map<LocalDate, LoggedDay>();
+  for (const { date, substanceKey } of ingestions) {
+    const day = daysByDate.get(date);
+    if (day === undefined) {
+      daysByDate.set(date, { date, epochDay: toEpochDay(date), substanceKeys: [substanceKey] });
+    } else if (!day.substanceKeys.includes(substanceKey)) {
+      day.substanceKeys.push(substanceKey);
+    }
+  }
+  return [...daysByDate.values()].sort((first, second) => first.epochDay - second.epochDay);
+}
+
+/** Returns the days of `ingestions`. Outside `changedRange`, they are taken from `days`. */
+export function updateLoggedDays(
+  days: readonly LoggedDay[],
+  ingestions: readonly DatedIngestion[],
+  changedRange: DateRange | null,
+): readonly LoggedDay[] {
+  if (changedRange === null) {
+    return days;
+  }
+  const startIndex = findPartitionIndex(days, ({ date }) => date < changedRange.startDate);
+  const endIndex = findPartitionIndex(days, ({ date }) => date <= changedRange.endDate);
+  const changedDays = listLoggedDays(listIngestionsOnDates(ingestions, changedRange));
+  return days.slice(0, startIndex).concat(changedDays, days.slice(endIndex));
+}
+
+/** Returns the dates with an included substance, oldest first. */
+export function listUseDates(
+  days: readonly LoggedDay[],
+  isIncluded: SubstancePredicate,
+): LocalDate[] {
+  return days.filter(({ substanceKeys }) => substanceKeys.some(isIncluded)).map(({ date }) => date);
+}
+
+/** Returns the runs of consecutive dates with an included substance, oldest first. */
+export function listUseRanges(
+  days: readonly LoggedDay[],
+  isIncluded: SubstancePredicate,
+): DateRange[] {
+  const ranges: DateRange[] = [];
+  let lastRange: DateRange | undefined;
+  let lastEpochDay = 0;
+  days.forEach(({ date, epochDay, substanceKeys }) => {
+    if (!substanceKeys.some(isIncluded)) {
+      return;
+    }
+    if (lastRange === undefined || epochDay > lastEpochDay + 1) {
+      lastRange = { startDate: date, endDate: date };
+      ranges.push(lastRange);
+    }
+    lastRange.endDate = date;
+    lastEpochDay = epochDay;
+  });
+  return ranges;
+}
+
+export function hasUseOnDate(
+  days: readonly LoggedDay[],
+  date: LocalDate,
+  isIncluded: SubstancePredicate,
+): boolean {
+  const day = days[findPartitionIndex(days, (candidate) => candidate.date < date)];
+  return day?.date === date && day.substanceKeys.some(isIncluded);
+}
