@@ -61,7 +61,7 @@ testScreen('combination-reference', async (app) => {
   await app.pressButton('Substance library');
   await app.page.getByRole('textbox').last().fill('Alcohol');
   await app.pressButton(/^Alcohol,/);
-  return app.getText(/^Combination notices are incomplete/);
+  return app.getText('Unsafe: Cocaine');
 });
 
 testScreen('combination-regular-medicines', async (app) => {
@@ -100,7 +100,7 @@ testScreen('helper-summary-overfull', async (app) => {
     ],
   });
   await app.pressButton('Show to a helper');
-  return app.getText('Together they can slow or stop breathing.');
+  return app.getControl('button', 'Show 5 earlier doses');
 });
 
 testScreen('helper-summary-earlier', async (app) => {

@@ -112,12 +112,11 @@ export function listBannerTexts<Notice extends PairNotice>(
     const { interaction } = group[0];
     const washouts = group.flatMap((notice) => notice.washouts);
     const sources = group.map((notice) => notice.interaction.source);
-    const hasModelWashout = washouts.some(({ source }) => source === 'model');
     return {
       severity: interaction.severity,
       titles: [...new Set(group.map(formatTitle))],
       message: [describeRisk(interaction), ...new Set(washouts.map(describeWashout))].join(' '),
-      sourceText: formatSources(hasModelWashout ? [...sources, 'model'] : sources),
+      sourceText: formatSources([...sources, ...washouts.map(({ source }) => source)]),
     };
   });
 }

@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { isCheckable } from '../../domain/combinations/interactionProfile';
 import { listInteractions } from '../../domain/combinations/listInteractions';
 import type { Severity } from '../../domain/combinations/rules';
@@ -8,15 +7,11 @@ import { useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../ui/Card';
 import { Touchable } from '../../ui/controls/Touchable';
-import { IconTile } from '../../ui/graphics/IconTile';
-import { Column } from '../../ui/layout';
 import { ListRow, RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/tokens';
 import { INCOMPLETE_LIST_MESSAGE } from '../combinations/noticeText';
-import { SEVERITY_STYLES } from '../combinations/severityStyles';
+import { InteractionRow } from './InteractionRow';
 import { InteractionsSheet } from './InteractionsSheet';
 import { summarizeInteractions } from './interactionSummary';
 
@@ -49,20 +44,13 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
   return (
     <Section title="Combinations">
       <CardList>
-        {rows.map(({ severity, title, risk }) => (
+        {rows.map((row) => (
           <Touchable
-            key={title}
-            aria-label={joinLabelParts([title, risk])}
-            onPress={() => openList(severity)}
-            style={styles.row}
+            key={row.title}
+            aria-label={joinLabelParts([row.title, row.risk, row.sourceText])}
+            onPress={() => openList(row.severity)}
           >
-            <IconTile {...SEVERITY_STYLES[severity]} size={32} />
-            <Column isFlexible>
-              <Text weight="semibold">{title}</Text>
-              <Text variant="footnote" color="secondaryText">
-                {risk}
-              </Text>
-            </Column>
+            <InteractionRow {...row} />
           </Touchable>
         ))}
         {firstRow === undefined ? (
@@ -75,7 +63,3 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
-});

@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import {
   searchInteractions,
   type InteractionListItem,
@@ -11,42 +11,34 @@ import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
-import { IconTile } from '../../ui/graphics/IconTile';
-import { Column, Row } from '../../ui/layout';
 import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/tokens';
 import {
   describeRisk,
   formatSources,
   INCOMPLETE_LIST_MESSAGE,
   SEVERITY_LABELS,
 } from '../combinations/noticeText';
-import { SEVERITY_STYLES } from '../combinations/severityStyles';
+import { InteractionRow } from './InteractionRow';
 
-interface InteractionRowProps {
+interface ListItemProps {
   item: InteractionListItem;
   showsSeverity: boolean;
 }
 
-function InteractionRow({ item, showsSeverity }: InteractionRowProps): ReactNode {
+function ListItem({ item, showsSeverity }: ListItemProps): ReactNode {
   const { name, interaction } = item;
   const { severity, source } = interaction;
   return (
-    <Row accessible gap="md" align="flex-start" style={styles.row}>
-      <IconTile {...SEVERITY_STYLES[severity]} size={32} />
-      <Column isFlexible gap="xxs">
-        <Text weight="semibold">
-          {showsSeverity ? `${SEVERITY_LABELS[severity]}: ${name}` : name}
-        </Text>
-        <Text variant="footnote">{describeRisk(interaction)}</Text>
-        <Text variant="caption" color="secondaryText">
-          {formatSources([source])}
-        </Text>
-      </Column>
-    </Row>
+    <View accessible>
+      <InteractionRow
+        severity={severity}
+        title={showsSeverity ? `${SEVERITY_LABELS[severity]}: ${name}` : name}
+        risk={describeRisk(interaction)}
+        sourceText={formatSources([source])}
+      />
+    </View>
   );
 }
 
@@ -104,7 +96,7 @@ export function InteractionsSheet({
         }
         items={visibleItems}
         getKey={({ id }) => id}
-        renderRow={(item) => <InteractionRow item={item} showsSeverity={isSearching} />}
+        renderRow={(item) => <ListItem item={item} showsSeverity={isSearching} />}
         listFooter={
           visibleItems.length === 0 ? EMPTY_STATE : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
         }
@@ -112,7 +104,3 @@ export function InteractionsSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md },
-});

@@ -14,11 +14,18 @@ test('names the groups and substances that share a risk in one row', () => {
     severity: 'dangerous',
     title: 'Dangerous: PDE5 inhibitors, Riociguat, Nitrates',
     risk: 'Blood pressure can fall far enough to cause fainting, a heart attack or a stroke.',
+    sourceText: 'Source: our model-curated rule, drug label',
   });
 });
 
 test('starts a severity with what is in the journal', () => {
-  expect(listRows('Alcohol', [{ substance: 'Sertraline' }]).at(-1).title).toMatch(
-    /^Uncertain: Sertraline \(in your journal\)/,
-  );
+  expect(
+    listRows('Alcohol', [{ substance: 'Sertraline' }]).find(
+      ({ severity }) => severity === 'uncertain',
+    ).title,
+  ).toBe('Uncertain: Sertraline, in your journal');
+});
+
+test('prefers the risk with a well-known substance', () => {
+  expect(listRows('Alcohol').map(({ title }) => title)).toContain('Unsafe: Cocaine');
 });

@@ -1,40 +1,59 @@
 import type { InteractionListItem } from '../../domain/combinations/listInteractions';
 import { SEVERITIES, type Severity } from '../../domain/combinations/rules';
+import { getWellKnownRank } from '../../domain/substances/substance';
 import { groupBy } from '../../lib/arrays/groupBy';
-import { describeRisk, SEVERITY_LABELS } from '../combinations/noticeText';
+import { describeRisk, formatSources, SEVERITY_LABELS } from '../combinations/noticeText';
 
-const MAX_ROW_COUNTS: Record<Severity, number> = { dangerous: 3, unsafe: 2, uncertain: 1 };
+const MAX_ROW_COUNTS: Record<Severity, number> = { dangerous: 3, unsafe: 1, uncertain: 1 };
 const MAX_NAME_COUNT = 3;
 
-interface InteractionSummaryRow {
+type RiskItems = readonly [InteractionListItem, ...InteractionListItem[]];
+
+export interface InteractionRowText {
   severity: Severity;
   title: string;
   risk: string;
+  sourceText: string;
 }
 
-/** Names the members of groups only if `items` hold nothing more relevant. */
-function formatNames(items: readonly InteractionListItem[]): string {
-  const relevantItems = items.filter(({ relevance }) => relevance !== 'member');
-  const names = (relevantItems.length > 0 ? relevantItems : items).map(({ name, relevance }) =>
-    relevance === 'inJournal' ? `${name} (in your journal)` : name,
-  );
-  const nameList = names.slice(0, MAX_NAME_COUNT).join(', ');
-  return names.length > MAX_NAME_COUNT ? `${nameList} and more` : nameList;
+function isInJournal([firstItem]: RiskItems): boolean {
+  return firstItem.relevance === 'inJournal';
 }
 
-/** Returns one row for each of the first risks of each severity. */
-export function summarizeInteractions(
-  items: readonly InteractionListItem[],
-): InteractionSummaryRow[] {
+function getBestRank(items: RiskItems): number {
+  return Math.min(...items.map(({ substance }) => getWellKnownRank(substance ?? undefined)));
+}
+
+/** Names only the most relevant of `items`, which come first. */
+function createRow(items: RiskItems): InteractionRowText {
+  const { relevance, interaction } = items[0];
+  const relevantItems = items.filter((item) => item.relevance === relevance);
+  const namedItems = relevantItems.slice(0, MAX_NAME_COUNT);
+  const names = namedItems.map(({ name }) => name).join(', ');
+  const overflowText = relevantItems.length > MAX_NAME_COUNT ? ' and more' : '';
+  const journalText = isInJournal(items) ? ', in your journal' : '';
+  return {
+    severity: interaction.severity,
+    title: `${SEVERITY_LABELS[interaction.severity]}: ${names}${overflowText}${journalText}`,
+    risk: describeRisk(interaction),
+    sourceText: formatSources(namedItems.map((item) => item.interaction.source)),
+  };
+}
+
+/** Returns the risks with the user's own substances, and a few with the best-known ones. */
+export function summarizeInteractions(items: readonly InteractionListItem[]): InteractionRowText[] {
   return SEVERITIES.flatMap((severity) => {
     const itemsByRisk = groupBy(
       items.filter(({ interaction }) => interaction.severity === severity),
       ({ interaction }) => describeRisk(interaction),
     );
-    return [...itemsByRisk].slice(0, MAX_ROW_COUNTS[severity]).map(([risk, riskItems]) => ({
-      severity,
-      risk,
-      title: `${SEVERITY_LABELS[severity]}: ${formatNames(riskItems)}`,
-    }));
+    const risks = [...itemsByRisk.values()];
+    const bestKnownRisks = risks
+      .filter((risk) => !isInJournal(risk))
+      .sort((first, second) => getBestRank(first) - getBestRank(second))
+      .slice(0, MAX_ROW_COUNTS[severity]);
+    return risks
+      .filter((risk) => isInJournal(risk) || bestKnownRisks.includes(risk))
+      .map(createRow);
   });
 }

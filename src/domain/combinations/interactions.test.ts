@@ -82,7 +82,7 @@ describe('a condition', () => {
 
   test('excepts topical forms where the route is unknown', () => {
     expect(findPairInteraction('Ketoconazole', 'Alprazolam').conditions).toEqual([
-      'Not for creams, gels, shampoos or drops.',
+      'Creams, gels, shampoos and drops rarely do this.',
     ]);
   });
 });

@@ -63,7 +63,7 @@ test('lists the interactions of a custom substance', () => {
 
 test.each([
   ['a substance by its alias', 'viagra', ['Sildenafil']],
-  ['a group by its name', 'ghb and related', ['GHB and related']],
+  ['a group by its name', 'ghb/gbl', ['GHB/GBL']],
   ['nothing that has no notice', 'naloxone', []],
 ])('searchInteractions finds %s', (_description, query, expected) => {
   const items = listItems('Poppers');

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { sumDoses } from '../../../domain/dose/doseTotal';
 import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getLocalDate } from '../../../domain/time/localTime';
-import { formatDoseTotal } from '../../../locale/doseLabels';
+import { formatCompactTotal, formatDoseTotal } from '../../../locale/doseLabels';
 import { formatTimeWithDay } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
@@ -61,7 +61,10 @@ export function SubstanceSummary({ item, size }: SubstanceSummaryProps): ReactNo
   const variants = TEXT_VARIANTS[size];
   const substance = journal.catalog.get(substanceKey);
   const description = substance === undefined ? '' : describeSubstance(substance);
-  const total = sumDoses(listRecords(ingestions), journal);
+  const records = listRecords(ingestions);
+  const compactTotal = formatCompactTotal(records, journal, formatter);
+  const fullTotal = formatDoseTotal(sumDoses(records, journal), formatter);
+  const hasTotal = records.length > 1;
   const visibleIngestions = ingestions.filter(
     ({ record }, index) => isExpanded || index < VISIBLE_DOSE_COUNT || record.note !== '',
   );
@@ -69,23 +72,30 @@ export function SubstanceSummary({ item, size }: SubstanceSummaryProps): ReactNo
   return (
     <Column gap="sm" style={styles.container}>
       <Column>
-        <Text role="heading" variant={variants.name}>
-          {name}
-        </Text>
+        <Row canWrap align="baseline" justify="space-between" style={styles.wrappingRow}>
+          <Text role="heading" variant={variants.name}>
+            {name}
+          </Text>
+          {hasTotal && (
+            <Text variant={variants.total} weight="bold">
+              {compactTotal}
+            </Text>
+          )}
+        </Row>
         {description !== '' && (
           <Text variant={variants.description} color="secondaryText">
             {description}
           </Text>
         )}
       </Column>
-      {ingestions.length > 1 && (
-        <Text variant={variants.total} weight="bold">
-          Total {formatDoseTotal(total, formatter)}
-        </Text>
-      )}
       {visibleIngestions.map((ingestion) => (
         <DoseLine key={ingestion.record.id} ingestion={ingestion} isCurrent={item.isCurrent} />
       ))}
+      {hasTotal && (
+        <Text variant="subhead" color="secondaryText">
+          Total: {fullTotal}
+        </Text>
+      )}
       {hiddenCount > 0 && (
         <Button
           variant="secondary"

@@ -3,9 +3,14 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
 import { SubstanceSearchPage } from '../../../components/substance/SubstanceSearchPage';
+import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
-import { searchSubstances } from '../../../domain/substances/search';
-import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
+import { searchSubstances, type SubstanceMatch } from '../../../domain/substances/search';
+import {
+  getSubstanceKey,
+  getWellKnownRank,
+  type Substance,
+} from '../../../domain/substances/substance';
 import { useStoreState } from '../../../state/StoreContext';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
 import { IconIllustration } from '../../../ui/graphics/IconIllustration';
@@ -20,6 +25,16 @@ const EMPTY_STATE = (
   />
 );
 
+/** Before a search, the best-known substances come first. */
+function listMatches(journal: JournalSnapshot, query: string): readonly SubstanceMatch[] {
+  const matches = searchSubstances(journal, query);
+  return query === ''
+    ? [...matches].sort(
+        (first, second) => getWellKnownRank(first.substance) - getWellKnownRank(second.substance),
+      )
+    : matches;
+}
+
 interface AddSubstanceSheetProps {
   onSelect: (substanceKey: SubstanceKey) => void;
 }
@@ -28,7 +43,7 @@ export function AddSubstanceSheet({ onSelect }: AddSubstanceSheetProps): ReactNo
   const { closeSheet } = useCurrentSheet();
   const journal = useStoreState((state) => state.journal);
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => searchSubstances(journal, query), [journal, query]);
+  const matches = useMemo(() => listMatches(journal, query), [journal, query]);
 
   function selectSubstance(substance: Substance): void {
     Keyboard.dismiss();
