@@ -5,7 +5,7 @@ import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from './catalog';
 import { findMatch, findSimilarTerm, type TermMatch } from './searchMatch';
 import { getTermIndex, parseQuery, type SearchQuery, type SearchTerm } from './searchText';
-import { isReferenceSubstance, type Substance } from './substance';
+import { getWellKnownRank, isReferenceSubstance, RARE_RANK, type Substance } from './substance';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -21,9 +21,8 @@ const MATCH_RANKS = {
   words: 5,
 };
 
-/** The familiarity ranks before and after those of the well-known substances. */
+/** The familiarity rank before those of the well-known substances. */
 const OWN_RANK = -1;
-const RARE_RANK = Number.MAX_SAFE_INTEGER;
 
 export type SearchContext = Pick<JournalSnapshot, 'catalog' | 'substancePreferences'>;
 
@@ -62,9 +61,7 @@ function getFamiliarityRank(
   const substance = catalog.get(substanceKey);
   // A substance gets a preference when it is first logged.
   const isLogged = substancePreferences.some(({ id }) => id === substanceKey);
-  return isReferenceSubstance(substance) && !isLogged
-    ? (substance.wellKnownRank ?? RARE_RANK)
-    : OWN_RANK;
+  return isReferenceSubstance(substance) && !isLogged ? getWellKnownRank(substance) : OWN_RANK;
 }
 
 function getMatchRank({ kind, term }: TermMatch, isRare: boolean, query: SearchQuery): number {

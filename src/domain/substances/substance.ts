@@ -24,10 +24,12 @@ export function getSubstanceKey(substance: Substance): SubstanceKey {
   return toSubstanceKey(getSubstanceRef(substance));
 }
 
+export const RARE_RANK = Number.MAX_SAFE_INTEGER;
+
 /** Returns 0 for the best-known substance. Every rare or custom one ranks last. */
 export function getWellKnownRank(substance: Substance | undefined): number {
   const rank = isReferenceSubstance(substance) ? substance.wellKnownRank : null;
-  return rank ?? Number.MAX_SAFE_INTEGER;
+  return rank ?? RARE_RANK;
 }
 
 export function findRouteInfo(
