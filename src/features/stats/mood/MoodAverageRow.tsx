@@ -9,7 +9,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS } from '../../../ui/theme/tokens';
-import { HorizontalBar } from '../charts/HorizontalBar';
+import { HorizontalBar } from '../../../components/charts/HorizontalBar';
 import { describeAverage, formatAverage, formatSampleSize } from '../text/moodSummaries';
 
 const FACE_SIZE = 28;

@@ -12,7 +12,7 @@ import { SummaryCard } from '../../../ui/SummaryCard';
 import { MOOD_COLORS } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
 import { CardSection } from '../layout/CardSection';
-import { ExpandableList } from '../layout/ExpandableList';
+import { ExpandableList } from '../../../ui/lists/ExpandableList';
 import { describeAverage, describeMoodByTag } from '../text/moodSummaries';
 import { MoodAverageRow } from './MoodAverageRow';
 

@@ -6,9 +6,9 @@ import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Footnote } from '../../../ui/Section';
 import { useTheme } from '../../../ui/theme/ThemeContext';
-import { LabeledBar } from '../charts/LabeledBar';
+import { LabeledBar } from '../../../components/charts/LabeledBar';
 import { CardSection } from '../layout/CardSection';
-import { ExpandableList } from '../layout/ExpandableList';
+import { ExpandableList } from '../../../ui/lists/ExpandableList';
 import { formatDateRange } from '../text/dateLabels';
 import { StreakTiles } from './StreakTiles';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StreakSummary } from '../../../domain/streak/streak';
 import { pluralize } from '../../../lib/text/transformText';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { Tile, TileRow } from '../layout/Tile';
+import { Tile, TileRow } from '../../../ui/Tile';
 import { formatDateRange, formatShortDate } from '../text/dateLabels';
 
 interface StreakTilesProps {

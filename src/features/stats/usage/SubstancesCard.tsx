@@ -10,8 +10,8 @@ import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column } from '../../../ui/layout';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
-import { LabeledBar } from '../charts/LabeledBar';
-import { ExpandableList } from '../layout/ExpandableList';
+import { LabeledBar } from '../../../components/charts/LabeledBar';
+import { ExpandableList } from '../../../ui/lists/ExpandableList';
 import { describeSubstances } from '../text/usageSummaries';
 
 export function SubstancesCard({ statistics }: { statistics: Statistics }): ReactNode {

@@ -4,7 +4,7 @@ import type { Statistics } from '../../../domain/statistics/statistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import { pluralize } from '../../../lib/text/transformText';
 import { useFormatter } from '../../../state/StoreContext';
-import { Tile, TileRow } from '../layout/Tile';
+import { Tile, TileRow } from '../../../ui/Tile';
 
 export function TotalTiles({ statistics }: { statistics: Statistics }): ReactNode {
   const { range, totals, previousTotals } = statistics;

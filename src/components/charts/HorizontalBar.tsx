@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../../ui/theme/ThemeContext';
+import { useTheme } from '../../ui/theme/ThemeContext';
 
 const THICKNESS = 8;
 

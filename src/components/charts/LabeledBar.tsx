@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { HorizontalBar } from './HorizontalBar';
 
 interface LabeledBarProps {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { pluralize } from '../../../lib/text/transformText';
-import { Button } from '../../../ui/controls/Button';
-import { SPACING } from '../../../ui/theme/tokens';
+import { pluralize } from '../../lib/text/transformText';
+import { Button } from '../controls/Button';
+import { SPACING } from '../theme/tokens';
 
 const INITIAL_ROW_COUNT = 5;
 /** The rows are not virtualized, so they are added in pages. */

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
-import { useTheme } from '../../../ui/theme/ThemeContext';
-import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { useTheme } from './theme/ThemeContext';
+import { RADII, SPACING } from './theme/tokens';
 
 /** Two tiles fit a 320-point screen. Larger text gives each its own line. */
 const MIN_TILE_WIDTH = 130;
