@@ -43,6 +43,16 @@ export function updateLoggedDays(
   return days.slice(0, startIndex).concat(changedDays, days.slice(endIndex));
 }
 
+export function sliceLoggedDays(
+  days: readonly LoggedDay[],
+  { startDate, endDate }: DateRange,
+): LoggedDay[] {
+  return days.slice(
+    findPartitionIndex(days, ({ date }) => date < startDate),
+    findPartitionIndex(days, ({ date }) => date <= endDate),
+  );
+}
+
 /** Returns the dates with an included substance, oldest first. */
 export function listUseDates(
   days: readonly LoggedDay[],

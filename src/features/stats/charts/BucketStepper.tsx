@@ -11,7 +11,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
-import { formatBucket, formatDateRange } from '../text/dateLabels';
+import { formatBucket, formatDateRange } from '../../../locale/dateLabels';
 import type { BucketSelection } from './useBucketSelection';
 
 interface BucketStepperProps<Value> {

@@ -8,7 +8,7 @@ import { Column } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
 import { useLayoutSize } from '../../../ui/useLayoutSize';
-import { formatBucket, listAxisLabels } from '../text/dateLabels';
+import { formatBucket, listAxisLabels } from '../../../locale/dateLabels';
 import { GridLine } from './GridLine';
 import { StackedBars } from './StackedBars';
 import { createValueAxis, selectAxisLabels, type BarStack } from './timeChartLayout';

@@ -9,7 +9,7 @@ import { useTheme } from '../../../ui/theme/ThemeContext';
 import { LabeledBar } from '../../../components/charts/LabeledBar';
 import { CardSection } from '../layout/CardSection';
 import { ExpandableList } from '../../../ui/lists/ExpandableList';
-import { formatDateRange } from '../text/dateLabels';
+import { formatDateRange } from '../../../locale/dateLabels';
 import { StreakTiles } from './StreakTiles';
 
 function PastStreaksCard({ summary }: { summary: StreakSummary }): ReactNode {

@@ -3,7 +3,7 @@ import type { StreakSummary } from '../../../domain/streak/streak';
 import { pluralize } from '../../../lib/text/transformText';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Tile, TileRow } from '../../../ui/Tile';
-import { formatDateRange, formatShortDate } from '../text/dateLabels';
+import { formatDateRange, formatShortDate } from '../../../locale/dateLabels';
 
 interface StreakTilesProps {
   summary: StreakSummary;

@@ -1,4 +1,4 @@
-import { buildFormatter } from '../../../../test/builders';
+import { buildFormatter } from '../../test/builders';
 import { formatBucket, formatDateRange } from './dateLabels';
 
 const TODAY = '2027-01-08';

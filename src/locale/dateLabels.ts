@@ -1,9 +1,8 @@
-import type { Bucket, BucketInterval } from '../../../domain/statistics/buckets';
-import type { DateRange } from '../../../domain/time/dateRange';
-import { getYear, type LocalDate } from '../../../domain/time/localDate';
-import type { Formatter } from '../../../locale/formatter';
+import type { Bucket, BucketInterval } from '../domain/statistics/buckets';
+import type { DateRange } from '../domain/time/dateRange';
+import { getYear, type LocalDate } from '../domain/time/localDate';
+import type { Formatter } from './formatter';
 
-const NO_BREAK_SPACE = '\u00A0';
 /** A period of one year touches 13 months. More months need their year on the axis. */
 const MAX_MONTHS_WITHOUT_YEAR = 13;
 
@@ -12,12 +11,7 @@ export function formatShortDate(date: LocalDate, today: LocalDate, formatter: Fo
   return formatter.formatDate(date, getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear');
 }
 
-/** The text can wrap only between the two dates. */
-function joinDates(startText: string, endText: string): string {
-  return [startText, endText].map((text) => text.replaceAll(' ', NO_BREAK_SPACE)).join(' – ');
-}
-
-/** `Jan 2 – Jan 6`, `Dec 2 – Dec 6, 2026` or `Dec 2, 2026 – Jan 6, 2027`. */
+/** `Jan 2 – Jan 6`, `Dec 2 – Dec 6, 2026` or `Dec 2, 2026 – Jan 6, 2027`. No date wraps. */
 export function formatDateRange(
   { startDate, endDate }: DateRange,
   today: LocalDate,
@@ -26,13 +20,14 @@ export function formatDateRange(
   if (startDate === endDate) {
     return formatShortDate(startDate, today, formatter);
   }
-  const { formatDate, dateOrder } = formatter;
-  if (getYear(startDate) !== getYear(endDate)) {
-    return joinDates(formatDate(startDate, 'monthDayYear'), formatDate(endDate, 'monthDayYear'));
-  }
-  return dateOrder === 'yearFirst'
-    ? joinDates(formatShortDate(startDate, today, formatter), formatDate(endDate, 'monthDay'))
-    : joinDates(formatDate(startDate, 'monthDay'), formatShortDate(endDate, today, formatter));
+  const spansYears = getYear(startDate) !== getYear(endDate);
+  const dateBesideYear = formatter.dateOrder === 'yearFirst' ? startDate : endDate;
+  return [startDate, endDate]
+    .map((date) => {
+      const hasYear = spansYears || (date === dateBesideYear && getYear(date) !== getYear(today));
+      return formatter.formatDate(date, hasYear ? 'noBreakMonthDayYear' : 'noBreakMonthDay');
+    })
+    .join(' – ');
 }
 
 export function formatBucket(
