@@ -65,6 +65,11 @@ export function buildExperience({ ingestions = [{}], ...overrides } = {}) {
   };
 }
 
+/** `ingestions` holds the arguments of `buildIngestion`. */
+export function buildDailyLog(ingestions = [{}]) {
+  return buildExperience({ kind: 'dailyLog', title: '', ingestions });
+}
+
 /** Returns the draft that creates `experience`. */
 export function buildDraft({ id, title, notes, rating, ingestions } = buildExperience()) {
   return { ...createEmptyDraft(id), title, notes, rating, ingestions };

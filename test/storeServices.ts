@@ -4,6 +4,7 @@ import { createFakeLocale } from '../dev/services/fakeLocale';
 import { createFakeStorage } from '../dev/services/fakeStorage';
 import { webCryptoRandom } from '../dev/services/webCryptoRandom';
 import { toJournal } from '../src/domain/journal/snapshot';
+import { logIngestions } from '../src/state/ingestionActions';
 import { openStore } from '../src/state/store';
 import { buildJournal, NOW, TIME_ZONE } from './builders';
 
@@ -21,6 +22,14 @@ export async function openTestStore(journal = {}) {
   const services = createStoreServices();
   await seedStorage(services.storage, buildJournal(journal));
   return { services, store: await openStore(services) };
+}
+
+export function addIngestion(store, experienceId, ingestion) {
+  return logIngestions(store, [ingestion], { kind: 'experience', experienceId });
+}
+
+export function startExperience(store, ingestion) {
+  return logIngestions(store, [ingestion], { kind: 'newExperience' });
 }
 
 /** Returns the journal that the next launch would read. */

@@ -1,8 +1,10 @@
 import { createContext, useContext } from 'react';
 import type { FormSave } from '../domain/journal/formSave';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
+import type { EntryTarget } from '../domain/schemas/entryTarget';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import type { LocalDate } from '../domain/time/localDate';
 
 interface RecoveryOptions {
   /** The stored draft to continue. An edited ingestion always continues its own. */
@@ -17,11 +19,12 @@ interface DraftRequest extends RecoveryOptions {
   onSubmit: (save: FormSave<Ingestion>) => void;
 }
 
-/** Stores a new ingestion: in `experienceId`, or else in the running experience or a new one. */
+/** Stores a new ingestion: in `entryTarget`, or else where `getDefaultTarget` says. */
 interface LogRequest extends RecoveryOptions {
   mode: 'log';
-  /** Null stands for a new experience. */
-  experienceId?: string | null;
+  entryTarget?: EntryTarget;
+  /** The day on which the entry's time opens. */
+  date?: LocalDate;
   substanceKey?: SubstanceKey;
 }
 

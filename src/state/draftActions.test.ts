@@ -8,11 +8,10 @@ import {
   buildTimedNote,
   getReferenceSubstance,
 } from '../../test/builders';
-import { openTestStore } from '../../test/storeServices';
+import { addIngestion, openTestStore } from '../../test/storeServices';
 import { createExperienceDraft } from '../domain/journal/experienceDraft';
 import { deleteDraft, saveDraft } from './draftActions';
 import { deleteExperience, saveExperience } from './experienceActions';
-import { addIngestion } from './ingestionActions';
 import { saveMoodEntry } from './moodActions';
 import { mergeCustomSubstance } from './substanceActions';
 import { saveTimedNote } from './timedNoteActions';
@@ -79,7 +78,9 @@ test('discarding an editor’s draft discards that of the sheet above it', async
 });
 
 test('deleting an experience keeps only the draft of a quick entry', async () => {
-  const quickDraft = buildIngestionDraft({ target: { mode: 'log', experienceId: 'e1' } });
+  const quickDraft = buildIngestionDraft({
+    target: { mode: 'log', entryTarget: { kind: 'experience', experienceId: 'e1' } },
+  });
   const editDraft = buildIngestionDraft({ id: 'i1', target: { mode: 'edit', experienceId: 'e1' } });
   const { store } = await openStoreWithDrafts([
     quickDraft,

@@ -5,6 +5,7 @@ import type { JournalChange } from '../domain/journal/journal';
 import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
+import { excludeNewMedications } from '../domain/substances/usageType';
 import { isEditorSheetDraft, planDraftRemoval } from './draftActions';
 import type { Store } from './store';
 import { commitUndoableChange, type Undo } from './undo';
@@ -23,24 +24,34 @@ export function requireExperience(store: Store, experienceId: string): Experienc
   return experience;
 }
 
-/** Throws if `experience` gains an ingestion whose ID the journal already holds. */
-export function planExperienceSave(store: Store, experience: Experience): JournalChange {
+/** Returns an experience with a new ID. It is not valid until it has an ingestion. */
+export function createRecord(store: Store): Experience {
+  return createEmptyExperience(store.createId(), store.createTimestamp());
+}
+
+/** Throws if one of `experiences` gains an ingestion whose ID the journal already holds. */
+export function planExperienceSave(store: Store, ...experiences: Experience[]): JournalChange {
+  const { journal } = store.getState();
   const storedIds = new Set(
-    findStoredExperience(store, experience.id)?.ingestions.map(({ id }) => id),
+    experiences
+      .flatMap(({ id }) => findStoredExperience(store, id)?.ingestions ?? [])
+      .map(({ id }) => id),
   );
-  const ids = experience.ingestions.map(({ id }) => id);
+  const ingestions = experiences.flatMap((experience) => experience.ingestions);
+  const newIngestions = ingestions.filter(({ id }) => !storedIds.has(id));
   if (
-    new Set(ids).size < ids.length ||
-    ids.some((id) => !storedIds.has(id) && store.hasIngestion(id))
+    new Set(ingestions.map(({ id }) => id)).size < ingestions.length ||
+    newIngestions.some(({ id }) => store.hasIngestion(id))
   ) {
     throw createDuplicateError('ingestion');
   }
-  // A new ingestion comes from a form that showed its notices.
-  const newIngestions = experience.ingestions.filter(({ id }) => !storedIds.has(id));
-  return {
-    savedRecords: { experiences: [{ ...experience, updatedAt: store.createTimestamp() }] },
-    ...recordSeenCombinations(store.getState().journal, newIngestions),
+  const updatedAt = store.createTimestamp();
+  const change = {
+    savedRecords: { experiences: experiences.map((experience) => ({ ...experience, updatedAt })) },
+    // A new ingestion comes from a form that showed its notices.
+    ...recordSeenCombinations(journal, newIngestions),
   };
+  return excludeNewMedications(change, journal, newIngestions);
 }
 
 type GetChangedFields = (experience: Experience) => Partial<Experience>;

@@ -1,14 +1,14 @@
 import { buildExperience, buildIngestion } from '../../test/builders';
-import { openTestStore, readStoredJournal } from '../../test/storeServices';
+import {
+  addIngestion,
+  openTestStore,
+  readStoredJournal,
+  startExperience,
+} from '../../test/storeServices';
 import { createExperienceDraft } from '../domain/journal/experienceDraft';
 import { findDraft, saveDraft } from './draftActions';
 import { deleteExperience, saveExperience } from './experienceActions';
-import {
-  addIngestion,
-  deleteIngestion,
-  startExperience,
-  updateIngestion,
-} from './ingestionActions';
+import { deleteIngestion, updateIngestion } from './ingestionActions';
 
 const experience = buildExperience({ ingestions: [{ dose: 60 }, { dose: 95 }] });
 const [firstIngestion] = experience.ingestions;

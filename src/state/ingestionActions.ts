@@ -1,11 +1,15 @@
+import { getDefaultTarget } from '../domain/ingestion/entryTarget';
 import { applyIngestionEdit } from '../domain/ingestion/ingestionEdit';
-import { createEmptyExperience, omitIngestionChange } from '../domain/journal/experienceDraft';
+import { placeIngestions } from '../domain/ingestion/placeIngestions';
+import { omitIngestionChange } from '../domain/journal/experienceDraft';
 import { resolveFormSave, upsertById } from '../domain/journal/formSave';
 import { findExperience } from '../domain/journal/snapshot';
+import type { EntryTarget } from '../domain/schemas/entryTarget';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import type { Edit } from '../lib/changedFields';
 import { planDrafts, type DraftChange } from './draftActions';
 import {
+  createRecord,
   planExperienceDeletion,
   planExperienceSave,
   planExperienceUpdate,
@@ -13,37 +17,34 @@ import {
 import type { Store } from './store';
 import { commitUndoableChange, type Undo } from './undo';
 
-/** Removes the sheet's draft, and any older change of the ingestion from an editor's draft. */
-function planIngestionDraftRemoval(store: Store, ingestionId: string): DraftChange {
+/** Removes the sheets' drafts, and any older change of the ingestions from an editor's draft. */
+function planIngestionDraftRemoval(store: Store, ...ingestionIds: string[]): DraftChange {
   const drafts = store
     .getState()
-    .drafts.filter(({ id }) => id !== ingestionId)
+    .drafts.filter(({ id }) => !ingestionIds.includes(id))
     .map((draft) =>
-      draft.kind === 'experience' ? omitIngestionChange(draft, ingestionId) : draft,
+      draft.kind === 'experience' ? ingestionIds.reduce(omitIngestionChange, draft) : draft,
     );
   return planDrafts(store, drafts);
 }
 
-/** Stores `ingestion` in a new, untitled experience. */
-export function startExperience(store: Store, ingestion: Ingestion): Promise<Undo> {
-  const experience = createEmptyExperience(store.createId(), store.createTimestamp());
-  return commitUndoableChange(store, () => ({
-    ...planExperienceSave(store, { ...experience, ingestions: [ingestion] }),
-    ...planIngestionDraftRemoval(store, ingestion.id),
-  }));
-}
-
-export function addIngestion(
+/** Stores new `ingestions` in one commit: in `target`, or else each in its default target. */
+export function logIngestions(
   store: Store,
-  experienceId: string,
-  ingestion: Ingestion,
+  ingestions: readonly Ingestion[],
+  target?: EntryTarget,
 ): Promise<Undo> {
-  return commitUndoableChange(store, () => ({
-    ...planExperienceUpdate(store, experienceId, ({ ingestions }) => ({
-      ingestions: [...ingestions, ingestion],
-    })),
-    ...planIngestionDraftRemoval(store, ingestion.id),
-  }));
+  return commitUndoableChange(store, (journal) => {
+    const placements = ingestions.map((ingestion) => ({
+      ingestion,
+      target: target ?? getDefaultTarget(journal, ingestion, store.getState().nowMs),
+    }));
+    const records = placeIngestions(journal, placements, () => createRecord(store));
+    return {
+      ...planExperienceSave(store, ...records),
+      ...planIngestionDraftRemoval(store, ...ingestions.map(({ id }) => id)),
+    };
+  });
 }
 
 export function updateIngestion(

@@ -4,10 +4,10 @@ import {
   buildExperience,
   getReferenceSubstance,
 } from '../../test/builders';
-import { openTestStore, readStoredJournal } from '../../test/storeServices';
+import { addIngestion, openTestStore, readStoredJournal } from '../../test/storeServices';
 import { saveDraft } from './draftActions';
 import { saveExperience } from './experienceActions';
-import { addIngestion, deleteIngestion } from './ingestionActions';
+import { deleteIngestion } from './ingestionActions';
 import { setStreakExclusion } from './settingsActions';
 import { openStore } from './store';
 import {

@@ -4,14 +4,14 @@ import {
   buildMoodEntry,
   buildTimedNote,
 } from '../../test/builders';
-import { openTestStore, readStoredJournal } from '../../test/storeServices';
-import { deleteExperience, updateExperience } from './experienceActions';
 import {
   addIngestion,
-  deleteIngestion,
+  openTestStore,
+  readStoredJournal,
   startExperience,
-  updateIngestion,
-} from './ingestionActions';
+} from '../../test/storeServices';
+import { deleteExperience, updateExperience } from './experienceActions';
+import { deleteIngestion, updateIngestion } from './ingestionActions';
 import { deleteMoodEntry, saveMoodEntry } from './moodActions';
 import { updateSettings } from './settingsActions';
 import { deleteTimedNote } from './timedNoteActions';

@@ -16,7 +16,7 @@ test('a pair of regular medicines is shown in full once, then collapsed', async 
   );
   await pressButton(/^Log Lisinopril/);
   await screen.findByText('Unsafe with Lithium, taken 36 h ago');
-  await pressButton('Save as new experience');
+  await pressButton('Add to daily log');
   await advanceTime(services, DAY_MS);
 
   await pressButton(/^Log Lisinopril/);

@@ -93,7 +93,7 @@ async function listUseDatesByView(history) {
     journal: sortDistinctDates(journalIngestions.map(({ date }) => date)),
     streak: history.pastDays.map(({ date }) => date),
     monthDots: listCalendarDates(months, 'substanceKeys'),
-    monthLists: listCalendarDates(months, 'experiences'),
+    monthLists: listCalendarDates(months, 'entries'),
     year: listCalendarDates(yearMonths, 'substanceKeys'),
     statsFor30Days: listStatisticsDates(history, 30),
     statsForAllTime: listStatisticsDates(history, 'all'),

@@ -126,8 +126,8 @@ describe('a draft that is opened a day after the process was killed', () => {
     await enterText('Dose', '40');
     await enterText('Note', 'Espresso.');
     await recoverDraft(services);
-    await pressButton('Add to “Dinner”');
-    expect((await readExperiences(services))[0].ingestions[2]).toMatchObject({
+    await pressButton('Add to daily log');
+    expect((await readExperiences(services))[0].ingestions[0]).toMatchObject({
       dose: 40,
       note: 'Espresso.',
       time: '2027-01-08T21:41:00+01:00',
@@ -191,11 +191,11 @@ describe('Save', () => {
     await pressButton(/^Log Caffeine/);
     await enterText('Dose', '40');
     // A press that was dispatched before the sheet began to close still reaches its handler.
-    const { onClick } = screen.getByRole('button', { name: 'Add to “Dinner”' }).props;
-    await pressButton('Add to “Dinner”');
+    const { onClick } = screen.getByRole('button', { name: 'Add to daily log' }).props;
+    await pressButton('Add to daily log');
     await act(() => onClick({ nativeEvent: {} }));
     await advanceTime(services, 200);
-    expect(await readDoses(services)).toEqual([[60, 95, 40]]);
+    expect(await readDoses(services)).toEqual([[40], [60, 95]]);
     expect(screen.queryByText(/already saved/)).toBeNull();
   });
 

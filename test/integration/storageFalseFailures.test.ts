@@ -3,10 +3,9 @@ import { toJournal } from '../../src/domain/journal/snapshot';
 import { StorageError } from '../../src/lib/storageError';
 import { setPin } from '../../src/state/appLockActions';
 import { deleteExperience } from '../../src/state/experienceActions';
-import { addIngestion } from '../../src/state/ingestionActions';
 import { updateSettings } from '../../src/state/settingsActions';
 import { buildExperience, buildIngestion } from '../builders';
-import { openTestStore, readStoredJournal } from '../storeServices';
+import { addIngestion, openTestStore, readStoredJournal } from '../storeServices';
 
 const JOURNAL = { experiences: [buildExperience({ id: 'e1' })] };
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { findExperience } from '../../src/domain/journal/snapshot';
 import { deleteExperience, saveExperience } from '../../src/state/experienceActions';
-import { addIngestion, deleteIngestion } from '../../src/state/ingestionActions';
+import { deleteIngestion } from '../../src/state/ingestionActions';
 import { deleteMoodEntry, saveMoodEntry } from '../../src/state/moodActions';
 import { updateSettings } from '../../src/state/settingsActions';
 import { openStore } from '../../src/state/store';
 import { buildDraft, buildExperience, buildIngestion, buildMoodEntry } from '../builders';
-import { openTestStore } from '../storeServices';
+import { addIngestion, openTestStore } from '../storeServices';
 
 // The model keeps flat lists. An experience exists while an ingestion names it.
 function createModel() {

@@ -97,7 +97,7 @@ testScreen('ingestion-overfull', async (app) => {
 
 testScreen('ingestion-destination', async (app) => {
   await openRepeat(app);
-  await app.pressButton('Change experience');
+  await app.pressButton('Change where it is saved');
   return app.getText('Save to');
 });
 

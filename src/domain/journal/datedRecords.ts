@@ -8,7 +8,9 @@ import type { LocalDate } from '../time/localDate';
 /** An ingestion with the values that loops over the journal need, computed once. */
 export interface DatedIngestion {
   record: Ingestion;
+  /** The ID of the record that stores the ingestion, which can be a daily log's. */
   experienceId: string;
+  isInDailyLog: boolean;
   substanceKey: SubstanceKey;
   timeMs: number;
   /** The journal date. After travel, a later ingestion can have an earlier date. */
@@ -33,10 +35,12 @@ export function toDatedIngestion(
   record: Ingestion,
   experienceId: string,
   dayStartHour: number,
+  isInDailyLog = false,
 ): DatedIngestion {
   return {
     record,
     experienceId,
+    isInDailyLog,
     substanceKey: getSharedSubstanceKey(record.substanceRef.kind)(record.substanceRef.id),
     timeMs: Date.parse(record.time),
     date: getJournalDate(record.time, dayStartHour),
@@ -45,11 +49,11 @@ export function toDatedIngestion(
 
 /** Returns the ingestions of an experience or of its draft, oldest first. */
 export function toDatedIngestions(
-  { id, ingestions }: Pick<Experience, 'id' | 'ingestions'>,
+  { id, kind, ingestions }: Pick<Experience, 'id' | 'kind' | 'ingestions'>,
   dayStartHour: number,
 ): DatedIngestion[] {
   return ingestions
-    .map((ingestion) => toDatedIngestion(ingestion, id, dayStartHour))
+    .map((ingestion) => toDatedIngestion(ingestion, id, dayStartHour, kind === 'dailyLog'))
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 

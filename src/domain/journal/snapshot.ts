@@ -15,7 +15,7 @@ import { updateLoggedDays, type LoggedDay } from './loggedDays';
  * change, so it can be a memoization key.
  */
 export interface JournalSnapshot {
-  /** Newest first. */
+  /** Newest first. Includes the records of daily logs, which do not count as experiences. */
   experiences: readonly DatedExperience[];
   experiencesById: ReadonlyMap<string, DatedExperience>;
   /** The ingestions of all experiences, newest first. Some can be in the future. */
@@ -180,11 +180,13 @@ export function findExperience(
   return snapshot.experiencesById.get(experienceId);
 }
 
-/** Returns the distinct experiences that `ingestions` belong to, in the order of `ingestions`. */
+/** Returns the distinct experiences of `ingestions`, in their order. A daily log is not one. */
 export function listExperiencesOf(
   snapshot: JournalSnapshot,
   ingestions: readonly DatedIngestion[],
 ): DatedExperience[] {
-  const experienceIds = new Set(ingestions.map(({ experienceId }) => experienceId));
+  const experienceIds = new Set(
+    ingestions.filter(({ isInDailyLog }) => !isInDailyLog).map(({ experienceId }) => experienceId),
+  );
   return [...experienceIds].flatMap((experienceId) => findExperience(snapshot, experienceId) ?? []);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { baseUnitSchema } from './dose';
+import { entryTargetSchema } from './entryTarget';
 import { experienceSchema } from './experience';
 import { idSchema, localDateSchema } from './fields';
 import { ingestionSchema } from './ingestion';
@@ -37,7 +38,7 @@ const ingestionDraftSchema = z.object({
   id: idSchema,
   /** Where the sheet saves to. The modes are those of `IngestionSheetRequest`. */
   target: z.discriminatedUnion('mode', [
-    z.object({ mode: z.literal('log'), experienceId: idSchema.nullish() }),
+    z.object({ mode: z.literal('log'), entryTarget: entryTargetSchema.optional() }),
     z.object({ mode: z.literal('edit'), experienceId: idSchema }),
     z.object({
       mode: z.literal('draft'),

@@ -26,8 +26,10 @@ export interface WeekdayCount {
 export function countTotals(ingestions: readonly DatedIngestion[]): Totals {
   const experienceIds = new Set<string>();
   const useDates = new Set<LocalDate>();
-  for (const { experienceId, date } of ingestions) {
-    experienceIds.add(experienceId);
+  for (const { experienceId, isInDailyLog, date } of ingestions) {
+    if (!isInDailyLog) {
+      experienceIds.add(experienceId);
+    }
     useDates.add(date);
   }
   return {

@@ -12,7 +12,7 @@ const experiences = [
 ];
 
 test('lists the experiences with the substance, newest first', () => {
-  expect(getHistory({ experiences }).experiences.map(({ startDate }) => startDate)).toEqual([
+  expect(getHistory({ experiences }).entries.map(({ startDate }) => startDate)).toEqual([
     '2027-01-09',
     '2027-01-02',
     '2026-12-11',

@@ -1,12 +1,13 @@
-import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
+import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
+import { listEntriesOf, type JournalEntry } from '../journal/journalEntries';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { getBreakSummary } from '../streak/breaks';
 import type { StreakSummary } from '../streak/streak';
 
 interface SubstanceHistory {
   /** Newest first, with the upcoming ones. */
-  experiences: DatedExperience[];
+  entries: JournalEntry[];
   /** Newest first. */
   pastIngestions: DatedIngestion[];
   /** The gaps between its days with use. Null without a past ingestion. */
@@ -21,7 +22,7 @@ export function getSubstanceHistory(
     ingestion.substanceKey === substanceKey;
   const pastIngestions = history.pastIngestions.filter(hasSubstance);
   return {
-    experiences: history.experiences.filter(({ ingestions }) => ingestions.some(hasSubstance)),
+    entries: listEntriesOf(history, history.ingestions.filter(hasSubstance)),
     pastIngestions,
     breaks: getBreakSummary(history, substanceKey),
   };

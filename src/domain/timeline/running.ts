@@ -76,11 +76,3 @@ export function isExperienceActive(
     return timeline !== null && getTimelineStatus(timeline, nowMs) === 'active';
   });
 }
-
-export function excludeExperiences(
-  experiences: readonly DatedExperience[],
-  excludedExperiences: readonly DatedExperience[],
-): DatedExperience[] {
-  const excludedSet = new Set(excludedExperiences);
-  return experiences.filter((experience) => !excludedSet.has(experience));
-}

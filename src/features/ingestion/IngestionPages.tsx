@@ -7,9 +7,9 @@ import { selectSubstance } from './form/ingestionForm';
 import { ReferencePage } from './picker/ReferencePage';
 import { SubstancePicker } from './picker/SubstancePicker';
 import { getSubstanceLog } from './request';
-import { TargetExperiencePage } from './save/TargetExperiencePage';
+import { TargetPage } from './save/TargetPage';
 import { useIngestionSave } from './save/useIngestionSave';
-import { useTargetExperience } from './save/useTargetExperience';
+import { useTargetChoice } from './save/useTargetChoice';
 import { UnitPage } from './units/UnitPage';
 import { useIngestionFormState, type IngestionFormStateOptions } from './useIngestionFormState';
 
@@ -17,8 +17,8 @@ import { useIngestionFormState, type IngestionFormStateOptions } from './useInge
 export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
   const store = useStore();
   const formState = useIngestionFormState(props);
-  const targetExperience = useTargetExperience(formState);
-  const saveProps = useIngestionSave(formState, targetExperience);
+  const targetChoice = useTargetChoice(formState);
+  const saveProps = useIngestionSave(formState, targetChoice);
   const [pageName, setPageName] = useState<InnerPageName | 'form'>('form');
   const showForm = (): void => setPageName('form');
 
@@ -38,7 +38,7 @@ export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
       return (
         <FormPage
           formState={formState}
-          targetExperience={targetExperience}
+          targetChoice={targetChoice}
           onOpenPage={openPage}
           {...saveProps}
         />
@@ -55,7 +55,7 @@ export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
       );
     case 'unit':
       return <UnitPage formState={formState} onBack={showForm} />;
-    case 'targetExperience':
-      return <TargetExperiencePage targetExperience={targetExperience} onBack={showForm} />;
+    case 'target':
+      return <TargetPage targetChoice={targetChoice} onBack={showForm} />;
   }
 }

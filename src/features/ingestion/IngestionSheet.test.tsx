@@ -1,18 +1,17 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { failWrites } from '../../../dev/services/fakeStorage';
-import { buildExperience } from '../../../test/builders';
+import { buildDailyLog, buildExperience } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { readStoredJournal } from '../../../test/storeServices';
 import { enterText, pressButton, pressControl } from '../../../test/userActions';
 import { MINUTE_MS } from '../../domain/time/durations';
 
-const ADD_LABEL = 'Add to “Dinner”';
+const ADD_LABEL = 'Add to daily log';
 const COFFEE = { dose: 95, time: '2027-01-08T19:36:00+01:00' };
 const LAST_WEEK = '2027-01-02T20:15:00+01:00';
 
 async function openRepeat() {
-  const experience = buildExperience({ title: 'Dinner', ingestions: [COFFEE] });
-  const services = await renderApp({ experiences: [experience] });
+  const services = await renderApp({ experiences: [buildDailyLog([COFFEE])] });
   await pressButton(/^Log Caffeine/);
   return services;
 }
@@ -59,7 +58,7 @@ describe('logging', () => {
   test('saves to a new experience on request', async () => {
     const services = await openRepeat();
     await enterText('Dose', '60');
-    await pressButton('Change experience');
+    await pressButton('Change where it is saved');
     await pressControl('radio', 'New experience');
     await pressButton('Save as new experience');
     expect(await readField(services, 'dose')).toEqual([[60], [95]]);
@@ -70,7 +69,7 @@ describe('logging', () => {
       experiences: [buildExperience({ ingestions: [{ time: LAST_WEEK }] })],
     });
     await pressButton(/^Log Caffeine/);
-    await pressButton('Save as new experience');
+    await pressButton(ADD_LABEL);
     await pressButton('Undo');
     expect(await readField(services, 'time')).toEqual([[LAST_WEEK]]);
   });
@@ -153,7 +152,7 @@ describe('time', () => {
     services.datePicker.queueTime({ hour: 23, minute: 0 });
     await pressButton('Date, Today');
     await pressButton('Time, 9:41 PM');
-    await pressButton('Save as new experience');
+    await pressButton(ADD_LABEL);
     expect(screen.getByRole('alert')).toHaveTextContent(/more than 24 hours in the future/);
   });
 });

@@ -19,21 +19,23 @@ export function getDraft(request: IngestionSheetRequest): ExperienceDraft | unde
 function listExperienceIngestions(
   request: IngestionSheetRequest,
   journal: JournalSnapshot,
-  targetExperience: DatedExperience | null,
+  targetExperience: DatedExperience | undefined,
 ): readonly Ingestion[] {
   if (request.mode === 'draft') {
     return listRecords(listDraftIngestions(journal, request.draft));
   }
   const experience =
     request.mode === 'edit' ? findExperience(journal, request.experienceId) : targetExperience;
-  return experience?.record.ingestions ?? [];
+  return experience === undefined || experience.record.kind === 'dailyLog'
+    ? []
+    : experience.record.ingestions;
 }
 
 /** Returns the stored times of the other doses in the entry's experience, oldest first. */
 export function listOtherDoseTimes(
   request: IngestionSheetRequest,
   journal: JournalSnapshot,
-  targetExperience: DatedExperience | null,
+  targetExperience: DatedExperience | undefined,
 ): string[] {
   const editedId = getEditedIngestion(request)?.id;
   const ingestions = listExperienceIngestions(request, journal, targetExperience);

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { findTargetExperience } from '../../domain/ingestion/entryTarget';
 import { getInitialTime } from '../../domain/ingestion/initialTime';
 import { listRecords } from '../../domain/journal/datedRecords';
 import { listDraftIngestions } from '../../domain/journal/experienceDraft';
-import { findExperience } from '../../domain/journal/snapshot';
 import {
   findSubstanceIdentity,
   type SubstanceIdentity,
@@ -40,10 +40,9 @@ function createEmptyValues(
     };
     return createIngestionFormValues(log, getInitialTime(journal, { experience, date }, state));
   }
-  const { experienceId } = request;
-  const experience =
-    typeof experienceId === 'string' ? findExperience(journal, experienceId)?.record : undefined;
-  return createIngestionFormValues(log, getInitialTime(journal, { experience }, state));
+  const { entryTarget, date } = request.mode === 'log' ? request : {};
+  const experience = findTargetExperience(journal, entryTarget)?.record;
+  return createIngestionFormValues(log, getInitialTime(journal, { experience, date }, state));
 }
 
 /** Returns undefined if `request` names no substance. */

@@ -55,3 +55,23 @@ export function updateSortedArray<Item>(
   const rangeItems = insertedItems.concat(keptItems).sort(compareItems);
   return items.slice(0, startIndex).concat(rangeItems, items.slice(endIndex));
 }
+
+/** Interleaves two sorted arrays. The items of each keep their order. */
+export function mergeSortedArrays<Item>(
+  firstItems: readonly Item[],
+  secondItems: readonly Item[],
+  isFirstLeading: (firstItem: Item, secondItem: Item) => boolean,
+): Item[] {
+  const mergedItems: Item[] = [];
+  let firstIndex = 0;
+  for (const secondItem of secondItems) {
+    let firstItem = firstItems[firstIndex];
+    while (firstItem !== undefined && isFirstLeading(firstItem, secondItem)) {
+      mergedItems.push(firstItem);
+      firstIndex += 1;
+      firstItem = firstItems[firstIndex];
+    }
+    mergedItems.push(secondItem);
+  }
+  return mergedItems.concat(firstItems.slice(firstIndex));
+}

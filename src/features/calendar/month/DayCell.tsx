@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SubstanceDots } from '../../../components/substance/SubstanceDots';
+import { isExperience } from '../../../domain/journal/journalEntries';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -34,7 +35,8 @@ export const DayCell = memo(function DayCell({
   isSelected,
   onSelect,
 }: DayCellProps): ReactNode {
-  const { date, moodEntry, experiences, hiddenExperiences, substanceKeys } = day;
+  const { date, moodEntry, entries, hiddenEntries, substanceKeys } = day;
+  const experienceCount = entries.filter(isExperience).length;
   const { colors } = useTheme();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
@@ -44,10 +46,11 @@ export const DayCell = memo(function DayCell({
     formatter.formatDate(date, 'full'),
     isToday && 'today',
     moodEntry !== null && `${MOOD_LABELS[moodEntry.mood]} mood`,
-    experiences.length > 0 && formatter.formatCount(experiences.length, 'experience'),
+    experienceCount > 0 && formatter.formatCount(experienceCount, 'experience'),
+    entries.length > experienceCount && 'daily log',
     hasOnlyUpcomingUse(day) && 'upcoming',
-    hiddenExperiences.length > 0 &&
-      `${formatter.formatInteger(hiddenExperiences.length)} hidden by the filter`,
+    hiddenEntries.length > 0 &&
+      `${formatter.formatInteger(hiddenEntries.length)} hidden by the filter`,
   ];
 
   return (

@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { DailyLogRow } from '../../../components/experience/DailyLogRow';
 import { ExperienceRow } from '../../../components/experience/ExperienceRow';
 import { MoodEntryRow } from '../../../components/mood/MoodEntryRow';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
+import { getEntryKey, isExperience } from '../../../domain/journal/journalEntries';
 import type { SubstanceCatalog } from '../../../domain/substances/catalog';
 import type { LocalDate } from '../../../domain/time/localDate';
 import type { Formatter } from '../../../locale/formatter';
@@ -53,7 +55,7 @@ function HiddenEntriesRow({ count, onShow }: { count: number; onShow: () => void
 }
 
 export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
-  const { date, moodEntry, experiences, hiddenExperiences } = day;
+  const { date, moodEntry, entries, hiddenEntries } = day;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
@@ -62,11 +64,11 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
   const isFuture = date > today;
   // Without a date, a dose opens at "Now", also if the day ends while the editor is open.
   const editorParams = date === today ? {} : { date };
-  const allExperiences = [...experiences, ...hiddenExperiences];
+  const allEntries = [...entries, ...hiddenEntries];
 
   return (
     <Section title={formatter.formatDate(date, 'longWeekdayMonthDay')}>
-      {moodEntry === null && allExperiences.length === 0 ? (
+      {moodEntry === null && allEntries.length === 0 ? (
         <Card>
           <Text variant="subhead" color="secondaryText" align="center">
             {isFuture ? 'This day is in the future.' : 'No entries for this day.'}
@@ -75,18 +77,19 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
       ) : (
         <CardList>
           {moodEntry !== null && <MoodEntryRow entry={moodEntry} showsDate={false} />}
-          {(showsHidden ? allExperiences : experiences).map((experience) => (
-            <ExperienceRow
-              key={experience.record.id}
-              experience={experience}
-              caption={describeContinuation(experience, date, catalog, formatter)}
-            />
-          ))}
-          {!showsHidden && hiddenExperiences.length > 0 && (
-            <HiddenEntriesRow
-              count={hiddenExperiences.length}
-              onShow={() => setShowsHidden(true)}
-            />
+          {(showsHidden ? allEntries : entries).map((entry) =>
+            isExperience(entry) ? (
+              <ExperienceRow
+                key={getEntryKey(entry)}
+                experience={entry}
+                caption={describeContinuation(entry, date, catalog, formatter)}
+              />
+            ) : (
+              <DailyLogRow key={getEntryKey(entry)} date={date} />
+            ),
+          )}
+          {!showsHidden && hiddenEntries.length > 0 && (
+            <HiddenEntriesRow count={hiddenEntries.length} onShow={() => setShowsHidden(true)} />
           )}
         </CardList>
       )}

@@ -28,7 +28,7 @@ export function MonthLegend({ days }: { days: readonly CalendarDay[] }): ReactNo
   const omittedCount = substanceKeys.length - MAX_SUBSTANCE_COUNT;
   return (
     <Column gap="sm">
-      {days.some(({ experiences }) => experiences.length > 0) && (
+      {days.some(({ entries }) => entries.length > 0) && (
         <Legend>
           {substanceKeys.slice(0, MAX_SUBSTANCE_COUNT).map((substanceKey) => (
             <LegendItem

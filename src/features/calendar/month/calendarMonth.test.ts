@@ -10,9 +10,7 @@ function listDays(journal, monthStart) {
 }
 
 function listExperienceDates(journal, monthStart) {
-  return listDays(journal, monthStart).flatMap(({ date, experiences }) =>
-    experiences.map(() => date),
-  );
+  return listDays(journal, monthStart).flatMap(({ date, entries }) => entries.map(() => date));
 }
 
 test.each([
@@ -72,7 +70,7 @@ test('lists the experiences of a day oldest first', () => {
     buildExperienceAt('2027-01-01T08:00:00+01:00', 'Breakfast'),
   ];
   const [day] = listDays({ experiences }, '2027-01-01');
-  expect(day.experiences.map(({ record }) => record.title)).toEqual(['Breakfast', 'Dinner']);
+  expect(day.entries.map(({ record }) => record.title)).toEqual(['Breakfast', 'Dinner']);
 });
 
 test('lists each substance of a day once', () => {
@@ -106,8 +104,8 @@ test.each([
   const [day] = listDays({ experiences, settings }, '2027-01-01');
   expect(day).toMatchObject({
     substanceKeys: [],
-    experiences: [],
-    hiddenExperiences: [{ record: { title: 'Espresso' } }],
+    entries: [],
+    hiddenEntries: [{ record: { title: 'Espresso' } }],
   });
 });
 

@@ -1,7 +1,10 @@
 import { listDaySummaries, type DaySummary } from '../../../domain/calendar/daySummaries';
-import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { JournalHistory } from '../../../domain/journal/history';
-import { listExperiencesOf } from '../../../domain/journal/snapshot';
+import {
+  excludeEntries,
+  listEntriesOf,
+  type JournalEntry,
+} from '../../../domain/journal/journalEntries';
 import { listIngestionsOnDates } from '../../../domain/journal/sortedRecords';
 import { indexEntriesByDate } from '../../../domain/mood/moodEntries';
 import type { MoodEntry } from '../../../domain/schemas/moodEntry';
@@ -9,21 +12,20 @@ import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { applyStoredFilter } from '../../../domain/statistics/substanceFilter';
 import type { DateRange } from '../../../domain/time/dateRange';
 import type { LocalDate } from '../../../domain/time/localDate';
-import { excludeExperiences } from '../../../domain/timeline/running';
 import { groupBy } from '../../../lib/arrays/groupBy';
 import { createMonthGrid, type MonthGrid } from '../monthGrid';
 
 export interface CalendarDay extends DaySummary {
   moodEntry: MoodEntry | null;
   /** Those with a past or upcoming ingestion on `date` that passes the filter, oldest first. */
-  experiences: DatedExperience[];
+  entries: JournalEntry[];
   /** Those whose ingestions on `date` all fail the filter, oldest first. */
-  hiddenExperiences: DatedExperience[];
+  hiddenEntries: JournalEntry[];
 }
 
 /** Such a day has an entry to show, but is not yet a day with use. */
-export function hasOnlyUpcomingUse({ experiences, substanceKeys }: CalendarDay): boolean {
-  return experiences.length > 0 && substanceKeys.length === 0;
+export function hasOnlyUpcomingUse({ entries, substanceKeys }: CalendarDay): boolean {
+  return entries.length > 0 && substanceKeys.length === 0;
 }
 
 /** Returns the substances of `days`, the one with the most days of use first. */
@@ -40,12 +42,12 @@ function listCalendarDays(history: JournalHistory, range: DateRange): CalendarDa
   const ingestionsByDate = groupBy(rangeIngestions, ({ date }) => date);
   return listDaySummaries(history, range).map((summary) => {
     const ingestions = ingestionsByDate.get(summary.date) ?? [];
-    const experiences = listExperiencesOf(history, applyStoredFilter(ingestions, history.settings));
+    const entries = listEntriesOf(history, applyStoredFilter(ingestions, history.settings));
     return {
       ...summary,
       moodEntry: entriesByDate.get(summary.date) ?? null,
-      experiences,
-      hiddenExperiences: excludeExperiences(listExperiencesOf(history, ingestions), experiences),
+      entries,
+      hiddenEntries: excludeEntries(listEntriesOf(history, ingestions), entries),
     };
   });
 }

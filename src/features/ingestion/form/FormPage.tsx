@@ -8,7 +8,7 @@ import { FormTextField } from '../../../ui/fields/FormTextField';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { getDraft, getEditedIngestion, listOtherDoseTimes } from '../request';
 import { DeleteIngestionButton } from '../save/DeleteIngestionButton';
-import type { TargetExperience } from '../save/useTargetExperience';
+import type { TargetChoice } from '../save/useTargetChoice';
 import type { IngestionFormState } from '../useIngestionFormState';
 import { DetailsCard } from './DetailsCard';
 import { DoseCard } from './DoseCard';
@@ -16,17 +16,17 @@ import { RecentDosesNotice } from './RecentDosesNotice';
 import { RouteField } from './RouteField';
 import { SubstanceField } from './SubstanceField';
 
-export type InnerPageName = 'substance' | 'reference' | 'unit' | 'targetExperience';
+export type InnerPageName = 'substance' | 'reference' | 'unit' | 'target';
 
 interface FormPageProps extends SaveButtonProps {
   formState: IngestionFormState;
-  targetExperience: TargetExperience;
+  targetChoice: TargetChoice;
   onOpenPage: (pageName: InnerPageName) => void;
 }
 
 export function FormPage({
   formState,
-  targetExperience,
+  targetChoice,
   submission,
   saveLabel,
   onOpenPage,
@@ -35,8 +35,8 @@ export function FormPage({
   const { control } = form;
   const journal = useStoreState((state) => state.journal);
   const doseTimes = useMemo(
-    () => listOtherDoseTimes(request, journal, targetExperience.experience),
-    [request, journal, targetExperience.experience],
+    () => listOtherDoseTimes(request, journal, targetChoice.experience),
+    [request, journal, targetChoice.experience],
   );
   const noticeReport = useCombinationNotices([preview], getDraft(request));
   return (
@@ -45,13 +45,13 @@ export function FormPage({
       submitCount={submission.submitCount}
       footer={
         <SaveButton submission={submission} saveLabel={saveLabel}>
-          {request.mode === 'log' && targetExperience.options.length > 0 && (
+          {request.mode === 'log' && (
             <Button
               label="Change"
-              accessibilityLabel="Change experience"
+              accessibilityLabel="Change where it is saved"
               variant="secondary"
               isDisabled={submission.isPending}
-              onPress={() => onOpenPage('targetExperience')}
+              onPress={() => onOpenPage('target')}
             />
           )}
         </SaveButton>

@@ -7,33 +7,38 @@ import type { Ingestion } from '../../../domain/schemas/ingestion';
 import { truncateText } from '../../../lib/text/transformText';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
 import type { IngestionSheetRequest } from '../../../navigation/ingestionSheet';
-import { addIngestion, startExperience, updateIngestion } from '../../../state/ingestionActions';
+import { logIngestions, updateIngestion } from '../../../state/ingestionActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import type { StoreState } from '../../../state/storeState';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
 import { toIngestionFormValues } from '../form/ingestionForm';
 import { previewIngestion } from '../form/ingestionFormSchema';
 import type { IngestionFormState } from '../useIngestionFormState';
-import type { TargetExperience } from './useTargetExperience';
+import type { TargetChoice } from './useTargetChoice';
 
 const MAX_LABEL_TITLE_LENGTH = 18;
 
-function getSaveLabel(request: IngestionSheetRequest, targetTitle: string | null): string {
+function getSaveLabel(
+  request: IngestionSheetRequest,
+  { target }: TargetChoice,
+  experienceTitle: string | undefined,
+): string {
   switch (request.mode) {
     case 'draft':
       return request.ingestion === undefined ? 'Add' : 'Done';
     case 'edit':
       return 'Save changes';
     case 'log':
-      return targetTitle === null
-        ? 'Save as new experience'
-        : `Add to “${truncateText(targetTitle, MAX_LABEL_TITLE_LENGTH)}”`;
+      if (experienceTitle !== undefined) {
+        return `Add to “${truncateText(experienceTitle, MAX_LABEL_TITLE_LENGTH)}”`;
+      }
+      return target.kind === 'dailyLog' ? 'Add to daily log' : 'Save as new experience';
   }
 }
 
 function toDraftTarget(
   request: IngestionSheetRequest,
-  { selectedId }: TargetExperience,
+  { selectedTarget }: TargetChoice,
 ): IngestionDraft['target'] {
   switch (request.mode) {
     case 'draft':
@@ -41,7 +46,7 @@ function toDraftTarget(
     case 'edit':
       return { mode: 'edit', experienceId: request.experienceId };
     case 'log':
-      return { mode: 'log', experienceId: selectedId };
+      return { mode: 'log', entryTarget: selectedTarget };
   }
 }
 
@@ -61,14 +66,14 @@ function getUntouchedOutput(
 /** Saves the form as `request.mode` requires, and keeps its draft until then. */
 export function useIngestionSave(
   { request, form, values, ingestionId, hasChanges }: IngestionFormState,
-  targetExperience: TargetExperience,
+  targetChoice: TargetChoice,
 ): SaveButtonProps {
   const store = useStore();
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const { closeSheet } = useCurrentSheet();
   const showUndoToast = useUndoToast();
-  const { experience } = targetExperience;
+  const { experience } = targetChoice;
 
   const submission = useFormSubmission(form, async (edited) => {
     if (request.mode === 'draft') {
@@ -79,22 +84,20 @@ export function useIngestionSave(
       const undoSave = await updateIngestion(store, request.experienceId, { original, edited });
       showUndoToast('Ingestion updated', undoSave);
     } else {
-      const undoSave = await (experience === null
-        ? startExperience(store, edited)
-        : addIngestion(store, experience.record.id, edited));
+      const undoSave = await logIngestions(store, [edited], targetChoice.target);
       showUndoToast(`${edited.substanceName} logged`, undoSave);
     }
     closeSheet();
     return 'saved';
   });
 
-  const target = toDraftTarget(request, targetExperience);
+  const target = toDraftTarget(request, targetChoice);
   const draftValues = useDraftValues(values);
   useSheetDraft(
     { kind: 'ingestion', id: ingestionId, target, values: draftValues },
     { hasChanges, isSubmitting: submission.isPending },
   );
 
-  const targetTitle = experience && getExperienceTitle(experience, catalog, formatter);
-  return { submission, saveLabel: getSaveLabel(request, targetTitle) };
+  const experienceTitle = experience && getExperienceTitle(experience, catalog, formatter);
+  return { submission, saveLabel: getSaveLabel(request, targetChoice, experienceTitle) };
 }

@@ -27,7 +27,12 @@ export function ExperienceActions({ experience }: { experience: Experience }): R
         icon={Plus}
         label="Ingestion"
         accessibilityLabel="Add ingestion"
-        onPress={() => openIngestionSheet({ mode: 'log', experienceId: experience.id })}
+        onPress={() =>
+          openIngestionSheet({
+            mode: 'log',
+            entryTarget: { kind: 'experience', experienceId: experience.id },
+          })
+        }
       />
       <ActionTile
         icon={NotebookPen}

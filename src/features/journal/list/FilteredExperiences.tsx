@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { ExperienceList } from '../../../components/experience/ExperienceList';
+import { EntryList } from '../../../components/experience/EntryList';
+import { listJournalEntries } from '../../../domain/journal/journalEntries';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Screen } from '../../../ui/screen/Screen';
 import { Footnote } from '../../../ui/Section';
@@ -24,7 +25,7 @@ export function FilteredExperiences({
     const candidates = isFavoritesOnly
       ? experiences.filter(({ record }) => record.isFavorite)
       : experiences;
-    return searchExperiences(candidates, catalog, query);
+    return listJournalEntries(searchExperiences(candidates, catalog, query));
   }, [experiences, catalog, query, isFavoritesOnly]);
 
   if (results.length === 0) {
@@ -35,8 +36,8 @@ export function FilteredExperiences({
     );
   }
   return (
-    <ExperienceList
-      experiences={results}
+    <EntryList
+      entries={results}
       header={
         <Footnote>
           {formatter.formatCount(results.length, isFavoritesOnly ? 'favorite' : 'experience')}

@@ -1,8 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { ExperienceList } from '../../../components/experience/ExperienceList';
-import { excludeExperiences, listRunningExperiences } from '../../../domain/timeline/running';
+import { EntryList } from '../../../components/experience/EntryList';
+import { excludeEntries, listJournalEntries } from '../../../domain/journal/journalEntries';
+import { listRunningExperiences } from '../../../domain/timeline/running';
 import { useStoreState } from '../../../state/StoreContext';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
 import { Screen } from '../../../ui/screen/Screen';
@@ -21,8 +22,8 @@ export function JournalOverview(): ReactNode {
   const runningExperiences = useStoreState(
     useShallow(({ journal, nowMs }) => listRunningExperiences(journal, nowMs)),
   );
-  const otherExperiences = useMemo(
-    () => excludeExperiences(experiences, runningExperiences),
+  const otherEntries = useMemo(
+    () => excludeEntries(listJournalEntries(experiences), runningExperiences),
     [experiences, runningExperiences],
   );
 
@@ -41,8 +42,8 @@ export function JournalOverview(): ReactNode {
   }
   return (
     <>
-      <ExperienceList
-        experiences={otherExperiences}
+      <EntryList
+        entries={otherEntries}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         header={
           <>

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeClock } from '../../../../dev/services/fakeClock';
-import { buildExperience } from '../../../../test/builders';
+import { buildDailyLog, buildExperience } from '../../../../test/builders';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 import { readStoredJournal } from '../../../../test/storeServices';
 import { enterText, openTab, pressButton } from '../../../../test/userActions';
@@ -100,16 +100,11 @@ test('the streak is refreshed on return to the foreground', async () => {
 
 test('a tap on the substance, on its earlier amount and on Add stores a repeat dose', async () => {
   const services = await renderApp({
-    experiences: [
-      buildExperience({
-        title: 'Deadline',
-        ingestions: [{ dose: 60, time: '2027-01-08T19:41:00+01:00' }],
-      }),
-    ],
+    experiences: [buildDailyLog([{ dose: 60, time: '2027-01-08T19:41:00+01:00' }])],
   });
   await pressButton(/^Log Caffeine/);
   await pressButton('60 mg');
-  await pressButton('Add to “Deadline”');
+  await pressButton('Add to daily log');
   const { experiences } = await readStoredJournal(services);
   expect(experiences[0].ingestions.map(({ dose }) => dose)).toEqual([60, 60]);
 });

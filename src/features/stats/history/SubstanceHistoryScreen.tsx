@@ -1,7 +1,7 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Library from 'lucide-react-native/icons/library';
 import { useMemo, type ReactNode } from 'react';
-import { ExperienceList } from '../../../components/experience/ExperienceList';
+import { EntryList } from '../../../components/experience/EntryList';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
@@ -21,7 +21,7 @@ export function SubstanceHistoryScreen({
 }: StackScreenProps<'SubstanceHistory'>): ReactNode {
   const { substanceKey } = route.params;
   const history = useJournalHistory();
-  const { experiences, pastIngestions, breaks } = useMemo(
+  const { entries, pastIngestions, breaks } = useMemo(
     () => getSubstanceHistory(history, substanceKey),
     [history, substanceKey],
   );
@@ -59,5 +59,5 @@ export function SubstanceHistoryScreen({
       </CardList>
     </>
   );
-  return <ExperienceList experiences={experiences} header={header} />;
+  return <EntryList entries={entries} header={header} />;
 }

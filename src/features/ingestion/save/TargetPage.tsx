@@ -1,5 +1,7 @@
+import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import type { EntryTarget } from '../../../domain/schemas/entryTarget';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
 import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -7,31 +9,28 @@ import { CardList } from '../../../ui/Card';
 import { Column } from '../../../ui/layout';
 import { RadioRow } from '../../../ui/lists/RadioRow';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
-import type { TargetExperience } from './useTargetExperience';
+import type { TargetChoice } from './useTargetChoice';
 
-interface TargetExperiencePageProps {
-  targetExperience: TargetExperience;
+interface TargetPageProps {
+  targetChoice: TargetChoice;
   onBack: () => void;
 }
 
-export function TargetExperiencePage({
-  targetExperience,
-  onBack,
-}: TargetExperiencePageProps): ReactNode {
+export function TargetPage({ targetChoice, onBack }: TargetPageProps): ReactNode {
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
 
-  function selectExperience(experienceId: string | null): void {
-    targetExperience.selectExperience(experienceId);
+  function selectTarget(target: EntryTarget): void {
+    targetChoice.selectTarget(target);
     onBack();
   }
 
   return (
     <SheetPage title="Save to" onBack={onBack}>
-      <Column role="radiogroup" aria-label="Save to" gap="md">
+      <Column role="radiogroup" aria-label="Save to">
         <CardList>
-          {targetExperience.options.map((experience) => (
+          {targetChoice.experienceOptions.map((experience) => (
             <RadioRow
               key={experience.record.id}
               label={getExperienceTitle(experience, catalog, formatter)}
@@ -40,17 +39,23 @@ export function TargetExperiencePage({
                 today,
                 formatter,
               )}
-              isSelected={experience === targetExperience.experience}
-              onPress={() => selectExperience(experience.record.id)}
+              isSelected={experience === targetChoice.experience}
+              onPress={() =>
+                selectTarget({ kind: 'experience', experienceId: experience.record.id })
+              }
             />
           ))}
-        </CardList>
-        <CardList>
           <RadioRow
             icon={Plus}
             label="New experience"
-            isSelected={targetExperience.experience === null}
-            onPress={() => selectExperience(null)}
+            isSelected={targetChoice.target.kind === 'newExperience'}
+            onPress={() => selectTarget({ kind: 'newExperience' })}
+          />
+          <RadioRow
+            icon={ListIcon}
+            label="Daily log"
+            isSelected={targetChoice.target.kind === 'dailyLog'}
+            onPress={() => selectTarget({ kind: 'dailyLog' })}
           />
         </CardList>
       </Column>

@@ -1,0 +1,38 @@
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { getEntryKey, isExperience, type JournalEntry } from '../../domain/journal/journalEntries';
+import { useFormatter } from '../../state/StoreContext';
+import { SectionList } from '../../ui/lists/SectionList';
+import { DailyLogRow } from './DailyLogRow';
+import { ExperienceRow } from './ExperienceRow';
+
+function renderRow(entry: JournalEntry): ReactNode {
+  return isExperience(entry) ? (
+    <ExperienceRow experience={entry} />
+  ) : (
+    <DailyLogRow date={entry.startDate} />
+  );
+}
+
+interface EntryListProps {
+  entries: readonly JournalEntry[];
+  header: ReactElement;
+  bottomPadding?: number;
+}
+
+/** A virtualized list of experiences and daily logs in month sections. */
+export function EntryList({ entries, ...props }: EntryListProps): ReactNode {
+  const formatter = useFormatter();
+  const getSectionTitle = useCallback(
+    ({ startDate }: JournalEntry) => formatter.formatDate(startDate, 'longMonthYear'),
+    [formatter],
+  );
+  return (
+    <SectionList
+      items={entries}
+      getKey={getEntryKey}
+      getSectionTitle={getSectionTitle}
+      renderRow={renderRow}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { listRecords, type DatedIngestion } from '../../domain/journal/datedRecords';
+import { groupBySubstance } from '../../domain/journal/groupBySubstance';
+import type { JournalSnapshot } from '../../domain/journal/snapshot';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { getUsageType } from '../../domain/substances/usageType';
+import { formatCompactTotal } from '../../locale/doseLabels';
+import type { Formatter } from '../../locale/formatter';
+
+type LabelSource = Pick<JournalSnapshot, 'catalog' | 'substancePreferences'>;
+
+interface TotalLabel {
+  /** The substance whose color the label has. */
+  substanceKey: SubstanceKey;
+  text: string;
+}
+
+/** Returns text such as `Cannabis 5 mg THC` for each substance, in the order of `ingestions`. */
+export function listTotalLabels(
+  ingestions: readonly DatedIngestion[],
+  journal: LabelSource,
+  formatter: Formatter,
+): TotalLabel[] {
+  return groupBySubstance(ingestions, journal.catalog).map((group) => ({
+    substanceKey: group.substanceKey,
+    text: `${group.name} ${formatCompactTotal(listRecords(group.ingestions), journal, formatter)}`,
+  }));
+}
+
+/** As `listTotalLabels`, with the medication first. Several share one label: `2 medicines`. */
+export function listDailyLogLabels(
+  ingestions: readonly DatedIngestion[],
+  journal: LabelSource,
+  formatter: Formatter,
+): TotalLabel[] {
+  const labels = listTotalLabels(ingestions, journal, formatter);
+  const medicines = labels.filter(
+    ({ substanceKey }) => getUsageType(journal, substanceKey) === 'medication',
+  );
+  const countText = formatter.formatCount(medicines.length, 'medicine');
+  return [
+    ...medicines
+      .slice(0, 1)
+      .map((label) => (medicines.length === 1 ? label : { ...label, text: countText })),
+    ...labels.filter((label) => !medicines.includes(label)),
+  ];
+}
