@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS, type Journal } from '../../src/domain/journal/journal';
 import { MINUTE_MS } from '../../src/domain/time/durations';
 import { toIsoInstant } from '../../src/domain/time/localTime';
+import { PUFF } from './dailyLogs';
 import { CUSTOM_SUBSTANCE, generateExperience, type GenerationContext } from './generateRecords';
 import { GLASS, RUNNING_EXPERIENCE } from './occasions';
 
@@ -31,7 +32,13 @@ export function assembleJournal(
       },
       { id: 'reference:caffeine', color: 'orange', customUnits: [] },
       { id: 'reference:cannabis', color: 'green', customUnits: [] },
-      { id: 'reference:nicotine', color: 'pink', customUnits: [] },
+      {
+        id: 'reference:nicotine',
+        color: 'pink',
+        customUnits: [{ id: random.createId(), ...PUFF, unit: 'mg' }],
+      },
+      { id: 'reference:sertraline', color: 'blue', customUnits: [] },
+      { id: 'reference:levothyroxine', color: 'teal', customUnits: [] },
     ],
     settings: {
       ...DEFAULT_SETTINGS,

@@ -1,13 +1,19 @@
 import { createEmptyExperience } from '../../src/domain/journal/experienceDraft';
 import type { CustomSubstance } from '../../src/domain/schemas/customSubstance';
 import type { Experience } from '../../src/domain/schemas/experience';
+import type { Ingestion } from '../../src/domain/schemas/ingestion';
 import type { MoodEntry, MoodLevel } from '../../src/domain/schemas/moodEntry';
 import { createCatalog } from '../../src/domain/substances/catalog';
 import { getSubstanceRef, type Substance } from '../../src/domain/substances/substance';
 import { MINUTE_MS } from '../../src/domain/time/durations';
 import type { LocalDate } from '../../src/domain/time/localDate';
 import { toInstantMs, toIsoInstant } from '../../src/domain/time/localTime';
-import { CUSTOM_SUBSTANCE_ID, type ExperienceTemplate, type Occasion } from './occasions';
+import {
+  CUSTOM_SUBSTANCE_ID,
+  type ExperienceTemplate,
+  type IngestionTemplate,
+  type Occasion,
+} from './occasions';
 import type { SeededRandom } from './seededRandom';
 
 export interface GenerationContext {
@@ -48,11 +54,30 @@ function getSubstance(substanceId: string): Substance {
   return substance;
 }
 
+export function generateIngestion(
+  { substanceId, elapsedMinutes, ...fields }: IngestionTemplate,
+  startMs: number,
+  { random, timeZone }: GenerationContext,
+): Ingestion {
+  const substance = getSubstance(substanceId);
+  return {
+    id: random.createId(),
+    substanceRef: getSubstanceRef(substance),
+    substanceName: substance.name,
+    customUnit: null,
+    isEstimate: false,
+    time: toIsoInstant(startMs + elapsedMinutes * MINUTE_MS, timeZone),
+    note: '',
+    ...fields,
+  };
+}
+
 export function generateExperience(
   template: ExperienceTemplate,
   startMs: number,
-  { random, timeZone }: GenerationContext,
+  context: GenerationContext,
 ): Experience {
+  const { random, timeZone } = context;
   const getTime = (elapsedMinutes: number): string =>
     toIsoInstant(startMs + elapsedMinutes * MINUTE_MS, timeZone);
   const timedNotes = template.timedNotes ?? [];
@@ -62,19 +87,9 @@ export function generateExperience(
     notes: random.pickItem(template.notes),
     rating: random.pickItem([null, null, 2, 3, 4] as const),
     isFavorite: random.getFraction() < 0.06,
-    ingestions: template.ingestions.map(({ substanceId, elapsedMinutes, ...fields }) => {
-      const substance = getSubstance(substanceId);
-      return {
-        id: random.createId(),
-        substanceRef: getSubstanceRef(substance),
-        substanceName: substance.name,
-        customUnit: null,
-        isEstimate: false,
-        time: getTime(elapsedMinutes),
-        note: '',
-        ...fields,
-      };
-    }),
+    ingestions: template.ingestions.map((ingestion) =>
+      generateIngestion(ingestion, startMs, context),
+    ),
     timedNotes: timedNotes.map(({ elapsedMinutes, ...fields }) => ({
       id: random.createId(),
       time: getTime(elapsedMinutes),

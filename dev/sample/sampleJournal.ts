@@ -8,6 +8,7 @@ import {
 } from '../../src/domain/time/localDate';
 import { getLocalDate } from '../../src/domain/time/localTime';
 import { assembleJournal } from './assembleJournal';
+import { generateDailyLogs } from './dailyLogs';
 import { generateMoodEntry, generateOccurrence } from './generateRecords';
 import { OCCASIONS, type Occasion } from './occasions';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
@@ -17,6 +18,11 @@ const DAY_COUNT = 365;
 const BREAK_DAY_INDEXES = { start: 200, end: 238 };
 const BASELINE_MOOD = 3.7;
 const MOOD_ENTRY_PROBABILITY = 0.92;
+const ROUTINE_EXCLUSIONS = [
+  'reference:nicotine',
+  'reference:sertraline',
+  'reference:levothyroxine',
+] as const;
 
 interface SampleDay {
   date: LocalDate;
@@ -65,5 +71,9 @@ export function generateSampleJournal(nowMs: number, timeZone: string): Journal 
       generateMoodEntry(date, generateMood(days, dayIndex, random), context),
     )
     .filter(() => random.getFraction() < MOOD_ENTRY_PROBABILITY);
-  return assembleJournal({ experiences: pastExperiences, moodEntries }, nowMs, context);
+  const logDates = listDatesEndingOn(getLocalDate(nowMs, timeZone), DAY_COUNT);
+  const experiences = [...pastExperiences, ...generateDailyLogs(logDates, nowMs, context)];
+  const journal = assembleJournal({ experiences, moodEntries }, nowMs, context);
+  const streakExcluded = [...ROUTINE_EXCLUSIONS, ...journal.settings.streakExcluded];
+  return { ...journal, settings: { ...journal.settings, streakExcluded } };
 }
