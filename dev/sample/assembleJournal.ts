@@ -40,6 +40,7 @@ export function assembleJournal(
       { id: 'reference:sertraline', color: 'blue', customUnits: [] },
       { id: 'reference:levothyroxine', color: 'teal', customUnits: [] },
     ],
+    goals: [],
     settings: {
       ...DEFAULT_SETTINGS,
       ageConfirmed: true,

@@ -9,6 +9,7 @@ import { isSingleSubstance } from '../statistics/substanceFilter';
 import { summarizePlan, type ImportPlan } from './importPlan';
 import { assertWithinLimits } from './planLimits';
 import { addCount, type ReasonCounts } from './reasons';
+import { listRestoredGoals } from './restoreGoals';
 import {
   listRestoredPreferences,
   mapSubstanceKey,
@@ -94,6 +95,7 @@ export function planRestore(
       snapshot.substancePreferences,
       mapping,
     ),
+    goals: listRestoredGoals(backup.goals, snapshot.goals, mapping),
   };
   assertWithinLimits(savedRecords, snapshot);
   const counts: ReasonCounts = {};

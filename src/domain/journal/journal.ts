@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { customSubstanceSchema } from '../schemas/customSubstance';
 import type { Draft } from '../schemas/drafts';
 import { experienceSchema } from '../schemas/experience';
+import { goalSchema } from '../schemas/goal';
 import { moodEntrySchema } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import { substancePreferenceSchema } from '../schemas/substancePreference';
@@ -13,6 +14,7 @@ const collectionsSchema = z.object({
   moodEntries: moodEntrySchema,
   customSubstances: customSubstanceSchema,
   substancePreferences: substancePreferenceSchema,
+  goals: goalSchema,
 });
 
 export type RecordTypes = z.infer<typeof collectionsSchema>;
@@ -64,6 +66,7 @@ export const EMPTY_RECORDS: JournalRecords = {
   moodEntries: [],
   customSubstances: [],
   substancePreferences: [],
+  goals: [],
 };
 
 export const EMPTY_JOURNAL: Journal = { ...EMPTY_RECORDS, settings: DEFAULT_SETTINGS };

@@ -15,6 +15,7 @@ const COLLECTION_LABELS: Record<CollectionName, string> = {
   moodEntries: 'mood entries',
   customSubstances: 'custom substances',
   substancePreferences: 'substances',
+  goals: 'goals',
 };
 
 const textEncoder = new TextEncoder();

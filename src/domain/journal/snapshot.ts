@@ -1,6 +1,7 @@
 import { updateSortedArray } from '../../lib/arrays/sortedArray';
 import { compareText } from '../../lib/text/compareText';
 import type { CustomSubstance } from '../schemas/customSubstance';
+import type { Goal } from '../schemas/goal';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
@@ -27,6 +28,7 @@ export interface JournalSnapshot {
   customSubstances: readonly CustomSubstance[];
   catalog: SubstanceCatalog;
   substancePreferences: readonly SubstancePreference[];
+  goals: readonly Goal[];
   settings: Settings;
 }
 
@@ -138,6 +140,7 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
       ? snapshot.catalog
       : createCatalog(customSubstances, substancePreferences),
     substancePreferences,
+    goals: updateRecords(snapshot.goals, savedRecords.goals, deletedIds.goals),
     settings: change.settings ?? snapshot.settings,
   };
   // The date of every ingestion depends on `dayStartHour`.
@@ -156,6 +159,7 @@ export function createSnapshot({ settings, ...records }: Journal): JournalSnapsh
     customSubstances: [],
     catalog: createCatalog([]),
     substancePreferences: [],
+    goals: [],
     settings,
   };
   return applyChange(emptySnapshot, { savedRecords: records });
@@ -163,12 +167,14 @@ export function createSnapshot({ settings, ...records }: Journal): JournalSnapsh
 
 /** Returns the stored form of `snapshot`. */
 export function toJournal(snapshot: JournalSnapshot): Journal {
-  const { experiences, moodEntries, customSubstances, substancePreferences, settings } = snapshot;
+  const { experiences, moodEntries, customSubstances, substancePreferences, goals, settings } =
+    snapshot;
   return {
     experiences: experiences.map(({ record }) => record),
     moodEntries,
     customSubstances,
     substancePreferences,
+    goals,
     settings,
   };
 }

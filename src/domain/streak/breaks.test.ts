@@ -1,4 +1,5 @@
 import { buildHistory } from '../../../test/builders';
+import { buildStopGoal } from '../../../test/goalBuilders';
 import { buildUses } from '../../../test/statisticsBuilders';
 import { listDatesEndingOn } from '../time/localDate';
 import { getBreakSummary } from './breaks';
@@ -23,6 +24,11 @@ test.each(['2027-01-07', '2027-01-08'])('27 days of use up to %s have no longest
 test('the time before the sober start date is no break', () => {
   const journal = { settings: { soberSince: '2027-01-01' } };
   expect(getAlcoholBreaks(['2026-11-20'], journal).longest.dayCount).toBe(7);
+});
+
+test('the time before a goal to stop is no break', () => {
+  const goals = [buildStopGoal({ substanceKey: 'reference:alcohol', startDate: '2027-01-01' })];
+  expect(getAlcoholBreaks(['2025-03-08'], { goals }).longest.dayCount).toBe(7);
 });
 
 test('has no break while the only ingestion is upcoming', () => {

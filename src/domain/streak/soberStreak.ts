@@ -7,11 +7,12 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { GapStatus, Settings } from '../schemas/settings';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { isDateInRange, type DateRange } from '../time/dateRange';
-import { addDays, type LocalDate } from '../time/localDate';
+import { addDays, getEarlierDate, type LocalDate } from '../time/localDate';
 import { listImportGaps } from './importGaps';
 import {
   divideTimeWithoutUse,
   listStartDates,
+  removeGaps,
   summarizeStreaks,
   type StartDates,
   type StreakSummary,
@@ -36,8 +37,15 @@ export function createStreakPredicate(streakExcluded: readonly SubstanceKey[]): 
   return (substanceKey) => !excludedKeys.has(substanceKey);
 }
 
+/** A start date that was moved back overrides what the earlier ones say about the days after it. */
 export function getSoberStartDates({ soberSince, earlierSoberStarts }: Settings): StartDates {
-  return { startDate: soberSince, earlierStarts: earlierSoberStarts };
+  if (soberSince === null) {
+    return { startDate: null, earlierStarts: [] };
+  }
+  const earlierStarts = earlierSoberStarts
+    .filter(({ startDate }) => startDate < soberSince)
+    .map((range) => ({ ...range, endDate: getEarlierDate(range.endDate, soberSince) }));
+  return { startDate: soberSince, earlierStarts };
 }
 
 /** A start date inside a gap says that the days from then on were sober. */
@@ -66,7 +74,7 @@ function deriveSoberStreak(history: JournalHistory): SoberStreak {
     return !answeredRanges.some((range) => isDateInRange(startDate, range));
   });
   return {
-    summary: summarizeStreaks(streaks, [...unloggedRanges, ...unansweredRanges]),
+    summary: summarizeStreaks(removeGaps(streaks, [...unloggedRanges, ...unansweredRanges])),
     gaps: [
       ...toGaps(rangesBeforeStart, 'beforeStart'),
       ...toGaps(unloggedRanges, 'notLogged'),

@@ -109,20 +109,21 @@ function splitStreak(streak: Streak, gap: DateRange): Streak | Streak[] {
   ];
 }
 
-/** Removes the days of `gaps` from `streaks`, which are oldest first. Null if there are none. */
-export function summarizeStreaks(
-  streaks: Streak[],
-  gaps: readonly DateRange[],
-): StreakSummary | null {
-  const splitStreaks = gaps.reduce<Streak[]>(
+/** A gap ends a streak as a use does, and another begins on the day after it. */
+export function removeGaps(streaks: Streak[], gaps: readonly DateRange[]): Streak[] {
+  return gaps.reduce<Streak[]>(
     (result, gap) => result.flatMap((streak) => splitStreak(streak, gap)),
     streaks,
   );
-  const current = splitStreaks.at(-1);
+}
+
+/** `streaks` are oldest first. Returns null if there are none. */
+export function summarizeStreaks(streaks: readonly Streak[]): StreakSummary | null {
+  const current = streaks.at(-1);
   if (current === undefined) {
     return null;
   }
-  const counted = splitStreaks.filter(({ dayCount }) => dayCount >= MIN_STREAK_DAY_COUNT).reverse();
+  const counted = streaks.filter(({ dayCount }) => dayCount >= MIN_STREAK_DAY_COUNT).reverse();
   return {
     current,
     pastStreaks: counted.filter((streak) => streak !== current),

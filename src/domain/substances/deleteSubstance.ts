@@ -40,13 +40,15 @@ export function replaceSubstanceInSettings(
 }
 
 export function planDeletion(
-  { settings }: JournalSnapshot,
+  { goals, settings }: JournalSnapshot,
   substance: CustomSubstance,
 ): JournalChange {
+  const key = getSubstanceKey(substance);
   return {
     deletedIds: {
       customSubstances: [substance.id],
-      substancePreferences: [getSubstanceKey(substance)],
+      substancePreferences: [key],
+      goals: goals.filter(({ substanceKey }) => substanceKey === key).map(({ id }) => id),
     },
     settings: replaceSubstanceInSettings(settings, substance, null),
   };

@@ -1,9 +1,10 @@
+import { endSupersededGoals } from '../goals/planGoals';
 import type { JournalChange } from '../journal/journal';
 import { toJournal, type JournalSnapshot } from '../journal/snapshot';
 import type { Draft } from '../schemas/drafts';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { combinePreferences } from './combinePreferences';
-import { planDeletion, replaceSubstanceInSettings } from './deleteSubstance';
+import { replaceSubstanceInSettings } from './deleteSubstance';
 import { getPreference } from './preferences';
 import { getSubstanceKey, isReferenceSubstance, type OwnFields } from './substance';
 import {
@@ -61,10 +62,12 @@ export function applyMerge(
   merge: SubstanceMerge,
 ): JournalChange {
   const { savedRecords = {}, settings, drafts } = change;
+  const reassignedRecords = reassignRecords(savedRecords, merge);
   return {
     ...change,
     savedRecords: {
-      ...reassignRecords(savedRecords, merge),
+      ...reassignedRecords,
+      goals: endSupersededGoals(reassignedRecords.goals ?? [], journal.goals),
       substancePreferences: mergePreferences(
         savedRecords.substancePreferences ?? [],
         journal.substancePreferences,
@@ -95,7 +98,7 @@ export function planMerge(
       })),
   };
   return {
-    ...planDeletion(journal, merge.source),
+    deletedIds: { customSubstances: [merge.source.id], substancePreferences: [sourceKey] },
     ...applyMerge({ savedRecords, settings: journal.settings, drafts }, journal, merge),
   };
 }

@@ -33,16 +33,18 @@ export function getPreference(
   );
 }
 
-/** Adds a preference for each substance that `change` logs for the first time. */
+/** Adds a preference for each substance that `change` logs or sets a goal for. */
 export function addMissingPreferences(
   change: JournalChange,
   storedPreferences: readonly SubstancePreference[],
 ): JournalChange {
-  const { experiences = [], substancePreferences = [] } = change.savedRecords ?? {};
+  const { experiences = [], goals = [], substancePreferences = [] } = change.savedRecords ?? {};
   const preferences = [...storedPreferences, ...substancePreferences];
   const knownKeys = new Set(preferences.map(({ id }) => id));
-  for (const { substanceRef } of experiences.flatMap(({ ingestions }) => ingestions)) {
-    const substanceKey = toSubstanceKey(substanceRef);
+  const substanceKeys = experiences
+    .flatMap(({ ingestions }) => ingestions.map(({ substanceRef }) => toSubstanceKey(substanceRef)))
+    .concat(goals.map(({ substanceKey }) => substanceKey));
+  for (const substanceKey of substanceKeys) {
     if (!knownKeys.has(substanceKey)) {
       knownKeys.add(substanceKey);
       preferences.push(createPreference(preferences, substanceKey));

@@ -7,6 +7,7 @@ import {
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { BaseUnit, Unit } from '../schemas/dose';
 import type { Draft, IngestionDraft } from '../schemas/drafts';
+import type { Goal } from '../schemas/goal';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceKey, getSubstanceRef, type Substance } from './substance';
@@ -46,6 +47,16 @@ function hasIngestionOf({ ingestions }: { ingestions: Ingestion[] }, key: Substa
   return ingestions.some(({ substanceRef }) => toSubstanceKey(substanceRef) === key);
 }
 
+function reassignGoal(goal: Goal, merge: SubstanceMerge): Goal {
+  if (goal.substanceKey !== getSubstanceKey(merge.source)) {
+    return goal;
+  }
+  const substanceKey = getSubstanceKey(merge.target);
+  return goal.kind === 'limit' && goal.measure.kind === 'baseUnit'
+    ? { ...goal, substanceKey, measure: applyDoseBasis(goal.measure, merge) }
+    : { ...goal, substanceKey };
+}
+
 /** How a stored value names substances. */
 interface SubstanceUsage<Item> {
   usesSubstance(item: Item, key: SubstanceKey): boolean;
@@ -54,6 +65,10 @@ interface SubstanceUsage<Item> {
 
 const RECORD_USAGES: { [Name in CollectionName]: SubstanceUsage<RecordTypes[Name]> | null } = {
   experiences: { usesSubstance: hasIngestionOf, reassignSubstance: reassignIngestions },
+  goals: {
+    usesSubstance: (goal, key) => goal.substanceKey === key,
+    reassignSubstance: reassignGoal,
+  },
   moodEntries: null,
   // These two describe a substance, and are deleted with it.
   customSubstances: null,

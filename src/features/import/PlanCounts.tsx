@@ -24,7 +24,7 @@ function CountRow({ label, count }: { label: string; count: number }): ReactNode
 
 export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
   const { kind, newCounts, change } = plan;
-  const { customSubstances, substancePreferences } = change.savedRecords;
+  const { customSubstances, substancePreferences, goals } = change.savedRecords;
   const isRestore = kind === 'restore';
   return (
     <Section title="Will be added">
@@ -32,6 +32,7 @@ export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
         <CountRow label="Experiences" count={newCounts.experiences} />
         <CountRow label="Ingestions" count={newCounts.ingestions} />
         <CountRow label="Mood entries" count={newCounts.moodEntries} />
+        {goals.length > 0 && <CountRow label="Goals" count={goals.length} />}
         {isRestore && customSubstances.length > 0 && (
           <CountRow label="Custom substances" count={customSubstances.length} />
         )}

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useDeleteAction } from '../../components/actions/useDeleteAction';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import { describeDeletionBlocker } from '../../domain/substances/deleteSubstance';
+import { getSubstanceKey } from '../../domain/substances/substance';
 import { useStore, useStoreState } from '../../state/StoreContext';
 import { deleteCustomSubstance } from '../../state/substanceActions';
 import { CardList } from '../../ui/Card';
@@ -35,8 +36,11 @@ export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): R
     onRemoved();
   }
 
+  const hasGoals = journal.goals.some((goal) => goal.substanceKey === getSubstanceKey(substance));
   const [requestDeletion, { errorMessage }] = useDeleteAction({
-    confirmTitle: 'Delete this substance and its custom units?',
+    confirmTitle: hasGoals
+      ? 'Delete this substance with its goals and custom units?'
+      : 'Delete this substance and its custom units?',
     onDelete: deleteSubstance,
   });
 
