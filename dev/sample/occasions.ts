@@ -1,4 +1,5 @@
 import type { Ingestion } from '../../src/domain/schemas/ingestion';
+import type { MoodScale } from '../../src/domain/schemas/moodEntry';
 import type { TimedNote } from '../../src/domain/schemas/timedNote';
 
 export interface IngestionTemplate extends Pick<
@@ -25,8 +26,8 @@ export interface Occasion extends ExperienceTemplate {
   weekdays: readonly number[];
   probability: number;
   startHour: number;
-  /** Added to the mood on the day itself and on the following days. */
-  moodOffsets: readonly number[];
+  /** Added to each scale on the day itself and on the following days. */
+  levelOffsets: Record<MoodScale, readonly number[]>;
 }
 
 export const GLASS = { name: 'glass', amountPerUnit: 14 };
@@ -105,7 +106,7 @@ export const OCCASIONS: readonly Occasion[] = [
     weekdays: [6],
     probability: 0.06,
     startHour: 11,
-    moodOffsets: [0.6, -0.3],
+    levelOffsets: { mood: [0.6, -0.3], sleep: [0, -1.2], craving: [] },
     ingestions: [
       {
         substanceId: 'lsd',
@@ -128,7 +129,7 @@ export const OCCASIONS: readonly Occasion[] = [
     weekdays: [5, 6],
     probability: 0.17,
     startHour: 20,
-    moodOffsets: [0.5, -1.4, -0.6],
+    levelOffsets: { mood: [0.5, -1.4, -0.6], sleep: [0, -1.6, -0.5], craving: [1.6, 0.4, 1.1] },
     ingestions: [
       { ...BEER, elapsedMinutes: 0 },
       { ...BEER, elapsedMinutes: 70 },
@@ -142,7 +143,7 @@ export const OCCASIONS: readonly Occasion[] = [
     weekdays: [0, 4, 5, 6],
     probability: 0.2,
     startHour: 19,
-    moodOffsets: [0.3, -0.7],
+    levelOffsets: { mood: [0.3, -0.7], sleep: [0, -0.8], craving: [1.2, 0.7, 0.5] },
     ingestions: [
       { ...WINE, elapsedMinutes: 0 },
       { ...WINE, elapsedMinutes: 55 },
@@ -154,7 +155,7 @@ export const OCCASIONS: readonly Occasion[] = [
     weekdays: [0, 5, 6],
     probability: 0.22,
     startHour: 20,
-    moodOffsets: [0.1, -0.5],
+    levelOffsets: { mood: [0.1, -0.5], sleep: [0, 0.1, -0.6], craving: [1.1, 0.9, 0.4] },
     ingestions: [{ ...CANNABIS, elapsedMinutes: 0 }],
   },
   {
@@ -163,7 +164,7 @@ export const OCCASIONS: readonly Occasion[] = [
     weekdays: [1, 2, 3, 4],
     probability: 0.14,
     startHour: 7,
-    moodOffsets: [-0.2],
+    levelOffsets: { mood: [-0.2], sleep: [-0.6, -0.5], craving: [0.6] },
     ingestions: [
       { ...COFFEE, elapsedMinutes: 0 },
       { ...ESPRESSO, elapsedMinutes: 300 },
@@ -175,7 +176,7 @@ export const OCCASIONS: readonly Occasion[] = [
     weekdays: [0, 1, 2],
     probability: 0.05,
     startHour: 22,
-    moodOffsets: [-0.6],
+    levelOffsets: { mood: [-0.6], sleep: [-0.4, -1.6], craving: [] },
     ingestions: [
       {
         substanceId: CUSTOM_SUBSTANCE_ID,

@@ -1,5 +1,5 @@
 import type { Journal } from '../../src/domain/journal/journal';
-import { MOOD_LEVELS, type MoodLevel } from '../../src/domain/schemas/moodEntry';
+import { MOOD_LEVELS, type MoodLevel, type MoodScale } from '../../src/domain/schemas/moodEntry';
 import {
   addDays,
   getWeekday,
@@ -14,10 +14,12 @@ import { OCCASIONS, type Occasion } from './occasions';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 
 const SEED = 7;
+const OPTIONAL_SCALES_SEED = 11;
 const DAY_COUNT = 365;
 const BREAK_DAY_INDEXES = { start: 200, end: 238 };
-const BASELINE_MOOD = 3.7;
+const BASELINE_SCORES: Record<MoodScale, number> = { mood: 3.7, sleep: 3.8, craving: 1.8 };
 const MOOD_ENTRY_PROBABILITY = 0.92;
+const OPTIONAL_LEVEL_PROBABILITY = 0.85;
 const ROUTINE_EXCLUSIONS = [
   'reference:nicotine',
   'reference:sertraline',
@@ -40,16 +42,17 @@ function planDays(lastDate: LocalDate, random: SeededRandom): SampleDay[] {
   });
 }
 
-function generateMood(
+function generateLevel(
+  scale: MoodScale,
   days: readonly SampleDay[],
   dayIndex: number,
   random: SeededRandom,
 ): MoodLevel {
   const noise = 2 * random.getFraction() - 1;
   const offsets = [0, 1, 2].map(
-    (daysAgo) => days[dayIndex - daysAgo]?.occasion?.moodOffsets[daysAgo] ?? 0,
+    (daysAgo) => days[dayIndex - daysAgo]?.occasion?.levelOffsets[scale][daysAgo] ?? 0,
   );
-  const score = offsets.reduce((sum, offset) => sum + offset, BASELINE_MOOD + noise);
+  const score = offsets.reduce((sum, offset) => sum + offset, BASELINE_SCORES[scale] + noise);
   return MOOD_LEVELS.find((level) => score < level + 0.5) ?? 5;
 }
 
@@ -66,10 +69,17 @@ export function generateSampleJournal(nowMs: number, timeZone: string): Journal 
     }
     return generateOccurrence(occasion, date, context);
   });
+  const scalesRandom = createSeededRandom(OPTIONAL_SCALES_SEED);
+  const generateOptionalLevel = (scale: MoodScale, dayIndex: number): MoodLevel | undefined =>
+    scalesRandom.getFraction() < OPTIONAL_LEVEL_PROBABILITY
+      ? generateLevel(scale, days, dayIndex, scalesRandom)
+      : undefined;
   const moodEntries = days
-    .map(({ date }, dayIndex) =>
-      generateMoodEntry(date, generateMood(days, dayIndex, random), context),
-    )
+    .map(({ date }, dayIndex) => ({
+      ...generateMoodEntry(date, generateLevel('mood', days, dayIndex, random), context),
+      sleep: generateOptionalLevel('sleep', dayIndex),
+      craving: generateOptionalLevel('craving', dayIndex),
+    }))
     .filter(() => random.getFraction() < MOOD_ENTRY_PROBABILITY);
   const logDates = listDatesEndingOn(getLocalDate(nowMs, timeZone), DAY_COUNT);
   const experiences = [...pastExperiences, ...generateDailyLogs(logDates, nowMs, context)];

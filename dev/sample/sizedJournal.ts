@@ -81,8 +81,10 @@ export function generateSizedJournal(
   )
     .map((occasion) => generateOccurrence(occasion, random.pickItem(startDates), context))
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
-  const moodEntries = dates.map((date) =>
-    generateMoodEntry(date, random.pickItem(MOOD_LEVELS), context),
-  );
+  const moodEntries = dates.map((date) => ({
+    ...generateMoodEntry(date, random.pickItem(MOOD_LEVELS), context),
+    sleep: random.pickItem(MOOD_LEVELS),
+    craving: random.pickItem(MOOD_LEVELS),
+  }));
   return assembleJournal({ experiences, moodEntries }, clock.getNowMs(), context);
 }
