@@ -1,4 +1,4 @@
-import { yieldToEventLoop, type ProgressListener } from './progress';
+import { createPeriodicYield, type ProgressListener } from './progress';
 
 /** Hermes decodes this much base64 in about 50 ms. */
 const CHUNK_BYTE_COUNT = 256 * 1024;
@@ -22,17 +22,18 @@ export function sliceByteSource(source: ByteSource, offset: number, byteCount: n
   };
 }
 
-/** Passes all of `source` to `onChunk`, and reports progress and yields after each chunk. */
+/** Passes all of `source` to `onChunk`. It reports progress after each, and yields periodically. */
 export async function readInChunks(
   source: ByteSource,
   onChunk: (chunk: Uint8Array, offset: number) => void,
   onProgress: ProgressListener,
 ): Promise<void> {
+  const yieldIfDue = createPeriodicYield();
   for (let start = 0; start < source.byteCount; start += CHUNK_BYTE_COUNT) {
     const end = Math.min(start + CHUNK_BYTE_COUNT, source.byteCount);
     onChunk(await source.readRange(start, end), start);
     onProgress(end / source.byteCount);
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
 }
 

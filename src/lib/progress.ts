@@ -1,6 +1,8 @@
 import { splitIntoBatches } from './arrays/splitIntoBatches';
 
-const ITEMS_PER_YIELD = 250;
+const BATCH_ITEM_COUNT = 250;
+/** A timer can wait for the next frame, so yielding after every short batch would waste time. */
+const YIELD_INTERVAL_MS = 30;
 
 /** Receives the completed share of a long operation, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
@@ -10,19 +12,31 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Works like `flatMap`, and reports progress and yields after each batch. */
+/** Returns a function for the end of each batch, which yields once `YIELD_INTERVAL_MS` has passed. */
+export function createPeriodicYield(): () => Promise<void> {
+  let lastYieldMs = performance.now();
+  return async () => {
+    if (performance.now() - lastYieldMs >= YIELD_INTERVAL_MS) {
+      await yieldToEventLoop();
+      lastYieldMs = performance.now();
+    }
+  };
+}
+
+/** Works like `flatMap`. It reports progress after each batch, and yields periodically. */
 export async function flatMapInBatches<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Result[],
   onProgress: ProgressListener,
 ): Promise<Result[]> {
   const resultBatches: Result[][] = [];
+  const yieldIfDue = createPeriodicYield();
   let completedCount = 0;
-  for (const batch of splitIntoBatches(items, ITEMS_PER_YIELD)) {
+  for (const batch of splitIntoBatches(items, BATCH_ITEM_COUNT)) {
     resultBatches.push(batch.flatMap((item, index) => mapItem(item, completedCount + index)));
     completedCount += batch.length;
     onProgress(completedCount / items.length);
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
   return resultBatches.flat();
 }

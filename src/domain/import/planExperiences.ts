@@ -1,4 +1,6 @@
+import { memoize } from '../../lib/memoize';
 import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
+import type { Unit } from '../schemas/dose';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { SubstanceKey } from '../schemas/substanceRef';
@@ -9,14 +11,23 @@ import { addCount } from './reasons';
 import { toStoredExperience } from './storedExperience';
 import { findTimeLimitViolation } from './timeLimits';
 
-function getDuplicateKey(
-  substanceKey: SubstanceKey,
-  timeMs: number,
-  { dose, unit }: Pick<Ingestion, 'dose' | 'unit'>,
-): string {
+type Amount = Pick<Ingestion, 'dose' | 'unit'>;
+
+/** Returns the minutes at which an amount of a substance is known to have been taken. */
+type KnownMinutesLookup = (substanceKey: SubstanceKey, amount: Amount) => Set<number>;
+
+/** Nested lookups are several times faster than a text key for each ingestion. */
+function createKnownMinutesLookup(): KnownMinutesLookup {
+  const getMinutes = memoize((_substanceKey: SubstanceKey) =>
+    memoize((_unit: Unit | null) => memoize((_dose: number | null) => new Set<number>())),
+  );
   // The unit of an unknown dose is only a form default, so it distinguishes nothing.
-  const amount = dose === null ? 'unknown' : `${dose} ${unit}`;
-  return `${Math.floor(timeMs / MINUTE_MS)} ${amount} ${substanceKey}`;
+  return (substanceKey, { dose, unit }) =>
+    getMinutes(substanceKey)(dose === null ? null : unit)(dose);
+}
+
+function toMinute(timeMs: number): number {
+  return Math.floor(timeMs / MINUTE_MS);
 }
 
 function filterByTimeLimits<Item extends { timeMs: number }>(
@@ -32,28 +43,26 @@ function filterByTimeLimits<Item extends { timeMs: number }>(
   });
 }
 
-/** Returns no record if `experience` has nothing new. Adds its ingestions to `knownKeys`. */
+/** Returns no record if `experience` has nothing new. Makes its ingestions known. */
 function planExperience(
   experience: ImportedExperience,
-  knownKeys: Set<string>,
+  getKnownMinutes: KnownMinutesLookup,
   context: PlanContext,
 ): Experience[] {
+  const { resolveName } = context.substanceMatcher;
   const candidates = filterByTimeLimits(experience.ingestions, context).map((ingestion) => ({
     ingestion,
-    key: getDuplicateKey(
-      context.substanceMatcher.resolveName(ingestion.substanceName).key,
-      ingestion.timeMs,
-      ingestion,
-    ),
+    minute: toMinute(ingestion.timeMs),
+    knownMinutes: getKnownMinutes(resolveName(ingestion.substanceName).key, ingestion),
   }));
-  const newCandidates = candidates.filter(({ key }) => !knownKeys.has(key));
+  const newCandidates = candidates.filter(({ minute, knownMinutes }) => !knownMinutes.has(minute));
   if (newCandidates.length === 0) {
     addCount(context.counts, candidates.length === 0 ? 'emptyExperience' : 'duplicateExperience');
     return [];
   }
   addCount(context.counts, 'duplicateIngestion', candidates.length - newCandidates.length);
   // Added after filtering, because equal doses inside one experience are real repeats.
-  newCandidates.forEach(({ key }) => knownKeys.add(key));
+  newCandidates.forEach(({ minute, knownMinutes }) => knownMinutes.add(minute));
   const ingestions = newCandidates.map(({ ingestion }) => ingestion);
   const timedNotes = filterByTimeLimits(experience.timedNotes, context);
   return [toStoredExperience({ ...experience, ingestions, timedNotes }, context)];
@@ -65,14 +74,13 @@ export function planExperiences(
   onProgress: ProgressListener,
 ): Promise<Experience[]> {
   const storedIngestions = experiences.length === 0 ? [] : context.snapshot.ingestions;
-  const knownKeys = new Set(
-    storedIngestions.map(({ substanceKey, timeMs, record }) =>
-      getDuplicateKey(substanceKey, timeMs, record),
-    ),
-  );
+  const getKnownMinutes = createKnownMinutesLookup();
+  for (const { substanceKey, timeMs, record } of storedIngestions) {
+    getKnownMinutes(substanceKey, record).add(toMinute(timeMs));
+  }
   return flatMapInBatches(
     experiences,
-    (experience) => planExperience(experience, knownKeys, context),
+    (experience) => planExperience(experience, getKnownMinutes, context),
     onProgress,
   );
 }

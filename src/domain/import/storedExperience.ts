@@ -24,7 +24,11 @@ function resolveDoseBasis(
  * Another name for the substance is kept twice: in the note for the user, and as `substanceName`
  * for the next import.
  */
-function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): Ingestion {
+function toStoredIngestion(
+  ingestion: ImportedIngestion,
+  id: string,
+  context: PlanContext,
+): Ingestion {
   const writtenName = ingestion.substanceName;
   const { substance, key, ref, hasSameName, defaultRoute } =
     context.substanceMatcher.resolveName(writtenName);
@@ -37,7 +41,7 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
     note = joinParagraphs([writtenName, note]);
   }
   return {
-    id: context.createId(),
+    id,
     substanceRef: ref,
     substanceName: hasSameName
       ? substance.name
@@ -53,9 +57,13 @@ function toStoredIngestion(ingestion: ImportedIngestion, context: PlanContext): 
   };
 }
 
-function toStoredTimedNote(timedNote: ImportedTimedNote, context: PlanContext): TimedNote {
+function toStoredTimedNote(
+  timedNote: ImportedTimedNote,
+  id: string,
+  context: PlanContext,
+): TimedNote {
   return {
-    id: context.createId(),
+    id,
     time: toIsoInstant(timedNote.timeMs, timedNote.timeZone ?? context.timeZone),
     text: truncateNote(timedNote.text, context.counts),
     intensity: timedNote.intensity,
@@ -66,18 +74,22 @@ function sortByTime<Item extends { timeMs: number }>(items: readonly Item[]): It
   return [...items].sort((first, second) => first.timeMs - second.timeMs);
 }
 
-/** Returns the stored form of `experience`, with its text cut to the schema's limits. */
+/**
+ * Returns the stored form of `experience`, with its text cut to the schema's limits. Its entries'
+ * IDs extend its own new one, because a UUID for each would take a tenth of an import's time.
+ */
 export function toStoredExperience(
   experience: ImportedExperience,
   context: PlanContext,
 ): Experience {
+  const id = context.createId();
   let { notes } = experience;
   if (experience.title.length > MAX_TITLE_LENGTH) {
     addCount(context.counts, 'shortenedTitle');
     notes = joinParagraphs([experience.title, notes]);
   }
   return {
-    id: context.createId(),
+    id,
     title: truncateText(experience.title, MAX_TITLE_LENGTH),
     notes: truncateNote(notes, context.counts),
     rating: null,
@@ -85,7 +97,11 @@ export function toStoredExperience(
     createdAt: context.importedAt,
     updatedAt: context.importedAt,
     importedFrom: context.source,
-    ingestions: sortByTime(experience.ingestions).map((item) => toStoredIngestion(item, context)),
-    timedNotes: sortByTime(experience.timedNotes).map((item) => toStoredTimedNote(item, context)),
+    ingestions: sortByTime(experience.ingestions).map((item, index) =>
+      toStoredIngestion(item, `${id}-${index}`, context),
+    ),
+    timedNotes: sortByTime(experience.timedNotes).map((item, index) =>
+      toStoredTimedNote(item, `${id}-note-${index}`, context),
+    ),
   };
 }

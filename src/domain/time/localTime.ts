@@ -1,6 +1,7 @@
 // All conversion between instants and local time goes through this module. The local getters of
 // `Date` are not usable, because Hermes keeps the previous offset after a time zone change.
 
+import { memoize } from '../../lib/memoize';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { addDays, fromEpochDay, toEpochDay, type LocalDate } from './localDate';
 import { getZoneOffsetMs, toOffsetZone } from './zoneOffset';
@@ -73,10 +74,19 @@ export function findLatestOccurrenceMs(
   return Math.max(...occurrences.filter((timeMs) => timeMs <= nowMs));
 }
 
+/** Memoized, because `toISOString` is slow and an import formats every ingestion's time. */
+const formatMinuteOfDay = memoize((minuteOfDay: number): string =>
+  new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16),
+);
+
 /** Returns the stored form of an instant, in whole seconds: `2027-01-08T21:41:00+01:00`. */
 export function toIsoInstant(timeMs: number, timeZone: string): string {
   const offsetMs = Math.round(getZoneOffsetMs(timeMs, timeZone) / MINUTE_MS) * MINUTE_MS;
-  return new Date(timeMs + offsetMs).toISOString().slice(0, 19) + toOffsetZone(offsetMs);
+  const epochDay = Math.floor((timeMs + offsetMs) / DAY_MS);
+  const msOfDay = timeMs + offsetMs - epochDay * DAY_MS;
+  const clockText = formatMinuteOfDay(Math.floor(msOfDay / MINUTE_MS));
+  const secondText = String(Math.floor((msOfDay % MINUTE_MS) / 1000)).padStart(2, '0');
+  return `${fromEpochDay(epochDay)}T${clockText}:${secondText}${toOffsetZone(offsetMs)}`;
 }
 
 /** Returns the offset of the stored instant `time`, as a zone: `+01:00`. */
