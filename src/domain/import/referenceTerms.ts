@@ -14,7 +14,7 @@ const EVERYDAY_WORDS = new Set(
   circles clam coke colour crack crank crystal dragonfly drone dust eternity eve flak flux foxtrot
   foxy gear girl glass grass gravel green herb ice intermezzo jaguar jet juice junk kitty lambda lean
   nexus nitro nos pea pep pot purple quack rolls rosy sass sauce shard smack snow sonata specialk speed
-  spice syrup tabs tictac toad tree tweak vegetal weed wet white zoom`.split(/\s+/),
+  syrup tabs tictac toad tree tweak vegetal weed wet white zoom`.split(/\s+/),
 );
 
 /** A shorter alias, such as `K` or `T`, abbreviates many things. */

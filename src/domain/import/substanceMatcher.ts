@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { memoize } from '../../lib/memoize';
-import { foldLetters } from '../../lib/text/foldText';
+import { foldLetters, foldText } from '../../lib/text/foldText';
 import { truncateText } from '../../lib/text/transformText';
 import { assertRecordCount } from '../journal/limits';
 import type { JournalSnapshot } from '../journal/snapshot';
@@ -136,7 +136,7 @@ function toResolvedSubstance(name: string, substance: Substance): ResolvedSubsta
     substance,
     key: getSubstanceKey(substance),
     ref: getSubstanceRef(substance),
-    hasSameName: normalizeName(substance.name) === normalizeName(name),
+    hasSameName: foldText(substance.name) === foldText(normalizeName(name)),
     defaultRoute: otherRoutes.length === 0 ? firstRoute : 'other',
   };
 }

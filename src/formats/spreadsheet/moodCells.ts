@@ -3,6 +3,7 @@ import { MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/m
 import type { ParseResult } from '../../lib/parseResult';
 import { TAG_SEPARATOR } from '../csv/moodCsvExport';
 import { quoteValue } from '../fields/requireField';
+import { readNumber } from './doseNumbers';
 import type { SheetRow } from './sheetRow';
 
 /** A comma between two digits is part of its tag, as in `Sleep 5,5h`. */
@@ -26,10 +27,12 @@ export function parseMoodCells(
     return { value: null };
   }
   const tags = getValue('tags').split(hasStatedScale ? TAG_SEPARATOR : TYPED_TAG_SEPARATOR);
+  const score = readNumber(text, '.');
   if (!hasStatedScale) {
-    return { value: { mood: findMoodLevel(text) ?? text, tags } };
+    const label = Number.isNaN(score) ? text : String(score);
+    return { value: { mood: findMoodLevel(text) ?? label, tags } };
   }
-  const mood = MOOD_LEVELS.find((level) => level === Number(text.replace(',', '.')));
+  const mood = MOOD_LEVELS.find((level) => level === score);
   return mood === undefined
     ? { error: `The mood ${quoteValue(text)} isn’t a whole number from 1 to 5.` }
     : { value: { mood, tags } };
