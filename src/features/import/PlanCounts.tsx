@@ -37,7 +37,10 @@ export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
           <CountRow label="Custom substances" count={customSubstances.length} />
         )}
         {substancePreferences.length > 0 && (
-          <CountRow label="Substance colors and units" count={substancePreferences.length} />
+          <CountRow
+            label={isRestore ? 'Substance colors and units' : 'Substance colors'}
+            count={substancePreferences.length}
+          />
         )}
       </CardList>
       {isRestore && (

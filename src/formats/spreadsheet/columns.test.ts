@@ -42,6 +42,10 @@ test('imports the first row of a file without a header', async () => {
   expect(ingestions).toMatchObject([{ dose: 100, note: 'first cup' }, { dose: 120 }]);
 });
 
+test('does not take a first column of scores for row numbers, without a header', async () => {
+  expect(getColumnQuestion(await previewLines(['4,2026-03-25'])).fields).toEqual(['mood', 'date']);
+});
+
 test('reads the columns as the user assigns them', async () => {
   const columns = ['date', 'title', 'substance', 'ignored'];
   expect(await previewLines(['2026-03-25,Exam,Mate,secret'], { columns })).toMatchObject({

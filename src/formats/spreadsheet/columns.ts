@@ -64,7 +64,7 @@ function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[]
 /** Row numbers, and the columns that the app's own exports derive from others, say nothing new. */
 function isRedundant(column: ExaminedColumn, table: CsvTable): boolean {
   const { title, values } = column;
-  if (title === '#' || title === 'Column 1') {
+  if (title === '#' || (title === 'Column 1' && table.header !== null)) {
     return values.every((value) => /^\d+$/.test(value)) && !hasDates(column);
   }
   const hasLevels = table.columns.some((other) => foldTitle(other.title) === MOOD_LEVEL_TITLE);

@@ -91,7 +91,8 @@ export function ColumnFieldSheet({
           ))}
         </Row>
         <Footnote>
-          “One substance” is for a column of doses that is named like “Caffeine (mg)”.
+          “One substance” is for a column with the doses of a single substance. You can say which in
+          the preview.
         </Footnote>
       </FittedSheetPage>
     </Sheet>
