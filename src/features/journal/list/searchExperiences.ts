@@ -2,12 +2,9 @@ import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { Experience } from '../../../domain/schemas/experience';
 import type { SubstanceCatalog } from '../../../domain/substances/catalog';
 import { findMatchingKeys } from '../../../domain/substances/search';
-import { splitIntoBatches } from '../../../lib/arrays/splitIntoBatches';
 import { memoize } from '../../../lib/memoize';
-import { yieldToEventLoop } from '../../../lib/progress';
 import { foldLetters, foldText } from '../../../lib/text/foldText';
-
-const EXPERIENCES_PER_YIELD = 500;
+import { cacheSearchTexts, searchItems } from '../../../lib/text/searchItems';
 
 function createSearchText({ title, notes, ingestions, timedNotes }: Experience): string {
   const texts = [title, notes];
@@ -18,12 +15,8 @@ function createSearchText({ title, notes, ingestions, timedNotes }: Experience):
 
 const getSearchText = memoize(createSearchText, new WeakMap());
 
-/** Folds the text of `experiences` in batches, so that the first keystroke does not have to. */
-export async function prepareSearch(experiences: readonly DatedExperience[]): Promise<void> {
-  for (const batch of splitIntoBatches(experiences, EXPERIENCES_PER_YIELD)) {
-    await yieldToEventLoop();
-    batch.forEach(({ record }) => getSearchText(record));
-  }
+export function prepareSearch(experiences: readonly DatedExperience[]): Promise<void> {
+  return cacheSearchTexts(experiences, ({ record }) => getSearchText(record));
 }
 
 function createMatcher(
@@ -47,14 +40,5 @@ export function searchExperiences(
   catalog: SubstanceCatalog,
   query: string,
 ): DatedExperience[] {
-  const matchesQuery = createMatcher(catalog, query.trim());
-  const words = query.trim().split(/\s+/);
-  if (words.length === 1) {
-    return experiences.filter(matchesQuery);
-  }
-  const wordMatchers = words.map((word) => createMatcher(catalog, word));
-  return experiences.filter(
-    (experience) =>
-      wordMatchers.every((matchesWord) => matchesWord(experience)) || matchesQuery(experience),
-  );
+  return searchItems(experiences, query, (term) => createMatcher(catalog, term));
 }

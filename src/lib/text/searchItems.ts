@@ -1,0 +1,32 @@
+import { splitIntoBatches } from '../arrays/splitIntoBatches';
+import { yieldToEventLoop } from '../progress';
+
+const ITEMS_PER_YIELD = 500;
+
+/** Calls a memoized `getSearchText` in batches, so that the first keystroke does not have to. */
+export async function cacheSearchTexts<Item>(
+  items: readonly Item[],
+  getSearchText: (item: Item) => string,
+): Promise<void> {
+  for (const batch of splitIntoBatches(items, ITEMS_PER_YIELD)) {
+    await yieldToEventLoop();
+    batch.forEach((item) => getSearchText(item));
+  }
+}
+
+/** Returns the items that match `query` as a whole, or each of its words. */
+export function searchItems<Item>(
+  items: readonly Item[],
+  query: string,
+  createMatcher: (term: string) => (item: Item) => boolean,
+): Item[] {
+  const matchesQuery = createMatcher(query.trim());
+  const words = query.trim().split(/\s+/);
+  if (words.length === 1) {
+    return items.filter(matchesQuery);
+  }
+  const wordMatchers = words.map(createMatcher);
+  return items.filter(
+    (item) => wordMatchers.every((matchesWord) => matchesWord(item)) || matchesQuery(item),
+  );
+}
