@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { useFileExport } from '../../components/actions/useFileExport';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useFormSubmission, type SubmitStatus } from '../../components/forms/useFormSubmission';
 import { serializeBackup } from '../../formats/backup/serializeBackup';
@@ -18,7 +19,6 @@ import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { backupFormSchema, type BackupFormOutput } from './backupFormSchema';
 import { PassphraseFields } from './PassphraseFields';
 import { UnencryptedNotice } from './UnencryptedNotice';
-import { useFileExport } from './useFileExport';
 
 export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBackup'>): ReactNode {
   const store = useStore();

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useProgress } from '../../components/actions/useProgress';
 import type { ProgressListener } from '../../lib/progress';
 import { StorageError } from '../../lib/storageError';
 import { UserFacingError } from '../../lib/userFacingError';
@@ -7,6 +6,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import type { FileSaveStatus, OutputFile } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 import { useStore } from '../../state/StoreContext';
+import { useProgress } from './useProgress';
 
 interface FileExport {
   /** The progress of `createText`, or null while it is not running. */
