@@ -18,8 +18,10 @@ type KnownMinutesLookup = (substanceKey: SubstanceKey, amount: Amount) => Set<nu
 
 /** Nested lookups are several times faster than a text key for each ingestion. */
 function createKnownMinutesLookup(): KnownMinutesLookup {
-  const getMinutes = memoize((_substanceKey: SubstanceKey) =>
-    memoize((_unit: Unit | null) => memoize((_dose: number | null) => new Set<number>())),
+  const getMinutes: (
+    key: SubstanceKey,
+  ) => (unit: Unit | null) => (dose: number | null) => Set<number> = memoize(() =>
+    memoize(() => memoize(() => new Set())),
   );
   // The unit of an unknown dose is only a form default, so it distinguishes nothing.
   return (substanceKey, { dose, unit }) =>

@@ -6,7 +6,6 @@ import {
   MAX_TAG_LENGTH,
   moodLevelSchema,
   type MoodEntry,
-  type MoodLevel,
 } from '../schemas/moodEntry';
 import type { LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/localTime';

@@ -64,7 +64,7 @@ export interface AssignedColumn {
 }
 
 /** One way to read an ambiguous example, and the answer that selects it. */
-export interface Reading<Answer, Value> {
+interface Reading<Answer, Value> {
   answer: Answer;
   value: Value;
 }
@@ -97,7 +97,7 @@ export interface NameMatch {
 }
 
 /** A mood label whose level the file does not state. */
-export interface MoodLabel {
+interface MoodLabel {
   label: string;
   entryCount: number;
   level: MoodLevel | null;

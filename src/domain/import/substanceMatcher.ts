@@ -18,7 +18,7 @@ import type { ImportedIngestion } from './importedJournal';
 import type { ImportAnswers, ImportQuestion, NameMatch } from './questions';
 import { hasFittingUnits, isEverydayWord, listTermOwners } from './referenceTerms';
 
-export interface ResolvedSubstance {
+interface ResolvedSubstance {
   substance: Substance;
   key: SubstanceKey;
   ref: SubstanceRef;

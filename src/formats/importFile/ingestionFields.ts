@@ -4,11 +4,11 @@ import { findTimeLimitViolation } from '../../domain/import/timeLimits';
 import { MAX_SUBSTANCE_NAME_LENGTH } from '../../domain/schemas/customSubstance';
 import type { BaseUnit } from '../../domain/schemas/dose';
 import type { ParseResult } from '../../lib/parseResult';
-import type { ParseOptions } from '../format';
 import { MISSING_VALUE_MESSAGE, quoteValue, requireField } from '../fields/requireField';
 import { parseRoute } from '../fields/route';
 import { parseDateTime } from '../fields/time';
 import { parseUnit } from '../fields/unit';
+import type { ParseOptions } from '../format';
 
 /** Trimmed text as a person writes it. An absent field is empty. */
 interface IngestionFields extends Pick<ImportedIngestion, 'isEstimate' | 'note'> {
