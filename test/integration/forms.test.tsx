@@ -225,3 +225,28 @@ describe('Save', () => {
     expect(screen.queryByText(/^Couldn’t save/)).toBeNull();
   });
 });
+
+describe('a programming error in a save', () => {
+  const ERROR = new TypeError('Injected programming error');
+
+  async function saveWithError() {
+    const errorLog = { recordError: jest.fn() };
+    const { clock } = await renderApp(JOURNAL, { errorLog });
+    await openEditor();
+    jest.spyOn(clock, 'getNowMs').mockImplementationOnce(() => {
+      throw ERROR;
+    });
+    await pressButton('Save');
+    return errorLog;
+  }
+
+  test('is not blamed on storage', async () => {
+    await saveWithError();
+    expect(await screen.findByRole('alert')).toHaveTextContent(/^Something went wrong in the app/);
+  });
+
+  test('reaches the error log', async () => {
+    const errorLog = await saveWithError();
+    expect(errorLog.recordError).toHaveBeenCalledWith(ERROR);
+  });
+});
