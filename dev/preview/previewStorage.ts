@@ -26,6 +26,7 @@ declare global {
     initialJournal?: Journal;
     /** Takes `read`, `write`, `suspend`, or null to end the fault. */
     setStorageFault(faultName: string | null): void;
+    readStoredValue(key: string): Promise<string | null>;
     /** Replaces the value with invalid JSON. */
     corruptStoredValue(key: string): Promise<void>;
   }
@@ -58,6 +59,7 @@ export async function openPreviewStorage(
   window.setStorageFault = (faultName) =>
     storage.setInterceptor(STORAGE_FAULTS.get(faultName ?? '') ?? null);
   window.setStorageFault(query.get('fault'));
+  window.readStoredValue = async (key) => (await storage.getMany([key]))[key] ?? null;
   window.corruptStoredValue = (key) => storage.setMany({ [key]: '{' });
   return storage;
 }

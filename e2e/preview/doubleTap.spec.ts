@@ -1,9 +1,6 @@
 import { expect } from '@playwright/test';
-import { buildCustomSubstance, buildExperience, buildMoodEntry, NOW } from '../../test/builders';
+import { buildCustomSubstance, buildExperience, buildMoodEntry } from '../../test/builders';
 import { test } from './fixtures';
-
-/** Longer than a sheet's animation, so the second tap meets whatever replaces the sheet. */
-const TAP_INTERVAL_MS = 300;
 
 const DINNER = buildExperience({
   title: 'Dinner',
@@ -13,19 +10,6 @@ const DINNER = buildExperience({
     { dose: 60, time: '2027-01-08T20:00:00+01:00' },
   ],
 });
-
-/** Taps twice at the pointer. The page's timers stand still, so the interval is exact. */
-async function tapTwice({ page }, waitForFirstResult) {
-  await page.clock.pauseAt(NOW);
-  await page.mouse.down();
-  await page.mouse.up();
-  await waitForFirstResult?.();
-  await page.clock.runFor(TAP_INTERVAL_MS);
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.clock.runFor(1000);
-  await page.clock.resume();
-}
 
 /** Hovering waits until the control has stopped moving. */
 function hoverButton(app, name) {
@@ -50,7 +34,7 @@ test('a double tap on a trash icon removes one row', async ({ app, page }) => {
   await app.pressButton(/^Dinner/);
   await app.pressButton('Edit experience');
   await hoverButton(app, /^Remove Caffeine, .*6:00/);
-  await tapTwice(app);
+  await app.tapTwice();
   await expect(page.getByRole('button', { name: /^Remove Caffeine/ })).toHaveCount(2);
 });
 
@@ -62,7 +46,7 @@ test('a double tap on a mood entry’s Save opens no row beneath it', async ({ a
   await app.openTab('Mood');
   await app.pressButton('Good');
   await hoverButton(app, 'Save');
-  await tapTwice(app, () => app.getText('Saved as Good').waitFor());
+  await app.tapTwice(() => app.getText('Saved as Good').waitFor());
   await expect(app.getText('Saved as Good')).toBeVisible();
 });
 
@@ -74,7 +58,7 @@ test('a double tap on a picker row does not submit the form that follows', async
   await app.pressButton('Log an experience');
   await app.pressButton('Add ingestion');
   await hoverBottomRow(app);
-  await tapTwice(app);
+  await app.tapTwice();
   await expect(app.getControl('textbox', 'Dose')).toBeVisible();
 });
 
@@ -85,7 +69,7 @@ test('a double tap on a merge target does not confirm the merge', async ({ app }
   await app.pressButton(/^Chamomile/);
   await app.pressButton('Merge into another substance');
   await hoverBottomRow(app);
-  await tapTwice(app);
+  await app.tapTwice();
   await expect(app.getControl('button', 'Merge')).toBeEnabled();
 });
 
@@ -93,7 +77,7 @@ test('two quick taps on a stepper take two steps', async ({ app }) => {
   await app.openJournal();
   await app.openTab('Calendar');
   await hoverButton(app, 'Previous month');
-  await tapTwice(app);
+  await app.tapTwice();
   await expect(app.getText('November 2026')).toBeVisible();
 });
 
@@ -103,6 +87,6 @@ test('two quick taps on a key enter two digits', async ({ app }) => {
   await app.pressControl('switch', 'App lock');
   await app.pressButton('Set a PIN');
   await hoverButton(app, '5');
-  await tapTwice(app);
+  await app.tapTwice();
   await expect(app.getControl('img', '2 of 6 digits entered')).toBeVisible();
 });

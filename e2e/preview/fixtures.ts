@@ -1,6 +1,22 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { buildJournal, NOW } from '../../test/builders';
 
+/** Longer than a sheet's animation, so the second tap meets whatever replaces the sheet. */
+const TAP_INTERVAL_MS = 300;
+
+/** Taps twice at the pointer. The page's timers stand still, so the interval is exact. */
+async function tapTwice(page, waitForFirstResult) {
+  await page.clock.pauseAt(NOW);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(TAP_INTERVAL_MS);
+  await waitForFirstResult?.();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+}
+
 function createAppDriver(page) {
   async function openUrl(url) {
     await page.clock.setFixedTime(NOW);
@@ -30,6 +46,14 @@ function createAppDriver(page) {
     pressButton: (name) => getControl('button', name).click(),
     openTab: (title) => page.getByLabel(`${title} tab`).click(),
     enterText: (label, text) => getControl('textbox', label).fill(text),
+    tapTwice: (waitForFirstResult) => tapTwice(page, waitForFirstResult),
+    /** Reloads once a stored draft holds `text`. An earlier reload would abort the write. */
+    async reloadWithDraft(text) {
+      await expect
+        .poll(() => page.evaluate(() => window.readStoredValue('drafts')))
+        .toContain(text);
+      await page.reload();
+    },
     setStorageFault: (faultName) =>
       page.evaluate((name) => window.setStorageFault(name), faultName),
   };

@@ -7,7 +7,8 @@ test('the search field keeps its focus when typing scrolls the list to the top',
   await app.openJournal();
   await app.pressButton('Log an experience');
   await app.pressButton('Add ingestion');
-  await app.getText('Alprazolam').hover();
+  // The last rendered row is below the viewport, so hovering it scrolls the list.
+  await app.getControl('button', /^Reference for/).hover();
   const searchField = app.getControl('textbox', 'Search substances');
   await searchField.pressSequentially('mdma', { delay: 100 });
   await expect(searchField).toHaveValue('mdma');

@@ -174,12 +174,10 @@ testScreen('restore-preview', async (app) => {
   return app.getText('Will be added');
 });
 
-test('a double tap on Continue stops at the import preview', async ({ app, page }) => {
+test('a double tap on Continue stops at the import preview', async ({ app }) => {
   await importFile(app, 'daylio.csv', DAYLIO_FILE);
-  await app.pressButton('Continue');
-  await app.getText('Will be added').waitFor();
-  await page.mouse.down();
-  await page.mouse.up();
+  await app.getControl('button', 'Continue').hover();
+  await app.tapTwice(() => app.getText('Will be added').waitFor());
   await expect(app.getControl('button', 'Import 1 mood entry')).toBeVisible();
 });
 

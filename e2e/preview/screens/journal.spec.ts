@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import { buildCustomSubstance, buildExperience } from '../../../test/builders';
+import { test } from '../fixtures';
 import { testScreen } from '../testScreen';
 
 const LONG_TITLE =
@@ -81,9 +83,38 @@ testScreen('journal-recovered-draft', async (app) => {
   await app.openJournal();
   await app.pressButton('New experience');
   await app.enterText('Title (optional)', 'Garden party');
-  await app.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await app.page.reload();
+  await app.reloadWithDraft('Garden party');
   return app.getText('Unsaved experience');
+});
+
+testScreen('journal-recovered-ingestion', async (app) => {
+  await app.openJournal({ experiences: [buildExperience()] });
+  await app.pressButton(/^Log Caffeine/);
+  await app.enterText('Note', 'Espresso');
+  await app.reloadWithDraft('Espresso');
+  return app.getText('Unsaved ingestion');
+});
+
+testScreen('editor-deleted', async (app) => {
+  await openEditor(app, { experiences: [buildExperience()] });
+  await app.openTab('Calendar');
+  await app.pressButton(/^Evening/);
+  await app.pressButton('Delete experience');
+  await app.pressButton('Delete');
+  await app.openTab('Journal');
+  return app.getText(/^This experience has been deleted/);
+});
+
+test('editor: Save scrolls to an invalid field that is out of view', async ({ app }) => {
+  await openEditor(app, { experiences: [buildExperience({ ingestions: Array(12).fill({}) })] });
+  await app.enterText('Title (optional)', 'a'.repeat(81));
+  await app.getText('Ingestions').scrollIntoViewIfNeeded();
+  const errorMessage = app.getText('A title can have up to 80 characters');
+  await expect(errorMessage).not.toBeInViewport();
+
+  await app.pressButton('Save');
+
+  await expect(errorMessage).toBeInViewport({ ratio: 1 });
 });
 
 testScreen('editor-new', async (app) => {
@@ -107,6 +138,7 @@ testScreen('editor-overfull', async (app) => {
 
 testScreen('editor-failed-save', async (app) => {
   await openEditor(app, { experiences: [buildExperience({ rating: 3 })] });
+  await app.pressControl('radio', '4 of 5');
   await app.setStorageFault('write');
   await app.pressButton('Save');
   return app.page.getByRole('alert').first();

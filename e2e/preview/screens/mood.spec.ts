@@ -84,6 +84,27 @@ testScreen('mood-entry-failed-save', async (app) => {
   return app.getText(/^Couldn’t save/);
 });
 
+testScreen('mood-entry-edit', async (app) => {
+  await openMoodTab(app, [TODAY_ENTRY]);
+  await app.pressButton('Low');
+  return app.getText('Edit mood entry');
+});
+
+testScreen('mood-entry-other-face', async (app) => {
+  await openMoodTab(app, [TODAY_ENTRY]);
+  await app.pressButton('Good');
+  return app.getText('New mood entry');
+});
+
+testScreen('mood-entry-move-or-add', async (app) => {
+  await openMoodTab(app, [TODAY_ENTRY]);
+  await app.pressButton('Low');
+  await app.pressButton(/^Date/);
+  await app.pressControl('radio', '2027-01-07');
+  await app.pressButton('Save');
+  return app.getText('Move or add?');
+});
+
 testScreen('mood-entry-replace', async (app) => {
   await openMoodTab(app, [TODAY_ENTRY]);
   await app.pressButton('Good');
