@@ -19,7 +19,7 @@ interface FormStatus {
 export interface DraftControls {
   /** Stores `draft` without the delay. */
   writeDraft: (draft: Draft) => void;
-  /** Deletes the draft for good. Call it before a screen closes itself. */
+  /** Deletes the draft and stops further writes. Call it before a screen closes itself. */
   releaseDraft: () => void;
 }
 
@@ -114,7 +114,8 @@ export function useSheetDraft(draft: Draft, { hasChanges, isSubmitting }: FormSt
 export function useDraftValues<Values extends { time: TimeSelection }>(values: Values): Values {
   const store = useStore();
   return useMemo(() => {
-    const time = values.time.kind === 'now' ? store.createTimestamp() : values.time.time;
-    return { ...values, time: { kind: 'dateTime', time } };
+    const selection = values.time;
+    const time = selection.kind === 'now' ? store.createTimestamp() : selection.time;
+    return selection.kind === 'date' ? values : { ...values, time: { kind: 'dateTime', time } };
   }, [store, values]);
 }

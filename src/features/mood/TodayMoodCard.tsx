@@ -1,5 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MoodPicker } from '../../components/mood/MoodPicker';
 import { findLatestMissingDate } from '../../domain/mood/moodEntries';
 import { MOOD_LABELS, type MoodEntry, type MoodLevel } from '../../domain/schemas/moodEntry';
@@ -8,6 +9,7 @@ import { useStore } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
 
 export function TodayMoodCard({ savedEntry }: { savedEntry?: MoodEntry }): ReactNode {
   const store = useStore();
@@ -27,29 +29,34 @@ export function TodayMoodCard({ savedEntry }: { savedEntry?: MoodEntry }): React
   }
 
   return (
-    <>
-      <Card
-        title="How was today?"
-        accessory={
-          savedEntry !== undefined && (
-            <Text variant="caption" color="secondaryText">
-              Saved as {MOOD_LABELS[savedEntry.mood]}
-            </Text>
-          )
-        }
-      >
-        <MoodPicker
-          optionRole="button"
-          selectedMood={savedEntry?.mood ?? null}
-          onSelect={openEntry}
-        />
-      </Card>
-      <Button
-        label="Add another day"
-        icon={CalendarPlus}
-        variant="secondary"
-        onPress={addEarlierDay}
+    <Card
+      title="How was today?"
+      accessory={
+        savedEntry !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            Saved as {MOOD_LABELS[savedEntry.mood]}
+          </Text>
+        )
+      }
+    >
+      <MoodPicker
+        optionRole="button"
+        selectedMood={savedEntry?.mood ?? null}
+        onSelect={openEntry}
       />
-    </>
+      <View style={styles.action}>
+        <Button
+          label="Add another day"
+          icon={CalendarPlus}
+          variant="text"
+          onPress={addEarlierDay}
+        />
+      </View>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the padding of the card.
+  action: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+});

@@ -1,11 +1,32 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { SPACING } from '../theme/tokens';
-import { ListCell } from './ListCell';
 import { SectionListItem } from './SectionListItem';
+
+/**
+ * A layout event can arrive after its cell was recycled or unmounted. FlashList's earlier
+ * `onLayout` throws "index out of bounds" if the list has shrunk, so only the latest is called.
+ */
+function ListCell({ onLayout, ...props }: ComponentProps<typeof View>): ReactNode {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
 
 interface SectionListProps<Item> {
   items: readonly Item[];

@@ -4,15 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { MoodFace } from '../../../components/mood/MoodFace';
 import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import { Column } from '../../../ui/layout';
+import { useIsShortWindow } from '../../../ui/screen/useIsShortWindow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity, MOOD_COLORS, RADII, SPACING } from '../../../ui/theme/tokens';
 import type { MoodFormControl } from './useMoodForm';
 
 const FACE_SIZE = 80;
+const SHORT_WINDOW_FACE_SIZE = 48;
 
 export function SelectedMood({ control }: { control: MoodFormControl }): ReactNode {
   const { colors } = useTheme();
+  const size = useIsShortWindow() ? SHORT_WINDOW_FACE_SIZE : FACE_SIZE;
   const mood = useWatch({ control, name: 'mood' });
   const ringColor = mood === null ? colors.controlBorder : MOOD_COLORS[mood];
   const ringStyle = [styles.ring, { backgroundColor: applyOpacity(ringColor, 0.12) }];
@@ -24,14 +27,17 @@ export function SelectedMood({ control }: { control: MoodFormControl }): ReactNo
             <Column
               align="center"
               justify="center"
-              style={[styles.emptyFace, { backgroundColor: colors.surface }]}
+              style={[
+                styles.emptyFace,
+                { width: size, height: size, backgroundColor: colors.surface },
+              ]}
             >
               <Text aria-hidden variant="display" color="secondaryText" allowFontScaling={false}>
                 ?
               </Text>
             </Column>
           ) : (
-            <MoodFace mood={mood} size={FACE_SIZE} />
+            <MoodFace mood={mood} size={size} />
           )}
         </View>
       </View>
@@ -44,5 +50,5 @@ export function SelectedMood({ control }: { control: MoodFormControl }): ReactNo
 
 const styles = StyleSheet.create({
   ring: { padding: SPACING.md, borderRadius: RADII.pill },
-  emptyFace: { width: FACE_SIZE, height: FACE_SIZE, borderRadius: RADII.pill },
+  emptyFace: { borderRadius: RADII.pill },
 });

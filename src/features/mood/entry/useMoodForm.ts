@@ -78,9 +78,10 @@ export function useMoodForm(params: RouteParams): MoodForm {
   });
 
   function changeDate(date: LocalDate): void {
-    const nextDraft =
-      original === undefined ? moveNewDraft(moodEntries, draft, date) : { ...draft, date };
-    form.setValues(toFormValues(nextDraft), { shouldValidate: true });
+    if (original === undefined) {
+      form.setValues(toFormValues(moveNewDraft(moodEntries, draft, date)));
+    }
+    form.setValue('date', date, { shouldValidate: true });
   }
 
   return { form, draft, original, usedTags, changeDate, releaseDraft };

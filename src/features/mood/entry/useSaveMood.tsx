@@ -76,7 +76,7 @@ function createReplaceQuestion(
         storedEntry={storedEntry}
         newEntry={newEntry}
         newTitle="Replace with"
-        footnote="A day has one entry."
+        footnote="A day has one entry. Replacing keeps only the second."
       />
     ),
     options: [{ value: 'replace', label: 'Replace' }],
