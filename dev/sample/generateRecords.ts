@@ -23,7 +23,7 @@ export interface GenerationContext {
 
 export const CUSTOM_SUBSTANCE: CustomSubstance = {
   id: CUSTOM_SUBSTANCE_ID,
-  name: 'Valerian',
+  name: 'Passionflower',
   defaultUnit: 'drops',
   group: null,
   totalDuration: null,

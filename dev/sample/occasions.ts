@@ -31,7 +31,7 @@ export interface Occasion extends ExperienceTemplate {
 }
 
 export const GLASS = { name: 'glass', amountPerUnit: 14 };
-export const CUSTOM_SUBSTANCE_ID = 'sample-valerian';
+export const CUSTOM_SUBSTANCE_ID = 'sample-passionflower';
 
 const COFFEE = {
   substanceId: 'caffeine',

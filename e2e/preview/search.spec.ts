@@ -17,7 +17,7 @@ test('the search field keeps its focus when typing scrolls the list to the top',
 test('fast typing shrinks a long list without an error', async ({ app }) => {
   await app.openJournal();
   await app.pressButton('Substance library');
-  const searchField = app.getControl('textbox', 'Search by name or alias');
+  const searchField = app.getControl('textbox', 'Name, brand or street name');
   for (const query of ['alcohol', 'mdma', '2cb', 'amine', 'caffeine']) {
     await searchField.clear();
     await searchField.pressSequentially(query);

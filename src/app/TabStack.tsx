@@ -30,8 +30,9 @@ import { StatsScreen } from '../features/stats/StatsScreen';
 import { CombinationCheckScreen } from '../features/substances/combinationCheck/CombinationCheckScreen';
 import { CustomSubstanceEditorScreen } from '../features/substances/CustomSubstanceEditorScreen';
 import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesScreen';
-import { SubstanceLibraryScreen } from '../features/substances/SubstanceLibraryScreen';
-import { SubstanceReferenceScreen } from '../features/substances/SubstanceReferenceScreen';
+import { SubstanceLibraryScreen } from '../features/substances/library/SubstanceLibraryScreen';
+import { SubstanceListScreen } from '../features/substances/library/SubstanceListScreen';
+import { SubstanceReferenceScreen } from '../features/substances/reference/SubstanceReferenceScreen';
 import type { StackParamList, TabRootName } from '../navigation/routes';
 import { StoreProvider, useStore } from '../state/StoreContext';
 import { useTheme } from '../ui/theme/ThemeContext';
@@ -99,8 +100,9 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
       <Screen
         name="SubstanceLibrary"
         component={SubstanceLibraryScreen}
-        options={{ title: 'Substance library' }}
+        options={{ title: 'Substance library', headerTitle: '' }}
       />
+      <Screen name="SubstanceList" component={SubstanceListScreen} />
       <Screen
         name="CombinationCheck"
         component={CombinationCheckScreen}
@@ -109,7 +111,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
       <Screen
         name="SubstanceReference"
         component={SubstanceReferenceScreen}
-        options={{ title: 'Reference' }}
+        options={{ title: 'Reference', headerTitle: '' }}
       />
       <Screen
         name="CustomSubstances"

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import type { LibraryClass } from '../domain/substances/libraryClasses';
 import type { LocalDate } from '../domain/time/localDate';
 
 export type TabRootName = 'Journal' | 'Mood' | 'Calendar' | 'Stats' | 'Settings';
@@ -22,6 +23,8 @@ export type StackParamList = Record<TabRootName, undefined> & {
   SubstanceHistory: { substanceKey: SubstanceKey };
 
   SubstanceLibrary: undefined;
+  /** Without `className` it lists every substance. */
+  SubstanceList: { className?: LibraryClass };
   CombinationCheck: undefined;
   SubstanceReference: { substanceKey: SubstanceKey };
   CustomSubstances: undefined;

@@ -5,6 +5,7 @@ import type { JournalChange } from '../domain/journal/journal';
 import { findExperience } from '../domain/journal/snapshot';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
+import { listBrandPreferences } from '../domain/substances/brandNames';
 import { excludeNewMedications } from '../domain/substances/usageType';
 import { isEditorSheetDraft, planDraftRemoval } from './draftActions';
 import type { Store } from './store';
@@ -47,7 +48,10 @@ export function planExperienceSave(store: Store, ...experiences: Experience[]): 
   }
   const updatedAt = store.createTimestamp();
   const change = {
-    savedRecords: { experiences: experiences.map((experience) => ({ ...experience, updatedAt })) },
+    savedRecords: {
+      experiences: experiences.map((experience) => ({ ...experience, updatedAt })),
+      substancePreferences: listBrandPreferences(journal, ingestions),
+    },
     // A new ingestion comes from a form that showed its notices.
     ...recordSeenCombinations(journal, newIngestions),
   };

@@ -2,14 +2,21 @@ import { resolveFormSave } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import type { CustomSubstance, CustomSubstanceInput } from '../domain/schemas/customSubstance';
+import type { DurationRange } from '../domain/schemas/durationRange';
+import type { ReferenceSubstance } from '../domain/schemas/reference';
 import type { SubstancePreference } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import { describeDeletionBlocker, planDeletion } from '../domain/substances/deleteSubstance';
 import { planMerge } from '../domain/substances/mergeSubstance';
 import { describeNameConflict } from '../domain/substances/nameConflict';
 import { getPreference } from '../domain/substances/preferences';
+import { getGenericName } from '../domain/substances/referenceEntry';
 import type { SubstanceRemoval } from '../domain/substances/replayRemovals';
-import { getSubstanceKey } from '../domain/substances/substance';
+import {
+  getSubstanceKey,
+  isReferenceSubstance,
+  type Substance,
+} from '../domain/substances/substance';
 import type { SubstanceMerge } from '../domain/substances/substanceUsage';
 import type { Edit } from '../lib/changedFields';
 import { UserFacingError } from '../lib/userFacingError';
@@ -100,4 +107,31 @@ export function updateSubstancePreference(
       savedRecords: { substancePreferences: [{ ...preference, ...getChangedFields(preference) }] },
     };
   });
+}
+
+/** The name of the reference entry itself removes the user's own. */
+export function saveOwnName(
+  store: Store,
+  substance: ReferenceSubstance,
+  name: string,
+): Promise<void> {
+  return updateSubstancePreference(store, getSubstanceKey(substance), () => ({
+    name: name === getGenericName(substance) ? undefined : name,
+  }));
+}
+
+/** A custom substance holds its duration itself, a reference substance in its preference. */
+export function saveOwnDuration(
+  store: Store,
+  substance: Substance,
+  totalDuration: DurationRange | null,
+): Promise<void> {
+  return isReferenceSubstance(substance)
+    ? updateSubstancePreference(store, getSubstanceKey(substance), () => ({
+        totalDuration: totalDuration ?? undefined,
+      }))
+    : updateCustomSubstance(store, {
+        original: substance,
+        edited: { ...substance, totalDuration },
+      });
 }

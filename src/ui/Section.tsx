@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column } from './layout';
+import { TextButton, type TextButtonProps } from './controls/TextButton';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 import { SPACING } from './theme/tokens';
 
@@ -18,10 +19,25 @@ export function SectionTitle({ title }: { title: string }): ReactNode {
   );
 }
 
-export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  /** A button at the end of the title line. */
+  action?: TextButtonProps;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View>
-      <SectionTitle title={title} />
+      {action === undefined ? (
+        <SectionTitle title={title} />
+      ) : (
+        <Row justify="space-between">
+          <SectionTitle title={title} />
+          <View style={styles.action}>
+            <TextButton {...action} isSmall />
+          </View>
+        </Row>
+      )}
       <Column gap="sm">{children}</Column>
     </View>
   );
@@ -38,5 +54,7 @@ export function Footnote({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  // Aligns the label of the button, not its touch target.
+  action: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs, marginRight: -SPACING.sm },
   footnote: { paddingHorizontal: SPACING.xs },
 });

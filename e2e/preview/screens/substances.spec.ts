@@ -41,11 +41,21 @@ const JOURNAL = {
   settings: { streakExcluded: [`custom:${coffee.id}`] },
 };
 
+const zoloft = { ...sertraline, name: 'Zoloft' };
+
+const BRAND_JOURNAL = {
+  customSubstances: [zoloft],
+  experiences: [
+    buildExperience({ ingestions: [{ substance: zoloft, time: '2026-12-20T08:00:00+01:00' }] }),
+  ],
+  settings: { streakExcluded: [`custom:${zoloft.id}`] },
+};
+
 async function openLibrary(app, query = '') {
   await app.openJournal(JOURNAL);
   await app.pressButton('Substance library');
-  await app.pressControl('textbox', 'Search by name or alias');
-  await app.enterText('Search by name or alias', query);
+  await app.pressControl('textbox', 'Name, brand or street name');
+  await app.enterText('Name, brand or street name', query);
 }
 
 function pressRow(app, name) {
@@ -79,13 +89,14 @@ async function openMergeSheet(app, query) {
 }
 
 testScreen('library', async (app) => {
-  await openLibrary(app);
-  return app.getControl('radio', 'All');
+  await app.openJournal(JOURNAL);
+  await app.pressButton('Substance library');
+  return app.getControl('heading', 'Library');
 });
 
 testScreen('library-search', async (app) => {
   await openLibrary(app, 'speed');
-  return app.getControl('radio', 'All');
+  return app.getText('Amphetamine');
 });
 
 testScreen('library-suggestions', async (app) => {
@@ -98,21 +109,30 @@ testScreen('library-no-result', async (app) => {
   return app.getText('Not in reference');
 });
 
-testScreen('library-no-result-in-class', async (app) => {
-  await openLibrary(app, 'Diazepam');
-  await app.pressControl('radio', 'Psychedelic');
-  return app.getText('Not in this class');
+testScreen('library-class', async (app) => {
+  await openLibrary(app);
+  await pressRow(app, 'Medicines');
+  return app.getText('Widely known');
+});
+
+testScreen('library-alphabetical', async (app) => {
+  await openLibrary(app);
+  await app.pressButton('All substances, A to Z');
+  await app.pressControl('radio', 'C');
+  return app.getControl('heading', 'C');
 });
 
 for (const [stateName, name] of [
-  ['reference', 'Caffeine'],
+  ['reference', 'Alcohol'],
+  ['reference-fitted-curve', 'Caffeine'],
   ['reference-five-routes', 'Methamphetamine'],
   ['reference-dose-basis', 'Cannabis'],
   ['reference-missing-band', '25I-NBOH'],
   ['reference-missing-phases', 'Fentanyl'],
   ['reference-variant', 'Methylphenidate (extended-release)'],
-  ['reference-medicine', 'Ibuprofen'],
+  ['reference-medicine', 'Fluoxetine'],
   ['reference-product', 'Codeine + Acetaminophen'],
+  ['reference-name-only', 'Rilmazafone'],
   ['reference-two-sources', 'Zolpidem'],
   ['reference-long-name', LONG_NAME],
 ]) {
@@ -125,13 +145,38 @@ for (const [stateName, name] of [
 testScreen('reference-custom', async (app) => {
   await openLibrary(app, 'Sertraline');
   await app.pressButton('Sertraline, Custom, SSRI');
-  return app.getText('Your own figures');
+  return app.getText('In the reference');
 });
 
 testScreen('reference-color', async (app) => {
   await openReference(app, 'Tramadol');
   await app.pressControl('radio', 'Teal');
   return app.getText(/^Data from/);
+});
+
+testScreen('own-name', async (app) => {
+  await openReference(app, 'Methylphenidate');
+  await app.pressButton('Name, Methylphenidate');
+  await app.enterText('Name', 'Concerta');
+  await app.pressButton('Save');
+  return app.getText(/^This name belongs to another entry/);
+});
+
+testScreen('own-duration', async (app) => {
+  await openReference(app, 'Methylphenidate (extended-release)');
+  await app.pressButton('Add your own duration');
+  return app.getControl('textbox', 'Shortest');
+});
+
+testScreen('merge-offer', async (app) => {
+  await app.openJournal(BRAND_JOURNAL);
+  return app.getControl('button', 'Review');
+});
+
+testScreen('merge-offer-confirmation', async (app) => {
+  await app.openJournal(BRAND_JOURNAL);
+  await app.pressButton('Review');
+  return app.getText('Confirm merge');
 });
 
 testScreen('reference-removed', async (app) => {

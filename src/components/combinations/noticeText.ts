@@ -45,9 +45,12 @@ export function describeRisk({ sharedIngredientNames, risk, conditions }: Intera
   return [...sharedSentences, risk, ...conditions].join(' ');
 }
 
+export function formatWashoutPeriod(days: number): string {
+  return days > 7 && days % 7 === 0 ? `${days / 7} weeks` : `${days} days`;
+}
+
 function describeWashout({ substanceName, days }: Washout): string {
-  const period = days > 7 && days % 7 === 0 ? `${days / 7} weeks` : `${days} days`;
-  return `${substanceName} can still interact ${period} after a dose.`;
+  return `${substanceName} can still interact ${formatWashoutPeriod(days)} after a dose.`;
 }
 
 /** The name of a combination product has a plus sign of its own. */

@@ -17,6 +17,7 @@ export function CustomSubstanceFields({
 }: Pick<CustomSubstanceForm, 'control'>): ReactNode {
   const unitField = useController({ control, name: 'defaultUnit' }).field;
   const groupField = useController({ control, name: 'group' }).field;
+  const duration = useController({ control, name: 'totalDuration' });
   return (
     <>
       <FormTextField control={control} name="name" label="Name" autoCorrect={false} />
@@ -37,9 +38,16 @@ export function CustomSubstanceFields({
             onSave={groupField.onChange}
           />
         </CardList>
-        <Footnote>Only a substance with a group gets combination notices.</Footnote>
+        <Footnote>
+          Combination notices need a group, or a name or brand that is in the reference.
+        </Footnote>
       </Column>
-      <DurationField control={control} />
+      <DurationField
+        title="Total duration (optional)"
+        value={duration.field.value}
+        onChange={duration.field.onChange}
+        errorMessage={duration.fieldState.error?.message}
+      />
     </>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { Card } from '../../ui/Card';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { FieldError } from '../../ui/fields/FieldError';
 import { TextField } from '../../ui/fields/TextField';
 import { Column, Row } from '../../ui/layout';
 import { Footnote, Section } from '../../ui/Section';
-import type { CustomSubstanceForm } from './useCustomSubstanceForm';
+import type { DurationFormValues } from './durationForm';
 
 const BOUNDS = [
   { bound: 'min', label: 'Shortest' },
@@ -18,17 +17,27 @@ const DURATION_UNIT_OPTIONS = [
   { value: 'hours', label: 'Hours' },
 ] as const;
 
-export function DurationField({ control }: Pick<CustomSubstanceForm, 'control'>): ReactNode {
-  const { field, fieldState } = useController({ control, name: 'totalDuration' });
-  const errorMessage = fieldState.error?.message;
+interface DurationFieldProps {
+  title: string;
+  value: DurationFormValues;
+  onChange: (value: DurationFormValues) => void;
+  errorMessage: string | undefined;
+}
+
+export function DurationField({
+  title,
+  value,
+  onChange,
+  errorMessage,
+}: DurationFieldProps): ReactNode {
   return (
-    <Section title="Total duration (optional)">
+    <Section title={title}>
       <Card>
         <SegmentedControl
           accessibilityLabel="Duration unit"
           options={DURATION_UNIT_OPTIONS}
-          value={field.value.unit}
-          onChange={(unit) => field.onChange({ ...field.value, unit })}
+          value={value.unit}
+          onChange={(unit) => onChange({ ...value, unit })}
         />
         <Row gap="md" align="flex-end">
           {BOUNDS.map(({ bound, label }) => (
@@ -36,15 +45,18 @@ export function DurationField({ control }: Pick<CustomSubstanceForm, 'control'>)
               <TextField
                 label={label}
                 keyboardType="decimal-pad"
-                value={field.value[bound]}
-                onChangeText={(text) => field.onChange({ ...field.value, [bound]: text })}
+                value={value[bound]}
+                onChangeText={(text) => onChange({ ...value, [bound]: text })}
               />
             </Column>
           ))}
         </Row>
         {errorMessage !== undefined && <FieldError message={errorMessage} />}
       </Card>
-      <Footnote>Timelines draw it as a bar, marked as your own figure.</Footnote>
+      <Footnote>
+        How long a dose acts, not the time between doses. Timelines draw it as a bar, marked as your
+        own figure.
+      </Footnote>
     </Section>
   );
 }

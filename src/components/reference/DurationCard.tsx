@@ -1,77 +1,127 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { RouteInfo } from '../../domain/schemas/reference';
-import { useFormatter } from '../../state/StoreContext';
+import { resolveShadowing } from '../../domain/substances/shadowing';
+import type { Substance } from '../../domain/substances/substance';
+import { PHASE_LABELS } from '../../domain/timeline/phase';
+import { createOwnTimeline, createRouteTimeline } from '../../domain/timeline/timeline';
+import { capitalizeText } from '../../lib/text/transformText';
+import { formatDurationRange } from '../../locale/durationRange';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
+import { Button } from '../../ui/controls/Button';
 import { Column, Row } from '../../ui/layout';
+import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { Text } from '../../ui/Text';
-import { RADII } from '../../ui/theme/tokens';
-import { formatDurationRange, listDurationRows, type DurationRow } from './durationRows';
-import { describeSource, listDurationNotes } from './figureNotes';
+import { OwnDurationSheet } from '../customSubstance/OwnDurationSheet';
+import { describeDuration, describeSource, listDurationNotes } from './figureNotes';
+import { TypicalTimeline } from './TypicalTimeline';
 
-const TEXT_COLUMN_WIDTH = 84;
-const BAR_HEIGHT = 8;
+const PHASES = ['onset', 'comeup', 'peak', 'offset'] as const;
 
-function DurationBar({ bar, color }: Pick<DurationRow, 'bar'> & { color: string }): ReactNode {
+/** Below this window width at the default text size, the phases take two lines. */
+const MIN_SINGLE_LINE_WIDTH = 375;
+
+function PhaseFigures({ routeInfo }: { routeInfo: RouteInfo }): ReactNode {
+  const formatter = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   return (
-    <View style={styles.track}>
-      {bar !== null && (
-        <View
-          style={[
-            styles.bar,
-            bar.isTotal && styles.totalBar,
-            { left: `${bar.start * 100}%`, width: `${bar.length * 100}%`, backgroundColor: color },
-          ]}
-        />
-      )}
-    </View>
+    <Row canWrap gap="sm" align="flex-start">
+      {PHASES.map((phase) => {
+        const range = routeInfo[phase];
+        return (
+          <Column key={phase} accessible style={[styles.phase, isNarrow && styles.halfLine]}>
+            <Text variant="caption" color="secondaryText">
+              {PHASE_LABELS[phase]}
+            </Text>
+            <Text variant="footnote" weight={range === null ? 'regular' : 'semibold'}>
+              {range === null ? 'Not listed' : formatDurationRange(range, formatter)}
+            </Text>
+          </Column>
+        );
+      })}
+    </Row>
   );
 }
 
-export function DurationCard({
-  routeInfo,
-  color,
-}: {
+interface DurationCardProps {
+  substance: Substance;
   routeInfo: RouteInfo;
-  color: string;
-}): ReactNode {
+}
+
+/** Renders nothing for a route without durations. */
+export function DurationCard({ substance, routeInfo }: DurationCardProps): ReactNode {
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
-  if (routeInfo.durationSource === null) {
-    return <Card title="Duration" description="Not listed for this route." />;
+  const { route, total, afterglow, durationSource } = routeInfo;
+  if (durationSource === null) {
+    return null;
   }
-  const notes = listDurationNotes(routeInfo, formatter);
-  // Equal text columns keep the bars of all rows on one axis.
-  const columnStyle = { width: TEXT_COLUMN_WIDTH * fontScale };
+  const timeline = createRouteTimeline(0, routeInfo);
+  const totalTexts = [
+    total && `Total ${formatDurationRange(total, formatter)}`,
+    afterglow && `Aftereffects ${formatDurationRange(afterglow, formatter)}`,
+  ];
+  const notes = [
+    totalTexts.filter(Boolean).join(' · '),
+    listDurationNotes(routeInfo, formatter).join(' '),
+    describeSource(durationSource),
+  ];
   return (
-    <Card title="Duration">
-      <Column gap="sm">
-        {listDurationRows(routeInfo).map(({ label, range, bar }) => (
-          <Row key={label} accessible>
-            <Text variant="subhead" style={columnStyle}>
-              {label}
-            </Text>
-            <DurationBar bar={bar} color={color} />
-            <Text variant="footnote" color="secondaryText" align="right" style={columnStyle}>
-              {range === null ? 'Not listed' : formatDurationRange(range, formatter)}
-            </Text>
-          </Row>
+    <Card
+      title={describeDuration(routeInfo, formatter)}
+      accessory={
+        <Text variant="subhead" color="secondaryText" style={styles.route}>
+          {capitalizeText(route)}
+        </Text>
+      }
+    >
+      {timeline !== null && <TypicalTimeline substance={substance} timeline={timeline} />}
+      <PhaseFigures routeInfo={routeInfo} />
+      <Column gap="xs">
+        {notes.filter(Boolean).map((note) => (
+          <Text key={note} variant="caption" color="secondaryText">
+            {note}
+          </Text>
         ))}
       </Column>
-      {notes.length > 0 && (
-        <Text variant="footnote" color="secondaryText">
-          {notes.join('\n')}
-        </Text>
-      )}
-      <Text variant="caption" color="secondaryText">
-        {describeSource(routeInfo.durationSource)}
-      </Text>
+    </Card>
+  );
+}
+
+interface OwnDurationCardProps {
+  substance: Substance;
+  /** Says what the reference lacks. */
+  gapTitle: string;
+}
+
+/** Shows or offers the user's own duration, where the reference gives no timeline. */
+export function OwnDurationCard({ substance, gapTitle }: OwnDurationCardProps): ReactNode {
+  const formatter = useFormatter();
+  const openSheet = useOpenSheet();
+  const loggedSubstance = useStoreState(({ journal }) => resolveShadowing(journal, substance));
+  const { totalDuration } = loggedSubstance;
+  const openForm = (): void => openSheet(<OwnDurationSheet substance={loggedSubstance} />);
+  if (!totalDuration) {
+    return (
+      <Card title={gapTitle} description="Without a duration, a dose has no timeline.">
+        <Button variant="secondary" label="Add your own duration" onPress={openForm} />
+      </Card>
+    );
+  }
+  return (
+    <Card
+      title={`Lasts ${formatDurationRange(totalDuration, formatter)}`}
+      description="Your own duration, not from the reference."
+    >
+      <TypicalTimeline substance={loggedSubstance} timeline={createOwnTimeline(0, totalDuration)} />
+      <Button variant="secondary" label="Edit your duration" onPress={openForm} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { flex: 1, overflow: 'hidden' },
-  bar: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADII.pill },
-  totalBar: { opacity: 0.35 },
+  route: { flexShrink: 0 },
+  phase: { flexGrow: 1 },
+  halfLine: { flexBasis: '40%' },
 });

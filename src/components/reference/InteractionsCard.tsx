@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { isCheckable } from '../../domain/combinations/interactionProfile';
 import { listInteractions } from '../../domain/combinations/listInteractions';
 import type { Severity } from '../../domain/combinations/rules';
@@ -7,7 +7,7 @@ import { useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../ui/Card';
 import { Touchable } from '../../ui/controls/Touchable';
-import { ListRow, RowContent } from '../../ui/lists/ListRow';
+import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { INCOMPLETE_LIST_MESSAGE } from '../combinations/noticeText';
@@ -28,9 +28,11 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
   const openSheet = useOpenSheet();
   const catalog = useStoreState((state) => state.journal.catalog);
   const ingestions = useStoreState((state) => state.journal.ingestions);
+  // Checking the whole catalog would delay the first frame of the page.
+  const isReady = useDeferredValue(true, false);
   const items = useMemo(
-    () => listInteractions(substance, { catalog, ingestions }),
-    [substance, catalog, ingestions],
+    () => (isReady ? listInteractions(substance, { catalog, ingestions }) : []),
+    [isReady, substance, catalog, ingestions],
   );
   const rows = useMemo(() => summarizeInteractions(items), [items]);
   const [firstRow] = rows;
@@ -41,8 +43,20 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
     );
   }
 
+  if (!isReady) {
+    return null;
+  }
   return (
-    <Section title="Combinations">
+    <Section
+      title="Combinations"
+      action={
+        firstRow && {
+          label: 'All',
+          accessibilityLabel: 'All combinations',
+          onPress: () => openList(firstRow.severity),
+        }
+      }
+    >
       <CardList>
         {rows.map((row) => (
           <Touchable
@@ -53,11 +67,7 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
             <InteractionRow {...row} />
           </Touchable>
         ))}
-        {firstRow === undefined ? (
-          <EmptyRow substance={substance} />
-        ) : (
-          <ListRow label="All combinations" onPress={() => openList(firstRow.severity)} />
-        )}
+        {firstRow === undefined && <EmptyRow substance={substance} />}
       </CardList>
       <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
     </Section>

@@ -1,62 +1,102 @@
 import { useState, type ReactNode } from 'react';
-import type { ReferenceSubstance } from '../../domain/schemas/reference';
+import type { ReferenceSubstance, RouteInfo } from '../../domain/schemas/reference';
 import type { Route } from '../../domain/schemas/route';
-import {
-  findRouteInfo,
-  getSubstanceKey,
-  listReferenceRoutes,
-} from '../../domain/substances/substance';
+import { findRouteInfo, listReferenceRoutes } from '../../domain/substances/substance';
+import { createRouteTimeline } from '../../domain/timeline/timeline';
+import { capitalizeText } from '../../lib/text/transformText';
 import { formatBandUnit } from '../../locale/unitLabels';
 import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/controls/Chip';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useSubstanceColors } from '../substance/useSubstanceColors';
 import { DoseBandScale } from './DoseBandScale';
-import { DurationCard } from './DurationCard';
+import { DurationCard, OwnDurationCard } from './DurationCard';
 import { describeSource } from './figureNotes';
-import { RouteSelector } from './RouteSelector';
 
-interface RouteFiguresProps {
-  substance: ReferenceSubstance;
-  initialRoute?: Route;
+/** More route names do not fit in one line of a narrow phone. */
+const MAX_SEGMENT_COUNT = 3;
+
+interface RouteSelectorProps {
+  routes: readonly Route[];
+  value: Route;
+  onChange: (route: Route) => void;
 }
 
-/** The dose bands and durations of one route at a time. */
-export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): ReactNode {
-  const getSubstanceColor = useSubstanceColors();
-  const routes = listReferenceRoutes(substance).filter((route) => findRouteInfo(substance, route));
-  const [selectedRoute, setSelectedRoute] = useState(
-    routes.find((route) => route === initialRoute) ?? routes[0],
-  );
-  const routeInfo = selectedRoute && findRouteInfo(substance, selectedRoute);
-  if (routeInfo === undefined) {
+function RouteSelector({ routes, value, onChange }: RouteSelectorProps): ReactNode {
+  const options = routes.map((route) => ({ value: route, label: capitalizeText(route) }));
+  if (options.length <= MAX_SEGMENT_COUNT) {
     return (
-      <Card
-        title="No dose or duration data"
-        description="The reference has no figures for this entry."
+      <SegmentedControl
+        accessibilityLabel="Route"
+        options={options}
+        value={value}
+        onChange={onChange}
       />
     );
   }
   return (
-    <>
-      <RouteSelector routes={routes} value={routeInfo.route} onChange={setSelectedRoute} />
-      {routeInfo.doseSource === null ? (
-        <Card title="Dose ranges" description="Not listed for this route." />
-      ) : (
-        <Card
-          title="Dose ranges"
-          accessory={
-            <Text variant="subhead" color="secondaryText" align="right">
-              {formatBandUnit(routeInfo, substance)}
-            </Text>
-          }
-        >
+    <Row role="radiogroup" aria-label="Route" gap="sm" canWrap>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface DoseRangesCardProps {
+  substance: ReferenceSubstance;
+  routeInfo: RouteInfo | undefined;
+}
+
+function DoseRangesCard({ substance, routeInfo }: DoseRangesCardProps): ReactNode {
+  return (
+    <Card
+      title="Dose ranges"
+      accessory={
+        <Text variant="subhead" color="secondaryText" align="right">
+          {routeInfo?.doseSource ? formatBandUnit(routeInfo, substance) : 'Not listed'}
+        </Text>
+      }
+    >
+      {routeInfo?.doseSource && (
+        <>
           <DoseBandScale substance={substance} routeInfo={routeInfo} />
           <Text variant="caption" color="secondaryText">
             {describeSource(routeInfo.doseSource)}
           </Text>
-        </Card>
+        </>
       )}
-      <DurationCard routeInfo={routeInfo} color={getSubstanceColor(getSubstanceKey(substance))} />
+    </Card>
+  );
+}
+
+interface RouteFiguresProps {
+  substance: ReferenceSubstance;
+  /** It is offered even if the reference does not list it. */
+  initialRoute: Route;
+}
+
+/** The durations and dose bands of one route at a time. */
+export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): ReactNode {
+  const [route, setRoute] = useState(initialRoute);
+  const routes = [...new Set([...listReferenceRoutes(substance), initialRoute])];
+  const routeInfo = findRouteInfo(substance, route);
+  const hasTimeline = routeInfo !== undefined && createRouteTimeline(0, routeInfo) !== null;
+  return (
+    <>
+      {routes.length > 1 && <RouteSelector routes={routes} value={route} onChange={setRoute} />}
+      {routeInfo !== undefined && <DurationCard substance={substance} routeInfo={routeInfo} />}
+      {!hasTimeline && (
+        <OwnDurationCard substance={substance} gapTitle="No total duration for this route" />
+      )}
+      <DoseRangesCard substance={substance} routeInfo={routeInfo} />
     </>
   );
 }

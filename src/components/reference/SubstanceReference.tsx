@@ -1,33 +1,86 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { CustomSubstance } from '../../domain/schemas/customSubstance';
+import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import type { Route } from '../../domain/schemas/route';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { REFERENCE } from '../../domain/substances/reference';
-import { isReferenceSubstance } from '../../domain/substances/substance';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { Card, CardList } from '../../ui/Card';
+import { getGenericName } from '../../domain/substances/referenceEntry';
+import {
+  findRouteInfo,
+  getClassLabel,
+  isReferenceSubstance,
+  listReferenceRoutes,
+  type Substance,
+} from '../../domain/substances/substance';
+import { useStoreState } from '../../state/StoreContext';
+import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/feedback/Notice';
-import { RowContent } from '../../ui/lists/ListRow';
-import { Footnote, Section } from '../../ui/Section';
-import { formatDurationRange } from './durationRows';
+import { Column } from '../../ui/layout';
+import { Footnote } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { OwnDurationCard } from './DurationCard';
+import { EntryFacts } from './EntryFacts';
 import { InteractionsCard } from './InteractionsCard';
-import { ReferenceHeader } from './ReferenceHeader';
-import { RelatedSubstances } from './RelatedSubstances';
+import { OriginLinks, VariantLinks } from './RelatedSubstances';
 import { RouteFigures } from './RouteFigures';
 
-function CustomFigures({ substance }: { substance: CustomSubstance }): ReactNode {
-  const formatter = useFormatter();
-  const { defaultUnit, totalDuration } = substance;
+/** A longer name gets a smaller title, so that no word breaks on a narrow phone. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
+function Heading({ name, substance }: { name: string; substance?: Substance }): ReactNode {
+  const details = (substance ? [getGenericName(substance), getClassLabel(substance)] : []).filter(
+    (text) => text !== null && text !== name,
+  );
   return (
-    <Section title="Your own figures">
-      <CardList>
-        <RowContent label="Default unit" value={defaultUnit} />
-        <RowContent
-          label="Total duration"
-          value={totalDuration === null ? 'Not set' : formatDurationRange(totalDuration, formatter)}
-        />
-      </CardList>
-    </Section>
+    <Column gap="xxs">
+      <Text
+        role="heading"
+        variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {name}
+      </Text>
+      {details.length > 0 && (
+        <Text variant="subhead" color="secondaryText">
+          {details.join(' · ')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+interface ContentProps {
+  initialRoute?: Route;
+  onOpenSubstance: (substanceKey: SubstanceKey) => void;
+}
+
+/** An entry without figures opens on what is known of it, and not on what is missing. */
+function Content({
+  substance,
+  initialRoute,
+  onOpenSubstance,
+}: ContentProps & { substance: Substance }): ReactNode {
+  const isEntry = isReferenceSubstance(substance);
+  const figuresRoute = listReferenceRoutes(substance).find((route) =>
+    findRouteInfo(substance, route),
+  );
+  return (
+    <>
+      <OriginLinks substance={substance} onOpenSubstance={onOpenSubstance} />
+      {isEntry && figuresRoute !== undefined ? (
+        <>
+          <RouteFigures substance={substance} initialRoute={initialRoute ?? figuresRoute} />
+          <InteractionsCard substance={substance} />
+          <EntryFacts substance={substance} />
+        </>
+      ) : (
+        <>
+          {isEntry && <EntryFacts substance={substance} />}
+          <OwnDurationCard substance={substance} gapTitle="No dose or duration data" />
+          <InteractionsCard substance={substance} />
+        </>
+      )}
+      {isEntry && <VariantLinks substance={substance} onOpenSubstance={onOpenSubstance} />}
+    </>
   );
 }
 
@@ -42,29 +95,18 @@ function Attribution(): ReactNode {
   );
 }
 
-interface SubstanceReferenceProps extends PropsWithChildren {
-  substanceKey: SubstanceKey;
-  /** Ignored if the reference has no figures for it. */
-  initialRoute?: Route;
-  /** A link is hidden without its handler. A sheet passes none, since it has no navigator. */
-  onOpenHistory?: () => void;
-  onOpenSubstance?: (substanceKey: SubstanceKey) => void;
-}
-
 /** The body of a `Screen` or a `SheetPage`. `children` are shown above the attribution. */
 export function SubstanceReference({
   substanceKey,
-  initialRoute,
-  onOpenHistory,
-  onOpenSubstance,
   children,
-}: SubstanceReferenceProps): ReactNode {
+  ...contentProps
+}: PropsWithChildren<ContentProps & { substanceKey: SubstanceKey }>): ReactNode {
   const substance = useStoreState((state) => state.journal.catalog.get(substanceKey));
-  const header = <ReferenceHeader substanceKey={substanceKey} onOpenHistory={onOpenHistory} />;
+  const name = useStoreState((state) => resolveSubstanceName(state.journal, substanceKey));
   if (substance === undefined) {
     return (
       <>
-        {header}
+        <Heading name={name} />
         <Card
           title="No longer listed"
           description="This substance is not in the reference or among your custom substances. It has no figures and gets no combination notices."
@@ -72,20 +114,11 @@ export function SubstanceReference({
       </>
     );
   }
-
   return (
     <>
-      {header}
+      <Heading name={name} substance={substance} />
       <Notice message="Community reference, not medical advice. Talk to a healthcare professional." />
-      {isReferenceSubstance(substance) ? (
-        <>
-          <RouteFigures key={substanceKey} substance={substance} initialRoute={initialRoute} />
-          <RelatedSubstances substance={substance} onOpenSubstance={onOpenSubstance} />
-        </>
-      ) : (
-        <CustomFigures substance={substance} />
-      )}
-      <InteractionsCard substance={substance} />
+      <Content key={substanceKey} substance={substance} {...contentProps} />
       {children}
       <Attribution />
     </>

@@ -1,6 +1,6 @@
 import { buildFormatter, getReferenceSubstance } from '../../../test/builders';
 import { findRouteInfo } from '../../domain/substances/substance';
-import { listDurationNotes, listTimelineNotes } from './figureNotes';
+import { describeDuration, listDurationNotes, listTimelineNotes } from './figureNotes';
 
 function getRouteInfo(name, route) {
   return findRouteInfo(getReferenceSubstance(name), route);
@@ -37,4 +37,11 @@ test.each([
   ['Codeine', ['The source also gives a shorter total of 3–6 h.']],
 ])('the timeline notes of oral %s are %j', (name, expected) => {
   expect(listTimelineNotes(getRouteInfo(name, 'oral'), buildFormatter())).toEqual(expected);
+});
+
+test.each([
+  ['Caffeine', 'Typically lasts 2–5 h'],
+  ['Codeine', 'Typically lasts 3–6 h or 6.5–11.8 h'],
+])('the duration of oral %s reads "%s"', (name, expected) => {
+  expect(describeDuration(getRouteInfo(name, 'oral'), buildFormatter())).toBe(expected);
 });

@@ -2,9 +2,9 @@ import type { DurationRange } from '../../domain/schemas/durationRange';
 import type { FigureSource, RouteInfo } from '../../domain/schemas/reference';
 import { REFERENCE } from '../../domain/substances/reference';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
-import { toRangeMs } from '../../domain/timeline/timeline';
+import { createRouteTimeline, toRangeMs } from '../../domain/timeline/timeline';
+import { formatDurationRange } from '../../locale/durationRange';
 import type { Formatter } from '../../locale/formatter';
-import { formatDurationRange } from './durationRows';
 
 const CURVE_FIT_NOTES = {
   fittedToTotal: 'The timeline’s peak and offset are fitted to the total.',
@@ -28,6 +28,18 @@ function sumPhases(
       : Math.round(sumMs / MINUTE_MS);
   };
   return { min: sumBound('min'), max: sumBound('max'), unit };
+}
+
+/** Returns text such as `Typically lasts 2–5 h`. A curve that outlasts its total is named too. */
+export function describeDuration(routeInfo: RouteInfo, formatter: Formatter): string {
+  const { total, peak, curveFit } = routeInfo;
+  if (createRouteTimeline(0, routeInfo) === null) {
+    return 'Known phases';
+  }
+  const phaseSum = sumPhases(routeInfo, (total ?? peak)?.unit ?? 'hours');
+  const ranges =
+    total !== null && curveFit === 'longerThanTotal' ? [total, phaseSum] : [total ?? phaseSum];
+  return `Typically lasts ${ranges.map((range) => formatDurationRange(range, formatter)).join(' or ')}`;
 }
 
 /** Gives both durations where the source's phases contradict its total. */

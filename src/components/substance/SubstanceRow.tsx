@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { getGenericName } from '../../domain/substances/referenceEntry';
 import type { SubstanceMatch } from '../../domain/substances/search';
 import { getClassLabel, type Substance } from '../../domain/substances/substance';
 import { Touchable } from '../../ui/controls/Touchable';
@@ -13,20 +14,25 @@ interface SubstanceRowProps {
   trailing?: ReactNode;
 }
 
-/** A search result in a card list, with its class and the alias that matched. */
+/** A search result in a card list, with its generic name, the alias that matched and its class. */
 export function SubstanceRow({ match, onPress, trailing }: SubstanceRowProps): ReactNode {
-  const { substance } = match;
-  const details = [describeMatch(match) ?? [], getClassLabel(substance) ?? []].flat();
+  const { name, substance } = match;
+  const genericName = getGenericName(substance);
+  const details = [
+    genericName === name ? [] : genericName,
+    describeMatch(match) ?? [],
+    getClassLabel(substance) ?? [],
+  ].flat();
   const description = details.length === 0 ? undefined : details.join(' · ');
   const handlePress = (): void => onPress(substance);
   if (trailing === undefined) {
-    return <ListRow label={substance.name} description={description} onPress={handlePress} />;
+    return <ListRow label={name} description={description} onPress={handlePress} />;
   }
   return (
     <Row>
       <Column isFlexible>
-        <Touchable aria-label={[substance.name, ...details].join(', ')} onPress={handlePress}>
-          <RowContent label={substance.name} description={description} />
+        <Touchable aria-label={[name, ...details].join(', ')} onPress={handlePress}>
+          <RowContent label={name} description={description} />
         </Touchable>
       </Column>
       {trailing}

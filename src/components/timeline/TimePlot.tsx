@@ -21,7 +21,7 @@ interface VerticalLineProps {
 }
 
 /** Spans the height of its parent. It is a view, so moving it redraws no SVG. */
-function VerticalLine({ x, width, color }: VerticalLineProps): ReactNode {
+export function VerticalLine({ x, width, color }: VerticalLineProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.line, { left: x - width / 2, width, backgroundColor: colors[color] }]} />

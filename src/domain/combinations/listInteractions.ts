@@ -2,6 +2,7 @@ import { foldText } from '../../lib/text/foldText';
 import { sortByName } from '../../lib/text/sortByName';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceCatalog } from '../substances/catalog';
+import { findReferenceEntry } from '../substances/referenceEntry';
 import { findMatchingKeys } from '../substances/search';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
 import {
@@ -56,6 +57,7 @@ export function listInteractions(
   journal: Pick<JournalSnapshot, 'catalog' | 'ingestions'>,
 ): InteractionListItem[] {
   const profile = getSubstanceProfile(substance);
+  const entry = findReferenceEntry(substance);
   const namedIndexes = new Map(listNamedIds(profile).map((id, index) => [id, index]));
   const loggedKeys = new Set(
     journal.ingestions
@@ -71,7 +73,8 @@ export function listInteractions(
     });
   const substanceItems = [...journal.catalog].flatMap(([key, other]): InteractionListItem[] => {
     const { id, name } = other;
-    const interaction = findInteraction(substance, other);
+    const isSameEntry = entry !== undefined && findReferenceEntry(other) === entry;
+    const interaction = isSameEntry ? null : findInteraction(substance, other);
     const isInJournal = !isReferenceSubstance(other) || loggedKeys.has(key);
     const listedRelevance = namedIndexes.has(id) ? 'named' : 'member';
     const relevance = isInJournal ? 'inJournal' : listedRelevance;

@@ -16,6 +16,11 @@ export const getLongestWashoutMs = memoizeOne(
   () => Math.max(...getRulesFile().washouts.map(({ days }) => days)) * DAY_MS,
 );
 
+/** Returns the longest washout of `profile` with any other substance. */
+export function findLongestWashout(profile: InteractionProfile): WashoutRule | undefined {
+  return listLongestFirst().find(({ after, routes }) => isProfileMatch(profile, after, routes));
+}
+
 /**
  * Returns the longest washout that applies when `laterProfile` follows `profile`. Without
  * `laterProfile`, only those that apply to every serious pair count.

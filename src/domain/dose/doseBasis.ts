@@ -1,5 +1,6 @@
 import { foldText } from '../../lib/text/foldText';
 import { UNITS, type Unit } from '../schemas/dose';
+import { getGenericName } from '../substances/referenceEntry';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 
 export const ETHANOL = 'ethanol';
@@ -35,7 +36,9 @@ export function listBandUnits(substance: Substance | undefined): Unit[] {
 
 function hasName(substance: Substance, writtenName: string): boolean {
   const aliases = isReferenceSubstance(substance) ? substance.aliases : [];
-  return [substance.name, ...aliases].some((name) => foldText(name) === foldText(writtenName));
+  return [getGenericName(substance), ...aliases].some(
+    (name) => foldText(name) === foldText(writtenName),
+  );
 }
 
 /**

@@ -13,7 +13,7 @@ import { listRestoredGoals } from './restoreGoals';
 import {
   listRestoredPreferences,
   mapSubstanceKey,
-  matchCustomSubstances,
+  matchSubstances,
   type SubstanceMapping,
 } from './restoreSubstances';
 
@@ -80,10 +80,7 @@ export function planRestore(
   snapshot: JournalSnapshot,
   createId: () => string,
 ): ImportPlan {
-  const { newSubstances, mapping } = matchCustomSubstances(
-    backup.customSubstances,
-    snapshot.customSubstances,
-  );
+  const { newSubstances, mapping, preferences } = matchSubstances(backup, snapshot);
   const experiences = listNewExperiences(backup, snapshot, mapping);
   const moodEntries = listNewMoodEntries(backup, snapshot, createId);
   const savedRecords = {
@@ -91,7 +88,7 @@ export function planRestore(
     moodEntries,
     customSubstances: newSubstances,
     substancePreferences: listRestoredPreferences(
-      backup.substancePreferences,
+      preferences,
       snapshot.substancePreferences,
       mapping,
     ),

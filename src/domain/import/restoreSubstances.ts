@@ -1,4 +1,6 @@
 import { foldLetters } from '../../lib/text/foldText';
+import type { Journal } from '../journal/journal';
+import type { JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import {
   substancePreferenceSchema,
@@ -6,9 +8,18 @@ import {
 } from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
 import { combinePreferences } from '../substances/combinePreferences';
-import { getSubstanceKey, getSubstanceRef } from '../substances/substance';
+import { getLoggedKeys } from '../substances/loggedKeys';
+import { getInheritedFields } from '../substances/mergeSubstance';
+import { findReferenceEntry } from '../substances/referenceEntry';
+import { getShadowingSubstances } from '../substances/shadowing';
+import {
+  getSubstanceKey,
+  getSubstanceRef,
+  type OwnFields,
+  type Substance,
+} from '../substances/substance';
 
-/** Maps the key of a backup's custom substance to the stored substance that has its name. */
+/** Maps the key of a backup's substance to the stored substance that holds its history. */
 export type SubstanceMapping = ReadonlyMap<SubstanceKey, SubstanceRef>;
 
 export function mapSubstanceKey(key: SubstanceKey, mapping: SubstanceMapping): SubstanceKey {
@@ -16,26 +27,52 @@ export function mapSubstanceKey(key: SubstanceKey, mapping: SubstanceMapping): S
   return storedRef === undefined ? key : toSubstanceKey(storedRef);
 }
 
-/** Matches by ID, then by name, because names are unique within a journal. */
-export function matchCustomSubstances(
-  backupSubstances: readonly CustomSubstance[],
-  storedSubstances: readonly CustomSubstance[],
-): { newSubstances: CustomSubstance[]; mapping: SubstanceMapping } {
-  const knownIds = new Set(storedSubstances.map(({ id }) => id));
-  const storedRefsByName = new Map(
-    storedSubstances.map((substance) => [foldLetters(substance.name), getSubstanceRef(substance)]),
+/** Names are unique within a journal. A merged substance is found through its reference entry. */
+function findStoredSubstance(
+  substance: CustomSubstance,
+  snapshot: JournalSnapshot,
+): Substance | undefined {
+  const { customSubstances, catalog, loggedDays } = snapshot;
+  const loggedKeys = getLoggedKeys(loggedDays);
+  const loggedSubstances = [...loggedKeys].flatMap((key) => catalog.get(key) ?? []);
+  const foldedName = foldLetters(substance.name);
+  const namesake = [...customSubstances, ...loggedSubstances].find(
+    ({ name }) => foldLetters(name) === foldedName,
   );
+  const entry = findReferenceEntry(substance);
+  return namesake ?? (entry && loggedKeys.has(getSubstanceKey(entry)) ? entry : undefined);
+}
+
+interface SubstanceMatches {
+  newSubstances: CustomSubstance[];
+  mapping: SubstanceMapping;
+  /** Those of the backup, with the group and duration of a custom substance that joins an entry. */
+  preferences: SubstancePreference[];
+}
+
+/** Matches by ID, then by name or reference entry, so that no substance gets a second history. */
+export function matchSubstances(backup: Journal, snapshot: JournalSnapshot): SubstanceMatches {
   const newSubstances: CustomSubstance[] = [];
   const mapping = new Map<SubstanceKey, SubstanceRef>();
-  for (const substance of backupSubstances.filter(({ id }) => !knownIds.has(id))) {
-    const storedRef = storedRefsByName.get(foldLetters(substance.name));
-    if (storedRef === undefined) {
-      newSubstances.push(substance);
+  const inheritedFields = new Map<SubstanceKey, OwnFields>();
+  getShadowingSubstances(snapshot).forEach((substance, entryKey) =>
+    mapping.set(entryKey, getSubstanceRef(substance)),
+  );
+  for (const source of backup.customSubstances) {
+    const sourceKey = getSubstanceKey(source);
+    const target = snapshot.catalog.get(sourceKey) ?? findStoredSubstance(source, snapshot);
+    if (target === undefined) {
+      newSubstances.push(source);
     } else {
-      mapping.set(getSubstanceKey(substance), storedRef);
+      mapping.set(sourceKey, getSubstanceRef(target));
+      inheritedFields.set(sourceKey, getInheritedFields({ source, target }));
     }
   }
-  return { newSubstances, mapping };
+  const preferences = backup.substancePreferences.map((preference) => ({
+    ...preference,
+    ...inheritedFields.get(preference.id),
+  }));
+  return { newSubstances, mapping, preferences };
 }
 
 /** Parsing puts the fields in the schema's order, so equal preferences give equal text. */

@@ -8,9 +8,12 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import { MAX_SUBSTANCE_NAME_LENGTH, type CustomSubstance } from '../schemas/customSubstance';
 import type { Route } from '../schemas/route';
 import type { SubstanceKey, SubstanceRef } from '../schemas/substanceRef';
+import { getGenericName } from '../substances/referenceEntry';
+import { resolveShadowing } from '../substances/shadowing';
 import {
   getSubstanceKey,
   getSubstanceRef,
+  isReferenceSubstance,
   listReferenceRoutes,
   type Substance,
 } from '../substances/substance';
@@ -54,9 +57,18 @@ function normalizeName(name: string): string {
     .trim();
 }
 
-/** A custom substance can have a name that the reference gained later. It keeps its history. */
+/** The user's own names and custom substances come last, so they take precedence. */
 function indexByName({ catalog }: JournalSnapshot): Map<string, Substance> {
-  return new Map([...catalog.values()].map((item) => [normalizeName(item.name), item]));
+  const substances = [...catalog.values()];
+  const ownSubstances = substances.filter(
+    (item) => !isReferenceSubstance(item) || item.name !== getGenericName(item),
+  );
+  return new Map([
+    ...substances
+      .filter(isReferenceSubstance)
+      .map((item) => [normalizeName(getGenericName(item)), item] as const),
+    ...ownSubstances.map((item) => [normalizeName(item.name), item] as const),
+  ]);
 }
 
 /**
@@ -119,12 +131,14 @@ function listNameMatches(
         : { substance: knownSubstance, candidates: [] };
     const answer = answers.substances?.get(name);
     const answeredSubstance = answer && snapshot.catalog.get(answer);
+    const selectedSubstance =
+      answer === undefined ? substance : (answeredSubstance ?? namesake ?? null);
     return {
       name,
       ingestionCount: group.length,
       sampleDose: { ...sample, doseBasis: sample.doseBasis ?? undefined },
-      substance: answer === undefined ? substance : (answeredSubstance ?? namesake ?? null),
-      candidates,
+      substance: selectedSubstance && resolveShadowing(snapshot, selectedSubstance),
+      candidates: candidates.map((candidate) => resolveShadowing(snapshot, candidate)),
       namesake: namesake ?? null,
     };
   });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SUBSTANCE_GROUPS } from './customSubstance';
+import { MAX_SUBSTANCE_NAME_LENGTH, SUBSTANCE_GROUPS } from './customSubstance';
 import { baseUnitSchema, doseSchema } from './dose';
 import { durationRangeSchema } from './durationRange';
 import { createNameSchema, idSchema } from './fields';
@@ -39,6 +39,8 @@ export const substancePreferenceSchema = z.object({
   id: substanceKeySchema,
   color: z.enum(SUBSTANCE_COLORS),
   customUnits: z.array(customUnitSchema),
+  /** The user's own name for a reference substance, such as a brand. */
+  name: createNameSchema(MAX_SUBSTANCE_NAME_LENGTH).optional(),
   /** The user's own group for a reference substance that has none. */
   group: z.enum(SUBSTANCE_GROUPS).optional(),
   /** The user's own figure for a reference substance, on each route without timeline data. */

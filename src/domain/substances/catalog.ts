@@ -5,14 +5,19 @@ import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { REFERENCE } from './reference';
 import { getSubstanceKey, isReferenceSubstance, type OwnFields, type Substance } from './substance';
 
-/** All reference and custom substances. A logged key can be absent after a reference update. */
+/**
+ * All reference and custom substances, under the user's own names. A logged key can be absent after
+ * a reference update.
+ */
 export type SubstanceCatalog = ReadonlyMap<SubstanceKey, Substance>;
 
-function listOwnFields(preferences: readonly SubstancePreference[]): [SubstanceKey, OwnFields][] {
+type OwnValues = OwnFields & Pick<SubstancePreference, 'name'>;
+
+function listOwnFields(preferences: readonly SubstancePreference[]): [SubstanceKey, OwnValues][] {
   return preferences
-    .map(({ id, group, totalDuration }): [SubstanceKey, OwnFields] => [
+    .map(({ id, name, group, totalDuration }): [SubstanceKey, OwnValues] => [
       id,
-      { group, totalDuration },
+      { name, group, totalDuration },
     ])
     .filter(([, ownFields]) => Object.values<unknown>(ownFields).some(Boolean));
 }
@@ -36,10 +41,10 @@ export function createCatalog(
   const catalog = new Map<SubstanceKey, Substance>(
     substances.map((substance) => [getSubstanceKey(substance), substance]),
   );
-  for (const [substanceKey, ownFields] of listOwnFields(preferences)) {
+  for (const [substanceKey, { name, ...ownFields }] of listOwnFields(preferences)) {
     const substance = catalog.get(substanceKey);
     if (isReferenceSubstance(substance)) {
-      catalog.set(substanceKey, { ...substance, ...ownFields });
+      catalog.set(substanceKey, { ...substance, ...ownFields, name: name ?? substance.name });
     }
   }
   return catalog;

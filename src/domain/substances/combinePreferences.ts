@@ -36,6 +36,7 @@ export function combinePreferences(
     customUnits: secondary.customUnits
       .filter(({ id }) => !primary.customUnits.some((unit) => unit.id === id))
       .reduce(appendCustomUnit, primary.customUnits),
+    name: primary.name ?? secondary.name,
     group: primary.group ?? secondary.group,
     totalDuration: primary.totalDuration ?? secondary.totalDuration,
     usageType: primary.usageType ?? secondary.usageType,

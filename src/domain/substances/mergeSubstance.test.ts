@@ -6,7 +6,7 @@ import {
 } from '../../../test/builders';
 import { applyChange, toJournal } from '../journal/snapshot';
 import { getTimeline } from '../timeline/timeline';
-import { planMerge } from './mergeSubstance';
+import { canKeepName, getDefaultChoices, planMerge } from './mergeSubstance';
 
 const source = buildCustomSubstance({ id: 'coffee', name: 'Coffee' });
 const target = getReferenceSubstance('Caffeine');
@@ -155,4 +155,74 @@ describe('the group and duration of the source', () => {
     const tea = buildCustomSubstance({ name: 'Tea', group: 'stimulant' });
     expect(mergeBlend(tea, [tea]).customSubstances).toEqual([{ ...tea, totalDuration }]);
   });
+});
+
+describe('a merge into the reference entry of the source', () => {
+  const totalDuration = { min: 20, max: 30, unit: 'hours' };
+  const zoloft = buildCustomSubstance({ id: 'zoloft', name: 'Zoloft', totalDuration });
+  const zoloftPreference = { id: 'custom:zoloft', color: 'pink', customUnits: [] };
+  const entryPreference = { id: 'reference:sertraline', color: 'teal', customUnits: [] };
+
+  function mergeZoloft({ substances = [zoloft], ...journal } = {}) {
+    const snapshot = buildSnapshot({
+      customSubstances: [zoloft],
+      experiences: [
+        buildExperience({ ingestions: substances.map((substance) => ({ substance })) }),
+      ],
+      ...journal,
+    });
+    const merge = { source: zoloft, target: getReferenceSubstance('Sertraline') };
+    return applyChange(
+      snapshot,
+      planMerge(snapshot, { ...merge, ...getDefaultChoices(snapshot, merge) }),
+    );
+  }
+
+  test('keeps its name, color, units, duration and usage type', () => {
+    const customUnits = [{ id: 'tablet', name: 'tablet', amountPerUnit: 50, unit: 'mg' }];
+    const substancePreferences = [{ ...zoloftPreference, customUnits, usageType: 'everyday' }];
+    expect(mergeZoloft({ substancePreferences }).substancePreferences).toEqual([
+      {
+        id: 'reference:sertraline',
+        name: 'Zoloft',
+        color: 'pink',
+        customUnits,
+        totalDuration,
+        usageType: 'everyday',
+      },
+    ]);
+  });
+
+  test.each([
+    [['custom:zoloft'], ['reference:sertraline']],
+    [[], []],
+    [['reference:sertraline'], []],
+  ])('turns the streak exclusions %j into %j', (streakExcluded, expected) => {
+    expect(mergeZoloft({ settings: { streakExcluded } }).settings.streakExcluded).toEqual(expected);
+  });
+
+  test('replaces the color of an entry without ingestions', () => {
+    const substancePreferences = [zoloftPreference, entryPreference];
+    expect(mergeZoloft({ substancePreferences }).substancePreferences[0].color).toBe('pink');
+  });
+
+  test('leaves the color of an entry with ingestions', () => {
+    const substancePreferences = [zoloftPreference, entryPreference];
+    const journal = mergeZoloft({ substancePreferences, substances: [zoloft, 'Sertraline'] });
+    expect(journal.substancePreferences[0].color).toBe('teal');
+  });
+});
+
+test('a merge into another entry keeps the name and exclusion of the target by default', () => {
+  const snapshot = buildSnapshot({
+    customSubstances: [source],
+    settings: { streakExcluded: ['custom:coffee'] },
+  });
+  expect(getDefaultChoices(snapshot, { source, target })).toEqual({ isStreakExcluded: false });
+});
+
+test('immediate-release methylphenidate cannot keep the name Concerta', () => {
+  const concerta = buildCustomSubstance({ name: 'Concerta' });
+  const merge = { source: concerta, target: getReferenceSubstance('Methylphenidate') };
+  expect(canKeepName(buildSnapshot({ customSubstances: [concerta] }), merge)).toBe(false);
 });

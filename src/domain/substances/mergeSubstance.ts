@@ -1,11 +1,16 @@
 import { endSupersededGoals } from '../goals/planGoals';
 import type { JournalChange } from '../journal/journal';
 import { toJournal, type JournalSnapshot } from '../journal/snapshot';
+import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Draft } from '../schemas/drafts';
+import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { combinePreferences } from './combinePreferences';
 import { replaceSubstanceInSettings } from './deleteSubstance';
+import { getLoggedKeys } from './loggedKeys';
+import { describeOwnNameConflict } from './nameConflict';
 import { getPreference } from './preferences';
+import { findReferenceEntry, getGenericName } from './referenceEntry';
 import { getSubstanceKey, isReferenceSubstance, type OwnFields } from './substance';
 import {
   applyDoseBasis,
@@ -15,8 +20,49 @@ import {
   type SubstanceMerge,
 } from './substanceUsage';
 
+/** Returns the merge of each custom substance that has a reference entry into that entry. */
+export function listEntryMerges(customSubstances: readonly CustomSubstance[]): SubstanceMerge[] {
+  return customSubstances.flatMap((source) => {
+    const target = findReferenceEntry(source);
+    return target === undefined ? [] : { source, target };
+  });
+}
+
+function isEntryMerge({ source, target }: SubstanceMerge): boolean {
+  return isReferenceSubstance(target) && findReferenceEntry(source)?.id === target.id;
+}
+
+/** Whether the target can take the name of the source as the user's own. */
+export function canKeepName(
+  { catalog }: JournalSnapshot,
+  { source, target }: SubstanceMerge,
+): boolean {
+  const remainingCatalog = new Map(catalog);
+  remainingCatalog.delete(getSubstanceKey(source));
+  return (
+    isReferenceSubstance(target) &&
+    source.name !== getGenericName(target) &&
+    describeOwnNameConflict(remainingCatalog, target, source.name) === null
+  );
+}
+
+/** A merge into the source's own reference entry keeps its name and its place in the streak. */
+export function getDefaultChoices(
+  journal: JournalSnapshot,
+  merge: SubstanceMerge,
+): { ownName?: string; isStreakExcluded: boolean } {
+  const { source, target } = merge;
+  const keepsSource = isEntryMerge(merge);
+  return {
+    ownName: keepsSource && canKeepName(journal, merge) ? source.name : undefined,
+    isStreakExcluded: journal.settings.streakExcluded.includes(
+      getSubstanceKey(keepsSource ? source : target),
+    ),
+  };
+}
+
 /** A custom target holds its group and duration itself, not in its preference. */
-function getInheritedFields({ source, target }: SubstanceMerge): OwnFields {
+export function getInheritedFields({ source, target }: SubstanceMerge): OwnFields {
   if (!isReferenceSubstance(target)) {
     return {};
   }
@@ -26,10 +72,10 @@ function getInheritedFields({ source, target }: SubstanceMerge): OwnFields {
   };
 }
 
-/** A target without a preference takes the color of the source. */
+/** The target's color and other values take precedence, unless the source shadows it. */
 function mergePreferences(
   savedPreferences: readonly SubstancePreference[],
-  storedPreferences: readonly SubstancePreference[],
+  { substancePreferences: storedPreferences, loggedDays }: JournalSnapshot,
   merge: SubstanceMerge,
 ): readonly SubstancePreference[] {
   const sourceKey = getSubstanceKey(merge.source);
@@ -42,16 +88,19 @@ function mergePreferences(
     ...sourcePreference,
     ...getInheritedFields(merge),
     id: targetKey,
+    name: undefined,
     customUnits: sourcePreference.customUnits.map((unit) => applyDoseBasis(unit, merge)),
   };
-  const targetPreference = [...savedPreferences, ...storedPreferences].find(
-    ({ id }) => id === targetKey,
-  );
+  const targetPreference =
+    [...savedPreferences, ...storedPreferences].find(({ id }) => id === targetKey) ??
+    movedPreference;
+  const isShadowed = isEntryMerge(merge) && !getLoggedKeys(loggedDays).has(targetKey);
+  const preference = isShadowed
+    ? combinePreferences(movedPreference, targetPreference)
+    : combinePreferences(targetPreference, movedPreference);
   return [
     ...savedPreferences.filter(({ id }) => id !== sourceKey && id !== targetKey),
-    targetPreference === undefined
-      ? movedPreference
-      : combinePreferences(targetPreference, movedPreference),
+    { ...preference, name: merge.ownName ?? preference.name },
   ];
 }
 
@@ -70,7 +119,7 @@ export function applyMerge(
       goals: endSupersededGoals(reassignedRecords.goals ?? [], journal.goals),
       substancePreferences: mergePreferences(
         savedRecords.substancePreferences ?? [],
-        journal.substancePreferences,
+        journal,
         merge,
       ),
     },
@@ -79,7 +128,18 @@ export function applyMerge(
   };
 }
 
-/** The target keeps its own streak exclusion, which then also applies to the merged ingestions. */
+function applyStreakChoice(
+  settings: Settings,
+  { target, isStreakExcluded }: SubstanceMerge,
+): Settings {
+  if (isStreakExcluded === undefined) {
+    return settings;
+  }
+  const targetKey = getSubstanceKey(target);
+  const otherKeys = settings.streakExcluded.filter((key) => key !== targetKey);
+  return { ...settings, streakExcluded: isStreakExcluded ? [...otherKeys, targetKey] : otherKeys };
+}
+
 export function planMerge(
   journal: JournalSnapshot,
   merge: SubstanceMerge,
@@ -99,6 +159,10 @@ export function planMerge(
   };
   return {
     deletedIds: { customSubstances: [merge.source.id], substancePreferences: [sourceKey] },
-    ...applyMerge({ savedRecords, settings: journal.settings, drafts }, journal, merge),
+    ...applyMerge(
+      { savedRecords, settings: applyStreakChoice(journal.settings, merge), drafts },
+      journal,
+      merge,
+    ),
   };
 }

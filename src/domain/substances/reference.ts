@@ -25,3 +25,7 @@ export function findParent({ parentId }: ReferenceSubstance): ReferenceSubstance
 export function listIngredients({ ingredientIds }: ReferenceSubstance): ReferenceSubstance[] {
   return ingredientIds.flatMap((id) => SUBSTANCES_BY_ID.get(id) ?? []);
 }
+
+export function listVariants({ id }: ReferenceSubstance): ReferenceSubstance[] {
+  return REFERENCE.substances.filter(({ parentId }) => parentId === id);
+}

@@ -1,17 +1,13 @@
-import { buildCustomSubstance } from '../../../test/builders';
+import { buildCustomSubstance, buildSnapshot } from '../../../test/builders';
 import searchWords from '../../../test/fixtures/reference/searchWords.json';
 import topMedicines from '../../../test/fixtures/reference/topMedicines.json';
-import { createCatalog } from './catalog';
 import { findMatchingKeys, searchItems, searchSubstances } from './search';
 
-const CATALOG = createCatalog([]);
-const CONTEXT = { catalog: CATALOG, substancePreferences: [] };
+const CONTEXT = buildSnapshot();
+const CATALOG = CONTEXT.catalog;
 
 function buildCustomContext(...names) {
-  return {
-    ...CONTEXT,
-    catalog: createCatalog(names.map((name) => buildCustomSubstance({ name }))),
-  };
+  return buildSnapshot({ customSubstances: names.map((name) => buildCustomSubstance({ name })) });
 }
 
 function findNames(query, context = CONTEXT) {
@@ -165,4 +161,11 @@ test.each([
   ['zanax', []],
 ])('findMatchingKeys for "%s" returns %j', (query, expected) => {
   expect([...findMatchingKeys(CATALOG, query)]).toEqual(expected);
+});
+
+test.each(['morning', 'lisdex', 'elvanse'])('"%s" finds an entry under its own name', (query) => {
+  const substancePreferences = [
+    { id: 'reference:lisdexamfetamine', name: 'Morning pill', color: 'red', customUnits: [] },
+  ];
+  expect(findNames(query, buildSnapshot({ substancePreferences }))[0]).toBe('Morning pill');
 });

@@ -5,6 +5,7 @@ import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from './catalog';
 import { findMatch, findSimilarTerm, type TermMatch } from './searchMatch';
 import { getTermIndex, parseQuery, type SearchQuery, type SearchTerm } from './searchText';
+import { getShadowingSubstances, type ShadowingSource } from './shadowing';
 import { getWellKnownRank, isReferenceSubstance, RARE_RANK, type Substance } from './substance';
 
 const MAX_SUGGESTION_COUNT = 5;
@@ -168,9 +169,16 @@ export const listCatalogItems = memoizeOne((catalog: SubstanceCatalog): CatalogI
   ),
 );
 
-/** `searchItems` over the whole catalog. */
-export function searchSubstances(context: SearchContext, text: string): readonly SubstanceMatch[] {
-  return searchItems(context, listCatalogItems(context.catalog), text);
+/** `searchItems` over the substances that can be logged, which a shadowed entry cannot. */
+export function searchSubstances(
+  journal: SearchContext & ShadowingSource,
+  text: string,
+): readonly SubstanceMatch[] {
+  const shadowingSubstances = getShadowingSubstances(journal);
+  const items = listCatalogItems(journal.catalog).filter(
+    ({ substanceKey }) => !shadowingSubstances.has(substanceKey),
+  );
+  return searchItems(journal, items, text);
 }
 
 /** Returns the matches without ranks or suggestions, for a list that has its own order. */

@@ -2,7 +2,8 @@ import { memoize } from '../../lib/memoize';
 import { foldLetters, foldText } from '../../lib/text/foldText';
 import type { ReferenceSubstance } from '../schemas/reference';
 import { REFERENCE } from './reference';
-import { isReferenceSubstance, type Substance } from './substance';
+import { findReferenceEntry } from './referenceEntry';
+import type { Substance } from './substance';
 
 /** A shorter part of a query is an alias only by chance: `AL` in `als`, `E` in `vitamin E`. */
 const MIN_FORM_LENGTH = 3;
@@ -72,26 +73,36 @@ const listClassTerms = memoize((className: string) =>
   ),
 );
 
-const getReferenceIndex = memoize(
-  ({ name, aliases, searchTerms, classNames }: ReferenceSubstance) => {
-    const terms = [
-      createTerm('name', name),
-      ...aliases.map((text) => createTerm('alias', text)),
-      ...searchTerms.map((text) => createTerm('searchTerm', text)),
-      ...classNames.flatMap(listClassTerms),
-    ];
-    return { terms, joinedText: terms.map(({ foldedText }) => foldedText).join(' ') };
-  },
-  new WeakMap(),
-);
+function listEntryTerms({
+  name,
+  aliases,
+  searchTerms,
+  classNames,
+}: ReferenceSubstance): SearchTerm[] {
+  return [
+    createTerm('name', name),
+    ...aliases.map((text) => createTerm('alias', text)),
+    ...searchTerms.map((text) => createTerm('searchTerm', text)),
+    ...classNames.flatMap(listClassTerms),
+  ];
+}
 
-/** A custom substance, or one that has left the reference, is found by `name` alone. */
+function createTermIndex(terms: SearchTerm[]): TermIndex {
+  return { terms, joinedText: terms.map(({ foldedText }) => foldedText).join(' ') };
+}
+
+/** A substance under a name of the user's is also found by the terms of its reference entry. */
+const getSubstanceIndex = memoize((substance: Substance) => {
+  const entry = findReferenceEntry(substance);
+  const ownTerms = entry?.name === substance.name ? [] : [createTerm('customName', substance.name)];
+  return createTermIndex(entry === undefined ? ownTerms : ownTerms.concat(listEntryTerms(entry)));
+}, new WeakMap());
+
+/** A substance that has left the reference is found by `name` alone. */
 export function getTermIndex(substance: Substance | undefined, name: string): TermIndex {
-  if (isReferenceSubstance(substance)) {
-    return getReferenceIndex(substance);
-  }
-  const term = createTerm('customName', name);
-  return { terms: [term], joinedText: term.foldedText };
+  return substance === undefined
+    ? createTermIndex([createTerm('customName', name)])
+    : getSubstanceIndex(substance);
 }
 
 export const listTermWords = memoize(({ text }: SearchTerm) => splitIntoWords(text), new WeakMap());

@@ -17,6 +17,10 @@ export interface SubstanceMerge {
   target: Substance;
   /** What the source's amounts in each unit measure. See `listBasisChoices`. */
   doseBases?: Partial<Record<Unit, string>>;
+  /** The user's own name for a reference target. By default it keeps its name. */
+  ownName?: string;
+  /** By default the target keeps its streak exclusion, or its lack of one. */
+  isStreakExcluded?: boolean;
 }
 
 export function applyDoseBasis<Item extends BaseUnit>(

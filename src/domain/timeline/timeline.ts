@@ -49,12 +49,9 @@ export function toRangeMs({ min, max, unit }: DurationRange): RangeMs {
 
 function createBar(
   startMs: number,
-  total: DurationRange | null,
+  total: DurationRange,
   source: BarTimeline['source'],
-): BarTimeline | null {
-  if (total === null) {
-    return null;
-  }
+): BarTimeline {
   const { min, midpoint, max } = toRangeMs(total);
   return {
     kind: 'bar',
@@ -102,7 +99,12 @@ function createCurve(
 }
 
 export function createRouteTimeline(startMs: number, routeInfo: RouteInfo): Timeline | null {
-  return createCurve(startMs, routeInfo) ?? createBar(startMs, routeInfo.total, 'reference');
+  const { total } = routeInfo;
+  return createCurve(startMs, routeInfo) ?? (total && createBar(startMs, total, 'reference'));
+}
+
+export function createOwnTimeline(startMs: number, totalDuration: DurationRange): BarTimeline {
+  return createBar(startMs, totalDuration, 'user');
 }
 
 /** Returns null where there is no timeline data. */
@@ -113,5 +115,6 @@ export function getTimeline(
   const substance = catalog.get(substanceKey);
   const routeInfo = findRouteInfo(substance, record.route);
   const referenceTimeline = routeInfo && createRouteTimeline(timeMs, routeInfo);
-  return referenceTimeline ?? createBar(timeMs, substance?.totalDuration ?? null, 'user');
+  const ownDuration = substance?.totalDuration ?? null;
+  return referenceTimeline ?? (ownDuration && createOwnTimeline(timeMs, ownDuration));
 }

@@ -6,6 +6,7 @@ import type { Unit } from '../../domain/schemas/dose';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { CustomUnit } from '../../domain/schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey } from '../../domain/schemas/substanceRef';
+import { getNameAfterSave } from '../../domain/substances/brandNames';
 import { getPreference } from '../../domain/substances/preferences';
 import type { Substance } from '../../domain/substances/substance';
 
@@ -36,7 +37,7 @@ export function createSubstanceLog(
     ingestion.substanceKey === substanceKey && ingestion.record.id !== editedIngestionId;
   return {
     substanceRef,
-    substanceName: substance?.name ?? substanceName,
+    substanceName: getNameAfterSave(journal, { substanceRef, substanceName }),
     substanceKey,
     substance,
     ingestions: overlayDraft(journal, journal.ingestions.filter(isListed), draft).filter(isListed),

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { useCallback, useMemo, type ReactNode } from 'react';
+import { useIngestionCounts } from '../../components/customSubstance/useIngestionCounts';
 import { SubstanceDot } from '../../components/substance/SubstanceDot';
 import { SUBSTANCE_GROUP_LABELS } from '../../domain/combinations/groups';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
@@ -16,7 +17,6 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/lists/ListRow';
 import { SectionList } from '../../ui/lists/SectionList';
 import { Screen } from '../../ui/screen/Screen';
-import { useIngestionCounts } from './useIngestionCounts';
 
 const ADD_LABEL = 'Add custom substance';
 
@@ -24,7 +24,7 @@ export function CustomSubstancesScreen({
   navigation,
 }: StackScreenProps<'CustomSubstances'>): ReactNode {
   const formatter = useFormatter();
-  const countIngestions = useIngestionCounts();
+  const countIngestions = useIngestionCounts(useStoreState((state) => state.journal.ingestions));
   const customSubstances = useStoreState((state) => state.journal.customSubstances);
   const sortedSubstances = useMemo(() => sortByName(customSubstances), [customSubstances]);
   const openNewEditor = (): void => navigation.navigate('CustomSubstanceEditor', {});
@@ -60,7 +60,7 @@ export function CustomSubstancesScreen({
         <EmptyState
           illustration={<IconIllustration icon={Tag} />}
           title="No custom substances"
-          message="They cover what the reference lacks, such as a prescription."
+          message="They cover what the reference lacks, such as a herbal blend."
         >
           <Button label={ADD_LABEL} onPress={openNewEditor} />
         </EmptyState>

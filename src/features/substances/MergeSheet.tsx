@@ -1,29 +1,41 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { MergeConfirmationPage } from '../../components/customSubstance/MergeConfirmationPage';
 import { SubstanceRow } from '../../components/substance/SubstanceRow';
 import { SubstanceSearchPage } from '../../components/substance/SubstanceSearchPage';
+import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
-import { listCatalogItems, searchItems } from '../../domain/substances/search';
+import { listCatalogItems, searchItems, type SubstanceMatch } from '../../domain/substances/search';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { MergeConfirmationPage } from './MergeConfirmationPage';
 
 interface MergeSheetProps {
   source: CustomSubstance;
   onMerged: () => void;
 }
 
+function searchTargets(
+  journal: JournalSnapshot,
+  source: CustomSubstance,
+  query: string,
+): readonly SubstanceMatch[] {
+  const sourceKey = getSubstanceKey(source);
+  const otherItems = listCatalogItems(journal.catalog).filter(
+    ({ substanceKey }) => substanceKey !== sourceKey,
+  );
+  return searchItems(journal, otherItems, query);
+}
+
 export function MergeSheet({ source, onMerged }: MergeSheetProps): ReactNode {
   const journal = useStoreState((state) => state.journal);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(() =>
+    searchTargets(journal, source, source.name).some(({ isSuggestion }) => !isSuggestion)
+      ? source.name
+      : '',
+  );
   const [target, setTarget] = useState<Substance | null>(null);
-  const matches = useMemo(() => {
-    const otherItems = listCatalogItems(journal.catalog).filter(
-      ({ substanceKey }) => substanceKey !== getSubstanceKey(source),
-    );
-    return searchItems(journal, otherItems, query);
-  }, [journal, query, source]);
+  const matches = useMemo(() => searchTargets(journal, source, query), [journal, source, query]);
 
   function selectTarget(substance: Substance): void {
     Keyboard.dismiss();

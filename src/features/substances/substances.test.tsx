@@ -10,7 +10,7 @@ const coffee = buildCustomSubstance({ name: 'Coffee' });
 async function searchLibrary(query, journal) {
   const services = await renderApp(journal);
   await pressButton('Substance library');
-  await enterText('Search by name or alias', query);
+  await enterText('Name, brand or street name', query);
   return services;
 }
 
@@ -29,12 +29,13 @@ async function openCoffeeEditor(journal = {}) {
 }
 
 describe('the library', () => {
-  test('says when the class filter hides the matches', async () => {
-    await searchLibrary('Diazepam');
+  test('narrows the list of a class to a subclass', async () => {
+    await searchLibrary('');
+    await pressButton(/^Medicines,/);
 
-    await pressControl('radio', 'Psychedelic');
+    await pressControl('radio', 'Antidepressant');
 
-    expect(screen.getByText('Not in this class')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Amitriptyline,/ })).toBeOnTheScreen();
   });
 
   test('adds a search without results as a custom substance', async () => {
@@ -68,15 +69,25 @@ describe('the reference', () => {
     expect(screen.getByRole('radio', { name: 'Insufflated' })).toBeChecked();
   });
 
-  test('states the last ingestion and the count', async () => {
-    const ingestions = [
-      { time: '2027-01-08T09:00:00+01:00' },
-      { time: '2027-01-08T19:41:00+01:00' },
-    ];
+  test('gives a medicine the duration that the user enters', async () => {
+    await openReference('Sertraline');
+    await pressButton('Add your own duration');
 
-    await openReference('Caffeine', { experiences: [buildExperience({ ingestions })] });
+    await enterText('Shortest', '20');
+    await enterText('Longest', '30');
+    await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: 'Last logged 2 h ago · 2 times' })).toBeOnTheScreen();
+    expect(await screen.findByText('Lasts 20–30 h')).toBeOnTheScreen();
+  });
+
+  test('shows the generic name under a chosen brand', async () => {
+    await openReference('Sertraline');
+    await pressButton('Name, Sertraline');
+
+    await pressControl('radio', 'Zoloft');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Sertraline · Antidepressant, SSRI')).toBeOnTheScreen();
   });
 
   test('searches the combinations of every severity', async () => {

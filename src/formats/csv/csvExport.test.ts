@@ -42,6 +42,29 @@ describe('ingestions', () => {
     );
   });
 
+  describe('of an entry with an own name', () => {
+    const journal = {
+      experiences: [buildExperience({ ingestions: [{ substance: 'Lisdexamfetamine' }] })],
+      substancePreferences: [
+        { id: 'reference:lisdexamfetamine', name: 'Morning pill', color: 'red', customUnits: [] },
+      ],
+    };
+    const snapshot = buildSnapshot(journal);
+
+    test('have the generic name beside it', async () => {
+      expect(await serializeIngestionCsv(snapshot.ingestions, snapshot, DEFAULT_OPTIONS)).toMatch(
+        /"Substance","Own name",.*\n.*"Lisdexamfetamine","Morning pill"/,
+      );
+    });
+
+    test('import into another journal as that entry', async () => {
+      const text = await serializeIngestionCsv(snapshot.ingestions, snapshot, DEFAULT_OPTIONS);
+      expect((await previewImport(text)).ingestions).toMatchObject([
+        { substanceRef: { id: 'lisdexamfetamine' }, note: '' },
+      ]);
+    });
+  });
+
   test('uses semicolons with a decimal comma', async () => {
     const text = await exportIngestion(
       { dose: 2.5 },

@@ -2,13 +2,16 @@ import { parseDecimal } from '../../domain/dose/parseDose';
 import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { Experience } from '../../domain/schemas/experience';
-import { getSubstanceName, type SubstanceCatalog } from '../../domain/substances/catalog';
+import { getGenericName } from '../../domain/substances/referenceEntry';
+import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
 import { getOffsetZone } from '../../domain/time/localTime';
 import { formatBaseUnit } from '../../locale/unitLabels';
 import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
 
 interface IngestionRow extends DatedIngestion {
   experience: Experience;
+  /** Undefined if it is no longer in the reference. */
+  substance: Substance | undefined;
   /** Only this row holds the experience's notes, which can be long. */
   isFirstOfExperience: boolean;
 }
@@ -34,16 +37,26 @@ function formatExactNumber(value: number, usesDecimalComma: boolean): string {
   return isAmbiguous ? `${commaText}0` : commaText;
 }
 
-function createColumns(
-  catalog: SubstanceCatalog,
-  usesDecimalComma: boolean,
-): CsvColumn<IngestionRow>[] {
+/** An entry is written under its name in the reference, which a clinician and any import know. */
+function getExportedName({ substance, record }: IngestionRow): string {
+  return isReferenceSubstance(substance)
+    ? getGenericName(substance)
+    : (substance?.name ?? record.substanceName);
+}
+
+function getOwnName(row: IngestionRow): string {
+  const name = row.substance?.name ?? '';
+  return name === getExportedName(row) ? '' : name;
+}
+
+function createColumns(hasOwnNames: boolean, usesDecimalComma: boolean): CsvColumn<IngestionRow>[] {
   const formatNumber = (value: number | null | undefined): string =>
     typeof value === 'number' ? formatExactNumber(value, usesDecimalComma) : '';
   return [
     { header: 'Date', getCell: ({ record }) => record.time.slice(0, 10) },
     { header: 'Time', getCell: ({ record }) => record.time.slice(11, 16) },
-    { header: 'Substance', getCell: ({ record }) => getSubstanceName(catalog, record) },
+    { header: 'Substance', getCell: getExportedName },
+    ...(hasOwnNames ? [{ header: 'Own name', getCell: getOwnName }] : []),
     { header: 'Dose', getCell: ({ record }) => formatNumber(record.dose) },
     { header: 'Unit', getCell: ({ record }) => formatBaseUnit(record) },
     { header: 'Route', getCell: ({ record }) => record.route },
@@ -83,13 +96,14 @@ export function serializeIngestionCsv(
         .map((ingestion, index) => ({
           ...ingestion,
           experience,
+          substance: catalog.get(ingestion.substanceKey),
           isFirstOfExperience: index === 0,
         })),
     )
     .sort((first, second) => first.timeMs - second.timeMs);
   const columns = [
     ...(settings.dayStartHour === 0 ? [] : [JOURNAL_DATE_COLUMN]),
-    ...createColumns(catalog, options.usesDecimalComma),
+    ...createColumns(rows.some(getOwnName), options.usesDecimalComma),
   ];
   return serializeCsv(rows, columns, options);
 }

@@ -68,7 +68,10 @@ function isRedundant(column: ExaminedColumn, table: CsvTable): boolean {
     return values.every((value) => /^\d+$/.test(value)) && !hasDates(column);
   }
   const hasLevels = table.columns.some((other) => foldTitle(other.title) === MOOD_LEVEL_TITLE);
-  return foldTitle(title) === 'journaldate' || (foldTitle(title) === 'mood' && hasLevels);
+  return (
+    ['journaldate', 'ownname'].includes(foldTitle(title)) ||
+    (foldTitle(title) === 'mood' && hasLevels)
+  );
 }
 
 function findColumn(

@@ -19,8 +19,13 @@ const GREEK_REPLACEMENTS: Partial<Record<string, string>> = {
   χ: 'x',
 };
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 /** Returns `text` in lower case, without accents and with Greek look-alikes as Latin letters. */
 export function foldLetters(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { SubstanceReference } from '../../../components/reference/SubstanceReference';
 import type { Route } from '../../../domain/schemas/route';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
@@ -15,9 +15,17 @@ export function ReferencePage({
   initialRoute,
   onBack,
 }: ReferencePageProps): ReactNode {
+  const [linkedKey, setLinkedKey] = useState<SubstanceKey | null>(null);
+  if (linkedKey !== null) {
+    return <ReferencePage substanceKey={linkedKey} onBack={() => setLinkedKey(null)} />;
+  }
   return (
     <SheetPage title="Reference" onBack={onBack}>
-      <SubstanceReference substanceKey={substanceKey} initialRoute={initialRoute} />
+      <SubstanceReference
+        substanceKey={substanceKey}
+        initialRoute={initialRoute}
+        onOpenSubstance={setLinkedKey}
+      />
     </SheetPage>
   );
 }

@@ -4,12 +4,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
 import { SubstanceSearchPage } from '../../../components/substance/SubstanceSearchPage';
-import {
-  toSubstanceIdentity,
-  type SubstanceIdentity,
-} from '../../../domain/journal/substanceIdentity';
+import type { SubstanceIdentity } from '../../../domain/journal/substanceIdentity';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
-import { getSubstanceKey, type Substance } from '../../../domain/substances/substance';
+import {
+  getSubstanceKey,
+  getSubstanceRef,
+  type Substance,
+} from '../../../domain/substances/substance';
 import { useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
 import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
@@ -37,9 +38,9 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
     [journal, query, nowMs],
   );
 
-  function selectSubstance(substance: Substance): void {
+  function selectSubstance(substance: Substance, substanceName = substance.name): void {
     Keyboard.dismiss();
-    onSelect(toSubstanceIdentity(substance));
+    onSelect({ substanceRef: getSubstanceRef(substance), substanceName });
   }
 
   function openReference(substance: Substance): void {
@@ -76,11 +77,11 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
       renderRow={(item) => (
         <SubstanceRow
           match={item}
-          onPress={selectSubstance}
+          onPress={(substance) => selectSubstance(substance, item.name)}
           trailing={
             <TrailingIconButton
               icon={Info}
-              label={`Reference for ${item.substance.name}`}
+              label={`Reference for ${item.name}`}
               onPress={() => openReference(item.substance)}
             />
           }

@@ -46,3 +46,19 @@ test.each([
 ])('for the query "%s", canAddAsCustom is %s', (query, expectedValue) => {
   expect(getPickerList(JOURNAL, query, NOW_MS).canAddAsCustom).toBe(expectedValue);
 });
+
+test.each([
+  ['vyv', 'Vyvanse'],
+  ['lisdex', 'Lisdexamfetamine'],
+  ['xan', 'Alprazolam'],
+  ['molly', 'MDMA'],
+])('lists the best match for "%s" as %s', (query, expectedName) => {
+  expect(getPickerList(JOURNAL, query, NOW_MS).items[0].name).toBe(expectedName);
+});
+
+test('leaves out an entry that a custom substance shadows', () => {
+  const journal = buildSnapshot({ customSubstances: [buildCustomSubstance({ name: 'Zoloft' })] });
+  expect(getPickerList(journal, '', NOW_MS).items.map(({ name }) => name)).not.toContain(
+    'Sertraline',
+  );
+});

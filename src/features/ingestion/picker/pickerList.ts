@@ -1,8 +1,15 @@
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
-import { searchSubstances, type SubstanceMatch } from '../../../domain/substances/search';
+import { getNameAfterSave } from '../../../domain/substances/brandNames';
+import {
+  listCatalogItems,
+  searchSubstances,
+  type SubstanceMatch,
+} from '../../../domain/substances/search';
+import { getShadowingSubstances } from '../../../domain/substances/shadowing';
 import {
   getSubstanceKey,
+  getSubstanceRef,
   isReferenceSubstance,
   type Substance,
 } from '../../../domain/substances/substance';
@@ -34,8 +41,11 @@ function listBrowsableItems(journal: JournalSnapshot, nowMs: number): PickerItem
     ({ substanceKey }) => journal.catalog.get(substanceKey) ?? [],
   );
   const isNotRecent = (substance: Substance): boolean => !recentSubstances.includes(substance);
-  // The catalog has the reference in its file's order, which is by name.
-  const referenceSubstances = [...journal.catalog.values()].filter(isReferenceSubstance);
+  const shadowingSubstances = getShadowingSubstances(journal);
+  const referenceSubstances = listCatalogItems(journal.catalog)
+    .filter(({ substanceKey }) => !shadowingSubstances.has(substanceKey))
+    .map(({ substance }) => substance)
+    .filter(isReferenceSubstance);
   const widelyKnownSubstances = referenceSubstances.filter(
     ({ wellKnownRank }) => wellKnownRank !== null && wellKnownRank < WIDELY_KNOWN_COUNT,
   );
@@ -47,6 +57,21 @@ function listBrowsableItems(journal: JournalSnapshot, nowMs: number): PickerItem
   ];
 }
 
+/** A match through a brand is listed under it, if logging the entry would keep that name. */
+function toResultItem(journal: JournalSnapshot, match: SubstanceMatch): PickerItem {
+  const { substance, matchedTerm } = match;
+  const name = getNameAfterSave(journal, {
+    substanceRef: getSubstanceRef(substance),
+    substanceName: matchedTerm ?? match.name,
+  });
+  return {
+    ...match,
+    name,
+    matchedTerm: matchedTerm === name ? undefined : matchedTerm,
+    sectionTitle: 'Results',
+  };
+}
+
 /** Returns the results for a trimmed `query`, or all substances in sections if it is empty. */
 export function getPickerList(journal: JournalSnapshot, query: string, nowMs: number): PickerList {
   if (query === '') {
@@ -54,7 +79,7 @@ export function getPickerList(journal: JournalSnapshot, query: string, nowMs: nu
   }
   const matches = searchSubstances(journal, query);
   return {
-    items: matches.map((match) => ({ ...match, sectionTitle: 'Results' })),
+    items: matches.map((match) => toResultItem(journal, match)),
     canAddAsCustom: !matches.some(({ isExactName }) => isExactName),
   };
 }

@@ -1,5 +1,6 @@
 import { getBandBasis, listBandUnits } from '../../../domain/dose/doseBasis';
 import { UNITS, type BaseUnit } from '../../../domain/schemas/dose';
+import { getGenericName } from '../../../domain/substances/referenceEntry';
 import type { Substance } from '../../../domain/substances/substance';
 import { findMaterialName } from '../../../locale/unitLabels';
 
@@ -10,7 +11,7 @@ interface UnitGroup {
 
 /** Returns what an amount without a `doseBasis` measures, to follow “amount of”. */
 export function getMaterialName(substance: Substance): string {
-  return findMaterialName(getBandBasis(substance)) ?? substance.name;
+  return findMaterialName(getBandBasis(substance)) ?? getGenericName(substance);
 }
 
 /** Returns the standard units by what they measure. One of them is `selectedUnit`. */

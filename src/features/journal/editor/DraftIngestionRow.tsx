@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
-import { getSubstanceName } from '../../../domain/substances/catalog';
+import { getNameAfterSave } from '../../../domain/substances/brandNames';
 import { capitalizeText } from '../../../lib/text/transformText';
 import { formatDose } from '../../../locale/doseLabels';
 import { formatEntryDateTime } from '../../../locale/timeLabels';
@@ -29,9 +29,8 @@ export function DraftIngestionRow({
 }: DraftIngestionRowProps): ReactNode {
   const { record, substanceKey } = ingestion;
   const formatter = useFormatter();
-  const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
-  const name = getSubstanceName(catalog, record);
+  const name = useStoreState(({ journal }) => getNameAfterSave(journal, record));
   const doseText = `${formatDose(record, formatter)} · ${capitalizeText(record.route)}`;
   const timeText = formatEntryDateTime(record.time, today, formatter);
   return (

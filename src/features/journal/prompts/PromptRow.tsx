@@ -14,13 +14,15 @@ import { Button } from '../../../ui/controls/Button';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { listImportGapPrompts } from './importGapPrompts';
+import { listMergePrompts } from './mergePrompts';
 import type { Prompt, PromptAnswer, PromptSource } from './prompt';
 
 /** In the order in which they are asked. */
-const PROMPT_SOURCES: readonly PromptSource[] = [listImportGapPrompts];
+const PROMPT_SOURCES: readonly PromptSource[] = [listImportGapPrompts, listMergePrompts];
 
 function findOpenPrompt(history: JournalHistory, formatter: Formatter): Prompt | undefined {
   return PROMPT_SOURCES.flatMap((listPrompts) => listPrompts(history, formatter)).find(
@@ -31,11 +33,15 @@ function findOpenPrompt(history: JournalHistory, formatter: Formatter): Prompt |
 function PromptCard({ id, icon, title, message, answers }: Prompt): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
+  const openSheet = useOpenSheet();
   const showUndoToast = useUndoToast();
   const [saveAnswer] = useAsyncAction(async (answer?: PromptAnswer) => {
     const undoAnswer = await answerPrompt(store, id, answer?.planChange);
     if (answer?.toastMessage !== undefined) {
       showUndoToast(answer.toastMessage, undoAnswer);
+    }
+    if (answer?.sheet !== undefined) {
+      openSheet(answer.sheet);
     }
     answer?.openScreen?.(navigation);
   });

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
 import type { JournalHistory } from '../../../domain/journal/history';
 import type { JournalChange } from '../../../domain/journal/journal';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
@@ -12,6 +13,8 @@ export interface PromptAnswer {
   planChange?: (journal: JournalSnapshot) => JournalChange;
   /** Shown in a toast with Undo, which also brings the prompt back. */
   toastMessage?: string;
+  /** Opened once the answer is stored. */
+  sheet?: ReactElement;
   /** Called once the answer is stored. */
   openScreen?: (navigation: NativeStackNavigationProp<StackParamList>) => void;
 }

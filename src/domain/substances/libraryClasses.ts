@@ -1,4 +1,4 @@
-import { isReferenceSubstance, type Substance } from '../../domain/substances/substance';
+import type { ReferenceSubstance } from '../schemas/reference';
 
 const CLASS_NAMES = [
   'Depressant',
@@ -13,14 +13,11 @@ const CLASS_NAMES = [
   'Supplement',
 ] as const;
 
-/** The classes by which the library is browsed. A substance is in at least one. */
-export const LIBRARY_CLASSES = ['Custom', 'Medicine', ...CLASS_NAMES, 'Other'] as const;
+/** The classes by which the library is browsed. An entry is in at least one. */
+export const LIBRARY_CLASSES = ['Medicine', ...CLASS_NAMES, 'Other'] as const;
 export type LibraryClass = (typeof LIBRARY_CLASSES)[number];
 
-export function listLibraryClasses(substance: Substance): LibraryClass[] {
-  if (!isReferenceSubstance(substance)) {
-    return ['Custom'];
-  }
+export function listLibraryClasses(substance: ReferenceSubstance): LibraryClass[] {
   const classNames = CLASS_NAMES.filter((className) => substance.classNames.includes(className));
   if (substance.isMedicine && !classNames.includes('Supplement')) {
     return ['Medicine', ...classNames];

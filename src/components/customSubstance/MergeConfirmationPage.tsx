@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useAsyncAction } from '../../components/actions/useAsyncAction';
-import { SubstanceDot } from '../../components/substance/SubstanceDot';
 import { listBasisChoices, type BasisChoice } from '../../domain/substances/mergeBases';
-import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
+import { canKeepName, getDefaultChoices } from '../../domain/substances/mergeSubstance';
+import { getGenericName } from '../../domain/substances/referenceEntry';
+import { getClassLabel, getSubstanceKey, type Substance } from '../../domain/substances/substance';
 import type { SubstanceMerge } from '../../domain/substances/substanceUsage';
-import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
+import { useFormatter, useStore } from '../../state/StoreContext';
 import { mergeCustomSubstance } from '../../state/substanceActions';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
@@ -12,9 +12,12 @@ import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
 import { RowContent } from '../../ui/lists/ListRow';
 import { RadioRow } from '../../ui/lists/RadioRow';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { Footnote, Section } from '../../ui/Section';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
 import { SheetPage } from '../../ui/sheet/SheetPage';
+import { useAsyncAction } from '../actions/useAsyncAction';
 import { useIngestionCounts } from './useIngestionCounts';
 
 const MERGE_FAILURE_MESSAGE = 'Couldn’t finish the merge. No ingestion was lost. Please try again.';
@@ -39,7 +42,7 @@ function BasisField({ source, target, choice, value, onChange }: BasisFieldProps
           onPress={() => onChange(materialBasis)}
         />
         <RadioRow
-          label={`Pure ${ingredientBasis ?? target.name}`}
+          label={`Pure ${ingredientBasis ?? getGenericName(target)}`}
           description="What the reference ranges measure"
           isSelected={value === ingredientBasis}
           onPress={() => onChange(ingredientBasis)}
@@ -50,8 +53,8 @@ function BasisField({ source, target, choice, value, onChange }: BasisFieldProps
 }
 
 interface MergeConfirmationPageProps extends MergedSubstances {
-  onBack: () => void;
-  onMerged: () => void;
+  onBack?: () => void;
+  onMerged?: () => void;
 }
 
 /** It names substances, so it cannot be a system alert, which stays above the lock screen. */
@@ -64,31 +67,35 @@ export function MergeConfirmationPage({
   const store = useStore();
   const formatter = useFormatter();
   const { closeSheet } = useCurrentSheet();
-  const countIngestions = useIngestionCounts();
-  const streakExcluded = useStoreState((state) => state.journal.settings.streakExcluded);
-  const isSourceExcluded = streakExcluded.includes(getSubstanceKey(source));
-  const isTargetExcluded = streakExcluded.includes(getSubstanceKey(target));
-  const hasOwnFields = source.group !== null || source.totalDuration !== null;
-  const affectsStreak = isSourceExcluded !== isTargetExcluded && countIngestions(source) > 0;
-  const [basisChoices] = useState(() =>
-    listBasisChoices(store.getState().journal, { source, target }),
-  );
+  // Read once, so that the page stays intact while the sheet closes after the merge.
+  const [journal] = useState(store.getState().journal);
+  const countIngestions = useIngestionCounts(journal.ingestions);
+  const [isNameOffered] = useState(() => canKeepName(journal, { source, target }));
+  const [basisChoices] = useState(() => listBasisChoices(journal, { source, target }));
+  const [choices, setChoices] = useState(() => getDefaultChoices(journal, { source, target }));
   const [doseBases, setDoseBases] = useState(() =>
     Object.fromEntries(basisChoices.map(({ unit, defaultBasis }) => [unit, defaultBasis])),
   );
+  const hasOwnFields = source.group !== null || source.totalDuration !== null;
+  const affectedSubstance = [source, target].find(
+    (substance) =>
+      countIngestions(substance) > 0 &&
+      journal.settings.streakExcluded.includes(getSubstanceKey(substance)) !==
+        choices.isStreakExcluded,
+  );
 
   const [mergeSubstances, { isPending, errorMessage }] = useAsyncAction(async () => {
-    await mergeCustomSubstance(store, { source, target, doseBases });
+    await mergeCustomSubstance(store, { source, target, doseBases, ...choices });
     showToast('Substances merged');
     closeSheet();
-    onMerged();
+    onMerged?.();
   }, MERGE_FAILURE_MESSAGE);
 
   const renderSubstance = (substance: Substance): ReactNode => (
     <CardList>
       <RowContent
-        leading={<SubstanceDot substanceKey={getSubstanceKey(substance)} />}
         label={substance.name}
+        description={getClassLabel(substance) ?? undefined}
         value={formatter.formatCount(countIngestions(substance), 'ingestion')}
       />
     </CardList>
@@ -112,7 +119,7 @@ export function MergeConfirmationPage({
     >
       <Section title="From">
         {renderSubstance(source)}
-        <Footnote>This substance will be deleted. A merge can’t be undone.</Footnote>
+        <Footnote>This custom substance will be removed. A merge can’t be undone.</Footnote>
       </Section>
       <Section title="Into">
         {renderSubstance(target)}
@@ -131,17 +138,39 @@ export function MergeConfirmationPage({
           onChange={(doseBasis) => setDoseBases({ ...doseBases, [choice.unit]: doseBasis })}
         />
       ))}
-      {affectsStreak && (
-        <Notice
-          tone="warning"
-          title="Your sober streak can change"
-          message={
-            isTargetExcluded
-              ? `${target.name} is excluded from the streak, so the merged ingestions will no longer count.`
-              : `${target.name} is not excluded from the streak, so the merged ingestions will count.`
-          }
-        />
-      )}
+      <Section title="After the merge">
+        <CardList>
+          {isNameOffered && (
+            <SwitchRow
+              label={`Keep the name “${source.name}”`}
+              isOn={choices.ownName !== undefined}
+              onChange={(isOn) =>
+                setChoices({ ...choices, ownName: isOn ? source.name : undefined })
+              }
+            />
+          )}
+          <SwitchRow
+            label="Exclude from the sober streak"
+            isOn={choices.isStreakExcluded}
+            onChange={(isStreakExcluded) => setChoices({ ...choices, isStreakExcluded })}
+          />
+        </CardList>
+        {affectedSubstance !== undefined && (
+          <Notice
+            tone="warning"
+            title="Your sober streak can change"
+            message={`The ingestions of ${affectedSubstance.name} will ${choices.isStreakExcluded ? 'no longer count' : 'count'} as use.`}
+          />
+        )}
+      </Section>
     </SheetPage>
+  );
+}
+
+export function MergeConfirmationSheet(props: MergeConfirmationPageProps): ReactNode {
+  return (
+    <Sheet isFullHeight>
+      <MergeConfirmationPage {...props} />
+    </Sheet>
   );
 }

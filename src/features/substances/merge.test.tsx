@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCustomSubstance, buildExperience } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
+import { readStoredJournal } from '../../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 
 async function openConfirmation() {
@@ -42,4 +43,31 @@ test('the user can say that the merged doses measure the ingredient', async () =
   expect(
     screen.getByRole('button', { name: 'Edit Psilocybin mushrooms, 200 mg psilocybin, Heavy' }),
   ).toBeOnTheScreen();
+});
+
+describe('the offer on Journal', () => {
+  const zoloft = buildCustomSubstance({ name: 'Zoloft' });
+  const journal = {
+    customSubstances: [zoloft],
+    experiences: [buildExperience({ ingestions: [{ substance: zoloft }] })],
+  };
+
+  test('merges into the reference entry under the custom name', async () => {
+    const services = await renderApp(journal);
+
+    await pressButton('Review');
+    await pressButton('Merge');
+
+    expect((await readStoredJournal(services)).substancePreferences).toMatchObject([
+      { id: 'reference:sertraline', name: 'Zoloft' },
+    ]);
+  });
+
+  test('is gone once it is declined', async () => {
+    await renderApp(journal);
+
+    await pressButton('No');
+
+    expect(screen.queryByText('“Zoloft” is in the reference')).not.toBeOnTheScreen();
+  });
 });

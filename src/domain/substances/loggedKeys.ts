@@ -1,0 +1,9 @@
+import memoizeOne from 'memoize-one';
+import type { LoggedDay } from '../journal/loggedDays';
+import type { SubstanceKey } from '../schemas/substanceRef';
+
+/** Returns the substances that have an ingestion, the most recently logged first. */
+export const getLoggedKeys = memoizeOne(
+  (loggedDays: readonly LoggedDay[]): ReadonlySet<SubstanceKey> =>
+    new Set(loggedDays.toReversed().flatMap(({ substanceKeys }) => substanceKeys)),
+);

@@ -1,0 +1,16 @@
+import Merge from 'lucide-react-native/icons/merge';
+import { MergeConfirmationSheet } from '../../../components/customSubstance/MergeConfirmationPage';
+import { listEntryMerges } from '../../../domain/substances/mergeSubstance';
+import type { PromptSource } from './prompt';
+
+export const listMergePrompts: PromptSource = ({ customSubstances }) =>
+  listEntryMerges(customSubstances).map(({ source, target }) => ({
+    id: `merge ${source.id}`,
+    icon: Merge,
+    title: `“${source.name}” is in the reference`,
+    message: `Merge it into ${target.name}? It keeps its name, history and settings.`,
+    answers: [
+      { label: 'No', toastMessage: 'Kept as a custom substance' },
+      { label: 'Review', sheet: <MergeConfirmationSheet source={source} target={target} /> },
+    ],
+  }));
