@@ -1,8 +1,9 @@
 import { DEFAULT_SETTINGS, type Journal } from '../../src/domain/journal/journal';
 import { MINUTE_MS } from '../../src/domain/time/durations';
-import { toIsoInstant } from '../../src/domain/time/localTime';
+import { getLocalDate, toIsoInstant } from '../../src/domain/time/localTime';
 import { PUFF } from './dailyLogs';
 import { CUSTOM_SUBSTANCE, generateExperience, type GenerationContext } from './generateRecords';
+import { generateGoals } from './goals';
 import { GLASS, RUNNING_EXPERIENCE } from './occasions';
 
 const RUNNING_EXPERIENCE_AGE_MS = 125 * MINUTE_MS;
@@ -40,7 +41,7 @@ export function assembleJournal(
       { id: 'reference:sertraline', color: 'blue', customUnits: [] },
       { id: 'reference:levothyroxine', color: 'teal', customUnits: [] },
     ],
-    goals: [],
+    goals: generateGoals(getLocalDate(nowMs, timeZone)),
     settings: {
       ...DEFAULT_SETTINGS,
       ageConfirmed: true,

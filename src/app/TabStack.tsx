@@ -10,6 +10,8 @@ import { CreateBackupScreen } from '../features/backup/CreateBackupScreen';
 import { IngestionExportScreen } from '../features/backup/IngestionExportScreen';
 import { MoodExportScreen } from '../features/backup/MoodExportScreen';
 import { CalendarScreen } from '../features/calendar/CalendarScreen';
+import { GoalEditorScreen } from '../features/goals/GoalEditorScreen';
+import { GoalsScreen } from '../features/goals/GoalsScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
 import { getDetailScreenOptions } from '../features/journal/detail/detailScreenOptions';
 import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDetailScreen';
@@ -24,9 +26,10 @@ import { DisclaimerScreen } from '../features/settings/information/DisclaimerScr
 import { PrivacyPolicyScreen } from '../features/settings/information/PrivacyPolicyScreen';
 import { SupportScreen } from '../features/settings/information/SupportScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { StreakExclusionsScreen } from '../features/settings/StreakExclusionsScreen';
 import { SubstanceHistoryScreen } from '../features/stats/history/SubstanceHistoryScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
+import { StreakExclusionsScreen } from '../features/streak/StreakExclusionsScreen';
+import { StreakScreen } from '../features/streak/StreakScreen';
 import { CombinationCheckScreen } from '../features/substances/combinationCheck/CombinationCheckScreen';
 import { CustomSubstanceEditorScreen } from '../features/substances/CustomSubstanceEditorScreen';
 import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesScreen';
@@ -142,11 +145,15 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
       />
       <Screen name="MoodExport" component={MoodExportScreen} options={{ title: 'Export moods' }} />
 
+      <Screen name="Streak" component={StreakScreen} options={{ title: 'Sober streak' }} />
       <Screen
         name="StreakExclusions"
         component={StreakExclusionsScreen}
         options={{ title: 'Streak exclusions' }}
       />
+      <Screen name="Goals" component={GoalsScreen} />
+      <Screen name="GoalEditor" component={GoalEditorScreen} options={{ title: 'Goal' }} />
+
       <Screen name="Disclaimer" component={DisclaimerScreen} />
       <Screen
         name="PrivacyPolicy"

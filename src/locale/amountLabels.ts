@@ -11,6 +11,12 @@ import { formatBaseUnit, STANDARD_DRINK_NAMES } from './unitLabels';
 /** `compact` shortens `5 US standard drinks` to `5 drinks`. */
 type AmountStyle = 'full' | 'compact';
 
+/** A formatted number and its unit, for a view that sets them in different sizes. */
+export interface Quantity {
+  value: string;
+  unit: string;
+}
+
 /** In each list, a unit is 1,000 times the one before it. */
 const UNIT_SCALES = [
   ['µg', 'mg', 'g', 'kg'],
@@ -64,21 +70,57 @@ export function markEstimate(text: string, isEstimate: boolean): string {
   return isEstimate ? `~${text}` : text;
 }
 
-/** Shows `value` as it is, as for a typed dose: `1500 mg`, `5 mg THC`, `1 drop`. */
-export function formatExactAmount(
+export function joinQuantity({ value, unit }: Quantity): string {
+  return `${value} ${unit}`;
+}
+
+function splitExactAmount(
   value: number,
   { unit, doseBasis }: { unit: string; doseBasis?: string },
   formatter: Formatter,
-): string {
+): Quantity {
   const unitText = pluralize(value, SINGULAR_UNITS[unit] ?? unit, unit);
-  return `${formatter.formatNumber(value)} ${formatBaseUnit({ unit: unitText, doseBasis })}`;
+  return {
+    value: formatter.formatNumber(value),
+    unit: formatBaseUnit({ unit: unitText, doseBasis }),
+  };
+}
+
+/** Shows `value` as it is, as for a typed dose: `1500 mg`, `5 mg THC`, `1 drop`. */
+export function formatExactAmount(value: number, baseUnit: BaseUnit, formatter: Formatter): string {
+  return joinQuantity(splitExactAmount(value, baseUnit, formatter));
 }
 
 /** Returns `52 cigarettes`, or `52 × Kippe` for a name whose plural is not known. */
-function formatUnitCount(count: number, name: string, formatter: Formatter): string {
+function splitUnitCount(count: number, name: string, formatter: Formatter): Quantity {
   const forms = findNounForms(name);
   const unitText = forms === null ? `× ${name}` : pluralize(count, forms.singular, forms.plural);
-  return `${formatRoundedNumber(count, formatter)} ${unitText}`;
+  return { value: formatRoundedNumber(count, formatter), unit: unitText };
+}
+
+export function splitMeasureValue(
+  value: number,
+  measure: Measure,
+  formatter: Formatter,
+  style: AmountStyle,
+): Quantity {
+  switch (measure.kind) {
+    case 'baseUnit': {
+      const scaled = scaleAmount(value, measure.unit);
+      return splitExactAmount(scaled.value, { ...measure, unit: scaled.unit }, formatter);
+    }
+    case 'countedUnit':
+      return splitUnitCount(roundToThreeDigits(value), measure.name, formatter);
+    case 'doseCount':
+      return splitUnitCount(roundToThreeDigits(value), 'dose', formatter);
+    case 'standardDrink': {
+      const count = roundToTenths(value);
+      return {
+        value: formatRoundedNumber(count, formatter),
+        unit: pluralize(count, STANDARD_DRINK_NAMES[measure.standard][style]),
+      };
+    }
+  }
 }
 
 /** Rounds and scales a computed value: `1.12 kg`, `52 cigarettes`, `3.5 UK units`. */
@@ -88,20 +130,7 @@ export function formatMeasureValue(
   formatter: Formatter,
   style: AmountStyle = 'full',
 ): string {
-  switch (measure.kind) {
-    case 'baseUnit': {
-      const scaled = scaleAmount(value, measure.unit);
-      return formatExactAmount(scaled.value, { ...measure, unit: scaled.unit }, formatter);
-    }
-    case 'countedUnit':
-      return formatUnitCount(roundToThreeDigits(value), measure.name, formatter);
-    case 'doseCount':
-      return formatUnitCount(roundToThreeDigits(value), 'dose', formatter);
-    case 'standardDrink': {
-      const count = roundToTenths(value);
-      return `${formatRoundedNumber(count, formatter)} ${pluralize(count, STANDARD_DRINK_NAMES[measure.standard][style])}`;
-    }
-  }
+  return joinQuantity(splitMeasureValue(value, measure, formatter, style));
 }
 
 /** As `formatMeasureValue`, with `~` for an estimate. A single dose stays as it was typed. */

@@ -1,12 +1,36 @@
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import { resolveSubstanceName } from '../domain/journal/substanceIdentity';
 import type { GapStatus } from '../domain/schemas/settings';
+import type { Streak } from '../domain/streak/streak';
 import { countDaysInRange, type DateRange } from '../domain/time/dateRange';
 import { HOUR_MS } from '../domain/time/durations';
-import { addDays } from '../domain/time/localDate';
+import { addDays, type LocalDate } from '../domain/time/localDate';
+import { pluralize } from '../lib/text/transformText';
+import type { Quantity } from './amountLabels';
+import { formatShortDate } from './dateLabels';
 import type { Formatter } from './formatter';
 
 const ELAPSED_TIME_LIMIT_MS = 48 * HOUR_MS;
+
+export const START_PROMPT = 'Log an experience to start tracking';
+
+export function splitDayCount(dayCount: number, formatter: Formatter): Quantity {
+  return { value: formatter.formatInteger(dayCount), unit: pluralize(dayCount, 'day') };
+}
+
+export function describeLongest({ dayCount }: Streak, formatter: Formatter): string {
+  return `Longest ${formatter.formatCount(dayCount, 'day')}`;
+}
+
+/** Returns text such as `Last use Jan 2` or `Since today`. */
+export function describeStreakStart(
+  { origin, startDate }: Streak,
+  today: LocalDate,
+  formatter: Formatter,
+): string {
+  const dateText = startDate === today ? 'today' : formatShortDate(startDate, today, formatter);
+  return `${origin === 'use' ? 'Last use' : 'Since'} ${dateText}`;
+}
 
 /** A streak of "1 day" can be minutes old. Returns the elapsed time, or null from 48 hours on. */
 export function describeRecentUse(
@@ -24,6 +48,8 @@ export function formatExclusions(journal: JournalSnapshot): string | null {
   const names = journal.settings.streakExcluded.map((key) => resolveSubstanceName(journal, key));
   return names.length === 0 ? null : names.join(', ');
 }
+
+export const GAP_QUESTION = 'Sober, or not logged?';
 
 export const GAP_STATUS_MESSAGES: Record<GapStatus, string> = {
   notLogged: 'Marked as not logged',

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { MoodLevel } from '../domain/schemas/moodEntry';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import type { Period } from '../domain/statistics/period';
 import type { LibraryClass } from '../domain/substances/libraryClasses';
 import type { LocalDate } from '../domain/time/localDate';
 
@@ -20,7 +21,7 @@ export type StackParamList = Record<TabRootName, undefined> & {
   /** `moodEntryId` names a stored entry or a draft. `date` and `mood` preset the form. */
   MoodEntry: { moodEntryId?: string; date?: LocalDate; mood?: MoodLevel };
 
-  SubstanceHistory: { substanceKey: SubstanceKey };
+  SubstanceHistory: { substanceKey: SubstanceKey; period?: Period };
 
   SubstanceLibrary: undefined;
   /** Without `className` it lists every substance. */
@@ -39,7 +40,11 @@ export type StackParamList = Record<TabRootName, undefined> & {
   IngestionExport: undefined;
   MoodExport: undefined;
 
+  Streak: undefined;
   StreakExclusions: undefined;
+  Goals: undefined;
+  GoalEditor: { substanceKey: SubstanceKey };
+
   Disclaimer: undefined;
   PrivacyPolicy: undefined;
   Support: undefined;

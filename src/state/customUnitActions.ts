@@ -1,4 +1,4 @@
-import { addFormerNames } from '../domain/dose/customUnits';
+import { addFormerNames, getCountKey } from '../domain/dose/customUnits';
 import { resolveFormSave, upsertById, type FormSave } from '../domain/journal/formSave';
 import type { CustomUnit } from '../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
@@ -17,6 +17,20 @@ export function saveCustomUnit(
     const savedUnit =
       storedUnit === undefined ? customUnit : addFormerNames(customUnit, storedUnit);
     return { customUnits: sortByName(upsertById(customUnits, savedUnit)) };
+  });
+}
+
+/** Adds a unit of unknown strength, unless one already counts the same thing. */
+export function addCountedUnit(
+  store: Store,
+  substanceKey: SubstanceKey,
+  name: string,
+): Promise<void> {
+  return updateSubstancePreference(store, substanceKey, ({ customUnits }) => {
+    const newUnit: CustomUnit = { id: store.createId(), name, amountPerUnit: null, unit: 'mg' };
+    return customUnits.some((unit) => getCountKey(unit.name) === getCountKey(name))
+      ? {}
+      : { customUnits: sortByName([...customUnits, newUnit]) };
   });
 }
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
@@ -8,37 +8,50 @@ import { RADII, SPACING } from './theme/tokens';
 /** Two tiles fit a 320-point screen. Larger text gives each its own line. */
 const MIN_TILE_WIDTH = 130;
 
-interface TileProps {
-  label: string;
+interface FigureProps {
   value: string;
   suffix?: string;
+}
+
+/** A large number, and the words that complete it. */
+export function Figure({ value, suffix }: FigureProps): ReactNode {
+  return (
+    <Row canWrap align="baseline" style={styles.figure}>
+      <Text variant="title" isTabular>
+        {value}
+      </Text>
+      {suffix !== undefined && (
+        <Text variant="subhead" color="secondaryText">
+          {suffix}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+/** Returns the style of a child of `TileRow`. */
+export function useTileStyle(): ViewStyle {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return { ...styles.tile, flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.surface };
+}
+
+interface TileProps extends FigureProps {
+  label: string;
   detail?: string;
 }
 
 export function Tile({ label, value, suffix, detail }: TileProps): ReactNode {
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const tileStyle = useTileStyle();
   const figure = suffix === undefined ? value : `${value} ${suffix}`;
   return (
     <Column
       accessible
       aria-label={[`${label}: ${figure}`, detail].filter(Boolean).join('. ')}
       gap="xxs"
-      style={[
-        styles.tile,
-        { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.surface },
-      ]}
+      style={tileStyle}
     >
-      <Row canWrap align="baseline" style={styles.figure}>
-        <Text variant="title" isTabular>
-          {value}
-        </Text>
-        {suffix !== undefined && (
-          <Text variant="subhead" color="secondaryText">
-            {suffix}
-          </Text>
-        )}
-      </Row>
+      <Figure value={value} suffix={suffix} />
       <Text variant="subhead">{label}</Text>
       {detail !== undefined && (
         <Text variant="caption" color="secondaryText">

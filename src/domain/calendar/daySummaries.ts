@@ -5,7 +5,8 @@ import { listIngestionsOnDates } from '../journal/sortedRecords';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { applyStoredFilter } from '../statistics/substanceFilter';
+import { applyStoredFilter, createFilterPredicate } from '../statistics/substanceFilter';
+import { createKnownDayPredicate } from '../streak/knownDays';
 import { listDatesInRange, type DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
 
@@ -14,6 +15,8 @@ export interface DaySummary {
   mood: MoodLevel | null;
   /** The substances that pass the filter and were taken on `date`, in the order of first use. */
   substanceKeys: SubstanceKey[];
+  /** False if a day without `substanceKeys` cannot be called a day without use. */
+  isKnown: boolean;
 }
 
 function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[]): SubstanceKey[] {
@@ -21,10 +24,10 @@ function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[]): Subst
 }
 
 /** Returns the mood and the use of each day in `range`, oldest first. */
-export function listDaySummaries(
-  { moodEntries, pastIngestions, settings }: JournalHistory,
-  range: DateRange,
-): DaySummary[] {
+export function listDaySummaries(history: JournalHistory, range: DateRange): DaySummary[] {
+  const { moodEntries, pastIngestions, settings } = history;
+  const isIncluded = createFilterPredicate(settings.substanceFilter, settings.streakExcluded);
+  const isKnownDay = createKnownDayPredicate(history, isIncluded);
   const entriesByDate = indexEntriesByDate(moodEntries, range);
   const ingestions = applyStoredFilter(listIngestionsOnDates(pastIngestions, range), settings);
   const ingestionsByDate = groupBy(ingestions.reverse(), ({ date }) => date);
@@ -32,5 +35,6 @@ export function listDaySummaries(
     date,
     mood: entriesByDate.get(date)?.mood ?? null,
     substanceKeys: listDistinctSubstanceKeys(ingestionsByDate.get(date) ?? []),
+    isKnown: isKnownDay(date),
   }));
 }

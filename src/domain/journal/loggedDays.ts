@@ -17,14 +17,14 @@ export interface LoggedDay {
 /** Oldest first. */
 function listLoggedDays(ingestions: readonly DatedIngestion[]): LoggedDay[] {
   const daysByDate = new Map<LocalDate, LoggedDay>();
-  for (const { date, substanceKey } of ingestions) {
+  ingestions.forEach(({ date, substanceKey }) => {
     const day = daysByDate.get(date);
     if (day === undefined) {
       daysByDate.set(date, { date, epochDay: toEpochDay(date), substanceKeys: [substanceKey] });
     } else if (!day.substanceKeys.includes(substanceKey)) {
       day.substanceKeys.push(substanceKey);
     }
-  }
+  });
   return [...daysByDate.values()].sort((first, second) => first.epochDay - second.epochDay);
 }
 

@@ -115,10 +115,12 @@ test('the year view opens a month of any year with data', async () => {
   expect(await screen.findByLabelText('Wednesday, February 29, 2012, Low mood')).toBeOnTheScreen();
 });
 
-test('the year view can show use in place of mood', async () => {
+test('the year view of use does not know the days before the first ingestion', async () => {
   await openCalendar(DECEMBER_JOURNAL);
   await pressControl('radio', 'Year');
   await pressButton('Previous year');
   await pressControl('radio', 'Use');
-  expect(await screen.findByLabelText('December 2026, 1 day with 1 substance')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('December 2026, 1 day with 1 substance, 18 days unknown'),
+  ).toBeOnTheScreen();
 });

@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-export function Dot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
-  return (
-    <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />
-  );
+export interface DotProps {
+  color: string;
+  size?: number;
+  isHollow?: boolean;
+}
+
+export function Dot({ color, size = 8, isHollow = false }: DotProps): ReactNode {
+  const fill = isHollow ? { borderWidth: 1.5, borderColor: color } : { backgroundColor: color };
+  return <View style={{ width: size, height: size, borderRadius: size / 2, ...fill }} />;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import { truncateText } from '../../../lib/text/transformText';
 import { useStoreState } from '../../../state/StoreContext';
+import { Dot } from '../../../ui/graphics/Dot';
 import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
@@ -17,7 +17,7 @@ const MAX_NAME_LENGTH = 24;
 
 export function UpcomingMarker(): ReactNode {
   const { colors } = useTheme();
-  return <View style={[styles.ring, { borderColor: colors.secondaryText }]} />;
+  return <Dot color={colors.secondaryText} isHollow />;
 }
 
 /** Names the colors of the dots and the tiles of `days`. */
@@ -58,7 +58,3 @@ export function MonthLegend({ days }: { days: readonly CalendarDay[] }): ReactNo
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
-});

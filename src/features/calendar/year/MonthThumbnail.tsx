@@ -5,12 +5,13 @@ import type { DaySummary } from '../../../domain/calendar/daySummaries';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
 import { getMonthStart } from '../../../domain/time/localDate';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { MonthGrid } from '../monthGrid';
-import { describeDays, type DayCategory } from './dayCategories';
+import { describeDays, type DayCategory, type YearMetric } from './dayCategories';
 
 const MAX_ROW_COUNT = 6;
 const CELL_SIZE = 14;
@@ -36,11 +37,17 @@ function createDaysPath(
 
 interface MonthThumbnailProps {
   month: MonthGrid<DaySummary>;
+  metric: YearMetric;
   categories: readonly DayCategory[];
   onPress: () => void;
 }
 
-export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailProps): ReactNode {
+export function MonthThumbnail({
+  month,
+  metric,
+  categories,
+  onPress,
+}: MonthThumbnailProps): ReactNode {
   const { monthStart, days } = month;
   const { colors } = useTheme();
   const formatter = useFormatter();
@@ -48,10 +55,18 @@ export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailPro
   const isCurrentMonth = monthStart === getMonthStart(today);
   const monthName = formatter.formatDate(monthStart, 'longMonthYear');
   const visibleCategories = categories.filter(({ includesDay }) => days.some(includesDay));
+  // An outline says nothing about a day, where a filled one says that it has no entry.
+  const isFilled = ({ date, isKnown }: DaySummary): boolean =>
+    metric === 'use' ? isKnown : date <= today;
+  const unknownCount = days.filter((day) => day.date <= today && !isFilled(day)).length;
 
   return (
     <Touchable
-      aria-label={`${monthName}, ${describeDays(days, categories, formatter)}`}
+      aria-label={joinLabelParts([
+        monthName,
+        describeDays(days, categories, formatter),
+        unknownCount > 0 && `${formatter.formatCount(unknownCount, 'day')} unknown`,
+      ])}
       onPress={onPress}
       style={styles.thumbnail}
     >
@@ -60,12 +75,9 @@ export function MonthThumbnail({ month, categories, onPress }: MonthThumbnailPro
       </Text>
       <View aria-hidden style={styles.days}>
         <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
+          <Path d={createDaysPath(month, isFilled)} fill={colors.controlBackground} />
           <Path
-            d={createDaysPath(month, ({ date }) => date <= today)}
-            fill={colors.controlBackground}
-          />
-          <Path
-            d={createDaysPath(month, ({ date }) => date > today)}
+            d={createDaysPath(month, (day) => !isFilled(day))}
             fill="none"
             stroke={colors.separator}
           />

@@ -7,7 +7,7 @@ import { useJournalHistory } from '../../../state/useJournalHistory';
 import { Column, Row } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme/tokens';
 import { getCalendarYear } from './calendarYear';
-import type { DayCategory } from './dayCategories';
+import type { DayCategory, YearMetric } from './dayCategories';
 import { MonthThumbnail } from './MonthThumbnail';
 
 /** The ratio of window height to width from which four rows of months fit without scrolling. */
@@ -15,11 +15,12 @@ const TALL_WINDOW_RATIO = 2;
 
 interface YearGridProps {
   year: number;
+  metric: YearMetric;
   categories: readonly DayCategory[];
   onOpenMonth: (monthStart: LocalDate) => void;
 }
 
-export function YearGrid({ year, categories, onOpenMonth }: YearGridProps): ReactNode {
+export function YearGrid({ year, metric, categories, onOpenMonth }: YearGridProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const firstWeekday = useFirstWeekday();
   const history = useJournalHistory();
@@ -37,6 +38,7 @@ export function YearGrid({ year, categories, onOpenMonth }: YearGridProps): Reac
             <MonthThumbnail
               key={month.monthStart}
               month={month}
+              metric={metric}
               categories={categories}
               onPress={() => onOpenMonth(month.monthStart)}
             />

@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { useTheme } from '../../../ui/theme/ThemeContext';
 import { Legend, MoodScale } from '../Legend';
 import { PeriodPager } from '../PeriodPager';
 import { listSelectableYears } from './calendarYear';
@@ -36,6 +37,7 @@ export function YearView({
   onSelectToday,
   onOpenMonth,
 }: YearViewProps): ReactNode {
+  const { colors } = useTheme();
   const openSheet = useOpenSheet();
   const journal = useStoreState((state) => state.journal);
   const today = useStoreState((state) => state.today);
@@ -69,15 +71,19 @@ export function YearView({
           onSelectToday={onSelectToday}
           onPressTitle={openYearSheet}
         >
-          <YearGrid year={year} categories={categories} onOpenMonth={onOpenMonth} />
+          <YearGrid year={year} metric={metric} categories={categories} onOpenMonth={onOpenMonth} />
         </PeriodPager>
         <Legend>
           {metric === 'mood' ? (
             <MoodScale />
           ) : (
-            categories.map(({ label, color }) => (
-              <LegendItem key={color} label={label} color={color} />
-            ))
+            <>
+              {categories.map(({ label, color }) => (
+                <LegendItem key={color} label={label} color={color} />
+              ))}
+              <LegendItem label="No use" color={colors.controlBackground} />
+              <LegendItem label="Unknown" color={colors.controlBorder} isHollow />
+            </>
           )}
         </Legend>
       </Card>

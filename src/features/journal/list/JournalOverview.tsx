@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { EntryList } from '../../../components/experience/EntryList';
+import { GoalTiles } from '../../../components/goals/GoalTiles';
 import { excludeEntries, listJournalEntries } from '../../../domain/journal/journalEntries';
 import { listRunningExperiences } from '../../../domain/timeline/running';
 import { useStoreState } from '../../../state/StoreContext';
@@ -32,6 +33,7 @@ export function JournalOverview(): ReactNode {
       <Screen>
         <RecoveredDrafts />
         <StreakCard />
+        <GoalTiles />
         <PromptRow />
         <NoExperiences />
         {/* Inside the content, the button cannot cover the actions on a small screen. */}
@@ -49,6 +51,7 @@ export function JournalOverview(): ReactNode {
           <>
             <RecoveredDrafts />
             <StreakCard />
+            <GoalTiles />
             {runningExperiences.map((experience) => (
               <RunningExperienceCard key={experience.record.id} experience={experience} />
             ))}

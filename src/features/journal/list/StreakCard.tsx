@@ -1,66 +1,85 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { findLastUseTime } from '../../../domain/journal/history';
-import { createStreakPredicate, getSoberStreak } from '../../../domain/streak/soberStreak';
-import { pluralize } from '../../../lib/text/transformText';
-import { describeRecentUse } from '../../../locale/streakLabels';
-import { useFormatter, useStoreState } from '../../../state/StoreContext';
-import { useJournalHistory } from '../../../state/useJournalHistory';
+import { StreakHeading } from '../../../components/streak/StreakHeading';
+import { usePickSoberSince } from '../../../components/streak/usePickSoberSince';
+import { useStreakText } from '../../../components/streak/useStreakText';
+import { START_PROMPT } from '../../../locale/streakLabels';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
+import { TextButton } from '../../../ui/controls/TextButton';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
-import { TYPOGRAPHY } from '../../../ui/theme/tokens';
-import { listRecentDayStatuses } from './recentDays';
-import { RecentDaysGrid } from './RecentDaysGrid';
-import { StreakStartCard } from './StreakStartCard';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 
-export function StreakCard(): ReactNode {
-  const formatter = useFormatter();
-  const nowMs = useStoreState((state) => state.nowMs);
-  const history = useJournalHistory();
-  const { summary } = getSoberStreak(history);
-  if (summary === null) {
-    return <StreakStartCard />;
-  }
-
-  const { current, longest } = summary;
-  const lastUseTime = findLastUseTime(
-    history,
-    createStreakPredicate(history.settings.streakExcluded),
-  );
-  const recentUseText = describeRecentUse(lastUseTime, nowMs, formatter);
+function StartCard(): ReactNode {
+  const navigation = useStackNavigation();
+  const pickSoberSince = usePickSoberSince();
+  const hasGoals = useStoreState((state) => state.journal.goals.length > 0);
   return (
     <Card background="accentBackground">
-      <Row gap="md" justify="space-between" canWrap>
-        <Column accessible>
-          <Text variant="caption" weight="semibold" color="accent">
-            Sober streak
-          </Text>
-          <Text variant="display" isTabular>
-            {formatter.formatInteger(current.dayCount)}
-            <Text weight="semibold" style={styles.unit}>
-              {' '}
-              {pluralize(current.dayCount, 'day')}
-            </Text>
-          </Text>
-          <Text variant="footnote" color="secondaryText">
-            Longest {formatter.formatCount(longest?.dayCount ?? 0, 'day')}
-          </Text>
-        </Column>
-        <Column align="flex-end">
-          <RecentDaysGrid dayStatuses={listRecentDayStatuses(history)} />
-          {recentUseText !== null && (
-            <Text variant="footnote" color="secondaryText">
-              {recentUseText}
-            </Text>
+      <Column style={styles.startContent}>
+        <Touchable onPress={() => navigation.navigate('Streak')}>
+          <Row gap="sm" style={styles.startHeading}>
+            <Column isFlexible gap="xxs">
+              <Text variant="caption" weight="semibold" color="accent">
+                Sober streak
+              </Text>
+              <Text weight="semibold">{START_PROMPT}</Text>
+            </Column>
+            <Icon icon={ChevronRight} color="secondaryText" size={18} />
+          </Row>
+        </Touchable>
+        <Row canWrap justify="space-between" style={styles.buttons}>
+          <TextButton label="Already sober? Set a start date" isSmall onPress={pickSoberSince} />
+          {!hasGoals && (
+            <TextButton label="Set a goal" isSmall onPress={() => navigation.navigate('Goals')} />
           )}
-        </Column>
-      </Row>
+        </Row>
+      </Column>
     </Card>
   );
 }
 
+export function StreakCard(): ReactNode {
+  const navigation = useStackNavigation();
+  const isHidden = useStoreState((state) => state.journal.settings.isStreakHidden);
+  const text = useStreakText();
+  if (isHidden) {
+    return null;
+  }
+  if (text === null) {
+    return <StartCard />;
+  }
+
+  return (
+    <Touchable
+      accessibilityHint="Opens details and settings"
+      onPress={() => navigation.navigate('Streak')}
+    >
+      <Card background="accentBackground">
+        <Column gap="xxs">
+          <StreakHeading title="Sober streak" text={text} />
+          <Row canWrap justify="space-between" style={styles.footer}>
+            {text.footnotes.map((footnote) => (
+              <Text key={footnote} variant="caption" color="secondaryText">
+                {footnote}
+              </Text>
+            ))}
+          </Row>
+        </Column>
+      </Card>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  // On Android, the line height of nested text applies to the whole line.
-  unit: { lineHeight: TYPOGRAPHY.display.lineHeight, letterSpacing: 0 },
+  // The touch targets are larger than their text.
+  startContent: { marginTop: -SPACING.xxs, marginBottom: -SPACING.md },
+  startHeading: { minHeight: MIN_TOUCH_SIZE },
+  buttons: { marginHorizontal: -SPACING.md },
+  footer: { columnGap: SPACING.md },
 });

@@ -1,6 +1,6 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { getSoberStreak, planGapStatus } from '../../../domain/streak/soberStreak';
-import { describeImportGap, GAP_STATUS_MESSAGES } from '../../../locale/streakLabels';
+import { describeImportGap, GAP_QUESTION, GAP_STATUS_MESSAGES } from '../../../locale/streakLabels';
 import type { PromptSource } from './prompt';
 
 export const listImportGapPrompts: PromptSource = (history, formatter) =>
@@ -9,7 +9,7 @@ export const listImportGapPrompts: PromptSource = (history, formatter) =>
     .map((gap) => ({
       id: `importGap ${gap.startDate}`,
       icon: CalendarOff,
-      title: 'Sober, or not logged?',
+      title: GAP_QUESTION,
       message: describeImportGap(gap, formatter),
       answers: [
         {

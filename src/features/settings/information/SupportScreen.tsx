@@ -28,6 +28,7 @@ const TOPICS: readonly Topic[] = [
     title: 'Why did my sober streak reset?',
     paragraphs: [
       'The streak counts calendar days since your latest ingestion of any substance. To leave out coffee or a medication, select it under Streak exclusions.',
+      'Days before a start date, or marked as not logged, don’t count either. Tap the streak card to see them.',
     ],
   },
   {

@@ -2,6 +2,8 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Library from 'lucide-react-native/icons/library';
 import { useMemo, type ReactNode } from 'react';
 import { EntryList } from '../../../components/experience/EntryList';
+import { GoalCard } from '../../../components/goals/GoalCard';
+import { BreakTiles } from '../../../components/streak/BreakTiles';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
@@ -12,7 +14,6 @@ import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { SummaryCard } from '../../../ui/SummaryCard';
 import { Text } from '../../../ui/Text';
-import { StreakTiles } from '../streaks/StreakTiles';
 import { AmountsSection } from './AmountsSection';
 
 export function SubstanceHistoryScreen({
@@ -34,6 +35,7 @@ export function SubstanceHistoryScreen({
           {resolveSubstanceName(history, substanceKey)}
         </Text>
       </Row>
+      <GoalCard substanceKey={substanceKey} />
       {breaks === null ? (
         <SummaryCard
           icon={ChartColumn}
@@ -42,11 +44,7 @@ export function SubstanceHistoryScreen({
         />
       ) : (
         <>
-          <StreakTiles
-            summary={breaks}
-            currentLabel="Since last use"
-            longestLabel="Longest break"
-          />
+          <BreakTiles substanceKey={substanceKey} />
           <AmountsSection substanceKey={substanceKey} pastIngestions={pastIngestions} />
         </>
       )}

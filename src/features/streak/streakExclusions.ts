@@ -1,5 +1,4 @@
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import type { SubstanceCatalog } from '../../domain/substances/catalog';
 import {
   listCatalogItems,
   searchItems,
@@ -7,7 +6,6 @@ import {
   type SearchContext,
   type SearchItem,
 } from '../../domain/substances/search';
-import type { Formatter } from '../../locale/formatter';
 
 export interface ExclusionOption extends SearchItem, MatchDetails {
   isPinned: boolean;
@@ -36,18 +34,4 @@ export function listExclusionOptions(
     .map((match) => ({ ...match, isPinned: pinnedKeys.has(match.substanceKey) }))
     .filter(({ isPinned }) => isPinned || query !== '')
     .sort((first, second) => Number(second.isPinned) - Number(first.isPinned));
-}
-
-/** Returns `None`, the name of the only exclusion, or a count. */
-export function summarizeExclusions(
-  excludedKeys: readonly SubstanceKey[],
-  catalog: SubstanceCatalog,
-  formatter: Formatter,
-): string {
-  const [firstKey] = excludedKeys;
-  if (firstKey === undefined) {
-    return 'None';
-  }
-  const onlySubstance = excludedKeys.length === 1 ? catalog.get(firstKey) : undefined;
-  return onlySubstance?.name ?? formatter.formatCount(excludedKeys.length, 'substance');
 }

@@ -1,0 +1,115 @@
+import { getLimitRanges, getLimitUse, type LimitUse } from '../../domain/goals/limitUse';
+import { getStopSummary } from '../../domain/goals/stopStreaks';
+import type { JournalHistory } from '../../domain/journal/history';
+import type { Goal, LimitGoal, LimitMeasure } from '../../domain/schemas/goal';
+import { countDaysBetween, type LocalDate } from '../../domain/time/localDate';
+import { joinQuantity, markEstimate, type Quantity } from '../../locale/amountLabels';
+import { formatShortDate } from '../../locale/dateLabels';
+import type { Formatter } from '../../locale/formatter';
+import { splitLimitValue } from '../../locale/goalLabels';
+import { describeStreakStart, splitDayCount } from '../../locale/streakLabels';
+
+/** Reads `45 puffs` `today`, `Your limit is 60`, `Yesterday: 55`. */
+export interface GoalText extends Quantity {
+  suffix: string;
+  status: string;
+  previous: string | null;
+}
+
+const PERIOD_LABELS = {
+  day: { current: 'today', previous: 'Yesterday' },
+  week: { current: 'this week', previous: 'Last week' },
+};
+
+/** Doses that `measure` cannot express are counted beside the amount, or in its place. */
+function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): Quantity {
+  if (use.measuredCount === 0 && use.unmeasuredCount > 0) {
+    return splitLimitValue(use.unmeasuredCount, { kind: 'doseCount' }, formatter);
+  }
+  const { value, unit } = splitLimitValue(use.value, measure, formatter);
+  const otherDoses = formatter.formatCount(use.unmeasuredCount, 'other dose');
+  return {
+    value: markEstimate(value, use.isEstimate),
+    unit: use.unmeasuredCount === 0 ? unit : `${unit} + ${otherDoses}`,
+  };
+}
+
+function getLimitText(
+  history: JournalHistory,
+  goal: LimitGoal,
+  firstWeekday: number,
+  formatter: Formatter,
+): GoalText {
+  const { measure } = goal;
+  const labels = PERIOD_LABELS[goal.interval];
+  const { currentRange, previousRange } = getLimitRanges(goal, history.today, firstWeekday);
+  const currentUse = getLimitUse(history, goal, currentRange);
+  const previousUse = getLimitUse(history, goal, previousRange);
+  // A count needs no unit below the current one. A mass does, because its scale varies.
+  const isUnitImplied = measure.kind !== 'baseUnit' && currentUse.unmeasuredCount === 0;
+
+  function describeLimit(): string {
+    const limit = splitLimitValue(goal.value, measure, formatter);
+    const limitText = isUnitImplied ? limit.value : joinQuantity(limit);
+    // 10.04 drinks are shown as 10, which does not read as above 10.
+    const isAbove =
+      currentUse.value > goal.value &&
+      joinQuantity(splitLimitValue(currentUse.value, measure, formatter)) !== joinQuantity(limit);
+    return isAbove ? `Above your limit of ${limitText}` : `Your limit is ${limitText}`;
+  }
+
+  function describePreviousUse(): string {
+    if (previousUse.coverage === 'none') {
+      return 'not logged';
+    }
+    const amount = splitUse(previousUse, measure, formatter);
+    const text =
+      isUnitImplied && previousUse.unmeasuredCount === 0 ? amount.value : joinQuantity(amount);
+    return previousUse.coverage === 'all' ? text : `${text}, partly logged`;
+  }
+
+  return {
+    ...splitUse(currentUse, measure, formatter),
+    suffix: currentUse.coverage === 'all' ? labels.current : `logged ${labels.current}`,
+    status: describeLimit(),
+    previous: `${labels.previous}: ${describePreviousUse()}`,
+  };
+}
+
+export function describeUpcomingStop(goal: Goal, today: LocalDate, formatter: Formatter): string {
+  return `Stopping on ${formatShortDate(goal.startDate, today, formatter)}`;
+}
+
+function getStopText(history: JournalHistory, goal: Goal, formatter: Formatter): GoalText {
+  const { today } = history;
+  const summary = getStopSummary(history, goal.substanceKey);
+  if (summary === null) {
+    return {
+      ...splitDayCount(countDaysBetween(today, goal.startDate), formatter),
+      suffix: 'to go',
+      status: describeUpcomingStop(goal, today, formatter),
+      previous: null,
+    };
+  }
+  const [lastStreak] = summary.pastStreaks;
+  return {
+    ...splitDayCount(summary.current.dayCount, formatter),
+    suffix: 'without',
+    status: describeStreakStart(summary.current, today, formatter),
+    previous:
+      lastStreak === undefined
+        ? null
+        : `Last streak: ${formatter.formatCount(lastStreak.dayCount, 'day')}`,
+  };
+}
+
+export function getGoalText(
+  history: JournalHistory,
+  goal: Goal,
+  firstWeekday: number,
+  formatter: Formatter,
+): GoalText {
+  return goal.kind === 'stop'
+    ? getStopText(history, goal, formatter)
+    : getLimitText(history, goal, firstWeekday, formatter);
+}

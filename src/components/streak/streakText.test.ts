@@ -1,0 +1,26 @@
+import { buildFormatter, buildHistory, NOW } from '../../../test/builders';
+import { buildUses } from '../../../test/statisticsBuilders';
+import { getStreakText } from './streakText';
+
+function getText(experiences, settings = {}) {
+  return getStreakText(buildHistory({ experiences, settings }), Date.parse(NOW), buildFormatter());
+}
+
+const streakExcluded = ['reference:nicotine', 'reference:caffeine', 'reference:sertraline'];
+
+test.each([
+  ['2027-01-02', [], ['Last use Jan 2', 'Longest 32 days']],
+  ['2027-01-02', streakExcluded, ['Not counting Nicotine and 2 more', 'Longest 32 days']],
+  ['2027-01-07', ['reference:caffeine'], ['Not counting Caffeine', 'Last use 33 h 41 min ago']],
+])('after a use on %s and with the exclusions %j, the card reads %j', (date, keys, expected) => {
+  const experiences = buildUses('Alcohol', ['2026-12-01', date]);
+  expect(getText(experiences, { streakExcluded: keys }).footnotes).toEqual(expected);
+});
+
+test('has no count while the time after an old import is unanswered', () => {
+  const [experience] = buildUses('Alcohol', ['2023-09-04']);
+  expect(getText([{ ...experience, importedFrom: 'Journal' }])).toMatchObject({
+    count: null,
+    footnotes: ['No use logged since Sep 4, 2023'],
+  });
+});

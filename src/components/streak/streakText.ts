@@ -1,0 +1,70 @@
+import { findLastUseTime, type JournalHistory } from '../../domain/journal/history';
+import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
+import { listRecentDayStatuses, type DayStatus } from '../../domain/streak/recentDays';
+import { createStreakPredicate, getSoberStreak } from '../../domain/streak/soberStreak';
+import { addDays } from '../../domain/time/localDate';
+import type { Quantity } from '../../locale/amountLabels';
+import { formatShortDate } from '../../locale/dateLabels';
+import type { Formatter } from '../../locale/formatter';
+import {
+  describeLongest,
+  describeRecentUse,
+  describeStreakStart,
+  splitDayCount,
+} from '../../locale/streakLabels';
+
+export interface StreakText {
+  /** Null while the count depends on an answer about the time after an import. */
+  count: Quantity | null;
+  start: string;
+  /** The one or two facts that Journal's card has room for. */
+  footnotes: string[];
+  dayStatuses: DayStatus[];
+}
+
+function describeExclusions(history: JournalHistory): string | null {
+  const [firstKey, ...otherKeys] = history.settings.streakExcluded;
+  if (firstKey === undefined) {
+    return null;
+  }
+  const text = `Not counting ${resolveSubstanceName(history, firstKey)}`;
+  return otherKeys.length === 0 ? text : `${text} and ${otherKeys.length} more`;
+}
+
+/** Returns null if there is no sober streak. */
+export function getStreakText(
+  history: JournalHistory,
+  nowMs: number,
+  formatter: Formatter,
+): StreakText | null {
+  const { summary, gaps } = getSoberStreak(history);
+  if (summary === null) {
+    return null;
+  }
+  const { current, longest } = summary;
+  const { today, settings } = history;
+  const openGap = gaps.find(
+    ({ reason, endDate }) =>
+      reason === 'afterImport' && endDate === addDays(today, -1) && current.origin === 'gap',
+  );
+  const lastUseTime = findLastUseTime(history, createStreakPredicate(settings.streakExcluded));
+  const recentUse = describeRecentUse(lastUseTime, nowMs, formatter);
+  const start =
+    openGap === undefined
+      ? (recentUse ?? describeStreakStart(current, today, formatter))
+      : `No use logged since ${formatShortDate(addDays(openGap.startDate, -1), today, formatter)}`;
+  const exclusions = describeExclusions(history);
+  // "1 day" can be minutes, so the time of a recent use then outranks the longest streak.
+  const needsStart = exclusions === null || (recentUse !== null && current.dayCount > 0);
+  const footnotes = [
+    exclusions,
+    needsStart ? start : null,
+    longest && describeLongest(longest, formatter),
+  ];
+  return {
+    count: openGap === undefined ? splitDayCount(current.dayCount, formatter) : null,
+    start,
+    footnotes: footnotes.filter((footnote) => footnote !== null).slice(0, 2),
+    dayStatuses: listRecentDayStatuses(history),
+  };
+}

@@ -1,0 +1,125 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../components/actions/useAsyncAction';
+import { LongestTile } from '../../components/streak/LongestTile';
+import { DayDot } from '../../components/streak/RecentDaysGrid';
+import { ExclusionsRow, GoalsRow, SoberSinceRow } from '../../components/streak/settingRows';
+import { StreakHeading } from '../../components/streak/StreakHeading';
+import type { StreakText } from '../../components/streak/streakText';
+import { useStreakText } from '../../components/streak/useStreakText';
+import { RECENT_DAY_COUNT, type DayStatus } from '../../domain/streak/recentDays';
+import { getSoberStreak } from '../../domain/streak/soberStreak';
+import { formatExclusions, START_PROMPT } from '../../locale/streakLabels';
+import { updateSettings } from '../../state/settingsActions';
+import { useFormatter, useStore } from '../../state/StoreContext';
+import { useJournalHistory } from '../../state/useJournalHistory';
+import { Card, CardList } from '../../ui/Card';
+import { Column, Row } from '../../ui/layout';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
+import { Screen } from '../../ui/screen/Screen';
+import { Footnote } from '../../ui/Section';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
+import { Tile, TileRow } from '../../ui/Tile';
+import { GapList } from './GapList';
+import { StreakList } from './StreakList';
+
+const LEGEND_ITEMS = [
+  { status: 'sober', label: 'Sober' },
+  { status: 'use', label: 'Use' },
+  { status: 'unknown', label: 'Unknown' },
+] as const;
+
+function CurrentStreakCard({ text }: { text: StreakText }): ReactNode {
+  const legendItems = LEGEND_ITEMS.filter(({ status }) => text.dayStatuses.includes(status));
+  return (
+    <Card background="accentBackground">
+      <Column accessible gap="xxs">
+        <StreakHeading title="Current streak" text={text} />
+        <Row canWrap justify="space-between" style={styles.footer}>
+          <Text variant="caption" color="secondaryText">
+            {text.start}
+          </Text>
+          <Row aria-hidden gap="sm" canWrap style={styles.legend}>
+            {legendItems.map(({ status, label }) => (
+              <Row key={status} gap="xs">
+                <DayDot status={status} />
+                <Text variant="caption" color="secondaryText">
+                  {label}
+                </Text>
+              </Row>
+            ))}
+          </Row>
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+function RecentDaysTile({ dayStatuses }: { dayStatuses: readonly DayStatus[] }): ReactNode {
+  const { formatCount, formatInteger } = useFormatter();
+  const countDays = (status: DayStatus): number =>
+    dayStatuses.filter((candidate) => candidate === status).length;
+  const unknownCount = countDays('unknown');
+  return (
+    <Tile
+      label={`Last ${RECENT_DAY_COUNT} days`}
+      value={formatInteger(countDays('sober'))}
+      suffix={`of ${RECENT_DAY_COUNT - unknownCount} sober`}
+      detail={unknownCount > 0 ? `${formatCount(unknownCount, 'day')} unknown` : 'Including today'}
+    />
+  );
+}
+
+export function StreakScreen(): ReactNode {
+  const store = useStore();
+  const history = useJournalHistory();
+  const text = useStreakText();
+  const { summary, gaps } = getSoberStreak(history);
+  const exclusionsText = formatExclusions(history);
+  const [saveVisibility] = useAsyncAction((isShown: boolean) =>
+    updateSettings(store, { isStreakHidden: !isShown }),
+  );
+
+  return (
+    <Screen>
+      {summary === null || text === null ? (
+        <SummaryCard
+          icon={Sprout}
+          title={START_PROMPT}
+          subtitle="Or set the date since which you’ve been sober."
+        />
+      ) : (
+        <>
+          <CurrentStreakCard text={text} />
+          <TileRow>
+            <LongestTile label="Longest streak" summary={summary} />
+            <RecentDaysTile dayStatuses={text.dayStatuses} />
+          </TileRow>
+        </>
+      )}
+      <CardList>
+        <SoberSinceRow />
+        <ExclusionsRow />
+        <GoalsRow />
+        <SwitchRow
+          icon={Eye}
+          label="Show on Journal"
+          isOn={!history.settings.isStreakHidden}
+          onChange={saveVisibility}
+        />
+      </CardList>
+      {exclusionsText !== null && <Footnote>Not counted: {exclusionsText}.</Footnote>}
+      {gaps.length > 0 && <GapList gaps={gaps} />}
+      {summary !== null && <StreakList summary={summary} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  legend: { flexShrink: 1 },
+});
