@@ -25,9 +25,10 @@ export const browserFiles: FilesService = {
     });
   },
 
-  async saveFile({ name, mimeType, text }) {
+  async saveFile({ name, mimeType, content }) {
+    const blobPart = typeof content === 'string' ? content : new Uint8Array(content);
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([blobPart], { type: mimeType }));
     link.download = name;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -23,8 +23,8 @@ export type FileSaveStatus = 'saved' | 'canceled';
 export interface OutputFile {
   name: string;
   mimeType: string;
-  /** Written as UTF-8. */
-  text: string;
+  /** A string is written as UTF-8. */
+  content: string | Uint8Array;
 }
 
 /** File access through the system pickers. No temporary copy outlives a call. */

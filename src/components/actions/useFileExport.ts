@@ -9,15 +9,15 @@ import { useStore } from '../../state/StoreContext';
 import { useProgress } from './useProgress';
 
 interface FileExport {
-  /** The progress of `createText`, or null while it is not running. */
+  /** The progress of `createContent`, or null while it is not running. */
   progressFraction: number | null;
   exportFile(
-    file: Omit<OutputFile, 'text'>,
-    createText: (onProgress: ProgressListener) => Promise<string>,
+    file: Omit<OutputFile, 'content'>,
+    createContent: (onProgress: ProgressListener) => Promise<OutputFile['content']>,
   ): Promise<FileSaveStatus>;
 }
 
-/** Creates a file's text with progress, then saves it through the system picker. */
+/** Creates a file's content with progress, then saves it through the system picker. */
 export function useFileExport(): FileExport {
   const store = useStore();
   const navigation = useStackNavigation();
@@ -28,15 +28,15 @@ export function useFileExport(): FileExport {
   return {
     progressFraction: isCreating ? progressFraction : null,
 
-    async exportFile(file, createText) {
+    async exportFile(file, createContent) {
       setProgress(0);
       setIsCreating(true);
-      const text = await createText(setProgress).finally(() => setIsCreating(false));
+      const content = await createContent(setProgress).finally(() => setIsCreating(false));
       // The picker would open above another screen, or offer the journal above the lock screen.
       if (!navigation.isFocused() || store.getState().isLocked) {
         throw new UserFacingError('No file was saved, because you left before it was ready.');
       }
-      return files.saveFile({ ...file, text }).catch((cause: unknown) => {
+      return files.saveFile({ ...file, content }).catch((cause: unknown) => {
         throw new StorageError('files.saveFile failed', { cause });
       });
     },

@@ -42,7 +42,7 @@ describe('backup', () => {
   test('is encrypted by default', async () => {
     const { files } = await submitPassphrases('twelve chars', 'twelve chars');
     await screen.findByText('Backup saved');
-    expect(JSON.parse(files.savedFiles[0].text)).toHaveProperty('encryptedJournal');
+    expect(JSON.parse(files.savedFiles[0].content)).toHaveProperty('encryptedJournal');
   });
 
   test('rejects a passphrase of 11 characters', async () => {
@@ -59,7 +59,7 @@ describe('backup', () => {
     const { files } = await saveUnencrypted();
     await screen.findByText('Backup saved');
     expect(files.savedFiles).toMatchObject([
-      { name: 'journal-backup-2027-01-08.json', text: expect.stringContaining('Late shift') },
+      { name: 'journal-backup-2027-01-08.json', content: expect.stringContaining('Late shift') },
     ]);
   });
 
@@ -80,7 +80,7 @@ describe('CSV export', () => {
   async function exportText(services, countText) {
     await pressButton(`Export ${countText}`);
     await screen.findByText(`Exported ${countText}`);
-    return services.files.savedFiles[0].text;
+    return services.files.savedFiles[0].content;
   }
 
   test('leaves titles out by default', async () => {

@@ -169,7 +169,7 @@ describe('pickFile', () => {
 });
 
 describe('saveFile', () => {
-  const file = { name: 'doses #1.csv', mimeType: 'text/csv', text: '\uFEFF100 µg' };
+  const file = { name: 'doses #1.csv', mimeType: 'text/csv', content: '\uFEFF100 µg' };
 
   test('gives the picker a UTF-8 file that has the final name', async () => {
     saveDocuments.mockImplementation(async ({ sourceUris }) => {
@@ -181,6 +181,17 @@ describe('saveFile', () => {
     await saveFile(file);
 
     expect(fs.readFileSync(resolvePath('doses #1.csv'), 'utf8')).toBe('\uFEFF100 µg');
+  });
+
+  test('gives the picker the exact bytes', async () => {
+    saveDocuments.mockImplementation(async ({ sourceUris }) => {
+      fs.copyFileSync(fileURLToPath(sourceUris[0]), resolvePath('saved.pdf'));
+      return [{ error: null }];
+    });
+
+    await saveFile({ ...file, content: Uint8Array.of(0x25, 0, 0xb5, 0xff) });
+
+    expect([...fs.readFileSync(resolvePath('saved.pdf'))]).toEqual([0x25, 0, 0xb5, 0xff]);
   });
 
   test('deletes the source file after saving', async () => {

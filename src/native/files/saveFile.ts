@@ -1,14 +1,21 @@
 import { saveDocuments } from '@react-native-documents/picker';
+import { base64 } from '@scure/base';
 import { FileSystem } from 'react-native-file-access';
 import type { FileSaveStatus, OutputFile } from '../../services/services';
 import { runFilePicker } from './filePicker';
 import { createTemporaryDirectory } from './temporaryFiles';
 
-export async function saveFile({ name, mimeType, text }: OutputFile): Promise<FileSaveStatus> {
+function writeFile(path: string, content: OutputFile['content']): Promise<void> {
+  return typeof content === 'string'
+    ? FileSystem.writeFile(path, content, 'utf8')
+    : FileSystem.writeFile(path, base64.encode(content), 'base64');
+}
+
+export async function saveFile({ name, mimeType, content }: OutputFile): Promise<FileSaveStatus> {
   const directory = await createTemporaryDirectory();
   try {
     // iOS ignores `fileName` and proposes the name of the source file.
-    await FileSystem.writeFile(`${directory}/${name}`, text, 'utf8');
+    await writeFile(`${directory}/${name}`, content);
     const sourceUri = `file://${encodeURI(directory)}/${encodeURIComponent(name)}`;
     const savedFiles = await runFilePicker(() =>
       saveDocuments({ sourceUris: [sourceUri], fileName: name, mimeType, copy: true }),
