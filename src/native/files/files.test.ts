@@ -237,7 +237,7 @@ describe('deleteTemporaryFiles', () => {
   test('deletes the source file of a save that never finished', async () => {
     await new Promise((onPickerOpen) => {
       saveDocuments.mockImplementation(() => new Promise(() => onPickerOpen()));
-      saveFile({ name: 'backup.json', mimeType: 'application/json', text: '{}' });
+      saveFile({ name: 'backup.json', mimeType: 'application/json', content: '{}' });
     });
 
     await deleteTemporaryFiles();
