@@ -13,13 +13,15 @@ import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling
 import Settings from 'lucide-react-native/icons/settings';
 import { useMemo, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { TabRootName } from '../navigation/routes';
+import type { StackParamList, TabRootName } from '../navigation/routes';
 import { Icon } from '../ui/graphics/Icon';
 import { useTheme } from '../ui/theme/ThemeContext';
 import type { Theme } from '../ui/theme/tokens';
 import { TabStack } from './TabStack';
 
 const TAB_BAR_HEIGHT = 56;
+
+const FULL_SCREEN_ROUTES: (keyof StackParamList)[] = ['HelperSummary', 'Reflection'];
 
 const TABS: { rootName: TabRootName; icon: LucideIcon }[] = [
   { rootName: 'Journal', icon: BookOpen },
@@ -62,7 +64,9 @@ export function TabNavigator(): ReactNode {
           tabBarLabelStyle: { fontSize: 11, lineHeight: 14 },
           tabBarStyle: {
             height: TAB_BAR_HEIGHT + insets.bottom,
-            display: getFocusedRouteNameFromRoute(route) === 'HelperSummary' ? 'none' : 'flex',
+            display: FULL_SCREEN_ROUTES.some((name) => name === getFocusedRouteNameFromRoute(route))
+              ? 'none'
+              : 'flex',
           },
         })}
       >

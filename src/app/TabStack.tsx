@@ -18,6 +18,7 @@ import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDet
 import { ExperienceEditorScreen } from '../features/journal/editor/ExperienceEditorScreen';
 import { HelperSummaryScreen } from '../features/journal/helperSummary/HelperSummaryScreen';
 import { JournalScreen } from '../features/journal/list/JournalScreen';
+import { ReflectionScreen } from '../features/journal/reflection/ReflectionScreen';
 import { MoodEntryScreen } from '../features/mood/entry/MoodEntryScreen';
 import { MoodScreen } from '../features/mood/MoodScreen';
 import { DeleteAllDataScreen } from '../features/settings/DeleteAllDataScreen';
@@ -91,6 +92,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         component={HelperSummaryScreen}
         options={{ title: 'What I took' }}
       />
+      <Screen name="Reflection" component={ReflectionScreen} />
 
       <Screen name="MoodEntry" component={MoodEntryScreen} />
 

@@ -17,6 +17,7 @@ export type StackParamList = Record<TabRootName, undefined> & {
   ExperienceEditor: { experienceId?: string; date?: LocalDate };
   ExperienceDetail: { experienceId: string };
   HelperSummary: undefined;
+  Reflection: { experienceId: string };
 
   /** `moodEntryId` names a stored entry or a draft. `date` and `mood` preset the form. */
   MoodEntry: { moodEntryId?: string; date?: LocalDate; mood?: MoodLevel };

@@ -77,7 +77,7 @@ export function planExperienceDeletion(store: Store, experience: Experience): Jo
     ...planDraftRemoval(
       store,
       (draft) =>
-        recordIds.has(draft.kind === 'timedNote' ? draft.experienceId : draft.id) ||
+        recordIds.has('experienceId' in draft ? draft.experienceId : draft.id) ||
         isEditorSheetDraft(draft, experience.id),
     ),
   };

@@ -24,7 +24,10 @@ export interface DraftControls {
 }
 
 /** Stores `draft` while `hasChanges`, so that it survives the process. */
-function useStoredDraft(draft: Draft, { hasChanges, isSubmitting }: FormStatus): DraftControls {
+export function useStoredDraft(
+  draft: Draft,
+  { hasChanges, isSubmitting }: FormStatus,
+): DraftControls {
   const store = useStore();
   const { lifecycle } = useServices();
   const reportFailure = useReportFailure();

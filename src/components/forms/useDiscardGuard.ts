@@ -2,36 +2,49 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
 import { dismissToasts } from '../../ui/feedback/toast';
+import { useAsyncAction } from '../actions/useAsyncAction';
 import { useConfirmDiscard } from '../actions/useConfirm';
 
-/**
- * Asks before the screen is removed while `hasChanges`. Call `releaseGuard` after saving, before
- * navigating away.
- */
-export function useDiscardGuard(
+interface RemovalGuard {
+  /** Call it after saving, before navigating away. */
+  releaseGuard: () => void;
+}
+
+/** While `hasChanges`, the screen is removed only if `confirmRemoval` resolves to true. */
+export function useRemovalGuard(
   hasChanges: boolean,
-  onDiscard?: () => void,
-): { releaseGuard: () => void } {
+  confirmRemoval: () => Promise<boolean>,
+): RemovalGuard {
   const navigation = useStackNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const isReleasedRef = useRef(false);
 
-  async function handleRemoval(action: NavigationAction): Promise<void> {
-    if (isReleasedRef.current) {
-      navigation.dispatch(action);
-    } else if (await confirmDiscard()) {
-      // A remaining toast would describe a change that has just been discarded.
-      dismissToasts();
-      onDiscard?.();
+  const [requestRemoval] = useAsyncAction(async (action: NavigationAction) => {
+    if (await confirmRemoval()) {
       navigation.dispatch(action);
     }
-  }
+  });
 
-  usePreventRemove(hasChanges, ({ data }) => void handleRemoval(data.action));
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    isReleasedRef.current ? navigation.dispatch(action) : requestRemoval(action),
+  );
 
   return {
     releaseGuard() {
       isReleasedRef.current = true;
     },
   };
+}
+
+/** Asks whether to discard the changes before the screen is removed. */
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): RemovalGuard {
+  const confirmDiscard = useConfirmDiscard();
+  return useRemovalGuard(hasChanges, async () => {
+    const isConfirmed = await confirmDiscard();
+    if (isConfirmed) {
+      // A remaining toast would describe a change that has just been discarded.
+      dismissToasts();
+      onDiscard?.();
+    }
+    return isConfirmed;
+  });
 }

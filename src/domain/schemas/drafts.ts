@@ -74,6 +74,18 @@ const timedNoteDraftSchema = z.object({
 });
 export type TimedNoteDraft = z.infer<typeof timedNoteDraftSchema>;
 
+const reflectionValuesSchema = experienceValuesSchema.pick({ notes: true });
+
+const reflectionDraftSchema = z.object({
+  kind: z.literal('reflection'),
+  /** From `getReflectionDraftId`. */
+  id: idSchema,
+  experienceId: idSchema,
+  original: reflectionValuesSchema,
+  edited: reflectionValuesSchema,
+});
+export type ReflectionDraft = z.infer<typeof reflectionDraftSchema>;
+
 const moodDraftSchema = z.object({
   kind: z.literal('moodEntry'),
   id: idSchema,
@@ -89,6 +101,7 @@ export const draftsSchema = z.array(
     experienceDraftSchema,
     ingestionDraftSchema,
     timedNoteDraftSchema,
+    reflectionDraftSchema,
     moodDraftSchema,
   ]),
 );

@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useFileExport } from '../../components/actions/useFileExport';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useFormSubmission, type SubmitStatus } from '../../components/forms/useFormSubmission';
+import { UnencryptedNotice } from '../../components/UnencryptedNotice';
 import { serializeBackup } from '../../formats/backup/serializeBackup';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
@@ -18,7 +19,6 @@ import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { backupFormSchema, type BackupFormOutput } from './backupFormSchema';
 import { PassphraseFields } from './PassphraseFields';
-import { UnencryptedNotice } from './UnencryptedNotice';
 
 export function CreateBackupScreen({ navigation }: StackScreenProps<'CreateBackup'>): ReactNode {
   const store = useStore();

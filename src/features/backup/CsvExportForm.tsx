@@ -2,6 +2,7 @@ import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { useFileExport } from '../../components/actions/useFileExport';
+import { UnencryptedNotice } from '../../components/UnencryptedNotice';
 import type { CsvOptions } from '../../formats/csv/serializeCsv';
 import { useFormatter, useStore } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
@@ -12,7 +13,6 @@ import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
-import { UnencryptedNotice } from './UnencryptedNotice';
 
 const EXPORT_TEXTS = {
   ingestions: { singular: 'ingestion', plural: 'ingestions', privateText: 'Titles and notes' },

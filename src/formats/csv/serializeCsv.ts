@@ -2,8 +2,8 @@ import Papa from 'papaparse';
 import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import { FORMULA_START } from './formulaEscape';
 
-/** Without it, Excel reads UTF-8 as Windows-1252 and shows `µg` as `Âµg`. */
-const BYTE_ORDER_MARK = '\uFEFF';
+/** Without it, Excel and some text viewers read UTF-8 as Windows-1252 and show `µg` as `Âµg`. */
+export const BYTE_ORDER_MARK = '\uFEFF';
 
 export interface CsvColumn<Item> {
   header: string;

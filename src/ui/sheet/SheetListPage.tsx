@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { SectionListItem } from '../lists/SectionListItem';
+import { KeyboardInsetView } from '../screen/KeyboardInsetView';
 import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { SPACING } from '../theme/tokens';
-import { KeyboardInsetView } from './KeyboardInsetView';
 import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 

@@ -11,6 +11,7 @@ import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 import { ActionTile } from './ActionTile';
+import { WriteTile } from './ExperienceReflection';
 
 export function ExperienceActions({ experience }: { experience: Experience }): ReactNode {
   const navigation = useStackNavigation();
@@ -40,6 +41,7 @@ export function ExperienceActions({ experience }: { experience: Experience }): R
         accessibilityLabel="Add note"
         onPress={() => openSheet(<TimedNoteSheet experience={experience} />)}
       />
+      <WriteTile experienceId={experience.id} />
       {isRunning && (
         <ActionTile
           icon={HeartHandshake}

@@ -58,7 +58,7 @@ export function ExperienceDetail({ experience }: { experience: DatedExperience }
       footer={
         <Column gap="md">
           <CollapsedNotices report={noticeReport} />
-          <ExperienceReflection experience={record} />
+          <ExperienceReflection experience={experience} />
         </Column>
       }
       bottomPadding={SPACING.lg}

@@ -1,14 +1,42 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import FileText from 'lucide-react-native/icons/file-text';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import type { Experience } from '../../../domain/schemas/experience';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { useStackNavigation } from '../../../navigation/routes';
+import { getReflectionDraftId } from '../../../state/reflectionActions';
+import { useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
-import { RowContent } from '../../../ui/lists/ListRow';
+import { ListRow, RowContent } from '../../../ui/lists/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { useSaveTextFile } from '../reflection/useSaveTextFile';
+import { ActionTile } from './ActionTile';
 import { RatingStars } from './RatingStars';
 
-/** The rating, the notes and the import source, where the experience has them. */
-export function ExperienceReflection({ experience }: { experience: Experience }): ReactNode {
-  const { rating, notes, importedFrom } = experience;
+function useReflectionEditor(experienceId: string): { hasDraft: boolean; openEditor: () => void } {
+  const navigation = useStackNavigation();
+  const draftId = getReflectionDraftId(experienceId);
+  return {
+    hasDraft: useStoreState(({ drafts }) => drafts.some(({ id }) => id === draftId)),
+    openEditor: () => navigation.navigate('Reflection', { experienceId }),
+  };
+}
+
+export function WriteTile({ experienceId }: { experienceId: string }): ReactNode {
+  const { hasDraft, openEditor } = useReflectionEditor(experienceId);
+  return hasDraft ? (
+    <ActionTile icon={FilePenLine} label="Continue draft" onPress={openEditor} />
+  ) : (
+    <ActionTile icon={PenLine} label="Write about it" onPress={openEditor} />
+  );
+}
+
+/** The rating, the notes and the import source, where the experience has them, and its export. */
+export function ExperienceReflection({ experience }: { experience: DatedExperience }): ReactNode {
+  const { id, rating, notes, importedFrom } = experience.record;
+  const { hasDraft, openEditor } = useReflectionEditor(id);
+  const saveTextFile = useSaveTextFile();
   return (
     <>
       {rating !== null && (
@@ -25,6 +53,15 @@ export function ExperienceReflection({ experience }: { experience: Experience })
           </Card>
         </Section>
       )}
+      <CardList>
+        {notes !== '' && <ListRow icon={PenLine} label="Continue writing" onPress={openEditor} />}
+        <ListRow
+          icon={FileText}
+          label="Save as text file"
+          description={hasDraft ? 'Without your unsaved draft' : undefined}
+          onPress={() => saveTextFile(experience, notes)}
+        />
+      </CardList>
       {importedFrom !== null && <Footnote>Imported from {importedFrom}</Footnote>}
     </>
   );

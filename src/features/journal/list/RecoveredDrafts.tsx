@@ -5,9 +5,11 @@ import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/acti
 import { useConfirmDiscard } from '../../../components/actions/useConfirm';
 import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import { createDeletedError } from '../../../domain/journal/formSave';
+import { findExperience } from '../../../domain/journal/snapshot';
 import type { Draft, IngestionDraft } from '../../../domain/schemas/drafts';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { toStoredTime } from '../../../domain/time/timeSelection';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
 import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -27,6 +29,7 @@ const DRAFT_TITLES: Record<Draft['kind'], string> = {
   experience: 'Unsaved experience',
   ingestion: 'Unsaved ingestion',
   timedNote: 'Unsaved note',
+  reflection: 'Unsaved writing',
   moodEntry: 'Unsaved mood entry',
 };
 
@@ -34,6 +37,12 @@ function describeDraft(draft: Draft, state: StoreState): string {
   const { journal, formatter, today } = state;
   if (draft.kind === 'moodEntry') {
     return formatter.formatDate(draft.date, 'longWeekdayMonthDay');
+  }
+  if (draft.kind === 'reflection') {
+    const experience = findExperience(journal, draft.experienceId);
+    return experience === undefined
+      ? 'Deleted experience'
+      : getExperienceTitle(experience, journal.catalog, formatter);
   }
   if (draft.kind === 'experience') {
     const ingestionCount = listDraftIngestions(journal, draft).length;
@@ -72,6 +81,8 @@ function useOpenDraft(): (draft: Draft) => void {
     switch (draft.kind) {
       case 'experience':
         return navigation.navigate('ExperienceEditor', { experienceId: draft.id });
+      case 'reflection':
+        return navigation.navigate('Reflection', { experienceId: draft.experienceId });
       case 'moodEntry':
         return navigation.navigate('MoodEntry', { moodEntryId: draft.id });
       case 'ingestion':

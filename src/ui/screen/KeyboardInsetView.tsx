@@ -8,7 +8,7 @@ interface KeyboardInsetViewProps extends PropsWithChildren {
   minInset?: number;
 }
 
-/** Fills the part of a full-height sheet that is above the keyboard. */
+/** Fills its parent above the keyboard. The parent must reach the bottom of the window. */
 export function KeyboardInsetView({ minInset = 0, children }: KeyboardInsetViewProps): ReactNode {
   // The library reports the height as a translation, so it is negative.
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();

@@ -1,6 +1,6 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
-import { Notice } from '../../ui/feedback/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 export function UnencryptedNotice(): ReactNode {
   return (

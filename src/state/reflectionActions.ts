@@ -1,0 +1,31 @@
+import type { ReflectionDraft } from '../domain/schemas/drafts';
+import { applyChangedFields } from '../lib/changedFields';
+import { findDraft, planDraftRemoval } from './draftActions';
+import { planExperienceUpdate, requireExperience } from './experienceActions';
+import type { Store } from './store';
+
+/** Differs from `experienceId`, which identifies the draft of the experience editor. */
+export function getReflectionDraftId(experienceId: string): string {
+  return `reflection:${experienceId}`;
+}
+
+/** Returns the stored draft of the experience's notes, or else one that changes nothing. */
+export function getReflectionDraft(store: Store, experienceId: string): ReflectionDraft {
+  const id = getReflectionDraftId(experienceId);
+  const storedDraft = findDraft(store, 'reflection', id);
+  if (storedDraft !== undefined) {
+    return storedDraft;
+  }
+  const original = { notes: requireExperience(store, experienceId).notes.trim() };
+  return { kind: 'reflection', id, experienceId, original, edited: original };
+}
+
+/** Stores the notes if `draft` changed them, and removes the stored draft in the same commit. */
+export function saveReflection(store: Store, draft: ReflectionDraft): Promise<void> {
+  return store.commitChange(() => ({
+    ...planExperienceUpdate(store, draft.experienceId, ({ notes }) =>
+      applyChangedFields({ notes }, draft),
+    ),
+    ...planDraftRemoval(store, ({ id }) => id === draft.id),
+  }));
+}
