@@ -3,6 +3,8 @@ import { createFakeClock } from '../dev/services/fakeClock';
 import { createFakeLocale } from '../dev/services/fakeLocale';
 import { createFakeStorage } from '../dev/services/fakeStorage';
 import { webCryptoRandom } from '../dev/services/webCryptoRandom';
+import { listDailyLogIngestions } from '../src/domain/journal/dailyLog';
+import { isExperience, listJournalEntries } from '../src/domain/journal/journalEntries';
 import { toJournal } from '../src/domain/journal/snapshot';
 import { logIngestions } from '../src/state/ingestionActions';
 import { openStore } from '../src/state/store';
@@ -30,6 +32,17 @@ export function addIngestion(store, experienceId, ingestion) {
 
 export function startExperience(store, ingestion) {
   return logIngestions(store, [ingestion], { kind: 'newExperience' });
+}
+
+/** Returns each row of Journal as its kind, date and doses: `log 2027-01-08: 50 95`. */
+export function listEntryDoses(store) {
+  const { journal } = store.getState();
+  return listJournalEntries(journal.experiences).map((entry) => {
+    const [kind, ingestions] = isExperience(entry)
+      ? ['experience', entry.ingestions]
+      : ['log', listDailyLogIngestions(journal, entry.startDate)];
+    return `${kind} ${entry.startDate}: ${ingestions.map(({ record }) => record.dose).join(' ')}`;
+  });
 }
 
 /** Returns the journal that the next launch would read. */

@@ -13,8 +13,14 @@ import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { GoalEditorScreen } from '../features/goals/GoalEditorScreen';
 import { GoalsScreen } from '../features/goals/GoalsScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
-import { getDetailScreenOptions } from '../features/journal/detail/detailScreenOptions';
-import { ExperienceDetailScreen } from '../features/journal/detail/ExperienceDetailScreen';
+import {
+  DAILY_LOG_SCREEN_OPTIONS,
+  DailyLogScreen,
+} from '../features/journal/detail/DailyLogScreen';
+import {
+  ExperienceDetailScreen,
+  getDetailScreenOptions,
+} from '../features/journal/detail/ExperienceDetailScreen';
 import { ExperienceEditorScreen } from '../features/journal/editor/ExperienceEditorScreen';
 import { HelperSummaryScreen } from '../features/journal/helperSummary/HelperSummaryScreen';
 import { JournalScreen } from '../features/journal/list/JournalScreen';
@@ -87,6 +93,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         component={ExperienceDetailScreen}
         options={getDetailScreenOptions}
       />
+      <Screen name="DailyLog" component={DailyLogScreen} options={DAILY_LOG_SCREEN_OPTIONS} />
       <Screen
         name="HelperSummary"
         component={HelperSummaryScreen}

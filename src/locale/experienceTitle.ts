@@ -2,6 +2,8 @@ import type { DatedExperience, DatedIngestion } from '../domain/journal/datedRec
 import { getSubstanceName, type SubstanceCatalog } from '../domain/substances/catalog';
 import type { Formatter } from './formatter';
 
+export const DAILY_LOG_TITLE = 'Daily log';
+
 /**
  * Returns the title of an experience that the user left untitled. It is derived, not stored, so it
  * follows a corrected substance or date.
@@ -21,4 +23,21 @@ export function getExperienceTitle(
   formatter: Formatter,
 ): string {
   return record.title === '' ? getDefaultTitle(firstIngestion, catalog, formatter) : record.title;
+}
+
+interface EntryCounts {
+  experienceCount: number;
+  dailyLogCount: number;
+}
+
+/** Returns text such as `2 experiences and 14 daily logs`, without a count of 0. */
+export function formatEntryCounts(
+  { experienceCount, dailyLogCount }: EntryCounts,
+  { formatCount }: Formatter,
+): string {
+  const countTexts = [
+    experienceCount > 0 && formatCount(experienceCount, 'experience'),
+    dailyLogCount > 0 && formatCount(dailyLogCount, 'daily log'),
+  ];
+  return countTexts.filter(Boolean).join(' and ');
 }

@@ -16,6 +16,7 @@ export type StackParamList = Record<TabRootName, undefined> & {
   /** `experienceId` names a stored experience or a draft. `date` is the day of a new one. */
   ExperienceEditor: { experienceId?: string; date?: LocalDate };
   ExperienceDetail: { experienceId: string };
+  DailyLog: { date: LocalDate };
   HelperSummary: undefined;
   Reflection: { experienceId: string };
 

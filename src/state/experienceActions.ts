@@ -3,7 +3,7 @@ import { applyDraft, createEmptyExperience } from '../domain/journal/experienceD
 import { createDeletedError, createDuplicateError } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
 import { findExperience } from '../domain/journal/snapshot';
-import type { ExperienceDraft } from '../domain/schemas/drafts';
+import type { Draft, ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
 import { listBrandPreferences } from '../domain/substances/brandNames';
 import { excludeNewMedications } from '../domain/substances/usageType';
@@ -33,13 +33,13 @@ export function createRecord(store: Store): Experience {
 /** Throws if one of `experiences` gains an ingestion whose ID the journal already holds. */
 export function planExperienceSave(store: Store, ...experiences: Experience[]): JournalChange {
   const { journal } = store.getState();
-  const storedIds = new Set(
+  const storedIngestions = new Map(
     experiences
       .flatMap(({ id }) => findStoredExperience(store, id)?.ingestions ?? [])
-      .map(({ id }) => id),
+      .map((ingestion) => [ingestion.id, ingestion]),
   );
   const ingestions = experiences.flatMap((experience) => experience.ingestions);
-  const newIngestions = ingestions.filter(({ id }) => !storedIds.has(id));
+  const newIngestions = ingestions.filter(({ id }) => !storedIngestions.has(id));
   if (
     new Set(ingestions.map(({ id }) => id)).size < ingestions.length ||
     newIngestions.some(({ id }) => store.hasIngestion(id))
@@ -55,7 +55,8 @@ export function planExperienceSave(store: Store, ...experiences: Experience[]): 
     // A new ingestion comes from a form that showed its notices.
     ...recordSeenCombinations(journal, newIngestions),
   };
-  return excludeNewMedications(change, journal, newIngestions);
+  const changedIngestions = ingestions.filter((item) => item !== storedIngestions.get(item.id));
+  return excludeNewMedications(change, journal, changedIngestions);
 }
 
 type GetChangedFields = (experience: Experience) => Partial<Experience>;
@@ -69,17 +70,30 @@ export function planExperienceUpdate(
   return planExperienceSave(store, { ...experience, ...getChangedFields(experience) });
 }
 
-/** Also deletes the drafts that edit `experience` or its entries, since they hold copies of them. */
-export function planExperienceDeletion(store: Store, experience: Experience): JournalChange {
+/** Stores `records`, among which ingestions were moved. One that has none left is deleted. */
+export function planRegrouping(store: Store, records: readonly Experience[]): JournalChange {
+  const updatedAt = store.createTimestamp();
+  const keptRecords = records.filter(({ ingestions }) => ingestions.length > 0);
+  const emptyRecords = records.filter(({ ingestions }) => ingestions.length === 0);
+  return {
+    savedRecords: { experiences: keptRecords.map((record) => ({ ...record, updatedAt })) },
+    deletedIds: { experiences: emptyRecords.map(({ id }) => id) },
+  };
+}
+
+/** Returns a test for the drafts that edit `experience` or one of its entries. */
+export function createDraftPredicate(experience: Experience): (draft: Draft) => boolean {
   const recordIds = new Set([experience, ...experience.ingestions].map(({ id }) => id));
+  return (draft) =>
+    recordIds.has('experienceId' in draft ? draft.experienceId : draft.id) ||
+    isEditorSheetDraft(draft, experience.id);
+}
+
+/** Also deletes the drafts of `experience`, since they hold copies of its content. */
+export function planExperienceDeletion(store: Store, experience: Experience): JournalChange {
   return {
     deletedIds: { experiences: [experience.id] },
-    ...planDraftRemoval(
-      store,
-      (draft) =>
-        recordIds.has('experienceId' in draft ? draft.experienceId : draft.id) ||
-        isEditorSheetDraft(draft, experience.id),
-    ),
+    ...planDraftRemoval(store, createDraftPredicate(experience)),
   };
 }
 

@@ -3,16 +3,20 @@ import { applyIngestionEdit } from '../domain/ingestion/ingestionEdit';
 import { placeIngestions } from '../domain/ingestion/placeIngestions';
 import { omitIngestionChange } from '../domain/journal/experienceDraft';
 import { resolveFormSave, upsertById } from '../domain/journal/formSave';
+import type { JournalChange } from '../domain/journal/journal';
 import { findExperience } from '../domain/journal/snapshot';
+import { listMovedRecords } from '../domain/organize/moveIngestions';
 import type { EntryTarget } from '../domain/schemas/entryTarget';
+import type { Experience } from '../domain/schemas/experience';
 import type { Ingestion } from '../domain/schemas/ingestion';
-import type { Edit } from '../lib/changedFields';
+import { isSameValue, type Edit } from '../lib/changedFields';
 import { planDrafts, type DraftChange } from './draftActions';
 import {
   createRecord,
   planExperienceDeletion,
   planExperienceSave,
-  planExperienceUpdate,
+  planRegrouping,
+  requireExperience,
 } from './experienceActions';
 import type { Store } from './store';
 import { commitUndoableChange, type Undo } from './undo';
@@ -47,16 +51,34 @@ export function logIngestions(
   });
 }
 
+/** A dose of a daily log that is corrected to an occasional substance leaves the log. */
+function planIngestionUpdate(
+  store: Store,
+  stored: Experience,
+  edit: Edit<Ingestion>,
+): JournalChange {
+  const { journal, nowMs } = store.getState();
+  const ingestion = resolveFormSave(stored.ingestions, edit, 'ingestion', applyIngestionEdit);
+  const record = { ...stored, ingestions: upsertById(stored.ingestions, ingestion) };
+  const target = getDefaultTarget(journal, ingestion, nowMs);
+  const hasOtherSubstance = !isSameValue(edit.original.substanceRef, edit.edited.substanceRef);
+  if (record.kind === 'dailyLog' && hasOtherSubstance && target.kind !== 'dailyLog') {
+    const move = { sources: [record], ingestionIds: new Set([ingestion.id]), target };
+    return planRegrouping(
+      store,
+      listMovedRecords(journal, move, () => createRecord(store)),
+    );
+  }
+  return planExperienceSave(store, record);
+}
+
 export function updateIngestion(
   store: Store,
   experienceId: string,
   edit: Edit<Ingestion>,
 ): Promise<Undo> {
   return commitUndoableChange(store, () => ({
-    ...planExperienceUpdate(store, experienceId, ({ ingestions }) => {
-      const ingestion = resolveFormSave(ingestions, edit, 'ingestion', applyIngestionEdit);
-      return { ingestions: upsertById(ingestions, ingestion) };
-    }),
+    ...planIngestionUpdate(store, requireExperience(store, experienceId), edit),
     ...planIngestionDraftRemoval(store, edit.edited.id),
   }));
 }

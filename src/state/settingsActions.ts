@@ -2,6 +2,8 @@ import type { JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import type { Settings } from '../domain/schemas/settings';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
+import type { UsageType } from '../domain/schemas/usageType';
+import { applyStreakExclusion, planUsageType } from '../domain/substances/usageType';
 import type { ProgressListener } from '../lib/progress';
 import { UserFacingError } from '../lib/userFacingError';
 import type { FilesService } from '../services/services';
@@ -24,11 +26,17 @@ export function setStreakExclusion(
   substanceKey: SubstanceKey,
   isExcluded: boolean,
 ): Promise<void> {
-  return store.commitChange(({ settings }) => {
-    const otherKeys = settings.streakExcluded.filter((key) => key !== substanceKey);
-    const streakExcluded = isExcluded ? [...otherKeys, substanceKey] : otherKeys;
-    return { settings: { ...settings, streakExcluded } };
-  });
+  return store.commitChange(({ settings }) => ({
+    settings: applyStreakExclusion(settings, substanceKey, isExcluded),
+  }));
+}
+
+export function setUsageType(
+  store: Store,
+  substanceKey: SubstanceKey,
+  usageType: UsageType,
+): Promise<void> {
+  return store.commitChange((journal) => planUsageType(journal, substanceKey, usageType));
 }
 
 /** Records `promptId` as answered, in one commit with the change that the answer makes. */

@@ -25,7 +25,7 @@ testScreen('days-start-chooser', async (app) => {
 
 testScreen('days-journal', async (app) => {
   await app.openJournal(JOURNAL);
-  return app.getText('UTC−5');
+  return app.getText(/ PM UTC−5$/);
 });
 
 testScreen('days-other-zone-detail', async (app) => {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { listDailyLogIngestions } from '../../domain/journal/dailyLog';
 import type { LocalDate } from '../../domain/time/localDate';
+import { DAILY_LOG_TITLE } from '../../locale/experienceTitle';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
@@ -32,15 +33,11 @@ export const DailyLogRow = memo(function DailyLogRow({ date }: { date: LocalDate
   return (
     <Touchable
       aria-label={joinLabelParts([
-        'Daily log',
+        DAILY_LOG_TITLE,
         formatter.formatDate(date, 'full'),
         ...labels.map(({ text }) => text),
       ])}
-      onPress={() =>
-        ingestions
-          .slice(0, 1)
-          .forEach(({ experienceId }) => navigation.navigate('ExperienceDetail', { experienceId }))
-      }
+      onPress={() => navigation.navigate('DailyLog', { date })}
       style={styles.row}
     >
       <DateColumn date={date} />

@@ -13,10 +13,15 @@ function renderRow(entry: JournalEntry): ReactNode {
   );
 }
 
+function getRowType(entry: JournalEntry): string {
+  return isExperience(entry) ? 'experience' : 'dailyLog';
+}
+
 interface EntryListProps {
   entries: readonly JournalEntry[];
   header: ReactElement;
   bottomPadding?: number;
+  scrollResetKey?: string;
 }
 
 /** A virtualized list of experiences and daily logs in month sections. */
@@ -31,6 +36,7 @@ export function EntryList({ entries, ...props }: EntryListProps): ReactNode {
       items={entries}
       getKey={getEntryKey}
       getSectionTitle={getSectionTitle}
+      getRowType={getRowType}
       renderRow={renderRow}
       {...props}
     />

@@ -2,10 +2,9 @@ import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
-import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import { isExperienceActive } from '../../domain/timeline/running';
 import { getExperienceTitle } from '../../locale/experienceTitle';
-import { formatEntryClockTime, formatForeignOffset } from '../../locale/timeLabels';
+import { formatEntryTime } from '../../locale/timeLabels';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
@@ -16,6 +15,9 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
+import { MiniTimeline } from '../timeline/MiniTimeline';
+import { DateColumn } from './DateColumn';
+import { listTotalLabels } from './totalLabels';
 
 interface ExperienceRowProps {
   experience: DatedExperience;
@@ -28,24 +30,27 @@ export const ExperienceRow = memo(function ExperienceRow({
   experience,
   caption,
 }: ExperienceRowProps): ReactNode {
-  const { record, firstIngestion, startMs, startDate } = experience;
+  const { record, ingestions, firstIngestion, startMs, startDate } = experience;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const getSubstanceColor = useSubstanceColors();
-  const catalog = useStoreState((state) => state.journal.catalog);
+  const catalog = useStoreState(({ journal }) => journal.catalog);
+  const substancePreferences = useStoreState(({ journal }) => journal.substancePreferences);
   const isActive = useStoreState(({ nowMs }) => isExperienceActive(experience, catalog, nowMs));
   const isUpcoming = useStoreState(({ nowMs }) => nowMs < startMs);
 
   const title = getExperienceTitle(experience, catalog, formatter);
-  const substances = groupBySubstance(experience.ingestions, catalog);
-  const clockText = formatEntryClockTime(firstIngestion.record.time, formatter);
-  const offsetText = formatForeignOffset(firstIngestion.record.time, formatter);
+  const totals = listTotalLabels(ingestions, { catalog, substancePreferences }, formatter);
+  const noteCount = record.timedNotes.length + (record.notes === '' ? 0 : 1);
+  const details = [
+    formatEntryTime(firstIngestion.record.time, formatter),
+    ...(noteCount === 0 ? [] : [formatter.formatCount(noteCount, 'note')]),
+  ];
   const labelParts = [
     title,
     formatter.formatDate(startDate, 'full'),
-    clockText,
-    offsetText,
-    ...substances.map(({ name }) => name),
+    ...details,
+    ...totals.map(({ text }) => text),
     caption,
     isActive && 'Active',
     isUpcoming && 'Upcoming',
@@ -58,35 +63,28 @@ export const ExperienceRow = memo(function ExperienceRow({
       onPress={() => navigation.navigate('ExperienceDetail', { experienceId: record.id })}
       style={styles.row}
     >
-      <Column align="center" style={styles.date}>
-        <Text variant="caption" color="secondaryText">
-          {formatter.formatDate(startDate, 'weekday')}
-        </Text>
-        <Text variant="heading" isTabular>
-          {formatter.formatDate(startDate, 'day')}
-        </Text>
-      </Column>
-      <Column isFlexible gap="sm">
-        <Row gap="sm">
-          <Text weight="semibold" numberOfLines={2} isFlexible>
-            {title}
-          </Text>
-          {record.isFavorite && <Icon icon={Star} size={14} isFilled />}
-          <Text variant="footnote" color="secondaryText" isTabular>
-            {clockText}
-          </Text>
+      <DateColumn date={startDate} />
+      <Column isFlexible style={styles.content}>
+        <Row gap="xs">
+          <Column isFlexible>
+            <Row gap="xs">
+              <Text weight="semibold" numberOfLines={2}>
+                {title}
+              </Text>
+              {record.isFavorite && <Icon icon={Star} size={14} isFilled />}
+            </Row>
+            <Text variant="footnote" color="secondaryText">
+              {details.join(' · ')}
+            </Text>
+          </Column>
+          <MiniTimeline experience={experience} />
         </Row>
         <Row gap="xs" canWrap>
-          {substances.map(({ substanceKey, name }) => (
-            <ColorBadge key={substanceKey} label={name} color={getSubstanceColor(substanceKey)} />
+          {totals.map(({ substanceKey, text }) => (
+            <ColorBadge key={substanceKey} label={text} color={getSubstanceColor(substanceKey)} />
           ))}
           {isActive && <Badge label="Active" tone="accent" />}
           {isUpcoming && <Badge label="Upcoming" tone="neutral" />}
-          {offsetText !== null && (
-            <Text variant="caption" color="secondaryText" style={styles.offset}>
-              {offsetText}
-            </Text>
-          )}
         </Row>
         {caption !== undefined && (
           <Text variant="footnote" color="secondaryText">
@@ -99,7 +97,6 @@ export const ExperienceRow = memo(function ExperienceRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: 14 },
-  date: { minWidth: 32, paddingTop: SPACING.xxs },
-  offset: { marginLeft: 'auto' },
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+  content: { gap: 6 },
 });

@@ -36,7 +36,11 @@ export function BarLane({ series, label }: BarLaneProps): ReactNode {
         ))}
       </G>
       <Path d={barPaths.join('')} stroke={color} strokeWidth={6} strokeLinecap="round" />
-      <StartDots series={series} y={CENTER_Y} />
+      <StartDots
+        substanceKey={series.substanceKey}
+        timesMs={series.timelines.map(({ startMs }) => startMs)}
+        y={CENTER_Y}
+      />
     </Lane>
   );
 }

@@ -2,13 +2,13 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DatedExperience } from '../../domain/journal/datedRecords';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { useLayoutSize } from '../../ui/useLayoutSize';
 import { BarLane } from './BarLane';
 import { createChartModel } from './chartModel';
 import { CurveLane } from './CurveLane';
 import { describeChart } from './describeChart';
 import { listBarSeries, listCurveSeries } from './lanes';
 import { TimePlot } from './TimePlot';
+import { usePlotWidth } from './usePlotWidth';
 
 const CURVE_HEIGHT = 68;
 
@@ -17,7 +17,7 @@ export function CompactTimeline({ experience }: { experience: DatedExperience })
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const nowMs = useStoreState((state) => state.nowMs);
-  const { width, onLayout } = useLayoutSize();
+  const { width, onLayout } = usePlotWidth();
   const model = useMemo(() => createChartModel(experience, [], catalog), [experience, catalog]);
   if (model.series.length === 0) {
     return null;

@@ -54,8 +54,13 @@ export function CurveLane({ series, height, label }: CurveLaneProps): ReactNode 
           strokeLinejoin="round"
         />
       ))}
-      {series.map((item) => (
-        <StartDots key={item.substanceKey} series={item} y={baselineY} />
+      {series.map(({ substanceKey, timelines }) => (
+        <StartDots
+          key={substanceKey}
+          substanceKey={substanceKey}
+          timesMs={timelines.map(({ startMs }) => startMs)}
+          y={baselineY}
+        />
       ))}
     </Lane>
   );

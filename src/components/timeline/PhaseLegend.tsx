@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { DatedExperience } from '../../domain/journal/datedRecords';
+import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import { listSubstancePhases } from '../../domain/timeline/substancePhases';
 import { useStoreState } from '../../state/StoreContext';
 import { Column, Row } from '../../ui/layout';
@@ -8,14 +8,17 @@ import { Text } from '../../ui/Text';
 import { SubstanceDot } from '../substance/SubstanceDot';
 
 interface PhaseLegendProps {
-  experience: DatedExperience;
+  ingestions: readonly DatedIngestion[];
   timeMs: number;
 }
 
 /** Each text is limited to one line, so a drag never moves the chart below it. */
-export function PhaseLegend({ experience, timeMs }: PhaseLegendProps): ReactNode {
+export function PhaseLegend({ ingestions, timeMs }: PhaseLegendProps): ReactNode {
   const catalog = useStoreState((state) => state.journal.catalog);
-  const substancePhases = listSubstancePhases(experience, catalog, timeMs);
+  const substancePhases = listSubstancePhases(ingestions, catalog, timeMs);
+  if (substancePhases.length === 0) {
+    return null;
+  }
   return (
     <Column gap="xxs">
       {substancePhases.map(({ substanceKey, name, phaseText }) => (

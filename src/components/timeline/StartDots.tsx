@@ -1,25 +1,29 @@
 import type { ReactNode } from 'react';
-import { Circle } from 'react-native-svg';
+import { Path } from 'react-native-svg';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
-import type { Series } from './chartModel';
+import { createDotsPath } from './paths';
 import { usePlot } from './PlotContext';
 import { listMarkerPositions } from './timeScale';
 
-/** Marks the time of each ingestion of `series`. */
-export function StartDots({ series, y }: { series: Series; y: number }): ReactNode {
+interface StartDotsProps {
+  substanceKey: SubstanceKey;
+  timesMs: readonly number[];
+  y: number;
+}
+
+/** Marks the time of each ingestion of one substance. */
+export function StartDots({ substanceKey, timesMs, y }: StartDotsProps): ReactNode {
   const { colors } = useTheme();
   const { scale, width } = usePlot();
-  const color = useSubstanceColors()(series.substanceKey);
-  const startTimesMs = series.timelines.map(({ startMs }) => startMs);
-  const positions = listMarkerPositions(startTimesMs, scale, width);
-  const renderCircles = (radius: number, fill: string): ReactNode =>
-    positions.map((x) => <Circle key={x} cx={x} cy={y} r={radius} fill={fill} />);
+  const color = useSubstanceColors()(substanceKey);
+  const positions = listMarkerPositions(timesMs, scale, width);
   // All outlines are drawn first, so none covers a neighboring dot.
   return (
     <>
-      {renderCircles(5.75, colors.surface)}
-      {renderCircles(4.25, color)}
+      <Path d={createDotsPath(positions, y, 5.75)} fill={colors.surface} />
+      <Path d={createDotsPath(positions, y, 4.25)} fill={color} />
     </>
   );
 }

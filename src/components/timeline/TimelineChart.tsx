@@ -1,33 +1,32 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { DatedExperience } from '../../domain/journal/datedRecords';
 import type { TimeRange } from '../../domain/time/timeRange';
-import { formatCursorTime, formatForeignOffset } from '../../locale/timeLabels';
+import { formatCursorTime, formatForeignOffset, formatTimeWithDay } from '../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useLayoutSize } from '../../ui/useLayoutSize';
-import { createChartModel, getChartZone } from './chartModel';
+import { getChartZone, type ChartModel, type ChartSource } from './chartModel';
 import { describeChart } from './describeChart';
 import { listCurveSeries } from './lanes';
 import { PhaseLegend } from './PhaseLegend';
 import { TimelineLanes } from './TimelineLanes';
 import { TimePlot } from './TimePlot';
+import { usePlotWidth } from './usePlotWidth';
 import { useTimeCursor } from './useTimeCursor';
 import { ZoomControls } from './ZoomControls';
 import { listZoomRanges } from './zoomRanges';
 
 interface ZoneCaptionProps {
-  experience: DatedExperience;
+  source: ChartSource;
   chartZone: string;
 }
 
 /** Names the zone of the time axis, for an experience that began in another zone. */
-function ZoneCaption({ experience, chartZone }: ZoneCaptionProps): ReactNode {
+function ZoneCaption({ source, chartZone }: ZoneCaptionProps): ReactNode {
   const formatter = useFormatter();
-  const offsetText = formatForeignOffset(experience.firstIngestion.record.time, formatter);
+  const offsetText = formatForeignOffset(source.firstIngestion.record.time, formatter);
   return (
     offsetText !== null && (
       <Text variant="caption" color="secondaryText">
@@ -39,16 +38,17 @@ function ZoneCaption({ experience, chartZone }: ZoneCaptionProps): ReactNode {
   );
 }
 
-/** The card with the full chart. Renders nothing without a timeline or a felt intensity. */
-export function TimelineChart({ experience }: { experience: DatedExperience }): ReactNode {
-  const timeZone = useStoreState((state) => getChartZone(experience, state.journal.catalog, state));
+interface TimelineChartProps {
+  source: ChartSource;
+  model: ChartModel;
+}
+
+/** The card with the full chart. Renders nothing if `model` has nothing to draw. */
+export function TimelineChart({ source, model }: TimelineChartProps): ReactNode {
+  const timeZone = useStoreState((state) => getChartZone(source, state.journal.catalog, state));
   const formatter = useFormatter().withTimeZone(timeZone);
-  const catalog = useStoreState((state) => state.journal.catalog);
   const nowMs = useStoreState((state) => state.nowMs);
-  const model = useMemo(
-    () => createChartModel(experience, experience.record.timedNotes, catalog),
-    [experience, catalog],
-  );
+  const isDay = model.kind === 'day';
   const description = useMemo(
     () => describeChart(model, nowMs, formatter),
     [model, nowMs, formatter],
@@ -56,25 +56,32 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
 
   const zoomRanges = useMemo(() => listZoomRanges(model), [model]);
   const [selectedRange, setSelectedRange] = useState<TimeRange>();
-  // A change of the experience replaces `zoomRanges`, which resets the zoom.
+  // A change of `model` replaces `zoomRanges`, which resets the zoom.
   const zoomRange = zoomRanges.find((candidate) => candidate === selectedRange);
   const range = zoomRange ?? model.range;
 
-  const { width, onLayout } = useLayoutSize();
+  const { width, onLayout } = usePlotWidth();
   const { gesture, cursorMs } = useTimeCursor(range, width);
-  const cursor =
-    cursorMs === null
-      ? null
-      : { timeMs: cursorMs, label: formatCursorTime(cursorMs, model.originMs, formatter) };
+  const formatCursor = (timeMs: number): string =>
+    isDay
+      ? formatTimeWithDay(timeMs, source.firstIngestion.date, formatter)
+      : formatCursorTime(timeMs, model.originMs, formatter);
+  const cursor = cursorMs === null ? null : { timeMs: cursorMs, label: formatCursor(cursorMs) };
+  // The lane of a substance that has only markers says so itself.
+  const legendIngestions = isDay
+    ? source.ingestions.filter((item) =>
+        model.series.some(({ substanceKey }) => substanceKey === item.substanceKey),
+      )
+    : source.ingestions;
 
   const hasTimeline = model.series.length > 0;
   const hasCurve = listCurveSeries(model.series).length > 0;
-  if (!hasTimeline && model.intensityPoints.length === 0) {
+  if (!isDay && !hasTimeline && model.intensityPoints.length === 0) {
     return null;
   }
   return (
     <Card>
-      <PhaseLegend experience={experience} timeMs={cursorMs ?? nowMs} />
+      <PhaseLegend ingestions={legendIngestions} timeMs={cursorMs ?? nowMs} />
       <Column gap="xs">
         <GestureDetector gesture={gesture}>
           <View accessible role="img" aria-label={description} onLayout={onLayout}>
@@ -82,7 +89,7 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
               range={range}
               width={width}
               formatter={formatter}
-              originMs={model.originMs}
+              originMs={isDay ? undefined : model.originMs}
               cursor={cursor}
             >
               <TimelineLanes model={model} />
@@ -95,7 +102,7 @@ export function TimelineChart({ experience }: { experience: DatedExperience }): 
             Shading is the range. Drag to read any time.
           </Text>
         )}
-        <ZoneCaption experience={experience} chartZone={timeZone} />
+        <ZoneCaption source={source} chartZone={timeZone} />
       </Column>
       {zoomRanges.length > 0 && (
         <ZoomControls

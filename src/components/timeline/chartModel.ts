@@ -1,13 +1,21 @@
-import type { DatedExperience } from '../../domain/journal/datedRecords';
+import type { DatedExperience, DatedIngestion } from '../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import type { Intensity, TimedNote } from '../../domain/schemas/timedNote';
 import type { SubstanceCatalog } from '../../domain/substances/catalog';
-import { HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
-import { getEntryZone, type DeviceTime } from '../../domain/time/localTime';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
+import {
+  getEntryZone,
+  getOffsetZone,
+  toInstantMs,
+  type DeviceTime,
+} from '../../domain/time/localTime';
 import { extendRange, getDurationMs, isInRange, type TimeRange } from '../../domain/time/timeRange';
 import { haveAllEnded } from '../../domain/timeline/running';
 import { getTimeline, type Timeline } from '../../domain/timeline/timeline';
+
+/** An experience or a daily log. */
+export type ChartSource = Pick<DatedExperience, 'firstIngestion' | 'ingestions'>;
 
 /** The timelines of one substance, oldest first. */
 export interface Series<Kind extends Timeline = Timeline> {
@@ -16,24 +24,32 @@ export interface Series<Kind extends Timeline = Timeline> {
   timelines: Kind[];
 }
 
+/** The times of a substance's ingestions that have no timeline. */
+interface MarkerSeries extends Pick<Series, 'substanceKey' | 'name'> {
+  timesMs: number[];
+}
+
 export interface IntensityPoint {
   timeMs: number;
   intensity: Intensity;
 }
 
-/** What the chart of one experience shows, independent of its size and of the clock. */
+/** What a chart shows, independent of its size and of the clock. */
 export interface ChartModel {
+  /** A `day` has no elapsed time, and gives each substance a lane. */
+  kind: 'experience' | 'day';
   /** The time of the first ingestion, from which elapsed time counts. */
   originMs: number;
   range: TimeRange;
   /** Empty if no ingestion has a timeline. */
   series: Series[];
+  markerSeries: MarkerSeries[];
   noteTimesMs: number[];
   /** Oldest first. */
   intensityPoints: IntensityPoint[];
 }
 
-function listSeries({ ingestions }: DatedExperience, catalog: SubstanceCatalog): Series[] {
+function listSeries(ingestions: readonly DatedIngestion[], catalog: SubstanceCatalog): Series[] {
   return groupBySubstance(ingestions, catalog)
     .map((group) => ({
       substanceKey: group.substanceKey,
@@ -41,6 +57,10 @@ function listSeries({ ingestions }: DatedExperience, catalog: SubstanceCatalog):
       timelines: group.ingestions.flatMap((ingestion) => getTimeline(ingestion, catalog) ?? []),
     }))
     .filter(({ timelines }) => timelines.length > 0);
+}
+
+function listEndTimes(series: readonly Series[]): number[] {
+  return series.flatMap(({ timelines }) => timelines.map(({ latestEndMs }) => latestEndMs));
 }
 
 function listIntensityPoints(timedNotes: readonly TimedNote[]): IntensityPoint[] {
@@ -67,27 +87,57 @@ export function createChartModel(
   catalog: SubstanceCatalog,
 ): ChartModel {
   const { startMs } = experience;
-  const series = listSeries(experience, catalog);
+  const series = listSeries(experience.ingestions, catalog);
   const intensityPoints = listIntensityPoints(timedNotes);
   const noteTimesMs = timedNotes.map(({ time }) => Date.parse(time));
   const minDurationMs = series.length === 0 ? HOUR_MS : MINUTE_MS;
   const plottedRange = extendRange({ startMs, endMs: startMs + minDurationMs }, [
-    ...series.flatMap(({ timelines }) => timelines.map(({ latestEndMs }) => latestEndMs)),
+    ...listEndTimes(series),
     ...intensityPoints.map(({ timeMs }) => timeMs),
   ]);
   const range = includeNearbyNotes(plottedRange, noteTimesMs);
   return {
+    kind: 'experience',
     originMs: startMs,
     range,
     series,
+    markerSeries: [],
     noteTimesMs: noteTimesMs.filter((timeMs) => isInRange(timeMs, range)),
     intensityPoints,
   };
 }
 
-/** Returns the zone of the time axis: the device's until the experience ends, then its own. */
+/** Returns the chart of a daily log. It spans the whole journal day, so that days compare. */
+export function createDayChartModel(
+  { firstIngestion, ingestions }: ChartSource,
+  dayStartHour: number,
+  catalog: SubstanceCatalog,
+): ChartModel {
+  const { record, date, timeMs } = firstIngestion;
+  const startMs = toInstantMs(date, { hour: dayStartHour, minute: 0 }, getOffsetZone(record.time));
+  const series = listSeries(ingestions, catalog);
+  const markedIngestions = ingestions.filter((item) => getTimeline(item, catalog) === null);
+  return {
+    kind: 'day',
+    originMs: timeMs,
+    range: extendRange({ startMs, endMs: startMs + DAY_MS }, [
+      ...listEndTimes(series),
+      ...markedIngestions.map((item) => item.timeMs),
+    ]),
+    series,
+    markerSeries: groupBySubstance(markedIngestions, catalog).map((group) => ({
+      substanceKey: group.substanceKey,
+      name: group.name,
+      timesMs: group.ingestions.map((item) => item.timeMs),
+    })),
+    noteTimesMs: [],
+    intensityPoints: [],
+  };
+}
+
+/** Returns the zone of the time axis: the device's until `ingestions` have ended, then their own. */
 export function getChartZone(
-  { firstIngestion, ingestions }: DatedExperience,
+  { firstIngestion, ingestions }: ChartSource,
   catalog: SubstanceCatalog,
   { nowMs, timeZone }: DeviceTime,
 ): string {

@@ -4,14 +4,19 @@ import { formatElapsedTime, formatTimeRange } from '../../locale/timeLabels';
 import type { ChartModel } from './chartModel';
 import { describeBarSource, listBarSeries, listCurveSeries } from './lanes';
 
-function describeNow({ range, originMs }: ChartModel, nowMs: number, formatter: Formatter): string {
+function describeNow(
+  { kind, range, originMs }: ChartModel,
+  nowMs: number,
+  formatter: Formatter,
+): string {
   if (nowMs < range.startMs) {
     return 'Now is before its start';
   }
   if (nowMs > range.endMs) {
     return 'Now is after its end';
   }
-  return `Now line at ${formatter.formatTime(nowMs)}, ${formatElapsedTime(nowMs - originMs)}`;
+  const lineText = `Now line at ${formatter.formatTime(nowMs)}`;
+  return kind === 'day' ? lineText : `${lineText}, ${formatElapsedTime(nowMs - originMs)}`;
 }
 
 /** Returns the text equivalent of the chart. */
@@ -27,6 +32,9 @@ export function describeChart(model: ChartModel, nowMs: number, formatter: Forma
       const countText = formatter.formatCount(barSeries.timelines.length, 'bar');
       return `${barSeries.name}: ${countText}, ${describeBarSource(barSeries)}`;
     }),
+    ...model.markerSeries.map(
+      ({ name, timesMs }) => `${name}: ${formatter.formatCount(timesMs.length, 'dot')}`,
+    ),
   ];
   if (noteTimesMs.length > 0) {
     sentences.push(formatter.formatCount(noteTimesMs.length, 'note'));

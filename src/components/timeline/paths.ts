@@ -72,6 +72,14 @@ export function createBarPath(timeline: BarTimeline, scale: TimeScale, y: number
   return `M${scale(timeline.startMs)},${y}H${scale(timeline.typicalEndMs)}`;
 }
 
+/** Returns one SVG path for a circle at each of `positions`, which is cheaper than an element each. */
+export function createDotsPath(positions: readonly number[], y: number, radius: number): string {
+  const arc = `a${radius},${radius} 0 1 0`;
+  return positions
+    .map((x) => `M${x - radius},${y}${arc} ${2 * radius},0${arc} ${-2 * radius},0Z`)
+    .join('');
+}
+
 export function getBarSpread(
   { earliestEndMs, latestEndMs }: BarTimeline,
   scale: TimeScale,

@@ -6,6 +6,9 @@ import { createTimeScale } from './timeScale';
 /** A touch that first moves this far vertically scrolls the screen; horizontally, it drags. */
 const DIRECTION_THRESHOLD = 6;
 
+/** From iOS 26, the back swipe starts anywhere by default, and would take a drag on the chart. */
+export const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 interface TimeCursor {
   gesture: PanGesture;
   /** The instant under the finger, or null if there is no drag. */

@@ -4,6 +4,7 @@ import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
 import { getJournalDate } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
+import type { TimeRange } from '../time/timeRange';
 
 /** An ingestion with the values that loops over the journal need, computed once. */
 export interface DatedIngestion {
@@ -74,4 +75,9 @@ export function toDatedExperience(record: Experience, dayStartHour: number): Dat
 
 export function listRecords(ingestions: readonly DatedIngestion[]): Ingestion[] {
   return ingestions.map(({ record }) => record);
+}
+
+/** Returns the range from the first ingestion to the last. */
+export function getIngestionSpan({ startMs, ingestions }: DatedExperience): TimeRange {
+  return { startMs, endMs: ingestions.at(-1)?.timeMs ?? startMs };
 }

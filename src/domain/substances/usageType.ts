@@ -1,20 +1,31 @@
+import { groupBy } from '../../lib/arrays/groupBy';
+import type { JournalHistory } from '../journal/history';
 import type { JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Ingestion } from '../schemas/ingestion';
+import type { Settings } from '../schemas/settings';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import type { UsageType } from '../schemas/usageType';
+import { addDays } from '../time/localDate';
+import { getPreference } from './preferences';
 import { isReferenceSubstance } from './substance';
+
+export const FREQUENT_USE_DAY_COUNT = 14;
 
 type UsageSource = Pick<JournalSnapshot, 'substancePreferences' | 'catalog'>;
 
-/** Returns the user's choice, else the reference's default, else `occasional`. */
-export function getUsageType(
-  { substancePreferences, catalog }: UsageSource,
+function findChosenType(
+  { substancePreferences }: UsageSource,
   substanceKey: SubstanceKey,
-): UsageType {
-  const substance = catalog.get(substanceKey);
+): UsageType | undefined {
+  return substancePreferences.find(({ id }) => id === substanceKey)?.usageType;
+}
+
+/** Returns the user's choice, else the reference's default, else `occasional`. */
+export function getUsageType(journal: UsageSource, substanceKey: SubstanceKey): UsageType {
+  const substance = journal.catalog.get(substanceKey);
   const defaultUsageType = isReferenceSubstance(substance) ? substance.usageType : 'occasional';
-  return substancePreferences.find(({ id }) => id === substanceKey)?.usageType ?? defaultUsageType;
+  return findChosenType(journal, substanceKey) ?? defaultUsageType;
 }
 
 /** True for an everyday substance or a medication, whose quick entries go into the daily log. */
@@ -24,22 +35,73 @@ export function isRoutineSubstance(journal: UsageSource, substanceKey: Substance
 
 /**
  * Returns `change` with a streak exclusion for each of the reference's medications that
- * `newIngestions` log for the first time. A type that the user chose has already had its effect.
+ * `savedIngestions` log for the first time. A type that the user chose has already had its effect.
  */
 export function excludeNewMedications(
   change: JournalChange,
   journal: JournalSnapshot,
-  newIngestions: readonly Ingestion[],
+  savedIngestions: readonly Ingestion[],
 ): JournalChange {
   const settings = change.settings ?? journal.settings;
-  const loggedKeys = new Set(newIngestions.map(({ substanceRef }) => toSubstanceKey(substanceRef)));
+  const loggedKeys = new Set(
+    savedIngestions.map(({ substanceRef }) => toSubstanceKey(substanceRef)),
+  );
   const newKeys = [...loggedKeys].filter(
     (key) =>
       getUsageType(journal, key) === 'medication' &&
       !settings.streakExcluded.includes(key) &&
-      !journal.substancePreferences.some(({ id, usageType }) => id === key && usageType) &&
+      findChosenType(journal, key) === undefined &&
       !journal.ingestions.some(({ substanceKey }) => substanceKey === key),
   );
   const streakExcluded = [...settings.streakExcluded, ...newKeys];
   return newKeys.length === 0 ? change : { ...change, settings: { ...settings, streakExcluded } };
+}
+
+/** Becoming a medication excludes the substance from the streak, and ceasing to be one includes it. */
+export function planUsageType(
+  journal: JournalSnapshot,
+  substanceKey: SubstanceKey,
+  usageType: UsageType,
+): JournalChange {
+  const { settings, substancePreferences } = journal;
+  const previousType = getUsageType(journal, substanceKey);
+  if (usageType === previousType) {
+    return {};
+  }
+  const preference = { ...getPreference(substancePreferences, substanceKey), usageType };
+  const affectsStreak = [previousType, usageType].includes('medication');
+  return {
+    savedRecords: { substancePreferences: [preference] },
+    settings: affectsStreak
+      ? applyStreakExclusion(settings, substanceKey, usageType === 'medication')
+      : undefined,
+  };
+}
+
+export function applyStreakExclusion(
+  settings: Settings,
+  substanceKey: SubstanceKey,
+  isExcluded: boolean,
+): Settings {
+  const otherKeys = settings.streakExcluded.filter((key) => key !== substanceKey);
+  return { ...settings, streakExcluded: isExcluded ? [...otherKeys, substanceKey] : otherKeys };
+}
+
+/** Returns the substances that are occasional by default, but were logged on most recent days. */
+export function listFrequentSubstances(
+  history: JournalHistory,
+): { substanceKey: SubstanceKey; dayCount: number }[] {
+  const startDate = addDays(history.today, 1 - FREQUENT_USE_DAY_COUNT);
+  const loggedKeys = history.pastDays
+    .slice(-FREQUENT_USE_DAY_COUNT)
+    .filter(({ date }) => date >= startDate)
+    .flatMap(({ substanceKeys }) => substanceKeys);
+  return [...groupBy(loggedKeys, (key) => key)]
+    .map(([substanceKey, { length }]) => ({ substanceKey, dayCount: length }))
+    .filter(
+      ({ substanceKey, dayCount }) =>
+        dayCount > FREQUENT_USE_DAY_COUNT / 2 &&
+        !isRoutineSubstance(history, substanceKey) &&
+        findChosenType(history, substanceKey) === undefined,
+    );
 }

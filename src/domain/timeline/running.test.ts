@@ -1,6 +1,6 @@
 import { buildCustomSubstance, buildExperience, buildSnapshot, NOW } from '../../../test/builders';
 import { HOUR_MS } from '../time/durations';
-import { isExperienceActive, listRunningExperiences } from './running';
+import { isExperienceActive, listFeaturedExperiences, listRunningExperiences } from './running';
 
 const CUSTOM_SUBSTANCE = buildCustomSubstance();
 
@@ -42,4 +42,17 @@ test.each([
     isRunning,
     isActive: false,
   });
+});
+
+test('features 3 of 5 running experiences, the active one first', () => {
+  const withoutTimeline = { title: 'Unknown', ingestions: [{ substance: CUSTOM_SUBSTANCE }] };
+  const journal = buildSnapshot({
+    experiences: [
+      buildExperience({ title: 'Active', ingestions: [{ time: '2027-01-08T21:00:00+01:00' }] }),
+      ...Array(4).fill(withoutTimeline).map(buildExperience),
+    ],
+    customSubstances: [CUSTOM_SUBSTANCE],
+  });
+  const featured = listFeaturedExperiences(journal, Date.parse(NOW));
+  expect(featured.map(({ record }) => record.title)).toEqual(['Active', 'Unknown', 'Unknown']);
 });

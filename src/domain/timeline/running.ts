@@ -9,6 +9,7 @@ import { getTimelineStatus } from './phase';
 import { createRouteTimeline, getTimeline, toRangeMs } from './timeline';
 
 const RUNNING_DURATION_WITHOUT_TIMELINE_MS = DAY_MS;
+const MAX_FEATURED_COUNT = 3;
 
 function listLongestDurationsMs(substance: Substance): number[] {
   const routes = isReferenceSubstance(substance) ? substance.routes : [];
@@ -75,4 +76,16 @@ export function isExperienceActive(
     const timeline = getTimeline(ingestion, catalog);
     return timeline !== null && getTimelineStatus(timeline, nowMs) === 'active';
   });
+}
+
+/** Returns the running experiences that Journal shows above its list, the active ones first. */
+export function listFeaturedExperiences(
+  journal: JournalSnapshot,
+  nowMs: number,
+): DatedExperience[] {
+  const running = listRunningExperiences(journal, nowMs);
+  const active = running.filter((experience) =>
+    isExperienceActive(experience, journal.catalog, nowMs),
+  );
+  return [...new Set([...active, ...running])].slice(0, MAX_FEATURED_COUNT);
 }

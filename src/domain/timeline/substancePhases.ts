@@ -1,10 +1,27 @@
-import { groupBy } from '../../lib/arrays/groupBy';
-import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
+import type { DatedIngestion } from '../journal/datedRecords';
 import { groupBySubstance } from '../journal/groupBySubstance';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { getPhase, NO_TIMELINE_LABEL, PHASE_LABELS, type Phase } from './phase';
 import { getTimeline } from './timeline';
+
+type Status = Phase | 'noTimeline';
+
+/**
+ * A substance has the highest status among its doses. A dose that is still rising outranks one that
+ * is wearing off, and one without a timeline is not known to have ended.
+ */
+const STATUS_RANKS: Record<Status, number> = {
+  peak: 8,
+  comeup: 7,
+  onset: 6,
+  active: 5,
+  offset: 4,
+  possiblyActive: 3,
+  noTimeline: 2,
+  ended: 1,
+  upcoming: 0,
+};
 
 interface SubstancePhase {
   substanceKey: SubstanceKey;
@@ -12,41 +29,28 @@ interface SubstancePhase {
   phaseText: string;
 }
 
-/** Returns text such as `Peak, Offset ×2`. */
-function formatPhases(phases: readonly Phase[]): string {
-  return [...groupBy(phases, (phase) => PHASE_LABELS[phase])]
-    .map(([label, { length }]) => (length === 1 ? label : `${label} ×${length}`))
-    .join(', ');
+function getStatus(ingestion: DatedIngestion, catalog: SubstanceCatalog, timeMs: number): Status {
+  if (timeMs < ingestion.timeMs) {
+    return 'upcoming';
+  }
+  const timeline = getTimeline(ingestion, catalog);
+  return timeline === null ? 'noTimeline' : getPhase(timeline, timeMs);
 }
 
-function describePhases(
+/** Returns the one status of each substance at `timeMs`. */
+export function listSubstancePhases(
   ingestions: readonly DatedIngestion[],
   catalog: SubstanceCatalog,
   timeMs: number,
-): string {
-  const pastIngestions = ingestions.filter((ingestion) => ingestion.timeMs <= timeMs);
-  if (pastIngestions.length === 0) {
-    return PHASE_LABELS.upcoming;
-  }
-  const timelines = pastIngestions.flatMap((ingestion) => getTimeline(ingestion, catalog) ?? []);
-  const runningPhases = timelines
-    .map((timeline) => getPhase(timeline, timeMs))
-    .filter((phase) => phase !== 'ended');
-  if (runningPhases.length > 0) {
-    return formatPhases(runningPhases.reverse());
-  }
-  // An ingestion without a timeline is not known to have ended.
-  return timelines.length === pastIngestions.length ? PHASE_LABELS.ended : NO_TIMELINE_LABEL;
-}
-
-/** Returns each substance's running phases at `timeMs`, newest ingestion first. */
-export function listSubstancePhases(
-  experience: DatedExperience,
-  catalog: SubstanceCatalog,
-  timeMs: number,
 ): SubstancePhase[] {
-  return groupBySubstance(experience.ingestions, catalog).map(({ ingestions, ...substance }) => ({
-    ...substance,
-    phaseText: describePhases(ingestions, catalog, timeMs),
-  }));
+  return groupBySubstance(ingestions, catalog).map((group) => {
+    const status = group.ingestions
+      .map((ingestion) => getStatus(ingestion, catalog, timeMs))
+      .reduce((highest, next) => (STATUS_RANKS[next] > STATUS_RANKS[highest] ? next : highest));
+    return {
+      substanceKey: group.substanceKey,
+      name: group.name,
+      phaseText: status === 'noTimeline' ? NO_TIMELINE_LABEL : PHASE_LABELS[status],
+    };
+  });
 }

@@ -1,12 +1,18 @@
 import { splitIntoBatches } from '../arrays/splitIntoBatches';
 import { yieldToEventLoop } from '../progress';
+import { foldLetters } from './foldText';
 
 const ITEMS_PER_YIELD = 500;
+
+/** As `foldLetters`, with straight quotation marks. A keyboard types either kind. */
+export function foldSearchText(text: string): string {
+  return foldLetters(text).replace(/[‘’ʼ]/g, "'").replace(/[“”„]/g, '"');
+}
 
 /** Calls a memoized `getSearchText` in batches, so that the first keystroke does not have to. */
 export async function cacheSearchTexts<Item>(
   items: readonly Item[],
-  getSearchText: (item: Item) => string,
+  getSearchText: (item: Item) => unknown,
 ): Promise<void> {
   for (const batch of splitIntoBatches(items, ITEMS_PER_YIELD)) {
     await yieldToEventLoop();

@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
+  useEffect,
   useLayoutEffect,
   useRef,
   type ComponentProps,
@@ -34,6 +35,10 @@ interface SectionListProps<Item> {
   /** Consecutive items with the same title share a card. Called only for rows near the viewport. */
   getSectionTitle: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
+  /** A row is recycled only for one of the same type. */
+  getRowType?: (item: Item) => string;
+  /** The list returns to the top whenever this changes. */
+  scrollResetKey?: string;
   header?: ReactElement;
   footer?: ReactElement;
   bottomPadding?: number;
@@ -45,12 +50,19 @@ export function SectionList<Item>({
   getKey,
   getSectionTitle,
   renderRow,
+  getRowType,
+  scrollResetKey,
   header,
   footer,
   bottomPadding = SPACING.xs,
 }: SectionListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    if (scrollResetKey !== undefined) {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [scrollResetKey]);
 
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
@@ -67,6 +79,7 @@ export function SectionList<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={renderItem}
+      getItemType={getRowType}
       CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -19,8 +19,9 @@ export function DeleteIngestionButton({ request }: { request: EditRequest }): Re
   const showUndoToast = useUndoToast();
 
   const [requestDeletion] = useAsyncAction(async () => {
-    const isLast = findExperience(store.getState().journal, experienceId)?.ingestions.length === 1;
-    if (!isLast) {
+    const record = findExperience(store.getState().journal, experienceId)?.record;
+    const isLastOfExperience = record?.ingestions.length === 1 && record.kind !== 'dailyLog';
+    if (!isLastOfExperience) {
       showUndoToast('Ingestion deleted', await deleteIngestion(store, experienceId, ingestion.id));
       closeSheet();
     } else if (await confirmDeleteLastIngestion()) {

@@ -7,10 +7,10 @@ import { MINUTE_MS } from '../../../domain/time/durations';
 
 const MDMA = { substance: 'MDMA', dose: 70, time: '2027-01-08T20:42:00+01:00' };
 
-async function openDetail({ customSubstances = [], ...overrides } = {}) {
+async function openDetail({ customSubstances = [], ...overrides } = {}, rowName = /^Evening/) {
   const experiences = [buildExperience({ ingestions: [MDMA], ...overrides })];
   const services = await renderApp({ experiences, customSubstances });
-  await pressButton(/^Evening/);
+  await pressButton(rowName);
   return services;
 }
 
@@ -22,6 +22,22 @@ describe('experience', () => {
   test('shows the end as a range, with the day where it differs', async () => {
     await openDetail();
     expect(screen.getByText('Typically ends 11:57 PM – Sat 2:42 AM')).toBeVisible();
+  });
+
+  test('shows no end for an ingestion that has ended', async () => {
+    await openDetail({ ingestions: [{ ...MDMA, time: '2027-01-08T08:00:00+01:00' }] });
+    expect(screen.queryByText(/^Typically ends/)).toBeNull();
+  });
+
+  test('a split that leaves no experience returns to the journal’s logs', async () => {
+    await openDetail(
+      { title: '', ingestions: [{ time: '2027-01-07T08:00:00+01:00' }] },
+      /^Caffeine, Jan 7/,
+    );
+    await pressButton('More actions');
+    await pressButton('Split by day');
+    await pressButton('Split');
+    expect(await screen.findByRole('button', { name: /^Daily log, Thursday/ })).toBeOnTheScreen();
   });
 
   test('moves to the next phase as time passes', async () => {

@@ -1,23 +1,84 @@
-import { useEffect, type ReactNode } from 'react';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { CollapsedNotices, OpenNotices } from '../../../components/combinations/CombinationNotices';
+import { useCombinationNotices } from '../../../components/combinations/useCombinationNotices';
+import { createChartModel } from '../../../components/timeline/chartModel';
+import { TimelineChart } from '../../../components/timeline/TimelineChart';
+import { CHART_SCREEN_OPTIONS } from '../../../components/timeline/useTimeCursor';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { findExperience } from '../../../domain/journal/snapshot';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useStoreState } from '../../../state/StoreContext';
-import { ExperienceDetail } from './ExperienceDetail';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { LongExperienceRow } from '../organize/SplitSheet';
+import { DetailList } from './DetailList';
+import { listDetailRows } from './detailRows';
+import { DoseRow } from './DoseRow';
+import { ExperienceActions } from './ExperienceActions';
+import { ExperienceHeaderActions } from './ExperienceHeaderActions';
+import { ExperienceHeading } from './ExperienceHeading';
+import { ExperienceReflection } from './ExperienceReflection';
+import { SubstanceTotals } from './SubstanceTotals';
+import { TimedNoteRow } from './TimedNoteRow';
+import { useCloseWhenDeleted } from './useCloseWhenDeleted';
 
-export function ExperienceDetailScreen({
-  route,
-  navigation,
-}: StackScreenProps<'ExperienceDetail'>): ReactNode {
+function ExperienceDetail({ experience }: { experience: DatedExperience }): ReactNode {
+  const { record, ingestions } = experience;
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const today = useStoreState((state) => state.today);
+  const noticeReport = useCombinationNotices(record.ingestions);
+  const chartModel = useMemo(
+    () => createChartModel(experience, experience.record.timedNotes, catalog),
+    [experience, catalog],
+  );
+  const rows = useMemo(
+    () => listDetailRows(ingestions, record.timedNotes, formatter.dayStartHour),
+    [ingestions, record.timedNotes, formatter.dayStartHour],
+  );
+  return (
+    <DetailList
+      rows={rows}
+      getSectionTitle={({ date }) => formatter.formatRelativeDate(date, today)}
+      renderRow={(row) =>
+        row.kind === 'doses' ? (
+          <DoseRow ingestions={row.ingestions} />
+        ) : (
+          <TimedNoteRow experience={experience} note={row.note} />
+        )
+      }
+      header={
+        <>
+          <ExperienceHeading experience={experience} />
+          <LongExperienceRow experience={experience} />
+          <OpenNotices report={noticeReport} />
+          <TimelineChart source={experience} model={chartModel} />
+          <ExperienceActions experience={record} />
+          <SubstanceTotals ingestions={ingestions} />
+        </>
+      }
+      footer={
+        <>
+          <CollapsedNotices report={noticeReport} />
+          <ExperienceReflection experience={experience} />
+        </>
+      }
+    />
+  );
+}
+
+export function ExperienceDetailScreen({ route }: StackScreenProps<'ExperienceDetail'>): ReactNode {
   const { experienceId } = route.params;
   const experience = useStoreState(({ journal }) => findExperience(journal, experienceId));
-  const isDeleted = experience === undefined;
+  useCloseWhenDeleted(experience === undefined);
+  return experience && <ExperienceDetail experience={experience} />;
+}
 
-  // The header, the ingestion sheet, the editor and another tab can each delete the experience.
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
-
-  return isDeleted ? null : <ExperienceDetail experience={experience} />;
+export function getDetailScreenOptions({
+  route,
+}: StackScreenProps<'ExperienceDetail'>): NativeStackNavigationOptions {
+  return {
+    ...CHART_SCREEN_OPTIONS,
+    title: '',
+    headerRight: () => <ExperienceHeaderActions experienceId={route.params.experienceId} />,
+  };
 }

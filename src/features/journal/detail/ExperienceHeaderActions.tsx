@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
@@ -11,14 +12,17 @@ import { deleteExperience, updateExperience } from '../../../state/experienceAct
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { Row } from '../../../ui/layout';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SPACING } from '../../../ui/theme/tokens';
+import { MoreActionsSheet } from './MoreActionsSheet';
 
 /** The buttons in the navigation header of the detail screen. */
 export function ExperienceHeaderActions({ experienceId }: { experienceId: string }): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
   const showUndoToast = useUndoToast();
-  const record = useStoreState(({ journal }) => findExperience(journal, experienceId)?.record);
+  const openSheet = useOpenSheet();
+  const experience = useStoreState(({ journal }) => findExperience(journal, experienceId));
 
   const [toggleFavorite] = useAsyncAction(() =>
     updateExperience(store, experienceId, ({ isFavorite }) => ({ isFavorite: !isFavorite })),
@@ -30,9 +34,10 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
       showUndoToast('Experience deleted', await deleteExperience(store, experienceId)),
   });
 
-  if (record === undefined) {
+  if (experience === undefined) {
     return null;
   }
+  const { record } = experience;
   return (
     <Row style={{ paddingHorizontal: SPACING.xs }}>
       <IconButton
@@ -47,6 +52,11 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
         onPress={() => navigation.navigate('ExperienceEditor', { experienceId })}
       />
       <IconButton icon={Trash} label="Delete experience" onPress={requestDeletion} />
+      <IconButton
+        icon={Ellipsis}
+        label="More actions"
+        onPress={() => openSheet(<MoreActionsSheet experience={experience} />)}
+      />
     </Row>
   );
 }

@@ -4,7 +4,7 @@ import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { sumDoses } from '../../../domain/dose/doseTotal';
 import { getDrinkStandard } from '../../../domain/dose/ethanol';
 import { hasEthanolAmount } from '../../../domain/dose/measures';
-import { listRecords, type DatedExperience } from '../../../domain/journal/datedRecords';
+import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
 import {
   groupBySubstance,
   type SubstanceIngestions,
@@ -51,17 +51,21 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
 }
 
 /** Lists only repeated substances, because any other total would equal its one dose. */
-export function SubstanceTotals({ experience }: { experience: DatedExperience }): ReactNode {
+export function SubstanceTotals({
+  ingestions,
+}: {
+  ingestions: readonly DatedIngestion[];
+}): ReactNode {
   const { countryCode } = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
-  const groups = groupBySubstance(experience.ingestions, catalog).filter(
-    ({ ingestions }) => ingestions.length > 1,
+  const groups = groupBySubstance(ingestions, catalog).filter(
+    (group) => group.ingestions.length > 1,
   );
   if (groups.length === 0) {
     return null;
   }
-  const hasStandardDrinks = groups.some(({ ingestions }) =>
-    ingestions.some(({ record }) => hasEthanolAmount(record)),
+  const hasStandardDrinks = groups.some((group) =>
+    group.ingestions.some(({ record }) => hasEthanolAmount(record)),
   );
   return (
     <Section title="Totals">

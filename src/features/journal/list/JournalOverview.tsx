@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { EntryList } from '../../../components/experience/EntryList';
 import { GoalTiles } from '../../../components/goals/GoalTiles';
 import { excludeEntries, listJournalEntries } from '../../../domain/journal/journalEntries';
-import { listRunningExperiences } from '../../../domain/timeline/running';
+import { listFeaturedExperiences } from '../../../domain/timeline/running';
 import { useStoreState } from '../../../state/StoreContext';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
 import { Screen } from '../../../ui/screen/Screen';
@@ -14,14 +14,14 @@ import { NoExperiences } from './emptyStates';
 import { NewExperienceButton } from './NewExperienceButton';
 import { RecentSubstances } from './RecentSubstances';
 import { RecoveredDrafts } from './RecoveredDrafts';
-import { RunningExperienceCard } from './RunningExperienceCard';
+import { RunningExperiences } from './RunningExperiences';
 import { StreakCard } from './StreakCard';
 
 /** The unfiltered Journal: the streak and what is running, above all other experiences. */
 export function JournalOverview(): ReactNode {
   const experiences = useStoreState((state) => state.journal.experiences);
   const runningExperiences = useStoreState(
-    useShallow(({ journal, nowMs }) => listRunningExperiences(journal, nowMs)),
+    useShallow(({ journal, nowMs }) => listFeaturedExperiences(journal, nowMs)),
   );
   const otherEntries = useMemo(
     () => excludeEntries(listJournalEntries(experiences), runningExperiences),
@@ -52,9 +52,7 @@ export function JournalOverview(): ReactNode {
             <RecoveredDrafts />
             <StreakCard />
             <GoalTiles />
-            {runningExperiences.map((experience) => (
-              <RunningExperienceCard key={experience.record.id} experience={experience} />
-            ))}
+            <RunningExperiences experiences={runningExperiences} />
             <HelperSummaryRow />
             <RecentSubstances />
             <PromptRow />

@@ -85,9 +85,9 @@ test('a start date begins the streak without an experience', async () => {
 
 test('the phase of a running experience follows the clock', async () => {
   const services = await renderApp({ experiences: [buildExperience()] });
-  await screen.findByText('Caffeine · onset');
+  await screen.findByText('Caffeine · Onset');
   await advanceTime(services, 8 * MINUTE_MS);
-  expect(screen.getByText('Caffeine · come-up')).toBeVisible();
+  expect(screen.getByText('Caffeine · Come-up')).toBeVisible();
 });
 
 test('the streak is refreshed on return to the foreground', async () => {

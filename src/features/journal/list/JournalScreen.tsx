@@ -9,14 +9,17 @@ import { IconButton } from '../../../ui/controls/IconButton';
 import { Row } from '../../../ui/layout';
 import { TabScreen } from '../../../ui/screen/TabScreen';
 import { SPACING } from '../../../ui/theme/tokens';
-import { FilteredExperiences } from './FilteredExperiences';
+import { FilteredEntries } from './FilteredEntries';
 import { JournalOverview } from './JournalOverview';
-import { prepareSearch } from './searchExperiences';
+import { prepareSearch } from './searchJournal';
 
 export function JournalScreen({ navigation }: StackScreenProps<'Journal'>): ReactNode {
   const store = useStore();
   const hasExperiences = useStoreState((state) => state.journal.experiences.length > 0);
-  const search = useTabSearch(() => void prepareSearch(store.getState().journal.experiences));
+  const search = useTabSearch(() => {
+    const { journal, formatter } = store.getState();
+    void prepareSearch(journal, formatter);
+  });
   const { query } = search;
   const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
 
@@ -50,11 +53,7 @@ export function JournalScreen({ navigation }: StackScreenProps<'Journal'>): Reac
       {query === '' && !isFavoritesOnly ? (
         <JournalOverview />
       ) : (
-        <FilteredExperiences
-          query={query}
-          isFavoritesOnly={isFavoritesOnly}
-          onReset={resetFilters}
-        />
+        <FilteredEntries query={query} isFavoritesOnly={isFavoritesOnly} onReset={resetFilters} />
       )}
     </TabScreen>
   );

@@ -53,7 +53,7 @@ export function NoResults({ query, isFavoritesOnly, onReset }: NoResultsProps): 
     <EmptyState
       illustration={<IconIllustration icon={SearchX} />}
       title="No results"
-      message={`No ${isFavoritesOnly ? 'favorite' : 'experience'} has “${query}” in its title, substances or notes.`}
+      message={`No ${isFavoritesOnly ? 'favorite' : 'entry'} has “${query}” in its title, substances or notes.`}
     >
       {resetButton}
     </EmptyState>

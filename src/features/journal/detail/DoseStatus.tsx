@@ -5,8 +5,8 @@ import { useSubstanceColors } from '../../../components/substance/useSubstanceCo
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { findRouteInfo } from '../../../domain/substances/substance';
 import { getEntryZone } from '../../../domain/time/localTime';
-import { getPhase, PHASE_LABELS } from '../../../domain/timeline/phase';
-import type { Timeline } from '../../../domain/timeline/timeline';
+import { getPhase, NO_TIMELINE_LABEL, PHASE_LABELS } from '../../../domain/timeline/phase';
+import { getTimeline, type Timeline } from '../../../domain/timeline/timeline';
 import type { Formatter } from '../../../locale/formatter';
 import { formatTimeRange } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -14,6 +14,7 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { getLastDose, type DoseGroup } from './detailRows';
 import { listPhaseSegments } from './phaseSegments';
 
 interface PhaseProgressProps {
@@ -44,18 +45,11 @@ function SegmentedBar({ ingestion, timeline }: PhaseProgressProps): ReactNode {
   );
 }
 
-/** An end that is still ahead is in the device's zone. A past one is in the zone of the ingestion. */
-function formatEndRange(
-  { ingestion, timeline }: PhaseProgressProps,
-  hasEnded: boolean,
-  formatter: Formatter,
-): string {
+/** The end is still ahead, so it is in the device's zone. */
+function formatEndRange({ ingestion, timeline }: PhaseProgressProps, formatter: Formatter): string {
   const endRange = { startMs: timeline.earliestEndMs, endMs: timeline.latestEndMs };
-  const entryZone = getEntryZone(ingestion.record.time, formatter.timeZone);
-  if (hasEnded) {
-    return formatTimeRange(endRange, ingestion.date, formatter.withTimeZone(entryZone));
-  }
   const rangeText = formatTimeRange(endRange, ingestion.date, formatter);
+  const entryZone = getEntryZone(ingestion.record.time, formatter.timeZone);
   return entryZone === formatter.timeZone ? rangeText : `${rangeText} your time`;
 }
 
@@ -74,32 +68,64 @@ function TimelineNotes({ ingestion }: { ingestion: DatedIngestion }): ReactNode 
   );
 }
 
-/** The current phase and the range in which the effects end, with a bar until they have ended. */
-export function PhaseProgress({ ingestion, timeline }: PhaseProgressProps): ReactNode {
+/** The current phase and the range in which the effects end. Renders nothing once they have. */
+function PhaseProgress({
+  isLatestOfGroup,
+  ...props
+}: PhaseProgressProps & { isLatestOfGroup: boolean }): ReactNode {
+  const { ingestion, timeline } = props;
   const formatter = useFormatter();
   const phase = useStoreState(({ nowMs }) => getPhase(timeline, nowMs));
+  if (phase === 'ended') {
+    return null;
+  }
+  const phaseText = isLatestOfGroup ? `Last dose: ${PHASE_LABELS[phase]}` : PHASE_LABELS[phase];
   const isUserDuration = timeline.kind === 'bar' && timeline.source === 'user';
   const endPrefix = isUserDuration ? 'By your own duration, ends' : 'Typically ends';
-  const endText = `${endPrefix} ${formatEndRange({ ingestion, timeline }, phase === 'ended', formatter)}`;
+  const endText = `${endPrefix} ${formatEndRange(props, formatter)}`;
   return (
     <Column gap="sm">
-      {phase !== 'ended' && <SegmentedBar ingestion={ingestion} timeline={timeline} />}
+      <SegmentedBar {...props} />
       <Row
         accessible
-        aria-label={`${PHASE_LABELS[phase]}, ${endText}`}
+        aria-label={`${phaseText}, ${endText}`}
         canWrap
         justify="space-between"
         style={styles.status}
       >
         <Text variant="footnote" weight="medium">
-          {PHASE_LABELS[phase]}
+          {phaseText}
         </Text>
         <Text variant="footnote" color="secondaryText">
           {endText}
         </Text>
       </Row>
-      {phase !== 'ended' && <TimelineNotes ingestion={ingestion} />}
+      <TimelineNotes ingestion={ingestion} />
     </Column>
+  );
+}
+
+/** The timeline of one dose, or of the last of several equal ones, which is the last to end. */
+export function DoseStatus({ ingestions }: { ingestions: DoseGroup }): ReactNode {
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const ingestion = getLastDose(ingestions);
+  const timeline = getTimeline(ingestion, catalog);
+  if (timeline !== null) {
+    return (
+      <PhaseProgress
+        ingestion={ingestion}
+        timeline={timeline}
+        isLatestOfGroup={ingestions.length > 1}
+      />
+    );
+  }
+  // The chart of a daily log has the label.
+  return (
+    !ingestion.isInDailyLog && (
+      <Text variant="footnote" color="secondaryText">
+        {NO_TIMELINE_LABEL}
+      </Text>
+    )
   );
 }
 

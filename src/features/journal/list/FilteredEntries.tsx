@@ -1,23 +1,24 @@
 import { useMemo, type ReactNode } from 'react';
 import { EntryList } from '../../../components/experience/EntryList';
-import { listJournalEntries } from '../../../domain/journal/journalEntries';
+import { isExperience } from '../../../domain/journal/journalEntries';
+import { formatEntryCounts } from '../../../locale/experienceTitle';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Screen } from '../../../ui/screen/Screen';
 import { Footnote } from '../../../ui/Section';
 import { NoResults } from './emptyStates';
-import { searchExperiences } from './searchExperiences';
+import { searchJournal } from './searchJournal';
 
-interface FilteredExperiencesProps {
+interface FilteredEntriesProps {
   query: string;
   isFavoritesOnly: boolean;
   onReset: () => void;
 }
 
-export function FilteredExperiences({
+export function FilteredEntries({
   query,
   isFavoritesOnly,
   onReset,
-}: FilteredExperiencesProps): ReactNode {
+}: FilteredEntriesProps): ReactNode {
   const formatter = useFormatter();
   const experiences = useStoreState((state) => state.journal.experiences);
   const catalog = useStoreState((state) => state.journal.catalog);
@@ -25,8 +26,8 @@ export function FilteredExperiences({
     const candidates = isFavoritesOnly
       ? experiences.filter(({ record }) => record.isFavorite)
       : experiences;
-    return listJournalEntries(searchExperiences(candidates, catalog, query));
-  }, [experiences, catalog, query, isFavoritesOnly]);
+    return searchJournal({ experiences: candidates, catalog }, formatter, query);
+  }, [experiences, catalog, formatter, query, isFavoritesOnly]);
 
   if (results.length === 0) {
     return (
@@ -35,12 +36,17 @@ export function FilteredExperiences({
       </Screen>
     );
   }
+  const experienceCount = results.filter(isExperience).length;
+  const dailyLogCount = results.length - experienceCount;
   return (
     <EntryList
       entries={results}
+      scrollResetKey={`${isFavoritesOnly} ${query}`}
       header={
         <Footnote>
-          {formatter.formatCount(results.length, isFavoritesOnly ? 'favorite' : 'experience')}
+          {isFavoritesOnly
+            ? formatter.formatCount(experienceCount, 'favorite')
+            : formatEntryCounts({ experienceCount, dailyLogCount }, formatter)}
         </Footnote>
       }
     />

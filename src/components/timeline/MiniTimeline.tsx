@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { getIngestionSpan, type DatedExperience } from '../../domain/journal/datedRecords';
+import { DAY_MS } from '../../domain/time/durations';
+import { getDurationMs } from '../../domain/time/timeRange';
+import { useStoreState } from '../../state/StoreContext';
+import { useSubstanceColors } from '../substance/useSubstanceColors';
+import { createChartModel } from './chartModel';
+import { createBarPath, createCurvePath } from './paths';
+import { createTimeScale } from './timeScale';
+
+const WIDTH = 84;
+const HEIGHT = 34;
+const LEVELS = { baselineY: HEIGHT - 2, peakY: 2 };
+const BAR_SPACING = 4;
+
+/** More ingestions than this, or ones further apart, leave no legible shape at this size. */
+const MAX_INGESTION_COUNT = 24;
+const MAX_SPAN_MS = 2 * DAY_MS;
+
+/** The outline of an experience for a list row: one path a substance, and nothing to measure. */
+export function MiniTimeline({ experience }: { experience: DatedExperience }): ReactNode {
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const getSubstanceColor = useSubstanceColors();
+  if (
+    experience.ingestions.length > MAX_INGESTION_COUNT ||
+    getDurationMs(getIngestionSpan(experience)) > MAX_SPAN_MS
+  ) {
+    return null;
+  }
+  const { series, range } = createChartModel(experience, [], catalog);
+  if (series.length === 0) {
+    return null;
+  }
+  const scale = createTimeScale(range, WIDTH);
+  return (
+    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
+      {series.map(({ substanceKey, timelines }, index) => {
+        const color = getSubstanceColor(substanceKey);
+        const paths = timelines.map((timeline) =>
+          timeline.kind === 'curve'
+            ? createCurvePath(timeline, scale, LEVELS)
+            : createBarPath(timeline, scale, HEIGHT / 2 + index * BAR_SPACING),
+        );
+        return (
+          <Path
+            key={substanceKey}
+            d={paths.join('')}
+            fill={color}
+            fillOpacity={0.13}
+            stroke={color}
+            strokeWidth={timelines.some(({ kind }) => kind === 'curve') ? 1.4 : 3}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        );
+      })}
+    </Svg>
+  );
+}

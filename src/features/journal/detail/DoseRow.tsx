@@ -1,0 +1,168 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
+import { getDoseBand } from '../../../domain/dose/doseBands';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { getSubstanceName } from '../../../domain/substances/catalog';
+import { capitalizeText } from '../../../lib/text/transformText';
+import { DOSE_BAND_LABELS, formatDose } from '../../../locale/doseLabels';
+import { formatEntryTime } from '../../../locale/timeLabels';
+import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
+import { Chip } from '../../../ui/controls/Chip';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
+import { getLastDose, type DoseGroup } from './detailRows';
+import { DoseStatus } from './DoseStatus';
+
+interface SubstanceLinkProps {
+  name: string;
+  ingestions: DoseGroup;
+}
+
+function SubstanceLink({ name, ingestions }: SubstanceLinkProps): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const [first] = ingestions;
+  const outerTimes = new Set(
+    [first, getLastDose(ingestions)].map(({ record }) => formatEntryTime(record.time, formatter)),
+  );
+  const details = [[...outerTimes].join(' – '), capitalizeText(first.record.route)];
+  return (
+    <Touchable
+      role="link"
+      aria-label={joinLabelParts([name, ...details])}
+      onPress={() =>
+        navigation.navigate('SubstanceReference', { substanceKey: first.substanceKey })
+      }
+      style={[styles.control, styles.shrinkable]}
+    >
+      <Row gap="xxs">
+        <SubstanceDot substanceKey={first.substanceKey} />
+        <Text weight="semibold" style={styles.name}>
+          {name}
+        </Text>
+        <Icon icon={ChevronRight} color="secondaryText" size={16} />
+      </Row>
+      <Text variant="footnote" color="secondaryText">
+        {details.join(' · ')}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface DoseLabelProps {
+  text: string;
+  caption: string;
+  icon: LucideIcon;
+}
+
+function DoseLabel({ text, caption, icon }: DoseLabelProps): ReactNode {
+  return (
+    <>
+      <Row gap="sm" justify="flex-end">
+        <Text weight="semibold" align="right" isTabular>
+          {text}
+        </Text>
+        <Icon icon={icon} size={15} />
+      </Row>
+      {caption !== '' && (
+        <Text variant="footnote" color="secondaryText" align="right">
+          {caption}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** One ingestion, or several equal ones that expand into their times. */
+export const DoseRow = memo(function DoseRow({ ingestions }: { ingestions: DoseGroup }): ReactNode {
+  const [first] = ingestions;
+  const openIngestionSheet = useOpenIngestionSheet();
+  const formatter = useFormatter();
+  const name = useStoreState(({ journal }) => getSubstanceName(journal.catalog, first.record));
+  const band = useStoreState(({ journal }) => getDoseBand(first.record, journal));
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isGroup = ingestions.length > 1;
+  const doseText = formatDose(first.record, formatter);
+  const bandLabel = band && DOSE_BAND_LABELS[band];
+  const caption = joinLabelParts(
+    isGroup
+      ? [formatter.formatCount(ingestions.length, 'time'), bandLabel && `each ${bandLabel}`]
+      : [bandLabel],
+  );
+
+  function editIngestion({ record, experienceId }: DatedIngestion): void {
+    openIngestionSheet({ mode: 'edit', experienceId, ingestion: record });
+  }
+
+  function renderTimeChip(ingestion: DatedIngestion): ReactNode {
+    const timeText = formatEntryTime(ingestion.record.time, formatter);
+    return (
+      <Chip
+        key={ingestion.record.id}
+        label={timeText}
+        accessibilityLabel={joinLabelParts([`Edit ${name}`, doseText, timeText])}
+        onPress={() => editIngestion(ingestion)}
+      />
+    );
+  }
+
+  return (
+    <Column gap="xs" style={styles.entry}>
+      <Row canWrap align="flex-start" style={styles.controls}>
+        <SubstanceLink name={name} ingestions={ingestions} />
+        {isGroup ? (
+          <Touchable
+            aria-label={joinLabelParts([name, doseText, caption])}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+            style={[styles.control, styles.dose]}
+          >
+            <DoseLabel
+              text={doseText}
+              caption={caption}
+              icon={isExpanded ? ChevronUp : ChevronDown}
+            />
+          </Touchable>
+        ) : (
+          <Touchable
+            aria-label={joinLabelParts([`Edit ${name}`, doseText, caption])}
+            onPress={() => editIngestion(first)}
+            style={[styles.control, styles.dose]}
+          >
+            <DoseLabel text={doseText} caption={caption} icon={Pencil} />
+          </Touchable>
+        )}
+      </Row>
+      <DoseStatus ingestions={ingestions} />
+      {first.record.note !== '' && <Text variant="subhead">{first.record.note}</Text>}
+      {isExpanded && (
+        <Row gap="sm" canWrap style={styles.times}>
+          {ingestions.map(renderTimeChip)}
+        </Row>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  entry: { paddingTop: 14, paddingBottom: SPACING.md },
+  controls: { columnGap: SPACING.sm },
+  control: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xxs },
+  shrinkable: { flexShrink: 1 },
+  name: { marginLeft: 6 },
+  // Wraps below the substance name if less than `flexBasis` of the row remains.
+  dose: { flexBasis: '35%', flexGrow: 1 },
+  times: { paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
+import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { isExperienceActive } from '../../../domain/timeline/running';
+import { listSubstancePhases } from '../../../domain/timeline/substancePhases';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
+import { formatEntryDateTime } from '../../../locale/timeLabels';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Badge } from '../../../ui/Badge';
+import { CardList } from '../../../ui/Card';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+
+interface RunningExperienceProps {
+  experience: DatedExperience;
+  hasChart: boolean;
+}
+
+function RunningExperience({ experience, hasChart }: RunningExperienceProps): ReactNode {
+  const { record, ingestions, firstIngestion } = experience;
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const catalog = useStoreState((state) => state.journal.catalog);
+  const nowMs = useStoreState((state) => state.nowMs);
+  const today = useStoreState((state) => state.today);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('ExperienceDetail', { experienceId: record.id })}
+      style={styles.summary}
+    >
+      <Row gap="sm" align="flex-start">
+        <Column isFlexible>
+          <Text weight="semibold" numberOfLines={2}>
+            {getExperienceTitle(experience, catalog, formatter)}
+          </Text>
+          <Text variant="footnote" color="secondaryText">
+            {formatEntryDateTime(firstIngestion.record.time, today, formatter)}
+          </Text>
+        </Column>
+        {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}
+      </Row>
+      {hasChart && <CompactTimeline experience={experience} />}
+      <Row canWrap style={styles.legend}>
+        {listSubstancePhases(ingestions, catalog, nowMs).map(
+          ({ substanceKey, name, phaseText }) => (
+            <Row key={substanceKey} gap="sm" style={styles.legendItem}>
+              <SubstanceDot substanceKey={substanceKey} size={8} />
+              <Text variant="footnote" color="secondaryText">
+                {name} · {phaseText}
+              </Text>
+            </Row>
+          ),
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** One card for all of `experiences`. Only the first has a chart. */
+export function RunningExperiences({
+  experiences,
+}: {
+  experiences: readonly DatedExperience[];
+}): ReactNode {
+  return (
+    experiences.length > 0 && (
+      <CardList>
+        {experiences.map((experience, index) => (
+          <RunningExperience
+            key={experience.record.id}
+            experience={experience}
+            hasChart={index === 0}
+          />
+        ))}
+      </CardList>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACING.xs, paddingVertical: 14 },
+  legend: { columnGap: SPACING.lg, rowGap: SPACING.xs },
+  legendItem: { flexShrink: 1 },
+});

@@ -1,0 +1,101 @@
+import Split from 'lucide-react-native/icons/split';
+import { useMemo, type ReactNode } from 'react';
+import { SubstanceDot } from '../../../components/substance/SubstanceDot';
+import { UsageTypeButton } from '../../../components/usageType/UsageTypeButton';
+import { getIngestionSpan, type DatedExperience } from '../../../domain/journal/datedRecords';
+import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
+import { getSplit } from '../../../domain/organize/splitExperience';
+import { DAY_MS } from '../../../domain/time/durations';
+import { getDurationMs } from '../../../domain/time/timeRange';
+import { formatEntryCounts } from '../../../locale/experienceTitle';
+import { splitExperience } from '../../../state/organizeActions';
+import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
+import { Card, CardList } from '../../../ui/Card';
+import { Button } from '../../../ui/controls/Button';
+import { ErrorNotice } from '../../../ui/feedback/Notice';
+import { ListRow, RowContent } from '../../../ui/lists/ListRow';
+import { Footnote } from '../../../ui/Section';
+import { Sheet } from '../../../ui/sheet/Sheet';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { SheetPage } from '../../../ui/sheet/SheetPage';
+import { useOrganizeAction } from './useOrganizeAction';
+
+/** From this span on, the detail itself offers the split. */
+const LONG_EXPERIENCE_MS = 3 * DAY_MS;
+
+interface SplitProps {
+  experience: DatedExperience;
+}
+
+export function SplitSheet({ experience }: SplitProps): ReactNode {
+  const store = useStore();
+  const formatter = useFormatter();
+  const journal = useStoreState((state) => state.journal);
+  const { segments, logGroups } = useMemo(
+    () => getSplit(journal, experience),
+    [journal, experience],
+  );
+  const canSplit = segments.length > 1 || logGroups.length > 0;
+  const resultText = formatEntryCounts(
+    { experienceCount: segments.length, dailyLogCount: logGroups.length },
+    formatter,
+  );
+  const [saveSplit, { isPending, errorMessage }] = useOrganizeAction(
+    `Split into ${resultText}`,
+    () => splitExperience(store, experience.record.id),
+  );
+
+  return (
+    <Sheet isFullHeight>
+      <SheetPage
+        title="Split by day"
+        footer={
+          <Button label="Split" isDisabled={!canSplit} isPending={isPending} onPress={saveSplit} />
+        }
+      >
+        {errorMessage !== null && <ErrorNotice message={errorMessage} />}
+        <Card
+          title={canSplit ? `Becomes ${resultText}` : 'Nothing to split'}
+          description="Everyday substances and medication go into the daily logs. The rest forms one experience a day, and a night stays whole."
+        />
+        <CardList>
+          {groupBySubstance(experience.ingestions, journal.catalog).map(
+            ({ substanceKey, name, ingestions }) => (
+              <RowContent
+                key={substanceKey}
+                label={name}
+                description={formatter.formatCount(ingestions.length, 'ingestion')}
+                leading={<SubstanceDot substanceKey={substanceKey} />}
+              >
+                <UsageTypeButton substanceKey={substanceKey} />
+              </RowContent>
+            ),
+          )}
+        </CardList>
+        <Footnote>
+          The title, notes and rating stay with the first day. A day with a note keeps one dose as
+          an experience to hold it.
+        </Footnote>
+      </SheetPage>
+    </Sheet>
+  );
+}
+
+/** Offers the split for an experience that has absorbed several days. */
+export function LongExperienceRow({ experience }: SplitProps): ReactNode {
+  const openSheet = useOpenSheet();
+  const formatter = useFormatter();
+  const spanMs = getDurationMs(getIngestionSpan(experience));
+  return (
+    spanMs >= LONG_EXPERIENCE_MS && (
+      <CardList>
+        <ListRow
+          icon={Split}
+          label="Split by day"
+          description={`This experience spans ${formatter.formatCount(Math.ceil(spanMs / DAY_MS), 'day')}.`}
+          onPress={() => openSheet(<SplitSheet experience={experience} />)}
+        />
+      </CardList>
+    )
+  );
+}
