@@ -58,12 +58,47 @@ test('reports photos as skipped', async () => {
 test('counts what the journal has no field for', async () => {
   const item = { date: '2026-01-05', rating: 'good' };
   const items = [
-    { ...item, sleep: { quality: 'bad' }, people: [{ id: 'a' }, { id: 'b' }] },
-    { ...item, sleep: { quality: null }, location: { name: 'Home' } },
+    { ...item, people: [{ id: 'a' }, { id: 'b' }] },
+    { ...item, location: { name: 'Home' } },
   ];
   expect((await previewImport({ items, settings: {} })).skipped).toMatchObject([
-    { reason: 'sleepRating', count: 1 },
     { reason: 'person', count: 2 },
     { reason: 'location', count: 1 },
   ]);
+});
+
+describe('sleep', () => {
+  function previewQualities(...qualities) {
+    const items = qualities.map((quality) => ({
+      date: '2026-01-05',
+      rating: 'good',
+      sleep: { quality },
+    }));
+    return previewImport({ items, settings: {} });
+  }
+
+  test.each([
+    ['very_bad', 1],
+    ['bad', 2],
+    ['neutral', 3],
+    ['good', 4],
+    ['very_good', 5],
+    [null, undefined],
+  ])('imports the quality %s as %s', async (quality, sleep) => {
+    expect(await previewQualities(quality)).toMatchObject({
+      moodEntries: [{ sleep }],
+      skipped: [],
+    });
+  });
+
+  test('is the mean of a day’s rated items', async () => {
+    const { moodEntries } = await previewQualities('neutral', null, 'very_good');
+    expect(moodEntries).toMatchObject([{ sleep: 4 }]);
+  });
+
+  test('counts an unknown quality as skipped', async () => {
+    expect((await previewQualities('deep')).skipped).toMatchObject([
+      { reason: 'scaleValue', count: 1 },
+    ]);
+  });
 });

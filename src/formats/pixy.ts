@@ -41,6 +41,14 @@ const LEVELS_BY_RATING: Record<z.infer<typeof ratingSchema>, MoodLevel> = {
   extremely_good: 5,
 };
 
+const LEVELS_BY_SLEEP_QUALITY = new Map<unknown, MoodLevel>([
+  ['very_bad', 1],
+  ['bad', 2],
+  ['neutral', 3],
+  ['good', 4],
+  ['very_good', 5],
+]);
+
 const tagSchema = z
   .object({
     id: externalIdSchema.nullish(),
@@ -67,7 +75,7 @@ const itemSchema = z.object({
   message: z.string().nullish(),
   tags: z.array(tagSchema).nullish(),
   emotions: z.array(z.string()).nullish(),
-  sleep: droppedValueSchema,
+  sleep: z.unknown().optional(),
   people: droppedValueSchema,
   photos: droppedValueSchema,
   location: droppedValueSchema,
@@ -81,11 +89,20 @@ function resolveDate(date: LocalDate, timeMs: number, timeZone: string): LocalDa
 }
 
 function countDroppedValues(item: z.infer<typeof itemSchema>, counts: ReasonCounts): void {
-  countDropped(counts, 'sleepRating', hasKey(item.sleep, 'quality') && item.sleep.quality);
   countDropped(counts, 'person', item.people);
   countDropped(counts, 'attachment', item.photos);
   countDropped(counts, 'location', item.location);
   countDropped(counts, 'menstruation', item.menstruation);
+}
+
+/** Counts an unknown quality as dropped. */
+function convertSleep(sleep: unknown, counts: ReasonCounts): MoodLevel | undefined {
+  const quality = hasKey(sleep, 'quality') ? sleep.quality : null;
+  const level = LEVELS_BY_SLEEP_QUALITY.get(quality);
+  if (level === undefined) {
+    countDropped(counts, 'scaleValue', quality);
+  }
+  return level;
 }
 
 function convertItem(
@@ -119,7 +136,8 @@ export const pixyFormat: JsonFormat = {
       (record) =>
         parseOrSkip(itemSchema, record, counts).map((item) => {
           countDroppedValues(item, counts);
-          return convertItem(item, titlesByTagId, options);
+          const sleep = convertSleep(item.sleep, counts);
+          return { ...convertItem(item, titlesByTagId, options), sleep };
         }),
       options.onProgress,
     );

@@ -1,6 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { MOOD_LABELS, type MoodEntry } from '../../domain/schemas/moodEntry';
+import { listOptionalLevels } from '../../domain/mood/moodEntries';
+import type { MoodEntry } from '../../domain/schemas/moodEntry';
 import { truncateText } from '../../lib/text/transformText';
+import { describeLevel } from '../../locale/moodLabels';
 import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
@@ -12,28 +14,32 @@ const MAX_LABEL_NOTE_LENGTH = 100;
 
 interface MoodEntryRowProps {
   entry: MoodEntry;
+  /** Shown in place of the whole note. */
+  noteText?: string;
   showsDate?: boolean;
 }
 
 /** A row for a card list. It opens the entry. */
 export const MoodEntryRow = memo(function MoodEntryRow({
   entry,
+  noteText = entry.note,
   showsDate,
 }: MoodEntryRowProps): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const labelParts = [
-    `${MOOD_LABELS[entry.mood]} mood`,
+    describeLevel('mood', entry.mood),
     formatter.formatDate(entry.date, 'full'),
+    ...listOptionalLevels(entry).map(({ scale, level }) => describeLevel(scale, level)),
     ...entry.tags,
-    truncateText(entry.note, MAX_LABEL_NOTE_LENGTH),
+    truncateText(noteText, MAX_LABEL_NOTE_LENGTH),
   ];
   return (
     <Touchable
       aria-label={joinLabelParts(labelParts)}
       onPress={() => navigation.navigate('MoodEntry', { moodEntryId: entry.id })}
     >
-      <MoodEntrySummary entry={entry} maxLineCount={2} showsDate={showsDate} />
+      <MoodEntrySummary entry={entry} noteText={noteText} maxLineCount={2} showsDate={showsDate} />
     </Touchable>
   );
 });

@@ -1,12 +1,35 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MOOD_LABELS, MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/moodEntry';
+import { MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/moodEntry';
+import { MOOD_LABELS } from '../../locale/moodLabels';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../ui/theme/tokens';
 import { MoodFace } from './MoodFace';
+
+export function LevelLabel({
+  label,
+  isSelected,
+}: {
+  label: string;
+  isSelected: boolean;
+}): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color={isSelected ? 'text' : 'secondaryText'}
+      weight={isSelected ? 'bold' : 'regular'}
+      // Five labels at a large scale do not fit a 320-point screen.
+      maxFontSizeMultiplier={1.5}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {label}
+    </Text>
+  );
+}
 
 interface MoodPickerProps {
   /** `button` where a face opens another screen. */
@@ -35,15 +58,7 @@ export function MoodPicker({ optionRole, selectedMood, onSelect }: MoodPickerPro
             <View style={[styles.ring, { borderColor: isSelected ? colors.text : colors.surface }]}>
               <MoodFace mood={mood} size={46} />
             </View>
-            <Text
-              variant="caption"
-              color={isSelected ? 'text' : 'secondaryText'}
-              weight={isSelected ? 'bold' : 'regular'}
-              // Five labels at a larger scale do not fit a 320-point screen.
-              maxFontSizeMultiplier={1.5}
-            >
-              {MOOD_LABELS[mood]}
-            </Text>
+            <LevelLabel label={MOOD_LABELS[mood]} isSelected={isSelected} />
           </Touchable>
         );
       })}

@@ -38,7 +38,10 @@ export interface ImportedExperience extends Pick<Experience, 'title' | 'notes' |
   timedNotes: ImportedTimedNote[];
 }
 
-export interface ImportedMoodEntry extends Pick<MoodEntry, 'date' | 'tags' | 'note'> {
+export interface ImportedMoodEntry extends Pick<
+  MoodEntry,
+  'date' | 'sleep' | 'craving' | 'tags' | 'note'
+> {
   /** A level, or a label whose level the file does not state. */
   mood: MoodLevel | string;
   /** Orders the entries of one date, earliest first. Equal keys keep their order. */

@@ -6,6 +6,8 @@ import {
   MAX_TAG_LENGTH,
   moodLevelSchema,
   type MoodEntry,
+  type MoodLevel,
+  type OptionalScale,
 } from '../schemas/moodEntry';
 import type { LocalDate } from '../time/localDate';
 import { getLocalDate } from '../time/localTime';
@@ -14,6 +16,19 @@ import { joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
 import type { ImportQuestion } from './questions';
 import { addCount } from './reasons';
+
+function getMeanLevel(levels: readonly MoodLevel[]): MoodLevel {
+  const levelSum = levels.reduce((sum, level) => sum + level, 0);
+  return moodLevelSchema.parse(Math.round(levelSum / levels.length));
+}
+
+function mergeOptionalLevels(
+  entries: readonly ImportedMoodEntry[],
+  scale: OptionalScale,
+): MoodLevel | undefined {
+  const levels = entries.flatMap((entry) => entry[scale] ?? []);
+  return levels.length === 0 ? undefined : getMeanLevel(levels);
+}
 
 function mergeTags(entries: readonly ImportedMoodEntry[]): string[] {
   const tags = entries.flatMap((entry) => entry.tags.map((tag) => tag.trim())).filter(Boolean);
@@ -39,7 +54,6 @@ function mergeMoodEntries(
   if (entries.length > 1) {
     addCount(counts, 'mergedMoodDate');
   }
-  const meanLevel = levels.reduce((sum, level) => sum + level, 0) / levels.length;
   const sortedEntries = [...entries].sort((first, second) => first.sortKey - second.sortKey);
   const allTags = mergeTags(sortedEntries);
   const tags = allTags.filter((tag) => tag.length <= MAX_TAG_LENGTH).slice(0, MAX_TAG_COUNT);
@@ -53,7 +67,9 @@ function mergeMoodEntries(
     {
       id: createId(),
       date,
-      mood: moodLevelSchema.parse(Math.round(meanLevel)),
+      mood: getMeanLevel(levels),
+      sleep: mergeOptionalLevels(entries, 'sleep'),
+      craving: mergeOptionalLevels(entries, 'craving'),
       tags,
       note: truncateNote(note, counts),
       updatedAt: importedAt,

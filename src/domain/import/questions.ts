@@ -24,6 +24,8 @@ export const COLUMN_FIELDS = [
   'customUnitCount',
   'customUnitAmount',
   'mood',
+  'sleep',
+  'craving',
   'tags',
   'title',
   'experienceNotes',

@@ -15,7 +15,6 @@ const SKIP_LABELS = {
   unassignedMoodDate: ['day with a mood that has no level', 'days with a mood that has no level'],
   nonMoodRecord: ['entry that isn’t a mood', 'entries that aren’t moods'],
   attachment: ['photo or recording', 'photos and recordings'],
-  sleepRating: ['sleep rating', 'sleep ratings'],
   scaleValue: ['value on a scale', 'values on scales'],
   goalEntry: ['goal check-in', 'goal check-ins'],
   importantDay: ['important day', 'important days'],
@@ -57,6 +56,10 @@ const ADJUSTMENT_LABELS = {
   movedUnit: ['unknown unit moved to the note', 'unknown units moved to the note'],
   movedRoute: ['unknown route moved to the note', 'unknown routes moved to the note'],
   movedColumn: ['unknown column moved to the notes', 'unknown columns moved to the notes'],
+  movedScaleColumn: [
+    'column with values other than 1 to 5, moved to the notes',
+    'columns with values other than 1 to 5, moved to the notes',
+  ],
   shortenedTitle: [
     'title shortened, and kept whole in the notes',
     'titles shortened, and kept whole in the notes',

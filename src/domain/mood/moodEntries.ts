@@ -1,10 +1,25 @@
 import { sliceByDateRange } from '../journal/sortedRecords';
-import type { MoodEntry } from '../schemas/moodEntry';
+import {
+  OPTIONAL_SCALES,
+  type MoodEntry,
+  type MoodLevel,
+  type OptionalScale,
+} from '../schemas/moodEntry';
 import type { DateRange } from '../time/dateRange';
 import { addDays, type LocalDate } from '../time/localDate';
 
 /** A validated entry that has not been stored yet. */
 export type MoodEntryFields = Omit<MoodEntry, 'updatedAt'>;
+
+/** Returns the optional scales that `entry` rates. */
+export function listOptionalLevels(
+  entry: Pick<MoodEntry, OptionalScale>,
+): { scale: OptionalScale; level: MoodLevel }[] {
+  return OPTIONAL_SCALES.flatMap((scale) => {
+    const level = entry[scale];
+    return level === undefined ? [] : { scale, level };
+  });
+}
 
 /** Returns the other entry on the same date, which saving this one would replace. */
 export function findConflictingEntry(

@@ -17,6 +17,8 @@ test.each([
   ['appends a typed tag', 'rain', ['work', 'rain']],
   ['normalizes whitespace', '  slept   well ', ['work', 'slept well']],
   ['splits typed text at commas', 'rain, tired,', ['work', 'rain', 'tired']],
+  ['keeps a comma between two digits', 'Schlaf 5,5h', ['work', 'Schlaf 5,5h']],
+  ['splits at a comma beside one digit', 'day 3,run,5k', ['work', 'day 3', 'run', '5k']],
   ['ignores blank text', '  ', ['work']],
   ['does not repeat a selected tag in another case', 'Work', ['work']],
   ['does not repeat a typed tag in another case', 'rain, Rain', ['work', 'rain']],

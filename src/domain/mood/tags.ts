@@ -3,7 +3,7 @@ import type { MoodEntry } from '../schemas/moodEntry';
 
 export interface TagInput {
   selectedTags: string[];
-  /** The content of the "New tag" field. Commas separate several tags. */
+  /** The content of the "New tag" field. See `splitTags`. */
   typedText: string;
 }
 
@@ -18,17 +18,21 @@ export function listDistinctTags(entries: readonly Pick<MoodEntry, 'tags'>[]): s
   return [...groupBy(spellings, getTagKey).values()].map(([firstSpelling]) => firstSpelling);
 }
 
+/** Splits at commas, except between two digits: `Schlaf 5,5h` is one tag. */
+export function splitTags(text: string): string[] {
+  return text
+    .split(/(?<!\d),|,(?!\d)/)
+    .map((tag) => tag.trim().replace(/\s+/g, ' '))
+    .filter((tag) => tag !== '');
+}
+
 /** Returns the selected tags, then the typed ones in the spelling of a selected or used tag. */
 export function resolveTags(
   { selectedTags, typedText }: TagInput,
   usedTags: readonly string[],
 ): string[] {
-  const typedTags = typedText
-    .split(',')
-    .map((text) => text.trim().replace(/\s+/g, ' '))
-    .filter((text) => text !== '');
   const tags = new Set(selectedTags);
-  for (const typedTag of typedTags) {
+  for (const typedTag of splitTags(typedText)) {
     const knownTag = [...tags, ...usedTags].find((tag) => getTagKey(tag) === getTagKey(typedTag));
     tags.add(knownTag ?? typedTag);
   }

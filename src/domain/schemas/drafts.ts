@@ -91,6 +91,8 @@ const moodDraftSchema = z.object({
   id: idSchema,
   date: localDateSchema,
   mood: moodLevelSchema.nullable(),
+  sleep: moodLevelSchema.nullable().default(null),
+  craving: moodLevelSchema.nullable().default(null),
   tags: z.array(z.string()),
   note: z.string(),
 });

@@ -4,20 +4,15 @@ import { idSchema, instantSchema, localDateSchema, noteSchema } from './fields';
 export const MAX_TAG_COUNT = 10;
 export const MAX_TAG_LENGTH = 24;
 
+export const OPTIONAL_SCALES = ['sleep', 'craving'] as const;
+export type OptionalScale = (typeof OPTIONAL_SCALES)[number];
+
 /** The rated fields of an entry. Each takes one of `MOOD_LEVELS`. */
-export const MOOD_SCALES = ['mood', 'sleep', 'craving'] as const;
+export const MOOD_SCALES = ['mood', ...OPTIONAL_SCALES] as const;
 export type MoodScale = (typeof MOOD_SCALES)[number];
 
 export const MOOD_LEVELS = [1, 2, 3, 4, 5] as const;
 export type MoodLevel = (typeof MOOD_LEVELS)[number];
-
-export const MOOD_LABELS: Record<MoodLevel, string> = {
-  1: 'Awful',
-  2: 'Low',
-  3: 'Okay',
-  4: 'Good',
-  5: 'Great',
-};
 
 export const moodLevelSchema = z.literal(MOOD_LEVELS, 'Mood must be a whole number from 1 to 5');
 

@@ -3,6 +3,7 @@ import { sliceByDateRange } from '../../domain/journal/sortedRecords';
 import { getEnclosingRange } from '../../domain/time/dateRange';
 import { serializeMoodCsv } from '../../formats/csv/moodCsvExport';
 import { useJournalHistory } from '../../state/useJournalHistory';
+import { RowContent } from '../../ui/lists/ListRow';
 import { CsvExportForm } from './CsvExportForm';
 import { DateRangeField } from './DateRangeField';
 import { getExportRange, type ExportPeriod } from './exportPeriod';
@@ -24,6 +25,8 @@ export function MoodExportScreen(): ReactNode {
       rowCount={selectedEntries.length}
       dateRangeField={<DateRangeField period={period} range={range} onChange={setPeriod} />}
       serializeRows={(options) => serializeMoodCsv(selectedEntries, options)}
-    />
+    >
+      <RowContent label="Mood, sleep and craving" value="Always" />
+    </CsvExportForm>
   );
 }

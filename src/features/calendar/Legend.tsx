@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MoodFace } from '../../components/mood/MoodFace';
-import { MOOD_LABELS, MOOD_LEVELS } from '../../domain/schemas/moodEntry';
+import { MOOD_LEVELS } from '../../domain/schemas/moodEntry';
+import { MOOD_LABELS } from '../../locale/moodLabels';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';

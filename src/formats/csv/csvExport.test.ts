@@ -118,12 +118,14 @@ describe('ingestions', () => {
 describe('moods', () => {
   const entries = [
     buildMoodEntry({ date: '2027-01-08', mood: 5, tags: ['rested', 'walk'], note: '=good' }),
-    buildMoodEntry({ date: '2027-01-07', mood: 2 }),
+    buildMoodEntry({ date: '2027-01-07', mood: 2, sleep: 2, craving: 1 }),
   ];
 
   test('writes the oldest first, with no tags or note by default', async () => {
     expect(await serializeMoodCsv(entries, DEFAULT_OPTIONS)).toBe(
-      '\uFEFF"Date","Mood (1 to 5)","Mood"\n"2027-01-07","2","Low"\n"2027-01-08","5","Great"\n',
+      '\uFEFF"Date","Mood (1 to 5)","Mood","Sleep (1 to 5)","Sleep","Craving (1 to 5)","Craving"\n' +
+        '"2027-01-07","2","Low","2","Poor","1","None"\n' +
+        '"2027-01-08","5","Great","","","",""\n',
     );
   });
 
@@ -136,8 +138,8 @@ describe('moods', () => {
   test('imports back with the same levels, tags and notes', async () => {
     const { moodEntries } = await previewImport(await serializeMoodCsv(entries, PRIVATE_OPTIONS));
     expect(moodEntries).toMatchObject([
-      { date: '2027-01-07', mood: 2, tags: [], note: '' },
-      { date: '2027-01-08', mood: 5, tags: ['rested', 'walk'], note: '=good' },
+      { date: '2027-01-07', mood: 2, sleep: 2, craving: 1, tags: [], note: '' },
+      { date: '2027-01-08', mood: 5, sleep: undefined, tags: ['rested', 'walk'], note: '=good' },
     ]);
   });
 

@@ -1,4 +1,5 @@
 import { COLUMN_FIELDS, type ColumnField } from '../../domain/import/questions';
+import type { MoodScale } from '../../domain/schemas/moodEntry';
 import { foldTitle } from '../csv/csvTable';
 import { findBaseUnit, findUnit } from '../fields/unit';
 
@@ -8,8 +9,12 @@ const DOSE_TITLES = ['dose', DOSE_WITH_UNIT, 'dosage', 'amount', 'quantity', 'qt
 const DOSE_TITLE_START = new RegExp(`^(?:${DOSE_TITLES.join('|')})(?:in)?(.+)$`);
 const NAME_THEN_UNIT = /^(.*?)\s*(?:[([](.+)[)\]]|(?:^|[\s_/,])(?:in\s)?(\p{L}+))$/u;
 
-/** The title under which the app's own export states its scale. */
-export const MOOD_LEVEL_TITLE = 'mood1to5';
+/** The titles under which the app's own export states its scales. */
+export const LEVEL_TITLES: Record<MoodScale, string> = {
+  mood: 'mood1to5',
+  sleep: 'sleep1to5',
+  craving: 'craving1to5',
+};
 
 /**
  * The titles of each field, as `foldTitle` returns them. An earlier one takes precedence: beside
@@ -36,7 +41,10 @@ const TITLES_BY_FIELD: Partial<Record<ColumnField, readonly string[]>> = {
   customUnit: ['customunit'],
   customUnitCount: ['customunitcount'],
   customUnitAmount: ['customunitamount'],
-  mood: [MOOD_LEVEL_TITLE, 'mood', 'mood15', 'mood110', 'moodlevel', 'moodscore', 'moodrating'],
+  mood: [LEVEL_TITLES.mood, 'mood', 'mood15', 'mood110', 'moodlevel', 'moodscore', 'moodrating'],
+  // Only titles that state the scale: a plain `Sleep` can hold hours, and `Craving` a count.
+  sleep: [LEVEL_TITLES.sleep, 'sleep15', 'sleepquality1to5', 'sleepquality15'],
+  craving: [LEVEL_TITLES.craving, 'craving15', 'cravings1to5', 'cravings15'],
   tags: ['tags'],
   title: ['title', 'experiencetitle', 'session', 'occasion', 'event'],
   experienceNotes: ['experiencenotes'],

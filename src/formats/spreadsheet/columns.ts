@@ -6,6 +6,7 @@ import {
   type ImportQuestion,
 } from '../../domain/import/questions';
 import { listTermOwners } from '../../domain/import/referenceTerms';
+import { MOOD_SCALES } from '../../domain/schemas/moodEntry';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { getCellText, type CsvRow } from '../csv/csvRows';
 import { foldTitle, type CsvColumn, type CsvTable } from '../csv/csvTable';
@@ -13,9 +14,9 @@ import { isDateCell } from '../csv/dateCells';
 import { findRoute } from '../fields/route';
 import { parseClockTime } from '../fields/time';
 import { findBaseUnit } from '../fields/unit';
-import { findTitleField, MOOD_LEVEL_TITLE, splitTitle, type TitleParts } from './columnTitles';
+import { findTitleField, LEVEL_TITLES, splitTitle, type TitleParts } from './columnTitles';
 import { splitDoseCell } from './doseNumbers';
-import { findMoodLevel } from './moodCells';
+import { findLevelByLabel, MOOD_DETAIL_FIELDS } from './moodCells';
 import { removePlaceholder } from './sheetRow';
 
 const EXAMINED_VALUE_COUNT = 20;
@@ -47,7 +48,9 @@ const hasDates = matchMostValues(isDateCell);
 const hasTimes = matchMostValues((value) => /[^\d.]/.test(value) && parseClockTime(value));
 const hasDoses = matchMostValues((value) => findBaseUnit(splitDoseCell(value)?.unitText ?? ''));
 const hasNumbers = matchMostValues(splitDoseCell);
-const hasMoods = matchMostValues((value) => /^\d\d?$/.test(value) || findMoodLevel(value));
+const hasMoods = matchMostValues(
+  (value) => /^\d\d?$/.test(value) || findLevelByLabel('mood', value),
+);
 const hasSubstances = matchMostValues((value) => listTermOwners(value).length > 0);
 
 function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[] {
@@ -61,17 +64,23 @@ function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[]
   return [...values];
 }
 
+/** True for a column such as `Sleep` that only names the levels of `Sleep (1 to 5)`. */
+function isLabelColumn({ title, values }: ExaminedColumn, { columns }: CsvTable): boolean {
+  return MOOD_SCALES.some(
+    (scale) =>
+      foldTitle(title) === scale &&
+      columns.some((other) => foldTitle(other.title) === LEVEL_TITLES[scale]) &&
+      values.every((value) => findLevelByLabel(scale, value)),
+  );
+}
+
 /** Row numbers, and the columns that the app's own exports derive from others, say nothing new. */
 function isRedundant(column: ExaminedColumn, table: CsvTable): boolean {
   const { title, values } = column;
   if (title === '#' || (title === 'Column 1' && table.header !== null)) {
     return values.every((value) => /^\d+$/.test(value)) && !hasDates(column);
   }
-  const hasLevels = table.columns.some((other) => foldTitle(other.title) === MOOD_LEVEL_TITLE);
-  return (
-    ['journaldate', 'ownname'].includes(foldTitle(title)) ||
-    (foldTitle(title) === 'mood' && hasLevels)
-  );
+  return ['journaldate', 'ownname'].includes(foldTitle(title)) || isLabelColumn(column, table);
 }
 
 function findColumn(
@@ -110,7 +119,9 @@ function unassignExperienceMoods(
   const hasValue = (row: CsvRow, field: ColumnField): boolean =>
     removePlaceholder(getCellText(row, findColumn(columns, field)?.index)) !== '';
   if (!rows.some((row) => hasValue(row, 'mood') && !hasValue(row, 'substance'))) {
-    for (const column of columns.filter(({ field }) => field === 'mood' || field === 'tags')) {
+    for (const column of columns.filter(
+      ({ field }) => field === 'mood' || MOOD_DETAIL_FIELDS.includes(field),
+    )) {
       column.field = 'extra';
     }
   }

@@ -17,7 +17,7 @@ import {
   type DoseContext,
   type DoseEntry,
 } from './doseCells';
-import { parseMoodCells } from './moodCells';
+import { MOOD_DETAIL_FIELDS, parseMoodCells } from './moodCells';
 import { removePlaceholder, type Adjustment, type SheetRow } from './sheetRow';
 import { parseRowTime, type RowDate, type RowTime } from './timeCells';
 
@@ -33,7 +33,7 @@ const MOOD_ROW_FIELDS: readonly ColumnField[] = [
   'substance',
   'substanceDose',
   'mood',
-  'tags',
+  ...MOOD_DETAIL_FIELDS,
   'note',
   'ignored',
 ];
@@ -119,7 +119,8 @@ function parseIngestion(
     (adjustment) => adjustment !== undefined,
   );
   const noteColumns = context.columns.filter(
-    ({ field }) => field === 'extra' || (field === 'tags' && row.getKnownValue('mood') === ''),
+    ({ field }) =>
+      field === 'extra' || (MOOD_DETAIL_FIELDS.includes(field) && row.getKnownValue('mood') === ''),
   );
   const ingestion = {
     dose,
@@ -157,7 +158,9 @@ function checkUnusedValues(
     ({ field }) => field === 'substance' || field === 'substanceDose',
   );
   const hasDose = hasSubstances && !NOTHING_TAKEN.test(row.getKnownValue('dose'));
-  const hasText = createMoodNote(row, columns) !== '' || row.getValue('tags') !== '';
+  const hasText =
+    createMoodNote(row, columns) !== '' ||
+    MOOD_DETAIL_FIELDS.some((field) => row.getValue(field) !== '');
   return hasDose || (hasText && row.getKnownValue('mood') === '')
     ? { error: `It has no ${hasSubstances ? 'substance' : 'mood'}.` }
     : null;

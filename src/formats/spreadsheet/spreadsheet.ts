@@ -18,10 +18,11 @@ import { readDateColumn } from '../csv/dateColumn';
 import type { CsvFormat, ParseOptions } from '../format';
 import { assertEntryCount } from '../limits';
 import { assignColumns, type ColumnAssignment, type SheetColumn } from './columns';
-import { findTitleField, MOOD_LEVEL_TITLE } from './columnTitles';
+import { findTitleField, LEVEL_TITLES } from './columnTitles';
 import { listDoseQuestions } from './doseCells';
 import { suggestMoodLevels } from './moodCells';
 import { parseRowRecords, type RowContext, type RowRecords } from './rowRecords';
+import { unassignInvalidScales } from './scaleColumns';
 import { toSheetRow, type ColumnIndexes } from './sheetRow';
 import { readRowDates } from './timeCells';
 import { repairUnquotedCommas } from './unquotedCommas';
@@ -112,13 +113,20 @@ function countUnusedColumns(columns: readonly SheetColumn[]): ReasonCounts {
   return counts;
 }
 
+function toColumnIndexes(columns: readonly SheetColumn[]): ColumnIndexes {
+  return new Map(columns.map(({ field, index }) => [field, index]));
+}
+
 async function parseSheet(
   wholeTable: CsvTable,
-  { columns, question }: ColumnAssignment,
+  { columns: assignedColumns, question }: ColumnAssignment,
   options: ParseOptions,
 ): Promise<ImportedJournal> {
-  const columnIndexes = new Map(columns.map(({ field, index }) => [field, index]));
-  const entryRows = wholeTable.rows.filter((row) => !isTotalRow(row, columnIndexes));
+  const assignedIndexes = toColumnIndexes(assignedColumns);
+  const entryRows = wholeTable.rows.filter((row) => !isTotalRow(row, assignedIndexes));
+  const counts = countUnusedColumns(assignedColumns);
+  const columns = unassignInvalidScales(assignedColumns, entryRows, counts);
+  const columnIndexes = toColumnIndexes(columns);
   const repair = repairUnquotedCommas({ ...wholeTable, rows: entryRows }, columns, options.answers);
   const table = { ...wholeTable, rows: repair.rows };
   const getRowDate = readRowDates(table.rows, columnIndexes);
@@ -128,9 +136,9 @@ async function parseSheet(
     dateColumn: readDateColumn(table.rows, (row) => getRowDate(row).dateText, options),
     usesDecimalComma: usesDecimalComma(table, columns),
     unitlessDoses: new Map(),
-    counts: countUnusedColumns(columns),
+    counts,
     hasStatedMoodScale: columns.some(
-      ({ field, title }) => field === 'mood' && foldTitle(title) === MOOD_LEVEL_TITLE,
+      ({ field, title }) => field === 'mood' && foldTitle(title) === LEVEL_TITLES.mood,
     ),
   };
   const { values: records, ...parsedRows } = await parseRows(

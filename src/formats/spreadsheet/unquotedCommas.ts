@@ -12,6 +12,8 @@ const NUMERIC_FIELDS: readonly ColumnField[] = [
   'date',
   'time',
   'mood',
+  'sleep',
+  'craving',
   'estimate',
   'substanceDose',
 ];

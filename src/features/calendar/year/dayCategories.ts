@@ -1,9 +1,10 @@
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { DaySummary } from '../../../domain/calendar/daySummaries';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
-import { MOOD_LABELS, MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
+import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
 import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
 import type { Formatter } from '../../../locale/formatter';
+import { MOOD_LABELS } from '../../../locale/moodLabels';
 import { useStoreState } from '../../../state/StoreContext';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity, MOOD_COLORS } from '../../../ui/theme/tokens';

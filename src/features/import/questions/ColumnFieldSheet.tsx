@@ -24,6 +24,8 @@ export const FIELD_LABELS: Record<ColumnField, string> = {
   customUnitCount: 'Unit count',
   customUnitAmount: 'Amount per unit',
   mood: 'Mood',
+  sleep: 'Sleep, 1 to 5',
+  craving: 'Craving, 1 to 5',
   tags: 'Mood tags',
   title: 'Title',
   experienceNotes: 'Experience notes',
@@ -45,6 +47,8 @@ const OFFERED_FIELDS: readonly ColumnField[] = [
   'title',
   'mood',
   'tags',
+  'sleep',
+  'craving',
   'estimate',
   'substanceDose',
   'extra',
@@ -92,7 +96,7 @@ export function ColumnFieldSheet({
         </Row>
         <Footnote>
           “One substance” is for a column with the doses of a single substance. You can say which in
-          the preview.
+          the preview. Sleep is a rating, not hours: 5 is the best. For craving, 1 is none.
         </Footnote>
       </FittedSheetPage>
     </Sheet>

@@ -35,7 +35,7 @@ export function DateField({ control, onChange }: DateFieldProps): ReactNode {
   });
 
   return (
-    <Column gap="sm" align="center">
+    <Column gap="sm" align="flex-start">
       <Chip
         label={dateText}
         accessibilityLabel={`Date, ${dateText}`}

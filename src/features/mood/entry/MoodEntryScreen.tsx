@@ -8,15 +8,16 @@ import { useFormSubmission } from '../../../components/forms/useFormSubmission';
 import { MoodPicker } from '../../../components/mood/MoodPicker';
 import { findConflictingEntry } from '../../../domain/mood/moodEntries';
 import type { MoodDraft } from '../../../domain/schemas/drafts';
-import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
+import { MOOD_LABELS } from '../../../locale/moodLabels';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteMoodEntry } from '../../../state/moodActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
-import { Card } from '../../../ui/Card';
+import { Card, CardList } from '../../../ui/Card';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { DateField } from './DateField';
+import { ScaleField } from './ScaleField';
 import { SelectedMood } from './SelectedMood';
 import { TagsField } from './TagsField';
 import { useMoodForm, type MoodFormControl } from './useMoodForm';
@@ -88,9 +89,14 @@ export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEnt
   return (
     <FormScreen submission={submission} saveLabel="Save">
       {isNew ? <ReplacedEntryNotice draft={draft} /> : <EditedEntryNotice entryId={draft.id} />}
-      <SelectedMood control={control} />
-      <DateField control={control} onChange={changeDate} />
+      <SelectedMood control={control}>
+        <DateField control={control} onChange={changeDate} />
+      </SelectedMood>
       <MoodField control={control} />
+      <CardList>
+        <ScaleField control={control} scale="sleep" />
+        <ScaleField control={control} scale="craving" />
+      </CardList>
       <TagsField control={control} usedTags={usedTags} />
       <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
       {!isNew && (

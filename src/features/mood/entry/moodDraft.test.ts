@@ -8,6 +8,7 @@ const BASELINE = toMoodDraft(
 test.each([
   { date: '2027-01-07' },
   { mood: 4 },
+  { sleep: 2 },
   { note: 'Calm.' },
   { tags: ['work'] },
   { tags: ['work', 'rain', 'tired'] },
@@ -21,18 +22,23 @@ test('the same tags in another order are not a change', () => {
 
 describe('a new entry whose date changes', () => {
   const ENTRIES = [
-    buildMoodEntry({ date: '2027-01-08', tags: ['work'], note: 'Slept badly.' }),
+    buildMoodEntry({ date: '2027-01-08', sleep: 2, tags: ['work'], note: 'Slept badly.' }),
     buildMoodEntry({ date: '2027-01-06', tags: ['rain'], note: 'Long walk.' }),
   ];
   const DRAFT = { ...createMoodDraft(ENTRIES, 'new', '2027-01-08'), mood: 4 };
 
-  test('leaves the saved tags and note with their day', () => {
+  test('leaves the saved sleep, tags and note with their day', () => {
     expect(moveNewDraft(ENTRIES, DRAFT, '2027-01-07')).toMatchObject({
       date: '2027-01-07',
       mood: 4,
+      sleep: null,
       tags: [],
       note: '',
     });
+  });
+
+  test('keeps a chosen craving', () => {
+    expect(moveNewDraft(ENTRIES, { ...DRAFT, craving: 4 }, '2027-01-06').craving).toBe(4);
   });
 
   test('keeps a typed note, and takes the saved tags of its new day', () => {

@@ -4,11 +4,12 @@ import type { MoodEntry } from '../../../domain/schemas/moodEntry';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { applyChangedFields, isSameValue } from '../../../lib/changedFields';
 
-export function toMoodDraft({ id, date, mood, tags, note }: MoodEntryFields): MoodDraft {
-  return { kind: 'moodEntry', id, date, mood, tags, note };
+export function toMoodDraft(entry: MoodEntryFields): MoodDraft {
+  const { id, date, mood, sleep = null, craving = null, tags, note } = entry;
+  return { kind: 'moodEntry', id, date, mood, sleep, craving, tags, note };
 }
 
-/** A new entry starts with the tags and note of the entry that it would replace. */
+/** A new entry starts with everything but the mood of the entry that it would replace. */
 export function createMoodDraft(
   moodEntries: readonly MoodEntry[],
   id: string,
@@ -16,7 +17,7 @@ export function createMoodDraft(
 ): MoodDraft {
   const replacedEntry = moodEntries.find((entry) => entry.date === date);
   return replacedEntry === undefined
-    ? { kind: 'moodEntry', id, date, mood: null, tags: [], note: '' }
+    ? { kind: 'moodEntry', id, date, mood: null, sleep: null, craving: null, tags: [], note: '' }
     : { ...toMoodDraft(replacedEntry), id, mood: null };
 }
 

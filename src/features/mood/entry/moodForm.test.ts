@@ -6,6 +6,8 @@ function parseForm({ selectedTags = [], typedText = '', ...overrides }) {
   return createMoodFormSchema('2027-01-08', []).safeParse({
     date: '2027-01-08',
     mood: 4,
+    sleep: null,
+    craving: null,
     tags: { selectedTags, typedText },
     note: '',
     ...overrides,

@@ -1,18 +1,18 @@
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import type { ReactNode } from 'react';
 import { MoodFace } from '../../../components/mood/MoodFace';
-import { MOOD_LABELS } from '../../../domain/schemas/moodEntry';
 import type { TagMood } from '../../../domain/statistics/moodStatistics';
 import type { Statistics } from '../../../domain/statistics/statistics';
+import { MOOD_LABELS } from '../../../locale/moodLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
+import { ExpandableList } from '../../../ui/lists/ExpandableList';
 import { SummaryCard } from '../../../ui/SummaryCard';
 import { MOOD_COLORS } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
 import { CardSection } from '../layout/CardSection';
-import { ExpandableList } from '../../../ui/lists/ExpandableList';
 import { describeAverage, describeMoodByTag } from '../text/moodSummaries';
 import { MoodAverageRow } from './MoodAverageRow';
 
