@@ -5,11 +5,15 @@ import { testScreen } from '../testScreen';
 
 const TODAY_ENTRY = buildMoodEntry({
   mood: 2,
+  sleep: 2,
+  craving: 4,
   tags: ['work', 'tired'],
   note: 'Slept badly, and the afternoon dragged.',
 });
 
 const OVERFULL_ENTRY = buildMoodEntry({
+  sleep: 1,
+  craving: 3,
   tags: [
     'dinner with the in-laws',
     'W'.repeat(24),
@@ -53,10 +57,26 @@ testScreen('mood-list-daily-use', async (app) => {
   return app.getText('Last 14 days');
 });
 
+testScreen('mood-search', async (app) => {
+  await app.openSample();
+  await app.openTab('Mood');
+  await app.pressButton('Search');
+  await app.enterText('Note or tag', 'slept');
+  return app.getText(/^\d+ entries$/);
+});
+
+testScreen('mood-search-no-results', async (app) => {
+  await openMoodTab(app, [TODAY_ENTRY]);
+  await app.pressButton('Search');
+  await app.enterText('Note or tag', 'holiday');
+  return app.getText('No results');
+});
+
 testScreen('mood-entry-new', async (app) => {
   await app.openSample();
   await app.openTab('Mood');
   await app.pressButton('Good');
+  await app.pressControl('radio', 'Good sleep');
   await app.page.getByRole('checkbox').first().click();
   return app.getControl('button', /^Date/);
 });

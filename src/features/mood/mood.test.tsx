@@ -39,6 +39,21 @@ test('Today edits the existing entry', async () => {
   expect(await findRowLabels()).toEqual(['Okay mood, Friday, January 8, 2027, Slept badly.']);
 });
 
+test('a saved scale can be cleared', async () => {
+  await openMoodTab([buildMoodEntry({ mood: 4, sleep: 2, craving: 4 })]);
+  await pressButton('Today');
+  await pressButton('Clear sleep');
+  await pressButton('Save');
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, Strong craving']);
+});
+
+test('a search lists only the matching entries', async () => {
+  await openMoodTab([TODAY_ENTRY, EARLIER_ENTRY]);
+  await pressButton('Search');
+  await enterText('Note or tag', 'friend');
+  expect(await findRowLabels()).toEqual(['Great mood, Tuesday, January 5, 2027, friends']);
+});
+
 test('the saved face opens today’s entry', async () => {
   await openMoodTab([TODAY_ENTRY]);
   await pressButton('Low');
@@ -71,23 +86,25 @@ test('Save includes a tag that was typed but not added', async () => {
   expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, rain']);
 });
 
-test('another face keeps the day’s tags and note', async () => {
-  await openMoodTab([{ ...TODAY_ENTRY, tags: ['work'] }]);
+test('another face keeps the day’s sleep, tags and note', async () => {
+  await openMoodTab([{ ...TODAY_ENTRY, sleep: 2, tags: ['work'] }]);
   await pressButton('Good');
   await pressButton('Save');
   await pressButton('Replace');
-  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, work, Slept badly.']);
+  expect(await findRowLabels()).toEqual([
+    'Good mood, Friday, January 8, 2027, Poor sleep, work, Slept badly.',
+  ]);
 });
 
 test('a saved entry with a new date can be added as a second entry', async () => {
-  const services = await openMoodTab([buildMoodEntry({ mood: 4 })]);
+  const services = await openMoodTab([buildMoodEntry({ mood: 4, craving: 2 })]);
   await pressButton('Good');
   await pickDate(services, '2027-01-07');
   await pressButton('Save');
   await pressButton('Add as a new entry');
   expect(await findRowLabels()).toEqual([
-    'Good mood, Friday, January 8, 2027',
-    'Good mood, Thursday, January 7, 2027',
+    'Good mood, Friday, January 8, 2027, Slight craving',
+    'Good mood, Thursday, January 7, 2027, Slight craving',
   ]);
 });
 
@@ -170,9 +187,10 @@ test('an unsaved edit survives a killed process', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Better by evening.');
 });
 
-test('a recovered new entry keeps its mood and its typed tag', async () => {
+test('a recovered new entry keeps its levels and its typed tag', async () => {
   const services = await openMoodTab();
   await pressButton('Good');
+  await pressControl('radio', 'No craving');
   await pressButton('New tag');
   await enterText('New tag', 'rain');
   await advanceTime(services, 1000);
@@ -180,7 +198,7 @@ test('a recovered new entry keeps its mood and its typed tag', async () => {
   await pressButton('Open draft');
   await pressButton('Save');
   await openTab('Mood');
-  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, rain']);
+  expect(await findRowLabels()).toEqual(['Good mood, Friday, January 8, 2027, No craving, rain']);
 });
 
 test('the trend names the mood and use of the last 14 days', async () => {

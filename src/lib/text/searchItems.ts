@@ -20,6 +20,10 @@ export async function cacheSearchTexts<Item>(
   }
 }
 
+export function splitWords(text: string): string[] {
+  return text.trim().split(/\s+/);
+}
+
 /** Returns the items that match `query` as a whole, or each of its words. */
 export function searchItems<Item>(
   items: readonly Item[],
@@ -27,7 +31,7 @@ export function searchItems<Item>(
   createMatcher: (term: string) => (item: Item) => boolean,
 ): Item[] {
   const matchesQuery = createMatcher(query.trim());
-  const words = query.trim().split(/\s+/);
+  const words = splitWords(query);
   if (words.length === 1) {
     return items.filter(matchesQuery);
   }
