@@ -236,3 +236,19 @@ describe('unsaved ingestions', () => {
     expect(listNoticeLabels(journal, ghbIngestions, draft)).toEqual(['GHB + GBL: dangerous']);
   });
 });
+
+test('an own duration of 3 hours leaves the notice of a medicine taken 12 hours ago', () => {
+  const journal = buildDoseSnapshot([{ substance: 'Ibuprofen', daysAgo: 0.5 }], {
+    substancePreferences: [
+      {
+        id: 'reference:ibuprofen',
+        color: 'red',
+        customUnits: [],
+        totalDuration: ONE_TO_THREE_HOURS,
+      },
+    ],
+  });
+  expect(listNoticeLabels(journal, buildIngestions('Warfarin'))).toEqual([
+    'Warfarin + Ibuprofen: unsafe',
+  ]);
+});

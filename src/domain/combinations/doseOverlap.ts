@@ -4,6 +4,7 @@ import type { DatedIngestion } from '../journal/datedRecords';
 import { groupBySubstance, type SubstanceIngestions } from '../journal/groupBySubstance';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceCatalog } from '../substances/catalog';
+import { findReferenceEntry } from '../substances/referenceEntry';
 import { DAY_MS } from '../time/durations';
 import { getRunningEndMs } from '../timeline/running';
 import { getTimeline } from '../timeline/timeline';
@@ -39,15 +40,26 @@ export function groupIntoSeries(
   );
 }
 
+/** The user's own duration does not count for a reference entry, so it never shortens a notice. */
+function hasKnownDuration(ingestion: DatedIngestion, catalog: SubstanceCatalog): boolean {
+  const timeline = getTimeline(ingestion, catalog);
+  const substance = catalog.get(ingestion.substanceKey);
+  return substance !== undefined && timeline?.kind === 'bar' && timeline.source === 'user'
+    ? findReferenceEntry(substance) === undefined
+    : timeline !== null;
+}
+
 /** Whether `ingestion` still takes part in combinations at `timeMs`, apart from any washout. */
 function isCountedAt(journal: JournalSnapshot, ingestion: DatedIngestion, timeMs: number): boolean {
   const { catalog } = journal;
-  if (timeMs < getRunningEndMs(ingestion, catalog)) {
+  const elapsedMs = timeMs - ingestion.timeMs;
+  const isDurationUnknown = !hasKnownDuration(ingestion, catalog);
+  if (timeMs < getRunningEndMs(ingestion, catalog) || (isDurationUnknown && elapsedMs < DAY_MS)) {
     return true;
   }
   return (
-    timeMs < ingestion.timeMs + DAILY_DOSE_DURATION_MS &&
-    (isMedication(journal, ingestion.substanceKey) || getTimeline(ingestion, catalog) === null) &&
+    elapsedMs < DAILY_DOSE_DURATION_MS &&
+    (isMedication(journal, ingestion.substanceKey) || isDurationUnknown) &&
     isDailyDose(journal, ingestion)
   );
 }
