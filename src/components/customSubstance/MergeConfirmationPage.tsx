@@ -54,7 +54,7 @@ function BasisField({ source, target, choice, value, onChange }: BasisFieldProps
 
 interface MergeConfirmationPageProps extends MergedSubstances {
   onBack?: () => void;
-  onMerged?: () => void;
+  onMerged?: (merge: SubstanceMerge) => void;
 }
 
 /** It names substances, so it cannot be a system alert, which stays above the lock screen. */
@@ -88,7 +88,7 @@ export function MergeConfirmationPage({
     await mergeCustomSubstance(store, { source, target, doseBases, ...choices });
     showToast('Substances merged');
     closeSheet();
-    onMerged?.();
+    onMerged?.({ source, target });
   }, MERGE_FAILURE_MESSAGE);
 
   const renderSubstance = (substance: Substance): ReactNode => (
@@ -125,7 +125,8 @@ export function MergeConfirmationPage({
         {renderSubstance(target)}
         <Footnote>
           The ingestions and custom units move here. Doses, times and notes stay the same.
-          {hasOwnFields && ' Your own group and duration apply where this substance has none.'}
+          {hasOwnFields &&
+            ' Where this substance has a group or a timeline, that applies in place of your own.'}
         </Footnote>
       </Section>
       {basisChoices.map((choice) => (

@@ -3,28 +3,32 @@ import { isCheckable } from '../../domain/combinations/interactionProfile';
 import { listInteractions } from '../../domain/combinations/listInteractions';
 import type { Severity } from '../../domain/combinations/rules';
 import type { Substance } from '../../domain/substances/substance';
-import { useStoreState } from '../../state/StoreContext';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { CardList } from '../../ui/Card';
 import { Touchable } from '../../ui/controls/Touchable';
-import { RowContent } from '../../ui/lists/ListRow';
+import { ListRow, RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { INCOMPLETE_LIST_MESSAGE } from '../combinations/noticeText';
 import { InteractionRow } from './InteractionRow';
 import { InteractionsSheet } from './InteractionsSheet';
-import { summarizeInteractions } from './interactionSummary';
+import { countRisks, summarizeInteractions } from './interactionSummary';
 
 function EmptyRow({ substance }: { substance: Substance }): ReactNode {
   return isCheckable(substance) ? (
     <RowContent label="None listed" />
   ) : (
-    <RowContent label="Not checked" description="This substance has no group." />
+    <RowContent
+      label="Not checked"
+      description="Give it a group, or merge it into a reference entry."
+    />
   );
 }
 
 /** The first risks of each severity. Each row opens the full list. */
 export function InteractionsCard({ substance }: { substance: Substance }): ReactNode {
+  const formatter = useFormatter();
   const openSheet = useOpenSheet();
   const catalog = useStoreState((state) => state.journal.catalog);
   const ingestions = useStoreState((state) => state.journal.ingestions);
@@ -35,6 +39,7 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
     [isReady, substance, catalog, ingestions],
   );
   const rows = useMemo(() => summarizeInteractions(items), [items]);
+  const hiddenRiskCount = useMemo(() => countRisks(items), [items]) - rows.length;
   const [firstRow] = rows;
 
   function openList(severity: Severity): void {
@@ -67,6 +72,12 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
             <InteractionRow {...row} />
           </Touchable>
         ))}
+        {firstRow !== undefined && hiddenRiskCount > 0 && (
+          <ListRow
+            label={formatter.formatCount(hiddenRiskCount, 'more risk')}
+            onPress={() => openList(firstRow.severity)}
+          />
+        )}
         {firstRow === undefined && <EmptyRow substance={substance} />}
       </CardList>
       <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>

@@ -29,3 +29,7 @@ test('starts a severity with what is in the journal', () => {
 test('prefers the risk with a well-known substance', () => {
   expect(listRows('Alcohol').map(({ title }) => title)).toContain('Unsafe: Cocaine');
 });
+
+test('a benzodiazepine shows its risk with opioids', () => {
+  expect(listRows('Bromazolam').map(({ title }) => title)).toContain('Dangerous: Opioids');
+});

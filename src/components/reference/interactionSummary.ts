@@ -4,7 +4,7 @@ import { getWellKnownRank } from '../../domain/substances/substance';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { describeRisk, formatSources, SEVERITY_LABELS } from '../combinations/noticeText';
 
-const MAX_ROW_COUNTS: Record<Severity, number> = { dangerous: 3, unsafe: 1, uncertain: 1 };
+const MAX_ROW_COUNTS: Record<Severity, number> = { dangerous: 5, unsafe: 2, uncertain: 1 };
 const MAX_NAME_COUNT = 3;
 
 type RiskItems = readonly [InteractionListItem, ...InteractionListItem[]];
@@ -38,6 +38,12 @@ function createRow(items: RiskItems): InteractionRowText {
     risk: describeRisk(interaction),
     sourceText: formatSources(namedItems.map((item) => item.interaction.source)),
   };
+}
+
+export function countRisks(items: readonly InteractionListItem[]): number {
+  return new Set(
+    items.map(({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`),
+  ).size;
 }
 
 /** Returns the risks with the user's own substances, and a few with the best-known ones. */

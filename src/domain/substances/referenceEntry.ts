@@ -13,36 +13,49 @@ const MIN_SPELLING_LENGTH = 6;
 
 const STRENGTH_SUFFIX = /\s\(?[\d.,]+\s?(?:mg|mcg|[µμu]g)\)?$/i;
 
-/** Returns the search terms that spell the name another way: `Alkohol`, but not `beer`. */
-function listSpellings({ name, searchTerms }: ReferenceSubstance): string[] {
-  const foldSpelling = (text: string): string => foldText(text).replaceAll('k', 'c');
-  return searchTerms.filter(
-    (term) =>
-      term.length >= MIN_SPELLING_LENGTH &&
-      Math.abs(term.length - name.length) <= 1 &&
-      leven(foldSpelling(term), foldSpelling(name)) <= name.length / CHARACTERS_PER_EDIT,
+function foldSpelling(text: string): string {
+  return foldText(text).replaceAll('k', 'c');
+}
+
+/** True for `Alkohol` and `Alcohol`, but not for `beer`. */
+function isOtherSpelling(text: string, name: string): boolean {
+  return (
+    text.length >= MIN_SPELLING_LENGTH &&
+    Math.abs(text.length - name.length) <= 1 &&
+    leven(foldSpelling(text), foldSpelling(name)) <= name.length / CHARACTERS_PER_EDIT
   );
 }
 
-/** A name takes precedence over another entry's brand or spelling. */
-const getEntriesByName = memoizeOne(
-  () =>
-    new Map([
-      ...REFERENCE.substances.flatMap((entry) =>
-        [...entry.brands, ...listSpellings(entry)].map((text) => [foldText(text), entry] as const),
-      ),
-      ...REFERENCE.substances.map((entry) => [foldText(entry.name), entry] as const),
-    ]),
-);
+interface EntryIndex {
+  entriesByName: Map<string, ReferenceSubstance>;
+  entriesBySearchTerm: Map<string, ReferenceSubstance>;
+}
 
-const toLookupKey = memoize((name: string) => foldText(name.replace(STRENGTH_SUFFIX, '')));
+const getEntryIndex = memoizeOne((): EntryIndex => {
+  const index: EntryIndex = { entriesByName: new Map(), entriesBySearchTerm: new Map() };
+  for (const entry of REFERENCE.substances) {
+    entry.brands.forEach((brand) => index.entriesByName.set(foldText(brand), entry));
+    entry.searchTerms.forEach((term) => index.entriesBySearchTerm.set(term.toLowerCase(), entry));
+  }
+  // A name takes precedence over another entry's brand.
+  REFERENCE.substances.forEach((entry) => index.entriesByName.set(foldText(entry.name), entry));
+  return index;
+});
+
+const matchName = memoize((writtenName: string): { entry?: ReferenceSubstance } => {
+  const { entriesByName, entriesBySearchTerm } = getEntryIndex();
+  const name = writtenName.replace(STRENGTH_SUFFIX, '');
+  const termEntry = entriesBySearchTerm.get(name.toLowerCase());
+  const spelledEntry = termEntry && isOtherSpelling(name, termEntry.name) ? termEntry : undefined;
+  return { entry: entriesByName.get(foldText(name)) ?? spelledEntry };
+});
 
 /**
  * Matches a name, a brand or another spelling, also before a strength: `Zoloft 50 mg`. A street name
  * does not match, since `Coke` can be a cola.
  */
 export function findEntryByName(name: string): ReferenceSubstance | undefined {
-  return getEntriesByName().get(toLookupKey(name));
+  return matchName(name).entry;
 }
 
 /** Returns the bundled entry of a reference substance, or the one that a custom name matches. */

@@ -11,6 +11,7 @@ import { useStore } from '../../state/StoreContext';
 import { createCustomSubstance, updateCustomSubstance } from '../../state/substanceActions';
 import { showToast } from '../../ui/feedback/toast';
 import { RemovalActions } from './RemovalActions';
+import { isSubstanceRoute } from './substanceRoutes';
 
 export function CustomSubstanceEditorScreen({
   navigation,
@@ -37,7 +38,7 @@ export function CustomSubstanceEditorScreen({
   function closeSubstanceScreens(substanceKey: SubstanceKey): void {
     const earlierRoutes = navigation.getState().routes.slice(0, -1);
     const destinationIndex = earlierRoutes.findLastIndex(
-      ({ params }) => !(params && 'substanceKey' in params && params.substanceKey === substanceKey),
+      (earlierRoute) => !isSubstanceRoute(earlierRoute, substanceKey),
     );
     closeScreens(earlierRoutes.length - destinationIndex);
   }

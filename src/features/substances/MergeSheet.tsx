@@ -7,12 +7,13 @@ import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import { listCatalogItems, searchItems, type SubstanceMatch } from '../../domain/substances/search';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
+import type { SubstanceMerge } from '../../domain/substances/substanceUsage';
 import { useStoreState } from '../../state/StoreContext';
 import { Sheet } from '../../ui/sheet/Sheet';
 
 interface MergeSheetProps {
   source: CustomSubstance;
-  onMerged: () => void;
+  onMerged: (merge: SubstanceMerge) => void;
 }
 
 function searchTargets(

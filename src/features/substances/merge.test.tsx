@@ -68,6 +68,18 @@ describe('the offer on Journal', () => {
 
     await pressButton('No');
 
-    expect(screen.queryByText('“Zoloft” is in the reference')).not.toBeOnTheScreen();
+    expect(screen.queryByText('“Zoloft” is in the reference as Sertraline')).not.toBeOnTheScreen();
   });
+});
+
+test('the page of a merged substance becomes that of its target', async () => {
+  await renderApp({ customSubstances: [buildCustomSubstance({ name: 'Xans' })] });
+  await pressButton('Substance library');
+  await pressButton('Xans');
+  await pressButton('Merge into another substance');
+  await pressButton(/^Alprazolam,/);
+
+  await pressButton('Merge');
+
+  expect(await screen.findByRole('heading', { name: 'Alprazolam' })).toBeOnTheScreen();
 });

@@ -7,8 +7,9 @@ export const listMergePrompts: PromptSource = ({ customSubstances }) =>
   listEntryMerges(customSubstances).map(({ source, target }) => ({
     id: `merge ${source.id}`,
     icon: Merge,
-    title: `“${source.name}” is in the reference`,
-    message: `Merge it into ${target.name}? It keeps its name, history and settings.`,
+    title: `“${source.name}” is in the reference${source.name === target.name ? '' : ` as ${target.name}`}`,
+    message:
+      'Merge your custom substance into that entry? Your name for it, its history and its settings stay.',
     answers: [
       { label: 'No', toastMessage: 'Kept as a custom substance' },
       { label: 'Review', sheet: <MergeConfirmationSheet source={source} target={target} /> },

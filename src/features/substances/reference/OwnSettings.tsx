@@ -1,4 +1,3 @@
-import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { MergeConfirmationSheet } from '../../../components/customSubstance/MergeConfirmationPage';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
@@ -9,11 +8,13 @@ import {
   isReferenceSubstance,
   type Substance,
 } from '../../../domain/substances/substance';
+import type { SubstanceMerge } from '../../../domain/substances/substanceUsage';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { ListRow, RowContent } from '../../../ui/lists/ListRow';
 import { Section } from '../../../ui/Section';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
+import { MergeSheet } from '../MergeSheet';
 import { ColorPicker } from './ColorPicker';
 import { OwnNameSheet } from './OwnNameSheet';
 
@@ -32,7 +33,7 @@ function LastIngestionRow({ time }: Pick<Ingestion, 'time'>): ReactNode {
 interface OwnSettingsProps {
   substance: Substance;
   lastIngestion: Ingestion | undefined;
-  onMerged: (target: Substance) => void;
+  onMerged: (merge: SubstanceMerge) => void;
 }
 
 export function OwnSettings({ substance, lastIngestion, onMerged }: OwnSettingsProps): ReactNode {
@@ -52,20 +53,21 @@ export function OwnSettings({ substance, lastIngestion, onMerged }: OwnSettingsP
         {merges.map(({ source, target }) => (
           <ListRow
             key={source.id}
-            icon={Merge}
             label={`Merge your “${source.name}”`}
             description={`Into the reference entry ${target.name}`}
             onPress={() =>
               openSheet(
-                <MergeConfirmationSheet
-                  source={source}
-                  target={target}
-                  onMerged={() => onMerged(target)}
-                />,
+                <MergeConfirmationSheet source={source} target={target} onMerged={onMerged} />,
               )
             }
           />
         ))}
+        {!isReferenceSubstance(substance) && merges.length === 0 && (
+          <ListRow
+            label="Merge into another substance"
+            onPress={() => openSheet(<MergeSheet source={substance} onMerged={onMerged} />)}
+          />
+        )}
         {isReferenceSubstance(substance) && !isShadowed && (
           <ListRow
             label="Name"

@@ -1,13 +1,16 @@
+import { CommonActions } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
 import { SubstanceReference } from '../../../components/reference/SubstanceReference';
 import { isReferenceSubstance, getSubstanceKey } from '../../../domain/substances/substance';
+import type { SubstanceMerge } from '../../../domain/substances/substanceUsage';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { TextButton } from '../../../ui/controls/TextButton';
 import { Row } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/Screen';
+import { isSubstanceRoute } from '../substanceRoutes';
 import { OwnSettings } from './OwnSettings';
 
 export function SubstanceReferenceScreen({
@@ -46,6 +49,15 @@ export function SubstanceReferenceScreen({
     navigation.setOptions({ headerRight: hasActions ? renderActions : undefined });
   }, [navigation, substanceKey, isLogged, customSubstanceId]);
 
+  /** Every screen of the source in this stack becomes one of the target. */
+  function showMergeTarget({ source, target }: SubstanceMerge): void {
+    const action = CommonActions.setParams({ substanceKey: getSubstanceKey(target) });
+    navigation
+      .getState()
+      .routes.filter((stackRoute) => isSubstanceRoute(stackRoute, getSubstanceKey(source)))
+      .forEach(({ key }) => navigation.dispatch({ ...action, source: key }));
+  }
+
   return (
     <Screen>
       <SubstanceReference
@@ -57,7 +69,7 @@ export function SubstanceReferenceScreen({
           <OwnSettings
             substance={substance}
             lastIngestion={lastIngestion}
-            onMerged={(target) => navigation.setParams({ substanceKey: getSubstanceKey(target) })}
+            onMerged={showMergeTarget}
           />
         )}
       </SubstanceReference>
