@@ -2,7 +2,7 @@ import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { listIngestionsBetween } from '../journal/sortedRecords';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { findReferenceEntry } from '../substances/referenceEntry';
+import { getUsageType } from '../substances/usageType';
 import { DAY_MS } from '../time/durations';
 
 /** How long a dose of a daily substance counts, since the next one can be late or not logged. */
@@ -12,16 +12,8 @@ const MIN_DAILY_DAYS_PER_WEEK = 3;
 /** Holds the previous dose of a weekly medicine, also if one dose was not logged. */
 export const REGULAR_INTERVAL_MS = 15 * DAY_MS;
 
-/** Unlike `getUsageType`, it gives a custom substance the default of its reference entry. */
-export function isMedication(
-  { catalog, substancePreferences }: JournalSnapshot,
-  substanceKey: SubstanceKey,
-): boolean {
-  const substance = catalog.get(substanceKey);
-  const usageType =
-    substancePreferences.find(({ id }) => id === substanceKey)?.usageType ??
-    (substance && findReferenceEntry(substance)?.usageType);
-  return usageType === 'medication';
+export function isMedication(journal: JournalSnapshot, substanceKey: SubstanceKey): boolean {
+  return getUsageType(journal, substanceKey) === 'medication';
 }
 
 /** Counts the other days with a stored dose of the substance in `durationMs` before `ingestion`. */

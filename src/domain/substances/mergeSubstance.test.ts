@@ -213,13 +213,17 @@ describe('a merge into the reference entry of the source', () => {
   });
 });
 
-test('a merge into another entry keeps the name and exclusion of the target by default', () => {
-  const snapshot = buildSnapshot({
-    customSubstances: [source],
-    settings: { streakExcluded: ['custom:coffee'] },
-  });
-  expect(getDefaultChoices(snapshot, { source, target })).toEqual({ isStreakExcluded: false });
-});
+test.each([
+  ['without', true, []],
+  ['with', false, [buildExperience()]],
+])(
+  'for another entry %s ingestions, gaining the exclusion is %s',
+  (_case, expected, experiences) => {
+    const settings = { streakExcluded: ['custom:coffee'] };
+    const snapshot = buildSnapshot({ customSubstances: [source], experiences, settings });
+    expect(getDefaultChoices(snapshot, { source, target })).toEqual({ isStreakExcluded: expected });
+  },
+);
 
 test('immediate-release methylphenidate cannot keep the name Concerta', () => {
   const concerta = buildCustomSubstance({ name: 'Concerta' });

@@ -3,7 +3,6 @@ import type { JournalChange } from '../journal/journal';
 import { toJournal, type JournalSnapshot } from '../journal/snapshot';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Draft } from '../schemas/drafts';
-import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { combinePreferences } from './combinePreferences';
 import { replaceSubstanceInSettings } from './deleteSubstance';
@@ -19,6 +18,7 @@ import {
   reassignRecords,
   type SubstanceMerge,
 } from './substanceUsage';
+import { applyStreakExclusion } from './usageType';
 
 /** Returns the merge of each custom substance that has a reference entry into that entry. */
 export function listEntryMerges(customSubstances: readonly CustomSubstance[]): SubstanceMerge[] {
@@ -46,18 +46,24 @@ export function canKeepName(
   );
 }
 
-/** A merge into the source's own reference entry keeps its name and its place in the streak. */
+/**
+ * The source's own reference entry takes its name and its streak exclusion, or lack of one. Any other
+ * target keeps its own, but gains an exclusion while it has no ingestion.
+ */
 export function getDefaultChoices(
   journal: JournalSnapshot,
   merge: SubstanceMerge,
 ): { ownName?: string; isStreakExcluded: boolean } {
-  const { source, target } = merge;
-  const keepsSource = isEntryMerge(merge);
+  const { streakExcluded } = journal.settings;
+  const isSourceExcluded = streakExcluded.includes(getSubstanceKey(merge.source));
+  if (isEntryMerge(merge)) {
+    const ownName = canKeepName(journal, merge) ? merge.source.name : undefined;
+    return { ownName, isStreakExcluded: isSourceExcluded };
+  }
+  const targetKey = getSubstanceKey(merge.target);
+  const isTargetLogged = getLoggedKeys(journal.loggedDays).has(targetKey);
   return {
-    ownName: keepsSource && canKeepName(journal, merge) ? source.name : undefined,
-    isStreakExcluded: journal.settings.streakExcluded.includes(
-      getSubstanceKey(keepsSource ? source : target),
-    ),
+    isStreakExcluded: streakExcluded.includes(targetKey) || (isSourceExcluded && !isTargetLogged),
   };
 }
 
@@ -128,18 +134,6 @@ export function applyMerge(
   };
 }
 
-function applyStreakChoice(
-  settings: Settings,
-  { target, isStreakExcluded }: SubstanceMerge,
-): Settings {
-  if (isStreakExcluded === undefined) {
-    return settings;
-  }
-  const targetKey = getSubstanceKey(target);
-  const otherKeys = settings.streakExcluded.filter((key) => key !== targetKey);
-  return { ...settings, streakExcluded: isStreakExcluded ? [...otherKeys, targetKey] : otherKeys };
-}
-
 export function planMerge(
   journal: JournalSnapshot,
   merge: SubstanceMerge,
@@ -157,12 +151,16 @@ export function planMerge(
         totalDuration: target.totalDuration ?? merge.source.totalDuration,
       })),
   };
+  const settings =
+    merge.isStreakExcluded === undefined
+      ? journal.settings
+      : applyStreakExclusion(
+          journal.settings,
+          getSubstanceKey(merge.target),
+          merge.isStreakExcluded,
+        );
   return {
     deletedIds: { customSubstances: [merge.source.id], substancePreferences: [sourceKey] },
-    ...applyMerge(
-      { savedRecords, settings: applyStreakChoice(journal.settings, merge), drafts },
-      journal,
-      merge,
-    ),
+    ...applyMerge({ savedRecords, settings, drafts }, journal, merge),
   };
 }

@@ -82,3 +82,9 @@ describe('listFrequentSubstances', () => {
     expect(listFrequent('Caffeine', EIGHT_DAYS, [preference])).toEqual([]);
   });
 });
+
+test('a custom substance has the default type of its reference entry', () => {
+  const substance = buildCustomSubstance({ name: 'Zoloft' });
+  const journal = buildSnapshot({ customSubstances: [substance] });
+  expect(getUsageType(journal, getSubstanceKey(substance))).toBe('medication');
+});

@@ -8,7 +8,7 @@ import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import type { UsageType } from '../schemas/usageType';
 import { addDays } from '../time/localDate';
 import { getPreference } from './preferences';
-import { isReferenceSubstance } from './substance';
+import { findReferenceEntry } from './referenceEntry';
 
 export const FREQUENT_USE_DAY_COUNT = 14;
 
@@ -21,11 +21,11 @@ function findChosenType(
   return substancePreferences.find(({ id }) => id === substanceKey)?.usageType;
 }
 
-/** Returns the user's choice, else the reference's default, else `occasional`. */
+/** Returns the user's choice, else the default of the reference entry, else `occasional`. */
 export function getUsageType(journal: UsageSource, substanceKey: SubstanceKey): UsageType {
   const substance = journal.catalog.get(substanceKey);
-  const defaultUsageType = isReferenceSubstance(substance) ? substance.usageType : 'occasional';
-  return findChosenType(journal, substanceKey) ?? defaultUsageType;
+  const entry = substance && findReferenceEntry(substance);
+  return findChosenType(journal, substanceKey) ?? entry?.usageType ?? 'occasional';
 }
 
 /** True for an everyday substance or a medication, whose quick entries go into the daily log. */

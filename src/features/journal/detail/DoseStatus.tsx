@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { OwnDurationSheet } from '../../../components/customSubstance/OwnDurationSheet';
 import { listTimelineNotes } from '../../../components/reference/figureNotes';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
-import { findRouteInfo } from '../../../domain/substances/substance';
+import { findRouteInfo, type Substance } from '../../../domain/substances/substance';
 import { getEntryZone } from '../../../domain/time/localTime';
 import { getPhase, NO_TIMELINE_LABEL, PHASE_LABELS } from '../../../domain/timeline/phase';
 import { getTimeline, type Timeline } from '../../../domain/timeline/timeline';
 import type { Formatter } from '../../../locale/formatter';
 import { formatTimeRange } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { TextButton } from '../../../ui/controls/TextButton';
 import { Column, Row } from '../../../ui/layout';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
@@ -105,6 +108,27 @@ function PhaseProgress({
   );
 }
 
+function MissingTimeline({ substance }: { substance: Substance | undefined }): ReactNode {
+  const openSheet = useOpenSheet();
+  return (
+    <Row canWrap justify="space-between">
+      <Text variant="footnote" color="secondaryText">
+        {NO_TIMELINE_LABEL}
+      </Text>
+      {substance !== undefined && (
+        <View style={styles.action}>
+          <TextButton
+            isSmall
+            label="Add duration"
+            accessibilityLabel={`Add duration of ${substance.name}`}
+            onPress={() => openSheet(<OwnDurationSheet substance={substance} />)}
+          />
+        </View>
+      )}
+    </Row>
+  );
+}
+
 /** The timeline of one dose, or of the last of several equal ones, which is the last to end. */
 export function DoseStatus({ ingestions }: { ingestions: DoseGroup }): ReactNode {
   const catalog = useStoreState((state) => state.journal.catalog);
@@ -121,11 +145,7 @@ export function DoseStatus({ ingestions }: { ingestions: DoseGroup }): ReactNode
   }
   // The chart of a daily log has the label.
   return (
-    !ingestion.isInDailyLog && (
-      <Text variant="footnote" color="secondaryText">
-        {NO_TIMELINE_LABEL}
-      </Text>
-    )
+    !ingestion.isInDailyLog && <MissingTimeline substance={catalog.get(ingestion.substanceKey)} />
   );
 }
 
@@ -134,5 +154,6 @@ const styles = StyleSheet.create({
   // The basis keeps a phase of a few seconds visible.
   segment: { flexBasis: 14, height: 5, borderRadius: RADII.pill, overflow: 'hidden' },
   fill: { height: '100%' },
+  action: { marginRight: -SPACING.md },
   status: { columnGap: SPACING.md },
 });
