@@ -43,6 +43,7 @@ const FEATURES = [
   'journal',
   'mood',
   'onboarding',
+  'pins',
   'settings',
   'stats',
   'substances',

@@ -9,7 +9,10 @@ export const LOGGED_PILLS = {
 };
 
 /** `ingestions` holds the arguments of `buildIngestion`, which default to `substance`. */
-export function buildSubstanceLog(substance, { ingestions = [], customUnits = [], settings } = {}) {
+export function buildSubstanceLog(
+  substance,
+  { ingestions = [], customUnits = [], settings, countryCode = 'US' } = {},
+) {
   const identity = buildIngestion({ substance });
   const journal = buildSnapshot({
     experiences: ingestions.map((fields) =>
@@ -21,7 +24,7 @@ export function buildSubstanceLog(substance, { ingestions = [], customUnits = []
     ],
     settings,
   });
-  return createSubstanceLog(journal, identity);
+  return createSubstanceLog(journal, identity, { countryCode });
 }
 
 /** Returns the dose fields of `count` custom units. Their strength is in mg, or unknown. */

@@ -5,6 +5,7 @@ import { PUFF } from './dailyLogs';
 import { CUSTOM_SUBSTANCE, generateExperience, type GenerationContext } from './generateRecords';
 import { generateGoals } from './goals';
 import { GLASS, RUNNING_EXPERIENCE } from './occasions';
+import { generatePins } from './pins';
 
 const RUNNING_EXPERIENCE_AGE_MS = 125 * MINUTE_MS;
 
@@ -25,6 +26,7 @@ export function assembleJournal(
     experiences: [...experiences, { ...runningExperience, rating: null }],
     moodEntries,
     customSubstances: [CUSTOM_SUBSTANCE],
+    pins: generatePins(nowMs, context),
     substancePreferences: [
       {
         id: 'reference:alcohol',

@@ -9,15 +9,20 @@ import type { SeededRandom } from './seededRandom';
 
 export const PUFF = { name: 'puff', amountPerUnit: null };
 
-const SERTRALINE = { substanceId: 'sertraline', route: 'oral', dose: 100, unit: 'mg' } as const;
-const LEVOTHYROXINE = {
+export const SERTRALINE = {
+  substanceId: 'sertraline',
+  route: 'oral',
+  dose: 100,
+  unit: 'mg',
+} as const;
+export const LEVOTHYROXINE = {
   substanceId: 'levothyroxine',
   route: 'oral',
   dose: 50,
   unit: 'µg',
 } as const;
-const COFFEE = { substanceId: 'caffeine', route: 'oral', dose: 95, unit: 'mg' } as const;
-const VAPE = {
+export const COFFEE = { substanceId: 'caffeine', route: 'oral', dose: 95, unit: 'mg' } as const;
+export const VAPE = {
   substanceId: 'nicotine',
   route: 'inhaled',
   dose: null,

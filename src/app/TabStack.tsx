@@ -27,6 +27,7 @@ import { JournalScreen } from '../features/journal/list/JournalScreen';
 import { ReflectionScreen } from '../features/journal/reflection/ReflectionScreen';
 import { MoodEntryScreen } from '../features/mood/entry/MoodEntryScreen';
 import { MoodScreen } from '../features/mood/MoodScreen';
+import { PinnedEntriesScreen } from '../features/pins/PinnedEntriesScreen';
 import { DeleteAllDataScreen } from '../features/settings/DeleteAllDataScreen';
 import { AboutScreen } from '../features/settings/information/AboutScreen';
 import { DisclaimerScreen } from '../features/settings/information/DisclaimerScreen';
@@ -137,6 +138,8 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
           title: route.params.customSubstanceId === undefined ? 'New substance' : 'Edit substance',
         })}
       />
+
+      <Screen name="PinnedEntries" component={PinnedEntriesScreen} options={{ title: 'Pins' }} />
 
       <Screen name="Import" component={ImportScreen} />
       <Screen name="Restore" component={ImportScreen} />

@@ -3,6 +3,7 @@ import type { FormSave } from '../domain/journal/formSave';
 import type { ExperienceDraft } from '../domain/schemas/drafts';
 import type { EntryTarget } from '../domain/schemas/entryTarget';
 import type { Ingestion } from '../domain/schemas/ingestion';
+import type { Pin, PinnedDose } from '../domain/schemas/pin';
 import type { SubstanceKey } from '../domain/schemas/substanceRef';
 import type { LocalDate } from '../domain/time/localDate';
 
@@ -26,6 +27,8 @@ interface LogRequest extends RecoveryOptions {
   /** The day on which the entry's time opens. */
   date?: LocalDate;
   substanceKey?: SubstanceKey;
+  /** A pin of one dose, which fills in the form. */
+  pin?: Pin;
 }
 
 /** Edits or deletes a stored ingestion. */
@@ -35,9 +38,16 @@ export interface EditRequest {
   ingestion: Ingestion;
 }
 
-export type IngestionSheetRequest = DraftRequest | LogRequest | EditRequest;
+/** Adds or edits a dose of a pin's form. Nothing is logged. */
+interface PinRequest {
+  mode: 'pin';
+  dose?: PinnedDose;
+  onSubmit: (dose: PinnedDose) => void;
+}
 
-type OpenIngestionSheet = (request: IngestionSheetRequest) => void;
+export type IngestionSheetRequest = DraftRequest | LogRequest | EditRequest | PinRequest;
+
+export type OpenIngestionSheet = (request: IngestionSheetRequest) => void;
 
 export const OpenIngestionSheetContext = createContext<OpenIngestionSheet | null>(null);
 

@@ -34,6 +34,8 @@ export type StackParamList = Record<TabRootName, undefined> & {
   /** Without `customSubstanceId` it adds a substance, and `name` presets the form. */
   CustomSubstanceEditor: { customSubstanceId?: string; name?: string };
 
+  PinnedEntries: undefined;
+
   Import: undefined;
   Restore: undefined;
 

@@ -43,6 +43,15 @@ async function openSubstance(app, name, journal = JOURNAL) {
   await app.pressButton(new RegExp(`^${name}, `));
 }
 
+function buildRunningJournal(names) {
+  const ingestions = names.map((substance) => ({
+    substance,
+    dose: 1,
+    time: '2027-01-08T21:00:00+01:00',
+  }));
+  return { experiences: [buildExperience({ ingestions })] };
+}
+
 testScreen('ingestion-empty', async (app) => {
   await openRepeat(app);
   return app.getText(/Already logged/);
@@ -57,6 +66,7 @@ testScreen('ingestion-repeat', async (app) => {
 testScreen('ingestion-back-dated', async (app) => {
   await openRepeat(app);
   await app.pressButton('1.5 × pill (30 mg)');
+  await app.pressButton('Time, Now');
   await app.pressControl('radio', '30 min ago');
   return app.getControl('switch', 'Estimate');
 });
@@ -76,9 +86,15 @@ testScreen('ingestion-failed-save', async (app) => {
 });
 
 testScreen('ingestion-combination', async (app) => {
-  const ingestions = [{ substance: 'GHB', dose: 1, unit: 'g', time: '2027-01-08T21:00:00+01:00' }];
-  await openSubstance(app, 'Alcohol', { experiences: [buildExperience({ ingestions })] });
-  return app.getText('Dangerous with GHB, taken 41 min ago');
+  await openSubstance(app, 'Alcohol', buildRunningJournal(['Alprazolam', 'Cannabis']));
+  await app.pressButton(/^Beer/);
+  await app.pressButton('Increase count');
+  return app.getText('Dangerous with Alprazolam, taken 41 min ago');
+});
+
+testScreen('ingestion-several-notices', async (app) => {
+  await openSubstance(app, 'Heroin', buildRunningJournal(['Alprazolam', 'Alcohol', 'Cocaine']));
+  return app.getText(/more serious notices? below/);
 });
 
 testScreen('ingestion-overfull', async (app) => {
@@ -97,7 +113,7 @@ testScreen('ingestion-overfull', async (app) => {
 
 testScreen('ingestion-destination', async (app) => {
   await openRepeat(app);
-  await app.pressButton('Change where it is saved');
+  await app.pressButton(/^Save to, /);
   return app.getText('Save to');
 });
 
@@ -147,7 +163,7 @@ testScreen('ingestion-reference', async (app) => {
 testScreen('ingestion-units', async (app) => {
   await openRepeat(app);
   await app.pressButton('Unit, mg');
-  return app.getText('Your units');
+  return app.getText('Count in');
 });
 
 testScreen('ingestion-edit-unit', async (app) => {
@@ -159,12 +175,36 @@ testScreen('ingestion-edit-unit', async (app) => {
 
 testScreen('ingestion-drink', async (app) => {
   await openSubstance(app, 'Alcohol');
-  await app.pressButton('Calculate from a drink');
-  await app.enterText('Name', 'bottle');
-  await app.enterText('Volume (mL)', '330');
-  await app.enterText('Strength (%)', '5');
-  return app.getText('13 g ethanol in one');
+  await app.pressButton(/^Other/);
+  await app.pressButton('Edit pint');
+  return app.getText('18.7 g ethanol in one');
 });
+
+testScreen('ingestion-drinks', async (app) => {
+  await openSubstance(app, 'Alcohol');
+  await app.pressButton(/^Other/);
+  return app.getText('Glasses and bottles');
+});
+
+testScreen('ingestion-first-count', async (app) => {
+  await openSubstance(app, 'Nicotine');
+  await app.pressControl('radio', 'cigarettes');
+  return app.getText('Unknown strength');
+});
+
+for (const [name, otherNames] of [
+  ['Alcohol', ['Alprazolam']],
+  ['Heroin', ['Alprazolam', 'Alcohol', 'Cocaine', 'Ketamine']],
+]) {
+  test(`ingestion: a small phone shows the dose of ${name} after ${otherNames}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openSubstance(app, name, buildRunningJournal(otherNames));
+    await expect(app.getControl('textbox', 'Dose')).toBeInViewport({ ratio: 1 });
+  });
+}
 
 test('ingestion: saving scrolls to the invalid field on a small phone', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });

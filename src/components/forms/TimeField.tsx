@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { MAX_FUTURE_INGESTION_MS } from '../../domain/journal/limits';
 import type { TimeSelection } from '../../domain/schemas/timeSelection';
 import { MINUTE_MS } from '../../domain/time/durations';
@@ -26,17 +26,17 @@ import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { FieldError } from '../../ui/fields/FieldError';
 import { Icon } from '../../ui/graphics/Icon';
 import { Column, Row } from '../../ui/layout';
+import { ListRow } from '../../ui/lists/ListRow';
+import { useIsNarrowWindow } from '../../ui/screen/useIsNarrowWindow';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { useAsyncAction } from '../actions/useAsyncAction';
 
 const SHORTCUT_MINUTES = [15, 30, 60];
 
-/** In a narrower window, the four shortcuts share one row only with two-line labels. */
-const MIN_SINGLE_LINE_WINDOW_WIDTH = 375;
-
-function listShortcuts(windowWidth: number): { value: number; label: string }[] {
-  const separator = windowWidth < MIN_SINGLE_LINE_WINDOW_WIDTH ? '\n' : ' ';
+/** In a narrow window, the four shortcuts share one row only with two-line labels. */
+function listShortcuts(isNarrowWindow: boolean): { value: number; label: string }[] {
+  const separator = isNarrowWindow ? '\n' : ' ';
   return [
     { value: 0, label: 'Now' },
     ...SHORTCUT_MINUTES.map((minutes) => ({
@@ -61,10 +61,9 @@ interface TimeFieldProps {
   errorMessage?: string;
 }
 
-/** A row of a `CardList` that shows an entry's day and time, with their pickers and shortcuts. */
-export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFieldProps): ReactNode {
+function TimePickers({ value, onChange, doseTimes, errorMessage }: TimeFieldProps): ReactNode {
   const { clock, datePicker } = useServices();
-  const { width } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const formatter = useFormatter();
   const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
@@ -120,11 +119,21 @@ export function TimeField({ value, onChange, doseTimes, errorMessage }: TimeFiel
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
       <SegmentedControl
         accessibilityLabel="Time shortcuts"
-        options={listShortcuts(width)}
+        options={listShortcuts(isNarrowWindow)}
         value={shortcutValue}
         onChange={(minutesAgo) => onChange(selectMinutesAgo(minutesAgo, readContext()))}
       />
     </Column>
+  );
+}
+
+/** A row of a `CardList` for an entry's time. It starts as one line if that time is "Now". */
+export function TimeField(props: TimeFieldProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(props.value.kind !== 'now');
+  return isExpanded ? (
+    <TimePickers {...props} />
+  ) : (
+    <ListRow icon={Clock} label="Time" value="Now" onPress={() => setIsExpanded(true)} />
   );
 }
 

@@ -10,10 +10,10 @@ export const getCountKey = memoize((name: string): string =>
 );
 
 /** Returns the unit that has `name`, or else the one that had it before a rename. */
-export function findCustomUnit(
-  customUnits: readonly CustomUnit[],
+export function findCustomUnit<Unit extends Pick<CustomUnit, 'name' | 'formerNames'>>(
+  customUnits: readonly Unit[],
   name: string,
-): CustomUnit | undefined {
+): Unit | undefined {
   return (
     customUnits.find((unit) => unit.name === name) ??
     customUnits.find(({ formerNames }) => formerNames?.includes(name))

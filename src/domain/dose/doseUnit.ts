@@ -11,7 +11,12 @@ export function isSameUnitName(first: string, second: string): boolean {
   return first.normalize().toLowerCase() === second.normalize().toLowerCase();
 }
 
-export function toDoseUnit({ name, amountPerUnit, unit, doseBasis }: CustomUnit): DoseUnit {
+export function toDoseUnit({
+  name,
+  amountPerUnit,
+  unit,
+  doseBasis,
+}: Omit<CustomUnit, 'id'>): DoseUnit {
   return { unit, doseBasis, customUnit: { name, amountPerUnit } };
 }
 

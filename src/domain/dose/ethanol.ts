@@ -1,5 +1,6 @@
 import type { BaseUnit } from '../schemas/dose';
 import type { DrinkStandard } from '../schemas/measure';
+import type { CustomUnit, Drink } from '../schemas/substancePreference';
 import type { Substance } from '../substances/substance';
 import { ETHANOL, getBandBasis } from './doseBasis';
 
@@ -13,6 +14,8 @@ export const STANDARD_DRINK_GRAMS: Record<DrinkStandard, number> = {
   international: 10,
 };
 
+const MILLILITERS_BY_VOLUME_UNIT = { mL: 1, oz: 29.5735 };
+
 const DRINK_STANDARDS_BY_COUNTRY: Partial<Record<string, DrinkStandard>> = { US: 'us', GB: 'uk' };
 
 export function getDrinkStandard(countryCode: string): DrinkStandard {
@@ -24,7 +27,12 @@ export function isMeasuredInEthanol(substance: Substance | undefined): boolean {
 }
 
 /** Returns the mass of ethanol in a drink, to three significant digits. */
-export function calculateEthanolGrams(volumeMilliliters: number, percentByVolume: number): number {
+export function calculateEthanolGrams({ volume, volumeUnit, percentByVolume }: Drink): number {
+  const volumeMilliliters = volume * MILLILITERS_BY_VOLUME_UNIT[volumeUnit];
   const ethanolMilliliters = (volumeMilliliters * percentByVolume) / 100;
   return Number((ethanolMilliliters * ETHANOL_GRAMS_PER_MILLILITER).toPrecision(3));
+}
+
+export function createDrinkUnit(name: string, drink: Drink): Omit<CustomUnit, 'id'> {
+  return { name, amountPerUnit: calculateEthanolGrams(drink), ...ETHANOL_GRAMS, drink };
 }

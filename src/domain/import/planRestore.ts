@@ -10,6 +10,7 @@ import { summarizePlan, type ImportPlan } from './importPlan';
 import { assertWithinLimits } from './planLimits';
 import { addCount, type ReasonCounts } from './reasons';
 import { listRestoredGoals } from './restoreGoals';
+import { listRestoredPins } from './restorePins';
 import {
   listRestoredPreferences,
   mapSubstanceKey,
@@ -93,6 +94,7 @@ export function planRestore(
       mapping,
     ),
     goals: listRestoredGoals(backup.goals, snapshot.goals, mapping),
+    pins: listRestoredPins(backup.pins, snapshot.pins, mapping),
   };
   assertWithinLimits(savedRecords, snapshot);
   const counts: ReasonCounts = {};

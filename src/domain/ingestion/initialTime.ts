@@ -3,12 +3,12 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import type { TimeSelection } from '../schemas/timeSelection';
-import { DAY_MS } from '../time/durations';
 import { getToday } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
-import { getEntryZone, type DeviceTime } from '../time/localTime';
+import type { DeviceTime } from '../time/localTime';
 import { selectDate } from '../time/timeSelection';
 import { haveAllEnded } from '../timeline/running';
+import { isJoinable } from './entryTarget';
 
 interface EntryContext {
   /** The stored experience or the draft that the entry is added to. */
@@ -26,7 +26,7 @@ export function listDoseTimes(ingestions: readonly Ingestion[]): string[] {
 
 /**
  * Returns the time at which a new entry opens: now, unless it belongs to a past day or to a finished
- * experience that is over 24 hours old or from another zone. Then it continues from the last dose.
+ * experience. Then it continues from the last dose.
  */
 export function getInitialTime(
   { catalog, settings: { dayStartHour } }: JournalSnapshot,
@@ -36,15 +36,16 @@ export function getInitialTime(
   const nowSelection: TimeSelection = { kind: 'now' };
   const isPastDay = date !== undefined && date < getToday({ nowMs, timeZone }, dayStartHour);
   const ingestions = experience === undefined ? [] : toDatedIngestions(experience, dayStartHour);
+  const [firstIngestion] = ingestions;
   const lastIngestion = ingestions.at(-1);
-  if (lastIngestion === undefined) {
+  if (firstIngestion === undefined || lastIngestion === undefined) {
     return isPastDay
       ? selectDate(nowSelection, date, { nowMs, timeZone, dayStartHour })
       : nowSelection;
   }
   const { time } = lastIngestion.record;
-  const isRunning = !haveAllEnded(ingestions, catalog, nowMs);
-  const isRecent =
-    nowMs - lastIngestion.timeMs < DAY_MS && getEntryZone(time, timeZone) === timeZone;
-  return (isRunning || isRecent) && !isPastDay ? nowSelection : { kind: 'dateTime', time };
+  const isFinished =
+    haveAllEnded(ingestions, catalog, nowMs) &&
+    !isJoinable({ startMs: firstIngestion.timeMs, ingestions }, catalog, nowMs);
+  return isFinished || isPastDay ? { kind: 'dateTime', time } : nowSelection;
 }

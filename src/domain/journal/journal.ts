@@ -4,6 +4,7 @@ import type { Draft } from '../schemas/drafts';
 import { experienceSchema } from '../schemas/experience';
 import { goalSchema } from '../schemas/goal';
 import { moodEntrySchema } from '../schemas/moodEntry';
+import { pinSchema } from '../schemas/pin';
 import type { Settings } from '../schemas/settings';
 import { substancePreferenceSchema } from '../schemas/substancePreference';
 import { REFERENCE } from '../substances/reference';
@@ -15,6 +16,7 @@ const collectionsSchema = z.object({
   customSubstances: customSubstanceSchema,
   substancePreferences: substancePreferenceSchema,
   goals: goalSchema,
+  pins: pinSchema,
 });
 
 export type RecordTypes = z.infer<typeof collectionsSchema>;
@@ -67,6 +69,7 @@ export const EMPTY_RECORDS: JournalRecords = {
   customSubstances: [],
   substancePreferences: [],
   goals: [],
+  pins: [],
 };
 
 export const EMPTY_JOURNAL: Journal = { ...EMPTY_RECORDS, settings: DEFAULT_SETTINGS };

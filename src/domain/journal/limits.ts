@@ -16,6 +16,7 @@ const COLLECTION_LABELS: Record<CollectionName, string> = {
   customSubstances: 'custom substances',
   substancePreferences: 'substances',
   goals: 'goals',
+  pins: 'pins',
 };
 
 const textEncoder = new TextEncoder();

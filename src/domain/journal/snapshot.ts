@@ -3,6 +3,7 @@ import { compareText } from '../../lib/text/compareText';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Goal } from '../schemas/goal';
 import type { MoodEntry } from '../schemas/moodEntry';
+import type { Pin } from '../schemas/pin';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { createCatalog, hasSameOwnFields, type SubstanceCatalog } from '../substances/catalog';
@@ -29,6 +30,8 @@ export interface JournalSnapshot {
   catalog: SubstanceCatalog;
   substancePreferences: readonly SubstancePreference[];
   goals: readonly Goal[];
+  /** In no order: see `sortPins`. */
+  pins: readonly Pin[];
   settings: Settings;
 }
 
@@ -141,6 +144,7 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
       : createCatalog(customSubstances, substancePreferences),
     substancePreferences,
     goals: updateRecords(snapshot.goals, savedRecords.goals, deletedIds.goals),
+    pins: updateRecords(snapshot.pins, savedRecords.pins, deletedIds.pins),
     settings: change.settings ?? snapshot.settings,
   };
   // The date of every ingestion depends on `dayStartHour`.
@@ -160,6 +164,7 @@ export function createSnapshot({ settings, ...records }: Journal): JournalSnapsh
     catalog: createCatalog([]),
     substancePreferences: [],
     goals: [],
+    pins: [],
     settings,
   };
   return applyChange(emptySnapshot, { savedRecords: records });
@@ -167,14 +172,22 @@ export function createSnapshot({ settings, ...records }: Journal): JournalSnapsh
 
 /** Returns the stored form of `snapshot`. */
 export function toJournal(snapshot: JournalSnapshot): Journal {
-  const { experiences, moodEntries, customSubstances, substancePreferences, goals, settings } =
-    snapshot;
+  const {
+    experiences,
+    moodEntries,
+    customSubstances,
+    substancePreferences,
+    goals,
+    pins,
+    settings,
+  } = snapshot;
   return {
     experiences: experiences.map(({ record }) => record),
     moodEntries,
     customSubstances,
     substancePreferences,
     goals,
+    pins,
     settings,
   };
 }

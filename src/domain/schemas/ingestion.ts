@@ -24,5 +24,7 @@ export const ingestionSchema = z.object({
   isEstimate: z.boolean(),
   time: instantSchema,
   note: noteSchema,
+  /** The pin that logged it. Set only if another pin has the same dose. */
+  pinId: idSchema.optional(),
 });
 export type Ingestion = z.infer<typeof ingestionSchema>;

@@ -23,12 +23,31 @@ export type SubstanceColor = (typeof SUBSTANCE_COLORS)[number];
 
 export const MAX_CUSTOM_UNIT_NAME_LENGTH = 24;
 
+/** Keeps the ethanol in one drink below `MAX_DOSE` grams, in either unit of volume. */
+const MAX_DRINK_VOLUME = 4000;
+
+export const drinkSchema = z.object({
+  volume: z
+    .number()
+    .positive('Volume must be greater than 0')
+    .max(MAX_DRINK_VOLUME, 'Volume must be 4,000 or less'),
+  /** `oz` is the US fluid ounce. */
+  volumeUnit: z.enum(['mL', 'oz']),
+  percentByVolume: z
+    .number()
+    .positive('Strength must be greater than 0')
+    .max(100, 'Strength must be 100% or less'),
+});
+export type Drink = z.infer<typeof drinkSchema>;
+
 export const customUnitSchema = z.object({
   id: idSchema,
   name: createNameSchema(MAX_CUSTOM_UNIT_NAME_LENGTH),
   /** The amount of `unit` in one custom unit. Null means unknown strength. */
   amountPerUnit: doseSchema.nullable(),
   ...baseUnitSchema.shape,
+  /** What `amountPerUnit` was calculated from. */
+  drink: drinkSchema.optional(),
   /** Links the unit to the ingestions that were logged before it was renamed. */
   formerNames: z.array(z.string()).optional(),
 });

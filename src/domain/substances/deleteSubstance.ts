@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, type JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
+import { hasDoseOf, isDoseOf } from '../pins/pins';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Draft } from '../schemas/drafts';
 import type { Settings } from '../schemas/settings';
@@ -39,13 +40,19 @@ export function replaceSubstanceInSettings(
   };
 }
 
+/** A pin loses the doses of `substance`, and is deleted with its last one. */
 export function planDeletion(
-  { goals, settings }: JournalSnapshot,
+  { goals, pins, settings }: JournalSnapshot,
   substance: CustomSubstance,
 ): JournalChange {
   const key = getSubstanceKey(substance);
+  const changedPins = pins
+    .filter((pin) => hasDoseOf(pin, key))
+    .map((pin) => ({ ...pin, doses: pin.doses.filter((dose) => !isDoseOf(dose, key)) }));
   return {
+    savedRecords: { pins: changedPins.filter(({ doses }) => doses.length > 0) },
     deletedIds: {
+      pins: changedPins.filter(({ doses }) => doses.length === 0).map(({ id }) => id),
       customSubstances: [substance.id],
       substancePreferences: [key],
       goals: goals.filter(({ substanceKey }) => substanceKey === key).map(({ id }) => id),

@@ -1,6 +1,7 @@
 import { convertAmount } from '../dose/convertAmount';
 import { getBandBasis, inferDoseBasis, listBandUnits } from '../dose/doseBasis';
 import type { JournalSnapshot } from '../journal/snapshot';
+import { isDoseOf } from '../pins/pins';
 import { UNITS, type BaseUnit, type Unit } from '../schemas/dose';
 import { getPreference } from './preferences';
 import { getSubstanceKey } from './substance';
@@ -37,6 +38,9 @@ export function listBasisChoices(journal: JournalSnapshot, merge: SubstanceMerge
     ...journal.ingestions
       .filter(({ substanceKey, record }) => substanceKey === sourceKey && record.dose !== null)
       .map(({ record }) => record),
+    ...journal.pins
+      .flatMap(({ doses }) => doses)
+      .filter((dose) => isDoseOf(dose, sourceKey) && dose.dose !== null),
   ];
   return UNITS.filter((unit) =>
     usedUnits.some((usedUnit) => usedUnit.unit === unit && usedUnit.doseBasis === undefined),

@@ -4,11 +4,13 @@ import {
   type JournalRecords,
   type RecordTypes,
 } from '../journal/journal';
+import { hasDoseOf, isDoseOf } from '../pins/pins';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { BaseUnit, Unit } from '../schemas/dose';
 import type { Draft, IngestionDraft } from '../schemas/drafts';
 import type { Goal } from '../schemas/goal';
 import type { Ingestion } from '../schemas/ingestion';
+import type { PinnedDose } from '../schemas/pin';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceKey, getSubstanceRef, type Substance } from './substance';
 
@@ -30,20 +32,18 @@ export function applyDoseBasis<Item extends BaseUnit>(
   return { ...item, doseBasis: item.doseBasis ?? doseBases?.[item.unit] };
 }
 
-/**
- * Returns an experience or a draft in which the ingestions of `source` belong to `target`. They
- * keep their `substanceName`, by which a repeated import recognizes them.
- */
+/** A dose of `source` keeps its `substanceName`, by which a repeated import recognizes it. */
+function reassignDose<Dose extends PinnedDose>(dose: Dose, merge: SubstanceMerge): Dose {
+  return isDoseOf(dose, getSubstanceKey(merge.source))
+    ? { ...applyDoseBasis(dose, merge), substanceRef: getSubstanceRef(merge.target) }
+    : dose;
+}
+
 function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
   parent: Parent,
   merge: SubstanceMerge,
 ): Parent {
-  const sourceKey = getSubstanceKey(merge.source);
-  const ingestions = parent.ingestions.map((ingestion) =>
-    toSubstanceKey(ingestion.substanceRef) === sourceKey
-      ? { ...applyDoseBasis(ingestion, merge), substanceRef: getSubstanceRef(merge.target) }
-      : ingestion,
-  );
+  const ingestions = parent.ingestions.map((ingestion) => reassignDose(ingestion, merge));
   return { ...parent, ingestions };
 }
 
@@ -72,6 +72,13 @@ const RECORD_USAGES: { [Name in CollectionName]: SubstanceUsage<RecordTypes[Name
   goals: {
     usesSubstance: (goal, key) => goal.substanceKey === key,
     reassignSubstance: reassignGoal,
+  },
+  pins: {
+    usesSubstance: hasDoseOf,
+    reassignSubstance: (pin, merge) => ({
+      ...pin,
+      doses: pin.doses.map((dose) => reassignDose(dose, merge)),
+    }),
   },
   moodEntries: null,
   // These two describe a substance, and are deleted with it.

@@ -24,7 +24,7 @@ function CountRow({ label, count }: { label: string; count: number }): ReactNode
 
 export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
   const { kind, newCounts, change } = plan;
-  const { customSubstances, substancePreferences, goals } = change.savedRecords;
+  const { customSubstances, substancePreferences, goals, pins } = change.savedRecords;
   const isRestore = kind === 'restore';
   return (
     <Section title="Will be added">
@@ -33,6 +33,7 @@ export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
         <CountRow label="Ingestions" count={newCounts.ingestions} />
         <CountRow label="Mood entries" count={newCounts.moodEntries} />
         {goals.length > 0 && <CountRow label="Goals" count={goals.length} />}
+        {pins.length > 0 && <CountRow label="Pins" count={pins.length} />}
         {isRestore && customSubstances.length > 0 && (
           <CountRow label="Custom substances" count={customSubstances.length} />
         )}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import { useStore } from '../../state/StoreContext';
@@ -7,18 +7,20 @@ import { selectSubstance } from './form/ingestionForm';
 import { ReferencePage } from './picker/ReferencePage';
 import { SubstancePicker } from './picker/SubstancePicker';
 import { getSubstanceLog } from './request';
+import { DraftWriter } from './save/DraftWriter';
 import { TargetPage } from './save/TargetPage';
-import { useIngestionSave } from './save/useIngestionSave';
 import { useTargetChoice } from './save/useTargetChoice';
 import { UnitPage } from './units/UnitPage';
 import { useIngestionFormState, type IngestionFormStateOptions } from './useIngestionFormState';
 
 /** The form and its inner pages, once the ingestion has a substance. */
-export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
+export const IngestionPages = memo(function IngestionPages(
+  props: IngestionFormStateOptions,
+): ReactNode {
+  const { request } = props;
   const store = useStore();
   const formState = useIngestionFormState(props);
   const targetChoice = useTargetChoice(formState);
-  const saveProps = useIngestionSave(formState, targetChoice);
   const [pageName, setPageName] = useState<InnerPageName | 'form'>('form');
   const showForm = (): void => setPageName('form');
 
@@ -28,34 +30,42 @@ export function IngestionPages(props: IngestionFormStateOptions): ReactNode {
   }
 
   function changeSubstance(identity: SubstanceIdentity): void {
-    const log = getSubstanceLog(formState.request, store.getState().journal, identity);
+    const log = getSubstanceLog(request, store.getState(), identity);
     formState.setValues(selectSubstance(formState.values, log));
     showForm();
   }
 
-  switch (pageName) {
-    case 'form':
-      return (
-        <FormPage
-          formState={formState}
-          targetChoice={targetChoice}
-          onOpenPage={openPage}
-          {...saveProps}
-        />
-      );
-    case 'substance':
-      return <SubstancePicker onSelect={changeSubstance} onBack={showForm} />;
-    case 'reference':
-      return (
-        <ReferencePage
-          substanceKey={formState.log.substanceKey}
-          initialRoute={formState.values.route ?? undefined}
-          onBack={showForm}
-        />
-      );
-    case 'unit':
-      return <UnitPage formState={formState} onBack={showForm} />;
-    case 'target':
-      return <TargetPage targetChoice={targetChoice} onBack={showForm} />;
+  function renderPage(): ReactNode {
+    switch (pageName) {
+      case 'form':
+        return <FormPage formState={formState} targetChoice={targetChoice} onOpenPage={openPage} />;
+      case 'substance':
+        return <SubstancePicker onSelect={changeSubstance} onBack={showForm} />;
+      case 'reference':
+        return (
+          <ReferencePage
+            substanceKey={formState.log.substanceKey}
+            initialRoute={formState.values.route ?? undefined}
+            onBack={showForm}
+          />
+        );
+      case 'unit':
+        return <UnitPage formState={formState} onBack={showForm} />;
+      case 'target':
+        return <TargetPage targetChoice={targetChoice} onBack={showForm} />;
+    }
   }
-}
+
+  return (
+    <>
+      {renderPage()}
+      {request.mode !== 'pin' && (
+        <DraftWriter
+          request={request}
+          formState={formState}
+          selectedTarget={targetChoice.selectedTarget}
+        />
+      )}
+    </>
+  );
+});

@@ -58,7 +58,7 @@ describe('logging', () => {
   test('saves to a new experience on request', async () => {
     const services = await openRepeat();
     await enterText('Dose', '60');
-    await pressButton('Change where it is saved');
+    await pressButton('Save to, Daily log');
     await pressControl('radio', 'New experience');
     await pressButton('Save as new experience');
     expect(await readField(services, 'dose')).toEqual([[60], [95]]);
@@ -125,6 +125,12 @@ describe('logging', () => {
 });
 
 describe('time', () => {
+  async function openTimeField() {
+    const services = await openRepeat();
+    await pressButton('Time, Now');
+    return services;
+  }
+
   test('resolves "Now" when saving', async () => {
     const services = await openRepeat();
     await advanceTime(services, 2 * MINUTE_MS);
@@ -133,21 +139,21 @@ describe('time', () => {
   });
 
   test('stores the time of a shortcut', async () => {
-    const services = await openRepeat();
+    const services = await openTimeField();
     await pressControl('radio', '30 min ago');
     await pressButton(ADD_LABEL);
     expect(await readField(services, 'time')).toEqual([[COFFEE.time, '2027-01-08T21:11:00+01:00']]);
   });
 
   test('shows yesterday for a picked time that has not occurred today', async () => {
-    const services = await openRepeat();
+    const services = await openTimeField();
     services.datePicker.queueTime({ hour: 23, minute: 50 });
     await pressButton('Time, 9:41 PM');
     expect(screen.getByRole('button', { name: 'Date, Yesterday' })).toBeOnTheScreen();
   });
 
   test('rejects a time more than 24 hours ahead', async () => {
-    const services = await openRepeat();
+    const services = await openTimeField();
     services.datePicker.queueDate('2027-01-09');
     services.datePicker.queueTime({ hour: 23, minute: 0 });
     await pressButton('Date, Today');

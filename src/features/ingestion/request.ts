@@ -6,10 +6,11 @@ import type { SubstanceIdentity } from '../../domain/journal/substanceIdentity';
 import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
+import type { StoreState } from '../../state/storeState';
 import { createSubstanceLog, type SubstanceLog } from './substanceLog';
 
 export function getEditedIngestion(request: IngestionSheetRequest): Ingestion | undefined {
-  return request.mode === 'log' ? undefined : request.ingestion;
+  return request.mode === 'draft' || request.mode === 'edit' ? request.ingestion : undefined;
 }
 
 export function getDraft(request: IngestionSheetRequest): ExperienceDraft | undefined {
@@ -44,10 +45,11 @@ export function listOtherDoseTimes(
 
 export function getSubstanceLog(
   request: IngestionSheetRequest,
-  journal: JournalSnapshot,
+  { journal, formatter }: StoreState,
   identity: SubstanceIdentity,
 ): SubstanceLog {
   return createSubstanceLog(journal, identity, {
+    countryCode: formatter.countryCode,
     draft: getDraft(request),
     editedIngestionId: getEditedIngestion(request)?.id,
   });

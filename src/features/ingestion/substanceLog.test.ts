@@ -1,6 +1,8 @@
 import { buildExperience, buildIngestion, buildSnapshot } from '../../../test/builders';
+import { buildSubstanceLog } from '../../../test/ingestionBuilders';
 import { createExperienceDraft } from '../../domain/journal/experienceDraft';
 import { findSubstanceIdentity } from '../../domain/journal/substanceIdentity';
+import { listDatesEndingOn } from '../../domain/time/localDate';
 import { createSubstanceLog } from './substanceLog';
 
 const experience = buildExperience({
@@ -44,6 +46,23 @@ test('replaces a stored ingestion with its version in the draft', () => {
 test('omits an ingestion that the draft removed', () => {
   const draft = buildEditDraft({ removedIngestionIds: [afternoonIngestion.id] });
   expect(listDoses({ draft })).toEqual([60]);
+});
+
+describe('with a dose on each of 100 days', () => {
+  const log = buildSubstanceLog('Caffeine', {
+    ingestions: listDatesEndingOn('2027-01-08', 100).map((date) => ({
+      time: `${date}T08:00:00+01:00`,
+    })),
+  });
+
+  test('reads only the last 30 days', () => {
+    expect(log.ingestions.at(-1).date).toBe('2026-12-10');
+  });
+
+  test('reads the days before a back-dated entry', () => {
+    const ingestions = log.listIngestionsUntil(Date.parse('2026-10-05T12:00:00+01:00'));
+    expect(ingestions.map(({ date }) => date)).toContain('2026-10-05');
+  });
 });
 
 test('finds a substance that is no longer in the reference by its logged name', () => {

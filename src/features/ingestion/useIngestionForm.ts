@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { findTargetExperience } from '../../domain/ingestion/entryTarget';
 import { getInitialTime } from '../../domain/ingestion/initialTime';
@@ -9,6 +9,7 @@ import {
   findSubstanceIdentity,
   type SubstanceIdentity,
 } from '../../domain/journal/substanceIdentity';
+import { getFirstDose, resolveDose } from '../../domain/pins/pins';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
 import { useServices } from '../../services/ServicesContext';
@@ -18,6 +19,7 @@ import { useFormatter, useStore } from '../../state/StoreContext';
 import type { StoreState } from '../../state/storeState';
 import {
   createIngestionFormValues,
+  toDoseFormValues,
   toIngestionFormValues,
   type IngestionFormValues,
 } from './form/ingestionForm';
@@ -30,7 +32,7 @@ function createEmptyValues(
   identity: SubstanceIdentity,
 ): IngestionFormValues {
   const { journal } = state;
-  const log = getSubstanceLog(request, journal, identity);
+  const log = getSubstanceLog(request, state, identity);
   if (request.mode === 'draft') {
     const { draft } = request;
     const { date } = draft;
@@ -50,11 +52,16 @@ function getRequestedValues(
   request: IngestionSheetRequest,
   state: StoreState,
 ): IngestionFormValues | undefined {
-  if (request.mode !== 'log') {
+  if (request.mode === 'draft' || request.mode === 'edit') {
     return request.ingestion && toIngestionFormValues(request.ingestion, state.formatter);
   }
-  const identity =
-    request.substanceKey && findSubstanceIdentity(state.journal, request.substanceKey);
+  const pinnedDose =
+    request.mode === 'pin' ? request.dose : request.pin && getFirstDose(request.pin);
+  if (pinnedDose !== undefined) {
+    return toDoseFormValues(resolveDose(state.journal, pinnedDose), state.formatter);
+  }
+  const substanceKey = request.mode === 'log' ? request.substanceKey : undefined;
+  const identity = substanceKey && findSubstanceIdentity(state.journal, substanceKey);
   return identity && createEmptyValues(request, state, identity);
 }
 
@@ -65,10 +72,8 @@ interface InitialState {
 }
 
 function getInitialState(request: IngestionSheetRequest, store: Store): InitialState {
-  const ingestionId =
-    request.mode === 'edit'
-      ? request.ingestion.id
-      : (request.ingestionDraftId ?? getEditedIngestion(request)?.id ?? store.createId());
+  const draftId = 'ingestionDraftId' in request ? request.ingestionDraftId : undefined;
+  const ingestionId = draftId ?? getEditedIngestion(request)?.id ?? store.createId();
   const storedDraft = findDraft(store, 'ingestion', ingestionId);
   return {
     ingestionId,
@@ -109,12 +114,16 @@ export function useIngestionForm(request: IngestionSheetRequest): IngestionFormR
       return zodResolver(schema)(values, context, options);
     },
   });
+  const selectFirstSubstance = useCallback(
+    (identity: SubstanceIdentity) =>
+      form.reset(createEmptyValues(request, store.getState(), identity)),
+    [form, request, store],
+  );
   return {
     form,
     ingestionId,
     hasChanges: form.formState.isDirty || isRecovered,
     hasSubstance: form.formState.defaultValues?.substanceRef !== undefined,
-    selectFirstSubstance: (identity) =>
-      form.reset(createEmptyValues(request, store.getState(), identity)),
+    selectFirstSubstance,
   };
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { Ingestion } from '../../domain/schemas/ingestion';
 import { getPreference } from '../../domain/substances/preferences';
 import type { IngestionSheetRequest } from '../../navigation/ingestionSheet';
@@ -33,7 +33,6 @@ export function useIngestionFormState(options: IngestionFormStateOptions): Inges
   const nowMs = useStoreState((state) => state.nowMs);
   const { timeZone, decimalSeparator } = useFormatter();
   const { control } = form;
-  const { isSubmitted } = useFormState({ control });
   const values = useWatch({ control, compute: (current: IngestionFormValues) => current });
 
   // The log is read once for each substance, so it never counts the ingestion that the sheet saves.
@@ -42,7 +41,7 @@ export function useIngestionFormState(options: IngestionFormStateOptions): Inges
   const { substanceName } = values;
   const initialLog = useMemo(
     () =>
-      getSubstanceLog(request, store.getState().journal, {
+      getSubstanceLog(request, store.getState(), {
         substanceRef: { kind, id },
         substanceName,
       }),
@@ -56,8 +55,10 @@ export function useIngestionFormState(options: IngestionFormStateOptions): Inges
   return {
     ...options,
     values,
-    setValues: (nextValues) =>
-      form.setValues(nextValues, { shouldDirty: true, shouldValidate: isSubmitted }),
+    setValues(nextValues) {
+      const hasError = form.getFieldState('route').invalid || form.getFieldState('amount').invalid;
+      form.setValues(nextValues, { shouldDirty: true, shouldValidate: hasError });
+    },
     log,
     preview: previewIngestion(values, { ingestionId, nowMs, timeZone, decimalSeparator }),
   };

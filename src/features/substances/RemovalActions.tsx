@@ -2,6 +2,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactNode } from 'react';
 import { useDeleteAction } from '../../components/actions/useDeleteAction';
+import { hasDoseOf } from '../../domain/pins/pins';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
 import { describeDeletionBlocker } from '../../domain/substances/deleteSubstance';
 import { getSubstanceKey } from '../../domain/substances/substance';
@@ -36,10 +37,13 @@ export function RemovalActions({ substance, onRemoved }: RemovalActionsProps): R
     onRemoved();
   }
 
-  const hasGoals = journal.goals.some((goal) => goal.substanceKey === getSubstanceKey(substance));
+  const substanceKey = getSubstanceKey(substance);
+  const hasGoalsOrPins =
+    journal.goals.some((goal) => goal.substanceKey === substanceKey) ||
+    journal.pins.some((pin) => hasDoseOf(pin, substanceKey));
   const [requestDeletion, { errorMessage }] = useDeleteAction({
-    confirmTitle: hasGoals
-      ? 'Delete this substance with its goals and custom units?'
+    confirmTitle: hasGoalsOrPins
+      ? 'Delete this substance with its goals, pins and custom units?'
       : 'Delete this substance and its custom units?',
     onDelete: deleteSubstance,
   });

@@ -7,6 +7,7 @@ import { RequestCloseContext, useCurrentSheet } from './sheetContexts';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 const SLIDE_ANIMATION = { duration: 250 };
+const CLOSE_ANIMATION = { duration: 150 };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 interface SheetProps extends PropsWithChildren {
@@ -31,8 +32,8 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
     if (!isClosing) {
       return undefined;
     }
-    sheetRef.current?.forceClose();
-    const timer = setTimeout(handleAnimationEnd, SLIDE_ANIMATION.duration);
+    sheetRef.current?.forceClose(CLOSE_ANIMATION);
+    const timer = setTimeout(handleAnimationEnd, CLOSE_ANIMATION.duration);
     return () => clearTimeout(timer);
   }, [isClosing]);
 

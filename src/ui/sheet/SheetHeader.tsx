@@ -6,7 +6,7 @@ import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Row } from '../layout';
 import { Text } from '../Text';
-import { SPACING } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { useCurrentSheet, useRequestClose } from './sheetContexts';
 
 export interface SheetHeaderProps {
@@ -15,9 +15,16 @@ export interface SheetHeaderProps {
   isReadOnly?: boolean;
   /** Set on an inner page. It replaces Cancel, and handles Android Back. */
   onBack?: () => void;
+  /** An `IconButton` at the end of the header. */
+  action?: ReactNode;
 }
 
-export function SheetHeader({ title, isReadOnly = false, onBack }: SheetHeaderProps): ReactNode {
+export function SheetHeader({
+  title,
+  isReadOnly = false,
+  onBack,
+  action,
+}: SheetHeaderProps): ReactNode {
   const { subscribeToBackButton } = useCurrentSheet();
   const requestClose = useRequestClose();
   const titleRef = useScreenReaderFocus();
@@ -47,7 +54,9 @@ export function SheetHeader({ title, isReadOnly = false, onBack }: SheetHeaderPr
       >
         {title}
       </Text>
-      <Row style={styles.trailing} />
+      <Row justify="flex-end" style={[styles.trailing, action !== undefined && styles.action]}>
+        {action}
+      </Row>
     </Row>
   );
 }
@@ -60,4 +69,5 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   // Centers the title, and shrinks first when the text is large.
   trailing: { width: SIDE_WIDTH, minWidth: SPACING.lg, flexShrink: 100 },
+  action: { minWidth: MIN_TOUCH_SIZE + SPACING.sm, paddingRight: SPACING.sm },
 });

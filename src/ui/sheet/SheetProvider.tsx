@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useMemo,
   useRef,
   useState,
   type PropsWithChildren,
@@ -17,6 +18,44 @@ interface SheetEntry {
 }
 
 type SheetProviderProps = PropsWithChildren<Pick<CurrentSheet, 'subscribeToBackButton'>>;
+
+interface SheetLayerProps extends Pick<CurrentSheet, 'subscribeToBackButton'> {
+  sheet: SheetEntry;
+  isTop: boolean;
+  setSheets: (update: (sheets: readonly SheetEntry[]) => SheetEntry[]) => void;
+}
+
+/** Its functions keep their identity, so that closing a sheet does not render its content again. */
+function SheetLayer({
+  sheet: { key, element, isClosing },
+  isTop,
+  setSheets,
+  subscribeToBackButton,
+}: SheetLayerProps): ReactNode {
+  const closeSheet = useCallback(() => {
+    Keyboard.dismiss();
+    setSheets((sheets) =>
+      sheets.map((sheet) => (sheet.key === key ? { ...sheet, isClosing: true } : sheet)),
+    );
+  }, [key, setSheets]);
+  const unmountSheet = useCallback(
+    () => setSheets((sheets) => sheets.filter((sheet) => sheet.key !== key)),
+    [key, setSheets],
+  );
+  const currentSheet = useMemo(
+    () => ({ isClosing, closeSheet, unmountSheet, subscribeToBackButton }),
+    [isClosing, closeSheet, unmountSheet, subscribeToBackButton],
+  );
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, isClosing && styles.closing]}
+    >
+      <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
+    </View>
+  );
+}
 
 /**
  * Renders a stack of sheets above `children`. Only the top layer is visible to screen readers.
@@ -41,36 +80,19 @@ export function SheetProvider({ subscribeToBackButton, children }: SheetProvider
     });
   }, []);
 
-  function createContextValue({ key, isClosing }: SheetEntry): CurrentSheet {
-    return {
-      isClosing,
-      subscribeToBackButton,
-      closeSheet() {
-        Keyboard.dismiss();
-        setSheets((current) =>
-          current.map((sheet) => (sheet.key === key ? { ...sheet, isClosing: true } : sheet)),
-        );
-      },
-      unmountSheet: () => setSheets((current) => current.filter((sheet) => sheet.key !== key)),
-    };
-  }
-
   return (
     <OpenSheetContext value={openSheet}>
       <View collapsable={false} aria-hidden={topSheet !== undefined} style={styles.content}>
         {children}
       </View>
       {sheets.map((sheet) => (
-        <View
+        <SheetLayer
           key={sheet.key}
-          collapsable={false}
-          aria-hidden={sheet !== topSheet}
-          style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}
-        >
-          <CurrentSheetContext value={createContextValue(sheet)}>
-            {sheet.element}
-          </CurrentSheetContext>
-        </View>
+          sheet={sheet}
+          isTop={sheet === topSheet}
+          setSheets={setSheets}
+          subscribeToBackButton={subscribeToBackButton}
+        />
       ))}
     </OpenSheetContext>
   );

@@ -1,65 +1,90 @@
-import Calculator from 'lucide-react-native/icons/calculator';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { DoseBandScale } from '../../../components/reference/DoseBandScale';
 import { getDoseBand, listDoseBands } from '../../../domain/dose/doseBands';
 import { getBandBasis } from '../../../domain/dose/doseBasis';
-import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import { findRouteInfo } from '../../../domain/substances/substance';
-import { formatBandUnit } from '../../../locale/unitLabels';
+import { getDrinkStandard, isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import { findRouteInfo, isReferenceSubstance } from '../../../domain/substances/substance';
+import { describeStandardDrink, formatBandUnit } from '../../../locale/unitLabels';
 import { useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { Button } from '../../../ui/controls/Button';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { getMaterialName } from '../units/unitGroups';
-import { useCustomUnitSheet } from '../units/useCustomUnitSheet';
+import { HistoryChips, UnitChips } from './DoseChips';
 import { DoseField, type DoseFieldProps } from './DoseField';
-import { DoseHistory } from './DoseHistory';
+import { DrinkTiles } from './DrinkTiles';
+import { listDoseHistory } from './previousDoses';
+
+function Caption({ sentences }: { sentences: (string | false)[] }): ReactNode {
+  return (
+    <Text variant="caption" color="secondaryText">
+      {sentences.filter(Boolean).join(' ')}
+    </Text>
+  );
+}
 
 function DoseRanges({
   formState: { values, log, preview },
 }: Pick<DoseFieldProps, 'formState'>): ReactNode {
   const { substance } = log;
   const band = useStoreState(({ journal }) => getDoseBand(preview, journal));
-  const routeInfo = values.route && findRouteInfo(substance, values.route);
-  if (!substance || !routeInfo || listDoseBands(routeInfo).length === 0) {
+  if (!isReferenceSubstance(substance) || substance.routes.length === 0) {
     return null;
   }
-  const measuresMaterial = preview.doseBasis !== getBandBasis(substance);
+  if (values.route === null) {
+    return <Caption sentences={['Reference ranges and the timeline depend on the route.']} />;
+  }
+  const routeInfo = findRouteInfo(substance, values.route);
+  if (routeInfo === undefined) {
+    return <Caption sentences={['The reference has no dose ranges or timeline for this route.']} />;
+  }
+  if (listDoseBands(routeInfo).length === 0) {
+    return null;
+  }
   return (
     <Column gap="sm">
       <DoseBandScale substance={substance} routeInfo={routeInfo} markedBand={band} />
-      <Text variant="caption" color="secondaryText">
-        Reference ranges in {formatBandUnit(routeInfo, substance)}, for information only.
-        {measuresMaterial &&
-          ` They don’t apply to an amount of ${preview.doseBasis ?? getMaterialName(substance)}.`}
-      </Text>
+      <Caption
+        sentences={[
+          `Reference ranges in ${formatBandUnit(routeInfo, substance)}, for information only.`,
+          preview.dose !== null &&
+            preview.doseBasis !== getBandBasis(substance) &&
+            `They don’t apply to an amount of ${preview.doseBasis ?? getMaterialName(substance)}.`,
+          isMeasuredInEthanol(substance) &&
+            describeStandardDrink(getDrinkStandard(log.countryCode)),
+        ]}
+      />
     </Column>
   );
 }
 
-export function DoseCard({ formState, onChangeUnit }: DoseFieldProps): ReactNode {
-  const { addCustomUnit } = useCustomUnitSheet(formState);
-  const { substance, customUnits } = formState.log;
-  const { route } = formState.values;
+interface DoseCardProps extends DoseFieldProps {
+  totalTexts: readonly string[];
+}
+
+/** The shortcuts follow the field directly, so that a changing total never moves them. */
+export function DoseCard({ totalTexts, ...fieldProps }: DoseCardProps): ReactNode {
+  const { formState } = fieldProps;
+  const { log } = formState;
+  const history = useMemo(() => listDoseHistory(log), [log]);
+  const isAlcohol = isMeasuredInEthanol(log.substance);
+  const historyChips =
+    history.length === 0 ? null : <HistoryChips formState={formState} history={history} />;
   return (
     <Card>
-      <DoseField formState={formState} onChangeUnit={onChangeUnit} />
-      {route === null && (
-        <Text variant="caption" color="secondaryText">
-          Reference ranges and the timeline depend on the route.
+      <DoseField {...fieldProps} />
+      {isAlcohol ? (
+        <DrinkTiles {...fieldProps} />
+      ) : (
+        (historyChips ?? <UnitChips formState={formState} />)
+      )}
+      {totalTexts.length > 0 && (
+        <Text variant="footnote" weight="medium">
+          {totalTexts.join('\n')}
         </Text>
       )}
       <DoseRanges formState={formState} />
-      {isMeasuredInEthanol(substance) && customUnits.length === 0 && (
-        <Button
-          variant="secondary"
-          icon={Calculator}
-          label="Calculate from a drink"
-          onPress={addCustomUnit}
-        />
-      )}
-      <DoseHistory formState={formState} />
+      {isAlcohol && historyChips}
     </Card>
   );
 }

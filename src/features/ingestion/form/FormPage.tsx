@@ -1,75 +1,126 @@
-import { useMemo, type ReactNode } from 'react';
-import { CollapsedNotices, OpenNotices } from '../../../components/combinations/CombinationNotices';
+import Info from 'lucide-react-native/icons/info';
+import { memo, useMemo, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { CollapsedNotices } from '../../../components/combinations/CombinationNotices';
+import { NoticeBanners } from '../../../components/combinations/NoticeBanners';
 import { useCombinationNotices } from '../../../components/combinations/useCombinationNotices';
-import { SaveButton, type SaveButtonProps } from '../../../components/forms/SaveButton';
-import { useStoreState } from '../../../state/StoreContext';
-import { Button } from '../../../ui/controls/Button';
+import type { IngestionSheetRequest } from '../../../navigation/ingestionSheet';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { IconButton } from '../../../ui/controls/IconButton';
 import { FormTextField } from '../../../ui/fields/FormTextField';
+import { useIsShortWindow } from '../../../ui/screen/useIsShortWindow';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
-import { getDraft, getEditedIngestion, listOtherDoseTimes } from '../request';
+import { Text } from '../../../ui/Text';
+import { getDraft, getEditedIngestion } from '../request';
 import { DeleteIngestionButton } from '../save/DeleteIngestionButton';
+import { IngestionSaveButton } from '../save/IngestionSaveButton';
+import { PinDoseButton } from '../save/PinDoseButton';
 import type { TargetChoice } from '../save/useTargetChoice';
 import type { IngestionFormState } from '../useIngestionFormState';
 import { DetailsCard } from './DetailsCard';
 import { DoseCard } from './DoseCard';
-import { RecentDosesNotice } from './RecentDosesNotice';
-import { RouteField } from './RouteField';
-import { SubstanceField } from './SubstanceField';
+import { describeRecentDoses, NO_RECENT_DOSES } from './recentDoses';
+import { SubstanceCard } from './SubstanceCard';
 
 export type InnerPageName = 'substance' | 'reference' | 'unit' | 'target';
 
-interface FormPageProps extends SaveButtonProps {
+interface FormPageProps {
   formState: IngestionFormState;
   targetChoice: TargetChoice;
   onOpenPage: (pageName: InnerPageName) => void;
 }
 
-export function FormPage({
+const FormFields = memo(function FormFields({
   formState,
   targetChoice,
-  submission,
-  saveLabel,
   onOpenPage,
 }: FormPageProps): ReactNode {
   const { request, form, log, preview } = formState;
-  const { control } = form;
+  const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
-  const doseTimes = useMemo(
-    () => listOtherDoseTimes(request, journal, targetChoice.experience),
-    [request, journal, targetChoice.experience],
+  const nowMs = useStoreState((state) => state.nowMs);
+  // The dose of a pin has no time, so it neither overlaps nor adds to other doses.
+  const hasTime = request.mode !== 'pin';
+  const checkedIngestions = useMemo(() => (hasTime ? [preview] : []), [hasTime, preview]);
+  const report = useCombinationNotices(checkedIngestions, getDraft(request));
+  const { lastDoseText, totalTexts } = hasTime
+    ? describeRecentDoses({ journal, log, entry: preview, nowMs, formatter })
+    : NO_RECENT_DOSES;
+
+  // More notices than this would push the dose out of view.
+  const leadingCount = useIsShortWindow() ? 1 : 2;
+  const leadingNotices = report.openNotices.slice(0, leadingCount);
+  const trailingNotices = report.openNotices.slice(leadingCount);
+
+  return (
+    <>
+      <SubstanceCard
+        formState={formState}
+        lastDoseText={lastDoseText}
+        onChangeSubstance={() => onOpenPage('substance')}
+      />
+      <NoticeBanners notices={leadingNotices} formatTitle={report.formatTitle} />
+      {trailingNotices.length > 0 && (
+        <Text variant="footnote" weight="semibold" color="danger" align="center">
+          {formatter.formatCount(trailingNotices.length, 'more serious notice')} below
+        </Text>
+      )}
+      <DoseCard
+        formState={formState}
+        totalTexts={totalTexts}
+        onChangeUnit={() => onOpenPage('unit')}
+      />
+      <NoticeBanners notices={trailingNotices} formatTitle={report.formatTitle} />
+      <DetailsCard
+        formState={formState}
+        targetChoice={targetChoice}
+        onChangeTarget={() => onOpenPage('target')}
+      />
+      <CollapsedNotices report={report} />
+      {hasTime && (
+        <FormTextField
+          control={form.control}
+          name="note"
+          label="Note"
+          placeholder="Optional"
+          multiline
+        />
+      )}
+      {request.mode === 'edit' && (
+        <>
+          <PinDoseButton formState={formState} />
+          <DeleteIngestionButton request={request} />
+        </>
+      )}
+    </>
   );
-  const noticeReport = useCombinationNotices([preview], getDraft(request));
+});
+
+function getTitle(request: IngestionSheetRequest): string {
+  if (request.mode === 'pin') {
+    return 'Entry to pin';
+  }
+  return getEditedIngestion(request) === undefined ? 'Add ingestion' : 'Edit ingestion';
+}
+
+export function FormPage(props: FormPageProps): ReactNode {
+  const { formState, targetChoice, onOpenPage } = props;
+  const { request, form, log } = formState;
+  const { submitCount } = useFormState({ control: form.control });
   return (
     <SheetPage
-      title={getEditedIngestion(request) === undefined ? 'Add ingestion' : 'Edit ingestion'}
-      submitCount={submission.submitCount}
-      footer={
-        <SaveButton submission={submission} saveLabel={saveLabel}>
-          {request.mode === 'log' && (
-            <Button
-              label="Change"
-              accessibilityLabel="Change where it is saved"
-              variant="secondary"
-              isDisabled={submission.isPending}
-              onPress={() => onOpenPage('target')}
-            />
-          )}
-        </SaveButton>
+      title={getTitle(request)}
+      action={
+        <IconButton
+          icon={Info}
+          label={`Reference for ${log.substanceName}`}
+          onPress={() => onOpenPage('reference')}
+        />
       }
+      submitCount={submitCount}
+      footer={<IngestionSaveButton formState={formState} targetChoice={targetChoice} />}
     >
-      <SubstanceField
-        log={log}
-        onChange={() => onOpenPage('substance')}
-        onOpenReference={() => onOpenPage('reference')}
-      />
-      <OpenNotices report={noticeReport} />
-      <RecentDosesNotice log={log} preview={preview} />
-      <RouteField formState={formState} />
-      <DoseCard formState={formState} onChangeUnit={() => onOpenPage('unit')} />
-      <DetailsCard control={control} doseTimes={doseTimes} />
-      <CollapsedNotices report={noticeReport} />
-      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
-      {request.mode === 'edit' && <DeleteIngestionButton request={request} />}
+      <FormFields {...props} />
     </SheetPage>
   );
 }

@@ -1,7 +1,7 @@
 import { findCustomUnit } from '../../../domain/dose/customUnits';
 import { getBandBasis } from '../../../domain/dose/doseBasis';
 import { toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
-import { UNITS, type Unit } from '../../../domain/schemas/dose';
+import { UNITS, type BaseUnit, type Unit } from '../../../domain/schemas/dose';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { Route } from '../../../domain/schemas/route';
 import {
@@ -10,6 +10,7 @@ import {
   type Substance,
 } from '../../../domain/substances/substance';
 import type { SubstanceLog } from '../substanceLog';
+import { listCountedUnits } from '../units/countedUnits';
 
 /** Returns null where several routes are usual, because a wrong one draws a wrong timeline. */
 export function getDefaultRoute({ substance, ingestions }: SubstanceLog): Route | null {
@@ -37,12 +38,19 @@ function findSubstanceUnit(
   return bandUnit ?? substance.defaultUnit ?? undefined;
 }
 
-/** A custom unit is returned with its current name and strength. */
+export function getStandardUnit(log: SubstanceLog, route: Route | null): BaseUnit {
+  return {
+    unit: findSubstanceUnit(log.substance, route) ?? log.settingsUnit,
+    doseBasis: getBandBasis(log.substance),
+  };
+}
+
+/** A counted unit is returned with its current name and strength. */
 function getLastUnit(
-  { unit, doseBasis, customUnit }: Ingestion,
-  { customUnits }: SubstanceLog,
+  { route, unit, doseBasis, customUnit }: Ingestion,
+  log: SubstanceLog,
 ): DoseUnit {
-  const currentUnit = customUnit && findCustomUnit(customUnits, customUnit.name);
+  const currentUnit = customUnit && findCustomUnit(listCountedUnits(log, route), customUnit.name);
   if (currentUnit) {
     return toDoseUnit(currentUnit);
   }
@@ -57,12 +65,7 @@ export function getDefaultUnit(log: SubstanceLog, route: Route | null): DoseUnit
   const lastIngestion = log.ingestions.find(
     ({ record }) => record.route === route && (record.dose !== null || record.customUnit !== null),
   );
-  if (lastIngestion !== undefined) {
-    return getLastUnit(lastIngestion.record, log);
-  }
-  return {
-    unit: findSubstanceUnit(log.substance, route) ?? log.settingsUnit,
-    doseBasis: getBandBasis(log.substance),
-    customUnit: null,
-  };
+  return lastIngestion === undefined
+    ? { ...getStandardUnit(log, route), customUnit: null }
+    : getLastUnit(lastIngestion.record, log);
 }

@@ -1,5 +1,5 @@
 import { buildFormatter } from '../../../../test/builders';
-import { parseDoseInput, toDoseInput } from './doseInput';
+import { decrementCount, incrementCount, parseDoseInput, toDoseInput } from './doseInput';
 
 const PILL = { name: 'pill', amountPerUnit: 20 };
 const PUFF = { name: 'puff', amountPerUnit: null };
@@ -56,4 +56,13 @@ test('edits a known dose without a count as an amount', () => {
     unit: 'mg',
     customUnit: null,
   });
+});
+
+test.each([
+  [0, null, 1],
+  [0.5, null, 1],
+  [1, 0.5, 2],
+  [2.5, 2, 3],
+])('steps a count of %d down to %s and up to %d', (count, expectedLower, expectedHigher) => {
+  expect([decrementCount(count), incrementCount(count)]).toEqual([expectedLower, expectedHigher]);
 });

@@ -3,7 +3,10 @@ import { parseDose, validateDose } from '../../../domain/dose/parseDose';
 import { roundDose } from '../../../domain/dose/roundDose';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import type { ParseResult } from '../../../lib/parseResult';
+import { formatExactAmount, formatStandardDrinks } from '../../../locale/amountLabels';
 import type { Formatter } from '../../../locale/formatter';
+
+const MIN_STEPPED_COUNT = 0.5;
 
 type LoggedDose = Pick<Ingestion, 'dose' | 'unit' | 'doseBasis' | 'customUnit'>;
 
@@ -66,4 +69,27 @@ export function parseDoseInput(
       customUnit: { ...customUnit, count: countResult.value },
     },
   };
+}
+
+export function incrementCount(count: number): number {
+  return Math.floor(count) + 1;
+}
+
+/** Returns the next lower whole number, a half below 1, or null if `count` is at most a half. */
+export function decrementCount(count: number): number | null {
+  return count > MIN_STEPPED_COUNT ? Math.max(Math.ceil(count) - 1, MIN_STEPPED_COUNT) : null;
+}
+
+/** Returns what the entered number amounts to, or null if it needs no explanation. */
+export function describeEquivalents(loggedDose: LoggedDose, formatter: Formatter): string | null {
+  const { dose, customUnit } = loggedDose;
+  const drinksText = dose === null ? null : formatStandardDrinks(dose, loggedDose, formatter);
+  if (customUnit === null) {
+    return drinksText;
+  }
+  if (dose === null) {
+    return customUnit.count === null ? 'Unknown amount' : 'Unknown strength';
+  }
+  const amountText = formatExactAmount(dose, loggedDose, formatter);
+  return drinksText === null ? amountText : `${amountText} · ${drinksText}`;
 }

@@ -3,6 +3,7 @@ import { buildSubstanceLog, LOGGED_PILLS, PILL } from '../../../../test/ingestio
 import {
   createIngestionFormValues,
   replaceCustomUnit,
+  selectCountedUnit,
   selectHistoryEntry,
   selectNewCustomUnit,
   selectRoute,
@@ -100,6 +101,28 @@ describe('selectUnit', () => {
 
   test('does not turn a count into an amount', () => {
     expect(selectUnit(countValues, GRAMS).amount.text).toBe('');
+  });
+});
+
+describe('selectCountedUnit', () => {
+  const PUFF = { name: 'puff', amountPerUnit: null, unit: 'other', routes: ['inhaled', 'smoked'] };
+  const values = enterAmount(buildSubstanceLog('Nicotine'), '500');
+
+  test('replaces an amount with a count of 1', () => {
+    expect(selectCountedUnit(values, PUFF).amount.text).toBe('1');
+  });
+
+  test('keeps a count', () => {
+    const countValues = toIngestionFormValues(buildIngestion(LOGGED_PILLS), formatter);
+    expect(selectCountedUnit(countValues, PUFF).amount.text).toBe('1.5');
+  });
+
+  test.each([
+    [null, 'inhaled'],
+    ['buccal', 'inhaled'],
+    ['smoked', 'smoked'],
+  ])('for a puff, the route %s becomes %s', (route, expectedRoute) => {
+    expect(selectCountedUnit({ ...values, route }, PUFF).route).toBe(expectedRoute);
   });
 });
 

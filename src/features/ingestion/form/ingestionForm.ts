@@ -1,12 +1,14 @@
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
 import type { IngestionDraft } from '../../../domain/schemas/drafts';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
+import type { PinnedDose } from '../../../domain/schemas/pin';
 import type { Route } from '../../../domain/schemas/route';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { toSubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { TimeSelection } from '../../../domain/schemas/timeSelection';
 import type { Formatter } from '../../../locale/formatter';
 import type { SubstanceLog } from '../substanceLog';
+import type { CountedUnit } from '../units/countedUnits';
 import { getDefaultRoute, getDefaultUnit } from './defaults';
 import { toDoseInput } from './doseInput';
 
@@ -29,21 +31,26 @@ export function createIngestionFormValues(
   };
 }
 
-export function toIngestionFormValues(
-  ingestion: Ingestion,
-  formatter: Formatter,
-): IngestionFormValues {
-  const { substanceRef, substanceName, route, isEstimate, time, note } = ingestion;
+export function toDoseFormValues(dose: PinnedDose, formatter: Formatter): IngestionFormValues {
+  const { substanceRef, substanceName, route, isEstimate } = dose;
   return {
     substanceRef,
     substanceName,
     route,
-    amount: toDoseInput(ingestion, formatter),
+    amount: toDoseInput(dose, formatter),
     isUnitChosen: true,
     isEstimate,
-    time: { kind: 'dateTime', time },
-    note,
+    time: { kind: 'now' },
+    note: '',
   };
+}
+
+export function toIngestionFormValues(
+  ingestion: Ingestion,
+  formatter: Formatter,
+): IngestionFormValues {
+  const { time, note } = ingestion;
+  return { ...toDoseFormValues(ingestion, formatter), time: { kind: 'dateTime', time }, note };
 }
 
 /** Only the time and the note carry over to another substance. */
@@ -78,6 +85,20 @@ export function selectUnit(
   return { ...values, amount: { text, unit, doseBasis, customUnit }, isUnitChosen: true };
 }
 
+/** Keeps a count, or else starts at 1. The route changes if the unit does not fit it. */
+export function selectCountedUnit(
+  values: IngestionFormValues,
+  unit: CountedUnit,
+): IngestionFormValues {
+  const { routes = [] } = unit;
+  const { amount, ...otherValues } = selectUnit(values, toDoseUnit(unit));
+  return {
+    ...otherValues,
+    route: routes.find((route) => route === values.route) ?? routes[0] ?? values.route,
+    amount: amount.text === '' ? { ...amount, text: '1' } : amount,
+  };
+}
+
 /** The user has just described what they took, so the count starts at 1. */
 export function selectNewCustomUnit(
   values: IngestionFormValues,
@@ -97,7 +118,7 @@ export function selectHistoryEntry(
 /** Follows a change of the selected custom unit. A null `updatedUnit` means that it was deleted. */
 export function replaceCustomUnit(
   values: IngestionFormValues,
-  previousUnit: CustomUnit,
+  previousUnit: CountedUnit,
   updatedUnit: CustomUnit | null,
 ): IngestionFormValues {
   if (!isSameDoseUnit(values.amount, toDoseUnit(previousUnit))) {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { MAX_FUTURE_INGESTION_MS } from '../../../domain/journal/limits';
+import { createEntryTimeSchema } from '../../../domain/ingestion/entryTime';
 import { ingestionSchema, type Ingestion } from '../../../domain/schemas/ingestion';
 import { ROUTES, routeSchema } from '../../../domain/schemas/route';
-import type { TimeSelection } from '../../../domain/schemas/timeSelection';
-import { resolveTimeMs, toStoredTime } from '../../../domain/time/timeSelection';
+import { toStoredTime } from '../../../domain/time/timeSelection';
 import { unwrapParseResult } from '../../../lib/parseResult';
 import { parseDoseInput, toUnknownDose, type DoseInput } from './doseInput';
 import type { IngestionFormValues } from './ingestionForm';
@@ -29,12 +28,7 @@ export function createIngestionFormSchema(
           unwrapParseResult(parseDoseInput(input, decimalSeparator), context),
         ),
       isUnitChosen: z.boolean(),
-      time: z
-        .custom<TimeSelection>()
-        .refine(
-          (time) => resolveTimeMs(time, nowMs) <= nowMs + MAX_FUTURE_INGESTION_MS,
-          'Time can’t be more than 24 hours in the future',
-        ),
+      time: createEntryTimeSchema(() => nowMs),
     })
     .transform(({ amount, isUnitChosen, time, note, ...fields }) => ({
       id: ingestionId,

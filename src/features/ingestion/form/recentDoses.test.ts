@@ -13,27 +13,27 @@ function describeUse(substance, ingestions, entry = {}) {
 }
 
 test('states nothing for a substance that was never logged', () => {
-  expect(describeUse('Caffeine', [])).toEqual([]);
+  expect(describeUse('Caffeine', [])).toEqual({ lastDoseText: null, totalTexts: [] });
 });
 
 test('states that the last ingestion is still active', () => {
-  const [sentence] = describeUse('Caffeine', [{ time: '2027-01-08T19:36:00+01:00' }]);
-  expect(sentence).toBe('Last logged 2 h 5 min ago and still active.');
+  const { lastDoseText } = describeUse('Caffeine', [{ time: '2027-01-08T19:36:00+01:00' }]);
+  expect(lastDoseText).toBe('Last logged 2 h 5 min ago and still active');
 });
 
 test('states that smoked heroin may still be active after 4 hours', () => {
-  const [sentence] = describeUse('Heroin', [
+  const { lastDoseText } = describeUse('Heroin', [
     { route: 'smoked', time: '2027-01-08T17:41:00+01:00' },
   ]);
-  expect(sentence).toBe('Last logged 4 h ago and may still be active.');
+  expect(lastDoseText).toBe('Last logged 4 h ago and may still be active');
 });
 
 test('counts an earlier ingestion that outlasts the last one as active', () => {
-  const [sentence] = describeUse('Fentanyl', [
+  const { lastDoseText } = describeUse('Fentanyl', [
     { route: 'transdermal', time: '2027-01-07T15:41:00+01:00' },
     { route: 'sublingual', time: '2027-01-08T15:41:00+01:00' },
   ]);
-  expect(sentence).toBe('Last logged 6 h ago and still active.');
+  expect(lastDoseText).toBe('Last logged 6 h ago and still active');
 });
 
 test('totals three entries of 70 mg MDMA across experiences, with their band', () => {
@@ -41,22 +41,23 @@ test('totals three entries of 70 mg MDMA across experiences, with their band', (
     { dose: 70, time: '2027-01-08T18:00:00+01:00' },
     { dose: 70, time: '2027-01-08T20:00:00+01:00' },
   ];
-  expect(describeUse('MDMA', ingestions, { dose: 70 })).toContain(
+  expect(describeUse('MDMA', ingestions, { dose: 70 }).totalTexts).toContain(
     'With this entry: 210 mg in 24 hours (Heavy).',
   );
 });
 
 test('totals the earlier ingestions alone while the entry has no amount', () => {
   const ingestions = [{ dose: 95, isEstimate: true, time: '2027-01-08T08:00:00+01:00' }];
-  expect(describeUse('Caffeine', ingestions, { dose: null })).toContain(
+  expect(describeUse('Caffeine', ingestions, { dose: null }).totalTexts).toContain(
     'Already logged: ~95 mg in 24 hours (Common).',
   );
 });
 
 test('states no total once the last ingestion is 24 hours old', () => {
-  expect(describeUse('Caffeine', [{ time: '2027-01-07T21:41:00+01:00' }])).toEqual([
-    'Last logged 24 h ago.',
-  ]);
+  expect(describeUse('Caffeine', [{ time: '2027-01-07T21:41:00+01:00' }])).toEqual({
+    lastDoseText: 'Last logged 24 h ago',
+    totalTexts: [],
+  });
 });
 
 test('describes a back-dated entry as of its own time', () => {
@@ -66,16 +67,16 @@ test('describes a back-dated entry as of its own time', () => {
   ];
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-02T10:00:00+01:00' }),
-  ).toEqual([
-    'Logged 1 h earlier, still active then.',
-    'With this entry: 80 mg in 24 hours (Common).',
-  ]);
+  ).toEqual({
+    lastDoseText: 'Logged 1 h earlier, still active then',
+    totalTexts: ['With this entry: 80 mg in 24 hours (Common).'],
+  });
 });
 
 test('totals the last 24 hours when a later ingestion follows a back-dated entry', () => {
   const ingestions = [{ dose: 100, time: '2027-01-08T21:30:00+01:00' }];
   expect(
-    describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-08T20:41:00+01:00' }),
+    describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-08T20:41:00+01:00' }).totalTexts,
   ).toEqual(['With this entry: 160 mg in the last 24 hours (Strong).']);
 });
 
@@ -84,11 +85,11 @@ test('names both periods for an entry between two ingestions', () => {
     { dose: 20, time: '2027-01-07T20:00:00+01:00' },
     { dose: 100, time: '2027-01-08T21:30:00+01:00' },
   ];
-  const [, ...totals] = describeUse('Caffeine', ingestions, {
+  const { totalTexts } = describeUse('Caffeine', ingestions, {
     dose: 60,
     time: '2027-01-08T12:00:00+01:00',
   });
-  expect(totals).toEqual([
+  expect(totalTexts).toEqual([
     'With this entry: 80 mg in the 24 hours until then (Common).',
     'With this entry: 160 mg in the last 24 hours (Strong).',
   ]);

@@ -22,7 +22,16 @@ interface RecentDosesInput {
   formatter: Formatter;
 }
 
+interface RecentDoses {
+  lastDoseText: string | null;
+  totalTexts: readonly string[];
+}
+
+export const NO_RECENT_DOSES: RecentDoses = { lastDoseText: null, totalTexts: [] };
+
 interface RecentDosesContext extends RecentDosesInput {
+  /** Those of the substance around the entry's time, newest first. */
+  ingestions: readonly DatedIngestion[];
   entryMs: number;
   isEntryNow: boolean;
 }
@@ -43,7 +52,7 @@ function describeInterval(
 /** An earlier ingestion by a slower route can outlast the latest one, so all of them count. */
 function describeActivity({
   journal: { catalog },
-  log: { ingestions },
+  ingestions,
   entryMs,
   isEntryNow,
 }: RecentDosesContext): string {
@@ -74,31 +83,33 @@ function describeTotal(
 }
 
 /**
- * Returns sentences about the substance's other ingestions, as of the time of `entry`. If later
+ * Describes the substance's other ingestions, as of the time of `entry`. If later
  * ingestions share the last 24 hours with a back-dated entry, their total is stated too.
  */
-export function describeRecentDoses(input: RecentDosesInput): string[] {
+export function describeRecentDoses(input: RecentDosesInput): RecentDoses {
   const { log, entry, nowMs } = input;
   const entryMs = Date.parse(entry.time);
   const isEntryNow = Math.abs(entryMs - nowMs) < MINUTE_MS;
-  const context = { ...input, entryMs, isEntryNow };
-  const sentences: string[] = [];
+  const ingestions = log.listIngestionsUntil(entryMs + DAY_MS);
+  const context = { ...input, ingestions, entryMs, isEntryNow };
 
-  const previousIngestion = log.ingestions.find(({ timeMs }) => timeMs <= entryMs);
-  if (previousIngestion !== undefined) {
-    sentences.push(`${describeInterval(previousIngestion, context)}${describeActivity(context)}.`);
-  }
+  const previousIngestion = ingestions.find(({ timeMs }) => timeMs <= entryMs);
+  const lastDoseText =
+    previousIngestion === undefined
+      ? null
+      : describeInterval(previousIngestion, context) + describeActivity(context);
 
-  const ingestionsBeforeEntry = listIngestionsBetween(log, entryMs - DAY_MS, entryMs);
-  const ingestionsBeforeNow = listIngestionsBetween(log, nowMs - DAY_MS, nowMs);
+  const totalTexts: string[] = [];
+  const ingestionsBeforeEntry = listIngestionsBetween(context, entryMs - DAY_MS, entryMs);
+  const ingestionsBeforeNow = listIngestionsBetween(context, nowMs - DAY_MS, nowMs);
   const hasLaterTotal =
     entryMs > nowMs - DAY_MS && ingestionsBeforeNow.some(({ timeMs }) => timeMs > entryMs);
   if (ingestionsBeforeEntry.length > 0) {
     const periodText = hasLaterTotal ? 'the 24 hours until then' : '24 hours';
-    sentences.push(describeTotal(ingestionsBeforeEntry, periodText, context));
+    totalTexts.push(describeTotal(ingestionsBeforeEntry, periodText, context));
   }
   if (hasLaterTotal) {
-    sentences.push(describeTotal(ingestionsBeforeNow, 'the last 24 hours', context));
+    totalTexts.push(describeTotal(ingestionsBeforeNow, 'the last 24 hours', context));
   }
-  return sentences;
+  return { lastDoseText, totalTexts };
 }

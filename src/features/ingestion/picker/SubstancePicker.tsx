@@ -1,6 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
 import { SubstanceSearchPage } from '../../../components/substance/SubstanceSearchPage';
@@ -17,7 +17,7 @@ import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { AddAsCustom } from './AddAsCustom';
 import { CustomSubstanceSheet } from './CustomSubstanceSheet';
-import { getPickerList } from './pickerList';
+import { getPickerList, listReferenceItems } from './pickerList';
 import { ReferencePage } from './ReferencePage';
 
 interface SubstancePickerProps {
@@ -26,16 +26,25 @@ interface SubstancePickerProps {
   onBack?: () => void;
 }
 
-export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): ReactNode {
+export const SubstancePicker = memo(function SubstancePicker({
+  onSelect,
+  onBack,
+}: SubstancePickerProps): ReactNode {
   const openSheet = useOpenSheet();
   const journal = useStoreState((state) => state.journal);
   const nowMs = useStoreState((state) => state.nowMs);
   const [searchText, setSearchText] = useState('');
   const [referenceKey, setReferenceKey] = useState<SubstanceKey | null>(null);
+  // A list with the whole reference renders several screens of rows in advance.
+  const [isExpanded, setIsExpanded] = useState(false);
   const query = searchText.trim();
-  const { items, canAddAsCustom } = useMemo(
-    () => getPickerList(journal, query, nowMs),
-    [journal, query, nowMs],
+  const pickerList = useMemo(() => getPickerList(journal, query, nowMs), [journal, query, nowMs]);
+  const items = useMemo(
+    () =>
+      query === '' && isExpanded
+        ? [...pickerList.items, ...listReferenceItems(journal)]
+        : pickerList.items,
+    [journal, query, isExpanded, pickerList],
   );
 
   function selectSubstance(substance: Substance, substanceName = substance.name): void {
@@ -50,6 +59,15 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
 
   function addCustomSubstance(): void {
     openSheet(<CustomSubstanceSheet name={query} onCreated={selectSubstance} />);
+  }
+
+  function renderListFooter(): ReactElement | undefined {
+    if (pickerList.canAddAsCustom) {
+      return <AddAsCustom query={query} bestMatch={items[0]} onPress={addCustomSubstance} />;
+    }
+    return query === '' && !isExpanded ? (
+      <Button variant="text" label="Show all, A to Z" onPress={() => setIsExpanded(true)} />
+    ) : undefined;
   }
 
   if (referenceKey !== null) {
@@ -87,11 +105,7 @@ export function SubstancePicker({ onSelect, onBack }: SubstancePickerProps): Rea
           }
         />
       )}
-      listFooter={
-        canAddAsCustom ? (
-          <AddAsCustom query={query} bestMatch={items[0]} onPress={addCustomSubstance} />
-        ) : undefined
-      }
+      listFooter={renderListFooter()}
     />
   );
-}
+});

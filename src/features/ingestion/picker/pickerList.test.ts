@@ -4,7 +4,7 @@ import {
   buildSnapshot,
   NOW,
 } from '../../../../test/builders';
-import { getPickerList } from './pickerList';
+import { getPickerList, listReferenceItems } from './pickerList';
 
 const NOW_MS = Date.parse(NOW);
 const JOURNAL = buildSnapshot({
@@ -14,17 +14,17 @@ const JOURNAL = buildSnapshot({
 
 test('opens on widely known substances in an empty journal', () => {
   const { items } = getPickerList(buildSnapshot(), '', NOW_MS);
-  expect(items.slice(0, 10).map(({ substance }) => substance.name)).toEqual([
+  expect(items.map(({ substance }) => substance.name)).toEqual([
     'Alcohol',
-    'Amphetamine',
     'Caffeine',
+    'Nicotine',
     'Cannabis',
     'Cocaine',
-    'Ketamine',
-    'LSD',
     'MDMA',
-    'Nicotine',
+    'LSD',
     'Psilocybin mushrooms',
+    'Ketamine',
+    'Amphetamine',
   ]);
 });
 
@@ -34,7 +34,7 @@ test('lists recent and custom substances before the remaining widely known ones'
     ['Recent', 'Caffeine'],
     ['Custom', 'Chamomile'],
     ['Widely known', 'Alcohol'],
-    ['Widely known', 'Amphetamine'],
+    ['Widely known', 'Nicotine'],
     ['Widely known', 'Cannabis'],
   ]);
 });
@@ -58,7 +58,5 @@ test.each([
 
 test('leaves out an entry that a custom substance shadows', () => {
   const journal = buildSnapshot({ customSubstances: [buildCustomSubstance({ name: 'Zoloft' })] });
-  expect(getPickerList(journal, '', NOW_MS).items.map(({ name }) => name)).not.toContain(
-    'Sertraline',
-  );
+  expect(listReferenceItems(journal).map(({ name }) => name)).not.toContain('Sertraline');
 });

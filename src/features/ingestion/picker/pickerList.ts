@@ -10,6 +10,7 @@ import { getShadowingSubstances } from '../../../domain/substances/shadowing';
 import {
   getSubstanceKey,
   getSubstanceRef,
+  getWellKnownRank,
   isReferenceSubstance,
   type Substance,
 } from '../../../domain/substances/substance';
@@ -36,25 +37,34 @@ function createSection(sectionTitle: string, substances: readonly Substance[]): 
   }));
 }
 
-function listBrowsableItems(journal: JournalSnapshot, nowMs: number): PickerItem[] {
+function isUnshadowedEntry(journal: JournalSnapshot, substance: Substance): boolean {
+  return (
+    isReferenceSubstance(substance) &&
+    !getShadowingSubstances(journal).has(getSubstanceKey(substance))
+  );
+}
+
+function listFamiliarItems(journal: JournalSnapshot, nowMs: number): PickerItem[] {
   const recentSubstances = listRecentSubstances(journal, nowMs).flatMap(
     ({ substanceKey }) => journal.catalog.get(substanceKey) ?? [],
   );
   const isNotRecent = (substance: Substance): boolean => !recentSubstances.includes(substance);
-  const shadowingSubstances = getShadowingSubstances(journal);
-  const referenceSubstances = listCatalogItems(journal.catalog)
-    .filter(({ substanceKey }) => !shadowingSubstances.has(substanceKey))
-    .map(({ substance }) => substance)
-    .filter(isReferenceSubstance);
-  const widelyKnownSubstances = referenceSubstances.filter(
-    ({ wellKnownRank }) => wellKnownRank !== null && wellKnownRank < WIDELY_KNOWN_COUNT,
-  );
+  const widelyKnownSubstances = [...journal.catalog.values()]
+    .filter((substance) => getWellKnownRank(substance) < WIDELY_KNOWN_COUNT)
+    .filter((substance) => isUnshadowedEntry(journal, substance))
+    .sort((first, second) => getWellKnownRank(first) - getWellKnownRank(second));
   return [
     ...createSection('Recent', recentSubstances),
     ...createSection('Custom', sortByName(journal.customSubstances).filter(isNotRecent)),
     ...createSection('Widely known', widelyKnownSubstances.filter(isNotRecent)),
-    ...createSection('Reference, A to Z', referenceSubstances),
   ];
+}
+
+export function listReferenceItems(journal: JournalSnapshot): PickerItem[] {
+  const substances = listCatalogItems(journal.catalog)
+    .map(({ substance }) => substance)
+    .filter((substance) => isUnshadowedEntry(journal, substance));
+  return createSection('Reference, A to Z', substances);
 }
 
 /** A match through a brand is listed under it, if logging the entry would keep that name. */
@@ -72,10 +82,10 @@ function toResultItem(journal: JournalSnapshot, match: SubstanceMatch): PickerIt
   };
 }
 
-/** Returns the results for a trimmed `query`, or all substances in sections if it is empty. */
+/** Returns the results for a trimmed `query`, or the familiar substances if it is empty. */
 export function getPickerList(journal: JournalSnapshot, query: string, nowMs: number): PickerList {
   if (query === '') {
-    return { items: listBrowsableItems(journal, nowMs), canAddAsCustom: false };
+    return { items: listFamiliarItems(journal, nowMs), canAddAsCustom: false };
   }
   const matches = searchSubstances(journal, query);
   return {

@@ -6,12 +6,18 @@ import {
 } from '../../../domain/ingestion/entryTarget';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { EntryTarget } from '../../../domain/schemas/entryTarget';
-import { useStore, useStoreState } from '../../../state/StoreContext';
+import { truncateText } from '../../../lib/text/transformText';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
+import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import type { IngestionFormState } from '../useIngestionFormState';
+
+const MAX_NAME_LENGTH = 18;
 
 /** Where a `log` request saves to. */
 export interface TargetChoice {
   target: EntryTarget;
+  /** Short enough for a button. */
+  targetName: string;
   /** Undefined unless `target` is a stored experience. */
   experience: DatedExperience | undefined;
   experienceOptions: DatedExperience[];
@@ -23,6 +29,7 @@ export interface TargetChoice {
 /** Until the request or the user names a target, it follows the entry's substance and time. */
 export function useTargetChoice({ request, preview }: IngestionFormState): TargetChoice {
   const store = useStore();
+  const formatter = useFormatter();
   // Read once, so that the experience that the sheet creates never becomes its target.
   const [journal] = useState(() => store.getState().journal);
   const nowMs = useStoreState((state) => state.nowMs);
@@ -43,5 +50,10 @@ export function useTargetChoice({ request, preview }: IngestionFormState): Targe
       ? getDefaultTarget(journal, preview, nowMs)
       : selectedTarget;
   const experience = findTargetExperience(journal, target);
-  return { target, experience, experienceOptions, selectedTarget, selectTarget };
+  const kindName = target.kind === 'dailyLog' ? 'Daily log' : 'New experience';
+  const targetName =
+    experience === undefined
+      ? kindName
+      : truncateText(getExperienceTitle(experience, journal.catalog, formatter), MAX_NAME_LENGTH);
+  return { target, targetName, experience, experienceOptions, selectedTarget, selectTarget };
 }

@@ -21,7 +21,7 @@ const METHODS = [
 
 interface CustomUnitSheetProps extends CustomUnitFormOptions {
   onSaved: (customUnit: CustomUnit) => void;
-  onDeleted?: () => void;
+  onDeleted: (customUnit: CustomUnit) => void;
 }
 
 export function CustomUnitSheet({
@@ -30,32 +30,34 @@ export function CustomUnitSheet({
   ...options
 }: CustomUnitSheetProps): ReactNode {
   const { editedUnit } = options;
-  const { substance, substanceKey } = options.log;
+  const { substance, substanceKey, customUnits } = options.log;
+  const storedUnit = customUnits.find(({ id }) => id === editedUnit?.id);
   const store = useStore();
   const { closeSheet } = useCurrentSheet();
   const form = useCustomUnitForm(options);
   const { control } = form;
   const methodField = useController({ control, name: 'method' }).field;
   const isAlcohol = isMeasuredInEthanol(substance);
+  const noun = isAlcohol ? 'drink' : 'unit';
   const StrengthFields = methodField.value === 'drink' ? DrinkFields : AmountFields;
 
   async function saveUnit(fields: CustomUnitFields): Promise<void> {
-    const savedUnit = { id: editedUnit?.id ?? store.createId(), ...fields };
-    await saveCustomUnit(store, substanceKey, { original: editedUnit, edited: savedUnit });
+    const savedUnit = { id: storedUnit?.id ?? store.createId(), ...fields };
+    await saveCustomUnit(store, substanceKey, { original: storedUnit, edited: savedUnit });
     onSaved(savedUnit);
   }
 
-  async function deleteUnit(customUnitId: string): Promise<void> {
-    await deleteCustomUnit(store, substanceKey, customUnitId);
-    onDeleted?.();
+  async function deleteUnit(customUnit: CustomUnit): Promise<void> {
+    await deleteCustomUnit(store, substanceKey, customUnit.id);
+    onDeleted(customUnit);
     closeSheet();
   }
 
   return (
     <FormSheet
-      title={editedUnit === undefined ? 'New unit' : 'Edit unit'}
+      title={editedUnit === undefined ? `New ${noun}` : `Edit ${noun}`}
       form={form}
-      saveLabel="Save unit"
+      saveLabel={`Save ${noun}`}
       onSave={saveUnit}
     >
       <FormTextField
@@ -74,13 +76,13 @@ export function CustomUnitSheet({
         />
       )}
       <StrengthFields control={control} substance={substance} />
-      {editedUnit !== undefined && (
+      {storedUnit !== undefined && (
         <>
-          <Notice message="Entries that you already logged keep their amounts. If you only rename the unit, totals count them under the new name." />
+          <Notice message="Entries that you already logged keep their amounts. If you only change the name, totals count them under the new name." />
           <ConfirmedDeleteButton
-            label="Delete unit"
-            confirmTitle="Delete this unit?"
-            onDelete={() => deleteUnit(editedUnit.id)}
+            label={`Delete ${noun}`}
+            confirmTitle={`Delete this ${noun}?`}
+            onDelete={() => deleteUnit(storedUnit)}
           />
         </>
       )}

@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import { formatExactAmount } from '../../../locale/amountLabels';
 import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
@@ -13,35 +12,63 @@ import { ListRow } from '../../../ui/lists/ListRow';
 import { RadioRow } from '../../../ui/lists/RadioRow';
 import { Section } from '../../../ui/Section';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
-import { selectUnit } from '../form/ingestionForm';
+import { selectCountedUnit, selectUnit } from '../form/ingestionForm';
 import type { IngestionFormState } from '../useIngestionFormState';
+import { listCountedUnits, listStrengthTexts, type CountedUnit } from './countedUnits';
 import { listUnitGroups } from './unitGroups';
 import { useCustomUnitSheet } from './useCustomUnitSheet';
+
+const UNIT_TEXTS = {
+  title: 'Unit',
+  sectionTitle: 'Count in',
+  addLabel: 'Add custom unit',
+  addDescription: 'Such as a pill of 20 mg',
+};
+
+const DRINK_TEXTS = {
+  title: 'Drink',
+  sectionTitle: 'Glasses and bottles',
+  addLabel: 'Add a drink',
+  addDescription: 'Any volume and strength',
+};
 
 interface UnitPageProps {
   formState: IngestionFormState;
   onBack: () => void;
 }
 
-interface UnitRowProps extends UnitPageProps {
-  doseUnit: DoseUnit;
-  value?: string;
-}
-
-function UnitRow({ formState, onBack, doseUnit, value }: UnitRowProps): ReactNode {
-  const { values, setValues } = formState;
-  const { customUnit } = doseUnit;
+function CountedUnitRow({
+  formState: { values, setValues },
+  onBack,
+  unit,
+  value,
+}: UnitPageProps & { unit: CountedUnit; value?: string }): ReactNode {
   const formatter = useFormatter();
-  const formatStrength = (dose: number | null): string =>
-    dose === null ? 'Unknown strength' : formatExactAmount(dose, doseUnit, formatter);
   return (
     <RadioRow
-      label={customUnit?.name ?? formatBaseUnit(doseUnit)}
-      description={customUnit === null ? undefined : formatStrength(customUnit.amountPerUnit)}
+      label={unit.name}
+      description={listStrengthTexts(unit, formatter).join(' · ')}
       value={value}
-      isSelected={isSameDoseUnit(doseUnit, values.amount)}
+      isSelected={isSameDoseUnit(toDoseUnit(unit), values.amount)}
       onPress={() => {
-        setValues(selectUnit(values, doseUnit));
+        setValues(selectCountedUnit(values, unit));
+        onBack();
+      }}
+    />
+  );
+}
+
+function BaseUnitRow({
+  formState: { values, setValues },
+  onBack,
+  unit,
+}: UnitPageProps & { unit: DoseUnit }): ReactNode {
+  return (
+    <RadioRow
+      label={formatBaseUnit(unit)}
+      isSelected={isSameDoseUnit(unit, values.amount)}
+      onPress={() => {
+        setValues(selectUnit(values, unit));
         onBack();
       }}
     />
@@ -50,50 +77,52 @@ function UnitRow({ formState, onBack, doseUnit, value }: UnitRowProps): ReactNod
 
 export function UnitPage(props: UnitPageProps): ReactNode {
   const { formState, onBack } = props;
-  const { addCustomUnit, editCustomUnit } = useCustomUnitSheet(formState, onBack);
-  const { substance, customUnits } = formState.log;
-  const { amount } = formState.values;
-  const isUnitOutdated =
-    amount.customUnit !== null &&
-    !customUnits.some((customUnit) => isSameDoseUnit(toDoseUnit(customUnit), amount));
+  const { log, values } = formState;
+  const { amount } = values;
+  const { addCustomUnit, editUnit } = useCustomUnitSheet(formState, onBack);
+  const texts = isMeasuredInEthanol(log.substance) ? DRINK_TEXTS : UNIT_TEXTS;
+  const countedUnits = listCountedUnits(log, values.route);
+  const isUnitListed = countedUnits.some((unit) => isSameDoseUnit(toDoseUnit(unit), amount));
   return (
-    <SheetPage title="Unit" onBack={onBack}>
-      <Section title="Your units">
+    <SheetPage title={texts.title} onBack={onBack}>
+      <Section title={texts.sectionTitle}>
         <CardList>
-          {isUnitOutdated && <UnitRow {...props} doseUnit={amount} value="As logged" />}
-          {customUnits.map((customUnit) => (
-            <Row key={customUnit.id} gap="xs">
+          {amount.customUnit !== null && !isUnitListed && (
+            <CountedUnitRow
+              {...props}
+              unit={{ ...amount, ...amount.customUnit }}
+              value="As logged"
+            />
+          )}
+          {countedUnits.map((unit) => (
+            <Row key={unit.id ?? unit.name} gap="xs">
               <Column isFlexible>
-                <UnitRow {...props} doseUnit={toDoseUnit(customUnit)} />
+                <CountedUnitRow {...props} unit={unit} />
               </Column>
               <TrailingIconButton
                 icon={Pencil}
-                label={`Edit ${customUnit.name}`}
+                label={`Edit ${unit.name}`}
                 color="secondaryText"
-                onPress={() => editCustomUnit(customUnit)}
+                onPress={() => editUnit(unit)}
               />
             </Row>
           ))}
           <ListRow
             icon={Plus}
-            label="Add custom unit"
-            description={
-              isMeasuredInEthanol(substance)
-                ? 'A drink, from its volume and strength'
-                : 'Such as a pill, cup or puff'
-            }
+            label={texts.addLabel}
+            description={texts.addDescription}
             onPress={addCustomUnit}
           />
         </CardList>
       </Section>
-      {listUnitGroups(substance, amount).map(({ title, baseUnits }) => (
+      {listUnitGroups(log.substance, amount).map(({ title, baseUnits }) => (
         <Section key={title} title={title}>
           <CardList>
             {baseUnits.map((baseUnit) => (
-              <UnitRow
+              <BaseUnitRow
                 key={baseUnit.unit}
                 {...props}
-                doseUnit={{ ...baseUnit, customUnit: null }}
+                unit={{ ...baseUnit, customUnit: null }}
               />
             ))}
           </CardList>

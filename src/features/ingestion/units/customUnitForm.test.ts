@@ -11,7 +11,8 @@ function parseForm(values) {
     method: 'amount',
     amountPerUnit: '',
     baseUnit: { unit: 'mg' },
-    volumeMilliliters: '330',
+    volume: '330',
+    volumeUnit: 'mL',
     percentByVolume: '5',
     ...values,
   });
@@ -41,11 +42,18 @@ test('calculates 13 g of ethanol for 330 mL at 5%', () => {
     amountPerUnit: 13,
     unit: 'g',
     doseBasis: 'ethanol',
+    drink: { volume: 330, volumeUnit: 'mL', percentByVolume: 5 },
   });
 });
 
+test('calculates 14 g of ethanol for 12 US fl oz at 5%', () => {
+  expect(parseForm({ method: 'drink', volume: '12', volumeUnit: 'oz' }).data.amountPerUnit).toBe(
+    14,
+  );
+});
+
 test('ignores the fields of the other method', () => {
-  expect(parseForm({ method: 'amount', volumeMilliliters: 'a lot' }).success).toBe(true);
+  expect(parseForm({ method: 'amount', volume: 'a lot' }).success).toBe(true);
 });
 
 test.each([
@@ -53,18 +61,20 @@ test.each([
   [{ name: 'cup' }, 'name', 'There is already a unit with this name'],
   [{ name: 'ML' }, 'name', 'There is already a unit with this name'],
   [{ amountPerUnit: '0' }, 'amountPerUnit', 'Dose must be greater than 0'],
-  [{ method: 'drink', volumeMilliliters: '' }, 'volumeMilliliters', 'Enter a number'],
+  [{ method: 'drink', volume: '' }, 'volume', 'Enter a number'],
   [{ method: 'drink', percentByVolume: '120' }, 'percentByVolume', 'Strength must be 100% or less'],
 ])('rejects %j', (values, field, message) => {
   expect(parseForm(values).error.issues).toMatchObject([{ path: [field], message }]);
 });
 
 test('previews the ethanol of a drink whose strength has a decimal comma', () => {
-  expect(previewEthanolGrams({ volumeMilliliters: '150', percentByVolume: '12,5' }, ',')).toBe(
-    14.8,
-  );
+  expect(
+    previewEthanolGrams({ volume: '150', volumeUnit: 'mL', percentByVolume: '12,5' }, ','),
+  ).toBe(14.8);
 });
 
 test('previews nothing while the strength is missing', () => {
-  expect(previewEthanolGrams({ volumeMilliliters: '150', percentByVolume: '' }, '.')).toBeNull();
+  expect(
+    previewEthanolGrams({ volume: '150', volumeUnit: 'mL', percentByVolume: '' }, '.'),
+  ).toBeNull();
 });

@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { isSameUnitName } from '../../../domain/dose/doseUnit';
-import { calculateEthanolGrams, ETHANOL_GRAMS } from '../../../domain/dose/ethanol';
+import { calculateEthanolGrams, createDrinkUnit } from '../../../domain/dose/ethanol';
 import { parseDecimal, parseDose } from '../../../domain/dose/parseDose';
-import { baseUnitSchema, MAX_DOSE, UNITS, type BaseUnit } from '../../../domain/schemas/dose';
-import { customUnitSchema, type CustomUnit } from '../../../domain/schemas/substancePreference';
+import { baseUnitSchema, UNITS, type BaseUnit } from '../../../domain/schemas/dose';
+import {
+  customUnitSchema,
+  drinkSchema,
+  type CustomUnit,
+  type Drink,
+} from '../../../domain/schemas/substancePreference';
 import { unwrapParseResult } from '../../../lib/parseResult';
 
-interface DrinkInput {
-  volumeMilliliters: string;
+interface DrinkInput extends Pick<Drink, 'volumeUnit'> {
+  volume: string;
   percentByVolume: string;
 }
 
@@ -28,31 +33,21 @@ function createDecimalSchema(decimalSeparator: string): z.ZodType<number, string
     .transform((text, context) => unwrapParseResult(parseDecimal(text, decimalSeparator), context));
 }
 
-function createDrinkShape(
-  decimalSeparator: string,
-): Record<keyof DrinkInput, z.ZodType<number, string>> {
+function createDrinkShape(decimalSeparator: string): {
+  [Key in keyof Drink]: z.ZodType<Drink[Key], DrinkInput[Key]>;
+} {
+  const { volume, volumeUnit, percentByVolume } = drinkSchema.shape;
   return {
-    volumeMilliliters: createDecimalSchema(decimalSeparator).pipe(
-      z
-        .number()
-        .positive('Volume must be greater than 0')
-        .max(MAX_DOSE, 'Volume must be 100,000 mL or less'),
-    ),
-    percentByVolume: createDecimalSchema(decimalSeparator).pipe(
-      z
-        .number()
-        .positive('Strength must be greater than 0')
-        .max(100, 'Strength must be 100% or less'),
-    ),
+    volume: createDecimalSchema(decimalSeparator).pipe(volume),
+    volumeUnit,
+    percentByVolume: createDecimalSchema(decimalSeparator).pipe(percentByVolume),
   };
 }
 
 /** Returns null while the volume or the strength is not valid. */
 export function previewEthanolGrams(input: DrinkInput, decimalSeparator: string): number | null {
   const drink = z.object(createDrinkShape(decimalSeparator)).safeParse(input).data;
-  return drink === undefined
-    ? null
-    : calculateEthanolGrams(drink.volumeMilliliters, drink.percentByVolume);
+  return drink === undefined ? null : calculateEthanolGrams(drink);
 }
 
 /** `otherUnits` are the substance's custom units, without the one being edited. */
@@ -90,7 +85,7 @@ export function createCustomUnitFormSchema(
       if (fields.method === 'amount') {
         return { name: fields.name, amountPerUnit: fields.amountPerUnit, ...fields.baseUnit };
       }
-      const amountPerUnit = calculateEthanolGrams(fields.volumeMilliliters, fields.percentByVolume);
-      return { name: fields.name, amountPerUnit, ...ETHANOL_GRAMS };
+      const { method, name, ...drink } = fields;
+      return createDrinkUnit(name, drink);
     });
 }

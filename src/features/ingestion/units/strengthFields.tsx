@@ -16,6 +16,11 @@ import { previewEthanolGrams, type CustomUnitFormValues } from './customUnitForm
 import { listUnitGroups } from './unitGroups';
 import type { CustomUnitForm } from './useCustomUnitForm';
 
+const VOLUME_UNITS = [
+  { value: 'mL', label: 'mL' },
+  { value: 'oz', label: 'US fl oz' },
+];
+
 interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
   substance: Substance | undefined;
 }
@@ -57,6 +62,7 @@ export function AmountFields({ control, substance }: StrengthFieldsProps): React
 
 export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
   const formatter = useFormatter();
+  const unitField = useController({ control, name: 'volumeUnit' }).field;
   const grams = useWatch({
     control,
     compute: (values: CustomUnitFormValues) =>
@@ -68,8 +74,8 @@ export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
         <Column isFlexible>
           <FormTextField
             control={control}
-            name="volumeMilliliters"
-            label="Volume (mL)"
+            name="volume"
+            label={`Volume (${unitField.value})`}
             keyboardType="decimal-pad"
           />
         </Column>
@@ -81,6 +87,17 @@ export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
             keyboardType="decimal-pad"
           />
         </Column>
+      </Row>
+      <Row role="radiogroup" aria-label="Unit of volume" gap="sm">
+        {VOLUME_UNITS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            isSelected={value === unitField.value}
+            onPress={() => unitField.onChange(value)}
+          />
+        ))}
       </Row>
       {grams === null ? (
         <Notice icon={Calculator} message="Strength is the alcohol by volume on the label." />

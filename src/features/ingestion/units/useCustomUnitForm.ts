@@ -2,14 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
 import type { BaseUnit } from '../../../domain/schemas/dose';
-import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { useFormatter } from '../../../state/StoreContext';
 import type { SubstanceLog } from '../substanceLog';
+import type { CountedUnit } from './countedUnits';
 import {
   createCustomUnitFormSchema,
   type CustomUnitFields,
   type CustomUnitFormValues,
 } from './customUnitForm';
+import { getVolumeUnit } from './usualDrinks';
 
 export type CustomUnitForm = UseFormReturn<CustomUnitFormValues, unknown, CustomUnitFields>;
 
@@ -18,7 +19,7 @@ export interface CustomUnitFormOptions {
   /** The unit in which the strength is measured when the form opens. */
   initialUnit: BaseUnit;
   /** Without it, the form adds a unit. */
-  editedUnit?: CustomUnit;
+  editedUnit?: CountedUnit;
 }
 
 export function useCustomUnitForm({
@@ -28,16 +29,21 @@ export function useCustomUnitForm({
 }: CustomUnitFormOptions): CustomUnitForm {
   const formatter = useFormatter();
   const otherUnits = log.customUnits.filter(({ id }) => id !== editedUnit?.id);
-  const amountPerUnit = editedUnit?.amountPerUnit ?? null;
+  const drink = editedUnit?.drink;
+  const isDrink =
+    editedUnit === undefined ? isMeasuredInEthanol(log.substance) : drink !== undefined;
+  const formatInput = (value: number | null = null): string =>
+    value === null ? '' : formatter.formatNumber(value);
   return useForm({
     resolver: zodResolver(createCustomUnitFormSchema(otherUnits, formatter.decimalSeparator)),
     defaultValues: {
       name: editedUnit?.name ?? '',
-      method: editedUnit === undefined && isMeasuredInEthanol(log.substance) ? 'drink' : 'amount',
-      amountPerUnit: amountPerUnit === null ? '' : formatter.formatNumber(amountPerUnit),
+      method: isDrink ? 'drink' : 'amount',
+      amountPerUnit: formatInput(editedUnit?.amountPerUnit),
       baseUnit: { unit: initialUnit.unit, doseBasis: initialUnit.doseBasis },
-      volumeMilliliters: '',
-      percentByVolume: '',
+      volume: formatInput(drink?.volume),
+      volumeUnit: drink?.volumeUnit ?? getVolumeUnit(log.countryCode),
+      percentByVolume: formatInput(drink?.percentByVolume),
     },
   });
 }

@@ -10,9 +10,9 @@ import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
 import { Screen } from '../../../ui/screen/Screen';
 import { HelperSummaryRow } from '../helperSummary/HelperSummaryRow';
 import { PromptRow } from '../prompts/PromptRow';
+import { QuickEntries } from '../quickEntries/QuickEntries';
 import { NoExperiences } from './emptyStates';
 import { NewExperienceButton } from './NewExperienceButton';
-import { RecentSubstances } from './RecentSubstances';
 import { RecoveredDrafts } from './RecoveredDrafts';
 import { RunningExperiences } from './RunningExperiences';
 import { StreakCard } from './StreakCard';
@@ -34,6 +34,7 @@ export function JournalOverview(): ReactNode {
         <RecoveredDrafts />
         <StreakCard />
         <GoalTiles />
+        <QuickEntries />
         <PromptRow />
         <NoExperiences />
         {/* Inside the content, the button cannot cover the actions on a small screen. */}
@@ -52,9 +53,9 @@ export function JournalOverview(): ReactNode {
             <RecoveredDrafts />
             <StreakCard />
             <GoalTiles />
+            <QuickEntries />
             <RunningExperiences experiences={runningExperiences} />
             <HelperSummaryRow />
-            <RecentSubstances />
             <PromptRow />
           </>
         }

@@ -1,0 +1,21 @@
+import { listDistinctDoses } from '../dose/sameDose';
+import { listRecords } from '../journal/datedRecords';
+import { groupBySubstance } from '../journal/groupBySubstance';
+import type { JournalHistory } from '../journal/history';
+import type { Ingestion } from '../schemas/ingestion';
+import { getPreference } from '../substances/preferences';
+
+const SEARCHED_INGESTION_COUNT = 500;
+const MAX_SUBSTANCE_COUNT = 12;
+const MAX_DOSES_PER_SUBSTANCE = 2;
+
+/** Returns the doses to offer for pinning: the latest distinct ones of the latest substances. */
+export function listEarlierDoses(history: JournalHistory): Ingestion[] {
+  const { pastIngestions, catalog, substancePreferences } = history;
+  return groupBySubstance(pastIngestions.slice(0, SEARCHED_INGESTION_COUNT), catalog)
+    .slice(0, MAX_SUBSTANCE_COUNT)
+    .flatMap(({ substanceKey, ingestions }) => {
+      const { customUnits } = getPreference(substancePreferences, substanceKey);
+      return listDistinctDoses(listRecords(ingestions), customUnits, MAX_DOSES_PER_SUBSTANCE);
+    });
+}

@@ -1,0 +1,136 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { memo, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
+import { isMedication } from '../../../domain/dose/measures';
+import { getJournalHistory } from '../../../domain/journal/history';
+import { getPinName, getPinSubstanceKey } from '../../../domain/pins/pins';
+import { getPinUse } from '../../../domain/pins/pinUse';
+import type { Pin } from '../../../domain/schemas/pin';
+import { describePin } from '../../../locale/pinLabels';
+import { useStoreState } from '../../../state/StoreContext';
+import type { StoreState } from '../../../state/storeState';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
+import { useIsNarrowWindow } from '../../../ui/screen/useIsNarrowWindow';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { applyOpacity, RADII, SPACING } from '../../../ui/theme/tokens';
+import { useFontScale } from '../../../ui/useFontScale';
+import { describePinUse } from './pinStatus';
+import { usePinLogging } from './usePinLogging';
+
+/** From this scale on, a tile needs the full width. */
+const MIN_SINGLE_COLUMN_FONT_SCALE = 1.3;
+
+const OPEN_ACTIONS = [{ name: 'longpress', label: 'Change before logging' }];
+
+function GridTile({ style, ...props }: ComponentProps<typeof Touchable>): ReactNode {
+  const flexBasis = useFontScale() < MIN_SINGLE_COLUMN_FONT_SCALE ? '40%' : '100%';
+  return <Touchable {...props} style={[styles.tile, { flexBasis }, style]} />;
+}
+
+interface TileContent {
+  name: string;
+  doseText: string;
+  useText: string;
+  /** A pin with a medication shows a check mark once it is logged. */
+  isChecked: boolean;
+}
+
+function getTileContent({ journal, nowMs, today, formatter }: StoreState, pin: Pin): TileContent {
+  const use = getPinUse(getJournalHistory(journal, nowMs, today), pin);
+  return {
+    name: getPinName(pin, journal.catalog),
+    doseText: describePin(journal, pin, formatter),
+    useText: describePinUse(use, formatter),
+    isChecked: !use.doseCounts.includes(0) && pin.doses.some((dose) => isMedication(dose, journal)),
+  };
+}
+
+export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {
+  const { colors } = useTheme();
+  const color = useSubstanceColors()(getPinSubstanceKey(pin));
+  const layout = useIsNarrowWindow() ? narrowLayout : regularLayout;
+  const { name, doseText, useText, isChecked } = useStoreState(
+    useShallow((state) => getTileContent(state, pin)),
+  );
+  const { logPin, openPin } = usePinLogging(pin);
+  return (
+    <GridTile
+      aria-label={joinLabelParts([`Log ${name}`, doseText, useText])}
+      accessibilityActions={OPEN_ACTIONS}
+      onAccessibilityAction={openPin}
+      onPress={logPin}
+      onLongPress={openPin}
+      style={[layout.tile, { backgroundColor: applyOpacity(color, 0.13) }]}
+    >
+      <Text weight="semibold" numberOfLines={1} style={layout.name}>
+        {name}
+      </Text>
+      <Text variant="caption" color="secondaryText" numberOfLines={2}>
+        {doseText}
+      </Text>
+      <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.use}>
+        {useText}
+      </Text>
+      <View
+        style={[
+          styles.badge,
+          layout.badge,
+          { backgroundColor: isChecked ? colors.surface : color },
+        ]}
+      >
+        <Icon icon={isChecked ? Check : Plus} color={isChecked ? 'text' : 'surface'} size={18} />
+      </View>
+    </GridTile>
+  );
+});
+
+/** Fills the free cell after an odd number of pins. */
+export function PickerTile({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <GridTile onPress={onPress} style={[styles.pickerTile, { backgroundColor: colors.surface }]}>
+      <Icon icon={Search} size={18} />
+      <Text variant="subhead" weight="semibold" color="accent">
+        {label}
+      </Text>
+    </GridTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, justifyContent: 'center', padding: SPACING.md, borderRadius: RADII.card },
+  use: { marginTop: SPACING.xxs },
+  badge: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  pickerTile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: 6,
+  },
+});
+
+const regularLayout = StyleSheet.create({
+  tile: { paddingLeft: 14, paddingRight: 50 },
+  name: {},
+  badge: { right: SPACING.md, width: 36, height: 36 },
+});
+
+/** The badge moves up beside the name, which leaves the other lines the full width. */
+const narrowLayout = StyleSheet.create({
+  tile: {},
+  name: { marginRight: 28 },
+  badge: { top: 10, right: 10, width: 26, height: 26 },
+});

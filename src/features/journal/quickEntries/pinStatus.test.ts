@@ -1,0 +1,74 @@
+import { buildDailyLog, buildFormatter, buildHistory } from '../../../../test/builders';
+import { buildPin, FIVE_PUFFS, LEVOTHYROXINE, SERTRALINE } from '../../../../test/pinBuilders';
+import { getPinUse } from '../../../domain/pins/pinUse';
+import { describePinUse } from './pinStatus';
+
+const VAPE = buildPin({ name: 'Vape', doses: [FIVE_PUFFS] });
+const MORNING = buildPin({ name: 'Morning', doses: [SERTRALINE, LEVOTHYROXINE] });
+const EVENING = buildPin({ name: 'Evening', doses: [SERTRALINE] });
+
+/** The ingestions default to 07:30 today. */
+function describeUse(pin, ingestions, journal = {}) {
+  const log = buildDailyLog(
+    ingestions.map((item) => ({ time: '2027-01-08T07:30:00+01:00', ...item })),
+  );
+  const history = buildHistory({ experiences: [log], pins: [pin], ...journal });
+  return describePinUse(getPinUse(history, pin), buildFormatter());
+}
+
+test.each([
+  [1, 'Logged 7:30 AM'],
+  [2, 'Twice today'],
+  [9, '9 times today'],
+])('describes %i equal doses as "%s"', (count, expectedText) => {
+  expect(describeUse(VAPE, Array(count).fill(FIVE_PUFFS))).toBe(expectedText);
+});
+
+test.each([
+  ['from yesterday', '2027-01-07T23:59:00+01:00'],
+  ['that is upcoming', '2027-01-08T23:00:00+01:00'],
+])('does not count a dose %s', (_title, time) => {
+  expect(describeUse(VAPE, [{ ...FIVE_PUFFS, time }])).toBe('Not logged today');
+});
+
+test('counts from the day start', () => {
+  expect(describeUse(VAPE, [FIVE_PUFFS], { settings: { dayStartHour: 8 } })).toBe(
+    'Not logged today',
+  );
+});
+
+test('states that another dose of the substance was logged', () => {
+  expect(describeUse(EVENING, [{ ...SERTRALINE, dose: 25 }])).toBe('Other dose today');
+});
+
+test('states how much of a set is logged', () => {
+  expect(describeUse(MORNING, [SERTRALINE])).toBe('1 of 2 logged');
+});
+
+test('gives a set the time of its last dose', () => {
+  const lateDose = { ...LEVOTHYROXINE, time: '2027-01-08T09:00:00+01:00' };
+  expect(describeUse(MORNING, [SERTRALINE, lateDose])).toBe('Logged 9:00 AM');
+});
+
+describe('a dose that “Morning” logged', () => {
+  const ingestions = [{ ...SERTRALINE, pinId: MORNING.id }];
+
+  test('does not count for “Evening”', () => {
+    expect(describeUse(EVENING, ingestions, { pins: [MORNING, EVENING] })).toBe('Not logged today');
+  });
+
+  test('counts for a pin that is named after its substance', () => {
+    const pin = buildPin({ doses: [SERTRALINE] });
+    expect(describeUse(pin, ingestions, { pins: [MORNING, pin] })).toBe('Logged 7:30 AM');
+  });
+
+  test('counts for “Evening” once “Morning” is removed', () => {
+    expect(describeUse(EVENING, ingestions)).toBe('Logged 7:30 AM');
+  });
+});
+
+test('a coffee is not another dose of tea', () => {
+  const tea = buildPin({ name: 'Tea', doses: [{ dose: 40 }] });
+  const pins = [tea, buildPin({ name: 'Coffee', doses: [{ dose: 95 }] })];
+  expect(describeUse(tea, [{ dose: 95 }], { pins })).toBe('Not logged today');
+});

@@ -1,0 +1,38 @@
+import { isMedication, type DoseJournal } from '../domain/dose/measures';
+import { getFirstDose, resolveDose } from '../domain/pins/pins';
+import type { Pin, PinnedDose } from '../domain/schemas/pin';
+import { toSubstanceKey } from '../domain/schemas/substanceRef';
+import { formatMeasureValue, markEstimate } from './amountLabels';
+import { formatDose } from './doseLabels';
+import type { Formatter } from './formatter';
+
+/** Returns text such as `95 mg`, `5 puffs` or `1 tablet (50 mg)`. */
+export function formatPinnedDose(
+  journal: DoseJournal,
+  dose: PinnedDose,
+  formatter: Formatter,
+): string {
+  const { customUnit } = resolveDose(journal, dose);
+  if (customUnit === null || customUnit.count === null) {
+    return formatDose(dose, formatter);
+  }
+  const { count, name } = customUnit;
+  const countText = formatMeasureValue(count, { kind: 'countedUnit', name }, formatter);
+  return dose.dose === null
+    ? markEstimate(countText, dose.isEstimate)
+    : `${countText} (${formatDose({ ...dose, customUnit: null }, formatter)})`;
+}
+
+/** Returns the pin's only dose, or text such as `2 medicines`. */
+export function describePin(journal: DoseJournal, pin: Pin, formatter: Formatter): string {
+  const { doses } = pin;
+  if (doses.length === 1) {
+    return formatPinnedDose(journal, getFirstDose(pin), formatter);
+  }
+  const medicineKeys = doses
+    .filter((dose) => isMedication(dose, journal))
+    .map(({ substanceRef }) => toSubstanceKey(substanceRef));
+  return new Set(medicineKeys).size === doses.length
+    ? formatter.formatCount(doses.length, 'medicine')
+    : formatter.formatCount(doses.length, 'entry', 'entries');
+}
