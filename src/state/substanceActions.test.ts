@@ -230,3 +230,15 @@ describe('a write that is queued behind a merge', () => {
     expect(settings.streakExcluded).toEqual([]);
   });
 });
+
+test('a substance that is created as medication is excluded from the streak', async () => {
+  const { store, services } = await openTestStore();
+  const { id } = await createCustomSubstance(store, {
+    ...SUBSTANCE_INPUT,
+    usageType: 'medication',
+  });
+  expect(await readStoredJournal(services)).toMatchObject({
+    substancePreferences: [{ id: `custom:${id}`, usageType: 'medication' }],
+    settings: { streakExcluded: [`custom:${id}`] },
+  });
+});

@@ -1,6 +1,6 @@
 import { resolveFormSave } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
-import type { JournalSnapshot } from '../domain/journal/snapshot';
+import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { CustomSubstance, CustomSubstanceInput } from '../domain/schemas/customSubstance';
 import type { DurationRange } from '../domain/schemas/durationRange';
 import type { ReferenceSubstance } from '../domain/schemas/reference';
@@ -18,6 +18,7 @@ import {
   type Substance,
 } from '../domain/substances/substance';
 import type { SubstanceMerge } from '../domain/substances/substanceUsage';
+import { planUsageType } from '../domain/substances/usageType';
 import type { Edit } from '../lib/changedFields';
 import { UserFacingError } from '../lib/userFacingError';
 import type { Store } from './store';
@@ -45,10 +46,15 @@ function planSave({ catalog }: JournalSnapshot, substance: CustomSubstance): Jou
 
 export async function createCustomSubstance(
   store: Store,
-  input: CustomSubstanceInput,
+  { usageType, ...input }: CustomSubstanceInput,
 ): Promise<CustomSubstance> {
   const substance = { ...input, id: store.createId(), createdAt: store.createTimestamp() };
-  await store.commitChange((journal) => planSave(journal, substance));
+  await store.commitChange((journal) => {
+    const save = planSave(journal, substance);
+    const typeChange =
+      usageType && planUsageType(applyChange(journal, save), getSubstanceKey(substance), usageType);
+    return { ...typeChange, savedRecords: { ...save.savedRecords, ...typeChange?.savedRecords } };
+  });
   return substance;
 }
 

@@ -103,7 +103,7 @@ export function CardListItem({ isFirst, isLast, children }: CardListItemProps): 
       ]}
     >
       {!isFirst && <Separator />}
-      {children}
+      <IsInCardContext value>{children}</IsInCardContext>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { listDatesEndingOn } from '../../../src/domain/time/localDate';
 import { buildDailyLog, buildExperience } from '../../../test/builders';
+import { buildUses } from '../../../test/statisticsBuilders';
 import { buildRepeats, CHAMOMILE, getChart, openDetail, toInstant } from '../detailExperiences';
 import { testScreen } from '../testScreen';
 
@@ -86,4 +87,11 @@ testScreen('journal-many-running', async (app) => {
   );
   await app.openJournal({ experiences, customSubstances: [CHAMOMILE] });
   return app.getText('January 2027');
+});
+
+testScreen('journal-usage-prompt', async (app) => {
+  await app.openJournal({
+    experiences: buildUses('Methylphenidate', listDatesEndingOn('2027-01-08', 9), { dose: 10 }),
+  });
+  return app.getText('Put Methylphenidate in the daily log?');
 });

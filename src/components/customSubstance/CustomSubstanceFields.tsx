@@ -1,26 +1,59 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { findEntryByName } from '../../domain/substances/referenceEntry';
 import { CardList } from '../../ui/Card';
 import { FormTextField } from '../../ui/fields/FormTextField';
 import { Column } from '../../ui/layout';
-import { Footnote } from '../../ui/Section';
+import { Footnote, Section } from '../../ui/Section';
 import { OptionRow } from '../forms/OptionRow';
 import { UNIT_OPTIONS } from '../substance/unitOptions';
+import { UsageTypeRow } from '../usageType/UsageTypeButton';
+import { USAGE_TYPE_TITLE, UsageTypeOptions } from '../usageType/UsageTypeOptions';
 import { DurationField } from './DurationField';
 import { GROUP_OPTIONS } from './groupOptions';
 import type { CustomSubstanceForm } from './useCustomSubstanceForm';
 
+type FormProps = Pick<CustomSubstanceForm, 'control'>;
+
+/** Until the user chooses, it shows the default for the name. */
+function UsageTypeField({ control }: FormProps): ReactNode {
+  const { field } = useController({ control, name: 'usageType' });
+  const name = useWatch({ control, name: 'name' });
+  return (
+    <Section title={USAGE_TYPE_TITLE}>
+      <UsageTypeOptions
+        value={field.value ?? findEntryByName(name)?.usageType ?? 'occasional'}
+        onChange={field.onChange}
+      />
+    </Section>
+  );
+}
+
+interface CustomSubstanceFieldsProps extends FormProps {
+  /** Absent for a new substance. */
+  substanceKey?: SubstanceKey;
+}
+
 export function CustomSubstanceFields({
   control,
-}: Pick<CustomSubstanceForm, 'control'>): ReactNode {
+  substanceKey,
+}: CustomSubstanceFieldsProps): ReactNode {
   const unitField = useController({ control, name: 'defaultUnit' }).field;
   const groupField = useController({ control, name: 'group' }).field;
   const duration = useController({ control, name: 'totalDuration' });
   return (
     <>
       <FormTextField control={control} name="name" label="Name" autoCorrect={false} />
+      {substanceKey === undefined ? (
+        <UsageTypeField control={control} />
+      ) : (
+        <CardList>
+          <UsageTypeRow substanceKey={substanceKey} />
+        </CardList>
+      )}
       <Column gap="sm">
         <CardList>
           <OptionRow

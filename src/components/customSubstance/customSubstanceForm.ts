@@ -3,6 +3,7 @@ import {
   customSubstanceSchema,
   type CustomSubstanceInput,
 } from '../../domain/schemas/customSubstance';
+import { usageTypeSchema } from '../../domain/schemas/usageType';
 import type { SubstanceCatalog } from '../../domain/substances/catalog';
 import { describeNameConflict } from '../../domain/substances/nameConflict';
 import type { Formatter } from '../../locale/formatter';
@@ -42,5 +43,6 @@ export function createCustomSubstanceFormSchema(
       }
     }),
     totalDuration: createDurationSchema(decimalSeparator),
+    usageType: usageTypeSchema.optional(),
   });
 }

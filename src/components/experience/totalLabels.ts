@@ -3,8 +3,12 @@ import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getUsageType } from '../../domain/substances/usageType';
+import { truncateText } from '../../lib/text/transformText';
 import { formatCompactTotal } from '../../locale/doseLabels';
 import type { Formatter } from '../../locale/formatter';
+
+/** A longer name would push the amount out of its row. */
+const MAX_NAME_LENGTH = 22;
 
 type LabelSource = Pick<JournalSnapshot, 'catalog' | 'substancePreferences'>;
 
@@ -22,7 +26,7 @@ export function listTotalLabels(
 ): TotalLabel[] {
   return groupBySubstance(ingestions, journal.catalog).map((group) => ({
     substanceKey: group.substanceKey,
-    text: `${group.name} ${formatCompactTotal(listRecords(group.ingestions), journal, formatter)}`,
+    text: `${truncateText(group.name, MAX_NAME_LENGTH)} ${formatCompactTotal(listRecords(group.ingestions), journal, formatter)}`,
   }));
 }
 

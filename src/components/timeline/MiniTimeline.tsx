@@ -9,7 +9,7 @@ import { createChartModel } from './chartModel';
 import { createBarPath, createCurvePath } from './paths';
 import { createTimeScale } from './timeScale';
 
-const WIDTH = 84;
+const WIDTH = 72;
 const HEIGHT = 34;
 const LEVELS = { baselineY: HEIGHT - 2, peakY: 2 };
 const BAR_SPACING = 4;
@@ -28,11 +28,14 @@ export function MiniTimeline({ experience }: { experience: DatedExperience }): R
   ) {
     return null;
   }
-  const { series, range } = createChartModel(experience, [], catalog);
+  const { series, originMs } = createChartModel(experience, [], catalog);
   if (series.length === 0) {
     return null;
   }
-  const scale = createTimeScale(range, WIDTH);
+  const endTimesMs = series.flatMap(({ timelines }) =>
+    timelines.map(({ typicalEndMs }) => typicalEndMs),
+  );
+  const scale = createTimeScale({ startMs: originMs, endMs: Math.max(...endTimesMs) }, WIDTH);
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
       {series.map(({ substanceKey, timelines }, index) => {

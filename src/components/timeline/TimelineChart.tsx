@@ -80,7 +80,7 @@ export function TimelineChart({ source, model }: TimelineChartProps): ReactNode 
     return null;
   }
   return (
-    <Card>
+    <Card title={isDay && !hasTimeline ? 'Times taken' : undefined}>
       <PhaseLegend ingestions={legendIngestions} timeMs={cursorMs ?? nowMs} />
       <Column gap="xs">
         <GestureDetector gesture={gesture}>

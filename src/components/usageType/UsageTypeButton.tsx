@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
@@ -9,6 +10,7 @@ import { useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Chip } from '../../ui/controls/Chip';
 import { Icon } from '../../ui/graphics/Icon';
+import { ListRow } from '../../ui/lists/ListRow';
 import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -57,6 +59,20 @@ export function UsageTypeButton({ substanceKey }: UsageTypeProps): ReactNode {
       label={USAGE_TYPE_LABELS[usageType]}
       accessibilityLabel={`${USAGE_TYPE_TITLE}: ${USAGE_TYPE_LABELS[usageType]}`}
       trailing={<Icon icon={ChevronDown} color="text" size={16} />}
+      onPress={() => openSheet(<UsageTypeSheet substanceKey={substanceKey} />)}
+    />
+  );
+}
+
+/** As `UsageTypeButton`, for a card list. */
+export function UsageTypeRow({ substanceKey }: UsageTypeProps): ReactNode {
+  const openSheet = useOpenSheet();
+  const usageType = useStoreState(({ journal }) => getUsageType(journal, substanceKey));
+  return (
+    <ListRow
+      icon={Repeat}
+      label={USAGE_TYPE_TITLE}
+      value={USAGE_TYPE_LABELS[usageType]}
       onPress={() => openSheet(<UsageTypeSheet substanceKey={substanceKey} />)}
     />
   );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { unitSchema } from './dose';
 import { durationRangeSchema } from './durationRange';
 import { createNameSchema, idSchema, instantSchema } from './fields';
+import type { UsageType } from './usageType';
 
 export const MAX_SUBSTANCE_NAME_LENGTH = 60;
 
@@ -35,4 +36,8 @@ export const customSubstanceSchema = z.object({
   createdAt: instantSchema,
 });
 export type CustomSubstance = z.infer<typeof customSubstanceSchema>;
-export type CustomSubstanceInput = Omit<CustomSubstance, 'id' | 'createdAt'>;
+
+export interface CustomSubstanceInput extends Omit<CustomSubstance, 'id' | 'createdAt'> {
+  /** Asked for a new substance, and stored in its preference. */
+  usageType?: UsageType;
+}

@@ -59,7 +59,10 @@ export function CustomSubstanceEditorScreen({
 
   return (
     <FormScreen submission={submission} saveLabel="Save">
-      <CustomSubstanceFields control={form.control} />
+      <CustomSubstanceFields
+        control={form.control}
+        substanceKey={substance && getSubstanceKey(substance)}
+      />
       {substance !== undefined && (
         <RemovalActions
           substance={substance}

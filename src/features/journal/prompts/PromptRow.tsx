@@ -20,9 +20,14 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { listImportGapPrompts } from './importGapPrompts';
 import { listMergePrompts } from './mergePrompts';
 import type { Prompt, PromptAnswer, PromptSource } from './prompt';
+import { listUsageTypePrompts } from './usageTypePrompts';
 
 /** In the order in which they are asked. */
-const PROMPT_SOURCES: readonly PromptSource[] = [listImportGapPrompts, listMergePrompts];
+const PROMPT_SOURCES: readonly PromptSource[] = [
+  listImportGapPrompts,
+  listMergePrompts,
+  listUsageTypePrompts,
+];
 
 function findOpenPrompt(history: JournalHistory, formatter: Formatter): Prompt | undefined {
   return PROMPT_SOURCES.flatMap((listPrompts) => listPrompts(history, formatter)).find(

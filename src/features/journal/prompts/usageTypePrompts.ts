@@ -1,6 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
-import { USAGE_TYPE_LABELS } from '../../../components/usageType/UsageTypeOptions';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
+import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
+import type { UsageType } from '../../../domain/schemas/usageType';
 import {
   FREQUENT_USE_DAY_COUNT,
   listFrequentSubstances,
@@ -8,7 +9,9 @@ import {
 } from '../../../domain/substances/usageType';
 import type { PromptSource } from './prompt';
 
-const ROUTINE_USAGE_TYPES = ['everyday', 'medication'] as const;
+function listOfferedTypes(substanceKey: SubstanceKey): UsageType[] {
+  return substanceKey === 'reference:alcohol' ? ['everyday'] : ['everyday', 'medication'];
+}
 
 export const listUsageTypePrompts: PromptSource = (history) =>
   listFrequentSubstances(history).map(({ substanceKey, dayCount }) => {
@@ -17,11 +20,14 @@ export const listUsageTypePrompts: PromptSource = (history) =>
       id: `usageType ${substanceKey}`,
       icon: Repeat,
       title: `Put ${name} in the daily log?`,
-      message: `Logged on ${dayCount} of the last ${FREQUENT_USE_DAY_COUNT} days. New quick entries would share one row a day. Medication is also excluded from the streak.`,
-      answers: ROUTINE_USAGE_TYPES.map((usageType) => ({
-        label: USAGE_TYPE_LABELS[usageType],
+      message: `Logged on ${dayCount} of the last ${FREQUENT_USE_DAY_COUNT} days. Its new quick entries would share one row a day.`,
+      answers: listOfferedTypes(substanceKey).map((usageType) => ({
+        label: usageType === 'medication' ? 'As medication' : 'As everyday use',
         planChange: (journal) => planUsageType(journal, substanceKey, usageType),
-        toastMessage: `${name} goes into the daily log`,
+        toastMessage:
+          usageType === 'medication'
+            ? `${name} is medication, excluded from the streak`
+            : `${name} goes into the daily log`,
       })),
     };
   });
