@@ -5,6 +5,7 @@ import type { JournalChange } from '../domain/journal/journal';
 import { findExperience } from '../domain/journal/snapshot';
 import type { Draft, ExperienceDraft } from '../domain/schemas/drafts';
 import type { Experience } from '../domain/schemas/experience';
+import { toSubstanceKey } from '../domain/schemas/substanceRef';
 import { listBrandPreferences } from '../domain/substances/brandNames';
 import { excludeNewMedications } from '../domain/substances/usageType';
 import { isEditorSheetDraft, planDraftRemoval } from './draftActions';
@@ -55,8 +56,10 @@ export function planExperienceSave(store: Store, ...experiences: Experience[]): 
     // A new ingestion comes from a form that showed its notices.
     ...recordSeenCombinations(journal, newIngestions),
   };
-  const changedIngestions = ingestions.filter((item) => item !== storedIngestions.get(item.id));
-  return excludeNewMedications(change, journal, changedIngestions);
+  const savedKeys = ingestions
+    .filter((item) => item !== storedIngestions.get(item.id))
+    .map(({ substanceRef }) => toSubstanceKey(substanceRef));
+  return excludeNewMedications(change, journal, savedKeys);
 }
 
 type GetChangedFields = (experience: Experience) => Partial<Experience>;

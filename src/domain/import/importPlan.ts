@@ -21,7 +21,7 @@ interface PlanSummary {
 export interface ImportPlan extends PlanSummary {
   kind: 'import' | 'restore';
   source: string;
-  /** Deletes nothing. Only a restore has settings. */
+  /** Deletes nothing. An import has settings only to exclude new medication from the streak. */
   change: { savedRecords: JournalRecords; settings?: Settings };
   /** In the order in which they are asked. */
   questions: ImportQuestion[];
@@ -41,7 +41,7 @@ export function summarizePlan(newRecords: JournalRecords, counts: ReasonCounts):
   return {
     dateRange: getDateRange(newRecords),
     newCounts: {
-      experiences: experiences.length,
+      experiences: experiences.filter(({ kind }) => kind !== 'dailyLog').length,
       ingestions: experiences.reduce((sum, { ingestions }) => sum + ingestions.length, 0),
       moodEntries: moodEntries.length,
     },

@@ -34,6 +34,7 @@ export interface ImportedIngestion
 export interface ImportedTimedNote extends ImportedTime, Pick<TimedNote, 'text' | 'intensity'> {}
 
 export interface ImportedExperience extends Pick<Experience, 'title' | 'notes' | 'isFavorite'> {
+  isDailyLog?: boolean;
   ingestions: ImportedIngestion[];
   timedNotes: ImportedTimedNote[];
 }

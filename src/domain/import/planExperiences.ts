@@ -58,6 +58,10 @@ function planExperience(
     knownMinutes: getKnownMinutes(resolveName(ingestion.substanceName).key, ingestion),
   }));
   const newCandidates = candidates.filter(({ minute, knownMinutes }) => !knownMinutes.has(minute));
+  if (newCandidates.length === 0 && experience.isDailyLog) {
+    addCount(context.counts, 'duplicateIngestion', candidates.length);
+    return [];
+  }
   if (newCandidates.length === 0) {
     addCount(context.counts, candidates.length === 0 ? 'emptyExperience' : 'duplicateExperience');
     return [];

@@ -4,6 +4,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { getPreference } from '../substances/preferences';
 import { getSubstanceKey } from '../substances/substance';
+import { excludeNewMedications } from '../substances/usageType';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedFile, ImportedJournal } from './importedJournal';
 import { summarizePlan, type ImportPlan } from './importPlan';
@@ -87,10 +88,11 @@ export async function planImport(
     substancePreferences: listColorPreferences(importedFile, context),
   };
   assertWithinLimits(savedRecords, snapshot);
+  const savedKeys = [...context.namesBySavedKey.keys()];
   return {
     kind: 'import',
     source: importedFile.source,
-    change: { savedRecords },
+    change: { ...excludeNewMedications({}, snapshot, savedKeys), savedRecords },
     ...summarizePlan(savedRecords, context.counts),
     questions: [...(importedFile.questions ?? []), ...nameQuestions, ...moodQuestions],
   };

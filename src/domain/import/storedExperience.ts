@@ -90,6 +90,7 @@ export function toStoredExperience(
   }
   return {
     id,
+    ...(experience.isDailyLog && { kind: 'dailyLog' }),
     title: truncateText(experience.title, MAX_TITLE_LENGTH),
     notes: truncateNote(notes, context.counts),
     rating: null,

@@ -2,11 +2,11 @@ import { groupBy } from '../../lib/arrays/groupBy';
 import type { JournalHistory } from '../journal/history';
 import type { JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
-import type { Ingestion } from '../schemas/ingestion';
 import type { Settings } from '../schemas/settings';
-import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
+import type { SubstanceKey } from '../schemas/substanceRef';
 import type { UsageType } from '../schemas/usageType';
 import { addDays } from '../time/localDate';
+import { getLoggedKeys } from './loggedKeys';
 import { getPreference } from './preferences';
 import { findReferenceEntry } from './referenceEntry';
 
@@ -34,24 +34,21 @@ export function isRoutineSubstance(journal: UsageSource, substanceKey: Substance
 }
 
 /**
- * Returns `change` with a streak exclusion for each of the reference's medications that
- * `savedIngestions` log for the first time. A type that the user chose has already had its effect.
+ * Returns `change` with a streak exclusion for each medication among `savedKeys` that has no
+ * ingestion yet. A type that the user chose has already had its effect: see `planUsageType`.
  */
 export function excludeNewMedications(
   change: JournalChange,
   journal: JournalSnapshot,
-  savedIngestions: readonly Ingestion[],
+  savedKeys: readonly SubstanceKey[],
 ): JournalChange {
   const settings = change.settings ?? journal.settings;
-  const loggedKeys = new Set(
-    savedIngestions.map(({ substanceRef }) => toSubstanceKey(substanceRef)),
-  );
-  const newKeys = [...loggedKeys].filter(
+  const newKeys = [...new Set(savedKeys)].filter(
     (key) =>
       getUsageType(journal, key) === 'medication' &&
       !settings.streakExcluded.includes(key) &&
       findChosenType(journal, key) === undefined &&
-      !journal.ingestions.some(({ substanceKey }) => substanceKey === key),
+      !getLoggedKeys(journal.loggedDays).has(key),
   );
   const streakExcluded = [...settings.streakExcluded, ...newKeys];
   return newKeys.length === 0 ? change : { ...change, settings: { ...settings, streakExcluded } };

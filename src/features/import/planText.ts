@@ -12,7 +12,10 @@ function listAdditions({ newCounts, change }: ImportPlan, { formatCount }: Forma
   const { experiences, ingestions, moodEntries } = newCounts;
   const phrases = [];
   if (experiences > 0) {
-    phrases.push(formatCount(experiences, 'experience'), formatCount(ingestions, 'ingestion'));
+    phrases.push(formatCount(experiences, 'experience'));
+  }
+  if (ingestions > 0) {
+    phrases.push(formatCount(ingestions, 'ingestion'));
   }
   if (moodEntries > 0) {
     phrases.push(formatCount(moodEntries, 'mood entry', 'mood entries'));

@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { buildExperience, buildMoodEntry, buildSnapshot } from '../../../test/builders';
+import {
+  buildDailyLog,
+  buildExperience,
+  buildMoodEntry,
+  buildSnapshot,
+} from '../../../test/builders';
 import { previewImport } from '../../../test/fixtures/importFiles';
 import { journalArbitrary } from '../../../test/fixtures/journalArbitrary';
 import { serializeIngestionCsv } from './ingestionCsvExport';
@@ -112,6 +117,27 @@ describe('ingestions', () => {
       },
     );
     await fc.assert(property, { seed: 20270108, numRuns: 100 });
+  });
+});
+
+describe('a daily log', () => {
+  const log = buildDailyLog([{ substance: 'Sertraline', time: '2027-01-07T08:00:00+01:00' }, {}]);
+
+  test('is identified by its date', async () => {
+    expect((await exportExperience(log)).match(/daily-log[^"]*/g)).toEqual([
+      'daily-log-2027-01-07',
+      'daily-log-2027-01-08',
+    ]);
+  });
+
+  test('imports back as logs, which are not counted as experiences', async () => {
+    const plan = await previewImport(await exportExperience(log));
+    expect(plan.newCounts).toMatchObject({ experiences: 0, ingestions: 2 });
+  });
+
+  test('excludes its medication from the streak when it is imported', async () => {
+    const plan = await previewImport(await exportExperience(log));
+    expect(plan.change.settings.streakExcluded).toEqual(['reference:sertraline']);
   });
 });
 

@@ -8,6 +8,9 @@ import { getOffsetZone } from '../../domain/time/localTime';
 import { formatBaseUnit } from '../../locale/unitLabels';
 import { serializeCsv, type CsvColumn, type CsvOptions } from './serializeCsv';
 
+/** Followed by the journal date, it is the `Experience ID` of a dose in a daily log. */
+export const DAILY_LOG_ID_PREFIX = 'daily-log-';
+
 interface IngestionRow extends DatedIngestion {
   experience: Experience;
   /** Undefined if it is no longer in the reference. */
@@ -78,7 +81,11 @@ function createColumns(hasOwnNames: boolean, usesDecimalComma: boolean): CsvColu
       isPrivate: true,
     },
     { header: 'Time zone', getCell: ({ record }) => `UTC${getOffsetZone(record.time)}` },
-    { header: 'Experience ID', getCell: ({ experienceId }) => experienceId },
+    {
+      header: 'Experience ID',
+      getCell: ({ isInDailyLog, date, experienceId }) =>
+        isInDailyLog ? DAILY_LOG_ID_PREFIX + date : experienceId,
+    },
   ];
 }
 

@@ -15,6 +15,7 @@ import {
 } from '../csv/csvTable';
 import { isDateCell } from '../csv/dateCells';
 import { readDateColumn } from '../csv/dateColumn';
+import { DAILY_LOG_ID_PREFIX } from '../csv/ingestionCsvExport';
 import type { CsvFormat, ParseOptions } from '../format';
 import { assertEntryCount } from '../limits';
 import { assignColumns, type ColumnAssignment, type SheetColumn } from './columns';
@@ -98,6 +99,11 @@ function groupExperiences(
   const groups = groupBy(entries, ({ key }) => key);
   assertRecordCount('experiences', groups.size);
   return [...groups.values()].map((group) => ({
+    // A log cannot hold a title or notes that were added to its rows.
+    isDailyLog: group.every(
+      ({ key, title, notes }) =>
+        key.startsWith(DAILY_LOG_ID_PREFIX) && title === '' && notes === '',
+    ),
     title: group.find(({ title }) => title !== '')?.title ?? '',
     notes: joinParagraphs([...new Set(group.map(({ notes }) => notes))]),
     isFavorite: false,

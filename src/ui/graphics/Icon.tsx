@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../theme/ThemeContext';
 import type { ColorName } from '../theme/tokens';
@@ -11,8 +11,11 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-/** Decorative: the control or text beside it carries the meaning. */
-export function Icon({
+/**
+ * Decorative: the control or text beside it carries the meaning. Memoized, because the tab bar
+ * renders its ten icons again on each navigation.
+ */
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'accent',
   size = 20,
@@ -29,4 +32,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -7,7 +7,8 @@ import { listRunningIngestions } from '../../../domain/timeline/running';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
-import { Row } from '../../../ui/layout';
+import { Button } from '../../../ui/controls/Button';
+import { Column, Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 import { ActionTile } from './ActionTile';
@@ -23,32 +24,35 @@ export function ExperienceActions({ experience }: { experience: Experience }): R
     ),
   );
   return (
-    <Row gap="sm" align="stretch" canWrap>
-      <ActionTile
-        icon={Plus}
-        label="Ingestion"
-        accessibilityLabel="Add ingestion"
-        onPress={() =>
-          openIngestionSheet({
-            mode: 'log',
-            entryTarget: { kind: 'experience', experienceId: experience.id },
-          })
-        }
-      />
-      <ActionTile
-        icon={NotebookPen}
-        label="Note"
-        accessibilityLabel="Add note"
-        onPress={() => openSheet(<TimedNoteSheet experience={experience} />)}
-      />
-      <WriteTile experienceId={experience.id} />
-      {isRunning && (
+    <Column gap="sm">
+      <Row gap="sm" align="stretch" canWrap>
         <ActionTile
+          icon={Plus}
+          label="Ingestion"
+          accessibilityLabel="Add ingestion"
+          onPress={() =>
+            openIngestionSheet({
+              mode: 'log',
+              entryTarget: { kind: 'experience', experienceId: experience.id },
+            })
+          }
+        />
+        <ActionTile
+          icon={NotebookPen}
+          label="Note"
+          accessibilityLabel="Add note"
+          onPress={() => openSheet(<TimedNoteSheet experience={experience} />)}
+        />
+        <WriteTile experienceId={experience.id} />
+      </Row>
+      {isRunning && (
+        <Button
+          variant="secondary"
           icon={HeartHandshake}
           label="Show to a helper"
           onPress={() => navigation.navigate('HelperSummary')}
         />
       )}
-    </Row>
+    </Column>
   );
 }

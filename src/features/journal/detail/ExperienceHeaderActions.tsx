@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { useDeleteAction } from '../../../components/actions/useDeleteAction';
 import { useUndoToast } from '../../../components/actions/useUndoToast';
@@ -17,7 +17,11 @@ import { SPACING } from '../../../ui/theme/tokens';
 import { MoreActionsSheet } from './MoreActionsSheet';
 
 /** The buttons in the navigation header of the detail screen. */
-export function ExperienceHeaderActions({ experienceId }: { experienceId: string }): ReactNode {
+export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({
+  experienceId,
+}: {
+  experienceId: string;
+}): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
   const showUndoToast = useUndoToast();
@@ -59,4 +63,4 @@ export function ExperienceHeaderActions({ experienceId }: { experienceId: string
       />
     </Row>
   );
-}
+});
