@@ -7,10 +7,11 @@ import { HOUR_MS } from '../domain/time/durations';
 import { addDays, type LocalDate } from '../domain/time/localDate';
 import { pluralize } from '../lib/text/transformText';
 import type { Quantity } from './amountLabels';
-import { formatShortDate } from './dateLabels';
 import type { Formatter } from './formatter';
 
 const ELAPSED_TIME_LIMIT_MS = 48 * HOUR_MS;
+/** Beside a count of so few days, a date needs no year. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
 
 export const START_PROMPT = 'Log an experience to start tracking';
 
@@ -24,11 +25,12 @@ export function describeLongest({ dayCount }: Streak, formatter: Formatter): str
 
 /** Returns text such as `Last use Jan 2` or `Since today`. */
 export function describeStreakStart(
-  { origin, startDate }: Streak,
+  { origin, startDate, dayCount }: Streak,
   today: LocalDate,
   formatter: Formatter,
 ): string {
-  const dateText = startDate === today ? 'today' : formatShortDate(startDate, today, formatter);
+  const style = dayCount <= MAX_DAYS_WITHOUT_YEAR ? 'monthDay' : 'noBreakMonthDayYear';
+  const dateText = startDate === today ? 'today' : formatter.formatDate(startDate, style);
   return `${origin === 'use' ? 'Last use' : 'Since'} ${dateText}`;
 }
 

@@ -18,8 +18,9 @@ export function setSoberSince(
         ? [...earlierStarts, { startDate, endDate: lapseDate }]
         : settings.earlierSoberStarts;
     // The date replaces an earlier answer about the days that follow it.
+    const firstDates = [soberSince, addDays(soberSince, 1)];
     const markedGaps = settings.markedGaps.filter(
-      (gap) => gap.startDate !== soberSince && gap.startDate !== addDays(soberSince, 1),
+      (gap) => gap.status === 'sober' || !firstDates.includes(gap.startDate),
     );
     return { settings: { ...settings, soberSince, earlierSoberStarts, markedGaps } };
   });

@@ -43,7 +43,7 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
     nextGoal && describeUpcomingStop(nextGoal, today, formatter),
   ];
   return (
-    <View style={[styles.card, { backgroundColor: applyOpacity(color, 0.16) }]}>
+    <View style={[styles.card, { backgroundColor: applyOpacity(color, 0.12) }]}>
       <Row gap="md" justify="space-between" style={styles.titleRow}>
         <Text role="heading" variant="caption" weight="semibold" color="secondaryText">
           {isLimit ? capitalizeText(suffix) : 'Your goal is to stop'}
@@ -51,12 +51,18 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
         <TextButton label="Edit goal" isSmall onPress={onEdit} />
       </Row>
       <Row gap="sm" justify="space-between" canWrap>
-        <Headline value={value} unit={isLimit ? unit : `${unit} ${suffix}`} />
+        <View style={styles.headline}>
+          <Headline value={value} unit={isLimit ? unit : `${unit} ${suffix}`} />
+        </View>
         {isLimit && <LimitWeek goal={goal} color={color} />}
       </Row>
-      <Text variant="footnote" color="secondaryText">
-        {sentences.filter(Boolean).join('. ')}.
-      </Text>
+      <Row canWrap style={styles.sentences}>
+        {sentences.filter(Boolean).map((sentence) => (
+          <Text key={sentence} variant="footnote" color="secondaryText">
+            {sentence}.
+          </Text>
+        ))}
+      </Row>
     </View>
   );
 }
@@ -124,4 +130,6 @@ const styles = StyleSheet.create({
   },
   // The touch target of the button is larger than its text.
   titleRow: { marginBottom: -SPACING.sm, marginRight: -SPACING.md, zIndex: 1 },
+  headline: { flexGrow: 1, flexBasis: '45%' },
+  sentences: { columnGap: SPACING.xs },
 });

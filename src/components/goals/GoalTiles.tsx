@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { listDisplayedGoals } from '../../domain/goals/goals';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import type { Goal } from '../../domain/schemas/goal';
@@ -9,9 +10,13 @@ import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { Figure, TileRow, useTileStyle } from '../../ui/Tile';
+import { SPACING } from '../../ui/theme/tokens';
+import { TileRow, useTileStyle } from '../../ui/Tile';
 import { SubstanceDot } from '../substance/SubstanceDot';
 import { useGoalText } from './useGoalText';
+
+/** Two details share a line only in a tile of full width, whatever their numbers. */
+const MIN_DETAIL_WIDTH = 100;
 
 function GoalTile({ goal }: { goal: Goal }): ReactNode {
   const { substanceKey } = goal;
@@ -19,11 +24,12 @@ function GoalTile({ goal }: { goal: Goal }): ReactNode {
   const tileStyle = useTileStyle();
   const name = useStoreState(({ journal }) => resolveSubstanceName(journal, substanceKey));
   const { value, unit, suffix, status, previous } = useGoalText(goal);
+  const details = previous === null ? [status] : [status, previous];
   return (
     <Touchable
-      aria-label={joinLabelParts([`${name} goal`, `${value} ${unit} ${suffix}`, status, previous])}
+      aria-label={joinLabelParts([`${name} goal`, `${value} ${unit} ${suffix}`, ...details])}
       onPress={() => navigation.navigate('SubstanceHistory', { substanceKey, period: 90 })}
-      style={tileStyle}
+      style={[tileStyle, styles.tile]}
     >
       <Row gap="xs">
         <SubstanceDot substanceKey={substanceKey} size={7} />
@@ -31,10 +37,21 @@ function GoalTile({ goal }: { goal: Goal }): ReactNode {
           {name}
         </Text>
       </Row>
-      <Figure value={value} suffix={`${unit} ${suffix}`} />
-      <Text variant="caption" color="secondaryText">
-        {previous === null ? status : `${status}\n${previous}`}
-      </Text>
+      <Row canWrap align="baseline" style={styles.figure}>
+        <Text variant="title" isTabular>
+          {value}
+        </Text>
+        <Text variant="footnote" color="secondaryText">
+          {unit} {suffix}
+        </Text>
+      </Row>
+      <Row canWrap align="flex-start" style={styles.details}>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption" color="secondaryText" style={styles.detail}>
+            {detail}
+          </Text>
+        ))}
+      </Row>
     </Touchable>
   );
 }
@@ -53,3 +70,10 @@ export function GoalTiles(): ReactNode {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  figure: { columnGap: SPACING.xs },
+  details: { columnGap: SPACING.md },
+  detail: { minWidth: MIN_DETAIL_WIDTH },
+});

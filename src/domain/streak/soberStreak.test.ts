@@ -232,6 +232,11 @@ describe('the time after an imported history', () => {
     expect(getImportStreak(buildImport(['2026-10-01', '2027-01-01'])).gaps).toEqual([]);
   });
 
+  test('is a streak if the start date is the day of the last imported use', () => {
+    const { summary } = getImportStreak(buildImport(['2023-09-04']), { soberSince: '2023-09-04' });
+    expect(summary.current.dayCount).toBe(1222);
+  });
+
   test('needs no answer if a start date lies in it', () => {
     const { gaps } = getImportStreak(buildImport(['2023-09-04']), { soberSince: '2026-01-01' });
     expect(gaps.map(({ reason }) => reason)).toEqual(['beforeStart']);

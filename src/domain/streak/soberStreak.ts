@@ -64,12 +64,13 @@ function deriveSoberStreak(history: JournalHistory): SoberStreak {
   const useRanges = listUseRanges(pastDays, createStreakPredicate(settings.streakExcluded));
   const { streaks, rangesBeforeStart } = divideTimeWithoutUse(useRanges, startDates, today);
 
+  const statedDates = listStartDates(startDates);
   const unloggedRanges = settings.markedGaps
     .filter(({ status }) => status === 'notLogged')
-    .map((gap) => endAtStartDate(gap, listStartDates(startDates)))
+    .map((gap) => endAtStartDate(gap, statedDates))
     .filter((gap) => !rangesBeforeStart.some(({ startDate }) => startDate === gap.startDate));
   const unansweredRanges = listImportGaps(history).filter(({ startDate }) => {
-    const statedStreaks = streaks.filter(({ origin }) => origin === 'startDate');
+    const statedStreaks = streaks.filter((streak) => statedDates.includes(streak.startDate));
     const answeredRanges = [...settings.markedGaps, ...rangesBeforeStart, ...statedStreaks];
     return !answeredRanges.some((range) => isDateInRange(startDate, range));
   });

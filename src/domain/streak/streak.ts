@@ -50,11 +50,10 @@ function createStreak(origin: Streak['origin'], startDate: LocalDate, endDate: L
 function listBoundaries(
   useRanges: readonly DateRange[],
   startDates: StartDates,
-  today: LocalDate,
 ): readonly Boundary[] {
   const toBoundaries = (kind: Boundary['kind'], dates: LocalDate[]): Boundary[] =>
     dates
-      .filter((date) => date <= today && !useRanges.some((range) => isDateInRange(date, range)))
+      .filter((date) => !useRanges.some((range) => isDateInRange(date, range)))
       .map((date) => ({ kind, startDate: date, endDate: date }));
   const lapseDates = startDates.earlierStarts.map(({ endDate }) => endDate);
   return updateSortedArray<Boundary>(
@@ -81,14 +80,13 @@ export function divideTimeWithoutUse(
 ): { streaks: Streak[]; rangesBeforeStart: DateRange[] } {
   const streaks: Streak[] = [];
   const ranges: DateRange[] = [];
-  const boundaries = listBoundaries(useRanges, startDates, today);
+  const boundaries = listBoundaries(useRanges, startDates);
   boundaries.forEach(({ kind, endDate: startDate }, index) => {
     const next = boundaries[index + 1];
-    // After travel west, the last use can be dated after `today`.
+    // After travel west, a use or a start date can be after `today`.
     const endDate = next?.startDate ?? getLaterDate(startDate, today);
     if (kind === 'lapse') {
       ranges.push({ startDate, endDate: addDays(endDate, -1) });
-      streaks.push(createStreak('gap', endDate, endDate));
     } else if (kind === 'use' && next?.kind === 'startDate') {
       ranges.push({ startDate: addDays(startDate, 1), endDate: addDays(endDate, -1) });
     } else {

@@ -122,8 +122,8 @@ export function GoalEditorScreen({ navigation, route }: StackScreenProps<'GoalEd
             />
           </CardList>
           <Footnote>
-            Counts the days without it, apart from your sober streak. Logging it starts the count
-            again, and keeps the past streak.
+            Counts your days without it, separately from the sober streak. If you log it, the count
+            starts again and the earlier streak is kept.
           </Footnote>
         </>
       ) : (

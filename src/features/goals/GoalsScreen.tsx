@@ -42,7 +42,7 @@ export function GoalsScreen({ navigation }: StackScreenProps<'Goals'>): ReactNod
         <EmptyState
           illustration={<IconIllustration icon={Target} />}
           title="No goals"
-          message="Count the days without one substance, or follow it beside a limit of your own."
+          message="Count your days without one substance, or see your use beside a limit that you set."
         />
       )}
       <EarlierGoals />

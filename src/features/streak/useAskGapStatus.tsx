@@ -31,7 +31,7 @@ export function useAskGapStatus(): (range: DateRange, statuses: readonly GapStat
             <SummaryCard
               icon={CalendarOff}
               title={formatDateRange(range, today, formatter)}
-              subtitle="No use that ends a streak is logged."
+              subtitle="No entry on these days ends a streak."
             />
             <Footnote>
               Days marked as not logged are unknown in streaks, goals and statistics. You can change

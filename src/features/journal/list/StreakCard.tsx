@@ -33,8 +33,8 @@ function StartCard(): ReactNode {
             <Icon icon={ChevronRight} color="secondaryText" size={18} />
           </Row>
         </Touchable>
-        <Row canWrap justify="space-between" style={styles.buttons}>
-          <TextButton label="Already sober? Set a start date" isSmall onPress={pickSoberSince} />
+        <Row canWrap style={styles.buttons}>
+          <TextButton label="Set a start date" isSmall onPress={pickSoberSince} />
           {!hasGoals && (
             <TextButton label="Set a goal" isSmall onPress={() => navigation.navigate('Goals')} />
           )}
