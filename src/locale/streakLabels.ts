@@ -51,6 +51,16 @@ export function formatExclusions(journal: JournalSnapshot): string | null {
   return names.length === 0 ? null : names.join(', ');
 }
 
+/** Returns text such as `Not counting Nicotine and 3 more`, or null without an exclusion. */
+export function describeExclusions(journal: JournalSnapshot): string | null {
+  const [firstKey, ...otherKeys] = journal.settings.streakExcluded;
+  if (firstKey === undefined) {
+    return null;
+  }
+  const text = `Not counting ${resolveSubstanceName(journal, firstKey)}`;
+  return otherKeys.length === 0 ? text : `${text} and ${otherKeys.length} more`;
+}
+
 export const GAP_QUESTION = 'Sober, or not logged?';
 
 export const GAP_STATUS_MESSAGES: Record<GapStatus, string> = {

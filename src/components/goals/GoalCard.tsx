@@ -35,7 +35,7 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
   const formatter = useFormatter();
   const { today } = useJournalHistory();
   const color = useSubstanceColors()(goal.substanceKey);
-  const { value, unit, suffix, status, previous } = useGoalText(goal);
+  const { value, unit, otherDoses, suffix, status, previous } = useGoalText(goal);
   const isLimit = goal.kind === 'limit';
   const sentences = [
     status,
@@ -53,6 +53,11 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
       <Row gap="sm" justify="space-between" canWrap>
         <View style={styles.headline}>
           <Headline value={value} unit={isLimit ? unit : `${unit} ${suffix}`} />
+          {otherDoses !== undefined && (
+            <Text variant="subhead" weight="semibold">
+              {otherDoses}
+            </Text>
+          )}
         </View>
         {isLimit && <LimitWeek goal={goal} color={color} />}
       </Row>
@@ -130,6 +135,6 @@ const styles = StyleSheet.create({
   },
   // The touch target of the button is larger than its text.
   titleRow: { marginBottom: -SPACING.sm, marginRight: -SPACING.md, zIndex: 1 },
-  headline: { flexGrow: 1, flexBasis: '45%' },
+  headline: { flexShrink: 1 },
   sentences: { columnGap: SPACING.xs },
 });

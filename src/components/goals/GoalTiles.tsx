@@ -13,6 +13,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
 import { TileRow, useTileStyle } from '../../ui/Tile';
 import { SubstanceDot } from '../substance/SubstanceDot';
+import { formatFullUnit } from './goalText';
 import { useGoalText } from './useGoalText';
 
 /** Two details share a line only in a tile of full width, whatever their numbers. */
@@ -23,11 +24,13 @@ function GoalTile({ goal }: { goal: Goal }): ReactNode {
   const navigation = useStackNavigation();
   const tileStyle = useTileStyle();
   const name = useStoreState(({ journal }) => resolveSubstanceName(journal, substanceKey));
-  const { value, unit, suffix, status, previous } = useGoalText(goal);
+  const text = useGoalText(goal);
+  const { value, status, previous } = text;
+  const unitText = `${formatFullUnit(text)} ${text.suffix}`;
   const details = previous === null ? [status] : [status, previous];
   return (
     <Touchable
-      aria-label={joinLabelParts([`${name} goal`, `${value} ${unit} ${suffix}`, ...details])}
+      aria-label={joinLabelParts([`${name} goal`, `${value} ${unitText}`, ...details])}
       onPress={() => navigation.navigate('SubstanceHistory', { substanceKey, period: 90 })}
       style={[tileStyle, styles.tile]}
     >
@@ -42,7 +45,7 @@ function GoalTile({ goal }: { goal: Goal }): ReactNode {
           {value}
         </Text>
         <Text variant="footnote" color="secondaryText">
-          {unit} {suffix}
+          {unitText}
         </Text>
       </Row>
       <Row canWrap align="flex-start" style={styles.details}>
@@ -72,7 +75,7 @@ export function GoalTiles(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingVertical: SPACING.md, paddingRight: SPACING.sm },
+  tile: { paddingVertical: SPACING.md, paddingRight: SPACING.xs },
   figure: { columnGap: SPACING.xs },
   details: { columnGap: SPACING.md },
   detail: { minWidth: MIN_DETAIL_WIDTH },

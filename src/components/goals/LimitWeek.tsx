@@ -14,7 +14,7 @@ import { useTheme } from '../../ui/theme/ThemeContext';
 import { applyOpacity } from '../../ui/theme/tokens';
 
 const DOT_SIZE = 14;
-const MAX_BAR_HEIGHT = 36;
+const MAX_BAR_HEIGHT = 32;
 
 /**
  * Marks the days with use: of this week for a weekly limit, and of the last seven days, as bars of

@@ -3,20 +3,15 @@ import { buildLimitGoal, buildStopGoal } from '../../../test/goalBuilders';
 import { buildCount, buildEthanol } from '../../../test/ingestionBuilders';
 import { buildUses } from '../../../test/statisticsBuilders';
 import { listDisplayedGoals } from '../../domain/goals/goals';
-import { getGoalText } from './goalText';
+import { formatFullUnit, getGoalText } from './goalText';
 
 const MONDAY = 1;
 
 function listLines(goal, experiences = [], journal = {}) {
   const history = buildHistory({ goals: [goal], experiences, ...journal });
   const [displayedGoal] = listDisplayedGoals(history, history.today);
-  const { value, unit, suffix, status, previous } = getGoalText(
-    history,
-    displayedGoal,
-    MONDAY,
-    buildFormatter(),
-  );
-  return [`${value} ${unit} ${suffix}`, status, previous];
+  const text = getGoalText(history, displayedGoal, MONDAY, buildFormatter());
+  return [`${text.value} ${formatFullUnit(text)} ${text.suffix}`, text.status, text.previous];
 }
 
 const buildPuffs = (date, count) => buildUses('Nicotine', [date], buildCount(count, 'puff'));

@@ -9,8 +9,13 @@ import type { Formatter } from '../../locale/formatter';
 import { splitLimitValue } from '../../locale/goalLabels';
 import { describeStreakStart, splitDayCount } from '../../locale/streakLabels';
 
+interface UseText extends Quantity {
+  /** Text such as `+ 2 other doses`. */
+  otherDoses?: string;
+}
+
 /** Reads `45 puffs` `today`, `Your limit is 60`, `Yesterday: 55`. */
-export interface GoalText extends Quantity {
+export interface GoalText extends UseText {
   suffix: string;
   status: string;
   previous: string | null;
@@ -22,7 +27,7 @@ const PERIOD_LABELS = {
 };
 
 /** Doses that `measure` cannot express are counted beside the amount, or in its place. */
-function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): Quantity {
+function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): UseText {
   if (use.measuredCount === 0 && use.unmeasuredCount > 0) {
     return splitLimitValue(use.unmeasuredCount, { kind: 'doseCount' }, formatter);
   }
@@ -30,8 +35,13 @@ function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): Q
   const otherDoses = formatter.formatCount(use.unmeasuredCount, 'other dose');
   return {
     value: markEstimate(value, use.isEstimate),
-    unit: use.unmeasuredCount === 0 ? unit : `${unit} + ${otherDoses}`,
+    unit,
+    otherDoses: use.unmeasuredCount === 0 ? undefined : `+ ${otherDoses}`,
   };
+}
+
+export function formatFullUnit({ unit, otherDoses }: UseText): string {
+  return otherDoses === undefined ? unit : `${unit} ${otherDoses}`;
 }
 
 function getLimitText(
@@ -64,7 +74,9 @@ function getLimitText(
     }
     const amount = splitUse(previousUse, measure, formatter);
     const text =
-      isUnitImplied && previousUse.unmeasuredCount === 0 ? amount.value : joinQuantity(amount);
+      isUnitImplied && previousUse.unmeasuredCount === 0
+        ? amount.value
+        : `${amount.value} ${formatFullUnit(amount)}`;
     return previousUse.coverage === 'all' ? text : `${text}, partly logged`;
   }
 

@@ -1,5 +1,4 @@
 import { findLastUseTime, type JournalHistory } from '../../domain/journal/history';
-import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import { listRecentDayStatuses, type DayStatus } from '../../domain/streak/recentDays';
 import { createStreakPredicate, getSoberStreak } from '../../domain/streak/soberStreak';
 import { addDays } from '../../domain/time/localDate';
@@ -7,6 +6,7 @@ import type { Quantity } from '../../locale/amountLabels';
 import { formatShortDate } from '../../locale/dateLabels';
 import type { Formatter } from '../../locale/formatter';
 import {
+  describeExclusions,
   describeLongest,
   describeRecentUse,
   describeStreakStart,
@@ -20,15 +20,6 @@ export interface StreakText {
   /** The one or two facts that Journal's card has room for. */
   footnotes: string[];
   dayStatuses: DayStatus[];
-}
-
-function describeExclusions(history: JournalHistory): string | null {
-  const [firstKey, ...otherKeys] = history.settings.streakExcluded;
-  if (firstKey === undefined) {
-    return null;
-  }
-  const text = `Not counting ${resolveSubstanceName(history, firstKey)}`;
-  return otherKeys.length === 0 ? text : `${text} and ${otherKeys.length} more`;
 }
 
 /** Returns null if there is no sober streak. */

@@ -80,7 +80,7 @@ export function GoalSubstanceSheet({ onSelect, onAddCustom }: GoalSubstanceSheet
   return (
     <Sheet isFullHeight>
       <SubstanceSearchPage
-        title="A goal for"
+        title="Choose a substance"
         query={searchText}
         onChangeQuery={setSearchText}
         items={items}

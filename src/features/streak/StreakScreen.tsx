@@ -90,7 +90,7 @@ export function StreakScreen(): ReactNode {
         <SummaryCard
           icon={Sprout}
           title={START_PROMPT}
-          subtitle="Or set the date since which you’ve been sober."
+          subtitle="Already sober? Set the date below."
         />
       ) : (
         <>

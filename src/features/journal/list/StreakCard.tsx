@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { StreakHeading } from '../../../components/streak/StreakHeading';
 import { usePickSoberSince } from '../../../components/streak/usePickSoberSince';
 import { useStreakText } from '../../../components/streak/useStreakText';
-import { START_PROMPT } from '../../../locale/streakLabels';
+import { describeExclusions, START_PROMPT } from '../../../locale/streakLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
@@ -18,6 +18,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 function StartCard(): ReactNode {
   const navigation = useStackNavigation();
   const pickSoberSince = usePickSoberSince();
+  const exclusions = useStoreState(({ journal }) => describeExclusions(journal));
   const hasGoals = useStoreState((state) => state.journal.goals.length > 0);
   return (
     <Card background="accentBackground">
@@ -29,6 +30,11 @@ function StartCard(): ReactNode {
                 Sober streak
               </Text>
               <Text weight="semibold">{START_PROMPT}</Text>
+              {exclusions !== null && (
+                <Text variant="caption" color="secondaryText">
+                  {exclusions}
+                </Text>
+              )}
             </Column>
             <Icon icon={ChevronRight} color="secondaryText" size={18} />
           </Row>
