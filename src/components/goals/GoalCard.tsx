@@ -16,7 +16,6 @@ import { Row } from '../../ui/layout';
 import { ExpandableList } from '../../ui/lists/ExpandableList';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/ThemeContext';
 import { applyOpacity, RADII, SPACING } from '../../ui/theme/tokens';
 import { StreakBar } from '../streak/StreakBar';
 import { useSubstanceColors } from '../substance/useSubstanceColors';

@@ -4,13 +4,10 @@ import { measureSchema } from './measure';
 import { substanceKeySchema } from './substanceRef';
 
 /** An amount, or the number of days with use. */
-export const limitMeasureSchema = z.union([
-  measureSchema,
-  z.object({ kind: z.literal('useDays') }),
-]);
+const limitMeasureSchema = z.union([measureSchema, z.object({ kind: z.literal('useDays') })]);
 export type LimitMeasure = z.infer<typeof limitMeasureSchema>;
 
-export const limitSchema = z.object({
+const limitSchema = z.object({
   kind: z.literal('limit'),
   interval: z.enum(['day', 'week']),
   value: z.number().positive(),

@@ -1,7 +1,11 @@
+import fc from 'fast-check';
 import { buildHistory } from '../../../test/builders';
 import { buildMoods, buildUses } from '../../../test/statisticsBuilders';
 import { listDatesInRange } from '../time/dateRange';
+import { addDays } from '../time/localDate';
 import { createKnownDayPredicate } from './knownDays';
+import { getSoberStreak } from './soberStreak';
+import { getSoberRange } from './streak';
 
 /** Returns the known days of January 2027, of which today is the 8th. */
 function listKnownDays(journal, substanceKey = 'reference:alcohol') {
@@ -52,4 +56,29 @@ describe('in a gap that is marked as not logged', () => {
   test('a day with the substance is known', () => {
     expect(listKnownDays(journal, 'reference:caffeine')).toEqual([2, 4, 7, 8]);
   });
+});
+
+test('every day of a past streak is known and without use, whatever the dates and gaps', () => {
+  const date = fc.integer({ min: 10, max: 60 }).map((age) => addDays('2027-01-08', -age));
+  const range = fc
+    .tuple(date, fc.integer({ min: 1, max: 9 }))
+    .map(([startDate, dayCount]) => ({ startDate, endDate: addDays(startDate, dayCount) }));
+  const settingsArbitrary = fc.record({
+    soberSince: fc.option(date),
+    earlierSoberStarts: fc.array(range, { maxLength: 2 }),
+    markedGaps: fc.array(
+      range.map((gap) => ({ ...gap, status: 'notLogged' })),
+      { maxLength: 3 },
+    ),
+  });
+  fc.assert(
+    fc.property(fc.array(date), settingsArbitrary, (useDates, settings) => {
+      const history = buildHistory({ experiences: buildUses('Alcohol', useDates), settings });
+      const isKnownDay = createKnownDayPredicate(history, () => true);
+      const pastStreaks = getSoberStreak(history).summary?.pastStreaks ?? [];
+      const soberDates = pastStreaks.map(getSoberRange).flatMap(listDatesInRange);
+      expect(soberDates.filter((day) => useDates.includes(day) || !isKnownDay(day))).toEqual([]);
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { parseDecimal } from '../../domain/dose/parseDose';
 import { isSameUnitName } from '../../domain/dose/doseUnit';
+import { parseDecimal } from '../../domain/dose/parseDose';
 import { MAX_DOSE, UNITS } from '../../domain/schemas/dose';
 import type { GoalTerms, Limit, LimitMeasure } from '../../domain/schemas/goal';
 import { customUnitSchema } from '../../domain/schemas/substancePreference';
