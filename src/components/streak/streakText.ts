@@ -1,6 +1,6 @@
-import { findLastUseTime, type JournalHistory } from '../../domain/journal/history';
+import type { JournalHistory } from '../../domain/journal/history';
 import { listRecentDayStatuses, type DayStatus } from '../../domain/streak/recentDays';
-import { createStreakPredicate, getSoberStreak } from '../../domain/streak/soberStreak';
+import { getSoberStreak } from '../../domain/streak/soberStreak';
 import { addDays } from '../../domain/time/localDate';
 import type { Quantity } from '../../locale/amountLabels';
 import { formatShortDate } from '../../locale/dateLabels';
@@ -8,7 +8,6 @@ import type { Formatter } from '../../locale/formatter';
 import {
   describeExclusions,
   describeLongest,
-  describeRecentUse,
   describeStreakStart,
   splitDayCount,
 } from '../../locale/streakLabels';
@@ -22,10 +21,10 @@ export interface StreakText {
   dayStatuses: DayStatus[];
 }
 
-/** Returns null if there is no sober streak. */
+/** Returns null if there is no sober streak. `recentUse` is a result of `describeRecentUse`. */
 export function getStreakText(
   history: JournalHistory,
-  nowMs: number,
+  recentUse: string | null,
   formatter: Formatter,
 ): StreakText | null {
   const { summary, gaps } = getSoberStreak(history);
@@ -33,13 +32,11 @@ export function getStreakText(
     return null;
   }
   const { current, longest } = summary;
-  const { today, settings } = history;
+  const { today } = history;
   const openGap = gaps.find(
     ({ reason, endDate }) =>
       reason === 'afterImport' && endDate === addDays(today, -1) && current.origin === 'gap',
   );
-  const lastUseTime = findLastUseTime(history, createStreakPredicate(settings.streakExcluded));
-  const recentUse = describeRecentUse(lastUseTime, nowMs, formatter);
   const start =
     openGap === undefined
       ? (recentUse ?? describeStreakStart(current, today, formatter))
