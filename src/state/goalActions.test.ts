@@ -1,7 +1,8 @@
-import { buildCustomSubstance, getReferenceSubstance } from '../../test/builders';
+import { buildCustomSubstance, buildSnapshot, getReferenceSubstance } from '../../test/builders';
 import { buildLimitGoal, buildStopGoal, PUFFS } from '../../test/goalBuilders';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { findLimitOnDate, listGoals } from '../domain/goals/goals';
+import { listBasisChoices } from '../domain/substances/mergeBases';
 import { endGoal, saveGoal } from './goalActions';
 import { deleteCustomSubstance, mergeCustomSubstance } from './substanceActions';
 
@@ -76,6 +77,11 @@ describe('the goal of a custom substance', () => {
   const goal = buildLimitGoal({
     substanceKey: 'custom:edible',
     measure: { kind: 'baseUnit', unit: 'mg' },
+  });
+
+  test('makes a merge ask what its unit measures, also without a dose', () => {
+    const journal = buildSnapshot({ customSubstances: [source], goals: [goal] });
+    expect(listBasisChoices(journal, { source, target })).toMatchObject([{ unit: 'mg' }]);
   });
 
   test('follows a merge, with the basis of the merged doses', async () => {

@@ -30,10 +30,10 @@ export function Figure({ value, suffix }: FigureProps): ReactNode {
 }
 
 /** Returns the style of a child of `TileRow`. */
-export function useTileStyle(): ViewStyle {
+export function useTileStyle(): ViewStyle[] {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  return { ...styles.tile, flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.surface };
+  return [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.surface }];
 }
 
 interface TileProps extends FigureProps {

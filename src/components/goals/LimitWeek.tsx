@@ -10,7 +10,6 @@ import { useFirstWeekday } from '../../state/useFirstWeekday';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/ThemeContext';
 import { applyOpacity } from '../../ui/theme/tokens';
 
 const DOT_SIZE = 14;
@@ -21,7 +20,6 @@ const MAX_BAR_HEIGHT = 32;
  * their amounts, for a daily one. An unknown or future day is an outline.
  */
 export function LimitWeek({ goal, color }: { goal: LimitGoal; color: string }): ReactNode {
-  const { colors } = useTheme();
   const formatter = useFormatter();
   const history = useJournalHistory();
   const { currentRange } = getLimitRanges(goal, history.today, useFirstWeekday());
@@ -50,7 +48,7 @@ export function LimitWeek({ goal, color }: { goal: LimitGoal; color: string }): 
               { height: Math.max(DOT_SIZE, value * heightPerUnit) },
               coverage === 'none'
                 ? { borderWidth: 1, borderColor: applyOpacity(color, 0.35) }
-                : { backgroundColor: hasUse ? color : colors.surface },
+                : { backgroundColor: hasUse ? color : applyOpacity(color, 0.2) },
             ]}
           />
           <Text

@@ -13,11 +13,7 @@ export function StreakHeading({ title, text }: { title: string; text: StreakText
         <Text variant="caption" weight="semibold" color="accent">
           {title}
         </Text>
-        {text.count === null ? (
-          <Text variant="title">Not known yet</Text>
-        ) : (
-          <Headline {...text.count} />
-        )}
+        {text.count === null ? <Text variant="title">Unknown</Text> : <Headline {...text.count} />}
       </Column>
       <RecentDaysGrid dayStatuses={text.dayStatuses} />
     </Row>

@@ -1,5 +1,6 @@
 import { convertAmount } from '../dose/convertAmount';
 import { getBandBasis, inferDoseBasis, listBandUnits } from '../dose/doseBasis';
+import { listLimits } from '../goals/goals';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { isDoseOf } from '../pins/pins';
 import { UNITS, type BaseUnit, type Unit } from '../schemas/dose';
@@ -35,6 +36,9 @@ export function listBasisChoices(journal: JournalSnapshot, merge: SubstanceMerge
   const { customUnits } = getPreference(journal.substancePreferences, sourceKey);
   const usedUnits: BaseUnit[] = [
     ...customUnits.filter(({ amountPerUnit }) => amountPerUnit !== null),
+    ...listLimits(journal, sourceKey).flatMap(({ measure }) =>
+      measure.kind === 'baseUnit' ? measure : [],
+    ),
     ...journal.ingestions
       .filter(({ substanceKey, record }) => substanceKey === sourceKey && record.dose !== null)
       .map(({ record }) => record),

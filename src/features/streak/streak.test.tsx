@@ -17,7 +17,7 @@ describe('the question after an old import', () => {
     const services = await renderApp({ experiences });
     await pressButton('Dismiss');
     await restartApp(services);
-    await screen.findByText('Not known yet');
+    await screen.findByText('Unknown');
     expect(screen.queryByText('Sober, or not logged?')).toBeNull();
   });
 });
