@@ -8,6 +8,17 @@ export function buildUses(substance, dates, ingestion = {}) {
   );
 }
 
+/** `dosesByDate` maps a date to the dose on that day. */
+export function buildDoseHistory(substance, dosesByDate, ingestion = {}) {
+  return Object.entries(dosesByDate).flatMap(([date, dose]) =>
+    buildUses(substance, [date], { ...ingestion, dose }),
+  );
+}
+
+export function buildUnloggedGap(startDate, endDate) {
+  return { startDate, endDate, status: 'notLogged' };
+}
+
 /** `moodsByDate` maps a date to a mood level. */
 export function buildMoods(moodsByDate) {
   return Object.entries(moodsByDate).map(([date, mood]) => buildMoodEntry({ date, mood }));
@@ -19,6 +30,7 @@ export function buildStatistics(journal, { now = NOW, ...options } = {}) {
     period: 30,
     filter: 'all',
     firstWeekday: 1,
+    countryCode: 'US',
     ...options,
   });
 }

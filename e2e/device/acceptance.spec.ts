@@ -160,7 +160,7 @@ describe('10. malformed JSON', () => {
 
   test('leaves the experience count unchanged', async () => {
     await openTab('Stats');
-    await expect(await findByLabel(/Experience: 1\b.*/)).toExist();
+    await expect(await findByLabel(/Use: .* 1 experience\..*/)).toExist();
   });
 });
 
@@ -193,7 +193,7 @@ describe('12. without a network', () => {
     ['Journal', 'Sober streak'],
     ['Mood', 'Last 14 days'],
     ['Calendar', 'January 2027'],
-    ['Stats', 'Days with use'],
+    ['Stats', 'By substance'],
     ['Settings', 'Import history'],
   ])('the %s tab works', async (tabTitle, expectedText) => {
     await launchScenario('offline');

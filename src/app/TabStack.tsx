@@ -34,8 +34,13 @@ import { DisclaimerScreen } from '../features/settings/information/DisclaimerScr
 import { PrivacyPolicyScreen } from '../features/settings/information/PrivacyPolicyScreen';
 import { SupportScreen } from '../features/settings/information/SupportScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
-import { SubstanceHistoryScreen } from '../features/stats/history/SubstanceHistoryScreen';
+import {
+  getHistoryScreenOptions,
+  SubstanceHistoryScreen,
+} from '../features/stats/history/SubstanceHistoryScreen';
+import { MoodStatsScreen } from '../features/stats/mood/MoodStatsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
+import { UsageStatsScreen } from '../features/stats/usage/UsageStatsScreen';
 import { StreakExclusionsScreen } from '../features/streak/StreakExclusionsScreen';
 import { StreakScreen } from '../features/streak/StreakScreen';
 import { CombinationCheckScreen } from '../features/substances/combinationCheck/CombinationCheckScreen';
@@ -104,10 +109,12 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
 
       <Screen name="MoodEntry" component={MoodEntryScreen} />
 
+      <Screen name="UsageStats" component={UsageStatsScreen} options={{ title: 'Use' }} />
+      <Screen name="MoodStats" component={MoodStatsScreen} options={{ title: 'Mood' }} />
       <Screen
         name="SubstanceHistory"
         component={SubstanceHistoryScreen}
-        options={{ title: 'Your history' }}
+        options={getHistoryScreenOptions}
       />
 
       <Screen

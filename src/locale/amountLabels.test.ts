@@ -52,7 +52,7 @@ test.each([
   ['14.3 drinks a week', { value: 14.28, interval: 'week' }, US_DRINKS],
   ['0.25 mg THC a day', { value: 0.25, interval: 'day' }, MILLIGRAMS_THC],
 ])('formats the average "%s"', (expectedText, average, measure) => {
-  expect(formatAmountAverage(average, measure, formatter)).toBe(expectedText);
+  expect(formatAmountAverage({ ...average, measure }, formatter)).toBe(expectedText);
 });
 
 test.each([

@@ -146,21 +146,31 @@ export function formatMeasuredAmount(
   return markEstimate(text, isEstimate);
 }
 
-/** Returns text such as `10.4 cigarettes a day` or `14 drinks a week`. */
-export function formatAmountAverage(
-  { value, interval }: AmountAverage,
-  measure: Measure,
-  formatter: Formatter,
-): string {
-  const roundedValue = measure.kind === 'baseUnit' ? value : roundToTenths(value);
-  return `${formatMeasureValue(roundedValue, measure, formatter, 'compact')} a ${interval}`;
-}
-
 /** A mass or volume shows its unit, which can differ from that of the total: `500 mg`, `1 g`. */
 export function formatAxisValue(value: number, measure: Measure, formatter: Formatter): string {
   return measure.kind === 'baseUnit' && value > 0 && canScaleUnit(measure.unit)
     ? formatMeasureValue(value, { kind: 'baseUnit', unit: measure.unit }, formatter)
     : formatRoundedNumber(value, formatter);
+}
+
+/**
+ * Returns text such as `10.4 cigarettes a day` or `at least 14 drinks a week`. The style `number`
+ * is for use beside such a text, and keeps only the unit of a mass or volume: `21`, `800 mg`.
+ */
+export function formatAmountAverage(
+  { measure, value, interval, isEstimate, isLowerBound }: AmountAverage,
+  formatter: Formatter,
+  style: 'rate' | 'number' = 'rate',
+): string {
+  const roundedValue =
+    measure.kind === 'baseUnit' ? roundToThreeDigits(value) : roundToTenths(value);
+  const text = markEstimate(
+    style === 'rate'
+      ? `${formatMeasureValue(roundedValue, measure, formatter, 'compact')} a ${interval}`
+      : formatAxisValue(roundedValue, measure, formatter),
+    isEstimate,
+  );
+  return isLowerBound ? `at least ${text}` : text;
 }
 
 /** Returns an amount of ethanol in the region's standard drinks, or null for any other amount. */

@@ -22,12 +22,19 @@ test('a range over two years can wrap only between its dates', () => {
 });
 
 test('names a whole month', () => {
-  const bucket = { startDate: '2026-01-01', endDate: '2026-01-31', isPartial: false };
+  const bucket = { startDate: '2026-01-01', endDate: '2026-01-31', coverage: 'complete' };
   expect(formatBucket(bucket, 'month', TODAY, buildFormatter())).toBe('January 2026');
 });
 
+test('says that a week is unfinished', () => {
+  const bucket = { startDate: '2027-01-04', endDate: TODAY, coverage: 'unfinished' };
+  expect(formatBucket(bucket, 'week', TODAY, buildFormatter())).toBe(
+    'Jan\u00A04 – Jan\u00A08, so far',
+  );
+});
+
 test('gives the dates of a partial month', () => {
-  const bucket = { startDate: '2026-01-09', endDate: '2026-01-31', isPartial: true };
+  const bucket = { startDate: '2026-01-09', endDate: '2026-01-31', coverage: 'partial' };
   expect(formatBucket(bucket, 'month', TODAY, buildFormatter())).toBe(
     'Jan\u00A09 – Jan\u00A031,\u00A02026',
   );

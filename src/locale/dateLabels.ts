@@ -1,6 +1,7 @@
-import type { Bucket, BucketInterval } from '../domain/statistics/buckets';
+import type { Bucket, BucketInterval, TimeSeries } from '../domain/statistics/buckets';
 import type { DateRange } from '../domain/time/dateRange';
 import { getYear, type LocalDate } from '../domain/time/localDate';
+import type { DateStyle } from './datePatterns';
 import type { Formatter } from './formatter';
 
 /** A period of one year touches 13 months. More months need their year on the axis. */
@@ -30,32 +31,38 @@ export function formatDateRange(
     .join(' – ');
 }
 
+/** Names a complete interval, and gives the dates of an incomplete one: `Jan 4 – Jan 8, so far`. */
 export function formatBucket(
   bucket: Bucket,
   interval: BucketInterval,
   today: LocalDate,
   formatter: Formatter,
 ): string {
-  if (interval === 'week' || bucket.isPartial) {
+  const { startDate, coverage } = bucket;
+  if (coverage === 'unfinished') {
+    return `${formatDateRange(bucket, today, formatter)}, so far`;
+  }
+  if (interval === 'day') {
+    return formatter.formatDate(startDate, 'weekdayMonthDay');
+  }
+  if (interval === 'week' || coverage !== 'complete') {
     return formatDateRange(bucket, today, formatter);
   }
-  if (interval === 'year') {
-    return String(getYear(bucket.startDate));
-  }
-  return formatter.formatDate(
-    bucket.startDate,
-    interval === 'day' ? 'weekdayMonthDay' : 'longMonthYear',
-  );
+  return formatter.formatDate(startDate, interval === 'month' ? 'longMonthYear' : 'year');
 }
 
+/** Returns a short label for each bucket. */
 export function listAxisLabels(
-  buckets: readonly Bucket[],
-  interval: BucketInterval,
+  { buckets, interval }: TimeSeries<unknown>,
   formatter: Formatter,
 ): string[] {
-  const monthStyle = buckets.length > MAX_MONTHS_WITHOUT_YEAR ? 'monthYear' : 'month';
-  const style = interval === 'month' ? monthStyle : 'monthDay';
-  return buckets.map(({ startDate }) =>
-    interval === 'year' ? String(getYear(startDate)) : formatter.formatDate(startDate, style),
+  const styles: Record<BucketInterval, DateStyle> = {
+    day: 'monthDay',
+    week: 'monthDay',
+    month: buckets.length > MAX_MONTHS_WITHOUT_YEAR ? 'monthYear' : 'month',
+    year: 'year',
+  };
+  return buckets.map(({ startDate, coverage }) =>
+    coverage === 'unfinished' ? 'So far' : formatter.formatDate(startDate, styles[interval]),
   );
 }

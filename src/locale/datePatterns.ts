@@ -4,6 +4,7 @@ const SINGLE_FIELD_PATTERNS = {
   longWeekday: 'dddd',
   month: 'MMM',
   longMonth: 'MMMM',
+  year: 'YYYY',
 };
 
 /** dayjs patterns for each date order that a device can have. */

@@ -19,7 +19,7 @@ export function splitLimitValue(
 }
 
 /** Returns text such as `10 drinks a week` or `3 days a week`. */
-function formatLimit({ value, measure, interval }: Limit, formatter: Formatter): string {
+export function formatLimit({ value, measure, interval }: Limit, formatter: Formatter): string {
   return `${joinQuantity(splitLimitValue(value, measure, formatter))} a ${interval}`;
 }
 

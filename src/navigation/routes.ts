@@ -23,6 +23,9 @@ export type StackParamList = Record<TabRootName, undefined> & {
   /** `moodEntryId` names a stored entry or a draft. `date` and `mood` preset the form. */
   MoodEntry: { moodEntryId?: string; date?: LocalDate; mood?: MoodLevel };
 
+  UsageStats: { period: Period };
+  MoodStats: { period: Period };
+  /** Without `period` it opens on all time. */
   SubstanceHistory: { substanceKey: SubstanceKey; period?: Period };
 
   SubstanceLibrary: undefined;

@@ -66,9 +66,9 @@ function listCalendarDates(months, field) {
 }
 
 function listStatisticsDates(history, period) {
-  const options = { period, filter: 'all', firstWeekday: FIRST_WEEKDAY };
-  const { buckets } = getStatistics(history, options).ingestionsOverTime;
-  return buckets.filter(({ value }) => value.length > 0).map(({ startDate }) => startDate);
+  const options = { period, filter: 'all', firstWeekday: FIRST_WEEKDAY, countryCode: 'US' };
+  const { buckets } = getStatistics(history, options).usage.useDaysOverTime;
+  return buckets.filter(({ value }) => value > 0).map(({ startDate }) => startDate);
 }
 
 async function listCsvDates(history, period) {
@@ -119,10 +119,10 @@ test('Journal, Calendar, Stats and the CSV agree on the days with use, for any z
 
 test('Friday’s drinks in New York keep Friday’s mood on a phone in London', () => {
   const ingestions = [{ substance: 'Alcohol', time: '2027-01-01T21:00:00-05:00' }];
-  const { moodByUse } = buildStatistics({
+  const { mood } = buildStatistics({
     experiences: [buildExperience({ ingestions })],
     moodEntries: buildMoods({ '2027-01-01': 5, '2027-01-02': 1 }),
     timeZone: 'Europe/London',
   });
-  expect(moodByUse).toMatchObject({ useDays: { average: 5 }, nonUseDays: { average: 1 } });
+  expect(mood.byUse).toMatchObject({ useDays: { average: 5 }, nonUseDays: { average: 1 } });
 });

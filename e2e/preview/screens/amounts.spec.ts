@@ -35,6 +35,7 @@ async function openNextEntry(app, ingestion) {
 async function openHistory(app, name, experiences) {
   await app.openJournal({ experiences });
   await app.openTab('Stats');
+  await app.pressControl('radio', 'All time');
   await app.pressButton(new RegExp(`^${name}, `));
 }
 
@@ -76,13 +77,13 @@ testScreen('amount-history-counted', async (app) => {
     buildUses('Nicotine', [addDays('2027-01-04', index)], buildCount(count, 'cigarette')),
   );
   await openHistory(app, 'Nicotine', experiences);
-  return app.getText('52 cigarettes in total');
+  return app.getText(/^52 cigarettes in total/);
 });
 
 testScreen('amount-history-scaled', async (app) => {
   const dates = Array.from({ length: 300 }, (_, index) => addDays('2027-01-08', -index));
   await openHistory(app, 'Kratom', buildUses('Kratom', dates, { dose: 3744.325 }));
-  return app.getText('1.12 kg in total');
+  return app.getText(/^1.12 kg in total/);
 });
 
 testScreen('amount-merge', async (app) => {

@@ -2,6 +2,7 @@ import type { Ingestion } from '../schemas/ingestion';
 import type { Measure } from '../schemas/measure';
 import { getDrinkStandard } from './ethanol';
 import {
+  countDoses,
   findBaseMeasure,
   findCountedMeasure,
   getCustomUnits,
@@ -9,6 +10,7 @@ import {
   hasEthanolAmount,
   isMedication,
   type DoseJournal,
+  type DoseSum,
 } from './measures';
 
 /** The order of measures that cover equally many doses. */
@@ -21,14 +23,14 @@ const KIND_RANKS: Record<Measure['kind'], number> = {
 /** A count of tablets would hide a change of their strength. */
 const MEDICATION_KIND_RANKS = { ...KIND_RANKS, baseUnit: 1, countedUnit: 2 };
 
-const DOSE_COUNT: Measure = { kind: 'doseCount' };
+export const DOSE_COUNT: Measure = { kind: 'doseCount' };
 
 /**
  * Returns the measures in which `ingestions` can be read, the one that covers the most doses first.
  * The number of doses stands in for the unknown ones. A mass takes the unit of its first ingestion.
  */
 export function listMeasures(
-  ingestions: readonly Ingestion[],
+  ingestions: readonly (Ingestion | DoseSum)[],
   journal: DoseJournal,
   countryCode: string,
 ): Measure[] {
@@ -49,7 +51,7 @@ export function listMeasures(
   return groups
     .sort(
       (first, second) =>
-        second.members.length - first.members.length ||
+        countDoses(second.members) - countDoses(first.members) ||
         ranks[first.measure.kind] - ranks[second.measure.kind],
     )
     .map(({ measure }) => measure);

@@ -29,9 +29,22 @@ export interface MeasuredAmount {
   unmeasuredCount: number;
 }
 
+/** Several doses in the same units, as one ingestion with their sum. */
+export interface DoseSum extends Ingestion {
+  doseCount: number;
+}
+
 interface MeasureGroup {
   measure: Measure;
   members: Ingestion[];
+}
+
+function getDoseCount(ingestion: Ingestion | DoseSum): number {
+  return 'doseCount' in ingestion ? ingestion.doseCount : 1;
+}
+
+export function countDoses(ingestions: readonly (Ingestion | DoseSum)[]): number {
+  return ingestions.reduce((count, ingestion) => count + getDoseCount(ingestion), 0);
 }
 
 export function isMedication(
@@ -116,7 +129,7 @@ function measureDose(
 
 /** Adds up the doses that `measure` can express, and counts the others. */
 export function measureDoses(
-  ingestions: readonly Ingestion[],
+  ingestions: readonly (Ingestion | DoseSum)[],
   measure: Measure,
   journal: DoseJournal,
 ): MeasuredAmount {
@@ -129,12 +142,12 @@ export function measureDoses(
     const value = measureDose(ingestion, measure, customUnits);
     if (value !== null) {
       sum += value;
-      measuredCount += 1;
+      measuredCount += getDoseCount(ingestion);
       isEstimate ||= ingestion.isEstimate && measure.kind !== 'doseCount';
       isTyped = measuredCount === 1 && value === ingestion.dose;
     }
   }
-  const unmeasuredCount = ingestions.length - measuredCount;
+  const unmeasuredCount = countDoses(ingestions) - measuredCount;
   return { measure, value: roundDose(sum), isEstimate, isTyped, measuredCount, unmeasuredCount };
 }
 

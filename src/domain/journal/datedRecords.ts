@@ -2,7 +2,7 @@ import { memoize } from '../../lib/memoize';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
-import { getJournalDate } from '../time/journalDate';
+import { getJournalDate, getStoredHour } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
 import type { TimeRange } from '../time/timeRange';
 
@@ -16,6 +16,8 @@ export interface DatedIngestion {
   timeMs: number;
   /** The journal date. After travel, a later ingestion can have an earlier date. */
   date: LocalDate;
+  /** The clock hour at which it was logged. */
+  hour: number;
 }
 
 export interface DatedExperience {
@@ -27,10 +29,11 @@ export interface DatedExperience {
   ingestions: readonly DatedIngestion[];
 }
 
-/** Equal keys share one string, so that a lookup in a set or map compares no characters. */
+// Equal keys and dates share one string, so that a comparison or a lookup reads no characters.
 const getSharedSubstanceKey = memoize((kind: SubstanceRef['kind']) =>
   memoize((id: string) => toSubstanceKey({ kind, id })),
 );
+const getSharedDate = memoize((date: LocalDate) => date);
 
 export function toDatedIngestion(
   record: Ingestion,
@@ -44,7 +47,8 @@ export function toDatedIngestion(
     isInDailyLog,
     substanceKey: getSharedSubstanceKey(record.substanceRef.kind)(record.substanceRef.id),
     timeMs: Date.parse(record.time),
-    date: getJournalDate(record.time, dayStartHour),
+    date: getSharedDate(getJournalDate(record.time, dayStartHour)),
+    hour: getStoredHour(record.time),
   };
 }
 

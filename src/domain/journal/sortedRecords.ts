@@ -2,9 +2,9 @@
 // A date range is not: after travel, the dates of ingestions are only approximately in order.
 
 import { findPartitionIndex } from '../../lib/arrays/sortedArray';
-import type { MoodEntry } from '../schemas/moodEntry';
 import { getEnclosingRange, type DateRange } from '../time/dateRange';
 import { DAY_MS } from '../time/durations';
+import { toEpochDay, type LocalDate } from '../time/localDate';
 import type { DatedIngestion } from './datedRecords';
 import type { JournalSnapshot } from './snapshot';
 
@@ -14,13 +14,14 @@ import type { JournalSnapshot } from './snapshot';
  */
 const MAX_DATE_DISTANCE_MS = 3 * DAY_MS;
 
-export function sliceByDateRange(
-  moodEntries: readonly MoodEntry[],
+/** `items` are sorted by date, newest first. */
+export function sliceByDateRange<Item extends { date: LocalDate }>(
+  items: readonly Item[],
   { startDate, endDate }: DateRange,
-): MoodEntry[] {
-  return moodEntries.slice(
-    findPartitionIndex(moodEntries, ({ date }) => date > endDate),
-    findPartitionIndex(moodEntries, ({ date }) => date >= startDate),
+): Item[] {
+  return items.slice(
+    findPartitionIndex(items, ({ date }) => date > endDate),
+    findPartitionIndex(items, ({ date }) => date >= startDate),
   );
 }
 
@@ -46,13 +47,23 @@ export function listIngestionsBetween(
 /** Returns the ingestions whose journal date is in `range`, newest first. */
 export function listIngestionsOnDates(
   ingestions: readonly DatedIngestion[],
-  { startDate, endDate }: DateRange,
+  range: DateRange,
 ): DatedIngestion[] {
-  return listIngestionsBetween(
-    { ingestions },
-    Date.parse(startDate) - MAX_DATE_DISTANCE_MS,
-    Date.parse(endDate) + MAX_DATE_DISTANCE_MS,
-  ).filter(({ date }) => startDate <= date && date <= endDate);
+  const listMatches = (startMs: number, endMs: number): DatedIngestion[] =>
+    listIngestionsBetween({ ingestions }, startMs, endMs).filter(
+      ({ date }) => range.startDate <= date && date <= range.endDate,
+    );
+  const outerStartMs = toEpochDay(range.startDate) * DAY_MS - MAX_DATE_DISTANCE_MS;
+  const outerEndMs = toEpochDay(range.endDate) * DAY_MS + MAX_DATE_DISTANCE_MS;
+  // Between these two times, every date is in the range.
+  const innerStartMs = outerStartMs + 2 * MAX_DATE_DISTANCE_MS;
+  const innerEndMs = outerEndMs - 2 * MAX_DATE_DISTANCE_MS;
+  return innerStartMs >= innerEndMs
+    ? listMatches(outerStartMs, outerEndMs)
+    : listMatches(innerEndMs, outerEndMs).concat(
+        listIngestionsBetween({ ingestions }, innerStartMs, innerEndMs),
+        listMatches(outerStartMs, innerStartMs),
+      );
 }
 
 /** Returns the range from the earliest journal date to the latest, or null without an ingestion. */

@@ -1,67 +1,175 @@
-import { measureDoses, type DoseJournal, type MeasuredAmount } from '../dose/measures';
-import { listRecords, type DatedIngestion } from '../journal/datedRecords';
-import { getDateSpan, listIngestionsOnDates } from '../journal/sortedRecords';
+import { DOSE_COUNT, listMeasures } from '../dose/defaultMeasure';
+import { roundDose } from '../dose/roundDose';
+import type { DatedIngestion } from '../journal/datedRecords';
+import type { JournalHistory } from '../journal/history';
+import { listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Measure } from '../schemas/measure';
-import { countDaysInRange, type DateRange } from '../time/dateRange';
-import { DAYS_PER_WEEK } from '../time/durations';
-import { createTimeSeries, type TimeSeries } from './buckets';
-import { countTotals } from './counts';
+import type { SubstanceKey } from '../schemas/substanceRef';
+import { listKnownRanges } from '../streak/knownDays';
+import { clipRanges, countDaysInRanges, subtractRanges, type DateRange } from '../time/dateRange';
+import { getWeekStart, type LocalDate } from '../time/localDate';
+import {
+  AVERAGE_DAY_COUNTS,
+  createTimeSeries,
+  listCompleteRanges,
+  type SeriesOptions,
+  type TimeSeries,
+} from './buckets';
+import {
+  measureTally,
+  mergeTallies,
+  tallyDoses,
+  type DoseTally,
+  type PeriodAmount,
+} from './doseTally';
+import { getPreviousRange } from './period';
 
-export interface AmountAverage {
-  value: number;
+/** An average of fewer days would present one weekend as a habit. */
+const MIN_REGULAR_USE_DAY_COUNT = 3;
+
+export interface AmountAverage extends Pick<PeriodAmount, 'measure' | 'value' | 'isEstimate'> {
   interval: 'day' | 'week';
-  /** The number of days that the average covers. */
-  dayCount: number;
+  /** The number of complete days or weeks that the average covers. */
+  intervalCount: number;
+  useDayCount: number;
+  /** True if they have a dose that the measure cannot express. */
+  isLowerBound: boolean;
 }
 
-export interface AmountHistory {
-  total: MeasuredAmount;
-  /** Null without a measured dose, or if it would cover one day. */
+export interface PeriodAmounts {
+  total: PeriodAmount;
+  /** Null for use that is too rare to have one. */
   average: AmountAverage | null;
-  amountsOverTime: TimeSeries<MeasuredAmount>;
+  knownDayCount: number;
 }
 
-interface AmountHistoryOptions {
-  measure: Measure;
+export interface AmountHistory extends PeriodAmounts {
+  /** The measures in which the amounts can be read. The first is the default. */
+  measures: Measure[];
+  /** Of the range of equal length before. Null if it is unknown, or before the first use. */
+  previous: PeriodAmounts | null;
+  amountsOverTime: TimeSeries<PeriodAmount>;
+}
+
+export interface AmountOptions extends SeriesOptions {
+  /** Selects the standard drink. */
+  countryCode: string;
+  /** Replaces the default measure. */
+  measure?: Measure;
+}
+
+interface AverageSource {
   range: DateRange;
+  total: PeriodAmount;
+  knownRanges: readonly DateRange[];
+  getAmount: (range: DateRange) => PeriodAmount;
+  firstUseDate: LocalDate;
+  today: LocalDate;
   firstWeekday: number;
 }
 
-/** The average is daily if most days have use, or if it covers less than a week. */
-function getAmountAverage(
-  totalValue: number,
-  dayCount: number,
-  useDayCount: number,
-): AmountAverage {
-  const dailyValue = totalValue / dayCount;
-  return useDayCount > dayCount / 2 || dayCount < DAYS_PER_WEEK
-    ? { value: dailyValue, interval: 'day', dayCount }
-    : { value: dailyValue * DAYS_PER_WEEK, interval: 'week', dayCount };
-}
-
-/** Days before the first ingestion are unknown, so an average leaves them out. */
-function countKnownDays(pastIngestions: readonly DatedIngestion[], range: DateRange): number {
-  const firstDate = getDateSpan(pastIngestions)?.startDate;
-  const startsInRange = firstDate !== undefined && firstDate > range.startDate;
-  return countDaysInRange(startsInRange ? { ...range, startDate: firstDate } : range);
-}
-
-/** Adds up the past ingestions of one substance, in `range` and in each of its intervals. */
-export function getAmountHistory(
-  pastIngestions: readonly DatedIngestion[],
-  journal: DoseJournal,
-  { measure, range, firstWeekday }: AmountHistoryOptions,
-): AmountHistory {
-  const measureIngestions = (ingestions: readonly DatedIngestion[]): MeasuredAmount =>
-    measureDoses(listRecords(ingestions), measure, journal);
-  const periodIngestions = listIngestionsOnDates(pastIngestions, range);
-  const total = measureIngestions(periodIngestions);
-  const dayCount = countKnownDays(pastIngestions, range);
-  const { useDayCount } = countTotals(periodIngestions);
-  const hasAverage = total.measuredCount > 0 && dayCount > 1;
+/** Averages the complete intervals from that of the first use on. Null without an amount in them. */
+function getAverage(
+  interval: AmountAverage['interval'],
+  source: AverageSource,
+): AmountAverage | null {
+  const { range, total, knownRanges, getAmount, firstUseDate, today, firstWeekday } = source;
+  const startDate = interval === 'week' ? getWeekStart(firstUseDate, firstWeekday) : firstUseDate;
+  const rangesSinceFirstUse = clipRanges(knownRanges, { startDate, endDate: today });
+  const completeRanges = listCompleteRanges(rangesSinceFirstUse, interval, source);
+  const intervalCount = countDaysInRanges(completeRanges) / AVERAGE_DAY_COUNTS[interval];
+  // Subtracting the few omitted days from the total avoids a second pass over all the others.
+  const omittedAmounts = subtractRanges(range, completeRanges).map(getAmount);
+  const getRemainder = (
+    field: 'value' | 'measuredCount' | 'unmeasuredCount' | 'useDayCount',
+  ): number =>
+    omittedAmounts.reduce((remainder, amount) => remainder - amount[field], total[field]);
+  if (getRemainder('measuredCount') === 0) {
+    return null;
+  }
   return {
-    total,
-    average: hasAverage ? getAmountAverage(total.value, dayCount, useDayCount) : null,
-    amountsOverTime: createTimeSeries(periodIngestions, range, firstWeekday, measureIngestions),
+    measure: total.measure,
+    value: roundDose(getRemainder('value') / intervalCount),
+    isEstimate: total.isEstimate,
+    interval,
+    intervalCount,
+    useDayCount: getRemainder('useDayCount'),
+    isLowerBound: getRemainder('unmeasuredCount') > 0,
+  };
+}
+
+/** Returns the average if there is more than one day with use for every two intervals. */
+function getRegularAverage(
+  interval: AmountAverage['interval'],
+  source: AverageSource,
+): AmountAverage | null {
+  const average = getAverage(interval, source);
+  const isRegular =
+    average !== null &&
+    average.useDayCount >= MIN_REGULAR_USE_DAY_COUNT &&
+    average.useDayCount > average.intervalCount / 2;
+  return isRegular ? average : null;
+}
+
+/** Without `interval`, the average has the shortest one in which the use is regular. */
+function getPeriodAmounts(
+  source: AverageSource,
+  interval?: AmountAverage['interval'],
+): PeriodAmounts {
+  return {
+    total: source.total,
+    average:
+      interval === undefined
+        ? (getRegularAverage('day', source) ?? getRegularAverage('week', source))
+        : getAverage(interval, source),
+    knownDayCount: countDaysInRanges(source.knownRanges),
+  };
+}
+
+/** `ingestions` are those of one substance, in at least the range and the one before it. */
+export function getAmountHistory(
+  history: JournalHistory,
+  substanceKey: SubstanceKey,
+  ingestions: readonly DatedIngestion[],
+  options: AmountOptions,
+): AmountHistory {
+  const { pastDays, today } = history;
+  const { range, firstWeekday, countryCode } = options;
+  const knownRanges = listKnownRanges(history, (key) => key === substanceKey);
+  const firstUseDate =
+    pastDays.find(({ substanceKeys }) => substanceKeys.includes(substanceKey))?.date ?? today;
+  const getTally = (dateRange: DateRange): DoseTally =>
+    tallyDoses(listIngestionsOnDates(ingestions, dateRange));
+
+  const series = createTimeSeries(options, { knownRanges, today }, getTally);
+  const tally = mergeTallies(series.buckets.map(({ value }) => value));
+  const previousRange = getPreviousRange(range);
+  const previousTally = getTally(previousRange);
+  const { sums } = tally.useDayCount > 0 ? tally : previousTally;
+  const measures = listMeasures(sums.toReversed(), history, countryCode);
+  const measure = options.measure ?? measures[0] ?? DOSE_COUNT;
+  const toAmount = (doseTally: DoseTally): PeriodAmount =>
+    measureTally(doseTally, measure, history);
+
+  const createSource = (dateRange: DateRange, doseTally: DoseTally): AverageSource => ({
+    range: dateRange,
+    total: toAmount(doseTally),
+    knownRanges: clipRanges(knownRanges, dateRange),
+    getAmount: (omittedRange) => toAmount(getTally(omittedRange)),
+    firstUseDate,
+    today,
+    firstWeekday,
+  });
+  const current = getPeriodAmounts(createSource(range, tally));
+  const previousSource = createSource(previousRange, previousTally);
+  const hasPrevious = previousSource.knownRanges.length > 0 && firstUseDate < range.startDate;
+  return {
+    ...current,
+    measures,
+    previous: hasPrevious ? getPeriodAmounts(previousSource, current.average?.interval) : null,
+    amountsOverTime: {
+      ...series,
+      buckets: series.buckets.map((bucket) => ({ ...bucket, value: toAmount(bucket.value) })),
+    },
   };
 }

@@ -1,8 +1,8 @@
-import { buildStatistics, buildUses } from '../../../test/statisticsBuilders';
+import { buildStatistics, buildUnloggedGap, buildUses } from '../../../test/statisticsBuilders';
 
-function getSeries(dates, options = {}) {
-  const experiences = buildUses('Alcohol', dates);
-  return buildStatistics({ experiences }, { period: 'all', ...options }).ingestionsOverTime;
+function getSeries(dates, { settings, ...options } = {}) {
+  const journal = { experiences: buildUses('Alcohol', dates), settings };
+  return buildStatistics(journal, { period: 'all', ...options }).usage.useDaysOverTime;
 }
 
 test.each([
@@ -15,14 +15,30 @@ test.each([
   expect([series.buckets.length, series.interval]).toEqual([length, interval]);
 });
 
-test('clips the first and the last bucket to the period', () => {
-  const { buckets } = getSeries(['2023-06-15']);
-  expect(buckets).toMatchObject([
-    { startDate: '2023-06-15', endDate: '2023-12-31', isPartial: true },
-    { startDate: '2024-01-01', endDate: '2024-12-31', isPartial: false },
-    { startDate: '2025-01-01', endDate: '2025-12-31', isPartial: false },
-    { startDate: '2026-01-01', endDate: '2026-12-31', isPartial: false },
-    { startDate: '2027-01-01', endDate: '2027-01-08', isPartial: true },
+test('marks a first bucket that the period cuts, and a last one that is unfinished', () => {
+  expect(getSeries(['2023-06-15']).buckets).toMatchObject([
+    { startDate: '2023-06-15', endDate: '2023-12-31', coverage: 'partial' },
+    { startDate: '2024-01-01', endDate: '2024-12-31', coverage: 'complete' },
+    { startDate: '2025-01-01', endDate: '2025-12-31', coverage: 'complete' },
+    { startDate: '2026-01-01', endDate: '2026-12-31', coverage: 'complete' },
+    { startDate: '2027-01-01', endDate: '2027-01-08', coverage: 'unfinished' },
+  ]);
+});
+
+test('a week is unfinished on its last day', () => {
+  const { buckets } = getSeries(['2026-01-01'], { period: 90, firstWeekday: 6 });
+  expect(buckets.at(-1)).toMatchObject({ startDate: '2027-01-02', coverage: 'unfinished' });
+});
+
+test('a week in a gap is unknown, and one that the gap touches is partial', () => {
+  const settings = { markedGaps: [buildUnloggedGap('2026-12-02', '2026-12-20')] };
+  const { buckets } = getSeries(['2026-11-23', '2026-12-01', '2026-12-21'], { settings });
+  expect(buckets.slice(0, 5).map(({ coverage }) => coverage)).toEqual([
+    'complete',
+    'partial',
+    'unknown',
+    'unknown',
+    'complete',
   ]);
 });
 
@@ -37,21 +53,5 @@ test.each([
 
 test('February of a leap year includes its 29th day', () => {
   const { buckets } = getSeries(['2024-02-01', '2024-02-29', '2024-03-01']);
-  expect(buckets[0]).toMatchObject({ endDate: '2024-02-29', value: [{ count: 2 }] });
-});
-
-test('counts each substance in each bucket, and keeps empty buckets', () => {
-  const experiences = [
-    ...buildUses('Alcohol', ['2027-01-06', '2027-01-06', '2027-01-08']),
-    ...buildUses('Cannabis', ['2027-01-06']),
-  ];
-  const { buckets } = buildStatistics({ experiences }, { period: 'all' }).ingestionsOverTime;
-  expect(buckets.map(({ value }) => value)).toMatchObject([
-    [
-      { name: 'Cannabis', count: 1 },
-      { name: 'Alcohol', count: 2 },
-    ],
-    [],
-    [{ name: 'Alcohol', count: 1 }],
-  ]);
+  expect(buckets[0]).toMatchObject({ endDate: '2024-02-29', value: 2 });
 });

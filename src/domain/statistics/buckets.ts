@@ -1,21 +1,46 @@
-import type { DatedIngestion } from '../journal/datedRecords';
-import { listIngestionsOnDates } from '../journal/sortedRecords';
-import { countDaysInRange, type DateRange } from '../time/dateRange';
+import { clipRanges, countDaysInRange, type DateRange } from '../time/dateRange';
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../time/durations';
-import { addDays, addMonths, getMonthStart, getWeekStart, type LocalDate } from '../time/localDate';
+import {
+  addDays,
+  addMonths,
+  getEarlierDate,
+  getLaterDate,
+  getMonthStart,
+  getWeekStart,
+  type LocalDate,
+} from '../time/localDate';
 
 export type BucketInterval = 'day' | 'week' | 'month' | 'year';
 
-/** One calendar interval, which a chart draws as one bar. */
+/**
+ * How much of its calendar interval a bucket has data for. It is `unfinished` until its last day
+ * has ended, and `partial` if the range cuts it or some of its days are unknown.
+ */
+export type Coverage = 'complete' | 'unfinished' | 'partial' | 'unknown';
+
+/** The part of one calendar interval that is in the range. A chart draws it as one bar or point. */
 export interface Bucket extends DateRange {
-  /** True if the period includes only a part of the interval. */
-  isPartial: boolean;
+  coverage: Coverage;
 }
 
 export interface TimeSeries<Value> {
+  range: DateRange;
   interval: BucketInterval;
   /** Oldest first, without gaps. */
   buckets: (Bucket & { value: Value })[];
+}
+
+export interface SeriesOptions {
+  range: DateRange;
+  firstWeekday: number;
+  /** By default, the result of `selectInterval`. */
+  interval?: BucketInterval;
+}
+
+interface KnownDays {
+  /** Oldest first. No two of them touch. */
+  knownRanges: readonly DateRange[];
+  today: LocalDate;
 }
 
 interface IntervalRule {
@@ -33,50 +58,76 @@ const INTERVAL_RULES: Record<BucketInterval, IntervalRule> = {
   },
 };
 
+export const AVERAGE_DAY_COUNTS: Record<BucketInterval, number> = {
+  day: 1,
+  week: DAYS_PER_WEEK,
+  month: 365 / MONTHS_PER_YEAR,
+  year: 365,
+};
+
 /** The longest range of each interval. A chart on a small phone has room for about 40 bars. */
 const MAX_DAY_COUNTS = [
   { interval: 'day', maxDayCount: 35 },
-  { interval: 'week', maxDayCount: 26 * DAYS_PER_WEEK },
-  { interval: 'month', maxDayCount: 3 * 365 },
+  { interval: 'week', maxDayCount: 26 * AVERAGE_DAY_COUNTS.week },
+  { interval: 'month', maxDayCount: 3 * AVERAGE_DAY_COUNTS.year },
 ] as const;
 
-function selectInterval(range: DateRange): BucketInterval {
+export function selectInterval(range: DateRange): BucketInterval {
   const dayCount = countDaysInRange(range);
   return MAX_DAY_COUNTS.find(({ maxDayCount }) => dayCount <= maxDayCount)?.interval ?? 'year';
 }
 
-function listBuckets(range: DateRange, interval: BucketInterval, firstWeekday: number): Bucket[] {
+function getCoverage(
+  { startDate, endDate }: DateRange,
+  { knownRanges, today }: KnownDays,
+): Coverage {
+  const lastKnownRange = knownRanges.findLast((known) => known.startDate <= endDate);
+  if (lastKnownRange === undefined || lastKnownRange.endDate < startDate) {
+    return 'unknown';
+  }
+  if (getEarlierDate(lastKnownRange.endDate, endDate) >= today) {
+    return 'unfinished';
+  }
+  return lastKnownRange.startDate <= startDate && lastKnownRange.endDate >= endDate
+    ? 'complete'
+    : 'partial';
+}
+
+/** Splits a range into calendar intervals, and gives each the value that `getValue` returns. */
+export function createTimeSeries<Value>(
+  { range, firstWeekday, interval = selectInterval(range) }: SeriesOptions,
+  { knownRanges, today }: KnownDays,
+  getValue: (bucketRange: DateRange) => Value,
+): TimeSeries<Value> {
   const { getStart, getNextStart } = INTERVAL_RULES[interval];
-  const buckets: Bucket[] = [];
+  const knownDays = { knownRanges: clipRanges(knownRanges, range), today };
+  const buckets: TimeSeries<Value>['buckets'] = [];
   let startDate = getStart(range.startDate, firstWeekday);
   while (startDate <= range.endDate) {
     const nextStartDate = getNextStart(startDate);
     const endDate = addDays(nextStartDate, -1);
-    const isStartClipped = startDate < range.startDate;
-    const isEndClipped = endDate > range.endDate;
-    buckets.push({
-      startDate: isStartClipped ? range.startDate : startDate,
-      endDate: isEndClipped ? range.endDate : endDate,
-      isPartial: isStartClipped || isEndClipped,
-    });
+    const bucketRange = {
+      startDate: getLaterDate(startDate, range.startDate),
+      endDate: getEarlierDate(endDate, range.endDate),
+    };
+    const coverage = getCoverage({ startDate, endDate }, knownDays);
+    buckets.push({ ...bucketRange, coverage, value: getValue(bucketRange) });
     startDate = nextStartDate;
   }
-  return buckets;
+  return { range, interval, buckets };
 }
 
-/** Splits `range` into intervals that depend on its length, and aggregates `ingestions` in each. */
-export function createTimeSeries<Value>(
-  ingestions: readonly DatedIngestion[],
-  range: DateRange,
-  firstWeekday: number,
-  aggregateIngestions: (ingestions: readonly DatedIngestion[]) => Value,
-): TimeSeries<Value> {
-  const interval = selectInterval(range);
-  return {
-    interval,
-    buckets: listBuckets(range, interval, firstWeekday).map((bucket) => ({
-      ...bucket,
-      value: aggregateIngestions(listIngestionsOnDates(ingestions, bucket)),
-    })),
-  };
+/** Shortens each of `ranges` to its whole days or weeks that have ended, and drops empty ones. */
+export function listCompleteRanges(
+  ranges: readonly DateRange[],
+  interval: 'day' | 'week',
+  { today, firstWeekday }: { today: LocalDate; firstWeekday: number },
+): DateRange[] {
+  const { getStart, getNextStart } = INTERVAL_RULES[interval];
+  return ranges
+    .map(({ startDate, endDate }) => ({
+      startDate: getNextStart(getStart(addDays(startDate, -1), firstWeekday)),
+      endDate: addDays(getStart(getEarlierDate(addDays(endDate, 1), today), firstWeekday), -1),
+    }))
+    .filter(({ startDate, endDate }) => startDate <= endDate);
 }

@@ -9,7 +9,7 @@ describe('period', () => {
     ['all', '2020-02-29'],
   ])('the period %s runs from %s to today', (period, startDate) => {
     const experiences = buildUses('Alcohol', ['2020-02-29']);
-    expect(buildStatistics({ experiences }, { period }).range).toEqual({
+    expect(buildStatistics({ experiences }, { period }).usage.useDaysOverTime.range).toEqual({
       startDate,
       endDate: '2027-01-08',
     });
@@ -22,19 +22,19 @@ describe('period', () => {
     ['2027-01-08T21:42:00+01:00', 0],
   ])('at 21:41, 30 days count an ingestion at %s as %i', (time, expectedCount) => {
     const experiences = [buildExperience({ ingestions: [{ time }] })];
-    expect(buildStatistics({ experiences }).totals.ingestionCount).toBe(expectedCount);
+    expect(buildStatistics({ experiences }).usage.totals.useDayCount).toBe(expectedCount);
   });
 
   test('includes an ingestion by its own date, not by the date in the current zone', () => {
     const experiences = [buildExperience({ ingestions: [{ time: '2026-12-10T01:00:00+01:00' }] })];
-    const { totals } = buildStatistics({ experiences, timeZone: 'America/New_York' });
-    expect(totals.ingestionCount).toBe(1);
+    const { totals } = buildStatistics({ experiences, timeZone: 'America/New_York' }).usage;
+    expect(totals.useDayCount).toBe(1);
   });
 
   test('ends on the date of a past ingestion that is dated after today', () => {
     const experiences = [buildExperience({ ingestions: [{ time: '2027-01-09T01:00:00+09:00' }] })];
-    expect(buildStatistics({ experiences })).toMatchObject({
-      range: { startDate: '2026-12-11', endDate: '2027-01-09' },
+    expect(buildStatistics({ experiences }).usage).toMatchObject({
+      useDaysOverTime: { range: { endDate: '2027-01-09' } },
       totals: { useDayCount: 1 },
     });
   });
@@ -49,7 +49,7 @@ describe('period', () => {
       experiences: buildUses('Alcohol', ['2027-01-01']),
       moodEntries: buildMoods({ '2019-05-01': 4 }),
     };
-    expect(buildStatistics(journal, { period: 'all' }).overallMood.dayCount).toBe(1);
+    expect(buildStatistics(journal, { period: 'all' }).mood.overall.dayCount).toBe(1);
   });
 });
 
@@ -68,49 +68,18 @@ describe('filter', () => {
     ['allButExcluded', 3],
     ['reference:alcohol', 2],
   ])('%s has %i days with use', (filter, expectedCount) => {
-    expect(buildStatistics(journal, { filter }).totals.useDayCount).toBe(expectedCount);
+    expect(buildStatistics(journal, { filter }).usage.totals.useDayCount).toBe(expectedCount);
+  });
+
+  test('keeps the substances that do not pass it in a list of their own', () => {
+    expect(buildStatistics(journal, { filter: 'allButExcluded' })).toMatchObject({
+      substances: [{ name: 'Alcohol' }, { name: 'Cannabis' }],
+      otherSubstances: [{ name: 'Caffeine' }],
+    });
   });
 
   test('does not change the sober streak', () => {
     const { streakSummary } = buildStatistics(journal, { filter: 'reference:alcohol' });
     expect(streakSummary.current.dayCount).toBe(5);
-  });
-});
-
-describe('previous period', () => {
-  test('counts the 30 days before the period', () => {
-    const dates = ['2026-11-09', '2026-11-10', '2026-12-09', '2026-12-09', '2026-12-10'];
-    expect(buildStatistics({ experiences: buildUses('Alcohol', dates) }).previousTotals).toEqual({
-      experienceCount: 3,
-      ingestionCount: 3,
-      useDayCount: 2,
-    });
-  });
-
-  test('is absent when the first ingestion is after its start', () => {
-    const experiences = buildUses('Alcohol', ['2026-11-11', '2027-01-01']);
-    expect(buildStatistics({ experiences }).previousTotals).toBeNull();
-  });
-
-  test('is not covered by an older mood', () => {
-    const journal = {
-      experiences: buildUses('Alcohol', ['2027-01-01']),
-      moodEntries: buildMoods({ '2025-01-01': 3 }),
-    };
-    expect(buildStatistics(journal).previousTotals).toBeNull();
-  });
-
-  test('is covered by an older ingestion that the filter hides', () => {
-    const experiences = [
-      ...buildUses('Caffeine', ['2026-11-10']),
-      ...buildUses('Alcohol', ['2027-01-01']),
-    ];
-    const { previousTotals } = buildStatistics({ experiences }, { filter: 'reference:alcohol' });
-    expect(previousTotals.ingestionCount).toBe(0);
-  });
-
-  test('is absent for all time', () => {
-    const experiences = buildUses('Alcohol', ['2020-01-01', '2027-01-01']);
-    expect(buildStatistics({ experiences }, { period: 'all' }).previousTotals).toBeNull();
   });
 });

@@ -1,93 +1,72 @@
+import type { MoodScale } from '../schemas/moodEntry';
 import type { JournalHistory } from '../journal/history';
-import { listUseDates } from '../journal/loggedDays';
-import { getDateSpan, listIngestionsOnDates, sliceByDateRange } from '../journal/sortedRecords';
+import { findTrackingStartDate } from '../streak/knownDays';
 import { getSoberStreak } from '../streak/soberStreak';
 import type { StreakSummary } from '../streak/streak';
-import type { DateRange } from '../time/dateRange';
-import { createTimeSeries, type TimeSeries } from './buckets';
-import {
-  countBySubstance,
-  countByWeekday,
-  countTotals,
-  mergeSubstanceCounts,
-  type SubstanceCount,
-  type Totals,
-  type WeekdayCount,
-} from './counts';
-import { getMoodByUse, type MoodByUse } from './moodByUse';
-import {
-  countByMood,
-  getMoodAverage,
-  getMoodByTag,
-  type MoodAverage,
-  type MoodCount,
-  type TagMood,
-} from './moodStatistics';
-import { getPeriodRange, getPreviousRange, type Period } from './period';
+import { getScaleStatistics, type ScaleStatistics } from './moodStatistics';
+import { getRecordedRange, type Period, type StatisticsScope } from './period';
 import { createFilterPredicate, type SubstanceFilter } from './substanceFilter';
+import { listSubstanceStatistics, type SubstanceStatistics } from './substanceStatistics';
+import { getUsageStatistics, type UsageStatistics } from './usageStatistics';
 
-interface StatisticsOptions {
+/** What the user has chosen on a Stats screen. */
+interface ScopeOptions {
   period: Period;
   filter: SubstanceFilter;
   firstWeekday: number;
 }
 
+/** The figures of the Stats screen. */
 export interface Statistics {
-  /** For all time, it starts with the first ingestion. Older moods still count. */
-  range: DateRange;
-  totals: Totals;
-  /** Null unless the journal covers the whole previous period. */
-  previousTotals: Totals | null;
-  ingestionsBySubstance: SubstanceCount[];
-  ingestionsOverTime: TimeSeries<SubstanceCount[]>;
-  useDaysByWeekday: WeekdayCount[];
-  overallMood: MoodAverage;
-  /** Null if no ingestion of any date passes the filter. */
-  moodByUse: MoodByUse | null;
-  moodDistribution: MoodCount[];
-  moodByTag: TagMood[];
+  usage: UsageStatistics;
+  mood: ScaleStatistics;
   /** Independent of the period and the filter. */
   streakSummary: StreakSummary | null;
+  substances: SubstanceStatistics[];
+  /** The substances that do not pass the filter. */
+  otherSubstances: SubstanceStatistics[];
+}
+
+/** The range starts no earlier than the tracking of use. */
+export function createUsageScope(
+  history: JournalHistory,
+  { period, filter, firstWeekday }: ScopeOptions,
+): StatisticsScope {
+  const isIncluded = createFilterPredicate(filter, history.settings.streakExcluded);
+  const firstDate = findTrackingStartDate(history, isIncluded);
+  return { range: getRecordedRange(period, firstDate, history.endDate), isIncluded, firstWeekday };
+}
+
+/** The range starts no earlier than the first entry with `scale`, whenever tracking began. */
+export function createScaleScope(
+  history: JournalHistory,
+  scale: MoodScale,
+  options: ScopeOptions,
+): StatisticsScope {
+  const firstDate = history.moodEntries.findLast((entry) => entry[scale] !== undefined)?.date;
+  return {
+    ...createUsageScope(history, options),
+    range: getRecordedRange(options.period, firstDate, history.endDate),
+  };
 }
 
 export function getStatistics(
   history: JournalHistory,
-  { period, filter, firstWeekday }: StatisticsOptions,
+  options: ScopeOptions & { countryCode: string },
 ): Statistics {
-  const { catalog, moodEntries, settings, pastIngestions, endDate } = history;
-  const firstUseDate = getDateSpan(pastIngestions)?.startDate;
-  const range = getPeriodRange(period, firstUseDate, endDate);
-  const previousRange = getPreviousRange(range);
-  // Ignores moods: an older one may be imported, and does not imply that use was logged.
-  const coversPreviousRange = firstUseDate !== undefined && firstUseDate <= previousRange.startDate;
-
-  const isIncluded = createFilterPredicate(filter, settings.streakExcluded);
-  const includedIngestions = pastIngestions.filter(({ substanceKey }) => isIncluded(substanceKey));
-  const useDates = listUseDates(history.pastDays, isIncluded);
-  const periodIngestions = listIngestionsOnDates(includedIngestions, range);
-  const periodUseDates = useDates.filter((date) => date >= range.startDate);
-  const moodRange = getPeriodRange(period, moodEntries.at(-1)?.date, endDate);
-  const periodMoods = sliceByDateRange(moodEntries, moodRange);
-  const ingestionsOverTime = createTimeSeries(periodIngestions, range, firstWeekday, (ingestions) =>
-    countBySubstance(ingestions, catalog),
-  );
-
+  const scope = createUsageScope(history, options);
+  const substances = listSubstanceStatistics(history, {
+    ...scope,
+    isIncluded: () => true,
+    countryCode: options.countryCode,
+    // A row names only the latest dose change, and none that is older than a year.
+    dosageRange: getRecordedRange(365, scope.range.startDate, history.endDate),
+  });
   return {
-    range,
-    totals: countTotals(periodIngestions),
-    previousTotals: coversPreviousRange
-      ? countTotals(listIngestionsOnDates(includedIngestions, previousRange))
-      : null,
-    // Adding up the buckets avoids another pass over the ingestions.
-    ingestionsBySubstance: mergeSubstanceCounts(
-      ingestionsOverTime.buckets.flatMap(({ value }) => value),
-    ),
-    ingestionsOverTime,
-    useDaysByWeekday: countByWeekday(periodUseDates, firstWeekday),
-    overallMood: getMoodAverage(periodMoods),
-    moodByUse: useDates.length === 0 ? null : getMoodByUse(periodMoods, useDates),
-    moodDistribution: countByMood(periodMoods),
-    moodByTag: getMoodByTag(periodMoods),
+    usage: getUsageStatistics(history, scope),
+    mood: getScaleStatistics(history, 'mood', createScaleScope(history, 'mood', options)),
     streakSummary: getSoberStreak(history).summary,
+    substances: substances.filter(({ substanceKey }) => scope.isIncluded(substanceKey)),
+    otherSubstances: substances.filter(({ substanceKey }) => !scope.isIncluded(substanceKey)),
   };
 }

@@ -3,13 +3,22 @@
 import { addDays, type LocalDate } from './localDate';
 import { toIsoInstant, type DeviceTime, type TimeOfDay } from './localTime';
 
+const ZERO_CHARACTER_CODE = 48;
+
+/** Returns the clock hour of the stored instant `time`. It is much faster than parsing a slice. */
+export function getStoredHour(time: string): number {
+  return (
+    10 * (time.charCodeAt(11) - ZERO_CHARACTER_CODE) + (time.charCodeAt(12) - ZERO_CHARACTER_CODE)
+  );
+}
+
 /**
  * Returns the day to which the stored instant `time` belongs. It reads the date and the hour from
  * the text, so the result does not depend on the device's zone.
  */
 export function getJournalDate(time: string, dayStartHour: number): LocalDate {
   const calendarDate = time.slice(0, 10);
-  const isBeforeDayStart = dayStartHour > 0 && Number(time.slice(11, 13)) < dayStartHour;
+  const isBeforeDayStart = dayStartHour > 0 && getStoredHour(time) < dayStartHour;
   return isBeforeDayStart ? addDays(calendarDate, -1) : calendarDate;
 }
 

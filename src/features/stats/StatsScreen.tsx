@@ -1,66 +1,108 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { FilterRow } from '../../components/filter/FilterButton';
-import { PeriodSelector } from '../../components/PeriodSelector';
 import type { Period } from '../../domain/statistics/period';
-import { getStatistics } from '../../domain/statistics/statistics';
-import { isFilterActive } from '../../domain/statistics/substanceFilter';
+import { getStatistics, type Statistics } from '../../domain/statistics/statistics';
+import { isSingleSubstance } from '../../domain/statistics/substanceFilter';
+import { useStackNavigation } from '../../navigation/routes';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { useFirstWeekday } from '../../state/useFirstWeekday';
 import { useJournalHistory } from '../../state/useJournalHistory';
-import { Screen } from '../../ui/screen/Screen';
+import { Button } from '../../ui/controls/Button';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { TabScreen } from '../../ui/screen/TabScreen';
-import { SPACING } from '../../ui/theme/tokens';
-import { MoodByUseCard } from './mood/MoodByUseCard';
-import { MoodSection } from './mood/MoodSection';
-import { NotEnoughData } from './NotEnoughData';
-import { StreakSection } from './streaks/StreakSection';
-import { TotalTiles } from './usage/TotalTiles';
-import { UsageSection } from './usage/UsageSection';
+import { SummaryCard } from '../../ui/SummaryCard';
+import { ScaleOverTimeCard } from './mood/ScaleOverTimeCard';
+import { IngestionCountsCard } from './overview/IngestionCountsCard';
+import { MoodOverview, StreakOverview, UsageOverview } from './overview/overviews';
+import { SubstanceList } from './overview/SubstanceList';
+import { PeriodScreen } from './PeriodScreen';
+import { WeekdaysCard } from './usage/WeekdaysCard';
+
+const NOT_ENOUGH_DATA_TITLE = 'Not enough data yet';
+
+interface FiguresProps {
+  statistics: Statistics;
+  period: Period;
+}
+
+function FiguresWithUse({ statistics, period }: FiguresProps): ReactNode {
+  const { usage, mood, streakSummary, substances, otherSubstances } = statistics;
+  const filter = useStoreState(({ journal }) => journal.settings.substanceFilter);
+  return (
+    <>
+      <FilterRow />
+      <UsageOverview usage={usage} period={period} />
+      <MoodOverview mood={mood} period={period} />
+      <StreakOverview summary={streakSummary} />
+      <SubstanceList title="By substance" substances={substances} period={period} />
+      <SubstanceList
+        title={isSingleSubstance(filter) ? 'Other substances' : 'Exclusions, not counted as use'}
+        substances={otherSubstances}
+        period={period}
+      />
+      {usage.totals.useDayCount > 0 && (
+        <>
+          <IngestionCountsCard substances={substances} />
+          <WeekdaysCard usage={usage} />
+        </>
+      )}
+    </>
+  );
+}
+
+function FiguresWithoutUse({ statistics, period }: FiguresProps): ReactNode {
+  const { mood, streakSummary } = statistics;
+  const navigation = useStackNavigation();
+  const hasMoods = useStoreState(({ journal }) => journal.moodEntries.length > 0);
+  if (!hasMoods && streakSummary === null) {
+    return (
+      <EmptyState
+        illustration={<IconIllustration icon={ChartColumn} />}
+        title={NOT_ENOUGH_DATA_TITLE}
+        message="Patterns appear here from the experiences and moods in your journal."
+      >
+        <Button
+          variant="secondary"
+          label="Log an experience"
+          onPress={() => navigation.navigate('ExperienceEditor', {})}
+        />
+      </EmptyState>
+    );
+  }
+  // Someone who records only moods or sobriety is not prompted to log use.
+  return (
+    <>
+      <MoodOverview mood={mood} period={period} />
+      {streakSummary !== null && <StreakOverview summary={streakSummary} />}
+      {mood.overall.dayCount > 0 && <ScaleOverTimeCard scaleHistory={mood} />}
+      <SummaryCard
+        icon={ChartColumn}
+        title={NOT_ENOUGH_DATA_TITLE}
+        subtitle="No use is logged, so there are no use patterns to show."
+      />
+    </>
+  );
+}
 
 export function StatsScreen(): ReactNode {
   const [period, setPeriod] = useState<Period>(30);
+  const { countryCode } = useFormatter();
   const firstWeekday = useFirstWeekday();
   const history = useJournalHistory();
   const filter = history.settings.substanceFilter;
   const statistics = useMemo(
-    () => getStatistics(history, { period, filter, firstWeekday }),
-    [history, period, filter, firstWeekday],
+    () => getStatistics(history, { period, filter, firstWeekday, countryCode }),
+    [history, period, filter, firstWeekday, countryCode],
   );
 
-  const { totals, overallMood, moodByUse, streakSummary } = statistics;
-  const hasUse = totals.experienceCount > 0;
-  const hasMoods = overallMood.dayCount > 0;
+  const Figures = history.pastIngestions.length > 0 ? FiguresWithUse : FiguresWithoutUse;
   return (
     <TabScreen title="Stats">
-      <View style={styles.periodSelector}>
-        <PeriodSelector period={period} onChange={setPeriod} />
-      </View>
-      <Screen>
-        <FilterRow />
-        {hasUse ? (
-          <TotalTiles statistics={statistics} />
-        ) : (
-          <NotEnoughData
-            period={period}
-            hasOtherFigures={hasMoods || streakSummary !== null}
-            onChangePeriod={setPeriod}
-          />
-        )}
-        {hasMoods && moodByUse !== null && (
-          <MoodByUseCard moodByUse={moodByUse} isFiltered={isFilterActive(history.settings)} />
-        )}
-        {hasUse && <UsageSection statistics={statistics} />}
-        {(hasUse || hasMoods) && <MoodSection statistics={statistics} />}
-        {streakSummary !== null && <StreakSection summary={streakSummary} />}
-      </Screen>
+      <PeriodScreen period={period} onChangePeriod={setPeriod}>
+        <Figures statistics={statistics} period={period} />
+      </PeriodScreen>
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  periodSelector: {
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
-  },
-});

@@ -13,7 +13,7 @@ interface ExpandableListProps<Item> {
   /** The singular noun for an item, as the button shows it. */
   itemName: string;
   /** Returns an element with a key. */
-  renderRow: (item: Item) => ReactNode;
+  renderRow: (item: Item, index: number, visibleItems: Item[]) => ReactNode;
 }
 
 export function ExpandableList<Item>({
@@ -25,7 +25,7 @@ export function ExpandableList<Item>({
   const nextPageCount = Math.min(items.length - rowCount, PAGE_ROW_COUNT);
   return (
     <>
-      {items.slice(0, rowCount).map((item) => renderRow(item))}
+      {items.slice(0, rowCount).map(renderRow)}
       {nextPageCount > 0 && (
         <View style={styles.button}>
           <Button

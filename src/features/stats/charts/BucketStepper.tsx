@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import type { DateRange } from '../../../domain/time/dateRange';
+import { formatDateRange } from '../../../locale/dateLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useAnnouncement } from '../../../ui/accessibility/useAnnouncement';
 import { IconButton } from '../../../ui/controls/IconButton';
@@ -11,37 +12,56 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
-import { formatBucket, formatDateRange } from '../../../locale/dateLabels';
-import type { BucketSelection } from './useBucketSelection';
 
-interface BucketStepperProps<Value> {
-  series: TimeSeries<Value>;
-  range: DateRange;
-  selection: BucketSelection;
-  describeValue: (value: Value) => string;
+export interface BucketSelection {
+  selectedIndex: number | null;
+  /** Null, or an index past either end, clears the selection. */
+  selectIndex: (index: number | null) => void;
 }
 
-/** Shows the figures of the selected bar. Its buttons reach bars that are too narrow to tap. */
-export function BucketStepper<Value>({
-  series: { buckets, interval },
-  range,
+/** The selection is a date range, so it ends when a new period has no such bucket. */
+export function useBucketSelection({ buckets }: TimeSeries<unknown>): BucketSelection {
+  const [selectedRange, setSelectedRange] = useState<DateRange>();
+  const index = buckets.findIndex(
+    ({ startDate, endDate }) =>
+      startDate === selectedRange?.startDate && endDate === selectedRange.endDate,
+  );
+  return {
+    selectedIndex: index === -1 ? null : index,
+    selectIndex: (nextIndex) =>
+      setSelectedRange(nextIndex === null ? undefined : buckets[nextIndex]),
+  };
+}
+
+interface BucketStepperProps {
+  series: TimeSeries<unknown>;
+  markName: 'bar' | 'point';
+  /** One for each bucket. */
+  captions: readonly { title: string; detail: string }[];
+  selection: BucketSelection;
+}
+
+/** Shows the figures of the selected bucket. Its buttons reach bars that are too narrow to tap. */
+export function BucketStepper({
+  series: { range, interval },
+  markName,
+  captions,
   selection: { selectedIndex, selectIndex },
-  describeValue,
-}: BucketStepperProps<Value>): ReactNode {
+}: BucketStepperProps): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   // The whole range is the position after the last bucket.
-  const position = selectedIndex ?? buckets.length;
-  const bucket = buckets[position];
-  const [title, detail] =
-    bucket === undefined
-      ? [`Each bar is a ${interval}`, formatDateRange(range, today, formatter)]
-      : [formatBucket(bucket, interval, today, formatter), describeValue(bucket.value)];
-  useAnnouncement(bucket === undefined ? null : `${title}: ${detail}`);
+  const position = selectedIndex ?? captions.length;
+  const caption = captions[position];
+  const { title, detail } = caption ?? {
+    title: `Each ${markName} is a ${interval}`,
+    detail: formatDateRange(range, today, formatter),
+  };
+  useAnnouncement(caption === undefined ? null : `${title}: ${detail}`);
 
   return (
-    <Row style={[styles.stepper, { backgroundColor: colors.background }]}>
+    <Row align="flex-start" style={[styles.stepper, { backgroundColor: colors.background }]}>
       <IconButton
         icon={ChevronLeft}
         label={`Previous ${interval}`}
@@ -49,7 +69,7 @@ export function BucketStepper<Value>({
         isRepeatable
         onPress={() => selectIndex(position - 1)}
       />
-      <Column accessible isFlexible>
+      <Column accessible isFlexible style={styles.caption}>
         <Text variant="subhead" weight="semibold" align="center">
           {title}
         </Text>
@@ -60,7 +80,7 @@ export function BucketStepper<Value>({
       <IconButton
         icon={ChevronRight}
         label={`Next ${interval}`}
-        isDisabled={bucket === undefined}
+        isDisabled={caption === undefined}
         isRepeatable
         onPress={() => selectIndex(position + 1)}
       />
@@ -69,5 +89,6 @@ export function BucketStepper<Value>({
 }
 
 const styles = StyleSheet.create({
-  stepper: { paddingVertical: SPACING.xs, borderRadius: RADII.control },
+  stepper: { paddingVertical: SPACING.xxs, borderRadius: RADII.control },
+  caption: { paddingVertical: SPACING.xs },
 });

@@ -1,61 +1,108 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Library from 'lucide-react-native/icons/library';
-import { useMemo, type ReactNode } from 'react';
-import { EntryList } from '../../../components/experience/EntryList';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GoalCard } from '../../../components/goals/GoalCard';
+import { PeriodSelector } from '../../../components/PeriodSelector';
 import { BreakTiles } from '../../../components/streak/BreakTiles';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
+import { UsageTypeButton } from '../../../components/usageType/UsageTypeButton';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
-import { getSubstanceHistory } from '../../../domain/statistics/substanceHistory';
-import type { StackScreenProps } from '../../../navigation/routes';
+import type { StackParamList, StackScreenProps } from '../../../navigation/routes';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useJournalHistory } from '../../../state/useJournalHistory';
-import { CardList } from '../../../ui/Card';
+import { TextButton } from '../../../ui/controls/TextButton';
 import { Row } from '../../../ui/layout';
-import { ListRow } from '../../../ui/lists/ListRow';
+import { SectionList } from '../../../ui/lists/SectionList';
 import { SummaryCard } from '../../../ui/SummaryCard';
 import { Text } from '../../../ui/Text';
-import { AmountsSection } from './AmountsSection';
+import { AmountCards } from './AmountCards';
+import { DoseGroupRow } from './DoseGroupRow';
+import { listDoseGroups, type DoseGroup } from './doseGroups';
 
-export function SubstanceHistoryScreen({
-  navigation,
-  route,
-}: StackScreenProps<'SubstanceHistory'>): ReactNode {
-  const { substanceKey } = route.params;
+function getKey([{ record }]: DoseGroup): string {
+  return record.id;
+}
+
+function renderRow(group: DoseGroup): ReactNode {
+  return <DoseGroupRow group={group} />;
+}
+
+function HistoryHeader({
+  substanceKey,
+  period: initialPeriod = 'all',
+}: StackParamList['SubstanceHistory']): ReactNode {
+  const [period, setPeriod] = useState(initialPeriod);
   const history = useJournalHistory();
-  const { entries, pastIngestions, breaks } = useMemo(
-    () => getSubstanceHistory(history, substanceKey),
-    [history, substanceKey],
-  );
-
-  const header = (
+  const hasPastUse = history.pastDays.some((day) => day.substanceKeys.includes(substanceKey));
+  return (
     <>
-      <Row gap="sm">
-        <SubstanceDot substanceKey={substanceKey} size={14} />
-        <Text role="heading" variant="title">
-          {resolveSubstanceName(history, substanceKey)}
-        </Text>
+      <Row canWrap gap="sm" justify="space-between">
+        <Row gap="sm" style={styles.name}>
+          <SubstanceDot substanceKey={substanceKey} size={14} />
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4} numberOfLines={3}>
+            {resolveSubstanceName(history, substanceKey)}
+          </Text>
+        </Row>
+        <UsageTypeButton substanceKey={substanceKey} />
       </Row>
       <GoalCard substanceKey={substanceKey} />
-      {breaks === null ? (
+      {hasPastUse ? (
+        <>
+          <PeriodSelector period={period} onChange={setPeriod} />
+          <AmountCards substanceKey={substanceKey} period={period} />
+          <BreakTiles substanceKey={substanceKey} />
+        </>
+      ) : (
         <SummaryCard
           icon={ChartColumn}
           title="No history"
           subtitle="Your journal has no past use of this substance."
         />
-      ) : (
-        <>
-          <BreakTiles substanceKey={substanceKey} />
-          <AmountsSection substanceKey={substanceKey} pastIngestions={pastIngestions} />
-        </>
       )}
-      <CardList>
-        <ListRow
-          icon={Library}
-          label="Substance reference"
-          onPress={() => navigation.navigate('SubstanceReference', { substanceKey })}
-        />
-      </CardList>
     </>
   );
-  return <EntryList entries={entries} header={header} />;
 }
+
+export function SubstanceHistoryScreen({ route }: StackScreenProps<'SubstanceHistory'>): ReactNode {
+  const { substanceKey } = route.params;
+  const formatter = useFormatter();
+  const ingestions = useStoreState(({ journal }) => journal.ingestions);
+  const groups = useMemo(
+    () => listDoseGroups(ingestions, substanceKey),
+    [ingestions, substanceKey],
+  );
+  const getSectionTitle = useCallback(
+    ([{ date }]: DoseGroup) => formatter.formatDate(date, 'longMonthYear'),
+    [formatter],
+  );
+  return (
+    <SectionList
+      items={groups}
+      getKey={getKey}
+      getSectionTitle={getSectionTitle}
+      renderRow={renderRow}
+      header={<HistoryHeader {...route.params} />}
+    />
+  );
+}
+
+export function getHistoryScreenOptions({
+  navigation,
+  route,
+}: StackScreenProps<'SubstanceHistory'>): NativeStackNavigationOptions {
+  const { substanceKey } = route.params;
+  return {
+    title: '',
+    headerRight: () => (
+      <TextButton
+        label="Reference"
+        onPress={() => navigation.navigate('SubstanceReference', { substanceKey })}
+      />
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

@@ -1,41 +1,77 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import type { MoodByUse } from '../../../domain/statistics/moodByUse';
+import { MoodLine } from '../../../components/mood/MoodLine';
+import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
+import type { ScaleStatistics } from '../../../domain/statistics/moodStatistics';
+import { describeAverage, formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { ChartLabel } from '../../../ui/graphics/ChartLabel';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { describeAverage, formatAverage, formatSampleSize } from '../text/moodSummaries';
-import { Baseline, MoodPlot } from './MoodPlot';
+import { useLayoutSize } from '../../../ui/useLayoutSize';
+import { GridLine, ReferenceLine } from '../charts/plotLines';
+import { createLevelAxis } from '../charts/timeChartLayout';
+import { LevelMarkers } from './LevelMarkers';
 
+const PLOT_HEIGHT = 124;
+const MARKER_SIZE = 26;
+const AXIS_LABEL_WIDTH = 16;
 const LEGEND_LINE_WIDTH = 18;
 
-/** The mood on the day of use and on each day after, against the mood on all other days. */
-export function DaysAfterChart({ moodByUse }: { moodByUse: MoodByUse }): ReactNode {
-  const { useDays, daysAfterUse, otherDays } = moodByUse;
+/** A scale on the day of use and on each day after, against all other days. */
+export function DaysAfterChart({ statistics }: { statistics: ScaleStatistics }): ReactNode {
+  const { useDays, daysAfterUse, otherDays } = statistics.byUse;
   const formatter = useFormatter();
-  const points = [useDays, ...daysAfterUse].map((mood, daysSinceUse) => ({
+  const { width, onLayout } = useLayoutSize();
+  const axis = createLevelAxis(MOOD_LEVELS, PLOT_HEIGHT, MARKER_SIZE / 2);
+  const points = [useDays, ...daysAfterUse].map((value, daysSinceUse) => ({
     label:
       daysSinceUse === 0 ? 'Day of use' : `${formatter.formatCount(daysSinceUse, 'day')} after`,
-    mood,
+    value,
   }));
+  const averages = points.map(({ value }) => value.average);
   const description = points
-    .map(({ label, mood }) => `${label}: ${describeAverage(mood, formatter)}`)
+    .map(({ label, value }) => `${label}: ${describeAverage(value, formatter)}`)
     .join('. ');
   return (
     <>
       <Column accessible role="img" aria-label={description}>
-        <MoodPlot averages={points.map(({ mood }) => mood.average)} baseline={otherDays.average} />
+        <Row align="flex-start" onLayout={onLayout} style={styles.plot}>
+          {axis.ticks.map((level) => (
+            <GridLine
+              key={level}
+              y={axis.getY(level)}
+              label={String(level)}
+              labelWidth={AXIS_LABEL_WIDTH}
+            />
+          ))}
+          <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+            {otherDays.average !== null && (
+              <ReferenceLine
+                path={`M0 ${axis.getY(otherDays.average)}H${width - AXIS_LABEL_WIDTH}`}
+              />
+            )}
+            <MoodLine moods={averages} columnWidth={width / averages.length} getY={axis.getY} />
+          </Svg>
+          <LevelMarkers
+            scale={statistics.scale}
+            averages={averages}
+            axis={axis}
+            size={MARKER_SIZE}
+          />
+        </Row>
         <Row align="stretch">
-          {points.map(({ label, mood }) => (
+          {points.map(({ label, value }) => (
             <Column key={label} isFlexible align="center">
               <ChartLabel variant="body" weight="semibold" isTabular>
-                {formatAverage(mood, formatter)}
+                {formatAverage(value, formatter)}
               </ChartLabel>
               <ChartLabel style={styles.label}>{label}</ChartLabel>
-              <ChartLabel color="secondaryText">{formatSampleSize(mood, formatter)}</ChartLabel>
+              <ChartLabel color="secondaryText">
+                {formatEntryCount(value.dayCount, formatter)}
+              </ChartLabel>
             </Column>
           ))}
         </Row>
@@ -43,7 +79,7 @@ export function DaysAfterChart({ moodByUse }: { moodByUse: MoodByUse }): ReactNo
       {otherDays.average !== null && (
         <Row gap="sm">
           <Svg aria-hidden width={LEGEND_LINE_WIDTH} height={2}>
-            <Baseline y={1} width={LEGEND_LINE_WIDTH} />
+            <ReferenceLine path={`M0 1H${LEGEND_LINE_WIDTH}`} />
           </Svg>
           <Text variant="caption">{`All other days: ${describeAverage(otherDays, formatter)}`}</Text>
         </Row>
@@ -53,5 +89,6 @@ export function DaysAfterChart({ moodByUse }: { moodByUse: MoodByUse }): ReactNo
 }
 
 const styles = StyleSheet.create({
+  plot: { height: PLOT_HEIGHT },
   label: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

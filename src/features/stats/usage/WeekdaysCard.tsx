@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
-import { findMostFrequent } from '../../../domain/statistics/counts';
-import type { Statistics } from '../../../domain/statistics/statistics';
+import type { UsageStatistics } from '../../../domain/statistics/usageStatistics';
 import { formatWeekday } from '../../../locale/weekday';
 import { useFormatter } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity } from '../../../ui/theme/tokens';
 import { ColumnChart } from '../charts/ColumnChart';
-import { describeWeekdays } from '../text/usageSummaries';
+import { describeWeekdays, findMostFrequentWeekday } from './usageSummaries';
 
-export function WeekdaysCard({ statistics }: { statistics: Statistics }): ReactNode {
-  const { useDaysByWeekday } = statistics;
+export function WeekdaysCard({ usage }: { usage: UsageStatistics }): ReactNode {
+  const { useDaysByWeekday } = usage;
   const { accent } = useTheme().colors;
   const formatter = useFormatter();
-  const mostFrequent = findMostFrequent(useDaysByWeekday);
+  const mostFrequent = findMostFrequentWeekday(useDaysByWeekday);
   const columns = useDaysByWeekday.map(({ weekday, count }) => ({
     name: formatWeekday(weekday, 'longWeekday', formatter),
     shortName: formatWeekday(weekday, 'weekday', formatter),
@@ -21,7 +20,7 @@ export function WeekdaysCard({ statistics }: { statistics: Statistics }): ReactN
     color: weekday === mostFrequent?.weekday ? accent : applyOpacity(accent, 0.45),
   }));
   return (
-    <Card title="Use by weekday" description={describeWeekdays(statistics, formatter)}>
+    <Card title="Use by weekday" description={describeWeekdays(usage, formatter)}>
       <ColumnChart columns={columns} />
     </Card>
   );

@@ -1,15 +1,15 @@
-import { countInLayer, listChartLayers } from './chartLayers';
+import { countInBucket, listChartLayers } from './chartLayers';
 
-function buildCounts(length) {
+function buildSubstances(length) {
   return Array.from({ length }, (_, index) => ({
     substanceKey: `custom:${index}`,
     name: `S${index}`,
-    count: 2,
+    amountsOverTime: { buckets: [{ value: { ingestionCount: 2 } }] },
   }));
 }
 
 function listLayers(substanceCount) {
-  return listChartLayers(buildCounts(substanceCount), () => '#5B5BD6', '#858B88');
+  return listChartLayers(buildSubstances(substanceCount), () => '#5B5BD6', '#858B88');
 }
 
 test.each([
@@ -20,7 +20,7 @@ test.each([
 });
 
 test('the last layer adds up the other substances', () => {
-  expect(countInLayer(buildCounts(30), listLayers(30).at(-1))).toBe(50);
+  expect(countInBucket(listLayers(30).at(-1).substances, 0)).toBe(50);
 });
 
 test('a repeated color is drawn lighter', () => {

@@ -1,5 +1,5 @@
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
-import { sumCounts, type SubstanceCount } from '../../../domain/statistics/counts';
+import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import { applyOpacity } from '../../../ui/theme/tokens';
 
 /** More colors than this are indistinguishable in a narrow bar. */
@@ -9,40 +9,40 @@ const MAX_LAYER_COUNT = 6;
 interface ChartLayer {
   name: string;
   color: string;
-  substanceKeys: SubstanceKey[];
+  substances: SubstanceStatistics[];
 }
 
 /** `substances` are sorted largest first. Those past the limit share the last layer. */
 export function listChartLayers(
-  substances: readonly SubstanceCount[],
+  substances: readonly SubstanceStatistics[],
   getSubstanceColor: (substanceKey: SubstanceKey) => string,
   othersColor: string,
 ): ChartLayer[] {
   const ownLayerCount = substances.length > MAX_LAYER_COUNT ? MAX_LAYER_COUNT - 1 : MAX_LAYER_COUNT;
-  const layers = substances.slice(0, ownLayerCount).map(({ substanceKey, name }, index) => {
-    const color = getSubstanceColor(substanceKey);
+  const layers = substances.slice(0, ownLayerCount).map((substance, index) => {
+    const color = getSubstanceColor(substance.substanceKey);
     // There are only ten substance colors, so a repeated one is drawn lighter.
     const repeatCount = substances
       .slice(0, index)
       .filter((earlier) => getSubstanceColor(earlier.substanceKey) === color).length;
     return {
-      name,
+      name: substance.name,
       color: applyOpacity(color, 1 / (1 + repeatCount)),
-      substanceKeys: [substanceKey],
+      substances: [substance],
     };
   });
-  const otherKeys = substances.slice(ownLayerCount).map(({ substanceKey }) => substanceKey);
-  return otherKeys.length === 0
+  const others = substances.slice(ownLayerCount);
+  return others.length === 0
     ? layers
-    : [
-        ...layers,
-        { name: `${otherKeys.length} others`, color: othersColor, substanceKeys: otherKeys },
-      ];
+    : [...layers, { name: `${others.length} others`, color: othersColor, substances: others }];
 }
 
-export function countInLayer(
-  counts: readonly SubstanceCount[],
-  { substanceKeys }: ChartLayer,
+/** Returns the number of ingestions of `substances` in one bucket of their common series. */
+export function countInBucket(
+  substances: readonly SubstanceStatistics[],
+  bucketIndex: number,
 ): number {
-  return sumCounts(counts.filter(({ substanceKey }) => substanceKeys.includes(substanceKey)));
+  return substances
+    .flatMap(({ amountsOverTime }) => amountsOverTime.buckets[bucketIndex] ?? [])
+    .reduce((sum, { value }) => sum + value.ingestionCount, 0);
 }

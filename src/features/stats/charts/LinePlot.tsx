@@ -1,0 +1,94 @@
+import type { MoodScale } from '../../../domain/schemas/moodEntry';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { MoodLine } from '../../../components/mood/MoodLine';
+import type { ScaleHistory } from '../../../domain/statistics/moodStatistics';
+import { roundToLevel } from '../../../domain/statistics/scaleAverage';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { MOOD_COLORS } from '../../../ui/theme/tokens';
+import { GridLine, MarkerLines } from './plotLines';
+import { createLevelAxis, type PlotFrame, type ValueAxis } from './timeChartLayout';
+
+const MAX_POINT_RADIUS = 5.5;
+const POINT_OUTLINE_WIDTH = 1.5;
+export const POINT_INSET = MAX_POINT_RADIUS + POINT_OUTLINE_WIDTH;
+
+/** Only mood has a color for each level. */
+export function useScaleColor(scale: MoodScale): (average: number) => string {
+  const { colors } = useTheme();
+  return (average) => (scale === 'mood' ? MOOD_COLORS[roundToLevel(average)] : colors.accent);
+}
+
+export function listAverages({ averagesOverTime }: ScaleHistory): (number | null)[] {
+  return averagesOverTime.buckets.map(({ value }) => value.average);
+}
+
+interface PointLineProps {
+  scale: MoodScale;
+  /** One for each column. Null leaves a gap. */
+  averages: readonly (number | null)[];
+  slotWidth: number;
+  axis: ValueAxis;
+}
+
+/** A line with a point on each average, for the inside of an `Svg`. */
+export function PointLine({ scale, averages, slotWidth, axis }: PointLineProps): ReactNode {
+  const { colors } = useTheme();
+  const getColor = useScaleColor(scale);
+  const radius = Math.min(MAX_POINT_RADIUS, slotWidth / 2 + 1);
+  return (
+    <>
+      <MoodLine moods={averages} columnWidth={slotWidth} getY={axis.getY} />
+      {averages.map(
+        (average, index) =>
+          average !== null && (
+            <Circle
+              key={index}
+              cx={(index + 0.5) * slotWidth}
+              cy={axis.getY(average)}
+              r={radius}
+              fill={getColor(average)}
+              stroke={colors.surface}
+              strokeWidth={POINT_OUTLINE_WIDTH}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+interface LinePlotProps {
+  /** It must have an entry. */
+  scaleHistory: ScaleHistory;
+  frame: PlotFrame;
+  height: number;
+}
+
+export function LinePlot({ scaleHistory, frame, height }: LinePlotProps): ReactNode {
+  const averages = listAverages(scaleHistory);
+  const axis = createLevelAxis(averages, height, POINT_INSET);
+  return (
+    <View>
+      {axis.ticks.map((tick) => (
+        <GridLine
+          key={tick}
+          y={axis.getY(tick)}
+          label={String(tick)}
+          labelWidth={frame.labelWidth}
+        />
+      ))}
+      <View>
+        <Svg width={frame.width} height={height}>
+          <MarkerLines xs={frame.markerXs} height={height} />
+          <PointLine
+            scale={scaleHistory.scale}
+            averages={averages}
+            slotWidth={frame.slotWidth}
+            axis={axis}
+          />
+        </Svg>
+      </View>
+    </View>
+  );
+}

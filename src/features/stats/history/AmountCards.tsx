@@ -1,0 +1,171 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
+import type { LimitMeasure } from '../../../domain/schemas/goal';
+import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
+import { getLimitMeasureKey } from '../../../domain/statistics/bucketLimits';
+import type { Bucket } from '../../../domain/statistics/buckets';
+import type { PeriodAmount } from '../../../domain/statistics/doseTally';
+import type { Dosage } from '../../../domain/statistics/doseChanges';
+import type { Period } from '../../../domain/statistics/period';
+import { formatAxisValue } from '../../../locale/amountLabels';
+import { formatShortDate } from '../../../locale/dateLabels';
+import { formatCompactAmount } from '../../../locale/doseLabels';
+import type { Formatter } from '../../../locale/formatter';
+import { formatLimit, formatLimitMeasure } from '../../../locale/goalLabels';
+import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
+import { describeStandardDrink } from '../../../locale/unitLabels';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { useFirstWeekday } from '../../../state/useFirstWeekday';
+import { useJournalHistory } from '../../../state/useJournalHistory';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
+import { Card } from '../../../ui/Card';
+import { Chip } from '../../../ui/controls/Chip';
+import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
+import { Row } from '../../../ui/layout';
+import { ExpandableList } from '../../../ui/lists/ExpandableList';
+import { Text } from '../../../ui/Text';
+import { useBucketSelection } from '../charts/BucketStepper';
+import { ChartNotes, describeIfKnown, listCoverageNotes } from '../charts/ChartNotes';
+import { TimeChart } from '../charts/TimeChart';
+import { createAmountChart, type AmountChart } from './amountChart';
+import { describeAmounts, formatDoseChange, formatFixedDose } from './amountSummaries';
+
+const MOOD_TITLES = {
+  day: 'Daily mood',
+  week: 'Weekly mood',
+  month: 'Monthly mood',
+  year: 'Yearly mood',
+};
+
+function listNotes({ substance, limits }: AmountChart, formatter: Formatter): (string | false)[] {
+  const { total, average, dosage, amountsOverTime } = substance;
+  const { interval } = amountsOverTime;
+  const goal = limits.findLast((limit) => limit !== null)?.goal;
+  return [
+    average !== null &&
+      dosage === null &&
+      `Averaged over ${formatter.formatCount(average.intervalCount, `full ${average.interval}`)}.`,
+    ...listCoverageNotes(amountsOverTime, ({ value }) => value > 0),
+    goal !== undefined &&
+      goal.interval !== interval &&
+      `Your limit of ${formatLimit(goal, formatter)} is scaled to a ${interval}.`,
+    total.measure.kind === 'standardDrink' && describeStandardDrink(total.measure.standard),
+    total.unmeasuredCount > 0 &&
+      `Not included: ${formatter.formatCount(total.unmeasuredCount, 'dose')} of unknown size or in another unit.`,
+  ];
+}
+
+function AmountPlots({ chart }: { chart: AmountChart }): ReactNode {
+  const { substance, mood, measure, limits } = chart;
+  const { substanceKey, dosage, amountsOverTime } = substance;
+  const formatter = useFormatter();
+  const color = useSubstanceColors()(substanceKey);
+  const selection = useBucketSelection(amountsOverTime);
+  const moodCount = mood.overall.dayCount;
+  const moodTitle = `${MOOD_TITLES[amountsOverTime.interval]} · ${formatEntryCount(moodCount, formatter)}`;
+
+  function describeBucket(bucket: Bucket & { value: PeriodAmount }, index: number): string {
+    const { useDayCount } = bucket.value;
+    const amountText =
+      measure.kind === 'useDays'
+        ? formatter.formatCount(useDayCount, 'day')
+        : formatCompactAmount(bucket.value, formatter);
+    const goal = limits[index]?.goal;
+    const moodAverage = mood.averagesOverTime.buckets[index]?.value;
+    return joinLabelParts([
+      describeIfKnown(bucket, useDayCount === 0 ? 'None' : amountText),
+      goal && `limit ${formatLimit(goal, formatter)}`,
+      moodAverage && moodAverage.dayCount > 0 && `mood ${formatAverage(moodAverage, formatter)}`,
+    ]);
+  }
+
+  return (
+    <TimeChart
+      series={amountsOverTime}
+      selection={selection}
+      describeBucket={describeBucket}
+      getStack={({ value, useDayCount }) => [
+        { value: measure.kind === 'useDays' ? useDayCount : value, color },
+      ]}
+      formatTick={
+        measure.kind === 'useDays' ? undefined : (tick) => formatAxisValue(tick, measure, formatter)
+      }
+      limits={limits}
+      line={moodCount === 0 ? undefined : { scaleHistory: mood, title: moodTitle }}
+      markers={dosage?.changes.map(({ date, value }) => ({
+        date,
+        label: formatFixedDose(value, dosage, formatter),
+      }))}
+    />
+  );
+}
+
+function DoseChangesCard({ dosage }: { dosage: Dosage }): ReactNode {
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  return (
+    <Card title="Dose changes" description="Lasting changes in the daily total that you logged.">
+      <ExpandableList
+        items={dosage.changes.toReversed()}
+        itemName="change"
+        renderRow={(change) => (
+          <Row key={change.date} accessible canWrap gap="sm" justify="space-between">
+            <Text variant="subhead">{formatShortDate(change.date, today, formatter)}</Text>
+            <Text variant="subhead" weight="semibold">
+              {formatDoseChange(change, dosage, formatter)}
+            </Text>
+          </Row>
+        )}
+      />
+    </Card>
+  );
+}
+
+interface AmountCardsProps {
+  substanceKey: SubstanceKey;
+  period: Period;
+}
+
+export function AmountCards({ substanceKey, period }: AmountCardsProps): ReactNode {
+  const [chosenMeasure, setChosenMeasure] = useState<LimitMeasure>();
+  const formatter = useFormatter();
+  const firstWeekday = useFirstWeekday();
+  const history = useJournalHistory();
+  const { countryCode } = formatter;
+  const chart = useMemo(
+    () =>
+      createAmountChart(history, substanceKey, {
+        period,
+        firstWeekday,
+        countryCode,
+        chosenMeasure,
+      }),
+    [history, substanceKey, period, firstWeekday, countryCode, chosenMeasure],
+  );
+  const { substance, selectableMeasures } = chart;
+
+  return (
+    <>
+      <Card {...describeAmounts(substance, formatter)}>
+        <AmountPlots chart={chart} />
+        {selectableMeasures.length > 1 && (
+          <ChipScrollView>
+            {selectableMeasures.map((measure) => (
+              <Chip
+                key={getLimitMeasureKey(measure)}
+                role="radio"
+                label={formatLimitMeasure(measure)}
+                isSelected={measure === chart.measure}
+                onPress={() => setChosenMeasure(measure)}
+              />
+            ))}
+          </ChipScrollView>
+        )}
+        <ChartNotes notes={listNotes(chart, formatter)} />
+      </Card>
+      {substance.dosage !== null && substance.dosage.changes.length > 0 && (
+        <DoseChangesCard dosage={substance.dosage} />
+      )}
+    </>
+  );
+}

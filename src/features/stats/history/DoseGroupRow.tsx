@@ -1,0 +1,73 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { DateColumn } from '../../../components/experience/DateColumn';
+import { listRecords } from '../../../domain/journal/datedRecords';
+import { listExperiencesOf } from '../../../domain/journal/snapshot';
+import { formatCompactTotal } from '../../../locale/doseLabels';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
+import { formatEntryTime } from '../../../locale/timeLabels';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+import { describeDoses, type DoseGroup } from './doseGroups';
+
+/** A row for a card list. It opens the experience or the daily log that holds the doses. */
+export const DoseGroupRow = memo(function DoseGroupRow({ group }: { group: DoseGroup }): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const journal = useStoreState((state) => state.journal);
+  const { date, timeMs, record } = group.reduce((earliest, dose) =>
+    dose.timeMs < earliest.timeMs ? dose : earliest,
+  );
+  const isUpcoming = useStoreState(({ nowMs }) => nowMs < timeMs);
+
+  const [experience] = listExperiencesOf(journal, group);
+  const title = experience
+    ? getExperienceTitle(experience, journal.catalog, formatter)
+    : 'Daily log';
+  const totalText = formatCompactTotal(listRecords(group), journal, formatter);
+  const details = [
+    formatEntryTime(record.time, formatter),
+    describeDoses(group, journal, formatter),
+    isUpcoming && 'Upcoming',
+  ];
+
+  return (
+    <Touchable
+      aria-label={joinLabelParts([
+        title,
+        formatter.formatDate(date, 'full'),
+        totalText,
+        ...details,
+      ])}
+      onPress={() =>
+        experience
+          ? navigation.navigate('ExperienceDetail', { experienceId: experience.record.id })
+          : navigation.navigate('DailyLog', { date })
+      }
+      style={styles.row}
+    >
+      <DateColumn date={date} />
+      <Column isFlexible>
+        <Text weight="semibold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="footnote" color="secondaryText">
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <Text weight="semibold" align="right" style={styles.total}>
+        {totalText}
+      </Text>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+  total: { maxWidth: '40%' },
+});

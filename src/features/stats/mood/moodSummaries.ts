@@ -1,0 +1,86 @@
+import { SCALE_NAMES } from '../../../locale/moodLabels';
+import type {
+  ScaleHistory,
+  ScaleStatistics,
+  TagMood,
+} from '../../../domain/statistics/moodStatistics';
+import type { ScaleAverage } from '../../../domain/statistics/scaleAverage';
+import type { Formatter } from '../../../locale/formatter';
+import { describeAverage, formatAverage, formatEntryCount } from '../../../locale/averageLabels';
+
+/** A smaller sample is never compared without its size. */
+const MIN_COMPARED_DAY_COUNT = 5;
+
+export function isComparable<Average extends ScaleAverage>(
+  average: Average,
+): average is Average & { average: number } {
+  return average.dayCount >= MIN_COMPARED_DAY_COUNT;
+}
+
+/** The short form of the comparison: `3.8 on use days, 3.5 otherwise.` */
+export function describeUseComparison(
+  { overall, byUse: { useDays, nonUseDays } }: ScaleStatistics,
+  formatter: Formatter,
+): string {
+  if (overall.dayCount === 0) {
+    return 'No entries in this period.';
+  }
+  const countText = formatEntryCount(overall.dayCount, formatter);
+  if (useDays.dayCount === overall.dayCount) {
+    return `From ${countText}, only on use days.`;
+  }
+  if (useDays.dayCount === 0 || nonUseDays.dayCount === 0) {
+    return `From ${countText}.`;
+  }
+  const [useText, nonUseText] = [useDays, nonUseDays].every(isComparable)
+    ? ['on use days', 'otherwise']
+    : [
+        `on ${formatter.formatCount(useDays.dayCount, 'use day')}`,
+        `on ${formatter.formatCount(nonUseDays.dayCount, 'other day')}`,
+      ];
+  return `${formatAverage(useDays, formatter)} ${useText}, ${formatAverage(nonUseDays, formatter)} ${nonUseText}.`;
+}
+
+export function describeScaleByUse(
+  { scale, byUse: { useDays, nonUseDays, daysAfterUse } }: ScaleStatistics,
+  formatter: Formatter,
+): string {
+  if (isComparable(useDays) && nonUseDays.dayCount === 0) {
+    return 'No entry is on a non-use day. The filter sets which substances count as use.';
+  }
+  if (isComparable(nonUseDays) && useDays.dayCount === 0) {
+    return 'No entry is on a use day.';
+  }
+  if (!isComparable(useDays) || !isComparable(nonUseDays)) {
+    return 'There are too few entries for a comparison.';
+  }
+  const [oneDayAfter] = daysAfterUse;
+  const useDaysText = `${SCALE_NAMES[scale]} averaged ${formatAverage(useDays, formatter)} on use days`;
+  const nonUseAverage = formatAverage(nonUseDays, formatter);
+  return isComparable(oneDayAfter)
+    ? `${useDaysText}, ${formatAverage(oneDayAfter, formatter)} the day after, and ${nonUseAverage} across all non-use days.`
+    : `${useDaysText} and ${nonUseAverage} on non-use days.`;
+}
+
+export function describeScaleHistory(
+  { overall, previous }: ScaleHistory,
+  formatter: Formatter,
+): string {
+  const text = `The average is ${describeAverage(overall, formatter)}.`;
+  return previous.dayCount === 0
+    ? text
+    : `${text} Before: ${describeAverage(previous, formatter)}.`;
+}
+
+export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {
+  const [lowestTagMood, ...otherTagMoods] = moodByTag
+    .filter(isComparable)
+    .sort((first, second) => first.average - second.average);
+  const highestTagMood = otherTagMoods.at(-1);
+  if (lowestTagMood === undefined || highestTagMood === undefined) {
+    return 'The average mood on the days with each tag.';
+  }
+  const describeTag = (mood: TagMood): string =>
+    `${formatAverage(mood, formatter)} (“${mood.tag}”)`;
+  return `Tags with ${MIN_COMPARED_DAY_COUNT} or more entries range from ${describeTag(lowestTagMood)} to ${describeTag(highestTagMood)}.`;
+}

@@ -1,0 +1,151 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStreakText } from '../../../components/streak/useStreakText';
+import type { ScaleStatistics } from '../../../domain/statistics/moodStatistics';
+import type { Period } from '../../../domain/statistics/period';
+import type { ScaleByUse } from '../../../domain/statistics/scaleByUse';
+import type { UsageStatistics } from '../../../domain/statistics/usageStatistics';
+import type { Streak, StreakSummary } from '../../../domain/streak/streak';
+import { formatAverage } from '../../../locale/averageLabels';
+import { describeLongest } from '../../../locale/streakLabels';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useFormatter } from '../../../state/StoreContext';
+import { Column, Row } from '../../../ui/layout';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { applyOpacity, RADII } from '../../../ui/theme/tokens';
+import { BarSparkline, LineSparkline } from '../charts/sparklines';
+import { createLevelAxis } from '../charts/timeChartLayout';
+import { LevelMarkers } from '../mood/LevelMarkers';
+import { describeUseComparison, isComparable } from '../mood/moodSummaries';
+import { describeUsage, getUseDaysFigure } from '../usage/usageSummaries';
+import { OVERVIEW_CHART_SIZE, OverviewCard } from './OverviewCard';
+
+const FACE_SIZE = 23;
+const STREAK_BAR_COUNT = 3;
+const STREAK_BAR_HEIGHT = 8;
+
+export function UsageOverview({
+  usage,
+  period,
+}: {
+  usage: UsageStatistics;
+  period: Period;
+}): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const { colors } = useTheme();
+  return (
+    <OverviewCard
+      icon={ChartColumn}
+      title="Use"
+      figure={getUseDaysFigure(usage.totals, formatter)}
+      detail={describeUsage(usage, formatter)}
+      onPress={() => navigation.navigate('UsageStats', { period })}
+    >
+      <BarSparkline
+        series={usage.useDaysOverTime}
+        getValue={(useDayCount) => useDayCount}
+        color={colors.accent}
+        {...OVERVIEW_CHART_SIZE}
+      />
+    </OverviewCard>
+  );
+}
+
+/** The mood on the day of use, and on the three days after. */
+function DaysAfterFaces({ byUse: { useDays, daysAfterUse } }: { byUse: ScaleByUse }): ReactNode {
+  const averages = [useDays, ...daysAfterUse].map(({ average }) => average);
+  const axis = createLevelAxis(averages, OVERVIEW_CHART_SIZE.height, FACE_SIZE / 2);
+  return (
+    <Row align="flex-start" style={OVERVIEW_CHART_SIZE}>
+      <LevelMarkers scale="mood" averages={averages} axis={axis} size={FACE_SIZE} />
+    </Row>
+  );
+}
+
+export function MoodOverview({
+  mood,
+  period,
+}: {
+  mood: ScaleStatistics;
+  period: Period;
+}): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const [oneDayAfter] = mood.byUse.daysAfterUse;
+  const props = {
+    icon: FaceSlightlySmiling,
+    title: 'Mood',
+    detail: describeUseComparison(mood, formatter),
+    onPress: () => navigation.navigate('MoodStats', { period }),
+  };
+  if (mood.overall.dayCount === 0) {
+    return <OverviewCard {...props} figure={null} />;
+  }
+  return isComparable(oneDayAfter) ? (
+    <OverviewCard
+      {...props}
+      figure={{ value: formatAverage(oneDayAfter, formatter), suffix: 'the day after use' }}
+    >
+      <DaysAfterFaces byUse={mood.byUse} />
+    </OverviewCard>
+  ) : (
+    <OverviewCard
+      {...props}
+      figure={{ value: formatAverage(mood.overall, formatter), suffix: 'on average' }}
+    >
+      <LineSparkline scaleHistory={mood} {...OVERVIEW_CHART_SIZE} />
+    </OverviewCard>
+  );
+}
+
+/** The latest streaks, with the current one at the bottom. */
+function StreakBars({ summary: { current, pastStreaks } }: { summary: StreakSummary }): ReactNode {
+  const { accent } = useTheme().colors;
+  const streaks = [current, ...pastStreaks.slice(0, STREAK_BAR_COUNT - 1)].reverse();
+  const maxDayCount = Math.max(...streaks.map(({ dayCount }) => dayCount));
+  const renderBar = (streak: Streak): ReactNode => (
+    <View
+      key={streak.startDate}
+      style={[
+        styles.streakBar,
+        {
+          width: (OVERVIEW_CHART_SIZE.width * streak.dayCount) / maxDayCount,
+          backgroundColor: streak === current ? accent : applyOpacity(accent, 0.3),
+        },
+      ]}
+    />
+  );
+  return <Column gap="xs">{streaks.map(renderBar)}</Column>;
+}
+
+export function StreakOverview({ summary }: { summary: StreakSummary | null }): ReactNode {
+  const navigation = useStackNavigation();
+  const formatter = useFormatter();
+  const text = useStreakText();
+  const props = {
+    icon: Sprout,
+    title: 'Sober streak',
+    onPress: () => navigation.navigate('Streak'),
+  };
+  if (summary === null || text === null) {
+    return <OverviewCard {...props} figure={null} detail="Nothing logged counts toward it." />;
+  }
+  const { count, start } = text;
+  const { longest, pastStreaks } = summary;
+  const detail = `${longest === null ? start : describeLongest(longest, formatter)}.`;
+  return count === null ? (
+    <OverviewCard {...props} figure={null} detail={`Not known yet. ${detail}`} />
+  ) : (
+    <OverviewCard {...props} figure={{ value: count.value, suffix: count.unit }} detail={detail}>
+      {pastStreaks.length > 0 && <StreakBars summary={summary} />}
+    </OverviewCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  streakBar: { minWidth: STREAK_BAR_HEIGHT, height: STREAK_BAR_HEIGHT, borderRadius: RADII.pill },
+});

@@ -1,0 +1,50 @@
+import { buildDailyLog, buildFormatter } from '../../../../test/builders';
+import { buildStatistics, buildUses } from '../../../../test/statisticsBuilders';
+import { describeIngestions, describeUsage, describeWeekdays } from './usageSummaries';
+
+const formatter = buildFormatter();
+
+function getStatisticsFor(dates) {
+  return buildStatistics({ experiences: buildUses('Alcohol', dates) });
+}
+
+test.each([
+  [[], '1 ingestion in this period.'],
+  [['2026-10-01'], '1 ingestion, up 1 from the period before.'],
+  [['2026-11-10'], '1 ingestion, the same as in the period before.'],
+  [['2026-11-10', '2026-11-11'], '1 ingestion, down 1 from the period before.'],
+])('after the earlier uses %j, the change reads "%s"', (earlierDates, expectedText) => {
+  const { usage, substances } = getStatisticsFor([...earlierDates, '2027-01-01']);
+  expect(describeIngestions(usage, substances, formatter)).toBe(expectedText);
+});
+
+test.each([
+  [['2027-01-01'], '1 experience.'],
+  [['2026-11-10', '2026-11-11'], '0 experiences. Before: 2 days.'],
+  [['2026-11-30'], '0 experiences. Before: 1 of 10 days.'],
+])('the uses %j are summarized as "%s"', (dates, expectedText) => {
+  expect(describeUsage(getStatisticsFor(dates).usage, formatter)).toBe(expectedText);
+});
+
+test('says why days with use have no experience', () => {
+  const { usage } = buildStatistics({ experiences: [buildDailyLog()] });
+  expect(describeUsage(usage, formatter)).toBe('0 experiences, only daily logs.');
+});
+
+test('names the most frequent weekday', () => {
+  const { usage } = getStatisticsFor(['2026-12-25', '2027-01-01', '2027-01-02']);
+  expect(describeWeekdays(usage, formatter)).toBe('2 of 3 days with use fell on a Friday.');
+});
+
+test('names no weekday in a tie', () => {
+  const { usage } = getStatisticsFor(['2027-01-01', '2027-01-02']);
+  expect(describeWeekdays(usage, formatter)).toBe(
+    '2 days with use, spread over 2 days of the week.',
+  );
+});
+
+test('gives no fraction for a single weekday', () => {
+  expect(describeWeekdays(getStatisticsFor(['2027-01-01']).usage, formatter)).toBe(
+    'All use fell on a Friday.',
+  );
+});
