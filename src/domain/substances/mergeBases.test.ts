@@ -54,3 +54,7 @@ test.each([
 ])('has no choice for %s', (_description, ingestion, targetName) => {
   expect(listChoices('Blend', ingestion, targetName)).toEqual([]);
 });
+
+test('asks nothing about a brand of the target', () => {
+  expect(listChoices('Vyvanse', { unit: 'mg' }, 'Lisdexamfetamine')).toEqual([]);
+});

@@ -5,6 +5,7 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import { isDoseOf } from '../pins/pins';
 import { UNITS, type BaseUnit, type Unit } from '../schemas/dose';
 import { getPreference } from './preferences';
+import { findReferenceEntry } from './referenceEntry';
 import { getSubstanceKey } from './substance';
 import type { SubstanceMerge } from './substanceUsage';
 
@@ -24,6 +25,10 @@ function findBasisChoice(unit: Unit, { source, target }: SubstanceMerge): BasisC
     return bandUnits.includes(unit)
       ? { unit, materialBasis: undefined, ingredientBasis, defaultBasis }
       : null;
+  }
+  // A brand's strength is that of its ingredient.
+  if (findReferenceEntry(source)?.id === target.id) {
+    return null;
   }
   return bandUnits.some((bandUnit) => convertAmount(1, { unit }, { unit: bandUnit }) !== null)
     ? { unit, materialBasis: source.name, ingredientBasis, defaultBasis }

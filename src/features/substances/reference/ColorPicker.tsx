@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
@@ -11,7 +12,7 @@ import { updateSubstancePreference } from '../../../state/substanceActions';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { RowContent } from '../../../ui/lists/ListRow';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 
@@ -25,8 +26,8 @@ export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): R
     updateSubstancePreference(store, substanceKey, () => ({ color })),
   );
   return (
-    <Column gap="md" style={styles.container}>
-      <Text>Color</Text>
+    <Column style={styles.container}>
+      <RowContent icon={Palette} label="Color" />
       <Row role="radiogroup" aria-label="Color" canWrap style={styles.grid}>
         {SUBSTANCE_COLORS.map((color) => (
           <Touchable
@@ -48,7 +49,7 @@ export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): R
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  container: { paddingBottom: SPACING.lg },
   grid: { margin: -SPACING.sm },
   // Just under a fifth, so that rounding cannot wrap the fifth cell of a row.
   cell: { flexBasis: '19%', flexGrow: 1, alignItems: 'center', paddingVertical: SPACING.sm },

@@ -1,5 +1,9 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Merge from 'lucide-react-native/icons/merge';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { MergeConfirmationSheet } from '../../../components/customSubstance/MergeConfirmationPage';
+import { UsageTypeRow } from '../../../components/usageType/UsageTypeButton';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
 import { listEntryMerges } from '../../../domain/substances/mergeSubstance';
 import { getShadowingSubstances } from '../../../domain/substances/shadowing';
@@ -24,6 +28,7 @@ function LastIngestionRow({ time }: Pick<Ingestion, 'time'>): ReactNode {
   const isUpcoming = Date.parse(time) > nowMs;
   return (
     <RowContent
+      icon={Clock}
       label="Last logged"
       value={isUpcoming ? 'Upcoming' : formatter.formatTimeAgo(time, nowMs)}
     />
@@ -53,6 +58,7 @@ export function OwnSettings({ substance, lastIngestion, onMerged }: OwnSettingsP
         {merges.map(({ source, target }) => (
           <ListRow
             key={source.id}
+            icon={Merge}
             label={`Merge your “${source.name}”`}
             description={`Into the reference entry ${target.name}`}
             onPress={() =>
@@ -64,17 +70,20 @@ export function OwnSettings({ substance, lastIngestion, onMerged }: OwnSettingsP
         ))}
         {!isReferenceSubstance(substance) && merges.length === 0 && (
           <ListRow
+            icon={Merge}
             label="Merge into another substance"
             onPress={() => openSheet(<MergeSheet source={substance} onMerged={onMerged} />)}
           />
         )}
         {isReferenceSubstance(substance) && !isShadowed && (
           <ListRow
+            icon={Tag}
             label="Name"
             value={substance.name}
             onPress={() => openSheet(<OwnNameSheet substance={substance} />)}
           />
         )}
+        {!isShadowed && <UsageTypeRow substanceKey={substanceKey} />}
         {!isShadowed && <ColorPicker substanceKey={substanceKey} />}
       </CardList>
     </Section>
