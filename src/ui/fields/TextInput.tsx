@@ -1,7 +1,8 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
+  type TextInputInstance,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { TextInput as GestureTextInput } from 'react-native-gesture-handler';
@@ -13,6 +14,7 @@ import { MIN_TOUCH_SIZE, TYPOGRAPHY } from '../theme/tokens';
 export interface TextInputProps extends NativeTextInputProps {
   /** The accessible name. */
   label: string;
+  ref?: Ref<TextInputInstance>;
 }
 
 /**

@@ -1,18 +1,21 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { RATINGS, type Rating } from '../../../domain/schemas/experience';
 import { useStackNavigation } from '../../../navigation/routes';
 import { getReflectionDraftId } from '../../../state/reflectionActions';
 import { useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
+import { Icon } from '../../../ui/graphics/Icon';
+import { Row } from '../../../ui/layout';
 import { ListRow, RowContent } from '../../../ui/lists/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { useSaveTextFile } from '../reflection/useSaveTextFile';
 import { ActionTile } from './ActionTile';
-import { RatingStars } from './RatingStars';
 
 function useReflectionEditor(experienceId: string): { hasDraft: boolean; openEditor: () => void } {
   const navigation = useStackNavigation();
@@ -29,6 +32,21 @@ export function WriteTile({ experienceId }: { experienceId: string }): ReactNode
     <ActionTile icon={FilePenLine} label="Continue draft" onPress={openEditor} />
   ) : (
     <ActionTile icon={PenLine} label="Write about it" onPress={openEditor} />
+  );
+}
+
+function RatingStars({ rating }: { rating: Rating }): ReactNode {
+  return (
+    <Row accessible role="img" aria-label={`Rated ${rating} of 5`} gap="xs">
+      {RATINGS.map((value) => (
+        <Icon
+          key={value}
+          icon={Star}
+          color={value <= rating ? 'accent' : 'controlBorder'}
+          isFilled={value <= rating}
+        />
+      ))}
+    </Row>
   );
 }
 

@@ -1,8 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import ListClock from 'lucide-react-native/icons/list-clock';
-import { useCallback, useLayoutEffect, useMemo, useReducer, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useReducer,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, StyleSheet, type TextInputInstance } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { findExperience } from '../../../domain/journal/snapshot';
@@ -62,6 +71,7 @@ export function ReflectionScreen({ navigation, route }: StackScreenProps<'Reflec
   const initialNotes = initialDraft.edited.notes;
   const [editor, dispatch] = useReducer(reduceEditorState, initialNotes, createEditorState);
   const [isTimelineOpen, setIsTimelineOpen] = useState(initialNotes === '');
+  const inputRef = useRef<TextInputInstance>(null);
   const notes = editor.text.trim();
   const { saveNotes, isPending, errorMessage } = useReflectionDraft({
     ...initialDraft,
@@ -77,6 +87,7 @@ export function ReflectionScreen({ navigation, route }: StackScreenProps<'Reflec
     (insertedEvents: readonly TimelineEvent[]) => {
       const paragraphs = insertedEvents.map((event) => formatEvent(event, catalog, formatter));
       dispatch({ type: 'insertParagraphs', paragraphs });
+      inputRef.current?.focus();
     },
     [catalog, formatter],
   );
@@ -91,6 +102,7 @@ export function ReflectionScreen({ navigation, route }: StackScreenProps<'Reflec
     <KeyboardInsetView minInset={insets.bottom}>
       {/* It has no `maxLength`, which would silently truncate pasted or dictated text. */}
       <TextInput
+        ref={inputRef}
         label="Notes"
         placeholder="Where you were, what it felt like, and what you want to remember"
         multiline
@@ -118,7 +130,16 @@ export function ReflectionScreen({ navigation, route }: StackScreenProps<'Reflec
               leading={<Icon icon={isTimelineOpen ? ChevronDown : ListClock} size={16} />}
               onPress={() => setIsTimelineOpen(!isTimelineOpen)}
             />
-            {isTimelineOpen && <Chip label="Insert all" onPress={insertAllEvents} />}
+            {editor.undoState === null ? (
+              isTimelineOpen && <Chip label="Insert all" onPress={insertAllEvents} />
+            ) : (
+              <Chip
+                label="Undo"
+                accessibilityLabel="Undo insertion"
+                leading={<Icon icon={Undo2} size={16} />}
+                onPress={() => dispatch({ type: 'undoInsertion' })}
+              />
+            )}
             <Column style={styles.saveButton}>
               <Button label="Save" isPending={isPending} onPress={() => saveNotes(experience)} />
             </Column>

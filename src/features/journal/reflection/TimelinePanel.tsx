@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   row: { paddingVertical: SPACING.sm },
-  time: { minWidth: 56, maxWidth: '40%' },
+  time: { alignSelf: 'flex-start', minWidth: 56, maxWidth: '35%' },
 });

@@ -31,3 +31,15 @@ test('stops controlling the cursor at the next keystroke', () => {
 test('inserts beyond 10,000 characters', () => {
   expect(insertAt('x'.repeat(10_000), 0).text).toHaveLength(10_007);
 });
+
+test('undoes an insertion', () => {
+  expect(reduceEditorState(insertAt('One two', 4), { type: 'undoInsertion' })).toMatchObject({
+    text: 'One two',
+    cursorIndex: 4,
+  });
+});
+
+test('does not undo an insertion after typing', () => {
+  const actions = [{ type: 'changeText', text: 'T+0:45\nWarm' }, { type: 'undoInsertion' }];
+  expect(actions.reduce(reduceEditorState, insertAt('', 0)).text).toBe('T+0:45\nWarm');
+});
