@@ -25,6 +25,7 @@ interface MoodListProps {
   entries: readonly MoodEntry[];
   renderRow: (entry: MoodEntry) => ReactNode;
   header: ReactElement;
+  scrollResetKey?: string;
 }
 
 function MoodList({ entries, ...listProps }: MoodListProps): ReactNode {
@@ -98,6 +99,7 @@ function SearchResults({ query, onReset }: { query: string; onReset: () => void 
     <MoodList
       entries={results}
       renderRow={renderResultRow}
+      scrollResetKey={query}
       header={<Footnote>{formatter.formatCount(results.length, 'entry', 'entries')}</Footnote>}
     />
   );

@@ -2,7 +2,7 @@ import { buildMoodEntry } from '../../../test/builders';
 import { getNoteExcerpt, searchMoodEntries } from './searchMoodEntries';
 
 const ENTRIES = [
-  buildMoodEntry({ id: 'cafe', tags: ['friends'], note: 'Met Ana at the café.' }),
+  buildMoodEntry({ id: 'cafe', tags: ['friends'], note: 'Met at Ana’s café.' }),
   buildMoodEntry({ id: 'office', tags: ['work', 'Schlaf 5,5h'], note: 'Lunch with friends.' }),
 ];
 
@@ -11,6 +11,7 @@ test.each([
   ['tags and notes together', 'friends', ['cafe', 'office']],
   ['regardless of case and accents', 'CAFE', ['cafe']],
   ['one word in a tag and another in the note', 'lunch work', ['office']],
+  ['a curly apostrophe by a straight one', "ana's", ['cafe']],
   ['a tag with a decimal comma', 'schlaf 5,5h', ['office']],
   ['nothing if one word is absent', 'ana work', []],
 ])('finds %s', (_, query, expectedIds) => {

@@ -1,7 +1,11 @@
 import type { MoodEntry } from '../../domain/schemas/moodEntry';
 import { memoize } from '../../lib/memoize';
-import { foldLetters } from '../../lib/text/foldText';
-import { cacheSearchTexts, searchItems, splitWords } from '../../lib/text/searchItems';
+import {
+  cacheSearchTexts,
+  foldSearchText,
+  searchItems,
+  splitWords,
+} from '../../lib/text/searchItems';
 
 /** An excerpt starts this many words before the match. */
 const LEADING_WORD_COUNT = 3;
@@ -9,7 +13,7 @@ const LEADING_WORD_COUNT = 3;
 const VISIBLE_WORD_COUNT = 8;
 
 const getSearchText = memoize(
-  ({ tags, note }: MoodEntry) => foldLetters([...tags, note].join(' ')),
+  ({ tags, note }: MoodEntry) => foldSearchText([...tags, note].join(' ')),
   new WeakMap(),
 );
 
@@ -20,17 +24,17 @@ export function prepareSearch(moodEntries: readonly MoodEntry[]): Promise<void> 
 /** Searches notes and tags. */
 export function searchMoodEntries(moodEntries: readonly MoodEntry[], query: string): MoodEntry[] {
   return searchItems(moodEntries, query, (term) => {
-    const foldedTerm = foldLetters(term);
+    const foldedTerm = foldSearchText(term);
     return (entry) => getSearchText(entry).includes(foldedTerm);
   });
 }
 
 /** Omits the start of `note` if a row would otherwise end before the first match of `query`. */
 export function getNoteExcerpt(note: string, query: string): string {
-  const terms = splitWords(query).map(foldLetters);
+  const terms = splitWords(query).map(foldSearchText);
   const words = splitWords(note);
   const matchIndex = words.findIndex((word) => {
-    const foldedWord = foldLetters(word);
+    const foldedWord = foldSearchText(word);
     return terms.some((term) => foldedWord.includes(term));
   });
   return matchIndex < VISIBLE_WORD_COUNT

@@ -65,7 +65,7 @@ export function ScaleField({ control, scale }: ScaleFieldProps): ReactNode {
                 scale={scale}
                 level={level}
                 size={24}
-                color={isSelected ? 'accent' : 'controlBorder'}
+                color={isSelected ? 'accent' : 'secondaryText'}
               />
               <LevelLabel label={LEVEL_LABELS[scale][level]} isSelected={isSelected} />
             </Touchable>
