@@ -124,7 +124,7 @@ function formatPlan(plan: ImportPlan): string {
       timedNotes: timedNotes.map(({ id, ...timedNote }) => timedNote),
     })),
     moodEntries: moodEntries
-      .map(({ date, mood, tags, note }) => ({ date, mood, tags, note }))
+      .map(({ id, updatedAt, ...fields }) => fields)
       .sort((first, second) => first.date.localeCompare(second.date)),
     skipped: indexByReason(plan.skipped),
     adjusted: indexByReason(plan.adjusted),
