@@ -42,3 +42,10 @@ test('deleting the experience deletes the draft', async () => {
   await deleteExperience(store, 'e1');
   expect(store.getState().drafts).toEqual([]);
 });
+
+test('undoing the deletion restores the draft', async () => {
+  const { store, draft } = await openStoreWithDraft();
+  const undoDeletion = await deleteExperience(store, 'e1');
+  await undoDeletion();
+  expect(store.getState().drafts).toEqual([draft]);
+});

@@ -76,7 +76,7 @@ test('saves an experience as a text file', async () => {
     {
       name: 'journal-experience-2027-01-08.txt',
       mimeType: 'text/plain',
-      text: expect.stringMatching(/^\uFEFFEvening\n.*\nToo much coffee\.\n$/s),
+      content: expect.stringMatching(/^\uFEFFEvening\n.*\nToo much coffee\.\n$/s),
     },
   ]);
 });
