@@ -24,3 +24,14 @@ test('fast typing shrinks a long list without an error', async ({ app }) => {
   }
   await expect(app.getText('Caffeine')).toBeVisible();
 });
+
+test('a new Journal query returns to the top of the results', async ({ app }) => {
+  await app.openSample();
+  await app.pressButton('Search');
+  await app.enterText('Title, substance or note', 'nicotine');
+  await app.getText('January 2027').hover();
+  await app.page.mouse.wheel(0, 3000);
+  await expect(app.getText(/ daily logs$/)).not.toBeInViewport();
+  await app.enterText('Title, substance or note', 'caffeine');
+  await expect(app.getText(/ daily logs$/)).toBeInViewport();
+});

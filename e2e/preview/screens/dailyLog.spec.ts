@@ -67,7 +67,7 @@ testScreen('merge-experiences', async (app) => {
 testScreen('split', async (app) => {
   await openDetail(app, CHAIN);
   await app.pressButton(/^Split by day/);
-  return app.getText('Becomes 25 experiences and 170 daily logs');
+  return app.getText('25 experiences and 170 daily logs');
 });
 
 testScreen('usage-type', async (app) => {

@@ -62,8 +62,8 @@ testScreen('journal-overfull', async (app) => {
 testScreen('journal-search', async (app) => {
   await app.openSample();
   await app.pressButton('Search');
-  await app.enterText('Title, substance or note', 'wine');
-  return app.getText(/^\d+ experiences$/);
+  await app.enterText('Title, substance or note', 'coffee');
+  return app.getText(/^\d+ experiences and \d+ daily logs$/);
 });
 
 testScreen('journal-no-result', async (app) => {

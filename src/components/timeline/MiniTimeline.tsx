@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { getIngestionSpan, type DatedExperience } from '../../domain/journal/datedRecords';
-import { DAY_MS } from '../../domain/time/durations';
-import { getDurationMs } from '../../domain/time/timeRange';
+import { isLongExperience, type DatedExperience } from '../../domain/journal/datedRecords';
 import { useStoreState } from '../../state/StoreContext';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
 import { createChartModel } from './chartModel';
@@ -12,20 +10,15 @@ import { createTimeScale } from './timeScale';
 const WIDTH = 72;
 const HEIGHT = 34;
 const LEVELS = { baselineY: HEIGHT - 2, peakY: 2 };
-const BAR_SPACING = 4;
 
-/** More ingestions than this, or ones further apart, leave no legible shape at this size. */
+/** More ingestions than this leave no legible shape at this size. */
 const MAX_INGESTION_COUNT = 24;
-const MAX_SPAN_MS = 2 * DAY_MS;
 
 /** The outline of an experience for a list row: one path a substance, and nothing to measure. */
 export function MiniTimeline({ experience }: { experience: DatedExperience }): ReactNode {
   const catalog = useStoreState((state) => state.journal.catalog);
   const getSubstanceColor = useSubstanceColors();
-  if (
-    experience.ingestions.length > MAX_INGESTION_COUNT ||
-    getDurationMs(getIngestionSpan(experience)) > MAX_SPAN_MS
-  ) {
+  if (experience.ingestions.length > MAX_INGESTION_COUNT || isLongExperience(experience)) {
     return null;
   }
   const { series, originMs } = createChartModel(experience, [], catalog);
@@ -43,7 +36,7 @@ export function MiniTimeline({ experience }: { experience: DatedExperience }): R
         const paths = timelines.map((timeline) =>
           timeline.kind === 'curve'
             ? createCurvePath(timeline, scale, LEVELS)
-            : createBarPath(timeline, scale, HEIGHT / 2 + index * BAR_SPACING),
+            : createBarPath(timeline, scale, (HEIGHT * (index + 1)) / (series.length + 1)),
         );
         return (
           <Path

@@ -7,7 +7,7 @@ import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { getJournalDate } from '../time/journalDate';
 
-export interface Placement {
+interface Placement {
   ingestion: Ingestion;
   target: EntryTarget;
 }

@@ -2,9 +2,12 @@ import { memoize } from '../../lib/memoize';
 import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey, type SubstanceKey, type SubstanceRef } from '../schemas/substanceRef';
+import { DAY_MS } from '../time/durations';
 import { getJournalDate, getStoredHour } from '../time/journalDate';
 import type { LocalDate } from '../time/localDate';
-import type { TimeRange } from '../time/timeRange';
+import { getDurationMs, type TimeRange } from '../time/timeRange';
+
+const LONG_EXPERIENCE_MS = 3 * DAY_MS;
 
 /** An ingestion with the values that loops over the journal need, computed once. */
 export interface DatedIngestion {
@@ -84,4 +87,9 @@ export function listRecords(ingestions: readonly DatedIngestion[]): Ingestion[] 
 /** Returns the range from the first ingestion to the last. */
 export function getIngestionSpan({ startMs, ingestions }: DatedExperience): TimeRange {
   return { startMs, endMs: ingestions.at(-1)?.timeMs ?? startMs };
+}
+
+/** True if the ingestions are too far apart for a small chart, and are probably several occasions. */
+export function isLongExperience(experience: DatedExperience): boolean {
+  return getDurationMs(getIngestionSpan(experience)) >= LONG_EXPERIENCE_MS;
 }

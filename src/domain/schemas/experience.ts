@@ -14,7 +14,7 @@ export type Rating = (typeof RATINGS)[number];
 export const experienceSchema = z.compile(
   z.object({
     id: idSchema,
-    /** Absent for an experience. A `dailyLog` record uses only `ingestions`: see dailyLog.ts. */
+    /** Absent for an experience. A `dailyLog` record has no title, notes or rating: see dailyLog.ts. */
     kind: z.literal('dailyLog').optional(),
     /** Empty for an untitled experience. Display it with `getExperienceTitle`. */
     title: z

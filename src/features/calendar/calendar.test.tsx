@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildExperience, buildMoodEntry } from '../../../test/builders';
+import { buildDailyLog, buildExperience, buildMoodEntry } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
@@ -122,5 +122,16 @@ test('the year view of use does not know the days before the first ingestion', a
   await pressControl('radio', 'Use');
   expect(
     await screen.findByLabelText('December 2026, 1 day with 1 substance, 18 days unknown'),
+  ).toBeOnTheScreen();
+});
+
+test('lists the daily log of a day although the default filter excludes its medication', async () => {
+  await renderApp({
+    experiences: [buildDailyLog([{ substance: 'Sertraline' }])],
+    settings: { streakExcluded: ['reference:sertraline'] },
+  });
+  await openTab('Calendar');
+  expect(
+    screen.getByRole('button', { name: /^Daily log, .*Sertraline 100 mg$/ }),
   ).toBeOnTheScreen();
 });

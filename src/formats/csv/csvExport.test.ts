@@ -105,7 +105,7 @@ describe('ingestions', () => {
         .sort((first, second) => first.timeMs - second.timeMs),
     });
     const experienceArbitrary = journalArbitrary
-      .map(({ experiences }) => experiences[0])
+      .map(({ experiences }) => experiences.find(({ kind }) => kind !== 'dailyLog'))
       .filter(Boolean);
     const property = fc.asyncProperty(
       experienceArbitrary,

@@ -6,11 +6,13 @@ import { ExperienceRow } from '../../../components/experience/ExperienceRow';
 import { MoodEntryRow } from '../../../components/mood/MoodEntryRow';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
-import { getEntryKey, isExperience } from '../../../domain/journal/journalEntries';
+import { excludeEntries, getEntryKey, isExperience } from '../../../domain/journal/journalEntries';
+import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
 import type { SubstanceCatalog } from '../../../domain/substances/catalog';
 import type { LocalDate } from '../../../domain/time/localDate';
 import type { Formatter } from '../../../locale/formatter';
 import { formatEntryTime } from '../../../locale/timeLabels';
+import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
@@ -60,11 +62,18 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   const catalog = useStoreState((state) => state.journal.catalog);
+  const filter = useStoreState((state) => state.journal.settings.substanceFilter);
+  const openIngestionSheet = useOpenIngestionSheet();
   const [showsHidden, setShowsHidden] = useState(false);
   const isFuture = date > today;
   // Without a date, a dose opens at "Now", also if the day ends while the editor is open.
-  const editorParams = date === today ? {} : { date };
+  const dateParams = date === today ? {} : { date };
   const allEntries = [...entries, ...hiddenEntries];
+  // The default filter excludes medication, and would otherwise collapse the log on every day.
+  const collapsibleEntries = isSingleSubstance(filter)
+    ? hiddenEntries
+    : hiddenEntries.filter(isExperience);
+  const collapsedEntries = showsHidden ? [] : collapsibleEntries;
 
   return (
     <Section title={formatter.formatDate(date, 'longWeekdayMonthDay')}>
@@ -77,7 +86,7 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
       ) : (
         <CardList>
           {moodEntry !== null && <MoodEntryRow entry={moodEntry} showsDate={false} />}
-          {(showsHidden ? allEntries : entries).map((entry) =>
+          {excludeEntries(allEntries, collapsedEntries).map((entry) =>
             isExperience(entry) ? (
               <ExperienceRow
                 key={getEntryKey(entry)}
@@ -88,8 +97,8 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
               <DailyLogRow key={getEntryKey(entry)} date={date} />
             ),
           )}
-          {!showsHidden && hiddenEntries.length > 0 && (
-            <HiddenEntriesRow count={hiddenEntries.length} onShow={() => setShowsHidden(true)} />
+          {collapsedEntries.length > 0 && (
+            <HiddenEntriesRow count={collapsedEntries.length} onShow={() => setShowsHidden(true)} />
           )}
         </CardList>
       )}
@@ -105,11 +114,18 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
             />
           )}
           <Button
+            label="Add dose"
+            variant="secondary"
+            icon={Plus}
+            isFlexible
+            onPress={() => openIngestionSheet({ mode: 'log', ...dateParams })}
+          />
+          <Button
             label="Add experience"
             variant="secondary"
             icon={Plus}
             isFlexible
-            onPress={() => navigation.navigate('ExperienceEditor', editorParams)}
+            onPress={() => navigation.navigate('ExperienceEditor', dateParams)}
           />
         </Row>
       )}

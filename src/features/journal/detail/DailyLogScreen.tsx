@@ -24,7 +24,7 @@ import { DetailList } from './DetailList';
 import { listDetailRows } from './detailRows';
 import { DoseRow } from './DoseRow';
 import { SubstanceTotals } from './SubstanceTotals';
-import { useCloseWhenDeleted } from './useCloseWhenDeleted';
+import { useCloseWhenDeleted } from './useCloseScreen';
 
 export const DAILY_LOG_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   ...CHART_SCREEN_OPTIONS,

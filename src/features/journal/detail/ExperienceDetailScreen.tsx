@@ -19,10 +19,11 @@ import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceReflection } from './ExperienceReflection';
 import { SubstanceTotals } from './SubstanceTotals';
 import { TimedNoteRow } from './TimedNoteRow';
-import { useCloseWhenDeleted } from './useCloseWhenDeleted';
+import { useCloseScreen, useCloseWhenDeleted } from './useCloseScreen';
 
 function ExperienceDetail({ experience }: { experience: DatedExperience }): ReactNode {
   const { record, ingestions } = experience;
+  const closeScreen = useCloseScreen();
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const today = useStoreState((state) => state.today);
@@ -49,7 +50,7 @@ function ExperienceDetail({ experience }: { experience: DatedExperience }): Reac
       header={
         <>
           <ExperienceHeading experience={experience} />
-          <LongExperienceRow experience={experience} />
+          <LongExperienceRow experience={experience} onSplit={closeScreen} />
           <OpenNotices report={noticeReport} />
           <TimelineChart source={experience} model={chartModel} />
           <ExperienceActions experience={record} />

@@ -15,6 +15,7 @@ import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SPACING } from '../../../ui/theme/tokens';
 import { MoreActionsSheet } from './MoreActionsSheet';
+import { useCloseScreen } from './useCloseScreen';
 
 /** The buttons in the navigation header of the detail screen. */
 export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({
@@ -24,6 +25,7 @@ export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({
 }): ReactNode {
   const store = useStore();
   const navigation = useStackNavigation();
+  const closeScreen = useCloseScreen();
   const showUndoToast = useUndoToast();
   const openSheet = useOpenSheet();
   const experience = useStoreState(({ journal }) => findExperience(journal, experienceId));
@@ -59,7 +61,9 @@ export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({
       <IconButton
         icon={Ellipsis}
         label="More actions"
-        onPress={() => openSheet(<MoreActionsSheet experience={experience} />)}
+        onPress={() =>
+          openSheet(<MoreActionsSheet experience={experience} onSplit={closeScreen} />)
+        }
       />
     </Row>
   );

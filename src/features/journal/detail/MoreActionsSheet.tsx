@@ -2,7 +2,6 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement, ReactNode } from 'react';
-import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { CardList } from '../../../ui/Card';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
@@ -10,9 +9,9 @@ import { useCurrentSheet, useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
 import { MergeSheet } from '../organize/MergeSheet';
 import { MoveSheet } from '../organize/MoveSheet';
-import { SplitSheet } from '../organize/SplitSheet';
+import { SplitSheet, type SplitProps } from '../organize/SplitSheet';
 
-export function MoreActionsSheet({ experience }: { experience: DatedExperience }): ReactNode {
+export function MoreActionsSheet({ experience, onSplit }: SplitProps): ReactNode {
   const openSheet = useOpenSheet();
   const { closeSheet } = useCurrentSheet();
 
@@ -38,7 +37,7 @@ export function MoreActionsSheet({ experience }: { experience: DatedExperience }
           <ListRow
             icon={Split}
             label="Split by day"
-            onPress={() => replaceSheet(<SplitSheet experience={experience} />)}
+            onPress={() => replaceSheet(<SplitSheet experience={experience} onSplit={onSplit} />)}
           />
         </CardList>
       </FittedSheetPage>

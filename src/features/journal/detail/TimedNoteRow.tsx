@@ -1,7 +1,6 @@
-import Diamond from 'lucide-react-native/icons/diamond';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { describeIntensity } from '../../../locale/intensityLabels';
@@ -14,6 +13,7 @@ import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 
 interface TimedNoteRowProps {
@@ -22,6 +22,7 @@ interface TimedNoteRowProps {
 }
 
 export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode {
+  const { colors } = useTheme();
   const openSheet = useOpenSheet();
   const formatter = useFormatter();
   const timeMs = Date.parse(note.time);
@@ -34,7 +35,7 @@ export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode
       style={styles.entry}
     >
       <Row gap="sm">
-        <Icon icon={Diamond} color="secondaryText" size={10} isFilled />
+        <View style={[styles.marker, { backgroundColor: colors.secondaryText }]} />
         <Text variant="footnote" color="secondaryText" isFlexible>
           {timeText} · {formatElapsedTime(timeMs - experience.startMs)}
         </Text>
@@ -52,4 +53,5 @@ export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode
 
 const styles = StyleSheet.create({
   entry: { gap: 6, paddingVertical: 14 },
+  marker: { width: 8, height: 8, margin: 1, borderRadius: 2, transform: [{ rotate: '45deg' }] },
 });

@@ -2,9 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeClock } from '../../../../dev/services/fakeClock';
 import { buildDailyLog, buildExperience } from '../../../../test/builders';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
+import { buildUses } from '../../../../test/statisticsBuilders';
 import { readStoredJournal } from '../../../../test/storeServices';
 import { enterText, openTab, pressButton } from '../../../../test/userActions';
 import { DAY_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { listDatesEndingOn } from '../../../domain/time/localDate';
 
 const EXPERIENCES = [
   buildExperience({
@@ -107,4 +109,11 @@ test('a tap on the substance, on its earlier amount and on Add stores a repeat d
   await pressButton('Add to daily log');
   const { experiences } = await readStoredJournal(services);
   expect(experiences[0].ingestions.map(({ dose }) => dose)).toEqual([60, 60]);
+});
+
+test('a substance that is logged on most days can be made a medication from its prompt', async () => {
+  await renderApp({ experiences: buildUses('Methadone', listDatesEndingOn('2027-01-08', 8)) });
+  await pressButton('As medication');
+  await pressButton(/^Log Methadone/);
+  expect(await screen.findByRole('button', { name: 'Add to daily log' })).toBeOnTheScreen();
 });

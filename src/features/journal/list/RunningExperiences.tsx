@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
-import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { isLongExperience, type DatedExperience } from '../../../domain/journal/datedRecords';
 import { isExperienceActive } from '../../../domain/timeline/running';
 import { listSubstancePhases } from '../../../domain/timeline/substancePhases';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
@@ -74,7 +74,7 @@ export function RunningExperiences({
           <RunningExperience
             key={experience.record.id}
             experience={experience}
-            hasChart={index === 0}
+            hasChart={index === 0 && !isLongExperience(experience)}
           />
         ))}
       </CardList>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { mergeExperiences } from '../../../state/organizeActions';
 import { useStore } from '../../../state/StoreContext';
-import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { Footnote } from '../../../ui/Section';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { ExperiencePickerPage } from './ExperiencePickerPage';
@@ -10,9 +9,8 @@ import { useOrganizeAction } from './useOrganizeAction';
 
 export function MergeSheet({ experience }: { experience: DatedExperience }): ReactNode {
   const store = useStore();
-  const [mergeExperience, { errorMessage }] = useOrganizeAction(
-    'Experiences merged',
-    (sourceId: string) => mergeExperiences(store, experience.record.id, sourceId),
+  const [mergeExperience] = useOrganizeAction('Experiences merged', (sourceId: string) =>
+    mergeExperiences(store, experience.record.id, sourceId),
   );
   return (
     <Sheet isFullHeight>
@@ -21,14 +19,10 @@ export function MergeSheet({ experience }: { experience: DatedExperience }): Rea
         origin={experience.firstIngestion}
         onSelect={mergeExperience}
         toolbar={
-          errorMessage === null ? (
-            <Footnote>
-              The one you choose becomes part of this experience. A second title or rating is kept
-              in the notes.
-            </Footnote>
-          ) : (
-            <ErrorNotice message={errorMessage} />
-          )
+          <Footnote>
+            The one you choose becomes part of this experience. A second title or rating is kept in
+            the notes.
+          </Footnote>
         }
       />
     </Sheet>

@@ -10,7 +10,6 @@ import { moveIngestions } from '../../../state/organizeActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { CheckboxRow } from '../../../ui/lists/CheckboxRow';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
@@ -87,9 +86,8 @@ interface TargetPageProps {
 function TargetPage({ origin, selection, onBack }: TargetPageProps): ReactNode {
   const store = useStore();
   const countText = useFormatter().formatCount(selection.length, 'ingestion');
-  const [moveSelection, { errorMessage }] = useOrganizeAction(
-    `${countText} moved`,
-    (target: EntryTarget) => moveIngestions(store, selection, target),
+  const [moveSelection] = useOrganizeAction(`${countText} moved`, (target: EntryTarget) =>
+    moveIngestions(store, selection, target),
   );
   return (
     <ExperiencePickerPage
@@ -98,23 +96,20 @@ function TargetPage({ origin, selection, onBack }: TargetPageProps): ReactNode {
       onSelect={(experienceId) => moveSelection({ kind: 'experience', experienceId })}
       onBack={onBack}
       toolbar={
-        <>
-          {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-          <CardList>
+        <CardList>
+          <ListRow
+            icon={Plus}
+            label="New experience"
+            onPress={() => moveSelection({ kind: 'newExperience' })}
+          />
+          {!origin.isInDailyLog && (
             <ListRow
-              icon={Plus}
-              label="New experience"
-              onPress={() => moveSelection({ kind: 'newExperience' })}
+              icon={ListIcon}
+              label="Daily log"
+              onPress={() => moveSelection({ kind: 'dailyLog' })}
             />
-            {!origin.isInDailyLog && (
-              <ListRow
-                icon={ListIcon}
-                label="Daily log"
-                onPress={() => moveSelection({ kind: 'dailyLog' })}
-              />
-            )}
-          </CardList>
-        </>
+          )}
+        </CardList>
       }
     />
   );

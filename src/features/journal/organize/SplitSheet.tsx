@@ -2,7 +2,11 @@ import Split from 'lucide-react-native/icons/split';
 import { useMemo, type ReactNode } from 'react';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { UsageTypeButton } from '../../../components/usageType/UsageTypeButton';
-import { getIngestionSpan, type DatedExperience } from '../../../domain/journal/datedRecords';
+import {
+  getIngestionSpan,
+  isLongExperience,
+  type DatedExperience,
+} from '../../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
 import { getSplit } from '../../../domain/organize/splitExperience';
 import { DAY_MS } from '../../../domain/time/durations';
@@ -12,7 +16,6 @@ import { splitExperience } from '../../../state/organizeActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { ErrorNotice } from '../../../ui/feedback/Notice';
 import { ListRow, RowContent } from '../../../ui/lists/ListRow';
 import { Footnote } from '../../../ui/Section';
 import { Sheet } from '../../../ui/sheet/Sheet';
@@ -20,14 +23,12 @@ import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { useOrganizeAction } from './useOrganizeAction';
 
-/** From this span on, the detail itself offers the split. */
-const LONG_EXPERIENCE_MS = 3 * DAY_MS;
-
-interface SplitProps {
+export interface SplitProps {
   experience: DatedExperience;
+  onSplit: () => void;
 }
 
-export function SplitSheet({ experience }: SplitProps): ReactNode {
+export function SplitSheet({ experience, onSplit }: SplitProps): ReactNode {
   const store = useStore();
   const formatter = useFormatter();
   const journal = useStoreState((state) => state.journal);
@@ -40,10 +41,11 @@ export function SplitSheet({ experience }: SplitProps): ReactNode {
     { experienceCount: segments.length, dailyLogCount: logGroups.length },
     formatter,
   );
-  const [saveSplit, { isPending, errorMessage }] = useOrganizeAction(
-    `Split into ${resultText}`,
-    () => splitExperience(store, experience.record.id),
-  );
+  const [saveSplit, { isPending }] = useOrganizeAction(`Split into ${resultText}`, async () => {
+    const undoSplit = await splitExperience(store, experience.record.id);
+    onSplit();
+    return undoSplit;
+  });
 
   return (
     <Sheet isFullHeight>
@@ -53,9 +55,8 @@ export function SplitSheet({ experience }: SplitProps): ReactNode {
           <Button label="Split" isDisabled={!canSplit} isPending={isPending} onPress={saveSplit} />
         }
       >
-        {errorMessage !== null && <ErrorNotice message={errorMessage} />}
         <Card
-          title={canSplit ? `Becomes ${resultText}` : 'Nothing to split'}
+          title={canSplit ? resultText : 'Nothing to split'}
           description="Everyday substances and medication go into the daily logs. The rest forms one experience a day, and a night stays whole."
         />
         <CardList>
@@ -73,8 +74,8 @@ export function SplitSheet({ experience }: SplitProps): ReactNode {
           )}
         </CardList>
         <Footnote>
-          The title, notes and rating stay with the first day. A day with a note keeps one dose as
-          an experience to hold it.
+          The title, notes and rating stay with the first day. A daily log holds no notes, so a day
+          with one always keeps an experience.
         </Footnote>
       </SheetPage>
     </Sheet>
@@ -82,18 +83,18 @@ export function SplitSheet({ experience }: SplitProps): ReactNode {
 }
 
 /** Offers the split for an experience that has absorbed several days. */
-export function LongExperienceRow({ experience }: SplitProps): ReactNode {
+export function LongExperienceRow({ experience, onSplit }: SplitProps): ReactNode {
   const openSheet = useOpenSheet();
   const formatter = useFormatter();
   const spanMs = getDurationMs(getIngestionSpan(experience));
   return (
-    spanMs >= LONG_EXPERIENCE_MS && (
+    isLongExperience(experience) && (
       <CardList>
         <ListRow
           icon={Split}
           label="Split by day"
           description={`This experience spans ${formatter.formatCount(Math.ceil(spanMs / DAY_MS), 'day')}.`}
-          onPress={() => openSheet(<SplitSheet experience={experience} />)}
+          onPress={() => openSheet(<SplitSheet experience={experience} onSplit={onSplit} />)}
         />
       </CardList>
     )
