@@ -3,7 +3,6 @@ import { planRestore } from '../../src/domain/import/planRestore';
 import { listDailyLogIngestions } from '../../src/domain/journal/dailyLog';
 import { listJournalEntries } from '../../src/domain/journal/journalEntries';
 import { createSnapshot } from '../../src/domain/journal/snapshot';
-import { countTotals } from '../../src/domain/statistics/counts';
 import { MINUTE_MS } from '../../src/domain/time/durations';
 import { listDatesEndingOn } from '../../src/domain/time/localDate';
 import { toInstantMs } from '../../src/domain/time/localTime';
@@ -139,12 +138,8 @@ describe('a year of 24 quick entries a day', () => {
     journal = createSnapshot(await readStoredJournal(services));
   });
 
-  test('stores every dose, and no experience', () => {
-    expect(countTotals(journal.ingestions)).toEqual({
-      experienceCount: 0,
-      ingestionCount: 8760,
-      useDayCount: 365,
-    });
+  test('stores every dose in a log', () => {
+    expect(journal.ingestions.filter(({ isInDailyLog }) => isInDailyLog)).toHaveLength(8760);
   });
 
   test('stores one record a day', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { isExperience, listJournalEntries } from '../../src/domain/journal/journalEntries';
 import { getDateSpan, listIngestionsOnDates } from '../../src/domain/journal/sortedRecords';
 import { getStatistics } from '../../src/domain/statistics/statistics';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
@@ -45,8 +46,9 @@ function getExpectedDate({ timeMs, timeZone }, dayStartHour) {
 }
 
 function buildScenarioHistory({ experienceDoses, timeZone, dayStartHour }) {
-  const experiences = experienceDoses.map((doses) =>
+  const experiences = experienceDoses.map((doses, index) =>
     buildExperience({
+      kind: index === 0 ? undefined : 'dailyLog',
       ingestions: doses.map((dose) => ({ time: toIsoInstant(dose.timeMs, dose.timeZone) })),
     }),
   );
@@ -84,13 +86,15 @@ async function listCsvDates(history, period) {
 }
 
 async function listUseDatesByView(history) {
-  const journalIngestions = history.experiences.flatMap(({ ingestions }) => ingestions);
+  const journalDates = listJournalEntries(history.experiences).flatMap((entry) =>
+    isExperience(entry) ? entry.ingestions.map(({ date }) => date) : entry.startDate,
+  );
   const months = ['2026-12-01', '2027-01-01'].map((monthStart) =>
     getCalendarMonth(history, monthStart, FIRST_WEEKDAY),
   );
   const yearMonths = [2026, 2027].flatMap((year) => getCalendarYear(history, year, FIRST_WEEKDAY));
   return {
-    journal: sortDistinctDates(journalIngestions.map(({ date }) => date)),
+    journal: sortDistinctDates(journalDates),
     streak: history.pastDays.map(({ date }) => date),
     monthDots: listCalendarDates(months, 'substanceKeys'),
     monthLists: listCalendarDates(months, 'entries'),
