@@ -102,6 +102,15 @@ describe('CSV export', () => {
     expect(await exportText(services, '1 ingestion')).not.toContain('Melatonin');
   });
 
+  test('counts a substance’s ingestions in the chosen dates', async () => {
+    await openFromBackup(/^Export ingestions/);
+    await pressControl('radio', '30 days');
+    await pressButton('Substances, All');
+    expect(await screen.findByRole('checkbox', { name: 'Melatonin' })).toHaveTextContent(
+      /None in these dates/,
+    );
+  });
+
   test('ends on the picked date', async () => {
     const services = await openFromBackup(/^Export ingestions/);
     services.datePicker.queueDate('2026-03-14');

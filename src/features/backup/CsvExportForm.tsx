@@ -1,7 +1,8 @@
-import Sheet from 'lucide-react-native/icons/sheet';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { useFileExport } from '../../components/actions/useFileExport';
+import { ExportProgress } from '../../components/export/exportStates';
+import { NotesSwitchRow } from '../../components/export/NotesSwitchRow';
 import { UnencryptedNotice } from '../../components/UnencryptedNotice';
 import type { CsvOptions } from '../../formats/csv/serializeCsv';
 import { useFormatter, useStore } from '../../state/StoreContext';
@@ -9,8 +10,6 @@ import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
 import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
-import { SwitchRow } from '../../ui/lists/SwitchRow';
-import { ProgressScreen } from '../../ui/screen/ProgressScreen';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 
@@ -53,14 +52,7 @@ export function CsvExportForm({
   });
 
   if (progressFraction !== null) {
-    return (
-      <ProgressScreen
-        icon={Sheet}
-        title="Preparing the file"
-        message="Next, you choose where to save it."
-        fraction={progressFraction}
-      />
-    );
+    return <ExportProgress fraction={progressFraction} />;
   }
 
   const primaryAction =
@@ -82,9 +74,8 @@ export function CsvExportForm({
       <Section title="Include">
         <CardList>
           {children}
-          <SwitchRow
+          <NotesSwitchRow
             label={privateText}
-            description="Exactly as you wrote them"
             isOn={includesPrivateText}
             onChange={setIncludesPrivateText}
           />

@@ -1,19 +1,21 @@
 import { useState, type ReactNode } from 'react';
+import { DateRangeField } from '../../components/export/DateRangeField';
+import {
+  getExportRange,
+  isSelected,
+  type ExportPeriod,
+  type SubstanceSelection,
+} from '../../components/export/exportChoices';
+import { NothingToExport } from '../../components/export/exportStates';
+import { SubstanceSelectionRow } from '../../components/export/SubstanceSelectionRow';
 import { getDateSpan, listIngestionsOnDates } from '../../domain/journal/sortedRecords';
+import { getLoggedKeys } from '../../domain/substances/loggedKeys';
 import { serializeIngestionCsv } from '../../formats/csv/ingestionCsvExport';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { useStoreState } from '../../state/StoreContext';
 import { useJournalHistory } from '../../state/useJournalHistory';
-import { ListRow } from '../../ui/lists/ListRow';
-import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { CsvExportForm } from './CsvExportForm';
-import { DateRangeField } from './DateRangeField';
-import { getExportRange, type ExportPeriod } from './exportPeriod';
-import { NothingToExport } from './NothingToExport';
-import { SubstanceSelectionSheet, type SubstanceSelection } from './SubstanceSelectionSheet';
 
 export function IngestionExportScreen(): ReactNode {
-  const openSheet = useOpenSheet();
-  const { formatInteger } = useFormatter();
   const journal = useStoreState((state) => state.journal);
   const { endDate } = useJournalHistory();
   const [period, setPeriod] = useState<ExportPeriod>('all');
@@ -24,8 +26,9 @@ export function IngestionExportScreen(): ReactNode {
   }
 
   const range = getExportRange(period, dateSpan, endDate);
-  const selectedIngestions = listIngestionsOnDates(journal.ingestions, range).filter(
-    ({ substanceKey }) => selection === 'all' || selection.has(substanceKey),
+  const ingestions = listIngestionsOnDates(journal.ingestions, range);
+  const selectedIngestions = ingestions.filter(({ substanceKey }) =>
+    isSelected(selection, substanceKey),
   );
   return (
     <CsvExportForm
@@ -34,14 +37,11 @@ export function IngestionExportScreen(): ReactNode {
       dateRangeField={<DateRangeField period={period} range={range} onChange={setPeriod} />}
       serializeRows={(options) => serializeIngestionCsv(selectedIngestions, journal, options)}
     >
-      <ListRow
-        label="Substances"
-        value={selection === 'all' ? 'All' : `${formatInteger(selection.size)} chosen`}
-        onPress={() =>
-          openSheet(
-            <SubstanceSelectionSheet initialSelection={selection} onSubmit={setSelection} />,
-          )
-        }
+      <SubstanceSelectionRow
+        substanceKeys={[...getLoggedKeys(journal.loggedDays)]}
+        ingestions={ingestions}
+        selection={selection}
+        onChange={setSelection}
       />
     </CsvExportForm>
   );

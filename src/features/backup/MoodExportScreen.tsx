@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
+import { DateRangeField } from '../../components/export/DateRangeField';
+import { getExportRange, type ExportPeriod } from '../../components/export/exportChoices';
+import { NothingToExport } from '../../components/export/exportStates';
 import { sliceByDateRange } from '../../domain/journal/sortedRecords';
 import { getEnclosingRange } from '../../domain/time/dateRange';
 import { serializeMoodCsv } from '../../formats/csv/moodCsvExport';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { RowContent } from '../../ui/lists/ListRow';
 import { CsvExportForm } from './CsvExportForm';
-import { DateRangeField } from './DateRangeField';
-import { getExportRange, type ExportPeriod } from './exportPeriod';
-import { NothingToExport } from './NothingToExport';
 
 export function MoodExportScreen(): ReactNode {
   const { moodEntries, endDate } = useJournalHistory();

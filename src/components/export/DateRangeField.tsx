@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useAsyncAction } from '../../components/actions/useAsyncAction';
-import { PeriodSelector } from '../../components/PeriodSelector';
+import { useAsyncAction } from '../actions/useAsyncAction';
+import { PeriodSelector } from '../PeriodSelector';
 import type { DateRange } from '../../domain/time/dateRange';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
-import { moveRangeEnd, type ExportPeriod } from './exportPeriod';
+import { moveRangeEnd, type ExportPeriod } from './exportChoices';
 
 interface DateRangeFieldProps {
   period: ExportPeriod;

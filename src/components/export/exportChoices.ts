@@ -1,8 +1,14 @@
+import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getPeriodRange, type Period } from '../../domain/statistics/period';
 import type { DateRange } from '../../domain/time/dateRange';
 import { getLaterDate, type LocalDate } from '../../domain/time/localDate';
 
 export type ExportPeriod = Period | DateRange;
+export type SubstanceSelection = ReadonlySet<SubstanceKey> | 'all';
+
+export function isSelected(selection: SubstanceSelection, substanceKey: SubstanceKey): boolean {
+  return selection === 'all' || selection.has(substanceKey);
+}
 
 /** `dateSpan` covers the dates of all records. All time includes the upcoming ones. */
 export function getExportRange(

@@ -1,4 +1,4 @@
-import { getExportRange, moveRangeEnd } from './exportPeriod';
+import { getExportRange, moveRangeEnd } from './exportChoices';
 
 const RANGE = { startDate: '2026-03-01', endDate: '2026-03-31' };
 
