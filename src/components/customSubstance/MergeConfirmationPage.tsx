@@ -107,6 +107,13 @@ export function MergeConfirmationPage({
       onBack={onBack}
       footer={
         <>
+          {affectedSubstance !== undefined && (
+            <Notice
+              tone="warning"
+              title="Your sober streak can change"
+              message={`The ingestions of ${affectedSubstance.name} will ${choices.isStreakExcluded ? 'no longer count' : 'count'} as use.`}
+            />
+          )}
           {errorMessage !== null && <ErrorNotice message={errorMessage} />}
           <Button
             label="Merge"
@@ -156,13 +163,6 @@ export function MergeConfirmationPage({
             onChange={(isStreakExcluded) => setChoices({ ...choices, isStreakExcluded })}
           />
         </CardList>
-        {affectedSubstance !== undefined && (
-          <Notice
-            tone="warning"
-            title="Your sober streak can change"
-            message={`The ingestions of ${affectedSubstance.name} will ${choices.isStreakExcluded ? 'no longer count' : 'count'} as use.`}
-          />
-        )}
       </Section>
     </SheetPage>
   );

@@ -6,7 +6,7 @@ import type { JournalSnapshot } from './snapshot';
 /** How an ingestion names its substance. */
 export type SubstanceIdentity = Pick<Ingestion, 'substanceRef' | 'substanceName'>;
 
-export function toSubstanceIdentity(substance: Substance): SubstanceIdentity {
+function toSubstanceIdentity(substance: Substance): SubstanceIdentity {
   return { substanceRef: getSubstanceRef(substance), substanceName: substance.name };
 }
 

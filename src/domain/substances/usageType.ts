@@ -8,7 +8,8 @@ import type { UsageType } from '../schemas/usageType';
 import { addDays } from '../time/localDate';
 import { getLoggedKeys } from './loggedKeys';
 import { getPreference } from './preferences';
-import { findReferenceEntry } from './referenceEntry';
+import { findEntryByName } from './referenceEntry';
+import { isReferenceSubstance } from './substance';
 
 export const FREQUENT_USE_DAY_COUNT = 14;
 
@@ -24,7 +25,9 @@ function findChosenType(
 /** Returns the user's choice, else the default of the reference entry, else `occasional`. */
 export function getUsageType(journal: UsageSource, substanceKey: SubstanceKey): UsageType {
   const substance = journal.catalog.get(substanceKey);
-  const entry = substance && findReferenceEntry(substance);
+  const entry = isReferenceSubstance(substance)
+    ? substance
+    : substance && findEntryByName(substance.name);
   return findChosenType(journal, substanceKey) ?? entry?.usageType ?? 'occasional';
 }
 

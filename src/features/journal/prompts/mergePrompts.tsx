@@ -8,8 +8,7 @@ export const listMergePrompts: PromptSource = ({ customSubstances }) =>
     id: `merge ${source.id}`,
     icon: Merge,
     title: `“${source.name}” is in the reference${source.name === target.name ? '' : ` as ${target.name}`}`,
-    message:
-      'Merge your custom substance into that entry? Your name for it, its history and its settings stay.',
+    message: 'Merge your custom substance into it? Name, history and settings stay.',
     answers: [
       { label: 'No', toastMessage: 'Kept as a custom substance' },
       { label: 'Review', sheet: <MergeConfirmationSheet source={source} target={target} /> },
