@@ -154,23 +154,23 @@ export function formatAxisValue(value: number, measure: Measure, formatter: Form
 }
 
 /**
- * Returns text such as `10.4 cigarettes a day` or `at least 14 drinks a week`. The style `number`
- * is for use beside such a text, and keeps only the unit of a mass or volume: `21`, `800 mg`.
+ * Returns text such as `10.4 cigarettes a day` or `14+ drinks a week`. The style `number` is for
+ * use beside such a text, and keeps only a base unit, which may be scaled: `21`, `800 mg`.
  */
 export function formatAmountAverage(
   { measure, value, interval, isEstimate, isLowerBound }: AmountAverage,
   formatter: Formatter,
   style: 'rate' | 'number' = 'rate',
 ): string {
-  const roundedValue =
-    measure.kind === 'baseUnit' ? roundToThreeDigits(value) : roundToTenths(value);
-  const text = markEstimate(
-    style === 'rate'
-      ? `${formatMeasureValue(roundedValue, measure, formatter, 'compact')} a ${interval}`
-      : formatAxisValue(roundedValue, measure, formatter),
-    isEstimate,
-  );
-  return isLowerBound ? `at least ${text}` : text;
+  const isBaseUnit = measure.kind === 'baseUnit';
+  const roundedValue = isBaseUnit ? value : roundToTenths(value);
+  const quantity = splitMeasureValue(roundedValue, measure, formatter, 'compact');
+  const valueText = markEstimate(`${quantity.value}${isLowerBound ? '+' : ''}`, isEstimate);
+  const amountText = joinQuantity({ ...quantity, value: valueText });
+  if (style === 'rate') {
+    return `${amountText} a ${interval}`;
+  }
+  return isBaseUnit ? amountText : valueText;
 }
 
 /** Returns an amount of ethanol in the region's standard drinks, or null for any other amount. */

@@ -63,6 +63,8 @@ export function listAxisLabels(
     year: 'year',
   };
   return buckets.map(({ startDate, coverage }) =>
-    coverage === 'unfinished' ? 'So far' : formatter.formatDate(startDate, styles[interval]),
+    coverage === 'unfinished' && interval !== 'day'
+      ? 'So far'
+      : formatter.formatDate(startDate, styles[interval]),
   );
 }

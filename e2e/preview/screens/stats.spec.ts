@@ -142,7 +142,7 @@ testScreen('stats-without-use', async (app) => {
 
 testScreen('stats-only-medication', async (app) => {
   await openStats(app, '90 days', buildMedicationJournal());
-  return app.getText('100 mg a day · was 50 mg');
+  return app.getControl('button', 'Sertraline, 100 mg a day, was 50 mg');
 });
 
 testScreen('stats-sober-month', async (app) => {

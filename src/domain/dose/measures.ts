@@ -107,7 +107,7 @@ export function countStandardDrinks(
 
 /** A counted unit expresses only what was counted in it: a glass of wine is not 1.1 beers. */
 function measureDose(
-  ingestion: Ingestion,
+  ingestion: Ingestion | DoseSum,
   measure: Measure,
   customUnits: readonly CustomUnit[],
 ): number | null {
@@ -123,7 +123,7 @@ function measureDose(
         ? customUnit.count
         : null;
     case 'doseCount':
-      return 1;
+      return getDoseCount(ingestion);
   }
 }
 

@@ -9,11 +9,12 @@ import type { Measure } from '../schemas/measure';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { getUsageType } from '../substances/usageType';
 import { countDaysInRange, isDateInRange, type DateRange } from '../time/dateRange';
-import { addDays, getEarlierDate, type LocalDate } from '../time/localDate';
+import { addDays, countDaysBetween, getEarlierDate, type LocalDate } from '../time/localDate';
 import { tallyDoses } from './doseTally';
 
 /** A change near an end of a range shows only against the doses beyond it. */
 const MARGIN_DAY_COUNT = 60;
+const MIN_ENDED_DAY_COUNT = 14;
 
 // These counts are of logged days, so a missed day changes nothing, and a weekly dose works too.
 const MIN_LEVEL_DAY_COUNT = 4;
@@ -41,6 +42,8 @@ export interface Dosage {
   value: number;
   /** False for a dose that is logged on at most half of the days, such as a weekly one. */
   isDaily: boolean;
+  /** The last day of a daily dose that was then not logged for two weeks of the range. */
+  endDate: LocalDate | null;
   /** The changes in the range, oldest first. */
   changes: DoseChange[];
 }
@@ -108,6 +111,9 @@ export function findDosage(
     startDate: addDays(range.startDate, -MARGIN_DAY_COUNT),
     endDate: getEarlierDate(addDays(range.endDate, MARGIN_DAY_COUNT), addDays(history.today, -1)),
   }).filter((ingestion) => ingestion.substanceKey === substanceKey);
+  if (!ingestions.some(({ date }) => isDateInRange(date, range))) {
+    return null;
+  }
   const measure = getDefaultMeasure(tallyDoses(ingestions).sums, history, countryCode);
   const dailyTotals = listDailyTotals(history, ingestions, measure);
   const levels = listDoseLevels(dailyTotals);
@@ -125,5 +131,13 @@ export function findDosage(
       : [];
   });
   const isDaily = lastLevel.dayCount > countDaysInRange(lastLevel) / 2;
-  return { measure, value: lastLevel.value, isDaily, changes };
+  const hasEnded =
+    isDaily && countDaysBetween(lastLevel.endDate, range.endDate) >= MIN_ENDED_DAY_COUNT;
+  return {
+    measure,
+    value: lastLevel.value,
+    isDaily,
+    endDate: hasEnded ? lastLevel.endDate : null,
+    changes,
+  };
 }

@@ -1,5 +1,5 @@
-import type { MoodScale } from '../schemas/moodEntry';
 import type { JournalHistory } from '../journal/history';
+import type { MoodScale } from '../schemas/moodEntry';
 import { findTrackingStartDate } from '../streak/knownDays';
 import { getSoberStreak } from '../streak/soberStreak';
 import type { StreakSummary } from '../streak/streak';

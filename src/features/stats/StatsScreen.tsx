@@ -25,9 +25,10 @@ const NOT_ENOUGH_DATA_TITLE = 'Not enough data yet';
 interface FiguresProps {
   statistics: Statistics;
   period: Period;
+  onChangePeriod: (period: Period) => void;
 }
 
-function FiguresWithUse({ statistics, period }: FiguresProps): ReactNode {
+function FiguresWithUse({ statistics, period, onChangePeriod }: FiguresProps): ReactNode {
   const { usage, mood, streakSummary, substances, otherSubstances } = statistics;
   const filter = useStoreState(({ journal }) => journal.settings.substanceFilter);
   return (
@@ -42,6 +43,9 @@ function FiguresWithUse({ statistics, period }: FiguresProps): ReactNode {
         substances={otherSubstances}
         period={period}
       />
+      {substances.length + otherSubstances.length === 0 && (
+        <Button variant="secondary" label="Show all time" onPress={() => onChangePeriod('all')} />
+      )}
       {usage.totals.useDayCount > 0 && (
         <>
           <IngestionCountsCard substances={substances} />
@@ -101,7 +105,7 @@ export function StatsScreen(): ReactNode {
   return (
     <TabScreen title="Stats">
       <PeriodScreen period={period} onChangePeriod={setPeriod}>
-        <Figures statistics={statistics} period={period} />
+        <Figures statistics={statistics} period={period} onChangePeriod={setPeriod} />
       </PeriodScreen>
     </TabScreen>
   );

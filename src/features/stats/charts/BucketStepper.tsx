@@ -55,7 +55,7 @@ export function BucketStepper({
   const position = selectedIndex ?? captions.length;
   const caption = captions[position];
   const { title, detail } = caption ?? {
-    title: `Each ${markName} is a ${interval}`,
+    title: `Each ${markName} is a ${interval}’s ${markName === 'bar' ? 'total' : 'average'}`,
     detail: formatDateRange(range, today, formatter),
   };
   useAnnouncement(caption === undefined ? null : `${title}: ${detail}`);

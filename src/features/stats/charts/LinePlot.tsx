@@ -1,8 +1,8 @@
-import type { MoodScale } from '../../../domain/schemas/moodEntry';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { MoodLine } from '../../../components/mood/MoodLine';
+import type { MoodScale } from '../../../domain/schemas/moodEntry';
 import type { ScaleHistory } from '../../../domain/statistics/moodStatistics';
 import { roundToLevel } from '../../../domain/statistics/scaleAverage';
 import { useTheme } from '../../../ui/theme/ThemeContext';
@@ -10,9 +10,9 @@ import { MOOD_COLORS } from '../../../ui/theme/tokens';
 import { GridLine, MarkerLines } from './plotLines';
 import { createLevelAxis, type PlotFrame, type ValueAxis } from './timeChartLayout';
 
-const MAX_POINT_RADIUS = 5.5;
-const POINT_OUTLINE_WIDTH = 1.5;
-export const POINT_INSET = MAX_POINT_RADIUS + POINT_OUTLINE_WIDTH;
+const MIN_POINT_RADIUS = 2;
+const MAX_POINT_RADIUS = 4.5;
+export const POINT_INSET = MAX_POINT_RADIUS + 2;
 
 /** Only mood has a color for each level. */
 export function useScaleColor(scale: MoodScale): (average: number) => string {
@@ -34,9 +34,8 @@ interface PointLineProps {
 
 /** A line with a point on each average, for the inside of an `Svg`. */
 export function PointLine({ scale, averages, slotWidth, axis }: PointLineProps): ReactNode {
-  const { colors } = useTheme();
   const getColor = useScaleColor(scale);
-  const radius = Math.min(MAX_POINT_RADIUS, slotWidth / 2 + 1);
+  const radius = Math.min(MAX_POINT_RADIUS, Math.max(MIN_POINT_RADIUS, slotWidth * 0.42));
   return (
     <>
       <MoodLine moods={averages} columnWidth={slotWidth} getY={axis.getY} />
@@ -49,8 +48,6 @@ export function PointLine({ scale, averages, slotWidth, axis }: PointLineProps):
               cy={axis.getY(average)}
               r={radius}
               fill={getColor(average)}
-              stroke={colors.surface}
-              strokeWidth={POINT_OUTLINE_WIDTH}
             />
           ),
       )}

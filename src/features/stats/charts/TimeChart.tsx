@@ -20,6 +20,7 @@ import { LinePlot } from './LinePlot';
 import { createValueAxis, getDateX, selectAxisLabels, type BarStack } from './timeChartLayout';
 
 const PLOT_HEIGHT = 116;
+const EMPTY_PLOT_HEIGHT = 14;
 const SECOND_PLOT_HEIGHT = 76;
 
 interface TimeChartProps<Value> {
@@ -81,7 +82,12 @@ export function TimeChart<Value>(props: TimeChartProps<Value>): ReactNode {
   }));
   const limits = columns.flatMap(({ limit }) => limit ?? []);
   const stacks = columns.map(({ stack }) => stack);
-  const axis = createValueAxis(stacks, PLOT_HEIGHT * fontScale, limits);
+  const isEmpty = limits.length === 0 && stacks.flat().every(({ value }) => value === 0);
+  const axis = createValueAxis(
+    stacks,
+    isEmpty ? EMPTY_PLOT_HEIGHT : PLOT_HEIGHT * fontScale,
+    limits,
+  );
   const formatTick = props.formatTick ?? formatter.formatInteger;
   const valueLabels = axis.ticks.map(formatTick).concat(limits.length > 0 ? LIMIT_LABEL : []);
 

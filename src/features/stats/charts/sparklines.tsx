@@ -18,26 +18,26 @@ interface SparklineSize {
 
 interface BarSparklineProps<Value> extends SparklineSize {
   series: TimeSeries<Value>;
-  getValue: (value: Value) => number;
-  color: string;
+  getStack: (value: Value) => BarStack;
 }
 
 export function BarSparkline<Value>({
   series: { buckets },
-  getValue,
-  color,
+  getStack,
   width,
   height,
 }: BarSparklineProps<Value>): ReactNode {
-  const getStack = ({ value }: { value: Value }): BarStack => [{ value: getValue(value), color }];
-  const axis = createValueAxis(buckets.map(getStack), height);
+  const axis = createValueAxis(
+    buckets.map(({ value }) => getStack(value)),
+    height,
+  );
   const slotWidth = Math.min(width / buckets.length, MAX_SLOT_WIDTH);
   return (
     <Svg width={slotWidth * buckets.length} height={height}>
       {buckets.map((bucket, index) => (
         <Bar
           key={bucket.startDate}
-          layout={layOutBar(getStack(bucket), index, axis, slotWidth)}
+          layout={layOutBar(getStack(bucket.value), index, axis, slotWidth)}
           coverage={bucket.coverage}
           baselineY={height}
         />

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import type { MeasuredAmount } from '../../../domain/dose/measures';
 import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
 import { countDaysInRange, isDateInRange, type DateRange } from '../../../domain/time/dateRange';
 import { countDaysBetween, type LocalDate } from '../../../domain/time/localDate';
@@ -14,6 +15,8 @@ const MIN_SEGMENT_HEIGHT = 3;
 interface Segment {
   value: number;
   color: string;
+  /** True if there was use that `value` does not express. */
+  isLowerBound?: boolean;
 }
 
 /** The segments of one bar, from the bottom up. */
@@ -24,6 +27,8 @@ export interface BarLayout {
   width: number;
   /** Those that have a value, from the bottom up. */
   segments: { color: string; y: number; height: number }[];
+  /** Set if a bar without segments stands for an unknown amount, and not for 0. */
+  unmeasuredColor: string | undefined;
 }
 
 export interface ValueAxis {
@@ -39,6 +44,10 @@ export interface PlotFrame {
   labelWidth: number;
   /** The positions of the vertical lines. */
   markerXs: readonly number[];
+}
+
+export function toAmountStack({ value, unmeasuredCount }: MeasuredAmount, color: string): BarStack {
+  return [{ value, color, isLowerBound: unmeasuredCount > 0 }];
 }
 
 /**
@@ -99,7 +108,8 @@ export function layOutBar(
       const height = Math.max(bottom - getY(sum), MIN_SEGMENT_HEIGHT);
       return { color, y: bottom - height, height };
     });
-  return { x: (index + 0.5) * slotWidth - width / 2, width, segments };
+  const unmeasuredColor = stack.find(({ isLowerBound }) => isLowerBound)?.color;
+  return { x: (index + 0.5) * slotWidth - width / 2, width, segments, unmeasuredColor };
 }
 
 /** Returns the position at which `date` begins. One of `buckets` must contain it. */

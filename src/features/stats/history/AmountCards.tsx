@@ -4,15 +4,15 @@ import type { LimitMeasure } from '../../../domain/schemas/goal';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getLimitMeasureKey } from '../../../domain/statistics/bucketLimits';
 import type { Bucket } from '../../../domain/statistics/buckets';
-import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { Dosage } from '../../../domain/statistics/doseChanges';
+import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { Period } from '../../../domain/statistics/period';
 import { formatAxisValue } from '../../../locale/amountLabels';
+import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import { formatShortDate } from '../../../locale/dateLabels';
 import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { formatLimit, formatLimitMeasure } from '../../../locale/goalLabels';
-import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import { describeStandardDrink } from '../../../locale/unitLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
@@ -27,6 +27,7 @@ import { Text } from '../../../ui/Text';
 import { useBucketSelection } from '../charts/BucketStepper';
 import { ChartNotes, describeIfKnown, listCoverageNotes } from '../charts/ChartNotes';
 import { TimeChart } from '../charts/TimeChart';
+import { toAmountStack } from '../charts/timeChartLayout';
 import { createAmountChart, type AmountChart } from './amountChart';
 import { describeAmounts, formatDoseChange, formatFixedDose } from './amountSummaries';
 
@@ -37,9 +38,12 @@ const MOOD_TITLES = {
   year: 'Yearly mood',
 };
 
-function listNotes({ substance, limits }: AmountChart, formatter: Formatter): (string | false)[] {
+function listNotes(
+  { substance, measure, limits }: AmountChart,
+  formatter: Formatter,
+): (string | false)[] {
   const { total, average, dosage, amountsOverTime } = substance;
-  const { interval } = amountsOverTime;
+  const { interval, buckets } = amountsOverTime;
   const goal = limits.findLast((limit) => limit !== null)?.goal;
   return [
     average !== null &&
@@ -52,6 +56,9 @@ function listNotes({ substance, limits }: AmountChart, formatter: Formatter): (s
     total.measure.kind === 'standardDrink' && describeStandardDrink(total.measure.standard),
     total.unmeasuredCount > 0 &&
       `Not included: ${formatter.formatCount(total.unmeasuredCount, 'dose')} of unknown size or in another unit.`,
+    measure.kind !== 'useDays' &&
+      buckets.some(({ value }) => value.useDayCount > 0 && value.measuredCount === 0) &&
+      `A ring marks a ${interval} with only such doses.`,
   ];
 }
 
@@ -84,9 +91,11 @@ function AmountPlots({ chart }: { chart: AmountChart }): ReactNode {
       series={amountsOverTime}
       selection={selection}
       describeBucket={describeBucket}
-      getStack={({ value, useDayCount }) => [
-        { value: measure.kind === 'useDays' ? useDayCount : value, color },
-      ]}
+      getStack={(amount) =>
+        measure.kind === 'useDays'
+          ? [{ value: amount.useDayCount, color }]
+          : toAmountStack(amount, color)
+      }
       formatTick={
         measure.kind === 'useDays' ? undefined : (tick) => formatAxisValue(tick, measure, formatter)
       }
@@ -94,7 +103,7 @@ function AmountPlots({ chart }: { chart: AmountChart }): ReactNode {
       line={moodCount === 0 ? undefined : { scaleHistory: mood, title: moodTitle }}
       markers={dosage?.changes.map(({ date, value }) => ({
         date,
-        label: formatFixedDose(value, dosage, formatter),
+        label: `To ${formatFixedDose(value, dosage, formatter)}`,
       }))}
     />
   );

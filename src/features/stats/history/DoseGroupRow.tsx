@@ -10,7 +10,7 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
-import { Column } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { describeDoses, type DoseGroup } from './doseGroups';
@@ -53,21 +53,23 @@ export const DoseGroupRow = memo(function DoseGroupRow({ group }: { group: DoseG
     >
       <DateColumn date={date} />
       <Column isFlexible>
-        <Text weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
+        <Row align="flex-start" gap="md">
+          <Text weight="semibold" numberOfLines={2} isFlexible>
+            {title}
+          </Text>
+          <Text weight="semibold" align="right" style={styles.total}>
+            {totalText}
+          </Text>
+        </Row>
         <Text variant="footnote" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      <Text weight="semibold" align="right" style={styles.total}>
-        {totalText}
-      </Text>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  total: { maxWidth: '40%' },
+  total: { maxWidth: '55%' },
 });

@@ -20,6 +20,8 @@ import { AmountCards } from './AmountCards';
 import { DoseGroupRow } from './DoseGroupRow';
 import { listDoseGroups, type DoseGroup } from './doseGroups';
 
+const MAX_LARGE_TITLE_LENGTH = 11;
+
 function getKey([{ record }]: DoseGroup): string {
   return record.id;
 }
@@ -34,23 +36,30 @@ function HistoryHeader({
 }: StackParamList['SubstanceHistory']): ReactNode {
   const [period, setPeriod] = useState(initialPeriod);
   const history = useJournalHistory();
+  const name = resolveSubstanceName(history, substanceKey);
+  // Another tab can merge or delete the substance while this screen is open.
+  const isInCatalog = history.catalog.has(substanceKey);
   const hasPastUse = history.pastDays.some((day) => day.substanceKeys.includes(substanceKey));
   return (
     <>
       <Row canWrap gap="sm" justify="space-between">
         <Row gap="sm" style={styles.name}>
           <SubstanceDot substanceKey={substanceKey} size={14} />
-          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4} numberOfLines={3}>
-            {resolveSubstanceName(history, substanceKey)}
+          <Text
+            role="heading"
+            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+            maxFontSizeMultiplier={1.4}
+          >
+            {name}
           </Text>
         </Row>
-        <UsageTypeButton substanceKey={substanceKey} />
+        {isInCatalog && <UsageTypeButton substanceKey={substanceKey} />}
       </Row>
-      <GoalCard substanceKey={substanceKey} />
+      {isInCatalog && <GoalCard substanceKey={substanceKey} />}
       {hasPastUse ? (
         <>
           <PeriodSelector period={period} onChange={setPeriod} />
-          <AmountCards substanceKey={substanceKey} period={period} />
+          <AmountCards key={substanceKey} substanceKey={substanceKey} period={period} />
           <BreakTiles substanceKey={substanceKey} />
         </>
       ) : (

@@ -2,15 +2,17 @@ import type { PeriodAmounts } from '../../../domain/statistics/amountHistory';
 import type { DoseChange, Dosage } from '../../../domain/statistics/doseChanges';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
-import { capitalizeText } from '../../../lib/text/transformText';
 import {
   formatAmountAverage,
   formatExactAmount,
   formatMeasuredAmount,
   formatMeasureValue,
 } from '../../../locale/amountLabels';
+import { formatShortDate } from '../../../locale/dateLabels';
 import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
+
+const NONE_LOGGED = 'None logged';
 
 /** A fixed dose is exact: 137.5 µg must not read 138 µg. */
 export function formatFixedDose(value: number, { measure }: Dosage, formatter: Formatter): string {
@@ -28,14 +30,17 @@ export function formatDoseChange(change: DoseChange, dosage: Dosage, formatter: 
 
 /** Returns a medication's fixed dose or else the average, such as `14 drinks a week`, or null. */
 function formatUsualAmount(
-  { dosage, average }: SubstanceStatistics,
+  { dosage, average, amountsOverTime: { range } }: SubstanceStatistics,
   formatter: Formatter,
 ): string | null {
-  if (dosage !== null) {
-    const doseText = formatFixedDose(dosage.value, dosage, formatter);
-    return `${doseText} ${dosage.isDaily ? 'a day' : 'on logged days'}`;
+  if (dosage === null) {
+    return average && formatAmountAverage(average, formatter);
   }
-  return average && capitalizeText(formatAmountAverage(average, formatter));
+  const { value, isDaily, endDate } = dosage;
+  const text = `${formatFixedDose(value, dosage, formatter)} ${isDaily ? 'a day' : 'on logged days'}`;
+  return endDate === null
+    ? text
+    : `${text} until ${formatShortDate(endDate, range.endDate, formatter)}`;
 }
 
 function formatPeriodAmounts({ total, average }: PeriodAmounts, formatter: Formatter): string {
@@ -69,42 +74,53 @@ function formatPreviousAmount(substance: SubstanceStatistics, formatter: Formatt
     : null;
 }
 
-/** The amount and its change for a row, such as `14 drinks a week` and `was 21`. */
+/** The amount and its change for a row, in two phrases: `14 drinks a week,` and `was 21`. */
 export function listSummaryParts(substance: SubstanceStatistics, formatter: Formatter): string[] {
   const { total, dosage } = substance;
   const daysText = formatter.formatCount(total.useDayCount, 'day');
   const totalText =
     total.useDayCount === 0
-      ? 'None logged'
+      ? NONE_LOGGED
       : `${formatCompactAmount(total, formatter)} on ${daysText}`;
   const amountText = formatUsualAmount(substance, formatter) ?? totalText;
   const previousText = formatPreviousAmount(substance, formatter);
   if (previousText !== null) {
-    return [amountText, `was ${previousText}`];
+    return [`${amountText},`, `was ${previousText}`];
   }
-  return dosage === null ? [amountText] : [amountText, daysText];
+  return dosage === null ? [amountText] : [`${amountText},`, `${daysText} logged`];
 }
 
-/** The title of the history's chart, and the sentences below it. */
+function describePrevious(substance: SubstanceStatistics, formatter: Formatter): string[] {
+  const { previous, dosage, amountsOverTime } = substance;
+  if (previous === null) {
+    return [];
+  }
+  const isWhole = previous.knownDayCount === countDaysInRange(amountsOverTime.range);
+  const periodText = formatter.formatCount(previous.knownDayCount, isWhole ? 'day' : 'tracked day');
+  const amountText =
+    dosage === null
+      ? formatPeriodAmounts(previous, formatter)
+      : formatter.formatCount(previous.total.useDayCount, 'day');
+  return [`The ${periodText} before: ${amountText}.`];
+}
+
+/** The title of the history's chart, and the lines below it. A fixed dose is not added up. */
 export function describeAmounts(
   substance: SubstanceStatistics,
   formatter: Formatter,
 ): { title: string; description: string } {
-  const { total, previous, knownDayCount, amountsOverTime } = substance;
-  const usualText = formatUsualAmount(substance, formatter);
-  const totalText = `${total.measuredCount === 0 ? formatCompactAmount(total, formatter) : formatMeasuredAmount(total, formatter)} in total`;
+  const { total, average, dosage, knownDayCount } = substance;
+  const formatTotal = total.measuredCount === 0 ? formatCompactAmount : formatMeasuredAmount;
+  const totalText =
+    total.useDayCount === 0 ? NONE_LOGGED : `${formatTotal(total, formatter)} in total`;
   const daysText = `${formatter.formatInteger(total.useDayCount)} of ${formatter.formatCount(knownDayCount, 'day')}`;
-  const sentences = [usualText === null ? `On ${daysText}.` : `${totalText}, on ${daysText}.`];
-  if (previous !== null) {
-    const isWhole = previous.knownDayCount === countDaysInRange(amountsOverTime.range);
-    const periodText = formatter.formatCount(
-      previous.knownDayCount,
-      isWhole ? 'day' : 'tracked day',
-    );
-    sentences.push(`The ${periodText} before: ${formatPeriodAmounts(previous, formatter)}.`);
-  }
+  const useText =
+    average !== null && dosage === null ? `${totalText}, on ${daysText}.` : `On ${daysText}.`;
   return {
-    title: total.useDayCount === 0 ? 'None logged' : (usualText ?? totalText),
-    description: sentences.join(' '),
+    title: formatUsualAmount(substance, formatter) ?? totalText,
+    description: [
+      knownDayCount === 0 ? 'This period was not logged.' : useText,
+      ...describePrevious(substance, formatter),
+    ].join('\n'),
   };
 }

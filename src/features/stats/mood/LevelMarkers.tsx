@@ -1,7 +1,7 @@
-import type { MoodScale } from '../../../domain/schemas/moodEntry';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MoodFace } from '../../../components/mood/MoodFace';
+import type { MoodScale } from '../../../domain/schemas/moodEntry';
 import { roundToLevel } from '../../../domain/statistics/scaleAverage';
 import { Dot } from '../../../ui/graphics/Dot';
 import { Column } from '../../../ui/layout';

@@ -1,4 +1,3 @@
-import { LEVEL_LABELS, SCALE_NAMES } from '../../../locale/moodLabels';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FilterRow } from '../../../components/filter/FilterButton';
@@ -12,6 +11,7 @@ import {
 } from '../../../domain/statistics/moodStatistics';
 import { createScaleScope } from '../../../domain/statistics/statistics';
 import type { DateRange } from '../../../domain/time/dateRange';
+import { LEVEL_LABELS, SCALE_NAMES } from '../../../locale/moodLabels';
 import { useStackNavigation, type StackScreenProps } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';

@@ -1,9 +1,9 @@
-import { SCALE_NAMES } from '../../../locale/moodLabels';
 import type { ReactNode } from 'react';
 import type { ScaleStatistics } from '../../../domain/statistics/moodStatistics';
 import { NIGHT_END_HOUR } from '../../../domain/statistics/scaleByUse';
 import { isFilterActive } from '../../../domain/statistics/substanceFilter';
 import { formatEntryCount } from '../../../locale/averageLabels';
+import { SCALE_NAMES } from '../../../locale/moodLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { ChartNotes } from '../charts/ChartNotes';

@@ -1,7 +1,7 @@
-import { LEVEL_LABELS, SCALE_NAMES } from '../../../locale/moodLabels';
 import type { ReactNode } from 'react';
 import type { ScaleHistory } from '../../../domain/statistics/moodStatistics';
 import { describeAverage } from '../../../locale/averageLabels';
+import { LEVEL_LABELS, SCALE_NAMES } from '../../../locale/moodLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
 import { useBucketSelection } from '../charts/BucketStepper';

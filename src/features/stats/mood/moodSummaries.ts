@@ -1,12 +1,12 @@
-import { SCALE_NAMES } from '../../../locale/moodLabels';
 import type {
   ScaleHistory,
   ScaleStatistics,
   TagMood,
 } from '../../../domain/statistics/moodStatistics';
 import type { ScaleAverage } from '../../../domain/statistics/scaleAverage';
-import type { Formatter } from '../../../locale/formatter';
 import { describeAverage, formatAverage, formatEntryCount } from '../../../locale/averageLabels';
+import type { Formatter } from '../../../locale/formatter';
+import { SCALE_NAMES } from '../../../locale/moodLabels';
 
 /** A smaller sample is never compared without its size. */
 const MIN_COMPARED_DAY_COUNT = 5;
@@ -17,28 +17,29 @@ export function isComparable<Average extends ScaleAverage>(
   return average.dayCount >= MIN_COMPARED_DAY_COUNT;
 }
 
-/** The short form of the comparison: `3.8 on use days, 3.5 otherwise.` */
+/** The short form of the comparison, in phrases: `3.8 on use days,` and `3.5 otherwise.` */
 export function describeUseComparison(
   { overall, byUse: { useDays, nonUseDays } }: ScaleStatistics,
   formatter: Formatter,
-): string {
+): string[] {
   if (overall.dayCount === 0) {
-    return 'No entries in this period.';
+    return ['No entries in this period.'];
   }
   const countText = formatEntryCount(overall.dayCount, formatter);
   if (useDays.dayCount === overall.dayCount) {
-    return `From ${countText}, only on use days.`;
+    return [`From ${countText},`, 'only on use days.'];
   }
   if (useDays.dayCount === 0 || nonUseDays.dayCount === 0) {
-    return `From ${countText}.`;
+    return [`From ${countText}.`];
   }
-  const [useText, nonUseText] = [useDays, nonUseDays].every(isComparable)
-    ? ['on use days', 'otherwise']
+  const useAverage = formatAverage(useDays, formatter);
+  const nonUseAverage = formatAverage(nonUseDays, formatter);
+  return isComparable(useDays) && isComparable(nonUseDays)
+    ? [`${useAverage} on use days,`, `${nonUseAverage} otherwise.`]
     : [
-        `on ${formatter.formatCount(useDays.dayCount, 'use day')}`,
-        `on ${formatter.formatCount(nonUseDays.dayCount, 'other day')}`,
+        `${useAverage} on ${formatter.formatCount(useDays.dayCount, 'use day')},`,
+        `${nonUseAverage} on ${formatter.formatCount(nonUseDays.dayCount, 'other day')}.`,
       ];
-  return `${formatAverage(useDays, formatter)} ${useText}, ${formatAverage(nonUseDays, formatter)} ${nonUseText}.`;
 }
 
 export function describeScaleByUse(
@@ -69,7 +70,7 @@ export function describeScaleHistory(
   const text = `The average is ${describeAverage(overall, formatter)}.`;
   return previous.dayCount === 0
     ? text
-    : `${text} Before: ${describeAverage(previous, formatter)}.`;
+    : `${text}\nBefore: ${describeAverage(previous, formatter)}.`;
 }
 
 export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {

@@ -10,6 +10,7 @@ import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { Figure } from '../../../ui/Tile';
 import { useFontScale } from '../../../ui/useFontScale';
+import { Phrases } from './Phrases';
 
 export const OVERVIEW_CHART_SIZE = { width: 100, height: 44 };
 /** The text fits beside the chart on a 320-point screen. Larger text moves the chart below it. */
@@ -20,7 +21,7 @@ interface OverviewCardProps extends PropsWithChildren {
   title: string;
   /** Null if there is nothing to count. */
   figure: { value: string; suffix: string } | null;
-  detail: string;
+  details: readonly string[];
   onPress: () => void;
 }
 
@@ -29,7 +30,7 @@ export function OverviewCard({
   icon,
   title,
   figure,
-  detail,
+  details,
   onPress,
   children,
 }: OverviewCardProps): ReactNode {
@@ -38,7 +39,7 @@ export function OverviewCard({
   const figureText = figure === null ? '' : `${figure.value} ${figure.suffix}. `;
   return (
     <Touchable
-      aria-label={`${title}: ${figureText}${detail}`}
+      aria-label={`${title}: ${figureText}${details.join(' ')}`}
       onPress={onPress}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
@@ -52,9 +53,7 @@ export function OverviewCard({
       <Row canWrap gap="sm">
         <Column gap="xxs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {figure !== null && <Figure {...figure} />}
-          <Text variant="footnote" color="secondaryText">
-            {detail}
-          </Text>
+          <Phrases phrases={details} />
         </Column>
         <View aria-hidden>{children}</View>
       </Row>

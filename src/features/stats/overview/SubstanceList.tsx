@@ -7,7 +7,6 @@ import type { Period } from '../../../domain/statistics/period';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter } from '../../../state/StoreContext';
-import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { CardListItem } from '../../../ui/Card';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
@@ -17,7 +16,9 @@ import { SectionTitle } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { BarSparkline } from '../charts/sparklines';
+import { toAmountStack } from '../charts/timeChartLayout';
 import { listSummaryParts } from '../history/amountSummaries';
+import { Phrases } from './Phrases';
 
 const CHART_SIZE = { width: 72, height: 30 };
 
@@ -34,7 +35,7 @@ function SubstanceRow({
   const summaryParts = listSummaryParts(substance, useFormatter());
   return (
     <Touchable
-      aria-label={joinLabelParts([name, ...summaryParts])}
+      aria-label={`${name}, ${summaryParts.join(' ')}`}
       onPress={() => navigation.navigate('SubstanceHistory', { substanceKey, period })}
       style={styles.row}
     >
@@ -43,15 +44,12 @@ function SubstanceRow({
         <Text weight="semibold" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="footnote" color="secondaryText">
-          {summaryParts.join(' · ')}
-        </Text>
+        <Phrases phrases={summaryParts} />
       </Column>
       <View aria-hidden>
         <BarSparkline
           series={amountsOverTime}
-          getValue={({ value }) => value}
-          color={color}
+          getStack={(amount) => toAmountStack(amount, color)}
           {...CHART_SIZE}
         />
       </View>

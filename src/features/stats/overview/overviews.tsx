@@ -3,9 +3,11 @@ import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MoodFace } from '../../../components/mood/MoodFace';
 import { useStreakText } from '../../../components/streak/useStreakText';
 import type { ScaleStatistics } from '../../../domain/statistics/moodStatistics';
 import type { Period } from '../../../domain/statistics/period';
+import { roundToLevel } from '../../../domain/statistics/scaleAverage';
 import type { ScaleByUse } from '../../../domain/statistics/scaleByUse';
 import type { UsageStatistics } from '../../../domain/statistics/usageStatistics';
 import type { Streak, StreakSummary } from '../../../domain/streak/streak';
@@ -24,7 +26,7 @@ import { describeUsage, getUseDaysFigure } from '../usage/usageSummaries';
 import { OVERVIEW_CHART_SIZE, OverviewCard } from './OverviewCard';
 
 const FACE_SIZE = 23;
-const STREAK_BAR_COUNT = 3;
+const SINGLE_FACE_SIZE = 36;
 const STREAK_BAR_HEIGHT = 8;
 
 export function UsageOverview({
@@ -42,13 +44,12 @@ export function UsageOverview({
       icon={ChartColumn}
       title="Use"
       figure={getUseDaysFigure(usage.totals, formatter)}
-      detail={describeUsage(usage, formatter)}
+      details={describeUsage(usage, formatter)}
       onPress={() => navigation.navigate('UsageStats', { period })}
     >
       <BarSparkline
         series={usage.useDaysOverTime}
-        getValue={(useDayCount) => useDayCount}
-        color={colors.accent}
+        getStack={(value) => [{ value, color: colors.accent }]}
         {...OVERVIEW_CHART_SIZE}
       />
     </OverviewCard>
@@ -79,10 +80,10 @@ export function MoodOverview({
   const props = {
     icon: FaceSlightlySmiling,
     title: 'Mood',
-    detail: describeUseComparison(mood, formatter),
+    details: describeUseComparison(mood, formatter),
     onPress: () => navigation.navigate('MoodStats', { period }),
   };
-  if (mood.overall.dayCount === 0) {
+  if (mood.overall.average === null) {
     return <OverviewCard {...props} figure={null} />;
   }
   return isComparable(oneDayAfter) ? (
@@ -97,15 +98,23 @@ export function MoodOverview({
       {...props}
       figure={{ value: formatAverage(mood.overall, formatter), suffix: 'on average' }}
     >
-      <LineSparkline scaleHistory={mood} {...OVERVIEW_CHART_SIZE} />
+      {isComparable(mood.overall) ? (
+        <LineSparkline scaleHistory={mood} {...OVERVIEW_CHART_SIZE} />
+      ) : (
+        <MoodFace mood={roundToLevel(mood.overall.average)} size={SINGLE_FACE_SIZE} />
+      )}
     </OverviewCard>
   );
 }
 
-/** The latest streaks, with the current one at the bottom. */
-function StreakBars({ summary: { current, pastStreaks } }: { summary: StreakSummary }): ReactNode {
+/** The longest streak, the last one and the current one, from the top down. */
+function StreakBars({ summary }: { summary: StreakSummary }): ReactNode {
+  const { current, longest, pastStreaks } = summary;
   const { accent } = useTheme().colors;
-  const streaks = [current, ...pastStreaks.slice(0, STREAK_BAR_COUNT - 1)].reverse();
+  const streaks = pastStreaks
+    .filter((streak, index) => index === 0 || streak === longest)
+    .reverse()
+    .concat(current);
   const maxDayCount = Math.max(...streaks.map(({ dayCount }) => dayCount));
   const renderBar = (streak: Streak): ReactNode => (
     <View
@@ -132,15 +141,15 @@ export function StreakOverview({ summary }: { summary: StreakSummary | null }): 
     onPress: () => navigation.navigate('Streak'),
   };
   if (summary === null || text === null) {
-    return <OverviewCard {...props} figure={null} detail="Nothing logged counts toward it." />;
+    return <OverviewCard {...props} figure={null} details={['Nothing logged counts toward it.']} />;
   }
   const { count, start } = text;
   const { longest, pastStreaks } = summary;
   const detail = `${longest === null ? start : describeLongest(longest, formatter)}.`;
   return count === null ? (
-    <OverviewCard {...props} figure={null} detail={`Not known yet. ${detail}`} />
+    <OverviewCard {...props} figure={null} details={['Not known yet.', detail]} />
   ) : (
-    <OverviewCard {...props} figure={{ value: count.value, suffix: count.unit }} detail={detail}>
+    <OverviewCard {...props} figure={{ value: count.value, suffix: count.unit }} details={[detail]}>
       {pastStreaks.length > 0 && <StreakBars summary={summary} />}
     </OverviewCard>
   );

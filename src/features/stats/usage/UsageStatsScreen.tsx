@@ -22,14 +22,19 @@ import { ChartNotes, describeIfKnown, listCoverageNotes } from '../charts/ChartN
 import { TimeChart } from '../charts/TimeChart';
 import { PeriodScreen } from '../PeriodScreen';
 import { IngestionsOverTimeCard } from './IngestionsOverTimeCard';
-import { describeWeeklyAverage, formatPreviousUseDays, getUseDaysFigure } from './usageSummaries';
+import {
+  describeUnknownDays,
+  describeWeeklyAverage,
+  formatPreviousUseDays,
+  getUseDaysFigure,
+} from './usageSummaries';
 import { WeekdaysCard } from './WeekdaysCard';
 
 function TotalTiles({ usage: { totals, previousTotals } }: { usage: UsageStatistics }): ReactNode {
   const formatter = useFormatter();
   const previousTexts = previousTotals && {
     useDays: `Before: ${formatPreviousUseDays(previousTotals, totals, formatter)}`,
-    experiences: `Before: ${formatter.formatInteger(previousTotals.experienceCount)}`,
+    experiences: `Before: ${formatter.formatInteger(previousTotals.experienceCount)} in ${formatter.formatCount(previousTotals.knownDayCount, 'day')}`,
   };
   return (
     <TileRow>
@@ -85,23 +90,16 @@ export function UsageStatsScreen({ route }: StackScreenProps<'UsageStats'>): Rea
   }, [history, period, firstWeekday, formatter]);
 
   const { range, interval } = usage.useDaysOverTime;
-  const dayCount = countDaysInRange(range);
-  const unknownDayCount = dayCount - usage.totals.knownDayCount;
+  const startText = `Tracking began on ${formatShortDate(range.startDate, history.today, formatter)}.`;
+  const notes = [
+    ...(countDaysInRange(range) === period ? [] : [startText]),
+    ...describeUnknownDays(usage, formatter),
+  ];
   return (
     <PeriodScreen period={period} onChangePeriod={setPeriod}>
       <FilterRow />
       <TotalTiles usage={usage} />
-      {dayCount !== period && (
-        <Footnote>
-          Tracking began on {formatShortDate(range.startDate, history.today, formatter)}. Earlier
-          days are not counted.
-        </Footnote>
-      )}
-      {unknownDayCount > 0 && (
-        <Footnote>
-          Not logged, and so not counted: {formatter.formatCount(unknownDayCount, 'day')}.
-        </Footnote>
-      )}
+      {notes.length > 0 && <Footnote>{notes.join(' ')} Only tracked days count.</Footnote>}
       {interval !== 'day' && <UseDaysCard usage={usage} />}
       <IngestionsOverTimeCard usage={usage} substances={substances} />
       {usage.totals.useDayCount > 0 && <WeekdaysCard usage={usage} />}

@@ -1,10 +1,11 @@
+import { roundAverage } from '../../../domain/statistics/scaleAverage';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import type {
   UsageStatistics,
   UsageTotals,
   WeekdayCount,
 } from '../../../domain/statistics/usageStatistics';
-import { roundAverage } from '../../../domain/statistics/scaleAverage';
+import { countDaysInRange } from '../../../domain/time/dateRange';
 import { pluralize } from '../../../lib/text/transformText';
 import type { Formatter } from '../../../locale/formatter';
 import { formatWeekday } from '../../../locale/weekday';
@@ -33,27 +34,26 @@ export function formatPreviousUseDays(
     : `${formatter.formatInteger(useDayCount)} of ${formatter.formatCount(knownDayCount, 'day')}`;
 }
 
-function describeExperiences(
-  { experienceCount, useDayCount, knownDayCount }: UsageTotals,
+/** Counts the days in the range that lie in a gap. Returns no sentence if there is none. */
+export function describeUnknownDays(
+  { totals, useDaysOverTime }: UsageStatistics,
   formatter: Formatter,
-): string {
-  if (knownDayCount === 0) {
-    return 'This period was not logged.';
-  }
-  return experienceCount === 0 && useDayCount > 0
-    ? '0 experiences, only daily logs.'
-    : `${formatter.formatCount(experienceCount, 'experience')}.`;
+): string[] {
+  const dayCount = countDaysInRange(useDaysOverTime.range) - totals.knownDayCount;
+  return dayCount === 0 ? [] : [`Not logged: ${formatter.formatCount(dayCount, 'day')}.`];
 }
 
-/** `24 experiences. Before: 33 days.` */
-export function describeUsage(
-  { totals, previousTotals }: UsageStatistics,
-  formatter: Formatter,
-): string {
-  const experiencesText = describeExperiences(totals, formatter);
+/** Returns sentences such as `24 experiences.` and `Before: 33 days.` */
+export function describeUsage(usage: UsageStatistics, formatter: Formatter): string[] {
+  const { totals, previousTotals } = usage;
+  const hasOnlyLogs = totals.experienceCount === 0 && totals.useDayCount > 0;
+  const sentences = [
+    `${formatter.formatCount(totals.experienceCount, 'experience')}${hasOnlyLogs ? ', only daily logs' : ''}.`,
+    ...describeUnknownDays(usage, formatter),
+  ];
   return previousTotals === null
-    ? experiencesText
-    : `${experiencesText} Before: ${formatPreviousUseDays(previousTotals, totals, formatter)}.`;
+    ? sentences
+    : [...sentences, `Before: ${formatPreviousUseDays(previousTotals, totals, formatter)}.`];
 }
 
 export function describeWeeklyAverage(
