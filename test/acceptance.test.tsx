@@ -18,7 +18,7 @@ async function searchPicker(query) {
 async function addOralCaffeine(doseText) {
   await searchPicker('Caffeine');
   await pressButton(/^Caffeine/);
-  await pressButton(/^Route/);
+  await pressButton('Route, Oral');
   await pressControl('radio', 'Oral');
   await enterText('Dose', doseText);
   await pressButton('Add');

@@ -146,7 +146,11 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         })}
       />
 
-      <Screen name="PinnedEntries" component={PinnedEntriesScreen} options={{ title: 'Pins' }} />
+      <Screen
+        name="PinnedEntries"
+        component={PinnedEntriesScreen}
+        options={{ title: 'Pinned entries' }}
+      />
 
       <Screen name="Import" component={ImportScreen} />
       <Screen name="Restore" component={ImportScreen} />

@@ -49,3 +49,13 @@ test('restores a removed pin to its position on Undo', async () => {
   });
   expect(names).toEqual(['Morning', 'Vape', 'Coffee']);
 });
+
+test('gives a substance that is pinned before it is logged its color and its brand name', async () => {
+  const { store } = await openTestStore();
+  const doses = [{ substance: 'Sertraline', substanceName: 'Zoloft' }, { substance: 'Caffeine' }];
+  await savePin(store, { edited: buildPin({ doses }) });
+  expect(store.getState().journal.substancePreferences).toMatchObject([
+    { id: 'reference:sertraline', color: 'indigo', name: 'Zoloft' },
+    { id: 'reference:caffeine', color: 'orange' },
+  ]);
+});

@@ -1,6 +1,7 @@
 import { resolveFormSave, type FormSave } from '../domain/journal/formSave';
 import { getNextPosition, hasOwnPin, sortPins, toPinnedDose } from '../domain/pins/pins';
 import type { Pin, PinnedDose } from '../domain/schemas/pin';
+import { listBrandPreferences } from '../domain/substances/brandNames';
 import type { Store } from './store';
 import { commitUndoableChange, type Undo } from './undo';
 
@@ -9,9 +10,14 @@ export function savePin(
   store: Store,
   save: FormSave<Pick<Pin, 'id' | 'name' | 'doses'>>,
 ): Promise<void> {
-  return store.commitChange(({ pins }) => {
-    const pin = { position: getNextPosition(pins), ...resolveFormSave(pins, save, 'pin') };
-    return { savedRecords: { pins: [{ ...pin, updatedAt: store.createTimestamp() }] } };
+  return store.commitChange((journal) => {
+    const pin = {
+      position: getNextPosition(journal.pins),
+      ...resolveFormSave(journal.pins, save, 'pin'),
+      updatedAt: store.createTimestamp(),
+    };
+    const substancePreferences = listBrandPreferences(journal, pin.doses);
+    return { savedRecords: { pins: [pin], substancePreferences } };
   });
 }
 

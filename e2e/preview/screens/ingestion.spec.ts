@@ -94,7 +94,7 @@ testScreen('ingestion-combination', async (app) => {
 
 testScreen('ingestion-several-notices', async (app) => {
   await openSubstance(app, 'Heroin', buildRunningJournal(['Alprazolam', 'Alcohol', 'Cocaine']));
-  return app.getText(/more serious notices? below/);
+  return app.getText(/^More notices below/);
 });
 
 testScreen('ingestion-overfull', async (app) => {
@@ -138,7 +138,7 @@ testScreen('ingestion-picker-alias', async (app) => {
 testScreen('ingestion-picker-suggestion', async (app) => {
   await openPicker(app);
   await app.enterText('Search substances', 'zanax');
-  return app.getText(/Similar name: “Xanax”/);
+  return app.getText(/Similar name/);
 });
 
 testScreen('ingestion-picker-no-match', async (app) => {

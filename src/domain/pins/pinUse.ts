@@ -3,7 +3,7 @@ import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
 import { listIngestionsBetween, listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Ingestion } from '../schemas/ingestion';
-import type { Pin } from '../schemas/pin';
+import type { Pin, PinnedDose } from '../schemas/pin';
 import { HOUR_MS } from '../time/durations';
 import { hasDoseOf, includesEntry, isSameEntry } from './pins';
 
@@ -49,9 +49,12 @@ export function getPinUse(history: JournalHistory, pin: Pin): PinUse {
     .filter(({ substanceKey }) => hasDoseOf(pin, substanceKey))
     .map(({ record }) => record)
     .filter((ingestion) => pin.name === '' || !belongsToOtherPin(history, pin, ingestion));
+  const countEqualDoses = (doses: readonly PinnedDose[], dose: PinnedDose): number =>
+    doses.filter((candidate) => isSameEntry(history, dose, candidate)).length;
   return {
-    doseCounts: pin.doses.map(
-      (dose) => ingestions.filter((ingestion) => isSameEntry(history, dose, ingestion)).length,
+    // A set can hold one dose twice.
+    doseCounts: pin.doses.map((dose) =>
+      Math.floor(countEqualDoses(ingestions, dose) / countEqualDoses(pin.doses, dose)),
     ),
     lastTime:
       ingestions.find((ingestion) => includesEntry(history, pin.doses, ingestion))?.time ?? null,

@@ -15,7 +15,6 @@ import { applyChange } from '../journal/snapshot';
 import { planDeletion } from '../substances/deleteSubstance';
 import { listBasisChoices } from '../substances/mergeBases';
 import { planMerge } from '../substances/mergeSubstance';
-import { listEarlierDoses } from './earlierDoses';
 import { createPinIngestions } from './pins';
 import { listRepeatedMedications } from './pinUse';
 
@@ -70,15 +69,6 @@ describe('listRepeatedMedications', () => {
   test('omits an everyday substance', () => {
     expect(countRepeats(FIVE_PUFFS)).toBe(0);
   });
-});
-
-test('offers the two latest distinct doses of a substance for pinning', () => {
-  const ingestions = [40, 60, 95, 95].map((dose, index) => ({
-    dose,
-    time: `2027-01-08T0${index}:00:00+01:00`,
-  }));
-  const history = buildHistory({ experiences: [buildDailyLog(ingestions)] });
-  expect(listEarlierDoses(history).map(({ dose }) => dose)).toEqual([95, 60]);
 });
 
 describe('a pinned custom substance', () => {

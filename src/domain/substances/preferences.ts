@@ -33,16 +33,22 @@ export function getPreference(
   );
 }
 
-/** Adds a preference for each substance that `change` logs or sets a goal for. */
+/** Adds a preference for each substance that `change` logs, pins or sets a goal for. */
 export function addMissingPreferences(
   change: JournalChange,
   storedPreferences: readonly SubstancePreference[],
 ): JournalChange {
-  const { experiences = [], goals = [], substancePreferences = [] } = change.savedRecords ?? {};
+  const {
+    experiences = [],
+    goals = [],
+    pins = [],
+    substancePreferences = [],
+  } = change.savedRecords ?? {};
   const preferences = [...storedPreferences, ...substancePreferences];
   const knownKeys = new Set(preferences.map(({ id }) => id));
   const substanceKeys = experiences
     .flatMap(({ ingestions }) => ingestions.map(({ substanceRef }) => toSubstanceKey(substanceRef)))
+    .concat(pins.flatMap(({ doses }) => doses.map((dose) => toSubstanceKey(dose.substanceRef))))
     .concat(goals.map(({ substanceKey }) => substanceKey));
   for (const substanceKey of substanceKeys) {
     if (!knownKeys.has(substanceKey)) {

@@ -133,7 +133,7 @@ test('logs 200 mg of mushrooms without an ingredient or a band', async () => {
 describe('a first entry', () => {
   test.each([
     ['GB', ['Log something', /^Alcohol/, /^Pint/, 'Save as new experience'], 20.2],
-    ['US', ['Log something', /^Alcohol/, /^Other/, 'pint', 'Save as new experience'], 18.7],
+    ['US', ['Log something', /^Alcohol/, /^Other/, 'Pint', 'Save as new experience'], 18.7],
   ])('in %s, the taps %p store a pint with %d g of ethanol', async (countryCode, names, dose) => {
     const locale = createFakeLocale({ ...createFakeLocale().getSettings(), countryCode });
     const services = await renderApp({}, { locale });

@@ -12,9 +12,10 @@ import { useIngestionForm } from './useIngestionForm';
 
 function IngestionSheet({ request }: { request: IngestionSheetRequest }): ReactNode {
   const confirmDiscard = useConfirmDiscard();
-  const { hasSubstance, selectFirstSubstance, ...formProps } = useIngestionForm(request);
+  const { hasChanges, hasSubstance, selectFirstSubstance, ...formProps } =
+    useIngestionForm(request);
   return (
-    <Sheet isFullHeight confirmClose={formProps.hasChanges ? confirmDiscard : undefined}>
+    <Sheet isFullHeight confirmClose={hasChanges ? confirmDiscard : undefined}>
       {hasSubstance ? (
         <IngestionPages request={request} {...formProps} />
       ) : (

@@ -87,6 +87,7 @@ export type IngestionForm = UseFormReturn<IngestionFormValues, unknown, Ingestio
 interface IngestionFormResult {
   form: IngestionForm;
   ingestionId: string;
+  isRecovered: boolean;
   hasChanges: boolean;
   /** While false, the form has no values. */
   hasSubstance: boolean;
@@ -122,6 +123,7 @@ export function useIngestionForm(request: IngestionSheetRequest): IngestionFormR
   return {
     form,
     ingestionId,
+    isRecovered,
     hasChanges: form.formState.isDirty || isRecovered,
     hasSubstance: form.formState.defaultValues?.substanceRef !== undefined,
     selectFirstSubstance,

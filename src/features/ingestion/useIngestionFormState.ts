@@ -14,7 +14,8 @@ export interface IngestionFormStateOptions {
   request: IngestionSheetRequest;
   form: IngestionForm;
   ingestionId: string;
-  hasChanges: boolean;
+  /** The form started from a stored draft, so it has changes without being touched. */
+  isRecovered: boolean;
 }
 
 /** The ingestion being entered, as the pages of the sheet read and change it. */

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { SubstanceDot } from '../../components/substance/SubstanceDot';
-import { listEarlierDoses } from '../../domain/pins/earlierDoses';
 import { includesEntry } from '../../domain/pins/pins';
 import type { PinnedDose } from '../../domain/schemas/pin';
 import { toSubstanceKey } from '../../domain/schemas/substanceRef';
@@ -15,6 +14,7 @@ import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/graphics/Icon';
 import { RowContent } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
+import { listEarlierDoses } from './earlierDoses';
 
 interface DoseRowProps extends PropsWithChildren {
   dose: PinnedDose;

@@ -13,7 +13,7 @@ import { getMaterialName } from '../units/unitGroups';
 import { HistoryChips, UnitChips } from './DoseChips';
 import { DoseField, type DoseFieldProps } from './DoseField';
 import { DrinkTiles } from './DrinkTiles';
-import { listDoseHistory } from './previousDoses';
+import { listDoseHistory } from './recentDoses';
 
 function Caption({ sentences }: { sentences: (string | false)[] }): ReactNode {
   return (

@@ -61,8 +61,8 @@ const FormFields = memo(function FormFields({
       />
       <NoticeBanners notices={leadingNotices} formatTitle={report.formatTitle} />
       {trailingNotices.length > 0 && (
-        <Text variant="footnote" weight="semibold" color="danger" align="center">
-          {formatter.formatCount(trailingNotices.length, 'more serious notice')} below
+        <Text variant="footnote" weight="semibold" color="danger" align="center" numberOfLines={1}>
+          More notices below: {trailingNotices.map(({ otherName }) => otherName).join(', ')}
         </Text>
       )}
       <DoseCard

@@ -67,6 +67,7 @@ export function SubstanceCard({
               <Text weight="semibold" numberOfLines={2}>
                 {substanceName}
               </Text>
+              <Icon icon={ChevronDown} color="secondaryText" size={14} />
             </Row>
             {description !== null && (
               <Text variant="footnote" color="secondaryText">
@@ -102,7 +103,12 @@ export function SubstanceCard({
 
 const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.sm },
-  substance: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  substance: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xxs,
+  },
   route: { maxWidth: '58%' },
   routes: { paddingBottom: SPACING.md },
 });

@@ -1,4 +1,5 @@
 import { sumDoses } from '../../../domain/dose/doseTotal';
+import { listDistinctDoses } from '../../../domain/dose/sameDose';
 import { listRecords, type DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import { listIngestionsBetween } from '../../../domain/journal/sortedRecords';
@@ -12,6 +13,8 @@ import { formatDuration } from '../../../locale/duration';
 import type { Formatter } from '../../../locale/formatter';
 import type { SubstanceLog } from '../substanceLog';
 import { hasAmount } from './doseInput';
+
+const MAX_HISTORY_COUNT = 5;
 
 interface RecentDosesInput {
   journal: JournalSnapshot;
@@ -112,4 +115,10 @@ export function describeRecentDoses(input: RecentDosesInput): RecentDoses {
     totalTexts.push(describeTotal(ingestionsBeforeNow, 'the last 24 hours', context));
   }
   return { lastDoseText, totalTexts };
+}
+
+/** Returns the latest ingestion of each distinct amount and route, newest first. */
+export function listDoseHistory({ ingestions, customUnits }: SubstanceLog): Ingestion[] {
+  const records = listRecords(ingestions).filter(hasAmount);
+  return listDistinctDoses(records, customUnits, MAX_HISTORY_COUNT);
 }

@@ -25,12 +25,12 @@ function getDraftTarget({ request, selectedTarget }: DraftWriterProps): Ingestio
 
 /** Keeps the form's draft. As a hook, it would render the form on submitting and on closing. */
 export function DraftWriter(props: DraftWriterProps): ReactNode {
-  const { form, values, ingestionId, hasChanges } = props.formState;
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { form, values, ingestionId, isRecovered } = props.formState;
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const draftValues = useDraftValues(values);
   useSheetDraft(
     { kind: 'ingestion', id: ingestionId, target: getDraftTarget(props), values: draftValues },
-    { hasChanges, isSubmitting },
+    { hasChanges: isDirty || isRecovered, isSubmitting },
   );
   return null;
 }

@@ -65,31 +65,22 @@ export function IngestionSaveButton({
   const { closeSheet } = useCurrentSheet();
   const showUndoToast = useUndoToast();
 
-  async function saveIngestion(edited: Ingestion): Promise<void> {
-    switch (request.mode) {
-      case 'draft': {
-        const original =
-          request.ingestion && getUntouchedOutput(request.ingestion, store.getState());
-        return request.onSubmit({ original, edited });
-      }
-      case 'edit': {
-        const original = getUntouchedOutput(request.ingestion, store.getState());
-        const undoSave = await updateIngestion(store, request.experienceId, { original, edited });
-        return showUndoToast('Ingestion updated', undoSave);
-      }
-      case 'log': {
-        const { journal } = store.getState();
-        const ingestion = request.pin ? attributeToPin(journal, edited, request.pin) : edited;
-        const undoSave = await logIngestions(store, [ingestion], targetChoice.target);
-        return showUndoToast(`${log.substanceName} logged`, undoSave);
-      }
-      case 'pin':
-        return request.onSubmit(toPinnedDose(edited));
-    }
-  }
-
   const submission = useFormSubmission(form, async (edited) => {
-    await saveIngestion(edited);
+    const state = store.getState();
+    if (request.mode === 'draft') {
+      const original = request.ingestion && getUntouchedOutput(request.ingestion, state);
+      request.onSubmit({ original, edited });
+    } else if (request.mode === 'pin') {
+      request.onSubmit(toPinnedDose(edited));
+    } else if (request.mode === 'edit') {
+      const original = getUntouchedOutput(request.ingestion, state);
+      const undoSave = await updateIngestion(store, request.experienceId, { original, edited });
+      showUndoToast('Ingestion updated', undoSave);
+    } else {
+      const ingestion = request.pin ? attributeToPin(state.journal, edited, request.pin) : edited;
+      const undoSave = await logIngestions(store, [ingestion], targetChoice.target);
+      showUndoToast(`${log.substanceName} logged`, undoSave);
+    }
     closeSheet();
     return 'saved';
   });

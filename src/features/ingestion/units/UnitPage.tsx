@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import { capitalizeText } from '../../../lib/text/transformText';
 import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
@@ -46,7 +47,7 @@ function CountedUnitRow({
   const formatter = useFormatter();
   return (
     <RadioRow
-      label={unit.name}
+      label={unit.drink === undefined ? unit.name : capitalizeText(unit.name)}
       description={listStrengthTexts(unit, formatter).join(' · ')}
       value={value}
       isSelected={isSameDoseUnit(toDoseUnit(unit), values.amount)}

@@ -35,6 +35,11 @@ test.each([[{ name: 'Tablets' }], [{ name: 'pill', formerNames: ['tablet'] }]])(
   },
 );
 
+test('a cigarette that was given a strength is still smoked', () => {
+  const log = buildSubstanceLog('Nicotine', { customUnits: [{ ...PILL, name: 'cigarette' }] });
+  expect(listCountedUnits(log, null)[0]).toMatchObject({ amountPerUnit: 20, routes: ['smoked'] });
+});
+
 test.each([
   ['US', 'beer', 14],
   ['US', 'wine', 14],

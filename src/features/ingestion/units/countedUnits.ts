@@ -91,9 +91,13 @@ export function listCountedUnits(log: SubstanceLog, route: Route | null): Counte
   const customKeys = log.customUnits
     .flatMap(({ name, formerNames = [] }) => [name, ...formerNames])
     .map((name) => getCountKey(name));
+  const usualUnits = listUsualUnits(log, route);
   return [
-    ...log.customUnits,
-    ...listUsualUnits(log, route).filter(({ name }) => !customKeys.includes(getCountKey(name))),
+    ...log.customUnits.map((unit) => ({
+      ...unit,
+      routes: findCustomUnit(usualUnits, unit.name)?.routes,
+    })),
+    ...usualUnits.filter(({ name }) => !customKeys.includes(getCountKey(name))),
   ];
 }
 

@@ -47,7 +47,7 @@ export function DraftIngestions({
 
   function saveIngestion(save: FormSave<Ingestion>): void {
     const nextDraft = saveDraftIngestion(draft, save);
-    updateDraft(nextDraft);
+    form.setValues(nextDraft, { shouldValidate: fieldState.invalid });
     // The sheet deletes its own draft next.
     writeDraft(nextDraft);
   }

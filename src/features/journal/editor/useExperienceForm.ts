@@ -58,9 +58,10 @@ export interface ExperienceForm extends DraftControls {
 export function useExperienceForm(params: RouteParams): ExperienceForm {
   const store = useStore();
   const [{ baseline, defaultValues }] = useState(() => getInitialState(store, params));
+  const [schema] = useState(() => createExperienceFormSchema(store));
   const form = useForm({
     defaultValues,
-    resolver: zodResolver(createExperienceFormSchema(store)),
+    resolver: zodResolver(schema),
     mode: 'onChange',
   });
   const draft = useWatch({ control: form.control, compute: (values) => values });

@@ -92,15 +92,21 @@ export function PinConfirmationSheet({ pin }: { pin: Pin }): ReactNode {
     resolver: zodResolver(schema),
     defaultValues: { selectedIds, time: { kind: 'now' } },
   });
-  const selection = useController({ control: form.control, name: 'selectedIds' });
-  const time = useController({ control: form.control, name: 'time' });
-  const previewTime = useStoreState((state) => toStoredTime(time.field.value, state));
+  const { field: selectionField, fieldState: selectionState } = useController({
+    control: form.control,
+    name: 'selectedIds',
+  });
+  const { field: timeField, fieldState: timeState } = useController({
+    control: form.control,
+    name: 'time',
+  });
+  const previewTime = useStoreState((state) => toStoredTime(timeField.value, state));
   const selectedIngestions = useMemo(
     () =>
       ingestions
-        .filter(({ id }) => selection.field.value.includes(id))
+        .filter(({ id }) => selectionField.value.includes(id))
         .map((ingestion) => ({ ...ingestion, time: previewTime })),
-    [ingestions, selection.field.value, previewTime],
+    [ingestions, selectionField.value, previewTime],
   );
   const report = useCombinationNotices(selectedIngestions);
   const isSet = ingestions.length > 1;
@@ -120,8 +126,8 @@ export function PinConfirmationSheet({ pin }: { pin: Pin }): ReactNode {
   });
 
   function setIsSelected(ingestionId: string, isSelected: boolean): void {
-    const otherIds = selection.field.value.filter((id) => id !== ingestionId);
-    selection.field.onChange(isSelected ? [...otherIds, ingestionId] : otherIds);
+    const otherIds = selectionField.value.filter((id) => id !== ingestionId);
+    selectionField.onChange(isSelected ? [...otherIds, ingestionId] : otherIds);
   }
 
   const content = (
@@ -135,20 +141,20 @@ export function PinConfirmationSheet({ pin }: { pin: Pin }): ReactNode {
               key={ingestion.id}
               label={ingestion.substanceName}
               description={formatPinnedDose(journal, ingestion, formatter)}
-              isChecked={selection.field.value.includes(ingestion.id)}
+              isChecked={selectionField.value.includes(ingestion.id)}
               onChange={(isSelected) => setIsSelected(ingestion.id, isSelected)}
             />
           ))}
         <TimeField
-          value={time.field.value}
-          onChange={time.field.onChange}
+          value={timeField.value}
+          onChange={timeField.onChange}
           doseTimes={[]}
-          errorMessage={time.fieldState.error?.message}
+          errorMessage={timeState.error?.message}
         />
       </CardList>
-      <CollapsedNotices report={report} />
-      {selection.fieldState.error?.message !== undefined && (
-        <FieldError message={selection.fieldState.error.message} />
+      {(isSet || report.openNotices.length > 0) && <CollapsedNotices report={report} />}
+      {selectionState.error?.message !== undefined && (
+        <FieldError message={selectionState.error.message} />
       )}
     </>
   );

@@ -30,25 +30,32 @@ const MIN_SINGLE_COLUMN_FONT_SCALE = 1.3;
 const OPEN_ACTIONS = [{ name: 'longpress', label: 'Change before logging' }];
 
 function GridTile({ style, ...props }: ComponentProps<typeof Touchable>): ReactNode {
+  const { colors } = useTheme();
   const flexBasis = useFontScale() < MIN_SINGLE_COLUMN_FONT_SCALE ? '40%' : '100%';
-  return <Touchable {...props} style={[styles.tile, { flexBasis }, style]} />;
+  return (
+    <Touchable
+      {...props}
+      style={[styles.tile, { flexBasis, backgroundColor: colors.surface }, style]}
+    />
+  );
 }
 
 interface TileContent {
   name: string;
   doseText: string;
-  useText: string;
+  statusText: string;
   /** A pin with a medication shows a check mark once it is logged. */
   isChecked: boolean;
 }
 
 function getTileContent({ journal, nowMs, today, formatter }: StoreState, pin: Pin): TileContent {
-  const use = getPinUse(getJournalHistory(journal, nowMs, today), pin);
+  const pinUse = getPinUse(getJournalHistory(journal, nowMs, today), pin);
   return {
     name: getPinName(pin, journal.catalog),
     doseText: describePin(journal, pin, formatter),
-    useText: describePinUse(use, formatter),
-    isChecked: !use.doseCounts.includes(0) && pin.doses.some((dose) => isMedication(dose, journal)),
+    statusText: describePinUse(pinUse, formatter),
+    isChecked:
+      !pinUse.doseCounts.includes(0) && pin.doses.some((dose) => isMedication(dose, journal)),
   };
 }
 
@@ -56,27 +63,28 @@ export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {
   const { colors } = useTheme();
   const color = useSubstanceColors()(getPinSubstanceKey(pin));
   const layout = useIsNarrowWindow() ? narrowLayout : regularLayout;
-  const { name, doseText, useText, isChecked } = useStoreState(
+  const { name, doseText, statusText, isChecked } = useStoreState(
     useShallow((state) => getTileContent(state, pin)),
   );
   const { logPin, openPin } = usePinLogging(pin);
   return (
     <GridTile
-      aria-label={joinLabelParts([`Log ${name}`, doseText, useText])}
+      aria-label={joinLabelParts([`Log ${name}`, doseText, statusText])}
       accessibilityActions={OPEN_ACTIONS}
       onAccessibilityAction={openPin}
       onPress={logPin}
       onLongPress={openPin}
-      style={[layout.tile, { backgroundColor: applyOpacity(color, 0.13) }]}
+      style={layout.tile}
     >
+      <View style={[styles.tint, { backgroundColor: applyOpacity(color, 0.13) }]} />
       <Text weight="semibold" numberOfLines={1} style={layout.name}>
         {name}
       </Text>
       <Text variant="caption" color="secondaryText" numberOfLines={2}>
         {doseText}
       </Text>
-      <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.use}>
-        {useText}
+      <Text variant="caption" weight="semibold" style={styles.status}>
+        {statusText}
       </Text>
       <View
         style={[
@@ -93,9 +101,8 @@ export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {
 
 /** Fills the free cell after an odd number of pins. */
 export function PickerTile({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
-  const { colors } = useTheme();
   return (
-    <GridTile onPress={onPress} style={[styles.pickerTile, { backgroundColor: colors.surface }]}>
+    <GridTile onPress={onPress} style={styles.pickerTile}>
       <Icon icon={Search} size={18} />
       <Text variant="subhead" weight="semibold" color="accent">
         {label}
@@ -106,7 +113,8 @@ export function PickerTile({ label, onPress }: { label: string; onPress: () => v
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'center', padding: SPACING.md, borderRadius: RADII.card },
-  use: { marginTop: SPACING.xxs },
+  tint: { position: 'absolute', inset: 0, borderRadius: RADII.card },
+  status: { marginTop: SPACING.xxs },
   badge: {
     position: 'absolute',
     alignItems: 'center',

@@ -45,6 +45,11 @@ test('states how much of a set is logged', () => {
   expect(describeUse(MORNING, [SERTRALINE])).toBe('1 of 2 logged');
 });
 
+test('counts a set that holds one dose twice once', () => {
+  const doses = [SERTRALINE, SERTRALINE];
+  expect(describeUse(buildPin({ doses }), doses)).toBe('Logged 7:30 AM');
+});
+
 test('gives a set the time of its last dose', () => {
   const lateDose = { ...LEVOTHYROXINE, time: '2027-01-08T09:00:00+01:00' };
   expect(describeUse(MORNING, [SERTRALINE, lateDose])).toBe('Logged 9:00 AM');

@@ -1,9 +1,9 @@
-import { listDistinctDoses } from '../dose/sameDose';
-import { listRecords } from '../journal/datedRecords';
-import { groupBySubstance } from '../journal/groupBySubstance';
-import type { JournalHistory } from '../journal/history';
-import type { Ingestion } from '../schemas/ingestion';
-import { getPreference } from '../substances/preferences';
+import { listDistinctDoses } from '../../domain/dose/sameDose';
+import { listRecords } from '../../domain/journal/datedRecords';
+import { groupBySubstance } from '../../domain/journal/groupBySubstance';
+import type { JournalHistory } from '../../domain/journal/history';
+import type { Ingestion } from '../../domain/schemas/ingestion';
+import { getPreference } from '../../domain/substances/preferences';
 
 const SEARCHED_INGESTION_COUNT = 500;
 const MAX_SUBSTANCE_COUNT = 12;
