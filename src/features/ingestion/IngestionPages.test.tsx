@@ -132,8 +132,8 @@ test('logs 200 mg of mushrooms without an ingredient or a band', async () => {
 
 describe('a first entry', () => {
   test.each([
-    ['GB', ['Log something', /^Alcohol/, /^Pint/, 'Save as new experience'], 20.2],
-    ['US', ['Log something', /^Alcohol/, /^Other/, 'Pint', 'Save as new experience'], 18.7],
+    ['GB', ['Log a single dose', /^Alcohol/, /^Pint/, 'Save as new experience'], 20.2],
+    ['US', ['Log a single dose', /^Alcohol/, /^Other/, 'Pint', 'Save as new experience'], 18.7],
   ])('in %s, the taps %p store a pint with %d g of ethanol', async (countryCode, names, dose) => {
     const locale = createFakeLocale({ ...createFakeLocale().getSettings(), countryCode });
     const services = await renderApp({}, { locale });
@@ -147,7 +147,7 @@ describe('a first entry', () => {
 
   test('counts puffs without a custom unit or a choice of route', async () => {
     const services = await renderApp();
-    await pressButton('Log something');
+    await pressButton('Log a single dose');
     await pressButton(/^Nicotine/);
     await pressControl('radio', 'puffs');
     await pressButton('Increase count');
@@ -159,7 +159,7 @@ describe('a first entry', () => {
 
   test('keeps the count when the strength of a usual drink is edited', async () => {
     await renderApp();
-    await pressButton('Log something');
+    await pressButton('Log a single dose');
     await pressButton(/^Alcohol/);
     await pressButton('Beer, 12 oz, 5%');
     await pressButton('Increase count');

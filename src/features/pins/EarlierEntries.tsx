@@ -4,7 +4,7 @@ import { SubstanceDot } from '../../components/substance/SubstanceDot';
 import { includesEntry } from '../../domain/pins/pins';
 import type { PinnedDose } from '../../domain/schemas/pin';
 import { toSubstanceKey } from '../../domain/schemas/substanceRef';
-import { getSubstanceName } from '../../domain/substances/catalog';
+import { getNameAfterSave } from '../../domain/substances/brandNames';
 import { capitalizeText } from '../../lib/text/transformText';
 import { formatPinnedDose } from '../../locale/pinLabels';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
@@ -25,7 +25,7 @@ interface DoseRowProps extends PropsWithChildren {
 
 export function DoseRow({ dose, actionLabel, onPress, children }: DoseRowProps): ReactNode {
   const formatter = useFormatter();
-  const name = useStoreState(({ journal }) => getSubstanceName(journal.catalog, dose));
+  const name = useStoreState(({ journal }) => getNameAfterSave(journal, dose));
   const doseText = useStoreState(({ journal }) => formatPinnedDose(journal, dose, formatter));
   const description = `${doseText} · ${capitalizeText(dose.route)}`;
   return (

@@ -24,7 +24,15 @@ import { decrementCount, describeEquivalents, incrementCount } from './doseInput
 /** The number is already large. At a higher scale, a long one would be cut off beside its unit. */
 const MAX_AMOUNT_FONT_SCALE = 1.2;
 const DIGIT_WIDTH = 26;
+const SEPARATOR_WIDTH = 12;
 const MAX_UNIT_LABEL_LENGTH = 13;
+
+/** An input does not size itself to its text. */
+function getCountWidth(text: string): number {
+  const separatorCount = text.split(/[.,]/).length - 1;
+  const digitCount = Math.max(text.length - separatorCount, 1);
+  return digitCount * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH;
+}
 
 interface StepButtonProps {
   icon: LucideIcon;
@@ -118,7 +126,8 @@ export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNod
           <Row gap="sm" align="flex-start">
             <Row isFlexible canWrap style={styles.count}>
               {renderInput({
-                width: Math.max(amount.text.length, 1) * DIGIT_WIDTH * fontScale,
+                width: getCountWidth(amount.text) * fontScale,
+                fontSize: TYPOGRAPHY.display.fontSize,
                 borderColor: colors.surface,
               })}
               <Touchable

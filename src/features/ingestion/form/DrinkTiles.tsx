@@ -61,7 +61,7 @@ function DrinkTile({ icon, label, details, selectionColor, onPress }: DrinkTileP
       onPress={onPress}
       style={[
         styles.tile,
-        { flexBasis },
+        { flexBasis, flexGrow: details.length > 1 ? 3 : 1 },
         isSelected
           ? { backgroundColor: applyOpacity(selectionColor, 0.16), borderColor: selectionColor }
           : { backgroundColor: colors.background, borderColor: colors.background },
@@ -114,7 +114,6 @@ export function DrinkTiles({ formState, onChangeUnit }: DoseFieldProps): ReactNo
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xxs,
     paddingVertical: SPACING.sm,

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
@@ -10,6 +11,7 @@ import { useTheme } from '../../../ui/theme/ThemeContext';
 
 export function NoExperiences(): ReactNode {
   const navigation = useStackNavigation();
+  const openIngestionSheet = useOpenIngestionSheet();
   const { colors } = useTheme();
   return (
     <EmptyState
@@ -20,6 +22,11 @@ export function NoExperiences(): ReactNode {
       <Button
         label="Log an experience"
         onPress={() => navigation.navigate('ExperienceEditor', {})}
+      />
+      <Button
+        label="Log a single dose"
+        variant="secondary"
+        onPress={() => openIngestionSheet({ mode: 'log' })}
       />
       <Button
         label="Import from another app"

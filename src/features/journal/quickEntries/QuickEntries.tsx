@@ -14,11 +14,12 @@ import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
 import type { StoreState } from '../../../state/storeState';
-import { Button } from '../../../ui/controls/Button';
+import { CardList } from '../../../ui/Card';
 import { Chip } from '../../../ui/controls/Chip';
 import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { PickerTile, PinTile } from './PinTile';
@@ -62,6 +63,7 @@ function RecentChip({ ingestion }: { ingestion: Ingestion }): ReactNode {
 export const QuickEntries = memo(function QuickEntries(): ReactNode {
   const navigation = useStackNavigation();
   const openIngestionSheet = useOpenIngestionSheet();
+  const hasEntries = useStoreState((state) => state.journal.ingestions.length > 0);
   const pins = useStoreState((state) => state.journal.pins);
   const latestIngestions = useStoreState(useShallow(listLatestIngestions));
   const openPicker = (): void => openIngestionSheet({ mode: 'log' });
@@ -69,7 +71,14 @@ export const QuickEntries = memo(function QuickEntries(): ReactNode {
   const hasPickerTile = pins.length % 2 === 1;
 
   if (!hasPins && latestIngestions.length === 0) {
-    return <Button variant="secondary" icon={Search} label="Log something" onPress={openPicker} />;
+    // The empty state has its own button.
+    return (
+      hasEntries && (
+        <CardList>
+          <ListRow icon={Search} label="Log a single dose" onPress={openPicker} />
+        </CardList>
+      )
+    );
   }
   return (
     <Section
