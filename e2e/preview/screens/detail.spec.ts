@@ -113,6 +113,12 @@ testScreen('detail-totals', async (app) => {
   return app.page.getByLabel(/^Cannabis total/);
 });
 
+testScreen('detail-more-actions', async (app) => {
+  await openDetail(app, DINNER);
+  await app.pressButton('More actions');
+  return app.getText('Split by day');
+});
+
 testScreen('detail-delete', async (app) => {
   await openDetail(app, DINNER);
   await app.pressButton('Delete experience');

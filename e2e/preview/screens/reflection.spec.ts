@@ -63,6 +63,7 @@ testScreen('reflection-too-long', async (app) => {
 
 testScreen('reflection-text-file', async (app) => {
   await openDetail(app, NOTES);
+  await app.pressButton('More actions');
   await app.pressButton('Save as text file');
   return app.getControl('button', 'Choose where to save');
 });

@@ -14,6 +14,7 @@ import { IconButton } from '../../../ui/controls/IconButton';
 import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SPACING } from '../../../ui/theme/tokens';
+import { useSaveTextFile } from '../reflection/useSaveTextFile';
 import { MoreActionsSheet } from './MoreActionsSheet';
 import { useCloseScreen } from './useCloseScreen';
 
@@ -28,6 +29,7 @@ export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({
   const closeScreen = useCloseScreen();
   const showUndoToast = useUndoToast();
   const openSheet = useOpenSheet();
+  const saveTextFile = useSaveTextFile();
   const experience = useStoreState(({ journal }) => findExperience(journal, experienceId));
 
   const [toggleFavorite] = useAsyncAction(() =>
@@ -62,7 +64,13 @@ export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({
         icon={Ellipsis}
         label="More actions"
         onPress={() =>
-          openSheet(<MoreActionsSheet experience={experience} onSplit={closeScreen} />)
+          openSheet(
+            <MoreActionsSheet
+              experience={experience}
+              onSplit={closeScreen}
+              onSaveTextFile={() => saveTextFile(experience, record.notes)}
+            />,
+          )
         }
       />
     </Row>

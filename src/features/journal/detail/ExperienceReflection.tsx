@@ -1,5 +1,4 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import FileText from 'lucide-react-native/icons/file-text';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -11,23 +10,20 @@ import { useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
-import { ListRow, RowContent } from '../../../ui/lists/ListRow';
+import { RowContent } from '../../../ui/lists/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { useSaveTextFile } from '../reflection/useSaveTextFile';
 import { ActionTile } from './ActionTile';
 
-function useReflectionEditor(experienceId: string): { hasDraft: boolean; openEditor: () => void } {
-  const navigation = useStackNavigation();
+export function useHasReflectionDraft(experienceId: string): boolean {
   const draftId = getReflectionDraftId(experienceId);
-  return {
-    hasDraft: useStoreState(({ drafts }) => drafts.some(({ id }) => id === draftId)),
-    openEditor: () => navigation.navigate('Reflection', { experienceId }),
-  };
+  return useStoreState(({ drafts }) => drafts.some(({ id }) => id === draftId));
 }
 
 export function WriteTile({ experienceId }: { experienceId: string }): ReactNode {
-  const { hasDraft, openEditor } = useReflectionEditor(experienceId);
+  const navigation = useStackNavigation();
+  const hasDraft = useHasReflectionDraft(experienceId);
+  const openEditor = (): void => navigation.navigate('Reflection', { experienceId });
   return hasDraft ? (
     <ActionTile icon={FilePenLine} label="Continue draft" onPress={openEditor} />
   ) : (
@@ -50,11 +46,9 @@ function RatingStars({ rating }: { rating: Rating }): ReactNode {
   );
 }
 
-/** The rating, the notes and the import source, where the experience has them, and its export. */
+/** The rating, the notes and the import source, where the experience has them. */
 export function ExperienceReflection({ experience }: { experience: DatedExperience }): ReactNode {
-  const { id, rating, notes, importedFrom } = experience.record;
-  const { hasDraft, openEditor } = useReflectionEditor(id);
-  const saveTextFile = useSaveTextFile();
+  const { rating, notes, importedFrom } = experience.record;
   return (
     <>
       {rating !== null && (
@@ -71,15 +65,6 @@ export function ExperienceReflection({ experience }: { experience: DatedExperien
           </Card>
         </Section>
       )}
-      <CardList>
-        {notes !== '' && <ListRow icon={PenLine} label="Continue writing" onPress={openEditor} />}
-        <ListRow
-          icon={FileText}
-          label="Save as text file"
-          description={hasDraft ? 'Without your unsaved draft' : undefined}
-          onPress={() => saveTextFile(experience, notes)}
-        />
-      </CardList>
       {importedFrom !== null && <Footnote>Imported from {importedFrom}</Footnote>}
     </>
   );

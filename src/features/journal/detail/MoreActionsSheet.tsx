@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
@@ -10,14 +11,29 @@ import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
 import { MergeSheet } from '../organize/MergeSheet';
 import { MoveSheet } from '../organize/MoveSheet';
 import { SplitSheet, type SplitProps } from '../organize/SplitSheet';
+import { useHasReflectionDraft } from './ExperienceReflection';
 
-export function MoreActionsSheet({ experience, onSplit }: SplitProps): ReactNode {
+interface MoreActionsSheetProps extends SplitProps {
+  onSaveTextFile: () => void;
+}
+
+export function MoreActionsSheet({
+  experience,
+  onSplit,
+  onSaveTextFile,
+}: MoreActionsSheetProps): ReactNode {
   const openSheet = useOpenSheet();
   const { closeSheet } = useCurrentSheet();
+  const hasDraft = useHasReflectionDraft(experience.record.id);
 
   function replaceSheet(sheet: ReactElement): void {
     closeSheet();
     openSheet(sheet);
+  }
+
+  function saveTextFile(): void {
+    closeSheet();
+    onSaveTextFile();
   }
 
   return (
@@ -38,6 +54,14 @@ export function MoreActionsSheet({ experience, onSplit }: SplitProps): ReactNode
             icon={Split}
             label="Split by day"
             onPress={() => replaceSheet(<SplitSheet experience={experience} onSplit={onSplit} />)}
+          />
+        </CardList>
+        <CardList>
+          <ListRow
+            icon={FileText}
+            label="Save as text file"
+            description={hasDraft ? 'Without your unsaved draft' : undefined}
+            onPress={saveTextFile}
           />
         </CardList>
       </FittedSheetPage>

@@ -69,6 +69,7 @@ test('Save asks before a draft overwrites notes that were saved after it began',
 
 test('saves an experience as a text file', async () => {
   const { files } = await openDetail('Too much coffee.');
+  await pressButton('More actions');
   await pressButton('Save as text file');
   await pressButton('Choose where to save');
   await screen.findByText('Text file saved');
