@@ -85,6 +85,6 @@ export function getBarSpread(
   scale: TimeScale,
 ): { x: number; width: number } {
   const x = scale(earliestEndMs);
-  // Before the first layout, the scale has no length and rounding can make the width negative.
+  // On a scale without length, rounding can make the width negative.
   return { x, width: Math.max(0, scale(latestEndMs) - x) };
 }

@@ -63,7 +63,7 @@ function SubstanceLink({ name, ingestions }: SubstanceLinkProps): ReactNode {
 
 interface DoseLabelProps {
   text: string;
-  caption: string;
+  caption: string | null;
   icon: LucideIcon;
 }
 
@@ -76,7 +76,7 @@ function DoseLabel({ text, caption, icon }: DoseLabelProps): ReactNode {
         </Text>
         <Icon icon={icon} size={15} />
       </Row>
-      {caption !== '' && (
+      {caption !== null && (
         <Text variant="footnote" color="secondaryText" align="right">
           {caption}
         </Text>
@@ -96,11 +96,7 @@ export const DoseRow = memo(function DoseRow({ ingestions }: { ingestions: DoseG
   const isGroup = ingestions.length > 1;
   const doseText = formatDose(first.record, formatter);
   const bandLabel = band && DOSE_BAND_LABELS[band];
-  const caption = joinLabelParts(
-    isGroup
-      ? [formatter.formatCount(ingestions.length, 'time'), bandLabel && `each ${bandLabel}`]
-      : [bandLabel],
-  );
+  const countText = formatter.formatCount(ingestions.length, 'time');
 
   function editIngestion({ record, experienceId }: DatedIngestion): void {
     openIngestionSheet({ mode: 'edit', experienceId, ingestion: record });
@@ -124,24 +120,24 @@ export const DoseRow = memo(function DoseRow({ ingestions }: { ingestions: DoseG
         <SubstanceLink name={name} ingestions={ingestions} />
         {isGroup ? (
           <Touchable
-            aria-label={joinLabelParts([name, doseText, caption])}
+            aria-label={joinLabelParts([name, doseText, countText])}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
             style={[styles.control, styles.dose]}
           >
             <DoseLabel
-              text={doseText}
-              caption={caption}
+              text={countText}
+              caption={`${doseText} each`}
               icon={isExpanded ? ChevronUp : ChevronDown}
             />
           </Touchable>
         ) : (
           <Touchable
-            aria-label={joinLabelParts([`Edit ${name}`, doseText, caption])}
+            aria-label={joinLabelParts([`Edit ${name}`, doseText, bandLabel])}
             onPress={() => editIngestion(first)}
             style={[styles.control, styles.dose]}
           >
-            <DoseLabel text={doseText} caption={caption} icon={Pencil} />
+            <DoseLabel text={doseText} caption={bandLabel} icon={Pencil} />
           </Touchable>
         )}
       </Row>

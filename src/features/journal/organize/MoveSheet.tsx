@@ -91,7 +91,7 @@ function TargetPage({ origin, selection, onBack }: TargetPageProps): ReactNode {
   );
   return (
     <ExperiencePickerPage
-      title={`Move ${countText} to`}
+      title="Move to"
       origin={origin}
       onSelect={(experienceId) => moveSelection({ kind: 'experience', experienceId })}
       onBack={onBack}
