@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { getExportRange } from '../../src/components/export/exportChoices';
 import { isExperience, listJournalEntries } from '../../src/domain/journal/journalEntries';
 import { getDateSpan, listIngestionsOnDates } from '../../src/domain/journal/sortedRecords';
 import { getStatistics } from '../../src/domain/statistics/statistics';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { toIsoInstant } from '../../src/domain/time/localTime';
-import { getExportRange } from '../../src/features/backup/exportPeriod';
 import { getCalendarMonth } from '../../src/features/calendar/month/calendarMonth';
 import { getCalendarYear } from '../../src/features/calendar/year/calendarYear';
 import { serializeIngestionCsv } from '../../src/formats/csv/ingestionCsvExport';
