@@ -1,13 +1,11 @@
 import { DOSE_COUNT, listMeasures } from '../dose/defaultMeasure';
 import { roundDose } from '../dose/roundDose';
-import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
-import { listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Measure } from '../schemas/measure';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { listKnownRanges } from '../streak/knownDays';
 import { clipRanges, countDaysInRanges, subtractRanges, type DateRange } from '../time/dateRange';
-import { getWeekStart, type LocalDate } from '../time/localDate';
+import { getLaterDate, getWeekStart, type LocalDate } from '../time/localDate';
 import {
   AVERAGE_DAY_COUNTS,
   createTimeSeries,
@@ -15,13 +13,7 @@ import {
   type SeriesOptions,
   type TimeSeries,
 } from './buckets';
-import {
-  measureTally,
-  mergeTallies,
-  tallyDoses,
-  type DoseTally,
-  type PeriodAmount,
-} from './doseTally';
+import { measureTally, mergeTallies, type DoseTally, type PeriodAmount } from './doseTally';
 import { getPreviousRange } from './period';
 
 /** An average of fewer days would present one weekend as a habit. */
@@ -73,13 +65,17 @@ function getAverage(
   interval: AmountAverage['interval'],
   source: AverageSource,
 ): AmountAverage | null {
-  const { range, total, knownRanges, getAmount, firstUseDate, today, firstWeekday } = source;
+  const { range, total, knownRanges, getAmount, firstUseDate, firstWeekday } = source;
   const startDate = interval === 'week' ? getWeekStart(firstUseDate, firstWeekday) : firstUseDate;
-  const rangesSinceFirstUse = clipRanges(knownRanges, { startDate, endDate: today });
-  const completeRanges = listCompleteRanges(rangesSinceFirstUse, interval, source);
+  const rangeSinceFirstUse = { ...range, startDate: getLaterDate(startDate, range.startDate) };
+  const completeRanges = listCompleteRanges(
+    clipRanges(knownRanges, rangeSinceFirstUse),
+    interval,
+    source,
+  );
   const intervalCount = countDaysInRanges(completeRanges) / AVERAGE_DAY_COUNTS[interval];
   // Subtracting the few omitted days from the total avoids a second pass over all the others.
-  const omittedAmounts = subtractRanges(range, completeRanges).map(getAmount);
+  const omittedAmounts = subtractRanges(rangeSinceFirstUse, completeRanges).map(getAmount);
   const getRemainder = (
     field: 'value' | 'measuredCount' | 'unmeasuredCount' | 'useDayCount',
   ): number =>
@@ -126,11 +122,11 @@ function getPeriodAmounts(
   };
 }
 
-/** `ingestions` are those of one substance, in at least the range and the one before it. */
+/** Adds up one substance in a range, in each of its buckets, and in the range before. */
 export function getAmountHistory(
   history: JournalHistory,
   substanceKey: SubstanceKey,
-  ingestions: readonly DatedIngestion[],
+  getTally: (range: DateRange) => DoseTally,
   options: AmountOptions,
 ): AmountHistory {
   const { pastDays, today } = history;
@@ -138,14 +134,13 @@ export function getAmountHistory(
   const knownRanges = listKnownRanges(history, (key) => key === substanceKey);
   const firstUseDate =
     pastDays.find(({ substanceKeys }) => substanceKeys.includes(substanceKey))?.date ?? today;
-  const getTally = (dateRange: DateRange): DoseTally =>
-    tallyDoses(listIngestionsOnDates(ingestions, dateRange));
 
   const series = createTimeSeries(options, { knownRanges, today }, getTally);
   const tally = mergeTallies(series.buckets.map(({ value }) => value));
   const previousRange = getPreviousRange(range);
   const previousTally = getTally(previousRange);
   const { sums } = tally.useDayCount > 0 ? tally : previousTally;
+  // Newest first, so that a mass takes the unit of its latest dose.
   const measures = listMeasures(sums.toReversed(), history, countryCode);
   const measure = options.measure ?? measures[0] ?? DOSE_COUNT;
   const toAmount = (doseTally: DoseTally): PeriodAmount =>

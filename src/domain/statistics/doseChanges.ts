@@ -114,7 +114,11 @@ export function findDosage(
   if (!ingestions.some(({ date }) => isDateInRange(date, range))) {
     return null;
   }
-  const measure = getDefaultMeasure(tallyDoses(ingestions).sums, history, countryCode);
+  const measure = getDefaultMeasure(
+    tallyDoses(ingestions)(substanceKey).sums,
+    history,
+    countryCode,
+  );
   const dailyTotals = listDailyTotals(history, ingestions, measure);
   const levels = listDoseLevels(dailyTotals);
   const levelDayCount = levels.reduce((sum, { dayCount }) => sum + dayCount, 0);

@@ -6,6 +6,8 @@ import { measureDoses } from '../dose/measures';
 import { listRecords } from '../journal/datedRecords';
 import { measureTally, tallyDoses } from './doseTally';
 
+const ALCOHOL = 'reference:alcohol';
+
 const doseArbitrary = fc.constantFrom(
   buildEthanol(14),
   { ...buildEthanol(20), isEstimate: true },
@@ -31,7 +33,7 @@ test('adds up the doses that have the same units', () => {
     buildCount(2, 'beer', 13),
     buildCount(1, 'beer', 13),
   ]);
-  expect(tallyDoses(ingestions)).toMatchObject({
+  expect(tallyDoses(ingestions)(ALCOHOL)).toMatchObject({
     sums: [{ dose: 39, customUnit: { count: 3 }, doseCount: 2 }],
     useDayCount: 1,
   });
@@ -40,7 +42,7 @@ test('adds up the doses that have the same units', () => {
 test('a tally has the measures of its doses, in the same order', () => {
   fc.assert(
     fc.property(journalArbitrary, (journal) => {
-      expect(listMeasures(tallyDoses(journal.ingestions).sums, journal, 'US')).toEqual(
+      expect(listMeasures(tallyDoses(journal.ingestions)(ALCOHOL).sums, journal, 'US')).toEqual(
         listMeasures(listRecords(journal.ingestions), journal, 'US'),
       );
     }),
@@ -53,9 +55,9 @@ test('a tally has the amount of its doses, in each measure', () => {
     fc.property(journalArbitrary, (journal) => {
       const records = listRecords(journal.ingestions);
       for (const measure of listMeasures(records, journal, 'US')) {
-        expect(measureTally(tallyDoses(journal.ingestions), measure, journal)).toMatchObject(
-          measureDoses(records, measure, journal),
-        );
+        expect(
+          measureTally(tallyDoses(journal.ingestions)(ALCOHOL), measure, journal),
+        ).toMatchObject(measureDoses(records, measure, journal));
       }
     }),
     { seed: 1 },

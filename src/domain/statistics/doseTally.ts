@@ -1,6 +1,7 @@
 // Choosing a measure and converting to it are too slow to repeat for each dose of ten years. So one
 // pass adds up the doses that were logged in the same units, and only these few sums are converted.
 
+import { memoize } from '../../lib/memoize';
 import {
   measureDoses,
   type DoseJournal,
@@ -10,6 +11,7 @@ import {
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { Ingestion } from '../schemas/ingestion';
 import type { Measure } from '../schemas/measure';
+import type { SubstanceKey } from '../schemas/substanceRef';
 import type { LocalDate } from '../time/localDate';
 
 /** The doses of one substance in a date range. */
@@ -30,6 +32,13 @@ interface RunningSum {
   count: number;
   doseCount: number;
   isEstimate: boolean;
+}
+
+interface RunningTally {
+  sums: RunningSum[];
+  useDates: Set<LocalDate>;
+  lastSum: RunningSum | null;
+  lastDate: LocalDate | null;
 }
 
 function hasSameUnits(first: Ingestion, second: Ingestion): boolean {
@@ -70,26 +79,37 @@ function toDoseSum({ firstRecord, dose, count, doseCount, isEstimate }: RunningS
   };
 }
 
-export function tallyDoses(ingestions: readonly DatedIngestion[]): DoseTally {
-  const sums: RunningSum[] = [];
-  const useDates = new Set<LocalDate>();
-  let sum: RunningSum | undefined;
-  let lastDate: LocalDate | undefined;
-  ingestions.forEach(({ record, date }) => {
-    // Most ingestions have the date and the units of their neighbor, and need neither lookup.
-    if (date !== lastDate) {
-      useDates.add(date);
-      lastDate = date;
+/** The result gives the tally of any substance. One pass over all is faster than one for each. */
+export function tallyDoses(
+  ingestions: readonly DatedIngestion[],
+): (substanceKey: SubstanceKey) => DoseTally {
+  const getRunningTally = memoize<SubstanceKey, RunningTally>(() => ({
+    sums: [],
+    useDates: new Set(),
+    lastSum: null,
+    lastDate: null,
+  }));
+  ingestions.forEach(({ substanceKey, record, date }) => {
+    const tally = getRunningTally(substanceKey);
+    // Most doses have the date and the units of the one before, and need neither lookup.
+    if (date !== tally.lastDate) {
+      tally.useDates.add(date);
+      tally.lastDate = date;
     }
-    if (sum === undefined || !hasSameUnits(sum.firstRecord, record)) {
-      sum = findOrAddSum(sums, record);
+    let sum = tally.lastSum;
+    if (sum === null || !hasSameUnits(sum.firstRecord, record)) {
+      sum = findOrAddSum(tally.sums, record);
+      tally.lastSum = sum;
     }
     sum.dose += record.dose ?? 0;
     sum.count += record.customUnit?.count ?? 0;
     sum.doseCount += 1;
     sum.isEstimate ||= record.isEstimate;
   });
-  return { sums: sums.map(toDoseSum), useDayCount: useDates.size };
+  return (substanceKey) => {
+    const { sums, useDates } = getRunningTally(substanceKey);
+    return { sums: sums.map(toDoseSum), useDayCount: useDates.size };
+  };
 }
 
 /** The date ranges of `tallies` must not overlap. */

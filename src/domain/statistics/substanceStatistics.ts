@@ -1,12 +1,14 @@
-import { groupBy } from '../../lib/arrays/groupBy';
-import type { DatedIngestion } from '../journal/datedRecords';
+import { memoize } from '../../lib/memoize';
 import type { JournalHistory } from '../journal/history';
+import { sliceLoggedDays } from '../journal/loggedDays';
 import { listIngestionsOnDates } from '../journal/sortedRecords';
 import { resolveSubstanceName } from '../journal/substanceIdentity';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { DateRange } from '../time/dateRange';
+import type { LocalDate } from '../time/localDate';
 import { getAmountHistory, type AmountHistory, type AmountOptions } from './amountHistory';
 import { findDosage, type Dosage } from './doseChanges';
+import { tallyDoses, type DoseTally } from './doseTally';
 import { getPreviousRange, type StatisticsScope } from './period';
 
 export interface SubstanceStatistics extends AmountHistory {
@@ -21,40 +23,31 @@ interface SubstanceOptions extends AmountOptions {
   dosageRange?: DateRange;
 }
 
-/** Returns the ingestions of `range` and of the range before it. */
-function listComparedIngestions(history: JournalHistory, range: DateRange): DatedIngestion[] {
-  const { startDate } = getPreviousRange(range);
-  return listIngestionsOnDates(history.pastIngestions, { ...range, startDate });
-}
+type TallySource = (substanceKey: SubstanceKey, range: DateRange) => DoseTally;
 
-function summarizeSubstance(
-  history: JournalHistory,
-  substanceKey: SubstanceKey,
-  ingestions: readonly DatedIngestion[],
-  options: SubstanceOptions,
-): SubstanceStatistics {
-  return {
-    substanceKey,
-    name: resolveSubstanceName(history, substanceKey),
-    ...getAmountHistory(history, substanceKey, ingestions, options),
-    dosage: findDosage(
-      history,
-      substanceKey,
-      options.dosageRange ?? options.range,
-      options.countryCode,
+/** Tallies each range once, for all the substances that ask for it. */
+function createTallySource({ pastIngestions }: JournalHistory): TallySource {
+  const getTallies = memoize((startDate: LocalDate) =>
+    memoize((endDate: LocalDate) =>
+      tallyDoses(listIngestionsOnDates(pastIngestions, { startDate, endDate })),
     ),
-  };
+  );
+  return (substanceKey, { startDate, endDate }) => getTallies(startDate)(endDate)(substanceKey);
 }
 
 export function getSubstanceStatistics(
   history: JournalHistory,
   substanceKey: SubstanceKey,
   options: SubstanceOptions,
+  getTally: TallySource = createTallySource(history),
 ): SubstanceStatistics {
-  const ingestions = listComparedIngestions(history, options.range).filter(
-    (ingestion) => ingestion.substanceKey === substanceKey,
-  );
-  return summarizeSubstance(history, substanceKey, ingestions, options);
+  const { range, dosageRange = range, countryCode } = options;
+  return {
+    substanceKey,
+    name: resolveSubstanceName(history, substanceKey),
+    ...getAmountHistory(history, substanceKey, (dates) => getTally(substanceKey, dates), options),
+    dosage: findDosage(history, substanceKey, dosageRange, countryCode),
+  };
 }
 
 /** Returns each included substance of the range or the one before it, most days with use first. */
@@ -62,10 +55,16 @@ export function listSubstanceStatistics(
   history: JournalHistory,
   options: StatisticsScope & Omit<SubstanceOptions, 'measure'>,
 ): SubstanceStatistics[] {
-  const ingestions = listComparedIngestions(history, options.range);
-  return [...groupBy(ingestions, ({ substanceKey }) => substanceKey)]
-    .filter(([substanceKey]) => options.isIncluded(substanceKey))
-    .map(([substanceKey, group]) => summarizeSubstance(history, substanceKey, group, options))
+  const { range, isIncluded } = options;
+  const bothRanges = { ...range, startDate: getPreviousRange(range).startDate };
+  const loggedKeys = new Set<SubstanceKey>();
+  sliceLoggedDays(history.pastDays, bothRanges).forEach(({ substanceKeys }) =>
+    substanceKeys.forEach((substanceKey) => loggedKeys.add(substanceKey)),
+  );
+  const getTally = createTallySource(history);
+  return [...loggedKeys]
+    .filter(isIncluded)
+    .map((substanceKey) => getSubstanceStatistics(history, substanceKey, options, getTally))
     .filter(({ total, previous }) => total.useDayCount + (previous?.total.useDayCount ?? 0) > 0)
     .sort((first, second) => second.total.useDayCount - first.total.useDayCount);
 }

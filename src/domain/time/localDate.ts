@@ -4,9 +4,6 @@ import { DAY_MS, DAYS_PER_WEEK } from './durations';
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as text. */
 export type LocalDate = string;
 
-/** 1970-01-01 was a Thursday. */
-const EPOCH_WEEKDAY = 4;
-
 /** Returns the number of days since 1970-01-01. */
 export const toEpochDay = memoize((date: LocalDate): number => Date.parse(date) / DAY_MS);
 
@@ -36,9 +33,7 @@ export function listDatesEndingOn(endDate: LocalDate, dayCount: number): LocalDa
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
-export function getWeekday(date: LocalDate): number {
-  return ((toEpochDay(date) % DAYS_PER_WEEK) + DAYS_PER_WEEK + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
-}
+export const getWeekday = memoize((date: LocalDate): number => new Date(date).getUTCDay());
 
 export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
   return addDays(date, -((getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK));
