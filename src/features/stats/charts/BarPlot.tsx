@@ -5,14 +5,14 @@ import type { Coverage } from '../../../domain/statistics/buckets';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
-import { Bar } from './Bar';
+import { Bars } from './Bars';
 import { GridLine, MarkerLines, ReferenceLine, ValueLabel } from './plotLines';
 import { layOutBar, type BarStack, type PlotFrame, type ValueAxis } from './timeChartLayout';
 
 const UNSELECTED_OPACITY = 0.45;
 export const LIMIT_LABEL = 'Limit';
 
-export interface BarColumn {
+interface BarColumn {
   stack: BarStack;
   coverage: Coverage;
   limit: number | null;
@@ -46,6 +46,10 @@ export function BarPlot(props: BarPlotProps): ReactNode {
   const { colors } = useTheme();
   const labelHeight = TYPOGRAPHY.caption.lineHeight * useFontScale();
   const height = axis.getY(0);
+  const bars = columns.map(({ stack, coverage }, index) => ({
+    ...layOutBar(stack, index, axis, slotWidth),
+    coverage,
+  }));
   const lastLimit = columns.findLast(({ limit }) => limit !== null)?.limit ?? null;
   const isBesideLimit = (tick: number): boolean =>
     lastLimit !== null && Math.abs(axis.getY(tick) - axis.getY(lastLimit)) < labelHeight;
@@ -65,26 +69,22 @@ export function BarPlot(props: BarPlotProps): ReactNode {
       )}
       <View>
         <Svg width={width} height={height}>
-          {columns.map(({ stack, coverage }, index) => (
-            <G
-              key={index}
-              opacity={selectedIndex === null || selectedIndex === index ? 1 : UNSELECTED_OPACITY}
-            >
-              {coverage === 'unknown' && (
+          {columns.map(
+            ({ coverage }, index) =>
+              coverage === 'unknown' && (
                 <Rect
+                  key={index}
                   x={Math.floor(index * slotWidth)}
                   width={Math.ceil(slotWidth) + 1}
                   height={height}
                   fill={colors.background}
                 />
-              )}
-              <Bar
-                layout={layOutBar(stack, index, axis, slotWidth)}
-                coverage={coverage}
-                baselineY={height}
-              />
-            </G>
-          ))}
+              ),
+          )}
+          <G opacity={selectedIndex === null ? 1 : UNSELECTED_OPACITY}>
+            <Bars bars={bars.filter((_, index) => index !== selectedIndex)} baselineY={height} />
+          </G>
+          <Bars bars={bars.filter((_, index) => index === selectedIndex)} baselineY={height} />
           {lastLimit !== null && <ReferenceLine path={createLimitPath(props)} />}
           <MarkerLines xs={frame.markerXs} height={height} />
         </Svg>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import type { ScaleHistory } from '../../../domain/statistics/moodStatistics';
-import { Bar } from './Bar';
+import { Bars } from './Bars';
 import { listAverages, POINT_INSET, PointLine } from './LinePlot';
 import { createLevelAxis, createValueAxis, layOutBar, type BarStack } from './timeChartLayout';
 
@@ -32,16 +32,13 @@ export function BarSparkline<Value>({
     height,
   );
   const slotWidth = Math.min(width / buckets.length, MAX_SLOT_WIDTH);
+  const bars = buckets.map(({ value, coverage }, index) => ({
+    ...layOutBar(getStack(value), index, axis, slotWidth),
+    coverage,
+  }));
   return (
     <Svg width={slotWidth * buckets.length} height={height}>
-      {buckets.map((bucket, index) => (
-        <Bar
-          key={bucket.startDate}
-          layout={layOutBar(getStack(bucket.value), index, axis, slotWidth)}
-          coverage={bucket.coverage}
-          baselineY={height}
-        />
-      ))}
+      <Bars bars={bars} baselineY={height} />
     </Svg>
   );
 }
