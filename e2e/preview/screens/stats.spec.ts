@@ -264,7 +264,7 @@ testScreen('substance-history-mixed-units', async (app) => {
   });
   await app.pressButton(/^Cannabis, /);
   await app.pressButton('Previous week');
-  return getCard(app, '22.5 mg THC in total');
+  return getCard(app, 'At least 22.5 mg THC in total');
 });
 
 testScreen('substance-history-empty-period', async (app) => {

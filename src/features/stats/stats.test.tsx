@@ -173,7 +173,7 @@ describe('substance history', () => {
 
     test('defines the standard drink, and says what the total leaves out', async () => {
       await openAlcoholHistory({ experiences });
-      expect(screen.getByText('2 US standard drinks in total')).toBeOnTheScreen();
+      expect(screen.getByText('At least 2 US standard drinks in total')).toBeOnTheScreen();
       expect(
         screen.getByText(
           /A US standard drink is 14 g of ethanol. Not included: 2 doses of unknown size or in another unit.$/,
@@ -184,7 +184,7 @@ describe('substance history', () => {
     test('reads the history in the chosen unit', async () => {
       await openAlcoholHistory({ experiences });
       await pressControl('radio', 'mL');
-      expect(screen.getByText('330 mL in total')).toBeOnTheScreen();
+      expect(screen.getByText('At least 330 mL in total')).toBeOnTheScreen();
     });
   });
 

@@ -35,7 +35,7 @@ export function useBucketSelection({ buckets }: TimeSeries<unknown>): BucketSele
 
 interface BucketStepperProps {
   series: TimeSeries<unknown>;
-  markName: 'bar' | 'point';
+  hasBars: boolean;
   /** One for each bucket. */
   captions: readonly { title: string; detail: string }[];
   selection: BucketSelection;
@@ -44,7 +44,7 @@ interface BucketStepperProps {
 /** Shows the figures of the selected bucket. Its buttons reach bars that are too narrow to tap. */
 export function BucketStepper({
   series: { range, interval },
-  markName,
+  hasBars,
   captions,
   selection: { selectedIndex, selectIndex },
 }: BucketStepperProps): ReactNode {
@@ -55,7 +55,7 @@ export function BucketStepper({
   const position = selectedIndex ?? captions.length;
   const caption = captions[position];
   const { title, detail } = caption ?? {
-    title: `Each ${markName} is a ${interval}’s ${markName === 'bar' ? 'total' : 'average'}`,
+    title: hasBars ? `Each bar is a ${interval}’s total` : `Each point is a ${interval}`,
     detail: formatDateRange(range, today, formatter),
   };
   useAnnouncement(caption === undefined ? null : `${title}: ${detail}`);

@@ -152,7 +152,7 @@ export function TimeChart<Value>(props: TimeChartProps<Value>): ReactNode {
       </Column>
       <BucketStepper
         series={series}
-        markName={getStack === undefined ? 'point' : 'bar'}
+        hasBars={getStack !== undefined}
         captions={captions}
         selection={selection}
       />

@@ -1,5 +1,6 @@
 import type { PeriodAmounts } from '../../../domain/statistics/amountHistory';
 import type { DoseChange, Dosage } from '../../../domain/statistics/doseChanges';
+import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import {
@@ -90,6 +91,14 @@ export function listSummaryParts(substance: SubstanceStatistics, formatter: Form
   return dosage === null ? [amountText] : [`${amountText},`, `${daysText} logged`];
 }
 
+function describeTotal(total: PeriodAmount, formatter: Formatter): string {
+  if (total.measuredCount === 0) {
+    return total.useDayCount === 0 ? NONE_LOGGED : formatCompactAmount(total, formatter);
+  }
+  const text = `${formatMeasuredAmount(total, formatter)} in total`;
+  return total.unmeasuredCount === 0 ? text : `At least ${text}`;
+}
+
 function describePrevious(substance: SubstanceStatistics, formatter: Formatter): string[] {
   const { previous, dosage, amountsOverTime } = substance;
   if (previous === null) {
@@ -110,9 +119,7 @@ export function describeAmounts(
   formatter: Formatter,
 ): { title: string; description: string } {
   const { total, average, dosage, knownDayCount } = substance;
-  const formatTotal = total.measuredCount === 0 ? formatCompactAmount : formatMeasuredAmount;
-  const totalText =
-    total.useDayCount === 0 ? NONE_LOGGED : `${formatTotal(total, formatter)} in total`;
+  const totalText = describeTotal(total, formatter);
   const daysText = `${formatter.formatInteger(total.useDayCount)} of ${formatter.formatCount(knownDayCount, 'day')}`;
   const useText =
     average !== null && dosage === null ? `${totalText}, on ${daysText}.` : `On ${daysText}.`;
