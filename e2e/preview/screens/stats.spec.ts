@@ -150,6 +150,14 @@ testScreen('stats-sober-month', async (app) => {
   return app.getControl('button', /^Use: 0 of 30 days/);
 });
 
+testScreen('stats-unlogged-period', async (app) => {
+  await openStats(app, '30 days', {
+    experiences: buildUses('Alcohol', ['2026-09-05']),
+    settings: { markedGaps: [buildUnloggedGap('2026-09-06', '2027-01-02')] },
+  });
+  return app.getText('Not logged: 24 days.');
+});
+
 testScreen('stats-first-day', async (app) => {
   await openStats(app, '30 days', FIRST_DAY_JOURNAL);
   return app.getControl('button', /^Use: 1 of 1 day/);

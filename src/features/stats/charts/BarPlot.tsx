@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Rect } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import type { Coverage } from '../../../domain/statistics/buckets';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
-import { Bars } from './Bars';
+import { Bars, UnknownBands } from './Bars';
 import { GridLine, MarkerLines, ReferenceLine, ValueLabel } from './plotLines';
 import { layOutBar, type BarStack, type PlotFrame, type ValueAxis } from './timeChartLayout';
 
@@ -69,18 +69,7 @@ export function BarPlot(props: BarPlotProps): ReactNode {
       )}
       <View>
         <Svg width={width} height={height}>
-          {columns.map(
-            ({ coverage }, index) =>
-              coverage === 'unknown' && (
-                <Rect
-                  key={index}
-                  x={Math.floor(index * slotWidth)}
-                  width={Math.ceil(slotWidth) + 1}
-                  height={height}
-                  fill={colors.background}
-                />
-              ),
-          )}
+          <UnknownBands columns={columns} slotWidth={slotWidth} height={height} />
           <G opacity={selectedIndex === null ? 1 : UNSELECTED_OPACITY}>
             <Bars bars={bars.filter((_, index) => index !== selectedIndex)} baselineY={height} />
           </G>

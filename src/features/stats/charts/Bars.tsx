@@ -95,3 +95,20 @@ export function Bars({ bars, baselineY }: { bars: readonly Bar[]; baselineY: num
     return <Path key={key} d={group.map(({ path }) => path).join('')} {...PAINTS[paint](color)} />;
   });
 }
+
+interface UnknownBandsProps {
+  columns: readonly { coverage: Coverage }[];
+  slotWidth: number;
+  height: number;
+}
+
+/** Shades the columns of which no day is known, for the inside of an `Svg`. */
+export function UnknownBands({ columns, slotWidth, height }: UnknownBandsProps): ReactNode {
+  const { colors } = useTheme();
+  const paths = columns.flatMap(({ coverage }, index) =>
+    coverage === 'unknown'
+      ? createBoxPath({ x: index * slotWidth, y: 0, width: slotWidth, height }, 0)
+      : [],
+  );
+  return paths.length > 0 && <Path d={paths.join('')} fill={colors.background} />;
+}

@@ -35,7 +35,7 @@ interface TimeChartProps<Value> {
   formatTick?: (tick: number) => string;
   /** Draws a line below the bars. It has the same buckets as `series`. */
   line?: { scaleHistory: ScaleHistory; title?: string };
-  /** Vertical lines through all plots. */
+  /** Vertical lines through all plots, oldest first. Of labels that overlap, the latest shows. */
   markers?: readonly { date: LocalDate; label: string }[];
 }
 
@@ -123,7 +123,7 @@ export function TimeChart<Value>(props: TimeChartProps<Value>): ReactNode {
         gap="xs"
         onLayout={onLayout}
       >
-        {markers.length > 0 && renderLabels(markerLabels)}
+        {markers.length > 0 && renderLabels(markerLabels.toReversed())}
         <View style={markers.length === 0 && styles.unmarkedPlots}>
           {getStack !== undefined && (
             <BarPlot

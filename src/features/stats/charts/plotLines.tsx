@@ -57,7 +57,9 @@ export function ReferenceLine({ path }: { path: string }): ReactNode {
 /** Vertical lines at the dates of events, for the inside of an `Svg`. */
 export function MarkerLines({ xs, height }: { xs: readonly number[]; height: number }): ReactNode {
   const { colors } = useTheme();
-  return xs.map((x, index) => <Line key={index} x1={x} x2={x} y2={height} stroke={colors.text} />);
+  return xs.map((x, index) => (
+    <Line key={index} x1={x} x2={x} y2={height} stroke={colors.secondaryText} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import type { TimeSeries } from '../../../domain/statistics/buckets';
 import type { ScaleHistory } from '../../../domain/statistics/moodStatistics';
-import { Bars } from './Bars';
+import { Bars, UnknownBands } from './Bars';
 import { listAverages, POINT_INSET, PointLine } from './LinePlot';
 import { createLevelAxis, createValueAxis, layOutBar, type BarStack } from './timeChartLayout';
 
@@ -38,6 +38,7 @@ export function BarSparkline<Value>({
   }));
   return (
     <Svg width={slotWidth * buckets.length} height={height}>
+      <UnknownBands columns={buckets} slotWidth={slotWidth} height={height} />
       <Bars bars={bars} baselineY={height} />
     </Svg>
   );

@@ -113,7 +113,7 @@ function DoseChangesCard({ dosage }: { dosage: Dosage }): ReactNode {
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   return (
-    <Card title="Dose changes" description="Lasting changes in the daily total that you logged.">
+    <Card title="Dose changes" description="Lasting changes in the logged daily total.">
       <ExpandableList
         items={dosage.changes.toReversed()}
         itemName="change"
@@ -152,10 +152,14 @@ export function AmountCards({ substanceKey, period }: AmountCardsProps): ReactNo
     [history, substanceKey, period, firstWeekday, countryCode, chosenMeasure],
   );
   const { substance, selectableMeasures } = chart;
+  const { title, description } = describeAmounts(substance, formatter);
 
   return (
     <>
-      <Card {...describeAmounts(substance, formatter)}>
+      <Card
+        title={chart.measure.kind === 'useDays' ? 'Days with use' : title}
+        description={description}
+      >
         <AmountPlots chart={chart} />
         {selectableMeasures.length > 1 && (
           <ChipScrollView>

@@ -60,6 +60,6 @@ test('the chart opens in the measure of the limit, and offers the others', () =>
   const useDays = { kind: 'useDays' };
   expect(buildChart([{ interval: 'week', value: 2, measure: useDays }])).toMatchObject({
     measure: useDays,
-    selectableMeasures: [PUFFS, MILLIGRAMS, useDays],
+    selectableMeasures: [useDays, PUFFS, MILLIGRAMS],
   });
 });

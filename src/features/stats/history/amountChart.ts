@@ -54,12 +54,8 @@ export function createAmountChart(
     measure: preferredMeasure?.kind === 'useDays' ? undefined : preferredMeasure,
   });
   const measure = preferredMeasure ?? substance.total.measure;
-  const measuresByKey = new Map(
-    [...substance.measures, limit?.measure ?? measure, measure].map((item) => [
-      getLimitMeasureKey(item),
-      item,
-    ]),
-  );
+  const measures = [...(limit ? [limit.measure] : []), ...substance.measures, measure];
+  const measuresByKey = new Map(measures.map((item) => [getLimitMeasureKey(item), item]));
   return {
     substance,
     mood: getScaleHistory(history, 'mood', options),
