@@ -39,6 +39,10 @@ test('three days at a new total are no change yet', () => {
   expect(getDosage([...repeatDose(100, 10), ...repeatDose(50, 3)]).changes).toEqual([]);
 });
 
+test('four half-logged days are no change once a full day follows', () => {
+  expect(getDosage([...repeatDose(100, 10), ...repeatDose(50, 4), 100]).changes).toEqual([]);
+});
+
 test('today is unfinished, so it does not complete a change', () => {
   expect(getDosage([...repeatDose(100, 35), ...repeatDose(50, 4)]).changes).toEqual([]);
 });

@@ -63,11 +63,6 @@ function mergeLevels(levels: readonly DoseLevel[]): DoseLevel[] {
   return mergedLevels;
 }
 
-function isLasting(level: DoseLevel, index: number, levels: readonly DoseLevel[]): boolean {
-  const returnsToPrevious = index > 0 && levels[index - 1]?.value === levels[index + 1]?.value;
-  return level.dayCount >= MIN_LASTING_DAY_COUNT || !returnsToPrevious;
-}
-
 /** Returns a level of one day for each date whose total is known, oldest first. */
 function listDailyTotals(
   history: JournalHistory,
@@ -91,7 +86,11 @@ function listDoseLevels(dailyTotals: readonly DoseLevel[]): DoseLevel[] {
   const levels = mergeLevels(
     repeatedRuns.filter(({ dayCount }) => dayCount >= MIN_LEVEL_DAY_COUNT),
   );
-  return mergeLevels(levels.filter(isLasting));
+  const lastingLevels = levels.filter(({ dayCount }, index) => {
+    const nextValue = (levels[index + 1] ?? runs.at(-1))?.value;
+    return dayCount >= MIN_LASTING_DAY_COUNT || nextValue !== levels[index - 1]?.value;
+  });
+  return mergeLevels(lastingLevels);
 }
 
 /**

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import type { Coverage } from '../../../domain/statistics/buckets';
-import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
 import { Bars, UnknownBands } from './Bars';
@@ -43,7 +42,6 @@ function createLimitPath({ columns, axis, frame: { slotWidth } }: BarPlotProps):
 export function BarPlot(props: BarPlotProps): ReactNode {
   const { columns, axis, frame, selectedIndex, formatTick } = props;
   const { width, slotWidth, labelWidth } = frame;
-  const { colors } = useTheme();
   const labelHeight = TYPOGRAPHY.caption.lineHeight * useFontScale();
   const height = axis.getY(0);
   const bars = columns.map(({ stack, coverage }, index) => ({
