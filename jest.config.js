@@ -25,6 +25,24 @@ const TRANSFORMED_PACKAGES = [
 const SOURCE_FILE_PATTERN = '\\.(m?js|tsx?)$';
 const transformIgnorePatterns = [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`];
 
+/** Returns a project that resolves React Native and the libraries for `platform`. */
+function createPlatformProject(platform, testMatch) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
+  return {
+    displayName: platform,
+    testMatch: [...testMatch, '<rootDir>/src/native/**/*.test.*', `!**/*.${otherPlatform}.test.*`],
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    // Metro resolves the package to its source too. Its compiled build needs the dev menu module.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { [SOURCE_FILE_PATTERN]: '<rootDir>/test/babelTransformer.js' },
+    transformIgnorePatterns,
+  };
+}
+
 module.exports = {
   maxWorkers: '100%',
   testSequencer: '<rootDir>/test/sequencer.js',
@@ -32,22 +50,15 @@ module.exports = {
   projects: [
     {
       displayName: 'unit',
-      testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts', '!**/src/native/**'],
       // These tests load no React Native code, so a faster transformer than Babel is enough.
       transform: { [SOURCE_FILE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns,
     },
-    {
-      displayName: 'app',
-      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      // Metro resolves the package to its source too. Its compiled build needs the dev menu module.
-      moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-      transform: { [SOURCE_FILE_PATTERN]: 'babel-jest' },
-      transformIgnorePatterns,
-    },
+    createPlatformProject('ios', ['<rootDir>/{src,test}/**/*.test.tsx']),
+    createPlatformProject('android', [
+      '<rootDir>/test/acceptance.test.tsx',
+      '<rootDir>/src/**/*.android.test.tsx',
+    ]),
   ],
 };

@@ -62,7 +62,7 @@ describe('2. a reference substance logged now', () => {
 
   test('has an active badge in the list', async () => {
     await openTab('Journal');
-    await screen.findByRole('heading', { name: 'Journal' });
+    await screen.findByRole('button', { name: 'Substance library' });
     expect(screen.getByText('Active')).toBeVisible();
   });
 });

@@ -7,8 +7,11 @@ import { createFakeFiles } from '../dev/services/fakeFiles';
 import { createFakeLifecycle } from '../dev/services/fakeLifecycle';
 import { createModalServices } from '../dev/services/modals/modalServices';
 import { App } from '../src/app/App';
+import { setPin } from '../src/state/appLockActions';
 import { buildJournal } from './builders';
-import { createStoreServices } from './storeServices';
+import { createStoreServices, openTestStore } from './storeServices';
+
+export const PIN = '482916';
 
 export function createTestServices(overrides = {}) {
   const storeServices = createStoreServices();
@@ -36,6 +39,13 @@ export async function renderApp(journal = {}, serviceOverrides = {}) {
   const services = createTestServices(serviceOverrides);
   await seedStorage(services.storage, buildJournal(journal));
   return launchApp(services);
+}
+
+/** Like `renderApp`, with `PIN` set. */
+export async function launchLockedApp(journal = {}, serviceOverrides = {}) {
+  const { store, services } = await openTestStore(journal);
+  await setPin(store, PIN, services.random);
+  return launchApp(createTestServices({ storage: services.storage, ...serviceOverrides }));
 }
 
 /** Simulates a killed process and the next launch. A new `services` object gets a new store. */

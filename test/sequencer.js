@@ -1,7 +1,7 @@
 const { default: DefaultSequencer } = require('@jest/test-sequencer');
 
 function isAppTest({ context }) {
-  return context.config.displayName.name === 'app';
+  return context.config.displayName.name !== 'unit';
 }
 
 /**

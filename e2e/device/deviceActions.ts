@@ -27,8 +27,8 @@ export async function tapLabel(label) {
   await (await findByLabel(label)).tap();
 }
 
-export function openTab(title) {
-  return tapLabel(`${title} tab`);
+export async function openTab(title) {
+  await (await findElement(by.id(`${title}Tab`))).tap();
 }
 
 /** Leaves the keyboard open, so the next tap fails if the keyboard covers its target. */

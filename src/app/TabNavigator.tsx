@@ -12,6 +12,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import Settings from 'lucide-react-native/icons/settings';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StackParamList, TabRootName } from '../navigation/routes';
 import { Icon } from '../ui/graphics/Icon';
@@ -76,7 +77,9 @@ export function TabNavigator(): ReactNode {
             name={`${rootName}Tab`}
             options={{
               title: rootName,
-              tabBarAccessibilityLabel: `${rootName} tab`,
+              // TalkBack says "tab" itself. On iOS, the library gives a tab the role of a button.
+              tabBarAccessibilityLabel: Platform.OS === 'android' ? rootName : `${rootName} tab`,
+              tabBarButtonTestID: `${rootName}Tab`,
               tabBarIcon: ({ focused }) => (
                 <Icon icon={icon} size={24} color={focused ? 'accent' : 'secondaryText'} />
               ),

@@ -1,40 +1,40 @@
-import { Alert } from 'react-native';
+import { Platform } from 'react-native';
+import { currentAlert } from '../../test/nativeModules/alerts';
 import { dialogs } from './dialogs';
 
-jest.mock('react-native', () => ({ Alert: { alert: jest.fn() } }));
-
 function openDeleteDialog() {
-  const result = dialogs.requestConfirmation({
+  return dialogs.requestConfirmation({
     title: 'Delete this entry?',
     message: 'This cannot be undone.',
     confirmLabel: 'Delete',
     cancelLabel: 'Keep',
     isDestructive: true,
   });
-  const [, , buttons, { onDismiss }] = Alert.alert.mock.lastCall;
-  const getButton = (label) => buttons.find(({ text }) => text === label);
-  return { result, getButton, onDismiss };
 }
 
 test.each([
   ['Delete', true],
   ['Keep', false],
 ])('pressing %s resolves to %s', async (label, expectedResult) => {
-  const { result, getButton } = openDeleteDialog();
+  const result = openDeleteDialog();
 
-  getButton(label).onPress();
+  currentAlert.pressButton(label);
 
   expect(await result).toBe(expectedResult);
 });
 
-test('dismissing the dialog with Android Back resolves to false', async () => {
-  const { result, onDismiss } = openDeleteDialog();
+if (Platform.OS === 'android') {
+  test('dismissing the dialog with Back resolves to false', async () => {
+    const result = openDeleteDialog();
 
-  onDismiss();
+    currentAlert.dismiss();
 
-  expect(await result).toBe(false);
-});
+    expect(await result).toBe(false);
+  });
+} else {
+  test('marks the button of a destructive action', () => {
+    openDeleteDialog();
 
-test('marks the button of a destructive action', () => {
-  expect(openDeleteDialog().getButton('Delete').style).toBe('destructive');
-});
+    expect(currentAlert.destructiveLabel).toBe('Delete');
+  });
+}

@@ -1,93 +1,82 @@
-import { AppState, Platform } from 'react-native';
-import { runFilePicker } from './files/filePicker';
+import { Platform } from 'react-native';
+import { emitAppState } from '../../test/nativeModules/appState';
+import { choosePath, PICKER_CANCELLATION } from '../../test/nativeModules/files';
+import { pickFile } from './files/pickFile';
 import { lifecycle } from './lifecycle';
 
-jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() }, Platform: {} }));
-jest.mock('@react-native-documents/picker', () => ({ isErrorWithCode: () => false }));
+let events;
+let unsubscribe;
 
-/** Returns the array that receives the lifecycle events. */
-function recordEvents(platform) {
-  Platform.OS = platform;
-  const events = [];
-  lifecycle.subscribe((state, changedAtMs) => events.push(`${state} at ${changedAtMs}`));
-  return events;
-}
+beforeEach(() => {
+  events = [];
+  unsubscribe = lifecycle.subscribe((state, changedAtMs) =>
+    events.push(`${state} at ${changedAtMs}`),
+  );
+});
 
-function emitAppState(appState, nowMs) {
-  jest.useFakeTimers({ now: nowMs });
-  const [, handleChange] = AppState.addEventListener.mock.lastCall;
-  handleChange(appState);
+afterEach(() => unsubscribe());
+
+function emitAppStateAt(appState, nowMs) {
+  jest.setSystemTime(nowMs);
+  emitAppState(appState);
 }
 
 test('reports each transition with its time', () => {
-  const events = recordEvents('android');
-
-  emitAppState('background', 1000);
-  emitAppState('active', 2000);
+  emitAppStateAt('background', 1000);
+  emitAppStateAt('active', 2000);
 
   expect(events).toEqual(['background at 1000', 'foreground at 2000']);
 });
 
 test('ignores an interruption that never reaches the background', () => {
-  const events = recordEvents('ios');
-
-  emitAppState('inactive', 1000);
-  emitAppState('active', 2000);
+  emitAppStateAt('inactive', 1000);
+  emitAppStateAt('active', 2000);
 
   expect(events).toEqual([]);
 });
 
 test('keeps the first time when the background state is reported twice', () => {
-  const events = recordEvents('ios');
-
-  emitAppState('background', 1000);
-  emitAppState('background', 9000);
+  emitAppStateAt('background', 1000);
+  emitAppStateAt('background', 9000);
 
   expect(events).toEqual(['background at 1000']);
 });
 
-describe('with a file picker open', () => {
-  test('reports nothing when Android returns within a minute', async () => {
-    const events = recordEvents('android');
-
-    await runFilePicker(async () => emitAppState('background', 1000));
-    emitAppState('active', 60_999);
-
-    expect(events).toEqual([]);
+describe('in the background since 5000 ms, with a file picker open', () => {
+  beforeEach(async () => {
+    choosePath.mockImplementation(async () => {
+      emitAppStateAt('background', 5000);
+      throw PICKER_CANCELLATION;
+    });
+    await pickFile(jest.fn());
   });
 
-  test('reports the whole time in the background when Android returns later', async () => {
-    const events = recordEvents('android');
+  test('reports a return within a minute only on iOS, where the picker is part of the app', () => {
+    emitAppStateAt('active', 64_999);
 
-    await runFilePicker(async () => emitAppState('background', 1000));
-    emitAppState('active', 61_000);
-
-    expect(events).toEqual(['background at 1000', 'foreground at 61000']);
+    expect(events).toEqual(
+      Platform.select({ android: [], ios: ['background at 5000', 'foreground at 64999'] }),
+    );
   });
 
-  test('gives no grace period when the clock was set back', async () => {
-    const events = recordEvents('android');
+  test('reports the whole time in the background after a minute', () => {
+    emitAppStateAt('active', 65_000);
 
-    await runFilePicker(async () => emitAppState('background', 5000));
-    emitAppState('active', 1000);
+    expect(events).toEqual(['background at 5000', 'foreground at 65000']);
+  });
+
+  test('gives no grace period when the clock was set back', () => {
+    emitAppStateAt('active', 1000);
 
     expect(events).toEqual(['background at 5000', 'foreground at 1000']);
-  });
-
-  test('reports the background immediately on iOS, where the picker is part of the app', async () => {
-    const events = recordEvents('ios');
-
-    await runFilePicker(async () => emitAppState('background', 1000));
-
-    expect(events).toEqual(['background at 1000']);
   });
 });
 
 test('reports the background immediately after a file picker has failed', async () => {
-  const events = recordEvents('android');
-  await Promise.allSettled([runFilePicker(() => Promise.reject(new Error('NULL_PRESENTER')))]);
+  choosePath.mockRejectedValue({ code: 'NULL_PRESENTER' });
+  await Promise.allSettled([pickFile(jest.fn())]);
 
-  emitAppState('background', 1000);
+  emitAppStateAt('background', 1000);
 
   expect(events).toEqual(['background at 1000']);
 });

@@ -1,15 +1,8 @@
-import { getLocales } from 'react-native-localize';
+import { localizeModule } from '../../test/nativeModules/localize';
 import { locale } from './locale';
 
-jest.mock('react-native-localize', () => ({
-  getCountry: () => 'DE',
-  getLocales: jest.fn(),
-  getNumberFormatSettings: () => ({ decimalSeparator: ',', groupingSeparator: '.' }),
-  uses24HourClock: () => true,
-}));
-
 test("returns the device's regional settings", () => {
-  getLocales.mockReturnValue([{ languageTag: 'de-DE' }, { languageTag: 'en-US' }]);
+  localizeModule.getLocales.mockReturnValue([{ languageTag: 'de-DE' }, { languageTag: 'en-US' }]);
 
   expect(locale.getSettings()).toEqual({
     countryCode: 'DE',
@@ -27,7 +20,7 @@ test.each([
   ['ja-JP', 'yearFirst'],
   ['sv-SE', 'yearFirst'],
 ])('the date order of %s is %s', (languageTag, expectedOrder) => {
-  getLocales.mockReturnValue([{ languageTag }]);
+  localizeModule.getLocales.mockReturnValue([{ languageTag }]);
 
   expect(locale.getSettings().dateOrder).toBe(expectedOrder);
 });

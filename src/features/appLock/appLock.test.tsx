@@ -1,36 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { buildExperience } from '../../../test/builders';
-import {
-  advanceTime,
-  createTestServices,
-  launchApp,
-  renderApp,
-  restartApp,
-} from '../../../test/renderApp';
-import { openTestStore, readStoredJournal } from '../../../test/storeServices';
-import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
+import { advanceTime, launchLockedApp, PIN, renderApp, restartApp } from '../../../test/renderApp';
+import { readStoredJournal } from '../../../test/storeServices';
+import { enterPin, enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 import { App } from '../../app/App';
-import { setPin } from '../../state/appLockActions';
 import { showToast } from '../../ui/feedback/toast';
 
-const PIN = '482916';
 const WRONG_PIN = '000000';
-
-async function enterPin(pin) {
-  for (const digit of pin) {
-    await fireEvent.press(await screen.findByRole('button', { name: digit }));
-  }
-}
 
 async function enterWrongPinFiveTimes() {
   await enterPin(WRONG_PIN.repeat(5));
-}
-
-async function launchLockedApp(journal) {
-  const { store, services } = await openTestStore(journal);
-  await setPin(store, PIN, services.random);
-  return launchApp(createTestServices({ storage: services.storage }));
 }
 
 async function openUnlockedSettings() {

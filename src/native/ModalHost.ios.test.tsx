@@ -1,11 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { emitAppState } from '../../test/nativeModules/appState';
+import '../../test/nativeModules/files';
+import '../../test/nativeModules/localize';
 import { datePicker } from './datePicker/datePicker';
 import { pendingPickStore } from './datePicker/iosDatePicker';
 import { ModalHost } from './ModalHost';
-
-jest.mock('react-native-localize', () => ({}));
-jest.mock('@react-native-documents/picker', () => ({}));
 
 /** Opens the time picker at 21:30, and returns the mock that receives its result. */
 async function openTimePicker() {
@@ -70,9 +69,8 @@ test('Cancel discards the selection', async () => {
 
 test('leaving the app cancels the pick', async () => {
   const onResult = await openTimePicker();
-  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
 
-  await act(() => handleAppStateChange('background'));
+  await act(() => emitAppState('background'));
 
   expect(onResult).toHaveBeenCalledWith(null);
 });
