@@ -27,6 +27,7 @@ declare global {
     /** Takes `read`, `write`, `suspend`, or null to end the fault. */
     setStorageFault(faultName: string | null): void;
     readStoredValue(key: string): Promise<string | null>;
+    writeStoredValue(key: string, value: string): Promise<void>;
     /** Replaces the value with invalid JSON. */
     corruptStoredValue(key: string): Promise<void>;
   }
@@ -60,6 +61,7 @@ export async function openPreviewStorage(
     storage.setInterceptor(STORAGE_FAULTS.get(faultName ?? '') ?? null);
   window.setStorageFault(query.get('fault'));
   window.readStoredValue = async (key) => (await storage.getMany([key]))[key] ?? null;
-  window.corruptStoredValue = (key) => storage.setMany({ [key]: '{' });
+  window.writeStoredValue = (key, value) => storage.setMany({ [key]: value });
+  window.corruptStoredValue = (key) => window.writeStoredValue(key, '{');
   return storage;
 }

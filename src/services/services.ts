@@ -34,7 +34,11 @@ export interface FilesService {
    * `readFile` settles.
    */
   pickFile<Result>(readFile: (file: PickedFile) => Promise<Result>): Promise<Result | null>;
-  saveFile(file: OutputFile): Promise<FileSaveStatus>;
+  /**
+   * Pass `assertUnlocked` if the app has a PIN. It runs wherever the app can have locked since the
+   * call. If it throws, no content leaves the app, and the call rejects with its error.
+   */
+  saveFile(file: OutputFile, assertUnlocked?: () => void): Promise<FileSaveStatus>;
   /** Deletes the temporary copies that a killed process left behind. */
   deleteTemporaryFiles(): Promise<void>;
 }

@@ -21,7 +21,13 @@ import {
   type StoreState,
 } from './storeState';
 
-const EMPTY_DATA = { journal: EMPTY_JOURNAL, appLock: null, drafts: [], unreadableKeys: [] };
+const EMPTY_DATA = {
+  journal: EMPTY_JOURNAL,
+  appLock: null,
+  drafts: [],
+  pendingExportName: null,
+  unreadableKeys: [],
+};
 const OVERWRITE_FAILURE_MESSAGE =
   'Your journal is deleted, but overwriting it failed. The app tries again when it starts.';
 

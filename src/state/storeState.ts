@@ -30,6 +30,8 @@ export interface StoreState extends DeviceState {
   drafts: readonly Draft[];
   /** The drafts that were stored before App was mounted. */
   recoveredDraftIds: readonly string[];
+  /** The file that an earlier process was saving when it ended. */
+  interruptedExportName: string | null;
   /** The latest merge or deletion of each custom substance since this launch, oldest first. */
   substanceRemovals: readonly SubstanceRemoval[];
 }
@@ -79,6 +81,7 @@ export function createInitialState(storedData: StoredData, services: StoreServic
     ...readDeviceState(services, storedData.journal.settings),
     isLocked: storedData.appLock !== null,
     recoveredDraftIds: storedData.drafts.map(({ id }) => id),
+    interruptedExportName: storedData.pendingExportName,
     substanceRemovals: [],
   };
 }

@@ -10,6 +10,7 @@ import {
   DRAFTS_KEY,
   FILLER_KEY_PREFIX,
   getIndexKey,
+  PENDING_EXPORT_KEY,
   PENDING_OVERWRITE_KEY,
   SCHEMA_VERSION_KEY,
   SETTINGS_KEY,
@@ -43,6 +44,7 @@ export async function commitErasure(storage: StorageService): Promise<void> {
     ...APP_LOCK_KEYS.map((key): StorageEntry => [key, 'null']),
     [SETTINGS_KEY, JSON.stringify(DEFAULT_SETTINGS)],
     [DRAFTS_KEY, '[]'],
+    [PENDING_EXPORT_KEY, 'null'],
     [PENDING_OVERWRITE_KEY, String(byteCount)],
     SCHEMA_VERSION_ENTRY,
   ]);

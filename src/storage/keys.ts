@@ -3,6 +3,7 @@ import type { CollectionName } from '../domain/journal/journal';
 export const SCHEMA_VERSION_KEY = 'schemaVersion';
 export const SETTINGS_KEY = 'settings';
 export const DRAFTS_KEY = 'drafts';
+export const PENDING_EXPORT_KEY = 'pendingExport';
 export const PENDING_OVERWRITE_KEY = 'pendingOverwrite';
 export const FILLER_KEY_PREFIX = 'filler:';
 

@@ -68,6 +68,7 @@ test('reads what was written', async () => {
     journal: JOURNAL,
     appLock: APP_LOCK,
     drafts: [],
+    pendingExportName: null,
     unreadableKeys: [],
   });
 });

@@ -21,6 +21,7 @@ import {
   DRAFTS_KEY,
   FILLER_KEY_PREFIX,
   getRecordKey,
+  PENDING_EXPORT_KEY,
   SCHEMA_VERSION_KEY,
   SETTINGS_KEY,
 } from './keys';
@@ -34,6 +35,8 @@ export interface StoredData {
   journal: Journal;
   appLock: AppLock | null;
   drafts: readonly Draft[];
+  /** The name of a file whose save has begun and not ended. */
+  pendingExportName: string | null;
   /** The keys of values that are corrupt, in whole or in part. */
   unreadableKeys: readonly string[];
 }
@@ -171,6 +174,11 @@ async function readAppLock({ storage, unreadableKeys }: ReadContext): Promise<Ap
   return appLock;
 }
 
+async function readPendingExportName(storage: StorageService): Promise<string | null> {
+  const json = parseJson(await readValue(storage, PENDING_EXPORT_KEY));
+  return typeof json === 'string' ? json : null;
+}
+
 /** Reads, migrates and validates everything in one pass. It writes nothing. */
 export async function readStoredData(
   storage: StorageService,
@@ -192,6 +200,7 @@ export async function readStoredData(
     journal: { ...records, settings: await readSettings(context) },
     drafts: await readDrafts(context),
     appLock: await readAppLock(context),
+    pendingExportName: await readPendingExportName(storage),
     unreadableKeys: context.unreadableKeys,
   };
   const { indexes, pendingEntries, orphanKeys } = context;

@@ -7,7 +7,7 @@ import { createCheckedStorage, ignoreStorageError } from './checkedStorage';
 import { commitErasure, removeErasedKeys, runPendingOverwrite } from './erase';
 import { executeWrite } from './executeWrite';
 import { EMPTY_INDEXES, type Indexes } from './indexes';
-import { APP_LOCK_KEYS } from './keys';
+import { APP_LOCK_KEYS, PENDING_EXPORT_KEY } from './keys';
 import { planWrite } from './planWrite';
 import { readStoredData, type StoredData } from './readStoredData';
 import { serializeRecord } from './serialization';
@@ -16,6 +16,7 @@ import { serializeRecord } from './serialization';
 export interface Repository {
   writeChange(change: JournalChange, onProgress?: ProgressListener): Promise<void>;
   writeAppLock(appLock: AppLock | null): Promise<void>;
+  writePendingExportName(fileName: string | null): Promise<void>;
   /** Empties the journal, the drafts and the lock in one transaction. */
   commitErasure(): Promise<void>;
   /** Gets the erased text out of the database files. No write may come between the two calls. */
@@ -69,6 +70,11 @@ export async function openRepository(
       await writePendingEntries();
       await writeEntries(storage, entries);
       markEntriesReadable(entries);
+    },
+
+    async writePendingExportName(fileName) {
+      await writePendingEntries();
+      await writeEntries(storage, [[PENDING_EXPORT_KEY, JSON.stringify(fileName)]]);
     },
 
     async commitErasure() {

@@ -43,11 +43,26 @@ describe('app switcher cover', () => {
   });
 
   test('is above alerts', () => {
-    expect(sceneDelegate).toContain('coverWindow?.windowLevel = UIWindow.Level.alert + 1');
+    expect(sceneDelegate).toContain('coverWindow?.windowLevel = UIWindow.Level.alert + 2');
   });
 
   test('hides when the scene becomes active', () => {
     expect(sceneDelegate).toMatch(/func sceneDidBecomeActive[^}]*isHidden = true/);
+  });
+});
+
+describe('file picker', () => {
+  test('is canceled when the scene enters the background', () => {
+    expect(sceneDelegate).toMatch(/func sceneDidEnterBackground[^}]*cancelFilePicker\(\)/);
+  });
+
+  test('is canceled through the delegate method that settles the promise of the library', () => {
+    const pickerBase = readProjectFile(
+      'node_modules/@react-native-documents/picker/ios/swift/PickerBase.swift',
+    );
+
+    expect(sceneDelegate).toContain('picker.delegate?.documentPickerWasCancelled?(picker)');
+    expect(pickerBase).toMatch(/func documentPickerWasCancelled[^}]*rejectAsUserCancelled/);
   });
 });
 

@@ -53,6 +53,15 @@ testScreen('backup-form-unencrypted', async (app) => {
   return app.getText('Not encrypted');
 });
 
+testScreen('backup-interrupted', async (app) => {
+  await openBackup(app);
+  await app.page.evaluate(() =>
+    window.writeStoredValue('pendingExport', '"journal-backup-2027-01-08.json"'),
+  );
+  await app.page.reload();
+  return app.getText('Saving didn’t finish');
+});
+
 testScreen('restore-start', async (app) => {
   await openFromBackup(app, 'Restore a backup');
   return app.getText('Choose a backup');

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { ProgressListener } from '../../lib/progress';
-import { StorageError } from '../../lib/storageError';
 import { UserFacingError } from '../../lib/userFacingError';
 import { useStackNavigation } from '../../navigation/routes';
 import type { FileSaveStatus, OutputFile } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
+import { saveExport } from '../../state/exportActions';
 import { useStore } from '../../state/StoreContext';
 import { useProgress } from './useProgress';
 
@@ -32,13 +32,11 @@ export function useFileExport(): FileExport {
       setProgress(0);
       setIsCreating(true);
       const content = await createContent(setProgress).finally(() => setIsCreating(false));
-      // The picker would open above another screen, or offer the journal above the lock screen.
-      if (!navigation.isFocused() || store.getState().isLocked) {
+      // The picker would open above another screen.
+      if (!navigation.isFocused()) {
         throw new UserFacingError('No file was saved, because you left before it was ready.');
       }
-      return files.saveFile({ ...file, content }).catch((cause: unknown) => {
-        throw new StorageError('files.saveFile failed', { cause });
-      });
+      return saveExport(store, files, { ...file, content });
     },
   };
 }

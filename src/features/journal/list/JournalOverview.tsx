@@ -12,6 +12,7 @@ import { HelperSummaryRow } from '../helperSummary/HelperSummaryRow';
 import { PromptRow } from '../prompts/PromptRow';
 import { QuickEntries } from '../quickEntries/QuickEntries';
 import { NoExperiences } from './emptyStates';
+import { InterruptedExportCard } from './InterruptedExportCard';
 import { NewExperienceButton } from './NewExperienceButton';
 import { RecoveredDrafts } from './RecoveredDrafts';
 import { RunningExperiences } from './RunningExperiences';
@@ -31,6 +32,7 @@ export function JournalOverview(): ReactNode {
   if (experiences.length === 0) {
     return (
       <Screen>
+        <InterruptedExportCard />
         <RecoveredDrafts />
         <StreakCard />
         <GoalTiles />
@@ -50,6 +52,7 @@ export function JournalOverview(): ReactNode {
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         header={
           <>
+            <InterruptedExportCard />
             <RecoveredDrafts />
             <StreakCard />
             <GoalTiles />
