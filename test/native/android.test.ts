@@ -70,6 +70,18 @@ describe('activity', () => {
     expect(application.getAttribute('android:enableOnBackInvokedCallback')).toBe('false');
   });
 
+  test('hides its content on return from the background', () => {
+    expect(mainActivity).toMatch(/fun onRestart\(\)[^}]*hideStaleContent\(\)/);
+  });
+
+  test('never hides its content without scheduling its return', () => {
+    expect(mainActivity).not.toMatch(/alpha = 0f(?!\s*contentView\.postDelayed\(.*alpha = 1f)/);
+  });
+
+  test('themes the navigation bar when the configuration changes', () => {
+    expect(mainActivity).toMatch(/fun onConfigurationChanged\([^}]*updateNavigationBar\(/);
+  });
+
   test('stays in portrait', () => {
     expect(activity.getAttribute('android:screenOrientation')).toBe('portrait');
   });

@@ -48,7 +48,8 @@ export function AppLockGuard({ children }: PropsWithChildren): ReactNode {
   const hasPin = useStoreState((state) => state.appLock !== null);
   const isLocked = useStoreState((state) => state.isLocked);
   const { isInBackground } = useAutoLock();
-  // On return, the system draws the last frame before the timeout can be checked.
+  // On return, the system draws the last frame before the timeout can be checked. Android draws
+  // nothing in the background, so MainActivity.kt also hides its first frames.
   const isCovered = isLocked || (hasPin && isInBackground);
 
   return (
