@@ -1,7 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/tokens';
 import { RequestCloseContext, useCurrentSheet } from './sheetContexts';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
@@ -22,9 +23,14 @@ interface SheetProps extends PropsWithChildren {
 
 /** The root of an element passed to `openSheet`. It holds a `SheetPage` or a `FittedSheetPage`. */
 export function Sheet({ isFullHeight = false, confirmClose, children }: SheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + SPACING.md;
   const { isClosing, closeSheet, unmountSheet } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
+  // `useOpenRetry` needs this initial height: the library applies the measured one in a reaction.
+  const containerLayout = useSharedValue({
+    height: useSafeAreaFrame().height - topInset,
+    offset: { top: topInset, right: 0, bottom: 0, left: 0 },
+  });
 
   // `forceClose` does nothing before the first layout, so unmounting cannot wait for `onClose`.
   const handleAnimationEnd = useEffectEvent(unmountSheet);
@@ -60,7 +66,8 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
           animationConfigs={SLIDE_ANIMATION}
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-          topInset={insets.top + SPACING.md}
+          topInset={topInset}
+          containerLayoutState={containerLayout}
           enablePanDownToClose={confirmClose === undefined}
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}

@@ -1,11 +1,36 @@
-import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import {
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useGuardedPress } from '../controls/DoubleTapGuard';
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
-import { useRequestClose } from './sheetContexts';
+import { useCurrentSheet, useRequestClose } from './sheetContexts';
+
+const OPEN_RETRY_INTERVAL_MS = 500;
+
+/**
+ * On Android, a sheet that mounts while JavaScript is busy can miss the reaction that opens it. It
+ * would stay off screen, behind a transparent backdrop.
+ */
+function useOpenRetry(): void {
+  const { animatedIndex, snapToIndex } = useBottomSheet();
+  const { isClosing } = useCurrentSheet();
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (animatedIndex.get() === -1 && !isClosing) {
+        snapToIndex(0);
+      } else {
+        clearInterval(timer);
+      }
+    }, OPEN_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [animatedIndex, isClosing, snapToIndex]);
+}
 
 export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
   const { colors } = useTheme();
@@ -13,6 +38,7 @@ export function SheetBackdrop({ animatedIndex }: BottomSheetBackdropProps): Reac
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp'),
   }));
+  useOpenRetry();
 
   return (
     <Animated.View
