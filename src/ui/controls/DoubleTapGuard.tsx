@@ -7,14 +7,14 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 /** How far the second tap of a double tap can be from the first, in points. */
 const DOUBLE_TAP_SLOP = 28;
 
-type PressHandler = (event: GestureResponderEvent) => void;
+type PressHandler = (event: { nativeEvent: { pageX: number; pageY: number } }) => void;
 
 const BlockSecondTapContext = createContext<PressHandler | null>(null);
 
@@ -26,7 +26,7 @@ export function DoubleTapGuard({ children }: PropsWithChildren): ReactNode {
   const [position, setPosition] = useState<{ left: number; top: number } | null>(null);
 
   const blockSecondTap = useCallback<PressHandler>(({ nativeEvent: { pageX, pageY } }) => {
-    // A press by a screen reader or a keyboard has no position.
+    // A press by TalkBack or a keyboard has no position.
     if (Number.isFinite(pageX)) {
       setPosition({ left: pageX - DOUBLE_TAP_SLOP, top: pageY - DOUBLE_TAP_SLOP });
     }
@@ -60,5 +60,11 @@ export function useGuardedPress(onPress: () => void): PressHandler {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', width: 2 * DOUBLE_TAP_SLOP, height: 2 * DOUBLE_TAP_SLOP },
+  overlay: {
+    position: 'absolute',
+    width: 2 * DOUBLE_TAP_SLOP,
+    height: 2 * DOUBLE_TAP_SLOP,
+    // On Android, gesture-handler passes a touch through a view that has no background.
+    backgroundColor: '#80808001',
+  },
 });

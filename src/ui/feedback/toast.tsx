@@ -1,14 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext, useEffect, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// On Android, the toast library's own gestures can take a press from React Native's `Pressable`.
+import { Pressable } from 'react-native-gesture-handler';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { IsHiddenContext } from '../accessibility/IsHiddenContext';
 import { useAnnouncement } from '../accessibility/useAnnouncement';
 import { useGuardedPress } from '../controls/DoubleTapGuard';
-import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
 import { Row } from '../layout';
 import { Text } from '../Text';
@@ -34,6 +35,26 @@ interface ToastProps {
   action?: ToastAction;
 }
 
+function ActionButton({ label, onPress }: ToastAction): ReactNode {
+  const handlePress = useGuardedPress(() => {
+    dismissToasts();
+    onPress();
+  });
+  return (
+    <Pressable
+      role="button"
+      // TalkBack presses at (0, 0), which gesture-handler counts as outside without a `hitSlop`.
+      hitSlop={SPACING.sm}
+      onPress={handlePress}
+      style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+    >
+      <Text weight="bold" color="surface">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
 function Toast({ message, isError = false, action }: ToastProps): ReactNode {
   const { colors } = useTheme();
   const isHidden = useContext(IsHiddenContext);
@@ -52,6 +73,7 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
       {/* A tap uncovers the control beneath the toast. */}
       <Pressable
         accessible={false}
+        role="none"
         tabIndex={-1}
         onPress={handleMessagePress}
         style={styles.message}
@@ -60,19 +82,7 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
           {message}
         </Text>
       </Pressable>
-      {action !== undefined && (
-        <Touchable
-          onPress={() => {
-            dismissToasts();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <Text weight="bold" color="surface">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action !== undefined && <ActionButton {...action} />}
     </Row>
   );
 }
@@ -145,4 +155,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  pressed: { opacity: 0.6 },
 });
