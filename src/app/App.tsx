@@ -15,7 +15,8 @@ export function App({ services }: { services: Services }): ReactNode {
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
+          {/* Preloading can flash the keyboard at launch on iOS. */}
+          <KeyboardProvider preload={false}>
             <ThemeProvider>
               <StoreLoader>
                 <ErrorBoundary FallbackComponent={CrashScreen}>

@@ -9,12 +9,8 @@ import {
   type RefCallback,
   type RefObject,
 } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  type HostInstance,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { AccessibilityInfo, type HostInstance, type LayoutChangeEvent } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 export const ErrorViewsContext = createContext<Set<HostInstance> | null>(null);
 
@@ -62,16 +58,16 @@ export function useFormScroll(
     }
   }
 
-  const showFirstError = useEffectEvent(() => {
+  const showFirstError = useEffectEvent(async () => {
     const [errorView] = errorViews;
     if (errorView !== undefined) {
-      // The keyboard could cover the message, and keeps the focused input in view instead.
-      Keyboard.dismiss();
+      // Until the keyboard has closed, each of its frames scrolls back to the focused input.
+      await KeyboardController.dismiss();
       centerView(errorView);
       AccessibilityInfo.sendAccessibilityEvent(errorView, 'focus');
     }
   });
-  useEffect(() => showFirstError(), [submitCount]);
+  useEffect(() => void showFirstError(), [submitCount]);
 
   return {
     contentRef,
