@@ -24,7 +24,7 @@ const TOPICS: readonly Topic[] = [
     paragraphs: [
       'The app reads only the files that you pick, and saves a file only where you choose. If you choose a cloud drive, its provider receives the file.',
       'A backup is encrypted with your passphrase, unless you choose a plain one. The app doesn’t keep the passphrase.',
-      'Anyone who has a plain backup or a CSV export can read it. No backup or export contains your PIN.',
+      'Anyone who has a plain backup or an export can read it. No backup or export contains your PIN.',
     ],
   },
   {
