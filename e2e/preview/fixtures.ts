@@ -17,10 +17,14 @@ async function tapTwice(page, waitForFirstResult) {
   await page.clock.resume();
 }
 
-function createAppDriver(page) {
-  async function openUrl(url) {
+function createAppDriver(page, baseURL, hasLargeText) {
+  async function openUrl(relativeUrl) {
+    const url = new URL(relativeUrl, baseURL);
+    if (hasLargeText) {
+      url.searchParams.set('largeText', '');
+    }
     await page.clock.setFixedTime(NOW);
-    await page.goto(url);
+    await page.goto(url.href);
   }
 
   /** A string `name` must match in full. Of several matches, the topmost layer's is the last. */
@@ -61,7 +65,8 @@ function createAppDriver(page) {
 
 /** Every test fails on a console error or warning, or on a request to anything but the preview server. */
 export const test = baseTest.extend({
-  app: async ({ page, baseURL }, runTest) => {
+  hasLargeText: [false, { option: true }],
+  app: async ({ page, baseURL, hasLargeText }, runTest) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
     page.on('console', (message) => {
@@ -74,7 +79,7 @@ export const test = baseTest.extend({
         problems.push(`Outgoing request: ${request.url()}`);
       }
     });
-    await runTest(createAppDriver(page));
+    await runTest(createAppDriver(page, baseURL, hasLargeText));
     expect(problems).toEqual([]);
   },
 });

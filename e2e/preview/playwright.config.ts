@@ -27,6 +27,7 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
+    hasLargeText: process.env.LARGE_TEXT === 'true',
     timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     launchOptions: {
