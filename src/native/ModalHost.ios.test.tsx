@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { emitAppState } from '../../test/nativeModules/appState';
 import '../../test/nativeModules/files';
 import '../../test/nativeModules/localize';
@@ -28,6 +29,14 @@ function pressButton(name) {
 beforeEach(async () => {
   pendingPickStore.setState(null);
   await render(<ModalHost />);
+});
+
+test('opening the picker dismisses the keyboard, which would cover it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await openTimePicker();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('Done returns the selected time', async () => {

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_FUTURE_INGESTION_MS } from '../../domain/journal/limits';
 import type { TimeSelection } from '../../domain/schemas/timeSelection';
 import { MINUTE_MS } from '../../domain/time/durations';
@@ -81,7 +81,6 @@ function TimePickers({ value, onChange, doseTimes, errorMessage }: TimeFieldProp
   }
 
   const [pickDate] = useAsyncAction(async () => {
-    Keyboard.dismiss();
     const maximumTime = toIsoInstant(nowMs + MAX_FUTURE_INGESTION_MS, entryZone);
     const maximumDate = getJournalDate(maximumTime, dayStartHour);
     const pickedDate = await datePicker.pickDate({ initialDate: date, maximumDate });
@@ -91,7 +90,6 @@ function TimePickers({ value, onChange, doseTimes, errorMessage }: TimeFieldProp
   });
 
   const [pickTime] = useAsyncAction(async () => {
-    Keyboard.dismiss();
     const pickedTime = await datePicker.pickTime(getTimeOfDay(Date.parse(time), entryZone));
     if (pickedTime !== null) {
       onChange(selectTimeOfDay(value, pickedTime, doseTimes, readContext()));

@@ -1,7 +1,7 @@
 // The system pickers exchange instants. Each request names its time zone and each result is read in
 // that zone, so nothing depends on the zone that Hermes has cached.
 
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { getLocalDate, getTimeOfDay, toInstantMs } from '../../domain/time/localTime';
 import type { DatePickerService } from '../../services/services';
 import { clock } from '../clock';
@@ -16,6 +16,7 @@ const TIME_PICKER_DATE = '2001-01-01';
 const TIME_PICKER_ZONE = 'UTC';
 
 function openPicker(request: DatePickerRequest): Promise<Date | null> {
+  Keyboard.dismiss();
   return Platform.OS === 'ios' ? openIosDatePicker(request) : openAndroidDatePicker(request);
 }
 

@@ -2,7 +2,6 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { formatLongDate } from '../../../locale/timeLabels';
@@ -27,7 +26,6 @@ export function DateField({ control, onChange }: DateFieldProps): ReactNode {
   const dateText = formatLongDate(field.value, today, formatter);
 
   const [pickDate] = useAsyncAction(async () => {
-    Keyboard.dismiss();
     const date = await datePicker.pickDate({ initialDate: field.value, maximumDate: today });
     if (date !== null) {
       onChange(date);
