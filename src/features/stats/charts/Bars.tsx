@@ -100,14 +100,21 @@ interface UnknownBandsProps {
   columns: readonly { coverage: Coverage }[];
   slotWidth: number;
   height: number;
+  /** The space between neighboring bands. */
+  gap?: number;
 }
 
 /** Shades the columns of which no day is known, for the inside of an `Svg`. */
-export function UnknownBands({ columns, slotWidth, height }: UnknownBandsProps): ReactNode {
+export function UnknownBands({
+  columns,
+  slotWidth,
+  height,
+  gap = 0,
+}: UnknownBandsProps): ReactNode {
   const { colors } = useTheme();
   const paths = columns.flatMap(({ coverage }, index) =>
     coverage === 'unknown'
-      ? createBoxPath({ x: index * slotWidth, y: 0, width: slotWidth, height }, 0)
+      ? createBoxPath({ x: index * slotWidth, y: 0, width: slotWidth - gap, height }, 0)
       : [],
   );
   return paths.length > 0 && <Path d={paths.join('')} fill={colors.background} />;

@@ -38,7 +38,7 @@ export function BarSparkline<Value>({
   }));
   return (
     <Svg width={slotWidth * buckets.length} height={height}>
-      <UnknownBands columns={buckets} slotWidth={slotWidth} height={height} />
+      <UnknownBands columns={buckets} slotWidth={slotWidth} height={height} gap={1} />
       <Bars bars={bars} baselineY={height} />
     </Svg>
   );
