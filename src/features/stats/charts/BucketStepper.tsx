@@ -55,7 +55,7 @@ export function BucketStepper({
   const position = selectedIndex ?? captions.length;
   const caption = captions[position];
   const { title, detail } = caption ?? {
-    title: hasBars ? `Each bar is a ${interval}’s total` : `Each point is a ${interval}`,
+    title: hasBars ? `Total per ${interval}` : `Each point is a ${interval}`,
     detail: formatDateRange(range, today, formatter),
   };
   useAnnouncement(caption === undefined ? null : `${title}: ${detail}`);
