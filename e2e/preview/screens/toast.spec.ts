@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { buildExperience } from '../../../test/builders';
+import { buildExperience, NOW } from '../../../test/builders';
 import { test } from '../fixtures';
 import { testScreen } from '../testScreen';
 
@@ -20,4 +20,14 @@ test('a tap reaches Undo through the gestures of the toast', async ({ app, page 
   await removeEditorRow(app);
   await app.pressButton('Undo');
   await expect(page.getByRole('button', { name: /^Remove Caffeine/ })).toHaveCount(2);
+});
+
+test('a tap on the message dismisses the toast before its timeout', async ({ app, page }) => {
+  await removeEditorRow(app);
+  await app.getText('Ingestion removed').hover();
+  await page.clock.pauseAt(NOW);
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(1000);
+  await expect(page.getByText('Ingestion removed')).toHaveCount(0);
 });

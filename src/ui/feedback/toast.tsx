@@ -73,7 +73,6 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
       {/* A tap uncovers the control beneath the toast. */}
       <Pressable
         accessible={false}
-        role="none"
         tabIndex={-1}
         onPress={handleMessagePress}
         style={styles.message}
