@@ -14,6 +14,15 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Those of React Native's Gradle plugin. A source map takes the debug data out of the bytecode. */
+const HERMESC_FLAGS = [
+  '-w',
+  '-emit-binary',
+  '-max-diagnostic-width=80',
+  '-O',
+  '-output-source-map',
+];
+
 /** Metro writes an index map with one section for each module. */
 const sourceMapSchema = z.object({
   sections: z.array(z.object({ map: z.object({ sources: z.array(z.string()) }) })).nonempty(),
@@ -56,8 +65,7 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
   }
   execFileSync(
     reactNativeRequire.resolve(`hermes-compiler/hermesc/${hermescPath}`),
-    // -w: the compiler would warn about every global that React Native defines at run time.
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
 }
