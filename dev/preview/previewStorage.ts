@@ -2,7 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Journal } from '../../src/domain/journal/journal';
 import type { ClockService } from '../../src/services/services';
 import { generateSampleJournal } from '../sample/sampleJournal';
-import { generateSizedJournal } from '../sample/sizedJournal';
+import { generateSizedJournal, journalSizeSchema } from '../sample/sizedJournal';
 import { seedStorage } from '../seedStorage';
 import {
   createFakeStorage,
@@ -33,11 +33,12 @@ declare global {
   }
 }
 
-/** `?sample=small` and `?sample=large` are the benchmark's journals. `?sample` is one year. */
+/** `?sample=small`, `large` and `heavy` are the benchmark's journals. `?sample` is one year. */
 function generateSample(sampleName: string, clock: ClockService): Journal {
-  return sampleName === 'small' || sampleName === 'large'
-    ? generateSizedJournal(sampleName, clock)
-    : generateSampleJournal(clock.getNowMs(), clock.getTimeZone());
+  const size = journalSizeSchema.safeParse(sampleName).data;
+  return size === undefined
+    ? generateSampleJournal(clock.getNowMs(), clock.getTimeZone())
+    : generateSizedJournal(size, clock);
 }
 
 /** Opens storage that survives a reload: AsyncStorage's own web build, which uses IndexedDB. */

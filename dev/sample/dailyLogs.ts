@@ -30,56 +30,96 @@ export const VAPE = {
   customUnit: { ...PUFF, count: 5 },
 } as const;
 
+export const ROUTINE_EXCLUSIONS = [
+  'reference:nicotine',
+  'reference:sertraline',
+  'reference:levothyroxine',
+] as const;
+
 const EARLIER_SERTRALINE_DOSE = 50;
 const DOSE_CHANGE_MONTH_DAY = '11-12';
 const MISSED_MEDICATION_PROBABILITY = 0.04;
 const VAPE_COUNTS = { firstDay: 16, lastDay: 9 };
 const VAPE_SPAN_MINUTES = 780;
 
-/** `progress` runs from 0 on the first day to 1 on the last. */
-function planEverydayDoses(progress: number, random: SeededRandom): IngestionTemplate[] {
-  const { firstDay, lastDay } = VAPE_COUNTS;
-  const vapeCount = Math.round(firstDay + (lastDay - firstDay) * progress) + random.getInteger(4);
-  const vapeDoses = Array.from({ length: vapeCount }, (_, index) => ({
+function planMedicines(sertralineDose: number): IngestionTemplate[] {
+  return [
+    { ...SERTRALINE, dose: sertralineDose, elapsedMinutes: 0 },
+    { ...LEVOTHYROXINE, elapsedMinutes: 0 },
+  ];
+}
+
+function planVapes(vapeCount: number, random: SeededRandom): IngestionTemplate[] {
+  return Array.from({ length: vapeCount }, (_, index) => ({
     ...VAPE,
     elapsedMinutes:
       45 + Math.round((index * VAPE_SPAN_MINUTES) / vapeCount) + random.getInteger(30),
   }));
-  const coffeeDoses = [20, 370].slice(0, 1 + random.getInteger(2)).map((minutes) => ({
+}
+
+function planCoffees(coffeeCount: number, random: SeededRandom): IngestionTemplate[] {
+  return [20, 370].slice(0, coffeeCount).map((minutes) => ({
     ...COFFEE,
     elapsedMinutes: minutes + random.getInteger(20),
   }));
-  return [...coffeeDoses, ...vapeDoses];
 }
 
-/** Generates the log of each of `dates`, without the doses after `nowMs`. */
+/** `progress` runs from 0 on the first day to 1 on the last. */
+function planEverydayDoses(progress: number, random: SeededRandom): IngestionTemplate[] {
+  const { firstDay, lastDay } = VAPE_COUNTS;
+  const vapeCount = Math.round(firstDay + (lastDay - firstDay) * progress) + random.getInteger(4);
+  const vapeDoses = planVapes(vapeCount, random);
+  return [...planCoffees(1 + random.getInteger(2), random), ...vapeDoses];
+}
+
+/** Leaves out the doses after `nowMs`, and returns no record if none is left. */
+function generateLog(
+  date: LocalDate,
+  listTemplates: () => IngestionTemplate[],
+  nowMs: number,
+  context: GenerationContext,
+): Experience[] {
+  const { random, timeZone } = context;
+  const startMs = toInstantMs(date, { hour: 7, minute: 15 + 5 * random.getInteger(7) }, timeZone);
+  const ingestions = listTemplates()
+    .filter(({ elapsedMinutes }) => startMs + elapsedMinutes * MINUTE_MS <= nowMs)
+    .map((template) => generateIngestion(template, startMs, context));
+  const record = createEmptyExperience(random.createId(), toIsoInstant(startMs, timeZone));
+  return ingestions.length === 0 ? [] : [{ ...record, kind: 'dailyLog', ingestions }];
+}
+
+/** Generates the log of each of `dates`, with missed days, a dose change and falling use. */
 export function generateDailyLogs(
   dates: readonly LocalDate[],
   nowMs: number,
   context: GenerationContext,
 ): Experience[] {
-  const { random, timeZone } = context;
+  const { random } = context;
   const doseChangeIndex = dates.findIndex((date) => date.endsWith(DOSE_CHANGE_MONTH_DAY));
-  return dates
-    .map((date, dayIndex): Experience => {
-      const dose = dayIndex < doseChangeIndex ? EARLIER_SERTRALINE_DOSE : SERTRALINE.dose;
-      const medicines =
-        random.getFraction() < MISSED_MEDICATION_PROBABILITY
-          ? []
-          : [{ ...SERTRALINE, dose }, LEVOTHYROXINE];
-      const startMs = toInstantMs(
-        date,
-        { hour: 7, minute: 15 + 5 * random.getInteger(7) },
-        timeZone,
-      );
-      const ingestions = [
-        ...medicines.map((medicine) => ({ ...medicine, elapsedMinutes: 0 })),
-        ...planEverydayDoses(dayIndex / (dates.length - 1), random),
-      ]
-        .filter(({ elapsedMinutes }) => startMs + elapsedMinutes * MINUTE_MS <= nowMs)
-        .map((template) => generateIngestion(template, startMs, context));
-      const record = createEmptyExperience(random.createId(), toIsoInstant(startMs, timeZone));
-      return { ...record, kind: 'dailyLog', ingestions };
-    })
-    .filter(({ ingestions }) => ingestions.length > 0);
+  return dates.flatMap((date, dayIndex) => {
+    const dose = dayIndex < doseChangeIndex ? EARLIER_SERTRALINE_DOSE : SERTRALINE.dose;
+    const medicines =
+      random.getFraction() < MISSED_MEDICATION_PROBABILITY ? [] : planMedicines(dose);
+    const progress = dayIndex / (dates.length - 1);
+    return generateLog(
+      date,
+      () => [...medicines, ...planEverydayDoses(progress, random)],
+      nowMs,
+      context,
+    );
+  });
+}
+
+/** Generates a log of 24 doses for each of `dates`, stored in the order of their times. */
+export function generateHeavyLogs(
+  dates: readonly LocalDate[],
+  nowMs: number,
+  context: GenerationContext,
+): Experience[] {
+  const { random } = context;
+  const listTemplates = (): IngestionTemplate[] =>
+    [...planMedicines(SERTRALINE.dose), ...planCoffees(2, random), ...planVapes(20, random)].sort(
+      (first, second) => first.elapsedMinutes - second.elapsedMinutes,
+    );
+  return dates.flatMap((date) => generateLog(date, listTemplates, nowMs, context));
 }

@@ -8,7 +8,7 @@ import {
 } from '../../src/domain/time/localDate';
 import { getLocalDate } from '../../src/domain/time/localTime';
 import { assembleJournal } from './assembleJournal';
-import { generateDailyLogs } from './dailyLogs';
+import { generateDailyLogs, ROUTINE_EXCLUSIONS } from './dailyLogs';
 import { generateMoodEntry, generateOccurrence } from './generateRecords';
 import { OCCASIONS, type Occasion } from './occasions';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
@@ -20,11 +20,6 @@ const BREAK_DAY_INDEXES = { start: 200, end: 238 };
 const BASELINE_SCORES: Record<MoodScale, number> = { mood: 3.7, sleep: 3.8, craving: 1.8 };
 const MOOD_ENTRY_PROBABILITY = 0.92;
 const OPTIONAL_LEVEL_PROBABILITY = 0.85;
-const ROUTINE_EXCLUSIONS = [
-  'reference:nicotine',
-  'reference:sertraline',
-  'reference:levothyroxine',
-] as const;
 
 interface SampleDay {
   date: LocalDate;

@@ -17,6 +17,7 @@ function countRecords({ experiences, moodEntries }) {
 test.each([
   ['small', { experiences: 500, ingestions: 2_500, moodEntries: 365 }],
   ['large', { experiences: 5_000, ingestions: 25_000, moodEntries: 3_650 }],
+  ['heavy', { experiences: 4_150, ingestions: 90_100, moodEntries: 3_650 }],
 ])('generates the %s journal with exact counts', (size, expectedCounts) => {
   expect(countRecords(generateSizedJournal(size, clock))).toEqual(expectedCounts);
 });

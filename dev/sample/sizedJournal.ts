@@ -1,9 +1,12 @@
+import { z } from 'zod';
 import type { Journal } from '../../src/domain/journal/journal';
+import type { Experience } from '../../src/domain/schemas/experience';
 import { MOOD_LEVELS } from '../../src/domain/schemas/moodEntry';
 import { addDays, listDatesEndingOn } from '../../src/domain/time/localDate';
 import { getLocalDate } from '../../src/domain/time/localTime';
 import type { ClockService } from '../../src/services/services';
 import { assembleJournal } from './assembleJournal';
+import { generateHeavyLogs, ROUTINE_EXCLUSIONS } from './dailyLogs';
 import { generateMoodEntry, generateOccurrence } from './generateRecords';
 import {
   OCCASIONS,
@@ -14,12 +17,15 @@ import {
 } from './occasions';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 
-/** Each day has one mood entry, so the small journal spans one year and the large one ten. */
+export const journalSizeSchema = z.enum(['small', 'large', 'heavy']);
+export type JournalSize = z.infer<typeof journalSizeSchema>;
+
+/** Each day also has one mood entry, and in the heavy journal a log of 24 doses. */
 const JOURNAL_SIZES = {
   small: { experienceCount: 500, ingestionCount: 2_500, dayCount: 365 },
   large: { experienceCount: 5_000, ingestionCount: 25_000, dayCount: 3_650 },
+  heavy: { experienceCount: 500, ingestionCount: 2_500, dayCount: 3_650 },
 };
-export type JournalSize = keyof typeof JOURNAL_SIZES;
 
 const DEFAULT_SEED = 11;
 const MAX_SENTENCE_COUNT = 12;
@@ -60,6 +66,10 @@ function generateOccasions(
   return occasions;
 }
 
+function compareCreationTimes(first: Experience, second: Experience): number {
+  return Date.parse(first.createdAt) - Date.parse(second.createdAt);
+}
+
 /** Generates a journal with exactly the counts of `size`. One experience is active now. */
 export function generateSizedJournal(
   size: JournalSize,
@@ -80,11 +90,21 @@ export function generateSizedJournal(
     random,
   )
     .map((occasion) => generateOccurrence(occasion, random.pickItem(startDates), context))
-    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
+    .sort(compareCreationTimes);
   const moodEntries = dates.map((date) => ({
     ...generateMoodEntry(date, random.pickItem(MOOD_LEVELS), context),
     sleep: random.pickItem(MOOD_LEVELS),
     craving: random.pickItem(MOOD_LEVELS),
   }));
-  return assembleJournal({ experiences, moodEntries }, clock.getNowMs(), context);
+  const journal = assembleJournal({ experiences, moodEntries }, clock.getNowMs(), context);
+  if (size !== 'heavy') {
+    return journal;
+  }
+  const logs = generateHeavyLogs(listDatesEndingOn(today, dayCount), clock.getNowMs(), context);
+  const streakExcluded = [...ROUTINE_EXCLUSIONS, ...journal.settings.streakExcluded];
+  return {
+    ...journal,
+    experiences: [...journal.experiences, ...logs].sort(compareCreationTimes),
+    settings: { ...journal.settings, streakExcluded },
+  };
 }

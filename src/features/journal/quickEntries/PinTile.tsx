@@ -5,14 +5,9 @@ import { memo, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
-import { isMedication } from '../../../domain/dose/measures';
-import { getJournalHistory } from '../../../domain/journal/history';
-import { getPinName, getPinSubstanceKey } from '../../../domain/pins/pins';
-import { getPinUse } from '../../../domain/pins/pinUse';
+import { getPinSubstanceKey } from '../../../domain/pins/pins';
 import type { Pin } from '../../../domain/schemas/pin';
-import { describePin } from '../../../locale/pinLabels';
 import { useStoreState } from '../../../state/StoreContext';
-import type { StoreState } from '../../../state/storeState';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
@@ -21,7 +16,7 @@ import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity, RADII, SPACING } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
-import { describePinUse } from './pinStatus';
+import { getTileContent } from './tileContent';
 import { usePinLogging } from './usePinLogging';
 
 /** From this scale on, a tile needs the full width. */
@@ -38,25 +33,6 @@ function GridTile({ style, ...props }: ComponentProps<typeof Touchable>): ReactN
       style={[styles.tile, { flexBasis, backgroundColor: colors.surface }, style]}
     />
   );
-}
-
-interface TileContent {
-  name: string;
-  doseText: string;
-  statusText: string;
-  /** A pin with a medication shows a check mark once it is logged. */
-  isChecked: boolean;
-}
-
-function getTileContent({ journal, nowMs, today, formatter }: StoreState, pin: Pin): TileContent {
-  const pinUse = getPinUse(getJournalHistory(journal, nowMs, today), pin);
-  return {
-    name: getPinName(pin, journal.catalog),
-    doseText: describePin(journal, pin, formatter),
-    statusText: describePinUse(pinUse, formatter),
-    isChecked:
-      !pinUse.doseCounts.includes(0) && pin.doses.some((dose) => isMedication(dose, journal)),
-  };
 }
 
 export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {

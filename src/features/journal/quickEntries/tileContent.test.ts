@@ -1,7 +1,7 @@
 import { buildDailyLog, buildFormatter, buildHistory } from '../../../../test/builders';
 import { buildPin, FIVE_PUFFS, LEVOTHYROXINE, SERTRALINE } from '../../../../test/pinBuilders';
 import { getPinUse } from '../../../domain/pins/pinUse';
-import { describePinUse } from './pinStatus';
+import { describePinUse } from './tileContent';
 
 const VAPE = buildPin({ name: 'Vape', doses: [FIVE_PUFFS] });
 const MORNING = buildPin({ name: 'Morning', doses: [SERTRALINE, LEVOTHYROXINE] });
