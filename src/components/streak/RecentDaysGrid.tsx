@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { DayStatus } from '../../domain/streak/recentDays';
 import { Row } from '../../ui/layout';
@@ -9,7 +9,7 @@ const DOT_SIZE = 9;
 const COLUMN_COUNT = 10;
 
 /** Filled if sober, hollow with use, faint if unknown. */
-export function DayDot({ status }: { status: DayStatus }): ReactNode {
+export const DayDot = memo(function DayDot({ status }: { status: DayStatus }): ReactNode {
   const { accent } = useTheme().colors;
   const statusStyles: Record<DayStatus, ViewStyle> = {
     sober: { backgroundColor: accent },
@@ -17,7 +17,7 @@ export function DayDot({ status }: { status: DayStatus }): ReactNode {
     unknown: { backgroundColor: accent, opacity: 0.14 },
   };
   return <View style={[styles.dot, statusStyles[status]]} />;
-}
+});
 
 export function RecentDaysGrid({ dayStatuses }: { dayStatuses: readonly DayStatus[] }): ReactNode {
   return (

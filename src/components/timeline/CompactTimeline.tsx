@@ -19,10 +19,10 @@ export function CompactTimeline({ experience }: { experience: DatedExperience })
   const nowMs = useStoreState((state) => state.nowMs);
   const { width, onLayout } = usePlotWidth();
   const model = useMemo(() => createChartModel(experience, [], catalog), [experience, catalog]);
+  const curveSeries = useMemo(() => listCurveSeries(model.series), [model]);
   if (model.series.length === 0) {
     return null;
   }
-  const curveSeries = listCurveSeries(model.series);
   return (
     <View
       accessible

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Line, Path } from 'react-native-svg';
 import type { CurveTimeline } from '../../domain/timeline/timeline';
 import { CurveFill } from '../../ui/graphics/CurveFill';
@@ -20,7 +20,11 @@ interface CurveLaneProps {
 }
 
 /** Draws `series` on one baseline. A substance is one path, so repeats do not darken the fill. */
-export function CurveLane({ series, height, label }: CurveLaneProps): ReactNode {
+export const CurveLane = memo(function CurveLane({
+  series,
+  height,
+  label,
+}: CurveLaneProps): ReactNode {
   const { colors } = useTheme();
   const { scale, width } = usePlot();
   const getSubstanceColor = useSubstanceColors();
@@ -64,4 +68,4 @@ export function CurveLane({ series, height, label }: CurveLaneProps): ReactNode 
       ))}
     </Lane>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { DoseBandScale } from '../../../components/reference/DoseBandScale';
+import { describeSource } from '../../../components/reference/figureNotes';
 import { getDoseBand, listDoseBands } from '../../../domain/dose/doseBands';
 import { getBandBasis } from '../../../domain/dose/doseBasis';
 import { getDrinkStandard, isMeasuredInEthanol } from '../../../domain/dose/ethanol';
@@ -50,6 +51,7 @@ function DoseRanges({
           preview.dose !== null &&
             preview.doseBasis !== getBandBasis(substance) &&
             `They don’t apply to an amount of ${preview.doseBasis ?? getMaterialName(substance)}.`,
+          routeInfo.doseSource !== null && `${describeSource(routeInfo.doseSource)}.`,
           isMeasuredInEthanol(substance) &&
             describeStandardDrink(getDrinkStandard(log.countryCode)),
         ]}

@@ -14,6 +14,7 @@ import { Touchable } from '../../../ui/controls/Touchable';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
+import { useIsNarrowWindow } from '../../../ui/screen/useIsNarrowWindow';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 import type { IngestionFormState } from '../useIngestionFormState';
@@ -34,10 +35,18 @@ export function SubstanceCard({
   const { substance, substanceKey, substanceName } = log;
   const { error } = useController({ control: form.control, name: 'route' }).fieldState;
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrowWindow = useIsNarrowWindow();
   const classText = substance === undefined ? 'No longer listed' : getClassLabel(substance);
-  const description = lastDoseText ?? classText;
+  const description = lastDoseText ?? (isNarrowWindow ? null : classText);
   const routeLabel = values.route && capitalizeText(values.route);
   const referenceRoutes = listReferenceRoutes(substance);
+
+  // Beside a long route in a narrow window, it would take four lines.
+  const descriptionLine = description !== null && (
+    <Text variant="footnote" color="secondaryText" style={isNarrowWindow && styles.fullWidthLine}>
+      {description}
+    </Text>
+  );
 
   const renderRouteChip = (route: Route): ReactNode => (
     <Chip
@@ -64,16 +73,12 @@ export function SubstanceCard({
           >
             <Row gap="sm">
               <SubstanceDot substanceKey={substanceKey} size={12} />
-              <Text weight="semibold" numberOfLines={2}>
+              <Text weight="semibold" numberOfLines={isNarrowWindow ? 1 : 2}>
                 {substanceName}
               </Text>
-              <Icon icon={ChevronDown} color="secondaryText" size={14} />
+              {!isNarrowWindow && <Icon icon={ChevronDown} color="secondaryText" size={14} />}
             </Row>
-            {description !== null && (
-              <Text variant="footnote" color="secondaryText">
-                {description}
-              </Text>
-            )}
+            {!isNarrowWindow && descriptionLine}
           </Touchable>
           <Row style={styles.route}>
             <Chip
@@ -84,6 +89,7 @@ export function SubstanceCard({
             />
           </Row>
         </Row>
+        {isNarrowWindow && descriptionLine}
         {(isExpanded || values.route === null) && (
           <Column role="radiogroup" aria-label="Route" gap="sm" style={styles.routes}>
             {isExpanded ? (
@@ -109,6 +115,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.xxs,
   },
+  fullWidthLine: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
   route: { maxWidth: '58%' },
   routes: { paddingBottom: SPACING.md },
 });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { EntryList } from '../../../components/experience/EntryList';
@@ -18,15 +18,30 @@ import { RecoveredDrafts } from './RecoveredDrafts';
 import { RunningExperiences } from './RunningExperiences';
 import { StreakCard } from './StreakCard';
 
+/** Returns the previous array if its items are the same, as after a dose joins a daily log. */
+function useStableArray<Item>(items: readonly Item[]): readonly Item[] {
+  const itemsRef = useRef(items);
+  const previousItems = itemsRef.current;
+  if (
+    items.length !== previousItems.length ||
+    items.some((item, index) => item !== previousItems[index])
+  ) {
+    itemsRef.current = items;
+  }
+  return itemsRef.current;
+}
+
 /** The unfiltered Journal: the streak and what is running, above all other experiences. */
 export function JournalOverview(): ReactNode {
   const experiences = useStoreState((state) => state.journal.experiences);
   const runningExperiences = useStoreState(
     useShallow(({ journal, nowMs }) => listFeaturedExperiences(journal, nowMs)),
   );
-  const otherEntries = useMemo(
-    () => excludeEntries(listJournalEntries(experiences), runningExperiences),
-    [experiences, runningExperiences],
+  const otherEntries = useStableArray(
+    useMemo(
+      () => excludeEntries(listJournalEntries(experiences), runningExperiences),
+      [experiences, runningExperiences],
+    ),
   );
 
   if (experiences.length === 0) {
