@@ -129,6 +129,13 @@ testScreen('ingestion-picker', async (app) => {
   return app.getText('Add custom substance');
 });
 
+testScreen('ingestion-picker-all', async (app) => {
+  await openPicker(app);
+  await app.pressButton('Show all, A to Z');
+  await expect(app.getText('Reference, A to Z')).toBeInViewport();
+  return app.getText('Reference, A to Z');
+});
+
 testScreen('ingestion-picker-alias', async (app) => {
   await openPicker(app);
   await app.enterText('Search substances', 'moll');

@@ -45,10 +45,18 @@ interface DrinkTileProps {
   details: string[];
   /** Set on the selected tile, which a press edits. */
   selectionColor?: string;
+  isNarrow?: boolean;
   onPress: () => void;
 }
 
-function DrinkTile({ icon, label, details, selectionColor, onPress }: DrinkTileProps): ReactNode {
+function DrinkTile({
+  icon,
+  label,
+  details,
+  selectionColor,
+  isNarrow = false,
+  onPress,
+}: DrinkTileProps): ReactNode {
   const { colors } = useTheme();
   const flexBasis = MIN_TILE_WIDTH * useFontScale();
   const separator = useIsNarrowWindow() ? '\n' : ' · ';
@@ -61,7 +69,7 @@ function DrinkTile({ icon, label, details, selectionColor, onPress }: DrinkTileP
       onPress={onPress}
       style={[
         styles.tile,
-        { flexBasis, flexGrow: details.length > 1 ? 3 : 1 },
+        { flexBasis, flexGrow: isNarrow ? 1 : 3 },
         isSelected
           ? { backgroundColor: applyOpacity(selectionColor, 0.16), borderColor: selectionColor }
           : { backgroundColor: colors.background, borderColor: colors.background },
@@ -107,7 +115,13 @@ export function DrinkTiles({ formState, onChangeUnit }: DoseFieldProps): ReactNo
           />
         );
       })}
-      <DrinkTile icon={Ellipsis} label="Other" details={['Any size']} onPress={onChangeUnit} />
+      <DrinkTile
+        icon={Ellipsis}
+        label="Other"
+        details={['Any size']}
+        isNarrow
+        onPress={onChangeUnit}
+      />
     </Row>
   );
 }

@@ -36,15 +36,12 @@ export const SubstancePicker = memo(function SubstancePicker({
   const [searchText, setSearchText] = useState('');
   const [referenceKey, setReferenceKey] = useState<SubstanceKey | null>(null);
   // A list with the whole reference renders several screens of rows in advance.
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isBrowsingAll, setIsBrowsingAll] = useState(false);
   const query = searchText.trim();
   const pickerList = useMemo(() => getPickerList(journal, query, nowMs), [journal, query, nowMs]);
   const items = useMemo(
-    () =>
-      query === '' && isExpanded
-        ? [...pickerList.items, ...listReferenceItems(journal)]
-        : pickerList.items,
-    [journal, query, isExpanded, pickerList],
+    () => (query === '' && isBrowsingAll ? listReferenceItems(journal) : pickerList.items),
+    [journal, query, isBrowsingAll, pickerList],
   );
 
   function selectSubstance(substance: Substance, substanceName = substance.name): void {
@@ -65,8 +62,8 @@ export const SubstancePicker = memo(function SubstancePicker({
     if (pickerList.canAddAsCustom) {
       return <AddAsCustom query={query} bestMatch={items[0]} onPress={addCustomSubstance} />;
     }
-    return query === '' && !isExpanded ? (
-      <Button variant="text" label="Show all, A to Z" onPress={() => setIsExpanded(true)} />
+    return query === '' && !isBrowsingAll ? (
+      <Button variant="text" label="Show all, A to Z" onPress={() => setIsBrowsingAll(true)} />
     ) : undefined;
   }
 
@@ -76,7 +73,7 @@ export const SubstancePicker = memo(function SubstancePicker({
   return (
     <SubstanceSearchPage
       title="Choose substance"
-      onBack={onBack}
+      onBack={isBrowsingAll ? () => setIsBrowsingAll(false) : onBack}
       query={searchText}
       onChangeQuery={setSearchText}
       toolbar={
