@@ -6,4 +6,6 @@ module.exports = {
     // Must be the last plugin.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself. Jest needs it as `require`.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -47,6 +47,7 @@ const FEATURES = [
   'settings',
   'stats',
   'substances',
+  'summary',
 ];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({

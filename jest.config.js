@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'sonner-native',
   'strtok3',
   'token-types',
+  'unpdf',
   'uuid',
   'yocto-queue',
 ];
@@ -51,6 +52,8 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts', '!**/src/native/**'],
+      // The package exports this path only for `import`, and Jest resolves for `require`.
+      moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
       // These tests load no React Native code, so a faster transformer than Babel is enough.
       transform: { [SOURCE_FILE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns,

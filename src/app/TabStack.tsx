@@ -49,6 +49,7 @@ import { CustomSubstancesScreen } from '../features/substances/CustomSubstancesS
 import { SubstanceLibraryScreen } from '../features/substances/library/SubstanceLibraryScreen';
 import { SubstanceListScreen } from '../features/substances/library/SubstanceListScreen';
 import { SubstanceReferenceScreen } from '../features/substances/reference/SubstanceReferenceScreen';
+import { SummaryScreen } from '../features/summary/SummaryScreen';
 import type { StackParamList, TabRootName } from '../navigation/routes';
 import { StoreProvider, useStore } from '../state/StoreContext';
 import { useTheme } from '../ui/theme/ThemeContext';
@@ -167,6 +168,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         options={{ title: 'Export ingestions' }}
       />
       <Screen name="MoodExport" component={MoodExportScreen} options={{ title: 'Export moods' }} />
+      <Screen name="Summary" component={SummaryScreen} options={{ title: 'Summary as a PDF' }} />
 
       <Screen name="Streak" component={StreakScreen} options={{ title: 'Sober streak' }} />
       <Screen

@@ -153,6 +153,13 @@ export function formatAxisValue(value: number, measure: Measure, formatter: Form
     : formatRoundedNumber(value, formatter);
 }
 
+/** Rounds a value that is shown without its unit, and so cannot be scaled: `1330`, `12.5`. */
+export function formatUnscaledValue(value: number, measure: Measure, formatter: Formatter): string {
+  return formatter.formatNumber(
+    measure.kind === 'standardDrink' ? roundToTenths(value) : roundToThreeDigits(value),
+  );
+}
+
 /**
  * Returns text such as `10.4 cigarettes a day` or `14+ drinks a week`. The style `number` is for
  * use beside such a text, and keeps only a base unit, which may be scaled: `21`, `800 mg`.

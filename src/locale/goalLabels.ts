@@ -18,6 +18,13 @@ export function splitLimitValue(
     : splitMeasureValue(value, measure, formatter, 'compact');
 }
 
+/** 10.04 drinks are shown as 10, which does not read as above 10. */
+export function isAboveLimit(value: number, limit: Limit, formatter: Formatter): boolean {
+  const formatValue = (amount: number): string =>
+    joinQuantity(splitLimitValue(amount, limit.measure, formatter));
+  return value > limit.value && formatValue(value) !== formatValue(limit.value);
+}
+
 /** Returns text such as `10 drinks a week` or `3 days a week`. */
 export function formatLimit({ value, measure, interval }: Limit, formatter: Formatter): string {
   return `${joinQuantity(splitLimitValue(value, measure, formatter))} a ${interval}`;

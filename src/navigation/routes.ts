@@ -46,6 +46,7 @@ export type StackParamList = Record<TabRootName, undefined> & {
   CreateBackup: undefined;
   IngestionExport: undefined;
   MoodExport: undefined;
+  Summary: { period: Period };
 
   Streak: undefined;
   StreakExclusions: undefined;

@@ -3,6 +3,8 @@ import packageConfig from '../../package.json';
 // iOS has no permission that removes network access. Before adding a package, read its source and
 // confirm that neither it nor its dependencies contact a server on their own.
 const ALLOWED_DEPENDENCIES = [
+  '@cantoo/fontkit',
+  '@cantoo/pdf-lib',
   '@gorhom/bottom-sheet',
   '@hookform/resolvers',
   '@noble/ciphers',

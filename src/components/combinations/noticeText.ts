@@ -103,7 +103,7 @@ export function formatNoticeTitle(
 }
 
 /** Notices with the same severity and risk share a banner. */
-export function listBannerTexts<Notice extends PairNotice>(
+export function listBannerTexts<Notice extends Pick<PairNotice, 'interaction' | 'washouts'>>(
   notices: readonly Notice[],
   formatTitle: (notice: Notice) => string,
 ): BannerText[] {

@@ -6,7 +6,7 @@ import { countDaysBetween, type LocalDate } from '../../domain/time/localDate';
 import { joinQuantity, markEstimate, type Quantity } from '../../locale/amountLabels';
 import { formatShortDate } from '../../locale/dateLabels';
 import type { Formatter } from '../../locale/formatter';
-import { splitLimitValue } from '../../locale/goalLabels';
+import { isAboveLimit, splitLimitValue } from '../../locale/goalLabels';
 import { describeStreakStart, splitDayCount } from '../../locale/streakLabels';
 
 interface UseText extends Quantity {
@@ -61,11 +61,9 @@ function getLimitText(
   function describeLimit(): string {
     const limit = splitLimitValue(goal.value, measure, formatter);
     const limitText = isUnitImplied ? limit.value : joinQuantity(limit);
-    // 10.04 drinks are shown as 10, which does not read as above 10.
-    const isAbove =
-      currentUse.value > goal.value &&
-      joinQuantity(splitLimitValue(currentUse.value, measure, formatter)) !== joinQuantity(limit);
-    return isAbove ? `Above your limit of ${limitText}` : `Your limit is ${limitText}`;
+    return isAboveLimit(currentUse.value, goal, formatter)
+      ? `Above your limit of ${limitText}`
+      : `Your limit is ${limitText}`;
   }
 
   function describePreviousUse(): string {

@@ -37,7 +37,7 @@ interface CombinationReport {
 }
 
 /** Returns the stored ingestions that are near enough to overlap one of `ingestions`. */
-function listNearbyIngestions(
+export function listNearbyIngestions(
   journal: JournalSnapshot,
   ingestions: readonly DatedIngestion[],
 ): DatedIngestion[] {

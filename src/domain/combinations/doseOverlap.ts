@@ -6,10 +6,12 @@ import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { findReferenceEntry } from '../substances/referenceEntry';
 import { DAY_MS } from '../time/durations';
+import type { LocalDate } from '../time/localDate';
 import { getRunningEndMs } from '../timeline/running';
 import { getTimeline } from '../timeline/timeline';
 import { createDoseProfile, type InteractionProfile } from './interactionProfile';
 import { DAILY_DOSE_DURATION_MS, isDailyDose, isMedication } from './regularUse';
+import type { WashoutRule } from './rules';
 import { findWashout, type Washout } from './washouts';
 
 /** The doses of one substance by one route, newest first. */
@@ -64,6 +66,28 @@ function isCountedAt(journal: JournalSnapshot, ingestion: DatedIngestion, timeMs
   );
 }
 
+/** Returns the overlap if the preceding dose of `earlier` still counted at `ingestion`. */
+function findOverlapAtDose(
+  journal: JournalSnapshot,
+  ingestion: DatedIngestion,
+  earlier: DoseSeries,
+  washout: WashoutRule | null,
+): DoseOverlap | null {
+  const index = findPartitionIndex(earlier.ingestions, ({ timeMs }) => timeMs > ingestion.timeMs);
+  const otherIngestion = earlier.ingestions[index];
+  if (otherIngestion === undefined) {
+    return null;
+  }
+  const gapMs = ingestion.timeMs - otherIngestion.timeMs;
+  if (washout !== null && gapMs < washout.days * DAY_MS) {
+    const washouts = gapMs < DAY_MS ? [] : [{ ...washout, substanceName: earlier.name }];
+    return { ingestion, otherIngestion, washouts };
+  }
+  return isCountedAt(journal, otherIngestion, ingestion.timeMs)
+    ? { ingestion, otherIngestion, washouts: [] }
+    : null;
+}
+
 /** Finds the latest dose of `later` at which the preceding dose of `earlier` still counted. */
 function findOverlapWithEarlier(
   journal: JournalSnapshot,
@@ -73,21 +97,31 @@ function findOverlapWithEarlier(
 ): DoseOverlap | null {
   const washout = hasWashouts ? findWashout(earlier.profile, later.profile) : null;
   for (const ingestion of later.ingestions) {
-    const index = findPartitionIndex(earlier.ingestions, ({ timeMs }) => timeMs > ingestion.timeMs);
-    const otherIngestion = earlier.ingestions[index];
-    if (otherIngestion === undefined) {
-      return null;
-    }
-    const gapMs = ingestion.timeMs - otherIngestion.timeMs;
-    if (washout !== null && gapMs < washout.days * DAY_MS) {
-      const washouts = gapMs < DAY_MS ? [] : [{ ...washout, substanceName: earlier.name }];
-      return { ingestion, otherIngestion, washouts };
-    }
-    if (isCountedAt(journal, otherIngestion, ingestion.timeMs)) {
-      return { ingestion, otherIngestion, washouts: [] };
+    const overlap = findOverlapAtDose(journal, ingestion, earlier, washout);
+    if (overlap !== null) {
+      return overlap;
     }
   }
   return null;
+}
+
+/** Returns the dates with a dose of `later` at which one of `earlier` or its washout still counted. */
+export function listOverlapDates(
+  journal: JournalSnapshot,
+  later: DoseSeries,
+  earlier: DoseSeries,
+): LocalDate[] {
+  const washout = findWashout(earlier.profile, later.profile);
+  const dates = new Set<LocalDate>();
+  for (const ingestion of later.ingestions) {
+    if (
+      !dates.has(ingestion.date) &&
+      findOverlapAtDose(journal, ingestion, earlier, washout) !== null
+    ) {
+      dates.add(ingestion.date);
+    }
+  }
+  return [...dates];
 }
 
 /** `ingestion` is a dose of `series`. An earlier `otherIngestion` is preferred to a later one. */

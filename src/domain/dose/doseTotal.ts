@@ -4,6 +4,7 @@ import { toSubstanceKey } from '../schemas/substanceRef';
 import { findRouteInfo } from '../substances/substance';
 import { getDoseBand, type DoseBand } from './doseBands';
 import {
+  countDoses,
   findBaseMeasure,
   findCountedMeasure,
   getCustomUnits,
@@ -66,14 +67,14 @@ function findTotalBand(ingestions: readonly Ingestion[], journal: DoseJournal): 
     : null;
 }
 
-/** Adds up ingestions of one substance. */
+/** Adds up ingestions of one substance. Each can be a `DoseSum`. */
 export function sumDoses(ingestions: readonly Ingestion[], journal: DoseJournal): DoseTotal {
   const amounts = listAmounts(ingestions, journal);
   const knownCount = amounts.reduce((sum, { measuredCount }) => sum + measuredCount, 0);
   return {
     amounts,
     equivalentCount: amounts.length === 1 ? findEquivalentCount(ingestions, journal) : null,
-    unknownCount: ingestions.length - knownCount,
+    unknownCount: countDoses(ingestions) - knownCount,
     band: findTotalBand(ingestions, journal),
   };
 }

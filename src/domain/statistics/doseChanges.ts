@@ -17,7 +17,7 @@ const MARGIN_DAY_COUNT = 60;
 const MIN_ENDED_DAY_COUNT = 14;
 
 // These counts are of logged days, so a missed day changes nothing, and a weekly dose works too.
-const MIN_LEVEL_DAY_COUNT = 4;
+export const MIN_LEVEL_DAY_COUNT = 4;
 /** A shorter level is temporary if the dose returns to the one before it. */
 const MIN_LASTING_DAY_COUNT = 7;
 /** If fewer of its days are at a level, the medication is taken as needed and has no fixed dose. */

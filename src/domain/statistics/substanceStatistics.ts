@@ -23,10 +23,10 @@ interface SubstanceOptions extends AmountOptions {
   dosageRange?: DateRange;
 }
 
-type TallySource = (substanceKey: SubstanceKey, range: DateRange) => DoseTally;
+export type TallySource = (substanceKey: SubstanceKey, range: DateRange) => DoseTally;
 
 /** Tallies each range once, for all the substances that ask for it. */
-function createTallySource({ pastIngestions }: JournalHistory): TallySource {
+export function createTallySource({ pastIngestions }: JournalHistory): TallySource {
   const getTallies = memoize((startDate: LocalDate) =>
     memoize((endDate: LocalDate) =>
       tallyDoses(listIngestionsOnDates(pastIngestions, { startDate, endDate })),

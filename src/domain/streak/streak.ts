@@ -42,7 +42,11 @@ export function listStartDates({ startDate, earlierStarts }: StartDates): LocalD
   return earlierStarts.map((range) => range.startDate).concat(startDate ?? []);
 }
 
-function createStreak(origin: Streak['origin'], startDate: LocalDate, endDate: LocalDate): Streak {
+export function createStreak(
+  origin: Streak['origin'],
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Streak {
   return { origin, startDate, endDate, dayCount: countDaysBetween(startDate, endDate) };
 }
 

@@ -1,6 +1,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import FileText from 'lucide-react-native/icons/file-text';
 import Sheet from 'lucide-react-native/icons/sheet';
 import type { ReactNode } from 'react';
 import { getLocalDate } from '../../domain/time/localTime';
@@ -48,8 +49,14 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
           onPress={() => navigation.navigate('Restore')}
         />
       </CardList>
-      <Section title="For a spreadsheet or a clinician">
+      <Section title="For a clinician or a spreadsheet">
         <CardList>
+          <ListRow
+            icon={FileText}
+            label="Summary"
+            value="PDF"
+            onPress={() => navigation.navigate('Summary', { period: 90 })}
+          />
           <ListRow
             icon={Sheet}
             label="Export ingestions"
@@ -63,7 +70,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
             onPress={() => navigation.navigate('MoodExport')}
           />
         </CardList>
-        <Footnote>A CSV file holds only what you choose. It doesn’t replace a backup.</Footnote>
+        <Footnote>These files hold only what you choose. They don’t replace a backup.</Footnote>
       </Section>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FilterRow } from '../../components/filter/FilterButton';
 import type { Period } from '../../domain/statistics/period';
@@ -91,6 +92,7 @@ function FiguresWithoutUse({ statistics, period }: FiguresProps): ReactNode {
 }
 
 export function StatsScreen(): ReactNode {
+  const navigation = useStackNavigation();
   const [period, setPeriod] = useState<Period>(30);
   const { countryCode } = useFormatter();
   const firstWeekday = useFirstWeekday();
@@ -103,7 +105,19 @@ export function StatsScreen(): ReactNode {
 
   const Figures = history.pastIngestions.length > 0 ? FiguresWithUse : FiguresWithoutUse;
   return (
-    <TabScreen title="Stats">
+    <TabScreen
+      title="Stats"
+      actions={
+        <Button
+          isPill
+          variant="secondary"
+          icon={FileText}
+          label="Summary"
+          accessibilityLabel="Summary as a PDF"
+          onPress={() => navigation.navigate('Summary', { period })}
+        />
+      }
+    >
       <PeriodScreen period={period} onChangePeriod={setPeriod}>
         <Figures statistics={statistics} period={period} onChangePeriod={setPeriod} />
       </PeriodScreen>

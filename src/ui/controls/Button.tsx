@@ -31,6 +31,8 @@ interface ButtonProps {
   isPending?: boolean;
   /** Shares the width of a row with its siblings. */
   isFlexible?: boolean;
+  /** For the title line of a tab. */
+  isPill?: boolean;
 }
 
 export function Button({
@@ -42,6 +44,7 @@ export function Button({
   isDisabled = false,
   isPending = false,
   isFlexible = false,
+  isPill = false,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background, minHeight } = VARIANTS[variant];
@@ -56,11 +59,17 @@ export function Button({
         { minHeight },
         background !== null && { backgroundColor: colors[background] },
         isFlexible && styles.flexible,
+        isPill && styles.pill,
       ]}
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isPending && icon !== undefined && <Icon icon={icon} color={foreground} size={18} />}
-      <Text color={foreground} weight="semibold" align="center">
+      <Text
+        variant={isPill ? 'subhead' : 'body'}
+        color={foreground}
+        weight="semibold"
+        align="center"
+      >
         {label}
       </Text>
     </Touchable>
@@ -78,4 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   flexible: { flexGrow: 1, minWidth: '40%' },
+  pill: { borderRadius: RADII.pill },
 });

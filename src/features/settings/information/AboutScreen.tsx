@@ -38,6 +38,8 @@ export function AboutScreen(): ReactNode {
         <CardList>
           <RowContent label="React Native" value="MIT license" />
           <RowContent label="Lucide icons" value="ISC license" />
+          <RowContent label="pdf-lib" value="MIT license" />
+          <RowContent label="Inter typeface" value="SIL Open Font License" />
         </CardList>
       </Section>
     </Screen>

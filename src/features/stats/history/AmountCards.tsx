@@ -10,6 +10,7 @@ import type { Period } from '../../../domain/statistics/period';
 import { formatAxisValue } from '../../../locale/amountLabels';
 import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import { formatShortDate } from '../../../locale/dateLabels';
+import { formatDoseChange, formatFixedDose } from '../../../locale/dosageLabels';
 import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { formatLimit, formatLimitMeasure } from '../../../locale/goalLabels';
@@ -29,7 +30,7 @@ import { ChartNotes, describeIfKnown, listCoverageNotes } from '../charts/ChartN
 import { TimeChart } from '../charts/TimeChart';
 import { toAmountStack } from '../charts/timeChartLayout';
 import { createAmountChart, type AmountChart } from './amountChart';
-import { describeAmounts, formatDoseChange, formatFixedDose } from './amountSummaries';
+import { describeAmounts } from './amountSummaries';
 
 const MOOD_TITLES = {
   day: 'Daily mood',

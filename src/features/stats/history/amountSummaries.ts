@@ -1,48 +1,13 @@
 import type { PeriodAmounts } from '../../../domain/statistics/amountHistory';
-import type { DoseChange, Dosage } from '../../../domain/statistics/doseChanges';
 import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
-import {
-  formatAmountAverage,
-  formatExactAmount,
-  formatMeasuredAmount,
-  formatMeasureValue,
-} from '../../../locale/amountLabels';
-import { formatShortDate } from '../../../locale/dateLabels';
+import { formatAmountAverage, formatMeasuredAmount } from '../../../locale/amountLabels';
+import { formatFixedDose, formatUsualAmount } from '../../../locale/dosageLabels';
 import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 
 const NONE_LOGGED = 'None logged';
-
-/** A fixed dose is exact: 137.5 µg must not read 138 µg. */
-export function formatFixedDose(value: number, { measure }: Dosage, formatter: Formatter): string {
-  return measure.kind === 'baseUnit'
-    ? formatExactAmount(value, measure, formatter)
-    : formatMeasureValue(value, measure, formatter);
-}
-
-/** `50 mg to 100 mg`. */
-export function formatDoseChange(change: DoseChange, dosage: Dosage, formatter: Formatter): string {
-  return [change.previousValue, change.value]
-    .map((value) => formatFixedDose(value, dosage, formatter))
-    .join(' to ');
-}
-
-/** Returns a medication's fixed dose or else the average, such as `14 drinks a week`, or null. */
-function formatUsualAmount(
-  { dosage, average, amountsOverTime: { range } }: SubstanceStatistics,
-  formatter: Formatter,
-): string | null {
-  if (dosage === null) {
-    return average && formatAmountAverage(average, formatter);
-  }
-  const { value, isDaily, endDate } = dosage;
-  const text = `${formatFixedDose(value, dosage, formatter)} ${isDaily ? 'a day' : 'on logged days'}`;
-  return endDate === null
-    ? text
-    : `${text} until ${formatShortDate(endDate, range.endDate, formatter)}`;
-}
 
 function formatPeriodAmounts({ total, average }: PeriodAmounts, formatter: Formatter): string {
   if (average !== null) {

@@ -1,0 +1,84 @@
+import {
+  formatPairNames,
+  INCOMPLETE_LIST_MESSAGE,
+  listBannerTexts,
+  SEVERITY_LABELS,
+} from '../../../components/combinations/noticeText';
+import type { Interaction } from '../../../domain/combinations/interactions';
+import type { Row, Table } from '../../../formats/pdf/report';
+import { foldLetters } from '../../../lib/text/foldText';
+import type { Formatter } from '../../../locale/formatter';
+import type { Combination } from '../model/combinations';
+import { getNames, type Summary } from '../model/summary';
+import { COLUMN_FRACTIONS, createCell, formatSummaryDate } from './cells';
+
+const MAX_LISTED_DATE_COUNT = 2;
+const SEVERITY_COLUMN_FRACTION = 0.11;
+
+export function formatCombinationNames(
+  { substanceKeys: [firstKey, secondKey] }: Combination,
+  summary: Summary,
+): string {
+  return formatPairNames([getNames(summary, firstKey).name, getNames(summary, secondKey).name]);
+}
+
+function containsWords(text: string, words: string): boolean {
+  const padWords = (value: string): string =>
+    ` ${foldLetters(value).replace(/[\s\p{P}]+/gu, ' ')} `;
+  return padWords(text).includes(padWords(words));
+}
+
+/** A risk can name an ingredient or a related substance, which the user may log and not have chosen. */
+function removeWithheldNames(interaction: Interaction, { withheldNames }: Summary): Interaction {
+  const { sharedIngredientNames, risk, conditions } = interaction;
+  const isDisclosed = (text: string): boolean =>
+    !withheldNames.some((name) => containsWords(text, name));
+  return {
+    ...interaction,
+    sharedIngredientNames: sharedIngredientNames.filter(isDisclosed),
+    risk: isDisclosed(risk) ? risk : 'They can interact seriously.',
+    conditions: conditions.filter(isDisclosed),
+  };
+}
+
+function describeDates({ dates }: Combination, summary: Summary, formatter: Formatter): string {
+  const dateTexts = dates
+    .slice(-MAX_LISTED_DATE_COUNT)
+    .map((date) => formatSummaryDate(date, summary, formatter));
+  return dates.length <= MAX_LISTED_DATE_COUNT
+    ? dateTexts.join(' and ')
+    : `${formatter.formatCount(dates.length, 'day')}, last ${dateTexts.at(-1)}`;
+}
+
+/** As in the app's banners, pairs with the same severity and risk share a row. */
+function listRows(summary: Summary, formatter: Formatter): Row[] {
+  const notices = summary.combinations.map((combination) => ({
+    combination,
+    interaction: removeWithheldNames(combination.interaction, summary),
+    washouts: [],
+  }));
+  const banners = listBannerTexts(
+    notices,
+    ({ combination }) =>
+      `${formatCombinationNames(combination, summary)}: ${describeDates(combination, summary, formatter)}`,
+  );
+  return banners.map(({ severity, titles, message, sourceText }) => ({
+    cells: [
+      createCell('strong', SEVERITY_LABELS[severity]),
+      createCell('body', titles.join('\n')),
+      createCell('body', message, sourceText),
+    ],
+  }));
+}
+
+export function createCombinationTable(summary: Summary, formatter: Formatter): Table {
+  return {
+    columns: [
+      { title: 'Serious combinations', widthFraction: SEVERITY_COLUMN_FRACTION },
+      { title: '', widthFraction: 1 - SEVERITY_COLUMN_FRACTION - COLUMN_FRACTIONS.chart },
+      { title: 'Risk', widthFraction: COLUMN_FRACTIONS.chart },
+    ],
+    rows: listRows(summary, formatter),
+    footnote: `A day counts if one was taken while the other could still act. ${INCOMPLETE_LIST_MESSAGE}`,
+  };
+}
