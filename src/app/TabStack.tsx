@@ -77,8 +77,6 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
       screenOptions={{
         animation: isMotionReduced ? 'none' : 'default',
         headerBackButtonDisplayMode: 'minimal',
-        // The iOS back menu can pop several screens, which bypasses `usePreventRemove`.
-        headerBackButtonMenuEnabled: false,
         headerShadowVisible: false,
         headerStyle: { backgroundColor: colors.background },
         headerTintColor: colors.accent,
