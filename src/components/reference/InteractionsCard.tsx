@@ -31,12 +31,12 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
   const formatter = useFormatter();
   const openSheet = useOpenSheet();
   const catalog = useStoreState((state) => state.journal.catalog);
-  const ingestions = useStoreState((state) => state.journal.ingestions);
+  const loggedDays = useStoreState((state) => state.journal.loggedDays);
   // Checking the whole catalog would delay the first frame of the page.
   const isReady = useDeferredValue(true, false);
   const items = useMemo(
-    () => (isReady ? listInteractions(substance, { catalog, ingestions }) : []),
-    [isReady, substance, catalog, ingestions],
+    () => (isReady ? listInteractions(substance, { catalog, loggedDays }) : []),
+    [isReady, substance, catalog, loggedDays],
   );
   const rows = useMemo(() => summarizeInteractions(items), [items]);
   const hiddenRiskCount = useMemo(() => countRisks(items), [items]) - rows.length;

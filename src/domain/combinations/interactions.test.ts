@@ -57,6 +57,15 @@ describe('the lists of the dataset', () => {
   test('lose an entry that the rules file ignores', () => {
     expect(findPairInteraction('Tyrosine', 'Amphetamine')).toBeNull();
   });
+
+  test.each([
+    ['Baclofen', 'Adderall', 'uncertain'],
+    ['Diazepam', 'Methylphenidate', 'uncertain'],
+    ['Memantine', 'Lisdexamfetamine', 'uncertain'],
+    ['Baclofen', 'Cocaine', 'dangerous'],
+  ])('make %s with %s %s', (first, second, expectedSeverity) => {
+    expect(findPairInteraction(first, second).severity).toBe(expectedSeverity);
+  });
 });
 
 describe('the source', () => {

@@ -5,7 +5,7 @@ import {
   getSubstanceProfile,
   isProfileMatch,
   type InteractionProfile,
-  type Subject,
+  type Listing,
 } from './interactionProfile';
 import { getRulesFile, SEVERITIES, type Rule, type Severity } from './rules';
 
@@ -46,14 +46,28 @@ export function isSerious({ severity }: { severity: Severity }): boolean {
   return severity !== 'uncertain';
 }
 
-/** Cached, since a reference page checks one substance against the whole catalog. */
-const listCandidateRules = memoize(
-  (subjects: readonly Subject[]) =>
-    getRulesFile().rules.filter(({ first, second }) =>
-      subjects.some(({ id }) => first.has(id) || second.has(id)),
-    ),
-  new WeakMap(),
-);
+/** By the ID of another subject, the rules that name it opposite one of `subjectIds`. */
+export const getRulesByOtherId = memoize((subjectIds: readonly string[]) => {
+  const rulesByOtherId = new Map<string, Rule[]>();
+  for (const rule of getRulesFile().rules) {
+    const { first, second } = rule;
+    const otherIds = [
+      ...(subjectIds.some((id) => first.has(id)) ? second : []),
+      ...(subjectIds.some((id) => second.has(id)) ? first : []),
+    ];
+    otherIds.forEach((id) => rulesByOtherId.set(id, (rulesByOtherId.get(id) ?? []).concat(rule)));
+  }
+  return rulesByOtherId;
+}, new WeakMap());
+
+function findRule(first: InteractionProfile, second: InteractionProfile): Rule | undefined {
+  const { rules } = getRulesFile();
+  const rulesByOtherId = getRulesByOtherId(first.subjectIds);
+  const candidates = second.subjectIds
+    .flatMap((id) => rulesByOtherId.get(id) ?? [])
+    .sort((rule, otherRule) => rules.indexOf(rule) - rules.indexOf(otherRule));
+  return findPair(candidates, first, second);
+}
 
 function getRuleSource(
   { labels }: Rule,
@@ -68,26 +82,22 @@ function getRuleSource(
   return hasLabel ? 'label' : 'model';
 }
 
-function isListingIgnored(listingSubject: Subject, listedSubject: Subject): boolean {
+function isIgnored(listing: Listing, profile: InteractionProfile): boolean {
   return getRulesFile().ignoredListings.some(
-    ({ listedBy, listedAs }) => listedBy.has(listingSubject.id) && listedAs.has(listedSubject.id),
+    ({ listedBy, substances, except }) =>
+      listedBy.has(listing.listedBy) &&
+      isSerious(listing) &&
+      isProfileMatch(profile, substances) &&
+      !isProfileMatch(profile, except),
   );
 }
 
-function hasListing(
-  listingProfile: InteractionProfile,
-  listedProfile: InteractionProfile,
-  severity: Severity,
-): boolean {
-  return listingProfile.subjects.some((listingSubject) => {
-    const listedIds = listingSubject.interactions?.[severity];
-    return (
-      listedIds !== undefined &&
-      listedProfile.subjects.some(
-        (subject) => listedIds.includes(subject.id) && !isListingIgnored(listingSubject, subject),
-      )
-    );
-  });
+/** Returns the listings of `profile` that name `otherProfile`. */
+function findListings(profile: InteractionProfile, otherProfile: InteractionProfile): Listing[] {
+  return profile.listings.filter(
+    (listing) =>
+      isProfileMatch(otherProfile, listing.listedIds) && !isIgnored(listing, otherProfile),
+  );
 }
 
 /** The dataset gives only a severity, so the risk comes from `rule` or from `datasetRisks`. */
@@ -96,12 +106,13 @@ function checkDataset(
   second: InteractionProfile,
   rule: Rule | undefined,
 ): Finding | undefined {
-  const severity = SEVERITIES.find(
-    (value) => hasListing(first, second, value) || hasListing(second, first, value),
-  );
-  if (severity === undefined) {
+  const [listing] = findListings(first, second)
+    .concat(findListings(second, first))
+    .sort(compareSeverity);
+  if (listing === undefined) {
     return undefined;
   }
+  const { severity } = listing;
   const { serious, uncertain } = getRulesFile().datasetRisks;
   const pairRisk =
     rule !== undefined && isSerious(rule)
@@ -131,7 +142,7 @@ export function findProfileInteraction(
   first: InteractionProfile,
   second: InteractionProfile,
 ): Interaction | null {
-  const rule = findPair(listCandidateRules(first.subjects), first, second);
+  const rule = findRule(first, second);
   const sharedIngredients = first.ingredients.filter(
     (item) =>
       second.ingredients.includes(item) && !getRulesFile().sharedIngredients.except.has(item.id),

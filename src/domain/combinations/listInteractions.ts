@@ -1,27 +1,22 @@
 import { foldText } from '../../lib/text/foldText';
-import { sortByName } from '../../lib/text/sortByName';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceCatalog } from '../substances/catalog';
+import { getLoggedKeys } from '../substances/loggedKeys';
 import { findReferenceEntry } from '../substances/referenceEntry';
-import { findMatchingKeys } from '../substances/search';
+import { findMatchingKeys, listCatalogItems } from '../substances/search';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
 import {
   createGroupProfile,
+  getGroupsById,
   getSubstanceProfile,
-  isProfileMatch,
-  listGroupSubjects,
   type InteractionProfile,
 } from './interactionProfile';
 import {
   compareSeverity,
-  findInteraction,
   findProfileInteraction,
+  getRulesByOtherId,
   type Interaction,
 } from './interactions';
-import { getRulesFile, SEVERITIES } from './rules';
-
-/** Bounds the search for the user's own substances: 3 months at 24 doses a day. */
-const MAX_SCANNED_INGESTION_COUNT = 2200;
 
 /** `named` is what a rule or a list names itself; `member` is covered through its group. */
 const RELEVANCES = ['inJournal', 'named', 'member'] as const;
@@ -37,15 +32,9 @@ export interface InteractionListItem {
 }
 
 /** Returns the IDs that the rules, then the dataset's lists, name opposite `profile`. */
-function listNamedIds(profile: InteractionProfile): string[] {
-  const ruleIds = getRulesFile().rules.flatMap(({ first, second }) => [
-    ...(isProfileMatch(profile, first) ? second : []),
-    ...(isProfileMatch(profile, second) ? first : []),
-  ]);
-  const datasetIds = profile.subjects.flatMap(({ interactions }) =>
-    SEVERITIES.flatMap((severity) => interactions?.[severity] ?? []),
-  );
-  return [...new Set([...ruleIds, ...datasetIds])];
+function getNamedIds({ subjectIds, listings }: InteractionProfile): Set<string> {
+  const datasetIds = listings.flatMap(({ listedIds }) => [...listedIds]);
+  return new Set([...getRulesByOtherId(subjectIds).keys(), ...datasetIds]);
 }
 
 /**
@@ -54,40 +43,36 @@ function listNamedIds(profile: InteractionProfile): string[] {
  */
 export function listInteractions(
   substance: Substance,
-  journal: Pick<JournalSnapshot, 'catalog' | 'ingestions'>,
+  { catalog, loggedDays }: Pick<JournalSnapshot, 'catalog' | 'loggedDays'>,
 ): InteractionListItem[] {
   const profile = getSubstanceProfile(substance);
-  const entry = findReferenceEntry(substance);
-  const namedIndexes = new Map(listNamedIds(profile).map((id, index) => [id, index]));
-  const loggedKeys = new Set(
-    journal.ingestions
-      .slice(0, MAX_SCANNED_INGESTION_COUNT)
-      .map(({ substanceKey }) => substanceKey),
-  );
+  const entry = findReferenceEntry(substance) ?? substance;
+  const namedIndexes = new Map([...getNamedIds(profile)].map((id, index) => [id, index]));
+  const loggedKeys = getLoggedKeys(loggedDays);
 
-  const groupItems = listGroupSubjects()
-    .filter(({ id }) => namedIndexes.has(id))
-    .flatMap(({ id, name }): InteractionListItem[] => {
-      const interaction = findProfileInteraction(profile, createGroupProfile(id));
-      return interaction ? [{ id, name, substance: null, interaction, relevance: 'named' }] : [];
-    });
-  const substanceItems = [...journal.catalog].flatMap(([key, other]): InteractionListItem[] => {
+  const items: InteractionListItem[] = [];
+  for (const { substanceKey, substance: other } of listCatalogItems(catalog)) {
     const { id, name } = other;
-    const isSameEntry = entry !== undefined && findReferenceEntry(other) === entry;
-    const interaction = isSameEntry ? null : findInteraction(substance, other);
-    const isInJournal = !isReferenceSubstance(other) || loggedKeys.has(key);
-    const listedRelevance = namedIndexes.has(id) ? 'named' : 'member';
-    const relevance = isInJournal ? 'inJournal' : listedRelevance;
-    return interaction ? [{ id, name, substance: other, interaction, relevance }] : [];
-  });
+    const interaction = findProfileInteraction(profile, getSubstanceProfile(other));
+    if (interaction !== null && (findReferenceEntry(other) ?? other) !== entry) {
+      const isInJournal = !isReferenceSubstance(other) || loggedKeys.has(substanceKey);
+      const listedRelevance = namedIndexes.has(id) ? 'named' : 'member';
+      const relevance = isInJournal ? 'inJournal' : listedRelevance;
+      items.push({ id, name, substance: other, interaction, relevance });
+    }
+  }
+  for (const { id, name } of getGroupsById().values()) {
+    // Lithium is both a substance and a group.
+    const isListed = namedIndexes.has(id) && !items.some((item) => item.name === name);
+    const interaction = isListed ? findProfileInteraction(profile, createGroupProfile(id)) : null;
+    if (interaction !== null) {
+      items.push({ id, name, substance: null, interaction, relevance: 'named' });
+    }
+  }
 
-  // Lithium is both a substance and a group.
-  const distinctGroupItems = groupItems.filter(
-    (group) => !substanceItems.some(({ name }) => name === group.name),
-  );
   const getNamedIndex = ({ id }: InteractionListItem): number =>
     namedIndexes.get(id) ?? namedIndexes.size;
-  return sortByName([...distinctGroupItems, ...substanceItems]).sort(
+  return items.sort(
     (first, second) =>
       compareSeverity(first.interaction, second.interaction) ||
       RELEVANCES.indexOf(first.relevance) - RELEVANCES.indexOf(second.relevance) ||

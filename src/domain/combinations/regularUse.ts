@@ -32,7 +32,7 @@ export function isDailyDose(journal: JournalSnapshot, ingestion: DatedIngestion)
   return countEarlierDays(journal, ingestion, 7 * DAY_MS) + 1 >= MIN_DAILY_DAYS_PER_WEEK;
 }
 
-/** True for a dose of a medication that was also logged on a day shortly before. */
+/** True for a medication that was also logged on another day within `REGULAR_INTERVAL_MS`. */
 export function isRegularMedicineDose(
   journal: JournalSnapshot,
   ingestion: DatedIngestion,

@@ -2,7 +2,7 @@ import { buildCustomSubstance, getReferenceSubstance } from '../../../test/build
 import { groupBy } from '../../lib/arrays/groupBy';
 import { SUBSTANCE_GROUPS } from '../schemas/customSubstance';
 import { REFERENCE } from '../substances/reference';
-import { getSubstanceProfile, listGroupSubjects } from './interactionProfile';
+import { getGroupsById, getSubstanceProfile } from './interactionProfile';
 import { compareSeverity, findInteraction, isSerious } from './interactions';
 import { getRulesFile } from './rules';
 
@@ -30,7 +30,10 @@ function listPairNames(substances, isListed) {
 }
 
 test('every subject is a reference substance or a group', () => {
-  const knownIds = new Set([...REFERENCE.substances, ...listGroupSubjects()].map(({ id }) => id));
+  const knownIds = new Set([
+    ...REFERENCE.substances.map(({ id }) => id),
+    ...getGroupsById().keys(),
+  ]);
   const usedIds = [...listSubjectIds(getRulesFile()), ...groups.map(({ id }) => id)];
   expect(usedIds.filter((id) => !knownIds.has(id))).toEqual([]);
 });
@@ -79,7 +82,7 @@ test.each(['Heroin', 'Alcohol', 'Pregabalin', 'GBL'])(
   (name) => {
     const substance = getReferenceSubstance(name);
     const depressants = REFERENCE.substances.filter((entry) =>
-      getSubstanceProfile(entry).subjects.some(({ id }) => id === 'group:depressant'),
+      getSubstanceProfile(entry).subjectIds.includes('group:depressant'),
     );
     expect(depressants.filter((other) => !isSeriousPair(substance, other))).toEqual([substance]);
   },

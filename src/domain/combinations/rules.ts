@@ -77,8 +77,14 @@ const rulesFileSchema = z.strictObject({
     serious: z.array(pairRiskSchema),
     uncertain: z.array(pairRiskSchema),
   }),
+  /** The serious notices that the page of `listedBy` gives with `substances` are dropped. */
   ignoredListings: z.array(
-    z.strictObject({ listedBy: subjectsSchema, listedAs: subjectsSchema, note: z.string() }),
+    z.strictObject({
+      listedBy: subjectsSchema,
+      substances: subjectsSchema,
+      except: subjectsSchema.prefault([]),
+      note: z.string(),
+    }),
   ),
 });
 
