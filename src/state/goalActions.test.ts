@@ -111,3 +111,14 @@ describe('the goal of a custom substance', () => {
     expect((await readStoredJournal(services)).goals).toEqual([]);
   });
 });
+
+test('a goal that is replaced on its first day stays deleted after an unrelated merge', async () => {
+  const source = buildCustomSubstance();
+  const { store } = await openTestStore({
+    customSubstances: [source],
+    goals: [buildLimitGoal({ startDate: '2027-01-08' })],
+  });
+  await mergeCustomSubstance(store, { source, target: getReferenceSubstance('Caffeine') });
+  await saveGoal(store, { substanceKey, terms: LIMIT_OF_40 });
+  expect(store.getState().journal.goals).toMatchObject([{ value: 40 }]);
+});

@@ -117,12 +117,13 @@ export function applyMerge(
   merge: SubstanceMerge,
 ): JournalChange {
   const { savedRecords = {}, settings, drafts } = change;
+  const keptGoals = journal.goals.filter(({ id }) => !change.deletedIds?.goals?.includes(id));
   const reassignedRecords = reassignRecords(savedRecords, merge);
   return {
     ...change,
     savedRecords: {
       ...reassignedRecords,
-      goals: endSupersededGoals(reassignedRecords.goals ?? [], journal.goals),
+      goals: endSupersededGoals(reassignedRecords.goals ?? [], keptGoals),
       substancePreferences: mergePreferences(
         savedRecords.substancePreferences ?? [],
         journal,
