@@ -86,10 +86,6 @@ export function deleteCustomSubstance(store: Store, substance: CustomSubstance):
   });
 }
 
-/**
- * The last write deletes the source. After an interruption, each ingestion therefore belongs to one
- * of two existing substances, and the merge can be run again.
- */
 export function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promise<void> {
   return store.commitChange((journal) => {
     const substanceKeys = [merge.source, merge.target].map(getSubstanceKey);

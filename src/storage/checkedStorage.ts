@@ -1,7 +1,7 @@
 import { StorageError } from '../lib/storageError';
 import type { StorageService } from '../services/services';
 
-/** Storage may hold part or all of a failed write, so what was read before it can be stale. */
+/** Storage may hold a failed write, so what was read before it can be stale. */
 export class IndeterminateWriteError extends StorageError {}
 
 /** For `catch`, where a later launch or write retries the failed call. */

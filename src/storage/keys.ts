@@ -6,6 +6,8 @@ export const DRAFTS_KEY = 'drafts';
 export const PENDING_EXPORT_KEY = 'pendingExport';
 export const PENDING_OVERWRITE_KEY = 'pendingOverwrite';
 export const FILLER_KEY_PREFIX = 'filler:';
+export const STAGED_KEY_PREFIX = 'staged:';
+export const STAGING_COMMIT_KEY = 'stagingCommit';
 
 /** Two copies, so that one corrupt value neither disables the lock nor locks the user out. */
 export const APP_LOCK_KEYS = ['appLock', 'appLockCopy'];

@@ -8,17 +8,18 @@ import { assertRecordCount } from '../domain/journal/limits';
 import { draftsSchema } from '../domain/schemas/drafts';
 import { settingsSchema } from '../domain/schemas/settings';
 import { yieldToEventLoop } from '../lib/progress';
-import type { StorageEntry } from './batches';
+import { MAX_KEYS_PER_CALL, type StorageEntry } from './batches';
 import { serializeIndex, type Indexes } from './indexes';
-import { DRAFTS_KEY, getRecordKey, SETTINGS_KEY } from './keys';
+import { DRAFTS_KEY, getRecordKey, SETTINGS_KEY, STAGING_COMMIT_KEY } from './keys';
 import { serializeRecord } from './serialization';
 
 const RECORDS_PER_YIELD = 500;
 
 export interface WritePlan {
   insertedEntries: StorageEntry[];
-  replacedEntries: StorageEntry[];
-  /** The changed indexes, settings and drafts. Writing them commits the change. */
+  /** The replaced records that do not fit into `commitEntries`: see stagedRecords.ts. */
+  stagedEntries: StorageEntry[];
+  /** Replaced records, indexes, settings and drafts. Writing them in one call commits the change. */
   commitEntries: StorageEntry[];
   deletedKeys: string[];
   nextIndexes: Indexes;
@@ -75,5 +76,11 @@ export async function planWrite(indexes: Indexes, change: JournalChange): Promis
   const deletedKeys = COLLECTION_NAMES.flatMap((name) =>
     (change.deletedIds?.[name] ?? []).map((id) => getRecordKey(name, id)),
   );
-  return { insertedEntries, replacedEntries, commitEntries, deletedKeys, nextIndexes };
+  const freeKeyCount = MAX_KEYS_PER_CALL - commitEntries.length - 1;
+  const stagedEntries = replacedEntries.slice(freeKeyCount);
+  commitEntries.push(...replacedEntries.slice(0, freeKeyCount));
+  if (stagedEntries.length > 0) {
+    commitEntries.push([STAGING_COMMIT_KEY, 'true']);
+  }
+  return { insertedEntries, stagedEntries, commitEntries, deletedKeys, nextIndexes };
 }

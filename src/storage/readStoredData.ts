@@ -24,8 +24,10 @@ import {
   PENDING_EXPORT_KEY,
   SCHEMA_VERSION_KEY,
   SETTINGS_KEY,
+  STAGED_KEY_PREFIX,
 } from './keys';
 import { parseJson } from './serialization';
+import { createKeyResolver } from './stagedRecords';
 
 export const SCHEMA_VERSION_ENTRY: StorageEntry = [SCHEMA_VERSION_KEY, String(SCHEMA_VERSION)];
 
@@ -47,6 +49,7 @@ interface StorageStatus {
   /** Rebuilt indexes and migrated values, then the schema version, which commits the migration. */
   pendingEntries: StorageEntry[];
   orphanKeys: string[];
+  hasStagedRecords: boolean;
 }
 
 interface ReadContext extends StorageStatus {
@@ -103,7 +106,7 @@ async function readRecords<Name extends CollectionName>(
   context.orphanKeys = context.orphanKeys.concat(orphanKeys);
 
   const keys = [...index].map((id) => getRecordKey(name, id));
-  const texts = await readValues(context.storage, keys);
+  const texts = await readValues(context.storage, keys.map(createKeyResolver(context.storedKeys)));
   const records: RecordTypes[Name][] = [];
   keys.forEach((key, keyIndex) => {
     const json = migrateEntry(context, name, key, texts[keyIndex] ?? null);
@@ -193,6 +196,7 @@ export async function readStoredData(
     indexes: new Map(),
     pendingEntries: [],
     orphanKeys: storedKeys.filter((key) => key.startsWith(FILLER_KEY_PREFIX)),
+    hasStagedRecords: storedKeys.some((key) => key.startsWith(STAGED_KEY_PREFIX)),
     unreadableKeys: [],
   };
   const records = await readCollections((name) => readRecords(context, name));
@@ -203,9 +207,9 @@ export async function readStoredData(
     pendingExportName: await readPendingExportName(storage),
     unreadableKeys: context.unreadableKeys,
   };
-  const { indexes, pendingEntries, orphanKeys } = context;
+  const { indexes, pendingEntries, orphanKeys, hasStagedRecords } = context;
   if (storedVersion !== SCHEMA_VERSION) {
     pendingEntries.push(SCHEMA_VERSION_ENTRY);
   }
-  return { storedData, indexes, pendingEntries, orphanKeys };
+  return { storedData, indexes, pendingEntries, orphanKeys, hasStagedRecords };
 }

@@ -11,6 +11,7 @@ import { APP_LOCK_KEYS, PENDING_EXPORT_KEY } from './keys';
 import { planWrite } from './planWrite';
 import { readStoredData, type StoredData } from './readStoredData';
 import { serializeRecord } from './serialization';
+import { settleStagedRecords } from './stagedRecords';
 
 /** Calls must not overlap. The store's write queue ensures that. */
 export interface Repository {
@@ -32,10 +33,21 @@ export async function openRepository(
   const { storedData, ...status } = await readStoredData(storage);
   const unreadableKeys = new Set(storedData.unreadableKeys);
   let indexes: Indexes = status.indexes;
-  let pendingEntries = status.pendingEntries;
+  let { pendingEntries, hasStagedRecords } = status;
 
-  /** Precedes every other write, so that storage of an older version never gets a current value. */
+  async function finishStaging(): Promise<void> {
+    if (hasStagedRecords) {
+      await settleStagedRecords(storage);
+      hasStagedRecords = false;
+    }
+  }
+
+  /**
+   * Precedes every other write, so that storage of an older version never gets a current value, and
+   * a staged record never replaces a later one.
+   */
   async function writePendingEntries(): Promise<void> {
+    await finishStaging();
     await writeEntries(storage, pendingEntries);
     pendingEntries = [];
   }
@@ -45,6 +57,7 @@ export async function openRepository(
   }
 
   async function removeDeletedData(): Promise<void> {
+    await finishStaging();
     await removeKeys(storage, status.orphanKeys);
     await runPendingOverwrite(storage);
   }
@@ -58,9 +71,11 @@ export async function openRepository(
     async writeChange(change, onProgress) {
       const plan = await planWrite(indexes, change);
       await writePendingEntries();
+      hasStagedRecords = plan.stagedEntries.length > 0;
       await executeWrite(storage, plan, onProgress);
       indexes = plan.nextIndexes;
-      markEntriesReadable([...plan.replacedEntries, ...plan.commitEntries]);
+      markEntriesReadable([...plan.stagedEntries, ...plan.commitEntries]);
+      await finishStaging().catch(ignoreStorageError);
     },
 
     async writeAppLock(appLock) {
