@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { encodeDaylioPayload } from '../../test/fixtures/importFiles';
+import { encodeDaylioPayload, readImportFixture } from '../../test/fixtures/importFiles';
 import { createByteSource } from '../lib/byteSource';
 import { readFileContent } from './fileContent';
 
@@ -29,6 +29,13 @@ describe('an archive', () => {
       kind: 'json',
       json: LONG_JSON,
     });
+  });
+
+  // Info-ZIP wrote it with `zip -fz`, with a deflated and a stored member before the payload.
+  test('in the ZIP64 format gives its payload', async () => {
+    expect(await readBytes(readImportFixture('zip64.daylio'))).toEqual(
+      await readBytes(readImportFixture('daylio-backup.json')),
+    );
   });
 
   test('with a 51 MB photo is read in under 100 kB', async () => {

@@ -1,8 +1,9 @@
 import { readAllBytes, type ByteSource } from '../lib/byteSource';
 import { splitProgress, type ProgressListener } from '../lib/progress';
 import { UserFacingError } from '../lib/userFacingError';
+import { hasBackupHeader } from './backup/backupHeader';
 import { decodeDaylioPayload, extractDaylioPayload, isZipArchive } from './daylio/archive';
-import { assertFileSize, assertTextSize } from './limits';
+import { assertBackupSize, assertFileSize, assertTextSize } from './limits';
 
 /** `ew` and `ey` encode `{` followed by whitespace or a quote. */
 const BASE64_JSON_START = /^e[wy][A-Za-z\d+/]{20}/;
@@ -18,7 +19,8 @@ async function readTextBytes(
   if (await isZipArchive(source)) {
     return extractDaylioPayload(source, onProgress);
   }
-  assertTextSize(source.byteCount);
+  const assertSize = (await hasBackupHeader(source)) ? assertBackupSize : assertTextSize;
+  assertSize(source.byteCount);
   return readAllBytes(source, onProgress);
 }
 

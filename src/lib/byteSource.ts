@@ -1,7 +1,7 @@
 import { createPeriodicYield, type ProgressListener } from './progress';
 
 /** Hermes decodes this much base64 in about 50 ms. */
-const CHUNK_BYTE_COUNT = 256 * 1024;
+export const CHUNK_BYTE_COUNT = 256 * 1024;
 
 /** Bytes that are read in ranges, so that they need not fit in memory. */
 export interface ByteSource {

@@ -1,20 +1,27 @@
 import { z } from 'zod';
 import type { Journal } from '../../domain/journal/journal';
-import { splitProgress } from '../../lib/progress';
+import { splitProgress, type ProgressListener } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
 import type { JsonFormat, ParseOptions } from '../format';
 import { hasKey } from '../jsonRecords';
 import { DAMAGED_BACKUP_MESSAGE, PassphraseRequiredError } from './backupErrors';
 import { BACKUP_HEADER } from './backupHeader';
 import { parseBackupJournal, requireBackupValue } from './backupJournal';
-import { decryptText, encryptedDataSchema } from './encryption';
+import { decompressBytes } from './compression';
+import { decryptBytes, encryptedDataSchema } from './encryption';
 
 const versionSchema = z.object({ version: z.int().min(1) });
 const encryptedBackupSchema = z.object({ encryptedJournal: encryptedDataSchema });
 
-function parseDecryptedText(text: string): unknown {
+/** Version 1 did not compress. */
+async function parseDecryptedBytes(
+  bytes: Uint8Array,
+  version: number,
+  onProgress: ProgressListener,
+): Promise<unknown> {
   try {
-    return JSON.parse(text);
+    const jsonBytes = version === 1 ? bytes : await decompressBytes(bytes, onProgress);
+    return JSON.parse(new TextDecoder().decode(jsonBytes));
   } catch {
     // The cause can quote the decrypted journal.
     throw new UserFacingError(DAMAGED_BACKUP_MESSAGE);
@@ -30,9 +37,11 @@ async function parseEncryptedBackup(
   if (passphrase === undefined) {
     throw new PassphraseRequiredError('This backup is encrypted, and needs its passphrase.');
   }
-  const [onDecryptProgress, onParseProgress] = splitProgress(onProgress, 9, 1);
-  const text = await decryptText(encryptedJournal, passphrase, onDecryptProgress);
-  return parseBackupJournal(parseDecryptedText(text), version, onParseProgress);
+  const [onDecryptProgress, onReadProgress] = splitProgress(onProgress, 4, 1);
+  const [onDecompressProgress, onParseProgress] = splitProgress(onReadProgress, 1, 1);
+  const bytes = await decryptBytes(encryptedJournal, passphrase, onDecryptProgress);
+  const journal = await parseDecryptedBytes(bytes, version, onDecompressProgress);
+  return parseBackupJournal(journal, version, onParseProgress);
 }
 
 /** The app's own backup. It is strict: one invalid field rejects the whole file. */

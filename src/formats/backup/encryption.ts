@@ -10,8 +10,6 @@ import { createKey, keyHeaderSchema, recoverKey } from './passphraseKey';
 /** The cipher is synchronous, so chunks keep the UI responsive for a large journal. */
 const CHUNK_BYTE_COUNT = 256 * 1024;
 const NONCE_BYTE_COUNT = 24;
-/** A chunk's nonce and tag as base64, with its padding, quotes and comma. */
-const CHUNK_OVERHEAD_BYTE_COUNT = 60;
 /** Deriving the key takes about as long as processing this many chunks. */
 const KEY_PROGRESS_WEIGHT = 50;
 
@@ -30,12 +28,6 @@ export interface EncryptionOptions {
 /** Authenticated with the chunk, so that a removed or reordered chunk fails to decrypt. */
 function getAssociatedData(chunkIndex: number, chunkCount: number): Uint8Array {
   return utf8ToBytes(`${chunkIndex}/${chunkCount}`);
-}
-
-/** Returns an upper bound for the size, as JSON, of the chunks that `byteCount` bytes become. */
-export function countEncryptedBytes(byteCount: number): number {
-  const chunkCount = Math.ceil(byteCount / CHUNK_BYTE_COUNT);
-  return Math.ceil((byteCount * 4) / 3) + chunkCount * CHUNK_OVERHEAD_BYTE_COUNT;
 }
 
 export async function encryptBytes(
@@ -72,11 +64,11 @@ function decryptChunk(chunk: string, key: Uint8Array, associatedData: Uint8Array
   }
 }
 
-export async function decryptText(
+export async function decryptBytes(
   { scrypt, chunks }: EncryptedData,
   passphrase: string,
   onProgress: ProgressListener,
-): Promise<string> {
+): Promise<Uint8Array> {
   const [onKeyProgress, onChunkProgress] = splitProgress(
     onProgress,
     KEY_PROGRESS_WEIGHT,
@@ -89,5 +81,5 @@ export async function decryptText(
     onChunkProgress((index + 1) / chunks.length);
     await yieldToEventLoop();
   }
-  return new TextDecoder().decode(concatBytes(...plaintexts));
+  return concatBytes(...plaintexts);
 }

@@ -1,19 +1,20 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Journal } from '../../domain/journal/journal';
 import { countBytes } from '../../domain/journal/limits';
-import { yieldToEventLoop } from '../../lib/progress';
+import { splitProgress, yieldToEventLoop } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
-import { MAX_FILE_BYTE_COUNT } from '../limits';
+import { MAX_BACKUP_BYTE_COUNT } from '../limits';
 import { BACKUP_HEADER } from './backupHeader';
-import { countEncryptedBytes, encryptBytes, type EncryptionOptions } from './encryption';
+import { compressBytes } from './compression';
+import { encryptBytes, type EncryptionOptions } from './encryption';
 
-/** More than the header and the key parameters take. */
-const HEADER_BYTE_COUNT = 1024;
+/** Deriving the key takes about as long as compressing this many bytes. */
+const ENCRYPTION_WEIGHT = 20_000_000;
 
 function assertRestorableSize(byteCount: number): void {
-  if (byteCount > MAX_FILE_BYTE_COUNT) {
+  if (byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new UserFacingError(
-      'This backup would be larger than 50 MB, the most that can be restored, so it wasn’t saved. A CSV export has no such limit.',
+      'This backup would be larger than 200 MB, the most that can be restored, so it wasn’t saved. A CSV export has no such limit.',
     );
   }
 }
@@ -35,7 +36,16 @@ export async function serializeBackup(
     return text;
   }
   const bytes = utf8ToBytes(JSON.stringify(journal));
-  assertRestorableSize(HEADER_BYTE_COUNT + countEncryptedBytes(bytes.length));
-  const encryptedJournal = await encryptBytes(bytes, passphrase, options);
+  assertRestorableSize(bytes.length);
+  const [onCompressProgress, onProgress] = splitProgress(
+    options.onProgress,
+    bytes.length,
+    ENCRYPTION_WEIGHT + bytes.length,
+  );
+  const compressedBytes = await compressBytes(bytes, onCompressProgress);
+  const encryptedJournal = await encryptBytes(compressedBytes, passphrase, {
+    ...options,
+    onProgress,
+  });
   return JSON.stringify({ ...BACKUP_HEADER, encryptedJournal });
 }

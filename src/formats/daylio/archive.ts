@@ -9,13 +9,16 @@ import {
 import { readAllBytes, readInChunks, sliceByteSource, type ByteSource } from '../../lib/byteSource';
 import type { ProgressListener } from '../../lib/progress';
 import { UserFacingError } from '../../lib/userFacingError';
-import { MAX_FILE_BYTE_COUNT } from '../limits';
+import { assertPayloadSize } from '../limits';
+import { scanArchive } from './scanArchive';
 
 const PAYLOAD_NAME = 'backup.daylio';
 const DAMAGED_MESSAGE = 'This backup is cut off or damaged. Export it again.';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const STORED_METHOD = 0;
+/** Stands for a size or an offset that is in a ZIP64 field. */
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const LOCAL_HEADER = { nameLengthOffset: 26, extraLengthOffset: 28, byteCount: 30 };
 
 interface ArchiveMember {
@@ -49,7 +52,7 @@ export async function isZipArchive(source: ByteSource): Promise<boolean> {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
 }
 
-/** Reads only the archive's directory and the member's header. */
+/** Reads only the archive's directory and the member's header. `ZipHandler` cannot read ZIP64. */
 async function findMember(archive: ByteSource, name: string): Promise<ArchiveMember | null> {
   const tokenizer = new ReadAheadTokenizer(new SourceTokenizer(archive));
   const entries = await new ZipHandler(tokenizer).readCentralDirectory();
@@ -60,8 +63,11 @@ async function findMember(archive: ByteSource, name: string): Promise<ArchiveMem
   if (entry === undefined) {
     return null;
   }
-  const header = new DataView(new ArrayBuffer(LOCAL_HEADER.byteCount));
   const position = entry.relativeOffsetOfLocalHeader;
+  if ([position, entry.compressedSize, entry.uncompressedSize].includes(ZIP64_PLACEHOLDER)) {
+    throw new Error(`The directory entry of ${name} has a ZIP64 field`);
+  }
+  const header = new DataView(new ArrayBuffer(LOCAL_HEADER.byteCount));
   await tokenizer.readBuffer(new Uint8Array(header.buffer), { position });
   const dataOffset =
     tokenizer.position +
@@ -96,29 +102,37 @@ async function inflateMember(
   return bytes;
 }
 
-function rejectAsDamaged(cause: unknown): never {
-  throw new UserFacingError(DAMAGED_MESSAGE, { cause });
+function readMember(member: ArchiveMember, onProgress: ProgressListener): Promise<Uint8Array> {
+  assertPayloadSize(Math.max(member.data.byteCount, member.unpackedByteCount));
+  return member.isCompressed
+    ? inflateMember(member, onProgress)
+    : readAllBytes(member.data, onProgress);
 }
 
-/** Never reads the photos and recordings, which can be nearly all of `archive`. */
+function rejectAsDamaged(cause: unknown): never {
+  throw cause instanceof UserFacingError ? cause : new UserFacingError(DAMAGED_MESSAGE, { cause });
+}
+
+/**
+ * Never holds the photos and recordings, which can be nearly all of `archive`. Without a readable
+ * directory, it has to scan those that precede the payload.
+ */
 export async function extractDaylioPayload(
   archive: ByteSource,
   onProgress: ProgressListener,
 ): Promise<Uint8Array> {
-  const member = await findMember(archive, PAYLOAD_NAME).catch(rejectAsDamaged);
-  if (member === null) {
+  const payload = await findMember(archive, PAYLOAD_NAME)
+    .then(
+      (member) => member && readMember(member, onProgress),
+      () => scanArchive(archive, PAYLOAD_NAME, onProgress),
+    )
+    .catch(rejectAsDamaged);
+  if (payload === null) {
     throw new UserFacingError(
       'This is a ZIP archive or a workbook, not a Daylio backup. Unpack it, or save it as CSV.',
     );
   }
-  if (Math.max(member.data.byteCount, member.unpackedByteCount) > MAX_FILE_BYTE_COUNT) {
-    throw new UserFacingError(
-      'This backup’s entries unpack to more than 50 MB, the most that can be imported.',
-    );
-  }
-  return member.isCompressed
-    ? inflateMember(member, onProgress).catch(rejectAsDamaged)
-    : readAllBytes(member.data, onProgress);
+  return payload;
 }
 
 /** Four characters encode three bytes, so any range can be decoded without the text before it. */
