@@ -33,6 +33,11 @@ export function NoExperiences(): ReactNode {
         variant="text"
         onPress={() => navigation.navigate('Import')}
       />
+      <Button
+        label="Restore a backup"
+        variant="text"
+        onPress={() => navigation.navigate('Restore')}
+      />
     </EmptyState>
   );
 }

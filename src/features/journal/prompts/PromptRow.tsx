@@ -17,6 +17,7 @@ import { Column, Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { listBackupPrompts } from './backupPrompts';
 import { listImportGapPrompts } from './importGapPrompts';
 import { listMergePrompts } from './mergePrompts';
 import type { Prompt, PromptAnswer, PromptSource } from './prompt';
@@ -24,6 +25,7 @@ import { listUsageTypePrompts } from './usageTypePrompts';
 
 /** In the order in which they are asked. */
 const PROMPT_SOURCES: readonly PromptSource[] = [
+  listBackupPrompts,
   listImportGapPrompts,
   listMergePrompts,
   listUsageTypePrompts,
