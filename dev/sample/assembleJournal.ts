@@ -1,5 +1,5 @@
 import { DEFAULT_SETTINGS, type Journal } from '../../src/domain/journal/journal';
-import { MINUTE_MS } from '../../src/domain/time/durations';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { getLocalDate, toIsoInstant } from '../../src/domain/time/localTime';
 import { PUFF } from './dailyLogs';
 import { CUSTOM_SUBSTANCE, generateExperience, type GenerationContext } from './generateRecords';
@@ -8,6 +8,7 @@ import { GLASS, RUNNING_EXPERIENCE } from './occasions';
 import { generatePins } from './pins';
 
 const RUNNING_EXPERIENCE_AGE_MS = 125 * MINUTE_MS;
+const BACKUP_AGE_MS = 12 * DAY_MS;
 
 /** Adds the substances, the settings and one experience that is active at `nowMs`. */
 export function assembleJournal(
@@ -44,9 +45,11 @@ export function assembleJournal(
       { id: 'reference:levothyroxine', color: 'teal', customUnits: [] },
     ],
     goals: generateGoals(getLocalDate(nowMs, timeZone)),
+    revisionShards: [],
     settings: {
       ...DEFAULT_SETTINGS,
       ageConfirmed: true,
+      lastBackupAt: toIsoInstant(nowMs - BACKUP_AGE_MS, timeZone),
       disclaimerAcceptedAt: toIsoInstant(nowMs, timeZone),
       streakExcluded: ['reference:caffeine', `custom:${CUSTOM_SUBSTANCE.id}`],
     },

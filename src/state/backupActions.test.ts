@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { failWrites } from '../../dev/services/fakeStorage';
 import { NOW } from '../../test/builders';
-import { createBackupText } from '../../test/fixtures/backupFiles';
 import { previewInStore } from '../../test/fixtures/importFiles';
 import { journalArbitrary } from '../../test/fixtures/journalArbitrary';
+import { createBackup } from '../../test/mergeActions';
 import { openTestStore, readStoredJournal } from '../../test/storeServices';
 import { backUpJournal } from './backupActions';
 import { commitImport } from './importActions';
@@ -17,18 +17,17 @@ describe('backup, delete all and restore return an equal journal', () => {
   ])('$name', async ({ passphrase, numRuns }) => {
     const property = fc.asyncProperty(journalArbitrary, async (journal) => {
       const { store, services } = await openTestStore(journal);
-      let text;
-      await backUpJournal(store, async (backup) => {
-        text = await createBackupText(backup, passphrase);
-        return 'saved';
-      });
+      const text = await createBackup(store, passphrase);
       const expectedJournal = await readStoredJournal(services);
 
       await store.deleteAllData();
       await acceptDisclaimer(store);
       await commitImport(store, await previewInStore(store, text, passphrase), () => {});
 
-      expect(await readStoredJournal(services)).toEqual(expectedJournal);
+      expect(await readStoredJournal(services)).toEqual({
+        ...expectedJournal,
+        revisionShards: expect.any(Array),
+      });
     });
     await fc.assert(property, { seed: 20270108, numRuns });
   });

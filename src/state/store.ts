@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
+import { recordRevisions } from '../domain/revisions/recordRevisions';
 import type { Experience } from '../domain/schemas/experience';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { replayRemovals } from '../domain/substances/replayRemovals';
@@ -59,6 +60,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
   const stateStore = createStore(() => createInitialState(opened.storedData, services));
   const { getState, setState } = stateStore;
   const runInOrder = pLimit(1);
+  const createId = createIdGenerator(services.random);
   let deletionCount = 0;
   /** Null while the state can differ from storage. */
   let currentRepository: Repository | null = opened.repository;
@@ -126,10 +128,11 @@ export async function openStore(services: StoreServices): Promise<Store> {
     commitChange: (createChange, onProgress) =>
       enqueueWrite(async (repository) => {
         const { journal, substanceRemovals } = getState();
-        const change = addMissingPreferences(
+        const completeChange = addMissingPreferences(
           replayRemovals(await createChange(journal), journal, substanceRemovals),
           journal.substancePreferences,
         );
+        const change = recordRevisions(completeChange, journal, createId);
         addKnownIngestionIds(change.savedRecords?.experiences);
         await repository.writeChange(change, onProgress);
         setState((state) => ({
@@ -148,7 +151,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
     refreshDeviceState: () =>
       setState((state) => readDeviceState(services, state.journal.settings, state)),
 
-    createId: createIdGenerator(services.random),
+    createId,
 
     createTimestamp: () => toIsoInstant(services.clock.getNowMs(), getState().timeZone),
   };

@@ -1,5 +1,4 @@
 import { listTotalLabels } from '../../src/components/experience/totalLabels';
-import { planRestore } from '../../src/domain/import/planRestore';
 import { listDailyLogIngestions } from '../../src/domain/journal/dailyLog';
 import { listJournalEntries } from '../../src/domain/journal/journalEntries';
 import { createSnapshot } from '../../src/domain/journal/snapshot';
@@ -19,7 +18,9 @@ import {
   NOW,
   TIME_ZONE,
 } from '../builders';
+import { buildBackupFile } from '../fixtures/backupFiles';
 import { buildCount } from '../ingestionBuilders';
+import { importFile } from '../mergeActions';
 import { listEntryDoses, openTestStore, readStoredJournal } from '../storeServices';
 
 const THURSDAY = '2027-01-07T08:00:00+01:00';
@@ -87,8 +88,7 @@ describe('a day has one log', () => {
 
   test('after a restore of the same day from another phone', async () => {
     const { store } = await openTestStore({ experiences: [fridayLog] });
-    const backup = buildJournal({ experiences: [buildDailyLog([{ dose: 4 }])] });
-    await store.commitChange((journal) => planRestore(backup, journal, store.createId).change);
+    await importFile(store, buildBackupFile({ experiences: [buildDailyLog([{ dose: 4 }])] }));
     expect(listEntryDoses(store)).toEqual(['log 2027-01-08: 1 2 4']);
   });
 });

@@ -1,13 +1,6 @@
-import { planRestore } from '../../src/domain/import/planRestore';
-import { applyChange } from '../../src/domain/journal/snapshot';
 import { searchSubstances } from '../../src/domain/substances/search';
-import {
-  buildCustomSubstance,
-  buildExperience,
-  buildJournal,
-  buildSnapshot,
-  createTestId,
-} from '../builders';
+import { buildCustomSubstance, buildExperience, buildSnapshot } from '../builders';
+import { previewRestore } from '../fixtures/backupFiles';
 import { previewImport } from '../fixtures/importFiles';
 
 const totalDuration = { min: 20, max: 30, unit: 'hours' };
@@ -32,9 +25,8 @@ async function importName(name, journal) {
   return ingestions[0].substanceRef;
 }
 
-function restoreBackup(backup, journal) {
-  const snapshot = buildSnapshot(journal);
-  return applyChange(snapshot, planRestore(buildJournal(backup), snapshot, createTestId).change);
+async function restoreBackup(backup, journal) {
+  return (await previewRestore(backup, journal)).journal;
 }
 
 function listIngestionKeys({ ingestions }) {
@@ -74,27 +66,29 @@ describe('an import', () => {
 });
 
 describe('a restore', () => {
-  test('adds the doses of the entry to the custom Zoloft', () => {
-    expect(listIngestionKeys(restoreBackup(ENTRY_JOURNAL, CUSTOM_JOURNAL))).toEqual([
+  test('adds the doses of the entry to the custom Zoloft', async () => {
+    expect(listIngestionKeys(await restoreBackup(ENTRY_JOURNAL, CUSTOM_JOURNAL))).toEqual([
       'custom:zoloft',
       'custom:zoloft',
     ]);
   });
 
-  test('adds the doses of a custom Zoloft to a logged entry', () => {
-    expect(listIngestionKeys(restoreBackup(CUSTOM_JOURNAL, ENTRY_JOURNAL))).toEqual([
+  test('adds the doses of a custom Zoloft to a logged entry', async () => {
+    expect(listIngestionKeys(await restoreBackup(CUSTOM_JOURNAL, ENTRY_JOURNAL))).toEqual([
       'reference:sertraline',
       'reference:sertraline',
     ]);
   });
 
-  test('gives that entry the duration of the custom Zoloft', () => {
-    const { catalog } = restoreBackup(CUSTOM_JOURNAL, ENTRY_JOURNAL);
+  test('gives that entry the duration of the custom Zoloft', async () => {
+    const { catalog } = await restoreBackup(CUSTOM_JOURNAL, ENTRY_JOURNAL);
     expect(catalog.get('reference:sertraline').totalDuration).toEqual(totalDuration);
   });
 
-  test('keeps a custom substance with the name of an entry in an empty journal', () => {
+  test('keeps a custom substance with the name of an entry in an empty journal', async () => {
     const customSubstances = [buildCustomSubstance({ name: 'Sertraline' })];
-    expect(restoreBackup({ customSubstances }, {}).customSubstances).toEqual(customSubstances);
+    expect((await restoreBackup({ customSubstances }, {})).customSubstances).toEqual(
+      customSubstances,
+    );
   });
 });

@@ -6,7 +6,7 @@ import { sortByName } from '../../lib/text/sortByName';
 import { formatExclusions } from '../../locale/streakLabels';
 import { describeMatch } from '../substance/matchLabels';
 
-const GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };
+export const FILTER_GROUP_LABELS = { all: 'All substances', allButExcluded: 'All but exclusions' };
 
 export interface FilterOption extends MatchDetails {
   value: SubstanceFilter;
@@ -15,7 +15,9 @@ export interface FilterOption extends MatchDetails {
 }
 
 export function getFilterLabel(filter: SubstanceFilter, journal: JournalSnapshot): string {
-  return isSingleSubstance(filter) ? resolveSubstanceName(journal, filter) : GROUP_LABELS[filter];
+  return isSingleSubstance(filter)
+    ? resolveSubstanceName(journal, filter)
+    : FILTER_GROUP_LABELS[filter];
 }
 
 /** Returns by name each substance that is logged or selected. */
@@ -36,10 +38,10 @@ export function listFilterSubstances(journal: JournalSnapshot): SearchItem[] {
 function listGroupOptions(journal: JournalSnapshot): FilterOption[] {
   const exclusionsText = formatExclusions(journal);
   return [
-    { value: 'all', label: GROUP_LABELS.all },
+    { value: 'all', label: FILTER_GROUP_LABELS.all },
     {
       value: 'allButExcluded',
-      label: GROUP_LABELS.allButExcluded,
+      label: FILTER_GROUP_LABELS.allButExcluded,
       description:
         exclusionsText === null
           ? 'You have no streak exclusions. They are chosen in Settings.'

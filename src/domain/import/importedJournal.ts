@@ -15,6 +15,8 @@ export interface ImportedTime {
   timeMs: number;
   /** The local offset that the file states, such as `-05:00`. Without one, the phone's zone applies. */
   timeZone?: string;
+  /** True if the file states only a clock time, so that `timeMs` depends on the phone's zone. */
+  isFloating?: boolean;
 }
 
 export interface ImportedDose extends Pick<

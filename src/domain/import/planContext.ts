@@ -18,7 +18,9 @@ export interface PlanContext {
   /** The user's answers, over the parser's suggestions. */
   levelsByMoodLabel: ReadonlyMap<string, MoodLevel | null>;
   substanceMatcher: SubstanceMatcher;
-  /** For each substance of the new ingestions, a name that the file has for it. */
-  namesBySavedKey: Map<SubstanceKey, string>;
+  /** For each substance of the file's ingestions, a name that the file has for it. */
+  namesByKey: Map<SubstanceKey, string>;
+  /** The IDs of the ingestions whose time is floating. */
+  floatingIds: Set<string>;
   counts: ReasonCounts;
 }

@@ -28,10 +28,12 @@ describe('the duplicate rule', () => {
     expect(plan.newCounts.ingestions).toBe(1);
   });
 
-  test('adds a partly stored experience with its new ingestions only', async () => {
+  test('adds the new ingestions of a partly stored experience to the stored one', async () => {
     const file = buildJournalFile([{ ingestions: [{ dose: 100 }, { dose: 40 }] }]);
     const plan = await previewImport(file, { snapshot });
-    expect(plan.ingestions).toMatchObject([{ dose: 40 }]);
+    expect(plan.experiences).toMatchObject([
+      { title: 'Evening', ingestions: [{ dose: 100 }, { dose: 40 }] },
+    ]);
     expect(plan.skipped).toMatchObject([{ reason: 'duplicateIngestion', count: 1 }]);
   });
 

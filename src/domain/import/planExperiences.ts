@@ -74,16 +74,13 @@ function planExperience(
   return [toStoredExperience({ ...experience, ingestions, timedNotes }, context)];
 }
 
+/** Returns the file's experiences in their stored form, without a dose that an earlier one has. */
 export function planExperiences(
   experiences: readonly ImportedExperience[],
   context: PlanContext,
   onProgress: ProgressListener,
 ): Promise<Experience[]> {
-  const storedIngestions = experiences.length === 0 ? [] : context.snapshot.ingestions;
   const getKnownMinutes = createKnownMinutesLookup();
-  for (const { substanceKey, timeMs, record } of storedIngestions) {
-    getKnownMinutes(substanceKey, record).add(toMinute(timeMs));
-  }
   return flatMapInBatches(
     experiences,
     (experience) => planExperience(experience, getKnownMinutes, context),

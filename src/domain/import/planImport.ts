@@ -1,18 +1,20 @@
 import { splitProgress, type ProgressListener } from '../../lib/progress';
-import { EMPTY_RECORDS } from '../journal/journal';
-import type { JournalSnapshot } from '../journal/snapshot';
-import type { SubstancePreference } from '../schemas/substancePreference';
+import { EMPTY_JOURNAL } from '../journal/journal';
+import { toJournal, type JournalSnapshot } from '../journal/snapshot';
+import { createJournalCopy } from '../merge/journalCopy';
+import { mergeJournal, type MergeChange } from '../merge/mergeJournal';
+import { planRestore } from '../restore/planRestore';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getPreference } from '../substances/preferences';
 import { getSubstanceKey } from '../substances/substance';
 import { excludeNewMedications } from '../substances/usageType';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedFile, ImportedJournal } from './importedJournal';
-import { summarizePlan, type ImportPlan } from './importPlan';
+import { summarizeMerge, type ImportPlan } from './importPlan';
 import type { PlanContext } from './planContext';
 import { planExperiences } from './planExperiences';
 import { assertWithinLimits } from './planLimits';
 import { planMoodEntries } from './planMoodEntries';
-import { planRestore } from './planRestore';
 import type { ImportAnswers } from './questions';
 import { createSubstanceMatcher } from './substanceMatcher';
 
@@ -24,28 +26,42 @@ interface PlanOptions {
   onProgress: ProgressListener;
 }
 
-/** A substance that the journal already holds keeps its color. */
-function listColorPreferences(
+/** Adds what each substance of the new ingestions needs: its record, color and streak exclusion. */
+function addSubstances(
+  change: MergeChange,
   { substanceColors }: ImportedJournal,
-  { namesBySavedKey, snapshot: { substancePreferences } }: PlanContext,
-): SubstancePreference[] {
-  return [...namesBySavedKey].flatMap(([key, name]) => {
+  { namesByKey, substanceMatcher, snapshot }: PlanContext,
+): MergeChange {
+  const savedKeys = new Set<SubstanceKey>();
+  for (const { ingestions } of change.savedRecords.experiences) {
+    ingestions.forEach(({ substanceRef }) => savedKeys.add(toSubstanceKey(substanceRef)));
+  }
+  const customSubstances = substanceMatcher.newSubstances.filter((substance) =>
+    savedKeys.has(getSubstanceKey(substance)),
+  );
+  const substancePreferences = [...namesByKey].flatMap(([key, name]) => {
     const color = substanceColors?.get(name);
-    return color === undefined || substancePreferences.some(({ id }) => id === key)
+    const hasColor = snapshot.substancePreferences.some(({ id }) => id === key);
+    return color === undefined || hasColor || !savedKeys.has(key)
       ? []
-      : { ...getPreference(substancePreferences, key), color };
+      : { ...getPreference(snapshot.substancePreferences, key), color };
   });
+  return {
+    ...excludeNewMedications(change, snapshot, [...savedKeys]),
+    savedRecords: { ...change.savedRecords, customSubstances, substancePreferences },
+  };
 }
 
-/** Returns the records that `importedFile` adds to `snapshot`. Modifies neither argument. */
+/** Returns what `importedFile` changes in `snapshot`. Modifies neither argument. */
 export async function planImport(
   importedFile: ImportedFile,
   snapshot: JournalSnapshot,
-  { nowMs, timeZone, createId, answers, onProgress }: PlanOptions,
+  options: PlanOptions,
 ): Promise<ImportPlan> {
   if ('backup' in importedFile) {
-    return planRestore(importedFile.backup, snapshot, createId);
+    return planRestore(importedFile.backup, snapshot, options);
   }
+  const { nowMs, timeZone, createId, answers } = options;
   const importedAt = toIsoInstant(nowMs, timeZone);
   const matchOptions = { snapshot, answers, createId, importedAt };
   const ingestions = importedFile.experiences.flatMap((experience) => experience.ingestions);
@@ -59,11 +75,13 @@ export async function planImport(
       ...(answers.moodLevels ?? []),
     ]),
     substanceMatcher: createSubstanceMatcher(ingestions, matchOptions),
-    namesBySavedKey: new Map(),
+    namesByKey: new Map(),
+    floatingIds: new Set(),
     counts: { ...importedFile.counts },
   };
+  const [onConvertProgress, onMergeProgress] = splitProgress(options.onProgress, 2, 1);
   const [onExperienceProgress, onMoodProgress] = splitProgress(
-    onProgress,
+    onConvertProgress,
     importedFile.experiences.length,
     importedFile.moodEntries.length,
   );
@@ -77,23 +95,27 @@ export async function planImport(
     context,
     onMoodProgress,
   );
-  const { newSubstances, questions: nameQuestions } = context.substanceMatcher;
-  const savedRecords = {
-    ...EMPTY_RECORDS,
-    experiences,
-    moodEntries,
-    customSubstances: newSubstances.filter((substance) =>
-      context.namesBySavedKey.has(getSubstanceKey(substance)),
-    ),
-    substancePreferences: listColorPreferences(importedFile, context),
-  };
-  assertWithinLimits(savedRecords, snapshot);
-  const savedKeys = [...context.namesBySavedKey.keys()];
+
+  const { counts, floatingIds, substanceMatcher } = context;
+  const stored = toJournal(snapshot);
+  const incoming = { ...EMPTY_JOURNAL, experiences, moodEntries };
+  const merge = await mergeJournal(
+    { stored: createJournalCopy(stored), incoming: createJournalCopy(incoming) },
+    { answers, createId, floatingIds, onProgress: onMergeProgress },
+  );
+  const change = addSubstances(merge.change, importedFile, context);
+  assertWithinLimits(change, stored);
+  const summary = summarizeMerge(merge, { kind: 'import', snapshot, incoming, counts });
   return {
+    ...summary,
     kind: 'import',
     source: importedFile.source,
-    change: { ...excludeNewMedications({}, snapshot, savedKeys), savedRecords },
-    ...summarizePlan(savedRecords, context.counts),
-    questions: [...(importedFile.questions ?? []), ...nameQuestions, ...moodQuestions],
+    change,
+    questions: [
+      ...(importedFile.questions ?? []),
+      ...substanceMatcher.questions,
+      ...moodQuestions,
+      ...summary.questions,
+    ],
   };
 }

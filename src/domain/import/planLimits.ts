@@ -1,7 +1,7 @@
 import { UserFacingError } from '../../lib/userFacingError';
-import type { JournalRecords } from '../journal/journal';
+import { COLLECTION_NAMES, type Journal } from '../journal/journal';
 import { assertRecordCount, countBytes, MAX_RECORD_BYTE_COUNT } from '../journal/limits';
-import type { JournalSnapshot } from '../journal/snapshot';
+import type { MergeChange } from '../merge/mergeJournal';
 import type { Experience } from '../schemas/experience';
 
 /** A note takes at most 60 kB as JSON, so this many stay below `MAX_RECORD_BYTE_COUNT`. */
@@ -21,9 +21,14 @@ function assertExperienceSize(experience: Experience): void {
 }
 
 /** Rejects at the preview what storage would reject only after the confirmation. */
-export function assertWithinLimits(newRecords: JournalRecords, snapshot: JournalSnapshot): void {
-  for (const name of ['experiences', 'moodEntries', 'customSubstances'] as const) {
-    assertRecordCount(name, snapshot[name].length + newRecords[name].length);
+export function assertWithinLimits(
+  { savedRecords, deletedIds }: MergeChange,
+  journal: Journal,
+): void {
+  for (const name of COLLECTION_NAMES) {
+    const storedIds = new Set(journal[name].map(({ id }) => id));
+    const newCount = savedRecords[name].filter(({ id }) => !storedIds.has(id)).length;
+    assertRecordCount(name, journal[name].length + newCount - (deletedIds?.[name]?.length ?? 0));
   }
-  newRecords.experiences.forEach(assertExperienceSize);
+  savedRecords.experiences.forEach(assertExperienceSize);
 }

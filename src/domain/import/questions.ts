@@ -1,10 +1,12 @@
 // Parsing and planning take the user's answers, and return a question for each choice that the user
 // can make. After an answer, the file is parsed and planned again.
 
+import type { Difference, DifferenceAnswers, DifferenceKind } from '../merge/differences';
 import type { Unit } from '../schemas/dose';
 import type { Ingestion } from '../schemas/ingestion';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
+import type { SubstanceCatalog } from '../substances/catalog';
 import { getSubstanceKey, type Substance } from '../substances/substance';
 import type { LocalDate } from '../time/localDate';
 
@@ -43,7 +45,7 @@ export type DateFieldOrder = (typeof DATE_FIELD_ORDERS)[number];
 export type DecimalSeparator = '.' | ',';
 
 /** The key of each answer is the `kind` of its question. */
-export interface ImportAnswers {
+export interface ImportAnswers extends DifferenceAnswers {
   /** One field for each of the question's columns. */
   columns?: readonly ColumnField[];
   splitDose?: 'oneCell' | 'twoCells';
@@ -105,8 +107,15 @@ interface MoodLabel {
   level: MoodLevel | null;
 }
 
+interface DifferenceList {
+  planKind: 'import' | 'restore';
+  /** Names the substances of `differences`. */
+  catalog: SubstanceCatalog;
+  differences: readonly Difference[];
+}
+
 /** Each holds the answer in effect: the user's, else the most likely one, else null. */
-interface QuestionDetails {
+interface QuestionDetails extends Record<DifferenceKind, DifferenceList> {
   columns: { columns: AssignedColumn[] };
   splitDose: {
     example: { doseText: string; nextTitle: string; nextText: string; rowText: string };
@@ -136,6 +145,12 @@ export type ImportQuestion<Kind extends QuestionKind = QuestionKind> = {
   [Key in Kind]: { kind: Key; isOpen: boolean } & QuestionDetails[Key];
 }[Kind];
 
+export type DifferenceQuestion = ImportQuestion<DifferenceKind>;
+
+export function isDifferenceQuestion(question: ImportQuestion): question is DifferenceQuestion {
+  return 'differences' in question;
+}
+
 /** Returns the answer that `question` holds. Giving it closes the question. */
 export function toAnswers(question: ImportQuestion): ImportAnswers {
   switch (question.kind) {
@@ -162,6 +177,13 @@ export function toAnswers(question: ImportQuestion): ImportAnswers {
       };
     case 'moodLevels':
       return { moodLevels: new Map(question.labels.map(({ label, level }) => [label, level])) };
+    case 'conflicts':
+    case 'removals':
+    case 'changes':
+    case 'deletions':
+      return {
+        [question.kind]: new Map(question.differences.map(({ id, choice }) => [id, choice])),
+      };
   }
 }
 

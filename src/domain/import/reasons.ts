@@ -4,6 +4,7 @@ const SKIP_LABELS = {
   duplicateExperience: ['duplicate experience', 'duplicate experiences'],
   existingExperience: ['experience already in your journal', 'experiences already in your journal'],
   duplicateIngestion: ['duplicate ingestion', 'duplicate ingestions'],
+  existingIngestion: ['ingestion already in your journal', 'ingestions already in your journal'],
   emptyExperience: [
     'experience with no ingestion to import',
     'experiences with no ingestion to import',

@@ -4,8 +4,9 @@ import { foldText } from '../../lib/text/foldText';
 import { ETHANOL, isBandUnit } from '../dose/doseBasis';
 import type { Unit } from '../schemas/dose';
 import type { ReferenceSubstance } from '../schemas/reference';
+import type { SubstanceKey } from '../schemas/substanceRef';
 import { REFERENCE } from '../substances/reference';
-import { isReferenceSubstance, type Substance } from '../substances/substance';
+import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
 import type { ImportedDose } from './importedJournal';
 
 /** The reference's aliases that a log can also hold as a food, a drink or any other common word. */
@@ -23,6 +24,15 @@ const MIN_ALIAS_LENGTH = 3;
 const MASS_UNITS: readonly Unit[] = ['µg', 'mg', 'g'];
 const DRINK_UNIT =
   /^(?:bottle|can|cup|drink|glass|mug|pint|shot|lit(?:er|re)|[cd]?l|(?:fl )?oz)(?:e?s)?\b/i;
+
+/** The aliases that version 1 imported as another substance than their present owner. */
+const VERSION_1_ALIASES: Record<SubstanceKey, string[]> = {
+  'reference:buprenorphine': ['butrans', 'transtec'],
+  'reference:fentanyl': ['duragesic', 'durogesic', 'matrifen'],
+  'reference:hydrocodone': ['norco', 'vicodin'],
+  'reference:jwh-073': ['spice'],
+  'reference:oxycodone': ['percocet', 'percodan'],
+};
 
 interface TermOwner {
   substance: ReferenceSubstance;
@@ -47,6 +57,17 @@ const indexTerms = memoizeOne(() =>
 /** Returns the reference substances that have `text` as a name, an alias or a search term. */
 export function listTermOwners(text: string): TermOwner[] {
   return indexTerms().get(foldText(text)) ?? [];
+}
+
+/** Returns the keys of the substances to which an earlier import can have matched `name`. */
+export function listEarlierMatches(name: string): string[] {
+  const ownerKeys = listTermOwners(name)
+    .filter(({ isSearchTerm }) => !isSearchTerm)
+    .map(({ substance }) => getSubstanceKey(substance));
+  const formerKeys = Object.entries(VERSION_1_ALIASES)
+    .filter(([, aliases]) => aliases.includes(foldText(name)))
+    .map(([key]) => key);
+  return [...ownerKeys, ...formerKeys];
 }
 
 export function isEverydayWord(alias: string): boolean {

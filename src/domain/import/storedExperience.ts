@@ -7,7 +7,7 @@ import type { TimedNote } from '../schemas/timedNote';
 import type { Substance } from '../substances/substance';
 import { toIsoInstant } from '../time/localTime';
 import type { ImportedExperience, ImportedIngestion, ImportedTimedNote } from './importedJournal';
-import { joinParagraphs, truncateNote } from './importText';
+import { appendWrittenName, joinParagraphs, truncateNote } from './importText';
 import type { PlanContext } from './planContext';
 import { addCount } from './reasons';
 
@@ -32,10 +32,13 @@ function toStoredIngestion(
   const writtenName = ingestion.substanceName;
   const { substance, key, ref, hasSameName, defaultRoute } =
     context.substanceMatcher.resolveName(writtenName);
-  context.namesBySavedKey.set(key, writtenName);
+  context.namesByKey.set(key, writtenName);
+  if (ingestion.isFloating) {
+    context.floatingIds.add(id);
+  }
   let { note } = ingestion;
   if (!hasSameName) {
-    note = joinParagraphs([note, `Logged as ${writtenName}`]);
+    note = appendWrittenName(note, writtenName);
   } else if (writtenName.length > MAX_SUBSTANCE_NAME_LENGTH) {
     addCount(context.counts, 'shortenedName');
     note = joinParagraphs([writtenName, note]);

@@ -5,6 +5,7 @@ import { experienceSchema } from '../schemas/experience';
 import { goalSchema } from '../schemas/goal';
 import { moodEntrySchema } from '../schemas/moodEntry';
 import { pinSchema } from '../schemas/pin';
+import { revisionShardSchema } from '../schemas/revisionLog';
 import type { Settings } from '../schemas/settings';
 import { substancePreferenceSchema } from '../schemas/substancePreference';
 import { REFERENCE } from '../substances/reference';
@@ -17,6 +18,7 @@ const collectionsSchema = z.object({
   substancePreferences: substancePreferenceSchema,
   goals: goalSchema,
   pins: pinSchema,
+  revisionShards: revisionShardSchema,
 });
 
 export type RecordTypes = z.infer<typeof collectionsSchema>;
@@ -70,6 +72,7 @@ export const EMPTY_RECORDS: JournalRecords = {
   substancePreferences: [],
   goals: [],
   pins: [],
+  revisionShards: [],
 };
 
 export const EMPTY_JOURNAL: Journal = { ...EMPTY_RECORDS, settings: DEFAULT_SETTINGS };

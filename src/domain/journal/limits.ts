@@ -17,6 +17,7 @@ const COLLECTION_LABELS: Record<CollectionName, string> = {
   substancePreferences: 'substances',
   goals: 'goals',
   pins: 'pins',
+  revisionShards: 'lists of edits',
 };
 
 const textEncoder = new TextEncoder();

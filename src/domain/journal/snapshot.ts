@@ -4,6 +4,7 @@ import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Goal } from '../schemas/goal';
 import type { MoodEntry } from '../schemas/moodEntry';
 import type { Pin } from '../schemas/pin';
+import type { RevisionShard } from '../schemas/revisionLog';
 import type { Settings } from '../schemas/settings';
 import type { SubstancePreference } from '../schemas/substancePreference';
 import { createCatalog, hasSameOwnFields, type SubstanceCatalog } from '../substances/catalog';
@@ -32,6 +33,7 @@ export interface JournalSnapshot {
   goals: readonly Goal[];
   /** In no order: see `sortPins`. */
   pins: readonly Pin[];
+  revisionShards: readonly RevisionShard[];
   settings: Settings;
 }
 
@@ -145,6 +147,7 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
     substancePreferences,
     goals: updateRecords(snapshot.goals, savedRecords.goals, deletedIds.goals),
     pins: updateRecords(snapshot.pins, savedRecords.pins, deletedIds.pins),
+    revisionShards: updateRecords(snapshot.revisionShards, savedRecords.revisionShards),
     settings: change.settings ?? snapshot.settings,
   };
   // The date of every ingestion depends on `dayStartHour`.
@@ -165,6 +168,7 @@ export function createSnapshot({ settings, ...records }: Journal): JournalSnapsh
     substancePreferences: [],
     goals: [],
     pins: [],
+    revisionShards: [],
     settings,
   };
   return applyChange(emptySnapshot, { savedRecords: records });
@@ -179,6 +183,7 @@ export function toJournal(snapshot: JournalSnapshot): Journal {
     substancePreferences,
     goals,
     pins,
+    revisionShards,
     settings,
   } = snapshot;
   return {
@@ -188,6 +193,7 @@ export function toJournal(snapshot: JournalSnapshot): Journal {
     substancePreferences,
     goals,
     pins,
+    revisionShards,
     settings,
   };
 }

@@ -55,8 +55,16 @@ const customUnitDoseBasisStep = createStep(
   }),
 );
 
+const lastEditStep = createStep(
+  z.object({ createdAt: z.string(), updatedAt: z.string() }),
+  (experience) =>
+    experience.updatedAt === experience.createdAt
+      ? experience
+      : { ...experience, version1UpdatedAt: experience.updatedAt },
+);
+
 export const VERSION_2_MIGRATION: Migration = {
   substancePreferences: [customUnitDoseBasisStep],
-  experiences: [distinctIngestionIdsStep, ingestionDoseBasisStep],
+  experiences: [distinctIngestionIdsStep, ingestionDoseBasisStep, lastEditStep],
   drafts: [distinctIngestionIdsStep, ingestionDoseBasisStep],
 };

@@ -25,6 +25,8 @@ export const experienceSchema = z.compile(
     isFavorite: z.boolean(),
     createdAt: instantSchema,
     updatedAt: instantSchema,
+    /** The time of the last edit by version 1, which recorded no revisions. */
+    version1UpdatedAt: instantSchema.optional(),
     /** The name of the app whose file the experience came from. */
     importedFrom: z.string().nullable(),
     ingestions: z.array(ingestionSchema).min(1, NO_INGESTION_MESSAGE),

@@ -81,6 +81,7 @@ const RECORD_USAGES: { [Name in CollectionName]: SubstanceUsage<RecordTypes[Name
     }),
   },
   moodEntries: null,
+  revisionShards: null,
   // These two describe a substance, and are deleted with it.
   customSubstances: null,
   substancePreferences: null,

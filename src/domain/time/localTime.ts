@@ -89,6 +89,18 @@ export function toIsoInstant(timeMs: number, timeZone: string): string {
   return `${fromEpochDay(epochDay)}T${clockText}:${secondText}${toOffsetZone(offsetMs)}`;
 }
 
+export function isEarlierInstant(time: string, otherTime: string): boolean {
+  return Date.parse(time) < Date.parse(otherTime);
+}
+
+/** Returns the later of two stored instants, or the one that is present. */
+export function getLaterInstant<Time extends string | null | undefined>(
+  first: Time,
+  second: Time,
+): Time {
+  return first && second && isEarlierInstant(first, second) ? second : (first ?? second);
+}
+
 /** Returns the offset of the stored instant `time`, as a zone: `+01:00`. */
 export function getOffsetZone(time: string): string {
   return time.endsWith('Z') ? '+00:00' : time.slice(-6);

@@ -47,7 +47,7 @@ export function RestoreIntroduction(): ReactNode {
     <EmptyState
       illustration={<IconIllustration icon={ArchiveRestore} />}
       title="Choose a backup"
-      message="Restoring adds what your journal lacks. It never deletes or overwrites a record, and you see a preview first."
+      message="It is merged with your journal. A preview first shows what would be added, changed or removed."
     />
   );
 }

@@ -157,8 +157,8 @@ describe('a spreadsheet', () => {
 });
 
 describe('an encrypted backup', () => {
-  async function unlockBackup(passphrase) {
-    const services = await chooseFile(readBackupFixture('low-work-factor.json'));
+  async function unlockBackup(passphrase, journal) {
+    const services = await chooseFile(readBackupFixture('low-work-factor.json'), journal);
     await enterText('Passphrase', passphrase);
     await pressButton('Unlock backup');
     return services;
@@ -173,9 +173,24 @@ describe('an encrypted backup', () => {
     });
   });
 
+  test('is restored with the version that the user chooses in a conflict', async () => {
+    const services = await unlockBackup(FIXTURE_PASSPHRASE, { settings: { weekStart: 'sunday' } });
+    await pressButton(/^Conflicts/);
+    await pressControl('radio', 'The backup’s');
+    await pressButton('Continue');
+    await pressButton('Restore these changes');
+    expect((await readStoredJournal(services)).settings.weekStart).toBe('monday');
+  });
+
   test('keeps a wrong passphrase in the field, with the reason', async () => {
     await unlockBackup('not the right one');
     expect(await screen.findByText(/^Wrong passphrase/)).toBeVisible();
     expect(screen.getByLabelText('Passphrase')).toHaveDisplayValue('not the right one');
   });
+});
+
+test('the empty Journal offers restoring', async () => {
+  await renderApp();
+  await pressButton('Restore a backup');
+  expect(await screen.findByText('Choose a backup')).toBeVisible();
 });

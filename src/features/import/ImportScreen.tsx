@@ -21,7 +21,7 @@ const ACTIVITIES = {
   reading: {
     icon: FileSearch,
     title: 'Reading the file',
-    message: 'Nothing is added until you confirm.',
+    message: 'Nothing changes until you confirm.',
   },
   decrypting: {
     icon: LockOpen,

@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ImportPlan } from '../../domain/import/importPlan';
 import type { LabeledCount } from '../../domain/import/reasons';
+import { listValues } from '../../domain/revisions/items';
+import type { ItemKind } from '../../domain/schemas/revisionLog';
+import { groupBy } from '../../lib/arrays/groupBy';
 import { capitalizeText } from '../../lib/text/transformText';
 import { useFormatter } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { describeSetting, getSettingLabel } from './differences/settingText';
 
 function CountRow({ label, count }: { label: string; count: number }): ReactNode {
   const countText = useFormatter().formatInteger(count);
@@ -22,35 +26,69 @@ function CountRow({ label, count }: { label: string; count: number }): ReactNode
   );
 }
 
+function listOtherCounts({
+  kind,
+  addedItems,
+  change,
+}: ImportPlan): [label: string, count: number][] {
+  const countItems = (...kinds: ItemKind[]): number =>
+    addedItems.filter((item) => kinds.includes(item.kind)).length;
+  return [
+    ['Notes for entries you have', countItems('notes', 'timedNote', 'ingestion')],
+    ['Titles, ratings and favorites', countItems('title', 'rating', 'favorite', 'moodEntry')],
+    ['Goals', countItems('goal')],
+    ['Pins', countItems('pin')],
+    ['Custom substances', countItems('customSubstance')],
+    kind === 'restore'
+      ? ['Substance colors and units', countItems('preference')]
+      : ['Substance colors', change.savedRecords.substancePreferences.length],
+  ];
+}
+
 export function AddedCounts({ plan }: { plan: ImportPlan }): ReactNode {
   const { kind, newCounts, change } = plan;
-  const { customSubstances, substancePreferences, goals, pins } = change.savedRecords;
-  const isRestore = kind === 'restore';
+  const hasNewEntries = Object.values(newCounts).some((count) => count > 0);
+  const otherCounts = listOtherCounts(plan).filter(([, count]) => count > 0);
+  if (!hasNewEntries && otherCounts.length === 0) {
+    return null;
+  }
   return (
     <Section title="Will be added">
       <CardList>
-        <CountRow label="Experiences" count={newCounts.experiences} />
-        <CountRow label="Ingestions" count={newCounts.ingestions} />
-        <CountRow label="Mood entries" count={newCounts.moodEntries} />
-        {goals.length > 0 && <CountRow label="Goals" count={goals.length} />}
-        {pins.length > 0 && <CountRow label="Pins" count={pins.length} />}
-        {isRestore && customSubstances.length > 0 && (
-          <CountRow label="Custom substances" count={customSubstances.length} />
-        )}
-        {substancePreferences.length > 0 && (
-          <CountRow
-            label={isRestore ? 'Substance colors and units' : 'Substance colors'}
-            count={substancePreferences.length}
-          />
-        )}
+        {hasNewEntries && <CountRow label="Experiences" count={newCounts.experiences} />}
+        {hasNewEntries && <CountRow label="Ingestions" count={newCounts.ingestions} />}
+        {hasNewEntries && <CountRow label="Mood entries" count={newCounts.moodEntries} />}
+        {otherCounts.map(([label, count]) => (
+          <CountRow key={label} label={label} count={count} />
+        ))}
       </CardList>
-      {isRestore && (
+      {kind === 'import' && change.settings !== undefined && (
         <Footnote>
-          {change.settings === undefined
-            ? 'Your current settings stay as they are.'
-            : 'Your journal is empty, so the backup’s settings are restored too.'}
+          Medication that is new to your journal is excluded from the sober streak.
         </Footnote>
       )}
+    </Section>
+  );
+}
+
+export function RestoredSettings({ plan }: { plan: ImportPlan }): ReactNode {
+  const context = { catalog: plan.catalog, formatter: useFormatter() };
+  const valuesByName = groupBy(listValues(plan.addedItems, 'setting'), ({ name }) => name);
+  if (valuesByName.size === 0) {
+    return null;
+  }
+  return (
+    <Section title="Settings from the backup">
+      <CardList>
+        {[...valuesByName].map(([name, values]) => (
+          <View key={name} accessible>
+            <RowContent
+              label={getSettingLabel(name)}
+              value={describeSetting(name, values, context)}
+            />
+          </View>
+        ))}
+      </CardList>
     </Section>
   );
 }

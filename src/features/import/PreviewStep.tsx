@@ -3,7 +3,12 @@ import FileCheck from 'lucide-react-native/icons/file-check';
 import type { ReactNode } from 'react';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
-import type { ImportQuestion, QuestionKind } from '../../domain/import/questions';
+import {
+  isDifferenceQuestion,
+  type ImportQuestion,
+  type QuestionKind,
+} from '../../domain/import/questions';
+import { partition } from '../../lib/arrays/partition';
 import { useFormatter } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
@@ -13,7 +18,7 @@ import { ListRow } from '../../ui/lists/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 import { SummaryCard } from '../../ui/SummaryCard';
-import { AddedCounts, ReasonCountList } from './PlanCounts';
+import { AddedCounts, ReasonCountList, RestoredSettings } from './PlanCounts';
 import { describeEmptyPlan, formatMonthRange, getConfirmLabel } from './planText';
 import { describeQuestion } from './questions/questionText';
 import { NameMatches } from './questions/substanceNames';
@@ -47,23 +52,48 @@ export function PreviewStep({
   const subtitle =
     dateRange === null ? fileName : `${fileName} · ${formatMonthRange(dateRange, formatter)}`;
   const nameQuestion = questions.find((question) => question.kind === 'substances');
-  const otherQuestions = questions.filter((question) => question !== nameQuestion);
-  useDiscardGuard(hasAnswers);
-  const primaryAction = canConfirm ? (
-    <Button label={getConfirmLabel(plan, formatter)} isPending={isPending} onPress={onConfirm} />
-  ) : (
-    <Button label="Choose another file" isPending={isPending} onPress={onPickFile} />
+  const [differenceQuestions, readingQuestions] = partition(
+    questions.filter((question) => question !== nameQuestion),
+    isDifferenceQuestion,
   );
+  useDiscardGuard(hasAnswers);
+
+  function getPrimaryAction(): { label: string; onPress: () => void } {
+    if (canConfirm) {
+      return { label: getConfirmLabel(plan, formatter), onPress: onConfirm };
+    }
+    // Without its revisions, a backup that is older than this one would pass for newer.
+    return plan.change.savedRecords.revisionShards.length > 0
+      ? { label: 'Done', onPress: onConfirm }
+      : { label: 'Choose another file', onPress: onPickFile };
+  }
+
+  const renderQuestions = (title: string, items: readonly ImportQuestion[]): ReactNode =>
+    items.length > 0 && (
+      <Section title={title}>
+        <CardList>
+          {items.map((question) => (
+            <ListRow
+              key={question.kind}
+              {...describeQuestion(question, formatter).summary}
+              onPress={() => onOpenQuestion(question.kind)}
+            />
+          ))}
+        </CardList>
+      </Section>
+    );
+
   return (
     <Screen
       footer={
         <>
           {errorNotice}
-          {primaryAction}
+          <Button {...getPrimaryAction()} isPending={isPending} />
         </>
       }
     >
       <SummaryCard icon={FileCheck} title={plan.source} subtitle={subtitle} />
+      {renderQuestions('Differences', differenceQuestions)}
       {canConfirm ? (
         <AddedCounts plan={plan} />
       ) : (
@@ -73,24 +103,13 @@ export function PreviewStep({
           message={describeEmptyPlan(plan)}
         />
       )}
+      <RestoredSettings plan={plan} />
       <ReasonCountList title={canConfirm ? 'Will be skipped' : 'Skipped'} counts={plan.skipped} />
       {nameQuestion !== undefined && (
         <NameMatches question={nameQuestion} change={plan.change} onChange={onAnswer} />
       )}
       {canConfirm && <ReasonCountList title="Will be adjusted" counts={plan.adjusted} />}
-      {otherQuestions.length > 0 && (
-        <Section title="How the file is read">
-          <CardList>
-            {otherQuestions.map((question) => (
-              <ListRow
-                key={question.kind}
-                {...describeQuestion(question, formatter).summary}
-                onPress={() => onOpenQuestion(question.kind)}
-              />
-            ))}
-          </CardList>
-        </Section>
-      )}
+      {renderQuestions('How the file is read', readingQuestions)}
     </Screen>
   );
 }

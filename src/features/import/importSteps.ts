@@ -1,3 +1,4 @@
+import type { ImportedFile } from '../../domain/import/importedJournal';
 import type { ImportAnswers, QuestionKind } from '../../domain/import/questions';
 import { PassphraseRequiredError, WrongPassphraseError } from '../../formats/backup/backupErrors';
 import { readFileContent, type FileContent } from '../../formats/fileContent';
@@ -34,6 +35,8 @@ interface PlanRequest {
   answers?: ImportAnswers;
   questionHistory?: QuestionKind[];
   passphrase?: string;
+  /** The result of an earlier parse, if no answer can change it. */
+  parsedFile?: ImportedFile;
   onProgress: ProgressListener;
 }
 
@@ -41,14 +44,14 @@ interface PlanRequest {
 export async function planFile(
   store: Store,
   file: OpenedFile,
-  { answers = {}, questionHistory = [], passphrase, onProgress }: PlanRequest,
+  { answers = {}, questionHistory = [], passphrase, parsedFile, onProgress }: PlanRequest,
 ): Promise<PlannedStep> {
   const { nowMs, timeZone } = store.getState();
   // Compared with decryption, the time for planning a restore is negligible.
   const planWeight = passphrase === undefined ? 1 : 0;
   const [onParseProgress, onPlanProgress] = splitProgress(onProgress, 1, planWeight);
   const options = { nowMs, timeZone, answers, passphrase, onProgress: onParseProgress };
-  const request = { file: await parseFile(file.content, options), answers };
+  const request = { file: parsedFile ?? (await parseFile(file.content, options)), answers };
   const preview = await createImportPreview(store, request, onPlanProgress);
   const openQuestion = preview.plan.questions.find(({ isOpen }) => isOpen);
   return {

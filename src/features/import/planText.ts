@@ -1,4 +1,5 @@
 import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
+import { isDifferenceQuestion } from '../../domain/import/questions';
 import type { DateRange } from '../../domain/time/dateRange';
 import type { Formatter } from '../../locale/formatter';
 
@@ -7,29 +8,31 @@ const VERBS = {
   restore: { imperative: 'Restore', past: 'Restored' },
 };
 
-/** Returns the phrases for what `plan` writes. A backup can hold settings and nothing else. */
-function listAdditions({ newCounts, change }: ImportPlan, { formatCount }: Formatter): string[] {
-  const { experiences, ingestions, moodEntries } = newCounts;
-  const phrases = [];
-  if (experiences > 0) {
-    phrases.push(formatCount(experiences, 'experience'));
-  }
-  if (ingestions > 0) {
-    phrases.push(formatCount(ingestions, 'ingestion'));
-  }
-  if (moodEntries > 0) {
-    phrases.push(formatCount(moodEntries, 'mood entry', 'mood entries'));
-  }
-  if (phrases.length > 0) {
-    return phrases;
-  }
-  const substanceCount = change.savedRecords.customSubstances.length;
-  return [substanceCount > 0 ? formatCount(substanceCount, 'custom substance') : 'settings'];
+/** `a, b and c`. */
+export function joinPhrases(phrases: readonly string[]): string {
+  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
 }
 
-/** `Import 212 experiences`. */
+function listNewEntries({ newCounts }: ImportPlan, { formatCount }: Formatter): string[] {
+  const { experiences, ingestions, moodEntries } = newCounts;
+  return [
+    experiences > 0 && formatCount(experiences, 'experience'),
+    ingestions > 0 && formatCount(ingestions, 'ingestion'),
+    moodEntries > 0 && formatCount(moodEntries, 'mood entry', 'mood entries'),
+  ].filter((phrase) => phrase !== false);
+}
+
+function altersStoredItems({ questions }: ImportPlan): boolean {
+  return questions
+    .filter(isDifferenceQuestion)
+    .flatMap(({ differences }) => differences)
+    .some(({ kind, choice }) => kind !== 'deletions' && choice !== 'stored');
+}
+
+/** `Import 212 experiences`. A count would hide that something stored is changed too. */
 export function getConfirmLabel(plan: ImportPlan, formatter: Formatter): string {
-  return `${VERBS[plan.kind].imperative} ${listAdditions(plan, formatter)[0]}`;
+  const [phrase = 'these changes'] = altersStoredItems(plan) ? [] : listNewEntries(plan, formatter);
+  return `${VERBS[plan.kind].imperative} ${phrase}`;
 }
 
 /** `Added 212 experiences, 486 ingestions and 3 mood entries`. */
@@ -37,15 +40,19 @@ export function describeResult(plan: ImportPlan, formatter: Formatter): string {
   if (!hasChanges(plan)) {
     return 'Nothing new was added';
   }
-  const phrases = listAdditions(plan, formatter);
-  const list = [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
-  return `${VERBS[plan.kind].past} ${list}`;
+  const phrases = listNewEntries(plan, formatter);
+  return phrases.length === 0
+    ? 'Journal updated'
+    : `${VERBS[plan.kind].past} ${joinPhrases(phrases)}`;
 }
 
 /** Returns the reason why `plan` adds nothing. */
 export function describeEmptyPlan({ questions, skipped }: ImportPlan): string {
   if (questions.some(({ kind }) => kind === 'moodLevels')) {
     return 'Choose mood levels to import these days.';
+  }
+  if (questions.some(isDifferenceQuestion)) {
+    return 'Your journal stays as it is, unless you choose otherwise above.';
   }
   return skipped.length > 0
     ? 'Every entry in this file is skipped.'

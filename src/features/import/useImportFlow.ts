@@ -91,7 +91,8 @@ export function useImportFlow(onImported: (plan: ImportPlan) => void): ImportFlo
       runTransition(() => {
         setActivity(file.byteCount < MIN_PROGRESS_BYTE_COUNT ? null : 'reading');
         const answers = { ...preview.answers, ...toAnswers(answeredQuestion) };
-        return planFile(store, file, { answers, questionHistory, onProgress });
+        const parsedFile = 'backup' in preview.file ? preview.file : undefined;
+        return planFile(store, file, { answers, questionHistory, parsedFile, onProgress });
       }),
 
     confirmImport: (preview) =>

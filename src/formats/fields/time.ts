@@ -74,7 +74,7 @@ export function parseTimeOnDate(
     return null;
   }
   const timeMs = toInstantMs(date, clockTime, timeZone) + clockTime.second * 1000;
-  return /\d/.test(offsetText) ? { timeMs, timeZone } : { timeMs };
+  return /\d/.test(offsetText) ? { timeMs, timeZone } : { timeMs, isFloating: offsetText === '' };
 }
 
 /** Parses an unambiguous date with a time of day, as `parseTimeOnDate` reads it. */

@@ -96,7 +96,7 @@ function readRoute(text: string): { route: Route | null; adjustment?: Adjustment
 function parseIngestion(
   entry: DoseEntry,
   row: SheetRow,
-  { timeMs, timeZone, adjustment: timeAdjustment }: RowTime,
+  { timeMs, timeZone, isFloating, adjustment: timeAdjustment }: RowTime,
   context: RowContext,
 ): ParseResult<AdjustedIngestion> {
   if (findTimeLimitViolation(timeMs, context.nowMs) === 'futureRecord') {
@@ -133,6 +133,7 @@ function parseIngestion(
     route,
     timeMs,
     timeZone,
+    isFloating,
     note: joinParagraphs([
       row.getText('note'),
       ...adjustments.map(({ noteText }) => noteText),

@@ -107,7 +107,11 @@ export function parseRowTime(
   }
   const { text, adjustment } = result.value;
   const time = parseTimeOnDate(date, text, timeZone ?? defaultZone);
-  return time === null
-    ? { error: `${quoteValue(text)} isn’t a time of day.` }
-    : { value: { timeMs: time.timeMs, timeZone: time.timeZone ?? timeZone, adjustment } };
+  if (time === null) {
+    return { error: `${quoteValue(text)} isn’t a time of day.` };
+  }
+  const isFloating = time.isFloating && timeZone === undefined;
+  return {
+    value: { timeMs: time.timeMs, timeZone: time.timeZone ?? timeZone, isFloating, adjustment },
+  };
 }

@@ -10,6 +10,7 @@ import { Column } from '../../../ui/layout';
 import { Screen } from '../../../ui/screen/Screen';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { DifferenceChoices } from '../differences/DifferenceChoices';
 import { ColumnFields } from './ColumnFields';
 import { DoseUnits, MoodLevels, UnreadableRows } from './itemQuestions';
 import { describeQuestion } from './questionText';
@@ -49,6 +50,11 @@ function renderChoices(
       return <UncertainNames question={question} onChange={onChange} />;
     case 'moodLevels':
       return <MoodLevels question={question} onChange={onChange} />;
+    case 'conflicts':
+    case 'removals':
+    case 'changes':
+    case 'deletions':
+      return <DifferenceChoices question={question} onChange={onChange} />;
   }
 }
 

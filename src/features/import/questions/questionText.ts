@@ -1,20 +1,14 @@
 import type { DateFieldOrder, ImportQuestion } from '../../../domain/import/questions';
 import { pluralize } from '../../../lib/text/transformText';
 import type { Formatter } from '../../../locale/formatter';
+import { describeDifferences } from '../differences/differenceText';
+import type { QuestionText } from './questionProps';
 
 export const DATE_ORDER_LABELS: Record<DateFieldOrder, string> = {
   dayFirst: 'Day first',
   monthFirst: 'Month first',
   yearFirst: 'Year first',
 };
-
-interface QuestionText {
-  title: string;
-  message: string;
-  submitLabel?: string;
-  /** The preview's row for the question. */
-  summary: { label: string; value?: string };
-}
 
 function describeChosenCount(values: readonly unknown[], { formatInteger }: Formatter): string {
   const chosenCount = values.filter((value) => value !== null).length;
@@ -111,5 +105,10 @@ export function describeQuestion(question: ImportQuestion, formatter: Formatter)
           ),
         },
       };
+    case 'conflicts':
+    case 'removals':
+    case 'changes':
+    case 'deletions':
+      return describeDifferences(question, formatter);
   }
 }

@@ -1,0 +1,104 @@
+import memoizeOne from 'memoize-one';
+import { memoize } from '../../lib/memoize';
+import { upsertById } from '../journal/formSave';
+import type { CollectionName, JournalChange, JournalRecords } from '../journal/journal';
+import { findExperience, type JournalSnapshot } from '../journal/snapshot';
+import type { RevisionLog, RevisionShard } from '../schemas/revisionLog';
+import { createOriginReader, findLostOrigin } from './fingerprints';
+import { getItemKey, hasSameContent, indexByKey, listItems, type Item } from './items';
+import {
+  createRevision,
+  getShardId,
+  indexLogs,
+  isLoggedFromCreation,
+  joinRevisions,
+  listRevisions,
+  updateShards,
+} from './revisionLogs';
+
+/** Returns the stored records that `change` replaces or deletes. */
+function listReplacedRecords(
+  journal: JournalSnapshot,
+  { savedRecords = {}, deletedIds = {} }: JournalChange,
+): JournalRecords {
+  const listIds = (name: CollectionName): string[] =>
+    (savedRecords[name] ?? []).map(({ id }) => id).concat(deletedIds[name] ?? []);
+
+  function filterRecords<Stored extends { id: string }>(
+    name: CollectionName,
+    records: readonly Stored[],
+  ): Stored[] {
+    const ids = new Set(listIds(name));
+    return ids.size === 0 ? [] : records.filter(({ id }) => ids.has(id));
+  }
+
+  return {
+    experiences: listIds('experiences').flatMap((id) => findExperience(journal, id)?.record ?? []),
+    moodEntries: filterRecords('moodEntries', journal.moodEntries),
+    customSubstances: filterRecords('customSubstances', journal.customSubstances),
+    substancePreferences: filterRecords('substancePreferences', journal.substancePreferences),
+    goals: filterRecords('goals', journal.goals),
+    pins: filterRecords('pins', journal.pins),
+    revisionShards: [],
+  };
+}
+
+/** Indexes a shard on its first use, so that a save reads only those of its own items. */
+function createLogLookup(
+  shards: readonly RevisionShard[],
+): (item: Item) => RevisionLog | undefined {
+  const indexShard = memoize((shardId: string) =>
+    indexLogs(shards.filter(({ id }) => id === shardId)),
+  );
+  return (item) =>
+    shards.length === 0 ? undefined : indexShard(getShardId(item)).get(getItemKey(item));
+}
+
+/**
+ * Returns `change` with a new revision for each item that it edits, deletes or brings back, unless
+ * it already has one from a merge.
+ */
+export function recordRevisions(
+  change: JournalChange,
+  journal: JournalSnapshot,
+  createId: () => string,
+): JournalChange {
+  const { savedRecords = {}, settings } = change;
+  const itemsBefore = indexByKey(
+    listItems({ ...listReplacedRecords(journal, change), settings: settings && journal.settings }),
+  );
+  const itemsAfter = indexByKey(listItems({ ...savedRecords, settings }));
+  const { revisionShards: mergedShards = [] } = savedRecords;
+  const shards = mergedShards.reduce(upsertById, journal.revisionShards);
+  const findStoredLog = createLogLookup(journal.revisionShards);
+  const findLog = createLogLookup(shards);
+  const getRevision = memoizeOne(() => createRevision(createId));
+  const readOrigin = createOriginReader();
+
+  function listNewLogs([key, item]: [string, Item]): RevisionLog[] {
+    const before = itemsBefore.get(key);
+    const after = itemsAfter.get(key);
+    if (hasSameContent(before, after)) {
+      return [];
+    }
+    const log = findLog(item);
+    const isFirstRevision =
+      before === undefined && log === undefined && !isLoggedFromCreation(item);
+    if (isFirstRevision || log?.revisions.at(-1) !== findStoredLog(item)?.revisions.at(-1)) {
+      return [];
+    }
+    return [
+      {
+        kind: item.kind,
+        id: item.id,
+        revisions: joinRevisions(listRevisions(before, log), [getRevision()]),
+        isDeleted: after === undefined || undefined,
+        origin: log?.origin ?? findLostOrigin(before, after, readOrigin),
+      },
+    ];
+  }
+
+  const newLogs = [...new Map([...itemsBefore, ...itemsAfter])].flatMap(listNewLogs);
+  const revisionShards = updateShards(shards, newLogs).reduce(upsertById, mergedShards);
+  return { ...change, savedRecords: { ...savedRecords, revisionShards } };
+}
