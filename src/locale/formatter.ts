@@ -88,8 +88,13 @@ export function createFormatter(options: FormatOptions): Formatter {
     groupingSeparator,
   } = options;
 
+  // A list row formats its date in several styles, and dayjs is slow without a JIT.
+  const getDateFormatter = memoize((style: DateStyle) =>
+    memoize((date: LocalDate) => dayjs(date).format(DATE_PATTERNS[dateOrder][style])),
+  );
+
   function formatDate(date: LocalDate, style: DateStyle): string {
-    return dayjs(date).format(DATE_PATTERNS[dateOrder][style]);
+    return getDateFormatter(style)(date);
   }
 
   function formatRelativeDate(date: LocalDate, today: LocalDate): string {

@@ -4,6 +4,11 @@ import type { SubstanceKey } from '../schemas/substanceRef';
 
 /** Returns the substances that have an ingestion, the most recently logged first. */
 export const getLoggedKeys = memoizeOne(
-  (loggedDays: readonly LoggedDay[]): ReadonlySet<SubstanceKey> =>
-    new Set(loggedDays.toReversed().flatMap(({ substanceKeys }) => substanceKeys)),
+  (loggedDays: readonly LoggedDay[]): ReadonlySet<SubstanceKey> => {
+    const loggedKeys = new Set<SubstanceKey>();
+    for (const { substanceKeys } of loggedDays.toReversed()) {
+      substanceKeys.forEach((key) => loggedKeys.add(key));
+    }
+    return loggedKeys;
+  },
 );

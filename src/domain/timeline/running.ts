@@ -1,12 +1,14 @@
 import memoizeOne from 'memoize-one';
+import { memoize } from '../../lib/memoize';
 import type { DatedExperience, DatedIngestion } from '../journal/datedRecords';
 import { listExperiencesOf, type JournalSnapshot } from '../journal/snapshot';
 import { listIngestionsBetween } from '../journal/sortedRecords';
+import type { Route } from '../schemas/route';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { isReferenceSubstance, type Substance } from '../substances/substance';
 import { DAY_MS } from '../time/durations';
 import { getTimelineStatus } from './phase';
-import { createRouteTimeline, getTimeline, toRangeMs } from './timeline';
+import { createRouteTimeline, createTimeline, getTimeline, toRangeMs } from './timeline';
 
 const RUNNING_DURATION_WITHOUT_TIMELINE_MS = DAY_MS;
 const MAX_FEATURED_COUNT = 3;
@@ -26,12 +28,25 @@ const getLongestDurationMs = memoizeOne((catalog: SubstanceCatalog): number =>
   ),
 );
 
+/** Memoized, because each save and each minute test several days of ingestions. */
+const getRunningDurationMs = memoize(
+  (substance: Substance) =>
+    memoize(
+      (route: Route) =>
+        createTimeline(0, substance, route)?.latestEndMs ?? RUNNING_DURATION_WITHOUT_TIMELINE_MS,
+    ),
+  new WeakMap(),
+);
+
 /** Returns the instant until which the ingestion keeps its experience running. */
-export function getRunningEndMs(ingestion: DatedIngestion, catalog: SubstanceCatalog): number {
-  return (
-    getTimeline(ingestion, catalog)?.latestEndMs ??
-    ingestion.timeMs + RUNNING_DURATION_WITHOUT_TIMELINE_MS
-  );
+export function getRunningEndMs(
+  { record, substanceKey, timeMs }: DatedIngestion,
+  catalog: SubstanceCatalog,
+): number {
+  const substance = catalog.get(substanceKey);
+  return substance === undefined
+    ? timeMs + RUNNING_DURATION_WITHOUT_TIMELINE_MS
+    : timeMs + getRunningDurationMs(substance)(record.route);
 }
 
 /** Returns true if none of `ingestions` is running or upcoming. */

@@ -1,8 +1,9 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { DurationRange } from '../schemas/durationRange';
 import type { RouteInfo } from '../schemas/reference';
+import type { Route } from '../schemas/route';
 import type { SubstanceCatalog } from '../substances/catalog';
-import { findRouteInfo } from '../substances/substance';
+import { findRouteInfo, type Substance } from '../substances/substance';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 
 /** The instants at which the phases end. The level there is 0, 1, 1 and 0. */
@@ -70,22 +71,27 @@ function createCurve(
   if (onset === null || comeup === null || peak === null || offset === null) {
     return null;
   }
+  const onsetMs = toRangeMs(onset);
+  const comeupMs = toRangeMs(comeup);
+  const peakMs = toRangeMs(peak);
+  const offsetMs = toRangeMs(offset);
+  const totalMs = total && toRangeMs(total);
   const getPoints = (bound: keyof RangeMs): CurvePoints => {
-    const onsetEndMs = startMs + toRangeMs(onset)[bound];
-    const comeupEndMs = onsetEndMs + toRangeMs(comeup)[bound];
-    const peakMs = toRangeMs(peak)[bound];
-    const peakAndOffsetMs = peakMs + toRangeMs(offset)[bound];
+    const onsetEndMs = startMs + onsetMs[bound];
+    const comeupEndMs = onsetEndMs + comeupMs[bound];
+    const peakAndOffsetMs = peakMs[bound] + offsetMs[bound];
     const offsetEndMs =
-      curveFit === 'fittedToTotal' && total !== null
-        ? startMs + toRangeMs(total)[bound]
+      curveFit === 'fittedToTotal' && totalMs !== null
+        ? startMs + totalMs[bound]
         : comeupEndMs + peakAndOffsetMs;
     const scaleFactor = (offsetEndMs - comeupEndMs) / peakAndOffsetMs;
-    return { onsetEndMs, comeupEndMs, peakEndMs: comeupEndMs + peakMs * scaleFactor, offsetEndMs };
+    const peakEndMs = comeupEndMs + peakMs[bound] * scaleFactor;
+    return { onsetEndMs, comeupEndMs, peakEndMs, offsetEndMs };
   };
   const earliest = getPoints('min');
   const typical = getPoints('midpoint');
   const latest = getPoints('max');
-  const totalEndMs = total === null ? startMs : startMs + toRangeMs(total).max;
+  const totalEndMs = totalMs === null ? startMs : startMs + totalMs.max;
   return {
     kind: 'curve',
     earliest,
@@ -108,13 +114,20 @@ export function createOwnTimeline(startMs: number, totalDuration: DurationRange)
 }
 
 /** Returns null where there is no timeline data. */
+export function createTimeline(
+  startMs: number,
+  substance: Substance | undefined,
+  route: Route,
+): Timeline | null {
+  const routeInfo = findRouteInfo(substance, route);
+  const referenceTimeline = routeInfo && createRouteTimeline(startMs, routeInfo);
+  const ownDuration = substance?.totalDuration ?? null;
+  return referenceTimeline ?? (ownDuration && createOwnTimeline(startMs, ownDuration));
+}
+
 export function getTimeline(
   { record, substanceKey, timeMs }: DatedIngestion,
   catalog: SubstanceCatalog,
 ): Timeline | null {
-  const substance = catalog.get(substanceKey);
-  const routeInfo = findRouteInfo(substance, record.route);
-  const referenceTimeline = routeInfo && createRouteTimeline(timeMs, routeInfo);
-  const ownDuration = substance?.totalDuration ?? null;
-  return referenceTimeline ?? (ownDuration && createOwnTimeline(timeMs, ownDuration));
+  return createTimeline(timeMs, catalog.get(substanceKey), record.route);
 }
