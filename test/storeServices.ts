@@ -37,7 +37,7 @@ export function startExperience(store, ingestion) {
 /** Returns each row of Journal as its kind, date and doses: `log 2027-01-08: 50 95`. */
 export function listEntryDoses(store) {
   const { journal } = store.getState();
-  return listJournalEntries(journal.experiences).map((entry) => {
+  return listJournalEntries(journal).map((entry) => {
     const [kind, ingestions] = isExperience(entry)
       ? ['experience', entry.ingestions]
       : ['log', listDailyLogIngestions(journal, entry.startDate)];

@@ -148,7 +148,7 @@ describe('a year of 24 quick entries a day', () => {
 
   test('shows one log a day, with that day’s totals', () => {
     const formatter = buildFormatter();
-    const totals = listJournalEntries(journal.experiences).map(({ startDate }) =>
+    const totals = listJournalEntries(journal).map(({ startDate }) =>
       listTotalLabels(listDailyLogIngestions(journal, startDate), journal, formatter).map(
         ({ text }) => text,
       ),

@@ -86,7 +86,7 @@ async function listCsvDates(history, period) {
 }
 
 async function listUseDatesByView(history) {
-  const journalDates = listJournalEntries(history.experiences).flatMap((entry) =>
+  const journalDates = listJournalEntries(history).flatMap((entry) =>
     isExperience(entry) ? entry.ingestions.map(({ date }) => date) : entry.startDate,
   );
   const months = ['2026-12-01', '2027-01-01'].map((monthStart) =>

@@ -1,24 +1,10 @@
 import { mergeSortedArrays } from '../../lib/arrays/sortedArray';
-import { memoize } from '../../lib/memoize';
-import type { LocalDate } from '../time/localDate';
 import type { DatedExperience, DatedIngestion } from './datedRecords';
+import { getDailyLog, type DailyLog } from './loggedDays';
 import { findExperience, type JournalSnapshot } from './snapshot';
-
-/** Identifies the log of one day. `listDailyLogIngestions` returns its content. */
-interface DailyLog {
-  startDate: LocalDate;
-}
 
 /** One row of Journal, Calendar or a search. */
 export type JournalEntry = DatedExperience | DailyLog;
-
-/** Returns the same object for the same date, so that entries compare by identity. */
-const getDailyLog = memoize((startDate: LocalDate): DailyLog => ({ startDate }));
-
-const listRecordDates = memoize(
-  ({ ingestions }: DatedExperience) => [...new Set(ingestions.map(({ date }) => date))],
-  new WeakMap(),
-);
 
 export function isExperience(entry: JournalEntry): entry is DatedExperience {
   return 'record' in entry;
@@ -28,20 +14,15 @@ export function getEntryKey(entry: JournalEntry): string {
   return isExperience(entry) ? entry.record.id : entry.startDate;
 }
 
-/** Returns the entries of `records`, both newest first. A day's log follows its experiences. */
-export function listJournalEntries(records: readonly DatedExperience[]): JournalEntry[] {
-  const experiences: DatedExperience[] = [];
-  const logDates = new Set<LocalDate>();
-  for (const stored of records) {
-    if (stored.record.kind === 'dailyLog') {
-      listRecordDates(stored).forEach((date) => logDates.add(date));
-    } else {
-      experiences.push(stored);
-    }
-  }
+/** Newest first. A day's log follows its experiences. */
+export function listJournalEntries({
+  experiences,
+  loggedDays,
+}: Pick<JournalSnapshot, 'experiences' | 'loggedDays'>): JournalEntry[] {
+  const dailyLogs = loggedDays.map(({ dailyLog }) => dailyLog).filter((log) => log !== null);
   return mergeSortedArrays<JournalEntry>(
-    experiences,
-    [...logDates].sort().reverse().map(getDailyLog),
+    experiences.filter(({ record }) => record.kind !== 'dailyLog'),
+    dailyLogs.reverse(),
     (experience, dailyLog) => experience.startDate >= dailyLog.startDate,
   );
 }

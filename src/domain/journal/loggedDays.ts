@@ -1,4 +1,5 @@
 import { findPartitionIndex } from '../../lib/arrays/sortedArray';
+import { memoize } from '../../lib/memoize';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { DateRange } from '../time/dateRange';
 import { toEpochDay, type LocalDate } from '../time/localDate';
@@ -7,22 +8,36 @@ import { listIngestionsOnDates } from './sortedRecords';
 
 export type SubstancePredicate = (substanceKey: SubstanceKey) => boolean;
 
+/** Identifies the log of one day. `listDailyLogIngestions` returns its content. */
+export interface DailyLog {
+  startDate: LocalDate;
+}
+
 /** A date with at least one ingestion. */
 export interface LoggedDay {
   date: LocalDate;
   epochDay: number;
   substanceKeys: SubstanceKey[];
+  /** Null if all of its ingestions belong to experiences. */
+  dailyLog: DailyLog | null;
 }
+
+/** Returns the same object for the same date, so that logs compare by identity. */
+export const getDailyLog = memoize((startDate: LocalDate): DailyLog => ({ startDate }));
 
 /** Oldest first. */
 function listLoggedDays(ingestions: readonly DatedIngestion[]): LoggedDay[] {
   const daysByDate = new Map<LocalDate, LoggedDay>();
-  ingestions.forEach(({ date, substanceKey }) => {
-    const day = daysByDate.get(date);
+  ingestions.forEach(({ date, substanceKey, isInDailyLog }) => {
+    let day = daysByDate.get(date);
     if (day === undefined) {
-      daysByDate.set(date, { date, epochDay: toEpochDay(date), substanceKeys: [substanceKey] });
+      day = { date, epochDay: toEpochDay(date), substanceKeys: [substanceKey], dailyLog: null };
+      daysByDate.set(date, day);
     } else if (!day.substanceKeys.includes(substanceKey)) {
       day.substanceKeys.push(substanceKey);
+    }
+    if (isInDailyLog) {
+      day.dailyLog ??= getDailyLog(date);
     }
   });
   return [...daysByDate.values()].sort((first, second) => first.epochDay - second.epochDay);

@@ -20,14 +20,13 @@ export function FilteredEntries({
   onReset,
 }: FilteredEntriesProps): ReactNode {
   const formatter = useFormatter();
-  const experiences = useStoreState((state) => state.journal.experiences);
-  const catalog = useStoreState((state) => state.journal.catalog);
+  const journal = useStoreState((state) => state.journal);
   const results = useMemo(() => {
-    const candidates = isFavoritesOnly
-      ? experiences.filter(({ record }) => record.isFavorite)
-      : experiences;
-    return searchJournal({ experiences: candidates, catalog }, formatter, query);
-  }, [experiences, catalog, formatter, query, isFavoritesOnly]);
+    const matches = searchJournal(journal, formatter, query);
+    return isFavoritesOnly
+      ? matches.filter((entry) => isExperience(entry) && entry.record.isFavorite)
+      : matches;
+  }, [journal, formatter, query, isFavoritesOnly]);
 
   if (results.length === 0) {
     return (

@@ -34,13 +34,14 @@ function useStableArray<Item>(items: readonly Item[]): readonly Item[] {
 /** The unfiltered Journal: the streak and what is running, above all other experiences. */
 export function JournalOverview(): ReactNode {
   const experiences = useStoreState((state) => state.journal.experiences);
+  const loggedDays = useStoreState((state) => state.journal.loggedDays);
   const runningExperiences = useStoreState(
     useShallow(({ journal, nowMs }) => listFeaturedExperiences(journal, nowMs)),
   );
   const otherEntries = useStableArray(
     useMemo(
-      () => excludeEntries(listJournalEntries(experiences), runningExperiences),
-      [experiences, runningExperiences],
+      () => excludeEntries(listJournalEntries({ experiences, loggedDays }), runningExperiences),
+      [experiences, loggedDays, runningExperiences],
     ),
   );
 

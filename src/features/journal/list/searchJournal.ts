@@ -9,6 +9,7 @@ import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { SubstanceCatalog } from '../../../domain/substances/catalog';
 import { findMatchingKeys } from '../../../domain/substances/search';
+import { getTermIndex } from '../../../domain/substances/searchText';
 import { groupBy } from '../../../lib/arrays/groupBy';
 import { memoize } from '../../../lib/memoize';
 import { foldText } from '../../../lib/text/foldText';
@@ -22,8 +23,6 @@ interface SearchDocument {
   text: string;
   substanceKeys: SubstanceKey[];
 }
-
-type SearchSource = Pick<JournalSnapshot, 'experiences' | 'catalog'>;
 
 interface IndexedEntry {
   entry: JournalEntry;
@@ -78,7 +77,7 @@ function listDocuments(
 
 interface SearchIndex {
   getDocuments: (stored: DatedExperience) => SearchDocument[];
-  listIndexedEntries: (records: readonly DatedExperience[]) => IndexedEntry[];
+  listIndexedEntries: (journal: JournalSnapshot) => IndexedEntry[];
 }
 
 /** The text has names and dates, so it is valid for one catalog and formatter. */
@@ -88,9 +87,10 @@ const getSearchIndex = memoizeOne(
       (stored: DatedExperience) => listDocuments(stored, catalog, formatter),
       new WeakMap(),
     );
-    const listIndexedEntries = memoize((records: readonly DatedExperience[]) => {
-      const documentsByKey = groupBy(records.flatMap(getDocuments), ({ entryKey }) => entryKey);
-      return listJournalEntries(records).map((entry) => ({
+    const listIndexedEntries = memoize((journal: JournalSnapshot) => {
+      const documents = journal.experiences.flatMap(getDocuments);
+      const documentsByKey = groupBy(documents, ({ entryKey }) => entryKey);
+      return listJournalEntries(journal).map((entry) => ({
         entry,
         documents: documentsByKey.get(getEntryKey(entry)) ?? [],
       }));
@@ -99,13 +99,14 @@ const getSearchIndex = memoizeOne(
   },
 );
 
-export async function prepareSearch(
-  { experiences, catalog }: SearchSource,
-  formatter: Formatter,
-): Promise<void> {
+export async function prepareSearch(journal: JournalSnapshot, formatter: Formatter): Promise<void> {
+  const { experiences, catalog } = journal;
   const { getDocuments, listIndexedEntries } = getSearchIndex(catalog, formatter);
+  await cacheSearchTexts([...catalog.values()], (substance) =>
+    getTermIndex(substance, substance.name),
+  );
   await cacheSearchTexts(experiences, getDocuments);
-  listIndexedEntries(experiences);
+  listIndexedEntries(journal);
 }
 
 function createMatcher(catalog: SubstanceCatalog, term: string): (item: IndexedEntry) => boolean {
@@ -119,11 +120,15 @@ function createMatcher(catalog: SubstanceCatalog, term: string): (item: IndexedE
 
 /** Searches titles, dates, notes, substance names and aliases. */
 export function searchJournal(
-  { experiences, catalog }: SearchSource,
+  journal: JournalSnapshot,
   formatter: Formatter,
   query: string,
 ): JournalEntry[] {
-  const items = getSearchIndex(catalog, formatter).listIndexedEntries(experiences);
+  if (query === '') {
+    return listJournalEntries(journal);
+  }
+  const { catalog } = journal;
+  const items = getSearchIndex(catalog, formatter).listIndexedEntries(journal);
   return searchItems(items, query, (term) => createMatcher(catalog, term)).map(
     ({ entry }) => entry,
   );
