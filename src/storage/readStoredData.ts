@@ -13,8 +13,9 @@ import { appLockSchema, type AppLock } from '../domain/schemas/appLock';
 import { draftsSchema, type Draft } from '../domain/schemas/drafts';
 import { settingsSchema, type Settings } from '../domain/schemas/settings';
 import { REFERENCE } from '../domain/substances/reference';
+import { splitIntoBatches } from '../lib/arrays/splitIntoBatches';
 import type { StorageService } from '../services/services';
-import { readValue, readValues, type StorageEntry } from './batches';
+import { MAX_KEYS_PER_CALL, readValue, readValues, type StorageEntry } from './batches';
 import { readIndex } from './indexes';
 import {
   APP_LOCK_KEYS,
@@ -55,6 +56,7 @@ interface StorageStatus {
 interface ReadContext extends StorageStatus {
   storage: StorageService;
   storedKeys: readonly string[];
+  resolveKey: (recordKey: string) => string;
   version: number;
   unreadableKeys: string[];
 }
@@ -92,6 +94,25 @@ function migrateEntry(
   return migratedJson;
 }
 
+async function readRecordBatch<Name extends CollectionName>(
+  context: ReadContext,
+  name: Name,
+  keys: readonly string[],
+): Promise<RecordTypes[Name][]> {
+  const texts = await readValues(context.storage, keys.map(context.resolveKey));
+  const records: RecordTypes[Name][] = [];
+  keys.forEach((key, keyIndex) => {
+    const json = migrateEntry(context, name, key, texts[keyIndex] ?? null);
+    const record = RECORD_SCHEMAS[name].safeParse(json).data;
+    if (record !== undefined && getRecordKey(name, record.id) === key) {
+      records.push(record);
+    } else {
+      context.unreadableKeys.push(key);
+    }
+  });
+  return records;
+}
+
 async function readRecords<Name extends CollectionName>(
   context: ReadContext,
   name: Name,
@@ -105,19 +126,10 @@ async function readRecords<Name extends CollectionName>(
   context.pendingEntries = context.pendingEntries.concat(repairedEntries);
   context.orphanKeys = context.orphanKeys.concat(orphanKeys);
 
+  // All batches are requested at once, so that storage reads one while another is validated.
   const keys = [...index].map((id) => getRecordKey(name, id));
-  const texts = await readValues(context.storage, keys.map(createKeyResolver(context.storedKeys)));
-  const records: RecordTypes[Name][] = [];
-  keys.forEach((key, keyIndex) => {
-    const json = migrateEntry(context, name, key, texts[keyIndex] ?? null);
-    const record = RECORD_SCHEMAS[name].safeParse(json).data;
-    if (record !== undefined && getRecordKey(name, record.id) === key) {
-      records.push(record);
-    } else {
-      context.unreadableKeys.push(key);
-    }
-  });
-  return records;
+  const batches = splitIntoBatches(keys, MAX_KEYS_PER_CALL);
+  return (await Promise.all(batches.map((batch) => readRecordBatch(context, name, batch)))).flat();
 }
 
 async function readSettings(context: ReadContext): Promise<Settings> {
@@ -191,6 +203,7 @@ export async function readStoredData(
   const context: ReadContext = {
     storage,
     storedKeys,
+    resolveKey: createKeyResolver(storedKeys),
     // A migration can change the meaning of a current record, so it needs a readable version.
     version: storedVersion ?? SCHEMA_VERSION,
     indexes: new Map(),
