@@ -38,10 +38,8 @@ test.each([
 
 test('stores an ingestion once when it is submitted twice', async () => {
   const { store, services } = await openTestStore();
-  await Promise.allSettled([
-    startExperience(store, firstIngestion),
-    startExperience(store, firstIngestion),
-  ]);
+  const ingestion = { ...firstIngestion, id: store.createId() };
+  await Promise.allSettled([startExperience(store, ingestion), startExperience(store, ingestion)]);
   expect(await readDoses(services)).toEqual([[60]]);
 });
 

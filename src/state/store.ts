@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import { recordRevisions } from '../domain/revisions/recordRevisions';
-import type { Experience } from '../domain/schemas/experience';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { replayRemovals } from '../domain/substances/replayRemovals';
 import { toIsoInstant } from '../domain/time/localTime';
@@ -48,6 +47,7 @@ export interface Store extends StoreApi<StoreState> {
   ): Promise<void>;
   /** A write that is requested during the deletion rejects, since it can hold deleted content. */
   deleteAllData(onProgress?: ProgressListener): Promise<void>;
+  /** Searches the journal only if an experience has been written since `createId` returned the ID. */
   hasIngestion(ingestionId: string): boolean;
   refreshDeviceState(): void;
   createId(): string;
@@ -60,20 +60,19 @@ export async function openStore(services: StoreServices): Promise<Store> {
   const stateStore = createStore(() => createInitialState(opened.storedData, services));
   const { getState, setState } = stateStore;
   const runInOrder = pLimit(1);
-  const createId = createIdGenerator(services.random);
   let deletionCount = 0;
   /** Null while the state can differ from storage. */
   let currentRepository: Repository | null = opened.repository;
 
-  /** Every ingestion ID that has been read or written, so that a new one needs no search. */
-  const knownIngestionIds = new Set<string>();
+  const generateId = createIdGenerator(services.random);
+  /** Created since an experience was last written, so that no stored ingestion has one of them. */
+  let unusedIds: string[] = [];
 
-  function addKnownIngestionIds(experiences: readonly Experience[] = []): void {
-    for (const { ingestions } of experiences) {
-      ingestions.forEach(({ id }) => knownIngestionIds.add(id));
-    }
+  function createId(): string {
+    const id = generateId();
+    unusedIds.push(id);
+    return id;
   }
-  addKnownIngestionIds(opened.storedData.journal.experiences);
 
   async function reloadStoredData(): Promise<Repository> {
     const { repository, storedData } = await openRepository(services.storage);
@@ -133,7 +132,9 @@ export async function openStore(services: StoreServices): Promise<Store> {
           journal.substancePreferences,
         );
         const change = recordRevisions(completeChange, journal, createId);
-        addKnownIngestionIds(change.savedRecords?.experiences);
+        if (change.savedRecords?.experiences?.length) {
+          unusedIds = [];
+        }
         await repository.writeChange(change, onProgress);
         setState((state) => ({
           ...applyChangeToState(state, change, services),
@@ -145,7 +146,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
       runInOrder(() => runWithRepository((repository) => eraseData(repository, onProgress))),
 
     hasIngestion: (ingestionId) =>
-      knownIngestionIds.has(ingestionId) &&
+      !unusedIds.includes(ingestionId) &&
       getState().journal.ingestions.some(({ record }) => record.id === ingestionId),
 
     refreshDeviceState: () =>
