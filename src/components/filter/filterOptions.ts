@@ -1,6 +1,7 @@
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import { isSingleSubstance, type SubstanceFilter } from '../../domain/statistics/substanceFilter';
+import { getLoggedKeys } from '../../domain/substances/loggedKeys';
 import { searchItems, type MatchDetails, type SearchItem } from '../../domain/substances/search';
 import { sortByName } from '../../lib/text/sortByName';
 import { formatExclusions } from '../../locale/streakLabels';
@@ -23,7 +24,7 @@ export function getFilterLabel(filter: SubstanceFilter, journal: JournalSnapshot
 /** Returns by name each substance that is logged or selected. */
 export function listFilterSubstances(journal: JournalSnapshot): SearchItem[] {
   const { substanceFilter } = journal.settings;
-  const substanceKeys = new Set(journal.ingestions.map(({ substanceKey }) => substanceKey));
+  const substanceKeys = new Set(getLoggedKeys(journal.loggedDays));
   if (isSingleSubstance(substanceFilter)) {
     substanceKeys.add(substanceFilter);
   }

@@ -33,9 +33,10 @@ export interface DatedExperience {
 }
 
 // Equal keys and dates share one string, so that a comparison or a lookup reads no characters.
-const getSharedSubstanceKey = memoize((kind: SubstanceRef['kind']) =>
-  memoize((id: string) => toSubstanceKey({ kind, id })),
-);
+const SHARED_KEY_GETTERS: Record<SubstanceRef['kind'], (id: string) => SubstanceKey> = {
+  reference: memoize((id) => toSubstanceKey({ kind: 'reference', id })),
+  custom: memoize((id) => toSubstanceKey({ kind: 'custom', id })),
+};
 const getSharedDate = memoize((date: LocalDate) => date);
 
 export function toDatedIngestion(
@@ -44,14 +45,15 @@ export function toDatedIngestion(
   dayStartHour: number,
   isInDailyLog = false,
 ): DatedIngestion {
+  const { substanceRef, time } = record;
   return {
     record,
     experienceId,
     isInDailyLog,
-    substanceKey: getSharedSubstanceKey(record.substanceRef.kind)(record.substanceRef.id),
-    timeMs: Date.parse(record.time),
-    date: getSharedDate(getJournalDate(record.time, dayStartHour)),
-    hour: getStoredHour(record.time),
+    substanceKey: SHARED_KEY_GETTERS[substanceRef.kind](substanceRef.id),
+    timeMs: Date.parse(time),
+    date: getSharedDate(getJournalDate(time, dayStartHour)),
+    hour: getStoredHour(time),
   };
 }
 

@@ -1,4 +1,5 @@
 import { updateSortedArray } from '../../lib/arrays/sortedArray';
+import { PersistentMap } from '../../lib/persistentMap';
 import { compareText } from '../../lib/text/compareText';
 import type { CustomSubstance } from '../schemas/customSubstance';
 import type { Goal } from '../schemas/goal';
@@ -12,6 +13,7 @@ import { getEnclosingRange } from '../time/dateRange';
 import { toDatedExperience, type DatedExperience, type DatedIngestion } from './datedRecords';
 import type { Journal, JournalChange } from './journal';
 import { updateLoggedDays, type LoggedDay } from './loggedDays';
+import { getDateSpan } from './sortedRecords';
 
 /**
  * The immutable in-memory journal, sorted and dated. A field keeps its identity until its records
@@ -20,7 +22,7 @@ import { updateLoggedDays, type LoggedDay } from './loggedDays';
 export interface JournalSnapshot {
   /** Newest first. Includes the records of daily logs, which do not count as experiences. */
   experiences: readonly DatedExperience[];
-  experiencesById: ReadonlyMap<string, DatedExperience>;
+  experiencesById: PersistentMap<string, DatedExperience>;
   /** The ingestions of all experiences, newest first. Some can be in the future. */
   ingestions: readonly DatedIngestion[];
   /** The days of `ingestions`, oldest first. */
@@ -69,19 +71,18 @@ function updateExperiences(
   { experiences, experiencesById, ingestions, loggedDays, settings }: JournalSnapshot,
   { savedRecords, deletedIds }: JournalChange,
 ): Pick<JournalSnapshot, 'experiences' | 'experiencesById' | 'ingestions' | 'loggedDays'> {
-  const changedIds = getChangedIds(savedRecords?.experiences, deletedIds?.experiences);
-  if (changedIds.size === 0) {
-    return { experiences, experiencesById, ingestions, loggedDays };
-  }
-  const removedExperiences = [...changedIds].flatMap((id) => experiencesById.get(id) ?? []);
   const savedExperiences = (savedRecords?.experiences ?? []).map((record) =>
     toDatedExperience(record, settings.dayStartHour),
   );
-  const nextExperiencesById = new Map(experiencesById);
-  removedExperiences.forEach(({ record }) => nextExperiencesById.delete(record.id));
-  savedExperiences.forEach((experience) =>
-    nextExperiencesById.set(experience.record.id, experience),
-  );
+  const changesById = new Map<string, DatedExperience | undefined>();
+  deletedIds?.experiences?.forEach((id) => changesById.set(id, undefined));
+  savedExperiences.forEach((experience) => changesById.set(experience.record.id, experience));
+  if (changesById.size === 0) {
+    return { experiences, experiencesById, ingestions, loggedDays };
+  }
+  const removedExperiences = [...changesById.keys()]
+    .map((id) => experiencesById.get(id))
+    .filter((experience) => experience !== undefined);
   const removedItems = listIngestions(removedExperiences);
   const insertedItems = listIngestions(savedExperiences).reverse();
   const nextIngestions = updateSortedArray(
@@ -89,11 +90,12 @@ function updateExperiences(
     { removedItems, insertedItems },
     (first, second) => second.timeMs - first.timeMs,
   );
-  const changedRange = getEnclosingRange(
-    insertedItems.concat(removedItems).map(({ date }) => date),
-  );
+  const changedRange =
+    ingestions.length === 0
+      ? getDateSpan(nextIngestions)
+      : getEnclosingRange(insertedItems.concat(removedItems).map(({ date }) => date));
   return {
-    experiencesById: nextExperiencesById,
+    experiencesById: experiencesById.withEntries(changesById),
     experiences: updateSortedArray(
       experiences,
       { removedItems: removedExperiences, insertedItems: savedExperiences },
@@ -159,7 +161,7 @@ export function applyChange(snapshot: JournalSnapshot, change: JournalChange): J
 export function createSnapshot({ settings, ...records }: Journal): JournalSnapshot {
   const emptySnapshot: JournalSnapshot = {
     experiences: [],
-    experiencesById: new Map(),
+    experiencesById: new PersistentMap(),
     ingestions: [],
     loggedDays: [],
     moodEntries: [],
