@@ -1,7 +1,6 @@
 import {
   Children,
   createContext,
-  Fragment,
   isValidElement,
   useContext,
   type PropsWithChildren,
@@ -9,6 +8,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from './layout';
+import { InsertionHighlight, useInsertionPredicate } from './motion/insertion';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeContext';
 import { RADII, SPACING, type ColorName } from './theme/tokens';
@@ -40,7 +40,7 @@ export function Card({
   const { colors } = useTheme();
   return (
     <IsInCardContext value>
-      <View style={[styles.card, styles.padded, { backgroundColor: colors[background] }]}>
+      <View style={[styles.card, { backgroundColor: colors[background] }]}>
         {title !== undefined && (
           <Column gap="xxs">
             <Row gap="sm" justify="space-between">
@@ -67,31 +67,19 @@ export function Separator(): ReactNode {
   return <View style={[styles.separator, { backgroundColor: colors.separator }]} />;
 }
 
-/** A card of rows, with a separator between its direct children. */
-export function CardList({ children }: PropsWithChildren): ReactNode {
-  const { colors } = useTheme();
-  const rows = Children.toArray(children).filter(isValidElement);
-  return (
-    <IsInCardContext value>
-      <View style={[styles.card, { backgroundColor: colors.surface }]}>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Separator />}
-            {row}
-          </Fragment>
-        ))}
-      </View>
-    </IsInCardContext>
-  );
-}
-
 interface CardListItemProps extends PropsWithChildren {
   isFirst: boolean;
   isLast: boolean;
+  isInserted?: boolean;
 }
 
-/** One row of a virtualized list. Consecutive items look like a `CardList`. */
-export function CardListItem({ isFirst, isLast, children }: CardListItemProps): ReactNode {
+/** One row of a card. Consecutive items look like one card, also in a virtualized list. */
+export function CardListItem({
+  isFirst,
+  isLast,
+  isInserted = false,
+  children,
+}: CardListItemProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -103,14 +91,36 @@ export function CardListItem({ isFirst, isLast, children }: CardListItemProps): 
       ]}
     >
       {!isFirst && <Separator />}
+      {isInserted && <InsertionHighlight />}
       <IsInCardContext value>{children}</IsInCardContext>
     </View>
   );
 }
 
+/** A card with a row for each direct child. Renders nothing without one. */
+export function CardList({ children }: PropsWithChildren): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  const isInserted = useInsertionPredicate(rows, ({ key }) => key);
+  return (
+    rows.length > 0 && (
+      <View>
+        {rows.map((row, index) => (
+          <CardListItem
+            key={row.key}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            isInserted={isInserted(index)}
+          >
+            {row}
+          </CardListItem>
+        ))}
+      </View>
+    )
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { borderRadius: RADII.card, paddingHorizontal: SPACING.lg },
-  padded: { paddingVertical: SPACING.lg, gap: SPACING.md },
+  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
   separator: { height: 1 },
   item: { paddingHorizontal: SPACING.lg },
   firstItem: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MOOD_LEVELS, type MoodLevel } from '../../domain/schemas/moodEntry';
 import { MOOD_LABELS } from '../../locale/moodLabels';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Row } from '../../ui/layout';
+import { Pulse } from '../../ui/motion/Pulse';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../ui/theme/tokens';
@@ -55,9 +56,12 @@ export function MoodPicker({ optionRole, selectedMood, onSelect }: MoodPickerPro
             onPress={() => onSelect(mood)}
             style={styles.option}
           >
-            <View style={[styles.ring, { borderColor: isSelected ? colors.text : colors.surface }]}>
+            <Pulse
+              trigger={isSelected}
+              style={[styles.ring, { borderColor: isSelected ? colors.text : colors.surface }]}
+            >
               <MoodFace mood={mood} size={46} />
-            </View>
+            </Pulse>
             <LevelLabel label={MOOD_LABELS[mood]} isSelected={isSelected} />
           </Touchable>
         );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useControlBackground } from '../Card';
 import { Icon } from '../graphics/Icon';
+import { Pulse } from '../motion/Pulse';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
@@ -36,16 +37,24 @@ export function Chip({
   const { colors } = useTheme();
   const controlBackground = useControlBackground();
   const selectedColors = role !== 'button' && isSelected ? SELECTED_COLORS[role] : null;
-  const backgroundColor =
-    selectedColors === null ? controlBackground : colors[selectedColors.background];
+
   return (
     <Touchable
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor }]}
+      style={[styles.chip, { backgroundColor: controlBackground }]}
     >
+      {role !== 'button' && (
+        <Pulse
+          trigger={selectedColors !== null}
+          style={[
+            styles.selection,
+            selectedColors && { backgroundColor: colors[selectedColors.background] },
+          ]}
+        />
+      )}
       {role === 'checkbox' && isSelected ? <Icon icon={Check} size={16} /> : leading}
       <Text variant="subhead" weight="medium" color={selectedColors?.foreground} numberOfLines={3}>
         {label}
@@ -70,4 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  selection: { position: 'absolute', inset: 0, borderRadius: RADII.pill },
 });

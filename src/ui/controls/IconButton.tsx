@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../graphics/Icon';
+import { Pulse } from '../motion/Pulse';
 import { MIN_TOUCH_SIZE, type ColorName } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -10,6 +11,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  /** Set on a toggle. */
   isFilled?: boolean;
   isDisabled?: boolean;
   isRepeatable?: boolean;
@@ -24,6 +26,7 @@ export function IconButton({
   isDisabled,
   isRepeatable,
 }: IconButtonProps): ReactNode {
+  const glyph = <Icon icon={icon} color={color} size={22} isFilled={isFilled} />;
   return (
     <Touchable
       aria-label={label}
@@ -32,7 +35,7 @@ export function IconButton({
       onPress={onPress}
       style={styles.button}
     >
-      <Icon icon={icon} color={color} size={22} isFilled={isFilled} />
+      {isFilled === undefined ? glyph : <Pulse trigger={isFilled}>{glyph}</Pulse>}
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Pulse } from '../motion/Pulse';
 import { Text } from '../Text';
 import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
@@ -40,9 +41,10 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, !fitsContent && styles.growingSegment]}
           >
-            {isSelected && (
-              <View style={[styles.thumb, { backgroundColor: colors.raisedSurface }]} />
-            )}
+            <Pulse
+              trigger={isSelected}
+              style={[styles.thumb, isSelected && { backgroundColor: colors.raisedSurface }]}
+            />
             <Text variant="footnote" weight={isSelected ? 'semibold' : 'regular'} align="center">
               {option.label}
             </Text>

@@ -4,7 +4,7 @@ import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 // On Android, the toast library's own gestures can take a press from React Native's `Pressable`.
 import { Pressable } from 'react-native-gesture-handler';
-import { FadeIn, FadeOut } from 'react-native-reanimated';
+import { FadeInDown, FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { IsHiddenContext } from '../accessibility/IsHiddenContext';
@@ -17,7 +17,8 @@ import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 
 const ERROR_TOASTER_ID = 'errors';
-const FADE_ANIMATION = { enter: FadeIn, exit: FadeOut };
+const BOTTOM_ANIMATION = { enter: FadeInDown, exit: FadeOut };
+const TOP_ANIMATION = { enter: FadeInUp, exit: FadeOut };
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 8000;
 
@@ -124,7 +125,7 @@ export function ToastHost(): ReactNode {
     <>
       <Toaster
         position="bottom-center"
-        animation={FADE_ANIMATION}
+        animation={BOTTOM_ANIMATION}
         offset={insets.bottom + BOTTOM_OFFSET}
         visibleToasts={1}
         fullWindowOverlay={false}
@@ -132,7 +133,7 @@ export function ToastHost(): ReactNode {
       <Toaster
         id={ERROR_TOASTER_ID}
         position="top-center"
-        animation={FADE_ANIMATION}
+        animation={TOP_ANIMATION}
         visibleToasts={1}
         fullWindowOverlay={false}
       />

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
+import { Pulse } from '../motion/Pulse';
 import { useTheme } from '../theme/ThemeContext';
 import { RowContent, type RowContentProps } from './ListRow';
 
@@ -13,12 +14,14 @@ interface CheckboxRowProps extends Pick<RowContentProps, 'label' | 'description'
 
 export function CheckboxRow({ isChecked, onChange, ...content }: CheckboxRowProps): ReactNode {
   const { colors } = useTheme();
-  const checkbox = isChecked ? (
-    <View style={[styles.box, { backgroundColor: colors.accent }]}>
-      <Icon icon={Check} color="onAccent" size={16} />
-    </View>
-  ) : (
-    <View style={[styles.box, styles.unchecked, { borderColor: colors.controlBorder }]} />
+  const boxStyle = isChecked
+    ? { backgroundColor: colors.accent }
+    : { borderWidth: 2, borderColor: colors.controlBorder };
+  // The key keeps a row that a list recycles from pulsing.
+  const checkbox = (
+    <Pulse key={content.label} trigger={isChecked} style={[styles.box, boxStyle]}>
+      {isChecked && <Icon icon={Check} color="onAccent" size={16} />}
+    </Pulse>
   );
   return (
     <Touchable
@@ -35,5 +38,4 @@ export function CheckboxRow({ isChecked, onChange, ...content }: CheckboxRowProp
 
 const styles = StyleSheet.create({
   box: { width: 24, height: 24, borderRadius: 7, alignItems: 'center', justifyContent: 'center' },
-  unchecked: { borderWidth: 2 },
 });

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from '../graphics/Icon';
+import { Pulse } from '../motion/Pulse';
 import { useTheme } from '../theme/ThemeContext';
 import { RowContent, type RowContentProps } from './ListRow';
 
@@ -18,7 +19,7 @@ function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactNode {
   const border = isSelected
     ? { borderWidth: 7, borderColor: colors.accent }
     : { borderWidth: 2, borderColor: colors.controlBorder };
-  return <View style={[styles.indicator, border]} />;
+  return <Pulse trigger={isSelected} style={[styles.indicator, border]} />;
 }
 
 export function RadioRow({
@@ -38,7 +39,9 @@ export function RadioRow({
       {hasIndicator ? (
         <RowContent {...content} leading={<RadioIndicator isSelected={isSelected} />} />
       ) : (
-        <RowContent {...content}>{isSelected && <Icon icon={Check} />}</RowContent>
+        <RowContent {...content}>
+          <Pulse trigger={isSelected}>{isSelected && <Icon icon={Check} />}</Pulse>
+        </RowContent>
       )}
     </Touchable>
   );

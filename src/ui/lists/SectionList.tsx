@@ -10,6 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useInsertionPredicate } from '../motion/insertion';
 import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { SPACING } from '../theme/tokens';
 import { SectionListItem } from './SectionListItem';
@@ -64,13 +65,20 @@ export function SectionList<Item>({
     }
   }, [scrollResetKey]);
 
+  const isInserted = useInsertionPredicate(items, getKey);
   const renderItem = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
-      <SectionListItem items={items} item={item} index={index} getSectionTitle={getSectionTitle}>
+      <SectionListItem
+        items={items}
+        item={item}
+        index={index}
+        isInserted={isInserted(index)}
+        getSectionTitle={getSectionTitle}
+      >
         {renderRow(item)}
       </SectionListItem>
     ),
-    [items, getSectionTitle, renderRow],
+    [items, isInserted, getSectionTitle, renderRow],
   );
 
   return (

@@ -8,6 +8,7 @@ interface SectionListItemProps<Item> extends PropsWithChildren {
   items: readonly Item[];
   item: Item;
   index: number;
+  isInserted?: boolean;
   /** Without it, all items share one untitled card. */
   getSectionTitle?: (item: Item) => string;
 }
@@ -17,6 +18,7 @@ export function SectionListItem<Item>({
   items,
   item,
   index,
+  isInserted,
   getSectionTitle,
   children,
 }: SectionListItemProps<Item>): ReactNode {
@@ -28,7 +30,7 @@ export function SectionListItem<Item>({
   return (
     <View style={isLast && styles.lastRow}>
       {isFirst && title !== undefined && <SectionTitle title={title} />}
-      <CardListItem isFirst={isFirst} isLast={isLast}>
+      <CardListItem isFirst={isFirst} isLast={isLast} isInserted={isInserted}>
         {children}
       </CardListItem>
     </View>

@@ -8,6 +8,7 @@ import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Row } from '../../../ui/layout';
+import { Pulse } from '../../../ui/motion/Pulse';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
@@ -60,7 +61,8 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(date)}
       style={styles.cell}
     >
-      <View
+      <Pulse
+        trigger={isSelected}
         style={[styles.frame, isSelected && styles.selectedFrame, { borderColor: colors.text }]}
       >
         <View
@@ -81,7 +83,7 @@ export const DayCell = memo(function DayCell({
             <View style={[styles.todayMarker, { backgroundColor: colors[numberColor] }]} />
           )}
         </View>
-      </View>
+      </Pulse>
       <Row gap="xxs" style={styles.dots}>
         <SubstanceDots substanceKeys={substanceKeys} />
         {hasOnlyUpcomingUse(day) && <UpcomingMarker />}

@@ -14,6 +14,7 @@ import { useFormatter } from '../../../state/StoreContext';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
+import { Pulse } from '../../../ui/motion/Pulse';
 import { useIsNarrowWindow } from '../../../ui/screen/useIsNarrowWindow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
@@ -75,7 +76,9 @@ function DrinkTile({
           : { backgroundColor: colors.background, borderColor: colors.background },
       ]}
     >
-      <Icon icon={icon} color={isSelected ? 'text' : 'secondaryText'} />
+      <Pulse trigger={isSelected}>
+        <Icon icon={icon} color={isSelected ? 'text' : 'secondaryText'} />
+      </Pulse>
       <Text variant="footnote" weight="semibold" align="center" numberOfLines={2}>
         {label}
       </Text>

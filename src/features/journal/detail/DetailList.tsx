@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { SectionListItem } from '../../../ui/lists/SectionListItem';
+import { useInsertionPredicate } from '../../../ui/motion/insertion';
 import { SPACING } from '../../../ui/theme/tokens';
 import type { DetailRow } from './detailRows';
 
@@ -24,11 +25,18 @@ export function DetailList({
   header,
   footer,
 }: DetailListProps): ReactNode {
+  const isInserted = useInsertionPredicate(rows, ({ key }) => key);
   return (
     <FlatList
       data={rows}
       renderItem={({ item, index }) => (
-        <SectionListItem items={rows} item={item} index={index} getSectionTitle={getSectionTitle}>
+        <SectionListItem
+          items={rows}
+          item={item}
+          index={index}
+          isInserted={isInserted(index)}
+          getSectionTitle={getSectionTitle}
+        >
           {renderRow(item)}
         </SectionListItem>
       )}

@@ -6,6 +6,7 @@ import { CardList } from '../../../ui/Card';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
+import { Pulse } from '../../../ui/motion/Pulse';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
@@ -32,12 +33,14 @@ export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
                   onPress={() => onChange(value)}
                   style={styles.control}
                 >
-                  <Icon
-                    icon={Star}
-                    size={26}
-                    color={isFilled ? 'accent' : 'controlBorder'}
-                    isFilled={isFilled}
-                  />
+                  <Pulse trigger={isFilled}>
+                    <Icon
+                      icon={Star}
+                      size={26}
+                      color={isFilled ? 'accent' : 'controlBorder'}
+                      isFilled={isFilled}
+                    />
+                  </Pulse>
                 </Touchable>
               );
             })}

@@ -11,6 +11,7 @@ import { useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
+import { Pulse } from '../../../ui/motion/Pulse';
 import { useIsNarrowWindow } from '../../../ui/screen/useIsNarrowWindow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
@@ -62,7 +63,8 @@ export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {
       <Text variant="caption" weight="semibold" style={styles.status}>
         {statusText}
       </Text>
-      <View
+      <Pulse
+        trigger={statusText}
         style={[
           styles.badge,
           layout.badge,
@@ -70,7 +72,7 @@ export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {
         ]}
       >
         <Icon icon={isChecked ? Check : Plus} color={isChecked ? 'text' : 'surface'} size={18} />
-      </View>
+      </Pulse>
     </GridTile>
   );
 });

@@ -7,6 +7,7 @@ import { MOOD_LEVELS, type OptionalScale } from '../../../domain/schemas/moodEnt
 import { describeLevel, LEVEL_LABELS } from '../../../locale/moodLabels';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Column, Row } from '../../../ui/layout';
+import { Pulse } from '../../../ui/motion/Pulse';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../ui/theme/tokens';
@@ -61,12 +62,14 @@ export function ScaleField({ control, scale }: ScaleFieldProps): ReactNode {
               onPress={() => field.onChange(isSelected ? null : level)}
               style={[styles.option, isSelected && { backgroundColor: colors.accentBackground }]}
             >
-              <LevelIcon
-                scale={scale}
-                level={level}
-                size={24}
-                color={isSelected ? 'accent' : 'secondaryText'}
-              />
+              <Pulse trigger={isSelected}>
+                <LevelIcon
+                  scale={scale}
+                  level={level}
+                  size={24}
+                  color={isSelected ? 'accent' : 'secondaryText'}
+                />
+              </Pulse>
               <LevelLabel label={LEVEL_LABELS[scale][level]} isSelected={isSelected} />
             </Touchable>
           );

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { SUBSTANCE_COLORS, type SubstanceColor } from '../../../domain/schemas/substancePreference';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
@@ -13,6 +13,7 @@ import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { RowContent } from '../../../ui/lists/ListRow';
+import { Pulse } from '../../../ui/motion/Pulse';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 
@@ -38,9 +39,12 @@ export function ColorPicker({ substanceKey }: { substanceKey: SubstanceKey }): R
             onPress={() => saveColor(color)}
             style={styles.cell}
           >
-            <View style={[styles.swatch, { backgroundColor: substanceColors[color] }]}>
+            <Pulse
+              trigger={color === selectedColor}
+              style={[styles.swatch, { backgroundColor: substanceColors[color] }]}
+            >
               {color === selectedColor && <Icon icon={Check} color="surface" />}
-            </View>
+            </Pulse>
           </Touchable>
         ))}
       </Row>
