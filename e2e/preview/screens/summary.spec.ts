@@ -42,7 +42,8 @@ testScreen('summary-substance-omitted', async (app) => {
   await app.pressButton('Substances, All');
   await app.pressControl('checkbox', KAKKONTO.name);
   await app.pressButton('Done');
-  return app.getText(/No sober streak/);
+  await app.pressControl('switch', 'Titles and notes');
+  return app.getText(/^4 entries\. As written/);
 });
 
 testScreen('summary-unprintable-text', async (app) => {

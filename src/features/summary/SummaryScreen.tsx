@@ -167,6 +167,7 @@ export function SummaryScreen({ route }: StackScreenProps<'Summary'>): ReactNode
           />
           <NotesSwitchRow
             label="Titles and notes"
+            countText={choices.includesNotes && !isReading ? contentText.notes : undefined}
             isOn={choices.includesNotes}
             onChange={(includesNotes) => updateChoices({ includesNotes })}
           />

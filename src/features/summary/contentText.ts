@@ -5,10 +5,12 @@ import { formatCombinationNames } from './report/combinationTable';
 
 const NONE_TEXT = 'None';
 const PENDING_TEXT = 'Reading your journal…';
+/** The rows above it name every substance, and there can be dozens of pairs. */
+const MAX_NAMED_PAIR_COUNT = 3;
 
 /** What each part of the file will hold, for the chooser. */
 export type ContentText = Record<
-  'medication' | 'substances' | 'combinations' | 'mood' | 'goals',
+  'medication' | 'substances' | 'combinations' | 'mood' | 'goals' | 'notes',
   string
 >;
 
@@ -21,6 +23,13 @@ function listSubstanceNames(summary: Summary, isMedication: boolean): string[] {
     .filter((substance) => substance.isMedication === isMedication)
     .map(({ substanceKey }) => getNames(summary, substanceKey))
     .map(({ name, ownName }) => (ownName === null ? name : `${name} (${ownName})`));
+}
+
+function describeCombinations(summary: Summary): string {
+  const names = summary.combinations.map((pair) => formatCombinationNames(pair, summary));
+  const namedText = names.slice(0, MAX_NAMED_PAIR_COUNT).join(', ') || 'None listed';
+  const otherCount = names.length - MAX_NAMED_PAIR_COUNT;
+  return otherCount > 0 ? `${namedText} and ${otherCount} more` : namedText;
 }
 
 function describeGoals(summary: Summary): string {
@@ -41,16 +50,16 @@ export function describeContent(summary: Summary | null, formatter: Formatter): 
       combinations: PENDING_TEXT,
       mood: PENDING_TEXT,
       goals: PENDING_TEXT,
+      notes: PENDING_TEXT,
     };
   }
   const entryCount = summary.scales[0]?.overall.dayCount;
   return {
     medication: joinItems(listSubstanceNames(summary, true)),
     substances: joinItems(listSubstanceNames(summary, false)),
-    combinations:
-      summary.combinations.map((pair) => formatCombinationNames(pair, summary)).join(', ') ||
-      'None listed',
+    combinations: describeCombinations(summary),
     mood: entryCount === undefined ? NONE_TEXT : formatEntryCount(entryCount, formatter),
     goals: describeGoals(summary),
+    notes: formatEntryCount(summary.notes.length, formatter),
   };
 }

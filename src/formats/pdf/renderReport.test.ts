@@ -50,8 +50,8 @@ test('loses no line of a row that is higher than a page', async () => {
   expect(pages.join(' ').match(/Line/g)).toHaveLength(200);
 });
 
-test('reports progress after each row', async () => {
-  const onProgress = jest.fn();
-  await renderRows(['First', 'Second'], { onProgress });
-  expect(onProgress.mock.calls).toEqual([[0.45], [0.9]]);
+test('reports progress from the first row to the end', async () => {
+  const fractions = [];
+  await renderRows(['First', 'Second'], { onProgress: (fraction) => fractions.push(fraction) });
+  expect([fractions[0], fractions.at(-1)]).toEqual([1 / 6, 1]);
 });

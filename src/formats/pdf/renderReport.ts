@@ -1,7 +1,7 @@
 // Load this module with `import()`, so that a launch evaluates neither the PDF library nor the fonts.
 
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { createPeriodicYield, type ProgressListener } from '../../lib/progress';
+import { createPeriodicYield, splitProgress, type ProgressListener } from '../../lib/progress';
 import { drawChartKey } from './chartMarks';
 import { createPageFlow, LIGHT_RULE, type PageFlow } from './pageFlow';
 import type { Cell, Paragraph, Report } from './report';
@@ -12,9 +12,8 @@ const BLOCK_GAP = 7;
 const BLANK_FIELD = { width: 150, top: 9, labelGap: 4, stroke: { gray: 0.45, thickness: 0.4 } };
 const KEY_FIGURE = { maxCount: 4, padding: 8, backgroundGray: 0.95 };
 const FOOTER_OFFSETS = { key: 9, text: 21 };
-/** The rest of the time is for compressing the pages, which reports no progress. */
-const DRAWING_PROGRESS_FRACTION = 0.9;
-const OBJECTS_PER_YIELD = 8;
+/** Compressing a page takes about twice as long as drawing it. */
+const PROGRESS_WEIGHTS = { drawing: 1, compression: 2 };
 
 function drawHeading(flow: PageFlow, report: Report): void {
   const { canvas } = flow.page;
@@ -71,6 +70,38 @@ function drawFooters({ pages, contentBox }: PageFlow, { markLabels, footer }: Re
   });
 }
 
+/** Returns a function for the end of each of `stepCount` steps. It reports progress, and can yield. */
+function createStepCounter(stepCount: number, onProgress: ProgressListener): () => Promise<void> {
+  const yieldIfDue = createPeriodicYield();
+  let completedCount = 0;
+  return () => {
+    completedCount += 1;
+    onProgress(completedCount / stepCount);
+    return yieldIfDue();
+  };
+}
+
+async function drawTables(
+  flow: PageFlow,
+  { tables, timeAxis }: Report,
+  onProgress: ProgressListener,
+): Promise<void> {
+  const completeRow = createStepCounter(tables.flatMap(({ rows }) => rows).length, onProgress);
+  for (const table of tables) {
+    await drawTable(flow, table, timeAxis, completeRow);
+  }
+}
+
+/** Measuring a stream compresses it once. `save` would do that too, but reports no progress. */
+async function compressPages(document: PDFDocument, onProgress: ProgressListener): Promise<void> {
+  const objects = document.context.enumerateIndirectObjects();
+  const completeObject = createStepCounter(objects.length, onProgress);
+  for (const [, object] of objects) {
+    object.sizeInBytes();
+    await completeObject();
+  }
+}
+
 /** Returns the bytes of a PDF file. Its only metadata are the title and the language. */
 export async function renderReport(
   report: Report,
@@ -85,16 +116,13 @@ export async function renderReport(
     drawKeyFigures(flow, report.keyFigures);
   }
 
-  const yieldIfDue = createPeriodicYield();
-  const rowCount = report.tables.reduce((count, { rows }) => count + rows.length, 0);
-  let drawnRowCount = 0;
-  for (const table of report.tables) {
-    await drawTable(flow, table, report.timeAxis, () => {
-      drawnRowCount += 1;
-      onProgress((drawnRowCount / rowCount) * DRAWING_PROGRESS_FRACTION);
-      return yieldIfDue();
-    });
-  }
+  const [onDrawingProgress, onCompressionProgress] = splitProgress(
+    onProgress,
+    PROGRESS_WEIGHTS.drawing,
+    PROGRESS_WEIGHTS.compression,
+  );
+  await drawTables(flow, report, onDrawingProgress);
   drawFooters(flow, report);
-  return document.save({ objectsPerTick: OBJECTS_PER_YIELD });
+  await compressPages(document, onCompressionProgress);
+  return document.save();
 }

@@ -1,22 +1,16 @@
 import { createTimeSeries, type BucketInterval } from '../../../domain/statistics/buckets';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import type { Cell, Report, Row, Table, TimeAxis } from '../../../formats/pdf/report';
-import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import type { DateStyle } from '../../../locale/datePatterns';
 import type { Formatter } from '../../../locale/formatter';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import type { SummaryNote } from '../model/notes';
 import { findUnprintableText, respellSummary, type Spellings } from '../model/spelling';
 import { joinNames, type Summary } from '../model/summary';
-import {
-  COLUMN_FRACTIONS,
-  createCell,
-  formatDayRatio,
-  formatSummaryDate,
-  joinSentences,
-} from './cells';
+import { COLUMN_FRACTIONS, createCell, formatSummaryDate, joinSentences } from './cells';
 import { createCombinationTable } from './combinationTable';
 import { createGoalTable } from './goalTable';
+import { listKeyFigures } from './keyFigures';
 import { createMoodTable } from './moodTable';
 import { createSubstanceTables } from './substanceTables';
 
@@ -60,54 +54,6 @@ function createTimeAxis({ range, firstWeekday, today }: Summary, formatter: Form
     ({ startDate }) => ({ date: startDate, label: formatter.formatDate(startDate, style) }),
   );
   return { range, ticks: buckets.map(({ value }) => value) };
-}
-
-function createKeyFigure(title: string, figure: string, detail: string | false): Cell {
-  return [{ text: title, style: 'detail' }, ...createCell('figure', figure, detail)];
-}
-
-function listKeyFigures(summary: Summary, formatter: Formatter): Cell[] {
-  const { substances, excludedKeys, usage, scales, combinations } = summary;
-  const { formatCount, formatInteger } = formatter;
-  const medications = substances.filter(({ isMedication }) => isMedication);
-  const changeCount = medications.flatMap(({ dosage }) => dosage?.changes ?? []).length;
-  const uncountedKeys = excludedKeys.filter(
-    (key) => !medications.some(({ substanceKey }) => substanceKey === key),
-  );
-  const mood = scales.find(({ scale }) => scale === 'mood')?.overall;
-  const combinationDayCount = new Set(combinations.flatMap(({ dates }) => dates)).size;
-  return [
-    medications.length > 0 &&
-      createKeyFigure(
-        'Medications',
-        formatInteger(medications.length),
-        changeCount > 0 && formatCount(changeCount, 'dose change'),
-      ),
-    usage !== null &&
-      createKeyFigure(
-        'Days with substance use',
-        formatDayRatio(usage.useDayCount, usage.knownDayCount, formatter),
-        uncountedKeys.length > 0 && `not counting ${joinNames(summary, uncountedKeys)}`,
-      ),
-    mood !== undefined &&
-      createKeyFigure(
-        'Average mood',
-        `${formatAverage(mood, formatter)} of 5`,
-        `from ${formatEntryCount(mood.dayCount, formatter)}`,
-      ),
-    (substances.length > 1 || combinations.length > 0) &&
-      (combinations.length === 0
-        ? createKeyFigure(
-            'Serious combinations',
-            'None listed',
-            'the list is incomplete and not medically reviewed',
-          )
-        : createKeyFigure(
-            'Serious combinations',
-            formatInteger(combinations.length),
-            `on ${formatCount(combinationDayCount, 'day')}`,
-          )),
-  ].filter((cell) => cell !== false);
 }
 
 function createNoteRow(
