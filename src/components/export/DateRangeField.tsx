@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useAsyncAction } from '../actions/useAsyncAction';
-import { PeriodSelector } from '../PeriodSelector';
 import type { DateRange } from '../../domain/time/dateRange';
 import { useServices } from '../../services/ServicesContext';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
+import { useAsyncAction } from '../actions/useAsyncAction';
+import { PeriodSelector } from '../PeriodSelector';
 import { moveRangeEnd, type ExportPeriod } from './exportChoices';
 
 interface DateRangeFieldProps {

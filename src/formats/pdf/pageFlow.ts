@@ -8,7 +8,7 @@ const MARGINS = { top: 36, side: 40, bottom: 56 };
 export const STRONG_RULE: Stroke = { gray: 0, thickness: 0.7 };
 export const LIGHT_RULE: Stroke = { gray: 0.8, thickness: 0.4 };
 
-export interface Page {
+interface Page {
   canvas: Canvas;
   /** Those drawn on it, for its key. */
   charts: Chart[];

@@ -1,3 +1,4 @@
+import { listNearbyIngestions } from '../../../domain/combinations/checkCombinations';
 import {
   groupIntoSeries,
   listOverlapDates,
@@ -9,7 +10,6 @@ import {
   isSerious,
   type Interaction,
 } from '../../../domain/combinations/interactions';
-import { listNearbyIngestions } from '../../../domain/combinations/checkCombinations';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { isDateInRange } from '../../../domain/time/dateRange';
 import type { LocalDate } from '../../../domain/time/localDate';

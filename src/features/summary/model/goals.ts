@@ -10,7 +10,7 @@ import type { Goal, LimitGoal } from '../../../domain/schemas/goal';
 import { getAmountHistory } from '../../../domain/statistics/amountHistory';
 import { createStreakPredicate, getSoberStreak } from '../../../domain/streak/soberStreak';
 import { createStreak, type Streak } from '../../../domain/streak/streak';
-import { clipRanges, type DateRange } from '../../../domain/time/dateRange';
+import { clipRanges } from '../../../domain/time/dateRange';
 import { addDays, countDaysBetween } from '../../../domain/time/localDate';
 import type { SummaryScope } from './scope';
 

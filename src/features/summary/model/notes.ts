@@ -1,5 +1,5 @@
-import { listExperiencesOf } from '../../../domain/journal/snapshot';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import { listExperiencesOf } from '../../../domain/journal/snapshot';
 import { sliceByDateRange } from '../../../domain/journal/sortedRecords';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { isDateInRange } from '../../../domain/time/dateRange';

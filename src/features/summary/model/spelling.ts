@@ -7,7 +7,7 @@ import type { SubstanceSummary } from './substances';
 import type { Summary } from './summary';
 
 /** The name of a substance or unit. */
-export interface UnprintableTerm {
+interface UnprintableTerm {
   text: string;
   /** Printed unless the user gives a spelling. */
   placeholder: string;

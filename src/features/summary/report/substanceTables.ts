@@ -1,5 +1,5 @@
-import { getDrinkStandard } from '../../../domain/dose/ethanol';
 import { ETHANOL } from '../../../domain/dose/doseBasis';
+import { getDrinkStandard } from '../../../domain/dose/ethanol';
 import { MIN_LEVEL_DAY_COUNT } from '../../../domain/statistics/doseChanges';
 import { getEnclosingRange } from '../../../domain/time/dateRange';
 import type { BarChart, Cell, Row, Table } from '../../../formats/pdf/report';
