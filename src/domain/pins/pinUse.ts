@@ -1,11 +1,11 @@
 import { isMedication } from '../combinations/regularUse';
-import type { DatedIngestion } from '../journal/datedRecords';
+import { listRecords, type DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
 import { listIngestionsBetween, listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Ingestion } from '../schemas/ingestion';
 import type { Pin, PinnedDose } from '../schemas/pin';
 import { HOUR_MS } from '../time/durations';
-import { hasDoseOf, includesEntry, isSameEntry } from './pins';
+import { hasDoseOf, includesEntry, isSameEntry, sortPins } from './pins';
 
 /** A medication that was logged this shortly before the day began also counts as already logged. */
 const REPEAT_WINDOW_MS = 4 * HOUR_MS;
@@ -20,13 +20,37 @@ export interface PinUse {
   hasAnyDose: boolean;
 }
 
-/** Newest first. */
-function listTodaysIngestions({
-  pastIngestions,
-  today,
-  endDate,
-}: JournalHistory): DatedIngestion[] {
-  return listIngestionsOnDates(pastIngestions, { startDate: today, endDate });
+/**
+ * Returns today's ingestions of the pin's substances, and those of its medications within
+ * `REPEAT_WINDOW_MS`, oldest first.
+ */
+function listCurrentIngestions(history: JournalHistory, pin: Pin, nowMs: number): DatedIngestion[] {
+  const { pastIngestions, today, endDate } = history;
+  const ingestions = new Set([
+    ...listIngestionsOnDates(pastIngestions, { startDate: today, endDate }),
+    ...listIngestionsBetween(history, nowMs - REPEAT_WINDOW_MS, nowMs).filter(({ substanceKey }) =>
+      isMedication(history, substanceKey),
+    ),
+  ]);
+  return [...ingestions].filter(({ substanceKey }) => hasDoseOf(pin, substanceKey)).reverse();
+}
+
+/** Gives each medication dose without a `pinId` that of the first named pin that lacks the dose. */
+function attributeMedications(
+  history: JournalHistory,
+  ingestions: readonly DatedIngestion[],
+): Ingestion[] {
+  const namedPins = sortPins(history.pins).filter(({ name }) => name !== '');
+  const records = listRecords(ingestions);
+  const lacksDose = ({ id, doses }: Pin, dose: PinnedDose): boolean =>
+    includesEntry(history, doses, dose) &&
+    !records.some((record) => record.pinId === id && isSameEntry(history, record, dose));
+  for (const [index, { record, substanceKey }] of ingestions.entries()) {
+    if (record.pinId === undefined && isMedication(history, substanceKey)) {
+      records[index] = { ...record, pinId: namedPins.find((pin) => lacksDose(pin, record))?.id };
+    }
+  }
+  return records;
 }
 
 /** True if another pin logged `ingestion`, or has its dose while `pin` does not. */
@@ -44,11 +68,11 @@ function belongsToOtherPin(history: JournalHistory, pin: Pin, ingestion: Ingesti
  * A named pin leaves out the doses of other pins, so “Morning” never marks “Evening” as logged. An
  * unnamed one shows the name of its substance, so it leaves out nothing.
  */
-export function getPinUse(history: JournalHistory, pin: Pin): PinUse {
-  const ingestions = listTodaysIngestions(history)
-    .filter(({ substanceKey }) => hasDoseOf(pin, substanceKey))
-    .map(({ record }) => record)
-    .filter((ingestion) => pin.name === '' || !belongsToOtherPin(history, pin, ingestion));
+export function getPinUse(history: JournalHistory, pin: Pin, nowMs: number): PinUse {
+  const ingestions = attributeMedications(
+    history,
+    listCurrentIngestions(history, pin, nowMs),
+  ).filter((ingestion) => pin.name === '' || !belongsToOtherPin(history, pin, ingestion));
   const countEqualDoses = (doses: readonly PinnedDose[], dose: PinnedDose): number =>
     doses.filter((candidate) => isSameEntry(history, dose, candidate)).length;
   return {
@@ -57,7 +81,8 @@ export function getPinUse(history: JournalHistory, pin: Pin): PinUse {
       Math.floor(countEqualDoses(ingestions, dose) / countEqualDoses(pin.doses, dose)),
     ),
     lastTime:
-      ingestions.find((ingestion) => includesEntry(history, pin.doses, ingestion))?.time ?? null,
+      ingestions.findLast((ingestion) => includesEntry(history, pin.doses, ingestion))?.time ??
+      null,
     hasAnyDose: ingestions.length > 0,
   };
 }
@@ -68,13 +93,7 @@ export function listRepeatedMedications(
   pin: Pin,
   nowMs: number,
 ): DatedIngestion[] {
-  const ingestions = new Set([
-    ...listTodaysIngestions(history),
-    ...listIngestionsBetween(history, nowMs - REPEAT_WINDOW_MS, nowMs),
-  ]);
-  return [...ingestions]
-    .filter(
-      ({ substanceKey }) => hasDoseOf(pin, substanceKey) && isMedication(history, substanceKey),
-    )
-    .reverse();
+  return listCurrentIngestions(history, pin, nowMs).filter(({ substanceKey }) =>
+    isMedication(history, substanceKey),
+  );
 }

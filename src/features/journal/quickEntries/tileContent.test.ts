@@ -1,4 +1,4 @@
-import { buildDailyLog, buildFormatter, buildHistory } from '../../../../test/builders';
+import { buildDailyLog, buildFormatter, buildHistory, NOW } from '../../../../test/builders';
 import { buildPin, FIVE_PUFFS, LEVOTHYROXINE, SERTRALINE } from '../../../../test/pinBuilders';
 import { getPinUse } from '../../../domain/pins/pinUse';
 import { describePinUse } from './tileContent';
@@ -8,12 +8,12 @@ const MORNING = buildPin({ name: 'Morning', doses: [SERTRALINE, LEVOTHYROXINE] }
 const EVENING = buildPin({ name: 'Evening', doses: [SERTRALINE] });
 
 /** The ingestions default to 07:30 today. */
-function describeUse(pin, ingestions, journal = {}) {
+function describeUse(pin, ingestions, { now = NOW, ...journal } = {}) {
   const log = buildDailyLog(
     ingestions.map((item) => ({ time: '2027-01-08T07:30:00+01:00', ...item })),
   );
-  const history = buildHistory({ experiences: [log], pins: [pin], ...journal });
-  return describePinUse(getPinUse(history, pin), buildFormatter());
+  const history = buildHistory({ experiences: [log], pins: [pin], now, ...journal });
+  return describePinUse(getPinUse(history, pin, Date.parse(now)), buildFormatter());
 }
 
 test.each([
@@ -29,6 +29,15 @@ test.each([
   ['that is upcoming', '2027-01-08T23:00:00+01:00'],
 ])('does not count a dose %s', (_title, time) => {
   expect(describeUse(VAPE, [{ ...FIVE_PUFFS, time }])).toBe('Not logged today');
+});
+
+test.each([
+  ['03:49', 'Logged 11:50 PM'],
+  ['03:50', 'Not logged today'],
+])('at %s, a medication from 23:50 reads "%s"', (clockTime, expectedText) => {
+  const ingestions = [{ ...SERTRALINE, time: '2027-01-07T23:50:00+01:00' }];
+  const now = `2027-01-08T${clockTime}:00+01:00`;
+  expect(describeUse(EVENING, ingestions, { now })).toBe(expectedText);
 });
 
 test('counts from the day start', () => {
@@ -69,6 +78,25 @@ describe('a dose that “Morning” logged', () => {
 
   test('counts for “Evening” once “Morning” is removed', () => {
     expect(describeUse(EVENING, ingestions)).toBe('Logged 7:30 AM');
+  });
+});
+
+describe('a twice-daily medication that no pin logged', () => {
+  const pins = [
+    { ...MORNING, position: 0 },
+    { ...EVENING, position: 1 },
+  ];
+  const eveningDose = { ...SERTRALINE, time: '2027-01-08T21:00:00+01:00' };
+  const describeUses = (ingestions) => pins.map((pin) => describeUse(pin, ingestions, { pins }));
+
+  test('counts for the first pin only', () => {
+    expect(describeUses([SERTRALINE])).toEqual(['1 of 2 logged', 'Not logged today']);
+  });
+
+  test('counts for the second pin once the first has its dose', () => {
+    expect(
+      describeUses([{ ...SERTRALINE, pinId: MORNING.id }, LEVOTHYROXINE, eveningDose]),
+    ).toEqual(['Logged 7:30 AM', 'Logged 9:00 PM']);
   });
 });
 

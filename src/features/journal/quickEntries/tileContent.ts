@@ -41,7 +41,7 @@ export function getTileContent(
   { journal, nowMs, today, formatter }: StoreState,
   pin: Pin,
 ): TileContent {
-  const pinUse = getPinUse(getJournalHistory(journal, nowMs, today), pin);
+  const pinUse = getPinUse(getJournalHistory(journal, nowMs, today), pin, nowMs);
   return {
     name: getPinName(pin, journal.catalog),
     doseText: describePin(journal, pin, formatter),
