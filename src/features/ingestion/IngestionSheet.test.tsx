@@ -40,6 +40,15 @@ describe('logging', () => {
     expect(screen.getByText(/With this entry: 155 mg in 24 hours \(Strong\)/)).toBeOnTheScreen();
   });
 
+  test('shows the dose ranges of a medication only from Heavy on', async () => {
+    await renderApp({ experiences: [buildDailyLog([{ substance: 'Mirtazapine', dose: 15 }])] });
+    await pressButton(/^Log Mirtazapine/);
+    await enterText('Dose', '15');
+    expect(screen.queryByRole('img', { name: /^Dose ranges/ })).toBeNull();
+    await enterText('Dose', '250');
+    expect(screen.getByRole('img', { name: /^Dose ranges.*This dose: Heavy/ })).toBeOnTheScreen();
+  });
+
   test('stores an empty dose as unknown', async () => {
     const services = await openRepeat();
     await pressButton(ADD_LABEL);
@@ -77,16 +86,16 @@ describe('logging', () => {
   test('dismisses the toast when it is tapped', async () => {
     await openRepeat();
     await pressButton(ADD_LABEL);
-    await userEvent.press(await screen.findByText('Caffeine logged'));
-    expect(screen.queryByText('Caffeine logged')).toBeNull();
+    await userEvent.press(await screen.findByText('Caffeine logged without an amount'));
+    expect(screen.queryByText('Caffeine logged without an amount')).toBeNull();
   });
 
   test('dismisses the toast when the next sheet opens', async () => {
     await openRepeat();
     await pressButton(ADD_LABEL);
-    await screen.findByText('Caffeine logged');
+    await screen.findByText('Caffeine logged without an amount');
     await pressButton(/^Log Caffeine/);
-    expect(screen.queryByText('Caffeine logged')).toBeNull();
+    expect(screen.queryByText('Caffeine logged without an amount')).toBeNull();
   });
 
   test('reports a failed save', async () => {

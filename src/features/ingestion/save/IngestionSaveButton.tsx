@@ -9,6 +9,7 @@ import { logIngestions, updateIngestion } from '../../../state/ingestionActions'
 import { useStore } from '../../../state/StoreContext';
 import type { StoreState } from '../../../state/storeState';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
+import { hasAmount } from '../form/doseInput';
 import { toIngestionFormValues } from '../form/ingestionForm';
 import { previewIngestion } from '../form/ingestionFormSchema';
 import type { IngestionFormState } from '../useIngestionFormState';
@@ -79,7 +80,8 @@ export function IngestionSaveButton({
     } else {
       const ingestion = request.pin ? attributeToPin(state.journal, edited, request.pin) : edited;
       const undoSave = await logIngestions(store, [ingestion], targetChoice.target);
-      showUndoToast(`${log.substanceName} logged`, undoSave);
+      const resultText = hasAmount(ingestion) ? 'logged' : 'logged without an amount';
+      showUndoToast(`${log.substanceName} ${resultText}`, undoSave);
     }
     closeSheet();
     return 'saved';

@@ -11,6 +11,7 @@ function listNames(units) {
 test.each([
   ['Nicotine', null, ['cigarette', 'puff', 'pouch', 'piece of gum', 'patch']],
   ['Sertraline', 'oral', ['tablet', 'capsule']],
+  ['Cocaine', 'insufflated', ['line', 'bump']],
   ['Fentanyl', 'transdermal', ['patch']],
   ['Psilocybin mushrooms', 'oral', []],
   ['GHB', 'oral', []],

@@ -44,6 +44,8 @@ const UNIT_ROUTES_BY_SUBSTANCE: Partial<Record<SubstanceKey, Record<string, Rout
     tablet: ['oral'],
   },
   'reference:mdma': { pill: ['oral'], capsule: ['oral'] },
+  'reference:cocaine': { line: ['insufflated'], bump: ['insufflated'] },
+  'reference:ketamine': { line: ['insufflated'], bump: ['insufflated'] },
   'reference:lsd': { tab: ['sublingual', 'oral'] },
   'reference:kratom': { teaspoon: ['oral'], capsule: ['oral'] },
   'reference:nitrous': { balloon: ['inhaled'] },
