@@ -27,7 +27,12 @@ test.each([
   [0.5, 'at the start'],
   [-10, '10 min before'],
 ])('formats %d elapsed minutes as "%s"', (elapsedMinutes, expectedText) => {
-  expect(formatElapsedTime(elapsedMinutes * MINUTE_MS)).toBe(expectedText);
+  expect(formatElapsedTime(elapsedMinutes * MINUTE_MS, 0)).toBe(expectedText);
+});
+
+test('an elapsed time is the difference between the displayed minutes', () => {
+  const originMs = Date.parse('2027-01-08T21:00:40Z');
+  expect(formatElapsedTime(Date.parse('2027-01-09T00:30:05Z'), originMs)).toBe('3 h 30 min in');
 });
 
 test('names the day of a cursor after midnight', () => {

@@ -1,4 +1,4 @@
-import { floorToMinute, HOUR_MS, MINUTE_MS } from '../domain/time/durations';
+import { getClockDifferenceMs, HOUR_MS, MINUTE_MS } from '../domain/time/durations';
 import { getJournalDate } from '../domain/time/journalDate';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
 import { getEntryZone, getLocalDate, getOffsetZone } from '../domain/time/localTime';
@@ -112,14 +112,14 @@ export function describeTimePosition(
   nowMs: number,
   formatter: Formatter,
 ): string {
-  // Whole minutes, so that a duration is the difference between two displayed times.
-  const timeMs = floorToMinute(Date.parse(time));
+  const timeMs = Date.parse(time);
   if (firstDoseTime === undefined) {
-    return timeMs > nowMs
-      ? `${formatDuration(timeMs - floorToMinute(nowMs))} from now`
+    const remainingMs = getClockDifferenceMs(nowMs, timeMs);
+    return remainingMs > 0
+      ? `${formatDuration(remainingMs)} from now`
       : formatter.formatTimeAgo(time, nowMs);
   }
-  const elapsedMs = timeMs - floorToMinute(Date.parse(firstDoseTime));
+  const elapsedMs = getClockDifferenceMs(Date.parse(firstDoseTime), timeMs);
   if (elapsedMs === 0) {
     return 'same time as the first dose';
   }
@@ -128,9 +128,10 @@ export function describeTimePosition(
     : `${formatDuration(-elapsedMs)} before the next logged dose`;
 }
 
-/** Describes a time relative to the first ingestion: `1 h 29 min in` or `10 min before`. */
-export function formatElapsedTime(elapsedMs: number): string {
-  if (Math.abs(elapsedMs) < MINUTE_MS) {
+/** Returns `1 h 29 min in` or `10 min before`, where `originMs` is the first ingestion. */
+export function formatElapsedTime(timeMs: number, originMs: number): string {
+  const elapsedMs = getClockDifferenceMs(originMs, timeMs);
+  if (elapsedMs === 0) {
     return 'at the start';
   }
   return `${formatDuration(Math.abs(elapsedMs))} ${elapsedMs < 0 ? 'before' : 'in'}`;
@@ -139,5 +140,5 @@ export function formatElapsedTime(elapsedMs: number): string {
 /** Returns text such as `Sat 12:30 AM · 3 h in`, where `originMs` is the first ingestion. */
 export function formatCursorTime(timeMs: number, originMs: number, formatter: Formatter): string {
   const timeText = formatTimeWithDay(timeMs, getLocalDate(originMs, formatter.timeZone), formatter);
-  return `${timeText} · ${formatElapsedTime(timeMs - originMs)}`;
+  return `${timeText} · ${formatElapsedTime(timeMs, originMs)}`;
 }

@@ -26,6 +26,18 @@ test.each([
   expect(banner.titles).toEqual([`Dangerous with Alprazolam, ${expected}`]);
 });
 
+test.each([
+  ['16:00', 'taken 3 h 30 min earlier and 30 min later'],
+  ['20:00', 'taken 3 h 30 min earlier'],
+])('doses at 12:00 and %s are, for an entry at 15:30, %s', (laterTime, expected) => {
+  const doses = ['12:00', laterTime].map((clockTime) => ({
+    substance: 'Alprazolam',
+    time: `2027-01-08T${clockTime}:00+01:00`,
+  }));
+  const [banner] = listBanners(doses, { substance: 'Alcohol', time: '2027-01-08T15:30:00+01:00' });
+  expect(banner.titles).toEqual([`Dangerous with Alprazolam, ${expected}`]);
+});
+
 test('states the risk, the washout and the label', () => {
   expect(
     listBanners([{ substance: 'Fluoxetine', daysAgo: 21.5 }], { substance: 'Moclobemide' }),

@@ -3,7 +3,7 @@ import type { Interaction, InteractionSource } from '../../domain/combinations/i
 import type { Severity } from '../../domain/combinations/rules';
 import type { Washout } from '../../domain/combinations/washouts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
-import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
+import { DAY_MS, getClockDifferenceMs, MINUTE_MS } from '../../domain/time/durations';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { formatDuration } from '../../locale/duration';
 
@@ -68,7 +68,7 @@ function formatGap(gapMs: number): string {
 }
 
 function describeOtherTime(
-  { ingestion, otherIngestion }: CombinationNotice,
+  { ingestion, otherIngestion, nextOtherIngestion }: CombinationNotice,
   nowMs: number,
 ): string {
   const isTaken = otherIngestion.timeMs <= nowMs;
@@ -77,9 +77,15 @@ function describeOtherTime(
     return elapsedMs < MINUTE_MS ? 'taken just now' : `taken ${formatGap(elapsedMs)} ago`;
   }
   const verb = isTaken ? 'taken' : 'upcoming';
-  const gapMs = ingestion.timeMs - otherIngestion.timeMs;
-  if (Math.abs(gapMs) < MINUTE_MS) {
+  const gapMs = getClockDifferenceMs(otherIngestion.timeMs, ingestion.timeMs);
+  if (gapMs === 0) {
     return `${verb} at the same time`;
+  }
+  if (nextOtherIngestion !== undefined && nextOtherIngestion.timeMs <= nowMs) {
+    const nextGapMs = getClockDifferenceMs(ingestion.timeMs, nextOtherIngestion.timeMs);
+    if (nextGapMs < gapMs) {
+      return `taken ${formatGap(gapMs)} earlier and ${formatGap(nextGapMs)} later`;
+    }
   }
   return `${verb} ${formatGap(Math.abs(gapMs))} ${gapMs > 0 ? 'earlier' : 'later'}`;
 }

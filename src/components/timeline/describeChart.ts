@@ -16,7 +16,7 @@ function describeNow(
     return 'Now is after its end';
   }
   const lineText = `Now line at ${formatter.formatTime(nowMs)}`;
-  return kind === 'day' ? lineText : `${lineText}, ${formatElapsedTime(nowMs - originMs)}`;
+  return kind === 'day' ? lineText : `${lineText}, ${formatElapsedTime(nowMs, originMs)}`;
 }
 
 /** Returns the text equivalent of the chart. */

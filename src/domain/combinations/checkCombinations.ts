@@ -27,6 +27,8 @@ export interface PairNotice {
 export interface CombinationNotice extends PairNotice, DoseOverlap {
   /** The same for both orders of the two substances. */
   pairKey: string;
+  /** The first dose of the other substance after `ingestion`. */
+  nextOtherIngestion: DatedIngestion | undefined;
 }
 
 interface CombinationReport {
@@ -66,6 +68,9 @@ function findPairNotice(
     overlap && {
       ...overlap,
       pairKey: [checked.substanceKey, other.substanceKey].sort().join(' '),
+      nextOtherIngestion: other.ingestions.findLast(
+        ({ timeMs }) => timeMs > overlap.ingestion.timeMs,
+      ),
       name: checked.name,
       otherName: other.name,
       interaction,

@@ -9,3 +9,8 @@ export const MONTHS_PER_YEAR = 12;
 export function floorToMinute(timeMs: number): number {
   return Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
 }
+
+/** Returns `endMs - startMs` without the seconds of either, as their displayed times differ. */
+export function getClockDifferenceMs(startMs: number, endMs: number): number {
+  return floorToMinute(endMs) - floorToMinute(startMs);
+}

@@ -4,7 +4,7 @@ import { listRecords, type DatedIngestion } from '../../../domain/journal/datedR
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import { listIngestionsBetween } from '../../../domain/journal/sortedRecords';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
-import { DAY_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { DAY_MS, getClockDifferenceMs, MINUTE_MS } from '../../../domain/time/durations';
 import { getTimelineStatus } from '../../../domain/timeline/phase';
 import { listRunningIngestions } from '../../../domain/timeline/running';
 import { getTimeline } from '../../../domain/timeline/timeline';
@@ -46,8 +46,8 @@ function describeInterval(
   if (isEntryNow) {
     return `Last logged ${formatter.formatTimeAgo(previousIngestion.record.time, nowMs)}`;
   }
-  const intervalMs = entryMs - previousIngestion.timeMs;
-  return intervalMs < MINUTE_MS
+  const intervalMs = getClockDifferenceMs(previousIngestion.timeMs, entryMs);
+  return intervalMs === 0
     ? 'Also logged at this time'
     : `Logged ${formatDuration(intervalMs)} earlier`;
 }

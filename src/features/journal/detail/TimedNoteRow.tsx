@@ -37,7 +37,7 @@ export function TimedNoteRow({ experience, note }: TimedNoteRowProps): ReactNode
       <Row gap="sm">
         <View style={[styles.marker, { backgroundColor: colors.secondaryText }]} />
         <Text variant="footnote" color="secondaryText" isFlexible>
-          {timeText} · {formatElapsedTime(timeMs - experience.startMs)}
+          {timeText} · {formatElapsedTime(timeMs, experience.startMs)}
         </Text>
         <Icon icon={Pencil} size={15} />
       </Row>

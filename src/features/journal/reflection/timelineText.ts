@@ -1,7 +1,7 @@
 import type { DatedExperience, DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { getSubstanceName, type SubstanceCatalog } from '../../../domain/substances/catalog';
-import { floorToMinute, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
+import { getClockDifferenceMs, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { formatDose } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { MAX_INTENSITY } from '../../../locale/intensityLabels';
@@ -19,8 +19,7 @@ export function listTimelineEvents({
   startMs,
 }: DatedExperience): TimelineEvent[] {
   // Whole minutes, so that an offset is the difference between two displayed times.
-  const getElapsedMs = (time: string): number =>
-    floorToMinute(Date.parse(time)) - floorToMinute(startMs);
+  const getElapsedMs = (time: string): number => getClockDifferenceMs(startMs, Date.parse(time));
   const ingestionEvents = ingestions.map((ingestion): TimelineEvent => {
     const { time } = ingestion.record;
     return { kind: 'ingestion', ingestion, time, elapsedMs: getElapsedMs(time) };
