@@ -82,6 +82,10 @@ describe('the average', () => {
     });
   });
 
+  test('is absent for a single complete week', () => {
+    expect(getHistory({ '2026-12-28': 2, '2026-12-30': 2, '2027-01-01': 2 }).average).toBeNull();
+  });
+
   test('is absent for use on two days', () => {
     expect(getHistory({ '2027-01-06': 2, '2027-01-07': 2 }).average).toBeNull();
   });

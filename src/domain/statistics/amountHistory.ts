@@ -18,6 +18,8 @@ import { getPreviousRange } from './period';
 
 /** An average of fewer days would present one weekend as a habit. */
 const MIN_REGULAR_USE_DAY_COUNT = 3;
+/** One complete week can be a small part of the known days. */
+const MIN_INTERVAL_COUNT = 2;
 
 export interface AmountAverage extends Pick<PeriodAmount, 'measure' | 'value' | 'isEstimate'> {
   interval: 'day' | 'week';
@@ -102,6 +104,7 @@ function getRegularAverage(
   const average = getAverage(interval, source);
   const isRegular =
     average !== null &&
+    average.intervalCount >= MIN_INTERVAL_COUNT &&
     average.useDayCount >= MIN_REGULAR_USE_DAY_COUNT &&
     average.useDayCount > average.intervalCount / 2;
   return isRegular ? average : null;

@@ -73,3 +73,13 @@ test('a history says how much of the period before is known', () => {
     description: 'On 0 of 30 days.\nThe 9 tracked days before: 120 mg.',
   });
 });
+
+test('a history of a changed dose says when the earlier one applied', () => {
+  const experiences = [
+    ...buildTablets(50, '2027-01-01', 23),
+    ...buildTablets(100, '2027-01-08', 7),
+  ];
+  expect(describeAmounts(getSubstance(experiences), formatter).description).toMatch(
+    /^Was 50 mg before Jan\s2\.\nLogged on 30 of 30 days\.$/,
+  );
+});

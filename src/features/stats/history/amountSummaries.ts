@@ -3,6 +3,7 @@ import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import { formatAmountAverage, formatMeasuredAmount } from '../../../locale/amountLabels';
+import { formatShortDate } from '../../../locale/dateLabels';
 import { formatFixedDose, formatUsualAmount } from '../../../locale/dosageLabels';
 import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
@@ -78,6 +79,18 @@ function describePrevious(substance: SubstanceStatistics, formatter: Formatter):
   return [`The ${periodText} before: ${amountText}.`];
 }
 
+function describeLastChange(
+  { dosage, amountsOverTime }: SubstanceStatistics,
+  formatter: Formatter,
+): string[] {
+  const change = dosage?.changes.at(-1);
+  if (dosage === null || change === undefined) {
+    return [];
+  }
+  const dateText = formatShortDate(change.date, amountsOverTime.range.endDate, formatter);
+  return [`Was ${formatFixedDose(change.previousValue, dosage, formatter)} before ${dateText}.`];
+}
+
 /** The title of the history's chart, and the lines below it. A fixed dose is not added up. */
 export function describeAmounts(
   substance: SubstanceStatistics,
@@ -86,11 +99,12 @@ export function describeAmounts(
   const { total, average, dosage, knownDayCount } = substance;
   const totalText = describeTotal(total, formatter);
   const daysText = `${formatter.formatInteger(total.useDayCount)} of ${formatter.formatCount(knownDayCount, 'day')}`;
-  const useText =
-    average !== null && dosage === null ? `${totalText}, on ${daysText}.` : `On ${daysText}.`;
+  const amountText = average === null ? `On ${daysText}.` : `${totalText}, on ${daysText}.`;
+  const useText = dosage === null ? amountText : `Logged on ${daysText}.`;
   return {
     title: formatUsualAmount(substance, formatter) ?? totalText,
     description: [
+      ...describeLastChange(substance, formatter),
       knownDayCount === 0 ? 'This period was not logged.' : useText,
       ...describePrevious(substance, formatter),
     ].join('\n'),
