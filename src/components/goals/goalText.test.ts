@@ -1,16 +1,17 @@
-import { buildFormatter, buildHistory } from '../../../test/builders';
+import { buildDailyLog, buildFormatter, buildHistory, NOW } from '../../../test/builders';
 import { buildLimitGoal, buildStopGoal } from '../../../test/goalBuilders';
 import { buildCount, buildEthanol } from '../../../test/ingestionBuilders';
 import { buildUses } from '../../../test/statisticsBuilders';
 import { listDisplayedGoals } from '../../domain/goals/goals';
-import { formatFullUnit, getGoalText } from './goalText';
+import { countHoursSinceUse, formatFullUnit, getGoalText } from './goalText';
 
 const MONDAY = 1;
 
 function listLines(goal, experiences = [], journal = {}) {
   const history = buildHistory({ goals: [goal], experiences, ...journal });
   const [displayedGoal] = listDisplayedGoals(history, history.today);
-  const text = getGoalText(history, displayedGoal, MONDAY, buildFormatter());
+  const hoursSinceUse = countHoursSinceUse(history, displayedGoal, Date.parse(NOW));
+  const text = getGoalText(history, displayedGoal, MONDAY, buildFormatter(), hoursSinceUse);
   return [`${text.value} ${formatFullUnit(text)} ${text.suffix}`, text.status, text.previous];
 }
 
@@ -120,6 +121,15 @@ test('a goal to stop shows its counter beside the last streak', () => {
     'Last use Jan 5',
     'Last streak: 13 days',
   ]);
+});
+
+test.each([
+  ['2027-01-08T20:00:00+01:00', '1 hour without'],
+  ['2027-01-07T21:42:00+01:00', '23 hours without'],
+  ['2027-01-07T21:41:00+01:00', '1 day without'],
+])('a goal to stop with a use at %s reads "%s"', (time, expectedText) => {
+  const log = buildDailyLog([{ substance: 'Nicotine', time }]);
+  expect(listLines(buildStopGoal(), [log])[0]).toBe(expectedText);
 });
 
 test('a goal to stop on a later date counts down to it', () => {

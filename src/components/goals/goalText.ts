@@ -1,8 +1,12 @@
 import { getLimitRanges, getLimitUse, type LimitUse } from '../../domain/goals/limitUse';
 import { getStopSummary } from '../../domain/goals/stopStreaks';
 import type { JournalHistory } from '../../domain/journal/history';
+import type { JournalSnapshot } from '../../domain/journal/snapshot';
+import { listIngestionsBetween } from '../../domain/journal/sortedRecords';
 import type { Goal, LimitGoal, LimitMeasure } from '../../domain/schemas/goal';
+import { DAY_MS, HOUR_MS } from '../../domain/time/durations';
 import { countDaysBetween, type LocalDate } from '../../domain/time/localDate';
+import { pluralize } from '../../lib/text/transformText';
 import { joinQuantity, markEstimate, type Quantity } from '../../locale/amountLabels';
 import { formatShortDate } from '../../locale/dateLabels';
 import type { Formatter } from '../../locale/formatter';
@@ -90,7 +94,12 @@ export function describeUpcomingStop(goal: Goal, today: LocalDate, formatter: Fo
   return `Stopping on ${formatShortDate(goal.startDate, today, formatter)}`;
 }
 
-function getStopText(history: JournalHistory, goal: Goal, formatter: Formatter): GoalText {
+function getStopText(
+  history: JournalHistory,
+  goal: Goal,
+  formatter: Formatter,
+  hoursSinceUse?: number,
+): GoalText {
   const { today } = history;
   const summary = getStopSummary(history, goal.substanceKey);
   if (summary === null) {
@@ -101,11 +110,16 @@ function getStopText(history: JournalHistory, goal: Goal, formatter: Formatter):
       previous: null,
     };
   }
-  const [lastStreak] = summary.pastStreaks;
+  const { current, pastStreaks } = summary;
+  const [lastStreak] = pastStreaks;
+  const count =
+    hoursSinceUse !== undefined && current.origin === 'use'
+      ? { value: formatter.formatInteger(hoursSinceUse), unit: pluralize(hoursSinceUse, 'hour') }
+      : splitDayCount(current.dayCount, formatter);
   return {
-    ...splitDayCount(summary.current.dayCount, formatter),
+    ...count,
     suffix: 'without',
-    status: describeStreakStart(summary.current, today, formatter),
+    status: describeStreakStart(current, today, formatter),
     previous:
       lastStreak === undefined
         ? null
@@ -113,13 +127,27 @@ function getStopText(history: JournalHistory, goal: Goal, formatter: Formatter):
   };
 }
 
+/** Returns the whole hours since the last use of the goal's substance, or undefined from 24 on. */
+export function countHoursSinceUse(
+  journal: JournalSnapshot,
+  goal: Goal,
+  nowMs: number,
+): number | undefined {
+  const lastUse = listIngestionsBetween(journal, nowMs - DAY_MS, nowMs).find(
+    ({ substanceKey }) => substanceKey === goal.substanceKey,
+  );
+  return lastUse && Math.floor((nowMs - lastUse.timeMs) / HOUR_MS);
+}
+
+/** A goal to stop shows `hoursSinceUse` if given, because one calendar day can be minutes. */
 export function getGoalText(
   history: JournalHistory,
   goal: Goal,
   firstWeekday: number,
   formatter: Formatter,
+  hoursSinceUse?: number,
 ): GoalText {
   return goal.kind === 'stop'
-    ? getStopText(history, goal, formatter)
+    ? getStopText(history, goal, formatter, hoursSinceUse)
     : getLimitText(history, goal, firstWeekday, formatter);
 }
