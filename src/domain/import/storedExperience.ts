@@ -93,7 +93,7 @@ export function toStoredExperience(
   }
   return {
     id,
-    ...(experience.isDailyLog && { kind: 'dailyLog' }),
+    kind: experience.isDailyLog ? 'dailyLog' : undefined,
     title: truncateText(experience.title, MAX_TITLE_LENGTH),
     notes: truncateNote(notes, context.counts),
     rating: null,

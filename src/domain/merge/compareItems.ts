@@ -51,6 +51,12 @@ function compareVersion1Edits(pair: ItemPair): Outcome | undefined {
 
 function compareRevisions(pair: ItemPair): Outcome {
   const { item, stored, incoming } = pair;
+  if (incoming === undefined && pair.incomingLog === undefined) {
+    return preferStored(pair);
+  }
+  if (stored === undefined && pair.storedLog === undefined) {
+    return preferIncoming(pair);
+  }
   const storedRevisions = listRevisions(stored, pair.storedLog);
   const incomingRevisions = listRevisions(incoming, pair.incomingLog);
   const hasSeenIncoming = includesCurrentRevision(storedRevisions, incomingRevisions);
@@ -101,7 +107,8 @@ export function compareItems(
         incomingExperience: experience && copies.incoming.experiencesById.get(experience.id),
         isDuplicate: incomingLog === undefined && copies.duplicateIds.has(item.id),
       };
-      return [{ ...pair, ...compareVersions(pair) }];
+      // Without a JIT, spreading `pair` costs more than comparing it.
+      return [Object.assign(pair, compareVersions(pair))];
     },
     onProgress,
   );

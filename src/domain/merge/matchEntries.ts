@@ -3,13 +3,14 @@
 
 import { flatMapInBatches } from '../../lib/progress';
 import { listEarlierMatches } from '../import/referenceTerms';
-import { createOriginReader } from '../revisions/fingerprints';
-import { getItemKey, listEntryItems, type EntryItem } from '../revisions/items';
-import type { Origin } from '../schemas/revisionLog';
-import { addDays, type LocalDate } from '../time/localDate';
+import {
+  createFingerprintReader,
+  getMinute,
+  toMinuteKey,
+  type FingerprintField,
+} from '../revisions/fingerprints';
+import { listEntryItems, type EntryItem } from '../revisions/items';
 import type { Copies, JournalCopy } from './journalCopy';
-
-type FingerprintField = 'instantFingerprints' | 'clockFingerprints';
 
 /** An ingestion or timed note that only one copy knows by its ID. It can be a deleted one. */
 interface Candidate {
@@ -17,7 +18,7 @@ interface Candidate {
   /** The experience in which it was imported, or else its current one. */
   experienceId: string;
   isImported: boolean;
-  origins: Origin[];
+  fingerprints: number[];
 }
 
 export interface EntryMatch {
@@ -25,87 +26,99 @@ export interface EntryMatch {
   incoming: Candidate;
 }
 
-/** Two zones differ by less than two days. */
-const DAY_OFFSETS = [-2, -1, 0, 1, 2];
-
-function getEntryDate({ value }: EntryItem): LocalDate {
-  return value.time.slice(0, 10);
+interface CandidateFilter {
+  field: FingerprintField;
+  isEligible: (id: string) => boolean;
+  /** Those of the other copy. Few entries have one of them, so few need fingerprints. */
+  minuteKeys: ReadonlySet<number>;
 }
 
-/** Returns the dates on which an entry can match one of `copy`, or null if it can on any. */
-function findMatchableDates({ journal, logs }: JournalCopy): Set<LocalDate> | null {
-  if ([...logs.values()].some(({ origin }) => origin !== undefined)) {
-    return null;
+function collectMinuteKeys({ journal, logs }: JournalCopy, field: FingerprintField): Set<number> {
+  const originFingerprints = [...logs.values()].flatMap(({ origin }) => origin?.[field] ?? []);
+  const minuteKeys = new Set(originFingerprints.map(toMinuteKey));
+  const addEntry = ({ time }: { time: string }): unknown =>
+    minuteKeys.add(toMinuteKey(getMinute(time, field)));
+  for (const { ingestions, timedNotes } of journal.experiences) {
+    ingestions.forEach(addEntry);
+    timedNotes.forEach(addEntry);
   }
-  const dates = new Set(journal.experiences.flatMap(listEntryItems).map(getEntryDate));
-  return new Set([...dates].flatMap((date) => DAY_OFFSETS.map((offset) => addDays(date, offset))));
+  return minuteKeys;
 }
 
-async function listCandidates(copy: JournalCopy, otherCopy: JournalCopy): Promise<Candidate[]> {
-  const dates = findMatchableDates(otherCopy);
-  if (dates?.size === 0) {
+async function listCandidates(
+  { journal, logs }: JournalCopy,
+  { field, isEligible, minuteKeys }: CandidateFilter,
+): Promise<Candidate[]> {
+  if (minuteKeys.size === 0) {
     return [];
   }
-  const readOrigin = createOriginReader(listEarlierMatches);
-  const isUnknown = ({ id }: { id: string }): boolean => !otherCopy.knownIds.has(id);
+  const readFingerprints = createFingerprintReader(listEarlierMatches);
+  const originLogs = [...logs.values()].filter(({ origin }) => origin !== undefined);
+  const originsById = new Map(originLogs.map(({ id, origin }) => [id, origin]));
 
-  function toCandidates(item: EntryItem): Candidate[] {
-    const origin = copy.logs.get(getItemKey(item))?.origin;
-    if (origin === undefined && dates !== null && !dates.has(getEntryDate(item))) {
-      return [];
-    }
-    return [
-      {
-        id: item.id,
-        experienceId: origin?.experienceId ?? item.experience.id,
-        isImported: origin !== undefined || item.experience.importedFrom !== null,
-        origins: [readOrigin(item)].concat(origin ?? []),
-      },
-    ];
+  function canMatch({ id, value }: EntryItem): boolean {
+    const minuteKey = toMinuteKey(getMinute(value.time, field));
+    return (minuteKeys.has(minuteKey) || originsById.has(id)) && isEligible(id);
+  }
+
+  function toCandidate(item: EntryItem): Candidate {
+    const origin = originsById.get(item.id);
+    const fingerprints = readFingerprints(item, field);
+    return {
+      id: item.id,
+      experienceId: origin?.experienceId ?? item.experience.id,
+      isImported: origin !== undefined || item.experience.importedFrom !== null,
+      fingerprints: origin === undefined ? fingerprints : fingerprints.concat(origin[field]),
+    };
   }
 
   const heldCandidates = await flatMapInBatches(
-    copy.journal.experiences,
-    (experience) => listEntryItems(experience).filter(isUnknown).flatMap(toCandidates),
+    journal.experiences,
+    (experience) => listEntryItems(experience).filter(canMatch).map(toCandidate),
     () => {},
   );
-  const deletedCandidates = [...copy.logs.values()]
-    .filter(isUnknown)
-    .flatMap(({ id, isDeleted, origin }) =>
-      isDeleted && origin
-        ? { id, experienceId: origin.experienceId, isImported: true, origins: [origin] }
-        : [],
-    );
+  const deletedCandidates = originLogs.flatMap(({ id, isDeleted, origin }) =>
+    isDeleted && origin && isEligible(id)
+      ? { id, experienceId: origin.experienceId, isImported: true, fingerprints: origin[field] }
+      : [],
+  );
   return heldCandidates.concat(deletedCandidates);
 }
 
-function listFingerprints({ origins }: Candidate, field: FingerprintField): number[] {
-  return origins.flatMap((origin) => origin[field]);
-}
-
 /** Each entry has at most one match, so a dose that a newer file repeats is new. */
-function addMatches(
+async function addMatches(
   matches: readonly EntryMatch[],
-  candidates: { stored: readonly Candidate[]; incoming: readonly Candidate[] },
+  copies: Copies,
   field: FingerprintField,
-): EntryMatch[] {
-  const matched = new Set(matches.flatMap(({ stored, incoming }) => [stored, incoming]));
-  const unmatchedEntries = candidates.incoming.filter((entry) => !matched.has(entry));
+  incomingIds: ReadonlySet<string> = copies.incoming.knownIds,
+): Promise<EntryMatch[]> {
+  const matchedIds = new Set(matches.flatMap(({ stored, incoming }) => [stored.id, incoming.id]));
+  const incomingEntries = await listCandidates(copies.incoming, {
+    field,
+    isEligible: (id) =>
+      !copies.stored.knownIds.has(id) && !matchedIds.has(id) && incomingIds.has(id),
+    minuteKeys: collectMinuteKeys(copies.stored, field),
+  });
   const storedByFingerprint = new Map<number, Candidate[]>();
-  for (const entry of unmatchedEntries) {
-    listFingerprints(entry, field).forEach((value) => storedByFingerprint.set(value, []));
+  for (const { fingerprints } of incomingEntries) {
+    fingerprints.forEach((value) => storedByFingerprint.set(value, []));
   }
-  for (const entry of storedByFingerprint.size === 0 ? [] : candidates.stored) {
-    listFingerprints(entry, field).forEach((value) => storedByFingerprint.get(value)?.push(entry));
+  const storedEntries = await listCandidates(copies.stored, {
+    field,
+    isEligible: (id) => !copies.incoming.knownIds.has(id) && !matchedIds.has(id),
+    minuteKeys: new Set([...storedByFingerprint.keys()].map(toMinuteKey)),
+  });
+  for (const entry of storedEntries) {
+    entry.fingerprints.forEach((value) => storedByFingerprint.get(value)?.push(entry));
   }
 
   const allMatches = [...matches];
-  for (const incoming of unmatchedEntries) {
-    const stored = listFingerprints(incoming, field)
+  for (const incoming of incomingEntries) {
+    const stored = incoming.fingerprints
       .flatMap((value) => storedByFingerprint.get(value) ?? [])
-      .find((entry) => !matched.has(entry) && (entry.isImported || incoming.isImported));
+      .find((entry) => !matchedIds.has(entry.id) && (entry.isImported || incoming.isImported));
     if (stored !== undefined) {
-      matched.add(stored);
+      matchedIds.add(stored.id);
       allMatches.push({ stored, incoming });
     }
   }
@@ -120,13 +133,11 @@ export async function matchEntries(
   copies: Copies,
   floatingIds?: ReadonlySet<string>,
 ): Promise<EntryMatch[]> {
-  const incoming = await listCandidates(copies.incoming, copies.stored);
-  const stored = incoming.length === 0 ? [] : await listCandidates(copies.stored, copies.incoming);
   if (floatingIds === undefined) {
-    const instantMatches = addMatches([], { stored, incoming }, 'instantFingerprints');
-    return addMatches(instantMatches, { stored, incoming }, 'clockFingerprints');
+    const instantMatches = await addMatches([], copies, 'instantFingerprints');
+    return addMatches(instantMatches, copies, 'clockFingerprints');
   }
-  const floatingEntries = incoming.filter(({ id }) => floatingIds.has(id));
-  const clockMatches = addMatches([], { stored, incoming: floatingEntries }, 'clockFingerprints');
-  return addMatches(clockMatches, { stored, incoming }, 'instantFingerprints');
+  const clockMatches =
+    floatingIds.size === 0 ? [] : await addMatches([], copies, 'clockFingerprints', floatingIds);
+  return addMatches(clockMatches, copies, 'instantFingerprints');
 }

@@ -33,17 +33,19 @@ function listChangedLogs(
       const incoming = incomingItems.get(getItemKey(item));
       const merged = mergedItems.get(getItemKey(item));
       const storedRevisions = listRevisions(stored, storedLog);
+      const isIncomingContent = hasSameContent(merged, incoming);
+      const isFirstRevision =
+        isIncomingContent && storedRevisions.length === 0 && incomingLog === undefined;
+      if (isFirstRevision && !isLoggedFromCreation(item)) {
+        return [];
+      }
       const incomingRevisions = listRevisions(incoming, incomingLog);
       const isIncomingRevision =
-        hasSameContent(merged, incoming) &&
-        !includesCurrentRevision(storedRevisions, incomingRevisions);
+        isIncomingContent && !includesCurrentRevision(storedRevisions, incomingRevisions);
       const revisions = joinRevisions(
         storedRevisions,
         isIncomingRevision ? incomingRevisions : [...incomingRevisions, mergeRevision],
       );
-      if (revisions.length === 1 && incomingLog === undefined && !isLoggedFromCreation(item)) {
-        return [];
-      }
       return {
         kind: item.kind,
         id: item.id,

@@ -2,15 +2,24 @@ import { computeChecksum } from '../../lib/checksum';
 import { memoize } from '../../lib/memoize';
 import { foldText } from '../../lib/text/foldText';
 import type { Origin } from '../schemas/revisionLog';
-import { toSubstanceKey } from '../schemas/substanceRef';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { MINUTE_MS } from '../time/durations';
 import { isEntryItem, type EntryItem, type Item } from './items';
 
 /** Spreads 32-bit checksums over the safe integers, so that adding a minute gives no collision. */
 const CHECKSUM_FACTOR = 2 ** 20;
 
-function toMinute(time: string): number {
-  return Math.floor(Date.parse(time) / MINUTE_MS);
+export type FingerprintField = 'instantFingerprints' | 'clockFingerprints';
+
+/** Returns the minute that a fingerprint holds: that of the instant `time`, or of its clock time. */
+export function getMinute(time: string, field: FingerprintField): number {
+  const text = field === 'instantFingerprints' ? time : `${time.slice(0, 16)}Z`;
+  return Math.floor(Date.parse(text) / MINUTE_MS);
+}
+
+/** Returns the low bits of a minute, or the same bits of a fingerprint that holds that minute. */
+export function toMinuteKey(minuteOrFingerprint: number): number {
+  return minuteOrFingerprint & (CHECKSUM_FACTOR - 1);
 }
 
 /**
@@ -18,32 +27,40 @@ function toMinute(time: string): number {
  * the same minute, dose and unit, and the same substance or logged name. `listOtherKeys` returns the
  * substances that a name can also mean.
  */
-export function createOriginReader(
-  listOtherKeys: (substanceName: string) => string[] = () => [],
-): (item: EntryItem) => Origin {
-  const getChecksum = memoize(computeChecksum);
-  const listNames = memoize((name: string) => [foldText(name), ...listOtherKeys(name)]);
+export function createFingerprintReader(
+  listOtherKeys: (substanceName: string) => string[],
+): (item: EntryItem, field: FingerprintField) => number[] {
+  const listDoseChecksums = memoize((substanceName: string) =>
+    memoize((substanceKey: SubstanceKey) => {
+      const names = [
+        ...new Set([foldText(substanceName), ...listOtherKeys(substanceName), substanceKey]),
+      ];
+      return memoize((amount: string) => names.map((name) => computeChecksum(`${name} ${amount}`)));
+    }),
+  );
 
-  function listTexts({ kind, value }: EntryItem): string[] {
+  function listChecksums({ kind, value }: EntryItem): number[] {
     if (kind === 'timedNote') {
-      return [`note ${value.intensity}`];
+      return [computeChecksum(`note ${value.intensity}`)];
     }
     // The unit of an unknown dose is only a form default, so it distinguishes nothing.
     const amount = value.dose === null ? 'unknown' : `${value.dose} ${value.unit}`;
-    const names = new Set(listNames(value.substanceName)).add(toSubstanceKey(value.substanceRef));
-    return [...names].map((name) => `${name} ${amount}`);
+    return listDoseChecksums(value.substanceName)(toSubstanceKey(value.substanceRef))(amount);
   }
 
-  return (item) => {
-    const checksums = listTexts(item).map((text) => getChecksum(text) * CHECKSUM_FACTOR);
-    const instantMinute = toMinute(item.value.time);
-    const clockMinute = toMinute(`${item.value.time.slice(0, 16)}Z`);
-    return {
-      experienceId: item.experience.id,
-      instantFingerprints: checksums.map((checksum) => checksum + instantMinute),
-      clockFingerprints: checksums.map((checksum) => checksum + clockMinute),
-    };
+  return (item, field) => {
+    const minute = getMinute(item.value.time, field);
+    return listChecksums(item).map((checksum) => checksum * CHECKSUM_FACTOR + minute);
   };
+}
+
+export function createOriginReader(): (item: EntryItem) => Origin {
+  const readFingerprints = createFingerprintReader(() => []);
+  return (item) => ({
+    experienceId: item.experience.id,
+    instantFingerprints: readFingerprints(item, 'instantFingerprints'),
+    clockFingerprints: readFingerprints(item, 'clockFingerprints'),
+  });
 }
 
 /** Returns the origin of an imported entry, if a file could not be matched with `after` without it. */

@@ -43,15 +43,22 @@ function listReplacedRecords(
   };
 }
 
-/** Indexes a shard on its first use, so that a save reads only those of its own items. */
+/**
+ * A save indexes only the shards of its own items. An import has more items than the shards have
+ * logs, so indexing all of those is faster than computing the shard of each item.
+ */
 function createLogLookup(
   shards: readonly RevisionShard[],
+  itemCount: number,
 ): (item: Item) => RevisionLog | undefined {
+  if (itemCount > shards.reduce((logCount, { logs }) => logCount + logs.length, 0)) {
+    const logsByKey = indexLogs(shards);
+    return (item) => logsByKey.get(getItemKey(item));
+  }
   const indexShard = memoize((shardId: string) =>
     indexLogs(shards.filter(({ id }) => id === shardId)),
   );
-  return (item) =>
-    shards.length === 0 ? undefined : indexShard(getShardId(item)).get(getItemKey(item));
+  return (item) => indexShard(getShardId(item)).get(getItemKey(item));
 }
 
 /**
@@ -70,8 +77,8 @@ export function recordRevisions(
   const itemsAfter = indexByKey(listItems({ ...savedRecords, settings }));
   const { revisionShards: mergedShards = [] } = savedRecords;
   const shards = mergedShards.reduce(upsertById, journal.revisionShards);
-  const findStoredLog = createLogLookup(journal.revisionShards);
-  const findLog = createLogLookup(shards);
+  const findStoredLog = createLogLookup(journal.revisionShards, itemsAfter.size);
+  const findLog = createLogLookup(shards, itemsAfter.size);
   const getRevision = memoizeOne(() => createRevision(createId));
   const readOrigin = createOriginReader();
 
