@@ -166,7 +166,7 @@ export function TabStack({ rootName }: { rootName: TabRootName }): ReactNode {
         options={{ title: 'Export ingestions' }}
       />
       <Screen name="MoodExport" component={MoodExportScreen} options={{ title: 'Export moods' }} />
-      <Screen name="Summary" component={SummaryScreen} options={{ title: 'Summary as a PDF' }} />
+      <Screen name="Summary" component={SummaryScreen} options={{ title: 'PDF summary' }} />
 
       <Screen name="Streak" component={StreakScreen} options={{ title: 'Sober streak' }} />
       <Screen

@@ -8,6 +8,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from '../theme/tokens'
 import { Touchable } from './Touchable';
 
 const PROMINENT_HEIGHT = 52;
+const PILL_TEXT_PROPS = { variant: 'subhead', maxFontSizeMultiplier: 1.4 } as const;
 
 const VARIANTS = {
   primary: { foreground: 'onAccent', background: 'accent', minHeight: PROMINENT_HEIGHT },
@@ -64,12 +65,7 @@ export function Button({
     >
       {isPending && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {!isPending && icon !== undefined && <Icon icon={icon} color={foreground} size={18} />}
-      <Text
-        variant={isPill ? 'subhead' : 'body'}
-        color={foreground}
-        weight="semibold"
-        align="center"
-      >
+      <Text {...(isPill && PILL_TEXT_PROPS)} color={foreground} weight="semibold" align="center">
         {label}
       </Text>
     </Touchable>
