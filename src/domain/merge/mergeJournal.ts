@@ -11,7 +11,7 @@ import {
   type JournalChange,
   type JournalRecords,
 } from '../journal/journal';
-import { indexByKey, listItems } from '../revisions/items';
+import { indexByKey, listItems, type Item } from '../revisions/items';
 import type { Experience } from '../schemas/experience';
 import { alignIds } from './alignIds';
 import { assembleJournal } from './assembleJournal';
@@ -51,8 +51,14 @@ export interface Merge {
   differences: Difference[];
 }
 
-/** Records are compared by identity. */
-function diffJournals(stored: Journal, merged: Journal): MergeChange {
+/**
+ * Records are compared by identity. One that `storedItems` lacks is never deleted: after damage to
+ * storage, another record can have its key.
+ */
+function diffJournals(stored: Journal, merged: Journal, storedItems: Iterable<Item>): MergeChange {
+  const comparedRecords = new Set<unknown>(
+    [...storedItems].map((item) => item.experience ?? item.value),
+  );
   let savedRecords = EMPTY_RECORDS;
   const deletedIds: JournalChange['deletedIds'] = {};
   for (const name of COLLECTION_NAMES) {
@@ -60,7 +66,9 @@ function diffJournals(stored: Journal, merged: Journal): MergeChange {
     const mergedIds = new Set(merged[name].map(({ id }) => id));
     const records = merged[name].filter((record) => !storedRecords.has(record));
     savedRecords = { ...savedRecords, [name]: records };
-    deletedIds[name] = stored[name].map(({ id }) => id).filter((id) => !mergedIds.has(id));
+    deletedIds[name] = stored[name]
+      .filter((record) => !mergedIds.has(record.id) && comparedRecords.has(record))
+      .map(({ id }) => id);
   }
   const hasSameSettings = isSameValue(merged.settings, stored.settings);
   return { savedRecords, deletedIds, settings: hasSameSettings ? undefined : merged.settings };
@@ -128,7 +136,7 @@ export async function mergeJournal(
   const merged = repairSubstances({ ...assembled, experiences }, copies);
   const mergedItems = indexByKey(listItems({ ...merged, experiences: assembled.experiences }));
   const revisionShards = mergeLogs({ comparisons, incomingItems, mergedItems }, copies, createId);
-  const change = diffJournals(stored.journal, merged);
+  const change = diffJournals(stored.journal, merged, storedItems.values());
   onProgress(1);
   return {
     change: { ...change, savedRecords: { ...change.savedRecords, revisionShards } },

@@ -52,6 +52,11 @@ describe('mood entries', () => {
     expect(plan.moodEntries).toEqual([]);
   });
 
+  test('keeps two stored ones that share a date', async () => {
+    const moodEntries = [buildMoodEntry({ mood: 1 }), buildMoodEntry({ mood: 5 })];
+    expect((await previewRestore({}, { moodEntries })).journal.moodEntries).toHaveLength(2);
+  });
+
   test('restores one of two that share a date', async () => {
     const moodEntries = [buildMoodEntry({ mood: 1 }), buildMoodEntry({ mood: 5 })];
     expect((await previewRestore({ moodEntries })).moodEntries).toHaveLength(1);

@@ -30,7 +30,7 @@ const ACTIVITIES = {
   },
   saving: {
     icon: Download,
-    title: 'Adding to your journal',
+    title: 'Updating your journal',
     message: 'Keep the app open until this has finished.',
   },
 };
