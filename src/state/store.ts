@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { EMPTY_JOURNAL, type JournalChange } from '../domain/journal/journal';
 import type { JournalSnapshot } from '../domain/journal/snapshot';
 import { recordRevisions } from '../domain/revisions/recordRevisions';
+import type { Experience } from '../domain/schemas/experience';
 import { addMissingPreferences } from '../domain/substances/preferences';
 import { replayRemovals } from '../domain/substances/replayRemovals';
 import { toIsoInstant } from '../domain/time/localTime';
@@ -47,7 +48,6 @@ export interface Store extends StoreApi<StoreState> {
   ): Promise<void>;
   /** A write that is requested during the deletion rejects, since it can hold deleted content. */
   deleteAllData(onProgress?: ProgressListener): Promise<void>;
-  /** Searches the journal only if an experience has been written since `createId` returned the ID. */
   hasIngestion(ingestionId: string): boolean;
   refreshDeviceState(): void;
   createId(): string;
@@ -65,13 +65,19 @@ export async function openStore(services: StoreServices): Promise<Store> {
   let currentRepository: Repository | null = opened.repository;
 
   const generateId = createIdGenerator(services.random);
-  /** Created since an experience was last written, so that no stored ingestion has one of them. */
-  let unusedIds: string[] = [];
+  /** The IDs from `createId` that no written ingestion has, so that they need no search. */
+  const unusedIds = new Set<string>();
 
   function createId(): string {
     const id = generateId();
-    unusedIds.push(id);
+    unusedIds.add(id);
     return id;
+  }
+
+  function markIdsUsed(experiences: readonly Experience[] = []): void {
+    for (const { ingestions } of experiences) {
+      ingestions.forEach(({ id }) => unusedIds.delete(id));
+    }
   }
 
   async function reloadStoredData(): Promise<Repository> {
@@ -132,9 +138,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
           journal.substancePreferences,
         );
         const change = recordRevisions(completeChange, journal, createId);
-        if (change.savedRecords?.experiences?.length) {
-          unusedIds = [];
-        }
+        markIdsUsed(change.savedRecords?.experiences);
         await repository.writeChange(change, onProgress);
         setState((state) => ({
           ...applyChangeToState(state, change, services),
@@ -146,7 +150,7 @@ export async function openStore(services: StoreServices): Promise<Store> {
       runInOrder(() => runWithRepository((repository) => eraseData(repository, onProgress))),
 
     hasIngestion: (ingestionId) =>
-      !unusedIds.includes(ingestionId) &&
+      !unusedIds.has(ingestionId) &&
       getState().journal.ingestions.some(({ record }) => record.id === ingestionId),
 
     refreshDeviceState: () =>
