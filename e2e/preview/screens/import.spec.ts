@@ -147,7 +147,7 @@ testScreen('import-progress', async (app) => {
   await importJson(app, JOURNAL_FILE);
   await app.setStorageFault('suspend');
   await app.pressButton('Import 2 experiences');
-  return app.getText('Adding to your journal');
+  return app.getText('Updating your journal');
 });
 
 testScreen('import-failed-save', async (app) => {
