@@ -22,16 +22,20 @@ export default defineConfig({
   workers: 2,
   reporter: 'dot',
   timeout: 90_000,
-  expect: { timeout: 20_000 },
+  expect: { timeout: 20_000, toPass: { timeout: 20_000 } },
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: process.env.SCREENSHOT_DIRECTORY === undefined ? 1 : 2,
     hasLargeText: process.env.LARGE_TEXT === 'true',
     timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
+    // The server would compress the bundle again for each test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     launchOptions: {
-      executablePath: which.sync('chromium'),
+      // The full browser builds a window's interface for each test, even when it is headless.
+      executablePath:
+        which.sync('chromium-headless-shell', { nothrow: true }) ?? which.sync('chromium'),
       // Software GL is slow, and phones draw text without hinting.
       args: ['--disable-gpu', '--font-render-hinting=none'],
     },
