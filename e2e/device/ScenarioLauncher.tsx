@@ -15,7 +15,7 @@ function throwNetworkError() {
 }
 
 /** Returns the native services, with stand-ins for the file picker, the clock and the locale. */
-async function setUpScenario({ journal, fileText, isOffline }, nativeServices) {
+async function setUpScenario({ journal, fileText, isOffline, hasSystemTimeZone }, nativeServices) {
   const files = createFakeFiles();
   if (journal !== undefined) {
     await seedStorage(nativeServices.storage, buildJournal(journal));
@@ -31,12 +31,11 @@ async function setUpScenario({ journal, fileText, isOffline }, nativeServices) {
       WebSocket: throwNetworkError,
     });
   }
-  return {
-    ...nativeServices,
-    files,
-    clock: createFakeClock(NOW, TIME_ZONE),
-    locale: createFakeLocale(),
-  };
+  const clock = createFakeClock(NOW, TIME_ZONE);
+  if (hasSystemTimeZone) {
+    clock.getTimeZone = nativeServices.clock.getTimeZone;
+  }
+  return { ...nativeServices, files, clock, locale: createFakeLocale() };
 }
 
 /**

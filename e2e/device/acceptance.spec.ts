@@ -5,7 +5,7 @@ import {
   findByText,
   launchScenario,
   openTab,
-  scrollToBottom,
+  scrollAndTapText,
   tapLabel,
   tapText,
 } from './deviceActions';
@@ -62,7 +62,7 @@ describe('2. a reference substance logged now', () => {
   });
 
   test('has an active badge in the list', async () => {
-    await findByText('Timeline');
+    await findByText('Write about it');
     await openTab('Journal');
     await expect(await findByText('Active')).toBeVisible();
   });
@@ -167,8 +167,7 @@ describe('11. deleting all data', () => {
   beforeEach(async () => {
     await launchScenario('oneExperienceAndMood');
     await openTab('Settings');
-    await scrollToBottom();
-    await tapText('Delete all data');
+    await scrollAndTapText('Delete all data');
     await enterText('Type DELETE to confirm', 'DELETE');
     await tapText('Delete everything');
   });

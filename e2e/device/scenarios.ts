@@ -1,4 +1,7 @@
-import { buildExperience, buildMoodEntry } from '../../test/builders';
+import { buildCustomSubstance, buildExperience, buildMoodEntry } from '../../test/builders';
+import encryptedBackup from '../../test/fixtures/backup/low-work-factor.json';
+import { buildEthanol } from '../../test/ingestionBuilders';
+import { buildPin, FIVE_PUFFS, SERTRALINE } from '../../test/pinBuilders';
 
 const CAFFEINE = { substance: 'Caffeine', route: 'oral', dose: 100, unit: 'mg' };
 
@@ -15,9 +18,26 @@ const JOURNAL = {
   moodEntries: [buildMoodEntry({ date: '2027-01-08', mood: 2 })],
 };
 
+const BIRTHDAY = buildExperience({
+  title: 'Birthday',
+  ingestions: [
+    { substance: 'Alcohol', ...buildEthanol(14), time: '2027-01-08T20:10:00+01:00' },
+    { substance: 'Alprazolam', dose: 1, time: '2027-01-08T21:00:00+01:00' },
+  ],
+});
+
+/** The PDF's font lacks this script. */
+const KAKKONTO = buildCustomSubstance({ name: '葛根湯' });
+
+const PINS = [
+  buildPin({ name: 'Morning', position: 0, doses: [SERTRALINE] }),
+  buildPin({ name: 'Vape', position: 1, doses: [FIVE_PUFFS] }),
+];
+
 /** `journal` is stored before the app starts, and the file picker returns `fileText`. */
 export const SCENARIOS = {
   freshInstall: {},
+  relaunch: {},
   emptyJournal: { journal: {} },
   oneExperienceAndMood: { journal: JOURNAL },
   twoMonths: { journal: { experiences: [buildExperience(FILM_NIGHT), buildExperience(CONCERT)] } },
@@ -30,4 +50,14 @@ export const SCENARIOS = {
   },
   malformedFile: { journal: JOURNAL, fileText: '{"version": 1, "experiences": [' },
   offline: { journal: JOURNAL, isOffline: true },
+  encryptedFile: { journal: {}, fileText: JSON.stringify(encryptedBackup) },
+  unprintableName: {
+    journal: {
+      customSubstances: [KAKKONTO],
+      experiences: [buildExperience({ ingestions: [{ substance: KAKKONTO }] })],
+    },
+  },
+  twoPins: { journal: { pins: PINS } },
+  runningCombination: { journal: { experiences: [BIRTHDAY] } },
+  systemTimeZone: { journal: { experiences: [BIRTHDAY] }, hasSystemTimeZone: true },
 };
