@@ -1,18 +1,19 @@
-import { buildDoseHistory, buildStatistics } from '../../../test/statisticsBuilders';
+import { buildStatistics, buildUses } from '../../../test/statisticsBuilders';
 import { addDays } from '../time/localDate';
 
-const MISSED = 0;
+const MISSED = [];
 
 function repeatDose(dose, dayCount) {
   return Array(dayCount).fill(dose);
 }
 
-/** `doses` are the daily totals from December 1 on. Null is an unknown dose. */
+/** `doses` has the dose or the list of doses of each day from December 1 on. Null is unknown. */
 function getDosage(doses, { substance = 'Sertraline', startDate = '2026-12-01', ...options } = {}) {
-  const entries = doses
-    .map((dose, index) => [addDays(startDate, index), dose])
-    .filter(([, dose]) => dose !== MISSED);
-  const experiences = buildDoseHistory(substance, Object.fromEntries(entries));
+  const experiences = doses.flatMap((dayDoses, index) =>
+    [dayDoses]
+      .flat()
+      .flatMap((dose) => buildUses(substance, [addDays(startDate, index)], { dose })),
+  );
   return buildStatistics({ experiences }, { period: 'all', ...options }).substances[0].dosage;
 }
 
@@ -39,7 +40,22 @@ test('three days at a new total are no change yet', () => {
   expect(getDosage([...repeatDose(100, 10), ...repeatDose(50, 3)]).changes).toEqual([]);
 });
 
-test('four half-logged days are no change once a full day follows', () => {
+describe('one of two daily doses', () => {
+  const FULL_DAYS = repeatDose([50, 50], 20);
+
+  test.each([
+    ['last', [...FULL_DAYS, ...repeatDose(50, 6)]],
+    ['first', [...repeatDose(50, 6), ...FULL_DAYS]],
+  ])('on the %s six days is no change', (_, doses) => {
+    expect(getDosage(doses)).toMatchObject({ value: 100, changes: [] });
+  });
+
+  test('for a week is a change', () => {
+    expect(getDosage([...FULL_DAYS, ...repeatDose(50, 7)]).value).toBe(50);
+  });
+});
+
+test('four days at a lower total are no change once the earlier one returns', () => {
   expect(getDosage([...repeatDose(100, 10), ...repeatDose(50, 4), 100]).changes).toEqual([]);
 });
 

@@ -18,7 +18,7 @@ const MIN_ENDED_DAY_COUNT = 14;
 
 // These counts are of logged days, so a missed day changes nothing, and a weekly dose works too.
 export const MIN_LEVEL_DAY_COUNT = 4;
-/** A shorter level is temporary if the dose returns to the one before it. */
+/** A shorter level does not count if the dose before it returns, or if it can be half-logged. */
 const MIN_LASTING_DAY_COUNT = 7;
 /** If fewer of its days are at a level, the medication is taken as needed and has no fixed dose. */
 const MIN_REGULAR_FRACTION = 2 / 3;
@@ -27,6 +27,8 @@ const MIN_REGULAR_FRACTION = 2 / 3;
 interface DoseLevel extends DateRange {
   value: number;
   dayCount: number;
+  /** The number of doses on its first day. */
+  doseCount: number;
 }
 
 export interface DoseChange {
@@ -73,10 +75,19 @@ function listDailyTotals(
   groupBy(ingestions, ({ date }) => date).forEach((doses, date) => {
     const { value, unmeasuredCount } = measureDoses(listRecords(doses), measure, history);
     if (unmeasuredCount === 0) {
-      totals.push({ startDate: date, endDate: date, value, dayCount: 1 });
+      totals.push({ startDate: date, endDate: date, value, dayCount: 1, doseCount: doses.length });
     }
   });
   return totals.sort((first, second) => compareText(first.startDate, second.startDate));
+}
+
+/** True if `level` can be `fullLevel` with some of each day's doses not logged. */
+function lacksDoses(level: DoseLevel, fullLevel: DoseLevel | undefined): boolean {
+  return (
+    fullLevel !== undefined &&
+    level.doseCount < fullLevel.doseCount &&
+    level.value < fullLevel.value
+  );
 }
 
 function listDoseLevels(dailyTotals: readonly DoseLevel[]): DoseLevel[] {
@@ -86,9 +97,14 @@ function listDoseLevels(dailyTotals: readonly DoseLevel[]): DoseLevel[] {
   const levels = mergeLevels(
     repeatedRuns.filter(({ dayCount }) => dayCount >= MIN_LEVEL_DAY_COUNT),
   );
-  const lastingLevels = levels.filter(({ dayCount }, index) => {
-    const nextValue = (levels[index + 1] ?? runs.at(-1))?.value;
-    return dayCount >= MIN_LASTING_DAY_COUNT || nextValue !== levels[index - 1]?.value;
+  const lastingLevels = levels.filter((level, index) => {
+    const previous = levels[index - 1];
+    const next = levels[index + 1];
+    const isTemporary = previous !== undefined && previous.value === (next ?? runs.at(-1))?.value;
+    return (
+      level.dayCount >= MIN_LASTING_DAY_COUNT ||
+      !(isTemporary || lacksDoses(level, previous ?? next))
+    );
   });
   return mergeLevels(lastingLevels);
 }

@@ -128,7 +128,7 @@ function describeFigures(substances: readonly SubstanceSummary[], formatter: For
     amounts.some(({ measure }) => measure.kind === 'baseUnit' && measure.doseBasis === ETHANOL) &&
       describeStandardDrink(getDrinkStandard(formatter.countryCode)),
     substances.some(({ dosage }) => dosage !== null) &&
-      `A dose is the daily total; it counts as changed once the new one was logged on ${MIN_LEVEL_DAY_COUNT} days.`,
+      `A dose is the daily total; it counts as changed after at least ${MIN_LEVEL_DAY_COUNT} logged days at the new one.`,
     substances.some(({ dosage, average }) => dosage === null && average !== null) &&
       'Averages cover full days or weeks.',
     substances.some(({ unknownRanges }) => unknownRanges.length > 0) &&
