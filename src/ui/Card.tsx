@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TextButton, type TextButtonProps } from './controls/TextButton';
 import { Column, Row } from './layout';
 import { InsertionHighlight, useInsertionPredicate } from './motion/insertion';
 import { Text } from './Text';
@@ -27,6 +28,8 @@ interface CardProps extends PropsWithChildren {
   description?: string;
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
+  /** A button at the end of the title row. */
+  action?: TextButtonProps;
   background?: ColorName;
 }
 
@@ -34,6 +37,7 @@ export function Card({
   title,
   description,
   accessory,
+  action,
   background = 'surface',
   children,
 }: CardProps): ReactNode {
@@ -48,6 +52,11 @@ export function Card({
                 {title}
               </Text>
               {accessory}
+              {action !== undefined && (
+                <View style={styles.action}>
+                  <TextButton {...action} isSmall />
+                </View>
+              )}
             </Row>
             {description !== undefined && (
               <Text variant="subhead" color="secondaryText">
@@ -121,6 +130,8 @@ export function CardList({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+  // Aligns the label of the button, not its touch target.
+  action: { margin: -SPACING.md },
   separator: { height: 1 },
   item: { paddingHorizontal: SPACING.lg },
   firstItem: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },

@@ -98,6 +98,11 @@ testScreen('stats', async (app) => {
   return app.getControl('button', /^Use: /);
 });
 
+testScreen('stats-30-days', async (app) => {
+  await openStats(app, '30 days');
+  return app.getControl('button', /^Use: /);
+});
+
 testScreen('stats-filter', async (app) => {
   await openStats(app, '30 days');
   await app.pressButton(/^Filter/);
@@ -166,15 +171,15 @@ testScreen('stats-first-day', async (app) => {
 testScreen('stats-use', async (app) => {
   await openStats(app, '90 days');
   await app.pressButton(/^Use: /);
-  return getCard(app, 'Days with use over time');
+  return getCard(app, 'Days with use per week');
 });
 
 testScreen('stats-use-selected-day', async (app) => {
   await openStats(app, '30 days');
   await app.pressButton(/^Use: /);
   await selectFilter(app, 'All substances');
-  await app.getControl('img', /ingestions/).click();
-  return getCard(app, 'Ingestions over time').filter({ hasText: /Caffeine: \d+/ });
+  await app.getControl('img', /Nicotine/).click();
+  return getCard(app, /^Ingestions per/).filter({ hasText: /Caffeine \d+/ });
 });
 
 testScreen('stats-use-with-gap', async (app) => {
@@ -183,19 +188,19 @@ testScreen('stats-use-with-gap', async (app) => {
     settings: { markedGaps: [buildUnloggedGap('2026-09-06', '2026-11-13')] },
   });
   await app.pressButton(/^Use: /);
-  return getCard(app, 'Days with use over time');
+  return getCard(app, 'Days with use per week');
 });
 
 testScreen('stats-use-empty-period', async (app) => {
   await openStats(app, '30 days', SOBER_MONTH_JOURNAL);
   await app.pressButton(/^Use: /);
-  return getCard(app, 'Ingestions over time');
+  return getCard(app, /^Ingestions per/);
 });
 
 testScreen('stats-use-overfull', async (app) => {
   await openStats(app, 'All time', buildLongJournal());
   await app.pressButton(/^Use: /);
-  return getCard(app, 'Ingestions over time');
+  return getCard(app, /^Ingestions per/);
 });
 
 testScreen('stats-mood', async (app) => {
@@ -215,7 +220,7 @@ testScreen('stats-sleep-after-use', async (app) => {
 testScreen('stats-mood-distribution', async (app) => {
   await openStats(app, '1 year');
   await app.pressButton(/^Mood: /);
-  return getCard(app, 'Mood distribution');
+  return getCard(app, 'Days by mood');
 });
 
 testScreen('stats-mood-empty', async (app) => {

@@ -56,7 +56,7 @@ function hasOverlap(first: LabelBox, second: LabelBox): boolean {
 export function layOutLabels(
   labels: readonly { text: string; x: number }[],
   { width: chartWidth, fontScale }: ChartMetrics,
-  reservedBox: LabelBox | null,
+  reservedBox: LabelBox | null = null,
 ): LabelBox[] {
   const boxes: LabelBox[] = [];
   for (const { text, x } of labels) {

@@ -45,7 +45,7 @@ export function TypicalTimeline({ substance, timeline }: TypicalTimelineProps): 
           )}
         </PlotContext>
       </View>
-      <AxisLabels boxes={layOutLabels(ticks, { width, fontScale }, null)} fontScale={fontScale} />
+      <AxisLabels boxes={layOutLabels(ticks, { width, fontScale })} fontScale={fontScale} />
     </View>
   );
 }

@@ -1,46 +1,47 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FilterRow } from '../../components/filter/FilterButton';
 import type { Period } from '../../domain/statistics/period';
-import { getStatistics, type Statistics } from '../../domain/statistics/statistics';
 import { isSingleSubstance } from '../../domain/statistics/substanceFilter';
 import { useStackNavigation } from '../../navigation/routes';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
-import { useFirstWeekday } from '../../state/useFirstWeekday';
+import { useStoreState } from '../../state/StoreContext';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
 import { TabScreen } from '../../ui/screen/TabScreen';
 import { SummaryCard } from '../../ui/SummaryCard';
-import { ScaleOverTimeCard } from './mood/ScaleOverTimeCard';
-import { IngestionCountsCard } from './overview/IngestionCountsCard';
-import { MoodOverview, StreakOverview, UsageOverview } from './overview/overviews';
-import { SubstanceList } from './overview/SubstanceList';
+import { ScaleOverTimeCard } from './mood/scaleCards';
+import {
+  MoodOverview,
+  StreakOverview,
+  UsageOverview,
+  type OverviewProps,
+} from './overview/overviews';
+import { IngestionCountsCard, SubstanceList } from './overview/SubstanceList';
 import { PeriodScreen } from './PeriodScreen';
 import { WeekdaysCard } from './usage/WeekdaysCard';
+import { useStatistics } from './useStatistics';
 
 const NOT_ENOUGH_DATA_TITLE = 'Not enough data yet';
 
-interface FiguresProps {
-  statistics: Statistics;
-  period: Period;
+interface FiguresProps extends OverviewProps {
   onChangePeriod: (period: Period) => void;
 }
 
 function FiguresWithUse({ statistics, period, onChangePeriod }: FiguresProps): ReactNode {
-  const { usage, mood, streakSummary, substances, otherSubstances } = statistics;
+  const { usage, streakSummary, substances, otherSubstances } = statistics;
   const filter = useStoreState(({ journal }) => journal.settings.substanceFilter);
   return (
     <>
       <FilterRow />
-      <UsageOverview usage={usage} period={period} />
-      <MoodOverview mood={mood} period={period} />
+      <UsageOverview statistics={statistics} period={period} />
+      <MoodOverview statistics={statistics} period={period} />
       <StreakOverview summary={streakSummary} />
       <SubstanceList title="By substance" substances={substances} period={period} />
       <SubstanceList
-        title={isSingleSubstance(filter) ? 'Other substances' : 'Exclusions, not counted as use'}
+        title={isSingleSubstance(filter) ? 'Other substances' : 'Not counted as use'}
         substances={otherSubstances}
         period={period}
       />
@@ -66,7 +67,7 @@ function FiguresWithoutUse({ statistics, period }: FiguresProps): ReactNode {
       <EmptyState
         illustration={<IconIllustration icon={ChartColumn} />}
         title={NOT_ENOUGH_DATA_TITLE}
-        message="Patterns appear here from the experiences and moods in your journal."
+        message="Patterns in your use and mood appear here."
       >
         <Button
           variant="secondary"
@@ -79,14 +80,10 @@ function FiguresWithoutUse({ statistics, period }: FiguresProps): ReactNode {
   // Someone who records only moods or sobriety is not prompted to log use.
   return (
     <>
-      <MoodOverview mood={mood} period={period} />
+      <MoodOverview statistics={statistics} period={period} />
       {streakSummary !== null && <StreakOverview summary={streakSummary} />}
       {mood.overall.dayCount > 0 && <ScaleOverTimeCard scaleHistory={mood} />}
-      <SummaryCard
-        icon={ChartColumn}
-        title={NOT_ENOUGH_DATA_TITLE}
-        subtitle="No use is logged, so there are no use patterns to show."
-      />
+      <SummaryCard icon={ChartColumn} title={NOT_ENOUGH_DATA_TITLE} subtitle="No use is logged." />
     </>
   );
 }
@@ -94,16 +91,9 @@ function FiguresWithoutUse({ statistics, period }: FiguresProps): ReactNode {
 export function StatsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const [period, setPeriod] = useState<Period>(30);
-  const { countryCode } = useFormatter();
-  const firstWeekday = useFirstWeekday();
-  const history = useJournalHistory();
-  const filter = history.settings.substanceFilter;
-  const statistics = useMemo(
-    () => getStatistics(history, { period, filter, firstWeekday, countryCode }),
-    [history, period, filter, firstWeekday, countryCode],
-  );
-
-  const Figures = history.pastIngestions.length > 0 ? FiguresWithUse : FiguresWithoutUse;
+  const statistics = useStatistics(period);
+  const { pastIngestions } = useJournalHistory();
+  const Figures = pastIngestions.length > 0 ? FiguresWithUse : FiguresWithoutUse;
   return (
     <TabScreen
       title="Stats"

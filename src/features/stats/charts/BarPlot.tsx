@@ -5,7 +5,7 @@ import type { Coverage } from '../../../domain/statistics/buckets';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
 import { Bars, UnknownBands } from './Bars';
-import { GridLine, MarkerLines, ReferenceLine, ValueLabel } from './plotLines';
+import { GridLines, MarkerLines, ReferenceLine, ValueLabel } from './plotLines';
 import { layOutBar, type BarStack, type PlotFrame, type ValueAxis } from './timeChartLayout';
 
 const UNSELECTED_OPACITY = 0.45;
@@ -14,14 +14,15 @@ export const LIMIT_LABEL = 'Limit';
 interface BarColumn {
   stack: BarStack;
   coverage: Coverage;
-  limit: number | null;
+  limit?: number;
 }
 
 interface BarPlotProps {
   columns: readonly BarColumn[];
   axis: ValueAxis;
   frame: PlotFrame;
-  selectedIndex: number | null;
+  /** -1 if no bar is selected. */
+  selectedIndex: number;
   formatTick: (tick: number) => string;
 }
 
@@ -29,7 +30,7 @@ interface BarPlotProps {
 function createLimitPath({ columns, axis, frame: { slotWidth } }: BarPlotProps): string {
   return columns
     .map(({ limit }, index) => {
-      if (limit === null) {
+      if (limit === undefined) {
         return '';
       }
       const isContinued = columns[index - 1]?.limit === limit;
@@ -48,32 +49,29 @@ export function BarPlot(props: BarPlotProps): ReactNode {
     ...layOutBar(stack, index, axis, slotWidth),
     coverage,
   }));
-  const lastLimit = columns.findLast(({ limit }) => limit !== null)?.limit ?? null;
+  const lastLimit = columns.findLast(({ limit }) => limit !== undefined)?.limit;
   const isBesideLimit = (tick: number): boolean =>
-    lastLimit !== null && Math.abs(axis.getY(tick) - axis.getY(lastLimit)) < labelHeight;
+    lastLimit !== undefined && Math.abs(axis.getY(tick) - axis.getY(lastLimit)) < labelHeight;
 
   return (
     <View>
-      {axis.ticks.map((tick) => (
-        <GridLine
-          key={tick}
-          y={axis.getY(tick)}
-          label={isBesideLimit(tick) ? '' : formatTick(tick)}
-          labelWidth={labelWidth}
-        />
-      ))}
-      {lastLimit !== null && (
+      <GridLines
+        axis={axis}
+        labelWidth={labelWidth}
+        formatTick={(tick) => (isBesideLimit(tick) ? '' : formatTick(tick))}
+      />
+      {lastLimit !== undefined && (
         <ValueLabel y={axis.getY(lastLimit)} label={LIMIT_LABEL} isEmphasized />
       )}
       <View>
         <Svg width={width} height={height}>
           <UnknownBands columns={columns} slotWidth={slotWidth} height={height} />
-          <G opacity={selectedIndex === null ? 1 : UNSELECTED_OPACITY}>
+          <G opacity={selectedIndex === -1 ? 1 : UNSELECTED_OPACITY}>
             <Bars bars={bars.filter((_, index) => index !== selectedIndex)} baselineY={height} />
           </G>
           <Bars bars={bars.filter((_, index) => index === selectedIndex)} baselineY={height} />
-          {lastLimit !== null && <ReferenceLine path={createLimitPath(props)} />}
-          <MarkerLines xs={frame.markerXs} height={height} />
+          {lastLimit !== undefined && <ReferenceLine path={createLimitPath(props)} />}
+          <MarkerLines frame={frame} height={height} />
         </Svg>
       </View>
     </View>

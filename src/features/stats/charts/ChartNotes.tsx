@@ -7,13 +7,13 @@ export function describeIfKnown({ coverage }: Bucket, valueText: string): string
   return coverage === 'unknown' ? 'Not logged' : valueText;
 }
 
-/** Explains the kinds of bar that the chart of `series` shows. */
+/** Explains the kinds of bar in `series`. The axis already labels an unfinished one. */
 export function listCoverageNotes<Value>(
   { buckets, interval }: TimeSeries<Value>,
   hasBar: (value: Value) => boolean,
 ): (string | false)[] {
   return [
-    buckets.some(({ coverage, value }) => coverage !== 'complete' && hasBar(value)) &&
+    buckets.some(({ coverage, value }) => coverage === 'partial' && hasBar(value)) &&
       `A dashed bar is an incomplete ${interval}.`,
     buckets.some(({ coverage }) => coverage === 'unknown') &&
       `Shaded ${interval}s were not logged.`,

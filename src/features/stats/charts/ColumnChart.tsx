@@ -10,7 +10,7 @@ const MAX_BAR_HEIGHT = 72;
 
 interface ChartColumn {
   name: string;
-  shortName: string;
+  shortName?: string;
   dayCount: number;
   color: string;
   icon?: ReactNode;
@@ -26,7 +26,7 @@ export function ColumnChart({ columns }: { columns: readonly ChartColumn[] }): R
     .join(', ');
   return (
     <Row accessible role="img" aria-label={description} align="flex-end">
-      {columns.map(({ name, shortName, dayCount, color, icon }) => (
+      {columns.map(({ name, shortName = name, dayCount, color, icon }) => (
         <Column key={name} isFlexible align="center" gap="xs">
           <ChartLabel variant="footnote" weight="semibold" isTabular>
             {formatter.formatInteger(dayCount)}

@@ -7,7 +7,7 @@ import type { ScaleHistory } from '../../../domain/statistics/moodStatistics';
 import { roundToLevel } from '../../../domain/statistics/scaleAverage';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS } from '../../../ui/theme/tokens';
-import { GridLine, MarkerLines } from './plotLines';
+import { GridLines, MarkerLines } from './plotLines';
 import { createLevelAxis, type PlotFrame, type ValueAxis } from './timeChartLayout';
 
 const MIN_POINT_RADIUS = 2;
@@ -67,17 +67,10 @@ export function LinePlot({ scaleHistory, frame, height }: LinePlotProps): ReactN
   const axis = createLevelAxis(averages, height, POINT_INSET);
   return (
     <View>
-      {axis.ticks.map((tick) => (
-        <GridLine
-          key={tick}
-          y={axis.getY(tick)}
-          label={String(tick)}
-          labelWidth={frame.labelWidth}
-        />
-      ))}
+      <GridLines axis={axis} labelWidth={frame.labelWidth} />
       <View>
         <Svg width={frame.width} height={height}>
-          <MarkerLines xs={frame.markerXs} height={height} />
+          <MarkerLines frame={frame} height={height} />
           <PointLine
             scale={scaleHistory.scale}
             averages={averages}

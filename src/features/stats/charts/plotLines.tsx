@@ -1,24 +1,22 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Path } from 'react-native-svg';
 import { Row } from '../../../ui/layout';
 import { MAX_FONT_SCALE, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { TYPOGRAPHY } from '../../../ui/theme/tokens';
+import type { PlotFrame, ValueAxis } from './timeChartLayout';
 
 const LABEL_HEIGHT = TYPOGRAPHY.caption.lineHeight * MAX_FONT_SCALE;
 
 interface ValueLabelProps {
   y: number;
   label: string;
+  isEmphasized?: boolean;
 }
 
 /** Text at the end of a plot, centered on `y`. */
-export function ValueLabel({
-  y,
-  label,
-  isEmphasized = false,
-}: ValueLabelProps & { isEmphasized?: boolean }): ReactNode {
+export function ValueLabel({ y, label, isEmphasized = false }: ValueLabelProps): ReactNode {
   return (
     <Row style={[styles.label, { top: y - LABEL_HEIGHT / 2 }]}>
       <Text variant="caption" color={isEmphasized ? 'text' : 'secondaryText'} isTabular>
@@ -28,24 +26,21 @@ export function ValueLabel({
   );
 }
 
-/** A horizontal line across a plot, with its value at the end. */
-export function GridLine({
-  y,
-  label,
-  labelWidth,
-}: ValueLabelProps & { labelWidth: number }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <>
-      <View
-        style={[
-          styles.line,
-          { top: y - 0.5, right: labelWidth, backgroundColor: colors.separator },
-        ]}
-      />
-      <ValueLabel y={y} label={label} />
-    </>
-  );
+interface GridLinesProps {
+  axis: ValueAxis;
+  labelWidth: number;
+  formatTick?: (tick: number) => string;
+}
+
+/** A horizontal line across a plot for each tick, with its value at the end. */
+export function GridLines({ axis, labelWidth, formatTick = String }: GridLinesProps): ReactNode {
+  const lineStyle = { right: labelWidth, backgroundColor: useTheme().colors.separator };
+  return axis.ticks.map((tick) => (
+    <Fragment key={tick}>
+      <View style={[styles.line, lineStyle, { top: axis.getY(tick) - 0.5 }]} />
+      <ValueLabel y={axis.getY(tick)} label={formatTick(tick)} />
+    </Fragment>
+  ));
 }
 
 /** A value against which a plot is read, for the inside of an `Svg`. */
@@ -55,9 +50,9 @@ export function ReferenceLine({ path }: { path: string }): ReactNode {
 }
 
 /** Vertical lines at the dates of events, for the inside of an `Svg`. */
-export function MarkerLines({ xs, height }: { xs: readonly number[]; height: number }): ReactNode {
+export function MarkerLines({ frame, height }: { frame: PlotFrame; height: number }): ReactNode {
   const { colors } = useTheme();
-  return xs.map((x, index) => (
+  return frame.markers.map(({ x }, index) => (
     <Line key={index} x1={x} x2={x} y2={height} stroke={colors.secondaryText} />
   ));
 }

@@ -31,6 +31,8 @@ test.each([
     [2.4, null, 2.6],
     [2, 3, 4],
   ],
+  [[1], [1, 2, 3]],
+  [[3], [2, 3, 4]],
   [[5], [3, 4, 5]],
   [
     [1.9, 4.1],
@@ -40,7 +42,7 @@ test.each([
   expect(createLevelAxis(averages, 100, 0).ticks).toEqual(expectedTicks);
 });
 
-test('a date is placed within its bucket', () => {
+test('November 16 is in the middle of its month', () => {
   const buckets = [
     { startDate: '2026-10-01', endDate: '2026-10-31' },
     { startDate: '2026-11-01', endDate: '2026-11-30' },

@@ -42,8 +42,8 @@ export interface PlotFrame {
   slotWidth: number;
   /** The width of the value labels after the plot. */
   labelWidth: number;
-  /** The positions of the vertical lines. */
-  markerXs: readonly number[];
+  /** The vertical lines. */
+  markers: readonly { x: number }[];
 }
 
 export function toAmountStack({ value, unmeasuredCount }: MeasuredAmount, color: string): BarStack {
@@ -84,8 +84,10 @@ export function createLevelAxis(
   inset: number,
 ): ValueAxis {
   const values = averages.filter((average) => average !== null);
-  const minLevel = Math.min(Math.floor(Math.min(...values)), MOOD_LEVELS.length - MIN_LEVEL_SPAN);
-  const maxLevel = Math.max(Math.ceil(Math.max(...values)), minLevel + MIN_LEVEL_SPAN);
+  const highestLevel = Math.ceil(Math.max(...values));
+  const lowestLevel = Math.min(Math.floor(Math.min(...values)), highestLevel - 1);
+  const minLevel = Math.max(1, Math.min(lowestLevel, MOOD_LEVELS.length - MIN_LEVEL_SPAN));
+  const maxLevel = Math.max(highestLevel, minLevel + MIN_LEVEL_SPAN);
   return {
     ticks: MOOD_LEVELS.filter((level) => level >= minLevel && level <= maxLevel),
     getY: scaleLinear([minLevel, maxLevel], [height - inset, inset]),

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
+import { OptionSheet } from '../../../components/forms/OptionRow';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { LimitMeasure } from '../../../domain/schemas/goal';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
-import { getLimitMeasureKey } from '../../../domain/statistics/bucketLimits';
 import type { Bucket } from '../../../domain/statistics/buckets';
 import type { Dosage } from '../../../domain/statistics/doseChanges';
 import type { PeriodAmount } from '../../../domain/statistics/doseTally';
@@ -20,24 +20,17 @@ import { useFirstWeekday } from '../../../state/useFirstWeekday';
 import { useJournalHistory } from '../../../state/useJournalHistory';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/controls/Chip';
-import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
 import { Row } from '../../../ui/layout';
 import { ExpandableList } from '../../../ui/lists/ExpandableList';
+import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
-import { useBucketSelection } from '../charts/BucketStepper';
 import { ChartNotes, describeIfKnown, listCoverageNotes } from '../charts/ChartNotes';
 import { TimeChart } from '../charts/TimeChart';
 import { toAmountStack } from '../charts/timeChartLayout';
 import { createAmountChart, type AmountChart } from './amountChart';
 import { describeAmounts } from './amountSummaries';
 
-const MOOD_TITLES = {
-  day: 'Daily mood',
-  week: 'Weekly mood',
-  month: 'Monthly mood',
-  year: 'Yearly mood',
-};
+const INTERVAL_ADJECTIVES = { day: 'Daily', week: 'Weekly', month: 'Monthly', year: 'Yearly' };
 
 function listNotes(
   { substance, measure, limits }: AmountChart,
@@ -68,9 +61,9 @@ function AmountPlots({ chart }: { chart: AmountChart }): ReactNode {
   const { substanceKey, dosage, amountsOverTime } = substance;
   const formatter = useFormatter();
   const color = useSubstanceColors()(substanceKey);
-  const selection = useBucketSelection(amountsOverTime);
+  const adjective = INTERVAL_ADJECTIVES[amountsOverTime.interval];
   const moodCount = mood.overall.dayCount;
-  const moodTitle = `${MOOD_TITLES[amountsOverTime.interval]} · ${formatEntryCount(moodCount, formatter)}`;
+  const moodTitle = `${adjective} mood · ${formatEntryCount(moodCount, formatter)}`;
 
   function describeBucket(bucket: Bucket & { value: PeriodAmount }, index: number): string {
     const { useDayCount } = bucket.value;
@@ -87,20 +80,18 @@ function AmountPlots({ chart }: { chart: AmountChart }): ReactNode {
     ]);
   }
 
+  const bars =
+    measure.kind === 'useDays'
+      ? { getStack: ({ useDayCount }: PeriodAmount) => [{ value: useDayCount, color }] }
+      : {
+          getStack: (amount: PeriodAmount) => toAmountStack(amount, color),
+          formatTick: (tick: number) => formatAxisValue(tick, measure, formatter),
+        };
   return (
     <TimeChart
       series={amountsOverTime}
-      selection={selection}
       describeBucket={describeBucket}
-      getStack={(amount) =>
-        measure.kind === 'useDays'
-          ? [{ value: amount.useDayCount, color }]
-          : toAmountStack(amount, color)
-      }
-      formatTick={
-        measure.kind === 'useDays' ? undefined : (tick) => formatAxisValue(tick, measure, formatter)
-      }
-      limits={limits}
+      bars={{ ...bars, limits, title: `${adjective} total · ${formatLimitMeasure(measure)}` }}
       line={moodCount === 0 ? undefined : { scaleHistory: mood, title: moodTitle }}
       markers={dosage?.changes.map(({ date, value }) => ({
         date,
@@ -139,6 +130,7 @@ interface AmountCardsProps {
 export function AmountCards({ substanceKey, period }: AmountCardsProps): ReactNode {
   const [chosenMeasure, setChosenMeasure] = useState<LimitMeasure>();
   const formatter = useFormatter();
+  const openSheet = useOpenSheet();
   const firstWeekday = useFirstWeekday();
   const history = useJournalHistory();
   const { countryCode } = formatter;
@@ -152,29 +144,29 @@ export function AmountCards({ substanceKey, period }: AmountCardsProps): ReactNo
       }),
     [history, substanceKey, period, firstWeekday, countryCode, chosenMeasure],
   );
-  const { substance, selectableMeasures } = chart;
+  const { substance, measure, selectableMeasures } = chart;
   const { title, description } = describeAmounts(substance, formatter);
+
+  function openUnitSheet(): void {
+    const options = selectableMeasures.map((value) => ({
+      value,
+      label: formatLimitMeasure(value),
+    }));
+    openSheet(
+      <OptionSheet title="Unit" options={options} value={measure} onSave={setChosenMeasure} />,
+    );
+  }
 
   return (
     <>
       <Card
-        title={chart.measure.kind === 'useDays' ? 'Days with use' : title}
+        title={measure.kind === 'useDays' ? 'Days with use' : title}
         description={description}
+        action={
+          selectableMeasures.length > 1 ? { label: 'Unit', onPress: openUnitSheet } : undefined
+        }
       >
         <AmountPlots chart={chart} />
-        {selectableMeasures.length > 1 && (
-          <ChipScrollView>
-            {selectableMeasures.map((measure) => (
-              <Chip
-                key={getLimitMeasureKey(measure)}
-                role="radio"
-                label={formatLimitMeasure(measure)}
-                isSelected={measure === chart.measure}
-                onPress={() => setChosenMeasure(measure)}
-              />
-            ))}
-          </ChipScrollView>
-        )}
         <ChartNotes notes={listNotes(chart, formatter)} />
       </Card>
       {substance.dosage !== null && substance.dosage.changes.length > 0 && (

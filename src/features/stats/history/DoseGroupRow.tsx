@@ -13,12 +13,17 @@ import { Touchable } from '../../../ui/controls/Touchable';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { useFontScale } from '../../../ui/useFontScale';
 import { describeDoses, type DoseGroup } from './doseGroups';
+
+/** With less room, the total moves below the title. */
+const MIN_TITLE_WIDTH = 110;
 
 /** A row for a card list. It opens the experience or the daily log that holds the doses. */
 export const DoseGroupRow = memo(function DoseGroupRow({ group }: { group: DoseGroup }): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
+  const fontScale = useFontScale();
   const journal = useStoreState((state) => state.journal);
   const { date, timeMs, record } = group.reduce((earliest, dose) =>
     dose.timeMs < earliest.timeMs ? dose : earliest,
@@ -53,13 +58,15 @@ export const DoseGroupRow = memo(function DoseGroupRow({ group }: { group: DoseG
     >
       <DateColumn date={date} />
       <Column isFlexible>
-        <Row align="flex-start" gap="md">
-          <Text weight="semibold" numberOfLines={2} isFlexible>
+        <Row canWrap align="flex-start" style={styles.titleLine}>
+          <Text
+            weight="semibold"
+            numberOfLines={2}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
             {title}
           </Text>
-          <Text weight="semibold" align="right" style={styles.total}>
-            {totalText}
-          </Text>
+          <Text weight="semibold">{totalText}</Text>
         </Row>
         <Text variant="footnote" color="secondaryText">
           {details.filter(Boolean).join(' · ')}
@@ -71,5 +78,6 @@ export const DoseGroupRow = memo(function DoseGroupRow({ group }: { group: DoseG
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
-  total: { maxWidth: '55%' },
+  titleLine: { columnGap: SPACING.md },
+  title: { flexGrow: 1 },
 });

@@ -1,26 +1,27 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GoalCard } from '../../../components/goals/GoalCard';
 import { PeriodSelector } from '../../../components/PeriodSelector';
-import { BreakTiles } from '../../../components/streak/BreakTiles';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { UsageTypeButton } from '../../../components/usageType/UsageTypeButton';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
+import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { StackParamList, StackScreenProps } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { useJournalHistory } from '../../../state/useJournalHistory';
+import { CardList } from '../../../ui/Card';
 import { TextButton } from '../../../ui/controls/TextButton';
 import { Row } from '../../../ui/layout';
+import { RowContent } from '../../../ui/lists/ListRow';
 import { SectionList } from '../../../ui/lists/SectionList';
+import { LargeTitle } from '../../../ui/screen/LargeTitle';
 import { SummaryCard } from '../../../ui/SummaryCard';
-import { Text } from '../../../ui/Text';
 import { AmountCards } from './AmountCards';
+import { listBreakRows } from './breakRows';
 import { DoseGroupRow } from './DoseGroupRow';
 import { listDoseGroups, type DoseGroup } from './doseGroups';
-
-const MAX_LARGE_TITLE_LENGTH = 11;
 
 function getKey([{ record }]: DoseGroup): string {
   return record.id;
@@ -28,6 +29,26 @@ function getKey([{ record }]: DoseGroup): string {
 
 function renderRow(group: DoseGroup): ReactNode {
   return <DoseGroupRow group={group} />;
+}
+
+function BreaksCard({ substanceKey }: { substanceKey: SubstanceKey }): ReactNode {
+  const formatter = useFormatter();
+  const history = useJournalHistory();
+  const rows = useMemo(
+    () => listBreakRows(history, substanceKey, formatter),
+    [history, substanceKey, formatter],
+  );
+  return (
+    rows.length > 0 && (
+      <CardList>
+        {rows.map((row) => (
+          <View key={row.label} accessible>
+            <RowContent {...row} />
+          </View>
+        ))}
+      </CardList>
+    )
+  );
 }
 
 function HistoryHeader({
@@ -45,13 +66,7 @@ function HistoryHeader({
       <Row canWrap gap="sm" justify="space-between">
         <Row gap="sm" style={styles.name}>
           <SubstanceDot substanceKey={substanceKey} size={14} />
-          <Text
-            role="heading"
-            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {name}
-          </Text>
+          <LargeTitle title={name} />
         </Row>
         {isInCatalog && <UsageTypeButton substanceKey={substanceKey} />}
       </Row>
@@ -60,7 +75,7 @@ function HistoryHeader({
         <>
           <PeriodSelector period={period} onChange={setPeriod} />
           <AmountCards key={substanceKey} substanceKey={substanceKey} period={period} />
-          <BreakTiles substanceKey={substanceKey} />
+          <BreaksCard substanceKey={substanceKey} />
         </>
       ) : (
         <SummaryCard

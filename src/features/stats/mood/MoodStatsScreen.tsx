@@ -1,35 +1,20 @@
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FilterRow } from '../../../components/filter/FilterButton';
-import { MoodFace } from '../../../components/mood/MoodFace';
-import { sliceByDateRange } from '../../../domain/journal/sortedRecords';
 import { MOOD_SCALES, type MoodScale } from '../../../domain/schemas/moodEntry';
-import {
-  countByMood,
-  getMoodByTag,
-  getScaleStatistics,
-} from '../../../domain/statistics/moodStatistics';
+import { getScaleStatistics } from '../../../domain/statistics/moodStatistics';
 import { createScaleScope } from '../../../domain/statistics/statistics';
-import type { DateRange } from '../../../domain/time/dateRange';
-import { LEVEL_LABELS, SCALE_NAMES } from '../../../locale/moodLabels';
+import { SCALE_NAMES } from '../../../locale/moodLabels';
 import { useStackNavigation, type StackScreenProps } from '../../../navigation/routes';
-import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { useStoreState } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
 import { useJournalHistory } from '../../../state/useJournalHistory';
-import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { Chip } from '../../../ui/controls/Chip';
+import { RadioChips } from '../../../ui/controls/RadioChips';
 import { EmptyState } from '../../../ui/feedback/EmptyState';
 import { IconIllustration } from '../../../ui/graphics/IconIllustration';
-import { Row } from '../../../ui/layout';
-import { ExpandableList } from '../../../ui/lists/ExpandableList';
-import { MOOD_COLORS } from '../../../ui/theme/tokens';
-import { ColumnChart } from '../charts/ColumnChart';
 import { PeriodScreen } from '../PeriodScreen';
-import { AverageRow } from './AverageRow';
-import { describeMoodByTag } from './moodSummaries';
-import { ScaleByUseCard } from './ScaleByUseCard';
-import { ScaleOverTimeCard } from './ScaleOverTimeCard';
+import { MoodCards, ScaleByUseCard, ScaleOverTimeCard } from './scaleCards';
 
 function NoEntries({ scale }: { scale: MoodScale }): ReactNode {
   const navigation = useStackNavigation();
@@ -46,39 +31,6 @@ function NoEntries({ scale }: { scale: MoodScale }): ReactNode {
         onPress={() => navigation.navigate('MoodEntry', { date: today })}
       />
     </EmptyState>
-  );
-}
-
-/** The figures that only the mood scale has. */
-function MoodCards({ range }: { range: DateRange }): ReactNode {
-  const formatter = useFormatter();
-  const moodEntries = useStoreState(({ journal }) => journal.moodEntries);
-  const entries = sliceByDateRange(moodEntries, range);
-  const moodByTag = getMoodByTag(entries);
-  const columns = countByMood(entries).map(({ mood, count }) => ({
-    name: LEVEL_LABELS.mood[mood],
-    shortName: LEVEL_LABELS.mood[mood],
-    dayCount: count,
-    color: MOOD_COLORS[mood],
-    icon: <MoodFace mood={mood} size={24} />,
-  }));
-  return (
-    <>
-      <Card title="Mood distribution" description="The number of days with each mood.">
-        <ColumnChart columns={columns} />
-      </Card>
-      {moodByTag.length > 0 && (
-        <Card title="Mood by tag" description={describeMoodByTag(moodByTag, formatter)}>
-          <ExpandableList
-            items={moodByTag}
-            itemName="tag"
-            renderRow={(mood) => (
-              <AverageRow key={mood.tag} label={mood.tag} scale="mood" value={mood} />
-            )}
-          />
-        </Card>
-      )}
-    </>
   );
 }
 
@@ -99,17 +51,12 @@ export function MoodStatsScreen({ route }: StackScreenProps<'MoodStats'>): React
   return (
     <PeriodScreen period={period} onChangePeriod={setPeriod}>
       {recordedScales.length > 1 && (
-        <Row role="radiogroup" aria-label="Scale" canWrap gap="sm">
-          {recordedScales.map((item) => (
-            <Chip
-              key={item}
-              role="radio"
-              label={SCALE_NAMES[item]}
-              isSelected={item === scale}
-              onPress={() => setScale(item)}
-            />
-          ))}
-        </Row>
+        <RadioChips
+          accessibilityLabel="Scale"
+          options={recordedScales.map((value) => ({ value, label: SCALE_NAMES[value] }))}
+          value={scale}
+          onChange={setScale}
+        />
       )}
       {statistics.overall.dayCount === 0 ? (
         <NoEntries scale={scale} />

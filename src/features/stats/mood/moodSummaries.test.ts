@@ -4,12 +4,12 @@ import { describeMoodByTag, describeScaleByUse, describeUseComparison } from './
 const formatter = buildFormatter();
 
 test.each([
-  [4, 5, 5, 'There are too few entries for a comparison.'],
-  [5, 4, 4, 'There are too few entries for a comparison.'],
+  [4, 5, 5, 'Too few entries to compare yet.'],
+  [5, 4, 4, 'Too few entries to compare yet.'],
   [5, 0, 0, 'No entry is on a non-use day. The filter sets which substances count as use.'],
   [0, 5, 0, 'No entry is on a use day.'],
-  [5, 5, 4, 'Mood averaged 3.8 on use days and 3.0 on non-use days.'],
-  [5, 9, 5, 'Mood averaged 3.8 on use days, 2.4 the day after, and 3.0 across all non-use days.'],
+  [5, 5, 4, '3.8 on use days and 3.0 otherwise.'],
+  [5, 9, 5, '3.8 on use days and 2.4 the day after.'],
 ])(
   '%i use days, %i non-use days and %i days after read "%s"',
   (useCount, nonUseCount, afterCount, expectedText) => {
@@ -18,7 +18,7 @@ test.each([
       nonUseDays: { average: 3, dayCount: nonUseCount },
       daysAfterUse: [{ average: 2.4, dayCount: afterCount }],
     };
-    expect(describeScaleByUse({ scale: 'mood', byUse }, formatter)).toBe(expectedText);
+    expect(describeScaleByUse({ byUse }, formatter)).toBe(expectedText);
   },
 );
 

@@ -6,7 +6,6 @@ import type {
 import type { ScaleAverage } from '../../../domain/statistics/scaleAverage';
 import { describeAverage, formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import type { Formatter } from '../../../locale/formatter';
-import { SCALE_NAMES } from '../../../locale/moodLabels';
 
 /** A smaller sample is never compared without its size. */
 const MIN_COMPARED_DAY_COUNT = 5;
@@ -43,7 +42,7 @@ export function describeUseComparison(
 }
 
 export function describeScaleByUse(
-  { scale, byUse: { useDays, nonUseDays, daysAfterUse } }: ScaleStatistics,
+  { byUse: { useDays, nonUseDays, daysAfterUse } }: ScaleStatistics,
   formatter: Formatter,
 ): string {
   if (isComparable(useDays) && nonUseDays.dayCount === 0) {
@@ -53,24 +52,25 @@ export function describeScaleByUse(
     return 'No entry is on a use day.';
   }
   if (!isComparable(useDays) || !isComparable(nonUseDays)) {
-    return 'There are too few entries for a comparison.';
+    return 'Too few entries to compare yet.';
   }
   const [oneDayAfter] = daysAfterUse;
-  const useDaysText = `${SCALE_NAMES[scale]} averaged ${formatAverage(useDays, formatter)} on use days`;
-  const nonUseAverage = formatAverage(nonUseDays, formatter);
+  const useDaysText = `${formatAverage(useDays, formatter)} on use days`;
   return isComparable(oneDayAfter)
-    ? `${useDaysText}, ${formatAverage(oneDayAfter, formatter)} the day after, and ${nonUseAverage} across all non-use days.`
-    : `${useDaysText} and ${nonUseAverage} on non-use days.`;
+    ? `${useDaysText} and ${formatAverage(oneDayAfter, formatter)} the day after.`
+    : `${useDaysText} and ${formatAverage(nonUseDays, formatter)} otherwise.`;
 }
 
 export function describeScaleHistory(
   { overall, previous }: ScaleHistory,
   formatter: Formatter,
 ): string {
-  const text = `The average is ${describeAverage(overall, formatter)}.`;
-  return previous.dayCount === 0
-    ? text
-    : `${text}\nBefore: ${describeAverage(previous, formatter)}.`;
+  const text = `Average ${describeAverage(overall, formatter)}.`;
+  if (previous.dayCount === 0) {
+    return text;
+  }
+  const formatPrevious = isComparable(previous) ? formatAverage : describeAverage;
+  return `${text} Before: ${formatPrevious(previous, formatter)}.`;
 }
 
 export function describeMoodByTag(moodByTag: readonly TagMood[], formatter: Formatter): string {

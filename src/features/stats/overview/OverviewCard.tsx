@@ -10,11 +10,23 @@ import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { Figure } from '../../../ui/Tile';
 import { useFontScale } from '../../../ui/useFontScale';
-import { Phrases } from './Phrases';
 
 export const OVERVIEW_CHART_SIZE = { width: 100, height: 44 };
 /** The text fits beside the chart on a 320-point screen. Larger text moves the chart below it. */
 const MIN_TEXT_WIDTH = 140;
+
+/** Small text that wraps between its phrases first, so that a number stays with its words. */
+export function Phrases({ phrases }: { phrases: readonly string[] }): ReactNode {
+  return (
+    <Row canWrap style={styles.phrases}>
+      {phrases.map((phrase) => (
+        <Text key={phrase} variant="footnote" color="secondaryText">
+          {phrase}
+        </Text>
+      ))}
+    </Row>
+  );
+}
 
 interface OverviewCardProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -62,6 +74,7 @@ export function OverviewCard({
 }
 
 const styles = StyleSheet.create({
+  phrases: { columnGap: SPACING.xs },
   card: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

@@ -5,11 +5,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoodFace } from '../../../components/mood/MoodFace';
 import { useStreakText } from '../../../components/streak/useStreakText';
-import type { ScaleStatistics } from '../../../domain/statistics/moodStatistics';
 import type { Period } from '../../../domain/statistics/period';
 import { roundToLevel } from '../../../domain/statistics/scaleAverage';
 import type { ScaleByUse } from '../../../domain/statistics/scaleByUse';
-import type { UsageStatistics } from '../../../domain/statistics/usageStatistics';
+import type { Statistics } from '../../../domain/statistics/statistics';
 import type { Streak, StreakSummary } from '../../../domain/streak/streak';
 import { formatAverage } from '../../../locale/averageLabels';
 import { describeLongest } from '../../../locale/streakLabels';
@@ -18,9 +17,9 @@ import { useFormatter } from '../../../state/StoreContext';
 import { Column, Row } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity, RADII } from '../../../ui/theme/tokens';
-import { BarSparkline, LineSparkline } from '../charts/sparklines';
+import { BarSparkline, LineSparkline, UseDayGrid } from '../charts/sparklines';
 import { createLevelAxis } from '../charts/timeChartLayout';
-import { LevelMarkers } from '../mood/LevelMarkers';
+import { LevelMarkers } from '../mood/DaysAfterChart';
 import { describeUseComparison, isComparable } from '../mood/moodSummaries';
 import { describeUsage, getUseDaysFigure } from '../usage/usageSummaries';
 import { OVERVIEW_CHART_SIZE, OverviewCard } from './OverviewCard';
@@ -29,16 +28,16 @@ const FACE_SIZE = 23;
 const SINGLE_FACE_SIZE = 36;
 const STREAK_BAR_HEIGHT = 8;
 
-export function UsageOverview({
-  usage,
-  period,
-}: {
-  usage: UsageStatistics;
+export interface OverviewProps {
+  statistics: Statistics;
   period: Period;
-}): ReactNode {
+}
+
+export function UsageOverview({ statistics: { usage }, period }: OverviewProps): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const { colors } = useTheme();
+  const series = usage.useDaysOverTime;
   return (
     <OverviewCard
       icon={ChartColumn}
@@ -47,11 +46,15 @@ export function UsageOverview({
       details={describeUsage(usage, formatter)}
       onPress={() => navigation.navigate('UsageStats', { period })}
     >
-      <BarSparkline
-        series={usage.useDaysOverTime}
-        getStack={(value) => [{ value, color: colors.accent }]}
-        {...OVERVIEW_CHART_SIZE}
-      />
+      {series.interval === 'day' ? (
+        <UseDayGrid series={series} />
+      ) : (
+        <BarSparkline
+          series={series}
+          getStack={(value) => [{ value, color: colors.accent }]}
+          {...OVERVIEW_CHART_SIZE}
+        />
+      )}
     </OverviewCard>
   );
 }
@@ -67,13 +70,7 @@ function DaysAfterFaces({ byUse: { useDays, daysAfterUse } }: { byUse: ScaleByUs
   );
 }
 
-export function MoodOverview({
-  mood,
-  period,
-}: {
-  mood: ScaleStatistics;
-  period: Period;
-}): ReactNode {
+export function MoodOverview({ statistics: { mood }, period }: OverviewProps): ReactNode {
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const [oneDayAfter] = mood.byUse.daysAfterUse;

@@ -1,41 +1,39 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Legend } from '../../../components/charts/Legend';
 import { FilterRow } from '../../../components/filter/FilterButton';
-import { createUsageScope } from '../../../domain/statistics/statistics';
-import { listSubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
-import {
-  getUsageStatistics,
-  type UsageStatistics,
-} from '../../../domain/statistics/usageStatistics';
+import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
+import type { Bucket } from '../../../domain/statistics/buckets';
+import type { Statistics } from '../../../domain/statistics/statistics';
+import { rankByIngestionCount } from '../../../domain/statistics/substanceStatistics';
+import type { UsageStatistics } from '../../../domain/statistics/usageStatistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import { pluralize } from '../../../lib/text/transformText';
 import { formatShortDate } from '../../../locale/dateLabels';
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useFormatter } from '../../../state/StoreContext';
-import { useFirstWeekday } from '../../../state/useFirstWeekday';
-import { useJournalHistory } from '../../../state/useJournalHistory';
+import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
+import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { Footnote } from '../../../ui/Section';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { Tile, TileRow } from '../../../ui/Tile';
-import { useBucketSelection } from '../charts/BucketStepper';
 import { ChartNotes, describeIfKnown, listCoverageNotes } from '../charts/ChartNotes';
 import { TimeChart } from '../charts/TimeChart';
 import { PeriodScreen } from '../PeriodScreen';
-import { IngestionsOverTimeCard } from './IngestionsOverTimeCard';
+import { useStatistics } from '../useStatistics';
+import { countInBucket, listChartLayers } from './chartLayers';
 import {
+  describeIngestions,
+  describePreviousTotals,
   describeUnknownDays,
   describeWeeklyAverage,
-  formatPreviousUseDays,
   getUseDaysFigure,
 } from './usageSummaries';
 import { WeekdaysCard } from './WeekdaysCard';
 
-function TotalTiles({ usage: { totals, previousTotals } }: { usage: UsageStatistics }): ReactNode {
+function TotalTiles({ usage }: { usage: UsageStatistics }): ReactNode {
+  const { totals } = usage;
   const formatter = useFormatter();
-  const previousTexts = previousTotals && {
-    useDays: `Before: ${formatPreviousUseDays(previousTotals, totals, formatter)}`,
-    experiences: `Before: ${formatter.formatInteger(previousTotals.experienceCount)} in ${formatter.formatCount(previousTotals.knownDayCount, 'day')}`,
-  };
+  const previousTexts = describePreviousTotals(usage, formatter);
   return (
     <TileRow>
       <Tile
@@ -56,18 +54,63 @@ function UseDaysCard({ usage }: { usage: UsageStatistics }): ReactNode {
   const series = usage.useDaysOverTime;
   const { colors } = useTheme();
   const formatter = useFormatter();
-  const selection = useBucketSelection(series);
   return (
-    <Card title="Days with use over time" description={describeWeeklyAverage(usage, formatter)}>
+    <Card
+      title={`Days with use per ${series.interval}`}
+      description={describeWeeklyAverage(usage, formatter)}
+    >
       <TimeChart
         series={series}
-        selection={selection}
-        getStack={(value) => [{ value, color: colors.accent }]}
+        bars={{ getStack: (value) => [{ value, color: colors.accent }] }}
         describeBucket={(bucket) =>
           describeIfKnown(bucket, `${formatter.formatCount(bucket.value, 'day')} with use`)
         }
       />
-      <ChartNotes notes={listCoverageNotes(series, (value) => value > 0)} />
+      <ChartNotes notes={listCoverageNotes(series, (useDayCount) => useDayCount > 0)} />
+    </Card>
+  );
+}
+
+function IngestionsCard({
+  usage,
+  substances,
+}: Pick<Statistics, 'usage' | 'substances'>): ReactNode {
+  const series = usage.useDaysOverTime;
+  const { controlBorder } = useTheme().colors;
+  const formatter = useFormatter();
+  const layers = listChartLayers(
+    rankByIngestionCount(substances),
+    useSubstanceColors(),
+    controlBorder,
+  );
+  const getStack = (index: number): { name: string; color: string; value: number }[] =>
+    layers.map((layer) => ({ ...layer, value: countInBucket(layer.substances, index) }));
+
+  function describeBucket(bucket: Bucket, index: number): string {
+    const counts = getStack(index)
+      .filter(({ value }) => value > 0)
+      .map(({ name, value }) => `${name} ${formatter.formatInteger(value)}`);
+    return describeIfKnown(bucket, counts.length === 0 ? 'None' : counts.join(', '));
+  }
+
+  return (
+    <Card
+      title={`Ingestions per ${series.interval}`}
+      description={describeIngestions(usage, substances, formatter)}
+    >
+      {layers.length > 0 && (
+        <Legend>
+          {layers.map(({ name, color }) => (
+            <LegendItem key={color} label={name} color={color} />
+          ))}
+        </Legend>
+      )}
+      <TimeChart
+        series={series}
+        bars={{ getStack: (_, index) => getStack(index) }}
+        describeBucket={describeBucket}
+      />
+      <ChartNotes notes={listCoverageNotes(series, (useDayCount) => useDayCount > 0)} />
     </Card>
   );
 }
@@ -75,22 +118,11 @@ function UseDaysCard({ usage }: { usage: UsageStatistics }): ReactNode {
 export function UsageStatsScreen({ route }: StackScreenProps<'UsageStats'>): ReactNode {
   const [period, setPeriod] = useState(route.params.period);
   const formatter = useFormatter();
-  const firstWeekday = useFirstWeekday();
-  const history = useJournalHistory();
-  const { usage, substances } = useMemo(() => {
-    const filter = history.settings.substanceFilter;
-    const scope = createUsageScope(history, { period, filter, firstWeekday });
-    return {
-      usage: getUsageStatistics(history, scope),
-      substances: listSubstanceStatistics(history, {
-        ...scope,
-        countryCode: formatter.countryCode,
-      }),
-    };
-  }, [history, period, firstWeekday, formatter]);
+  const today = useStoreState((state) => state.today);
+  const { usage, substances } = useStatistics(period);
 
   const { range, interval } = usage.useDaysOverTime;
-  const startText = `Tracking began on ${formatShortDate(range.startDate, history.today, formatter)}.`;
+  const startText = `Tracking began on ${formatShortDate(range.startDate, today, formatter)}.`;
   const notes = [
     ...(countDaysInRange(range) === period ? [] : [startText]),
     ...describeUnknownDays(usage, formatter),
@@ -99,9 +131,9 @@ export function UsageStatsScreen({ route }: StackScreenProps<'UsageStats'>): Rea
     <PeriodScreen period={period} onChangePeriod={setPeriod}>
       <FilterRow />
       <TotalTiles usage={usage} />
-      {notes.length > 0 && <Footnote>{notes.join(' ')} Only tracked days count.</Footnote>}
+      {notes.length > 0 && <Footnote>{notes.join(' ')}</Footnote>}
       {interval !== 'day' && <UseDaysCard usage={usage} />}
-      <IngestionsOverTimeCard usage={usage} substances={substances} />
+      <IngestionsCard usage={usage} substances={substances} />
       {usage.totals.useDayCount > 0 && <WeekdaysCard usage={usage} />}
     </PeriodScreen>
   );

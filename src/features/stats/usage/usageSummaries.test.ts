@@ -9,11 +9,11 @@ function getStatisticsFor(dates) {
 }
 
 test.each([
-  [[], '1 ingestion in this period.'],
-  [['2026-10-01'], '1 ingestion, up 1 from the period before.'],
-  [['2026-11-10'], '1 ingestion, the same as in the period before.'],
-  [['2026-11-10', '2026-11-11'], '1 ingestion, down 1 from the period before.'],
-])('after the earlier uses %j, the change reads "%s"', (earlierDates, expectedText) => {
+  [[], '1 in total.'],
+  [['2026-10-01'], '1 in total. Before: 0.'],
+  [['2026-11-30'], '1 in total.'],
+  [['2026-11-10', '2026-11-11'], '1 in total. Before: 2.'],
+])('after the earlier uses %j, the ingestions read "%s"', (earlierDates, expectedText) => {
   const { usage, substances } = getStatisticsFor([...earlierDates, '2027-01-01']);
   expect(describeIngestions(usage, substances, formatter)).toBe(expectedText);
 });
@@ -46,9 +46,7 @@ test('names the most frequent weekday', () => {
 
 test('names no weekday in a tie', () => {
   const { usage } = getStatisticsFor(['2027-01-01', '2027-01-02']);
-  expect(describeWeekdays(usage, formatter)).toBe(
-    '2 days with use, spread over 2 days of the week.',
-  );
+  expect(describeWeekdays(usage, formatter)).toBe('No single weekday has the most use.');
 });
 
 test('gives no fraction for a single weekday', () => {

@@ -23,15 +23,23 @@ export function getUseDaysFigure(
       };
 }
 
-/** `33 days`, or `3 of 15 days` if the two periods differ in their known days. */
-export function formatPreviousUseDays(
-  { useDayCount, knownDayCount }: UsageTotals,
-  currentTotals: UsageTotals,
+/** Each text gives the known days of the period before if the two periods differ in them. */
+export function describePreviousTotals(
+  { totals, previousTotals }: UsageStatistics,
   formatter: Formatter,
-): string {
-  return knownDayCount === currentTotals.knownDayCount
-    ? formatter.formatCount(useDayCount, 'day')
-    : `${formatter.formatInteger(useDayCount)} of ${formatter.formatCount(knownDayCount, 'day')}`;
+): { useDays: string; experiences: string } | null {
+  if (previousTotals === null) {
+    return null;
+  }
+  const { useDayCount, experienceCount, knownDayCount } = previousTotals;
+  const experiences = `Before: ${formatter.formatInteger(experienceCount)}`;
+  const knownText = formatter.formatCount(knownDayCount, 'day');
+  return knownDayCount === totals.knownDayCount
+    ? { useDays: `Before: ${formatter.formatCount(useDayCount, 'day')}`, experiences }
+    : {
+        useDays: `Before: ${formatter.formatInteger(useDayCount)} of ${knownText}`,
+        experiences: `${experiences} in ${knownText}`,
+      };
 }
 
 /** Counts the days in the range that lie in a gap. Returns no sentence if there is none. */
@@ -45,15 +53,14 @@ export function describeUnknownDays(
 
 /** Returns sentences such as `24 experiences.` and `Before: 33 days.` */
 export function describeUsage(usage: UsageStatistics, formatter: Formatter): string[] {
-  const { totals, previousTotals } = usage;
-  const hasOnlyLogs = totals.experienceCount === 0 && totals.useDayCount > 0;
-  const sentences = [
-    `${formatter.formatCount(totals.experienceCount, 'experience')}${hasOnlyLogs ? ', only daily logs' : ''}.`,
+  const { experienceCount, useDayCount } = usage.totals;
+  const hasOnlyLogs = experienceCount === 0 && useDayCount > 0;
+  const previousTexts = describePreviousTotals(usage, formatter);
+  return [
+    `${formatter.formatCount(experienceCount, 'experience')}${hasOnlyLogs ? ', only daily logs' : ''}.`,
     ...describeUnknownDays(usage, formatter),
+    ...(previousTexts === null ? [] : [`${previousTexts.useDays}.`]),
   ];
-  return previousTotals === null
-    ? sentences
-    : [...sentences, `Before: ${formatPreviousUseDays(previousTotals, totals, formatter)}.`];
 }
 
 export function describeWeeklyAverage(
@@ -78,18 +85,14 @@ export function describeIngestions(
   formatter: Formatter,
 ): string {
   const count = substances.reduce((sum, { total }) => sum + total.ingestionCount, 0);
-  const countText = formatter.formatCount(count, 'ingestion');
-  if (previousTotals?.knownDayCount !== totals.knownDayCount) {
-    return `${countText} in this period.`;
-  }
-  const change =
-    count -
-    substances.reduce((sum, { previous }) => sum + (previous?.total.ingestionCount ?? 0), 0);
-  if (change === 0) {
-    return `${countText}, the same as in the period before.`;
-  }
-  const changeText = `${change > 0 ? 'up' : 'down'} ${formatter.formatInteger(Math.abs(change))}`;
-  return `${countText}, ${changeText} from the period before.`;
+  const previousCount = substances.reduce(
+    (sum, { previous }) => sum + (previous?.total.ingestionCount ?? 0),
+    0,
+  );
+  const totalText = `${formatter.formatInteger(count)} in total.`;
+  return previousTotals?.knownDayCount === totals.knownDayCount
+    ? `${totalText} Before: ${formatter.formatInteger(previousCount)}.`
+    : totalText;
 }
 
 /** Returns the weekday with the largest count, or undefined if several share it. */
@@ -102,14 +105,13 @@ export function describeWeekdays(
   formatter: Formatter,
 ): string {
   const mostFrequent = findMostFrequentWeekday(useDaysByWeekday);
-  const totalText = formatter.formatCount(totals.useDayCount, 'day');
   if (mostFrequent === undefined) {
-    const weekdayCount = useDaysByWeekday.filter(({ count }) => count > 0).length;
-    return `${totalText} with use, spread over ${weekdayCount} days of the week.`;
+    return 'No single weekday has the most use.';
   }
-  const weekdayName = formatWeekday(mostFrequent.weekday, 'longWeekday', formatter);
-  if (mostFrequent.count === totals.useDayCount) {
-    return `All use fell on a ${weekdayName}.`;
-  }
-  return `${formatter.formatInteger(mostFrequent.count)} of ${totalText} with use fell on a ${weekdayName}.`;
+  const { weekday, count } = mostFrequent;
+  const share =
+    count === totals.useDayCount
+      ? 'All use'
+      : `${formatter.formatInteger(count)} of ${formatter.formatCount(totals.useDayCount, 'day')} with use`;
+  return `${share} fell on a ${formatWeekday(weekday, 'longWeekday', formatter)}.`;
 }
