@@ -6,18 +6,18 @@ import { getIndexKey, getRecordKey, listRecordIds } from './keys';
 import { parseJson } from './serialization';
 
 /** The IDs that each collection's stored index lists, including those of unreadable records. */
-export type Indexes = ReadonlyMap<CollectionName, ReadonlySet<string>>;
+export type Indexes = ReadonlyMap<CollectionName, readonly string[]>;
 
-export const EMPTY_INDEXES: Indexes = new Map(COLLECTION_NAMES.map((name) => [name, new Set()]));
+export const EMPTY_INDEXES: Indexes = new Map(COLLECTION_NAMES.map((name) => [name, []]));
 
 const indexSchema = z.compile(z.array(z.string()));
 
-export function serializeIndex(name: CollectionName, ids: Iterable<string>): StorageEntry {
-  return [getIndexKey(name), JSON.stringify([...ids])];
+export function serializeIndex(name: CollectionName, ids: readonly string[]): StorageEntry {
+  return [getIndexKey(name), JSON.stringify(ids)];
 }
 
 interface IndexReadResult {
-  index: Set<string>;
+  index: string[];
   repairedEntries: StorageEntry[];
   orphanKeys: string[];
 }
@@ -37,12 +37,12 @@ export async function readIndex(
   const listedIds = indexSchema.safeParse(
     parseJson(await readValue(storage, getIndexKey(name))),
   ).data;
-  const index = new Set(listedIds);
-  const unlistedIds = storedIds.filter((id) => !index.has(id));
+  const listedIdSet = new Set(listedIds);
+  const unlistedIds = storedIds.filter((id) => !listedIdSet.has(id));
   const isIntact = listedIds?.length === storedIds.length - unlistedIds.length;
   if (isIntact) {
     return {
-      index,
+      index: listedIds,
       repairedEntries: [],
       orphanKeys: unlistedIds.map((id) => getRecordKey(name, id)),
     };
@@ -50,8 +50,9 @@ export async function readIndex(
 
   // An absent record is lost unless an unlisted one accounts for it. A placeholder keeps it counted.
   const storedIdSet = new Set(storedIds);
-  const lostIds = unlistedIds.length === 0 ? [...index].filter((id) => !storedIdSet.has(id)) : [];
-  const rebuiltIndex = new Set([...storedIds, ...lostIds]);
+  const lostIds =
+    unlistedIds.length === 0 ? [...listedIdSet].filter((id) => !storedIdSet.has(id)) : [];
+  const rebuiltIndex = [...storedIds, ...lostIds];
   const placeholders = lostIds.map((id): StorageEntry => [getRecordKey(name, id), 'null']);
   return {
     index: rebuiltIndex,

@@ -15,6 +15,9 @@ import { serializeRecord } from './serialization';
 
 const RECORDS_PER_YIELD = 500;
 
+/** For more IDs, one pass over an index is faster than a search for each. */
+const MAX_SEARCHED_ID_COUNT = 5;
+
 export interface WritePlan {
   insertedEntries: StorageEntry[];
   /** The replaced records that do not fit into `commitEntries`: see stagedRecords.ts. */
@@ -25,24 +28,25 @@ export interface WritePlan {
   nextIndexes: Indexes;
 }
 
-/** Returns the collection's index after `change`, or null if it stays the same. */
+/** Returns the IDs of those `records` that `index` does not list. */
+function findInsertedIds(
+  index: readonly string[],
+  records: readonly { id: string }[],
+): Set<string> {
+  const ids = new Set(records.map(({ id }) => id));
+  const listedIds =
+    ids.size > MAX_SEARCHED_ID_COUNT ? index : [...ids].filter((id) => index.includes(id));
+  listedIds.forEach((id) => ids.delete(id));
+  return ids;
+}
+
 function updateIndex(
-  name: CollectionName,
-  index: ReadonlySet<string>,
-  change: JournalChange,
-): Set<string> | null {
-  const deletedIds = change.deletedIds?.[name] ?? [];
-  const insertedIds = (change.savedRecords?.[name] ?? [])
-    .map(({ id }) => id)
-    .filter((id) => !index.has(id));
-  if (insertedIds.length === 0 && deletedIds.length === 0) {
-    return null;
-  }
-  const nextIndex = new Set(index);
-  insertedIds.forEach((id) => nextIndex.add(id));
-  deletedIds.forEach((id) => nextIndex.delete(id));
-  assertRecordCount(name, nextIndex.size);
-  return nextIndex;
+  index: readonly string[],
+  insertedIds: ReadonlySet<string>,
+  deletedIds: ReadonlySet<string>,
+): string[] {
+  const ids = index.concat([...insertedIds]);
+  return deletedIds.size === 0 ? ids : ids.filter((id) => !deletedIds.has(id));
 }
 
 /** Validates and serializes `change`. Throws if a record is invalid or a limit is exceeded. */
@@ -59,13 +63,17 @@ export async function planWrite(indexes: Indexes, change: JournalChange): Promis
   }
 
   for (const [name, index] of indexes) {
-    const nextIndex = updateIndex(name, index, change);
-    if (nextIndex !== null) {
+    const records = change.savedRecords?.[name] ?? [];
+    const insertedIds = findInsertedIds(index, records);
+    const deletedIds = new Set(change.deletedIds?.[name]);
+    if (insertedIds.size > 0 || deletedIds.size > 0) {
+      const nextIndex = updateIndex(index, insertedIds, deletedIds);
+      assertRecordCount(name, nextIndex.length);
       nextIndexes.set(name, nextIndex);
       commitEntries.push(serializeIndex(name, nextIndex));
     }
-    for (const record of change.savedRecords?.[name] ?? []) {
-      const entries = index.has(record.id) ? replacedEntries : insertedEntries;
+    for (const record of records) {
+      const entries = insertedIds.has(record.id) ? insertedEntries : replacedEntries;
       entries.push(serializeRecord(getRecordKey(name, record.id), record, RECORD_SCHEMAS[name]));
       if (entries.length % RECORDS_PER_YIELD === 0) {
         await yieldToEventLoop();

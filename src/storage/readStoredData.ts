@@ -46,7 +46,7 @@ export interface StoredData {
 
 /** What the reads find out about storage itself. */
 interface StorageStatus {
-  indexes: Map<CollectionName, ReadonlySet<string>>;
+  indexes: Map<CollectionName, readonly string[]>;
   /** Rebuilt indexes and migrated values, then the schema version, which commits the migration. */
   pendingEntries: StorageEntry[];
   orphanKeys: string[];
@@ -127,7 +127,7 @@ async function readRecords<Name extends CollectionName>(
   context.orphanKeys = context.orphanKeys.concat(orphanKeys);
 
   // All batches are requested at once, so that storage reads one while another is validated.
-  const keys = [...index].map((id) => getRecordKey(name, id));
+  const keys = index.map((id) => getRecordKey(name, id));
   const batches = splitIntoBatches(keys, MAX_KEYS_PER_CALL);
   return (await Promise.all(batches.map((batch) => readRecordBatch(context, name, batch)))).flat();
 }
