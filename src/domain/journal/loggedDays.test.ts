@@ -30,6 +30,11 @@ test('a save does not rebuild the days outside its dates', () => {
   expect(applyChange(snapshot, { savedRecords }).loggedDays[2]).toBe(snapshot.loggedDays[2]);
 });
 
+test('a repeated dose keeps the identity of the days', () => {
+  const savedRecords = { experiences: buildUses('Alcohol', ['2027-01-05']) };
+  expect(applyChange(snapshot, { savedRecords }).loggedDays).toBe(snapshot.loggedDays);
+});
+
 test('joins consecutive days with use into one range', () => {
   expect(listUseRanges(snapshot.loggedDays, () => true)).toEqual([
     { startDate: '2026-12-01', endDate: '2026-12-02' },

@@ -1,4 +1,5 @@
 import { findPartitionIndex } from '../../lib/arrays/sortedArray';
+import { isSameValue } from '../../lib/changedFields';
 import { memoize } from '../../lib/memoize';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { DateRange } from '../time/dateRange';
@@ -43,7 +44,10 @@ function listLoggedDays(ingestions: readonly DatedIngestion[]): LoggedDay[] {
   return [...daysByDate.values()].sort((first, second) => first.epochDay - second.epochDay);
 }
 
-/** Returns the days of `ingestions`. Outside `changedRange`, they are taken from `days`. */
+/**
+ * Returns the days of `ingestions`. Outside `changedRange`, they are taken from `days`. Returns
+ * `days` itself if they are the same, as after a repeated dose or an edited note.
+ */
 export function updateLoggedDays(
   days: readonly LoggedDay[],
   ingestions: readonly DatedIngestion[],
@@ -55,7 +59,10 @@ export function updateLoggedDays(
   const startIndex = findPartitionIndex(days, ({ date }) => date < changedRange.startDate);
   const endIndex = findPartitionIndex(days, ({ date }) => date <= changedRange.endDate);
   const changedDays = listLoggedDays(listIngestionsOnDates(ingestions, changedRange));
-  return days.slice(0, startIndex).concat(changedDays, days.slice(endIndex));
+  const isUnchanged =
+    changedDays.length === endIndex - startIndex &&
+    changedDays.every((day, index) => isSameValue(day, days[startIndex + index]));
+  return isUnchanged ? days : days.slice(0, startIndex).concat(changedDays, days.slice(endIndex));
 }
 
 export function sliceLoggedDays(

@@ -1,8 +1,9 @@
+import memoizeOne from 'memoize-one';
 import { memoize } from '../../lib/memoize';
 import { compareText } from '../../lib/text/compareText';
 import type { JournalHistory } from '../journal/history';
 import type { JournalChange } from '../journal/journal';
-import { listUseRanges, type SubstancePredicate } from '../journal/loggedDays';
+import { listUseRanges, type LoggedDay, type SubstancePredicate } from '../journal/loggedDays';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { GapStatus, Settings } from '../schemas/settings';
 import type { SubstanceKey } from '../schemas/substanceRef';
@@ -58,13 +59,19 @@ function toGaps(ranges: readonly DateRange[], reason: Gap['reason']): Gap[] {
   return ranges.map(({ startDate, endDate }) => ({ startDate, endDate, reason }));
 }
 
+/** Memoized, because it reads every day, and many saves change none. */
+const divideSoberTime = memoizeOne(
+  (days: readonly LoggedDay[], settings: Settings, today: LocalDate) => {
+    const useRanges = listUseRanges(days, createStreakPredicate(settings.streakExcluded));
+    return divideTimeWithoutUse(useRanges, getSoberStartDates(settings), today);
+  },
+);
+
 function deriveSoberStreak(history: JournalHistory): SoberStreak {
   const { pastDays, settings, today } = history;
-  const startDates = getSoberStartDates(settings);
-  const useRanges = listUseRanges(pastDays, createStreakPredicate(settings.streakExcluded));
-  const { streaks, rangesBeforeStart } = divideTimeWithoutUse(useRanges, startDates, today);
+  const { streaks, rangesBeforeStart } = divideSoberTime(pastDays, settings, today);
 
-  const statedDates = listStartDates(startDates);
+  const statedDates = listStartDates(getSoberStartDates(settings));
   const unloggedRanges = settings.markedGaps
     .filter(({ status }) => status === 'notLogged')
     .map((gap) => endAtStartDate(gap, statedDates))
