@@ -41,7 +41,7 @@ export function logIngestions(
   return commitUndoableChange(store, (journal) => {
     const placements = ingestions.map((ingestion) => ({
       ingestion,
-      target: target ?? getDefaultTarget(journal, ingestion, store.getState().nowMs),
+      target: target ?? getDefaultTarget(journal, ingestion),
     }));
     const records = placeIngestions(journal, placements, () => createRecord(store));
     return {
@@ -57,10 +57,10 @@ function planIngestionUpdate(
   stored: Experience,
   edit: Edit<Ingestion>,
 ): JournalChange {
-  const { journal, nowMs } = store.getState();
+  const { journal } = store.getState();
   const ingestion = resolveFormSave(stored.ingestions, edit, 'ingestion', applyIngestionEdit);
   const record = { ...stored, ingestions: upsertById(stored.ingestions, ingestion) };
-  const target = getDefaultTarget(journal, ingestion, nowMs);
+  const target = getDefaultTarget(journal, ingestion);
   const hasOtherSubstance = !isSameValue(edit.original.substanceRef, edit.edited.substanceRef);
   if (record.kind === 'dailyLog' && hasOtherSubstance && target.kind !== 'dailyLog') {
     const move = { sources: [record], ingestionIds: new Set([ingestion.id]), target };

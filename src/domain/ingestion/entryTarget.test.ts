@@ -17,7 +17,7 @@ function getTargetKind(ingestions, entry = {}) {
     experiences: [buildExperience({ ingestions })],
     customSubstances: [WITHOUT_TIMELINE],
   });
-  return getDefaultTarget(journal, buildIngestion({ substance: 'Alcohol', ...entry }), NOW_MS).kind;
+  return getDefaultTarget(journal, buildIngestion({ substance: 'Alcohol', ...entry })).kind;
 }
 
 test.each(['Caffeine', 'Nicotine', 'Sertraline'])(
@@ -29,7 +29,7 @@ test.each(['Caffeine', 'Nicotine', 'Sertraline'])(
 
 test('an occasional entry does not join a daily log', () => {
   const journal = buildSnapshot({ experiences: [buildDailyLog()] });
-  expect(getDefaultTarget(journal, buildIngestion({ substance: 'Alcohol' }), NOW_MS)).toEqual({
+  expect(getDefaultTarget(journal, buildIngestion({ substance: 'Alcohol' }))).toEqual({
     kind: 'newExperience',
   });
 });
@@ -54,10 +54,10 @@ test.each([
 });
 
 test.each([
-  [120, '2027-01-08T19:15:00+01:00', 'experience'],
-  [121, '2027-01-08T19:14:00+01:00', 'newExperience'],
-])('%i minutes before a running experience (%s), the target is %s', (_minutes, time, kind) => {
-  expect(getTargetKind([{ time: '2027-01-08T21:15:00+01:00' }], { time })).toBe(kind);
+  [120, '2027-01-07T19:15:00+01:00', 'experience'],
+  [121, '2027-01-07T19:14:00+01:00', 'newExperience'],
+])('%i minutes before a finished experience (%s), the target is %s', (_minutes, time, kind) => {
+  expect(getTargetKind([{ time: '2027-01-07T21:15:00+01:00' }], { time })).toBe(kind);
 });
 
 test('a back-dated entry joins the experience that was running at its time', () => {
@@ -75,14 +75,18 @@ describe('listTargetExperiences', () => {
     ],
   });
 
-  function listIds(explicitTargets) {
-    return listTargetExperiences(journal, NOW_MS, NOW_MS, explicitTargets).map(
+  function listIds(explicitTargets, time = NOW) {
+    return listTargetExperiences(journal, Date.parse(time), NOW_MS, explicitTargets).map(
       ({ record }) => record.id,
     );
   }
 
   test('offers the experiences of the last 24 hours', () => {
     expect(listIds([])).toEqual(['running', 'morning']);
+  });
+
+  test('offers an experience that began 12 hours after a back-dated entry', () => {
+    expect(listIds([], '2026-12-31T20:00:00+01:00')).toEqual(['running', 'lastWeek']);
   });
 
   test('offers a named experience of any age', () => {

@@ -16,7 +16,7 @@ const MAX_EXPERIENCE_AGE_MS = DAY_MS;
 /** How long a dose keeps its experience open once its timeline has ended, or if it has none. */
 const MAX_DOSE_INTERVAL_MS = 3 * HOUR_MS;
 
-/** How long before the start of an open experience a back-dated entry still joins it. */
+/** How long before the start of an experience an entry still joins it. */
 const MAX_LEAD_TIME_MS = 2 * HOUR_MS;
 
 /** True if an occasional entry at `timeMs` continues the experience. */
@@ -34,11 +34,17 @@ export function isJoinable(
   );
 }
 
-/** Returns the experiences that an entry at `timeMs` continues, the one with the latest dose first. */
-function listJoinableExperiences(journal: JournalSnapshot, timeMs: number): DatedExperience[] {
-  const recentIngestions = listIngestionsBetween(journal, timeMs - MAX_EXPERIENCE_AGE_MS, timeMs);
-  return listExperiencesOf(journal, recentIngestions).filter((experience) =>
-    isJoinable(experience, journal.catalog, timeMs),
+/** Prefers the experience with the latest dose before `timeMs` to one that starts after it. */
+function findJoinableExperience(
+  journal: JournalSnapshot,
+  timeMs: number,
+): DatedExperience | undefined {
+  const listExperiences = (startMs: number, endMs: number): DatedExperience[] =>
+    listExperiencesOf(journal, listIngestionsBetween(journal, startMs, endMs));
+  return (
+    listExperiences(timeMs - MAX_EXPERIENCE_AGE_MS, timeMs).find((experience) =>
+      isJoinable(experience, journal.catalog, timeMs),
+    ) ?? listExperiences(timeMs, timeMs + MAX_LEAD_TIME_MS).find(({ startMs }) => startMs > timeMs)
   );
 }
 
@@ -46,17 +52,11 @@ function listJoinableExperiences(journal: JournalSnapshot, timeMs: number): Date
 export function getDefaultTarget(
   journal: JournalSnapshot,
   { substanceRef, time }: Pick<Ingestion, 'substanceRef' | 'time'>,
-  nowMs: number,
 ): EntryTarget {
   if (isRoutineSubstance(journal, toSubstanceKey(substanceRef))) {
     return { kind: 'dailyLog' };
   }
-  const timeMs = Date.parse(time);
-  const experience =
-    listJoinableExperiences(journal, timeMs)[0] ??
-    listJoinableExperiences(journal, nowMs).find(
-      ({ startMs }) => startMs - MAX_LEAD_TIME_MS <= timeMs && timeMs < startMs,
-    );
+  const experience = findJoinableExperience(journal, Date.parse(time));
   return experience === undefined
     ? { kind: 'newExperience' }
     : { kind: 'experience', experienceId: experience.record.id };
@@ -72,7 +72,7 @@ export function findTargetExperience(
 
 /**
  * Returns the experiences to offer for an entry at `timeMs`: those of `explicitTargets`, those running
- * then or now, and those with an ingestion in the 24 hours before it.
+ * then or now, and those with an ingestion within 24 hours of it.
  */
 export function listTargetExperiences(
   journal: JournalSnapshot,
@@ -83,7 +83,7 @@ export function listTargetExperiences(
   const nearbyExperiences = listExperiencesOf(journal, [
     ...listRunningIngestions(journal, timeMs),
     ...listRunningIngestions(journal, nowMs),
-    ...listIngestionsBetween(journal, timeMs - DAY_MS, timeMs),
+    ...listIngestionsBetween(journal, timeMs - DAY_MS, timeMs + DAY_MS),
   ]);
   const explicitExperiences = explicitTargets.flatMap(
     (target) => findTargetExperience(journal, target) ?? [],

@@ -47,7 +47,7 @@ export function useTargetChoice({ request, preview }: IngestionFormState): Targe
     findTargetExperience(journal, selectedTarget) === undefined;
   const target =
     selectedTarget === undefined || isSelectionStale
-      ? getDefaultTarget(journal, preview, nowMs)
+      ? getDefaultTarget(journal, preview)
       : selectedTarget;
   const experience = findTargetExperience(journal, target);
   const kindName = target.kind === 'dailyLog' ? 'Daily log' : 'New experience';
