@@ -98,6 +98,11 @@ function splitUnitCount(count: number, name: string, formatter: Formatter): Quan
   return { value: formatRoundedNumber(count, formatter), unit: unitText };
 }
 
+/** Shows `count` as it is, as for a typed dose: `1.25 pills`, `2 × Kippe`. */
+export function formatUnitCount(count: number, name: string, formatter: Formatter): string {
+  return joinQuantity(splitUnitCount(count, name, formatter));
+}
+
 export function splitMeasureValue(
   value: number,
   measure: Measure,

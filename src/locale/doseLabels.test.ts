@@ -13,8 +13,9 @@ test.each([
   ['5 mg THC', { dose: 5, doseBasis: 'THC' }],
   ['200 mg', { substance: 'Psilocybin mushrooms', dose: 200 }],
   ['1 g of Tobacco', { dose: 1, unit: 'g', doseBasis: 'Tobacco' }],
-  ['1.5 × pill (30 mg)', buildCount(1.5, 'pill', 20)],
-  ['2 × puff', buildCount(2, 'puff')],
+  ['1.5 pills (30 mg)', buildCount(1.5, 'pill', 20)],
+  ['12.25 puffs', buildCount(12.25, 'puff')],
+  ['2 × Kippe', buildCount(2, 'Kippe')],
   ['Unknown dose (beer)', buildCount(null, 'beer')],
 ])('formats the dose "%s"', (expectedText, fields) => {
   expect(formatDose(buildIngestion(fields), formatter)).toBe(expectedText);
@@ -25,6 +26,7 @@ test.each([
   ['Nicotine', '45 puffs', [buildCount(40, 'puff'), buildCount(5, 'puff')]],
   ['Alcohol', '5 drinks', [buildEthanol(42), buildEthanol(28)]],
   ['Alcohol', '1 drink + 1 other dose', [buildEthanol(14), { dose: null }]],
+  ['MDMA', '0.5 pills + 60 mg', [buildCount(0.5, 'pill'), { dose: 60 }]],
   ['Cocaine', '2 doses', [{ dose: null }, { dose: null }]],
 ])('the compact total of %s reads "%s"', (substance, expectedText, doses) => {
   const { ingestions, journal } = buildDoses(substance, doses);

@@ -1,6 +1,6 @@
 import { getDefaultMeasure } from '../domain/dose/defaultMeasure';
 import type { DoseBand } from '../domain/dose/doseBands';
-import type { DoseTotal } from '../domain/dose/doseTotal';
+import { sumDoses, type DoseTotal } from '../domain/dose/doseTotal';
 import { measureDoses, type DoseJournal, type MeasuredAmount } from '../domain/dose/measures';
 import type { Ingestion } from '../domain/schemas/ingestion';
 import {
@@ -9,6 +9,7 @@ import {
   formatMeasuredAmount,
   formatMeasureValue,
   formatStandardDrinks,
+  formatUnitCount,
   markEstimate,
 } from './amountLabels';
 import type { Formatter } from './formatter';
@@ -30,7 +31,7 @@ export const DOSE_BAND_LABELS: Record<DoseBand, string> = {
   aboveListedRange: 'Above listed range',
 };
 
-/** Returns text such as `~95 mg`, `1.5 × pill (30 mg)` or `Unknown dose`. */
+/** Returns text such as `~95 mg`, `1.5 pills (30 mg)` or `Unknown dose`. */
 export function formatDose(
   ingestion: Pick<Ingestion, 'dose' | 'unit' | 'doseBasis' | 'customUnit' | 'isEstimate'>,
   formatter: Formatter,
@@ -44,7 +45,7 @@ export function formatDose(
   if (customUnit.count === null) {
     return amountText ?? `Unknown dose (${customUnit.name})`;
   }
-  const countText = `${formatter.formatNumber(customUnit.count)} × ${customUnit.name}`;
+  const countText = formatUnitCount(customUnit.count, customUnit.name, formatter);
   return amountText === null ? markEstimate(countText, isEstimate) : `${countText} (${amountText})`;
 }
 
@@ -117,12 +118,18 @@ export function formatCompactAmount(amount: MeasuredAmount, formatter: Formatter
     : `${amountText} + ${formatter.formatCount(unmeasuredCount, 'other dose')}`;
 }
 
-/** Returns the total of one substance in its default measure, for a chip: `5 mg THC`, `5 drinks`. */
+/** Returns the total of one substance for a chip: `5 mg THC`, `5 drinks`, `2 coffees + 1 tea`. */
 export function formatCompactTotal(
   ingestions: readonly Ingestion[],
   journal: DoseJournal,
   formatter: Formatter,
 ): string {
   const measure = getDefaultMeasure(ingestions, journal, formatter.countryCode);
-  return formatCompactAmount(measureDoses(ingestions, measure, journal), formatter);
+  const amount = measureDoses(ingestions, measure, journal);
+  const total = amount.unmeasuredCount === 0 ? null : sumDoses(ingestions, journal);
+  return total?.amounts.length === 2 && total.unknownCount === 0
+    ? nameMaterial(total.amounts)
+        .map((part) => describeAmount(part, total, formatter).text)
+        .join(' + ')
+    : formatCompactAmount(amount, formatter);
 }

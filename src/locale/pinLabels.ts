@@ -2,7 +2,6 @@ import { isMedication, type DoseJournal } from '../domain/dose/measures';
 import { getFirstDose, resolveDose } from '../domain/pins/pins';
 import type { Pin, PinnedDose } from '../domain/schemas/pin';
 import { toSubstanceKey } from '../domain/schemas/substanceRef';
-import { formatMeasureValue, markEstimate } from './amountLabels';
 import { formatDose } from './doseLabels';
 import type { Formatter } from './formatter';
 
@@ -12,15 +11,7 @@ export function formatPinnedDose(
   dose: PinnedDose,
   formatter: Formatter,
 ): string {
-  const { customUnit } = resolveDose(journal, dose);
-  if (customUnit === null || customUnit.count === null) {
-    return formatDose(dose, formatter);
-  }
-  const { count, name } = customUnit;
-  const countText = formatMeasureValue(count, { kind: 'countedUnit', name }, formatter);
-  return dose.dose === null
-    ? markEstimate(countText, dose.isEstimate)
-    : `${countText} (${formatDose({ ...dose, customUnit: null }, formatter)})`;
+  return formatDose(resolveDose(journal, dose), formatter);
 }
 
 /** Returns the pin's only dose, or text such as `2 medicines`. */

@@ -34,7 +34,7 @@ testScreen('log', async (app) => {
 
 testScreen('log-doses', async (app) => {
   await openTodayLog(app);
-  await app.pressButton(/^Nicotine, 5 × puff/);
+  await app.pressButton(/^Nicotine, 5 puffs/);
   return app.getControl('button', /^Edit Nicotine/);
 });
 

@@ -65,7 +65,7 @@ testScreen('ingestion-repeat', async (app) => {
 
 testScreen('ingestion-back-dated', async (app) => {
   await openRepeat(app);
-  await app.pressButton('1.5 × pill (30 mg)');
+  await app.pressButton('1.5 pills (30 mg)');
   await app.pressButton('Time, Now');
   await app.pressControl('radio', '30 min ago');
   return app.getControl('switch', 'Estimate');
@@ -107,7 +107,7 @@ testScreen('ingestion-overfull', async (app) => {
     ingestions: [{ substance, route: 'intramuscular', dose: 15318.625, customUnit }],
   });
   await openRepeat(app, { customSubstances: [substance], experiences: [experience] });
-  await app.pressButton(/^12.25 ×/);
+  await app.pressButton(/^12.25 heaped/);
   return app.getControl('textbox', 'Dose');
 });
 

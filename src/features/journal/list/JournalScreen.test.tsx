@@ -87,9 +87,9 @@ test('a start date begins the streak without an experience', async () => {
 
 test('the phase of a running experience follows the clock', async () => {
   const services = await renderApp({ experiences: [buildExperience()] });
-  await screen.findByText('Caffeine · Onset');
+  await screen.findByText('Caffeine 100 mg · Onset');
   await advanceTime(services, 8 * MINUTE_MS);
-  expect(screen.getByText('Caffeine · Come-up')).toBeVisible();
+  expect(screen.getByText('Caffeine 100 mg · Come-up')).toBeVisible();
 });
 
 test('the streak is refreshed on return to the foreground', async () => {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { listTotalLabels } from '../../../components/experience/totalLabels';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
 import { isLongExperience, type DatedExperience } from '../../../domain/journal/datedRecords';
@@ -26,8 +27,15 @@ function RunningExperience({ experience, hasChart }: RunningExperienceProps): Re
   const navigation = useStackNavigation();
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
+  const substancePreferences = useStoreState((state) => state.journal.substancePreferences);
   const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
+  const phaseTexts = new Map(
+    listSubstancePhases(ingestions, catalog, nowMs).map((phase) => [
+      phase.substanceKey,
+      phase.phaseText,
+    ]),
+  );
   return (
     <Touchable
       onPress={() => navigation.navigate('ExperienceDetail', { experienceId: record.id })}
@@ -46,12 +54,12 @@ function RunningExperience({ experience, hasChart }: RunningExperienceProps): Re
       </Row>
       {hasChart && <CompactTimeline experience={experience} />}
       <Row canWrap style={styles.legend}>
-        {listSubstancePhases(ingestions, catalog, nowMs).map(
-          ({ substanceKey, name, phaseText }) => (
+        {listTotalLabels(ingestions, { catalog, substancePreferences }, formatter).map(
+          ({ substanceKey, text }) => (
             <Row key={substanceKey} gap="sm" style={styles.legendItem}>
               <SubstanceDot substanceKey={substanceKey} size={8} />
               <Text variant="footnote" color="secondaryText">
-                {name} · {phaseText}
+                {text} · {phaseTexts.get(substanceKey)}
               </Text>
             </Row>
           ),

@@ -37,7 +37,7 @@ test('the log of a day is one group, apart from an experience on that day', () =
 
 test.each([
   ['one dose', [{}], null],
-  ['one counted dose', [buildCount(2, 'cup', 95)], '2 × cup (190 mg)'],
+  ['one counted dose', [buildCount(2, 'cup', 95)], '2 cups (190 mg)'],
   ['different doses', [buildDose(80, '07T08:00'), buildDose(60, '07T15:00')], '80 mg + 60 mg'],
   ['equal doses', [{}, {}], '2 doses'],
   ['more than three doses', [{ dose: 80 }, {}, {}, {}], '4 doses'],

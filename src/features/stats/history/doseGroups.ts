@@ -23,7 +23,7 @@ export function listDoseGroups(
 
 /**
  * Returns what the total of a group does not say: `100 mg + 50 mg` in the order taken, `12 doses`
- * for many or equal ones, or `2 × beer (26 g ethanol)` for one counted dose. Otherwise null.
+ * for many or equal ones, or `2 beers (26 g ethanol)` for one counted dose. Otherwise null.
  */
 export function describeDoses(
   group: DoseGroup,
