@@ -4,7 +4,7 @@ import { browserFiles } from '../services/browserFiles';
 import { consoleErrorLog } from '../services/consoleErrorLog';
 import { createFakeBackButton } from '../services/fakeBackButton';
 import { createFakeLifecycle } from '../services/fakeLifecycle';
-import { createFakeLocale, GERMAN_SETTINGS } from '../services/fakeLocale';
+import { createFakeLocale, SETTINGS_BY_REGION } from '../services/fakeLocale';
 import { createModalServices } from '../services/modals/modalServices';
 import { webCryptoRandom } from '../services/webCryptoRandom';
 import { openPreviewStorage } from './previewStorage';
@@ -34,7 +34,7 @@ export async function createPreviewServices(query: URLSearchParams): Promise<Ser
     storage: await openPreviewStorage(query, browserClock),
     files: browserFiles,
     clock: browserClock,
-    locale: createFakeLocale(query.get('region') === 'DE' ? GERMAN_SETTINGS : undefined),
+    locale: createFakeLocale(SETTINGS_BY_REGION[query.get('region') ?? '']),
     links: { openUrl: (url) => Linking.openURL(url) },
     random: webCryptoRandom,
     lifecycle,

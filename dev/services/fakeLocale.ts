@@ -16,6 +16,11 @@ export const GERMAN_SETTINGS: LocaleSettings = {
   groupingSeparator: '.',
 };
 
+export const SETTINGS_BY_REGION: Partial<Record<string, LocaleSettings>> = {
+  DE: GERMAN_SETTINGS,
+  GB: { ...US_SETTINGS, countryCode: 'GB', uses24HourClock: true, dateOrder: 'dayFirst' },
+};
+
 export function createFakeLocale(settings: LocaleSettings = US_SETTINGS): LocaleService {
   return { getSettings: () => settings };
 }
