@@ -95,3 +95,14 @@ testScreen('journal-usage-prompt', async (app) => {
   });
   return app.getText('Put Methylphenidate in the daily log?');
 });
+
+testScreen('journal-exclusion-prompt', async (app) => {
+  await app.openJournal({ experiences: [buildDailyLog()] });
+  return app.getText('Count Caffeine as use?');
+});
+
+testScreen('journal-day-start-prompt', async (app) => {
+  const tablet = { substance: 'Mirtazapine', dose: 15, time: '2027-01-08T00:20:00+01:00' };
+  await app.openJournal({ experiences: [buildDailyLog([tablet])] });
+  return app.getText('Start your day later than midnight?');
+});

@@ -1,91 +1,9 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { useAsyncAction } from '../../components/actions/useAsyncAction';
-import { HOURS_PER_DAY } from '../../domain/time/durations';
-import type { Formatter } from '../../locale/formatter';
-import { updateSettings } from '../../state/settingsActions';
-import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
-import { Touchable } from '../../ui/controls/Touchable';
-import { ErrorNotice } from '../../ui/feedback/Notice';
-import { Row } from '../../ui/layout';
+import { DAY_START_TITLE, DayStartSheet, formatDayStart } from '../../components/DayStartSheet';
+import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { ListRow } from '../../ui/lists/ListRow';
-import { Footnote } from '../../ui/Section';
-import { Sheet } from '../../ui/sheet/Sheet';
-import { useCurrentSheet, useOpenSheet } from '../../ui/sheet/sheetContexts';
-import { FittedSheetPage } from '../../ui/sheet/SheetPage';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme/ThemeContext';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme/tokens';
-import { useFontScale } from '../../ui/useFontScale';
-
-const TITLE = 'My day starts at';
-const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
-/** Fits "Midnight" at the default text size. Larger text gives the grid fewer columns. */
-const MIN_OPTION_WIDTH = 66;
-
-function formatDayStart(hour: number, formatter: Formatter): string {
-  return hour === 0 ? 'Midnight' : formatter.formatHour(hour);
-}
-
-interface HourOptionProps {
-  hour: number;
-  isSelected: boolean;
-  onSelect: (hour: number) => void;
-}
-
-function HourOption({ hour, isSelected, onSelect }: HourOptionProps): ReactNode {
-  const { colors } = useTheme();
-  const formatter = useFormatter();
-  const minWidth = MIN_OPTION_WIDTH * useFontScale();
-  const backgroundColor = isSelected ? colors.accent : colors.surface;
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={() => onSelect(hour)}
-      style={[styles.option, { minWidth, backgroundColor }]}
-    >
-      <Text variant="footnote" weight="medium" color={isSelected ? 'onAccent' : 'text'} isTabular>
-        {formatDayStart(hour, formatter)}
-      </Text>
-    </Touchable>
-  );
-}
-
-function DayStartSheet(): ReactNode {
-  const store = useStore();
-  const selectedHour = useStoreState((state) => state.journal.settings.dayStartHour);
-  const { closeSheet } = useCurrentSheet();
-  const [saveHour, { errorMessage }] = useAsyncAction(async (dayStartHour: number) => {
-    await updateSettings(store, { dayStartHour });
-    closeSheet();
-  });
-  return (
-    <Sheet>
-      <FittedSheetPage title={TITLE}>
-        <Text variant="subhead" style={styles.introduction}>
-          Times between midnight and the hour you choose count as the day before.
-        </Text>
-        {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-        <Row role="radiogroup" aria-label={TITLE} gap="sm" canWrap>
-          {HOURS.map((hour) => (
-            <HourOption
-              key={hour}
-              hour={hour}
-              isSelected={hour === selectedHour}
-              onSelect={saveHour}
-            />
-          ))}
-        </Row>
-        <Footnote>
-          Applies to Journal, the streak, Calendar, Stats and today’s mood, also for past doses.
-          Logged times and saved moods don’t change.
-        </Footnote>
-      </FittedSheetPage>
-    </Sheet>
-  );
-}
+import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 
 export function DayStartRow(): ReactNode {
   const formatter = useFormatter();
@@ -94,21 +12,9 @@ export function DayStartRow(): ReactNode {
   return (
     <ListRow
       icon={Sunrise}
-      label={TITLE}
+      label={DAY_START_TITLE}
       value={formatDayStart(dayStartHour, formatter)}
       onPress={() => openSheet(<DayStartSheet />)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: SPACING.xs },
-  option: {
-    flexBasis: '21%',
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    borderRadius: RADII.control,
-  },
-});

@@ -21,6 +21,7 @@ import { listBackupPrompts } from './backupPrompts';
 import { listImportGapPrompts } from './importGapPrompts';
 import { listMergePrompts } from './mergePrompts';
 import type { Prompt, PromptAnswer, PromptSource } from './prompt';
+import { listDayStartPrompts, listExclusionPrompts } from './settingPrompts';
 import { listUsageTypePrompts } from './usageTypePrompts';
 
 /** In the order in which they are asked. */
@@ -29,6 +30,8 @@ const PROMPT_SOURCES: readonly PromptSource[] = [
   listImportGapPrompts,
   listMergePrompts,
   listUsageTypePrompts,
+  listExclusionPrompts,
+  listDayStartPrompts,
 ];
 
 function findOpenPrompt(history: JournalHistory, formatter: Formatter): Prompt | undefined {

@@ -1,0 +1,81 @@
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { DayStartSheet } from '../../../components/DayStartSheet';
+import type { DatedIngestion } from '../../../domain/journal/datedRecords';
+import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
+import type { JournalHistory } from '../../../domain/journal/history';
+import { listIngestionsOnDates } from '../../../domain/journal/sortedRecords';
+import { applyStreakExclusion, getUsageType } from '../../../domain/substances/usageType';
+import { addDays } from '../../../domain/time/localDate';
+import { formatEntryClockTime } from '../../../locale/timeLabels';
+import type { PromptSource } from './prompt';
+
+const OFFERED_DAY_START_HOUR = 5;
+
+function listIngestionsSinceYesterday({
+  pastIngestions,
+  today,
+  endDate,
+}: JournalHistory): DatedIngestion[] {
+  return listIngestionsOnDates(pastIngestions, { startDate: addDays(today, -1), endDate });
+}
+
+/** With the default day start, a bedtime dose after midnight reads as a missed and a doubled one. */
+export const listDayStartPrompts: PromptSource = (history, formatter) => {
+  const ingestion = listIngestionsSinceYesterday(history).find(
+    ({ hour }) => hour < OFFERED_DAY_START_HOUR,
+  );
+  if (history.settings.dayStartHour !== 0 || ingestion === undefined) {
+    return [];
+  }
+  const hourText = formatter.formatHour(OFFERED_DAY_START_HOUR);
+  const timeText = formatEntryClockTime(ingestion.record.time, formatter);
+  return [
+    {
+      id: 'setting dayStartHour',
+      icon: Sunrise,
+      title: 'Start your day later than midnight?',
+      message: `An entry at ${timeText} would then count for the day before.`,
+      answers: [
+        {
+          label: `At ${hourText}`,
+          planChange: ({ settings }) => ({
+            settings: { ...settings, dayStartHour: OFFERED_DAY_START_HOUR },
+          }),
+          toastMessage: `Your day starts at ${hourText}`,
+        },
+        { label: 'Other hour', sheet: <DayStartSheet /> },
+      ],
+    },
+  ];
+};
+
+/** Asks about substances that are everyday by default, such as caffeine, so never about alcohol. */
+export const listExclusionPrompts: PromptSource = (history) => {
+  const { catalog, settings } = history;
+  const ingestions = listIngestionsSinceYesterday(history).filter(
+    ({ isInDailyLog }) => isInDailyLog,
+  );
+  return groupBySubstance(ingestions.reverse(), catalog)
+    .filter(
+      ({ substanceKey }) =>
+        !settings.streakExcluded.includes(substanceKey) &&
+        getUsageType({ catalog, substancePreferences: [] }, substanceKey) === 'everyday',
+    )
+    .map(({ substanceKey, name }) => ({
+      id: `streakExclusion ${substanceKey}`,
+      icon: CircleSlash,
+      title: `Count ${name} as use?`,
+      message: 'While it counts, each entry resets the sober streak and makes a day with use.',
+      answers: [
+        { label: 'Count it', toastMessage: `${name} counts as use` },
+        {
+          label: 'Don’t count it',
+          planChange: (journal) => ({
+            settings: applyStreakExclusion(journal.settings, substanceKey, true),
+          }),
+          toastMessage: `${name} is excluded from the streak`,
+        },
+      ],
+    }));
+};
