@@ -12,6 +12,15 @@ export function formatShortDate(date: LocalDate, today: LocalDate, formatter: Fo
   return formatter.formatDate(date, getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear');
 }
 
+/** `21 of 90 days`. */
+export function formatDayFraction(
+  dayCount: number,
+  totalDayCount: number,
+  formatter: Formatter,
+): string {
+  return `${formatter.formatInteger(dayCount)} of ${formatter.formatCount(totalDayCount, 'day')}`;
+}
+
 /** `Jan 2 – Jan 6`, `Dec 2 – Dec 6, 2026` or `Dec 2, 2026 – Jan 6, 2027`. No date wraps. */
 export function formatDateRange(
   { startDate, endDate }: DateRange,

@@ -4,8 +4,11 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { SPACING } from '../../ui/theme/tokens';
+import { useFontScale } from '../../ui/useFontScale';
 
 const THICKNESS = 8;
+/** With less room, the value moves below the label. */
+const MIN_LABEL_WIDTH = 80;
 
 interface LabeledBarProps {
   label: string;
@@ -19,10 +22,11 @@ interface LabeledBarProps {
 
 export function LabeledBar({ label, detail, value, fraction, color }: LabeledBarProps): ReactNode {
   const { colors } = useTheme();
+  const minWidth = MIN_LABEL_WIDTH * useFontScale();
   return (
     <Column gap="xs">
-      <Row gap="md" align="flex-end">
-        <Row isFlexible canWrap align="baseline" style={styles.label}>
+      <Row canWrap align="flex-end" style={styles.line}>
+        <Row isFlexible canWrap align="baseline" style={[styles.line, { minWidth }]}>
           <Text variant="subhead">{label}</Text>
           {detail !== undefined && (
             <Text variant="caption" color="secondaryText">
@@ -42,6 +46,6 @@ export function LabeledBar({ label, detail, value, fraction, color }: LabeledBar
 }
 
 const styles = StyleSheet.create({
-  label: { columnGap: SPACING.sm },
+  line: { columnGap: SPACING.sm },
   bar: { minWidth: THICKNESS, height: THICKNESS, borderRadius: THICKNESS / 2 },
 });

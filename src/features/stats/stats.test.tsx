@@ -171,7 +171,7 @@ describe('substance history', () => {
 
     test('defines the standard drink, and says what the total leaves out', async () => {
       await openAlcoholHistory({ experiences });
-      expect(screen.getByText('At least 2 US standard drinks in total')).toBeOnTheScreen();
+      expect(screen.getByText('At least 2 drinks in total')).toBeOnTheScreen();
       expect(
         screen.getByText(
           /A US standard drink is 14 g of ethanol. Not included: 2 doses of unknown size or in another unit.$/,

@@ -61,8 +61,7 @@ test.each([
 test('a history gives the average, the total and the period before', () => {
   expect(describeAmounts(getSubstance([...EARLIER_DRINKS, ...RECENT_DRINKS]), formatter)).toEqual({
     title: '4 drinks a week',
-    description:
-      '12 US standard drinks in total, on 3 of 30 days.\nThe 30 days before: 6 drinks a week.',
+    description: '12 drinks in total, on 3 of 30 days.\nBefore: 6 drinks a week.',
   });
 });
 
@@ -70,7 +69,7 @@ test('a history says how much of the period before is known', () => {
   const substance = getSubstance(buildDoseHistory('MDMA', { '2026-12-01': 120 }));
   expect(describeAmounts(substance, formatter)).toEqual({
     title: 'None logged',
-    description: 'On 0 of 30 days.\nThe 9 tracked days before: 120 mg.',
+    description: '0 of 30 days.\nBefore: 120 mg over 9 days.',
   });
 });
 

@@ -1,9 +1,8 @@
 import type { PeriodAmounts } from '../../../domain/statistics/amountHistory';
 import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { SubstanceStatistics } from '../../../domain/statistics/substanceStatistics';
-import { countDaysInRange } from '../../../domain/time/dateRange';
 import { formatAmountAverage, formatMeasuredAmount } from '../../../locale/amountLabels';
-import { formatShortDate } from '../../../locale/dateLabels';
+import { formatDayFraction, formatShortDate } from '../../../locale/dateLabels';
 import { formatFixedDose, formatUsualAmount } from '../../../locale/dosageLabels';
 import { formatCompactAmount } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
@@ -61,22 +60,42 @@ function describeTotal(total: PeriodAmount, formatter: Formatter): string {
   if (total.measuredCount === 0) {
     return total.useDayCount === 0 ? NONE_LOGGED : formatCompactAmount(total, formatter);
   }
-  const text = `${formatMeasuredAmount(total, formatter)} in total`;
+  const text = `${formatMeasuredAmount(total, formatter, 'compact')} in total`;
   return total.unmeasuredCount === 0 ? text : `At least ${text}`;
 }
 
-function describePrevious(substance: SubstanceStatistics, formatter: Formatter): string[] {
-  const { previous, dosage, amountsOverTime } = substance;
+function describeUseDays(substance: SubstanceStatistics, formatter: Formatter): string {
+  const { total, average, dosage, knownDayCount } = substance;
+  if (knownDayCount === 0) {
+    return 'This period was not logged.';
+  }
+  const daysText = formatDayFraction(total.useDayCount, knownDayCount, formatter);
+  if (total.useDayCount === 0) {
+    return `${daysText}.`;
+  }
+  return average !== null && dosage === null
+    ? `${describeTotal(total, formatter)}, on ${daysText}.`
+    : `Logged on ${daysText}.`;
+}
+
+/** Gives the known days of the period before if the two periods differ in them. */
+function describePrevious(
+  { previous, dosage, knownDayCount }: SubstanceStatistics,
+  formatter: Formatter,
+): string[] {
   if (previous === null) {
     return [];
   }
-  const isWhole = previous.knownDayCount === countDaysInRange(amountsOverTime.range);
-  const periodText = formatter.formatCount(previous.knownDayCount, isWhole ? 'day' : 'tracked day');
-  const amountText =
-    dosage === null
-      ? formatPeriodAmounts(previous, formatter)
-      : formatter.formatCount(previous.total.useDayCount, 'day');
-  return [`The ${periodText} before: ${amountText}.`];
+  if (dosage !== null) {
+    return [
+      `Before: ${formatDayFraction(previous.total.useDayCount, previous.knownDayCount, formatter)}.`,
+    ];
+  }
+  const daysText =
+    previous.knownDayCount === knownDayCount
+      ? ''
+      : ` over ${formatter.formatCount(previous.knownDayCount, 'day')}`;
+  return [`Before: ${formatPeriodAmounts(previous, formatter)}${daysText}.`];
 }
 
 function describeLastChange(
@@ -96,16 +115,11 @@ export function describeAmounts(
   substance: SubstanceStatistics,
   formatter: Formatter,
 ): { title: string; description: string } {
-  const { total, average, dosage, knownDayCount } = substance;
-  const totalText = describeTotal(total, formatter);
-  const daysText = `${formatter.formatInteger(total.useDayCount)} of ${formatter.formatCount(knownDayCount, 'day')}`;
-  const amountText = average === null ? `On ${daysText}.` : `${totalText}, on ${daysText}.`;
-  const useText = dosage === null ? amountText : `Logged on ${daysText}.`;
   return {
-    title: formatUsualAmount(substance, formatter) ?? totalText,
+    title: formatUsualAmount(substance, formatter) ?? describeTotal(substance.total, formatter),
     description: [
       ...describeLastChange(substance, formatter),
-      knownDayCount === 0 ? 'This period was not logged.' : useText,
+      describeUseDays(substance, formatter),
       ...describePrevious(substance, formatter),
     ].join('\n'),
   };

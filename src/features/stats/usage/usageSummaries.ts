@@ -7,6 +7,7 @@ import type {
 } from '../../../domain/statistics/usageStatistics';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import { pluralize } from '../../../lib/text/transformText';
+import { formatDayFraction } from '../../../locale/dateLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { formatWeekday } from '../../../locale/weekday';
 
@@ -33,12 +34,11 @@ export function describePreviousTotals(
   }
   const { useDayCount, experienceCount, knownDayCount } = previousTotals;
   const experiences = `Before: ${formatter.formatInteger(experienceCount)}`;
-  const knownText = formatter.formatCount(knownDayCount, 'day');
   return knownDayCount === totals.knownDayCount
     ? { useDays: `Before: ${formatter.formatCount(useDayCount, 'day')}`, experiences }
     : {
-        useDays: `Before: ${formatter.formatInteger(useDayCount)} of ${knownText}`,
-        experiences: `${experiences} in ${knownText}`,
+        useDays: `Before: ${formatDayFraction(useDayCount, knownDayCount, formatter)}`,
+        experiences: `${experiences} in ${formatter.formatCount(knownDayCount, 'day')}`,
       };
 }
 
@@ -112,6 +112,6 @@ export function describeWeekdays(
   const share =
     count === totals.useDayCount
       ? 'All use'
-      : `${formatter.formatInteger(count)} of ${formatter.formatCount(totals.useDayCount, 'day')} with use`;
+      : `${formatDayFraction(count, totals.useDayCount, formatter)} with use`;
   return `${share} fell on a ${formatWeekday(weekday, 'longWeekday', formatter)}.`;
 }
