@@ -38,3 +38,11 @@ export function listDaySummaries(history: JournalHistory, range: DateRange): Day
     isKnown: isKnownDay(date),
   }));
 }
+
+/** Returns the substances of `days`, the one with the most days of use first. */
+export function listSubstancesByDayCount(days: readonly DaySummary[]): SubstanceKey[] {
+  const substanceKeys = days.flatMap((day) => day.substanceKeys);
+  return [...groupBy(substanceKeys, (substanceKey) => substanceKey).values()]
+    .sort((firstGroup, secondGroup) => secondGroup.length - firstGroup.length)
+    .map(([substanceKey]) => substanceKey);
+}

@@ -36,10 +36,6 @@ export function CalendarScreen(): ReactNode {
     selectMonth(addMonths(selectedDate, (year - selectedYear) * MONTHS_PER_YEAR));
   }
 
-  function selectToday(): void {
-    setPickedDate(null);
-  }
-
   function openMonth(monthStart: LocalDate): void {
     selectMonth(monthStart);
     setUnit('month');
@@ -64,7 +60,7 @@ export function CalendarScreen(): ReactNode {
             selectedDate={selectedDate}
             onSelectDate={setPickedDate}
             onSelectMonth={selectMonth}
-            onSelectToday={selectToday}
+            onSelectToday={() => setPickedDate(null)}
           />
         ) : (
           <YearView
@@ -72,7 +68,7 @@ export function CalendarScreen(): ReactNode {
             metric={yearMetric}
             onSelectMetric={setYearMetric}
             onSelectYear={selectYear}
-            onSelectToday={selectToday}
+            onSelectToday={() => setPickedDate(null)}
             onOpenMonth={openMonth}
           />
         )}

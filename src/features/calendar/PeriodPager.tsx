@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useAnnouncement } from '../../ui/accessibility/useAnnouncement';
-import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
+import { TextButton } from '../../ui/controls/TextButton';
 import { Touchable } from '../../ui/controls/Touchable';
 import { Icon } from '../../ui/graphics/Icon';
 import { Row } from '../../ui/layout';
@@ -55,7 +55,7 @@ export function PeriodPager({
           </Touchable>
         )}
         <Row style={styles.buttons}>
-          <Button label="Today" variant="text" onPress={onSelectToday} />
+          <TextButton label="Today" isSmall onPress={onSelectToday} />
           <IconButton
             icon={ChevronLeft}
             label={`Previous ${unit}`}

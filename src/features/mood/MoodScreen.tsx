@@ -4,6 +4,7 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { MoodEntryRow } from '../../components/mood/MoodEntryRow';
 import { TabSearchButton, TabSearchField, useTabSearch } from '../../components/TabSearch';
 import type { MoodEntry } from '../../domain/schemas/moodEntry';
+import { formatEntryCount } from '../../locale/averageLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
@@ -100,7 +101,7 @@ function SearchResults({ query, onReset }: { query: string; onReset: () => void 
       entries={results}
       renderRow={renderResultRow}
       scrollResetKey={query}
-      header={<Footnote>{formatter.formatCount(results.length, 'entry', 'entries')}</Footnote>}
+      header={<Footnote>{formatEntryCount(results.length, formatter)}</Footnote>}
     />
   );
 }
@@ -124,7 +125,7 @@ export function MoodScreen({ navigation }: StackScreenProps<'Mood'>): ReactNode 
       actions={
         <Row gap="xs">
           <TabSearchButton search={search} hasItems={moodEntries.length > 0} />
-          <Button label="Today" variant="secondary" onPress={openTodayEntry} />
+          <Button label="Today" isPill variant="secondary" onPress={openTodayEntry} />
         </Row>
       }
     >

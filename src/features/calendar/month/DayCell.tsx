@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { SubstanceDots } from '../../../components/substance/SubstanceDots';
 import { isExperience } from '../../../domain/journal/journalEntries';
 import type { LocalDate } from '../../../domain/time/localDate';
-import { MOOD_LABELS } from '../../../locale/moodLabels';
+import { describeLevel } from '../../../locale/moodLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { joinLabelParts } from '../../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../../ui/controls/Touchable';
+import { Dot } from '../../../ui/graphics/Dot';
 import { Row } from '../../../ui/layout';
 import { Pulse } from '../../../ui/motion/Pulse';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MOOD_COLORS, RADII, type ColorName } from '../../../ui/theme/tokens';
 import { hasOnlyUpcomingUse, type CalendarDay } from './calendarMonth';
-import { UpcomingMarker } from './MonthLegend';
 
 function getNumberColor({ date, moodEntry }: CalendarDay, today: LocalDate): ColorName {
   if (moodEntry !== null) {
@@ -46,7 +46,7 @@ export const DayCell = memo(function DayCell({
   const labelParts = [
     formatter.formatDate(date, 'full'),
     isToday && 'today',
-    moodEntry !== null && `${MOOD_LABELS[moodEntry.mood]} mood`,
+    moodEntry !== null && describeLevel('mood', moodEntry.mood),
     experienceCount > 0 && formatter.formatCount(experienceCount, 'experience'),
     entries.length > experienceCount && 'daily log',
     hasOnlyUpcomingUse(day) && 'upcoming',
@@ -86,7 +86,7 @@ export const DayCell = memo(function DayCell({
       </Pulse>
       <Row gap="xxs" style={styles.dots}>
         <SubstanceDots substanceKeys={substanceKeys} />
-        {hasOnlyUpcomingUse(day) && <UpcomingMarker />}
+        {hasOnlyUpcomingUse(day) && <Dot color={colors.secondaryText} isHollow />}
       </Row>
     </Touchable>
   );

@@ -10,14 +10,17 @@ import { excludeEntries, getEntryKey, isExperience } from '../../../domain/journ
 import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
 import type { SubstanceCatalog } from '../../../domain/substances/catalog';
 import type { LocalDate } from '../../../domain/time/localDate';
+import { capitalizeText } from '../../../lib/text/transformText';
+import { formatEntryCount } from '../../../locale/averageLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
-import { Button } from '../../../ui/controls/Button';
+import { Chip } from '../../../ui/controls/Chip';
 import { Touchable } from '../../../ui/controls/Touchable';
+import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
@@ -43,7 +46,7 @@ function describeContinuation(
 
 function HiddenEntriesRow({ count, onShow }: { count: number; onShow: () => void }): ReactNode {
   const formatter = useFormatter();
-  const label = `${formatter.formatCount(count, 'entry', 'entries')} hidden by the filter`;
+  const label = `${formatEntryCount(count, formatter)} hidden by the filter`;
   return (
     <Touchable aria-label={`Show ${label}`} onPress={onShow} style={styles.hiddenRow}>
       <Text variant="subhead" color="secondaryText" isFlexible>
@@ -56,18 +59,37 @@ function HiddenEntriesRow({ count, onShow }: { count: number; onShow: () => void
   );
 }
 
+function AddChips({ day: { date, moodEntry } }: { day: CalendarDay }): ReactNode {
+  const navigation = useStackNavigation();
+  const openIngestionSheet = useOpenIngestionSheet();
+  const isToday = useStoreState(({ today }) => date === today);
+  // Without a date, a dose opens at "Now", also if the day ends while the editor is open.
+  const dateParams = isToday ? {} : { date };
+  const renderChip = (noun: string, onPress: () => void): ReactNode => (
+    <Chip
+      label={capitalizeText(noun)}
+      accessibilityLabel={`Add ${noun}`}
+      leading={<Icon icon={Plus} size={16} />}
+      onPress={onPress}
+    />
+  );
+  return (
+    <Row gap="sm" canWrap>
+      {moodEntry === null && renderChip('mood', () => navigation.navigate('MoodEntry', { date }))}
+      {renderChip('dose', () => openIngestionSheet({ mode: 'log', ...dateParams }))}
+      {renderChip('experience', () => navigation.navigate('ExperienceEditor', dateParams))}
+    </Row>
+  );
+}
+
 export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
   const { date, moodEntry, entries, hiddenEntries } = day;
-  const navigation = useStackNavigation();
   const formatter = useFormatter();
   const today = useStoreState((state) => state.today);
   const catalog = useStoreState((state) => state.journal.catalog);
   const filter = useStoreState((state) => state.journal.settings.substanceFilter);
-  const openIngestionSheet = useOpenIngestionSheet();
   const [showsHidden, setShowsHidden] = useState(false);
   const isFuture = date > today;
-  // Without a date, a dose opens at "Now", also if the day ends while the editor is open.
-  const dateParams = date === today ? {} : { date };
   const allEntries = [...entries, ...hiddenEntries];
   // The default filter excludes medication, and would otherwise collapse the log on every day.
   const collapsibleEntries = isSingleSubstance(filter)
@@ -102,33 +124,7 @@ export function DayEntries({ day }: { day: CalendarDay }): ReactNode {
           )}
         </CardList>
       )}
-      {!isFuture && (
-        <Row gap="sm" canWrap>
-          {moodEntry === null && (
-            <Button
-              label="Add mood"
-              variant="secondary"
-              icon={Plus}
-              isFlexible
-              onPress={() => navigation.navigate('MoodEntry', { date })}
-            />
-          )}
-          <Button
-            label="Add dose"
-            variant="secondary"
-            icon={Plus}
-            isFlexible
-            onPress={() => openIngestionSheet({ mode: 'log', ...dateParams })}
-          />
-          <Button
-            label="Add experience"
-            variant="secondary"
-            icon={Plus}
-            isFlexible
-            onPress={() => navigation.navigate('ExperienceEditor', dateParams)}
-          />
-        </Row>
-      )}
+      {!isFuture && <AddChips day={day} />}
       {formatter.dayStartHour > 0 && (
         <Footnote>Your day starts at {formatter.formatHour(formatter.dayStartHour)}.</Footnote>
       )}

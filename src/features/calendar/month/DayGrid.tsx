@@ -1,10 +1,36 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { DAYS_PER_WEEK } from '../../../domain/time/durations';
+import { listWeekdays } from '../../../domain/time/firstWeekday';
 import type { LocalDate } from '../../../domain/time/localDate';
+import { formatWeekday, getWeekdayInitial } from '../../../locale/weekday';
+import { useFormatter } from '../../../state/StoreContext';
 import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/tokens';
 import type { MonthGrid } from '../monthGrid';
 import type { CalendarDay } from './calendarMonth';
 import { DayCell } from './DayCell';
+
+export function WeekdayHeader({ firstWeekday }: { firstWeekday: number }): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <Row style={styles.header}>
+      {listWeekdays(firstWeekday).map((weekday) => (
+        <Text
+          key={weekday}
+          aria-label={formatWeekday(weekday, 'longWeekday', formatter)}
+          variant="caption"
+          color="secondaryText"
+          align="center"
+          isFlexible
+        >
+          {getWeekdayInitial(weekday)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
 
 interface DayGridProps {
   month: MonthGrid<CalendarDay>;
@@ -36,3 +62,7 @@ export function DayGrid({ month, selectedDate, onSelectDate }: DayGridProps): Re
     </Row>
   ));
 }
+
+const styles = StyleSheet.create({
+  header: { paddingTop: SPACING.xs },
+});

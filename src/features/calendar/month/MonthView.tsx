@@ -1,17 +1,20 @@
 import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { Legend } from '../../../components/charts/Legend';
 import { FilterRow } from '../../../components/filter/FilterButton';
+import { SubstanceLegendItems } from '../../../components/substance/SubstanceDots';
 import { addMonths, getMonthStart, type LocalDate } from '../../../domain/time/localDate';
 import { useFormatter } from '../../../state/StoreContext';
 import { useFirstWeekday } from '../../../state/useFirstWeekday';
 import { useJournalHistory } from '../../../state/useJournalHistory';
 import { Card } from '../../../ui/Card';
+import { LegendItem } from '../../../ui/graphics/LegendItem';
+import { useTheme } from '../../../ui/theme/ThemeContext';
+import { MoodLegendItem } from '../MoodLegendItem';
 import { PeriodPager } from '../PeriodPager';
-import { getCalendarMonth } from './calendarMonth';
+import { getCalendarMonth, hasOnlyUpcomingUse } from './calendarMonth';
 import { DayEntries } from './DayEntries';
-import { DayGrid } from './DayGrid';
-import { MonthLegend } from './MonthLegend';
-import { WeekdayHeader } from './WeekdayHeader';
+import { DayGrid, WeekdayHeader } from './DayGrid';
 
 /** The narrowest window in which "September 2026" fits beside the pager's buttons. */
 const LONG_TITLE_MIN_WIDTH = 375;
@@ -31,6 +34,7 @@ export function MonthView({
   onSelectToday,
 }: MonthViewProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const { colors } = useTheme();
   const formatter = useFormatter();
   const firstWeekday = useFirstWeekday();
   const history = useJournalHistory();
@@ -55,7 +59,13 @@ export function MonthView({
           <WeekdayHeader firstWeekday={firstWeekday} />
           <DayGrid month={month} selectedDate={selectedDate} onSelectDate={onSelectDate} />
         </PeriodPager>
-        <MonthLegend days={month.days} />
+        <Legend>
+          <MoodLegendItem />
+          <SubstanceLegendItems days={month.days} />
+          {month.days.some(hasOnlyUpcomingUse) && (
+            <LegendItem label="Upcoming" color={colors.secondaryText} isHollow />
+          )}
+        </Legend>
       </Card>
       {selectedDay !== undefined && <DayEntries key={selectedDate} day={selectedDay} />}
     </>

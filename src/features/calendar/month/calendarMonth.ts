@@ -8,7 +8,6 @@ import {
 import { listIngestionsOnDates } from '../../../domain/journal/sortedRecords';
 import { indexEntriesByDate } from '../../../domain/mood/moodEntries';
 import type { MoodEntry } from '../../../domain/schemas/moodEntry';
-import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { applyStoredFilter } from '../../../domain/statistics/substanceFilter';
 import type { DateRange } from '../../../domain/time/dateRange';
 import type { LocalDate } from '../../../domain/time/localDate';
@@ -26,14 +25,6 @@ export interface CalendarDay extends DaySummary {
 /** Such a day has an entry to show, but is not yet a day with use. */
 export function hasOnlyUpcomingUse({ entries, substanceKeys }: CalendarDay): boolean {
   return entries.length > 0 && substanceKeys.length === 0;
-}
-
-/** Returns the substances of `days`, the one with the most days of use first. */
-export function listSubstancesByDayCount(days: readonly CalendarDay[]): SubstanceKey[] {
-  const substanceKeys = days.flatMap((day) => day.substanceKeys);
-  return [...groupBy(substanceKeys, (substanceKey) => substanceKey).values()]
-    .sort((firstGroup, secondGroup) => secondGroup.length - firstGroup.length)
-    .map(([substanceKey]) => substanceKey);
 }
 
 function listCalendarDays(history: JournalHistory, range: DateRange): CalendarDay[] {

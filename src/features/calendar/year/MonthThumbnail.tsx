@@ -55,7 +55,7 @@ export function MonthThumbnail({
   const isCurrentMonth = monthStart === getMonthStart(today);
   const monthName = formatter.formatDate(monthStart, 'longMonthYear');
   const visibleCategories = categories.filter(({ includesDay }) => days.some(includesDay));
-  // An outline says nothing about a day, where a filled one says that it has no entry.
+  // A filled day is known to have no entry. An unknown or future one is an outline.
   const isFilled = ({ date, isKnown }: DaySummary): boolean =>
     metric === 'use' ? isKnown : date <= today;
   const unknownCount = days.filter((day) => day.date <= today && !isFilled(day)).length;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Legend } from '../../../components/charts/Legend';
 import { FilterButton } from '../../../components/filter/FilterButton';
 import { OptionSheet } from '../../../components/forms/OptionRow';
 import { getYear, type LocalDate } from '../../../domain/time/localDate';
@@ -9,7 +10,7 @@ import { LegendItem } from '../../../ui/graphics/LegendItem';
 import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { useTheme } from '../../../ui/theme/ThemeContext';
-import { Legend, MoodScale } from '../Legend';
+import { MoodLegendItem } from '../MoodLegendItem';
 import { PeriodPager } from '../PeriodPager';
 import { listSelectableYears } from './calendarYear';
 import { useDayCategories, type YearMetric } from './dayCategories';
@@ -75,14 +76,16 @@ export function YearView({
         </PeriodPager>
         <Legend>
           {metric === 'mood' ? (
-            <MoodScale />
+            <MoodLegendItem />
           ) : (
             <>
               {categories.map(({ label, color }) => (
                 <LegendItem key={color} label={label} color={color} />
               ))}
-              <LegendItem label="No use" color={colors.controlBackground} />
-              <LegendItem label="Unknown" color={colors.controlBorder} isHollow />
+              <Row gap="md">
+                <LegendItem label="No use" color={colors.controlBackground} />
+                <LegendItem label="Unknown" color={colors.controlBorder} isHollow />
+              </Row>
             </>
           )}
         </Legend>

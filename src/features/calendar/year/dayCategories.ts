@@ -4,7 +4,7 @@ import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity'
 import { MOOD_LEVELS } from '../../../domain/schemas/moodEntry';
 import { isSingleSubstance } from '../../../domain/statistics/substanceFilter';
 import type { Formatter } from '../../../locale/formatter';
-import { MOOD_LABELS } from '../../../locale/moodLabels';
+import { describeLevel } from '../../../locale/moodLabels';
 import { useStoreState } from '../../../state/StoreContext';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity, MOOD_COLORS } from '../../../ui/theme/tokens';
@@ -25,7 +25,7 @@ export function useDayCategories(metric: YearMetric): DayCategory[] {
   const { substanceFilter } = journal.settings;
   if (metric === 'mood') {
     return MOOD_LEVELS.map((mood) => ({
-      label: `${MOOD_LABELS[mood]} mood`,
+      label: describeLevel('mood', mood),
       color: MOOD_COLORS[mood],
       includesDay: (day) => day.mood === mood,
     }));
@@ -43,12 +43,12 @@ export function useDayCategories(metric: YearMetric): DayCategory[] {
   return [
     {
       label: '1 substance',
-      color: applyOpacity(colors.accent, 0.4),
+      color: applyOpacity(colors.accent, 0.5),
       includesDay: ({ substanceKeys }) => substanceKeys.length === 1,
     },
     {
       label: '2 substances',
-      color: applyOpacity(colors.accent, 0.7),
+      color: applyOpacity(colors.accent, 0.75),
       includesDay: ({ substanceKeys }) => substanceKeys.length === 2,
     },
     {

@@ -35,7 +35,7 @@ export function DateField({ control, onChange }: DateFieldProps): ReactNode {
   return (
     <Column gap="sm" align="flex-start">
       <Chip
-        label={dateText}
+        label={formatter.formatRelativeDate(field.value, today)}
         accessibilityLabel={`Date, ${dateText}`}
         leading={<Icon icon={CalendarDays} size={16} />}
         trailing={<Icon icon={ChevronDown} color="secondaryText" size={16} />}

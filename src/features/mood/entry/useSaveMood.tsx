@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useRequestChoice, type Question } from '../../../components/actions/useRequestChoice';
 import { useUndoToast } from '../../../components/actions/useUndoToast';
 import type { SubmitStatus } from '../../../components/forms/useFormSubmission';
-import { MoodEntrySummary } from '../../../components/mood/MoodEntrySummary';
+import { MoodEntrySummary } from '../../../components/mood/MoodEntryRow';
 import { resolveFormSave, type FormSave } from '../../../domain/journal/formSave';
 import { findConflictingEntry, type MoodEntryFields } from '../../../domain/mood/moodEntries';
 import { hasEditConflict } from '../../../lib/changedFields';
@@ -55,7 +55,7 @@ function createDateQuestion(
         storedEntry={storedEntry}
         newEntry={newEntry}
         newTitle="With the new date"
-        footnote="Adding keeps both. Moving keeps only the one with the new date."
+        footnote="Adding keeps both. Moving keeps only the second."
       />
     ),
     options: [
@@ -76,7 +76,7 @@ function createReplaceQuestion(
         storedEntry={storedEntry}
         newEntry={newEntry}
         newTitle="Replace with"
-        footnote="A day has one entry. Replacing keeps only the second."
+        footnote="A day has only one entry."
       />
     ),
     options: [{ value: 'replace', label: 'Replace' }],

@@ -1,22 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { MoodFace } from '../../components/mood/MoodFace';
 import { MOOD_LEVELS } from '../../domain/schemas/moodEntry';
 import { MOOD_LABELS } from '../../locale/moodLabels';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/tokens';
 
-/** Hidden from screen readers, because each day and month has a label that needs no legend. */
-export function Legend({ children }: PropsWithChildren): ReactNode {
-  return (
-    <Row aria-hidden canWrap justify="center" style={styles.legend}>
-      {children}
-    </Row>
-  );
-}
-
-export function MoodScale(): ReactNode {
+export function MoodLegendItem(): ReactNode {
   return (
     <Row gap="xs">
       <Text variant="caption" color="secondaryText">
@@ -33,7 +22,3 @@ export function MoodScale(): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md, rowGap: SPACING.xs, marginHorizontal: -SPACING.sm },
-});
