@@ -43,7 +43,7 @@ async function openCheck(app, ...names) {
 
 testScreen('combination-check-empty', async (app) => {
   await openCheck(app);
-  return app.getText('Add two or more');
+  return app.getText('Add two substances');
 });
 
 testScreen('combination-check-notices', async (app) => {

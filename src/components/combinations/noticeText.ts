@@ -8,7 +8,7 @@ import { groupBy } from '../../lib/arrays/groupBy';
 import { formatDuration } from '../../locale/duration';
 
 export const INCOMPLETE_LIST_MESSAGE =
-  'Combination notices are incomplete and not medically reviewed. No notice does not mean safe.';
+  'Combination notices are incomplete and not medically reviewed. An unlisted pair can still be harmful.';
 
 export const SEVERITY_LABELS: Record<Severity, string> = {
   dangerous: 'Dangerous',

@@ -2,6 +2,8 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { SUBSTANCE_GROUP_LABELS } from '../../domain/combinations/groups';
+import { SUBSTANCE_GROUPS, type SubstanceGroup } from '../../domain/schemas/customSubstance';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { findEntryByName } from '../../domain/substances/referenceEntry';
 import { CardList } from '../../ui/Card';
@@ -13,8 +15,34 @@ import { UNIT_OPTIONS } from '../substance/unitOptions';
 import { UsageTypeRow } from '../usageType/UsageTypeButton';
 import { USAGE_TYPE_TITLE, UsageTypeOptions } from '../usageType/UsageTypeOptions';
 import { DurationField } from './DurationField';
-import { GROUP_OPTIONS } from './groupOptions';
 import type { CustomSubstanceForm } from './useCustomSubstanceForm';
+
+/** Few people know the group of their prescription. */
+const GROUP_EXAMPLES: Record<SubstanceGroup, string> = {
+  ssri: 'Sertraline, fluoxetine, escitalopram',
+  snri: 'Venlafaxine, duloxetine',
+  maoi: 'Moclobemide, phenelzine',
+  tricyclic: 'Amitriptyline, clomipramine',
+  lithium: 'Lithium carbonate, lithium citrate',
+  antipsychotic: 'Olanzapine, aripiprazole',
+  antihistamine: 'Doxylamine, hydroxyzine',
+  benzodiazepine: 'Oxazepam, bromazolam',
+  gabapentinoid: 'Pregabalin, gabapentin',
+  opioid: 'Tilidine, nitazenes',
+  depressant: 'Zaleplon, xylazine',
+  stimulant: 'Dexmethylphenidate, khat',
+  dissociative: 'Esketamine, tiletamine',
+  psychedelic: 'Analogs of LSD or psilocin',
+};
+
+const GROUP_OPTIONS = [
+  { value: null, label: 'None' },
+  ...SUBSTANCE_GROUPS.map((group) => ({
+    value: group,
+    label: SUBSTANCE_GROUP_LABELS[group],
+    description: GROUP_EXAMPLES[group],
+  })),
+];
 
 type FormProps = Pick<CustomSubstanceForm, 'control'>;
 

@@ -5,7 +5,11 @@ import { FieldError } from '../../ui/fields/FieldError';
 import { TextField } from '../../ui/fields/TextField';
 import { Column, Row } from '../../ui/layout';
 import { Footnote, Section } from '../../ui/Section';
+import { useFontScale } from '../../ui/useFontScale';
 import type { DurationFormValues } from './durationForm';
+
+/** Large text gives each field its own line. */
+const MIN_FIELD_WIDTH = 75;
 
 const BOUNDS = [
   { bound: 'min', label: 'Shortest' },
@@ -30,6 +34,7 @@ export function DurationField({
   onChange,
   errorMessage,
 }: DurationFieldProps): ReactNode {
+  const minWidth = MIN_FIELD_WIDTH * useFontScale();
   return (
     <Section title={title}>
       <Card>
@@ -39,9 +44,9 @@ export function DurationField({
           value={value.unit}
           onChange={(unit) => onChange({ ...value, unit })}
         />
-        <Row gap="md" align="flex-end">
+        <Row gap="md" canWrap>
           {BOUNDS.map(({ bound, label }) => (
-            <Column key={bound} isFlexible>
+            <Column key={bound} isFlexible style={{ minWidth }}>
               <TextField
                 label={label}
                 keyboardType="decimal-pad"
@@ -53,10 +58,7 @@ export function DurationField({
         </Row>
         {errorMessage !== undefined && <FieldError message={errorMessage} />}
       </Card>
-      <Footnote>
-        How long a dose acts, not the time between doses. Timelines draw it as a bar, marked as your
-        own figure.
-      </Footnote>
+      <Footnote>How long a dose acts, not the time between doses.</Footnote>
     </Section>
   );
 }

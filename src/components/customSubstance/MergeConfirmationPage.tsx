@@ -20,7 +20,7 @@ import { SheetPage } from '../../ui/sheet/SheetPage';
 import { useAsyncAction } from '../actions/useAsyncAction';
 import { useIngestionCounts } from './useIngestionCounts';
 
-const MERGE_FAILURE_MESSAGE = 'Couldn’t finish the merge. No ingestion was lost. Please try again.';
+const MERGE_FAILURE_MESSAGE = 'Couldn’t finish the merge. Nothing was lost. Try again.';
 
 type MergedSubstances = Pick<SubstanceMerge, 'source' | 'target'>;
 
@@ -33,7 +33,7 @@ interface BasisFieldProps extends MergedSubstances {
 function BasisField({ source, target, choice, value, onChange }: BasisFieldProps): ReactNode {
   const { unit, materialBasis, ingredientBasis } = choice;
   return (
-    <Section title={`Your doses in ${unit} measure`}>
+    <Section title={`What your doses in ${unit} measure`}>
       <CardList>
         <RadioRow
           label={`${source.name} as a whole`}
@@ -107,13 +107,6 @@ export function MergeConfirmationPage({
       onBack={onBack}
       footer={
         <>
-          {affectedSubstance !== undefined && (
-            <Notice
-              tone="warning"
-              title="Your sober streak can change"
-              message={`The ingestions of ${affectedSubstance.name} will ${choices.isStreakExcluded ? 'no longer count' : 'count'} as use.`}
-            />
-          )}
           {errorMessage !== null && <ErrorNotice message={errorMessage} />}
           <Button
             label="Merge"
@@ -124,16 +117,22 @@ export function MergeConfirmationPage({
         </>
       }
     >
+      {affectedSubstance !== undefined && (
+        <Notice
+          tone="warning"
+          title="Your sober streak can change"
+          message={`${affectedSubstance.name} will ${choices.isStreakExcluded ? 'no longer count' : 'count'} as use.`}
+        />
+      )}
       <Section title="From">
         {renderSubstance(source)}
-        <Footnote>This custom substance will be removed. A merge can’t be undone.</Footnote>
+        <Footnote>It will be removed. This can’t be undone.</Footnote>
       </Section>
       <Section title="Into">
         {renderSubstance(target)}
         <Footnote>
-          The ingestions and custom units move here. Doses, times and notes stay the same.
-          {hasOwnFields &&
-            ' Where this substance has a group or a timeline, that applies in place of your own.'}
+          The ingestions move here unchanged.
+          {hasOwnFields && ' Your group and duration apply only where this one has none.'}
         </Footnote>
       </Section>
       {basisChoices.map((choice) => (

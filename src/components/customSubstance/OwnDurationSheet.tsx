@@ -34,13 +34,13 @@ export function OwnDurationSheet({ substance }: { substance: Substance }): React
   return (
     <FormSheet title="Your own duration" form={form} saveLabel="Save" onSave={saveDuration}>
       <DurationField
-        title={`Total duration of ${substance.name}`}
+        title={substance.name}
         value={field.value}
         onChange={field.onChange}
         errorMessage={fieldState.error?.message}
       />
       <Footnote>
-        It also applies to earlier doses, wherever the reference has no timeline.
+        Earlier doses without a timeline get it too.
         {storedDuration !== null && ' To remove it, empty both fields.'}
       </Footnote>
     </FormSheet>

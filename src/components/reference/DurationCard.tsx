@@ -31,7 +31,7 @@ function PhaseFigures({ routeInfo }: { routeInfo: RouteInfo }): ReactNode {
       {PHASES.map((phase) => {
         const range = routeInfo[phase];
         return (
-          <Column key={phase} accessible style={[styles.phase, isNarrow && styles.halfLine]}>
+          <Column key={phase} accessible style={[styles.phase, isNarrow && styles.halfWidth]}>
             <Text variant="caption" color="secondaryText">
               {PHASE_LABELS[phase]}
             </Text>
@@ -64,8 +64,7 @@ export function DurationCard({ substance, routeInfo }: DurationCardProps): React
   ];
   const notes = [
     totalTexts.filter(Boolean).join(' · '),
-    listDurationNotes(routeInfo, formatter).join(' '),
-    describeSource(durationSource),
+    [...listDurationNotes(routeInfo, formatter), describeSource(durationSource)].join(' '),
   ];
   return (
     <Card
@@ -91,12 +90,12 @@ export function DurationCard({ substance, routeInfo }: DurationCardProps): React
 
 interface OwnDurationCardProps {
   substance: Substance;
-  /** Says what the reference lacks. */
-  gapTitle: string;
+  /** The title while the user has given no duration. */
+  emptyTitle: string;
 }
 
 /** Shows or offers the user's own duration, where the reference gives no timeline. */
-export function OwnDurationCard({ substance, gapTitle }: OwnDurationCardProps): ReactNode {
+export function OwnDurationCard({ substance, emptyTitle }: OwnDurationCardProps): ReactNode {
   const formatter = useFormatter();
   const openSheet = useOpenSheet();
   const loggedSubstance = useStoreState(({ journal }) => resolveShadowing(journal, substance));
@@ -104,7 +103,7 @@ export function OwnDurationCard({ substance, gapTitle }: OwnDurationCardProps): 
   const openForm = (): void => openSheet(<OwnDurationSheet substance={loggedSubstance} />);
   if (!totalDuration) {
     return (
-      <Card title={gapTitle} description="Without a duration, a dose has no timeline.">
+      <Card title={emptyTitle} description="Without a duration, a dose has no timeline.">
         <Button variant="secondary" label="Add your own duration" onPress={openForm} />
       </Card>
     );
@@ -123,5 +122,5 @@ export function OwnDurationCard({ substance, gapTitle }: OwnDurationCardProps): 
 const styles = StyleSheet.create({
   route: { flexShrink: 0 },
   phase: { flexGrow: 1 },
-  halfLine: { flexBasis: '40%' },
+  halfWidth: { flexBasis: '40%' },
 });

@@ -11,9 +11,8 @@ import { ListRow, RowContent } from '../../ui/lists/ListRow';
 import { Footnote, Section } from '../../ui/Section';
 import { useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { INCOMPLETE_LIST_MESSAGE } from '../combinations/noticeText';
-import { InteractionRow } from './InteractionRow';
-import { InteractionsSheet } from './InteractionsSheet';
-import { countRisks, summarizeInteractions } from './interactionSummary';
+import { InteractionRow, InteractionsSheet } from './InteractionsSheet';
+import { summarizeInteractions } from './interactionSummary';
 
 function EmptyRow({ substance }: { substance: Substance }): ReactNode {
   return isCheckable(substance) ? (
@@ -38,8 +37,7 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
     () => (isReady ? listInteractions(substance, { catalog, loggedDays }) : []),
     [isReady, substance, catalog, loggedDays],
   );
-  const rows = useMemo(() => summarizeInteractions(items), [items]);
-  const hiddenRiskCount = useMemo(() => countRisks(items), [items]) - rows.length;
+  const { rows, omittedRiskCount } = useMemo(() => summarizeInteractions(items), [items]);
   const [firstRow] = rows;
 
   function openList(severity: Severity): void {
@@ -72,9 +70,9 @@ export function InteractionsCard({ substance }: { substance: Substance }): React
             <InteractionRow {...row} />
           </Touchable>
         ))}
-        {firstRow !== undefined && hiddenRiskCount > 0 && (
+        {firstRow !== undefined && omittedRiskCount > 0 && (
           <ListRow
-            label={formatter.formatCount(hiddenRiskCount, 'more risk')}
+            label={formatter.formatCount(omittedRiskCount, 'more risk')}
             onPress={() => openList(firstRow.severity)}
           />
         )}

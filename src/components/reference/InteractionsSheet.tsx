@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   searchInteractions,
   type InteractionListItem,
@@ -11,34 +11,41 @@ import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SearchField } from '../../ui/fields/SearchField';
 import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { IconTile } from '../../ui/graphics/IconTile';
+import { Column, Row } from '../../ui/layout';
 import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { SheetListPage } from '../../ui/sheet/SheetListPage';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
 import {
   describeRisk,
   formatSources,
   INCOMPLETE_LIST_MESSAGE,
   SEVERITY_LABELS,
 } from '../combinations/noticeText';
-import { InteractionRow } from './InteractionRow';
+import { SEVERITY_STYLES } from '../combinations/severityStyles';
+import type { InteractionRowText } from './interactionSummary';
 
-interface ListItemProps {
-  item: InteractionListItem;
-  showsSeverity: boolean;
-}
-
-function ListItem({ item, showsSeverity }: ListItemProps): ReactNode {
-  const { name, interaction } = item;
-  const { severity, source } = interaction;
+export function InteractionRow({
+  severity,
+  title,
+  risk,
+  sourceText,
+}: InteractionRowText): ReactNode {
   return (
-    <View accessible>
-      <InteractionRow
-        severity={severity}
-        title={showsSeverity ? `${SEVERITY_LABELS[severity]}: ${name}` : name}
-        risk={describeRisk(interaction)}
-        sourceText={formatSources([source])}
-      />
-    </View>
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <IconTile {...SEVERITY_STYLES[severity]} size={32} />
+      <Column isFlexible gap="xxs">
+        <Text variant="subhead" weight="semibold">
+          {title}
+        </Text>
+        <Text variant="footnote">{risk}</Text>
+        <Text variant="caption" color="secondaryText">
+          {sourceText}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 
@@ -96,7 +103,16 @@ export function InteractionsSheet({
         }
         items={visibleItems}
         getKey={({ id }) => id}
-        renderRow={(item) => <ListItem item={item} showsSeverity={isSearching} />}
+        renderRow={({ name, interaction }) => (
+          <View accessible>
+            <InteractionRow
+              severity={interaction.severity}
+              title={isSearching ? `${SEVERITY_LABELS[interaction.severity]}: ${name}` : name}
+              risk={describeRisk(interaction)}
+              sourceText={formatSources([interaction.source])}
+            />
+          </View>
+        )}
         listFooter={
           visibleItems.length === 0 ? EMPTY_STATE : <Footnote>{INCOMPLETE_LIST_MESSAGE}</Footnote>
         }
@@ -104,3 +120,7 @@ export function InteractionsSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.md },
+});

@@ -6,49 +6,11 @@ import { createRouteTimeline } from '../../domain/timeline/timeline';
 import { capitalizeText } from '../../lib/text/transformText';
 import { formatBandUnit } from '../../locale/unitLabels';
 import { Card } from '../../ui/Card';
-import { Chip } from '../../ui/controls/Chip';
-import { SegmentedControl } from '../../ui/controls/SegmentedControl';
-import { Row } from '../../ui/layout';
+import { RadioChips } from '../../ui/controls/RadioChips';
 import { Text } from '../../ui/Text';
 import { DoseBandScale } from './DoseBandScale';
 import { DurationCard, OwnDurationCard } from './DurationCard';
 import { describeSource } from './figureNotes';
-
-/** More route names do not fit in one line of a narrow phone. */
-const MAX_SEGMENT_COUNT = 3;
-
-interface RouteSelectorProps {
-  routes: readonly Route[];
-  value: Route;
-  onChange: (route: Route) => void;
-}
-
-function RouteSelector({ routes, value, onChange }: RouteSelectorProps): ReactNode {
-  const options = routes.map((route) => ({ value: route, label: capitalizeText(route) }));
-  if (options.length <= MAX_SEGMENT_COUNT) {
-    return (
-      <SegmentedControl
-        accessibilityLabel="Route"
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    );
-  }
-  return (
-    <Row role="radiogroup" aria-label="Route" gap="sm" canWrap>
-      {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </Row>
-  );
-}
 
 interface DoseRangesCardProps {
   substance: ReferenceSubstance;
@@ -91,10 +53,17 @@ export function RouteFigures({ substance, initialRoute }: RouteFiguresProps): Re
   const hasTimeline = routeInfo !== undefined && createRouteTimeline(0, routeInfo) !== null;
   return (
     <>
-      {routes.length > 1 && <RouteSelector routes={routes} value={route} onChange={setRoute} />}
+      {routes.length > 1 && (
+        <RadioChips
+          accessibilityLabel="Route"
+          options={routes.map((value) => ({ value, label: capitalizeText(value) }))}
+          value={route}
+          onChange={setRoute}
+        />
+      )}
       {routeInfo !== undefined && <DurationCard substance={substance} routeInfo={routeInfo} />}
       {!hasTimeline && (
-        <OwnDurationCard substance={substance} gapTitle="No total duration for this route" />
+        <OwnDurationCard substance={substance} emptyTitle="No total duration for this route" />
       )}
       <DoseRangesCard substance={substance} routeInfo={routeInfo} />
     </>

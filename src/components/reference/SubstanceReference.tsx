@@ -15,6 +15,7 @@ import { useStoreState } from '../../state/StoreContext';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/feedback/Notice';
 import { Column } from '../../ui/layout';
+import { LargeTitle } from '../../ui/screen/LargeTitle';
 import { Footnote } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { OwnDurationCard } from './DurationCard';
@@ -23,22 +24,13 @@ import { InteractionsCard } from './InteractionsCard';
 import { OriginLinks, VariantLinks } from './RelatedSubstances';
 import { RouteFigures } from './RouteFigures';
 
-/** A longer name gets a smaller title, so that no word breaks on a narrow phone. */
-const MAX_LARGE_TITLE_LENGTH = 14;
-
 function Heading({ name, substance }: { name: string; substance?: Substance }): ReactNode {
   const details = (substance ? [getGenericName(substance), getClassLabel(substance)] : []).filter(
     (text) => text !== null && text !== name,
   );
   return (
     <Column gap="xxs">
-      <Text
-        role="heading"
-        variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
-        maxFontSizeMultiplier={1.4}
-      >
-        {name}
-      </Text>
+      <LargeTitle title={name} />
       {details.length > 0 && (
         <Text variant="subhead" color="secondaryText">
           {details.join(' · ')}
@@ -75,7 +67,7 @@ function Content({
       ) : (
         <>
           {isEntry && <EntryFacts substance={substance} />}
-          <OwnDurationCard substance={substance} gapTitle="No dose or duration data" />
+          <OwnDurationCard substance={substance} emptyTitle="No dose or duration data" />
           <InteractionsCard substance={substance} />
         </>
       )}
@@ -109,7 +101,7 @@ export function SubstanceReference({
         <Heading name={name} />
         <Card
           title="No longer listed"
-          description="This substance is not in the reference or among your custom substances. It has no figures and gets no combination notices."
+          description="It has no figures and gets no combination notices."
         />
       </>
     );

@@ -1,12 +1,14 @@
+import { isSerious } from '../../domain/combinations/interactions';
 import type { InteractionListItem } from '../../domain/combinations/listInteractions';
 import { SEVERITIES, type Severity } from '../../domain/combinations/rules';
-import { getWellKnownRank } from '../../domain/substances/substance';
+import { getWellKnownRank, RARE_RANK } from '../../domain/substances/substance';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { describeRisk, formatSources, SEVERITY_LABELS } from '../combinations/noticeText';
 
 const MAX_ROW_COUNTS: Record<Severity, number> = { dangerous: 5, unsafe: 2, uncertain: 1 };
 const MAX_NAME_COUNT = 3;
 
+/** The items that share a severity and a risk, the most relevant first. */
 type RiskItems = readonly [InteractionListItem, ...InteractionListItem[]];
 
 export interface InteractionRowText {
@@ -16,50 +18,67 @@ export interface InteractionRowText {
   sourceText: string;
 }
 
-function isInJournal([firstItem]: RiskItems): boolean {
-  return firstItem.relevance === 'inJournal';
+function isInJournal({ relevance }: InteractionListItem): boolean {
+  return relevance === 'inJournal';
+}
+
+function getRank({ substance }: InteractionListItem): number {
+  return getWellKnownRank(substance ?? undefined);
 }
 
 function getBestRank(items: RiskItems): number {
-  return Math.min(...items.map(({ substance }) => getWellKnownRank(substance ?? undefined)));
+  return Math.min(...items.map(getRank));
 }
 
-/** Names only the most relevant of `items`, which come first. */
+/** True for a group, a well-known substance or one of the user's own. */
+function isFamiliar(item: InteractionListItem): boolean {
+  return isInJournal(item) || item.substance === null || getRank(item) !== RARE_RANK;
+}
+
 function createRow(items: RiskItems): InteractionRowText {
-  const { relevance, interaction } = items[0];
-  const relevantItems = items.filter((item) => item.relevance === relevance);
-  const namedItems = relevantItems.slice(0, MAX_NAME_COUNT);
-  const names = namedItems.map(({ name }) => name).join(', ');
-  const overflowText = relevantItems.length > MAX_NAME_COUNT ? ' and more' : '';
-  const journalText = isInJournal(items) ? ', in your journal' : '';
+  const { interaction, relevance } = items[0];
+  // A substance in the journal must not hide a group with the same serious risk.
+  const rowItems = items.filter(
+    (item) =>
+      item.relevance === relevance || (item.relevance === 'named' && isSerious(interaction)),
+  );
+  const familiarItems = rowItems.filter(isFamiliar);
+  const visibleItems = (familiarItems.length > 0 ? familiarItems : rowItems).slice(
+    0,
+    MAX_NAME_COUNT,
+  );
+  const lastJournalItem = visibleItems.findLast(isInJournal);
+  const names = visibleItems.map((item) =>
+    item === lastJournalItem ? `${item.name} (in your journal)` : item.name,
+  );
+  const overflowText = rowItems.length > visibleItems.length ? ' and more' : '';
   return {
     severity: interaction.severity,
-    title: `${SEVERITY_LABELS[interaction.severity]}: ${names}${overflowText}${journalText}`,
+    title: `${SEVERITY_LABELS[interaction.severity]}: ${names.join(', ')}${overflowText}`,
     risk: describeRisk(interaction),
-    sourceText: formatSources(namedItems.map((item) => item.interaction.source)),
+    sourceText: formatSources(visibleItems.map((item) => item.interaction.source)),
   };
 }
 
-export function countRisks(items: readonly InteractionListItem[]): number {
-  return new Set(
-    items.map(({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`),
-  ).size;
-}
-
-/** Returns the risks with the user's own substances, and a few with the best-known ones. */
-export function summarizeInteractions(items: readonly InteractionListItem[]): InteractionRowText[] {
-  return SEVERITIES.flatMap((severity) => {
-    const itemsByRisk = groupBy(
-      items.filter(({ interaction }) => interaction.severity === severity),
-      ({ interaction }) => describeRisk(interaction),
-    );
-    const risks = [...itemsByRisk.values()];
-    const bestKnownRisks = risks
-      .filter((risk) => !isInJournal(risk))
+/** Returns a row for each risk with the user's own substances, and a few with the best-known ones. */
+export function summarizeInteractions(items: readonly InteractionListItem[]): {
+  rows: InteractionRowText[];
+  omittedRiskCount: number;
+} {
+  const risks = [
+    ...groupBy(
+      items,
+      ({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`,
+    ).values(),
+  ];
+  const bestKnownRisks = SEVERITIES.flatMap((severity) =>
+    risks
+      .filter(([item]) => item.interaction.severity === severity && !isInJournal(item))
       .sort((first, second) => getBestRank(first) - getBestRank(second))
-      .slice(0, MAX_ROW_COUNTS[severity]);
-    return risks
-      .filter((risk) => isInJournal(risk) || bestKnownRisks.includes(risk))
-      .map(createRow);
-  });
+      .slice(0, MAX_ROW_COUNTS[severity]),
+  );
+  const rows = risks
+    .filter((risk) => isInJournal(risk[0]) || bestKnownRisks.includes(risk))
+    .map(createRow);
+  return { rows, omittedRiskCount: risks.length - rows.length };
 }

@@ -40,7 +40,7 @@ function CheckResults({ substances }: { substances: readonly Substance[] }): Rea
       {unlistedPairs.length > 0 && (
         <Card
           title="Not listed does not mean safe"
-          description={`This app has no information on ${unlistedText}. Many harmful combinations are missing from its list.`}
+          description={`This app has no information on ${unlistedText}.`}
         />
       )}
       {uncheckedNames.length > 0 && (
@@ -111,7 +111,7 @@ export function CombinationCheckScreen(): ReactNode {
       {substances.length < 2 ? (
         <EmptyState
           illustration={<IconIllustration icon={Blend} />}
-          title={substances.length === 0 ? 'Add two or more' : 'Add one more'}
+          title={substances.length === 0 ? 'Add two substances' : 'Add one more'}
           message="See the risks that are listed for each pair. Nothing is logged."
         />
       ) : (

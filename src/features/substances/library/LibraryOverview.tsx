@@ -1,3 +1,4 @@
+import Blend from 'lucide-react-native/icons/blend';
 import { useMemo, useState, type ReactNode } from 'react';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
@@ -6,10 +7,12 @@ import { getSubstanceKey } from '../../../domain/substances/substance';
 import { truncateText } from '../../../lib/text/transformText';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
+import { CardList } from '../../../ui/Card';
 import { Chip } from '../../../ui/controls/Chip';
 import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
+import { IconTile } from '../../../ui/graphics/IconTile';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
-import { CombinationCheckRow } from '../combinationCheck/CombinationCheckRow';
 import { ClassTiles } from './ClassTiles';
 
 const INITIAL_CHIP_COUNT = 12;
@@ -54,9 +57,16 @@ function OwnSubstances(): ReactNode {
 
 /** What the library shows before a search. */
 export function LibraryOverview(): ReactNode {
+  const navigation = useStackNavigation();
   return (
     <>
-      <CombinationCheckRow />
+      <CardList>
+        <ListRow
+          leading={<IconTile icon={Blend} size={32} />}
+          label="Check a combination"
+          onPress={() => navigation.navigate('CombinationCheck')}
+        />
+      </CardList>
       <OwnSubstances />
       <Section title="By class">
         <ClassTiles />

@@ -15,7 +15,7 @@ import { EmptyState } from '../../../ui/feedback/EmptyState';
 import { SearchField } from '../../../ui/fields/SearchField';
 import { IconIllustration } from '../../../ui/graphics/IconIllustration';
 import { SectionList } from '../../../ui/lists/SectionList';
-import { Text } from '../../../ui/Text';
+import { LargeTitle } from '../../../ui/screen/LargeTitle';
 import { LibraryOverview } from './LibraryOverview';
 import { renderLibraryRow } from './LibraryRow';
 
@@ -61,9 +61,7 @@ export function SubstanceLibraryScreen({
       renderRow={renderLibraryRow}
       header={
         <>
-          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
-            Library
-          </Text>
+          <LargeTitle title="Library" />
           <SearchField label="Name, brand or street name" value={query} onChangeText={setQuery} />
           {!isSearching && <LibraryOverview />}
           {isSearching && matches.length === 0 && (

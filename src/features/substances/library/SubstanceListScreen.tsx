@@ -2,8 +2,7 @@ import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
-import { Chip } from '../../../ui/controls/Chip';
-import { ChipScrollView } from '../../../ui/controls/ChipScrollView';
+import { RadioChips } from '../../../ui/controls/RadioChips';
 import { Column } from '../../../ui/layout';
 import { SectionList } from '../../../ui/lists/SectionList';
 import { SPACING } from '../../../ui/theme/tokens';
@@ -39,18 +38,13 @@ export function SubstanceListScreen({
   return (
     <Column isFlexible>
       {sublists.size > 0 && (
-        <View role="radiogroup" aria-label="Show" style={styles.filter}>
-          <ChipScrollView>
-            {[null, ...sublists.keys()].map((name) => (
-              <Chip
-                key={name}
-                role="radio"
-                label={name ?? 'All'}
-                isSelected={name === sublistName}
-                onPress={() => setSublistName(name)}
-              />
-            ))}
-          </ChipScrollView>
+        <View style={styles.filter}>
+          <RadioChips
+            accessibilityLabel="Show"
+            options={[null, ...sublists.keys()].map((value) => ({ value, label: value ?? 'All' }))}
+            value={sublistName}
+            onChange={setSublistName}
+          />
         </View>
       )}
       <SectionList

@@ -11,7 +11,7 @@ import {
 import { groupBy } from '../../../lib/arrays/groupBy';
 import { getIndexLetter } from '../../../lib/text/sortByName';
 
-const MAX_WIDELY_KNOWN_COUNT = 6;
+const MAX_WELL_KNOWN_COUNT = 6;
 const MIN_SUBCLASS_SIZE = 5;
 const MAX_SUBCLASS_COUNT = 16;
 
@@ -54,10 +54,10 @@ export function createClassList(catalog: SubstanceCatalog, className: LibraryCla
     ({ substance }) =>
       isReferenceSubstance(substance) && listLibraryClasses(substance).includes(className),
   );
-  const widelyKnownMembers = members
+  const wellKnownMembers = members
     .filter(({ substance }) => getWellKnownRank(substance) !== RARE_RANK)
     .sort((first, second) => getWellKnownRank(first.substance) - getWellKnownRank(second.substance))
-    .slice(0, MAX_WIDELY_KNOWN_COUNT);
+    .slice(0, MAX_WELL_KNOWN_COUNT);
   const subclassNames = [...groupBy(members.flatMap(listClassNames), (name) => name).values()]
     .filter((names) => names[0] !== className && names.length >= MIN_SUBCLASS_SIZE)
     .sort((first, second) => second.length - first.length)
@@ -69,10 +69,7 @@ export function createClassList(catalog: SubstanceCatalog, className: LibraryCla
       members.filter((member) => listClassNames(member).includes(name)),
     );
   return {
-    items: [
-      ...createSection('Widely known', widelyKnownMembers),
-      ...createSection('A to Z', members),
-    ],
+    items: [...createSection('Widely known', wellKnownMembers), ...createSection('A–Z', members)],
     sublists: new Map(subclassNames.map((name) => [name, listSubclass(name)])),
   };
 }

@@ -37,7 +37,7 @@ export function OwnNameSheet({ substance }: { substance: ReferenceSubstance }): 
   }
 
   return (
-    <FormSheet title="Name in your journal" form={form} saveLabel="Save" onSave={saveName}>
+    <FormSheet title="Rename" form={form} saveLabel="Save" onSave={saveName}>
       <FormTextField control={form.control} name="name" label="Name" autoCorrect={false} />
       <Row role="radiogroup" aria-label="Names in the reference" gap="sm" canWrap>
         {[genericName, ...substance.brands].map((name) => (
