@@ -36,12 +36,14 @@ test('not counting a coffee restores the sober streak', async () => {
   expect(await screen.findByText('6 days')).toBeVisible();
 });
 
-test('does not offer to exclude alcohol that the user made an everyday substance', () => {
+test.each([
+  ['Theanine', 'reference:theanine', ['Count Theanine as use?']],
+  ['Alcohol', 'reference:alcohol', []],
+])('%s (%s) as an everyday substance gives the prompts %j', (substance, id, expectedTitles) => {
   const history = buildHistory({
-    experiences: [buildDailyLog([{ substance: 'Alcohol' }])],
-    substancePreferences: [
-      { id: 'reference:alcohol', color: 'red', customUnits: [], usageType: 'everyday' },
-    ],
+    experiences: [buildDailyLog([{ substance }])],
+    substancePreferences: [{ id, color: 'red', customUnits: [], usageType: 'everyday' }],
   });
-  expect(listExclusionPrompts(history, buildFormatter())).toEqual([]);
+  const prompts = listExclusionPrompts(history, buildFormatter());
+  expect(prompts.map(({ title }) => title)).toEqual(expectedTitles);
 });

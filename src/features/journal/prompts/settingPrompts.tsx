@@ -50,7 +50,7 @@ export const listDayStartPrompts: PromptSource = (history, formatter) => {
   ];
 };
 
-/** Asks about substances that are everyday by default, such as caffeine, so never about alcohol. */
+/** Asks about everyday substances, such as coffee or a supplement, but never about alcohol. */
 export const listExclusionPrompts: PromptSource = (history) => {
   const { catalog, settings } = history;
   const ingestions = listIngestionsSinceYesterday(history).filter(
@@ -60,13 +60,14 @@ export const listExclusionPrompts: PromptSource = (history) => {
     .filter(
       ({ substanceKey }) =>
         !settings.streakExcluded.includes(substanceKey) &&
-        getUsageType({ catalog, substancePreferences: [] }, substanceKey) === 'everyday',
+        getUsageType(history, substanceKey) === 'everyday' &&
+        substanceKey !== 'reference:alcohol',
     )
     .map(({ substanceKey, name }) => ({
       id: `streakExclusion ${substanceKey}`,
       icon: CircleSlash,
       title: `Count ${name} as use?`,
-      message: 'While it counts, each entry resets the sober streak and makes a day with use.',
+      message: 'While it counts, it resets your sober streak, and Stats shows its days as use.',
       answers: [
         { label: 'Count it', toastMessage: `${name} counts as use` },
         {
