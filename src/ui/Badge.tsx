@@ -26,7 +26,7 @@ export function ColorBadge({ label, color }: { label: string; color: string }): 
   return (
     <Row style={[styles.badge, { backgroundColor: applyOpacity(color, 0.14) }]}>
       <Dot color={color} size={6} />
-      <Text variant="caption" weight="medium" numberOfLines={1}>
+      <Text variant="caption" weight="medium">
         {label}
       </Text>
     </Row>
@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 9,
     paddingVertical: 3,
-    borderRadius: RADII.pill,
+    borderRadius: RADII.card,
   },
 });

@@ -47,7 +47,7 @@ export function Card({
       <View style={[styles.card, { backgroundColor: colors[background] }]}>
         {title !== undefined && (
           <Column gap="xxs">
-            <Row gap="sm" justify="space-between">
+            <Row gap="sm" justify="space-between" canWrap>
               <Text role="heading" weight="semibold">
                 {title}
               </Text>

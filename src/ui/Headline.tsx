@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { TYPOGRAPHY } from './theme/tokens';
 
 /** The main number of a screen, with its unit. */
@@ -8,7 +8,7 @@ export function Headline({ value, unit }: { value: string; unit: string }): Reac
   return (
     <Text variant="display" isTabular>
       {value}
-      <Text weight="semibold" style={styles.unit}>
+      <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.unit}>
         {' '}
         {unit}
       </Text>

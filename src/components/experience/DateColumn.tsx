@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../../domain/time/localDate';
 import { useFormatter } from '../../state/StoreContext';
 import { Column } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { useFontScale } from '../../ui/useFontScale';
+
+const WIDTH = 32;
 
 /** The weekday above the day of the month, at the start of a row. */
 export function DateColumn({ date }: { date: LocalDate }): ReactNode {
   const formatter = useFormatter();
+  const width = WIDTH * Math.min(useFontScale(), MAX_COMPACT_FONT_SCALE);
   return (
-    <Column align="center" style={styles.column}>
-      <Text variant="caption" color="secondaryText">
+    <Column align="center" style={{ minWidth: width }}>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {formatter.formatDate(date, 'weekday')}
       </Text>
       <Text variant="heading" isTabular>
@@ -19,7 +22,3 @@ export function DateColumn({ date }: { date: LocalDate }): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { minWidth: 32 },
-});

@@ -14,6 +14,7 @@ import { Icon } from '../../ui/graphics/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
+import { useHasLargeText } from '../../ui/useFontScale';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
 import { MiniTimeline } from '../timeline/MiniTimeline';
 import { DateColumn } from './DateColumn';
@@ -33,6 +34,7 @@ export const ExperienceRow = memo(function ExperienceRow({
   const { record, ingestions, firstIngestion, startMs, startDate } = experience;
   const navigation = useStackNavigation();
   const formatter = useFormatter();
+  const hasLargeText = useHasLargeText();
   const getSubstanceColor = useSubstanceColors();
   const catalog = useStoreState(({ journal }) => journal.catalog);
   const substancePreferences = useStoreState(({ journal }) => journal.substancePreferences);
@@ -77,7 +79,7 @@ export const ExperienceRow = memo(function ExperienceRow({
               {details.join(' · ')}
             </Text>
           </Column>
-          <MiniTimeline experience={experience} />
+          {!hasLargeText && <MiniTimeline experience={experience} />}
         </Row>
         <Row gap="xs" canWrap>
           {totals.map(({ substanceKey, text }) => (

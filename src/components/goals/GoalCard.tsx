@@ -44,7 +44,13 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
   return (
     <View style={[styles.card, { backgroundColor: applyOpacity(color, 0.12) }]}>
       <Row gap="md" justify="space-between" style={styles.titleRow}>
-        <Text role="heading" variant="caption" weight="semibold" color="secondaryText">
+        <Text
+          role="heading"
+          variant="caption"
+          weight="semibold"
+          color="secondaryText"
+          style={styles.title}
+        >
           {isLimit ? capitalizeText(suffix) : 'Your goal is to stop'}
         </Text>
         <TextButton label="Edit goal" isSmall onPress={onEdit} />
@@ -134,6 +140,7 @@ const styles = StyleSheet.create({
   },
   // The touch target of the button is larger than its text.
   titleRow: { marginBottom: -SPACING.sm, marginRight: -SPACING.md, zIndex: 1 },
+  title: { paddingVertical: SPACING.md },
   headline: { flexShrink: 1 },
   sentences: { columnGap: SPACING.xs },
 });

@@ -8,8 +8,8 @@ import { getWeekdayInitial } from '../../locale/weekday';
 import { useFormatter } from '../../state/StoreContext';
 import { useFirstWeekday } from '../../state/useFirstWeekday';
 import { useJournalHistory } from '../../state/useJournalHistory';
+import { ChartLabel } from '../../ui/graphics/ChartLabel';
 import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/Text';
 import { applyOpacity } from '../../ui/theme/tokens';
 
 const DOT_SIZE = 14;
@@ -51,13 +51,12 @@ export function LimitWeek({ goal, color }: { goal: LimitGoal; color: string }): 
                 : { backgroundColor: hasUse ? color : applyOpacity(color, 0.2) },
             ]}
           />
-          <Text
-            variant="caption"
+          <ChartLabel
             weight={date === history.today ? 'bold' : 'regular'}
             color={date === history.today ? 'text' : 'secondaryText'}
           >
             {getWeekdayInitial(getWeekday(date))}
-          </Text>
+          </ChartLabel>
         </Column>
       ))}
     </Row>

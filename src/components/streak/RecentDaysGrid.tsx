@@ -30,6 +30,6 @@ export function RecentDaysGrid({ dayStatuses }: { dayStatuses: readonly DayStatu
 }
 
 const styles = StyleSheet.create({
-  grid: { width: COLUMN_COUNT * (DOT_SIZE + SPACING.xs) },
+  grid: { width: COLUMN_COUNT * (DOT_SIZE + SPACING.xs), paddingVertical: SPACING.xs },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
 });

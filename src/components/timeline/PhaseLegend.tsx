@@ -5,6 +5,8 @@ import { listSubstancePhases } from '../../domain/timeline/substancePhases';
 import { useStoreState } from '../../state/StoreContext';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/tokens';
+import { useHasLargeText } from '../../ui/useFontScale';
 import { SubstanceDot } from '../substance/SubstanceDot';
 
 interface PhaseLegendProps {
@@ -15,6 +17,7 @@ interface PhaseLegendProps {
 /** Each text is limited to one line, so a drag never moves the chart below it. */
 export function PhaseLegend({ ingestions, timeMs }: PhaseLegendProps): ReactNode {
   const catalog = useStoreState((state) => state.journal.catalog);
+  const hasLargeText = useHasLargeText();
   const substancePhases = listSubstancePhases(ingestions, catalog, timeMs);
   if (substancePhases.length === 0) {
     return null;
@@ -22,9 +25,14 @@ export function PhaseLegend({ ingestions, timeMs }: PhaseLegendProps): ReactNode
   return (
     <Column gap="xxs">
       {substancePhases.map(({ substanceKey, name, phaseText }) => (
-        <Row key={substanceKey} accessible gap="sm">
+        <Row key={substanceKey} accessible canWrap={hasLargeText} style={styles.row}>
           <SubstanceDot substanceKey={substanceKey} size={8} />
-          <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="footnote"
+            color="secondaryText"
+            numberOfLines={1}
+            style={[styles.name, hasLargeText && styles.fullWidthName]}
+          >
             {name}
           </Text>
           <Text variant="footnote" weight="medium" align="right" numberOfLines={1}>
@@ -37,5 +45,7 @@ export function PhaseLegend({ ingestions, timeMs }: PhaseLegendProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: SPACING.sm },
   name: { flex: 1, minWidth: '25%' },
+  fullWidthName: { minWidth: '90%' },
 });

@@ -10,7 +10,7 @@ import { useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Chip } from '../../ui/controls/Chip';
 import { Icon } from '../../ui/graphics/Icon';
-import { ListRow } from '../../ui/lists/ListRow';
+import { ListRow, type RowContentProps } from '../../ui/lists/ListRow';
 import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -64,14 +64,21 @@ export function UsageTypeButton({ substanceKey }: UsageTypeProps): ReactNode {
   );
 }
 
+interface UsageTypeRowProps extends UsageTypeProps {
+  /** Replaces the icon and the title, in a list of several substances. */
+  content?: RowContentProps;
+}
+
 /** As `UsageTypeButton`, for a card list. */
-export function UsageTypeRow({ substanceKey }: UsageTypeProps): ReactNode {
+export function UsageTypeRow({
+  substanceKey,
+  content = { icon: Repeat, label: USAGE_TYPE_TITLE },
+}: UsageTypeRowProps): ReactNode {
   const openSheet = useOpenSheet();
   const usageType = useStoreState(({ journal }) => getUsageType(journal, substanceKey));
   return (
     <ListRow
-      icon={Repeat}
-      label={USAGE_TYPE_TITLE}
+      {...content}
       value={USAGE_TYPE_LABELS[usageType]}
       onPress={() => openSheet(<UsageTypeSheet substanceKey={substanceKey} />)}
     />

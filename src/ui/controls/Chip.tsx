@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useControlBackground } from '../Card';
 import { Icon } from '../graphics/Icon';
 import { Pulse } from '../motion/Pulse';
@@ -17,6 +17,8 @@ const SELECTED_COLORS = {
 
 interface ChipProps {
   label: string;
+  /** A second line, in small text. */
+  description?: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
@@ -27,6 +29,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  description,
   onPress,
   role = 'button',
   isSelected,
@@ -56,9 +59,21 @@ export function Chip({
         />
       )}
       {role === 'checkbox' && isSelected ? <Icon icon={Check} size={16} /> : leading}
-      <Text variant="subhead" weight="medium" color={selectedColors?.foreground} numberOfLines={3}>
-        {label}
-      </Text>
+      <View style={styles.text}>
+        <Text
+          variant="subhead"
+          weight="medium"
+          color={selectedColors?.foreground}
+          numberOfLines={3}
+        >
+          {label}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {description}
+          </Text>
+        )}
+      </View>
       {trailing}
     </Touchable>
   );
@@ -79,5 +94,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  text: { flexShrink: 1 },
   selection: { position: 'absolute', inset: 0, borderRadius: RADII.pill },
 });

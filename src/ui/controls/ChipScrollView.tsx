@@ -23,5 +23,5 @@ export function ChipScrollView({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  content: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

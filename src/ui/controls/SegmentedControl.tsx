@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pulse } from '../motion/Pulse';
-import { Text } from '../Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../Text';
 import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { Touchable } from './Touchable';
@@ -45,7 +45,12 @@ export function SegmentedControl<Value>({
               trigger={isSelected}
               style={[styles.thumb, isSelected && { backgroundColor: colors.raisedSurface }]}
             />
-            <Text variant="footnote" weight={isSelected ? 'semibold' : 'regular'} align="center">
+            <Text
+              variant="footnote"
+              weight={isSelected ? 'semibold' : 'regular'}
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../Text';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '../Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
@@ -24,7 +24,7 @@ export function TextButton({
         color="accent"
         variant={isSmall ? 'subhead' : 'body'}
         weight={isSmall ? 'semibold' : 'regular'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={isSmall ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </Text>

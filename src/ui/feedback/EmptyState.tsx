@@ -23,7 +23,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
           {message}
         </Text>
       </Column>
-      <Column gap="xs" style={styles.actions}>
+      <Column gap="sm" style={styles.actions}>
         {children}
       </Column>
     </Column>

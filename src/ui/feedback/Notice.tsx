@@ -30,7 +30,9 @@ export function Notice({
   const { foreground, background } = TONES[tone];
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} size={18} />
+      <View style={title !== undefined && styles.titleIcon}>
+        <Icon icon={icon} color={foreground} size={18} />
+      </View>
       <Column isFlexible gap="xxs">
         {title !== undefined && (
           <Text variant="subhead" weight="semibold" color={foreground}>
@@ -60,4 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.button,
   },
+  titleIcon: { alignSelf: 'flex-start', marginTop: 1 },
 });

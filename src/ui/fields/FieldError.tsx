@@ -11,7 +11,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
   const errorViewRef = useErrorViewRef();
   useAnnouncement(message);
   return (
-    <Row gap="sm" align="flex-start">
+    <Row gap="sm">
       <Icon icon={CircleAlert} color="danger" size={18} />
       <Text ref={errorViewRef} role="alert" variant="footnote" weight="medium" color="danger">
         {message}

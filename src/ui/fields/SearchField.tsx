@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../graphics/Icon';
 import { Row } from '../layout';
+import { MAX_COMPACT_FONT_SCALE } from '../Text';
 import { useTheme } from '../theme/ThemeContext';
 import { RADII, SPACING } from '../theme/tokens';
 import { TextInput } from './TextInput';
@@ -35,6 +36,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

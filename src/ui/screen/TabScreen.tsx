@@ -15,8 +15,8 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
   const insets = useSafeAreaInsets();
   return (
     <Column isFlexible style={{ paddingTop: insets.top }}>
-      <Row canWrap gap="sm" justify="space-between" style={styles.header}>
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+      <Row canWrap justify="space-between" style={styles.header}>
+        <Text role="heading" variant="largeTitle">
           {title}
         </Text>
         <Row>{actions}</Row>

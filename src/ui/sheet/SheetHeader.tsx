@@ -2,10 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useScreenReaderFocus } from '../accessibility/useScreenReaderFocus';
-import { Button } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
+import { TextButton } from '../controls/TextButton';
 import { Row } from '../layout';
-import { Text } from '../Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/tokens';
 import { useCurrentSheet, useRequestClose } from './sheetContexts';
 
@@ -39,7 +39,7 @@ export function SheetHeader({
     <Row style={styles.header}>
       <Row style={styles.leading}>
         {onBack === undefined ? (
-          <Button label={isReadOnly ? 'Close' : 'Cancel'} variant="text" onPress={requestClose} />
+          <TextButton label={isReadOnly ? 'Close' : 'Cancel'} onPress={requestClose} />
         ) : (
           <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
         )}
@@ -50,6 +50,7 @@ export function SheetHeader({
         weight="semibold"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -61,11 +62,11 @@ export function SheetHeader({
   );
 }
 
-const SIDE_WIDTH = 88;
+const SIDE_WIDTH = 80;
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.xs },
-  leading: { minWidth: SIDE_WIDTH },
+  leading: { minWidth: SIDE_WIDTH, paddingLeft: SPACING.xs },
   title: { flexGrow: 1 },
   // Centers the title, and shrinks first when the text is large.
   trailing: { width: SIDE_WIDTH, minWidth: SPACING.lg, flexShrink: 100 },

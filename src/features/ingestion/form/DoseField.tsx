@@ -14,7 +14,7 @@ import { FieldError } from '../../../ui/fields/FieldError';
 import { TextInput } from '../../../ui/fields/TextInput';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TYPOGRAPHY } from '../../../ui/theme/tokens';
 import { useFontScale } from '../../../ui/useFontScale';
@@ -135,7 +135,9 @@ export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNod
                 onPress={onChangeUnit}
                 style={styles.countedUnit}
               >
-                <Text weight="semibold">× {amount.customUnit.name}</Text>
+                <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                  × {amount.customUnit.name}
+                </Text>
                 <Icon icon={ChevronDown} color="secondaryText" size={16} />
               </Touchable>
             </Row>

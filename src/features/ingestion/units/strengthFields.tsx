@@ -12,9 +12,12 @@ import { Notice } from '../../../ui/feedback/Notice';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Column, Row } from '../../../ui/layout';
 import { Section } from '../../../ui/Section';
+import { useFontScale } from '../../../ui/useFontScale';
 import { previewEthanolGrams, type CustomUnitFormValues } from './customUnitForm';
 import { listUnitGroups } from './unitGroups';
 import type { CustomUnitForm } from './useCustomUnitForm';
+
+const MIN_FIELD_WIDTH = 100;
 
 const VOLUME_UNITS = [
   { value: 'mL', label: 'mL' },
@@ -63,6 +66,7 @@ export function AmountFields({ control, substance }: StrengthFieldsProps): React
 export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
   const formatter = useFormatter();
   const unitField = useController({ control, name: 'volumeUnit' }).field;
+  const fieldStyle = { minWidth: MIN_FIELD_WIDTH * useFontScale() };
   const grams = useWatch({
     control,
     compute: (values: CustomUnitFormValues) =>
@@ -70,8 +74,8 @@ export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
   });
   return (
     <>
-      <Row gap="md" align="flex-start">
-        <Column isFlexible>
+      <Row gap="md" align="flex-start" canWrap>
+        <Column isFlexible style={fieldStyle}>
           <FormTextField
             control={control}
             name="volume"
@@ -79,7 +83,7 @@ export function DrinkFields({ control }: StrengthFieldsProps): ReactNode {
             keyboardType="decimal-pad"
           />
         </Column>
-        <Column isFlexible>
+        <Column isFlexible style={fieldStyle}>
           <FormTextField
             control={control}
             name="percentByVolume"

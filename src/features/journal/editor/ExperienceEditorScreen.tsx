@@ -14,7 +14,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteExperience, saveExperience } from '../../../state/experienceActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { Card } from '../../../ui/Card';
-import { Button } from '../../../ui/controls/Button';
+import { TextButton } from '../../../ui/controls/TextButton';
 import { showToast } from '../../../ui/feedback/toast';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { FormTextField } from '../../../ui/fields/FormTextField';
@@ -50,7 +50,7 @@ export function ExperienceEditorScreen({
   useLayoutEffect(() => {
     navigation.setOptions({
       title: isNew ? 'New experience' : 'Edit experience',
-      headerLeft: () => <Button label="Cancel" variant="text" onPress={navigation.goBack} />,
+      headerLeft: () => <TextButton label="Cancel" onPress={navigation.goBack} />,
     });
   }, [navigation, isNew]);
 

@@ -1,7 +1,7 @@
 import Split from 'lucide-react-native/icons/split';
 import { useMemo, type ReactNode } from 'react';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
-import { UsageTypeButton } from '../../../components/usageType/UsageTypeButton';
+import { UsageTypeRow } from '../../../components/usageType/UsageTypeButton';
 import {
   getIngestionSpan,
   isLongExperience,
@@ -16,7 +16,7 @@ import { splitExperience } from '../../../state/organizeActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { ListRow, RowContent } from '../../../ui/lists/ListRow';
+import { ListRow } from '../../../ui/lists/ListRow';
 import { Footnote } from '../../../ui/Section';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
@@ -62,20 +62,21 @@ export function SplitSheet({ experience, onSplit }: SplitProps): ReactNode {
         <CardList>
           {groupBySubstance(experience.ingestions, journal.catalog).map(
             ({ substanceKey, name, ingestions }) => (
-              <RowContent
+              <UsageTypeRow
                 key={substanceKey}
-                label={name}
-                description={formatter.formatCount(ingestions.length, 'ingestion')}
-                leading={<SubstanceDot substanceKey={substanceKey} />}
-              >
-                <UsageTypeButton substanceKey={substanceKey} />
-              </RowContent>
+                substanceKey={substanceKey}
+                content={{
+                  leading: <SubstanceDot substanceKey={substanceKey} />,
+                  label: name,
+                  description: formatter.formatCount(ingestions.length, 'dose'),
+                }}
+              />
             ),
           )}
         </CardList>
         <Footnote>
-          The title, notes and rating stay with the first day. A daily log holds no notes, so a day
-          with one always keeps an experience.
+          The title, notes and rating stay with the first day. A day with a note stays an
+          experience.
         </Footnote>
       </SheetPage>
     </Sheet>

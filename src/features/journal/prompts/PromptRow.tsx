@@ -58,18 +58,25 @@ function PromptCard({ id, icon, title, message, answers }: Prompt): ReactNode {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Icon icon={icon} />
-        <Column isFlexible gap="xxs" accessible>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="footnote" color="secondaryText">
-            {message}
+      <Column gap="xs">
+        <Row gap="sm">
+          <Icon icon={icon} size={18} />
+          <Text role="heading" weight="semibold" isFlexible>
+            {title}
           </Text>
-        </Column>
-        <View style={styles.dismissButton}>
-          <IconButton icon={X} label="Dismiss" color="secondaryText" onPress={() => saveAnswer()} />
-        </View>
-      </Row>
+          <View style={styles.dismissButton}>
+            <IconButton
+              icon={X}
+              label="Dismiss"
+              color="secondaryText"
+              onPress={() => saveAnswer()}
+            />
+          </View>
+        </Row>
+        <Text variant="footnote" color="secondaryText">
+          {message}
+        </Text>
+      </Column>
       <Row gap="sm" canWrap>
         {answers.map((answer) => (
           <Button
@@ -95,5 +102,5 @@ export function PromptRow(): ReactNode {
 
 const styles = StyleSheet.create({
   // Aligns the icon, not its touch target, with the padding of the card.
-  dismissButton: { margin: -SPACING.md },
+  dismissButton: { alignSelf: 'flex-start', margin: -SPACING.md },
 });

@@ -16,18 +16,15 @@ import { useIsNarrowWindow } from '../../../ui/screen/useIsNarrowWindow';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { applyOpacity, RADII, SPACING } from '../../../ui/theme/tokens';
-import { useFontScale } from '../../../ui/useFontScale';
+import { useHasLargeText } from '../../../ui/useFontScale';
 import { getTileContent } from './tileContent';
 import { usePinLogging } from './usePinLogging';
-
-/** From this scale on, a tile needs the full width. */
-const MIN_SINGLE_COLUMN_FONT_SCALE = 1.3;
 
 const OPEN_ACTIONS = [{ name: 'longpress', label: 'Change before logging' }];
 
 function GridTile({ style, ...props }: ComponentProps<typeof Touchable>): ReactNode {
   const { colors } = useTheme();
-  const flexBasis = useFontScale() < MIN_SINGLE_COLUMN_FONT_SCALE ? '40%' : '100%';
+  const flexBasis = useHasLargeText() ? '100%' : '40%';
   return (
     <Touchable
       {...props}
@@ -60,7 +57,7 @@ export const PinTile = memo(function PinTile({ pin }: { pin: Pin }): ReactNode {
       <Text variant="caption" color="secondaryText" numberOfLines={2}>
         {doseText}
       </Text>
-      <Text variant="caption" weight="semibold" style={styles.status}>
+      <Text variant="caption" weight="semibold" fitsOneLine style={styles.status}>
         {statusText}
       </Text>
       <Pulse

@@ -11,19 +11,21 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
+import { useHasLargeText } from '../../../ui/useFontScale';
 import { describeEvent, type TimelineEvent } from './timelineText';
 
 function EventRow({ event, onPress }: { event: TimelineEvent; onPress: () => void }): ReactNode {
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
+  const hasLargeText = useHasLargeText();
   const { offsetText, timeText, summary, noteText } = describeEvent(event, catalog, formatter);
   return (
     <Touchable
       aria-label={joinLabelParts([`Insert ${offsetText}`, timeText, summary, noteText])}
       onPress={onPress}
     >
-      <Row gap="md" style={styles.row}>
-        <Column style={styles.time}>
+      <Row canWrap={hasLargeText} style={styles.row}>
+        <Column style={hasLargeText ? styles.fullWidthTime : styles.time}>
           <Text variant="subhead" weight="semibold" isTabular>
             {offsetText}
           </Text>
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  row: { paddingVertical: SPACING.sm },
+  row: { columnGap: SPACING.md, paddingVertical: SPACING.sm },
   time: { alignSelf: 'flex-start', minWidth: 56, maxWidth: '35%' },
+  fullWidthTime: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md, width: '100%' },
 });
