@@ -15,7 +15,7 @@ import {
 import type { Formatter } from './formatter';
 import { findMaterialName } from './unitLabels';
 
-interface TotalLabel {
+interface DoseLabel {
   text: string;
   /** The amount behind a count or a number of standard drinks. */
   equivalentText: string | null;
@@ -31,29 +31,35 @@ export const DOSE_BAND_LABELS: Record<DoseBand, string> = {
   aboveListedRange: 'Above listed range',
 };
 
-/** Returns text such as `~95 mg`, `1.5 pills (30 mg)` or `Unknown dose`. */
-export function formatDose(
-  ingestion: Pick<Ingestion, 'dose' | 'unit' | 'doseBasis' | 'customUnit' | 'isEstimate'>,
-  formatter: Formatter,
-): string {
+type Dose = Pick<Ingestion, 'dose' | 'unit' | 'doseBasis' | 'customUnit' | 'isEstimate'>;
+
+function joinDoseLabel({ text, equivalentText }: DoseLabel): string {
+  return equivalentText === null ? text : `${text} (${equivalentText})`;
+}
+
+/** As `formatDose`, for two lines. */
+export function describeDose(ingestion: Dose, formatter: Formatter): DoseLabel {
   const { dose, customUnit, isEstimate } = ingestion;
   const amountText =
     dose === null ? null : markEstimate(formatExactAmount(dose, ingestion, formatter), isEstimate);
-  if (customUnit === null) {
-    return amountText ?? 'Unknown dose';
-  }
-  if (customUnit.count === null) {
-    return amountText ?? `Unknown dose (${customUnit.name})`;
+  if (customUnit === null || customUnit.count === null) {
+    const unknownText = customUnit === null ? 'Unknown dose' : `Unknown dose (${customUnit.name})`;
+    return { text: amountText ?? unknownText, equivalentText: null };
   }
   const countText = formatUnitCount(customUnit.count, customUnit.name, formatter);
-  return amountText === null ? markEstimate(countText, isEstimate) : `${countText} (${amountText})`;
+  return { text: markEstimate(countText, isEstimate && dose === null), equivalentText: amountText };
+}
+
+/** Returns text such as `~95 mg`, `1.5 pills (30 mg)` or `Unknown dose`. */
+export function formatDose(ingestion: Dose, formatter: Formatter): string {
+  return joinDoseLabel(describeDose(ingestion, formatter));
 }
 
 function describeAmount(
   amount: MeasuredAmount,
   { equivalentCount }: DoseTotal,
   formatter: Formatter,
-): TotalLabel {
+): DoseLabel {
   const { measure, value, isEstimate } = amount;
   const amountText = formatMeasuredAmount(amount, formatter);
   const drinksText =
@@ -89,9 +95,7 @@ export function formatDoseTotal(total: DoseTotal, formatter: Formatter): string 
   }
   const knownText = nameMaterial(amounts)
     .map((amount) => describeAmount(amount, total, formatter))
-    .map(({ text, equivalentText }) =>
-      equivalentText === null ? text : `${text} (${equivalentText})`,
-    )
+    .map(joinDoseLabel)
     .join(' + ');
   return unknownCount === 0
     ? knownText
@@ -99,7 +103,7 @@ export function formatDoseTotal(total: DoseTotal, formatter: Formatter): string 
 }
 
 /** As `formatDoseTotal`, for two lines. A total of several parts stays in `text`. */
-export function describeDoseTotal(total: DoseTotal, formatter: Formatter): TotalLabel {
+export function describeDoseTotal(total: DoseTotal, formatter: Formatter): DoseLabel {
   const [amount, ...otherAmounts] = total.amounts;
   return amount !== undefined && otherAmounts.length === 0 && total.unknownCount === 0
     ? describeAmount(amount, total, formatter)

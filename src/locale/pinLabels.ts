@@ -5,7 +5,7 @@ import { toSubstanceKey } from '../domain/schemas/substanceRef';
 import { formatDose } from './doseLabels';
 import type { Formatter } from './formatter';
 
-/** Returns text such as `95 mg`, `5 puffs` or `1 tablet (50 mg)`. */
+/** Formats `dose` under the current name of its unit. */
 export function formatPinnedDose(
   journal: DoseJournal,
   dose: PinnedDose,

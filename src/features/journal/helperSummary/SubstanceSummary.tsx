@@ -10,7 +10,7 @@ import { Button } from '../../../ui/controls/Button';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { describeDose, describeSubstance } from './helperLabels';
+import { describeSubstance, formatDoseWithRoute } from './helperLabels';
 import type { HelperItem } from './helperSummary';
 
 /** An older dose is collapsed, unless it has a note. */
@@ -41,7 +41,7 @@ function DoseLine({
   return (
     <Column accessible>
       <Row canWrap style={styles.wrappingRow}>
-        <Text weight="bold">{describeDose(record, formatter)}</Text>
+        <Text weight="bold">{formatDoseWithRoute(record, formatter)}</Text>
         <Text>
           {!isCurrent && 'Last logged '}
           {formatTimeWithDay(timeMs, calendarDate, formatter)},{' '}
@@ -64,7 +64,7 @@ export function SubstanceSummary({ item, size }: SubstanceSummaryProps): ReactNo
   const records = listRecords(ingestions);
   const compactTotal = formatCompactTotal(records, journal, formatter);
   const fullTotal = formatDoseTotal(sumDoses(records, journal), formatter);
-  const hasTotal = records.length > 1;
+  const isRepeated = records.length > 1;
   const visibleIngestions = ingestions.filter(
     ({ record }, index) => isExpanded || index < VISIBLE_DOSE_COUNT || record.note !== '',
   );
@@ -76,7 +76,7 @@ export function SubstanceSummary({ item, size }: SubstanceSummaryProps): ReactNo
           <Text role="heading" variant={variants.name}>
             {name}
           </Text>
-          {hasTotal && (
+          {(isRepeated || size === 'large') && (
             <Text variant={variants.total} weight="bold">
               {compactTotal}
             </Text>
@@ -91,7 +91,7 @@ export function SubstanceSummary({ item, size }: SubstanceSummaryProps): ReactNo
       {visibleIngestions.map((ingestion) => (
         <DoseLine key={ingestion.record.id} ingestion={ingestion} isCurrent={item.isCurrent} />
       ))}
-      {hasTotal && (
+      {isRepeated && fullTotal !== compactTotal && (
         <Text variant="subhead" color="secondaryText">
           Total: {fullTotal}
         </Text>

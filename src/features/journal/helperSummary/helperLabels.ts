@@ -36,7 +36,7 @@ const FAMILIAR_NAMES: Partial<Record<string, string>> = {
 };
 
 /** Returns text such as `1 mg, swallowed`. A drink needs no route. */
-export function describeDose(ingestion: Ingestion, formatter: Formatter): string {
+export function formatDoseWithRoute(ingestion: Ingestion, formatter: Formatter): string {
   const { substanceRef, route } = ingestion;
   const doseText = formatDose(ingestion, formatter);
   const isDrink = substanceRef.id === 'alcohol' && route === 'oral';
