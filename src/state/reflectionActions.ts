@@ -3,10 +3,15 @@ import { applyChangedFields } from '../lib/changedFields';
 import { findDraft, planDraftRemoval } from './draftActions';
 import { planExperienceUpdate, requireExperience } from './experienceActions';
 import type { Store } from './store';
+import type { StoreState } from './storeState';
 
 /** Differs from `experienceId`, which identifies the draft of the experience editor. */
-export function getReflectionDraftId(experienceId: string): string {
+function getReflectionDraftId(experienceId: string): string {
   return `reflection:${experienceId}`;
+}
+
+export function hasReflectionDraft({ drafts }: StoreState, experienceId: string): boolean {
+  return drafts.some(({ id }) => id === getReflectionDraftId(experienceId));
 }
 
 /** Returns the stored draft of the experience's notes, or else one that changes nothing. */

@@ -87,7 +87,7 @@ testScreen(
   'detail-dragging',
   async (app) => {
     await openDetail(app, DINNER);
-    return app.getText(/^\d+:\d+ PM · .* in$/);
+    return getChart(app).getByText(/^\d+:\d+ PM · .* in$/);
   },
   startDrag,
 );

@@ -15,11 +15,11 @@ import { formatLongDate } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
+import { Button } from '../../../ui/controls/Button';
 import { Column, Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { MoveSheet } from '../organize/MoveSheet';
-import { ActionTile } from './ActionTile';
 import { DetailList } from './DetailList';
 import { listDetailRows } from './detailRows';
 import { DoseRow } from './DoseRow';
@@ -36,13 +36,16 @@ function DailyLogActions({ firstIngestion: { date }, ingestions }: ChartSource):
   const openIngestionSheet = useOpenIngestionSheet();
   return (
     <Row gap="sm" align="stretch" canWrap>
-      <ActionTile
+      <Button
+        variant="secondary"
+        isFlexible
         icon={Plus}
-        label="Ingestion"
-        accessibilityLabel="Add ingestion"
+        label="Add ingestion"
         onPress={() => openIngestionSheet({ mode: 'log', entryTarget: { kind: 'dailyLog' }, date })}
       />
-      <ActionTile
+      <Button
+        variant="secondary"
+        isFlexible
         icon={FolderInput}
         label="Move"
         accessibilityLabel="Move ingestions"
@@ -69,6 +72,7 @@ function DailyLog({ firstIngestion, ingestions }: ChartSource): ReactNode {
   );
   return (
     <DetailList
+      ingestions={ingestions}
       rows={rows}
       getSectionTitle={() => 'Doses'}
       renderRow={(row) => row.kind === 'doses' && <DoseRow ingestions={row.ingestions} />}

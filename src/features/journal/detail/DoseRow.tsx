@@ -3,14 +3,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { getDoseBand } from '../../../domain/dose/doseBands';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { capitalizeText } from '../../../lib/text/transformText';
-import { DOSE_BAND_LABELS, formatDose } from '../../../locale/doseLabels';
+import { describeDose, DOSE_BAND_LABELS, formatDose } from '../../../locale/doseLabels';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -22,6 +22,7 @@ import { Icon } from '../../../ui/graphics/Icon';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
+import { useHasLargeText } from '../../../ui/useFontScale';
 import { getLastDose, type DoseGroup } from './detailRows';
 import { DoseStatus } from './DoseStatus';
 
@@ -45,7 +46,7 @@ function SubstanceLink({ name, ingestions }: SubstanceLinkProps): ReactNode {
       onPress={() =>
         navigation.navigate('SubstanceReference', { substanceKey: first.substanceKey })
       }
-      style={[styles.control, styles.shrinkable]}
+      style={[styles.control, styles.link]}
     >
       <Row gap="xxs">
         <SubstanceDot substanceKey={first.substanceKey} />
@@ -61,27 +62,32 @@ function SubstanceLink({ name, ingestions }: SubstanceLinkProps): ReactNode {
   );
 }
 
-interface DoseLabelProps {
+interface DoseButtonProps extends ComponentProps<typeof Touchable> {
   text: string;
-  caption: string | null;
+  caption: string;
   icon: LucideIcon;
 }
 
-function DoseLabel({ text, caption, icon }: DoseLabelProps): ReactNode {
+function DoseButton({ text, caption, icon, ...props }: DoseButtonProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const align = hasLargeText ? undefined : 'right';
   return (
-    <>
-      <Row gap="sm" justify="flex-end">
-        <Text weight="semibold" align="right" isTabular>
+    <Touchable
+      {...props}
+      style={[styles.control, hasLargeText ? styles.fullWidthDose : styles.dose]}
+    >
+      <Row gap="sm" justify={hasLargeText ? 'flex-start' : 'flex-end'}>
+        <Text weight="semibold" align={align} isTabular>
           {text}
         </Text>
         <Icon icon={icon} size={15} />
       </Row>
-      {caption !== null && (
-        <Text variant="footnote" color="secondaryText" align="right">
+      {caption !== '' && (
+        <Text variant="footnote" color="secondaryText" align={align}>
           {caption}
         </Text>
       )}
-    </>
+    </Touchable>
   );
 }
 
@@ -93,7 +99,8 @@ export const DoseRow = memo(function DoseRow({ ingestions }: { ingestions: DoseG
   const name = useStoreState(({ journal }) => getSubstanceName(journal.catalog, first.record));
   const band = useStoreState(({ journal }) => getDoseBand(first.record, journal));
   const [isExpanded, setIsExpanded] = useState(false);
-  const isGroup = ingestions.length > 1;
+  const hasLargeText = useHasLargeText();
+  const doseLabel = describeDose(first.record, formatter);
   const doseText = formatDose(first.record, formatter);
   const bandLabel = band && DOSE_BAND_LABELS[band];
   const countText = formatter.formatCount(ingestions.length, 'time');
@@ -116,29 +123,25 @@ export const DoseRow = memo(function DoseRow({ ingestions }: { ingestions: DoseG
 
   return (
     <Column gap="xs" style={styles.entry}>
-      <Row canWrap align="flex-start" style={styles.controls}>
+      <Row canWrap={hasLargeText} align="flex-start" style={styles.controls}>
         <SubstanceLink name={name} ingestions={ingestions} />
-        {isGroup ? (
-          <Touchable
+        {ingestions.length > 1 ? (
+          <DoseButton
             aria-label={joinLabelParts([name, doseText, countText])}
             aria-expanded={isExpanded}
+            text={countText}
+            caption={`${doseLabel.text} each`}
+            icon={isExpanded ? ChevronUp : ChevronDown}
             onPress={() => setIsExpanded(!isExpanded)}
-            style={[styles.control, styles.dose]}
-          >
-            <DoseLabel
-              text={countText}
-              caption={`${doseText} each`}
-              icon={isExpanded ? ChevronUp : ChevronDown}
-            />
-          </Touchable>
+          />
         ) : (
-          <Touchable
+          <DoseButton
             aria-label={joinLabelParts([`Edit ${name}`, doseText, bandLabel])}
+            text={doseLabel.text}
+            caption={[doseLabel.equivalentText, bandLabel].filter(Boolean).join(' · ')}
+            icon={Pencil}
             onPress={() => editIngestion(first)}
-            style={[styles.control, styles.dose]}
-          >
-            <DoseLabel text={doseText} caption={bandLabel} icon={Pencil} />
-          </Touchable>
+          />
         )}
       </Row>
       <DoseStatus ingestions={ingestions} />
@@ -156,9 +159,9 @@ const styles = StyleSheet.create({
   entry: { paddingTop: 14, paddingBottom: SPACING.md },
   controls: { columnGap: SPACING.sm },
   control: { minHeight: MIN_TOUCH_SIZE, gap: SPACING.xxs },
-  shrinkable: { flexShrink: 1 },
+  link: { flex: 1 },
   name: { marginLeft: 6 },
-  // Wraps below the substance name if less than `flexBasis` of the row remains.
-  dose: { flexBasis: '35%', flexGrow: 1 },
+  dose: { maxWidth: '50%' },
+  fullWidthDose: { width: '100%' },
   times: { paddingVertical: SPACING.xs },
 });

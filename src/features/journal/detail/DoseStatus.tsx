@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OwnDurationSheet } from '../../../components/customSubstance/OwnDurationSheet';
-import { listTimelineNotes } from '../../../components/reference/figureNotes';
 import { useSubstanceColors } from '../../../components/substance/useSubstanceColors';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
-import { findRouteInfo, type Substance } from '../../../domain/substances/substance';
+import type { Substance } from '../../../domain/substances/substance';
 import { getEntryZone } from '../../../domain/time/localTime';
 import { getPhase, NO_TIMELINE_LABEL, PHASE_LABELS } from '../../../domain/timeline/phase';
 import { getTimeline, type Timeline } from '../../../domain/timeline/timeline';
@@ -56,21 +55,6 @@ function formatEndRange({ ingestion, timeline }: PhaseProgressProps, formatter: 
   return entryZone === formatter.timeZone ? rangeText : `${rangeText} your time`;
 }
 
-function TimelineNotes({ ingestion }: { ingestion: DatedIngestion }): ReactNode {
-  const formatter = useFormatter();
-  const routeInfo = useStoreState(({ journal }) =>
-    findRouteInfo(journal.catalog.get(ingestion.substanceKey), ingestion.record.route),
-  );
-  const notes = routeInfo === undefined ? [] : listTimelineNotes(routeInfo, formatter);
-  return (
-    notes.length > 0 && (
-      <Text variant="caption" color="secondaryText">
-        {notes.join('\n')}
-      </Text>
-    )
-  );
-}
-
 /** The current phase and the range in which the effects end. Renders nothing once they have. */
 function PhaseProgress({
   isLatestOfGroup,
@@ -103,7 +87,6 @@ function PhaseProgress({
           {endText}
         </Text>
       </Row>
-      <TimelineNotes ingestion={ingestion} />
     </Column>
   );
 }
@@ -111,7 +94,7 @@ function PhaseProgress({
 function MissingTimeline({ substance }: { substance: Substance | undefined }): ReactNode {
   const openSheet = useOpenSheet();
   return (
-    <Row canWrap justify="space-between">
+    <Row canWrap justify="space-between" style={styles.status}>
       <Text variant="footnote" color="secondaryText">
         {NO_TIMELINE_LABEL}
       </Text>
@@ -154,6 +137,7 @@ const styles = StyleSheet.create({
   // The basis keeps a phase of a few seconds visible.
   segment: { flexBasis: 14, height: 5, borderRadius: RADII.pill, overflow: 'hidden' },
   fill: { height: '100%' },
-  action: { marginRight: -SPACING.md },
+  // Aligns the label of the button, not its touch target.
+  action: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.sm },
   status: { columnGap: SPACING.md },
 });

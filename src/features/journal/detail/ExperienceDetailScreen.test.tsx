@@ -48,7 +48,12 @@ describe('experience', () => {
 
   test('shows the total of a repeated substance', async () => {
     await openDetail({ ingestions: [MDMA, MDMA, MDMA] });
-    expect(screen.getByLabelText('MDMA total, 210 mg, Heavy, 3 ingestions')).toBeVisible();
+    expect(screen.getByLabelText('MDMA total, 210 mg, 3 doses, Heavy')).toBeVisible();
+  });
+
+  test('lists a single dose among the totals', async () => {
+    await openDetail({ ingestions: [MDMA, MDMA, { substance: 'Caffeine', dose: 95 }] });
+    expect(screen.getByLabelText(/^Caffeine total, 95 mg/)).toBeVisible();
   });
 
   test('names a dangerous combination in a banner', async () => {

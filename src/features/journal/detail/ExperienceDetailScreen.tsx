@@ -38,6 +38,7 @@ function ExperienceDetail({ experience }: { experience: DatedExperience }): Reac
   );
   return (
     <DetailList
+      ingestions={ingestions}
       rows={rows}
       getSectionTitle={({ date }) => formatter.formatRelativeDate(date, today)}
       renderRow={(row) =>

@@ -1,35 +1,13 @@
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { RATINGS, type Rating } from '../../../domain/schemas/experience';
-import { useStackNavigation } from '../../../navigation/routes';
-import { getReflectionDraftId } from '../../../state/reflectionActions';
-import { useStoreState } from '../../../state/StoreContext';
 import { Card, CardList } from '../../../ui/Card';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { RowContent } from '../../../ui/lists/ListRow';
 import { Footnote, Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { ActionTile } from './ActionTile';
-
-export function useHasReflectionDraft(experienceId: string): boolean {
-  const draftId = getReflectionDraftId(experienceId);
-  return useStoreState(({ drafts }) => drafts.some(({ id }) => id === draftId));
-}
-
-export function WriteTile({ experienceId }: { experienceId: string }): ReactNode {
-  const navigation = useStackNavigation();
-  const hasDraft = useHasReflectionDraft(experienceId);
-  const openEditor = (): void => navigation.navigate('Reflection', { experienceId });
-  return hasDraft ? (
-    <ActionTile icon={FilePenLine} label="Continue draft" onPress={openEditor} />
-  ) : (
-    <ActionTile icon={PenLine} label="Write about it" onPress={openEditor} />
-  );
-}
 
 function RatingStars({ rating }: { rating: Rating }): ReactNode {
   return (

@@ -3,6 +3,8 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Merge from 'lucide-react-native/icons/merge';
 import Split from 'lucide-react-native/icons/split';
 import type { ReactElement, ReactNode } from 'react';
+import { hasReflectionDraft } from '../../../state/reflectionActions';
+import { useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
@@ -11,7 +13,6 @@ import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
 import { MergeSheet } from '../organize/MergeSheet';
 import { MoveSheet } from '../organize/MoveSheet';
 import { SplitSheet, type SplitProps } from '../organize/SplitSheet';
-import { useHasReflectionDraft } from './ExperienceReflection';
 
 interface MoreActionsSheetProps extends SplitProps {
   onSaveTextFile: () => void;
@@ -24,7 +25,7 @@ export function MoreActionsSheet({
 }: MoreActionsSheetProps): ReactNode {
   const openSheet = useOpenSheet();
   const { closeSheet } = useCurrentSheet();
-  const hasDraft = useHasReflectionDraft(experience.record.id);
+  const hasDraft = useStoreState((state) => hasReflectionDraft(state, experience.record.id));
 
   function replaceSheet(sheet: ReactElement): void {
     closeSheet();

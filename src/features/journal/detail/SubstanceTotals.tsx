@@ -25,32 +25,33 @@ function TotalRow({ substanceKey, name, ingestions }: SubstanceIngestions): Reac
   const total = sumDoses(listRecords(ingestions), journal);
   const { text: totalText, equivalentText } = describeDoseTotal(total, formatter);
   const bandLabel = total.band && DOSE_BAND_LABELS[total.band];
-  const countText = formatter.formatCount(ingestions.length, 'ingestion');
-  const labelParts = [`${name} total`, totalText, equivalentText, bandLabel, countText];
+  const details = [formatter.formatCount(ingestions.length, 'dose'), equivalentText, bandLabel];
   return (
-    <Column accessible aria-label={joinLabelParts(labelParts)} gap="xxs" style={styles.row}>
-      <Row canWrap style={styles.heading}>
+    <Column
+      accessible
+      aria-label={joinLabelParts([`${name} total`, totalText, ...details])}
+      gap="xxs"
+      style={styles.row}
+    >
+      <Row canWrap justify="space-between" style={styles.heading}>
         <Row gap="sm" style={styles.name}>
           <SubstanceDot substanceKey={substanceKey} />
           <Text weight="semibold">{name}</Text>
         </Row>
-        <Text weight="semibold" align="right" isTabular style={styles.total}>
+        <Text weight="semibold" isTabular>
           {totalText}
         </Text>
       </Row>
-      <Row gap="sm" justify="space-between">
+      {ingestions.length > 1 && total.amounts.length > 0 && (
         <Text variant="footnote" color="secondaryText">
-          {equivalentText === null ? countText : `${countText} · ${equivalentText}`}
+          {details.filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="footnote" color="secondaryText" align="right">
-          {bandLabel}
-        </Text>
-      </Row>
+      )}
     </Column>
   );
 }
 
-/** Lists only repeated substances, because any other total would equal its one dose. */
+/** Renders nothing unless a substance is repeated, since each total would equal its one dose. */
 export function SubstanceTotals({
   ingestions,
 }: {
@@ -58,15 +59,11 @@ export function SubstanceTotals({
 }): ReactNode {
   const { countryCode } = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
-  const groups = groupBySubstance(ingestions, catalog).filter(
-    (group) => group.ingestions.length > 1,
-  );
-  if (groups.length === 0) {
+  const groups = groupBySubstance(ingestions, catalog);
+  if (groups.length === ingestions.length) {
     return null;
   }
-  const hasStandardDrinks = groups.some((group) =>
-    group.ingestions.some(({ record }) => hasEthanolAmount(record)),
-  );
+  const hasStandardDrinks = ingestions.some(({ record }) => hasEthanolAmount(record));
   return (
     <Section title="Totals">
       <CardList>
@@ -85,5 +82,4 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   heading: { columnGap: SPACING.md },
   name: { flexShrink: 1 },
-  total: { flexGrow: 1 },
 });
