@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
 import type { Timeline } from '../../domain/timeline/timeline';
@@ -10,7 +10,6 @@ import { fitElapsedTicks } from '../timeline/axisLayout';
 import { BarLane } from '../timeline/BarLane';
 import { CurveLane } from '../timeline/CurveLane';
 import { PlotContext } from '../timeline/PlotContext';
-import { VerticalLine } from '../timeline/TimePlot';
 import { createTimeScale } from '../timeline/timeScale';
 
 const CURVE_HEIGHT = 84;
@@ -25,19 +24,14 @@ export function TypicalTimeline({ substance, timeline }: TypicalTimelineProps): 
   const { startMs, latestEndMs: endMs } = timeline;
   const { width, onLayout } = useLayoutSize();
   const fontScale = useFontScale();
-  const plot = useMemo(
-    () => ({ scale: createTimeScale({ startMs, endMs }, width), width }),
-    [startMs, endMs, width],
-  );
+
   const ticks = fitElapsedTicks({ startMs, endMs }, { width, fontScale }, startMs);
+  const scale = createTimeScale({ startMs, endMs }, width);
   const series = { substanceKey: getSubstanceKey(substance), name: substance.name };
   return (
     <View aria-hidden onLayout={onLayout}>
       <View>
-        {ticks.map(({ x }) => (
-          <VerticalLine key={x} x={x} width={1} color="separator" />
-        ))}
-        <PlotContext value={plot}>
+        <PlotContext value={{ scale, width, gridPositions: ticks.map(({ x }) => x) }}>
           {timeline.kind === 'curve' ? (
             <CurveLane series={[{ ...series, timelines: [timeline] }]} height={CURVE_HEIGHT} />
           ) : (

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
 import { SPACING } from '../../ui/theme/tokens';
@@ -14,7 +14,8 @@ interface LaneProps extends PropsWithChildren {
 /** One horizontal section of a `TimePlot`. `children` are SVG elements. */
 export function Lane({ height, label, children }: LaneProps): ReactNode {
   const { colors } = useTheme();
-  const { width } = usePlot();
+  const { width, gridPositions } = usePlot();
+  const gridPath = gridPositions.map((x) => `M${x},0V${height}`).join('');
   return (
     <>
       {label !== undefined && (
@@ -29,6 +30,7 @@ export function Lane({ height, label, children }: LaneProps): ReactNode {
       )}
       <View>
         <Svg width={width} height={height}>
+          <Path d={gridPath} stroke={colors.separator} />
           {children}
         </Svg>
       </View>
@@ -37,7 +39,7 @@ export function Lane({ height, label, children }: LaneProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The label covers the vertical lines, which are its siblings, so none crosses its text.
+  // Covers the now line and the cursor, so that neither crosses the text.
   label: {
     zIndex: 1,
     alignSelf: 'flex-start',

@@ -4,6 +4,8 @@ import type { TimeScale } from './timeScale';
 interface Plot {
   scale: TimeScale;
   width: number;
+  /** The x coordinates of the grid lines. Each lane draws its own, so that none crosses a label. */
+  gridPositions: number[];
 }
 
 export const PlotContext = createContext<Plot | null>(null);

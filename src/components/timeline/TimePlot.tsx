@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { isInRange, type TimeRange } from '../../domain/time/timeRange';
 import type { Formatter } from '../../locale/formatter';
 import { useStoreState } from '../../state/StoreContext';
+import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
-import { SPACING, type ColorName } from '../../ui/theme/tokens';
+import { RADII, SPACING, type ColorName } from '../../ui/theme/tokens';
 import { useFontScale } from '../../ui/useFontScale';
 import { AxisLabels } from '../charts/AxisLabels';
-import { layOutLabels, layOutLineLabel } from '../charts/labelLayout';
+import { layOutLabels, layOutLineLabel, type LabelBox } from '../charts/labelLayout';
 import { fitClockTicks, fitElapsedTicks } from './axisLayout';
 import type { Tick } from './axisTicks';
-import { LineLabel } from './LineLabel';
 import { PlotContext } from './PlotContext';
 import { createTimeScale } from './timeScale';
 
@@ -21,10 +21,27 @@ interface VerticalLineProps {
 }
 
 /** Spans the height of its parent. It is a view, so moving it redraws no SVG. */
-export function VerticalLine({ x, width, color }: VerticalLineProps): ReactNode {
+function VerticalLine({ x, width, color }: VerticalLineProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.line, { left: x - width / 2, width, backgroundColor: colors[color] }]} />
+  );
+}
+
+interface LineLabelProps {
+  box: LabelBox;
+  color: ColorName;
+}
+
+/** The label at the top of the now line or the cursor. */
+function LineLabel({ box: { text, left, width }, color }: LineLabelProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.label, { left, width, backgroundColor: colors[color] }]}>
+      <Text variant="caption" weight="semibold" color="surface" align="center" numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -39,7 +56,7 @@ interface TimePlotProps extends PropsWithChildren {
   cursor?: Tick | null;
 }
 
-/** Draws the axes, the grid and the now line around `children`, which are its lanes. */
+/** Draws the axes and the now line around `children`, which are its lanes. */
 export function TimePlot({
   range,
   width,
@@ -50,11 +67,19 @@ export function TimePlot({
 }: TimePlotProps): ReactNode {
   const nowMs = useStoreState((state) => state.nowMs);
   const fontScale = useFontScale();
-  const plot = useMemo(() => ({ scale: createTimeScale(range, width), width }), [range, width]);
+
   const metrics = useMemo(() => ({ width, fontScale }), [width, fontScale]);
   const clockTicks = useMemo(
     () => fitClockTicks(range, metrics, formatter),
     [range, metrics, formatter],
+  );
+  const plot = useMemo(
+    () => ({
+      scale: createTimeScale(range, width),
+      width,
+      gridPositions: clockTicks.map(({ x }) => x),
+    }),
+    [range, width, clockTicks],
   );
   const elapsedTicks = originMs === undefined ? [] : fitElapsedTicks(range, metrics, originMs);
   const nowBox = isInRange(nowMs, range)
@@ -76,11 +101,7 @@ export function TimePlot({
             <VerticalLine key={x} x={x} width={1} color="controlBorder" />
           ))}
         </View>
-        <View style={styles.grid}>
-          {clockTicks.map(({ x }) => (
-            <VerticalLine key={x} x={x} width={1} color="separator" />
-          ))}
-        </View>
+
         <PlotContext value={plot}>{children}</PlotContext>
         {nowBox !== null && <VerticalLine x={plot.scale(nowMs)} width={1.5} color="text" />}
         {cursor !== null && <VerticalLine x={plot.scale(cursor.timeMs)} width={2} color="accent" />}
@@ -91,9 +112,15 @@ export function TimePlot({
 }
 
 const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
   plot: { pointerEvents: 'none' },
   line: { position: 'absolute', top: 0, bottom: 0 },
   lanes: { paddingTop: SPACING.sm },
   elapsedTicks: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
-  grid: { position: 'absolute', top: SPACING.md, left: 0, right: 0, bottom: 0 },
 });

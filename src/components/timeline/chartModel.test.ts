@@ -1,12 +1,13 @@
 import {
   buildCustomSubstance,
+  buildDailyLog,
   buildExperience,
   buildSnapshot,
   buildTimedNote,
   NOW,
 } from '../../../test/builders';
 import { buildChartModel } from '../../../test/chartBuilders';
-import { getChartZone } from './chartModel';
+import { createDayChartModel, getChartZone } from './chartModel';
 
 const START_TIME = '2027-01-08T12:00:00+01:00';
 const SMOKED_HEROIN = { substance: 'Heroin', route: 'smoked', time: START_TIME };
@@ -53,6 +54,15 @@ test('sorts the intensity points by time', () => {
   ];
   const model = buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes });
   expect(model.intensityPoints.map(({ intensity }) => intensity)).toEqual([4, 1]);
+});
+
+test('a daily log’s axis ends 6 hours after its day, although a patch lasts longer', () => {
+  const { experiences, catalog } = buildSnapshot({
+    experiences: [buildDailyLog([{ substance: 'Fentanyl', route: 'transdermal' }])],
+  });
+  expect(createDayChartModel(experiences[0], 0, catalog).range.endMs).toBe(
+    Date.parse('2027-01-09T06:00:00+01:00'),
+  );
 });
 
 test.each([

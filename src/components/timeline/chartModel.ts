@@ -14,6 +14,9 @@ import { extendRange, getDurationMs, isInRange, type TimeRange } from '../../dom
 import { haveAllEnded } from '../../domain/timeline/running';
 import { getTimeline, type Timeline } from '../../domain/timeline/timeline';
 
+/** A bedtime dose that lasts all of the next day must not compress a daily log's own day. */
+const MAX_DAY_CHART_DURATION_MS = 30 * HOUR_MS;
+
 /** An experience or a daily log. */
 export type ChartSource = Pick<DatedExperience, 'firstIngestion' | 'ingestions'>;
 
@@ -25,7 +28,7 @@ export interface Series<Kind extends Timeline = Timeline> {
 }
 
 /** The times of a substance's ingestions that have no timeline. */
-interface MarkerSeries extends Pick<Series, 'substanceKey' | 'name'> {
+export interface MarkerSeries extends Pick<Series, 'substanceKey' | 'name'> {
   timesMs: number[];
 }
 
@@ -121,8 +124,8 @@ export function createDayChartModel(
     kind: 'day',
     originMs: timeMs,
     range: extendRange({ startMs, endMs: startMs + DAY_MS }, [
-      ...listEndTimes(series),
-      ...markedIngestions.map((item) => item.timeMs),
+      ...listEndTimes(series).map((endMs) => Math.min(endMs, startMs + MAX_DAY_CHART_DURATION_MS)),
+      ...ingestions.map((item) => item.timeMs),
     ]),
     series,
     markerSeries: groupBySubstance(markedIngestions, catalog).map((group) => ({
