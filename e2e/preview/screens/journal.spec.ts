@@ -29,7 +29,7 @@ const OVERFULL_JOURNAL = {
 
 async function openEditor(app, journal) {
   await app.openJournal(journal);
-  await app.getText(/^Today ·/).click();
+  await app.getText('Active').click();
   await app.pressButton('Edit experience');
 }
 

@@ -34,9 +34,10 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
   const formatter = useFormatter();
   const { today } = useJournalHistory();
   const color = useSubstanceColors()(goal.substanceKey);
-  const { value, unit, otherDoses, suffix, status, previous } = useGoalText(goal);
+  const { value, unit, suffix, status, previous, omission } = useGoalText(goal);
   const isLimit = goal.kind === 'limit';
   const sentences = [
+    omission,
     status,
     previous,
     nextGoal && describeUpcomingStop(nextGoal, today, formatter),
@@ -58,11 +59,6 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
       <Row gap="sm" justify="space-between" canWrap>
         <View style={styles.headline}>
           <Headline value={value} unit={isLimit ? unit : `${unit} ${suffix}`} />
-          {otherDoses !== undefined && (
-            <Text variant="subhead" weight="semibold">
-              {otherDoses}
-            </Text>
-          )}
         </View>
         {isLimit && <LimitWeek goal={goal} color={color} />}
       </Row>

@@ -8,25 +8,26 @@ import { useStoreState } from '../../state/StoreContext';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { joinLabelParts } from '../../ui/accessibility/joinLabelParts';
 import { Touchable } from '../../ui/controls/Touchable';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/tokens';
-import { TileRow, useTileStyle } from '../../ui/Tile';
+import { useTileStyle } from '../../ui/Tile';
+import { useFontScale } from '../../ui/useFontScale';
 import { SubstanceDot } from '../substance/SubstanceDot';
-import { formatFullUnit } from './goalText';
 import { useGoalText } from './useGoalText';
 
-/** Two details share a line only in a tile of full width, whatever their numbers. */
-const MIN_DETAIL_WIDTH = 100;
+/** The two columns share a line only in a tile of full width. */
+const MIN_COLUMN_WIDTH = 120;
 
+/** No line wraps, because a tile that grew after a save would move the pins. */
 function GoalTile({ goal }: { goal: Goal }): ReactNode {
   const { substanceKey } = goal;
   const navigation = useStackNavigation();
   const tileStyle = useTileStyle();
   const name = useStoreState(({ journal }) => resolveSubstanceName(journal, substanceKey));
-  const text = useGoalText(goal);
-  const { value, status, previous } = text;
-  const unitText = `${formatFullUnit(text)} ${text.suffix}`;
+  const { value, unit, suffix, status, previous } = useGoalText(goal);
+  const columnStyle = { minWidth: MIN_COLUMN_WIDTH * useFontScale() };
+  const unitText = `${unit} ${suffix}`;
   const details = previous === null ? [status] : [status, previous];
   return (
     <Touchable
@@ -34,27 +35,29 @@ function GoalTile({ goal }: { goal: Goal }): ReactNode {
       onPress={() => navigation.navigate('SubstanceHistory', { substanceKey, period: 90 })}
       style={[tileStyle, styles.tile]}
     >
-      <Row gap="xs">
-        <SubstanceDot substanceKey={substanceKey} size={7} />
-        <Text variant="caption" weight="semibold" color="secondaryText" numberOfLines={1}>
-          {name}
-        </Text>
-      </Row>
-      <Row canWrap align="baseline" style={styles.figure}>
-        <Text variant="title" isTabular>
-          {value}
-        </Text>
-        <Text variant="footnote" color="secondaryText">
-          {unitText}
-        </Text>
-      </Row>
-      <Row canWrap align="flex-start" style={styles.details}>
+      <Column isFlexible style={columnStyle}>
+        <Row gap="xs" style={styles.name}>
+          <SubstanceDot substanceKey={substanceKey} size={7} />
+          <Text variant="caption" weight="semibold" color="secondaryText" numberOfLines={1}>
+            {name}
+          </Text>
+        </Row>
+        <Row gap="xs" align="baseline">
+          <Text variant="title" isTabular style={styles.value}>
+            {value}
+          </Text>
+          <Text variant="footnote" color="secondaryText" fitsOneLine>
+            {unitText}
+          </Text>
+        </Row>
+      </Column>
+      <Column isFlexible style={columnStyle}>
         {details.map((detail) => (
-          <Text key={detail} variant="caption" color="secondaryText" style={styles.detail}>
+          <Text key={detail} variant="caption" color="secondaryText" fitsOneLine>
             {detail}
           </Text>
         ))}
-      </Row>
+      </Column>
     </Touchable>
   );
 }
@@ -65,18 +68,25 @@ export function GoalTiles(): ReactNode {
   const goals = useMemo(() => listDisplayedGoals(history, history.today), [history]);
   return (
     goals.length > 0 && (
-      <TileRow>
+      <Row gap="sm" align="stretch" canWrap>
         {goals.map((goal) => (
           <GoalTile key={goal.substanceKey} goal={goal} />
         ))}
-      </TileRow>
+      </Row>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingVertical: SPACING.md, paddingRight: SPACING.xs },
-  figure: { columnGap: SPACING.xs },
-  details: { columnGap: SPACING.md },
-  detail: { minWidth: MIN_DETAIL_WIDTH },
+  tile: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+    paddingLeft: 14,
+    paddingRight: SPACING.xxs,
+  },
+  name: { marginRight: SPACING.md },
+  value: { flexShrink: 0 },
 });

@@ -13,16 +13,13 @@ import type { Formatter } from '../../locale/formatter';
 import { isAboveLimit, splitLimitValue } from '../../locale/goalLabels';
 import { describeStreakStart, splitDayCount } from '../../locale/streakLabels';
 
-interface UseText extends Quantity {
-  /** Text such as `+ 2 other doses`. */
-  otherDoses?: string;
-}
-
 /** Reads `45 puffs` `today`, `Your limit is 60`, `Yesterday: 55`. */
-export interface GoalText extends UseText {
+export interface GoalText extends Quantity {
   suffix: string;
   status: string;
   previous: string | null;
+  /** Names the doses that the limit's measure cannot express. */
+  omission?: string;
 }
 
 const PERIOD_LABELS = {
@@ -30,22 +27,20 @@ const PERIOD_LABELS = {
   week: { current: 'this week', previous: 'Last week' },
 };
 
-/** Doses that `measure` cannot express are counted beside the amount, or in its place. */
-function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): UseText {
-  if (use.measuredCount === 0 && use.unmeasuredCount > 0) {
+function hasOnlyOtherDoses({ measuredCount, unmeasuredCount }: LimitUse): boolean {
+  return measuredCount === 0 && unmeasuredCount > 0;
+}
+
+/** Doses that `measure` cannot express make the amount a lower bound (`45+`), or replace it. */
+function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): Quantity {
+  if (hasOnlyOtherDoses(use)) {
     return splitLimitValue(use.unmeasuredCount, { kind: 'doseCount' }, formatter);
   }
   const { value, unit } = splitLimitValue(use.value, measure, formatter);
-  const otherDoses = formatter.formatCount(use.unmeasuredCount, 'other dose');
   return {
-    value: markEstimate(value, use.isEstimate),
+    value: markEstimate(use.unmeasuredCount > 0 ? `${value}+` : value, use.isEstimate),
     unit,
-    otherDoses: use.unmeasuredCount === 0 ? undefined : `+ ${otherDoses}`,
   };
-}
-
-export function formatFullUnit({ unit, otherDoses }: UseText): string {
-  return otherDoses === undefined ? unit : `${unit} ${otherDoses}`;
 }
 
 function getLimitText(
@@ -60,7 +55,7 @@ function getLimitText(
   const currentUse = getLimitUse(history, goal, currentRange);
   const previousUse = getLimitUse(history, goal, previousRange);
   // A count needs no unit below the current one. A mass does, because its scale varies.
-  const isUnitImplied = measure.kind !== 'baseUnit' && currentUse.unmeasuredCount === 0;
+  const isUnitImplied = measure.kind !== 'baseUnit' && !hasOnlyOtherDoses(currentUse);
 
   function describeLimit(): string {
     const limit = splitLimitValue(goal.value, measure, formatter);
@@ -76,9 +71,7 @@ function getLimitText(
     }
     const amount = splitUse(previousUse, measure, formatter);
     const text =
-      isUnitImplied && previousUse.unmeasuredCount === 0
-        ? amount.value
-        : `${amount.value} ${formatFullUnit(amount)}`;
+      isUnitImplied && !hasOnlyOtherDoses(previousUse) ? amount.value : joinQuantity(amount);
     return previousUse.coverage === 'all' ? text : `${text}, partly logged`;
   }
 
@@ -87,6 +80,10 @@ function getLimitText(
     suffix: currentUse.coverage === 'all' ? labels.current : `logged ${labels.current}`,
     status: describeLimit(),
     previous: `${labels.previous}: ${describePreviousUse()}`,
+    omission:
+      currentUse.unmeasuredCount === 0
+        ? undefined
+        : `${formatter.formatCount(currentUse.unmeasuredCount, 'dose')} of unknown size or in another unit`,
   };
 }
 

@@ -10,7 +10,7 @@ import { listBarSeries, listCurveSeries } from './lanes';
 import { TimePlot } from './TimePlot';
 import { usePlotWidth } from './usePlotWidth';
 
-const CURVE_HEIGHT = 68;
+const CURVE_HEIGHT = 56;
 
 /** The curves, bars and now line alone. Renders nothing if no ingestion has a timeline. */
 export function CompactTimeline({ experience }: { experience: DatedExperience }): ReactNode {

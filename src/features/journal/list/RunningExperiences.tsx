@@ -46,13 +46,15 @@ function RunningExperience({ experience, hasChart }: RunningExperienceProps): Re
           <Text weight="semibold" numberOfLines={2}>
             {getExperienceTitle(experience, catalog, formatter)}
           </Text>
-          <Text variant="footnote" color="secondaryText">
-            {formatEntryDateTime(firstIngestion.record.time, today, formatter)}
-          </Text>
+          {!hasChart && (
+            <Text variant="footnote" color="secondaryText">
+              {formatEntryDateTime(firstIngestion.record.time, today, formatter)}
+            </Text>
+          )}
         </Column>
         {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}
       </Row>
-      {hasChart && <CompactTimeline experience={experience} />}
+
       <Row canWrap style={styles.legend}>
         {listTotalLabels(ingestions, { catalog, substancePreferences }, formatter).map(
           ({ substanceKey, text }) => (
@@ -65,6 +67,7 @@ function RunningExperience({ experience, hasChart }: RunningExperienceProps): Re
           ),
         )}
       </Row>
+      {hasChart && <CompactTimeline experience={experience} />}
     </Touchable>
   );
 }
@@ -76,17 +79,15 @@ export function RunningExperiences({
   experiences: readonly DatedExperience[];
 }): ReactNode {
   return (
-    experiences.length > 0 && (
-      <CardList>
-        {experiences.map((experience, index) => (
-          <RunningExperience
-            key={experience.record.id}
-            experience={experience}
-            hasChart={index === 0 && !isLongExperience(experience)}
-          />
-        ))}
-      </CardList>
-    )
+    <CardList>
+      {experiences.map((experience, index) => (
+        <RunningExperience
+          key={experience.record.id}
+          experience={experience}
+          hasChart={index === 0 && !isLongExperience(experience)}
+        />
+      ))}
+    </CardList>
   );
 }
 

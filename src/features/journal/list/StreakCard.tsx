@@ -67,7 +67,7 @@ export function StreakCard(): ReactNode {
       onPress={() => navigation.navigate('Streak')}
     >
       <Card background="accentBackground">
-        <Column gap="xxs">
+        <Column style={styles.content}>
           <StreakHeading title="Sober streak" text={text} />
           <Row canWrap justify="space-between" style={styles.footer}>
             {text.footnotes.map((footnote) => (
@@ -87,5 +87,6 @@ const styles = StyleSheet.create({
   startContent: { marginTop: -SPACING.xxs, marginBottom: -SPACING.md },
   startHeading: { minHeight: MIN_TOUCH_SIZE },
   buttons: { marginHorizontal: -SPACING.md },
+  content: { marginVertical: -SPACING.xs },
   footer: { columnGap: SPACING.md },
 });

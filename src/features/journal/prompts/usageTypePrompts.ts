@@ -20,7 +20,7 @@ export const listUsageTypePrompts: PromptSource = (history) =>
       id: `usageType ${substanceKey}`,
       icon: Repeat,
       title: `Put ${name} in the daily log?`,
-      message: `Logged on ${dayCount} of the last ${FREQUENT_USE_DAY_COUNT} days. Its new quick entries would share one row a day.`,
+      message: `Logged on ${dayCount} of the last ${FREQUENT_USE_DAY_COUNT} days. New doses would share one row a day.`,
       answers: listOfferedTypes(substanceKey).map((usageType) => ({
         label: usageType === 'medication' ? 'As medication' : 'As everyday use',
         planChange: (journal) => planUsageType(journal, substanceKey, usageType),

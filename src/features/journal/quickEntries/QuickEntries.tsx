@@ -1,6 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { listRecentSubstances } from '../../../domain/journal/recentSubstances';
@@ -21,7 +20,6 @@ import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { ListRow } from '../../../ui/lists/ListRow';
 import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
 import { PickerTile, PinTile } from './PinTile';
 
 const MAX_LABEL_LENGTH = 20;
@@ -49,11 +47,7 @@ function RecentChip({ ingestion }: { ingestion: Ingestion }): ReactNode {
       label={truncateText(name, MAX_LABEL_LENGTH)}
       accessibilityLabel={`Log ${name}, last logged ${timeAgo}`}
       leading={<SubstanceDot substanceKey={substanceKey} size={8} />}
-      trailing={
-        <Text variant="footnote" color="secondaryText" style={styles.timeAgo}>
-          {timeAgo}
-        </Text>
-      }
+      description={timeAgo}
       onPress={() => openIngestionSheet({ mode: 'log', substanceKey })}
     />
   );
@@ -98,7 +92,8 @@ export const QuickEntries = memo(function QuickEntries(): ReactNode {
         </Row>
       )}
       {(!hasPickerTile || latestIngestions.length > 0) && (
-        <ChipScrollView>
+        // The key scrolls back to the start when another substance becomes the latest.
+        <ChipScrollView key={latestIngestions[0]?.substanceRef.id}>
           {!hasPickerTile && (
             <Chip
               label={PICKER_LABEL}
@@ -113,8 +108,4 @@ export const QuickEntries = memo(function QuickEntries(): ReactNode {
       )}
     </Section>
   );
-});
-
-const styles = StyleSheet.create({
-  timeAgo: { flexShrink: 0, maxWidth: 120 },
 });
