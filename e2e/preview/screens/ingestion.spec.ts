@@ -202,6 +202,7 @@ testScreen('ingestion-first-count', async (app) => {
 for (const [name, otherNames] of [
   ['Alcohol', ['Alprazolam']],
   ['Heroin', ['Alprazolam', 'Alcohol', 'Cocaine', 'Ketamine']],
+  ['Methamphetamine', ['Cocaine', 'Tranylcypromine', 'Tramadol']],
 ]) {
   test(`ingestion: a small phone shows the dose of ${name} after ${otherNames}`, async ({
     app,

@@ -20,7 +20,7 @@ import { listDoseHistory } from './recentDoses';
 function Caption({ sentences }: { sentences: (string | false)[] }): ReactNode {
   return (
     <Text variant="caption" color="secondaryText">
-      {sentences.filter(Boolean).join(' ')}
+      {sentences.filter(Boolean).join('\n')}
     </Text>
   );
 }

@@ -43,12 +43,13 @@ const FormFields = memo(function FormFields({
   const hasTime = request.mode !== 'pin';
   const checkedIngestions = useMemo(() => (hasTime ? [preview] : []), [hasTime, preview]);
   const report = useCombinationNotices(checkedIngestions, getDraft(request));
-  const { lastDoseText, totalTexts } = hasTime
+  const { lastDoseTexts, totalTexts } = hasTime
     ? describeRecentDoses({ journal, log, entry: preview, nowMs, formatter })
     : NO_RECENT_DOSES;
 
+  const isShortWindow = useIsShortWindow();
   // More notices than this would push the dose out of view.
-  const leadingCount = useIsShortWindow() ? 1 : 2;
+  const leadingCount = isShortWindow ? 1 : 2;
   const leadingNotices = report.openNotices.slice(0, leadingCount);
   const trailingNotices = report.openNotices.slice(leadingCount);
 
@@ -56,12 +57,13 @@ const FormFields = memo(function FormFields({
     <>
       <SubstanceCard
         formState={formState}
-        lastDoseText={lastDoseText}
+        lastDoseTexts={lastDoseTexts}
+        hasRouteShortcuts={!isShortWindow || leadingNotices.length === 0}
         onChangeSubstance={() => onOpenPage('substance')}
       />
       <NoticeBanners notices={leadingNotices} formatTitle={report.formatTitle} />
       {trailingNotices.length > 0 && (
-        <Text variant="footnote" weight="semibold" color="danger" align="center" numberOfLines={1}>
+        <Text variant="footnote" weight="semibold" color="danger" align="center" numberOfLines={2}>
           More notices below: {trailingNotices.map(({ otherName }) => otherName).join(', ')}
         </Text>
       )}

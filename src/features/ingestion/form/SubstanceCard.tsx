@@ -17,36 +17,36 @@ import { Column, Row } from '../../../ui/layout';
 import { useIsNarrowWindow } from '../../../ui/screen/useIsNarrowWindow';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
+import { useHasLargeText } from '../../../ui/useFontScale';
 import type { IngestionFormState } from '../useIngestionFormState';
 import { selectRoute } from './ingestionForm';
 
 interface SubstanceCardProps {
   formState: IngestionFormState;
-  lastDoseText: string | null;
+  lastDoseTexts: readonly string[];
+  /** Offers the reference's routes until one is chosen. Otherwise they are behind the route chip. */
+  hasRouteShortcuts: boolean;
   onChangeSubstance: () => void;
 }
 
-/** Shows the substance and its route. Until a route is chosen, the reference's are offered. */
 export function SubstanceCard({
   formState: { form, values, setValues, log },
-  lastDoseText,
+  lastDoseTexts,
+  hasRouteShortcuts,
   onChangeSubstance,
 }: SubstanceCardProps): ReactNode {
   const { substance, substanceKey, substanceName } = log;
   const { error } = useController({ control: form.control, name: 'route' }).fieldState;
   const [isExpanded, setIsExpanded] = useState(false);
   const isNarrowWindow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
   const classText = substance === undefined ? 'No longer listed' : getClassLabel(substance);
-  const description = lastDoseText ?? (isNarrowWindow ? null : classText);
+  const lastDoseText = lastDoseTexts.join(isNarrowWindow ? ' · ' : '\n');
+  const description = lastDoseText || classText;
+  const areRoutesVisible =
+    isExpanded || (values.route === null && (hasRouteShortcuts || error !== undefined));
   const routeLabel = values.route && capitalizeText(values.route);
   const referenceRoutes = listReferenceRoutes(substance);
-
-  // Beside a long route in a narrow window, it would take four lines.
-  const descriptionLine = description !== null && (
-    <Text variant="footnote" color="secondaryText" style={isNarrowWindow && styles.fullWidthLine}>
-      {description}
-    </Text>
-  );
 
   const renderRouteChip = (route: Route): ReactNode => (
     <Chip
@@ -64,12 +64,12 @@ export function SubstanceCard({
   return (
     <CardList>
       <Column>
-        <Row gap="sm" style={styles.header}>
+        <Row gap="sm" canWrap={hasLargeText} style={styles.header}>
           <Touchable
             aria-label={`Substance, ${substanceName}`}
             accessibilityHint={description ?? undefined}
             onPress={onChangeSubstance}
-            style={styles.substance}
+            style={[styles.substance, hasLargeText && styles.fullWidth]}
           >
             <Row gap="sm">
               <SubstanceDot substanceKey={substanceKey} size={12} />
@@ -78,19 +78,27 @@ export function SubstanceCard({
               </Text>
               {!isNarrowWindow && <Icon icon={ChevronDown} color="secondaryText" size={14} />}
             </Row>
-            {!isNarrowWindow && descriptionLine}
+            {!isNarrowWindow && description !== null && (
+              <Text variant="footnote" color="secondaryText">
+                {description}
+              </Text>
+            )}
           </Touchable>
-          <Row style={styles.route}>
-            <Chip
-              label={routeLabel ?? 'Route'}
-              accessibilityLabel={`Route, ${routeLabel ?? 'not chosen'}`}
-              trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="text" size={16} />}
-              onPress={() => setIsExpanded(!isExpanded)}
-            />
-          </Row>
+
+          <Chip
+            label={routeLabel ?? 'Route'}
+            accessibilityLabel={`Route, ${routeLabel ?? 'not chosen'}`}
+            trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="text" size={16} />}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
         </Row>
-        {isNarrowWindow && descriptionLine}
-        {(isExpanded || values.route === null) && (
+        {/* Beside a long route in a narrow window, this would take four lines. */}
+        {isNarrowWindow && lastDoseText !== '' && (
+          <Text variant="footnote" color="secondaryText" style={styles.fullWidthLine}>
+            {lastDoseText}
+          </Text>
+        )}
+        {areRoutesVisible && (
           <Column role="radiogroup" aria-label="Route" gap="sm" style={styles.routes}>
             {isExpanded ? (
               <Row gap="sm" canWrap>
@@ -116,6 +124,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
   },
   fullWidthLine: { marginTop: -SPACING.xs, marginBottom: SPACING.sm },
-  route: { maxWidth: '58%' },
+  fullWidth: { minWidth: '100%' },
   routes: { paddingBottom: SPACING.md },
 });

@@ -13,27 +13,27 @@ function describeUse(substance, ingestions, entry = {}) {
 }
 
 test('states nothing for a substance that was never logged', () => {
-  expect(describeUse('Caffeine', [])).toEqual({ lastDoseText: null, totalTexts: [] });
+  expect(describeUse('Caffeine', [])).toEqual({ lastDoseTexts: [], totalTexts: [] });
 });
 
 test('states that the last ingestion is still active', () => {
-  const { lastDoseText } = describeUse('Caffeine', [{ time: '2027-01-08T19:36:00+01:00' }]);
-  expect(lastDoseText).toBe('Last logged 2 h 5 min ago and still active');
+  const { lastDoseTexts } = describeUse('Caffeine', [{ time: '2027-01-08T19:36:00+01:00' }]);
+  expect(lastDoseTexts).toEqual(['Last logged 2 h 5 min ago', 'Still active']);
 });
 
 test('states that smoked heroin may still be active after 4 hours', () => {
-  const { lastDoseText } = describeUse('Heroin', [
+  const { lastDoseTexts } = describeUse('Heroin', [
     { route: 'smoked', time: '2027-01-08T17:41:00+01:00' },
   ]);
-  expect(lastDoseText).toBe('Last logged 4 h ago and may still be active');
+  expect(lastDoseTexts).toEqual(['Last logged 4 h ago', 'May still be active']);
 });
 
 test('counts an earlier ingestion that outlasts the last one as active', () => {
-  const { lastDoseText } = describeUse('Fentanyl', [
+  const { lastDoseTexts } = describeUse('Fentanyl', [
     { route: 'transdermal', time: '2027-01-07T15:41:00+01:00' },
     { route: 'sublingual', time: '2027-01-08T15:41:00+01:00' },
   ]);
-  expect(lastDoseText).toBe('Last logged 6 h ago and still active');
+  expect(lastDoseTexts).toEqual(['Last logged 6 h ago', 'Still active']);
 });
 
 test('totals three entries of 70 mg MDMA across experiences, with their band', () => {
@@ -55,7 +55,7 @@ test('totals the earlier ingestions alone while the entry has no amount', () => 
 
 test('states no total once the last ingestion is 24 hours old', () => {
   expect(describeUse('Caffeine', [{ time: '2027-01-07T21:41:00+01:00' }])).toEqual({
-    lastDoseText: 'Last logged 24 h ago',
+    lastDoseTexts: ['Last logged 24 h ago'],
     totalTexts: [],
   });
 });
@@ -68,7 +68,7 @@ test('describes a back-dated entry as of its own time', () => {
   expect(
     describeUse('Caffeine', ingestions, { dose: 60, time: '2027-01-02T10:00:00+01:00' }),
   ).toEqual({
-    lastDoseText: 'Logged 1 h earlier, still active then',
+    lastDoseTexts: ['Logged 1 h earlier', 'Still active then'],
     totalTexts: ['With this entry: 80 mg in 24 hours (Common).'],
   });
 });

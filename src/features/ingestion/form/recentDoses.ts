@@ -26,11 +26,12 @@ interface RecentDosesInput {
 }
 
 interface RecentDoses {
-  lastDoseText: string | null;
+  /** When the previous dose was, and whether it is still active. */
+  lastDoseTexts: readonly string[];
   totalTexts: readonly string[];
 }
 
-export const NO_RECENT_DOSES: RecentDoses = { lastDoseText: null, totalTexts: [] };
+export const NO_RECENT_DOSES: RecentDoses = { lastDoseTexts: [], totalTexts: [] };
 
 interface RecentDosesContext extends RecentDosesInput {
   /** Those of the substance around the entry's time, newest first. */
@@ -58,18 +59,18 @@ function describeActivity({
   ingestions,
   entryMs,
   isEntryNow,
-}: RecentDosesContext): string {
+}: RecentDosesContext): string[] {
   const statuses = listRunningIngestions({ ingestions, catalog }, entryMs).flatMap((ingestion) => {
     const timeline = getTimeline(ingestion, catalog);
     return timeline === null ? [] : getTimelineStatus(timeline, entryMs);
   });
   if (statuses.includes('active')) {
-    return isEntryNow ? ' and still active' : ', still active then';
+    return [isEntryNow ? 'Still active' : 'Still active then'];
   }
   if (statuses.includes('possiblyActive')) {
-    return isEntryNow ? ' and may still be active' : ', possibly still active then';
+    return [isEntryNow ? 'May still be active' : 'Possibly still active then'];
   }
-  return '';
+  return [];
 }
 
 function describeTotal(
@@ -97,10 +98,10 @@ export function describeRecentDoses(input: RecentDosesInput): RecentDoses {
   const context = { ...input, ingestions, entryMs, isEntryNow };
 
   const previousIngestion = ingestions.find(({ timeMs }) => timeMs <= entryMs);
-  const lastDoseText =
+  const lastDoseTexts =
     previousIngestion === undefined
-      ? null
-      : describeInterval(previousIngestion, context) + describeActivity(context);
+      ? []
+      : [describeInterval(previousIngestion, context), ...describeActivity(context)];
 
   const totalTexts: string[] = [];
   const ingestionsBeforeEntry = listIngestionsBetween(context, entryMs - DAY_MS, entryMs);
@@ -114,7 +115,7 @@ export function describeRecentDoses(input: RecentDosesInput): RecentDoses {
   if (hasLaterTotal) {
     totalTexts.push(describeTotal(ingestionsBeforeNow, 'the last 24 hours', context));
   }
-  return { lastDoseText, totalTexts };
+  return { lastDoseTexts, totalTexts };
 }
 
 /** Returns the latest ingestion of each distinct amount and route, newest first. */

@@ -1,3 +1,4 @@
+import { BookOpen } from 'lucide-react-native';
 import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -33,6 +34,7 @@ export function TargetPage({ targetChoice, onBack }: TargetPageProps): ReactNode
           {targetChoice.experienceOptions.map((experience) => (
             <RadioRow
               key={experience.record.id}
+              icon={BookOpen}
               label={getExperienceTitle(experience, catalog, formatter)}
               description={formatEntryDateTime(
                 experience.firstIngestion.record.time,

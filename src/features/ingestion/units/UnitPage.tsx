@@ -1,10 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { isSameDoseUnit, toDoseUnit, type DoseUnit } from '../../../domain/dose/doseUnit';
+import { isSameDoseUnit, toDoseUnit } from '../../../domain/dose/doseUnit';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import type { BaseUnit } from '../../../domain/schemas/dose';
 import { capitalizeText } from '../../../lib/text/transformText';
-import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
@@ -15,8 +15,8 @@ import { Section } from '../../../ui/Section';
 import { SheetPage } from '../../../ui/sheet/SheetPage';
 import { selectCountedUnit, selectUnit } from '../form/ingestionForm';
 import type { IngestionFormState } from '../useIngestionFormState';
+import { BaseUnitChips } from './BaseUnitChips';
 import { listCountedUnits, listStrengthTexts, type CountedUnit } from './countedUnits';
-import { listUnitGroups } from './unitGroups';
 import { useCustomUnitSheet } from './useCustomUnitSheet';
 
 const UNIT_TEXTS = {
@@ -59,31 +59,20 @@ function CountedUnitRow({
   );
 }
 
-function BaseUnitRow({
-  formState: { values, setValues },
-  onBack,
-  unit,
-}: UnitPageProps & { unit: DoseUnit }): ReactNode {
-  return (
-    <RadioRow
-      label={formatBaseUnit(unit)}
-      isSelected={isSameDoseUnit(unit, values.amount)}
-      onPress={() => {
-        setValues(selectUnit(values, unit));
-        onBack();
-      }}
-    />
-  );
-}
-
 export function UnitPage(props: UnitPageProps): ReactNode {
   const { formState, onBack } = props;
-  const { log, values } = formState;
+  const { log, values, setValues } = formState;
   const { amount } = values;
   const { addCustomUnit, editUnit } = useCustomUnitSheet(formState, onBack);
   const texts = isMeasuredInEthanol(log.substance) ? DRINK_TEXTS : UNIT_TEXTS;
   const countedUnits = listCountedUnits(log, values.route);
   const isUnitListed = countedUnits.some((unit) => isSameDoseUnit(toDoseUnit(unit), amount));
+
+  function selectBaseUnit(baseUnit: BaseUnit): void {
+    setValues(selectUnit(values, { ...baseUnit, customUnit: null }));
+    onBack();
+  }
+
   return (
     <SheetPage title={texts.title} onBack={onBack}>
       <Section title={texts.sectionTitle}>
@@ -116,19 +105,12 @@ export function UnitPage(props: UnitPageProps): ReactNode {
           />
         </CardList>
       </Section>
-      {listUnitGroups(log.substance, amount).map(({ title, baseUnits }) => (
-        <Section key={title} title={title}>
-          <CardList>
-            {baseUnits.map((baseUnit) => (
-              <BaseUnitRow
-                key={baseUnit.unit}
-                {...props}
-                unit={{ ...baseUnit, customUnit: null }}
-              />
-            ))}
-          </CardList>
-        </Section>
-      ))}
+      <BaseUnitChips
+        substance={log.substance}
+        value={amount}
+        isSelected={amount.customUnit === null}
+        onChange={selectBaseUnit}
+      />
     </SheetPage>
   );
 }

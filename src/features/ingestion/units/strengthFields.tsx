@@ -1,20 +1,17 @@
 import Calculator from 'lucide-react-native/icons/calculator';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { isSameBaseUnit } from '../../../domain/dose/doseUnit';
 import { ETHANOL_GRAMS } from '../../../domain/dose/ethanol';
 import type { Substance } from '../../../domain/substances/substance';
 import { formatExactAmount, formatStandardDrinks } from '../../../locale/amountLabels';
-import { formatBaseUnit } from '../../../locale/unitLabels';
 import { useFormatter } from '../../../state/StoreContext';
 import { Chip } from '../../../ui/controls/Chip';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Column, Row } from '../../../ui/layout';
-import { Section } from '../../../ui/Section';
 import { useFontScale } from '../../../ui/useFontScale';
+import { BaseUnitChips } from './BaseUnitChips';
 import { previewEthanolGrams, type CustomUnitFormValues } from './customUnitForm';
-import { listUnitGroups } from './unitGroups';
 import type { CustomUnitForm } from './useCustomUnitForm';
 
 const MIN_FIELD_WIDTH = 100;
@@ -30,7 +27,7 @@ interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
 
 export function AmountFields({ control, substance }: StrengthFieldsProps): ReactNode {
   const unitField = useController({ control, name: 'baseUnit' }).field;
-  const [unitGroups] = useState(() => listUnitGroups(substance, unitField.value));
+
   return (
     <>
       <FormTextField
@@ -41,24 +38,7 @@ export function AmountFields({ control, substance }: StrengthFieldsProps): React
         hint="Leave empty if you don’t know the strength."
         keyboardType="decimal-pad"
       />
-      {unitGroups.map(({ title, baseUnits }) => {
-        const label = unitGroups.length === 1 ? 'Measured in' : title;
-        return (
-          <Section key={label} title={label}>
-            <Row role="radiogroup" aria-label={label} gap="sm" canWrap>
-              {baseUnits.map((baseUnit) => (
-                <Chip
-                  key={baseUnit.unit}
-                  role="radio"
-                  label={formatBaseUnit(baseUnit)}
-                  isSelected={isSameBaseUnit(baseUnit, unitField.value)}
-                  onPress={() => unitField.onChange(baseUnit)}
-                />
-              ))}
-            </Row>
-          </Section>
-        );
-      })}
+      <BaseUnitChips substance={substance} value={unitField.value} onChange={unitField.onChange} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { getReferenceSubstance } from '../../../../test/builders';
 import { listUnitGroups } from './unitGroups';
 
 test.each([
-  ['Caffeine', ['Standard units']],
+  ['Caffeine', ['Measure in']],
   ['Cannabis', ['Amount of THC', 'Amount of cannabis']],
   ['Alcohol', ['Amount of ethanol', 'Amount of drink']],
 ])('%s has the groups %j', (name, expectedTitles) => {

@@ -33,8 +33,6 @@ export function listUnitGroups(
       };
     });
   const title =
-    substance && basisGroups.length > 0
-      ? `Amount of ${getMaterialName(substance)}`
-      : 'Standard units';
+    substance && basisGroups.length > 0 ? `Amount of ${getMaterialName(substance)}` : 'Measure in';
   return [...basisGroups, { title, baseUnits: UNITS.map((unit) => ({ unit })) }];
 }
