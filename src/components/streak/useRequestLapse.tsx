@@ -36,7 +36,7 @@ function LapseQuestion({ range, initialDate, onChange }: LapseQuestionProps): Re
 
   return (
     <>
-      <Text color="secondaryText">
+      <Text color="secondaryText" align="center">
         Your start date was {startText}. If you’re starting again, the time from then to your last
         use stays in your past streaks.
       </Text>

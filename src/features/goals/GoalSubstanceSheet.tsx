@@ -80,7 +80,7 @@ export function GoalSubstanceSheet({ onSelect, onAddCustom }: GoalSubstanceSheet
   return (
     <Sheet isFullHeight>
       <SubstanceSearchPage
-        title="Choose a substance"
+        title="Choose substance"
         query={searchText}
         onChangeQuery={setSearchText}
         items={items}

@@ -60,16 +60,16 @@ function CurrentStreakCard({ text }: { text: StreakText }): ReactNode {
 }
 
 function RecentDaysTile({ dayStatuses }: { dayStatuses: readonly DayStatus[] }): ReactNode {
-  const { formatCount, formatInteger } = useFormatter();
+  const { formatInteger } = useFormatter();
   const countDays = (status: DayStatus): number =>
     dayStatuses.filter((candidate) => candidate === status).length;
   const unknownCount = countDays('unknown');
   return (
     <Tile
-      label={`Last ${RECENT_DAY_COUNT} days`}
+      label="Sober days"
       value={formatInteger(countDays('sober'))}
-      suffix={`of ${RECENT_DAY_COUNT - unknownCount} sober`}
-      detail={unknownCount > 0 ? `${formatCount(unknownCount, 'day')} unknown` : 'Including today'}
+      suffix={`of ${RECENT_DAY_COUNT - unknownCount}`}
+      detail={`Last ${RECENT_DAY_COUNT} days${unknownCount > 0 ? `, ${unknownCount} unknown` : ''}`}
     />
   );
 }
@@ -79,7 +79,6 @@ export function StreakScreen(): ReactNode {
   const history = useJournalHistory();
   const text = useStreakText();
   const { summary, gaps } = getSoberStreak(history);
-  const exclusionsText = formatExclusions(history);
   const [saveVisibility] = useAsyncAction((isShown: boolean) =>
     updateSettings(store, { isStreakHidden: !isShown }),
   );
@@ -112,7 +111,9 @@ export function StreakScreen(): ReactNode {
           onChange={saveVisibility}
         />
       </CardList>
-      {exclusionsText !== null && <Footnote>Not counted: {exclusionsText}.</Footnote>}
+      {history.settings.streakExcluded.length > 1 && (
+        <Footnote>Not counting {formatExclusions(history)}.</Footnote>
+      )}
       {gaps.length > 0 && <GapList gaps={gaps} />}
       {summary !== null && <StreakList summary={summary} />}
     </Screen>

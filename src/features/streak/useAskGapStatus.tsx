@@ -3,7 +3,7 @@ import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { useRequestChoice } from '../../components/actions/useRequestChoice';
 import { useUndoToast } from '../../components/actions/useUndoToast';
 import type { GapStatus } from '../../domain/schemas/settings';
-import type { DateRange } from '../../domain/time/dateRange';
+import { countDaysInRange, type DateRange } from '../../domain/time/dateRange';
 import { formatDateRange } from '../../locale/dateLabels';
 import { GAP_QUESTION, GAP_STATUS_MESSAGES } from '../../locale/streakLabels';
 import { useStore } from '../../state/StoreContext';
@@ -31,7 +31,7 @@ export function useAskGapStatus(): (range: DateRange, statuses: readonly GapStat
             <SummaryCard
               icon={CalendarOff}
               title={formatDateRange(range, today, formatter)}
-              subtitle="No entry on these days ends a streak."
+              subtitle={formatter.formatCount(countDaysInRange(range), 'day')}
             />
             <Footnote>
               Days marked as not logged are unknown in streaks, goals and statistics. You can change
