@@ -136,8 +136,7 @@ describe('a variant', () => {
   ).substances;
 
   test('takes its names from the parent', () => {
-    expect(parent.aliases).toEqual(['Exa']);
-    expect(variant).toMatchObject({ name: 'Leaf', aliases: ['Root'] });
+    expect([parent.aliases, variant.aliases]).toEqual([['Exa'], ['Root']]);
   });
 
   test('shares the classes and lists of the parent', () => {

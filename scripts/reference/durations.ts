@@ -1,5 +1,6 @@
 import type { InteractionGroup } from '../../src/domain/schemas/interactionGroup';
 import type { RouteInfo } from '../../src/domain/schemas/reference';
+import { findRouteInfo } from '../../src/domain/substances/substance';
 import { createRouteTimeline, toRangeMs } from '../../src/domain/timeline/timeline';
 import type { SharedDurations } from './overridesSchema';
 import { setRouteFigures } from './routes';
@@ -23,8 +24,7 @@ export function applySharedDurations(
   entries: readonly SharedDurations[],
 ): void {
   for (const { name, route, fromName = name, fromRoute = route } of entries) {
-    const origin = getSubstance(table, fromName);
-    const routeInfo = origin.routes.find((candidate) => candidate.route === fromRoute);
+    const routeInfo = findRouteInfo(getSubstance(table, fromName), fromRoute);
     if (!routeInfo?.durationSource) {
       throw new Error(`An override names the missing ${fromRoute} durations of "${fromName}"`);
     }

@@ -7,6 +7,7 @@ import type {
   RouteInfo,
 } from '../../src/domain/schemas/reference';
 import type { Route } from '../../src/domain/schemas/route';
+import { findRouteInfo } from '../../src/domain/substances/substance';
 import type { Correction } from './overridesSchema';
 import type { WikiPhase, WikiRoute } from './psychonautWikiSchema';
 
@@ -131,7 +132,7 @@ export function setRouteFigures(
   route: Route,
   figures: Partial<RouteInfo>,
 ): void {
-  const routeInfo = substance.routes.find((candidate) => candidate.route === route);
+  const routeInfo = findRouteInfo(substance, route);
   substance.routes = [
     ...substance.routes.filter((candidate) => candidate !== routeInfo),
     { route, ...NO_DOSES, ...NO_DURATIONS, ...routeInfo, ...figures },

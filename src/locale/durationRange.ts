@@ -1,4 +1,5 @@
 import type { DurationRange } from '../domain/schemas/durationRange';
+import { HOURS_PER_DAY } from '../domain/time/durations';
 import type { Formatter } from './formatter';
 
 const SECONDS_PER_MINUTE = 60;
@@ -16,8 +17,12 @@ function toDisplayBound(
     : { value, symbol: 'min' };
 }
 
-/** Returns text such as `5–10 min`, `15 s–2 min` or `4 h`. */
+/** Returns text such as `5–10 min`, `15 s–2 min`, `4 h` or `3–12 days`. */
 export function formatDurationRange(range: DurationRange, { formatNumber }: Formatter): string {
+  const [minDays, maxDays] = [range.min / HOURS_PER_DAY, range.max / HOURS_PER_DAY];
+  if (range.unit === 'hours' && minDays < maxDays && [minDays, maxDays].every(Number.isInteger)) {
+    return `${minDays}–${maxDays} days`;
+  }
   const min = toDisplayBound(range.min, range.unit);
   const max = toDisplayBound(range.max, range.unit);
   const maxText = `${formatNumber(max.value)} ${max.symbol}`;

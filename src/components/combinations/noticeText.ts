@@ -3,7 +3,12 @@ import type { Interaction, InteractionSource } from '../../domain/combinations/i
 import type { Severity } from '../../domain/combinations/rules';
 import type { Washout } from '../../domain/combinations/washouts';
 import type { Ingestion } from '../../domain/schemas/ingestion';
-import { DAY_MS, getClockDifferenceMs, MINUTE_MS } from '../../domain/time/durations';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  getClockDifferenceMs,
+  MINUTE_MS,
+} from '../../domain/time/durations';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { formatDuration } from '../../locale/duration';
 
@@ -45,8 +50,21 @@ export function describeRisk({ sharedIngredientNames, risk, conditions }: Intera
   return [...sharedSentences, risk, ...conditions].join(' ');
 }
 
-export function formatWashoutPeriod(days: number): string {
-  return days > 7 && days % 7 === 0 ? `${days / 7} weeks` : `${days} days`;
+/** Groups the `items` that have the same severity and risk. */
+export function groupByRisk<Item extends { interaction: Interaction }>(
+  items: readonly Item[],
+): [Item, ...Item[]][] {
+  return [
+    ...groupBy(
+      items,
+      ({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`,
+    ).values(),
+  ];
+}
+
+export function formatWashoutPeriod(dayCount: number): string {
+  const weekCount = dayCount / DAYS_PER_WEEK;
+  return weekCount > 1 && Number.isInteger(weekCount) ? `${weekCount} weeks` : `${dayCount} days`;
 }
 
 function describeWashout({ substanceName, days }: Washout): string {
@@ -113,11 +131,7 @@ export function listBannerTexts<Notice extends Pick<PairNotice, 'interaction' | 
   notices: readonly Notice[],
   formatTitle: (notice: Notice) => string,
 ): BannerText[] {
-  const groups = groupBy(
-    notices,
-    ({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`,
-  );
-  return [...groups.values()].map((group) => {
+  return groupByRisk(notices).map((group) => {
     const { interaction } = group[0];
     const washouts = group.flatMap((notice) => notice.washouts);
     const sources = group.map((notice) => notice.interaction.source);

@@ -2,7 +2,7 @@ import { listRecords, type DatedIngestion } from '../../domain/journal/datedReco
 import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import { getUsageType } from '../../domain/substances/usageType';
+import { isMedication } from '../../domain/substances/usageType';
 import { truncateText } from '../../lib/text/transformText';
 import { formatCompactTotal } from '../../locale/doseLabels';
 import type { Formatter } from '../../locale/formatter';
@@ -37,9 +37,7 @@ export function listDailyLogLabels(
   formatter: Formatter,
 ): TotalLabel[] {
   const labels = listTotalLabels(ingestions, journal, formatter);
-  const medicines = labels.filter(
-    ({ substanceKey }) => getUsageType(journal, substanceKey) === 'medication',
-  );
+  const medicines = labels.filter(({ substanceKey }) => isMedication(journal, substanceKey));
   const countText = formatter.formatCount(medicines.length, 'medicine');
   return [
     ...medicines

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import { searchItems } from '../../domain/substances/search';
+import { searchSubstanceItems } from '../../domain/substances/search';
 import { groupBy } from '../../lib/arrays/groupBy';
 import { sortByName } from '../../lib/text/sortByName';
 import { useFormatter, useStoreState } from '../../state/StoreContext';
@@ -82,7 +82,7 @@ function SubstanceSelectionSheet({
             </CardList>
           )
         }
-        items={searchItems(journal, substances, query)}
+        items={searchSubstanceItems(journal, substances, query)}
         getKey={({ substanceKey }) => substanceKey}
         renderRow={(substance) => (
           <CheckboxRow

@@ -2,7 +2,11 @@ import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import { isSingleSubstance, type SubstanceFilter } from '../../domain/statistics/substanceFilter';
 import { getLoggedKeys } from '../../domain/substances/loggedKeys';
-import { searchItems, type MatchDetails, type SearchItem } from '../../domain/substances/search';
+import {
+  searchSubstanceItems,
+  type MatchDetails,
+  type SearchItem,
+} from '../../domain/substances/search';
 import { sortByName } from '../../lib/text/sortByName';
 import { formatExclusions } from '../../locale/streakLabels';
 import { describeMatch } from '../substance/matchLabels';
@@ -57,7 +61,7 @@ export function listFilterOptions(
   substances: readonly SearchItem[],
   query: string,
 ): FilterOption[] {
-  const substanceOptions = searchItems(journal, substances, query).map((match) => ({
+  const substanceOptions = searchSubstanceItems(journal, substances, query).map((match) => ({
     value: match.substanceKey,
     label: match.name,
     description: describeMatch(match),

@@ -10,7 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme/tokens';
 import { useSubstanceColors } from '../substance/useSubstanceColors';
-import { listDoseSegments } from './doseSegments';
+import { listDoseSegments } from './figureNotes';
 
 const UNMARKED_OPACITY = 0.22;
 

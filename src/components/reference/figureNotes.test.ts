@@ -1,6 +1,11 @@
 import { buildFormatter, getReferenceSubstance } from '../../../test/builders';
 import { findRouteInfo } from '../../domain/substances/substance';
-import { describeDuration, listDurationNotes, listTimelineNotes } from './figureNotes';
+import {
+  describeDuration,
+  listDoseSegments,
+  listDurationNotes,
+  listTimelineNotes,
+} from './figureNotes';
 
 function getRouteInfo(name, route) {
   return findRouteInfo(getReferenceSubstance(name), route);
@@ -44,4 +49,22 @@ test.each([
   ['Codeine', 'Typically lasts 3–6 h or 6.5–11.8 h'],
 ])('the duration of oral %s reads "%s"', (name, expected) => {
   expect(describeDuration(getRouteInfo(name, 'oral'), buildFormatter())).toBe(expected);
+});
+
+const BOUNDS = {
+  threshold: 3,
+  lightMin: null,
+  commonMin: 5,
+  strongMin: null,
+  heavy: null,
+  lastBandMax: null,
+};
+
+test.each([
+  ['is open-ended if it is the heavy one', { heavy: 20 }, ['3', '5', '20+']],
+  ['ends at its listed maximum', { lastBandMax: 10 }, ['3', '5–10']],
+  ['shows no end if none is listed', {}, ['3', '5']],
+])('the last band %s', (_description, overrides, expected) => {
+  const segments = listDoseSegments({ ...BOUNDS, ...overrides }, buildFormatter());
+  expect(segments.map(({ boundText }) => boundText)).toEqual(expected);
 });

@@ -2,8 +2,12 @@ import { isSerious } from '../../domain/combinations/interactions';
 import type { InteractionListItem } from '../../domain/combinations/listInteractions';
 import { SEVERITIES, type Severity } from '../../domain/combinations/rules';
 import { getWellKnownRank, RARE_RANK } from '../../domain/substances/substance';
-import { groupBy } from '../../lib/arrays/groupBy';
-import { describeRisk, formatSources, SEVERITY_LABELS } from '../combinations/noticeText';
+import {
+  describeRisk,
+  formatSources,
+  groupByRisk,
+  SEVERITY_LABELS,
+} from '../combinations/noticeText';
 
 const MAX_ROW_COUNTS: Record<Severity, number> = { dangerous: 5, unsafe: 2, uncertain: 1 };
 const MAX_NAME_COUNT = 3;
@@ -65,12 +69,7 @@ export function summarizeInteractions(items: readonly InteractionListItem[]): {
   rows: InteractionRowText[];
   omittedRiskCount: number;
 } {
-  const risks = [
-    ...groupBy(
-      items,
-      ({ interaction }) => `${interaction.severity} ${describeRisk(interaction)}`,
-    ).values(),
-  ];
+  const risks = groupByRisk(items);
   const bestKnownRisks = SEVERITIES.flatMap((severity) =>
     risks
       .filter(([item]) => item.interaction.severity === severity && !isInJournal(item))

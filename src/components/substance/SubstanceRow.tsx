@@ -19,10 +19,10 @@ export function SubstanceRow({ match, onPress, trailing }: SubstanceRowProps): R
   const { name, substance } = match;
   const genericName = getGenericName(substance);
   const details = [
-    genericName === name ? [] : genericName,
-    describeMatch(match) ?? [],
-    getClassLabel(substance) ?? [],
-  ].flat();
+    genericName !== name && genericName,
+    describeMatch(match),
+    getClassLabel(substance),
+  ].filter(Boolean);
   const description = details.length === 0 ? undefined : details.join(' · ');
   const handlePress = (): void => onPress(substance);
   if (trailing === undefined) {

@@ -34,7 +34,7 @@ test('a future ingestion is not use', () => {
   ]);
 });
 
-test('lists each substance of a day once, in the order of first use', () => {
+test('lists each substance of a day once, in the order of last use', () => {
   const ingestions = [
     { substance: 'Caffeine', time: '2027-01-06T08:00:00+01:00' },
     { substance: 'Alcohol', time: '2027-01-06T20:00:00+01:00' },

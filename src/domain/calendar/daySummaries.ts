@@ -1,11 +1,10 @@
 import { groupBy } from '../../lib/arrays/groupBy';
-import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
-import { listIngestionsOnDates } from '../journal/sortedRecords';
+import { sliceLoggedDays } from '../journal/loggedDays';
 import { indexEntriesByDate } from '../mood/moodEntries';
 import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { applyStoredFilter, createFilterPredicate } from '../statistics/substanceFilter';
+import { createFilterPredicate } from '../statistics/substanceFilter';
 import { createKnownDayPredicate } from '../streak/knownDays';
 import { listDatesInRange, type DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
@@ -13,28 +12,25 @@ import type { LocalDate } from '../time/localDate';
 export interface DaySummary {
   date: LocalDate;
   mood: MoodLevel | null;
-  /** The substances that pass the filter and were taken on `date`, in the order of first use. */
+  /** The substances that pass the filter and were taken on `date`, in the order of last use. */
   substanceKeys: SubstanceKey[];
   /** False if a day without `substanceKeys` cannot be called a day without use. */
   isKnown: boolean;
 }
 
-function listDistinctSubstanceKeys(ingestions: readonly DatedIngestion[]): SubstanceKey[] {
-  return [...new Set(ingestions.map(({ substanceKey }) => substanceKey))];
-}
-
 /** Returns the mood and the use of each day in `range`, oldest first. */
 export function listDaySummaries(history: JournalHistory, range: DateRange): DaySummary[] {
-  const { moodEntries, pastIngestions, settings } = history;
+  const { moodEntries, pastDays, settings } = history;
   const isIncluded = createFilterPredicate(settings.substanceFilter, settings.streakExcluded);
   const isKnownDay = createKnownDayPredicate(history, isIncluded);
   const entriesByDate = indexEntriesByDate(moodEntries, range);
-  const ingestions = applyStoredFilter(listIngestionsOnDates(pastIngestions, range), settings);
-  const ingestionsByDate = groupBy(ingestions.reverse(), ({ date }) => date);
+  const keysByDate = new Map(
+    sliceLoggedDays(pastDays, range).map(({ date, substanceKeys }) => [date, substanceKeys]),
+  );
   return listDatesInRange(range).map((date) => ({
     date,
     mood: entriesByDate.get(date)?.mood ?? null,
-    substanceKeys: listDistinctSubstanceKeys(ingestionsByDate.get(date) ?? []),
+    substanceKeys: keysByDate.get(date)?.filter(isIncluded).reverse() ?? [],
     isKnown: isKnownDay(date),
   }));
 }

@@ -5,12 +5,13 @@ import { groupBySubstance, type SubstanceIngestions } from '../journal/groupBySu
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { findReferenceEntry } from '../substances/referenceEntry';
+import { isMedication } from '../substances/usageType';
 import { DAY_MS } from '../time/durations';
 import type { LocalDate } from '../time/localDate';
 import { getRunningEndMs } from '../timeline/running';
 import { getTimeline } from '../timeline/timeline';
 import { createDoseProfile, type InteractionProfile } from './interactionProfile';
-import { DAILY_DOSE_DURATION_MS, isDailyDose, isMedication } from './regularUse';
+import { DAILY_DOSE_DURATION_MS, isDailyDose } from './regularUse';
 import type { WashoutRule } from './rules';
 import { findWashout, type Washout } from './washouts';
 

@@ -46,7 +46,7 @@ export function isSerious({ severity }: { severity: Severity }): boolean {
   return severity !== 'uncertain';
 }
 
-/** By the ID of another subject, the rules that name it opposite one of `subjectIds`. */
+/** Maps each ID that a rule pairs with one of `subjectIds` to those rules. */
 export const getRulesByOtherId = memoize((subjectIds: readonly string[]) => {
   const rulesByOtherId = new Map<string, Rule[]>();
   for (const rule of getRulesFile().rules) {

@@ -31,7 +31,7 @@ export interface InteractionListItem {
   relevance: (typeof RELEVANCES)[number];
 }
 
-/** Returns the IDs that the rules, then the dataset's lists, name opposite `profile`. */
+/** Returns the IDs that the rules, then the dataset's lists, pair with `profile`. */
 function getNamedIds({ subjectIds, listings }: InteractionProfile): Set<string> {
   const datasetIds = listings.flatMap(({ listedIds }) => [...listedIds]);
   return new Set([...getRulesByOtherId(subjectIds).keys(), ...datasetIds]);

@@ -1,9 +1,8 @@
 import type { DatedIngestion } from '../journal/datedRecords';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { listIngestionsBetween } from '../journal/sortedRecords';
-import type { SubstanceKey } from '../schemas/substanceRef';
-import { getUsageType } from '../substances/usageType';
-import { DAY_MS } from '../time/durations';
+import { isMedication } from '../substances/usageType';
+import { DAY_MS, DAYS_PER_WEEK } from '../time/durations';
 
 /** How long a dose of a daily substance counts, since the next one can be late or not logged. */
 export const DAILY_DOSE_DURATION_MS = 3 * DAY_MS;
@@ -11,10 +10,6 @@ const MIN_DAILY_DAYS_PER_WEEK = 3;
 
 /** Holds the previous dose of a weekly medicine, also if one dose was not logged. */
 export const REGULAR_INTERVAL_MS = 15 * DAY_MS;
-
-export function isMedication(journal: JournalSnapshot, substanceKey: SubstanceKey): boolean {
-  return getUsageType(journal, substanceKey) === 'medication';
-}
 
 /** Counts the other days with a stored dose of the substance in `durationMs` before `ingestion`. */
 function countEarlierDays(
@@ -29,7 +24,9 @@ function countEarlierDays(
 }
 
 export function isDailyDose(journal: JournalSnapshot, ingestion: DatedIngestion): boolean {
-  return countEarlierDays(journal, ingestion, 7 * DAY_MS) + 1 >= MIN_DAILY_DAYS_PER_WEEK;
+  return (
+    countEarlierDays(journal, ingestion, DAYS_PER_WEEK * DAY_MS) + 1 >= MIN_DAILY_DAYS_PER_WEEK
+  );
 }
 
 /** True for a medication that was also logged on another day within `REGULAR_INTERVAL_MS`. */

@@ -2,9 +2,10 @@ import type { JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Ingestion } from '../schemas/ingestion';
 import { toSubstanceKey } from '../schemas/substanceRef';
+import { isMedication } from '../substances/usageType';
 import { checkCombinations, type CombinationNotice } from './checkCombinations';
 import { isSerious } from './interactions';
-import { isMedication, isRegularMedicineDose, REGULAR_INTERVAL_MS } from './regularUse';
+import { isRegularMedicineDose, REGULAR_INTERVAL_MS } from './regularUse';
 
 /** Holds the severity, so that a pair is shown in full again if an update changes it. */
 function getSeenKey({ pairKey, interaction }: CombinationNotice): string {

@@ -1,9 +1,9 @@
-import { isMedication } from '../combinations/regularUse';
 import { listRecords, type DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
 import { listIngestionsBetween, listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Ingestion } from '../schemas/ingestion';
 import type { Pin, PinnedDose } from '../schemas/pin';
+import { isMedication } from '../substances/usageType';
 import { HOUR_MS } from '../time/durations';
 import { hasDoseOf, includesEntry, isSameEntry, sortPins } from './pins';
 

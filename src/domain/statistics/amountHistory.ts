@@ -26,7 +26,7 @@ export interface AmountAverage extends Pick<PeriodAmount, 'measure' | 'value' | 
   /** The number of complete days or weeks that the average covers. */
   intervalCount: number;
   useDayCount: number;
-  /** True if they have a dose that the measure cannot express. */
+  /** True if those intervals have a dose that the measure cannot express. */
   isLowerBound: boolean;
 }
 

@@ -7,7 +7,7 @@ import type { JournalHistory } from '../journal/history';
 import { listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Measure } from '../schemas/measure';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { getUsageType } from '../substances/usageType';
+import { isMedication } from '../substances/usageType';
 import { countDaysInRange, isDateInRange, type DateRange } from '../time/dateRange';
 import { addDays, countDaysBetween, getEarlierDate, type LocalDate } from '../time/localDate';
 import { tallyDoses } from './doseTally';
@@ -119,7 +119,7 @@ export function findDosage(
   range: DateRange,
   countryCode: string,
 ): Dosage | null {
-  if (getUsageType(history, substanceKey) !== 'medication') {
+  if (!isMedication(history, substanceKey)) {
     return null;
   }
   const ingestions = listIngestionsOnDates(history.pastIngestions, {

@@ -21,7 +21,10 @@ export interface ScaleByUse {
   unknownDayCount: number;
 }
 
-/** The days since the latest use, or why that is no number from 0 to `DAYS_AFTER_COUNT`. */
+/**
+ * The days since the latest use, up to `DAYS_AFTER_COUNT`. It is `other` if there are more, and
+ * `afterUnknown` if an unknown day comes between.
+ */
 type DayCategory = number | 'other' | 'afterUnknown' | 'unknown';
 
 /** Returns the days with use that can affect a sample in the range of `scope`. */

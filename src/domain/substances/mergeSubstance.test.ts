@@ -217,7 +217,7 @@ test.each([
   ['without', true, []],
   ['with', false, [buildExperience()]],
 ])(
-  'for another entry %s ingestions, gaining the exclusion is %s',
+  'for an excluded source and another entry %s ingestions, isStreakExcluded defaults to %s',
   (_case, expected, experiences) => {
     const settings = { streakExcluded: ['custom:coffee'] };
     const snapshot = buildSnapshot({ customSubstances: [source], experiences, settings });

@@ -1,7 +1,7 @@
 import { buildCustomSubstance, buildSnapshot } from '../../../test/builders';
 import searchWords from '../../../test/fixtures/reference/searchWords.json';
 import topMedicines from '../../../test/fixtures/reference/topMedicines.json';
-import { findMatchingKeys, searchItems, searchSubstances } from './search';
+import { findMatchingKeys, searchSubstanceItems, searchSubstances } from './search';
 
 const CONTEXT = buildSnapshot();
 const CATALOG = CONTEXT.catalog;
@@ -149,9 +149,9 @@ test.each([
   expect(findBestMatch(query).isExactName).toBe(expected);
 });
 
-test('searchItems suggests among its items where only another substance matches', () => {
+test('searchSubstanceItems suggests among its items where only another substance matches', () => {
   const items = [{ substanceKey: 'reference:clonazepam', name: 'Clonazepam' }];
-  expect(searchItems(CONTEXT, items, 'clonazolam')).toMatchObject([
+  expect(searchSubstanceItems(CONTEXT, items, 'clonazolam')).toMatchObject([
     { name: 'Clonazepam', isSuggestion: true },
   ]);
 });

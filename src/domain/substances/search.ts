@@ -135,7 +135,7 @@ function compareRankedItems<Item>(first: RankedItem<Item>, second: RankedItem<It
  * Returns the `items` that match `text`, the best first, or suggestions if none does. A blank `text`
  * returns all `items` in their order.
  */
-export function searchItems<Item extends SearchItem>(
+export function searchSubstanceItems<Item extends SearchItem>(
   context: SearchContext,
   items: readonly Item[],
   text: string,
@@ -169,7 +169,7 @@ export const listCatalogItems = memoizeOne((catalog: SubstanceCatalog): CatalogI
   ),
 );
 
-/** `searchItems` over the substances that can be logged, which a shadowed entry cannot. */
+/** `searchSubstanceItems` over the substances that can be logged, which a shadowed entry cannot. */
 export function searchSubstances(
   journal: SearchContext & ShadowingSource,
   text: string,
@@ -178,7 +178,7 @@ export function searchSubstances(
   const items = listCatalogItems(journal.catalog).filter(
     ({ substanceKey }) => !shadowingSubstances.has(substanceKey),
   );
-  return searchItems(journal, items, text);
+  return searchSubstanceItems(journal, items, text);
 }
 
 /** Returns the matches without ranks or suggestions, for a list that has its own order. */

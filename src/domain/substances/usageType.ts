@@ -8,8 +8,7 @@ import type { UsageType } from '../schemas/usageType';
 import { addDays } from '../time/localDate';
 import { getLoggedKeys } from './loggedKeys';
 import { getPreference } from './preferences';
-import { findEntryByName } from './referenceEntry';
-import { isReferenceSubstance } from './substance';
+import { findReferenceEntry } from './referenceEntry';
 
 export const FREQUENT_USE_DAY_COUNT = 14;
 
@@ -25,10 +24,12 @@ function findChosenType(
 /** Returns the user's choice, else the default of the reference entry, else `occasional`. */
 export function getUsageType(journal: UsageSource, substanceKey: SubstanceKey): UsageType {
   const substance = journal.catalog.get(substanceKey);
-  const entry = isReferenceSubstance(substance)
-    ? substance
-    : substance && findEntryByName(substance.name);
+  const entry = substance && findReferenceEntry(substance);
   return findChosenType(journal, substanceKey) ?? entry?.usageType ?? 'occasional';
+}
+
+export function isMedication(journal: UsageSource, substanceKey: SubstanceKey): boolean {
+  return getUsageType(journal, substanceKey) === 'medication';
 }
 
 /** True for an everyday substance or a medication, whose quick entries go into the daily log. */
@@ -48,7 +49,7 @@ export function excludeNewMedications(
   const settings = change.settings ?? journal.settings;
   const newKeys = [...new Set(savedKeys)].filter(
     (key) =>
-      getUsageType(journal, key) === 'medication' &&
+      isMedication(journal, key) &&
       !settings.streakExcluded.includes(key) &&
       findChosenType(journal, key) === undefined &&
       !getLoggedKeys(journal.loggedDays).has(key),

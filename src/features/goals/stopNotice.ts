@@ -2,7 +2,7 @@ import { getSubstanceProfile, isProfileMatch } from '../../domain/combinations/i
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { findReferenceEntry } from '../../domain/substances/referenceEntry';
-import { getUsageType } from '../../domain/substances/usageType';
+import { isMedication } from '../../domain/substances/usageType';
 
 /** Withdrawal from these can be dangerous whether or not they are prescribed. */
 const WITHDRAWAL_SUBJECTS = new Set([
@@ -43,7 +43,7 @@ export function findStopNotice(
   }
   const isMedicine =
     findReferenceEntry(substance)?.isMedicine ||
-    getUsageType(journal, substanceKey) === 'medication' ||
+    isMedication(journal, substanceKey) ||
     isProfileMatch(profile, MEDICINE_SUBJECTS);
   return isMedicine ? `Stopping a prescribed medicine ${WARNING}` : null;
 }

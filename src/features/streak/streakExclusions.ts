@@ -1,7 +1,7 @@
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import {
   listCatalogItems,
-  searchItems,
+  searchSubstanceItems,
   type MatchDetails,
   type SearchContext,
   type SearchItem,
@@ -30,7 +30,7 @@ export function listExclusionOptions(
   const uncatalogedItems = loggedSubstances.filter(
     ({ substanceKey }) => !catalog.has(substanceKey),
   );
-  return searchItems(context, [...listCatalogItems(catalog), ...uncatalogedItems], query)
+  return searchSubstanceItems(context, [...listCatalogItems(catalog), ...uncatalogedItems], query)
     .map((match) => ({ ...match, isPinned: pinnedKeys.has(match.substanceKey) }))
     .filter(({ isPinned }) => isPinned || query !== '')
     .sort((first, second) => Number(second.isPinned) - Number(first.isPinned));

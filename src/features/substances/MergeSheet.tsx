@@ -5,7 +5,11 @@ import { SubstanceRow } from '../../components/substance/SubstanceRow';
 import { SubstanceSearchPage } from '../../components/substance/SubstanceSearchPage';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { CustomSubstance } from '../../domain/schemas/customSubstance';
-import { listCatalogItems, searchItems, type SubstanceMatch } from '../../domain/substances/search';
+import {
+  listCatalogItems,
+  searchSubstanceItems,
+  type SubstanceMatch,
+} from '../../domain/substances/search';
 import { getSubstanceKey, type Substance } from '../../domain/substances/substance';
 import type { SubstanceMerge } from '../../domain/substances/substanceUsage';
 import { useStoreState } from '../../state/StoreContext';
@@ -25,7 +29,7 @@ function searchTargets(
   const otherItems = listCatalogItems(journal.catalog).filter(
     ({ substanceKey }) => substanceKey !== sourceKey,
   );
-  return searchItems(journal, otherItems, query);
+  return searchSubstanceItems(journal, otherItems, query);
 }
 
 export function MergeSheet({ source, onMerged }: MergeSheetProps): ReactNode {

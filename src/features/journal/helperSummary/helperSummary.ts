@@ -8,7 +8,6 @@ import { isSerious } from '../../../domain/combinations/interactions';
 import {
   DAILY_DOSE_DURATION_MS,
   isDailyDose,
-  isMedication,
   isRegularMedicineDose,
   REGULAR_INTERVAL_MS,
 } from '../../../domain/combinations/regularUse';
@@ -20,7 +19,7 @@ import {
 } from '../../../domain/journal/groupBySubstance';
 import type { JournalSnapshot } from '../../../domain/journal/snapshot';
 import { listIngestionsBetween } from '../../../domain/journal/sortedRecords';
-import { getUsageType } from '../../../domain/substances/usageType';
+import { getUsageType, isMedication } from '../../../domain/substances/usageType';
 import { DAY_MS } from '../../../domain/time/durations';
 import { getRunningEndMs, listOverlapCandidates } from '../../../domain/timeline/running';
 import { groupBy } from '../../../lib/arrays/groupBy';

@@ -16,9 +16,8 @@ import { Card, CardList } from '../../../ui/Card';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { FormTextField } from '../../../ui/fields/FormTextField';
-import { DateField } from './DateField';
+import { EntryHeader } from './EntryHeader';
 import { ScaleField } from './ScaleField';
-import { SelectedMood } from './SelectedMood';
 import { TagsField } from './TagsField';
 import { useMoodForm, type MoodFormControl } from './useMoodForm';
 import { useSaveMood } from './useSaveMood';
@@ -89,9 +88,7 @@ export function MoodEntryScreen({ navigation, route }: StackScreenProps<'MoodEnt
   return (
     <FormScreen submission={submission} saveLabel="Save">
       {isNew ? <ReplacedEntryNotice draft={draft} /> : <EditedEntryNotice entryId={draft.id} />}
-      <SelectedMood control={control}>
-        <DateField control={control} onChange={changeDate} />
-      </SelectedMood>
+      <EntryHeader control={control} onChangeDate={changeDate} />
       <MoodField control={control} />
       <CardList>
         <ScaleField control={control} scale="sleep" />

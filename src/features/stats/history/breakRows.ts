@@ -1,9 +1,9 @@
-import { isMedication } from '../../../domain/combinations/regularUse';
 import { listCurrentGoals } from '../../../domain/goals/goals';
 import type { JournalHistory } from '../../../domain/journal/history';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import { getBreakSummary } from '../../../domain/streak/breaks';
 import { MIN_STREAK_DAY_COUNT } from '../../../domain/streak/streak';
+import { isMedication } from '../../../domain/substances/usageType';
 import { formatDateRange } from '../../../locale/dateLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { describeStreakStart } from '../../../locale/streakLabels';

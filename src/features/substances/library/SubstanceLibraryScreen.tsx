@@ -3,7 +3,7 @@ import { useCallback, useLayoutEffect, useMemo, useState, type ReactNode } from 
 import { SUGGESTIONS_TITLE } from '../../../components/substance/matchLabels';
 import {
   listCatalogItems,
-  searchItems,
+  searchSubstanceItems,
   type SubstanceMatch,
 } from '../../../domain/substances/search';
 import { foldText } from '../../../lib/text/foldText';
@@ -29,7 +29,8 @@ export function SubstanceLibraryScreen({
   const [query, setQuery] = useState('');
   const isSearching = foldText(query) !== '';
   const matches = useMemo(
-    () => (isSearching ? searchItems(journal, listCatalogItems(journal.catalog), query) : []),
+    () =>
+      isSearching ? searchSubstanceItems(journal, listCatalogItems(journal.catalog), query) : [],
     [journal, query, isSearching],
   );
 

@@ -1,4 +1,3 @@
-import { isMedication } from '../../../domain/combinations/regularUse';
 import { sumDoses, type DoseTotal } from '../../../domain/dose/doseTotal';
 import {
   groupBySubstance,
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/statistics/substanceStatistics';
 import { listKnownRanges } from '../../../domain/streak/knownDays';
 import { createStreakPredicate } from '../../../domain/streak/soberStreak';
+import { isMedication } from '../../../domain/substances/usageType';
 import { clipRanges, subtractRanges, type DateRange } from '../../../domain/time/dateRange';
 import { sortByName } from '../../../lib/text/sortByName';
 import { canShowSingleDays, selectPrintedInterval, type SummaryScope } from './scope';
