@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAsyncAction } from './actions/useAsyncAction';
 import { HOURS_PER_DAY } from '../domain/time/durations';
 import type { Formatter } from '../locale/formatter';
 import { updateSettings } from '../state/settingsActions';
@@ -16,6 +15,7 @@ import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/theme/tokens';
 import { useFontScale } from '../ui/useFontScale';
+import { useAsyncAction } from './actions/useAsyncAction';
 
 export const DAY_START_TITLE = 'My day starts at';
 const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);

@@ -107,7 +107,7 @@ testScreen('ingestion-overfull', async (app) => {
     ingestions: [{ substance, route: 'intramuscular', dose: 15318.625, customUnit }],
   });
   await openRepeat(app, { customSubstances: [substance], experiences: [experience] });
-  await app.pressButton(/^12.25 heaped/);
+  await app.pressButton(/^12.25 ×/);
   return app.getControl('textbox', 'Dose');
 });
 
