@@ -65,8 +65,10 @@ test('a drink is logged by its glass and counted in standard drinks', async () =
   await tapText('Log a single dose');
   await tapText('Alcohol');
   await tapText('Beer');
-  await tapText('Start experience');
-  await expect(await findByText('1 US standard drink')).toBeVisible();
+  await tapText('Save as new experience');
+  await findByText('Undo');
+  await openTab('Stats');
+  await expect(await findByText('1 drink on 1 day')).toExist();
 });
 
 test('a weekly limit is shown on Journal', async () => {
@@ -135,6 +137,6 @@ test('a summary is made as a PDF', async () => {
   await launchScenario('runningCombination');
   await openTab('Stats');
   await tapLabel('Summary as a PDF');
-  await tapText('Save PDF');
+  await tapText('Save unencrypted PDF');
   await expect(await findByText('Summary saved')).toBeVisible();
 });

@@ -166,7 +166,7 @@ test('the spelling of a name for the PDF can be submitted', async () => {
   await launchScenario('unprintableName');
   await openTab('Stats');
   await tapLabel('Summary as a PDF');
-  await tapText('Save PDF');
+  await tapText('Save unencrypted PDF');
   await typeAndSubmit('葛根湯', 'Kakkonto', 'Save with these changes');
   await expect(await findByText('Summary saved')).toBeVisible();
 });
