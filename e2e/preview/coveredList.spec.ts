@@ -11,5 +11,6 @@ test('a list under another screen still renders only the rows near its viewport'
   await app.openJournal({ experiences });
   await app.pressButton('New experience');
   await app.pressButton('Add ingestion');
+  await app.getControl('textbox', 'Search substances').hover();
   expect(await app.page.getByLabel(/^Concert, /).count()).toBeLessThan(30);
 });
