@@ -4,19 +4,27 @@ import { Card } from './Card';
 import { IconTile } from './graphics/IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import type { Tone } from './theme/tones';
 
 interface SummaryCardProps extends PropsWithChildren {
   icon: LucideIcon;
+  tone?: Tone;
   title: string;
   subtitle: string;
 }
 
-/** Names the subject of a screen. `children` are shown below the title row. */
-export function SummaryCard({ icon, title, subtitle, children }: SummaryCardProps): ReactNode {
+/** A card that opens with an icon, a title and a subtitle. `children` are shown below the title row. */
+export function SummaryCard({
+  icon,
+  tone,
+  title,
+  subtitle,
+  children,
+}: SummaryCardProps): ReactNode {
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} size={46} />
+        <IconTile icon={icon} tone={tone} size={46} />
         <Column isFlexible gap="xxs">
           <Text role="heading" weight="semibold">
             {title}

@@ -56,7 +56,7 @@ export function DurationField({
             </Column>
           ))}
         </Row>
-        {errorMessage !== undefined && <FieldError message={errorMessage} />}
+        <FieldError message={errorMessage} />
       </Card>
       <Footnote>How long a dose acts, not the time between doses.</Footnote>
     </Section>

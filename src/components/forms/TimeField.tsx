@@ -114,7 +114,7 @@ function TimePickers({ value, onChange, doseTimes, errorMessage }: TimeFieldProp
           {describeTimePosition(time, doseTimes[0], nowMs, formatter)}
         </Text>
       )}
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      <FieldError message={errorMessage} />
       <SegmentedControl
         accessibilityLabel="Time shortcuts"
         options={listShortcuts(isNarrowWindow)}

@@ -34,13 +34,13 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
   const formatter = useFormatter();
   const { today } = useJournalHistory();
   const color = useSubstanceColors()(goal.substanceKey);
-  const { value, unit, suffix, status, previous, omission } = useGoalText(goal);
+  const { value, unit, suffix, status, previous, unmeasuredText } = useGoalText(goal);
   const isLimit = goal.kind === 'limit';
   const sentences = [
-    omission,
     status,
     previous,
     nextGoal && describeUpcomingStop(nextGoal, today, formatter),
+    unmeasuredText,
   ];
   return (
     <View style={[styles.card, { backgroundColor: applyOpacity(color, 0.12) }]}>
@@ -57,9 +57,7 @@ function ProgressCard({ goal, nextGoal, onEdit }: ProgressCardProps): ReactNode 
         <TextButton label="Edit goal" isSmall onPress={onEdit} />
       </Row>
       <Row gap="sm" justify="space-between" canWrap>
-        <View style={styles.headline}>
-          <Headline value={value} unit={isLimit ? unit : `${unit} ${suffix}`} />
-        </View>
+        <Headline value={value} unit={isLimit ? unit : `${unit} ${suffix}`} />
         {isLimit && <LimitWeek goal={goal} color={color} />}
       </Row>
       <Row canWrap style={styles.sentences}>
@@ -137,6 +135,6 @@ const styles = StyleSheet.create({
   // The touch target of the button is larger than its text.
   titleRow: { marginBottom: -SPACING.sm, marginRight: -SPACING.md, zIndex: 1 },
   title: { paddingVertical: SPACING.md },
-  headline: { flexShrink: 1 },
+
   sentences: { columnGap: SPACING.xs },
 });

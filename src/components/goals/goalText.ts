@@ -19,7 +19,7 @@ export interface GoalText extends Quantity {
   status: string;
   previous: string | null;
   /** Names the doses that the limit's measure cannot express. */
-  omission?: string;
+  unmeasuredText?: string;
 }
 
 const PERIOD_LABELS = {
@@ -80,7 +80,7 @@ function getLimitText(
     suffix: currentUse.coverage === 'all' ? labels.current : `logged ${labels.current}`,
     status: describeLimit(),
     previous: `${labels.previous}: ${describePreviousUse()}`,
-    omission:
+    unmeasuredText:
       currentUse.unmeasuredCount === 0
         ? undefined
         : `${formatter.formatCount(currentUse.unmeasuredCount, 'dose')} of unknown size or in another unit`,

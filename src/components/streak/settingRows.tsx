@@ -8,16 +8,15 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import type { StoreState } from '../../state/storeState';
 import { clearSoberSince } from '../../state/streakActions';
-import { Card } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
 import { ErrorNotice } from '../../ui/feedback/Notice';
-import { IconTile } from '../../ui/graphics/IconTile';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/lists/ListRow';
+import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { FittedSheetPage } from '../../ui/sheet/SheetPage';
-import { Text } from '../../ui/Text';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { useAsyncAction } from '../actions/useAsyncAction';
 import { useUndoToast } from '../actions/useUndoToast';
 import { usePickSoberSince } from './usePickSoberSince';
@@ -42,22 +41,18 @@ function SoberSinceSheet(): ReactNode {
   return (
     <Sheet>
       <FittedSheetPage title="Sober since">
-        <Card>
-          <Row gap="md">
-            <IconTile icon={CalendarCheck} />
-            <Text variant="heading">
-              {soberSince === null
-                ? 'No date set'
-                : formatter.formatDate(soberSince, 'monthDayYear')}
-            </Text>
-          </Row>
-          <Text variant="subhead" color="secondaryText">
-            Your streak counts from this date or your latest logged use, whichever is later. The
-            time between your last logged use and this date isn’t counted as sober.
-          </Text>
-        </Card>
+        <SummaryCard
+          icon={CalendarCheck}
+          title={
+            soberSince === null ? 'No date set' : formatter.formatDate(soberSince, 'monthDayYear')
+          }
+          subtitle="Your streak counts from this date or your last logged use, whichever is later."
+        />
+        <Footnote>
+          The time between your last logged use and this date isn’t counted as sober.
+        </Footnote>
         {errorMessage !== null && <ErrorNotice message={errorMessage} />}
-        <Column gap="xs">
+        <Column gap="sm">
           <Button label={soberSince === null ? 'Set date' : 'Change date'} onPress={pickDate} />
           {soberSince !== null && (
             <Button

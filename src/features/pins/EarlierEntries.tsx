@@ -1,55 +1,46 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
-import { SubstanceDot } from '../../components/substance/SubstanceDot';
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { DoseListRow } from '../../components/experience/DoseListRow';
 import { includesEntry } from '../../domain/pins/pins';
 import type { PinnedDose } from '../../domain/schemas/pin';
 import { toSubstanceKey } from '../../domain/schemas/substanceRef';
 import { getNameAfterSave } from '../../domain/substances/brandNames';
 import { capitalizeText } from '../../lib/text/transformText';
 import { formatPinnedDose } from '../../locale/pinLabels';
-import { useFormatter, useStoreState } from '../../state/StoreContext';
+import { useStoreState } from '../../state/StoreContext';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { CardList } from '../../ui/Card';
-import { Touchable } from '../../ui/controls/Touchable';
-import { Icon } from '../../ui/graphics/Icon';
-import { RowContent } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
 import { listEarlierDoses } from './earlierDoses';
 
-interface DoseRowProps extends PropsWithChildren {
+interface PinnedDoseRowProps extends Pick<
+  ComponentProps<typeof DoseListRow>,
+  'action' | 'onPress' | 'children'
+> {
   dose: PinnedDose;
-  /** The verb that starts the accessible name. */
-  actionLabel: string;
-  onPress: () => void;
 }
 
-export function DoseRow({ dose, actionLabel, onPress, children }: DoseRowProps): ReactNode {
-  const formatter = useFormatter();
+export function PinnedDoseRow({ dose, ...props }: PinnedDoseRowProps): ReactNode {
   const name = useStoreState(({ journal }) => getNameAfterSave(journal, dose));
-  const doseText = useStoreState(({ journal }) => formatPinnedDose(journal, dose, formatter));
-  const description = `${doseText} · ${capitalizeText(dose.route)}`;
+  const doseText = useStoreState(({ journal, formatter }) =>
+    formatPinnedDose(journal, dose, formatter),
+  );
   return (
-    <Touchable aria-label={`${actionLabel} ${name}, ${description}`} onPress={onPress}>
-      <RowContent
-        leading={<SubstanceDot substanceKey={toSubstanceKey(dose.substanceRef)} />}
-        label={name}
-        description={description}
-      >
-        {children}
-      </RowContent>
-    </Touchable>
+    <DoseListRow
+      {...props}
+      substanceKey={toSubstanceKey(dose.substanceRef)}
+      name={name}
+      details={[`${doseText} · ${capitalizeText(dose.route)}`]}
+    />
   );
 }
 
-interface EarlierEntriesProps extends Pick<DoseRowProps, 'actionLabel'> {
-  icon: LucideIcon;
+interface EarlierEntriesProps extends Pick<PinnedDoseRowProps, 'action'> {
   excludedDoses: readonly PinnedDose[];
   onSelect: (dose: PinnedDose) => void;
 }
 
 export function EarlierEntries({
-  icon,
-  actionLabel,
+  action,
   excludedDoses,
   onSelect,
 }: EarlierEntriesProps): ReactNode {
@@ -61,14 +52,12 @@ export function EarlierEntries({
       <Section title="You logged before">
         <CardList>
           {doses.map((dose) => (
-            <DoseRow
+            <PinnedDoseRow
               key={dose.id}
               dose={dose}
-              actionLabel={actionLabel}
+              action={action}
               onPress={() => onSelect(dose)}
-            >
-              <Icon icon={icon} />
-            </DoseRow>
+            />
           ))}
         </CardList>
       </Section>

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Pencil from 'lucide-react-native/icons/pencil';
+import { Trash } from 'lucide-react-native';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../components/actions/useAsyncAction';
@@ -20,12 +19,10 @@ import { Button } from '../../ui/controls/Button';
 import { TrailingIconButton } from '../../ui/controls/TrailingIconButton';
 import { FieldError } from '../../ui/fields/FieldError';
 import { FormTextField } from '../../ui/fields/FormTextField';
-import { Icon } from '../../ui/graphics/Icon';
-import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
 import { useCurrentSheet } from '../../ui/sheet/sheetContexts';
-import { DoseRow, EarlierEntries } from './EarlierEntries';
+import { EarlierEntries, PinnedDoseRow } from './EarlierEntries';
 
 function RemovePinButton({ pinId }: { pinId: string }): ReactNode {
   const store = useStore();
@@ -82,19 +79,14 @@ export function PinSheet({ pin, openIngestionSheet }: PinSheetProps): ReactNode 
       <Section title="One tap logs">
         <CardList>
           {doses.map((dose, index) => (
-            <Row key={index} gap="sm">
-              <Column isFlexible>
-                <DoseRow dose={dose} actionLabel="Edit" onPress={() => editDose(dose)}>
-                  <Icon icon={Pencil} />
-                </DoseRow>
-              </Column>
+            <PinnedDoseRow key={index} dose={dose} onPress={() => editDose(dose)}>
               <TrailingIconButton
-                icon={X}
+                icon={Trash}
                 label={`Remove ${getSubstanceName(catalog, dose)}`}
                 color="secondaryText"
                 onPress={() => field.onChange(doses.filter((item) => item !== dose))}
               />
-            </Row>
+            </PinnedDoseRow>
           ))}
           <ListRow
             icon={Search}
@@ -102,12 +94,14 @@ export function PinSheet({ pin, openIngestionSheet }: PinSheetProps): ReactNode 
             onPress={() => openIngestionSheet({ mode: 'pin', onSubmit: addDose })}
           />
         </CardList>
-        {fieldState.error?.message !== undefined && (
-          <FieldError message={fieldState.error.message} />
-        )}
+        <FieldError message={fieldState.error?.message} />
       </Section>
       {pin !== undefined && <RemovePinButton pinId={pin.id} />}
-      <EarlierEntries icon={Plus} actionLabel="Add" excludedDoses={doses} onSelect={addDose} />
+      <EarlierEntries
+        action={{ label: 'Add', icon: Plus }}
+        excludedDoses={doses}
+        onSelect={addDose}
+      />
     </FormSheet>
   );
 }

@@ -1,12 +1,11 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Pencil from 'lucide-react-native/icons/pencil';
 import PinIcon from 'lucide-react-native/icons/pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { useUndoToast } from '../../components/actions/useUndoToast';
-import { SubstanceDot } from '../../components/substance/SubstanceDot';
+import { DoseListRow } from '../../components/experience/DoseListRow';
 import { getPinName, getPinSubstanceKey, sortPins } from '../../domain/pins/pins';
 import type { Pin, PinnedDose } from '../../domain/schemas/pin';
 import { describePin } from '../../locale/pinLabels';
@@ -16,11 +15,8 @@ import { useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
 import { IconButton } from '../../ui/controls/IconButton';
-import { Touchable } from '../../ui/controls/Touchable';
 import { TrailingIconButton } from '../../ui/controls/TrailingIconButton';
-import { Icon } from '../../ui/graphics/Icon';
 import { IconTile } from '../../ui/graphics/IconTile';
-import { Column, Row } from '../../ui/layout';
 import { RowContent } from '../../ui/lists/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Footnote, Section } from '../../ui/Section';
@@ -39,37 +35,29 @@ function PinRow({ pin, isFirst, isLast, onEdit }: PinRowProps): ReactNode {
   const store = useStore();
   const name = useStoreState(({ journal }) => getPinName(pin, journal.catalog));
   const doseText = useStoreState(({ journal, formatter }) => describePin(journal, pin, formatter));
-  const [moveBy] = useAsyncAction((offset: -1 | 1) => movePin(store, pin.id, offset));
+  const [moveRow] = useAsyncAction((offset: -1 | 1) => movePin(store, pin.id, offset));
   return (
-    <Row gap="sm">
-      <Column isFlexible>
-        <Touchable aria-label={`Edit ${name}, ${doseText}`} onPress={onEdit}>
-          <RowContent
-            leading={<SubstanceDot substanceKey={getPinSubstanceKey(pin)} />}
-            label={name}
-            description={doseText}
-          >
-            <Icon icon={Pencil} />
-          </RowContent>
-        </Touchable>
-      </Column>
-      <Row>
-        <IconButton
-          icon={ArrowUp}
-          label={`Move ${name} up`}
-          color="secondaryText"
-          isDisabled={isFirst}
-          onPress={() => moveBy(-1)}
-        />
-        <TrailingIconButton
-          icon={ArrowDown}
-          label={`Move ${name} down`}
-          color="secondaryText"
-          isDisabled={isLast}
-          onPress={() => moveBy(1)}
-        />
-      </Row>
-    </Row>
+    <DoseListRow
+      substanceKey={getPinSubstanceKey(pin)}
+      name={name}
+      details={[doseText]}
+      onPress={onEdit}
+    >
+      <IconButton
+        icon={ArrowUp}
+        label={`Move ${name} up`}
+        color="secondaryText"
+        isDisabled={isFirst}
+        onPress={() => moveRow(-1)}
+      />
+      <TrailingIconButton
+        icon={ArrowDown}
+        label={`Move ${name} down`}
+        color="secondaryText"
+        isDisabled={isLast}
+        onPress={() => moveRow(1)}
+      />
+    </DoseListRow>
   );
 }
 
@@ -113,8 +101,7 @@ export function PinnedEntriesScreen(): ReactNode {
         </Section>
       )}
       <EarlierEntries
-        icon={PinIcon}
-        actionLabel="Pin"
+        action={{ label: 'Pin', icon: PinIcon }}
         excludedDoses={pins.flatMap(({ doses }) => doses)}
         onSelect={pinEarlierDose}
       />

@@ -2,13 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from '../graphics/Icon';
-import { Text } from '../Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../Text';
 import { useTheme } from '../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING, type ColorName } from '../theme/tokens';
 import { Touchable } from './Touchable';
 
 const PROMINENT_HEIGHT = 52;
-const PILL_TEXT_PROPS = { variant: 'subhead', maxFontSizeMultiplier: 1.4 } as const;
+const PILL_TEXT_PROPS = {
+  variant: 'subhead',
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+} as const;
 
 const VARIANTS = {
   primary: { foreground: 'onAccent', background: 'accent', minHeight: PROMINENT_HEIGHT },

@@ -6,10 +6,13 @@ import { Row } from '../layout';
 import { Text } from '../Text';
 import { useErrorViewRef } from './formScroll';
 
-/** A validation message beside its field. */
-export function FieldError({ message }: { message: string }): ReactNode {
+/** A validation message beside its field. Renders nothing without one. */
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const errorViewRef = useErrorViewRef();
-  useAnnouncement(message);
+  useAnnouncement(message ?? null);
+  if (message === undefined) {
+    return null;
+  }
   return (
     <Row gap="sm">
       <Icon icon={CircleAlert} color="danger" size={18} />

@@ -36,7 +36,7 @@ export function TextField({
         style={[styles.input, multiline && styles.multiline, { backgroundColor, borderColor }]}
         {...props}
       />
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      <FieldError message={errorMessage} />
       {errorMessage === undefined && hint !== undefined && <Footnote>{hint}</Footnote>}
     </Section>
   );

@@ -156,7 +156,7 @@ export function DoseField({ formState, onChangeUnit }: DoseFieldProps): ReactNod
           </Row>
         )}
       </Column>
-      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+      <FieldError message={errorMessage} />
       {errorMessage === undefined && equivalentText !== null && (
         <Text variant="footnote" color="secondaryText">
           {equivalentText}

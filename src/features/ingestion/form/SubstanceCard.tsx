@@ -107,7 +107,7 @@ export function SubstanceCard({
             ) : (
               <ChipScrollView>{referenceRoutes.map(renderRouteChip)}</ChipScrollView>
             )}
-            {error?.message !== undefined && <FieldError message={error.message} />}
+            <FieldError message={error?.message} />
           </Column>
         )}
       </Column>

@@ -1,11 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import type { MatchDetails } from '../../../domain/substances/search';
-import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { IconTile } from '../../../ui/graphics/IconTile';
-import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/Text';
+import { SummaryCard } from '../../../ui/SummaryCard';
 
 const LABEL = 'Not in reference — add as custom';
 
@@ -23,19 +20,13 @@ export function AddAsCustom({ query, bestMatch, onPress }: AddAsCustomProps): Re
     return <Button variant="text" label={label} onPress={onPress} />;
   }
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={Search} tone="neutral" />
-        <Column isFlexible>
-          <Text role="heading" weight="semibold">
-            No match
-          </Text>
-          <Text variant="footnote" color="secondaryText">
-            Check the spelling, or add it yourself.
-          </Text>
-        </Column>
-      </Row>
+    <SummaryCard
+      icon={Search}
+      tone="neutral"
+      title="No match"
+      subtitle="Check the spelling, or add it yourself."
+    >
       <Button variant="secondary" label={LABEL} onPress={onPress} />
-    </Card>
+    </SummaryCard>
   );
 }

@@ -27,7 +27,7 @@ test('a group of equal doses expands into doses that can be edited', async () =>
 
 test('an ingestion that is added to a past log gets its date', async () => {
   const services = await openLog(['08:00']);
-  await pressButton('Add ingestion');
+  await pressButton('Add dose');
   await enterText('Search substances', 'Sertraline');
   await pressButton(/^Sertraline/);
   await pressButton('Add to daily log');

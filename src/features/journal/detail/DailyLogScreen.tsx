@@ -16,13 +16,13 @@ import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
-import { Text } from '../../../ui/Text';
 import { MoveSheet } from '../organize/MoveSheet';
 import { DetailList } from './DetailList';
 import { listDetailRows } from './detailRows';
 import { DoseRow } from './DoseRow';
+import { DetailHeading } from './headings';
 import { SubstanceTotals } from './SubstanceTotals';
 import { useCloseWhenDeleted } from './useCloseScreen';
 
@@ -40,7 +40,7 @@ function DailyLogActions({ firstIngestion: { date }, ingestions }: ChartSource):
         variant="secondary"
         isFlexible
         icon={Plus}
-        label="Add ingestion"
+        label="Add dose"
         onPress={() => openIngestionSheet({ mode: 'log', entryTarget: { kind: 'dailyLog' }, date })}
       />
       <Button
@@ -78,14 +78,10 @@ function DailyLog({ firstIngestion, ingestions }: ChartSource): ReactNode {
       renderRow={(row) => row.kind === 'doses' && <DoseRow ingestions={row.ingestions} />}
       header={
         <>
-          <Column gap="xxs">
-            <Text role="heading" variant="title">
-              {DAILY_LOG_TITLE}
-            </Text>
-            <Text variant="subhead" color="secondaryText">
-              {formatLongDate(firstIngestion.date, today, formatter)}
-            </Text>
-          </Column>
+          <DetailHeading
+            title={DAILY_LOG_TITLE}
+            subtitle={formatLongDate(firstIngestion.date, today, formatter)}
+          />
           <OpenNotices report={noticeReport} />
           <TimelineChart source={{ firstIngestion, ingestions }} model={chartModel} />
           <DailyLogActions firstIngestion={firstIngestion} ingestions={ingestions} />

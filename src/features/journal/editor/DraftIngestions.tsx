@@ -1,23 +1,29 @@
+import { Trash } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { DoseListRow } from '../../../components/experience/DoseListRow';
 import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { saveDraftIngestion } from '../../../domain/journal/experienceDraft';
 import type { FormSave } from '../../../domain/journal/formSave';
 import type { ExperienceDraft } from '../../../domain/schemas/drafts';
 import type { Ingestion } from '../../../domain/schemas/ingestion';
+import { getNameAfterSave } from '../../../domain/substances/brandNames';
+import { capitalizeText } from '../../../lib/text/transformText';
+import { formatDose } from '../../../locale/doseLabels';
+import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import { isEditorSheetDraft } from '../../../state/draftActions';
-import { useStore } from '../../../state/StoreContext';
+import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
+import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
 import { showToast } from '../../../ui/feedback/toast';
 import { FieldError } from '../../../ui/fields/FieldError';
 import { IconTile } from '../../../ui/graphics/IconTile';
 import { RowContent } from '../../../ui/lists/ListRow';
 import { Section } from '../../../ui/Section';
-import { DraftIngestionRow } from './DraftIngestionRow';
 import type { ExperienceForm } from './useExperienceForm';
 
 /** The rows are not virtualized, and an imported experience can have thousands. */
@@ -37,6 +43,9 @@ export function DraftIngestions({
   onRemoveLast,
 }: DraftIngestionsProps): ReactNode {
   const store = useStore();
+  const formatter = useFormatter();
+  const journal = useStoreState((state) => state.journal);
+  const today = useStoreState((state) => state.today);
   const openIngestionSheet = useOpenIngestionSheet();
   const { fieldState } = useController({ control: form.control, name: 'ingestions' });
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -94,6 +103,27 @@ export function DraftIngestions({
     showToast('Ingestion removed', { label: 'Undo', onPress: () => restoreIngestion(ingestionId) });
   }
 
+  function renderRow({ record, substanceKey }: DatedIngestion): ReactNode {
+    const name = getNameAfterSave(journal, record);
+    const timeText = formatEntryDateTime(record.time, today, formatter);
+    return (
+      <DoseListRow
+        key={record.id}
+        substanceKey={substanceKey}
+        name={name}
+        details={[`${formatDose(record, formatter)} · ${capitalizeText(record.route)}`, timeText]}
+        onPress={() => openSheet(record.id)}
+      >
+        <TrailingIconButton
+          icon={Trash}
+          label={`Remove ${name}, ${timeText}`}
+          color="secondaryText"
+          onPress={() => removeIngestion(record.id)}
+        />
+      </DoseListRow>
+    );
+  }
+
   return (
     <Section title="Ingestions">
       <CardList>
@@ -111,17 +141,10 @@ export function DraftIngestions({
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
           />
         )}
-        {ingestions.slice(-visibleCount).map((ingestion) => (
-          <DraftIngestionRow
-            key={ingestion.record.id}
-            ingestion={ingestion}
-            onEdit={() => openSheet(ingestion.record.id)}
-            onRemove={() => removeIngestion(ingestion.record.id)}
-          />
-        ))}
+        {ingestions.slice(-visibleCount).map(renderRow)}
       </CardList>
       <Button label="Add ingestion" icon={Plus} variant="secondary" onPress={openSheet} />
-      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+      <FieldError message={fieldState.error?.message} />
     </Section>
   );
 }

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RATINGS, type Rating } from '../../../domain/schemas/experience';
 import { CardList } from '../../../ui/Card';
+import { TextButton } from '../../../ui/controls/TextButton';
 import { Touchable } from '../../../ui/controls/Touchable';
 import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { Pulse } from '../../../ui/motion/Pulse';
 import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/tokens';
 
 interface RatingInputProps {
@@ -31,7 +31,7 @@ export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
                   aria-label={`${value} of 5`}
                   aria-checked={value === rating}
                   onPress={() => onChange(value)}
-                  style={styles.control}
+                  style={styles.star}
                 >
                   <Pulse trigger={isFilled}>
                     <Icon
@@ -46,15 +46,12 @@ export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
             })}
           </Row>
           {rating !== null && (
-            <Touchable
-              aria-label="Clear rating"
+            <TextButton
+              isSmall
+              label="Clear"
+              accessibilityLabel="Clear rating"
               onPress={() => onChange(null)}
-              style={styles.control}
-            >
-              <Text variant="subhead" weight="semibold" color="accent">
-                Clear
-              </Text>
-            </Touchable>
+            />
           )}
         </Row>
       </CardList>
@@ -63,8 +60,8 @@ export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { marginLeft: -SPACING.sm, paddingVertical: SPACING.xs },
-  control: {
+  row: { marginHorizontal: -SPACING.sm, paddingVertical: SPACING.xs },
+  star: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

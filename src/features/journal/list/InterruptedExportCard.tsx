@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { dismissInterruptedExport } from '../../../state/exportActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
-import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { IconTile } from '../../../ui/graphics/IconTile';
-import { Column, Row } from '../../../ui/layout';
+import { SummaryCard } from '../../../ui/SummaryCard';
 import { Text } from '../../../ui/Text';
 
 export function InterruptedExportCard(): ReactNode {
@@ -17,20 +15,11 @@ export function InterruptedExportCard(): ReactNode {
     return null;
   }
   return (
-    <Card>
-      <Row gap="md" accessible>
-        <IconTile icon={FileX} tone="warning" />
-        <Column isFlexible>
-          <Text weight="semibold">Saving didn’t finish</Text>
-          <Text variant="footnote" color="secondaryText">
-            {fileName}
-          </Text>
-        </Column>
-      </Row>
+    <SummaryCard icon={FileX} tone="warning" title="Saving didn’t finish" subtitle={fileName}>
       <Text variant="subhead">
         The app closed while saving this file, so it may be empty or missing. Please save it again.
       </Text>
       <Button label="OK" variant="secondary" onPress={dismissCard} />
-    </Card>
+    </SummaryCard>
   );
 }

@@ -7,8 +7,10 @@ import { listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import { createDeletedError } from '../../../domain/journal/formSave';
 import { findExperience } from '../../../domain/journal/snapshot';
 import type { Draft, IngestionDraft } from '../../../domain/schemas/drafts';
+import { MAX_TITLE_LENGTH } from '../../../domain/schemas/experience';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { toStoredTime } from '../../../domain/time/timeSelection';
+import { truncateText } from '../../../lib/text/transformText';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
 import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
@@ -17,12 +19,10 @@ import { deleteDraft, isEditorSheetDraft } from '../../../state/draftActions';
 import { requireExperience } from '../../../state/experienceActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import type { StoreState } from '../../../state/storeState';
-import { Card } from '../../../ui/Card';
 import { Button } from '../../../ui/controls/Button';
-import { IconTile } from '../../../ui/graphics/IconTile';
-import { Column, Row } from '../../../ui/layout';
+import { Row } from '../../../ui/layout';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
-import { Text } from '../../../ui/Text';
+import { SummaryCard } from '../../../ui/SummaryCard';
 import { TimedNoteSheet } from '../timedNote/TimedNoteSheet';
 
 const DRAFT_TITLES: Record<Draft['kind'], string> = {
@@ -109,16 +109,12 @@ function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
   }, DELETE_FAILURE_MESSAGE);
 
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile icon={FilePenLine} tone="warning" />
-        <Column isFlexible>
-          <Text weight="semibold">{DRAFT_TITLES[draft.kind]}</Text>
-          <Text variant="footnote" color="secondaryText" numberOfLines={2}>
-            {description}
-          </Text>
-        </Column>
-      </Row>
+    <SummaryCard
+      icon={FilePenLine}
+      tone="warning"
+      title={DRAFT_TITLES[draft.kind]}
+      subtitle={truncateText(description, MAX_TITLE_LENGTH)}
+    >
       <Row gap="sm" canWrap>
         <Button label="Discard draft" variant="neutralText" isFlexible onPress={discardDraft} />
         <Button
@@ -128,7 +124,7 @@ function RecoveredDraftCard({ draft }: { draft: Draft }): ReactNode {
           onPress={() => openDraft(draft)}
         />
       </Row>
-    </Card>
+    </SummaryCard>
   );
 }
 

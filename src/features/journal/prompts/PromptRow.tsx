@@ -102,5 +102,5 @@ export function PromptRow(): ReactNode {
 
 const styles = StyleSheet.create({
   // Aligns the icon, not its touch target, with the padding of the card.
-  dismissButton: { alignSelf: 'flex-start', margin: -SPACING.md },
+  dismissButton: { margin: -SPACING.md },
 });

@@ -153,9 +153,7 @@ export function PinConfirmationSheet({ pin }: { pin: Pin }): ReactNode {
         />
       </CardList>
       {(isSet || report.openNotices.length > 0) && <CollapsedNotices report={report} />}
-      {selectionState.error?.message !== undefined && (
-        <FieldError message={selectionState.error.message} />
-      )}
+      <FieldError message={selectionState.error?.message} />
     </>
   );
   const saveButton = (

@@ -22,6 +22,19 @@ function describeStart(
     : formatEntryTime(time, formatter);
 }
 
+export function DetailHeading({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
+  return (
+    <Column gap="xxs">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text variant="subhead" color="secondaryText">
+        {subtitle}
+      </Text>
+    </Column>
+  );
+}
+
 export function ExperienceHeading({ experience }: { experience: DatedExperience }): ReactNode {
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
@@ -29,13 +42,9 @@ export function ExperienceHeading({ experience }: { experience: DatedExperience 
   const today = useStoreState((state) => state.today);
   const dateText = formatLongDate(experience.startDate, today, formatter);
   return (
-    <Column gap="xxs">
-      <Text role="heading" variant="title">
-        {getExperienceTitle(experience, catalog, formatter)}
-      </Text>
-      <Text variant="subhead" color="secondaryText">
-        {dateText} · {describeStart(experience, nowMs, formatter)}
-      </Text>
-    </Column>
+    <DetailHeading
+      title={getExperienceTitle(experience, catalog, formatter)}
+      subtitle={`${dateText} · ${describeStart(experience, nowMs, formatter)}`}
+    />
   );
 }
