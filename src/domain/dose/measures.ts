@@ -4,7 +4,7 @@ import type { Ingestion } from '../schemas/ingestion';
 import type { DrinkStandard, Measure } from '../schemas/measure';
 import type { CustomUnit } from '../schemas/substancePreference';
 import { toSubstanceKey } from '../schemas/substanceRef';
-import { getPreference } from '../substances/preferences';
+import { listCustomUnits } from '../substances/preferences';
 import { getUsageType } from '../substances/usageType';
 import { convertAmount, isMass } from './convertAmount';
 import { findCustomUnit, getCountedName, getCountKey } from './customUnits';
@@ -55,13 +55,12 @@ export function isMedication(
 }
 
 export function getCustomUnits(
-  [ingestion]: readonly Ingestion[],
+  [ingestion]: readonly Pick<Ingestion, 'substanceRef'>[],
   journal: DoseJournal,
 ): CustomUnit[] {
   return ingestion === undefined
     ? []
-    : getPreference(journal.substancePreferences, toSubstanceKey(ingestion.substanceRef))
-        .customUnits;
+    : listCustomUnits(journal, toSubstanceKey(ingestion.substanceRef));
 }
 
 /** Measures with the same key express the same doses, as do µg, mg and g of one basis. */

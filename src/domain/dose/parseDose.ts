@@ -1,4 +1,5 @@
-import type { ParseResult } from '../../lib/parseResult';
+import { z } from 'zod';
+import { unwrapParseResult, type ParseResult } from '../../lib/parseResult';
 import { doseSchema } from '../schemas/dose';
 
 const DECIMAL_PATTERN = /^-?(\d+([.,]\d*)?|[.,]\d+)$/;
@@ -19,6 +20,17 @@ export function parseDecimal(text: string, decimalSeparator: string): ParseResul
     };
   }
   return { value };
+}
+
+export function createDecimalSchema(
+  decimalSeparator: string,
+  emptyMessage = 'Enter a number',
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .transform((text, context) => unwrapParseResult(parseDecimal(text, decimalSeparator), context));
 }
 
 export function validateDose(value: number): ParseResult<number> {

@@ -3,12 +3,12 @@ import { resolveMeasure } from '../dose/measures';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Goal, LimitGoal } from '../schemas/goal';
 import type { SubstanceKey } from '../schemas/substanceRef';
-import { getPreference } from '../substances/preferences';
+import { listCustomUnits } from '../substances/preferences';
 import type { LocalDate } from '../time/localDate';
 
 /** Returns the goals of a substance by start date. A limit follows a rename of its unit. */
 export function listGoals(journal: JournalSnapshot, substanceKey: SubstanceKey): Goal[] {
-  const { customUnits } = getPreference(journal.substancePreferences, substanceKey);
+  const customUnits = listCustomUnits(journal, substanceKey);
   return journal.goals
     .filter((goal) => goal.substanceKey === substanceKey)
     .map((goal) =>

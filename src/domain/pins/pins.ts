@@ -1,13 +1,11 @@
 import { compareText } from '../../lib/text/compareText';
-import type { DoseJournal } from '../dose/measures';
+import { getCustomUnits, type DoseJournal } from '../dose/measures';
 import { applyUnitRename, isSameDose } from '../dose/sameDose';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Ingestion } from '../schemas/ingestion';
 import { pinnedDoseSchema, type Pin, type PinnedDose } from '../schemas/pin';
-import type { CustomUnit } from '../schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { getSubstanceName, type SubstanceCatalog } from '../substances/catalog';
-import { getPreference } from '../substances/preferences';
 
 export function sortPins(pins: readonly Pin[]): Pin[] {
   return [...pins].sort(
@@ -53,15 +51,11 @@ export function hasDoseOf({ doses }: Pin, substanceKey: SubstanceKey): boolean {
   return doses.some((dose) => isDoseOf(dose, substanceKey));
 }
 
-function listCustomUnits(journal: DoseJournal, { substanceRef }: PinnedDose): CustomUnit[] {
-  return getPreference(journal.substancePreferences, toSubstanceKey(substanceRef)).customUnits;
-}
-
 /** True for equal doses of one substance. */
 export function isSameEntry(journal: DoseJournal, first: PinnedDose, second: PinnedDose): boolean {
   return (
     isDoseOf(first, toSubstanceKey(second.substanceRef)) &&
-    isSameDose(first, second, listCustomUnits(journal, first))
+    isSameDose(first, second, getCustomUnits([first], journal))
   );
 }
 
@@ -83,7 +77,7 @@ export function hasOwnPin(journal: JournalSnapshot, dose: PinnedDose): boolean {
 /** Returns `dose` with the current names of its substance and its unit. Its amount stays. */
 export function resolveDose(journal: DoseJournal, dose: PinnedDose): PinnedDose {
   return {
-    ...applyUnitRename(dose, listCustomUnits(journal, dose)),
+    ...applyUnitRename(dose, getCustomUnits([dose], journal)),
     substanceName: getSubstanceName(journal.catalog, dose),
   };
 }

@@ -1,6 +1,8 @@
 import type { JournalChange } from '../journal/journal';
+import type { JournalSnapshot } from '../journal/snapshot';
 import {
   SUBSTANCE_COLORS,
+  type CustomUnit,
   type SubstanceColor,
   type SubstancePreference,
 } from '../schemas/substancePreference';
@@ -31,6 +33,13 @@ export function getPreference(
   return (
     preferences.find(({ id }) => id === substanceKey) ?? createPreference(preferences, substanceKey)
   );
+}
+
+export function listCustomUnits(
+  { substancePreferences }: Pick<JournalSnapshot, 'substancePreferences'>,
+  substanceKey: SubstanceKey,
+): CustomUnit[] {
+  return getPreference(substancePreferences, substanceKey).customUnits;
 }
 
 /** Adds a preference for each substance that `change` logs, pins or sets a goal for. */

@@ -12,6 +12,7 @@ import { SubstanceDot } from '../../components/substance/SubstanceDot';
 import { resolveSubstanceName } from '../../domain/journal/substanceIdentity';
 import { addDays } from '../../domain/time/localDate';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { addCountedUnit } from '../../state/customUnitActions';
 import { endGoal, saveGoal } from '../../state/goalActions';
 import { useStore, useStoreState } from '../../state/StoreContext';
@@ -35,12 +36,13 @@ const TYPE_OPTIONS = [
 ] as const;
 const MAX_DAYS_UNTIL_STOP = 365;
 
-export function GoalEditorScreen({ navigation, route }: StackScreenProps<'GoalEditor'>): ReactNode {
+export function GoalEditorScreen({ route }: StackScreenProps<'GoalEditor'>): ReactNode {
   const { substanceKey } = route.params;
   const store = useStore();
   const today = useStoreState((state) => state.today);
   const name = useStoreState(({ journal }) => resolveSubstanceName(journal, substanceKey));
   const stopNotice = useStoreState(({ journal }) => findStopNotice(journal, substanceKey));
+  const closeScreen = useCloseScreen();
   const requestLapse = useRequestLapse();
   const showUndoToast = useUndoToast();
   const { form, goal, measures } = useGoalForm(substanceKey);
@@ -62,12 +64,9 @@ export function GoalEditorScreen({ navigation, route }: StackScreenProps<'GoalEd
     }
   }
 
-  function closeScreen(): void {
+  function closeEditor(): void {
     releaseGuard();
-    // The user can leave while a write is pending.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   const submission = useFormSubmission(form, async (terms) => {
@@ -85,13 +84,13 @@ export function GoalEditorScreen({ navigation, route }: StackScreenProps<'GoalEd
       }
       showUndoToast('Goal saved', await saveGoal(store, { substanceKey, terms, ...lapse }));
     }
-    closeScreen();
+    closeEditor();
     return 'saved';
   });
 
   const [endCurrentGoal] = useAsyncAction(async () => {
     showUndoToast('Goal ended', await endGoal(store, substanceKey));
-    closeScreen();
+    closeEditor();
   });
 
   return (

@@ -6,7 +6,11 @@ import { SubstanceSearchPage } from '../../components/substance/SubstanceSearchP
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { searchSubstances, type SubstanceMatch } from '../../domain/substances/search';
-import { getSubstanceKey, isReferenceSubstance } from '../../domain/substances/substance';
+import {
+  getSubstanceKey,
+  getWellKnownRank,
+  isReferenceSubstance,
+} from '../../domain/substances/substance';
 import { useStoreState } from '../../state/StoreContext';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
@@ -32,13 +36,10 @@ function listOptions(journal: JournalSnapshot, query: string): SubstanceOption[]
     .filter(({ substanceKey }) => ownKeys.has(substanceKey))
     .map((match) => ({ ...match, sectionTitle: 'Your substances' }));
   const wellKnownOptions = matches
-    .flatMap((match) => {
-      const rank = isReferenceSubstance(match.substance) ? match.substance.wellKnownRank : null;
-      return rank === null || ownKeys.has(match.substanceKey)
-        ? []
-        : { ...match, rank, sectionTitle: 'Widely known' };
-    })
-    .sort((first, second) => first.rank - second.rank);
+    .filter(({ substanceKey }) => !ownKeys.has(substanceKey))
+    .filter(({ substance }) => isReferenceSubstance(substance) && substance.wellKnownRank !== null)
+    .sort((first, second) => getWellKnownRank(first.substance) - getWellKnownRank(second.substance))
+    .map((match) => ({ ...match, sectionTitle: 'Widely known' }));
   return [...ownOptions, ...wellKnownOptions];
 }
 
@@ -54,7 +55,7 @@ export function GoalSubstanceSheet({ onSelect, onAddCustom }: GoalSubstanceSheet
   const query = searchText.trim();
   const items = useMemo(() => listOptions(journal, query), [journal, query]);
 
-  function closeWith(openScreen: () => void): void {
+  function replaceSheet(openScreen: () => void): void {
     Keyboard.dismiss();
     closeSheet();
     openScreen();
@@ -64,7 +65,7 @@ export function GoalSubstanceSheet({ onSelect, onAddCustom }: GoalSubstanceSheet
     <Button
       label="Add custom substance"
       variant="secondary"
-      onPress={() => closeWith(() => onAddCustom(query))}
+      onPress={() => replaceSheet(() => onAddCustom(query))}
     />
   );
   const emptyState = (
@@ -89,7 +90,7 @@ export function GoalSubstanceSheet({ onSelect, onAddCustom }: GoalSubstanceSheet
         renderRow={(match) => (
           <SubstanceRow
             match={match}
-            onPress={() => closeWith(() => onSelect(match.substanceKey))}
+            onPress={() => replaceSheet(() => onSelect(match.substanceKey))}
           />
         )}
         listFooter={items.length === 0 ? emptyState : addButton}

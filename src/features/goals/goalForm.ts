@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import { isSameUnitName } from '../../domain/dose/doseUnit';
-import { parseDecimal } from '../../domain/dose/parseDose';
+import { createDecimalSchema } from '../../domain/dose/parseDose';
 import { MAX_DOSE, UNITS } from '../../domain/schemas/dose';
 import type { GoalTerms, Limit, LimitMeasure } from '../../domain/schemas/goal';
 import { customUnitSchema } from '../../domain/schemas/substancePreference';
 import { DAYS_PER_WEEK } from '../../domain/time/durations';
 import type { LocalDate } from '../../domain/time/localDate';
-import { unwrapParseResult } from '../../lib/parseResult';
 
 export interface GoalFormValues {
   type: 'stop' | Limit['interval'];
@@ -29,16 +28,11 @@ function createValueSchema(
   decimalSeparator: string,
 ): z.ZodType<number, string> {
   const positiveSchema = z.number().positive('Enter a number above 0, or choose Stop');
-  return z
-    .string()
-    .trim()
-    .min(1, 'Enter your limit')
-    .transform((text, context) => unwrapParseResult(parseDecimal(text, decimalSeparator), context))
-    .pipe(
-      measure?.kind === 'useDays'
-        ? positiveSchema.int(DAYS_MESSAGE).max(DAYS_PER_WEEK, DAYS_MESSAGE)
-        : positiveSchema.max(MAX_DOSE, 'Enter 100,000 or less'),
-    );
+  return createDecimalSchema(decimalSeparator, 'Enter your limit').pipe(
+    measure?.kind === 'useDays'
+      ? positiveSchema.int(DAYS_MESSAGE).max(DAYS_PER_WEEK, DAYS_MESSAGE)
+      : positiveSchema.max(MAX_DOSE, 'Enter 100,000 or less'),
+  );
 }
 
 /** Returns the schema for the fields that `type` and `measure` show. */

@@ -8,7 +8,7 @@ import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { LimitMeasure } from '../../domain/schemas/goal';
 import type { Measure } from '../../domain/schemas/measure';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
-import { getPreference } from '../../domain/substances/preferences';
+import { listCustomUnits } from '../../domain/substances/preferences';
 import type { Substance } from '../../domain/substances/substance';
 import { groupBy } from '../../lib/arrays/groupBy';
 
@@ -39,7 +39,7 @@ export function listLimitMeasures(
   const recentIngestions = journal.ingestions
     .filter((ingestion) => ingestion.substanceKey === substanceKey)
     .slice(0, RECENT_INGESTION_COUNT);
-  const { customUnits } = getPreference(journal.substancePreferences, substanceKey);
+  const customUnits = listCustomUnits(journal, substanceKey);
   const measures: LimitMeasure[] = [
     ...listLimits(journal, substanceKey)
       .slice(-1)

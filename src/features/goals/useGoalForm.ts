@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { createResolver } from '../../components/forms/createResolver';
 import { listCurrentGoals } from '../../domain/goals/goals';
 import type { Goal, GoalTerms, LimitMeasure } from '../../domain/schemas/goal';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
@@ -32,12 +32,7 @@ export function useGoalForm(substanceKey: SubstanceKey): GoalForm {
   const limit = goals.find((goal) => goal.kind === 'limit');
 
   const form = useForm<GoalFormValues, unknown, GoalTerms>({
-    resolver: (values, context, options) =>
-      zodResolver(createGoalFormSchema(values, formatter.decimalSeparator))(
-        values,
-        context,
-        options,
-      ),
+    resolver: createResolver((values) => createGoalFormSchema(values, formatter.decimalSeparator)),
     defaultValues: {
       type: stop?.kind ?? limit?.interval ?? 'stop',
       startDate: stop?.startDate ?? today,

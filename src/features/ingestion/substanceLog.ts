@@ -1,4 +1,4 @@
-import { type DatedIngestion } from '../../domain/journal/datedRecords';
+import type { DatedIngestion } from '../../domain/journal/datedRecords';
 import { overlayDraft } from '../../domain/journal/experienceDraft';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import { listIngestionsOnDates } from '../../domain/journal/sortedRecords';
@@ -8,7 +8,7 @@ import type { ExperienceDraft } from '../../domain/schemas/drafts';
 import type { CustomUnit } from '../../domain/schemas/substancePreference';
 import { toSubstanceKey, type SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getNameAfterSave } from '../../domain/substances/brandNames';
-import { getPreference } from '../../domain/substances/preferences';
+import { listCustomUnits } from '../../domain/substances/preferences';
 import type { Substance } from '../../domain/substances/substance';
 import { DAY_MS } from '../../domain/time/durations';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -80,7 +80,7 @@ export function createSubstanceLog(
     substance,
     ingestions: listIngestionsBefore(journal.loggedDays.length),
     listIngestionsUntil: (timeMs) => listIngestionsBefore(countDaysUntil(timeMs)),
-    customUnits: getPreference(journal.substancePreferences, substanceKey).customUnits,
+    customUnits: listCustomUnits(journal, substanceKey),
     settingsUnit: journal.settings.defaultUnit,
     countryCode,
   };

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallback, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { createResolver } from '../../components/forms/createResolver';
 import { findTargetExperience } from '../../domain/ingestion/entryTarget';
 import { getInitialTime } from '../../domain/ingestion/initialTime';
 import { listRecords } from '../../domain/journal/datedRecords';
@@ -104,16 +104,14 @@ export function useIngestionForm(request: IngestionSheetRequest): IngestionFormR
 
   const form: IngestionForm = useForm({
     defaultValues,
-    // The schema is created for each validation, so that "Now" is the time of saving.
-    resolver: (values, context, options) => {
-      const schema = createIngestionFormSchema({
+    resolver: createResolver(() =>
+      createIngestionFormSchema({
         ingestionId,
         nowMs: clock.getNowMs(),
         timeZone,
         decimalSeparator,
-      });
-      return zodResolver(schema)(values, context, options);
-    },
+      }),
+    ),
   });
   const selectFirstSubstance = useCallback(
     (identity: SubstanceIdentity) =>

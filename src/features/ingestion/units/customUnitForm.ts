@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isSameUnitName } from '../../../domain/dose/doseUnit';
 import { calculateEthanolGrams, createDrinkUnit } from '../../../domain/dose/ethanol';
-import { parseDecimal, parseDose } from '../../../domain/dose/parseDose';
+import { createDecimalSchema, parseDose } from '../../../domain/dose/parseDose';
 import { baseUnitSchema, UNITS, type BaseUnit } from '../../../domain/schemas/dose';
 import {
   customUnitSchema,
@@ -24,14 +24,6 @@ export interface CustomUnitFormValues extends DrinkInput, Pick<CustomUnit, 'name
 }
 
 export type CustomUnitFields = Omit<CustomUnit, 'id'>;
-
-function createDecimalSchema(decimalSeparator: string): z.ZodType<number, string> {
-  return z
-    .string()
-    .trim()
-    .min(1, 'Enter a number')
-    .transform((text, context) => unwrapParseResult(parseDecimal(text, decimalSeparator), context));
-}
 
 function createDrinkShape(decimalSeparator: string): {
   [Key in keyof Drink]: z.ZodType<Drink[Key], DrinkInput[Key]>;

@@ -14,6 +14,7 @@ import { DAILY_LOG_TITLE } from '../../../locale/experienceTitle';
 import { formatLongDate } from '../../../locale/timeLabels';
 import { useOpenIngestionSheet } from '../../../navigation/ingestionSheet';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useCloseWhenDeleted } from '../../../navigation/useCloseScreen';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
 import { Row } from '../../../ui/layout';
@@ -24,7 +25,6 @@ import { listDetailRows } from './detailRows';
 import { DoseRow } from './DoseRow';
 import { DetailHeading } from './headings';
 import { SubstanceTotals } from './SubstanceTotals';
-import { useCloseWhenDeleted } from './useCloseScreen';
 
 export const DAILY_LOG_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   ...CHART_SCREEN_OPTIONS,

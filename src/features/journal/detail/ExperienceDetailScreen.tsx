@@ -8,6 +8,7 @@ import { CHART_SCREEN_OPTIONS } from '../../../components/timeline/useTimeCursor
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { findExperience } from '../../../domain/journal/snapshot';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useCloseScreen, useCloseWhenDeleted } from '../../../navigation/useCloseScreen';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { LongExperienceRow } from '../organize/SplitSheet';
 import { DetailList } from './DetailList';
@@ -19,7 +20,6 @@ import { ExperienceReflection } from './ExperienceReflection';
 import { ExperienceHeading } from './headings';
 import { SubstanceTotals } from './SubstanceTotals';
 import { TimedNoteRow } from './TimedNoteRow';
-import { useCloseScreen, useCloseWhenDeleted } from './useCloseScreen';
 
 function ExperienceDetail({ experience }: { experience: DatedExperience }): ReactNode {
   const { record, ingestions } = experience;

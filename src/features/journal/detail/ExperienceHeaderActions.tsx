@@ -8,6 +8,7 @@ import { useDeleteAction } from '../../../components/actions/useDeleteAction';
 import { useUndoToast } from '../../../components/actions/useUndoToast';
 import { findExperience } from '../../../domain/journal/snapshot';
 import { useStackNavigation } from '../../../navigation/routes';
+import { useCloseScreen } from '../../../navigation/useCloseScreen';
 import { deleteExperience, updateExperience } from '../../../state/experienceActions';
 import { useStore, useStoreState } from '../../../state/StoreContext';
 import { IconButton } from '../../../ui/controls/IconButton';
@@ -16,7 +17,6 @@ import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useSaveTextFile } from '../reflection/useSaveTextFile';
 import { MoreActionsSheet } from './MoreActionsSheet';
-import { useCloseScreen } from './useCloseScreen';
 
 /** The buttons in the navigation header of the detail screen. */
 export const ExperienceHeaderActions = memo(function ExperienceHeaderActions({

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { createResolver } from '../../../components/forms/createResolver';
 import { useDraftValues, useSheetDraft } from '../../../components/forms/draftHooks';
 import { getInitialTime } from '../../../domain/ingestion/initialTime';
 import type { Experience } from '../../../domain/schemas/experience';
@@ -49,9 +49,7 @@ export function useTimedNoteForm(
   );
   const form = useForm<TimedNoteFormValues, unknown, TimedNoteFields>({
     defaultValues,
-    // The schema is created for each validation, so "Now" is the time of saving.
-    resolver: (...args) =>
-      zodResolver(createTimedNoteFormSchema(clock.getNowMs(), timeZone))(...args),
+    resolver: createResolver(() => createTimedNoteFormSchema(clock.getNowMs(), timeZone)),
   });
 
   const isRecovered = storedDraft !== undefined;

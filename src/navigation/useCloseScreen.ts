@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { useStackNavigation } from '../../../navigation/routes';
+import { useStackNavigation } from './routes';
 
 /** Returns a function that goes back, unless the screen has been left already. */
 export function useCloseScreen(): () => void {
