@@ -28,7 +28,7 @@ export function createIngestionFormSchema(
           unwrapParseResult(parseDoseInput(input, decimalSeparator), context),
         ),
       isUnitChosen: z.boolean(),
-      time: createEntryTimeSchema(() => nowMs),
+      time: createEntryTimeSchema(nowMs),
     })
     .transform(({ amount, isUnitChosen, time, note, ...fields }) => ({
       id: ingestionId,
