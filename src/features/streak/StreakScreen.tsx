@@ -3,17 +3,17 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
-import { LongestTile } from '../../components/streak/LongestTile';
-import { DayDot } from '../../components/streak/RecentDaysGrid';
 import { ExclusionsRow, GoalsRow, SoberSinceRow } from '../../components/streak/settingRows';
-import { StreakHeading } from '../../components/streak/StreakHeading';
+import { DayDot, StreakHeading } from '../../components/streak/StreakHeading';
 import type { StreakText } from '../../components/streak/streakText';
 import { useStreakText } from '../../components/streak/useStreakText';
 import { RECENT_DAY_COUNT, type DayStatus } from '../../domain/streak/recentDays';
 import { getSoberStreak } from '../../domain/streak/soberStreak';
-import { formatExclusions, START_PROMPT } from '../../locale/streakLabels';
+import type { StreakSummary } from '../../domain/streak/streak';
+import { formatDateRange } from '../../locale/dateLabels';
+import { formatExclusions, splitDayCount, START_PROMPT } from '../../locale/streakLabels';
 import { updateSettings } from '../../state/settingsActions';
-import { useFormatter, useStore } from '../../state/StoreContext';
+import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { useJournalHistory } from '../../state/useJournalHistory';
 import { Card, CardList } from '../../ui/Card';
 import { Column, Row } from '../../ui/layout';
@@ -59,6 +59,19 @@ function CurrentStreakCard({ text }: { text: StreakText }): ReactNode {
   );
 }
 
+function LongestTile({ current, longest }: StreakSummary): ReactNode {
+  const label = 'Longest streak';
+  const formatter = useFormatter();
+  const today = useStoreState((state) => state.today);
+  if (longest === null) {
+    return <Tile label={label} value="None yet" />;
+  }
+  const { value, unit } = splitDayCount(longest.dayCount, formatter);
+  const detail =
+    longest === current ? 'The current one' : formatDateRange(longest, today, formatter);
+  return <Tile label={label} value={value} suffix={unit} detail={detail} />;
+}
+
 function RecentDaysTile({ dayStatuses }: { dayStatuses: readonly DayStatus[] }): ReactNode {
   const { formatInteger } = useFormatter();
   const countDays = (status: DayStatus): number =>
@@ -95,7 +108,7 @@ export function StreakScreen(): ReactNode {
         <>
           <CurrentStreakCard text={text} />
           <TileRow>
-            <LongestTile label="Longest streak" summary={summary} />
+            <LongestTile {...summary} />
             <RecentDaysTile dayStatuses={text.dayStatuses} />
           </TileRow>
         </>

@@ -7,8 +7,8 @@ import { SectionListItem } from '../lists/SectionListItem';
 import { KeyboardInsetView } from '../screen/KeyboardInsetView';
 import { KEYBOARD_SCROLL_PROPS } from '../screen/keyboardScrollProps';
 import { SPACING } from '../theme/tokens';
-import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
+import { SheetFooter } from './SheetPage';
 
 /** Enough rows to fill a tall phone. */
 const INITIAL_ROW_COUNT = 14;

@@ -6,9 +6,16 @@ import type { FormScrollProps } from '../fields/formScroll';
 import { Column } from '../layout';
 import { KeyboardInsetView } from '../screen/KeyboardInsetView';
 import { SPACING } from '../theme/tokens';
-import { SheetFooter } from './SheetFooter';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { SheetScrollView } from './SheetScrollView';
+
+export function SheetFooter({ children }: PropsWithChildren): ReactNode {
+  return (
+    <Column gap="sm" style={styles.footer}>
+      {children}
+    </Column>
+  );
+}
 
 interface SheetPageProps extends SheetHeaderProps, FormScrollProps, PropsWithChildren {
   footer?: ReactNode;
@@ -53,5 +60,6 @@ export function FittedSheetPage({
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   body: { padding: SPACING.lg, paddingTop: SPACING.xs },
 });

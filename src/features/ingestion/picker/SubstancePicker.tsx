@@ -2,23 +2,47 @@ import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { CustomSubstanceFields } from '../../../components/customSubstance/CustomSubstanceFields';
+import { useCustomSubstanceForm } from '../../../components/customSubstance/useCustomSubstanceForm';
+import { FormSheet } from '../../../components/forms/FormSheet';
 import { SubstanceRow } from '../../../components/substance/SubstanceRow';
 import { SubstanceSearchPage } from '../../../components/substance/SubstanceSearchPage';
 import type { SubstanceIdentity } from '../../../domain/journal/substanceIdentity';
+import type { CustomSubstance } from '../../../domain/schemas/customSubstance';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import {
   getSubstanceKey,
   getSubstanceRef,
   type Substance,
 } from '../../../domain/substances/substance';
-import { useStoreState } from '../../../state/StoreContext';
+import { useStore, useStoreState } from '../../../state/StoreContext';
+import { createCustomSubstance } from '../../../state/substanceActions';
 import { Button } from '../../../ui/controls/Button';
 import { TrailingIconButton } from '../../../ui/controls/TrailingIconButton';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { AddAsCustom } from './AddAsCustom';
-import { CustomSubstanceSheet } from './CustomSubstanceSheet';
 import { getPickerList, listReferenceItems } from './pickerList';
 import { ReferencePage } from './ReferencePage';
+
+interface CustomSubstanceSheetProps {
+  name: string;
+  onCreated: (substance: CustomSubstance) => void;
+}
+
+function CustomSubstanceSheet({ name, onCreated }: CustomSubstanceSheetProps): ReactNode {
+  const store = useStore();
+  const form = useCustomSubstanceForm({ name });
+  return (
+    <FormSheet
+      title="Custom substance"
+      form={form}
+      saveLabel="Add substance"
+      onSave={async (input) => onCreated(await createCustomSubstance(store, input))}
+    >
+      <CustomSubstanceFields control={form.control} />
+    </FormSheet>
+  );
+}
 
 interface SubstancePickerProps {
   onSelect: (identity: SubstanceIdentity) => void;

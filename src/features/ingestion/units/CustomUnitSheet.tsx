@@ -1,23 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { ConfirmedDeleteButton } from '../../../components/actions/ConfirmedDeleteButton';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { isMeasuredInEthanol } from '../../../domain/dose/ethanol';
+import type { BaseUnit } from '../../../domain/schemas/dose';
 import type { CustomUnit } from '../../../domain/schemas/substancePreference';
 import { deleteCustomUnit, saveCustomUnit } from '../../../state/customUnitActions';
-import { useStore } from '../../../state/StoreContext';
+import { useFormatter, useStore } from '../../../state/StoreContext';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { Notice } from '../../../ui/feedback/Notice';
 import { FormTextField } from '../../../ui/fields/FormTextField';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import type { CustomUnitFields } from './customUnitForm';
+import type { SubstanceLog } from '../substanceLog';
+import type { CountedUnit } from './countedUnits';
+import {
+  createCustomUnitFormSchema,
+  type CustomUnitFields,
+  type CustomUnitFormValues,
+} from './customUnitForm';
 import { AmountFields, DrinkFields } from './strengthFields';
-import { useCustomUnitForm, type CustomUnitFormOptions } from './useCustomUnitForm';
+import { getVolumeUnit } from './usualDrinks';
 
 const METHODS = [
   { value: 'drink', label: 'From a drink' },
   { value: 'amount', label: 'Enter amount' },
 ];
+
+interface CustomUnitFormOptions {
+  log: SubstanceLog;
+  /** The unit in which the strength is measured when the form opens. */
+  initialUnit: BaseUnit;
+  /** Without it, the form adds a unit. */
+  editedUnit?: CountedUnit;
+}
+
+function useCustomUnitForm({
+  log,
+  initialUnit,
+  editedUnit,
+}: CustomUnitFormOptions): UseFormReturn<CustomUnitFormValues, unknown, CustomUnitFields> {
+  const formatter = useFormatter();
+  const otherUnits = log.customUnits.filter(({ id }) => id !== editedUnit?.id);
+  const drink = editedUnit?.drink;
+  const isDrink =
+    editedUnit === undefined ? isMeasuredInEthanol(log.substance) : drink !== undefined;
+  const formatInput = (value: number | null = null): string =>
+    value === null ? '' : formatter.formatNumber(value);
+  return useForm({
+    resolver: zodResolver(createCustomUnitFormSchema(otherUnits, formatter.decimalSeparator)),
+    defaultValues: {
+      name: editedUnit?.name ?? '',
+      method: isDrink ? 'drink' : 'amount',
+      amountPerUnit: formatInput(editedUnit?.amountPerUnit),
+      baseUnit: { unit: initialUnit.unit, doseBasis: initialUnit.doseBasis },
+      volume: formatInput(drink?.volume),
+      volumeUnit: drink?.volumeUnit ?? getVolumeUnit(log.countryCode),
+      percentByVolume: formatInput(drink?.percentByVolume),
+    },
+  });
+}
 
 interface CustomUnitSheetProps extends CustomUnitFormOptions {
   onSaved: (customUnit: CustomUnit) => void;

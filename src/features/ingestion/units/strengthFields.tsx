@@ -1,6 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { ETHANOL_GRAMS } from '../../../domain/dose/ethanol';
 import type { Substance } from '../../../domain/substances/substance';
 import { formatExactAmount, formatStandardDrinks } from '../../../locale/amountLabels';
@@ -11,8 +11,11 @@ import { FormTextField } from '../../../ui/fields/FormTextField';
 import { Column, Row } from '../../../ui/layout';
 import { useFontScale } from '../../../ui/useFontScale';
 import { BaseUnitChips } from './BaseUnitChips';
-import { previewEthanolGrams, type CustomUnitFormValues } from './customUnitForm';
-import type { CustomUnitForm } from './useCustomUnitForm';
+import {
+  previewEthanolGrams,
+  type CustomUnitFields,
+  type CustomUnitFormValues,
+} from './customUnitForm';
 
 const MIN_FIELD_WIDTH = 100;
 
@@ -21,7 +24,8 @@ const VOLUME_UNITS = [
   { value: 'oz', label: 'US fl oz' },
 ];
 
-interface StrengthFieldsProps extends Pick<CustomUnitForm, 'control'> {
+interface StrengthFieldsProps {
+  control: Control<CustomUnitFormValues, unknown, CustomUnitFields>;
   substance: Substance | undefined;
 }
 

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -5,15 +6,15 @@ import { EntryList } from '../../../components/experience/EntryList';
 import { GoalTiles } from '../../../components/goals/GoalTiles';
 import { excludeEntries, listJournalEntries } from '../../../domain/journal/journalEntries';
 import { listFeaturedExperiences } from '../../../domain/timeline/running';
+import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/controls/FloatingButton';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../ui/controls/FloatingButton';
 import { Screen } from '../../../ui/screen/Screen';
 import { HelperSummaryRow } from '../helperSummary/HelperSummaryRow';
 import { PromptRow } from '../prompts/PromptRow';
 import { QuickEntries } from '../quickEntries/QuickEntries';
 import { NoExperiences } from './emptyStates';
 import { InterruptedExportCard } from './InterruptedExportCard';
-import { NewExperienceButton } from './NewExperienceButton';
 import { RecoveredDrafts } from './RecoveredDrafts';
 import { RunningExperiences } from './RunningExperiences';
 import { StreakCard } from './StreakCard';
@@ -29,6 +30,17 @@ function useStableArray<Item>(items: readonly Item[]): readonly Item[] {
     itemsRef.current = items;
   }
   return itemsRef.current;
+}
+
+function NewExperienceButton(): ReactNode {
+  const navigation = useStackNavigation();
+  return (
+    <FloatingButton
+      icon={Plus}
+      label="New experience"
+      onPress={() => navigation.navigate('ExperienceEditor', {})}
+    />
+  );
 }
 
 /** The unfiltered Journal: the streak and what is running, above all other experiences. */

@@ -18,11 +18,9 @@ import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { listBackupPrompts } from './backupPrompts';
-import { listImportGapPrompts } from './importGapPrompts';
-import { listMergePrompts } from './mergePrompts';
 import type { Prompt, PromptAnswer, PromptSource } from './prompt';
-import { listDayStartPrompts, listExclusionPrompts } from './settingPrompts';
-import { listUsageTypePrompts } from './usageTypePrompts';
+import { listDayStartPrompts, listExclusionPrompts, listImportGapPrompts } from './settingPrompts';
+import { listMergePrompts, listUsageTypePrompts } from './substancePrompts';
 
 /** In the order in which they are asked. */
 const PROMPT_SOURCES: readonly PromptSource[] = [

@@ -1,3 +1,4 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { DayStartSheet } from '../../../components/DayStartSheet';
@@ -5,8 +6,10 @@ import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import { groupBySubstance } from '../../../domain/journal/groupBySubstance';
 import type { JournalHistory } from '../../../domain/journal/history';
 import { listIngestionsOnDates } from '../../../domain/journal/sortedRecords';
+import { getSoberStreak, planGapStatus } from '../../../domain/streak/soberStreak';
 import { applyStreakExclusion, getUsageType } from '../../../domain/substances/usageType';
 import { addDays } from '../../../domain/time/localDate';
+import { describeImportGap, GAP_QUESTION, GAP_STATUS_MESSAGES } from '../../../locale/streakLabels';
 import { formatEntryClockTime } from '../../../locale/timeLabels';
 import type { PromptSource } from './prompt';
 
@@ -80,3 +83,25 @@ export const listExclusionPrompts: PromptSource = (history) => {
       ],
     }));
 };
+
+export const listImportGapPrompts: PromptSource = (history, formatter) =>
+  getSoberStreak(history)
+    .gaps.filter(({ reason }) => reason === 'afterImport')
+    .map((gap) => ({
+      id: `importGap ${gap.startDate}`,
+      icon: CalendarOff,
+      title: GAP_QUESTION,
+      message: describeImportGap(gap, formatter),
+      answers: [
+        {
+          label: 'Not logged',
+          planChange: (journal) => planGapStatus(journal, gap, 'notLogged'),
+          toastMessage: GAP_STATUS_MESSAGES.notLogged,
+        },
+        {
+          label: 'Sober',
+          planChange: (journal) => planGapStatus(journal, gap, 'sober'),
+          toastMessage: GAP_STATUS_MESSAGES.sober,
+        },
+      ],
+    }));

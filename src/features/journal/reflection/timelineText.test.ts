@@ -4,7 +4,7 @@ import {
   buildSnapshot,
   buildTimedNote,
 } from '../../../../test/builders';
-import { formatEvent, listTimelineEvents } from './timelineText';
+import { formatEvent, formatExperienceText, listTimelineEvents } from './timelineText';
 
 const COFFEE = { substance: 'Caffeine', dose: 95, time: '2027-01-06T20:00:00+01:00' };
 
@@ -44,4 +44,40 @@ test('counts the minutes between the displayed times, without seconds', () => {
 test('states an intensity of 0', () => {
   const note = { time: '2027-01-06T20:30:00+01:00', text: '', intensity: 0 };
   expect(listLines([COFFEE], [note])).toContain('T+0:30 (8:30 PM) Intensity 0 of 5');
+});
+
+describe('formatExperienceText', () => {
+  const LSD = { substance: 'LSD', dose: 50, unit: 'µg', time: '2027-01-06T12:00:00+01:00' };
+
+  function listFileLines(fields, notes) {
+    const { experiences, catalog } = buildSnapshot({
+      experiences: [buildExperience({ ingestions: [LSD], ...fields })],
+    });
+    return formatExperienceText(experiences[0], notes, catalog, buildFormatter()).split('\n');
+  }
+
+  test('has the title, date, rating, timeline and notes', () => {
+    expect(listFileLines({ title: 'Forest walk', rating: 4 }, 'Cold.\nBright.')).toEqual([
+      'Forest walk',
+      'Wednesday, January 6, 2027',
+      'Rated 4 of 5',
+      '',
+      'Timeline',
+      'T+0:00 (12:00 PM) LSD, 50 µg, oral',
+      '',
+      'Notes',
+      'Cold.',
+      'Bright.',
+    ]);
+  });
+
+  test('derives the title, and omits an absent rating and empty notes', () => {
+    expect(listFileLines({ title: '', rating: null }, '')).toEqual([
+      'LSD, Jan 6',
+      'Wednesday, January 6, 2027',
+      '',
+      'Timeline',
+      'T+0:00 (12:00 PM) LSD, 50 µg, oral',
+    ]);
+  });
 });

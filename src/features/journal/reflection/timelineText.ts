@@ -1,8 +1,10 @@
 import type { DatedExperience, DatedIngestion } from '../../../domain/journal/datedRecords';
+import { RATINGS } from '../../../domain/schemas/experience';
 import type { TimedNote } from '../../../domain/schemas/timedNote';
 import { getSubstanceName, type SubstanceCatalog } from '../../../domain/substances/catalog';
 import { getClockDifferenceMs, HOUR_MS, MINUTE_MS } from '../../../domain/time/durations';
 import { formatDose } from '../../../locale/doseLabels';
+import { getExperienceTitle } from '../../../locale/experienceTitle';
 import type { Formatter } from '../../../locale/formatter';
 import { MAX_INTENSITY } from '../../../locale/intensityLabels';
 import { formatEntryTime } from '../../../locale/timeLabels';
@@ -79,4 +81,24 @@ export function formatEvent(
   const { offsetText, timeText, summary, noteText } = describeEvent(event, catalog, formatter);
   const details = [summary, noteText].filter((text) => text !== '');
   return `${offsetText} (${timeText}) ${details.join(' – ')}`;
+}
+
+/** Returns the content of an experience's text file. `notes` can be those of an unsaved draft. */
+export function formatExperienceText(
+  experience: DatedExperience,
+  notes: string,
+  catalog: SubstanceCatalog,
+  formatter: Formatter,
+): string {
+  const { rating } = experience.record;
+  const lines = [
+    getExperienceTitle(experience, catalog, formatter),
+    formatter.formatDate(experience.startDate, 'full'),
+    ...(rating === null ? [] : [`Rated ${rating} of ${RATINGS.length}`]),
+    '',
+    'Timeline',
+    ...listTimelineEvents(experience).map((event) => formatEvent(event, catalog, formatter)),
+    ...(notes === '' ? [] : ['', 'Notes', notes]),
+  ];
+  return lines.join('\n');
 }

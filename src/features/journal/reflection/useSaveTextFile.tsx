@@ -10,7 +10,7 @@ import { Card } from '../../../ui/Card';
 import { showToast } from '../../../ui/feedback/toast';
 import { Footnote } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { formatExperienceText } from './experienceText';
+import { formatExperienceText } from './timelineText';
 
 const PREVIEW_LINE_COUNT = 8;
 const MAX_PREVIEW_LENGTH = 1000;

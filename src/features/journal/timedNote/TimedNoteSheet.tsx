@@ -6,15 +6,49 @@ import { FormSheet } from '../../../components/forms/FormSheet';
 import { TimeField } from '../../../components/forms/TimeField';
 import { listDoseTimes } from '../../../domain/ingestion/initialTime';
 import type { Experience } from '../../../domain/schemas/experience';
+import { INTENSITIES, type Intensity } from '../../../domain/schemas/timedNote';
+import { INTENSITY_LABELS } from '../../../locale/intensityLabels';
 import { useStore } from '../../../state/StoreContext';
 import { deleteTimedNote, saveTimedNote } from '../../../state/timedNoteActions';
 import { CardList } from '../../../ui/Card';
+import { Chip } from '../../../ui/controls/Chip';
 import { showToast } from '../../../ui/feedback/toast';
 import { FormTextField } from '../../../ui/fields/FormTextField';
+import { Column, Row } from '../../../ui/layout';
+import { Footnote, Section } from '../../../ui/Section';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
-import { IntensityField } from './IntensityField';
 import type { TimedNoteFields } from './timedNoteForm';
 import { useTimedNoteForm } from './useTimedNoteForm';
+
+interface IntensityFieldProps {
+  value: Intensity | null;
+  onChange: (intensity: Intensity | null) => void;
+}
+
+function IntensityField({ value, onChange }: IntensityFieldProps): ReactNode {
+  return (
+    <Section title="Felt intensity (optional)">
+      <Row role="radiogroup" aria-label="Felt intensity" gap="xs">
+        {INTENSITIES.map((intensity) => (
+          <Column key={intensity} isFlexible>
+            <Chip
+              role="radio"
+              label={String(intensity)}
+              accessibilityLabel={`${intensity}, ${INTENSITY_LABELS[intensity]}`}
+              isSelected={intensity === value}
+              onPress={() => onChange(intensity === value ? null : intensity)}
+            />
+          </Column>
+        ))}
+      </Row>
+      <Footnote>
+        {value === null
+          ? 'From 0 for no effect to 5 for very strong.'
+          : `${INTENSITY_LABELS[value]}. Tap it again to clear it.`}
+      </Footnote>
+    </Section>
+  );
+}
 
 interface TimedNoteSheetProps {
   experience: Experience;

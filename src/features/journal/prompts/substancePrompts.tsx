@@ -1,13 +1,28 @@
+import Merge from 'lucide-react-native/icons/merge';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { MergeConfirmationSheet } from '../../../components/customSubstance/MergeConfirmationPage';
 import { resolveSubstanceName } from '../../../domain/journal/substanceIdentity';
 import type { SubstanceKey } from '../../../domain/schemas/substanceRef';
 import type { UsageType } from '../../../domain/schemas/usageType';
+import { listEntryMerges } from '../../../domain/substances/mergeSubstance';
 import {
   FREQUENT_USE_DAY_COUNT,
   listFrequentSubstances,
   planUsageType,
 } from '../../../domain/substances/usageType';
 import type { PromptSource } from './prompt';
+
+export const listMergePrompts: PromptSource = ({ customSubstances }) =>
+  listEntryMerges(customSubstances).map(({ source, target }) => ({
+    id: `merge ${source.id}`,
+    icon: Merge,
+    title: `“${source.name}” is in the reference${source.name === target.name ? '' : ` as ${target.name}`}`,
+    message: 'Merge your custom substance into it? Name, history and settings stay.',
+    answers: [
+      { label: 'No', toastMessage: 'Kept as a custom substance' },
+      { label: 'Review', sheet: <MergeConfirmationSheet source={source} target={target} /> },
+    ],
+  }));
 
 function listOfferedTypes(substanceKey: SubstanceKey): UsageType[] {
   return substanceKey === 'reference:alcohol' ? ['everyday'] : ['everyday', 'medication'];

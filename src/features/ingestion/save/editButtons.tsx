@@ -1,15 +1,39 @@
+import Check from 'lucide-react-native/icons/check';
+import Pin from 'lucide-react-native/icons/pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { useUndoToast } from '../../../components/actions/useUndoToast';
 import { useConfirmDeleteLastIngestion } from '../../../components/experience/useConfirmDeleteLastIngestion';
 import { findExperience } from '../../../domain/journal/snapshot';
+import { hasOwnPin } from '../../../domain/pins/pins';
 import type { EditRequest } from '../../../navigation/ingestionSheet';
 import { deleteExperience } from '../../../state/experienceActions';
 import { deleteIngestion } from '../../../state/ingestionActions';
-import { useStore } from '../../../state/StoreContext';
+import { pinDose } from '../../../state/pinActions';
+import { useStore, useStoreState } from '../../../state/StoreContext';
 import { Button } from '../../../ui/controls/Button';
+import { Notice } from '../../../ui/feedback/Notice';
 import { useCurrentSheet } from '../../../ui/sheet/sheetContexts';
+import type { IngestionFormState } from '../useIngestionFormState';
+
+/** Pins the dose that the form shows, without saving the form. */
+export function PinDoseButton({ formState }: { formState: IngestionFormState }): ReactNode {
+  const { form, preview } = formState;
+  const store = useStore();
+  const showUndoToast = useUndoToast();
+  const isPinned = useStoreState(({ journal }) => hasOwnPin(journal, preview));
+  const [pinValidDose] = useAsyncAction(async () => {
+    await form.handleSubmit(async (ingestion) =>
+      showUndoToast('Pinned to Journal', await pinDose(store, ingestion)),
+    )();
+  });
+  return isPinned ? (
+    <Notice icon={Check} message="This dose is pinned to Journal." />
+  ) : (
+    <Button variant="secondary" icon={Pin} label="Pin to Journal" onPress={pinValidDose} />
+  );
+}
 
 export function DeleteIngestionButton({ request }: { request: EditRequest }): ReactNode {
   const { experienceId, ingestion } = request;
