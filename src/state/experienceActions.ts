@@ -27,7 +27,7 @@ export function requireExperience(store: Store, experienceId: string): Experienc
 }
 
 /** Returns an experience with a new ID. It is not valid until it has an ingestion. */
-export function createRecord(store: Store): Experience {
+export function createExperience(store: Store): Experience {
   return createEmptyExperience(store.createId(), store.createTimestamp());
 }
 

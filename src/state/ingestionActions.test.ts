@@ -49,7 +49,7 @@ test('updates only the ingestion with the same ID', async () => {
   expect(await readDoses(services)).toEqual([[70, 95]]);
 });
 
-test('rejects to update a deleted ingestion', async () => {
+test('refuses to update a deleted ingestion', async () => {
   const { store } = await openTestStore({ experiences: [experience] });
   await deleteIngestion(store, experience.id, firstIngestion.id);
   await expect(updateIngestion(store, experience.id, DOSE_EDIT)).rejects.toThrow(

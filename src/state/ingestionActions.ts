@@ -1,6 +1,6 @@
+import { assignIngestions } from '../domain/ingestion/assignIngestions';
 import { getDefaultTarget } from '../domain/ingestion/entryTarget';
 import { applyIngestionEdit } from '../domain/ingestion/ingestionEdit';
-import { placeIngestions } from '../domain/ingestion/placeIngestions';
 import { omitIngestionChange } from '../domain/journal/experienceDraft';
 import { resolveFormSave, upsertById } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
@@ -12,7 +12,7 @@ import type { Ingestion } from '../domain/schemas/ingestion';
 import { isSameValue, type Edit } from '../lib/changedFields';
 import { planDrafts, type DraftChange } from './draftActions';
 import {
-  createRecord,
+  createExperience,
   planExperienceDeletion,
   planExperienceSave,
   planRegrouping,
@@ -39,11 +39,11 @@ export function logIngestions(
   target?: EntryTarget,
 ): Promise<Undo> {
   return commitUndoableChange(store, (journal) => {
-    const placements = ingestions.map((ingestion) => ({
+    const assignments = ingestions.map((ingestion) => ({
       ingestion,
       target: target ?? getDefaultTarget(journal, ingestion),
     }));
-    const records = placeIngestions(journal, placements, () => createRecord(store));
+    const records = assignIngestions(journal, assignments, () => createExperience(store));
     return {
       ...planExperienceSave(store, ...records),
       ...planIngestionDraftRemoval(store, ...ingestions.map(({ id }) => id)),
@@ -66,7 +66,7 @@ function planIngestionUpdate(
     const move = { sources: [record], ingestionIds: new Set([ingestion.id]), target };
     return planRegrouping(
       store,
-      listMovedRecords(journal, move, () => createRecord(store)),
+      listMovedRecords(journal, move, () => createExperience(store)),
     );
   }
   return planExperienceSave(store, record);

@@ -129,21 +129,21 @@ describe('splitExperience', () => {
 
   const TABLETS = [buildDose('Sertraline', 1, '01T08:00'), buildDose('Sertraline', 2, '02T08:00')];
 
-  async function openSplitChain(fields) {
+  async function openStoreAfterSplit(fields) {
     const { store } = await openTestStore({
-      experiences: [buildExperience({ id: 'chain', title: '', ...fields })],
+      experiences: [buildExperience({ id: 'source', title: '', ...fields })],
     });
-    await splitExperience(store, 'chain');
+    await splitExperience(store, 'source');
     return store;
   }
 
-  test('leaves only logs of a chain of tablets', async () => {
-    const store = await openSplitChain({ ingestions: TABLETS });
+  test('leaves only logs of an experience of tablets', async () => {
+    const store = await openStoreAfterSplit({ ingestions: TABLETS });
     expect(listEntryDoses(store)).toEqual(['log 2027-01-02: 2', 'log 2027-01-01: 1']);
   });
 
   test('makes one experience of a day and the night that follows it', async () => {
-    const store = await openSplitChain({
+    const store = await openStoreAfterSplit({
       ingestions: [
         buildDose('Alcohol', 1, '01T12:00'),
         buildDose('Alcohol', 2, '01T23:00'),
@@ -159,8 +159,8 @@ describe('splitExperience', () => {
 
   test('keeps the title, notes and rating with the first dose', async () => {
     const reflection = { title: 'New tablets', notes: 'Queasy.', rating: 3 };
-    const store = await openSplitChain({ ...reflection, ingestions: TABLETS });
-    expect(getRecord(store, 'chain')).toMatchObject({ ...reflection, ingestions: [{ dose: 1 }] });
+    const store = await openStoreAfterSplit({ ...reflection, ingestions: TABLETS });
+    expect(getRecord(store, 'source')).toMatchObject({ ...reflection, ingestions: [{ dose: 1 }] });
   });
 
   test.each([
@@ -171,8 +171,8 @@ describe('splitExperience', () => {
       [{ dose: 2 }],
     ],
     ['the last dose if it is days later', '2027-01-07T15:00:00+01:00', [{ dose: 2 }]],
-  ])('keeps a timed note with %s', async (_holder, time, ingestions) => {
-    const store = await openSplitChain({
+  ])('keeps a timed note with %s', async (_description, time, ingestions) => {
+    const store = await openStoreAfterSplit({
       ingestions: [...TABLETS, buildDose('Alcohol', 3, '01T23:00')],
       timedNotes: [buildTimedNote({ time })],
     });
@@ -182,8 +182,8 @@ describe('splitExperience', () => {
     ]);
   });
 
-  test('splits a chain of 4,000 tablets, coffees and beers into 1,000 logs and 1,000 evenings', async () => {
-    const store = await openSplitChain({
+  test('splits 4,000 tablets, coffees and beers into 1,000 logs and 1,000 evenings', async () => {
+    const store = await openStoreAfterSplit({
       ingestions: listDatesEndingOn('2027-01-07', 1000).flatMap((date) => [
         { substance: 'Sertraline', dose: 50, time: `${date}T08:00:00+01:00` },
         { substance: 'Caffeine', dose: 95, time: `${date}T09:00:00+01:00` },

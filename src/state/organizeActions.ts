@@ -7,7 +7,7 @@ import type { Experience } from '../domain/schemas/experience';
 import { UserFacingError } from '../lib/userFacingError';
 import {
   createDraftPredicate,
-  createRecord,
+  createExperience,
   planRegrouping,
   requireExperience,
 } from './experienceActions';
@@ -39,7 +39,7 @@ export function moveIngestions(
     };
     return planRegrouping(
       store,
-      listMovedRecords(journal, move, () => createRecord(store)),
+      listMovedRecords(journal, move, () => createExperience(store)),
     );
   });
 }
@@ -61,7 +61,7 @@ export function splitExperience(store: Store, experienceId: string): Promise<Und
     );
     return planRegrouping(
       store,
-      listSplitRecords(journal, source, () => createRecord(store)),
+      listSplitRecords(journal, source, () => createExperience(store)),
     );
   });
 }

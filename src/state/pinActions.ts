@@ -40,13 +40,15 @@ export function movePin(store: Store, pinId: string, offset: -1 | 1): Promise<vo
   return store.commitChange((journal) => {
     const pins = sortPins(journal.pins);
     const index = pins.findIndex(({ id }) => id === pinId);
-    if (index === -1 || pins[index + offset] === undefined) {
+    const [pin, neighbor] = [pins[index], pins[index + offset]];
+    if (pin === undefined || neighbor === undefined) {
       return {};
     }
-    pins.splice(index + offset, 0, ...pins.splice(index, 1));
+    pins[index] = neighbor;
+    pins[index + offset] = pin;
     const updatedAt = store.createTimestamp();
     return {
-      savedRecords: { pins: pins.map((pin, position) => ({ ...pin, position, updatedAt })) },
+      savedRecords: { pins: pins.map((item, position) => ({ ...item, position, updatedAt })) },
     };
   });
 }

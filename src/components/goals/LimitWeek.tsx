@@ -24,19 +24,19 @@ export function LimitWeek({ goal, color }: { goal: LimitGoal; color: string }): 
   const history = useJournalHistory();
   const { currentRange } = getLimitRanges(goal, history.today, useFirstWeekday());
   const days = listDatesEndingOn(currentRange.endDate, DAYS_PER_WEEK).map((date) => {
-    const use = getLimitUse(history, goal, { startDate: date, endDate: date });
-    return { date, ...use, hasUse: use.measuredCount + use.unmeasuredCount > 0 };
+    const limitUse = getLimitUse(history, goal, { startDate: date, endDate: date });
+    return { date, ...limitUse, hasUse: limitUse.measuredCount + limitUse.unmeasuredCount > 0 };
   });
   const maxValue = Math.max(goal.value, ...days.map(({ value }) => value));
   const heightPerUnit = goal.interval === 'day' ? MAX_BAR_HEIGHT / maxValue : 0;
-  const useWeekdays = days
+  const weekdaysWithUse = days
     .filter(({ hasUse }) => hasUse)
     .map(({ date }) => formatter.formatDate(date, 'longWeekday'));
 
   return (
     <Row
       accessible
-      aria-label={`Days with use: ${useWeekdays.join(', ') || 'none'}`}
+      aria-label={`Days with use: ${weekdaysWithUse.join(', ') || 'none'}`}
       gap="xs"
       align="flex-end"
     >

@@ -20,7 +20,10 @@ interface SaveTime {
 }
 
 /** A goal that ends before it has applied for a day leaves no history. */
-function planEndings(endedGoals: readonly Goal[], newGoals: readonly Goal[] = []): JournalChange {
+function planGoalChange(
+  endedGoals: readonly Goal[],
+  newGoals: readonly Goal[] = [],
+): JournalChange {
   const isEmpty = ({ startDate, endDate }: Goal): boolean =>
     endDate !== null && endDate <= startDate;
   return {
@@ -35,7 +38,7 @@ export function planGoalEnd(
   { today, timestamp }: SaveTime,
 ): JournalChange {
   const goals = listCurrentGoals(journal, substanceKey, today);
-  return planEndings(goals.map((goal) => ({ ...goal, endDate: today, updatedAt: timestamp })));
+  return planGoalChange(goals.map((goal) => ({ ...goal, endDate: today, updatedAt: timestamp })));
 }
 
 /** The current goal applies until today, or until a stop that starts later. */
@@ -62,7 +65,7 @@ export function planGoalSave(
   const endedGoals = currentGoals
     .filter((goal) => goal !== correctedGoal)
     .map((goal) => ({ ...goal, endDate, updatedAt: timestamp }));
-  return planEndings(endedGoals, [savedGoal]);
+  return planGoalChange(endedGoals, [savedGoal]);
 }
 
 /**

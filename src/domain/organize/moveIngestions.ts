@@ -1,5 +1,5 @@
 import { UserFacingError } from '../../lib/userFacingError';
-import { placeIngestions } from '../ingestion/placeIngestions';
+import { assignIngestions } from '../ingestion/assignIngestions';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { EntryTarget } from '../schemas/entryTarget';
 import type { Experience } from '../schemas/experience';
@@ -19,13 +19,13 @@ interface Move {
 export function listMovedRecords(
   journal: JournalSnapshot,
   { sources, ingestionIds, target }: Move,
-  createRecord: () => Experience,
+  createExperience: () => Experience,
 ): Experience[] {
-  const remainders = sources.map((source) => ({
+  const remainingSources = sources.map((source) => ({
     ...source,
     ingestions: source.ingestions.filter(({ id }) => !ingestionIds.has(id)),
   }));
-  const emptiedSources = remainders.filter(({ ingestions }) => ingestions.length === 0);
+  const emptiedSources = remainingSources.filter(({ ingestions }) => ingestions.length === 0);
   if (
     target.kind === 'dailyLog' &&
     emptiedSources.some((source) => hasReflection(source) || source.timedNotes.length > 0)
@@ -34,13 +34,13 @@ export function listMovedRecords(
       'A daily log can’t hold a title, notes, a rating or a star. Leave one ingestion with them.',
     );
   }
-  const placements = sources
+  const assignments = sources
     .flatMap(({ ingestions }) => ingestions)
     .filter(({ id }) => ingestionIds.has(id))
     .map((ingestion) => ({ ingestion, target }));
-  const targets = placeIngestions(journal, placements, createRecord);
+  const targets = assignIngestions(journal, assignments, createExperience);
   return [
-    ...remainders,
+    ...remainingSources,
     ...targets.map((record) => emptiedSources.reduce(combineExperiences, record)),
   ];
 }

@@ -103,7 +103,7 @@ export function getSplit(journal: JournalSnapshot, experience: DatedExperience):
 export function listSplitRecords(
   journal: JournalSnapshot,
   experience: DatedExperience,
-  createRecord: () => Experience,
+  createExperience: () => Experience,
 ): Experience[] {
   const { record } = experience;
   const { segments, logGroups } = getSplit(journal, experience);
@@ -128,12 +128,12 @@ export function listSplitRecords(
   return [
     { ...record, ...getContent(firstSegment) },
     ...laterSegments.map((segment) => ({
-      ...createRecord(),
+      ...createExperience(),
       importedFrom: record.importedFrom,
       ...getContent(segment),
     })),
     ...logGroups.map((group): Experience => ({
-      ...createRecord(),
+      ...createExperience(),
       kind: 'dailyLog',
       ingestions: listRecords(group),
     })),

@@ -125,11 +125,13 @@ export function summarizeStreaks(streaks: readonly Streak[]): StreakSummary | nu
   if (current === undefined) {
     return null;
   }
-  const counted = streaks.filter(({ dayCount }) => dayCount >= MIN_STREAK_DAY_COUNT).reverse();
+  const countedStreaks = streaks
+    .filter(({ dayCount }) => dayCount >= MIN_STREAK_DAY_COUNT)
+    .reverse();
   return {
     current,
-    pastStreaks: counted.filter((streak) => streak !== current),
-    longest: counted.reduce<Streak | null>(
+    pastStreaks: countedStreaks.filter((streak) => streak !== current),
+    longest: countedStreaks.reduce<Streak | null>(
       (longest, streak) => (longest && longest.dayCount >= streak.dayCount ? longest : streak),
       null,
     ),

@@ -4,16 +4,17 @@ import { renderApp } from '../../../test/renderApp';
 import { readStoredJournal } from '../../../test/storeServices';
 import { enterText, pressButton, pressControl } from '../../../test/userActions';
 
-test('a goal to stop alcohol states the danger when it is set, and not when it is edited', async () => {
+test('a new goal to stop alcohol states the danger', async () => {
   await renderApp();
   await pressButton('Set a goal');
   await pressButton('Choose a substance');
-  await enterText('Search substances', 'booze');
   await pressButton(/^Alcohol/);
   expect(await screen.findByText(/^Stopping suddenly/)).toBeVisible();
+});
 
-  await pressButton('Save goal');
-  await pressButton('Alcohol goal, 0 days without, Since today');
+test('editing a goal to stop alcohol does not state the danger again', async () => {
+  await renderApp({ goals: [buildStopGoal({ substanceKey: 'reference:alcohol' })] });
+  await pressButton(/^Alcohol goal/);
   await pressButton('Edit goal');
   await screen.findByRole('button', { name: 'End goal' });
   expect(screen.queryByText(/^Stopping suddenly/)).toBeNull();

@@ -13,7 +13,7 @@ describe('the question after an old import', () => {
     expect(await screen.findByText('1,222 days')).toBeVisible();
   });
 
-  test('stays dismissed after a restart, and leaves the streak open', async () => {
+  test('stays dismissed after a restart', async () => {
     const services = await renderApp({ experiences });
     await pressButton('Dismiss');
     await restartApp(services);

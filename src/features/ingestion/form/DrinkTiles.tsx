@@ -46,7 +46,7 @@ interface DrinkTileProps {
   details: string[];
   /** Set on the selected tile, which a press edits. */
   selectionColor?: string;
-  isNarrow?: boolean;
+  isCompact?: boolean;
   onPress: () => void;
 }
 
@@ -55,7 +55,7 @@ function DrinkTile({
   label,
   details,
   selectionColor,
-  isNarrow = false,
+  isCompact = false,
   onPress,
 }: DrinkTileProps): ReactNode {
   const { colors } = useTheme();
@@ -70,7 +70,7 @@ function DrinkTile({
       onPress={onPress}
       style={[
         styles.tile,
-        { flexBasis, flexGrow: isNarrow ? 1 : 3 },
+        { flexBasis, flexGrow: isCompact ? 1 : 3 },
         isSelected
           ? { backgroundColor: applyOpacity(selectionColor, 0.16), borderColor: selectionColor }
           : { backgroundColor: colors.background, borderColor: colors.background },
@@ -122,7 +122,7 @@ export function DrinkTiles({ formState, onChangeUnit }: DoseFieldProps): ReactNo
         icon={Ellipsis}
         label="Other"
         details={['Any size']}
-        isNarrow
+        isCompact
         onPress={onChangeUnit}
       />
     </Row>

@@ -52,7 +52,7 @@ test('calculates 14 g of ethanol for 12 US fl oz at 5%', () => {
   );
 });
 
-test('ignores the fields of the other method', () => {
+test('ignores the drink fields when an amount is entered', () => {
   expect(parseForm({ method: 'amount', volume: 'a lot' }).success).toBe(true);
 });
 

@@ -7,24 +7,24 @@ import type { Experience } from '../schemas/experience';
 import type { Ingestion } from '../schemas/ingestion';
 import { getJournalDate } from '../time/journalDate';
 
-interface Placement {
+interface Assignment {
   ingestion: Ingestion;
   target: EntryTarget;
 }
 
 /**
  * Returns the records that gain an ingestion. The ingestions whose target is a new experience share
- * one. `createRecord` returns an empty experience with a new ID.
+ * one. `createExperience` returns an empty experience with a new ID.
  */
-export function placeIngestions(
+export function assignIngestions(
   journal: JournalSnapshot,
-  placements: readonly Placement[],
-  createRecord: () => Experience,
+  assignments: readonly Assignment[],
+  createExperience: () => Experience,
 ): Experience[] {
   const getDate = ({ time }: Ingestion): string =>
     getJournalDate(time, journal.settings.dayStartHour);
 
-  function getRecordKey({ ingestion, target }: Placement): string {
+  function getRecordKey({ ingestion, target }: Assignment): string {
     switch (target.kind) {
       case 'dailyLog':
         return getDate(ingestion);
@@ -35,20 +35,23 @@ export function placeIngestions(
     }
   }
 
-  function getRecord({ ingestion, target }: Placement): Experience | undefined {
+  function getRecord({ ingestion, target }: Assignment): Experience | undefined {
     switch (target.kind) {
       case 'dailyLog':
         return (
-          findDailyLogRecord(journal, getDate(ingestion)) ?? { ...createRecord(), kind: 'dailyLog' }
+          findDailyLogRecord(journal, getDate(ingestion)) ?? {
+            ...createExperience(),
+            kind: 'dailyLog',
+          }
         );
       case 'newExperience':
-        return createRecord();
+        return createExperience();
       case 'experience':
         return findExperience(journal, target.experienceId)?.record;
     }
   }
 
-  return [...groupBy(placements, getRecordKey).values()].map((group) => {
+  return [...groupBy(assignments, getRecordKey).values()].map((group) => {
     const record = getRecord(group[0]);
     if (record === undefined) {
       throw createDeletedError('experience');
