@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { buildDailyLog, buildExperience } from '../../../test/builders';
+import { buildLimitGoal, buildStopGoal } from '../../../test/goalBuilders';
 import { buildCount, buildEthanol } from '../../../test/ingestionBuilders';
 import { buildPin, FIVE_PUFFS, LEVOTHYROXINE, SERTRALINE } from '../../../test/pinBuilders';
 import { test } from '../fixtures';
@@ -90,4 +91,21 @@ test('pins: a double tap on both ends of a tile saves once', async ({ app, page 
   await page.mouse.click(x + width - 20, y + 20);
   await app.pressButton('Undo');
   await expect(app.getText('9 times today')).toBeVisible();
+});
+
+test('pins: passing a limit does not move them on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const goals = [
+    buildLimitGoal({ value: 45 }),
+    buildStopGoal({ substanceKey: 'reference:alcohol' }),
+  ];
+  const settings = { streakExcluded: ['reference:nicotine'] };
+  await app.openJournal({ ...JOURNAL, goals, settings });
+  const tile = app.getControl('button', /^Log Vape/);
+  const initialBox = await tile.boundingBox();
+
+  await tile.click();
+  await app.getText('Above your limit of 45').waitFor();
+
+  expect(await tile.boundingBox()).toEqual(initialBox);
 });
