@@ -5,6 +5,7 @@ import { IconTile } from './graphics/IconTile';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import type { Tone } from './theme/tones';
+import { useHasLargeText } from './useFontScale';
 
 interface SummaryCardProps extends PropsWithChildren {
   icon: LucideIcon;
@@ -21,10 +22,11 @@ export function SummaryCard({
   subtitle,
   children,
 }: SummaryCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={46} />
+        {!hasLargeText && <IconTile icon={icon} tone={tone} size={46} />}
         <Column isFlexible gap="xxs">
           <Text role="heading" weight="semibold">
             {title}

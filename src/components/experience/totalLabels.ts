@@ -38,11 +38,11 @@ export function listDailyLogLabels(
 ): TotalLabel[] {
   const labels = listTotalLabels(ingestions, journal, formatter);
   const medicines = labels.filter(({ substanceKey }) => isMedication(journal, substanceKey));
-  const countText = formatter.formatCount(medicines.length, 'medicine');
-  return [
-    ...medicines
-      .slice(0, 1)
-      .map((label) => (medicines.length === 1 ? label : { ...label, text: countText })),
-    ...labels.filter((label) => !medicines.includes(label)),
-  ];
+  const otherLabels = labels.filter((label) => !medicines.includes(label));
+  const [firstMedicine] = medicines;
+  if (firstMedicine === undefined || medicines.length === 1) {
+    return [...medicines, ...otherLabels];
+  }
+  const text = formatter.formatCount(medicines.length, 'medicine');
+  return [{ ...firstMedicine, text }, ...otherLabels];
 }

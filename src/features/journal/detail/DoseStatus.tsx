@@ -60,7 +60,7 @@ function PhaseProgress({
   isLatestOfGroup,
   ...props
 }: PhaseProgressProps & { isLatestOfGroup: boolean }): ReactNode {
-  const { ingestion, timeline } = props;
+  const { timeline } = props;
   const formatter = useFormatter();
   const phase = useStoreState(({ nowMs }) => getPhase(timeline, nowMs));
   if (phase === 'ended') {

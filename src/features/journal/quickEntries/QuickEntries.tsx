@@ -92,7 +92,7 @@ export const QuickEntries = memo(function QuickEntries(): ReactNode {
         </Row>
       )}
       {(!hasPickerTile || latestIngestions.length > 0) && (
-        // The key scrolls back to the start when another substance becomes the latest.
+        // Remounting scrolls back to the start when another substance becomes the latest.
         <ChipScrollView key={latestIngestions[0]?.substanceRef.id}>
           {!hasPickerTile && (
             <Chip
