@@ -1,9 +1,4 @@
-import {
-  COLLECTION_NAMES,
-  RECORD_SCHEMAS,
-  type CollectionName,
-  type JournalChange,
-} from '../domain/journal/journal';
+import { COLLECTION_NAMES, RECORD_SCHEMAS, type JournalChange } from '../domain/journal/journal';
 import { assertRecordCount } from '../domain/journal/limits';
 import { draftsSchema } from '../domain/schemas/drafts';
 import { settingsSchema } from '../domain/schemas/settings';
