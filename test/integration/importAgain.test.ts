@@ -14,7 +14,7 @@ import {
   listDifferences,
   listExperiences,
 } from '../mergeActions';
-import { dumpStorage, listEntryDoses, openTestStore } from '../storeServices';
+import { listEntryDoses, openTestStore } from '../storeServices';
 
 /** `time` is a day and an hour of June 2026 in Berlin: `01T20`. */
 function buildDose(dose, time, fields = {}) {
@@ -74,6 +74,14 @@ describe('a newer export', () => {
     const { store } = await openImportedStore();
     expect(listDifferences(await importFile(store, EXPORT_WITH_LONGER_NOTES))).toEqual([]);
     expect(listExperiences(store)[0].notes).toBe('Calm. Slept well.');
+  });
+
+  test('asks about longer notes for an experience that was deleted and brought back', async () => {
+    const { store } = await openImportedStore();
+    const undo = await deleteDose(store, 3);
+    await undo();
+    const plan = await importFile(store, EXPORT_WITH_LONGER_NOTES);
+    expect(listDifferences(plan)).toEqual(['conflicts: notes']);
   });
 
   test('adds a timed note once', async () => {
@@ -184,6 +192,13 @@ describe('the same file', () => {
           substanceName: 'LSD',
         }),
     ],
+    [
+      'a time and then an amount were corrected',
+      async (store) => {
+        await editDose(store, 3, { time: '2026-06-08T09:00:00+02:00' });
+        await editDose(store, 3, { dose: 30 });
+      },
+    ],
     ['a title and notes were edited', (store) => editExperience(store, { title: 'A', notes: 'B' })],
     [
       'a dose was moved',
@@ -245,10 +260,33 @@ describe('the same file', () => {
   });
 });
 
-test('a deleted experience leaves none of its text or times in storage', async () => {
-  const { store, services } = await openImportedStore();
-  await deleteExperience(store, findDose(store, 3).experienceId);
-  expect(JSON.stringify(await dumpStorage(services.storage))).not.toMatch(/Sunday|Calm|2026-06-07/);
+describe('doses that share a minute', () => {
+  const ROWS = ['2026-06-05,,Ketamine,1 mg', '2026-06-05,,Caffeine,2 mg', '2026-06-05,,MDMA,3 mg'];
+  const OTHER_ROW = '2026-06-05,,Cocaine,4 mg';
+
+  test('offer only the deleted one after another was corrected', async () => {
+    const { store } = await openImportedStore(buildSheet(...ROWS));
+    await editDose(store, 2, { dose: 20 });
+    await deleteDose(store, 3);
+    await importFile(store, buildSheet(...ROWS), { deletions: 'incoming' });
+    expect(listEntryDoses(store)).toEqual(['experience 2026-06-05: 1 20 3']);
+  });
+
+  test.each([
+    ['corrected', (store) => editDose(store, 1, { dose: 10 })],
+    ['moved', (store) => moveIngestions(store, [findDose(store, 1)], { kind: 'newExperience' })],
+  ])('gain another substance from another file after one was %s', async (_verb, editJournal) => {
+    const { store } = await openImportedStore(buildSheet(...ROWS));
+    await editJournal(store);
+    expect((await importFile(store, buildSheet(OTHER_ROW))).newCounts.ingestions).toBe(1);
+  });
+
+  test('offer the dose of another file in place of a deleted one', async () => {
+    const { store } = await openImportedStore(buildSheet(...ROWS));
+    await deleteDose(store, 1);
+    const plan = await importFile(store, buildSheet(OTHER_ROW));
+    expect(listDifferences(plan)).toEqual(['deletions: ingestion']);
+  });
 });
 
 describe('after travel from Berlin to New York', () => {

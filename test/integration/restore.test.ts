@@ -1,6 +1,6 @@
 import { hasChanges } from '../../src/domain/import/importPlan';
 import { deleteExperience } from '../../src/state/experienceActions';
-import { saveMoodEntry } from '../../src/state/moodActions';
+import { deleteMoodEntry, saveMoodEntry } from '../../src/state/moodActions';
 import { splitExperience } from '../../src/state/organizeActions';
 import { setStreakExclusion, updateSettings } from '../../src/state/settingsActions';
 import {
@@ -233,6 +233,37 @@ describe('after edits on both phones, a restore', () => {
     },
   );
 
+  test('keeps its notes although the other phone wrote and cleared others', async () => {
+    const [store, otherStore] = await openTwoStores(JOURNAL);
+    await editExperience(store, { notes: 'Here.' });
+    await editExperience(otherStore, { notes: 'There.' });
+    await editExperience(otherStore, { notes: '' });
+    await restoreFrom(store, otherStore);
+    expect(listExperiences(store)[0].notes).toBe('Here.');
+  });
+
+  describe('with a mood on a date on which the other phone logged and deleted one', () => {
+    async function openStoresWithMoods() {
+      const [store, otherStore] = await openTwoStores();
+      await saveMoodEntry(store, { edited: buildMoodEntry({ mood: 1 }) });
+      await saveMoodEntry(otherStore, { edited: buildMoodEntry({ id: 'other', mood: 5 }) });
+      await deleteMoodEntry(otherStore, 'other');
+      return [store, otherStore];
+    }
+
+    test('keeps it', async () => {
+      const [store, otherStore] = await openStoresWithMoods();
+      await restoreFrom(store, otherStore);
+      expect(getJournal(store).moodEntries).toMatchObject([{ mood: 1 }]);
+    });
+
+    test('adds it to the other phone', async () => {
+      const [store, otherStore] = await openStoresWithMoods();
+      await restoreFrom(otherStore, store);
+      expect(getJournal(otherStore).moodEntries).toMatchObject([{ mood: 1 }]);
+    });
+  });
+
   test('never leaves an experience without a dose', async () => {
     const [store, otherStore] = await openTwoStores(JOURNAL);
     await deleteDose(store, 1);
@@ -323,7 +354,6 @@ describe('an export that both phones imported', () => {
       '1 20',
     ],
     ['keeps a correction of this phone', (store) => editDose(store, 2, { dose: 20 }), '1 20'],
-    ['takes a deletion from the backup', (_store, otherStore) => deleteDose(otherStore, 2), '1'],
     ['keeps a deletion of this phone', (store) => deleteDose(store, 2), '1'],
   ])('%s', async (_description, editJournals, expectedDoses) => {
     const [store, otherStore] = await openImportedStores();
@@ -331,6 +361,12 @@ describe('an export that both phones imported', () => {
     await restoreFrom(store, otherStore);
     await restoreFrom(store, otherStore);
     expect(listEntryDoses(store)).toEqual([`experience 2026-06-01: ${expectedDoses}`]);
+  });
+
+  test('asks about a deletion in the backup, which has only the time of the dose', async () => {
+    const [store, otherStore] = await openImportedStores();
+    await deleteDose(otherStore, 2);
+    expect(listDifferences(await restoreFrom(store, otherStore))).toEqual(['conflicts: ingestion']);
   });
 
   test('appears once if they read it in different zones', async () => {

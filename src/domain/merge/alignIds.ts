@@ -9,7 +9,7 @@ import { matchEntries, type EntryMatch } from './matchEntries';
 type IdMap = Map<string, string>;
 
 export interface AlignedCopies extends Copies {
-  /** The entries that were matched by fingerprint, by their stored ID. */
+  /** The stored IDs of the matched experiences, and of the entries matched by fingerprint. */
   duplicateIds: ReadonlySet<string>;
 }
 
@@ -132,6 +132,6 @@ export async function alignIds(
   return {
     stored,
     incoming: idMap.size === 0 ? incoming : createJournalCopy(replaceIds(incoming.journal, idMap)),
-    duplicateIds: new Set(entryIds.values()),
+    duplicateIds: new Set([...experienceIds.values(), ...entryIds.values()]),
   };
 }

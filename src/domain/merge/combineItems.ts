@@ -38,20 +38,24 @@ function findAppendedText(text: string, revisions: readonly string[]): string | 
 }
 
 function combineTexts(pair: HeldPair<TextItem>, storedRevisions: readonly string[]): Outcome {
-  const { stored, incoming } = pair;
-  if (!pair.isDuplicate && !hasSameContent(replaceText(stored, ''), replaceText(incoming, ''))) {
+  const { stored, incoming, incomingLog } = pair;
+  const isIncomingUnedited = incomingLog === undefined || incomingLog.revisions.length === 1;
+  // In an unedited second import of an entry, only the note can be new.
+  const isSecondImport = pair.isDuplicate && isIncomingUnedited;
+  if (!isSecondImport && !hasSameContent(replaceText(stored, ''), replaceText(incoming, ''))) {
     return CONFLICT;
   }
   const storedText = getText(stored);
   const incomingText = getText(incoming);
-  if (pair.incomingLog === undefined && storedText.includes(incomingText)) {
+  if (isIncomingUnedited && storedText.includes(incomingText)) {
     return KEPT;
   }
 
   // Adding text is safe only if it cannot be text that the user has removed.
   const hasAllRevisions =
     storedText === '' || pair.storedExperience?.version1UpdatedAt === undefined;
-  const isUnedited = storedRevisions.includes(getTextRevision(storedText));
+  const isUnedited =
+    storedRevisions.length === 1 || storedRevisions.includes(getTextRevision(storedText));
   if (hasAllRevisions && isUnedited && incomingText.startsWith(storedText)) {
     const combined = createCombinedItem(stored, incomingText);
     return combined === undefined ? CONFLICT : addValues(stored, combined);

@@ -1,6 +1,10 @@
 import { flatMapInBatches, type ProgressListener } from '../../lib/progress';
 import { hasSameContent, isEntryItem, type Item } from '../revisions/items';
-import { includesCurrentRevision, listRevisions } from '../revisions/revisionLogs';
+import {
+  includesCurrentRevision,
+  listRevisions,
+  matchesCurrentRevision,
+} from '../revisions/revisionLogs';
 import type { Experience } from '../schemas/experience';
 import { isEarlierInstant } from '../time/localTime';
 import type { AlignedCopies } from './alignIds';
@@ -59,8 +63,10 @@ function compareRevisions(pair: ItemPair): Outcome {
   }
   const storedRevisions = listRevisions(stored, pair.storedLog);
   const incomingRevisions = listRevisions(incoming, pair.incomingLog);
-  const hasSeenIncoming = includesCurrentRevision(storedRevisions, incomingRevisions);
-  const hasSeenStored = includesCurrentRevision(incomingRevisions, storedRevisions);
+  // Two imports can have different first revisions, so a wildcard only keeps a deletion made here.
+  const hasSeen = pair.isDuplicate && stored ? includesCurrentRevision : matchesCurrentRevision;
+  const hasSeenIncoming = hasSeen(storedRevisions, incomingRevisions);
+  const hasSeenStored = hasSeen(incomingRevisions, storedRevisions);
   if (hasSeenIncoming !== hasSeenStored) {
     return hasSeenIncoming ? preferStored(pair) : preferIncoming(pair);
   }
@@ -96,16 +102,15 @@ export function compareItems(
     [...new Map([...incomingItems, ...storedItems])],
     ([key, item]) => {
       const { experience } = item;
-      const incomingLog = copies.incoming.logs.get(key);
       const pair = {
         item,
         stored: storedItems.get(key),
         incoming: incomingItems.get(key),
         storedLog: copies.stored.logs.get(key),
-        incomingLog,
+        incomingLog: copies.incoming.logs.get(key),
         storedExperience: experience && copies.stored.experiencesById.get(experience.id),
         incomingExperience: experience && copies.incoming.experiencesById.get(experience.id),
-        isDuplicate: incomingLog === undefined && copies.duplicateIds.has(item.id),
+        isDuplicate: copies.duplicateIds.has(item.id),
       };
       // Without a JIT, spreading `pair` costs more than comparing it.
       return [Object.assign(pair, compareVersions(pair))];

@@ -15,7 +15,7 @@ export interface ItemPair {
   /** The two copies of the experience of `item`. */
   storedExperience?: Experience;
   incomingExperience?: Experience;
-  /** True for an unedited second import of the entry, in which only the note can be new. */
+  /** True if the copies had the item under different IDs: see matchEntries.ts. */
   isDuplicate: boolean;
 }
 

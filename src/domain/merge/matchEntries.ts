@@ -1,24 +1,31 @@
 // An import gives its entries new IDs, so the same entry can reach a journal under two of them: from
 // the same file again, or from the backup of a phone that imported it too.
 
+import { groupBy } from '../../lib/arrays/groupBy';
 import { flatMapInBatches } from '../../lib/progress';
-import { listEarlierMatches } from '../import/referenceTerms';
 import {
+  countWildcards,
   createFingerprintReader,
   getMinute,
-  toMinuteKey,
-  type FingerprintField,
+  getOriginFingerprint,
+  type Fingerprint,
+  type TimeBasis,
 } from '../revisions/fingerprints';
 import { listEntryItems, type EntryItem } from '../revisions/items';
+import type { ItemKind } from '../schemas/revisionLog';
 import type { Copies, JournalCopy } from './journalCopy';
 
-/** An ingestion or timed note that only one copy knows by its ID. It can be a deleted one. */
+/**
+ * An ingestion or timed note that only one copy knows by its ID. It can be a deleted one. A
+ * corrected one is a candidate twice: as it is, and as it was imported.
+ */
 interface Candidate {
+  kind: ItemKind;
   id: string;
   /** The experience in which it was imported, or else its current one. */
   experienceId: string;
   isImported: boolean;
-  fingerprints: number[];
+  fingerprint: Fingerprint;
 }
 
 export interface EntryMatch {
@@ -27,99 +34,117 @@ export interface EntryMatch {
 }
 
 interface CandidateFilter {
-  field: FingerprintField;
+  timeBasis: TimeBasis;
   isEligible: (id: string) => boolean;
   /** Those of the other copy. Few entries have one of them, so few need fingerprints. */
-  minuteKeys: ReadonlySet<number>;
+  minutes: ReadonlySet<number>;
 }
 
-function collectMinuteKeys({ journal, logs }: JournalCopy, field: FingerprintField): Set<number> {
-  const originFingerprints = [...logs.values()].flatMap(({ origin }) => origin?.[field] ?? []);
-  const minuteKeys = new Set(originFingerprints.map(toMinuteKey));
-  const addEntry = ({ time }: { time: string }): unknown =>
-    minuteKeys.add(toMinuteKey(getMinute(time, field)));
+function collectMinutes({ journal, logs }: JournalCopy, timeBasis: TimeBasis): Set<number> {
+  const minutes = new Set<number>();
+  const addMinute = ({ time }: { time: string }): unknown =>
+    minutes.add(getMinute(time, timeBasis));
+  logs.forEach(({ origin }) => origin && addMinute(origin));
   for (const { ingestions, timedNotes } of journal.experiences) {
-    ingestions.forEach(addEntry);
-    timedNotes.forEach(addEntry);
+    ingestions.forEach(addMinute);
+    timedNotes.forEach(addMinute);
   }
-  return minuteKeys;
+  return minutes;
 }
 
 async function listCandidates(
   { journal, logs }: JournalCopy,
-  { field, isEligible, minuteKeys }: CandidateFilter,
+  { timeBasis, isEligible, minutes }: CandidateFilter,
 ): Promise<Candidate[]> {
-  if (minuteKeys.size === 0) {
+  if (minutes.size === 0) {
     return [];
   }
-  const readFingerprints = createFingerprintReader(listEarlierMatches);
+  const readFingerprint = createFingerprintReader(timeBasis);
   const originLogs = [...logs.values()].filter(({ origin }) => origin !== undefined);
   const originsById = new Map(originLogs.map(({ id, origin }) => [id, origin]));
 
   function canMatch({ id, value }: EntryItem): boolean {
-    const minuteKey = toMinuteKey(getMinute(value.time, field));
-    return (minuteKeys.has(minuteKey) || originsById.has(id)) && isEligible(id);
+    return (minutes.has(getMinute(value.time, timeBasis)) || originsById.has(id)) && isEligible(id);
   }
 
-  function toCandidate(item: EntryItem): Candidate {
+  function toCandidates(item: EntryItem): Candidate[] {
     const origin = originsById.get(item.id);
-    const fingerprints = readFingerprints(item, field);
-    return {
+    const fingerprint = readFingerprint(item);
+    const candidate = {
+      kind: item.kind,
       id: item.id,
       experienceId: origin?.experienceId ?? item.experience.id,
       isImported: origin !== undefined || item.experience.importedFrom !== null,
-      fingerprints: origin === undefined ? fingerprints : fingerprints.concat(origin[field]),
+      fingerprint,
     };
+    return origin === undefined
+      ? [candidate]
+      : [
+          candidate,
+          { ...candidate, fingerprint: getOriginFingerprint(origin, timeBasis, fingerprint) },
+        ];
   }
 
   const heldCandidates = await flatMapInBatches(
     journal.experiences,
-    (experience) => listEntryItems(experience).filter(canMatch).map(toCandidate),
+    (experience) => listEntryItems(experience).filter(canMatch).flatMap(toCandidates),
     () => {},
   );
-  const deletedCandidates = originLogs.flatMap(({ id, isDeleted, origin }) =>
-    isDeleted && origin && isEligible(id)
-      ? { id, experienceId: origin.experienceId, isImported: true, fingerprints: origin[field] }
-      : [],
-  );
+  const deletedCandidates = originLogs.flatMap(({ kind, id, isDeleted, origin }) => {
+    if (!isDeleted || origin === undefined || !isEligible(id)) {
+      return [];
+    }
+    const fingerprint = getOriginFingerprint(origin, timeBasis);
+    return { kind, id, experienceId: origin.experienceId, isImported: true, fingerprint };
+  });
   return heldCandidates.concat(deletedCandidates);
 }
+
+function isMatch(stored: Candidate, incoming: Candidate, wildcardCount: number): boolean {
+  return (
+    stored.kind === incoming.kind &&
+    (stored.isImported || incoming.isImported) &&
+    countWildcards(stored.fingerprint, incoming.fingerprint) === wildcardCount
+  );
+}
+
+/** Exact matches come first, so that a wildcard takes only an entry that nothing else explains. */
+const WILDCARD_COUNTS = [0, 1, 2];
 
 /** Each entry has at most one match, so a dose that a newer file repeats is new. */
 async function addMatches(
   matches: readonly EntryMatch[],
   copies: Copies,
-  field: FingerprintField,
+  timeBasis: TimeBasis,
   incomingIds: ReadonlySet<string> = copies.incoming.knownIds,
 ): Promise<EntryMatch[]> {
   const matchedIds = new Set(matches.flatMap(({ stored, incoming }) => [stored.id, incoming.id]));
   const incomingEntries = await listCandidates(copies.incoming, {
-    field,
+    timeBasis,
     isEligible: (id) =>
       !copies.stored.knownIds.has(id) && !matchedIds.has(id) && incomingIds.has(id),
-    minuteKeys: collectMinuteKeys(copies.stored, field),
+    minutes: collectMinutes(copies.stored, timeBasis),
   });
-  const storedByFingerprint = new Map<number, Candidate[]>();
-  for (const { fingerprints } of incomingEntries) {
-    fingerprints.forEach((value) => storedByFingerprint.set(value, []));
-  }
   const storedEntries = await listCandidates(copies.stored, {
-    field,
+    timeBasis,
     isEligible: (id) => !copies.incoming.knownIds.has(id) && !matchedIds.has(id),
-    minuteKeys: new Set([...storedByFingerprint.keys()].map(toMinuteKey)),
+    minutes: new Set(incomingEntries.map(({ fingerprint }) => fingerprint.minute)),
   });
-  for (const entry of storedEntries) {
-    entry.fingerprints.forEach((value) => storedByFingerprint.get(value)?.push(entry));
-  }
+  const storedByMinute = groupBy(storedEntries, ({ fingerprint }) => fingerprint.minute);
 
   const allMatches = [...matches];
-  for (const incoming of incomingEntries) {
-    const stored = incoming.fingerprints
-      .flatMap((value) => storedByFingerprint.get(value) ?? [])
-      .find((entry) => !matchedIds.has(entry.id) && (entry.isImported || incoming.isImported));
-    if (stored !== undefined) {
-      matchedIds.add(stored.id);
-      allMatches.push({ stored, incoming });
+  for (const wildcardCount of WILDCARD_COUNTS) {
+    for (const incoming of incomingEntries) {
+      if (matchedIds.has(incoming.id)) {
+        continue;
+      }
+      const stored = storedByMinute
+        .get(incoming.fingerprint.minute)
+        ?.find((entry) => !matchedIds.has(entry.id) && isMatch(entry, incoming, wildcardCount));
+      if (stored !== undefined) {
+        matchedIds.add(stored.id).add(incoming.id);
+        allMatches.push({ stored, incoming });
+      }
     }
   }
   return allMatches;
@@ -134,10 +159,10 @@ export async function matchEntries(
   floatingIds?: ReadonlySet<string>,
 ): Promise<EntryMatch[]> {
   if (floatingIds === undefined) {
-    const instantMatches = await addMatches([], copies, 'instantFingerprints');
-    return addMatches(instantMatches, copies, 'clockFingerprints');
+    const instantMatches = await addMatches([], copies, 'instant');
+    return addMatches(instantMatches, copies, 'clock');
   }
   const clockMatches =
-    floatingIds.size === 0 ? [] : await addMatches([], copies, 'clockFingerprints', floatingIds);
-  return addMatches(clockMatches, copies, 'instantFingerprints');
+    floatingIds.size === 0 ? [] : await addMatches([], copies, 'clock', floatingIds);
+  return addMatches(clockMatches, copies, 'instant');
 }

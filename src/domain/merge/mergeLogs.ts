@@ -1,4 +1,4 @@
-import { createOriginReader, findLostOrigin } from '../revisions/fingerprints';
+import { updateOrigin } from '../revisions/fingerprints';
 import { getItemKey, hasSameContent, type Item } from '../revisions/items';
 import {
   createRevision,
@@ -6,6 +6,7 @@ import {
   isLoggedFromCreation,
   joinRevisions,
   listRevisions,
+  matchesCurrentRevision,
   updateShards,
 } from '../revisions/revisionLogs';
 import type { RevisionLog, RevisionShard } from '../schemas/revisionLog';
@@ -26,7 +27,6 @@ function listChangedLogs(
   createId: () => string,
 ): RevisionLog[] {
   const mergeRevision = createRevision(createId);
-  const readOrigin = createOriginReader();
   return comparisons
     .filter(({ choice }) => choice !== 'stored')
     .flatMap(({ item, stored, storedLog, incomingLog }) => {
@@ -36,12 +36,12 @@ function listChangedLogs(
       const isIncomingContent = hasSameContent(merged, incoming);
       const isFirstRevision =
         isIncomingContent && storedRevisions.length === 0 && incomingLog === undefined;
-      if (isFirstRevision && !isLoggedFromCreation(item)) {
+      if (isFirstRevision && !isLoggedFromCreation(item, 'merge')) {
         return [];
       }
       const incomingRevisions = listRevisions(incoming, incomingLog);
       const isIncomingRevision =
-        isIncomingContent && !includesCurrentRevision(storedRevisions, incomingRevisions);
+        isIncomingContent && !matchesCurrentRevision(storedRevisions, incomingRevisions);
       const revisions = joinRevisions(
         storedRevisions,
         isIncomingRevision ? incomingRevisions : [...incomingRevisions, mergeRevision],
@@ -51,10 +51,7 @@ function listChangedLogs(
         id: item.id,
         revisions,
         isDeleted: merged === undefined || undefined,
-        origin:
-          storedLog?.origin ??
-          incomingLog?.origin ??
-          findLostOrigin(stored ?? incoming, merged, readOrigin),
+        origin: updateOrigin(storedLog?.origin ?? incomingLog?.origin, stored ?? incoming, merged),
       };
     });
 }

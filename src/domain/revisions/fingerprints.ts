@@ -1,81 +1,104 @@
-import { computeChecksum } from '../../lib/checksum';
+// A file has none of our IDs, so its entries are recognized by time, substance and amount. Of an
+// imported entry that was corrected or deleted, only the original time is stored: substances and
+// amounts are so few that even a checksum would reveal them by trial.
+
 import { memoize } from '../../lib/memoize';
 import { foldText } from '../../lib/text/foldText';
+import { listEarlierMatches } from '../import/referenceTerms';
 import type { Origin } from '../schemas/revisionLog';
 import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
 import { MINUTE_MS } from '../time/durations';
 import { isEntryItem, type EntryItem, type Item } from './items';
 
-/** Spreads 32-bit checksums over the safe integers, so that adding a minute gives no collision. */
-const CHECKSUM_FACTOR = 2 ** 20;
+/** `clock` disregards the offset of a time. */
+export type TimeBasis = 'instant' | 'clock';
 
-export type FingerprintField = 'instantFingerprints' | 'clockFingerprints';
-
-/** Returns the minute that a fingerprint holds: that of the instant `time`, or of its clock time. */
-export function getMinute(time: string, field: FingerprintField): number {
-  const text = field === 'instantFingerprints' ? time : `${time.slice(0, 16)}Z`;
+export function getMinute(time: string, timeBasis: TimeBasis): number {
+  const text = timeBasis === 'instant' ? time : `${time.slice(0, 16)}Z`;
   return Math.floor(Date.parse(text) / MINUTE_MS);
 }
 
-/** Returns the low bits of a minute, or the same bits of a fingerprint that holds that minute. */
-export function toMinuteKey(minuteOrFingerprint: number): number {
-  return minuteOrFingerprint & (CHECKSUM_FACTOR - 1);
+/** An undefined field is a wildcard, which matches any value. */
+export interface Fingerprint {
+  minute: number;
+  /** The logged name, and the key of each substance that it can mean. */
+  substances?: readonly string[];
+  amount?: string;
 }
 
-/**
- * Returns a function that computes an entry's fingerprints. Two ingestions share one if they have
- * the same minute, dose and unit, and the same substance or logged name. `listOtherKeys` returns the
- * substances that a name can also mean.
- */
-export function createFingerprintReader(
-  listOtherKeys: (substanceName: string) => string[],
-): (item: EntryItem, field: FingerprintField) => number[] {
-  const listDoseChecksums = memoize((substanceName: string) =>
-    memoize((substanceKey: SubstanceKey) => {
-      const names = [
-        ...new Set([foldText(substanceName), ...listOtherKeys(substanceName), substanceKey]),
-      ];
-      return memoize((amount: string) => names.map((name) => computeChecksum(`${name} ${amount}`)));
-    }),
-  );
+/** Returns how many wildcards two fingerprints of one minute need to match, or null if they differ. */
+export function countWildcards(first: Fingerprint, second: Fingerprint): number | null {
+  const { substances } = second;
+  const hasSameSubstance =
+    substances && first.substances?.some((name) => substances.includes(name));
+  const hasSameAmount = first.amount && second.amount && first.amount === second.amount;
+  return hasSameSubstance === false || hasSameAmount === false
+    ? null
+    : Number(hasSameSubstance === undefined) + Number(hasSameAmount === undefined);
+}
 
-  function listChecksums({ kind, value }: EntryItem): number[] {
-    if (kind === 'timedNote') {
-      return [computeChecksum(`note ${value.intensity}`)];
-    }
-    // The unit of an unknown dose is only a form default, so it distinguishes nothing.
-    const amount = value.dose === null ? 'unknown' : `${value.dose} ${value.unit}`;
-    return listDoseChecksums(value.substanceName)(toSubstanceKey(value.substanceRef))(amount);
+function getAmount({ kind, value }: EntryItem): string {
+  if (kind === 'timedNote') {
+    return String(value.intensity);
   }
-
-  return (item, field) => {
-    const minute = getMinute(item.value.time, field);
-    return listChecksums(item).map((checksum) => checksum * CHECKSUM_FACTOR + minute);
-  };
+  // The unit of an unknown dose is only a form default, so it distinguishes nothing.
+  return value.dose === null ? 'unknown' : `${value.dose} ${value.unit}`;
 }
 
-export function createOriginReader(): (item: EntryItem) => Origin {
-  const readFingerprints = createFingerprintReader(() => []);
+export function createFingerprintReader(timeBasis: TimeBasis): (item: EntryItem) => Fingerprint {
+  const listSubstances = memoize((name: string) =>
+    memoize((key: SubstanceKey) => [foldText(name), ...listEarlierMatches(name), key]),
+  );
   return (item) => ({
-    experienceId: item.experience.id,
-    instantFingerprints: readFingerprints(item, 'instantFingerprints'),
-    clockFingerprints: readFingerprints(item, 'clockFingerprints'),
+    minute: getMinute(item.value.time, timeBasis),
+    substances:
+      item.kind === 'ingestion'
+        ? listSubstances(item.value.substanceName)(toSubstanceKey(item.value.substanceRef))
+        : undefined,
+    amount: getAmount(item),
   });
 }
 
-/** Returns the origin of an imported entry, if a file could not be matched with `after` without it. */
-export function findLostOrigin(
+/** Returns what is known of an entry as it was imported. A deleted one has no `fingerprint`. */
+export function getOriginFingerprint(
+  origin: Origin,
+  timeBasis: TimeBasis,
+  fingerprint?: Fingerprint,
+): Fingerprint {
+  return {
+    minute: getMinute(origin.time, timeBasis),
+    substances: origin.isSubstanceCorrected ? undefined : fingerprint?.substances,
+    amount: origin.isAmountCorrected ? undefined : fingerprint?.amount,
+  };
+}
+
+function getLoggedName({ kind, value }: EntryItem): string | undefined {
+  return kind === 'ingestion' ? value.substanceName : undefined;
+}
+
+/** Returns the origin of an entry after a change. It needs none as long as its file matches it. */
+export function updateOrigin(
+  origin: Origin | undefined,
   before: Item | undefined,
   after: Item | undefined,
-  readOrigin: (item: EntryItem) => Origin,
 ): Origin | undefined {
-  if (!isEntryItem(before) || before.experience.importedFrom === null) {
-    return undefined;
+  if (!isEntryItem(before) || (origin === undefined && before.experience.importedFrom === null)) {
+    return origin;
   }
-  const origin = readOrigin(before);
-  const isKept =
-    isEntryItem(after) &&
-    after.experience.id === origin.experienceId &&
-    readOrigin(after).instantFingerprints[0] === origin.instantFingerprints[0];
-  return isKept ? undefined : origin;
+  const baseOrigin = origin ?? { experienceId: before.experience.id, time: before.value.time };
+  if (!isEntryItem(after)) {
+    return baseOrigin;
+  }
+  const isSubstanceCorrected = getLoggedName(after) !== getLoggedName(before);
+  const isAmountCorrected = getAmount(after) !== getAmount(before);
+  const isMoved =
+    after.experience.id !== before.experience.id || after.value.time !== before.value.time;
+  if (!isSubstanceCorrected && !isAmountCorrected && !isMoved) {
+    return origin;
+  }
+  return {
+    ...baseOrigin,
+    isSubstanceCorrected: isSubstanceCorrected || baseOrigin.isSubstanceCorrected,
+    isAmountCorrected: isAmountCorrected || baseOrigin.isAmountCorrected,
+  };
 }

@@ -4,7 +4,7 @@ import { upsertById } from '../journal/formSave';
 import type { CollectionName, JournalChange, JournalRecords } from '../journal/journal';
 import { findExperience, type JournalSnapshot } from '../journal/snapshot';
 import type { RevisionLog, RevisionShard } from '../schemas/revisionLog';
-import { createOriginReader, findLostOrigin } from './fingerprints';
+import { updateOrigin } from './fingerprints';
 import { getItemKey, hasSameContent, indexByKey, listItems, type Item } from './items';
 import {
   createRevision,
@@ -80,7 +80,7 @@ export function recordRevisions(
   const findStoredLog = createLogLookup(journal.revisionShards, itemsAfter.size);
   const findLog = createLogLookup(shards, itemsAfter.size);
   const getRevision = memoizeOne(() => createRevision(createId));
-  const readOrigin = createOriginReader();
+  const source = savedRecords.revisionShards === undefined ? 'user' : 'merge';
 
   function listNewLogs([key, item]: [string, Item]): RevisionLog[] {
     const before = itemsBefore.get(key);
@@ -90,7 +90,7 @@ export function recordRevisions(
     }
     const log = findLog(item);
     const isFirstRevision =
-      before === undefined && log === undefined && !isLoggedFromCreation(item);
+      before === undefined && log === undefined && !isLoggedFromCreation(item, source);
     if (isFirstRevision || log?.revisions.at(-1) !== findStoredLog(item)?.revisions.at(-1)) {
       return [];
     }
@@ -100,7 +100,7 @@ export function recordRevisions(
         id: item.id,
         revisions: joinRevisions(listRevisions(before, log), [getRevision()]),
         isDeleted: after === undefined || undefined,
-        origin: log?.origin ?? findLostOrigin(before, after, readOrigin),
+        origin: updateOrigin(log?.origin, before, after),
       },
     ];
   }

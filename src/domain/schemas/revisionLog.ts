@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './fields';
+import { idSchema, instantSchema } from './fields';
 
 const itemKindSchema = z.enum([
   'ingestion',
@@ -17,11 +17,12 @@ const itemKindSchema = z.enum([
 ]);
 export type ItemKind = z.infer<typeof itemKindSchema>;
 
-/** What identifies an ingestion or timed note in a file without our IDs: see fingerprints.ts. */
+/** The experience and time with which an entry was imported: see fingerprints.ts. */
 const originSchema = z.object({
   experienceId: idSchema,
-  instantFingerprints: z.array(z.number()),
-  clockFingerprints: z.array(z.number()),
+  time: instantSchema,
+  isSubstanceCorrected: z.literal(true).optional(),
+  isAmountCorrected: z.literal(true).optional(),
 });
 export type Origin = z.infer<typeof originSchema>;
 
