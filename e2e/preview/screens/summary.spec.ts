@@ -43,7 +43,7 @@ testScreen('summary-substance-omitted', async (app) => {
   await app.pressControl('checkbox', KAKKONTO.name);
   await app.pressButton('Done');
   await app.pressControl('switch', 'Titles and notes');
-  return app.getText(/^4 entries\. As written/);
+  return app.getText(/^4 entries\. Can mention/);
 });
 
 testScreen('summary-unprintable-text', async (app) => {

@@ -3,6 +3,9 @@ import { getPeriodRange, type Period } from '../../domain/statistics/period';
 import type { DateRange } from '../../domain/time/dateRange';
 import { getLaterDate, type LocalDate } from '../../domain/time/localDate';
 
+/** The choice of substances does not filter the user's own words. */
+export const NOTES_WARNING = 'Can mention other substances';
+
 export type ExportPeriod = Period | DateRange;
 export type SubstanceSelection = ReadonlySet<SubstanceKey> | 'all';
 

@@ -38,8 +38,8 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactN
     >
       <SummaryCard icon={Archive} {...lastBackupText}>
         <Text variant="subhead" color="secondaryText">
-          Your phone’s own backups leave this app out. A backup file holds everything except your
-          PIN and unsaved drafts, and you choose where it goes.
+          Your phone’s own backups leave this app out. A backup file holds everything but your PIN
+          and drafts.
         </Text>
       </SummaryCard>
       <CardList>

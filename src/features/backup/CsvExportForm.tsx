@@ -1,8 +1,8 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useAsyncAction } from '../../components/actions/useAsyncAction';
 import { useFileExport } from '../../components/actions/useFileExport';
+import { NOTES_WARNING } from '../../components/export/exportChoices';
 import { ExportProgress } from '../../components/export/exportStates';
-import { NotesSwitchRow } from '../../components/export/NotesSwitchRow';
 import { UnencryptedNotice } from '../../components/UnencryptedNotice';
 import type { CsvOptions } from '../../formats/csv/serializeCsv';
 import { useFormatter, useStore } from '../../state/StoreContext';
@@ -10,6 +10,7 @@ import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
 import { ErrorNotice, Notice } from '../../ui/feedback/Notice';
 import { showToast } from '../../ui/feedback/toast';
+import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 
@@ -74,8 +75,9 @@ export function CsvExportForm({
       <Section title="Include">
         <CardList>
           {children}
-          <NotesSwitchRow
+          <SwitchRow
             label={privateText}
+            description={NOTES_WARNING}
             isOn={includesPrivateText}
             onChange={setIncludesPrivateText}
           />

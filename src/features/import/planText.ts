@@ -1,17 +1,13 @@
 import { hasChanges, type ImportPlan } from '../../domain/import/importPlan';
 import { isDifferenceQuestion } from '../../domain/import/questions';
 import type { DateRange } from '../../domain/time/dateRange';
+import { joinPhrases } from '../../lib/text/transformText';
 import type { Formatter } from '../../locale/formatter';
 
 const VERBS = {
   import: { imperative: 'Import', past: 'Added' },
   restore: { imperative: 'Restore', past: 'Restored' },
 };
-
-/** `a, b and c`. */
-export function joinPhrases(phrases: readonly string[]): string {
-  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
-}
 
 function listNewEntries({ newCounts }: ImportPlan, { formatCount }: Formatter): string[] {
   const { experiences, ingestions, moodEntries } = newCounts;

@@ -9,7 +9,6 @@ import { useFormatter } from '../../state/StoreContext';
 import { Notice } from '../../ui/feedback/Notice';
 import { FormTextField } from '../../ui/fields/FormTextField';
 import { Footnote } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import type { Spellings, UnprintableText } from './model/spelling';
 
 const formSchema = z.object({
@@ -53,25 +52,10 @@ export function SpellingSheet({
       saveLabel="Save with these changes"
       onSave={submitSpellings}
     >
-      <Text>
-        The PDF can print Latin, Greek and Cyrillic letters, but no other script and no emoji.
-      </Text>
-      {genericNames.length > 0 && (
-        <Notice title={genericNames.join(', ')} message="Printed under the generic name only." />
-      )}
-      {noteCount > 0 && (
-        <Notice
-          tone="warning"
-          title={`${formatCount(noteCount, 'title or note', 'titles or notes')} will have gaps`}
-          message={`${OMISSION_MARK} stands in for what can’t be printed. A CSV export can hold any script.`}
-        />
-      )}
-      {terms.length > 0 && (
-        <Footnote>
-          Spell each name for this PDF, or leave its numbered placeholder. Your journal doesn’t
-          change.
-        </Footnote>
-      )}
+      <Footnote>
+        The PDF can print only Latin, Greek and Cyrillic letters.
+        {terms.length > 0 && ' Spell these names for this file, or keep their placeholders.'}
+      </Footnote>
       {terms.map(({ text, placeholder }, index) => (
         <FormTextField
           key={text}
@@ -83,6 +67,16 @@ export function SpellingSheet({
           autoCorrect={false}
         />
       ))}
+      {genericNames.length > 0 && (
+        <Notice title={genericNames.join(', ')} message="Printed under the generic name only." />
+      )}
+      {noteCount > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(noteCount, 'title or note', 'titles or notes')} will have gaps`}
+          message={`${OMISSION_MARK} stands in for what can’t be printed. A CSV export can hold any script.`}
+        />
+      )}
     </FormSheet>
   );
 }

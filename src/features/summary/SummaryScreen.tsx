@@ -1,15 +1,18 @@
 import Blend from 'lucide-react-native/icons/blend';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pill from 'lucide-react-native/icons/pill';
+import Sprout from 'lucide-react-native/icons/sprout';
 import { useMemo, useState, type ReactNode } from 'react';
 import { DateRangeField } from '../../components/export/DateRangeField';
 import {
   isSelected,
+  NOTES_WARNING,
   type ExportPeriod,
   type SubstanceSelection,
 } from '../../components/export/exportChoices';
 import { ExportProgress, NothingToExport } from '../../components/export/exportStates';
-import { NotesSwitchRow } from '../../components/export/NotesSwitchRow';
 import { SubstanceSelectionRow } from '../../components/export/SubstanceSelectionRow';
 import { UnencryptedNotice } from '../../components/UnencryptedNotice';
 import type { JournalHistory } from '../../domain/journal/history';
@@ -18,6 +21,7 @@ import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { getRecordedRange } from '../../domain/statistics/period';
 import { getLoggedKeys } from '../../domain/substances/loggedKeys';
 import type { LocalDate } from '../../domain/time/localDate';
+import { formatEntryCount } from '../../locale/averageLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter } from '../../state/StoreContext';
 import { useFirstWeekday } from '../../state/useFirstWeekday';
@@ -29,12 +33,16 @@ import { RowContent } from '../../ui/lists/ListRow';
 import { SwitchRow } from '../../ui/lists/SwitchRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
-import { describeContent } from './contentText';
+import {
+  describeCombinations,
+  describeGoals,
+  describeScales,
+  describeSubstances,
+} from './contentText';
 import type { SummaryOptions } from './model/scope';
+import type { Summary } from './model/summary';
 import { useSaveSummary } from './useSaveSummary';
 import { useSummary } from './useSummary';
-
-const OMITTED_TEXT = 'Left out';
 
 interface Choices extends Pick<SummaryOptions, 'includesMood' | 'includesGoals' | 'includesNotes'> {
   period: ExportPeriod;
@@ -96,9 +104,7 @@ export function SummaryScreen({ route }: StackScreenProps<'Summary'>): ReactNode
   const { summary, isPending: isReading } = useSummary(history, options);
   const { saveSummary, progressFraction, isPending: isSaving, errorMessage } = useSaveSummary();
   if (findFirstDate(history) === undefined) {
-    return (
-      <NothingToExport message="A summary is made from your entries, and your journal has none yet." />
-    );
+    return <NothingToExport message="Your journal has no entries." />;
   }
   if (progressFraction !== null) {
     return <ExportProgress fraction={progressFraction} />;
@@ -107,7 +113,14 @@ export function SummaryScreen({ route }: StackScreenProps<'Summary'>): ReactNode
   const updateChoices = (change: Partial<Choices>): void =>
     setChoices((current) => ({ ...current, ...change }));
   const substanceKeys = listSelectableKeys(history);
-  const contentText = describeContent(summary, formatter);
+
+  function describePart(describe: (content: Summary) => string, isIncluded = true): string {
+    if (!isIncluded) {
+      return 'Left out';
+    }
+    return summary === null ? 'Reading your journal…' : describe(summary);
+  }
+
   return (
     <Screen
       footer={
@@ -126,48 +139,58 @@ export function SummaryScreen({ route }: StackScreenProps<'Summary'>): ReactNode
         range={options.range}
         onChange={(period) => updateChoices({ period })}
       />
-      <Section title="What the PDF will hold">
-        {substanceKeys.length > 0 && (
-          <CardList>
-            <SubstanceSelectionRow
-              substanceKeys={substanceKeys}
-              ingestions={listIngestionsOnDates(history.pastIngestions, options.range)}
-              selection={choices.selection}
-              onChange={(selection) => updateChoices({ selection })}
-            />
-            <RowContent
-              icon={Pill}
-              label="Medication: days and doses"
-              description={contentText.medication}
-            />
-            <RowContent
-              icon={ChartColumn}
-              label="Use: days and amounts"
-              description={contentText.substances}
-            />
-            <RowContent
-              icon={Blend}
-              label="Serious combinations"
-              description={contentText.combinations}
-            />
-          </CardList>
-        )}
+      {substanceKeys.length > 0 && (
         <CardList>
+          <SubstanceSelectionRow
+            substanceKeys={substanceKeys}
+            ingestions={listIngestionsOnDates(history.pastIngestions, options.range)}
+            selection={choices.selection}
+            onChange={(selection) => updateChoices({ selection })}
+          />
+        </CardList>
+      )}
+      <Section title="What the PDF will hold">
+        <CardList>
+          <RowContent
+            icon={Pill}
+            label="Medication"
+            description={describePart((content) => describeSubstances(content, true))}
+          />
+          <RowContent
+            icon={ChartColumn}
+            label="Substance use"
+            description={describePart((content) => describeSubstances(content, false))}
+          />
+          <RowContent
+            icon={Blend}
+            label="Serious combinations"
+            description={describePart(describeCombinations)}
+          />
           <SwitchRow
+            icon={FaceSlightlySmiling}
             label="Mood, sleep and craving"
-            description={choices.includesMood ? contentText.mood : OMITTED_TEXT}
+            description={describePart(
+              (content) => describeScales(content, formatter),
+              choices.includesMood,
+            )}
             isOn={choices.includesMood}
             onChange={(includesMood) => updateChoices({ includesMood })}
           />
           <SwitchRow
+            icon={Sprout}
             label="Goals and streaks"
-            description={choices.includesGoals ? contentText.goals : OMITTED_TEXT}
+            description={describePart(describeGoals, choices.includesGoals)}
             isOn={choices.includesGoals}
             onChange={(includesGoals) => updateChoices({ includesGoals })}
           />
-          <NotesSwitchRow
+          <SwitchRow
+            icon={NotebookPen}
             label="Titles and notes"
-            countText={choices.includesNotes && !isReading ? contentText.notes : undefined}
+            description={
+              summary && choices.includesNotes && !isReading
+                ? `${formatEntryCount(summary.notes.length, formatter)}. ${NOTES_WARNING}.`
+                : NOTES_WARNING
+            }
             isOn={choices.includesNotes}
             onChange={(includesNotes) => updateChoices({ includesNotes })}
           />

@@ -21,6 +21,13 @@ function buildDailyDoses(substance, startDate, endDate, dose) {
   return buildUses(substance, listDatesInRange({ startDate, endDate }), { dose });
 }
 
+async function readSamplePages(otherExperiences) {
+  const journal = generateSampleJournal(Date.parse(NOW), TIME_ZONE);
+  const experiences = [...journal.experiences, ...otherExperiences];
+  const range = { startDate: '2026-10-11', endDate: '2027-01-08' };
+  return readPdfPages(await buildSummaryPdf({ ...journal, experiences }, { range }));
+}
+
 describe('the file', () => {
   test('says that it is self-reported, and that a missing entry proves nothing', async () => {
     expect(await readSummaryText({})).toMatch(
@@ -41,11 +48,32 @@ describe('the file', () => {
   });
 
   test('has at most two pages for 90 days of the sample journal', async () => {
-    const range = { startDate: '2026-10-11', endDate: '2027-01-08' };
-    const bytes = await buildSummaryPdf(generateSampleJournal(Date.parse(NOW), TIME_ZONE), {
-      range,
-    });
-    expect((await readPdfPages(bytes)).length).toBeLessThanOrEqual(2);
+    expect((await readSamplePages([])).length).toBeLessThanOrEqual(2);
+  });
+});
+
+describe('90 days of the sample journal with 23 more substances', () => {
+  const names =
+    `Lithium Quetiapine Ibuprofen Lisdexamfetamine Oxycodone Tramadol Alprazolam Diazepam
+    Cocaine MDMA LSD Ketamine Kratom GHB Melatonin Gabapentin Bupropion 2C-B DMT Zolpidem Metformin
+    Modafinil Pregabalin`.split(/\s+/);
+  let pages;
+
+  beforeAll(async () => {
+    const dates = listDatesInRange({ startDate: '2026-12-01', endDate: '2026-12-23' });
+    pages = await readSamplePages(names.flatMap((name, index) => buildUses(name, [dates[index]])));
+  });
+
+  test('have two pages', () => {
+    expect(pages).toHaveLength(2);
+  });
+
+  test('keep the figures of a substance that has no chart', () => {
+    expect(pages.join(' ')).toContain('Zolpidem 1 of 90 100 mg in total last Dec 20 · oral');
+  });
+
+  test('list a combination that has no row of its own', () => {
+    expect(pages.join(' ')).toMatch(/Other serious combinations.*MDMA \+ Sertraline \(\d days?\)/);
   });
 });
 
@@ -93,6 +121,34 @@ describe('another substance', () => {
     expect(await readSummaryText({ experiences: DRINKS })).toContain(
       'Alcohol oral 5 of 40 last Dec 28 3 drinks a week 15 US standard drinks in total 3 3 3 3 3',
     );
+  });
+
+  test('has a weekly amount beside its daily one', async () => {
+    const experiences = buildDailyDoses('Caffeine', '2026-11-30', '2027-01-08', 100);
+    expect(await readSummaryText({ experiences })).toContain('100 mg a day 700 mg a week');
+  });
+
+  test('has its highest week, and no average, if it is rarely used', async () => {
+    const experiences = [
+      ...buildUses('Ketamine', ['2026-12-01'], { dose: 160 }),
+      ...buildUses('Ketamine', ['2027-01-05'], { dose: 80 }),
+    ];
+    expect(await readSummaryText({ experiences })).toContain(
+      '240 mg in total highest week: 160 mg',
+    );
+  });
+
+  test('has a lower bound for its highest week if a dose is unknown', async () => {
+    const experiences = [
+      ...buildUses('Ketamine', ['2026-12-01'], { dose: 80 }),
+      ...buildUses('Ketamine', ['2027-01-05'], { dose: null }),
+    ];
+    expect(await readSummaryText({ experiences })).toContain('highest week: at least 80 mg');
+  });
+
+  test('has only its total after one day of use', async () => {
+    const experiences = buildUses('Ketamine', ['2026-12-01']);
+    expect(await readSummaryText({ experiences })).not.toMatch(/a week|highest/);
   });
 
   test('is in the region’s standard drink, which is defined', async () => {

@@ -12,8 +12,9 @@ import {
   toLabel,
   type Plot,
 } from './timeAxis';
+import { sumLineHeights, wrapCell, type Typefaces } from './typesetter';
 
-export const CHART_HEIGHTS: Record<Chart['kind'], number> = { bars: 31, line: 42 };
+const CHART_HEIGHTS: Record<Chart['kind'], number> = { bars: 31, line: 38 };
 
 const ENTRY_MARK = { gap: 1.2, height: 2 };
 const BAR_GRAY = 0.62;
@@ -26,7 +27,7 @@ const MIN_POINT_RADIUS = 0.6;
 const BASELINE: Stroke = { gray: 0.45, thickness: 0.4 };
 const DATA_LINE: Stroke = { gray: 0, thickness: 0.8 };
 
-/** Returns the bars whose labels have room. In a dense chart, only the highest gives the scale. */
+/** Returns the bars whose labels fit. In a dense chart, that is only the highest one. */
 function selectLabeledBars(canvas: Canvas, bars: readonly Bar[], plot: Plot): Bar[] {
   const fittingBars = bars.filter((bar, index) => {
     const halfWidth = (canvas.measureLine(toLabel(bar.label)) + LABEL_GAP) / 2;
@@ -39,9 +40,9 @@ function selectLabeledBars(canvas: Canvas, bars: readonly Bar[], plot: Plot): Ba
   });
   const maxValue = Math.max(...bars.map(({ value }) => value));
   const highestBars = bars.filter(({ value }) => value === maxValue);
-  const hasRoom =
+  const hasSpace =
     fittingBars.length > bars.length / 2 && highestBars.some((bar) => fittingBars.includes(bar));
-  return hasRoom ? fittingBars : highestBars.slice(-1);
+  return hasSpace ? fittingBars : highestBars.slice(-1);
 }
 
 /** The labels form one line above the bars, which reads like a row of a table. */
@@ -54,14 +55,19 @@ function drawBarLabels(canvas: Canvas, bars: readonly Bar[], plot: Plot): void {
   }
 }
 
-function drawMarkers(canvas: Canvas, { markerDates }: Chart, plot: Plot, top: number): void {
+function drawDoseChanges(
+  canvas: Canvas,
+  { doseChangeDates }: Chart,
+  plot: Plot,
+  top: number,
+): void {
   const height = plot.y + plot.height - top;
-  markerDates.forEach((date) =>
-    drawMark(canvas, 'marker', { x: plot.getX(date), y: top, width: 0, height }),
+  doseChangeDates.forEach((date) =>
+    drawMark(canvas, 'doseChange', { x: plot.getX(date), y: top, width: 0, height }),
   );
 }
 
-function drawBars(canvas: Canvas, chart: BarChart, plot: Plot): void {
+function drawBarChart(canvas: Canvas, chart: BarChart, plot: Plot): void {
   const { bars, limits, entryRanges, unknownRanges } = chart;
   const baselineY = plot.y + plot.height - ENTRY_MARK.gap - ENTRY_MARK.height;
   const top = plot.y + LABEL_HEIGHT;
@@ -87,7 +93,7 @@ function drawBars(canvas: Canvas, chart: BarChart, plot: Plot): void {
   limits.forEach((limit) =>
     drawMark(canvas, 'limit', { ...plot.getSpan(limit), y: getY(limit.value), height: 0 }),
   );
-  drawMarkers(canvas, chart, plot, top);
+  drawDoseChanges(canvas, chart, plot, top);
   drawBarLabels(canvas, bars, plot);
   canvas.strokeLine(
     { x: plot.x, y: baselineY },
@@ -104,7 +110,7 @@ function drawBars(canvas: Canvas, chart: BarChart, plot: Plot): void {
   canvas.drawCell([toLabel(chart.unit)], { x: plot.gutterX, y: plot.y }, CHART_GUTTER_WIDTH);
 }
 
-function drawLine(canvas: Canvas, chart: LineChart, plot: Plot): void {
+function drawLineChart(canvas: Canvas, chart: LineChart, plot: Plot): void {
   const { min, max, points, samples } = chart;
   const inset = LABEL_HEIGHT / 2;
   const getY = scaleLinear([min.value, max.value], [plot.y + plot.height - inset, plot.y + inset]);
@@ -136,16 +142,28 @@ function drawLine(canvas: Canvas, chart: LineChart, plot: Plot): void {
     }
     previousCenter = center;
   }
-  drawMarkers(canvas, chart, plot, plot.y);
+  drawDoseChanges(canvas, chart, plot, plot.y);
 }
 
-export function drawChart(canvas: Canvas, chart: Chart, axis: TimeAxis, box: Box): void {
-  const plot = createPlot(box, axis);
+/** A long unit can wrap to below its plot. */
+export function getChartHeight(typefaces: Typefaces, chart: Chart): number {
+  const unit = chart.kind === 'bars' ? [toLabel(chart.unit)] : [];
+  const unitLines = wrapCell(typefaces, unit, CHART_GUTTER_WIDTH);
+  return Math.max(CHART_HEIGHTS[chart.kind], sumLineHeights(unitLines));
+}
+
+export function drawChart(
+  canvas: Canvas,
+  chart: Chart,
+  axis: TimeAxis,
+  box: Omit<Box, 'height'>,
+): void {
+  const plot = createPlot({ ...box, height: CHART_HEIGHTS[chart.kind] }, axis);
   if (chart.kind === 'bars') {
     drawGridLines(canvas, axis, plot, plot.y + LABEL_HEIGHT);
-    drawBars(canvas, chart, plot);
+    drawBarChart(canvas, chart, plot);
   } else {
     drawGridLines(canvas, axis, plot, plot.y);
-    drawLine(canvas, chart, plot);
+    drawLineChart(canvas, chart, plot);
   }
 }

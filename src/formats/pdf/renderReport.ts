@@ -9,7 +9,7 @@ import { drawTable } from './tables';
 import { embedTypefaces, sumLineHeights, TEXT_STYLES, wrapCell } from './typesetter';
 
 const BLOCK_GAP = 7;
-const BLANK_FIELD = { width: 150, top: 9, labelGap: 4, stroke: { gray: 0.45, thickness: 0.4 } };
+const NAME_FIELD = { width: 150, top: 9, labelGap: 4, stroke: { gray: 0.45, thickness: 0.4 } };
 const KEY_FIGURE = { maxCount: 4, padding: 8, backgroundGray: 0.95 };
 const FOOTER_OFFSETS = { key: 9, text: 21 };
 /** Compressing a page takes about twice as long as drawing it. */
@@ -31,14 +31,14 @@ function drawHeading(flow: PageFlow, report: Report): void {
     flow.y += sumLineHeights(lines) + BLOCK_GAP;
   }
 
-  const label: Paragraph = { text: report.blankFieldLabel, style: 'detail' };
-  const lineX = x + width - BLANK_FIELD.width;
-  const lineY = y + BLANK_FIELD.top + TEXT_STYLES.detail.lineHeight;
+  const label: Paragraph = { text: 'Name', style: 'detail' };
+  const lineX = x + width - NAME_FIELD.width;
+  const lineY = y + NAME_FIELD.top + TEXT_STYLES.detail.lineHeight;
   canvas.drawCell([label], {
-    x: lineX - BLANK_FIELD.labelGap - canvas.measureLine(label),
-    y: y + BLANK_FIELD.top,
+    x: lineX - NAME_FIELD.labelGap - canvas.measureLine(label),
+    y: y + NAME_FIELD.top,
   });
-  canvas.strokeLine({ x: lineX, y: lineY }, { x: x + width, y: lineY }, BLANK_FIELD.stroke);
+  canvas.strokeLine({ x: lineX, y: lineY }, { x: x + width, y: lineY }, NAME_FIELD.stroke);
 }
 
 function drawKeyFigures(flow: PageFlow, keyFigures: readonly Cell[]): void {
@@ -57,13 +57,13 @@ function drawKeyFigures(flow: PageFlow, keyFigures: readonly Cell[]): void {
   flow.y += height;
 }
 
-function drawFooters({ pages, contentBox }: PageFlow, { markLabels, footer }: Report): void {
+function drawFooters({ pages, contentBox }: PageFlow, footer: string): void {
   const { x, width } = contentBox;
   const bottom = contentBox.y + contentBox.height;
   const y = bottom + FOOTER_OFFSETS.text;
   pages.forEach(({ canvas, charts }, index) => {
     const pageNumber: Paragraph = { text: `Page ${index + 1} of ${pages.length}`, style: 'detail' };
-    drawChartKey(canvas, charts, markLabels, { x, y: bottom + FOOTER_OFFSETS.key });
+    drawChartKey(canvas, charts, { x, y: bottom + FOOTER_OFFSETS.key });
     canvas.strokeLine({ x, y: y - 1 }, { x: x + width, y: y - 1 }, LIGHT_RULE);
     canvas.drawCell([{ text: footer, style: 'detail' }], { x, y });
     canvas.drawCell([pageNumber], { x: x + width - canvas.measureLine(pageNumber), y });
@@ -122,7 +122,7 @@ export async function renderReport(
     PROGRESS_WEIGHTS.compression,
   );
   await drawTables(flow, report, onDrawingProgress);
-  drawFooters(flow, report);
+  drawFooters(flow, report.footer);
   await compressPages(document, onCompressionProgress);
   return document.save();
 }

@@ -1,4 +1,4 @@
-// The content of a printed report, with all of its wording. It says nothing about positions.
+// The content of a printed report, without its layout.
 
 import type { DateRange } from '../../domain/time/dateRange';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -28,7 +28,7 @@ export interface BarChart {
   /** Marked below the baseline. */
   entryRanges: readonly DateRange[];
   unknownRanges: readonly DateRange[];
-  markerDates: readonly LocalDate[];
+  doseChangeDates: readonly LocalDate[];
 }
 
 export interface LineChart {
@@ -39,45 +39,40 @@ export interface LineChart {
   points: readonly (DateRange & { value: number | null })[];
   /** The single days behind `points`. */
   samples: readonly { date: LocalDate; level: number }[];
-  markerDates: readonly LocalDate[];
+  doseChangeDates: readonly LocalDate[];
 }
 
 export type Chart = BarChart | LineChart;
-
-/** The marks that a chart's key explains. */
-export type ChartMark = 'entry' | 'incomplete' | 'unknown' | 'limit' | 'marker' | 'sample';
 
 export interface TimeAxis {
   range: DateRange;
   ticks: readonly { date: LocalDate; label: string }[];
 }
 
-export interface Row {
-  cells: readonly Cell[];
-  /** Takes the width that the columns leave. */
-  chart?: Chart;
+export type Row = readonly (Cell | Chart)[];
+
+export interface Column {
+  title: string;
+  widthFraction: number;
+  /** True for a column of charts. */
+  hasTimeAxis?: boolean;
 }
 
 export interface Table {
   /** The title of the first column is that of the table. */
-  columns: readonly { title: string; widthFraction: number }[];
-  /** Present if the rows have charts. */
-  chartTitle?: string;
+  columns: readonly Column[];
   rows: readonly Row[];
-  footnote: string;
+  footnote?: string;
 }
 
 export interface Report {
   paperSize: PaperSize;
   title: string;
   subtitle: string;
-  /** The label of a line that is filled in by hand. */
-  blankFieldLabel: string;
   introduction: string;
   keyFigures: readonly Cell[];
   /** All charts share it. */
   timeAxis: TimeAxis;
   tables: readonly Table[];
-  markLabels: Record<ChartMark, string>;
   footer: string;
 }

@@ -1,72 +1,72 @@
-import { CHART_HEIGHTS, drawChart } from './charts';
+import { drawChart, getChartHeight } from './charts';
 import { LIGHT_RULE, STRONG_RULE, type PageFlow } from './pageFlow';
-import type { Chart, Paragraph, Row, Table, TimeAxis } from './report';
-import { CHART_GUTTER_WIDTH, drawTimeAxis, LABEL_HEIGHT, toLabel } from './timeAxis';
+import type { Chart, Column, Paragraph, Row, Table, TimeAxis } from './report';
+import { drawTimeAxis, LABEL_HEIGHT } from './timeAxis';
 import { sumLineHeights, TEXT_STYLES, wrapCell } from './typesetter';
 
-const TABLE_GAP = 14;
+const TABLE_GAP = 12;
 const HEADER_HEIGHT = 19;
 const COLUMN_GAP = 7;
-const ROW_PADDING = 3.5;
+const ROW_PADDING = 2.5;
 /** A higher row, such as a long note, continues on the next page. */
 const MAX_UNSPLIT_ROW_HEIGHT = 100;
 
 interface TableLayout {
   flow: PageFlow;
-  table: Table;
   timeAxis: TimeAxis;
-  columns: { title: string; x: number; width: number }[];
-  chartColumn: { x: number; width: number };
+  columns: (Column & { x: number; width: number })[];
 }
 
-interface RowLayout {
-  cells: { x: number; lines: Paragraph[] }[];
+interface CellLayout {
+  x: number;
+  width: number;
+  lines: Paragraph[];
   chart?: Chart;
 }
 
-function layOutTable(flow: PageFlow, table: Table, timeAxis: TimeAxis): TableLayout {
-  const { contentBox } = flow;
+function layOutColumns({ contentBox }: PageFlow, table: Table): TableLayout['columns'] {
   let nextX = contentBox.x;
-  const columns = table.columns.map(({ title, widthFraction }) => {
+  return table.columns.map((column) => {
     const x = nextX;
-    nextX += widthFraction * contentBox.width;
-    return { title, x, width: nextX - x - COLUMN_GAP };
+    nextX += column.widthFraction * contentBox.width;
+    return { ...column, x, width: nextX - x };
   });
-  const chartColumn = { x: nextX, width: contentBox.x + contentBox.width - nextX };
-  return { flow, table, timeAxis, columns, chartColumn };
 }
 
-function layOutRow({ flow, columns }: TableLayout, { cells, chart }: Row): RowLayout {
-  return {
-    cells: columns.map(({ x, width }, index) => ({
-      x,
-      lines: wrapCell(flow.typefaces, cells[index] ?? [], width),
-    })),
-    chart,
-  };
+function layOutRow({ flow, columns }: TableLayout, row: Row): CellLayout[] {
+  return columns.map(({ x, width }, index) => {
+    const content = row[index] ?? [];
+    return 'kind' in content
+      ? { x, width, lines: [], chart: content }
+      : { x, width, lines: wrapCell(flow.typefaces, content, width - COLUMN_GAP) };
+  });
 }
 
-function getRowHeight({ typefaces }: PageFlow, { cells, chart }: RowLayout): number {
-  const unitLines =
-    chart?.kind === 'bars' ? wrapCell(typefaces, [toLabel(chart.unit)], CHART_GUTTER_WIDTH) : [];
-  const textHeights = [unitLines, ...cells.map(({ lines }) => lines)].map(sumLineHeights);
-  return (
-    Math.max(...textHeights, chart === undefined ? 0 : CHART_HEIGHTS[chart.kind]) + 2 * ROW_PADDING
+function getRowHeight({ typefaces }: PageFlow, cells: readonly CellLayout[]): number {
+  const heights = cells.map(({ lines, chart }) =>
+    chart === undefined ? sumLineHeights(lines) : getChartHeight(typefaces, chart),
   );
+  return Math.max(...heights) + 2 * ROW_PADDING;
 }
 
-function drawHeader({ flow, table, timeAxis, columns, chartColumn }: TableLayout): void {
+/** A column of charts has a header only if `firstCells`, the row below it, has a chart. */
+function drawHeader(
+  { flow, timeAxis, columns }: TableLayout,
+  firstCells: readonly CellLayout[],
+): void {
   const { canvas } = flow.page;
   const bottom = flow.y + HEADER_HEIGHT;
-  columns.forEach(({ title, x }, index) => {
+  const hasChart = firstCells.some(({ chart }) => chart !== undefined);
+  const titledColumns = columns.filter(({ hasTimeAxis }) => hasChart || !hasTimeAxis);
+  titledColumns.forEach(({ title, hasTimeAxis, x, width }, index) => {
     const style = index === 0 ? 'heading' : 'detail';
-    canvas.drawCell([{ text: title, style }], { x, y: bottom - TEXT_STYLES[style].lineHeight - 1 });
+    const y = hasTimeAxis ? flow.y : bottom - TEXT_STYLES[style].lineHeight - 1;
+    canvas.drawCell([{ text: title, style }], { x, y });
+    if (hasTimeAxis) {
+      const height = LABEL_HEIGHT + 1;
+      drawTimeAxis(canvas, timeAxis, { x, y: bottom - height, width, height });
+    }
   });
-  if (table.chartTitle !== undefined) {
-    const height = LABEL_HEIGHT + 1;
-    canvas.drawCell([{ text: table.chartTitle, style: 'detail' }], { x: chartColumn.x, y: flow.y });
-    drawTimeAxis(canvas, timeAxis, { ...chartColumn, y: bottom - height, height });
-  }
   flow.y = bottom;
   flow.drawRule(STRONG_RULE);
 }
@@ -80,45 +80,42 @@ function countFittingLines(lines: readonly Paragraph[], maxHeight: number): numb
   return index === -1 ? lines.length : index;
 }
 
-/** Draws what fits of `row` on the current page, and returns the rest, or null. */
-function drawRowPart(
-  { flow, timeAxis, chartColumn }: TableLayout,
-  row: RowLayout,
-): RowLayout | null {
+/** Draws what fits of `cells` on the current page, and returns the cells that have lines left. */
+function drawCells({ flow, timeAxis }: TableLayout, cells: readonly CellLayout[]): CellLayout[] {
   const { canvas, charts } = flow.page;
   const y = flow.y + ROW_PADDING;
-  const remainingCells = row.cells.map(({ x, lines }) => {
+  const remainingCells = cells.map(({ x, width, lines, chart }) => {
+    if (chart !== undefined) {
+      drawChart(canvas, chart, timeAxis, { x, y, width });
+      charts.push(chart);
+    }
     const lineCount = countFittingLines(lines, flow.getRemainingHeight() - ROW_PADDING);
     canvas.drawLines(lines.slice(0, lineCount), { x, y });
-    return { x, lines: lines.slice(lineCount) };
+    return { x, width, lines: lines.slice(lineCount) };
   });
-  if (row.chart !== undefined) {
-    drawChart(canvas, row.chart, timeAxis, {
-      ...chartColumn,
-      y,
-      height: CHART_HEIGHTS[row.chart.kind],
-    });
-    charts.push(row.chart);
-  }
-  flow.y += getRowHeight(flow, row);
-  return remainingCells.some(({ lines }) => lines.length > 0) ? { cells: remainingCells } : null;
+  flow.y += getRowHeight(flow, cells);
+  return remainingCells.filter(({ lines }) => lines.length > 0);
 }
 
-/** Returns the height that `row` needs on the page on which it starts. */
-function getStartHeight(flow: PageFlow, row: RowLayout): number {
-  return Math.min(getRowHeight(flow, row), MAX_UNSPLIT_ROW_HEIGHT);
+/** True if a row can start on the current page, with `reservedHeight` to spare. */
+function canStartRow(
+  flow: PageFlow,
+  cells: readonly CellLayout[],
+  reservedHeight: number,
+): boolean {
+  const startHeight = Math.min(getRowHeight(flow, cells), MAX_UNSPLIT_ROW_HEIGHT);
+  return startHeight + reservedHeight <= flow.getRemainingHeight();
 }
 
-/** `reservedHeight` keeps what follows the row on its page. */
 function drawRow(layout: TableLayout, row: Row, reservedHeight: number): void {
   const { flow } = layout;
-  let remainingRow: RowLayout | null = layOutRow(layout, row);
-  while (remainingRow !== null) {
-    if (getStartHeight(flow, remainingRow) + reservedHeight > flow.getRemainingHeight()) {
+  let cells = layOutRow(layout, row);
+  while (cells.length > 0) {
+    if (!canStartRow(flow, cells, reservedHeight)) {
       flow.startPage();
-      drawHeader(layout);
+      drawHeader(layout, cells);
     }
-    remainingRow = drawRowPart(layout, remainingRow);
+    cells = drawCells(layout, cells);
   }
   flow.drawRule(LIGHT_RULE);
 }
@@ -132,24 +129,24 @@ export async function drawTable(
 ): Promise<void> {
   const { rows, footnote } = table;
   const { x, width } = flow.contentBox;
-  const layout = layOutTable(flow, table, timeAxis);
-  const footnoteLines =
-    footnote === '' ? [] : wrapCell(flow.typefaces, [{ text: footnote, style: 'detail' }], width);
+  const layout = { flow, timeAxis, columns: layOutColumns(flow, table) };
+  const footnoteLines = footnote
+    ? wrapCell(flow.typefaces, [{ text: footnote, style: 'detail' }], width)
+    : [];
   const footnoteHeight = sumLineHeights(footnoteLines);
-  const firstRowHeight =
-    rows[0] === undefined ? 0 : getStartHeight(flow, layOutRow(layout, rows[0]));
+  const firstCells = layOutRow(layout, rows[0] ?? []);
 
   flow.y += TABLE_GAP;
-  if (HEADER_HEIGHT + firstRowHeight + footnoteHeight > flow.getRemainingHeight()) {
+  if (!canStartRow(flow, firstCells, HEADER_HEIGHT + footnoteHeight)) {
     flow.startPage();
   }
-  drawHeader(layout);
+  drawHeader(layout, firstCells);
   for (const row of rows) {
     drawRow(layout, row, row === rows.at(-1) ? footnoteHeight : 0);
     await onRowDrawn();
   }
-  // Only a last row that can be split leaves no room.
-  if (footnote !== '' && footnoteHeight > flow.getRemainingHeight()) {
+  // A last row that is split can fill its page.
+  if (footnote && footnoteHeight > flow.getRemainingHeight()) {
     flow.startPage();
   }
   flow.page.canvas.drawLines(footnoteLines, { x, y: flow.y + ROW_PADDING });

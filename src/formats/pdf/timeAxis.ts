@@ -4,7 +4,7 @@ import type { Box, Canvas, Stroke } from './canvas';
 import type { Paragraph, TimeAxis } from './report';
 import { TEXT_STYLES } from './typesetter';
 
-/** The room after each plot, for its unit or the ends of its scale. */
+/** The space after each plot, for its unit or the ends of its scale. */
 export const CHART_GUTTER_WIDTH = 36;
 export const LABEL_HEIGHT = TEXT_STYLES.label.lineHeight;
 export const LABEL_GAP = 2;
@@ -47,7 +47,7 @@ export function drawGridLines(canvas: Canvas, { ticks }: TimeAxis, plot: Plot, t
   }
 }
 
-/** Each label follows its tick. Counted from the last one, those without room are left out. */
+/** Each label follows its tick. Counted from the last one, those that do not fit are omitted. */
 export function drawTimeAxis(canvas: Canvas, axis: TimeAxis, box: Box): void {
   const plot = createPlot(box, axis);
   const labelWidth = Math.max(...axis.ticks.map(({ label }) => canvas.measureLine(toLabel(label))));

@@ -5,6 +5,12 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Returns `a, b and c`, without the phrases that are false. */
+export function joinPhrases(phrases: readonly (string | false)[]): string {
+  const texts = phrases.filter(Boolean);
+  return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
+}
+
 export function pluralize(
   count: number,
   singular: string,

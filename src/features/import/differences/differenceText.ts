@@ -4,8 +4,8 @@ import { getSubjectId, type Difference } from '../../../domain/merge/differences
 import { isEntryItem } from '../../../domain/revisions/items';
 import type { ItemKind } from '../../../domain/schemas/revisionLog';
 import { groupBy } from '../../../lib/arrays/groupBy';
+import { joinPhrases } from '../../../lib/text/transformText';
 import type { Formatter } from '../../../locale/formatter';
-import { joinPhrases } from '../planText';
 import type { QuestionText } from '../questions/questionProps';
 
 const FILE_NOUNS = { import: 'file', restore: 'backup' };

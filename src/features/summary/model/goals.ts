@@ -65,10 +65,10 @@ function getStreakFigures(
 }
 
 /**
- * Returns null if there is no sober streak or the user has hidden it. It is `withheld` if it counts
+ * Returns null if there is no sober streak or the user has hidden it. It is `omitted` if it counts
  * a substance that is not chosen, because its length would reveal that substance's use.
  */
-export function findSoberStreak(scope: SummaryScope): StreakFigures | 'withheld' | null {
+export function findSoberStreak(scope: SummaryScope): StreakFigures | 'omitted' | null {
   const { history, range, isChosen } = scope;
   const { summary } = getSoberStreak(history);
   if (summary === null || history.settings.isStreakHidden) {
@@ -77,7 +77,7 @@ export function findSoberStreak(scope: SummaryScope): StreakFigures | 'withheld'
   const isCounted = createStreakPredicate(history.settings.streakExcluded);
   const otherUseDates = listUseDates(history.pastDays, (key) => isCounted(key) && !isChosen(key));
   return otherUseDates.some((date) => date <= range.endDate)
-    ? 'withheld'
+    ? 'omitted'
     : getStreakFigures(scope, [...summary.pastStreaks.toReversed(), summary.current], isCounted);
 }
 

@@ -35,7 +35,7 @@ export function canShowSingleDays(range: DateRange): boolean {
   return countDaysInRange(range) <= MAX_DETAILED_DAY_COUNT;
 }
 
-/** Paper has room for more bars than a phone, so weeks cover a whole year. */
+/** A page fits more bars than a screen, so the interval is a week for up to 400 days. */
 export function selectPrintedInterval(range: DateRange): BucketInterval {
   if (countDaysInRange(range) < MIN_WEEKLY_DAY_COUNT) {
     return 'day';

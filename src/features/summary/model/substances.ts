@@ -14,6 +14,7 @@ import { listKnownRanges } from '../../../domain/streak/knownDays';
 import { createStreakPredicate } from '../../../domain/streak/soberStreak';
 import { isMedication } from '../../../domain/substances/usageType';
 import { clipRanges, subtractRanges, type DateRange } from '../../../domain/time/dateRange';
+import type { LocalDate } from '../../../domain/time/localDate';
 import { sortByName } from '../../../lib/text/sortByName';
 import { canShowSingleDays, selectPrintedInterval, type SummaryScope } from './scope';
 
@@ -30,6 +31,10 @@ export interface SubstanceSummary extends Omit<
   unknownRanges: DateRange[];
   /** One for each bucket of `amountsOverTime`. */
   limits: (BucketLimit | null)[];
+}
+
+export function listDoseChangeDates({ dosage }: SubstanceSummary): LocalDate[] {
+  return dosage?.changes.map(({ date }) => date) ?? [];
 }
 
 function summarizeSubstance(
@@ -61,7 +66,7 @@ function summarizeSubstance(
   };
 }
 
-/** Returns each chosen substance with an ingestion in the range: most days first, exclusions last. */
+/** Returns each chosen substance with an ingestion in the range: most days first, excluded use last. */
 export async function listSubstanceSummaries(scope: SummaryScope): Promise<SubstanceSummary[]> {
   const summaries: SubstanceSummary[] = [];
   for (const group of sortByName(groupBySubstance(scope.ingestions, scope.history.catalog))) {
@@ -69,9 +74,11 @@ export async function listSubstanceSummaries(scope: SummaryScope): Promise<Subst
     summaries.push(summarizeSubstance(scope, group));
   }
   const isCounted = createStreakPredicate(scope.history.settings.streakExcluded);
+  const isExcludedUse = (summary: SubstanceSummary): boolean =>
+    !summary.isMedication && !isCounted(summary.substanceKey);
   return summaries.sort(
     (first, second) =>
-      Number(isCounted(second.substanceKey)) - Number(isCounted(first.substanceKey)) ||
+      Number(isExcludedUse(first)) - Number(isExcludedUse(second)) ||
       second.total.useDayCount - first.total.useDayCount,
   );
 }

@@ -37,7 +37,7 @@ export interface Summary {
   /** Of each substance that the other fields refer to. */
   names: ReadonlyMap<SubstanceKey, SubstanceNames>;
   /** The generic names of the logged substances that were not chosen. No text may contain one. */
-  withheldNames: string[];
+  omittedNames: string[];
   substances: SubstanceSummary[];
   /** Those of `substances` that the streak does not count. */
   excludedKeys: SubstanceKey[];
@@ -47,7 +47,7 @@ export interface Summary {
   scales: ScaleSummary[];
   combinations: Combination[];
   goals: GoalSummary[];
-  soberStreak: StreakFigures | 'withheld' | null;
+  soberStreak: StreakFigures | 'omitted' | null;
   notes: SummaryNote[];
 }
 
@@ -130,7 +130,7 @@ export async function createSummary(
     today: history.today,
     firstWeekday,
     names: new Map(namedKeys.map((key) => [key, resolveNames(history, key)])),
-    withheldNames: otherKeys.map((key) => resolveNames(history, key).name),
+    omittedNames: otherKeys.map((key) => resolveNames(history, key).name),
     substances,
     excludedKeys: listedKeys.filter((key) => !isCounted(key)),
     usage: countUsage(scope, usageKeys.filter(isCounted)),

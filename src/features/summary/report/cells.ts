@@ -1,6 +1,6 @@
 import { countDaysInRange, isDateInRange } from '../../../domain/time/dateRange';
 import type { LocalDate } from '../../../domain/time/localDate';
-import type { Cell, TextStyle } from '../../../formats/pdf/report';
+import type { Cell, Column, TextStyle } from '../../../formats/pdf/report';
 import type { Formatter } from '../../../locale/formatter';
 import type { Summary } from '../model/summary';
 
@@ -8,7 +8,18 @@ import type { Summary } from '../model/summary';
 const MAX_DAY_COUNT_WITHOUT_YEAR = 365;
 
 /** All tables share these, so that their columns and charts line up. */
-export const COLUMN_FRACTIONS = { name: 0.195, days: 0.137, amount: 0.223, chart: 0.445 };
+export const COLUMN_FRACTIONS = { name: 0.205, days: 0.127, amount: 0.223, chart: 0.445 };
+
+export function createChartColumns(
+  titles: Record<keyof typeof COLUMN_FRACTIONS, string>,
+): Column[] {
+  return [
+    { title: titles.name, widthFraction: COLUMN_FRACTIONS.name },
+    { title: titles.days, widthFraction: COLUMN_FRACTIONS.days },
+    { title: titles.amount, widthFraction: COLUMN_FRACTIONS.amount },
+    { title: titles.chart, widthFraction: COLUMN_FRACTIONS.chart, hasTimeAxis: true },
+  ];
+}
 
 /** A cell of one main line, with details below it. It leaves out a detail that is not a string. */
 export function createCell(

@@ -6,6 +6,7 @@ import {
 } from '../../../components/combinations/noticeText';
 import type { Interaction } from '../../../domain/combinations/interactions';
 import type { Row, Table } from '../../../formats/pdf/report';
+import { groupBy } from '../../../lib/arrays/groupBy';
 import { foldLetters } from '../../../lib/text/foldText';
 import type { Formatter } from '../../../locale/formatter';
 import type { Combination } from '../model/combinations';
@@ -14,6 +15,9 @@ import { COLUMN_FRACTIONS, createCell, formatSummaryDate } from './cells';
 
 const MAX_LISTED_DATE_COUNT = 2;
 const SEVERITY_COLUMN_FRACTION = 0.11;
+/** The number of substances and explained pairs that fit on two pages together. */
+const MAX_ROW_COUNT = 20;
+const MIN_EXPLAINED_PAIR_COUNT = 4;
 
 export function formatCombinationNames(
   { substanceKeys: [firstKey, secondKey] }: Combination,
@@ -29,10 +33,10 @@ function containsWords(text: string, words: string): boolean {
 }
 
 /** A risk can name an ingredient or a related substance, which the user may log and not have chosen. */
-function removeWithheldNames(interaction: Interaction, { withheldNames }: Summary): Interaction {
+function removeOmittedNames(interaction: Interaction, { omittedNames }: Summary): Interaction {
   const { sharedIngredientNames, risk, conditions } = interaction;
   const isDisclosed = (text: string): boolean =>
-    !withheldNames.some((name) => containsWords(text, name));
+    !omittedNames.some((name) => containsWords(text, name));
   return {
     ...interaction,
     sharedIngredientNames: sharedIngredientNames.filter(isDisclosed),
@@ -51,10 +55,14 @@ function describeDates({ dates }: Combination, summary: Summary, formatter: Form
 }
 
 /** As in the app's banners, pairs with the same severity and risk share a row. */
-function listRows(summary: Summary, formatter: Formatter): Row[] {
-  const notices = summary.combinations.map((combination) => ({
+function listRows(
+  combinations: readonly Combination[],
+  summary: Summary,
+  formatter: Formatter,
+): Row[] {
+  const notices = combinations.map((combination) => ({
     combination,
-    interaction: removeWithheldNames(combination.interaction, summary),
+    interaction: removeOmittedNames(combination.interaction, summary),
     washouts: [],
   }));
   const banners = listBannerTexts(
@@ -62,23 +70,56 @@ function listRows(summary: Summary, formatter: Formatter): Row[] {
     ({ combination }) =>
       `${formatCombinationNames(combination, summary)}: ${describeDates(combination, summary, formatter)}`,
   );
-  return banners.map(({ severity, titles, message, sourceText }) => ({
-    cells: [
-      createCell('strong', SEVERITY_LABELS[severity]),
-      createCell('body', titles.join('\n')),
-      createCell('body', message, sourceText),
-    ],
-  }));
+  return banners.map(({ severity, titles, message, sourceText }) => [
+    createCell('strong', SEVERITY_LABELS[severity]),
+    createCell('body', titles.join('\n')),
+    createCell('body', message, sourceText),
+  ]);
 }
 
-export function createCombinationTable(summary: Summary, formatter: Formatter): Table {
+function createExplainedTable(
+  combinations: readonly Combination[],
+  summary: Summary,
+  formatter: Formatter,
+): Table {
   return {
     columns: [
       { title: 'Serious combinations', widthFraction: SEVERITY_COLUMN_FRACTION },
       { title: '', widthFraction: 1 - SEVERITY_COLUMN_FRACTION - COLUMN_FRACTIONS.chart },
       { title: 'Risk', widthFraction: COLUMN_FRACTIONS.chart },
     ],
-    rows: listRows(summary, formatter),
-    footnote: `A day counts if one was taken while the other could still act. ${INCOMPLETE_LIST_MESSAGE}`,
+    rows: listRows(combinations, summary, formatter),
+    footnote: `A day counts if both could act at once. ${INCOMPLETE_LIST_MESSAGE}`,
   };
+}
+
+/** Has one paragraph for each severity, without the risks. */
+function createCompactTable(
+  combinations: readonly Combination[],
+  summary: Summary,
+  { formatCount }: Formatter,
+): Table {
+  const describePair = (pair: Combination): string =>
+    `${formatCombinationNames(pair, summary)} (${formatCount(pair.dates.length, 'day')})`;
+  const groups = groupBy(combinations, ({ interaction }) => interaction.severity);
+  return {
+    columns: [
+      { title: 'Other serious combinations', widthFraction: SEVERITY_COLUMN_FRACTION },
+      { title: '', widthFraction: 1 - SEVERITY_COLUMN_FRACTION },
+    ],
+    rows: [...groups].map(([severity, pairs]) => [
+      createCell('strong', SEVERITY_LABELS[severity]),
+      createCell('detail', pairs.map(describePair).join(' · ')),
+    ]),
+  };
+}
+
+/** The first table explains the most severe and frequent pairs. The second lists all others. */
+export function createCombinationTables(summary: Summary, formatter: Formatter): Table[] {
+  const { combinations, substances } = summary;
+  const explainedCount = Math.max(MAX_ROW_COUNT - substances.length, MIN_EXPLAINED_PAIR_COUNT);
+  return [
+    createExplainedTable(combinations.slice(0, explainedCount), summary, formatter),
+    createCompactTable(combinations.slice(explainedCount), summary, formatter),
+  ];
 }

@@ -1,14 +1,13 @@
-import { createTimeSeries, type BucketInterval } from '../../../domain/statistics/buckets';
+import { createTimeSeries } from '../../../domain/statistics/buckets';
 import { countDaysInRange } from '../../../domain/time/dateRange';
 import type { Cell, Report, Row, Table, TimeAxis } from '../../../formats/pdf/report';
-import type { DateStyle } from '../../../locale/datePatterns';
 import type { Formatter } from '../../../locale/formatter';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import type { SummaryNote } from '../model/notes';
 import { findUnprintableText, respellSummary, type Spellings } from '../model/spelling';
 import { joinNames, type Summary } from '../model/summary';
 import { COLUMN_FRACTIONS, createCell, formatSummaryDate, joinSentences } from './cells';
-import { createCombinationTable } from './combinationTable';
+import { createCombinationTables } from './combinationTable';
 import { createGoalTable } from './goalTable';
 import { listKeyFigures } from './keyFigures';
 import { createMoodTable } from './moodTable';
@@ -17,32 +16,17 @@ import { createSubstanceTables } from './substanceTables';
 /** All other regions use A4. */
 const LETTER_COUNTRY_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
-interface TickRule {
-  interval: BucketInterval;
-  style: DateStyle;
-}
-
-const TICK_RULES: (TickRule & { maxDayCount: number })[] = [
+const TICK_RULES = [
   { maxDayCount: 14, interval: 'day', style: 'monthDay' },
   { maxDayCount: 56, interval: 'week', style: 'monthDay' },
   { maxDayCount: 400, interval: 'month', style: 'month' },
   { maxDayCount: 730, interval: 'month', style: 'monthYear' },
-];
-const YEAR_TICK_RULE: TickRule = { interval: 'year', style: 'year' };
+] as const;
+const YEAR_TICK_RULE = { interval: 'year', style: 'year' } as const;
 
 const NO_SUBSTANCE_TABLE: Table = {
   columns: [{ title: 'Substances', widthFraction: 1 }],
-  rows: [
-    {
-      cells: [
-        createCell(
-          'body',
-          'No entries in these dates for the substances that this summary covers.',
-        ),
-      ],
-    },
-  ],
-  footnote: '',
+  rows: [[createCell('body', 'No entries in these dates for the chosen substances.')]],
 };
 
 function createTimeAxis({ range, firstWeekday, today }: Summary, formatter: Formatter): TimeAxis {
@@ -66,18 +50,16 @@ function createNoteRow(
     { text: title, style: 'strong' },
     { text, style: 'body' },
   ];
-  return {
-    cells: [
-      time === null
-        ? createCell('body', dateText, 'Mood entry')
-        : createCell(
-            'body',
-            `${dateText}, ${formatEntryTime(time, formatter)}`,
-            joinNames(summary, substanceKeys),
-          ),
-      paragraphs.filter((paragraph) => paragraph.text !== ''),
-    ],
-  };
+  return [
+    time === null
+      ? createCell('body', dateText, 'Mood entry')
+      : createCell(
+          'body',
+          `${dateText}, ${formatEntryTime(time, formatter)}`,
+          joinNames(summary, substanceKeys),
+        ),
+    paragraphs.filter((paragraph) => paragraph.text !== ''),
+  ];
 }
 
 function createNoteTable(summary: Summary, formatter: Formatter): Table {
@@ -87,7 +69,6 @@ function createNoteTable(summary: Summary, formatter: Formatter): Table {
       { title: 'As written', widthFraction: 1 - COLUMN_FRACTIONS.name },
     ],
     rows: summary.notes.map((note) => createNoteRow(note, summary, formatter)),
-    footnote: '',
   };
 }
 
@@ -115,7 +96,6 @@ export function createReport(
     paperSize: LETTER_COUNTRY_CODES.includes(formatter.countryCode) ? 'Letter' : 'A4',
     title: 'Journal summary',
     subtitle: `${startText} – ${endText} · ${formatter.formatCount(countDaysInRange(range), 'day')}`,
-    blankFieldLabel: 'Name',
     introduction: joinSentences(
       'Self-reported in a personal journal, and not verified. It covers the dates and substances that its author chose.',
       'A day without an entry is not proof of anything: neither of abstinence nor of a missed dose.',
@@ -129,18 +109,10 @@ export function createReport(
         ? [NO_SUBSTANCE_TABLE]
         : createSubstanceTables(summary, formatter)),
       createMoodTable(summary, formatter),
-      createCombinationTable(summary, formatter),
+      ...createCombinationTables(summary, formatter),
       createGoalTable(summary, formatter),
       createNoteTable(summary, formatter),
     ].filter(({ rows }) => rows.length > 0),
-    markLabels: {
-      entry: 'Day with an entry',
-      incomplete: 'Incomplete total',
-      unknown: 'Not tracked',
-      limit: 'Author’s own limit',
-      marker: 'Dose change',
-      sample: 'One day’s rating',
-    },
     footer: `Self-reported journal summary · ${startText} – ${endText} · Created ${todayText}`,
   };
 }

@@ -69,21 +69,23 @@ function createGoalCell(goal: Goal, summary: Summary, formatter: Formatter): Cel
   return createCell(
     'body',
     describeGoal(goal, formatter),
-    lastDate === null || lastDate >= summary.range.endDate
-      ? `${startText}.`
-      : `${startText} to ${formatSummaryDate(lastDate, summary, formatter)}.`,
-    goal.kind === 'limit' &&
-      goal.measure.kind === 'standardDrink' &&
-      describeStandardDrink(goal.measure.standard),
+    joinSentences(
+      lastDate === null || lastDate >= summary.range.endDate
+        ? `${startText}.`
+        : `${startText} to ${formatSummaryDate(lastDate, summary, formatter)}.`,
+      goal.kind === 'limit' &&
+        goal.measure.kind === 'standardDrink' &&
+        describeStandardDrink(goal.measure.standard),
+    ),
   );
 }
 
 function listStreakRows(summary: Summary, formatter: Formatter): Row[] {
   const { soberStreak, excludedKeys } = summary;
-  if (soberStreak === null || soberStreak === 'withheld') {
+  if (soberStreak === null || soberStreak === 'omitted') {
     return [];
   }
-  const cells = [
+  const row = [
     createCell('strong', 'Sober streak'),
     createCell(
       'body',
@@ -92,17 +94,15 @@ function listStreakRows(summary: Summary, formatter: Formatter): Row[] {
     ),
     createStreakCell(soberStreak, false, summary, formatter),
   ];
-  return [{ cells }];
+  return [row];
 }
 
 export function createGoalTable(summary: Summary, formatter: Formatter): Table {
-  const goalRows = summary.goals.map((goalSummary) => ({
-    cells: [
-      createCell('strong', getNames(summary, goalSummary.goal.substanceKey).name),
-      createGoalCell(goalSummary.goal, summary, formatter),
-      createResultCell(goalSummary, summary, formatter),
-    ],
-  }));
+  const goalRows = summary.goals.map((goalSummary) => [
+    createCell('strong', getNames(summary, goalSummary.goal.substanceKey).name),
+    createGoalCell(goalSummary.goal, summary, formatter),
+    createResultCell(goalSummary, summary, formatter),
+  ]);
   return {
     columns: [
       { title: 'Goals and streaks', widthFraction: COLUMN_FRACTIONS.name },
@@ -113,6 +113,5 @@ export function createGoalTable(summary: Summary, formatter: Formatter): Table {
       { title: 'As logged in these dates', widthFraction: COLUMN_FRACTIONS.chart },
     ],
     rows: [...goalRows, ...listStreakRows(summary, formatter)],
-    footnote: '',
   };
 }

@@ -1,6 +1,7 @@
 import type { Cell } from '../../../formats/pdf/report';
 import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import type { Formatter } from '../../../locale/formatter';
+import { listDoseChangeDates } from '../model/substances';
 import { joinNames, type Summary } from '../model/summary';
 import { createCell, formatDayRatio } from './cells';
 
@@ -13,7 +14,7 @@ function createMedicationFigure(
   { formatCount, formatInteger }: Formatter,
 ): Cell | null {
   const medications = substances.filter(({ isMedication }) => isMedication);
-  const changeCount = medications.flatMap(({ dosage }) => dosage?.changes ?? []).length;
+  const changeCount = medications.flatMap(listDoseChangeDates).length;
   const detail = changeCount > 0 && formatCount(changeCount, 'dose change');
   return medications.length === 0
     ? null

@@ -5,13 +5,14 @@ import { formatAverage } from '../../../locale/averageLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { LEVEL_LABELS, SCALE_NAMES } from '../../../locale/moodLabels';
 import { selectPrintedInterval } from '../model/scope';
+import { listDoseChangeDates } from '../model/substances';
 import type { ScaleSummary, Summary } from '../model/summary';
-import { COLUMN_FRACTIONS, createCell, formatDayRatio } from './cells';
+import { createCell, createChartColumns, formatDayRatio } from './cells';
 
 /** In longer ranges, the dots of single days would merge. */
 const MAX_SAMPLED_DAY_COUNT = 120;
 
-/** An average hides these days. */
+/** Their days are counted, because an average hides them. */
 const WORST_LEVELS: Record<MoodScale, readonly number[]> = {
   mood: [1, 2],
   sleep: [1, 2],
@@ -38,7 +39,7 @@ function createChart(
       value: value.average,
     })),
     samples: interval !== 'day' && countDaysInRange(range) <= MAX_SAMPLED_DAY_COUNT ? samples : [],
-    markerDates: substances.flatMap(({ dosage }) => dosage?.changes ?? []).map(({ date }) => date),
+    doseChangeDates: substances.flatMap(listDoseChangeDates),
   };
 }
 
@@ -46,33 +47,30 @@ function createRow(scaleSummary: ScaleSummary, summary: Summary, formatter: Form
   const { scale, overall, samples } = scaleSummary;
   const worstLevels = WORST_LEVELS[scale];
   const worstDayCount = samples.filter(({ level }) => worstLevels.includes(level)).length;
-  return {
-    cells: [
-      createCell('strong', SCALE_NAMES[scale], 'from 1 to 5'),
-      createCell(
-        'body',
-        formatDayRatio(overall.dayCount, countDaysInRange(summary.range), formatter),
-      ),
-      createCell(
-        'body',
-        formatAverage(overall, formatter),
-        `${formatter.formatCount(worstDayCount, 'day')} rated ${worstLevels.join(' or ')}`,
-      ),
-    ],
-    chart: createChart(scaleSummary, summary),
-  };
+  return [
+    createCell('strong', SCALE_NAMES[scale], 'from 1 to 5'),
+    createCell(
+      'body',
+      formatDayRatio(overall.dayCount, countDaysInRange(summary.range), formatter),
+    ),
+    createCell(
+      'body',
+      formatAverage(overall, formatter),
+      `${formatter.formatCount(worstDayCount, 'day')} rated ${worstLevels.join(' or ')}`,
+    ),
+    createChart(scaleSummary, summary),
+  ];
 }
 
 export function createMoodTable(summary: Summary, formatter: Formatter): Table {
   const interval = selectPrintedInterval(summary.range);
   return {
-    columns: [
-      { title: 'Daily ratings', widthFraction: COLUMN_FRACTIONS.name },
-      { title: 'Days rated', widthFraction: COLUMN_FRACTIONS.days },
-      { title: 'Average', widthFraction: COLUMN_FRACTIONS.amount },
-    ],
-    chartTitle: interval === 'day' ? 'Rating per day' : `Average per ${interval}`,
+    columns: createChartColumns({
+      name: 'Daily ratings',
+      days: 'Days rated',
+      amount: 'Average',
+      chart: interval === 'day' ? 'Rating per day' : `Average per ${interval}`,
+    }),
     rows: summary.scales.map((scale) => createRow(scale, summary, formatter)),
-    footnote: '',
   };
 }

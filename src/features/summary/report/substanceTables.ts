@@ -1,26 +1,36 @@
 import { ETHANOL } from '../../../domain/dose/doseBasis';
 import { getDrinkStandard } from '../../../domain/dose/ethanol';
+import { AVERAGE_DAY_COUNTS } from '../../../domain/statistics/buckets';
 import { MIN_LEVEL_DAY_COUNT } from '../../../domain/statistics/doseChanges';
 import { getEnclosingRange } from '../../../domain/time/dateRange';
 import type { BarChart, Cell, Row, Table } from '../../../formats/pdf/report';
-import { formatUnscaledValue } from '../../../locale/amountLabels';
+import { partition } from '../../../lib/arrays/partition';
+import {
+  formatAmountAverage,
+  formatMeasuredAmount,
+  formatUnscaledValue,
+} from '../../../locale/amountLabels';
 import { formatDoseChange, formatFixedDose, formatUsualAmount } from '../../../locale/dosageLabels';
 import { describeDoseTotal } from '../../../locale/doseLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { describeStandardDrink, formatMeasure } from '../../../locale/unitLabels';
 import { canShowSingleDays } from '../model/scope';
-import type { SubstanceSummary } from '../model/substances';
+import { listDoseChangeDates, type SubstanceSummary } from '../model/substances';
 import { getNames, type Summary } from '../model/summary';
 import {
-  COLUMN_FRACTIONS,
   createCell,
+  createChartColumns,
   formatDayRatio,
   formatSummaryDate,
   joinSentences,
 } from './cells';
 
+/** With more substances, a chart for each would not fit on two pages. */
+const MAX_FULLY_CHARTED_COUNT = 12;
+const MOST_USED_COUNT = 3;
+
 function createChart(substance: SubstanceSummary, formatter: Formatter): BarChart {
-  const { amountsOverTime, total, limits, useRanges, unknownRanges, dosage } = substance;
+  const { amountsOverTime, total, limits, useRanges, unknownRanges } = substance;
   const { buckets, range, interval } = amountsOverTime;
   return {
     kind: 'bars',
@@ -43,7 +53,7 @@ function createChart(substance: SubstanceSummary, formatter: Formatter): BarChar
     }),
     entryRanges: interval !== 'day' && canShowSingleDays(range) ? useRanges : [],
     unknownRanges,
-    markerDates: dosage?.changes.map(({ date }) => date) ?? [],
+    doseChangeDates: listDoseChangeDates(substance),
   };
 }
 
@@ -66,6 +76,37 @@ function describeLatestDose(
     : `latest day, ${formatSummaryDate(day.startDate, summary, formatter)}: ${doseText}`;
 }
 
+/** Replaces the average, which would present rare use as a small, regular amount. */
+function describePeak(
+  { total, amountsOverTime: { buckets, interval } }: SubstanceSummary,
+  formatter: Formatter,
+): string | null {
+  const [peak] = buckets
+    .map(({ value }) => value)
+    .sort((first, second) => second.value - first.value);
+  if (peak === undefined || total.useDayCount === 1) {
+    return null;
+  }
+  // Only the measure of `total` has the printable spelling.
+  const amountText = formatMeasuredAmount(
+    { ...peak, measure: total.measure },
+    formatter,
+    'compact',
+  );
+  return `highest ${interval}: ${total.unmeasuredCount > 0 ? 'at least ' : ''}${amountText}`;
+}
+
+function describeWeeklyEquivalent(
+  { average }: SubstanceSummary,
+  formatter: Formatter,
+): string | null {
+  if (average?.interval !== 'day') {
+    return null;
+  }
+  const value = average.value * AVERAGE_DAY_COUNTS.week;
+  return formatAmountAverage({ ...average, value, interval: 'week' }, formatter);
+}
+
 function createAmountCell(
   substance: SubstanceSummary,
   summary: Summary,
@@ -75,10 +116,20 @@ function createAmountCell(
   const usualText = formatUsualAmount(substance, formatter);
   const { text, equivalentText } = describeDoseTotal(doseTotal, formatter);
   if (usualText === null) {
-    return createCell('body', `${text} in total`, equivalentText);
+    return createCell(
+      'body',
+      `${text} in total`,
+      equivalentText,
+      describePeak(substance, formatter),
+    );
   }
   if (dosage === null) {
-    return createCell('body', usualText, `${text} in total`);
+    return createCell(
+      'body',
+      usualText,
+      describeWeeklyEquivalent(substance, formatter),
+      `${text} in total`,
+    );
   }
   const changes = dosage.changes.map(
     (change) =>
@@ -110,16 +161,45 @@ function createDaysCell(substance: SubstanceSummary, summary: Summary, formatter
   );
 }
 
-function createRow(substance: SubstanceSummary, summary: Summary, formatter: Formatter): Row {
+function listCells(substance: SubstanceSummary, summary: Summary, formatter: Formatter): Cell[] {
   const { name, ownName } = getNames(summary, substance.substanceKey);
-  return {
-    cells: [
-      createCell('strong', name, ownName && `logged as ${ownName}`, substance.routes.join(', ')),
-      createDaysCell(substance, summary, formatter),
-      createAmountCell(substance, summary, formatter),
-    ],
-    chart: createChart(substance, formatter),
-  };
+  return [
+    createCell('strong', name, ownName && `logged as ${ownName}`, substance.routes.join(', ')),
+    createDaysCell(substance, summary, formatter),
+    createAmountCell(substance, summary, formatter),
+  ];
+}
+
+/** Returns a row of one line, with the details of `cells` in place of the chart. */
+function createCompactRow(cells: readonly Cell[]): Row {
+  const details = cells
+    .toReversed()
+    .flatMap((cell) => cell.slice(1))
+    .map(({ text }) => text);
+  return [...cells.map((cell) => cell.slice(0, 1)), createCell('detail', details.join(' · '))];
+}
+
+/** A long summary has charts only for dose changes, limits and the most used substances. */
+function listRows(
+  substances: readonly SubstanceSummary[],
+  summary: Summary,
+  formatter: Formatter,
+): Row[] {
+  const hasChart = (substance: SubstanceSummary): boolean =>
+    summary.substances.length <= MAX_FULLY_CHARTED_COUNT ||
+    listDoseChangeDates(substance).length > 0 ||
+    substance.limits.some((limit) => limit !== null) ||
+    (!substance.isMedication && substances.indexOf(substance) < MOST_USED_COUNT);
+  const [chartedSubstances, otherSubstances] = partition(substances, hasChart);
+  return [
+    ...chartedSubstances.map((substance) => [
+      ...listCells(substance, summary, formatter),
+      createChart(substance, formatter),
+    ]),
+    ...otherSubstances.map((substance) =>
+      createCompactRow(listCells(substance, summary, formatter)),
+    ),
+  ];
 }
 
 function describeFigures(substances: readonly SubstanceSummary[], formatter: Formatter): string {
@@ -154,13 +234,8 @@ export function createSubstanceTables(summary: Summary, formatter: Formatter): T
       return [];
     }
     return {
-      columns: [
-        { title: titles.name, widthFraction: COLUMN_FRACTIONS.name },
-        { title: titles.days, widthFraction: COLUMN_FRACTIONS.days },
-        { title: titles.amount, widthFraction: COLUMN_FRACTIONS.amount },
-      ],
-      chartTitle: `Total per ${interval}`,
-      rows: substances.map((substance) => createRow(substance, summary, formatter)),
+      columns: createChartColumns({ ...titles, chart: `Total per ${interval}` }),
+      rows: listRows(substances, summary, formatter),
       footnote: describeFigures(substances, formatter),
     };
   });
