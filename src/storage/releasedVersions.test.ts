@@ -1,30 +1,31 @@
 import { createFakeStorage } from '../../dev/services/fakeStorage';
 import completeDump from '../../test/fixtures/storage/version-1-complete.json';
 import smallDump from '../../test/fixtures/storage/version-1.json';
+import versionTwoDump from '../../test/fixtures/storage/version-2.json';
 import { isCorrectPin } from '../domain/appLock/pin';
 import { openRepository } from './repository';
 
 // A dump is what users' phones hold. Never change one: add a migration instead.
 // `toMatchObject` accepts an added field, and fails on a lost or changed value.
 describe.each([
-  ['small', smallDump],
-  ['complete', completeDump],
-])('the %s dump of version 1', (_name, dump) => {
+  ['small dump of version 1', smallDump],
+  ['complete dump of version 1', completeDump],
+  ['dump of version 2', versionTwoDump],
+])('the %s', (_name, dump) => {
+  const collectionNames = Object.keys(dump).flatMap((key) => /^index:(.+)/.exec(key)?.[1] ?? []);
+
   async function readDump() {
     const storage = createFakeStorage();
     await storage.setMany(dump);
     return (await openRepository(storage)).storedData;
   }
 
-  test.each(['experiences', 'moodEntries', 'customSubstances', 'substancePreferences'])(
-    'opens with every value of its %s',
-    async (name) => {
-      const records = JSON.parse(dump[`index:${name}`]).map((id) =>
-        JSON.parse(dump[`${name}:${id}`]),
-      );
-      expect((await readDump()).journal[name]).toMatchObject(records);
-    },
-  );
+  test.each(collectionNames)('opens with every value of its %s', async (name) => {
+    const records = JSON.parse(dump[`index:${name}`]).map((id) =>
+      JSON.parse(dump[`${name}:${id}`]),
+    );
+    expect((await readDump()).journal[name]).toMatchObject(records);
+  });
 
   test('opens with every setting', async () => {
     const { referenceVersion, ...settings } = JSON.parse(dump.settings);

@@ -1,10 +1,14 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { hasChanges } from '../../src/domain/import/importPlan';
 import { deleteExperience } from '../../src/state/experienceActions';
 import { deleteMoodEntry } from '../../src/state/moodActions';
 import { mergeExperiences, moveIngestions, splitExperience } from '../../src/state/organizeActions';
+import { openStore } from '../../src/state/store';
 import { mergeCustomSubstance } from '../../src/state/substanceActions';
 import { buildCustomSubstance, buildExperience, getReferenceSubstance } from '../builders';
 import { buildJournalFile } from '../fixtures/importFiles';
+import versionTwoDump from '../fixtures/storage/version-2.json';
 import {
   deleteDose,
   editDose,
@@ -14,7 +18,7 @@ import {
   listDifferences,
   listExperiences,
 } from '../mergeActions';
-import { listEntryDoses, openTestStore } from '../storeServices';
+import { createStoreServices, listEntryDoses, openTestStore } from '../storeServices';
 
 /** `time` is a day and an hour of June 2026 in Berlin: `01T20`. */
 function buildDose(dose, time, fields = {}) {
@@ -258,6 +262,14 @@ describe('the same file', () => {
     await deleteMoodEntry(store, store.getState().journal.moodEntries[0].id);
     expect(hasChanges(await importFile(store, file))).toBe(false);
   });
+});
+
+test('the stored revisions of version 2 match the spreadsheet that it imported and edited', async () => {
+  const services = createStoreServices();
+  await services.storage.setMany(versionTwoDump);
+  const sheet = readFileSync(join(__dirname, '../fixtures/storage/version-2-imported.csv'), 'utf8');
+  const plan = await importFile(await openStore(services), sheet);
+  expect([hasChanges(plan), listDifferences(plan)]).toEqual([false, ['deletions: ingestion']]);
 });
 
 describe('doses that share a minute', () => {

@@ -1,11 +1,14 @@
 import { FIXTURE_PASSPHRASE, readBackupFixture } from '../../../test/fixtures/backupFiles';
 import { previewImport } from '../../../test/fixtures/importFiles';
+import { indexLogs } from '../../domain/revisions/revisionLogs';
 import { PassphraseRequiredError, WrongPassphraseError } from './backupErrors';
 
-// Every later release must open the version 1 fixtures. Never regenerate them.
+// Every later release must open these fixtures. Never regenerate them.
 // `toMatchObject` accepts an added field, and fails on a lost or changed value.
-describe.each(['version-1', 'version-1-complete'])('%s', (fixtureName) => {
-  const { settings, ...records } = readBackupFixture(`${fixtureName}-plain.json`).journal;
+describe.each(['version-1', 'version-1-complete', 'version-2'])('%s', (fixtureName) => {
+  const { settings, revisionShards, ...records } = readBackupFixture(
+    `${fixtureName}-plain.json`,
+  ).journal;
 
   test.each(['plain', 'encrypted'])('restores every value of the %s backup', async (variant) => {
     const file = readBackupFixture(`${fixtureName}-${variant}.json`);
@@ -15,6 +18,14 @@ describe.each(['version-1', 'version-1-complete'])('%s', (fixtureName) => {
       settings: { ...settings, referenceVersion: expect.any(String) },
     });
   });
+});
+
+test('a backup of version 2 restores every revision log, in any order', async () => {
+  const file = readBackupFixture('version-2-plain.json');
+  const { change } = await previewImport(file);
+  expect(indexLogs(change.savedRecords.revisionShards)).toEqual(
+    indexLogs(file.journal.revisionShards),
+  );
 });
 
 describe('an encrypted backup', () => {
