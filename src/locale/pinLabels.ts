@@ -1,4 +1,4 @@
-import { isMedication, type DoseJournal } from '../domain/dose/measures';
+import { isMedicationDose, type DoseJournal } from '../domain/dose/measures';
 import { getFirstDose, resolveDose } from '../domain/pins/pins';
 import type { Pin, PinnedDose } from '../domain/schemas/pin';
 import { toSubstanceKey } from '../domain/schemas/substanceRef';
@@ -21,7 +21,7 @@ export function describePin(journal: DoseJournal, pin: Pin, formatter: Formatter
     return formatPinnedDose(journal, getFirstDose(pin), formatter);
   }
   const medicineKeys = doses
-    .filter((dose) => isMedication(dose, journal))
+    .filter((dose) => isMedicationDose(dose, journal))
     .map(({ substanceRef }) => toSubstanceKey(substanceRef));
   return new Set(medicineKeys).size === doses.length
     ? formatter.formatCount(doses.length, 'medicine')

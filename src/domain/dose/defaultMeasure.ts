@@ -8,7 +8,7 @@ import {
   getCustomUnits,
   groupByMeasure,
   hasEthanolAmount,
-  isMedication,
+  isMedicationDose,
   type DoseJournal,
   type DoseSum,
 } from './measures';
@@ -47,7 +47,7 @@ export function listMeasures(
       ? [countedMeasure ?? DOSE_COUNT]
       : [baseMeasure, countedMeasure, hasEthanolAmount(ingestion) ? drinkMeasure : null];
   });
-  const ranks = isMedication(firstIngestion, journal) ? MEDICATION_KIND_RANKS : KIND_RANKS;
+  const ranks = isMedicationDose(firstIngestion, journal) ? MEDICATION_KIND_RANKS : KIND_RANKS;
   return groups
     .sort(
       (first, second) =>

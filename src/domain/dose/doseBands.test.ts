@@ -15,10 +15,10 @@ const ALL_BANDS = {
 const LOWER_BANDS = { ...ALL_BANDS, strongMin: null, heavy: null, lastBandMax: 150 };
 
 function getBand(fields, routeInfo = ALL_BANDS, usageType = 'occasional') {
-  const substance = { ...getReferenceSubstance('Caffeine'), routes: [routeInfo], usageType };
+  const substance = { ...getReferenceSubstance('Caffeine'), routes: [routeInfo] };
   const journal = {
     catalog: new Map([['reference:caffeine', substance]]),
-    substancePreferences: [],
+    substancePreferences: [{ id: 'reference:caffeine', usageType }],
   };
   return getDoseBand(buildIngestion(fields), journal);
 }

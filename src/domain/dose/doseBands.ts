@@ -3,7 +3,7 @@ import type { RouteInfo } from '../schemas/reference';
 import { toSubstanceKey } from '../schemas/substanceRef';
 import { findRouteInfo } from '../substances/substance';
 import { getBandBasis } from './doseBasis';
-import { isMedication, type DoseJournal } from './measures';
+import { isMedicationDose, type DoseJournal } from './measures';
 
 const BAND_FIELDS = [
   ['threshold', 'threshold'],
@@ -50,5 +50,5 @@ export function getDoseBand(ingestion: Ingestion, journal: DoseJournal): DoseBan
     return null;
   }
   const band = findBand(dose, routeInfo);
-  return isMedication(ingestion, journal) && !MEDICATION_BANDS.includes(band) ? null : band;
+  return isMedicationDose(ingestion, journal) && !MEDICATION_BANDS.includes(band) ? null : band;
 }

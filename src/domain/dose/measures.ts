@@ -47,7 +47,7 @@ export function countDoses(ingestions: readonly (Ingestion | DoseSum)[]): number
   return ingestions.reduce((count, ingestion) => count + getDoseCount(ingestion), 0);
 }
 
-export function isMedication(
+export function isMedicationDose(
   { substanceRef }: Pick<Ingestion, 'substanceRef'>,
   journal: DoseJournal,
 ): boolean {

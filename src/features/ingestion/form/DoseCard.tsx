@@ -4,7 +4,7 @@ import { describeSource } from '../../../components/reference/figureNotes';
 import { getDoseBand, listDoseBands } from '../../../domain/dose/doseBands';
 import { getBandBasis } from '../../../domain/dose/doseBasis';
 import { getDrinkStandard, isMeasuredInEthanol } from '../../../domain/dose/ethanol';
-import { isMedication } from '../../../domain/dose/measures';
+import { isMedicationDose } from '../../../domain/dose/measures';
 import { findRouteInfo, isReferenceSubstance } from '../../../domain/substances/substance';
 import { describeStandardDrink, formatBandUnit } from '../../../locale/unitLabels';
 import { useStoreState } from '../../../state/StoreContext';
@@ -31,7 +31,9 @@ function DoseRanges({
   const { substance } = log;
   const band = useStoreState(({ journal }) => getDoseBand(preview, journal));
   // `getDoseBand` gives a medication no band below Heavy, and the scale would name those bands.
-  const isHidden = useStoreState(({ journal }) => band === null && isMedication(preview, journal));
+  const isHidden = useStoreState(
+    ({ journal }) => band === null && isMedicationDose(preview, journal),
+  );
   if (isHidden || !isReferenceSubstance(substance) || substance.routes.length === 0) {
     return null;
   }

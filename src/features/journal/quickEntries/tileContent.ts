@@ -1,4 +1,4 @@
-import { isMedication } from '../../../domain/dose/measures';
+import { isMedicationDose } from '../../../domain/dose/measures';
 import { getJournalHistory } from '../../../domain/journal/history';
 import { getPinName } from '../../../domain/pins/pins';
 import { getPinUse, type PinUse } from '../../../domain/pins/pinUse';
@@ -47,6 +47,6 @@ export function getTileContent(
     doseText: describePin(journal, pin, formatter),
     statusText: describePinUse(pinUse, formatter),
     isChecked:
-      !pinUse.doseCounts.includes(0) && pin.doses.some((dose) => isMedication(dose, journal)),
+      !pinUse.doseCounts.includes(0) && pin.doses.some((dose) => isMedicationDose(dose, journal)),
   };
 }
