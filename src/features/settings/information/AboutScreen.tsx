@@ -32,15 +32,25 @@ export function AboutScreen(): ReactNode {
             <RowContent key={name} label={name} description={`${licenseName} · ${credit}`} />
           ))}
         </CardList>
-        <Footnote>{changes} None of these sources endorses this app.</Footnote>
+        <Footnote>
+          {changes} It is shared under CC BY-SA 4.0. None of these sources endorses this app.
+        </Footnote>
       </Section>
       <Section title="Built with">
         <CardList>
-          <RowContent label="React Native" value="MIT license" />
-          <RowContent label="Lucide icons" value="ISC license" />
-          <RowContent label="pdf-lib" value="MIT license" />
-          <RowContent label="Inter typeface" value="SIL Open Font License" />
+          <RowContent label="React Native" description="MIT license · The app’s framework." />
+          <RowContent label="pdf-lib and fontkit" description="MIT license · The PDF summary." />
+          <RowContent
+            label="noble"
+            description="MIT license · Backup encryption and the PIN’s hash."
+          />
+          <RowContent label="Lucide and D3" description="ISC license · Icons and charts." />
+          <RowContent
+            label="Inter"
+            description="SIL Open Font License 1.1 · The typeface of the PDF summary. Copyright The Inter Project Authors. License: openfontlicense.org"
+          />
         </CardList>
+        <Footnote>The app also uses other open-source libraries.</Footnote>
       </Section>
     </Screen>
   );

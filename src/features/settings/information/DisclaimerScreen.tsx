@@ -1,3 +1,4 @@
+import Library from 'lucide-react-native/icons/library';
 import type { ReactNode } from 'react';
 import { DisclaimerPoints } from '../../../components/DisclaimerPoints';
 import { getLocalDate } from '../../../domain/time/localTime';
@@ -22,9 +23,10 @@ export function DisclaimerScreen(): ReactNode {
       </Card>
       {acceptedAt !== null && <AcceptanceDate acceptedAt={acceptedAt} />}
       <TopicCard
+        icon={Library}
         title="Limits of the reference"
         paragraphs={[
-          'Dose bands, durations and interactions come from a community source. They are not medically reviewed, and can be wrong or incomplete.',
+          'Dose ranges, durations and combinations come from community sources and drug labels. They were curated by an AI model, are not medically reviewed, and can be wrong or incomplete.',
           'Effects differ between people and batches. A missing warning doesn’t mean that there is no risk.',
         ]}
       />

@@ -9,32 +9,35 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { CardList } from '../../../ui/Card';
 import { ListRow } from '../../../ui/lists/ListRow';
+import { Section } from '../../../ui/Section';
 import { openHostedPage } from './openHostedPage';
 
 export function InformationLinks(): ReactNode {
   const { links } = useServices();
   const { navigate } = useStackNavigation();
   return (
-    <CardList>
-      <ListRow icon={Info} label="Disclaimer" onPress={() => navigate('Disclaimer')} />
-      <ListRow
-        icon={ShieldCheck}
-        label="Privacy policy"
-        onPress={() =>
-          void openHostedPage(links, privacyPolicyUrl, () => navigate('PrivacyPolicy'))
-        }
-      />
-      <ListRow
-        icon={LifeBuoy}
-        label="Support"
-        onPress={() => void openHostedPage(links, supportUrl, () => navigate('Support'))}
-      />
-      <ListRow
-        icon={Smartphone}
-        label="About"
-        value={`Version ${version}`}
-        onPress={() => navigate('About')}
-      />
-    </CardList>
+    <Section title="Help and information">
+      <CardList>
+        <ListRow icon={Info} label="Disclaimer" onPress={() => navigate('Disclaimer')} />
+        <ListRow
+          icon={ShieldCheck}
+          label="Privacy policy"
+          onPress={() =>
+            void openHostedPage(links, privacyPolicyUrl, () => navigate('PrivacyPolicy'))
+          }
+        />
+        <ListRow
+          icon={LifeBuoy}
+          label="Support"
+          onPress={() => void openHostedPage(links, supportUrl, () => navigate('Support'))}
+        />
+        <ListRow
+          icon={Smartphone}
+          label="About"
+          value={`Version ${version}`}
+          onPress={() => navigate('About')}
+        />
+      </CardList>
+    </Section>
   );
 }
