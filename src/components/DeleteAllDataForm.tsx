@@ -68,8 +68,7 @@ export function DeleteAllDataForm({ title, message, children }: DeleteAllDataFor
         </Row>
         <Text>{message}</Text>
         <Text variant="subhead" color="secondaryText">
-          Backups and exports that you saved are not deleted. You can restore a backup later, with
-          Import history.
+          Files that you saved are not deleted, so you can still restore a backup.
         </Text>
       </Card>
       <TextField

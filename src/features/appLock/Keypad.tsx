@@ -30,7 +30,7 @@ export function Keypad({ isDisabled, onDigit, onBackspace }: KeypadProps): React
         onPress={() => onDigit(digit)}
         style={[styles.key, { backgroundColor: colors.surface }]}
       >
-        <Text variant="largeTitle" weight="regular" maxFontSizeMultiplier={1.4}>
+        <Text variant="largeTitle" weight="regular">
           {digit}
         </Text>
       </Touchable>

@@ -25,7 +25,7 @@ function ForgotPinPage({ onBack }: { onBack: () => void }): ReactNode {
       </Row>
       <DeleteAllDataForm
         title="A PIN can’t be reset"
-        message="The only way to clear it is to delete all data in this app, including every entry and setting. This can’t be undone."
+        message="Only deleting every entry and setting clears it. This can’t be undone."
       />
     </>
   );

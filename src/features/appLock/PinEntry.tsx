@@ -8,7 +8,7 @@ import { FieldError } from '../../ui/fields/FieldError';
 import { IconTile } from '../../ui/graphics/IconTile';
 import { Column } from '../../ui/layout';
 import { useIsShortWindow } from '../../ui/screen/useIsShortWindow';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 
@@ -39,7 +39,12 @@ function PinStatus({ hint, errorMessage, retryDelaySeconds }: PinStatusProps): R
     return <FieldError message={errorMessage} />;
   }
   return (
-    <Text variant="subhead" color="secondaryText" align="center">
+    <Text
+      variant="subhead"
+      color="secondaryText"
+      align="center"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
       {hint}
     </Text>
   );
@@ -86,7 +91,7 @@ export function PinEntry({
     <>
       <Column gap="md" align="center" justify="center" style={styles.prompt}>
         {!isShortWindow && <IconTile icon={Lock} size={56} />}
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" fitsOneLine>
           {title}
         </Text>
         <PinDots

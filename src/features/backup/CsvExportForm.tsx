@@ -15,8 +15,16 @@ import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
 
 const EXPORT_TEXTS = {
-  ingestions: { singular: 'ingestion', plural: 'ingestions', privateText: 'Titles and notes' },
-  moods: { singular: 'mood entry', plural: 'mood entries', privateText: 'Tags and notes' },
+  ingestions: {
+    singular: 'ingestion',
+    plural: 'ingestions',
+    switchProps: { label: 'Titles and notes', description: NOTES_WARNING },
+  },
+  moods: {
+    singular: 'mood entry',
+    plural: 'mood entries',
+    switchProps: { label: 'Tags and notes', description: 'Can mention substances' },
+  },
 };
 
 interface CsvExportFormProps extends PropsWithChildren {
@@ -38,7 +46,7 @@ export function CsvExportForm({
   const { formatCount, decimalSeparator } = useFormatter();
   const { progressFraction, exportFile } = useFileExport();
   const [includesPrivateText, setIncludesPrivateText] = useState(false);
-  const { singular, plural, privateText } = EXPORT_TEXTS[kind];
+  const { singular, plural, switchProps } = EXPORT_TEXTS[kind];
   const countText = formatCount(rowCount, singular, plural);
 
   const [exportRows, { isPending, errorMessage }] = useAsyncAction(async () => {
@@ -76,8 +84,7 @@ export function CsvExportForm({
         <CardList>
           {children}
           <SwitchRow
-            label={privateText}
-            description={NOTES_WARNING}
+            {...switchProps}
             isOn={includesPrivateText}
             onChange={setIncludesPrivateText}
           />

@@ -36,7 +36,7 @@ export function ImportSources(): ReactNode {
       </CardList>
       <Footnote>
         Export a file from the other app, then choose it here. It is read on this phone, and you see
-        a preview before anything is added. Duplicates are skipped.
+        a preview before anything changes. Duplicates are skipped.
       </Footnote>
     </Section>
   );

@@ -39,7 +39,7 @@ describe('choosing a file', () => {
 describe('the preview', () => {
   test('shows the file name and its dates', async () => {
     await chooseFile(JOURNAL_FILE);
-    expect(await screen.findByText('export.json · Jun 2026')).toBeVisible();
+    expect(await screen.findByText('export.json Jun 2026')).toBeVisible();
   });
 
   test('counts the new records', async () => {

@@ -12,8 +12,7 @@ import { partition } from '../../lib/arrays/partition';
 import { useFormatter } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { Button } from '../../ui/controls/Button';
-import { EmptyState } from '../../ui/feedback/EmptyState';
-import { IconIllustration } from '../../ui/graphics/IconIllustration';
+import { Notice } from '../../ui/feedback/Notice';
 import { ListRow } from '../../ui/lists/ListRow';
 import { Screen } from '../../ui/screen/Screen';
 import { Section } from '../../ui/Section';
@@ -50,7 +49,7 @@ export function PreviewStep({
   const { dateRange, questions } = plan;
   const canConfirm = hasChanges(plan);
   const subtitle =
-    dateRange === null ? fileName : `${fileName} · ${formatMonthRange(dateRange, formatter)}`;
+    dateRange === null ? fileName : `${fileName}\n${formatMonthRange(dateRange, formatter)}`;
   const nameQuestion = questions.find((question) => question.kind === 'substances');
   const [differenceQuestions, readingQuestions] = partition(
     questions.filter((question) => question !== nameQuestion),
@@ -62,7 +61,7 @@ export function PreviewStep({
     if (canConfirm) {
       return { label: getConfirmLabel(plan, formatter), onPress: onConfirm };
     }
-    // Without its revisions, a backup that is older than this one would pass for newer.
+    // Without its revisions, a backup that is older than this one would be treated as newer.
     return plan.change.savedRecords.revisionShards.length > 0
       ? { label: 'Done', onPress: onConfirm }
       : { label: 'Choose another file', onPress: onPickFile };
@@ -93,16 +92,16 @@ export function PreviewStep({
       }
     >
       <SummaryCard icon={FileCheck} title={plan.source} subtitle={subtitle} />
-      {renderQuestions('Differences', differenceQuestions)}
-      {canConfirm ? (
-        <AddedCounts plan={plan} />
-      ) : (
-        <EmptyState
-          illustration={<IconIllustration icon={CheckCheck} />}
+      {!canConfirm && (
+        <Notice
+          tone="accent"
+          icon={CheckCheck}
           title="Nothing new to add"
           message={describeEmptyPlan(plan)}
         />
       )}
+      {renderQuestions('Differences', differenceQuestions)}
+      {canConfirm && <AddedCounts plan={plan} />}
       <RestoredSettings plan={plan} />
       <ReasonCountList title={canConfirm ? 'Will be skipped' : 'Skipped'} counts={plan.skipped} />
       {nameQuestion !== undefined && (

@@ -48,7 +48,7 @@ export function describeEmptyPlan({ questions, skipped }: ImportPlan): string {
     return 'Choose mood levels to import these days.';
   }
   if (questions.some(isDifferenceQuestion)) {
-    return 'Your journal stays as it is, unless you choose otherwise above.';
+    return 'Your journal stays as it is, unless you choose otherwise below.';
   }
   return skipped.length > 0
     ? 'Every entry in this file is skipped.'

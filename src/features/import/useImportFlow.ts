@@ -16,7 +16,7 @@ import {
 } from './importSteps';
 
 const FAILURE_MESSAGE =
-  'Couldn’t import this file. Your journal hasn’t changed. Check that the phone has free space, then try again.';
+  'Nothing was imported. Check that the phone has free space, then try again.';
 
 /** A smaller file is planned again so fast that a progress screen would only flash. */
 const MIN_PROGRESS_BYTE_COUNT = 100_000;

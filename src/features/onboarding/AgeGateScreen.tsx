@@ -53,7 +53,7 @@ export function AgeGateScreen(): ReactNode {
             width="100%"
           />
         )}
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="largeTitle">
           A private place{'\n'}to keep track
         </Text>
         <DisclaimerPoints />

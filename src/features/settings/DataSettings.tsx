@@ -8,6 +8,7 @@ import { useFormatter, useStoreState } from '../../state/StoreContext';
 import type { StoreState } from '../../state/storeState';
 import { CardList } from '../../ui/Card';
 import { ListRow, RowContent } from '../../ui/lists/ListRow';
+import { Section } from '../../ui/Section';
 
 const UNREADABLE_RECORDS_DESCRIPTION =
   'Damaged records are skipped and kept as they are. The rest of your journal is not affected.';
@@ -23,26 +24,28 @@ export function DataSettings(): ReactNode {
   const lastBackupLabel = useStoreState(selectLastBackupLabel);
   const unreadableRecordCount = useStoreState((state) => state.unreadableRecordCount);
   return (
-    <CardList>
-      <ListRow
-        icon={Download}
-        label="Import history"
-        onPress={() => navigation.navigate('Import')}
-      />
-      <ListRow
-        icon={Upload}
-        label="Back up and export"
-        value={lastBackupLabel}
-        onPress={() => navigation.navigate('Backup')}
-      />
-      <View accessible role="summary">
-        <RowContent
-          icon={FileExclamationPoint}
-          label="Unreadable records"
-          value={formatter.formatInteger(unreadableRecordCount)}
-          description={unreadableRecordCount > 0 ? UNREADABLE_RECORDS_DESCRIPTION : undefined}
+    <Section title="Your data">
+      <CardList>
+        <ListRow
+          icon={Download}
+          label="Import history"
+          onPress={() => navigation.navigate('Import')}
         />
-      </View>
-    </CardList>
+        <ListRow
+          icon={Upload}
+          label="Back up and export"
+          value={lastBackupLabel}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <View accessible role="summary">
+          <RowContent
+            icon={FileExclamationPoint}
+            label="Unreadable records"
+            value={formatter.formatInteger(unreadableRecordCount)}
+            description={unreadableRecordCount > 0 ? UNREADABLE_RECORDS_DESCRIPTION : undefined}
+          />
+        </View>
+      </CardList>
+    </Section>
   );
 }

@@ -10,6 +10,7 @@ import { updateSettings } from '../../state/settingsActions';
 import { useFormatter, useStore, useStoreState } from '../../state/StoreContext';
 import { CardList } from '../../ui/Card';
 import { ListRow } from '../../ui/lists/ListRow';
+import { Section } from '../../ui/Section';
 
 export function JournalSettings(): ReactNode {
   const store = useStore();
@@ -18,33 +19,37 @@ export function JournalSettings(): ReactNode {
   const { settings, customSubstances } = useStoreState((state) => state.journal);
   return (
     <>
-      <CardList>
-        <ListRow
-          icon={Sprout}
-          label="Sober streak"
-          value={settings.isStreakHidden ? 'Hidden' : undefined}
-          onPress={() => navigation.navigate('Streak')}
-        />
-        <ExclusionsRow />
-        <SoberSinceRow />
-        <GoalsRow />
-      </CardList>
-      <CardList>
-        <OptionRow
-          icon={Ruler}
-          title="Default units"
-          footnote="Used only when a substance has no unit of its own and you haven’t logged it before."
-          options={UNIT_OPTIONS}
-          value={settings.defaultUnit}
-          onSave={(defaultUnit) => updateSettings(store, { defaultUnit })}
-        />
-        <ListRow
-          icon={FlaskConical}
-          label="Custom substances"
-          value={formatter.formatInteger(customSubstances.length)}
-          onPress={() => navigation.navigate('CustomSubstances')}
-        />
-      </CardList>
+      <Section title="Streak and goals">
+        <CardList>
+          <ListRow
+            icon={Sprout}
+            label="Sober streak"
+            value={settings.isStreakHidden ? 'Hidden' : undefined}
+            onPress={() => navigation.navigate('Streak')}
+          />
+          <ExclusionsRow />
+          <SoberSinceRow />
+          <GoalsRow />
+        </CardList>
+      </Section>
+      <Section title="Logging">
+        <CardList>
+          <OptionRow
+            icon={Ruler}
+            title="Default units"
+            footnote="Used for a new custom substance, and for one that has no unit of its own until you log it."
+            options={UNIT_OPTIONS}
+            value={settings.defaultUnit}
+            onSave={(defaultUnit) => updateSettings(store, { defaultUnit })}
+          />
+          <ListRow
+            icon={FlaskConical}
+            label="Custom substances"
+            value={formatter.formatInteger(customSubstances.length)}
+            onPress={() => navigation.navigate('CustomSubstances')}
+          />
+        </CardList>
+      </Section>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { failWrites } from '../../../dev/services/fakeStorage';
-import { buildExperience } from '../../../test/builders';
+import { buildDailyLog, buildExperience } from '../../../test/builders';
 import { renderApp, restartApp } from '../../../test/renderApp';
 import { readStoredJournal } from '../../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
@@ -93,6 +93,13 @@ describe('Delete all data', () => {
   function failOverwrite(method) {
     return method === 'removeMany' ? failWrites(method) : undefined;
   }
+
+  test('does not count a daily log as an experience', async () => {
+    await openSettings({ experiences: [buildDailyLog([{ substance: 'Sertraline' }])] });
+    await pressButton('Delete all data');
+    await screen.findByText('Ingestions');
+    expect(screen.queryByText('Experiences')).toBeNull();
+  });
 
   test('stays disabled until DELETE is typed in full', async () => {
     await openDeletionForm('DELET');

@@ -14,7 +14,7 @@ import { Icon } from '../../../ui/graphics/Icon';
 import { Row } from '../../../ui/layout';
 import { RowContent } from '../../../ui/lists/ListRow';
 import { useOpenSheet } from '../../../ui/sheet/sheetContexts';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADII, SPACING } from '../../../ui/theme/tokens';
 import { TONES } from '../../../ui/theme/tones';
@@ -70,7 +70,12 @@ function ColumnRow({ column, onSelect }: ColumnRowProps): ReactNode {
     >
       <RowContent label={title} description={sampleText}>
         <Row gap="xs" style={[styles.field, { backgroundColor: colors[tone.background] }]}>
-          <Text variant="subhead" weight="semibold" color={tone.foreground}>
+          <Text
+            variant="subhead"
+            weight="semibold"
+            color={tone.foreground}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {FIELD_LABELS[column.field]}
           </Text>
           <Icon icon={ChevronDown} color={tone.foreground} size={16} />
@@ -99,7 +104,7 @@ export function ColumnFields({ question, onChange }: QuestionProps<'columns'>): 
 
 const styles = StyleSheet.create({
   field: {
-    maxWidth: '55%',
+    maxWidth: '65%',
     marginVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
