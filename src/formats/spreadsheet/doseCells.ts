@@ -1,5 +1,10 @@
 import type { ImportedDose } from '../../domain/import/importedJournal';
-import type { ImportAnswers, ImportQuestion, UnitlessDoses } from '../../domain/import/questions';
+import type {
+  ColumnField,
+  ImportAnswers,
+  ImportQuestion,
+  UnitlessDoses,
+} from '../../domain/import/questions';
 import { MAX_DOSE } from '../../domain/schemas/dose';
 import { ingestionSchema, type Ingestion } from '../../domain/schemas/ingestion';
 import { MAX_CUSTOM_UNIT_NAME_LENGTH } from '../../domain/schemas/substancePreference';
@@ -146,18 +151,36 @@ function parseDoseEntry(
   };
 }
 
+function parseOptionalNumber(
+  field: ColumnField,
+  row: SheetRow,
+  context: DoseContext,
+): ParseResult<number | null> {
+  const text = normalizeCell(row.getKnownValue(field));
+  return text === '' ? { value: null } : resolveNumber(text, row, context);
+}
+
 /** Reads the three columns in which the app's own export writes a custom unit. */
-function parseCustomUnit({ getValue }: SheetRow): ParseResult<Ingestion['customUnit']> {
-  const name = getValue('customUnit');
+function parseCustomUnit(
+  row: SheetRow,
+  context: DoseContext,
+): ParseResult<Ingestion['customUnit']> {
+  const name = row.getValue('customUnit');
   if (name === '') {
     return { value: null };
   }
-  const readCell = (text: string): number | null =>
-    text === '' ? null : Number(text.replace(',', '.'));
+  const amountPerUnit = parseOptionalNumber('customUnitAmount', row, context);
+  if ('error' in amountPerUnit) {
+    return amountPerUnit;
+  }
+  const count = parseOptionalNumber('customUnitCount', row, context);
+  if ('error' in count) {
+    return count;
+  }
   const result = ingestionSchema.shape.customUnit.safeParse({
     name,
-    amountPerUnit: readCell(getValue('customUnitAmount')),
-    count: readCell(getValue('customUnitCount')),
+    amountPerUnit: amountPerUnit.value,
+    count: count.value,
   });
   return result.success
     ? { value: result.data }
@@ -173,7 +196,7 @@ export function parseDoseCells(
   if (!YES_PATTERN.test(estimateCell) && !NO_PATTERN.test(estimateCell)) {
     return { error: `The estimate ${quoteValue(estimateCell)} isn’t yes or no.` };
   }
-  const customUnit = parseCustomUnit(row);
+  const customUnit = parseCustomUnit(row, context);
   if ('error' in customUnit) {
     return customUnit;
   }

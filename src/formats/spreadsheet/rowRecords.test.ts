@@ -104,3 +104,28 @@ describe('a dose without a unit', () => {
     expect(plan.ingestions).toMatchObject([{ dose: 100, unit: 'mg', note: '' }]);
   });
 });
+
+describe('the numbers of a custom unit', () => {
+  const cells = { dose: '3 g', 'Custom unit': 'scoop' };
+
+  test.each([
+    ['２', 2],
+    ['1½', 1.5],
+    ['n/a', null],
+  ])('reads the count %j as %j', async (text, count) => {
+    const { ingestions } = await previewRow({
+      ...cells,
+      'Custom unit count': text,
+      'Custom unit amount': '2',
+    });
+    expect(ingestions).toMatchObject([{ customUnit: { count } }]);
+  });
+
+  test('asks whether the amount 1,500 is 1500 or 1.5', async () => {
+    const { openQuestions } = await previewRow({ ...cells, 'Custom unit amount': '1,500' });
+    expect(openQuestions[0]).toMatchObject({
+      kind: 'decimalSeparator',
+      example: { text: '1,500' },
+    });
+  });
+});
