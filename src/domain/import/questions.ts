@@ -97,7 +97,7 @@ export interface NameMatch {
   /** The substances that the name can mean, if it is not certain to mean one of them. */
   candidates: Substance[];
   /** The substance that already has the name, so that no custom substance can get it. */
-  namesake: Substance | null;
+  exactMatch: Substance | null;
 }
 
 /** A mood label whose level the file does not state. */

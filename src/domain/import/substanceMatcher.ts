@@ -123,8 +123,8 @@ function listNameMatches(
   return groups.map((group) => {
     const sample = group.find(({ dose, customUnit }) => dose ?? customUnit) ?? group[0];
     const name = truncateText(group[0].substanceName, MAX_SUBSTANCE_NAME_LENGTH);
-    const namesake = substancesByName.get(normalizeName(name));
-    const knownSubstance = namesake ?? findByLoggedName(group);
+    const exactMatch = substancesByName.get(normalizeName(name));
+    const knownSubstance = exactMatch ?? findByLoggedName(group);
     const { substance, candidates } =
       knownSubstance === undefined
         ? matchByReference(group)
@@ -132,14 +132,14 @@ function listNameMatches(
     const answer = answers.substances?.get(name);
     const answeredSubstance = answer && snapshot.catalog.get(answer);
     const selectedSubstance =
-      answer === undefined ? substance : (answeredSubstance ?? namesake ?? null);
+      answer === undefined ? substance : (answeredSubstance ?? exactMatch ?? null);
     return {
       name,
       ingestionCount: group.length,
       sampleDose: { ...sample, doseBasis: sample.doseBasis ?? undefined },
       substance: selectedSubstance && resolveShadowing(snapshot, selectedSubstance),
       candidates: candidates.map((candidate) => resolveShadowing(snapshot, candidate)),
-      namesake: namesake ?? null,
+      exactMatch: exactMatch ?? null,
     };
   });
 }

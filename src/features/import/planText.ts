@@ -18,7 +18,7 @@ function listNewEntries({ newCounts }: ImportPlan, { formatCount }: Formatter): 
   ].filter((phrase) => phrase !== false);
 }
 
-function altersStoredItems({ questions }: ImportPlan): boolean {
+function modifiesStoredItems({ questions }: ImportPlan): boolean {
   return questions
     .filter(isDifferenceQuestion)
     .flatMap(({ differences }) => differences)
@@ -27,7 +27,9 @@ function altersStoredItems({ questions }: ImportPlan): boolean {
 
 /** `Import 212 experiences`. A count would hide that something stored is changed too. */
 export function getConfirmLabel(plan: ImportPlan, formatter: Formatter): string {
-  const [phrase = 'these changes'] = altersStoredItems(plan) ? [] : listNewEntries(plan, formatter);
+  const [phrase = 'these changes'] = modifiesStoredItems(plan)
+    ? []
+    : listNewEntries(plan, formatter);
   return `${VERBS[plan.kind].imperative} ${phrase}`;
 }
 

@@ -59,8 +59,8 @@ function applyConventions(dateTexts: readonly DateText[]): DateText[] {
   });
 }
 
-/** One date such as 25/03/2026 settles the order for its column, unless another contradicts it. */
-function findProvenOrder(dateTexts: readonly DateText[]): DateFieldOrder | null {
+/** One date such as 25/03/2026 determines the order for its column, unless another contradicts it. */
+function inferDateOrder(dateTexts: readonly DateText[]): DateFieldOrder | null {
   const numericTexts = dateTexts.filter(({ readings }) => readings.some(({ order }) => order));
   const [firstOrder = null, ...otherOrders] = DATE_FIELD_ORDERS.filter((order) =>
     numericTexts.every((item) => hasOrder(item, order)),
@@ -95,7 +95,7 @@ export function readDateColumn(
         readings: listDateReadings(text, latestYear),
       })),
   );
-  const answer = answers.dateOrder ?? findProvenOrder(dateTexts);
+  const answer = answers.dateOrder ?? inferDateOrder(dateTexts);
   const resultsByText = new Map(dateTexts.map((item) => [item.text, resolveDate(item, answer)]));
   const parseDateText = (text: string): ParseResult<LocalDate> =>
     resultsByText.get(text) ?? { error: 'It has no date.' };

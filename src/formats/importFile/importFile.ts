@@ -1,8 +1,4 @@
-import type {
-  ImportedExperience,
-  ImportedIngestion,
-  ImportedMoodEntry,
-} from '../../domain/import/importedJournal';
+import type { ImportedExperience, ImportedMoodEntry } from '../../domain/import/importedJournal';
 import { assertRecordCount } from '../../domain/journal/limits';
 import type { LocalDate } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/localTime';
@@ -10,34 +6,18 @@ import type { ParseResult } from '../../lib/parseResult';
 import { flatMapInBatches, splitProgress } from '../../lib/progress';
 import { parseDate } from '../fields/date';
 import { quoteValue, requireField } from '../fields/requireField';
-import { requireRecord } from '../fields/requireRecord';
 import type { JsonFormat, ParseOptions } from '../format';
 import { hasKey } from '../jsonRecords';
-import { parseIngestionFields } from './ingestionFields';
+import { parseIngestion } from './ingestions';
 import {
   fileExperienceSchema,
-  fileIngestionSchema,
   fileMoodSchema,
   fileSchema,
   normalizeExperienceKeys,
   normalizeFileKeys,
-  normalizeIngestionKeys,
   normalizeMoodKeys,
 } from './recordSchemas';
-
-function parseIngestion(json: unknown, name: string, options: ParseOptions): ImportedIngestion {
-  const record = requireRecord(fileIngestionSchema, normalizeIngestionKeys(json), name);
-  const fields = {
-    substance: record.substance.trim(),
-    route: record.route?.trim() ?? '',
-    dose: String(record.dose ?? '').trim(),
-    unit: record.unit?.trim() ?? '',
-    time: record.time.trim(),
-    isEstimate: record.isEstimate ?? false,
-    note: record.note ?? '',
-  };
-  return parseIngestionFields(fields, name, options);
-}
+import { requireRecord } from './requireRecord';
 
 function parseExperience(json: unknown, name: string, options: ParseOptions): ImportedExperience {
   const record = requireRecord(fileExperienceSchema, normalizeExperienceKeys(json), name);

@@ -97,7 +97,7 @@ function drawCells({ flow, timeAxis }: TableLayout, cells: readonly CellLayout[]
   return remainingCells.filter(({ lines }) => lines.length > 0);
 }
 
-/** True if a row can start on the current page, with `reservedHeight` to spare. */
+/** True if a row can start on the current page, and leave `reservedHeight` free. */
 function canStartRow(
   flow: PageFlow,
   cells: readonly CellLayout[],

@@ -19,8 +19,8 @@ import { splitDoseCell } from './doseNumbers';
 import { findLevelByLabel, MOOD_DETAIL_FIELDS } from './moodCells';
 import { removePlaceholder } from './sheetRow';
 
-const EXAMINED_VALUE_COUNT = 20;
-const SAMPLE_VALUE_COUNT = 3;
+const SAMPLED_VALUE_COUNT = 20;
+const DISPLAYED_VALUE_COUNT = 3;
 
 export interface SheetColumn extends CsvColumn {
   field: ColumnField;
@@ -32,12 +32,12 @@ export interface ColumnAssignment {
   question: ImportQuestion;
 }
 
-interface ExaminedColumn extends SheetColumn {
+interface SampledColumn extends SheetColumn {
   /** The first distinct values. */
   values: string[];
 }
 
-type ColumnPredicate = (column: ExaminedColumn) => boolean;
+type ColumnPredicate = (column: SampledColumn) => boolean;
 
 function matchMostValues(isMatch: (value: string) => unknown): ColumnPredicate {
   return ({ values }) => values.filter(isMatch).length > values.length / 2;
@@ -57,7 +57,7 @@ function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[]
   const values = new Set<string>();
   for (const row of rows) {
     const value = removePlaceholder(getCellText(row, columnIndex));
-    if (value !== '' && values.add(value).size === EXAMINED_VALUE_COUNT) {
+    if (value !== '' && values.add(value).size === SAMPLED_VALUE_COUNT) {
       break;
     }
   }
@@ -65,7 +65,7 @@ function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[]
 }
 
 /** True for a column such as `Sleep` that only names the levels of `Sleep (1 to 5)`. */
-function isLabelColumn({ title, values }: ExaminedColumn, { columns }: CsvTable): boolean {
+function isLabelColumn({ title, values }: SampledColumn, { columns }: CsvTable): boolean {
   return MOOD_SCALES.some(
     (scale) =>
       foldTitle(title) === scale &&
@@ -74,48 +74,46 @@ function isLabelColumn({ title, values }: ExaminedColumn, { columns }: CsvTable)
   );
 }
 
-/** Row numbers, and the columns that the app's own exports derive from others, say nothing new. */
-function isRedundant(column: ExaminedColumn, table: CsvTable): boolean {
-  const { title, values } = column;
-  if (title === '#' || (title === 'Column 1' && table.header !== null)) {
+/** Row numbers, and the columns that the app's own exports derive from others, are redundant. */
+function isRedundant(column: SampledColumn, table: CsvTable): boolean {
+  const { index, title, values } = column;
+  const isUntitledFirstColumn = index === 0 && table.header?.cells.has(index) === false;
+  if (title === '#' || isUntitledFirstColumn) {
     return values.every((value) => /^\d+$/.test(value)) && !hasDates(column);
   }
   return ['journaldate', 'ownname'].includes(foldTitle(title)) || isLabelColumn(column, table);
 }
 
 function findColumn(
-  columns: readonly ExaminedColumn[],
+  columns: readonly SampledColumn[],
   field: ColumnField,
-): ExaminedColumn | undefined {
+): SampledColumn | undefined {
   return columns.find((column) => column.field === field);
 }
 
-/** Returns false if two columns have the same claim to a field. */
-function assignByTitle(columns: readonly ExaminedColumn[]): boolean {
-  const claims = columns
+/** Returns false if two titles match one field with the same rank. */
+function assignByTitle(columns: readonly SampledColumn[]): boolean {
+  const matches = columns
     .flatMap((column) => {
-      const claim = findTitleField(column.title);
-      return claim === undefined ? [] : { ...claim, column };
+      const match = findTitleField(column.title);
+      return match === undefined ? [] : { ...match, column };
     })
     // A `Day` column can hold weekdays.
     .filter(({ field, column }) => field !== 'date' || hasDates(column) || !columns.some(hasDates))
     .sort((first, second) => first.rank - second.rank);
-  const claimsByField = [...groupBy(claims, ({ field }) => field).values()];
-  for (const [{ column, field }] of claimsByField) {
+  const matchesByField = [...groupBy(matches, ({ field }) => field).values()];
+  for (const [{ column, field }] of matchesByField) {
     column.field = field;
   }
   const timeColumn = findColumn(columns, 'time');
   if (findColumn(columns, 'date') === undefined && timeColumn && hasDates(timeColumn)) {
     timeColumn.field = 'date';
   }
-  return claimsByField.every(([first, second]) => first.rank !== second?.rank);
+  return matchesByField.every(([first, second]) => first.rank !== second?.rank);
 }
 
-/** Where every mood stands beside a substance, it describes the experience and not the day. */
-function unassignExperienceMoods(
-  columns: readonly ExaminedColumn[],
-  rows: readonly CsvRow[],
-): void {
+/** If every row with a mood has a substance, it describes the experience and not the day. */
+function unassignExperienceMoods(columns: readonly SampledColumn[], rows: readonly CsvRow[]): void {
   const hasValue = (row: CsvRow, field: ColumnField): boolean =>
     removePlaceholder(getCellText(row, findColumn(columns, field)?.index)) !== '';
   if (!rows.some((row) => hasValue(row, 'mood') && !hasValue(row, 'substance'))) {
@@ -127,9 +125,9 @@ function unassignExperienceMoods(
   }
 }
 
-function assignByValues(columns: readonly ExaminedColumn[]): void {
-  const listUnassigned = (): ExaminedColumn[] => columns.filter(({ field }) => field === 'extra');
-  const isComplete = (): boolean => hasRequiredFields(columns.map(({ field }) => field));
+function assignByValues(columns: readonly SampledColumn[]): void {
+  const listUnassigned = (): SampledColumn[] => columns.filter(({ field }) => field === 'extra');
+  const hasRequiredColumns = (): boolean => hasRequiredFields(columns.map(({ field }) => field));
   function assignFirst(field: ColumnField, isMatch: ColumnPredicate): void {
     const column = listUnassigned().find(isMatch);
     if (column !== undefined && findColumn(columns, field) === undefined) {
@@ -137,7 +135,7 @@ function assignByValues(columns: readonly ExaminedColumn[]): void {
     }
   }
 
-  const hasKnownTitles = isComplete();
+  const hasKnownTitles = hasRequiredColumns();
   assignFirst('date', hasDates);
   if (findColumn(columns, 'substance') === undefined) {
     for (const column of listUnassigned()) {
@@ -153,9 +151,9 @@ function assignByValues(columns: readonly ExaminedColumn[]): void {
   if (hasKnownTitles) {
     return;
   }
-  const [subjectColumn] = isComplete() ? [] : listUnassigned();
-  if (subjectColumn !== undefined) {
-    subjectColumn.field = hasMoods(subjectColumn) ? 'mood' : 'substance';
+  const [primaryColumn] = hasRequiredColumns() ? [] : listUnassigned();
+  if (primaryColumn !== undefined) {
+    primaryColumn.field = hasMoods(primaryColumn) ? 'mood' : 'substance';
   }
   if (findColumn(columns, 'substance') !== undefined) {
     assignFirst('dose', hasNumbers);
@@ -163,14 +161,14 @@ function assignByValues(columns: readonly ExaminedColumn[]): void {
   assignFirst('note', (column) => column === columns.at(-1) && !hasNumbers(column));
 }
 
-function toAssignedColumn({ title, values, field }: ExaminedColumn): AssignedColumn {
-  return { title, sampleValues: values.slice(0, SAMPLE_VALUE_COUNT), field };
+function toAssignedColumn({ title, values, field }: SampledColumn): AssignedColumn {
+  return { title, sampleValues: values.slice(0, DISPLAYED_VALUE_COUNT), field };
 }
 
 /** Gives each column a field. The question is open unless the titles alone decide them. */
 export function assignColumns(table: CsvTable, answers: ImportAnswers): ColumnAssignment {
   const columns = table.columns
-    .map((column): ExaminedColumn => ({
+    .map((column): SampledColumn => ({
       ...column,
       field: 'extra',
       titleParts: splitTitle(column.title),
@@ -181,7 +179,7 @@ export function assignColumns(table: CsvTable, answers: ImportAnswers): ColumnAs
   unassignExperienceMoods(columns, table.rows);
   const titleFields = columns.map(({ field }) => field);
   assignByValues(columns);
-  const isSettled =
+  const isDeterminedByTitles =
     hasDistinctTitles &&
     hasRequiredFields(titleFields) &&
     columns.every(({ field }, index) => field === titleFields[index]);
@@ -194,7 +192,7 @@ export function assignColumns(table: CsvTable, answers: ImportAnswers): ColumnAs
     columns: answeredColumns,
     question: {
       kind: 'columns',
-      isOpen: !isSettled && answers.columns === undefined,
+      isOpen: !isDeterminedByTitles && answers.columns === undefined,
       columns: answeredColumns.map(toAssignedColumn),
     },
   };

@@ -29,7 +29,7 @@ export interface DoseEntry {
   titleUnitText: string;
 }
 
-/** The last two fields collect, from all rows, what only the user can tell. */
+/** The last two fields accumulate the ambiguous values of all rows. */
 export interface DoseContext {
   answers: ImportAnswers;
   usesDecimalComma: boolean;

@@ -22,7 +22,7 @@ import { removePlaceholder, type Adjustment, type SheetRow } from './sheetRow';
 import { parseRowTime, type RowDate, type RowTime } from './timeCells';
 
 /** How a daily log says that nothing was taken. `Unknown` and `?` are substances. */
-const NOTHING_TAKEN = /^(?:[-–—]*|none|nothing|sober|n\/a|0(?:[.,]0+)?(?: ?\p{L}+)?)$/iu;
+const NO_INGESTION_PATTERN = /^(?:[-–—]*|none|nothing|sober|n\/a|0(?:[.,]0+)?(?: ?\p{L}+)?)$/iu;
 
 /** Any other cell of a row that has only a mood goes into the mood's note. */
 const MOOD_ROW_FIELDS: readonly ColumnField[] = [
@@ -62,7 +62,7 @@ function listDoseEntries(row: SheetRow, columns: readonly SheetColumn[]): DoseEn
     .filter(({ field }) => field === 'substanceDose')
     .flatMap(({ index, titleParts }) => {
       const text = getCellText(row.source, index);
-      if (NOTHING_TAKEN.test(text) || NO_PATTERN.test(text)) {
+      if (NO_INGESTION_PATTERN.test(text) || NO_PATTERN.test(text)) {
         return [];
       }
       const { name, unitText } = titleParts;
@@ -71,7 +71,7 @@ function listDoseEntries(row: SheetRow, columns: readonly SheetColumn[]): DoseEn
       return { substanceName: name, doseText, titleUnitText: unitText };
     });
   const substanceName = row.getValue('substance');
-  if (row.isOwnExport ? substanceName === '' : NOTHING_TAKEN.test(substanceName)) {
+  if (row.isOwnExport ? substanceName === '' : NO_INGESTION_PATTERN.test(substanceName)) {
     return entries;
   }
   const titleUnitText = columns.find(({ field }) => field === 'dose')?.titleParts.unitText ?? '';
@@ -145,7 +145,9 @@ function parseIngestion(
 
 function createMoodNote(row: SheetRow, columns: readonly SheetColumn[]): string {
   const noteColumns = columns.filter(({ field }) =>
-    field === 'dose' ? !NOTHING_TAKEN.test(row.getValue('dose')) : !MOOD_ROW_FIELDS.includes(field),
+    field === 'dose'
+      ? !NO_INGESTION_PATTERN.test(row.getValue('dose'))
+      : !MOOD_ROW_FIELDS.includes(field),
   );
   return joinParagraphs([row.getText('note'), describeCells(row, noteColumns)]);
 }
@@ -158,7 +160,7 @@ function checkUnusedValues(
   const hasSubstances = columns.some(
     ({ field }) => field === 'substance' || field === 'substanceDose',
   );
-  const hasDose = hasSubstances && !NOTHING_TAKEN.test(row.getKnownValue('dose'));
+  const hasDose = hasSubstances && !NO_INGESTION_PATTERN.test(row.getKnownValue('dose'));
   const hasText =
     createMoodNote(row, columns) !== '' ||
     MOOD_DETAIL_FIELDS.some((field) => row.getValue(field) !== '');

@@ -124,17 +124,21 @@ function toColumnIndexes(columns: readonly SheetColumn[]): ColumnIndexes {
 }
 
 async function parseSheet(
-  wholeTable: CsvTable,
+  sourceTable: CsvTable,
   { columns: assignedColumns, question }: ColumnAssignment,
   options: ParseOptions,
 ): Promise<ImportedJournal> {
   const assignedIndexes = toColumnIndexes(assignedColumns);
-  const entryRows = wholeTable.rows.filter((row) => !isTotalRow(row, assignedIndexes));
+  const entryRows = sourceTable.rows.filter((row) => !isTotalRow(row, assignedIndexes));
   const counts = countUnusedColumns(assignedColumns);
   const columns = unassignInvalidScales(assignedColumns, entryRows, counts);
   const columnIndexes = toColumnIndexes(columns);
-  const repair = repairUnquotedCommas({ ...wholeTable, rows: entryRows }, columns, options.answers);
-  const table = { ...wholeTable, rows: repair.rows };
+  const repair = repairUnquotedCommas(
+    { ...sourceTable, rows: entryRows },
+    columns,
+    options.answers,
+  );
+  const table = { ...sourceTable, rows: repair.rows };
   const getRowDate = readRowDates(table.rows, columnIndexes);
   const context: RowContext = {
     ...options,
@@ -150,7 +154,7 @@ async function parseSheet(
   const { values: records, ...parsedRows } = await parseRows(
     table,
     (row) =>
-      repair.undecidedRows.has(row)
+      repair.ambiguousRows.has(row)
         ? { error: 'Its dose may have been split at a decimal comma.' }
         : parseRowRecords(toSheetRow(row, columnIndexes), getRowDate(row), context),
     options,

@@ -21,7 +21,7 @@ const NUMERIC_FIELDS: readonly ColumnField[] = [
 interface RepairedRows {
   rows: readonly CsvRow[];
   /** The rows that cannot be read until the question is answered. */
-  undecidedRows: ReadonlySet<CsvRow>;
+  ambiguousRows: ReadonlySet<CsvRow>;
   questions: ImportQuestion[];
 }
 
@@ -46,7 +46,7 @@ function joinSplitNote(row: CsvRow, noteIndex: number): CsvRow {
   return isSentence ? joinCells(row, noteIndex, row.cellCount - 1) : row;
 }
 
-function holdsNumbers(column: SheetColumn | undefined, rows: readonly CsvRow[]): boolean {
+function isNumericColumn(column: SheetColumn | undefined, rows: readonly CsvRow[]): boolean {
   if (column === undefined) {
     return false;
   }
@@ -59,7 +59,7 @@ function holdsNumbers(column: SheetColumn | undefined, rows: readonly CsvRow[]):
 
 /** Returns the rows in which an unquoted `1,5` can have become the dose 1 and the next cell `5`. */
 function listSplitDoseRows(table: CsvTable, doseIndex: number, nextColumn?: SheetColumn): CsvRow[] {
-  const expectsNumber = holdsNumbers(nextColumn, table.rows);
+  const expectsNumber = isNumericColumn(nextColumn, table.rows);
   return table.rows.filter(
     ({ cells, cellCount }) =>
       WHOLE_PART.test(cells.get(doseIndex) ?? '') &&
@@ -78,7 +78,7 @@ function joinSplitDoses(
   const splitRows = new Set(listSplitDoseRows(table, doseIndex, nextColumn));
   const [exampleRow] = splitRows;
   if (exampleRow === undefined) {
-    return { rows: table.rows, undecidedRows: splitRows, questions: [] };
+    return { rows: table.rows, ambiguousRows: splitRows, questions: [] };
   }
   const example = {
     rowText: describeRow(joinCells(exampleRow, doseIndex, doseIndex + 1)),
@@ -90,7 +90,7 @@ function joinSplitDoses(
     rows: table.rows.map((row) =>
       answer === 'oneCell' && splitRows.has(row) ? joinCells(row, doseIndex, doseIndex + 1) : row,
     ),
-    undecidedRows: answer === undefined ? splitRows : new Set(),
+    ambiguousRows: answer === undefined ? splitRows : new Set(),
     questions: [
       { kind: 'splitDose', isOpen: answer === undefined, example, answer: answer ?? null },
     ],
@@ -103,7 +103,7 @@ export function repairUnquotedCommas(
   answers: ImportAnswers,
 ): RepairedRows {
   if (table.delimiter !== ',') {
-    return { rows: table.rows, undecidedRows: new Set(), questions: [] };
+    return { rows: table.rows, ambiguousRows: new Set(), questions: [] };
   }
   const repaired = joinSplitDoses(table, columns, answers);
   const noteIndex = columns.find(({ field }) => field === 'note')?.index;
@@ -111,7 +111,7 @@ export function repairUnquotedCommas(
     return repaired;
   }
   const rows = repaired.rows.map((row) =>
-    repaired.undecidedRows.has(row) ? row : joinSplitNote(row, noteIndex),
+    repaired.ambiguousRows.has(row) ? row : joinSplitNote(row, noteIndex),
   );
   return { ...repaired, rows };
 }

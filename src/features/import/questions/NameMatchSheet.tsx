@@ -36,7 +36,7 @@ export function NameMatchSheet({ match, onSelect }: NameMatchSheetProps): ReactN
         getKey={({ substanceKey }) => substanceKey}
         renderRow={(item) => <SubstanceRow match={item} onPress={selectSubstance} />}
         footer={
-          match.namesake === null ? (
+          match.exactMatch === null ? (
             <Button
               label="Keep as a custom substance"
               variant="secondary"

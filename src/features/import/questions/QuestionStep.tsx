@@ -71,22 +71,22 @@ export function QuestionStep({
   const titleRef = useScreenReaderFocus();
   usePreventRemove(onBack !== null, () => onBack?.());
   useDiscardGuard(onBack === null && (hasAnswers || question !== initialQuestion));
-  const lacksFields =
+  const isMissingFields =
     question.kind === 'columns' && !hasRequiredFields(question.columns.map(({ field }) => field));
-  const lacksAnswer = 'answer' in question && question.answer === null;
+  const isMissingAnswer = 'answer' in question && question.answer === null;
   return (
     <Screen
       footer={
         <>
           {errorNotice}
-          {lacksFields && (
+          {isMissingFields && (
             <Text variant="footnote" color="secondaryText" align="center">
               Choose a date, and a substance or a mood.
             </Text>
           )}
           <Button
             label={submitLabel}
-            isDisabled={lacksFields || lacksAnswer}
+            isDisabled={isMissingFields || isMissingAnswer}
             isPending={isPending}
             onPress={() => onSubmit(question)}
           />

@@ -9,6 +9,7 @@ import {
   isReferenceSubstance,
   type Substance,
 } from '../../../domain/substances/substance';
+import { partition } from '../../../lib/arrays/partition';
 import { formatDose } from '../../../locale/doseLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
@@ -84,11 +85,11 @@ export function UncertainNames({ question, onChange }: QuestionProps<'substances
   );
 }
 
-function describeMatch({ substance, namesake }: NameMatch): string {
+function describeMatch({ substance, exactMatch }: NameMatch): string {
   if (substance === null) {
     return 'New custom substance';
   }
-  if (substance !== namesake) {
+  if (substance !== exactMatch) {
     return `Imported as ${substance.name}`;
   }
   return isReferenceSubstance(substance) ? 'In the reference' : 'Your custom substance';
@@ -130,10 +131,7 @@ export function NameMatches({
     );
   }
 
-  const sortedMatches = [
-    ...question.matches.filter(({ namesake }) => namesake === null),
-    ...question.matches.filter(({ namesake }) => namesake !== null),
-  ];
+  const sortedMatches = partition(question.matches, ({ exactMatch }) => exactMatch === null).flat();
   return (
     <Section title="Substances">
       <PagedItems items={sortedMatches}>

@@ -89,12 +89,12 @@ export async function listNotes(scope: SummaryScope): Promise<SummaryNote[]> {
       text: note,
     })),
   ];
-  const writtenNotes = notes.filter(
+  const nonEmptyNotes = notes.filter(
     ({ date, title, text }) => title + text !== '' && isDateInRange(date, range),
   );
 
   const checkedNotes: SummaryNote[] = [];
-  for (const batch of splitIntoBatches(writtenNotes.sort(compareNotes), BATCH_NOTE_COUNT)) {
+  for (const batch of splitIntoBatches(nonEmptyNotes.sort(compareNotes), BATCH_NOTE_COUNT)) {
     await scope.yieldIfDue();
     checkedNotes.push(
       ...batch.map((note) => ({ ...note, isPrintable: isPrintable(`${note.title} ${note.text}`) })),

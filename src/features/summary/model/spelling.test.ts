@@ -25,7 +25,7 @@ test('does not report a substance that was not chosen', async () => {
   ).toBeNull();
 });
 
-test('reports an own name that gives way to the generic one', async () => {
+test('reports an own name that is replaced by the generic one', async () => {
   const summary = await buildSummary({
     experiences: buildUses('Sertraline', ['2026-12-01']),
     substancePreferences: [{ id: 'reference:sertraline', name: 'ゾロフト', customUnits: [] }],
@@ -56,6 +56,13 @@ test('prints and explains a placeholder for a term without a spelling', async ()
 test('prints the user’s spellings', async () => {
   const spellings = { 葛根湯: 'Kakkonto', 包: 'Beutel' };
   expect(await readSummaryText(JOURNAL, { spellings })).toMatch(/Kakkonto.*2 × Beutel in total/);
+});
+
+test('prints the spelling of the unit in the highest week', async () => {
+  const experiences = buildUses('Kratom', ['2026-12-01', '2026-12-20'], buildCount(2, '包'));
+  expect(await readSummaryText({ experiences }, { spellings: { 包: 'Beutel' } })).toContain(
+    'highest week: 2 × Beutel',
+  );
 });
 
 test('prints the spelling of a limit’s unit', async () => {

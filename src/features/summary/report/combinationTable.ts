@@ -15,9 +15,9 @@ import { COLUMN_FRACTIONS, createCell, formatSummaryDate } from './cells';
 
 const MAX_LISTED_DATE_COUNT = 2;
 const SEVERITY_COLUMN_FRACTION = 0.11;
-/** The number of substances and explained pairs that fit on two pages together. */
+/** The number of substances and detailed pairs that fit on two pages together. */
 const MAX_ROW_COUNT = 20;
-const MIN_EXPLAINED_PAIR_COUNT = 4;
+const MIN_DETAILED_PAIR_COUNT = 4;
 
 export function formatCombinationNames(
   { substanceKeys: [firstKey, secondKey] }: Combination,
@@ -35,13 +35,13 @@ function containsWords(text: string, words: string): boolean {
 /** A risk can name an ingredient or a related substance, which the user may log and not have chosen. */
 function removeOmittedNames(interaction: Interaction, { omittedNames }: Summary): Interaction {
   const { sharedIngredientNames, risk, conditions } = interaction;
-  const isDisclosed = (text: string): boolean =>
+  const hasNoOmittedName = (text: string): boolean =>
     !omittedNames.some((name) => containsWords(text, name));
   return {
     ...interaction,
-    sharedIngredientNames: sharedIngredientNames.filter(isDisclosed),
-    risk: isDisclosed(risk) ? risk : 'They can interact seriously.',
-    conditions: conditions.filter(isDisclosed),
+    sharedIngredientNames: sharedIngredientNames.filter(hasNoOmittedName),
+    risk: hasNoOmittedName(risk) ? risk : 'They can interact seriously.',
+    conditions: conditions.filter(hasNoOmittedName),
   };
 }
 
@@ -77,7 +77,7 @@ function listRows(
   ]);
 }
 
-function createExplainedTable(
+function createDetailedTable(
   combinations: readonly Combination[],
   summary: Summary,
   formatter: Formatter,
@@ -117,9 +117,9 @@ function createCompactTable(
 /** The first table explains the most severe and frequent pairs. The second lists all others. */
 export function createCombinationTables(summary: Summary, formatter: Formatter): Table[] {
   const { combinations, substances } = summary;
-  const explainedCount = Math.max(MAX_ROW_COUNT - substances.length, MIN_EXPLAINED_PAIR_COUNT);
+  const detailedCount = Math.max(MAX_ROW_COUNT - substances.length, MIN_DETAILED_PAIR_COUNT);
   return [
-    createExplainedTable(combinations.slice(0, explainedCount), summary, formatter),
-    createCompactTable(combinations.slice(explainedCount), summary, formatter),
+    createDetailedTable(combinations.slice(0, detailedCount), summary, formatter),
+    createCompactTable(combinations.slice(detailedCount), summary, formatter),
   ];
 }

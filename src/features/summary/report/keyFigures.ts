@@ -26,7 +26,7 @@ function createUsageFigure(summary: Summary, formatter: Formatter): Cell | null 
   if (usage === null) {
     return null;
   }
-  const uncountedKeys = substances
+  const excludedUseKeys = substances
     .filter(
       ({ isMedication, substanceKey }) => !isMedication && excludedKeys.includes(substanceKey),
     )
@@ -34,7 +34,7 @@ function createUsageFigure(summary: Summary, formatter: Formatter): Cell | null 
   return createKeyFigure(
     'Days with substance use',
     formatDayRatio(usage.useDayCount, usage.knownDayCount, formatter),
-    uncountedKeys.length > 0 && `not counting ${joinNames(summary, uncountedKeys)}`,
+    excludedUseKeys.length > 0 && `not counting ${joinNames(summary, excludedUseKeys)}`,
   );
 }
 

@@ -9,15 +9,8 @@ import { parseRoute } from '../fields/route';
 import { parseDateTime } from '../fields/time';
 import { parseUnit } from '../fields/unit';
 import type { ParseOptions } from '../format';
-
-/** Trimmed text as a person writes it. An absent field is empty. */
-interface IngestionFields extends Pick<ImportedIngestion, 'isEstimate' | 'note'> {
-  substance: string;
-  route: string;
-  dose: string;
-  unit: string;
-  time: string;
-}
+import { fileIngestionSchema, normalizeIngestionKeys } from './recordSchemas';
+import { requireRecord } from './requireRecord';
 
 function parseSubstanceName(text: string): ParseResult<string> {
   if (text.length > MAX_SUBSTANCE_NAME_LENGTH) {
@@ -33,11 +26,11 @@ function parseDoseText(text: string): ParseResult<number> {
 }
 
 /** A missing unit never defaults to mg, which would multiply a dose in µg by 1,000. */
-function parseDoseUnit({ dose, unit }: IngestionFields): ParseResult<BaseUnit> {
-  if (unit !== '') {
-    return parseUnit(unit);
+function parseDoseUnit(unitText: string, doseText: string): ParseResult<BaseUnit> {
+  if (unitText !== '') {
+    return parseUnit(unitText);
   }
-  return dose === '' ? { value: { unit: 'other' } } : { error: 'A dose needs a unit.' };
+  return doseText === '' ? { value: { unit: 'other' } } : { error: 'A dose needs a unit.' };
 }
 
 function parseIngestionTime(
@@ -51,20 +44,27 @@ function parseIngestionTime(
 }
 
 /** Throws a `UserFacingError` that names `recordName` and its first invalid field. */
-export function parseIngestionFields(
-  fields: IngestionFields,
+export function parseIngestion(
+  json: unknown,
   recordName: string,
   options: ParseOptions,
 ): ImportedIngestion {
-  const { substance, route, dose, time, isEstimate, note } = fields;
+  const record = requireRecord(fileIngestionSchema, normalizeIngestionKeys(json), recordName);
+  const routeText = record.route?.trim() ?? '';
+  const doseText = String(record.dose ?? '').trim();
+  const unitText = record.unit?.trim() ?? '';
   return {
-    substanceName: requireField(parseSubstanceName(substance), recordName, 'substance'),
-    route: route === '' ? 'other' : requireField(parseRoute(route), recordName, 'route'),
-    dose: dose === '' ? null : requireField(parseDoseText(dose), recordName, 'dose'),
-    ...requireField(parseDoseUnit(fields), recordName, 'unit'),
-    ...requireField(parseIngestionTime(time, options), recordName, 'time'),
+    substanceName: requireField(
+      parseSubstanceName(record.substance.trim()),
+      recordName,
+      'substance',
+    ),
+    route: routeText === '' ? 'other' : requireField(parseRoute(routeText), recordName, 'route'),
+    dose: doseText === '' ? null : requireField(parseDoseText(doseText), recordName, 'dose'),
+    ...requireField(parseDoseUnit(unitText, doseText), recordName, 'unit'),
+    ...requireField(parseIngestionTime(record.time.trim(), options), recordName, 'time'),
     customUnit: null,
-    isEstimate,
-    note,
+    isEstimate: record.isEstimate ?? false,
+    note: record.note ?? '',
   };
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { requireValidData } from '../../lib/parseResult';
-import { MISSING_VALUE_MESSAGE } from './requireField';
+import { MISSING_VALUE_MESSAGE } from '../fields/requireField';
 
 const TYPE_MESSAGES: Partial<Record<string, string>> = {
   string: 'This must be text in quotes.',
