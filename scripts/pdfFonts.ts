@@ -12,9 +12,13 @@ const CHARACTER_PATTERN =
   /[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{P}\p{S}\p{N}µʻʼ \u00A0\u202F]/u;
 const COMBINING_MARK_PATTERN = /\p{M}/u;
 
+/** The license notice and its URL, which each copy of the font must carry. */
+const LICENSE_NAME_IDS = [13, 14];
+
 const SUBSET_OPTIONS = {
   targetFormat: 'truetype',
   noHinting: true,
+  preserveNameIds: LICENSE_NAME_IDS,
   dropTables: ['GDEF', 'GPOS', 'GSUB'],
 } as const;
 
