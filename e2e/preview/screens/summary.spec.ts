@@ -33,7 +33,7 @@ testScreen('summary', async (app) => {
   await app.openTab('Settings');
   await app.pressButton(/^Back up and export/);
   await app.pressButton('Summary, PDF');
-  return app.getText('Levothyroxine, Sertraline');
+  return app.getText('Levothyroxine and Sertraline');
 });
 
 testScreen('summary-substance-omitted', async (app) => {

@@ -75,7 +75,7 @@ describe('confirming', () => {
     const services = await chooseFile(JOURNAL_FILE);
     services.storage.setInterceptor(failWrites);
     await pressButton('Import 1 experience');
-    await screen.findAllByText(/Your journal hasn’t changed/);
+    await screen.findAllByText(/Nothing was imported/);
     services.storage.setInterceptor(null);
     await pressButton('Import 1 experience');
     expect((await readStoredJournal(services)).experiences).toHaveLength(1);

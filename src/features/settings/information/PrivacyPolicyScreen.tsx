@@ -15,7 +15,7 @@ const TOPICS: readonly Topic[] = [
     icon: Smartphone,
     title: 'What the app stores',
     paragraphs: [
-      'Your entries, goals, pins, custom substances, drafts and settings are kept in the app’s private storage on this phone. The app’s makers can’t see or recover them.',
+      'Your journal, goals, pinned entries, custom substances, drafts and settings are kept in the app’s private storage on this phone. The app’s makers can’t see or recover them.',
       'They are left out of the phone’s cloud backups and of transfers to a new phone.',
     ],
   },

@@ -17,7 +17,7 @@ export function TopicCard({ icon, title, paragraphs }: Topic): ReactNode {
   return (
     <Card>
       <Row gap="md">
-        {!hasLargeText && <IconTile icon={icon} size={36} />}
+        {!hasLargeText && <IconTile icon={icon} />}
         <Text role="heading" weight="semibold">
           {title}
         </Text>
