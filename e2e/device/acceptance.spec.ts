@@ -31,7 +31,7 @@ async function addOralCaffeine(doseText) {
 
 async function pickImportFile() {
   await openTab('Settings');
-  await tapText('Import history');
+  await scrollAndTapText('Import history');
   await tapText('Choose file');
 }
 
@@ -192,7 +192,7 @@ describe('12. without a network', () => {
     ['Mood', 'Last 14 days'],
     ['Calendar', 'January 2027'],
     ['Stats', 'By substance'],
-    ['Settings', 'Import history'],
+    ['Settings', 'App lock'],
   ])('the %s tab works', async (tabTitle, expectedText) => {
     await launchScenario('offline');
     await openTab(tabTitle);
