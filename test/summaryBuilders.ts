@@ -10,7 +10,7 @@ const RANGE = { startDate: '2026-11-30', endDate: '2027-01-08' };
 export function buildSummary(journal, { omittedKeys = [], ...options } = {}) {
   const defaultOptions = {
     range: RANGE,
-    isChosen: (key) => !omittedKeys.includes(key),
+    isSubstanceSelected: (key) => !omittedKeys.includes(key),
     includesMood: true,
     includesGoals: true,
     includesNotes: false,

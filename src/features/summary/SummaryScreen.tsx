@@ -83,7 +83,7 @@ function useSummaryOptions(history: JournalHistory, choices: Choices): SummaryOp
         typeof period === 'object'
           ? period
           : getRecordedRange(period, findFirstDate(history), history.endDate),
-      isChosen: (substanceKey) => isSelected(selection, substanceKey),
+      isSubstanceSelected: (substanceKey) => isSelected(selection, substanceKey),
       firstWeekday,
       countryCode,
     };

@@ -24,7 +24,7 @@ export interface Combination {
 }
 
 /** Includes the doses shortly before the range, which can still count in it. */
-function listSeries({ history, ingestions, isChosen }: SummaryScope): DoseSeries[] {
+function listSeries({ history, ingestions, isSubstanceSelected }: SummaryScope): DoseSeries[] {
   const [newestIngestion] = ingestions;
   if (newestIngestion === undefined) {
     return [];
@@ -33,7 +33,8 @@ function listSeries({ history, ingestions, isChosen }: SummaryScope): DoseSeries
     newestIngestion,
     ...ingestions.slice(-1),
   ]).filter(
-    ({ substanceKey, timeMs }) => timeMs <= newestIngestion.timeMs && isChosen(substanceKey),
+    ({ substanceKey, timeMs }) =>
+      timeMs <= newestIngestion.timeMs && isSubstanceSelected(substanceKey),
   );
   return groupIntoSeries(nearbyIngestions, history.catalog);
 }

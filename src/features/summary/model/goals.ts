@@ -69,13 +69,16 @@ function getStreakFigures(
  * a substance that is not chosen, because its length would reveal that substance's use.
  */
 export function findSoberStreak(scope: SummaryScope): StreakFigures | 'omitted' | null {
-  const { history, range, isChosen } = scope;
+  const { history, range, isSubstanceSelected } = scope;
   const { summary } = getSoberStreak(history);
   if (summary === null || history.settings.isStreakHidden) {
     return null;
   }
   const isCounted = createStreakPredicate(history.settings.streakExcluded);
-  const otherUseDates = listUseDates(history.pastDays, (key) => isCounted(key) && !isChosen(key));
+  const otherUseDates = listUseDates(
+    history.pastDays,
+    (key) => isCounted(key) && !isSubstanceSelected(key),
+  );
   return otherUseDates.some((date) => date <= range.endDate)
     ? 'omitted'
     : getStreakFigures(scope, [...summary.pastStreaks.toReversed(), summary.current], isCounted);
@@ -136,9 +139,9 @@ function findGoalResult(scope: SummaryScope, goal: Goal): GoalResult | null {
 
 /** Returns the goals of the chosen substances, by substance and start date. */
 export async function listGoalSummaries(scope: SummaryScope): Promise<GoalSummary[]> {
-  const { history, isChosen } = scope;
+  const { history, isSubstanceSelected } = scope;
   const substanceKeys = new Set(
-    history.goals.map(({ substanceKey }) => substanceKey).filter(isChosen),
+    history.goals.map(({ substanceKey }) => substanceKey).filter(isSubstanceSelected),
   );
   const summaries: GoalSummary[] = [];
   for (const goal of [...substanceKeys].sort().flatMap((key) => listGoals(history, key))) {

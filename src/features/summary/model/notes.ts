@@ -29,11 +29,11 @@ export interface SummaryNote extends Note {
 
 /** An experience is dated by its first chosen dose in the range. */
 function listExperienceNotes(
-  { history, range, isChosen }: SummaryScope,
+  { history, range, isSubstanceSelected }: SummaryScope,
   { record, ingestions }: DatedExperience,
 ): Note[] {
   const doses = ingestions.filter(
-    ({ substanceKey, date }) => isChosen(substanceKey) && isDateInRange(date, range),
+    ({ substanceKey, date }) => isSubstanceSelected(substanceKey) && isDateInRange(date, range),
   );
   const substanceKeys = [...new Set(doses.map(({ substanceKey }) => substanceKey))];
   return [

@@ -12,7 +12,7 @@ const MAX_DETAILED_DAY_COUNT = 400;
 
 export interface SummaryOptions {
   range: DateRange;
-  isChosen: SubstancePredicate;
+  isSubstanceSelected: SubstancePredicate;
   includesMood: boolean;
   includesGoals: boolean;
   includesNotes: boolean;

@@ -97,9 +97,10 @@ export async function createSummary(
   options: SummaryOptions,
   yieldIfDue: () => Promise<void>,
 ): Promise<Summary> {
-  const { range, isChosen, includesMood, includesGoals, includesNotes, firstWeekday } = options;
+  const { range, isSubstanceSelected, includesMood, includesGoals, includesNotes, firstWeekday } =
+    options;
   const ingestions = listIngestionsOnDates(history.pastIngestions, range).filter(
-    ({ substanceKey }) => isChosen(substanceKey),
+    ({ substanceKey }) => isSubstanceSelected(substanceKey),
   );
   const scope = {
     ...options,
@@ -124,7 +125,9 @@ export async function createSummary(
     ...combinations.flatMap(({ substanceKeys }) => substanceKeys),
     ...goals.map(({ goal }) => goal.substanceKey),
   ];
-  const otherKeys = [...getLoggedKeys(history.loggedDays)].filter((key) => !isChosen(key));
+  const otherKeys = [...getLoggedKeys(history.loggedDays)].filter(
+    (key) => !isSubstanceSelected(key),
+  );
   return {
     range,
     today: history.today,
