@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { GoalTerms, Limit, LimitMeasure } from '../../domain/schemas/goal';
 import { MAX_CUSTOM_UNIT_NAME_LENGTH } from '../../domain/schemas/substancePreference';
+import { getLimitMeasureKey } from '../../domain/statistics/bucketLimits';
 import { formatLimitMeasure } from '../../locale/goalLabels';
 import { describeStandardDrink } from '../../locale/unitLabels';
 import { formatWeekday } from '../../locale/weekday';
@@ -12,7 +13,6 @@ import { FormTextField } from '../../ui/fields/FormTextField';
 import { Row } from '../../ui/layout';
 import { Footnote, Section } from '../../ui/Section';
 import type { GoalFormValues } from './goalForm';
-import { getLimitMeasureKey } from './limitMeasures';
 
 interface LimitFieldsProps {
   control: Control<GoalFormValues, unknown, GoalTerms>;

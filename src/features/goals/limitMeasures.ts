@@ -1,22 +1,18 @@
 import { listMeasures } from '../../domain/dose/defaultMeasure';
 import { getBandBasis, listBandUnits } from '../../domain/dose/doseBasis';
 import { getDrinkStandard, isMeasuredInEthanol } from '../../domain/dose/ethanol';
-import { getMeasureKey } from '../../domain/dose/measures';
 import { listLimits } from '../../domain/goals/goals';
 import { listRecords } from '../../domain/journal/datedRecords';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { LimitMeasure } from '../../domain/schemas/goal';
 import type { Measure } from '../../domain/schemas/measure';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
+import { getLimitMeasureKey } from '../../domain/statistics/bucketLimits';
 import { listCustomUnits } from '../../domain/substances/preferences';
 import type { Substance } from '../../domain/substances/substance';
 import { groupBy } from '../../lib/arrays/groupBy';
 
 const RECENT_INGESTION_COUNT = 200;
-
-export function getLimitMeasureKey(measure: LimitMeasure): string {
-  return measure.kind === 'useDays' ? measure.kind : getMeasureKey(measure);
-}
 
 /** Returns the measures in which a first entry of `substance` can be read. */
 function listUsualMeasures(substance: Substance | undefined, countryCode: string): Measure[] {

@@ -10,7 +10,7 @@ import { ListRow } from '../../../ui/lists/ListRow';
 import { Sheet } from '../../../ui/sheet/Sheet';
 import { useCurrentSheet, useOpenSheet } from '../../../ui/sheet/sheetContexts';
 import { FittedSheetPage } from '../../../ui/sheet/SheetPage';
-import { MergeSheet } from '../organize/MergeSheet';
+import { ExperienceMergeSheet } from '../organize/ExperienceMergeSheet';
 import { MoveSheet } from '../organize/MoveSheet';
 import { SplitSheet, type SplitProps } from '../organize/SplitSheet';
 
@@ -49,7 +49,7 @@ export function MoreActionsSheet({
           <ListRow
             icon={Merge}
             label="Merge with another experience"
-            onPress={() => replaceSheet(<MergeSheet experience={experience} />)}
+            onPress={() => replaceSheet(<ExperienceMergeSheet experience={experience} />)}
           />
           <ListRow
             icon={Split}

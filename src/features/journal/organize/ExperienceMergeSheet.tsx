@@ -7,7 +7,7 @@ import { Sheet } from '../../../ui/sheet/Sheet';
 import { ExperiencePickerPage } from './ExperiencePickerPage';
 import { useOrganizeAction } from './useOrganizeAction';
 
-export function MergeSheet({ experience }: { experience: DatedExperience }): ReactNode {
+export function ExperienceMergeSheet({ experience }: { experience: DatedExperience }): ReactNode {
   const store = useStore();
   const [mergeExperience] = useOrganizeAction('Experiences merged', (sourceId: string) =>
     mergeExperiences(store, experience.record.id, sourceId),
