@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
@@ -34,21 +35,7 @@ const ALLOWED_IMPORTS = {
   lib: [],
 };
 
-const FEATURES = [
-  'appLock',
-  'backup',
-  'calendar',
-  'import',
-  'ingestion',
-  'journal',
-  'mood',
-  'onboarding',
-  'pins',
-  'settings',
-  'stats',
-  'substances',
-  'summary',
-];
+const FEATURES = readdirSync(new URL('src/features', import.meta.url));
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
   target: `src/${directory}`,
@@ -134,6 +121,14 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Metro would bundle every icon. Import from lucide-react-native/icons/<name>.',
+        },
+      ],
       'import-x/no-nodejs-modules': 'error',
       'import-x/no-restricted-paths': [
         'error',

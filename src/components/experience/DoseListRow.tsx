@@ -1,4 +1,5 @@
-import { Pencil, type LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';

@@ -1,4 +1,4 @@
-import { BookOpen } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';

@@ -1,5 +1,7 @@
-import { FilePenLine, PenLine, type LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

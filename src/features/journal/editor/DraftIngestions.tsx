@@ -1,6 +1,6 @@
-import { Trash } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { DoseListRow } from '../../../components/experience/DoseListRow';
