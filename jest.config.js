@@ -35,8 +35,9 @@ function createPlatformProject(platform, testMatch) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    // Metro resolves the package to its source too. Its compiled build needs the dev menu module.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
+    // Metro resolves these to their sources too. The sheet's compiled build needs the dev menu
+    // module, and Reanimated's would be a second copy beside the one that gesture-handler requires.
+    moduleNameMapper: { '^(@gorhom/bottom-sheet|react-native-reanimated)$': '$1/src/index.ts' },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: { [SOURCE_FILE_PATTERN]: '<rootDir>/test/babelTransformer.js' },
