@@ -73,7 +73,7 @@ testScreen('split', async (app) => {
 testScreen('usage-type', async (app) => {
   await openDetail(app, CHAIN);
   await app.pressButton(/^Split by day/);
-  await app.pressButton('Type of use: Everyday');
+  await app.pressButton(/^Caffeine, Everyday/);
   await app.pressControl('radio', 'Medication');
   return app.page.getByRole('switch', { checked: true });
 });
