@@ -16,20 +16,15 @@ const CURVE_HEIGHT = 56;
 export function CompactTimeline({ experience }: { experience: DatedExperience }): ReactNode {
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
-  const nowMs = useStoreState((state) => state.nowMs);
   const { width, onLayout } = usePlotWidth();
   const model = useMemo(() => createChartModel(experience, [], catalog), [experience, catalog]);
   const curveSeries = useMemo(() => listCurveSeries(model.series), [model]);
+  const description = useStoreState(({ nowMs }) => describeChart(model, nowMs, formatter));
   if (model.series.length === 0) {
     return null;
   }
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={describeChart(model, nowMs, formatter)}
-      onLayout={onLayout}
-    >
+    <View accessible role="img" aria-label={description} onLayout={onLayout}>
       <TimePlot range={model.range} width={width} formatter={formatter}>
         {curveSeries.length > 0 && <CurveLane series={curveSeries} height={CURVE_HEIGHT} />}
         {listBarSeries(model.series).map((series) => (

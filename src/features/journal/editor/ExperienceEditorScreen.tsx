@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, type ReactNode } from 'react';
 import { DELETE_FAILURE_MESSAGE, useAsyncAction } from '../../../components/actions/useAsyncAction';
 import { useConfirm } from '../../../components/actions/useConfirm';
 import { useUndoToast } from '../../../components/actions/useUndoToast';
@@ -9,6 +9,7 @@ import { useFormSubmission } from '../../../components/forms/useFormSubmission';
 import { listRecords } from '../../../domain/journal/datedRecords';
 import { hasDraftConflict, listDraftIngestions } from '../../../domain/journal/experienceDraft';
 import { findExperience } from '../../../domain/journal/snapshot';
+import type { Rating } from '../../../domain/schemas/experience';
 import { getDefaultTitle } from '../../../locale/experienceTitle';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { deleteExperience, saveExperience } from '../../../state/experienceActions';
@@ -53,6 +54,11 @@ export function ExperienceEditorScreen({
       headerLeft: () => <TextButton label="Cancel" onPress={navigation.goBack} />,
     });
   }, [navigation, isNew]);
+
+  const setRating = useCallback(
+    (rating: Rating | null) => form.setValue('rating', rating, { shouldDirty: true }),
+    [form],
+  );
 
   const submission = useFormSubmission(form, async (validDraft) => {
     const hasConflict =
@@ -107,10 +113,7 @@ export function ExperienceEditorScreen({
         placeholder="Where you were, and what it felt like"
         multiline
       />
-      <RatingInput
-        rating={draft.rating}
-        onChange={(rating) => form.setValue('rating', rating, { shouldDirty: true })}
-      />
+      <RatingInput rating={draft.rating} onChange={setRating} />
     </FormScreen>
   );
 }

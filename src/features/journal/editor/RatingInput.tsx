@@ -1,5 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RATINGS, type Rating } from '../../../domain/schemas/experience';
 import { CardList } from '../../../ui/Card';
@@ -16,7 +16,10 @@ interface RatingInputProps {
   onChange: (rating: Rating | null) => void;
 }
 
-export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
+export const RatingInput = memo(function RatingInput({
+  rating,
+  onChange,
+}: RatingInputProps): ReactNode {
   return (
     <Section title="Overall rating (optional)">
       <CardList>
@@ -57,7 +60,7 @@ export function RatingInput({ rating, onChange }: RatingInputProps): ReactNode {
       </CardList>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -SPACING.sm, paddingVertical: SPACING.xs },

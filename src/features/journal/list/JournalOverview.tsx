@@ -1,10 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { memo, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { EntryList } from '../../../components/experience/EntryList';
 import { GoalTiles } from '../../../components/goals/GoalTiles';
-import { excludeEntries, listJournalEntries } from '../../../domain/journal/journalEntries';
+import type { DatedExperience } from '../../../domain/journal/datedRecords';
+import {
+  excludeEntries,
+  listJournalEntries,
+  type JournalEntry,
+} from '../../../domain/journal/journalEntries';
 import { listFeaturedExperiences } from '../../../domain/timeline/running';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useStoreState } from '../../../state/StoreContext';
@@ -43,6 +48,39 @@ function NewExperienceButton(): ReactNode {
   );
 }
 
+interface OverviewListProps {
+  entries: readonly JournalEntry[];
+  runningExperiences: readonly DatedExperience[];
+}
+
+/** Memoized, because the list measures itself on each render, and most saves change no entry. */
+const OverviewList = memo(function OverviewList({
+  entries,
+  runningExperiences,
+}: OverviewListProps): ReactNode {
+  return (
+    <>
+      <EntryList
+        entries={entries}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        header={
+          <>
+            <InterruptedExportCard />
+            <RecoveredDrafts />
+            <StreakCard />
+            <GoalTiles />
+            <QuickEntries />
+            <RunningExperiences experiences={runningExperiences} />
+            <HelperSummaryRow />
+            <PromptRow />
+          </>
+        }
+      />
+      <NewExperienceButton />
+    </>
+  );
+});
+
 /** The unfiltered Journal: the streak and what is running, above all other experiences. */
 export function JournalOverview(): ReactNode {
   const experiences = useStoreState((state) => state.journal.experiences);
@@ -73,25 +111,5 @@ export function JournalOverview(): ReactNode {
       </Screen>
     );
   }
-  return (
-    <>
-      <EntryList
-        entries={otherEntries}
-        bottomPadding={FLOATING_BUTTON_CLEARANCE}
-        header={
-          <>
-            <InterruptedExportCard />
-            <RecoveredDrafts />
-            <StreakCard />
-            <GoalTiles />
-            <QuickEntries />
-            <RunningExperiences experiences={runningExperiences} />
-            <HelperSummaryRow />
-            <PromptRow />
-          </>
-        }
-      />
-      <NewExperienceButton />
-    </>
-  );
+  return <OverviewList entries={otherEntries} runningExperiences={runningExperiences} />;
 }

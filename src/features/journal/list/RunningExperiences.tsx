@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { listTotalLabels } from '../../../components/experience/totalLabels';
 import { SubstanceDot } from '../../../components/substance/SubstanceDot';
 import { CompactTimeline } from '../../../components/timeline/CompactTimeline';
@@ -28,14 +29,15 @@ function RunningExperience({ experience, hasChart }: RunningExperienceProps): Re
   const formatter = useFormatter();
   const catalog = useStoreState((state) => state.journal.catalog);
   const substancePreferences = useStoreState((state) => state.journal.substancePreferences);
-  const nowMs = useStoreState((state) => state.nowMs);
   const today = useStoreState((state) => state.today);
-  const phaseTexts = new Map(
-    listSubstancePhases(ingestions, catalog, nowMs).map((phase) => [
-      phase.substanceKey,
-      phase.phaseText,
-    ]),
+  const isActive = useStoreState(({ nowMs }) => isExperienceActive(experience, catalog, nowMs));
+  const phaseTexts = useStoreState(
+    useShallow(({ nowMs }) => {
+      const phases = listSubstancePhases(ingestions, catalog, nowMs);
+      return new Map(phases.map(({ substanceKey, phaseText }) => [substanceKey, phaseText]));
+    }),
   );
+
   return (
     <Touchable
       onPress={() => navigation.navigate('ExperienceDetail', { experienceId: record.id })}
@@ -52,7 +54,7 @@ function RunningExperience({ experience, hasChart }: RunningExperienceProps): Re
             </Text>
           )}
         </Column>
-        {isExperienceActive(experience, catalog, nowMs) && <Badge label="Active" tone="accent" />}
+        {isActive && <Badge label="Active" tone="accent" />}
       </Row>
 
       <Row canWrap style={styles.legend}>
