@@ -7,3 +7,7 @@ test.each([
 ])('gives the FNV-1a hash of "%s"', (text, expected) => {
   expect(computeChecksum(text)).toBe(expected);
 });
+
+test('continues the checksum of a prefix', () => {
+  expect(computeChecksum('bar', computeChecksum('foo'))).toBe(0xbf9cf968);
+});

@@ -1,6 +1,6 @@
 import { joinParagraphs, removeWrittenName } from '../import/importText';
 import { getText, hasSameContent, isTextItem, type Item, type TextItem } from '../revisions/items';
-import { getTextRevision } from '../revisions/revisionLogs';
+import { getTextRevision, listPrefixRevisions } from '../revisions/revisionLogs';
 import { MAX_NOTE_LENGTH } from '../schemas/fields';
 import { combinePreferences } from '../substances/combinePreferences';
 import { CONFLICT, KEPT, type ItemPair, type Outcome } from './comparison';
@@ -31,10 +31,10 @@ function createCombinedItem(item: TextItem, text: string): TextItem | undefined 
 /** Returns what follows the longest beginning of `text` that is one of `revisions`. */
 function findAppendedText(text: string, revisions: readonly string[]): string | undefined {
   const wordEnds = [...text.matchAll(/^|\s+/g)].map(({ index }) => index);
-  const knownEnd = wordEnds.findLast((end) =>
-    revisions.includes(getTextRevision(text.slice(0, end))),
+  const knownIndex = listPrefixRevisions(text, wordEnds).findLastIndex((revision) =>
+    revisions.includes(revision),
   );
-  return knownEnd === undefined ? undefined : text.slice(knownEnd).trim();
+  return knownIndex === -1 ? undefined : text.slice(wordEnds[knownIndex]).trim();
 }
 
 function combineTexts(pair: HeldPair<TextItem>, storedRevisions: readonly string[]): Outcome {

@@ -3,9 +3,10 @@ import type { JournalHistory } from '../journal/history';
 import { listIngestionsBetween, listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Ingestion } from '../schemas/ingestion';
 import type { Pin, PinnedDose } from '../schemas/pin';
+import { toSubstanceKey } from '../schemas/substanceRef';
 import { isMedication } from '../substances/usageType';
 import { HOUR_MS } from '../time/durations';
-import { hasDoseOf, includesEntry, isSameEntry, sortPins } from './pins';
+import { includesEntry, isSameEntry, sortPins } from './pins';
 
 /** A medication that was logged this shortly before the day began also counts as already logged. */
 const REPEAT_WINDOW_MS = 4 * HOUR_MS;
@@ -26,13 +27,13 @@ export interface PinUse {
  */
 function listCurrentIngestions(history: JournalHistory, pin: Pin, nowMs: number): DatedIngestion[] {
   const { pastIngestions, today, endDate } = history;
-  const ingestions = new Set([
-    ...listIngestionsOnDates(pastIngestions, { startDate: today, endDate }),
-    ...listIngestionsBetween(history, nowMs - REPEAT_WINDOW_MS, nowMs).filter(({ substanceKey }) =>
-      isMedication(history, substanceKey),
-    ),
-  ]);
-  return [...ingestions].filter(({ substanceKey }) => hasDoseOf(pin, substanceKey)).reverse();
+  const pinKeys = pin.doses.map(({ substanceRef }) => toSubstanceKey(substanceRef));
+  const isOfPin = ({ substanceKey }: DatedIngestion): boolean => pinKeys.includes(substanceKey);
+  const todayIngestions = listIngestionsOnDates(pastIngestions, { startDate: today, endDate });
+  const recentMedications = listIngestionsBetween(history, nowMs - REPEAT_WINDOW_MS, nowMs).filter(
+    (ingestion) => isOfPin(ingestion) && isMedication(history, ingestion.substanceKey),
+  );
+  return [...new Set([...todayIngestions.filter(isOfPin), ...recentMedications])].reverse();
 }
 
 /** Gives each medication dose without a `pinId` that of the first named pin that lacks the dose. */

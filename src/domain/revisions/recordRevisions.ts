@@ -1,5 +1,4 @@
 import memoizeOne from 'memoize-one';
-import { memoize } from '../../lib/memoize';
 import { upsertById } from '../journal/formSave';
 import type { CollectionName, JournalChange, JournalRecords } from '../journal/journal';
 import { findExperience, type JournalSnapshot } from '../journal/snapshot';
@@ -15,6 +14,9 @@ import {
   listRevisions,
   updateShards,
 } from './revisionLogs';
+
+/** For more items, indexing all logs is faster than a search of each item's shard. */
+const MAX_SEARCHED_ITEM_COUNT = 500;
 
 /** Returns the stored records that `change` replaces or deletes. */
 function listReplacedRecords(
@@ -43,22 +45,19 @@ function listReplacedRecords(
   };
 }
 
-/**
- * A save indexes only the shards of its own items. An import has more items than the shards have
- * logs, so indexing all of those is faster than computing the shard of each item.
- */
 function createLogLookup(
   shards: readonly RevisionShard[],
   itemCount: number,
 ): (item: Item) => RevisionLog | undefined {
-  if (itemCount > shards.reduce((logCount, { logs }) => logCount + logs.length, 0)) {
+  if (itemCount > MAX_SEARCHED_ITEM_COUNT) {
     const logsByKey = indexLogs(shards);
     return (item) => logsByKey.get(getItemKey(item));
   }
-  const indexShard = memoize((shardId: string) =>
-    indexLogs(shards.filter(({ id }) => id === shardId)),
-  );
-  return (item) => indexShard(getShardId(item)).get(getItemKey(item));
+  return (item) => {
+    const shardId = getShardId(item);
+    const logs = shards.find(({ id }) => id === shardId)?.logs;
+    return logs?.find(({ id, kind }) => id === item.id && kind === item.kind);
+  };
 }
 
 /**
@@ -75,10 +74,11 @@ export function recordRevisions(
     listItems({ ...listReplacedRecords(journal, change), settings: settings && journal.settings }),
   );
   const itemsAfter = indexByKey(listItems({ ...savedRecords, settings }));
+  const items = new Map([...itemsBefore, ...itemsAfter]);
   const { revisionShards: mergedShards = [] } = savedRecords;
   const shards = mergedShards.reduce(upsertById, journal.revisionShards);
-  const findStoredLog = createLogLookup(journal.revisionShards, itemsAfter.size);
-  const findLog = createLogLookup(shards, itemsAfter.size);
+  const findStoredLog = createLogLookup(journal.revisionShards, items.size);
+  const findLog = createLogLookup(shards, items.size);
   const getRevision = memoizeOne(() => createRevision(createId));
   const source = savedRecords.revisionShards === undefined ? 'user' : 'merge';
 
@@ -105,7 +105,7 @@ export function recordRevisions(
     ];
   }
 
-  const newLogs = [...new Map([...itemsBefore, ...itemsAfter])].flatMap(listNewLogs);
+  const newLogs = [...items].flatMap(listNewLogs);
   const revisionShards = updateShards(shards, newLogs).reduce(upsertById, mergedShards);
   return { ...change, savedRecords: { ...savedRecords, revisionShards } };
 }

@@ -26,8 +26,23 @@ export function createRevision(createId: () => string): string {
 /** Also the prefix of each checksum. */
 const WILDCARD_REVISION = '#';
 
+function toChecksumRevision(checksum: number): string {
+  return WILDCARD_REVISION + checksum.toString(36);
+}
+
 export function getTextRevision(text: string): string {
-  return WILDCARD_REVISION + computeChecksum(text).toString(36);
+  return toChecksumRevision(computeChecksum(text));
+}
+
+/** Returns the text revision of each prefix of `text` in one pass. `endIndexes` are ascending. */
+export function listPrefixRevisions(text: string, endIndexes: readonly number[]): string[] {
+  let checksum: number | undefined;
+  let startIndex = 0;
+  return endIndexes.map((endIndex) => {
+    checksum = computeChecksum(text.slice(startIndex, endIndex), checksum);
+    startIndex = endIndex;
+    return toChecksumRevision(checksum);
+  });
 }
 
 function removeChecksum(revision: string): string {

@@ -87,8 +87,10 @@ export function isExperienceActive(
   catalog: SubstanceCatalog,
   nowMs: number,
 ): boolean {
+  // Each list row asks after every save and minute, so an ended ingestion gets no timeline.
   return ingestions.some((ingestion) => {
-    const timeline = getTimeline(ingestion, catalog);
+    const hasEnded = getRunningEndMs(ingestion, catalog) <= nowMs;
+    const timeline = hasEnded ? null : getTimeline(ingestion, catalog);
     return timeline !== null && getTimelineStatus(timeline, nowMs) === 'active';
   });
 }
