@@ -68,6 +68,12 @@ describe('a newer export', () => {
     ]);
   });
 
+  test('is described by all of its dates, not only the new ones', async () => {
+    const { store } = await openImportedStore();
+    const { dateRange } = await importFile(store, EXPORT_WITH_NEW_DOSE);
+    expect(dateRange).toEqual({ startDate: '2026-06-05', endDate: '2026-06-07' });
+  });
+
   test('adds new notes to their experience', async () => {
     const { store } = await openImportedStore();
     await importFile(store, buildJournalFile([{ ...FRIDAY, text: 'Loud.' }, SUNDAY]));
@@ -293,10 +299,17 @@ describe('doses that share a minute', () => {
     expect((await importFile(store, buildSheet(OTHER_ROW))).newCounts.ingestions).toBe(1);
   });
 
-  test('offer the dose of another file in place of a deleted one', async () => {
+  test('gain every dose of an unrelated file after one was deleted', async () => {
     const { store } = await openImportedStore(buildSheet(...ROWS));
     await deleteDose(store, 1);
-    const plan = await importFile(store, buildSheet(OTHER_ROW));
+    const plan = await importFile(store, buildSheet(OTHER_ROW, '2026-06-09,,Cocaine,5 mg'));
+    expect(plan.newCounts.ingestions).toBe(2);
+  });
+
+  test('only offer a row that has replaced a deleted one in their file', async () => {
+    const { store } = await openImportedStore(buildSheet(...ROWS));
+    await deleteDose(store, 1);
+    const plan = await importFile(store, buildSheet(OTHER_ROW, ...ROWS.slice(1)));
     expect(listDifferences(plan)).toEqual(['deletions: ingestion']);
   });
 });

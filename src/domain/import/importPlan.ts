@@ -24,7 +24,7 @@ const SKIP_REASONS = {
 } as const;
 
 interface PlanSummary {
-  /** The span of the new records, or null if there are none. */
+  /** The span of the file's ingestions and mood entries, or null if it has none. */
   dateRange: DateRange | null;
   newCounts: { experiences: number; ingestions: number; moodEntries: number };
   /** What is added besides those, such as settings, and the notes that a stored experience gains. */
@@ -87,7 +87,7 @@ function isNewEntry({ item, stored }: Comparison): boolean {
 function summarizeAdditions(
   { change, comparisons, newExperiences }: Merge,
   { experiencesById }: JournalSnapshot,
-): Pick<PlanSummary, 'dateRange' | 'newCounts' | 'addedItems'> {
+): Pick<PlanSummary, 'newCounts' | 'addedItems'> {
   const newRecords = change.savedRecords.experiences.filter(({ id }) => !experiencesById.has(id));
   const newRecordIds = new Set(newRecords.map(({ id }) => id));
   const [entryAdditions, otherAdditions] = partition(
@@ -99,11 +99,7 @@ function summarizeAdditions(
     .flatMap((experience) => experience.ingestions)
     .concat(listValues(newEntries, 'ingestion'));
   const moodEntries = listValues(newEntries, 'moodEntry');
-  const dates = new Set(moodEntries.map(({ date }) => date));
-  // A stored time has a local offset, so it starts with its local date.
-  ingestions.forEach(({ time }) => dates.add(time.slice(0, 10)));
   return {
-    dateRange: getEnclosingRange([...dates]),
     newCounts: {
       experiences: newRecords.filter(({ kind }) => kind !== 'dailyLog').length,
       ingestions: ingestions.length,
@@ -115,6 +111,15 @@ function summarizeAdditions(
   };
 }
 
+function getDateRange({ experiences, moodEntries }: Journal): DateRange | null {
+  const dates = new Set(moodEntries.map(({ date }) => date));
+  for (const { ingestions } of experiences) {
+    // A stored time has a local offset, so it starts with its local date.
+    ingestions.forEach(({ time }) => dates.add(time.slice(0, 10)));
+  }
+  return getEnclosingRange([...dates]);
+}
+
 export function summarizeMerge(merge: Merge, context: SummaryContext): PlanSummary {
   const { kind: planKind, snapshot, incoming, counts } = context;
   countStoredEntries(merge, context);
@@ -124,6 +129,7 @@ export function summarizeMerge(merge: Merge, context: SummaryContext): PlanSumma
   );
   const differencesByKind = groupBy(merge.differences, ({ kind }) => kind);
   return {
+    dateRange: getDateRange(incoming),
     ...summarizeAdditions(merge, snapshot),
     skipped: listSkippedCounts(counts),
     adjusted: listAdjustedCounts(counts),

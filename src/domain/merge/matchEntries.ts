@@ -31,6 +31,7 @@ interface Candidate {
 export interface EntryMatch {
   stored: Candidate;
   incoming: Candidate;
+  wildcardCount: number;
 }
 
 interface CandidateFilter {
@@ -108,8 +109,11 @@ function isMatch(stored: Candidate, incoming: Candidate, wildcardCount: number):
   );
 }
 
+/** The substance and the amount. */
+const MAX_WILDCARD_COUNT = 2;
+
 /** Exact matches come first, so that a wildcard takes only an entry that nothing else explains. */
-const WILDCARD_COUNTS = [0, 1, 2];
+const WILDCARD_COUNTS = [0, 1, MAX_WILDCARD_COUNT];
 
 /** Each entry has at most one match, so a dose that a newer file repeats is new. */
 async function addMatches(
@@ -143,11 +147,23 @@ async function addMatches(
         ?.find((entry) => !matchedIds.has(entry.id) && isMatch(entry, incoming, wildcardCount));
       if (stored !== undefined) {
         matchedIds.add(stored.id).add(incoming.id);
-        allMatches.push({ stored, incoming });
+        allMatches.push({ stored, incoming, wildcardCount });
       }
     }
   }
   return allMatches;
+}
+
+/** True if the file has new entries, and shares nothing but minutes with the journal. */
+function isUnrelatedFile({ journal }: JournalCopy, matches: readonly EntryMatch[]): boolean {
+  const entryCount = journal.experiences.reduce(
+    (count, { ingestions, timedNotes }) => count + ingestions.length + timedNotes.length,
+    0,
+  );
+  return (
+    matches.length < entryCount &&
+    matches.every(({ wildcardCount }) => wildcardCount === MAX_WILDCARD_COUNT)
+  );
 }
 
 /**
@@ -164,5 +180,6 @@ export async function matchEntries(
   }
   const clockMatches =
     floatingIds.size === 0 ? [] : await addMatches([], copies, 'clock', floatingIds);
-  return addMatches(clockMatches, copies, 'instant');
+  const matches = await addMatches(clockMatches, copies, 'instant');
+  return isUnrelatedFile(copies.incoming, matches) ? [] : matches;
 }

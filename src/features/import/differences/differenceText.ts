@@ -84,7 +84,7 @@ export function getKindText({ kind, planKind }: DifferenceQuestion): KindText {
     case 'deletions':
       return {
         title: 'Deleted on this phone',
-        message: `The ${file} still has these. They stay deleted unless you bring them back.`,
+        message: `The ${file} has these, but you seem to have deleted them. They stay out unless you bring them back.`,
         actions: { ...actions, stored: 'Leave deleted', incoming: 'Bring back' },
         results: { ...results, stored: 'Can be brought back', incoming: 'Will be brought back' },
       };
