@@ -17,6 +17,7 @@ test.each([
   [[{ dose: 1 }], [{ dose: 1 }], true],
   [['work'], ['work', 'rain'], false],
   [{ dose: null }, {}, false],
+  [{}, { dose: null }, false],
 ])('compares %j and %j as %s', (first, second, expected) => {
   expect(isSameValue(first, second)).toBe(expected);
 });

@@ -1,14 +1,17 @@
-function isObject(value: unknown): value is object {
+function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
 }
 
 /** Compares JSON values. As in storage, an undefined field equals an absent one. */
 export function isSameValue(first: unknown, second: unknown): boolean {
+  if (first === second) {
+    return true;
+  }
   return (
-    first === second ||
-    (isObject(first) &&
-      isObject(second) &&
-      Object.keys(getChangedFields(first, second)).length === 0)
+    isObject(first) &&
+    isObject(second) &&
+    Object.keys(first).every((key) => isSameValue(first[key], second[key])) &&
+    Object.keys(second).every((key) => Object.hasOwn(first, key) || second[key] === undefined)
   );
 }
 

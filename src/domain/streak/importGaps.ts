@@ -1,4 +1,6 @@
+import memoizeOne from 'memoize-one';
 import type { JournalHistory } from '../journal/history';
+import type { LoggedDay } from '../journal/loggedDays';
 import { listExperiencesOf } from '../journal/snapshot';
 import { listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Experience } from '../schemas/experience';
@@ -32,22 +34,25 @@ function isEndOfOldImport(
   );
 }
 
+/** Returns the long ranges without an ingestion. Memoized, because many saves change no day. */
+const listLongGaps = memoizeOne((days: readonly LoggedDay[], today: LocalDate): DateRange[] => {
+  const currentDay = { date: today, epochDay: toEpochDay(today) };
+  const gaps: DateRange[] = [];
+  days.forEach(({ date, epochDay }, index) => {
+    const nextDay = days[index + 1] ?? currentDay;
+    if (nextDay.epochDay - epochDay >= MIN_IMPORT_GAP_DAY_COUNT) {
+      gaps.push({ startDate: addDays(date, 1), endDate: addDays(nextDay.date, -1) });
+    }
+  });
+  return gaps;
+});
+
 /**
  * Returns the days without any ingestion after each old imported history, up to yesterday. The user
  * may have been sober on them, or may have stopped logging.
  */
 export function listImportGaps(history: JournalHistory): DateRange[] {
-  const { pastDays, today } = history;
-  const currentDay = { date: today, epochDay: toEpochDay(today) };
-  const gaps: DateRange[] = [];
-  pastDays.forEach(({ date, epochDay }, index) => {
-    const nextDay = pastDays[index + 1] ?? currentDay;
-    if (
-      nextDay.epochDay - epochDay >= MIN_IMPORT_GAP_DAY_COUNT &&
-      isEndOfOldImport(history, date, nextDay.date)
-    ) {
-      gaps.push({ startDate: addDays(date, 1), endDate: addDays(nextDay.date, -1) });
-    }
-  });
-  return gaps;
+  return listLongGaps(history.pastDays, history.today).filter(({ startDate, endDate }) =>
+    isEndOfOldImport(history, addDays(startDate, -1), addDays(endDate, 1)),
+  );
 }
