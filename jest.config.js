@@ -55,6 +55,8 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts', '!**/src/native/**'],
       // The package exports this path only for `import`, and Jest resolves for `require`.
       moduleNameMapper: { '^unpdf/pdfjs$': '<rootDir>/node_modules/unpdf/dist/pdfjs.mjs' },
+      // Looking up a global in Jest's sandbox is slow. These become local variables.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
       // These tests load no React Native code, so a faster transformer than Babel is enough.
       transform: { [SOURCE_FILE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns,

@@ -9,6 +9,7 @@ import { createFormatter } from '../src/locale/formatter';
 
 /** A Friday evening. */
 export const NOW = '2027-01-08T21:41:00+01:00';
+export const NOW_MS = Date.parse(NOW);
 export const TIME_ZONE = 'Europe/Berlin';
 
 let idCount = 0;

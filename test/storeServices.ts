@@ -10,12 +10,13 @@ import { logIngestions } from '../src/state/ingestionActions';
 import { openStore } from '../src/state/store';
 import { buildJournal, NOW, TIME_ZONE } from './builders';
 
-export function createStoreServices() {
+export function createStoreServices(overrides = {}) {
   return {
     storage: createFakeStorage(),
     clock: createFakeClock(NOW, TIME_ZONE),
     locale: createFakeLocale(),
     random: webCryptoRandom,
+    ...overrides,
   };
 }
 
@@ -51,20 +52,40 @@ export async function readStoredJournal(services) {
   return toJournal(store.getState().journal);
 }
 
+export async function readStoredExperiences(services) {
+  return (await readStoredJournal(services)).experiences;
+}
+
+export async function readStoredIngestions(services) {
+  return (await readStoredExperiences(services)).flatMap(({ ingestions }) => ingestions);
+}
+
+/** Returns `field` of each stored ingestion, grouped by experience, newest first. */
+export async function readIngestionField(services, field) {
+  const experiences = await readStoredExperiences(services);
+  return experiences.map(({ ingestions }) => ingestions.map((ingestion) => ingestion[field]));
+}
+
+export async function createStorageFromDump(dump) {
+  const storage = createFakeStorage();
+  await storage.setMany(dump);
+  return storage;
+}
+
 /** Returns every stored key with its value. */
 export async function dumpStorage(storage) {
   return storage.getMany(await storage.getAllKeys());
 }
 
-/** Runs `operation` while storage fails from the call with `stopIndex` on. Returns the call count. */
-export async function runUntilStorageCall(storage, stopIndex, operation) {
+/** Runs `operation`, and fails each storage call whose index passes `shouldFail`. */
+export async function runWithStorageFault(storage, shouldFail, operation) {
   let callCount = 0;
   storage.setInterceptor(() => {
-    if (callCount++ >= stopIndex) {
+    if (shouldFail(callCount++)) {
       throw new Error(`Injected failure of storage call ${callCount}`);
     }
   });
-  await Promise.allSettled([operation()]);
+  const [{ status }] = await Promise.allSettled([operation()]);
   storage.setInterceptor(null);
-  return callCount;
+  return { status, callCount };
 }

@@ -4,7 +4,7 @@ import { failReads, suspendCalls } from '../../dev/services/fakeStorage';
 import { buildJournal, NOW } from '../../test/builders';
 import { buildJournalFile, toFileBytes } from '../../test/fixtures/importFiles';
 import { createTestServices, launchApp, renderApp } from '../../test/renderApp';
-import { readStoredJournal } from '../../test/storeServices';
+import { readStoredExperiences, readStoredJournal } from '../../test/storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../../test/userActions';
 
 async function launchWithInterceptor(interceptor) {
@@ -78,7 +78,7 @@ describe('mounting App again, as Android does when it recreates the activity', (
     await screen.findByRole('heading', { name: 'Journal' });
     await act(async () => resumeCommit());
 
-    expect((await readStoredJournal(services)).experiences).toMatchObject([{ title: 'Imported' }]);
+    expect(await readStoredExperiences(services)).toMatchObject([{ title: 'Imported' }]);
   });
 
   test('offers the draft of a form that was open', async () => {

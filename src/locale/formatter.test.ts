@@ -1,4 +1,4 @@
-import { buildFormatter, NOW } from '../../test/builders';
+import { buildFormatter, NOW_MS } from '../../test/builders';
 
 test.each([
   [false, '2027-01-08T00:05:00+01:00', '12:05 AM'],
@@ -30,7 +30,7 @@ test.each([
   ['2027-01-08T19:36:00+01:00', '2 h 5 min ago'],
   ['2027-01-05T23:00:00+01:00', '3 days ago'],
 ])('formats the time since %s as "%s"', (time, expectedText) => {
-  expect(buildFormatter().formatTimeAgo(time, Date.parse(NOW))).toBe(expectedText);
+  expect(buildFormatter().formatTimeAgo(time, NOW_MS)).toBe(expectedText);
 });
 
 test('writes a number with the decimal separator and no grouping', () => {
@@ -67,5 +67,5 @@ test.each([
   ['2027-01-04T21:00:00-05:00', 0],
   ['2027-01-05T01:00:00+01:00', 5],
 ])('counts 4 journal days since %s with a day start of %i', (time, dayStartHour) => {
-  expect(buildFormatter({ dayStartHour }).formatTimeAgo(time, Date.parse(NOW))).toBe('4 days ago');
+  expect(buildFormatter({ dayStartHour }).formatTimeAgo(time, NOW_MS)).toBe('4 days ago');
 });

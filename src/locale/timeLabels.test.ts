@@ -1,4 +1,4 @@
-import { buildFormatter, NOW } from '../../test/builders';
+import { buildFormatter, NOW_MS } from '../../test/builders';
 import { MINUTE_MS } from '../domain/time/durations';
 import { getJournalDate } from '../domain/time/journalDate';
 import {
@@ -87,7 +87,5 @@ test.each([
   ['2027-01-07T22:00:00+01:00', undefined, '23 h 41 min ago'],
   ['2027-01-08T22:00:00+01:00', undefined, '19 min from now'],
 ])('positions %s with a first dose at %s as "%s"', (time, firstDoseTime, expectedText) => {
-  expect(describeTimePosition(time, firstDoseTime, Date.parse(NOW), buildFormatter())).toBe(
-    expectedText,
-  );
+  expect(describeTimePosition(time, firstDoseTime, NOW_MS, buildFormatter())).toBe(expectedText);
 });

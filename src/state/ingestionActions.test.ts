@@ -2,7 +2,7 @@ import { buildExperience, buildIngestion } from '../../test/builders';
 import {
   addIngestion,
   openTestStore,
-  readStoredJournal,
+  readIngestionField,
   startExperience,
 } from '../../test/storeServices';
 import { createExperienceDraft } from '../domain/journal/experienceDraft';
@@ -14,18 +14,13 @@ const experience = buildExperience({ ingestions: [{ dose: 60 }, { dose: 95 }] })
 const [firstIngestion] = experience.ingestions;
 const DOSE_EDIT = { original: firstIngestion, edited: { ...firstIngestion, dose: 70 } };
 
-async function readDoses(services) {
-  const { experiences } = await readStoredJournal(services);
-  return experiences.map(({ ingestions }) => ingestions.map(({ dose }) => dose));
-}
-
 test('keeps both of two ingestions that are added concurrently', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
   await Promise.all([
     addIngestion(store, experience.id, buildIngestion({ dose: 1 })),
     addIngestion(store, experience.id, buildIngestion({ dose: 2 })),
   ]);
-  expect(await readDoses(services)).toEqual([[60, 95, 1, 2]]);
+  expect(await readIngestionField(services, 'dose')).toEqual([[60, 95, 1, 2]]);
 });
 
 test.each([
@@ -40,13 +35,13 @@ test('stores an ingestion once when it is submitted twice', async () => {
   const { store, services } = await openTestStore();
   const ingestion = { ...firstIngestion, id: store.createId() };
   await Promise.allSettled([startExperience(store, ingestion), startExperience(store, ingestion)]);
-  expect(await readDoses(services)).toEqual([[60]]);
+  expect(await readIngestionField(services, 'dose')).toEqual([[60]]);
 });
 
 test('updates only the ingestion with the same ID', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
   await updateIngestion(store, experience.id, DOSE_EDIT);
-  expect(await readDoses(services)).toEqual([[70, 95]]);
+  expect(await readIngestionField(services, 'dose')).toEqual([[70, 95]]);
 });
 
 test('refuses to update a deleted ingestion', async () => {
@@ -62,13 +57,13 @@ test('deletes an experience with its last ingestion', async () => {
     experiences: [{ ...experience, ingestions: [firstIngestion] }],
   });
   await deleteIngestion(store, experience.id, firstIngestion.id);
-  expect(await readDoses(services)).toEqual([]);
+  expect(await readIngestionField(services, 'dose')).toEqual([]);
 });
 
 test('deletes nothing when the experience is already deleted', async () => {
   const { store, services } = await openTestStore({ experiences: [experience] });
   await deleteIngestion(store, 'deleted', firstIngestion.id);
-  expect(await readDoses(services)).toEqual([[60, 95]]);
+  expect(await readIngestionField(services, 'dose')).toEqual([[60, 95]]);
 });
 
 describe('with an older draft of the experience', () => {
@@ -88,7 +83,7 @@ describe('with an older draft of the experience', () => {
     const { store, services } = await openStoreWithDraft(DRAFT_EDIT);
     await deleteIngestion(store, experience.id, firstIngestion.id);
     await saveStoredDraft(store);
-    expect(await readDoses(services)).toEqual([[95]]);
+    expect(await readIngestionField(services, 'dose')).toEqual([[95]]);
   });
 
   test.each([
@@ -98,7 +93,7 @@ describe('with an older draft of the experience', () => {
     const { store, services } = await openStoreWithDraft(draftFields);
     await updateIngestion(store, experience.id, DOSE_EDIT);
     await saveStoredDraft(store);
-    expect(await readDoses(services)).toEqual([[70, 95]]);
+    expect(await readIngestionField(services, 'dose')).toEqual([[70, 95]]);
   });
 
   test('deleting the experience deletes the draft', async () => {

@@ -1,5 +1,5 @@
 import { buildDailyLog, buildExperience, buildTimedNote } from '../../test/builders';
-import { listEntryDoses, openTestStore, readStoredJournal } from '../../test/storeServices';
+import { listEntryDoses, openTestStore, readStoredExperiences } from '../../test/storeServices';
 import { createExperienceDraft } from '../domain/journal/experienceDraft';
 import { findExperience } from '../domain/journal/snapshot';
 import { listDatesEndingOn } from '../domain/time/localDate';
@@ -86,7 +86,7 @@ describe('mergeExperiences', () => {
   test('keeps all content of both experiences', async () => {
     const { store, services } = await openTestStore(JOURNAL);
     await mergeExperiences(store, 'dinner', 'bar');
-    expect((await readStoredJournal(services)).experiences).toMatchObject([
+    expect(await readStoredExperiences(services)).toMatchObject([
       {
         title: 'Dinner',
         notes: 'Cooked.\n\nBar\nRated 2 of 5\nLoud.',
@@ -208,5 +208,5 @@ test.each([
   const { store, services } = await openTestStore(JOURNAL);
   const undo = await commitChange(store);
   await undo();
-  expect((await readStoredJournal(services)).experiences).toEqual([DINNER, BAR]);
+  expect(await readStoredExperiences(services)).toEqual([DINNER, BAR]);
 });

@@ -1,5 +1,5 @@
 import { buildExperience } from '../../test/builders';
-import { openTestStore, readStoredJournal } from '../../test/storeServices';
+import { openTestStore, readStoredExperiences } from '../../test/storeServices';
 import { createExperienceDraft } from '../domain/journal/experienceDraft';
 import { saveDraft } from './draftActions';
 import { deleteExperience, updateExperience } from './experienceActions';
@@ -18,7 +18,7 @@ test('a save keeps a title that changed after the draft began', async () => {
   const { store, services, draft } = await openStoreWithDraft();
   await updateExperience(store, 'e1', () => ({ title: 'Concert' }));
   await saveReflection(store, draft);
-  expect((await readStoredJournal(services)).experiences).toMatchObject([
+  expect(await readStoredExperiences(services)).toMatchObject([
     { title: 'Concert', notes: 'Calm, then tired.' },
   ]);
 });
@@ -27,7 +27,7 @@ test('an unchanged draft keeps notes that were saved after it began', async () =
   const { store, services, draft } = await openStoreWithDraft('Calm.');
   await updateExperience(store, 'e1', () => ({ notes: 'Restless.' }));
   await saveReflection(store, draft);
-  expect((await readStoredJournal(services)).experiences[0].notes).toBe('Restless.');
+  expect((await readStoredExperiences(services))[0].notes).toBe('Restless.');
 });
 
 test('a save removes its own draft, but not that of the experience editor', async () => {

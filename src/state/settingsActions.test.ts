@@ -1,6 +1,6 @@
 import { createFakeFiles } from '../../dev/services/fakeFiles';
 import { buildExperience } from '../../test/builders';
-import { openTestStore, readStoredJournal } from '../../test/storeServices';
+import { openTestStore, readStoredExperiences } from '../../test/storeServices';
 import { deleteAllDataAndFiles, setStreakExclusion } from './settingsActions';
 
 describe('setStreakExclusion', () => {
@@ -38,7 +38,7 @@ describe('deleteAllDataAndFiles', () => {
   test('deletes the journal even if a temporary file remains', async () => {
     const { store, services } = await openTestStore({ experiences: [buildExperience()] });
     await Promise.allSettled([deleteAllDataAndFiles(store, failingFiles, jest.fn())]);
-    expect((await readStoredJournal(services)).experiences).toEqual([]);
+    expect(await readStoredExperiences(services)).toEqual([]);
   });
 
   test('rejects a write that is requested during the deletion', async () => {
@@ -52,6 +52,6 @@ describe('deleteAllDataAndFiles', () => {
     expect(handleWriteError).toHaveBeenCalledWith(
       new Error('All data was deleted, including your latest change.'),
     );
-    expect((await readStoredJournal(services)).experiences).toEqual([]);
+    expect(await readStoredExperiences(services)).toEqual([]);
   });
 });

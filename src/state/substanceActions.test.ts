@@ -4,7 +4,7 @@ import {
   buildExperience,
   getReferenceSubstance,
 } from '../../test/builders';
-import { addIngestion, openTestStore, readStoredJournal } from '../../test/storeServices';
+import { openTestStore, readStoredExperiences, readStoredJournal } from '../../test/storeServices';
 import { saveDraft } from './draftActions';
 import { saveExperience } from './experienceActions';
 import { deleteIngestion } from './ingestionActions';
@@ -132,7 +132,7 @@ describe('mergeCustomSubstance', () => {
 
     await saveExperience(store, buildDraft(buildSourceExperience()));
 
-    expect(listSubstanceIds((await readStoredJournal(services)).experiences)).toEqual(['target']);
+    expect(listSubstanceIds(await readStoredExperiences(services))).toEqual(['target']);
   });
 
   test('no longer applies once the source has been restored', async () => {
@@ -142,7 +142,7 @@ describe('mergeCustomSubstance', () => {
 
     await saveExperience(store, buildDraft(buildSourceExperience()));
 
-    expect(listSubstanceIds((await readStoredJournal(services)).experiences)).toEqual(['source']);
+    expect(listSubstanceIds(await readStoredExperiences(services))).toEqual(['source']);
   });
 
   test('makes the substance filter follow', async () => {
@@ -160,16 +160,15 @@ describe('mergeCustomSubstance', () => {
 });
 
 describe('undoing the deletion of an ingestion', () => {
-  /** Deletes the only ingestion of `source`, runs `changeSubstances`, and stores it again. */
+  /** Deletes the only ingestion of `source`, runs `changeSubstances`, and undoes the deletion. */
   async function undoDeletionAfter(changeSubstances) {
     const experience = buildExperience({
       ingestions: [{ substance: 'LSD' }, { substance: source }],
     });
-    const [, ingestion] = experience.ingestions;
     const { store, services } = await openStoreWithSubstances({ experiences: [experience] });
-    await deleteIngestion(store, experience.id, ingestion.id);
+    const undoDeletion = await deleteIngestion(store, experience.id, experience.ingestions[1].id);
     await changeSubstances(store);
-    await addIngestion(store, experience.id, ingestion);
+    await undoDeletion();
     return readStoredJournal(services);
   }
 

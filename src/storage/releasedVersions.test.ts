@@ -1,7 +1,7 @@
-import { createFakeStorage } from '../../dev/services/fakeStorage';
 import completeDump from '../../test/fixtures/storage/version-1-complete.json';
 import smallDump from '../../test/fixtures/storage/version-1.json';
 import versionTwoDump from '../../test/fixtures/storage/version-2.json';
+import { createStorageFromDump } from '../../test/storeServices';
 import { isCorrectPin } from '../domain/appLock/pin';
 import { openRepository } from './repository';
 
@@ -15,9 +15,7 @@ describe.each([
   const collectionNames = Object.keys(dump).flatMap((key) => /^index:(.+)/.exec(key)?.[1] ?? []);
 
   async function readDump() {
-    const storage = createFakeStorage();
-    await storage.setMany(dump);
-    return (await openRepository(storage)).storedData;
+    return (await openRepository(await createStorageFromDump(dump))).storedData;
   }
 
   test.each(collectionNames)('opens with every value of its %s', async (name) => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../src/domain/time/durations';
 import { buildDoseExperiences } from '../combinationBuilders';
 import { advanceTime, renderApp } from '../renderApp';
-import { readStoredJournal } from '../storeServices';
+import { readStoredExperiences } from '../storeServices';
 import { enterText, pressButton } from '../userActions';
 
 function renderDoses(...doses) {
@@ -63,5 +63,5 @@ test('the library checks a combination without logging it', async () => {
   }
 
   expect(await screen.findByText('Dangerous: Poppers + Sildenafil')).toBeVisible();
-  expect((await readStoredJournal(services)).experiences).toEqual([]);
+  expect(await readStoredExperiences(services)).toEqual([]);
 });

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../../src/domain/time/durations';
 import { listDatesEndingOn } from '../../src/domain/time/localDate';
 import { toInstantMs } from '../../src/domain/time/localTime';
 import { listRunningExperiences } from '../../src/domain/timeline/running';
-import { logIngestions, updateIngestion } from '../../src/state/ingestionActions';
+import { logIngestions } from '../../src/state/ingestionActions';
 import { updateSettings } from '../../src/state/settingsActions';
 import {
   buildDailyLog,
@@ -15,20 +15,15 @@ import {
   buildIngestion,
   buildJournal,
   createTestId,
-  NOW,
+  NOW_MS,
   TIME_ZONE,
 } from '../builders';
 import { buildBackupFile } from '../fixtures/backupFiles';
 import { buildCount } from '../ingestionBuilders';
-import { importFile } from '../mergeActions';
+import { editDose, importFile } from '../mergeActions';
 import { listEntryDoses, openTestStore, readStoredJournal } from '../storeServices';
 
 const THURSDAY = '2027-01-07T08:00:00+01:00';
-
-function editIngestion(store, log, fields) {
-  const [original] = log.ingestions;
-  return updateIngestion(store, log.id, { original, edited: { ...original, ...fields } });
-}
 
 test('a set stores its routine doses in the log and the others in one experience', async () => {
   const { store } = await openTestStore();
@@ -53,7 +48,7 @@ test('Undo removes a whole set', async () => {
 
 test('a log with an active dose is not a running experience', () => {
   const journal = createSnapshot(buildJournal({ experiences: [buildDailyLog()] }));
-  expect(listRunningExperiences(journal, Date.parse(NOW))).toEqual([]);
+  expect(listRunningExperiences(journal, NOW_MS)).toEqual([]);
 });
 
 describe('a day has one log', () => {
@@ -62,14 +57,14 @@ describe('a day has one log', () => {
 
   test('after the time of a dose is edited to the day before', async () => {
     const { store } = await openTestStore({ experiences });
-    await editIngestion(store, fridayLog, { time: '2027-01-07T23:00:00+01:00' });
+    await editDose(store, 1, { time: '2027-01-07T23:00:00+01:00' });
     expect(listEntryDoses(store)).toEqual(['log 2027-01-08: 2', 'log 2027-01-07: 3 1']);
   });
 
   test('after a dose is corrected to an occasional substance, which leaves the log', async () => {
     const { store } = await openTestStore({ experiences: [fridayLog] });
     const { substanceRef, substanceName } = buildIngestion({ substance: 'Alcohol' });
-    await editIngestion(store, fridayLog, { substanceRef, substanceName });
+    await editDose(store, 1, { substanceRef, substanceName });
     expect(listEntryDoses(store)).toEqual(['experience 2027-01-08: 1', 'log 2027-01-08: 2']);
   });
 

@@ -17,7 +17,7 @@ import { createStoreServices, readStoredJournal } from '../storeServices';
 async function openSeededStore(seed) {
   let counter = seed;
   const getBytes = (length) => Uint8Array.from({ length }, () => counter++ % 251);
-  const services = { ...createStoreServices(), random: { getBytes } };
+  const services = createStoreServices({ random: { getBytes } });
   return { services, store: await openStore(services) };
 }
 

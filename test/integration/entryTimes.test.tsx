@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildExperience } from '../builders';
 import { renderApp } from '../renderApp';
-import { readStoredJournal } from '../storeServices';
+import { readStoredExperiences, readStoredIngestions, readStoredJournal } from '../storeServices';
 import { enterText, openTab, pressButton } from '../userActions';
 
 async function openExperience(ingestion) {
@@ -15,17 +15,12 @@ async function pickTime(services, hour, minute) {
   await pressButton(/^Time, /);
 }
 
-async function readExperience(services) {
-  const { experiences } = await readStoredJournal(services);
-  return experiences[0];
-}
-
 test('a dose edited from 00:30 today to 23:45 is stored for yesterday', async () => {
   const services = await openExperience({ time: '2027-01-08T00:30:00+01:00' });
   await pressButton(/^Edit Caffeine/);
   await pickTime(services, 23, 45);
   await pressButton('Save changes');
-  expect((await readExperience(services)).ingestions[0].time).toBe('2027-01-07T23:45:00+01:00');
+  expect((await readStoredIngestions(services))[0].time).toBe('2027-01-07T23:45:00+01:00');
 });
 
 test('a dose at 01:00 after a past 23:00 keeps its combination notice', async () => {
@@ -47,7 +42,9 @@ test('a note at 01:00 after 23:00 in New York is stored for the next day there',
   await enterText('Note', 'Tired.');
   await pickTime(services, 1, 0);
   await pressButton('Save note');
-  expect((await readExperience(services)).timedNotes[0].time).toBe('2027-01-02T01:00:00-05:00');
+  expect((await readStoredExperiences(services))[0].timedNotes[0].time).toBe(
+    '2027-01-02T01:00:00-05:00',
+  );
 });
 
 test('today’s mood at 21:41 is stored for the previous date with a day start of 22:00', async () => {

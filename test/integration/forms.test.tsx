@@ -3,7 +3,7 @@ import { failWrites, suspendCalls } from '../../dev/services/fakeStorage';
 import { DAY_MS } from '../../src/domain/time/durations';
 import { buildExperience, buildMoodEntry, buildTimedNote } from '../builders';
 import { advanceTime, renderApp, restartApp } from '../renderApp';
-import { readStoredJournal } from '../storeServices';
+import { readIngestionField, readStoredExperiences, readStoredJournal } from '../storeServices';
 import { enterText, openTab, pressButton, pressControl } from '../userActions';
 
 const DRAFT_WRITE_TIMEOUT_MS = 1000;
@@ -21,15 +21,6 @@ const JOURNAL = { experiences: [DINNER], moodEntries: [buildMoodEntry({ mood: 2 
 async function openEditor() {
   await pressButton(/^Dinner/);
   await pressButton('Edit experience');
-}
-
-async function readExperiences(services) {
-  return (await readStoredJournal(services)).experiences;
-}
-
-async function readDoses(services) {
-  const experiences = await readExperiences(services);
-  return experiences.map(({ ingestions }) => ingestions.map(({ dose }) => dose));
 }
 
 describe('a form that stays open while another tab changes its record', () => {
@@ -53,7 +44,7 @@ describe('a form that stays open while another tab changes its record', () => {
     await openEditor();
     await saveNotesFromCalendar();
     await pressButton('Save');
-    expect(await readExperiences(services)).toMatchObject([{ notes: 'Quiet.' }]);
+    expect(await readStoredExperiences(services)).toMatchObject([{ notes: 'Quiet.' }]);
   });
 
   test('asks before it overwrites the notes', async () => {
@@ -99,7 +90,7 @@ describe('Undo', () => {
     await pressButton(/^Remove Caffeine, .*7:00/);
     await pressButton('Undo');
     await pressButton('Save');
-    expect(await readDoses(services)).toEqual([[70, 95]]);
+    expect(await readIngestionField(services, 'dose')).toEqual([[70, 95]]);
   });
 
   test('restores a deleted experience', async () => {
@@ -108,7 +99,7 @@ describe('Undo', () => {
     await pressButton('Delete experience');
     await pressButton('Delete');
     await pressButton('Undo');
-    expect(await readExperiences(services)).toEqual([DINNER]);
+    expect(await readStoredExperiences(services)).toEqual([DINNER]);
   });
 });
 
@@ -127,7 +118,7 @@ describe('a draft that is opened a day after the process was killed', () => {
     await enterText('Note', 'Espresso.');
     await recoverDraft(services);
     await pressButton('Add to daily log');
-    expect((await readExperiences(services))[0].ingestions[0]).toMatchObject({
+    expect((await readStoredExperiences(services))[0].ingestions[0]).toMatchObject({
       dose: 40,
       note: 'Espresso.',
       time: '2027-01-08T21:41:00+01:00',
@@ -141,7 +132,7 @@ describe('a draft that is opened a day after the process was killed', () => {
     await enterText('Dose', '70');
     await recoverDraft(services);
     await pressButton('Save changes');
-    expect(await readDoses(services)).toEqual([[70, 95]]);
+    expect(await readIngestionField(services, 'dose')).toEqual([[70, 95]]);
   });
 
   test('keeps both the editor and the sheet above it', async () => {
@@ -153,7 +144,7 @@ describe('a draft that is opened a day after the process was killed', () => {
     await recoverDraft(services);
     await pressButton('Done');
     await pressButton('Save');
-    expect(await readExperiences(services)).toMatchObject([
+    expect(await readStoredExperiences(services)).toMatchObject([
       { notes: 'Quiet.', ingestions: [{ dose: 70 }, { dose: 95 }] },
     ]);
   });
@@ -165,7 +156,7 @@ describe('a draft that is opened a day after the process was killed', () => {
     await enterText('Note', 'Alert.');
     await recoverDraft(services);
     await pressButton('Save note');
-    expect((await readExperiences(services))[0].timedNotes[1]).toMatchObject({
+    expect((await readStoredExperiences(services))[0].timedNotes[1]).toMatchObject({
       text: 'Alert.',
       time: '2027-01-08T21:41:00+01:00',
     });
@@ -195,7 +186,7 @@ describe('Save', () => {
     await pressButton('Add to daily log');
     await act(() => onClick({ nativeEvent: {} }));
     await advanceTime(services, 200);
-    expect(await readDoses(services)).toEqual([[40], [60, 95]]);
+    expect(await readIngestionField(services, 'dose')).toEqual([[40], [60, 95]]);
     expect(screen.queryByText(/already saved/)).toBeNull();
   });
 

@@ -4,17 +4,12 @@ import { buildDailyLog, buildExperience } from '../builders';
 import { buildEthanol } from '../ingestionBuilders';
 import { buildPin, FIVE_PUFFS, LEVOTHYROXINE, SERTRALINE } from '../pinBuilders';
 import { advanceTime, renderApp, restartApp } from '../renderApp';
-import { readStoredJournal } from '../storeServices';
+import { readStoredIngestions, readStoredJournal } from '../storeServices';
 import { enterText, pressButton, pressControl } from '../userActions';
 
 const VAPE = buildPin({ name: 'Vape', doses: [FIVE_PUFFS] });
 const MORNING = buildPin({ name: 'Morning', doses: [SERTRALINE, LEVOTHYROXINE] });
 const MORNING_LOG = buildDailyLog([{ ...SERTRALINE, time: '2027-01-08T07:30:00+01:00' }]);
-
-async function readIngestions(services) {
-  const { experiences } = await readStoredJournal(services);
-  return experiences.flatMap(({ ingestions }) => ingestions);
-}
 
 describe('a tap on a pin', () => {
   test('saves once on a double tap, and again a second later', async () => {
@@ -31,7 +26,7 @@ describe('a tap on a pin', () => {
     const services = await renderApp({ pins: [MORNING] });
     await pressButton(/^Log Morning/);
     await pressButton('Undo');
-    expect(await readIngestions(services)).toEqual([]);
+    expect(await readStoredIngestions(services)).toEqual([]);
   });
 
   test('saves nothing before a repeated medication is confirmed', async () => {
@@ -39,14 +34,14 @@ describe('a tap on a pin', () => {
     const services = await renderApp({ pins, experiences: [MORNING_LOG] });
     await pressButton(/^Log Sertraline/);
     await screen.findByText('Sertraline, 50 mg at 7:30 AM');
-    expect(await readIngestions(services)).toHaveLength(1);
+    expect(await readStoredIngestions(services)).toHaveLength(1);
   });
 
   test('offers only the rest of a partly logged set', async () => {
     const services = await renderApp({ pins: [MORNING], experiences: [MORNING_LOG] });
     await pressButton(/^Log Morning/);
     await pressButton('Log 1 entry');
-    expect(await readIngestions(services)).toMatchObject([{ dose: 50 }, { dose: 75 }]);
+    expect(await readStoredIngestions(services)).toMatchObject([{ dose: 50 }, { dose: 75 }]);
   });
 
   test('opens the sheet with its dose for a serious combination', async () => {
@@ -69,7 +64,7 @@ describe('a tap on a pin', () => {
     services.clock.advanceTime(DAY_MS);
     await restartApp(services);
     await pressButton(/^Log Morning/);
-    expect(await readIngestions(services)).toHaveLength(4);
+    expect(await readStoredIngestions(services)).toHaveLength(4);
   });
 });
 

@@ -1,12 +1,17 @@
-import { seedStorage } from '../../dev/seedStorage';
 import { EMPTY_JOURNAL } from '../../src/domain/journal/journal';
 import { toJournal } from '../../src/domain/journal/snapshot';
 import { setPin } from '../../src/state/appLockActions';
 import { acceptDisclaimer } from '../../src/state/settingsActions';
 import { openStore } from '../../src/state/store';
-import { buildExperience, buildJournal } from '../builders';
+import { buildExperience } from '../builders';
 import completeDump from '../fixtures/storage/version-1-complete.json';
-import { createStoreServices, dumpStorage, runUntilStorageCall } from '../storeServices';
+import {
+  createStoreServices,
+  dumpStorage,
+  openTestStore,
+  readStoredJournal,
+  runWithStorageFault,
+} from '../storeServices';
 
 /** Returns a function that counts the 1 MB values written since this call. */
 function spyOnFillers(storage) {
@@ -22,7 +27,11 @@ async function interruptDeletion(stopIndex) {
   const services = createStoreServices();
   await services.storage.setMany(completeDump);
   const store = await openStore(services);
-  const callCount = await runUntilStorageCall(services.storage, stopIndex, store.deleteAllData);
+  const { callCount } = await runWithStorageFault(
+    services.storage,
+    (index) => index >= stopIndex,
+    store.deleteAllData,
+  );
   return { services, store, callCount };
 }
 
@@ -43,12 +52,11 @@ test.each([
 ])(
   'overwrites a journal of %s with 6 MB more filler',
   async (_size, experienceCount, fillerCount) => {
-    const services = createStoreServices();
     const notes = 'a'.repeat(10_000);
     const experiences = Array.from({ length: experienceCount }, () => buildExperience({ notes }));
-    await seedStorage(services.storage, buildJournal({ experiences }));
+    const { store, services } = await openTestStore({ experiences });
     const countFillers = spyOnFillers(services.storage);
-    await (await openStore(services)).deleteAllData();
+    await store.deleteAllData();
     expect(countFillers()).toBe(fillerCount);
   },
 );
@@ -93,7 +101,7 @@ describe('the launch after an interrupted deletion', () => {
       await acceptDisclaimer(store);
       await store.commitChange(() => ({ savedRecords: { experiences } }));
       await openStore(services);
-      expect(toJournal((await openStore(services)).getState().journal)).toMatchObject({
+      expect(await readStoredJournal(services)).toMatchObject({
         experiences,
         settings: { ageConfirmed: true },
       });

@@ -3,7 +3,12 @@ import { StorageError } from '../../src/lib/storageError';
 import { setPin } from '../../src/state/appLockActions';
 import { deleteExperience } from '../../src/state/experienceActions';
 import { buildExperience, buildIngestion } from '../builders';
-import { addIngestion, openTestStore, readStoredJournal } from '../storeServices';
+import {
+  addIngestion,
+  openTestStore,
+  readStoredExperiences,
+  readStoredJournal,
+} from '../storeServices';
 
 const JOURNAL = { experiences: [buildExperience({ id: 'e1' })] };
 
@@ -56,7 +61,7 @@ describe('after a deletion that commits, reports failure and cannot be read back
     const { store, services } = await openStoreAfterDeletion();
     services.storage.setInterceptor(null);
     await store.commitChange(() => ({ savedRecords: JOURNAL }));
-    expect((await readStoredJournal(services)).experiences).toEqual(JOURNAL.experiences);
+    expect(await readStoredExperiences(services)).toEqual(JOURNAL.experiences);
   });
 
   test('nothing is written while reads fail', async () => {

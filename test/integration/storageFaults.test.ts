@@ -16,7 +16,13 @@ import {
 import { buildBackupFile } from '../fixtures/backupFiles';
 import { buildJournalFile } from '../fixtures/importFiles';
 import { importFile } from '../mergeActions';
-import { createStoreServices, openTestStore, readStoredJournal } from '../storeServices';
+import {
+  createStoreServices,
+  openTestStore,
+  readStoredExperiences,
+  readStoredJournal,
+  runWithStorageFault,
+} from '../storeServices';
 
 /** More than fit into one storage call. */
 const MULTI_CALL_RECORD_COUNT = 520;
@@ -49,18 +55,11 @@ const FAULTS = {
 
 /** Runs `operation` on a new store, failing the storage calls that `shouldFail` selects. */
 async function runOperation(journal, operation, shouldFail = () => false) {
-  const services = { ...createStoreServices(), random: createSeededRandom(1) };
+  const services = createStoreServices({ random: createSeededRandom(1) });
   await seedStorage(services.storage, journal);
   const store = await openStore(services);
-  let callCount = 0;
-  services.storage.setInterceptor(() => {
-    if (shouldFail(callCount++)) {
-      throw new Error(`Injected failure of storage call ${callCount}`);
-    }
-  });
-  const [{ status }] = await Promise.allSettled([operation(store)]);
-  services.storage.setInterceptor(null);
-  return { services, status, callCount, storedJournal: await readStoredJournal(services) };
+  const result = await runWithStorageFault(services.storage, shouldFail, () => operation(store));
+  return { ...result, services, storedJournal: await readStoredJournal(services) };
 }
 
 /** Returns one result for each storage call that `operation` makes. */
@@ -96,11 +95,8 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
         rejected: (await runOperation(JOURNAL, () => {})).storedJournal,
         fulfilled: (await runOperation(JOURNAL, operation)).storedJournal,
       };
-      for (const { status, storedJournal } of await runWithFaultAtEachCall(
-        JOURNAL,
-        operation,
-        fault,
-      )) {
+      const results = await runWithFaultAtEachCall(JOURNAL, operation, fault);
+      for (const { status, storedJournal } of results) {
         expect(storedJournal).toEqual(expectedJournals[status]);
       }
     },
@@ -135,11 +131,8 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
 
     test('is stored whole if it resolves, and not at all if it rejects', async () => {
       const expectedCounts = { fulfilled: 0, rejected: MULTI_CALL_RECORD_COUNT };
-      for (const { status, storedJournal } of await runWithFaultAtEachCall(
-        journal,
-        runMerge,
-        fault,
-      )) {
+      const results = await runWithFaultAtEachCall(journal, runMerge, fault);
+      for (const { status, storedJournal } of results) {
         expect(countUnmergedDoses(storedJournal)).toBe(expectedCounts[status]);
       }
     });
@@ -157,11 +150,8 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
         }));
       };
       const expectedCounts = { fulfilled: 2, rejected: 0 };
-      for (const { status, storedJournal } of await runWithFaultAtEachCall(
-        journal,
-        mergeAndEdit,
-        fault,
-      )) {
+      const results = await runWithFaultAtEachCall(journal, mergeAndEdit, fault);
+      for (const { status, storedJournal } of results) {
         expect(storedJournal.experiences.filter(({ rating }) => rating === 5)).toHaveLength(
           expectedCounts[status],
         );
@@ -170,18 +160,22 @@ describe.each(Object.entries(FAULTS))('when %s', (_faultName, fault) => {
   });
 
   describe('deleting all data', () => {
-    const deleteAllData = (store) => store.deleteAllData();
+    let results;
+
+    beforeAll(async () => {
+      results = await runWithFaultAtEachCall(JOURNAL, (store) => store.deleteAllData(), fault);
+    });
 
     test('leaves the whole journal or none of it', async () => {
       const { storedJournal: journalBefore } = await runOperation(JOURNAL, () => {});
-      for (const { storedJournal } of await runWithFaultAtEachCall(JOURNAL, deleteAllData, fault)) {
+      for (const { storedJournal } of results) {
         expect([journalBefore, EMPTY_JOURNAL]).toContainEqual(storedJournal);
       }
     });
 
     test('can be run again', async () => {
-      for (const { services } of await runWithFaultAtEachCall(JOURNAL, deleteAllData, fault)) {
-        await deleteAllData(await openStore(services));
+      for (const { services } of results) {
+        await (await openStore(services)).deleteAllData();
         expect(await readStoredJournal(services)).toEqual(EMPTY_JOURNAL);
       }
     });
@@ -199,7 +193,5 @@ test('a launch on a full disk reads the records that a change has staged and com
     .mockRejectedValue(new Error('Disk full'));
   const editedExperiences = experiences.map((record) => ({ ...record, rating: 5 }));
   await store.commitChange(() => ({ savedRecords: { experiences: editedExperiences } }));
-  expect(
-    (await readStoredJournal(services)).experiences.filter(({ rating }) => rating !== 5),
-  ).toEqual([]);
+  expect((await readStoredExperiences(services)).filter(({ rating }) => rating !== 5)).toEqual([]);
 });

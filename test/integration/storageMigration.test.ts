@@ -1,16 +1,16 @@
-import { createFakeStorage, failWrites } from '../../dev/services/fakeStorage';
+import { failWrites } from '../../dev/services/fakeStorage';
 import { COLLECTION_NAMES } from '../../src/domain/journal/journal';
 import { openRepository } from '../../src/storage/repository';
 import { buildExperience } from '../builders';
 import { readBackupFixture } from '../fixtures/backupFiles';
 import { previewImport } from '../fixtures/importFiles';
 import versionOneDump from '../fixtures/storage/version-1-complete.json';
-import { dumpStorage, runUntilStorageCall } from '../storeServices';
+import { createStorageFromDump, dumpStorage, runWithStorageFault } from '../storeServices';
 
 /** Returns the version 1 dump with more experiences to rewrite than fit into one storage call. */
 function buildLargeDump() {
   const experience = JSON.parse(versionOneDump['experiences:experience-cannabis']);
-  experience.ingestions.push(experience.ingestions[0]);
+  experience.ingestions = Array(2).fill(experience.ingestions[0]);
   const ids = Array.from({ length: 520 }, (_, index) => `copy-${index}`);
   return {
     ...versionOneDump,
@@ -24,22 +24,20 @@ function buildLargeDump() {
   };
 }
 
-async function createStorage(dump = versionOneDump) {
-  const storage = createFakeStorage();
-  await storage.setMany(dump);
-  return storage;
-}
-
 /** Launches on `dump`, stops at the storage call with `stopIndex`, and launches again. */
 async function relaunchAfterStop(dump, stopIndex) {
-  const storage = await createStorage(dump);
-  const callCount = await runUntilStorageCall(storage, stopIndex, () => openRepository(storage));
+  const storage = await createStorageFromDump(dump);
+  const { callCount } = await runWithStorageFault(
+    storage,
+    (index) => index >= stopIndex,
+    () => openRepository(storage),
+  );
   const { storedData } = await openRepository(storage);
   return { callCount, result: { storedData, dump: await dumpStorage(storage) } };
 }
 
 test('a launch raises the schema version to 2', async () => {
-  const storage = await createStorage();
+  const storage = await createStorageFromDump(versionOneDump);
   await openRepository(storage);
   expect((await dumpStorage(storage)).schemaVersion).toBe('2');
 });
@@ -54,7 +52,7 @@ test('a stop at any storage call gives the result of an uninterrupted migration'
 });
 
 test('migrating migrated values changes nothing', async () => {
-  const storage = await createStorage();
+  const storage = await createStorageFromDump(versionOneDump);
   await openRepository(storage);
   const migratedDump = await dumpStorage(storage);
   await storage.setMany({ schemaVersion: '1' });
@@ -63,7 +61,7 @@ test('migrating migrated values changes nothing', async () => {
 });
 
 test('a launch after the migration only reads', async () => {
-  const storage = await createStorage();
+  const storage = await createStorageFromDump(versionOneDump);
   await openRepository(storage);
   const methods = new Set();
   storage.setInterceptor((method) => void methods.add(method));
@@ -74,7 +72,8 @@ test('a launch after the migration only reads', async () => {
 test.each(COLLECTION_NAMES.filter((name) => name !== 'revisionShards'))(
   'a backup migrates to the same %s as storage',
   async (name) => {
-    const { journal } = (await openRepository(await createStorage())).storedData;
+    const { journal } = (await openRepository(await createStorageFromDump(versionOneDump)))
+      .storedData;
     const { change } = await previewImport(readBackupFixture('version-1-complete-plain.json'));
     expect(new Set(change.savedRecords[name])).toEqual(new Set(journal[name]));
   },
@@ -82,7 +81,7 @@ test.each(COLLECTION_NAMES.filter((name) => name !== 'revisionShards'))(
 
 describe('on a full disk', () => {
   async function openWithoutWrites() {
-    const storage = await createStorage();
+    const storage = await createStorageFromDump(versionOneDump);
     storage.setInterceptor(failWrites);
     const opened = await openRepository(storage);
     storage.setInterceptor(null);
@@ -90,7 +89,9 @@ describe('on a full disk', () => {
   }
 
   test('the journal opens migrated', async () => {
-    const { storedData: expectedData } = await openRepository(await createStorage());
+    const { storedData: expectedData } = await openRepository(
+      await createStorageFromDump(versionOneDump),
+    );
     expect((await openWithoutWrites()).storedData).toEqual(expectedData);
   });
 

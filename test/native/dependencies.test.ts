@@ -1,3 +1,4 @@
+import packageLock from '../../package-lock.json';
 import packageConfig from '../../package.json';
 
 // iOS has no permission that removes network access. Before adding a package, read its source and
@@ -51,4 +52,12 @@ const ALLOWED_DEPENDENCIES = [
 
 test('the runtime dependencies are exactly those on the allowlist', () => {
   expect(Object.keys(packageConfig.dependencies)).toEqual(ALLOWED_DEPENDENCIES);
+});
+
+test('package.json has a decision for every install script', () => {
+  const packageNames = Object.entries(packageLock.packages)
+    .filter(([, { hasInstallScript }]) => hasInstallScript)
+    .map(([packagePath]) => packagePath.split('node_modules/').at(-1));
+
+  expect(Object.keys(packageConfig.allowScripts)).toEqual(expect.arrayContaining(packageNames));
 });

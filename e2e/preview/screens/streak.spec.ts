@@ -1,4 +1,4 @@
-import { buildUses } from '../../../test/statisticsBuilders';
+import { buildUnloggedGap, buildUses } from '../../../test/statisticsBuilders';
 import { testScreen } from '../testScreen';
 
 const OLD_IMPORT = buildUses('Alcohol', ['2023-08-12', '2023-09-04']).map((experience) => ({
@@ -22,7 +22,7 @@ testScreen('streak-gaps', async (app) => {
     experiences: [...OLD_IMPORT, ...buildUses('Alcohol', ['2026-06-01', '2026-11-20'])],
     settings: {
       soberSince: '2026-12-23',
-      markedGaps: [{ startDate: '2026-06-02', endDate: '2026-11-19', status: 'notLogged' }],
+      markedGaps: [buildUnloggedGap('2026-06-02', '2026-11-19')],
     },
   });
   await app.pressButton(/^Sober streak/);

@@ -1,4 +1,4 @@
-import { buildIngestion, NOW } from '../../../test/builders';
+import { buildIngestion, NOW_MS } from '../../../test/builders';
 import { buildDoseSnapshot } from '../../../test/combinationBuilders';
 import { checkCombinations } from '../../domain/combinations/checkCombinations';
 import { formatNoticeTitle, listBannerTexts } from './noticeText';
@@ -6,9 +6,7 @@ import { formatNoticeTitle, listBannerTexts } from './noticeText';
 function listBanners(doses, ...entries) {
   const ingestions = entries.map((entry) => buildIngestion(entry));
   const { notices } = checkCombinations(buildDoseSnapshot(doses), ingestions);
-  return listBannerTexts(notices, (notice) =>
-    formatNoticeTitle(notice, ingestions, Date.parse(NOW)),
-  );
+  return listBannerTexts(notices, (notice) => formatNoticeTitle(notice, ingestions, NOW_MS));
 }
 
 test.each([

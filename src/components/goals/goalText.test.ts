@@ -1,4 +1,4 @@
-import { buildDailyLog, buildFormatter, buildHistory, NOW } from '../../../test/builders';
+import { buildDailyLog, buildFormatter, buildHistory, NOW_MS } from '../../../test/builders';
 import { buildLimitGoal, buildStopGoal } from '../../../test/goalBuilders';
 import { buildCount, buildEthanol } from '../../../test/ingestionBuilders';
 import { buildUses } from '../../../test/statisticsBuilders';
@@ -10,7 +10,7 @@ const MONDAY = 1;
 function listLines(goal, experiences = [], journal = {}) {
   const history = buildHistory({ goals: [goal], experiences, ...journal });
   const [displayedGoal] = listDisplayedGoals(history, history.today);
-  const hoursSinceUse = countHoursSinceUse(history, displayedGoal, Date.parse(NOW));
+  const hoursSinceUse = countHoursSinceUse(history, displayedGoal, NOW_MS);
   const text = getGoalText(history, displayedGoal, MONDAY, buildFormatter(), hoursSinceUse);
   return [`${text.value} ${text.unit} ${text.suffix}`, text.status, text.previous];
 }

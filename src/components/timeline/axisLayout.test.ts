@@ -1,11 +1,10 @@
 import fc from 'fast-check';
-import { buildFormatter, NOW } from '../../../test/builders';
+import { buildFormatter, NOW_MS } from '../../../test/builders';
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
 import { layOutLabels } from '../charts/labelLayout';
 import { fitClockTicks } from './axisLayout';
 
 const FORMATTER = buildFormatter();
-const NOW_MS = Date.parse(NOW);
 
 test('has no ticks before the first layout', () => {
   const range = { startMs: NOW_MS, endMs: NOW_MS + DAY_MS };

@@ -4,7 +4,7 @@ import {
   buildExperience,
   buildSnapshot,
   buildTimedNote,
-  NOW,
+  NOW_MS,
 } from '../../../test/builders';
 import { buildChartModel } from '../../../test/chartBuilders';
 import { createDayChartModel, getChartZone } from './chartModel';
@@ -28,7 +28,7 @@ test('has no series for a substance without a timeline', () => {
   expect(model.series.map(({ name }) => name)).toEqual(['Caffeine']);
 });
 
-test('extends the axis to a note shortly after the effects', () => {
+test('extends the axis to a note 1 hour after the effects', () => {
   const time = '2027-01-08T18:00:00+01:00';
   const timedNotes = [buildTimedNote({ time })];
   const model = buildChartModel({ ingestions: [SMOKED_HEROIN], timedNotes });
@@ -75,7 +75,7 @@ test.each([
     const { experiences, catalog } = buildSnapshot({
       experiences: [buildExperience({ ingestions: [{ time }] })],
     });
-    const deviceTime = { nowMs: Date.parse(NOW), timeZone: 'Europe/Berlin' };
+    const deviceTime = { nowMs: NOW_MS, timeZone: 'Europe/Berlin' };
     expect(getChartZone(experiences[0], catalog, deviceTime)).toBe(expectedZone);
   },
 );

@@ -1,9 +1,14 @@
-import { buildCustomSubstance, buildFormatter, buildTimedNote, NOW } from '../../../test/builders';
+import {
+  buildCustomSubstance,
+  buildFormatter,
+  buildTimedNote,
+  NOW_MS,
+} from '../../../test/builders';
 import { buildChartModel } from '../../../test/chartBuilders';
 import { describeChart } from './describeChart';
 
 function getDescription(experience) {
-  return describeChart(buildChartModel(experience), Date.parse(NOW), buildFormatter());
+  return describeChart(buildChartModel(experience), NOW_MS, buildFormatter());
 }
 
 test('names the axis, the curves and the now line', () => {

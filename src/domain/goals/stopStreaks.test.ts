@@ -1,6 +1,6 @@
 import { buildHistory, NOW } from '../../../test/builders';
 import { buildStopGoal } from '../../../test/goalBuilders';
-import { buildUses } from '../../../test/statisticsBuilders';
+import { buildUnloggedGap, buildUses } from '../../../test/statisticsBuilders';
 import { getStopSummary } from './stopStreaks';
 
 function getSummary(goals, useDates = [], settings = {}) {
@@ -39,7 +39,7 @@ test('has no counter before its start date', () => {
 });
 
 describe('a gap that is marked as not logged', () => {
-  const markedGaps = [{ startDate: '2026-12-28', endDate: '2027-01-04', status: 'notLogged' }];
+  const markedGaps = [buildUnloggedGap('2026-12-28', '2027-01-04')];
 
   test('restarts the counter', () => {
     expect(getSummary([buildStopGoal()], [], { markedGaps }).current.dayCount).toBe(3);

@@ -5,10 +5,10 @@ import {
   buildIngestion,
   buildSnapshot,
   NOW,
+  NOW_MS,
 } from '../../../test/builders';
 import { getDefaultTarget, listTargetExperiences } from './entryTarget';
 
-const NOW_MS = Date.parse(NOW);
 const WITHOUT_TIMELINE = buildCustomSubstance();
 
 /** `ingestions` are those of the only stored experience. */

@@ -1,4 +1,4 @@
-import { buildExperience, buildSnapshot, NOW, TIME_ZONE } from '../../../test/builders';
+import { buildExperience, buildSnapshot, NOW_MS, TIME_ZONE } from '../../../test/builders';
 import { getInitialTime } from './initialTime';
 
 function getInitialTimeFor(ingestions, date, settings) {
@@ -6,7 +6,7 @@ function getInitialTimeFor(ingestions, date, settings) {
   return getInitialTime(
     buildSnapshot({ settings }),
     { experience, date },
-    { nowMs: Date.parse(NOW), timeZone: TIME_ZONE },
+    { nowMs: NOW_MS, timeZone: TIME_ZONE },
   );
 }
 

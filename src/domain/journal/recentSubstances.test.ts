@@ -1,9 +1,9 @@
-import { buildExperience, buildSnapshot, NOW } from '../../../test/builders';
+import { buildExperience, buildSnapshot, NOW_MS } from '../../../test/builders';
 import { listRecentSubstances } from './recentSubstances';
 
 function listRecentNames(ingestions) {
   const journal = buildSnapshot({ experiences: [buildExperience({ ingestions })] });
-  return listRecentSubstances(journal, Date.parse(NOW)).map(({ name }) => name);
+  return listRecentSubstances(journal, NOW_MS).map(({ name }) => name);
 }
 
 test('lists each substance once, the latest first', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildHistory } from '../../../test/builders';
-import { buildMoods, buildUses } from '../../../test/statisticsBuilders';
+import { buildMoods, buildUnloggedGap, buildUses } from '../../../test/statisticsBuilders';
 import { listDatesInRange } from '../time/dateRange';
 import { addDays } from '../time/localDate';
 import { createKnownDayPredicate } from './knownDays';
@@ -45,7 +45,7 @@ describe('in a gap that is marked as not logged', () => {
     ],
     settings: {
       streakExcluded: ['reference:caffeine'],
-      markedGaps: [{ startDate: '2027-01-03', endDate: '2027-01-06', status: 'notLogged' }],
+      markedGaps: [buildUnloggedGap('2027-01-03', '2027-01-06')],
     },
   };
 

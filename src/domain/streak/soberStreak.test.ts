@@ -1,5 +1,5 @@
 import { buildExperience, buildHistory, NOW } from '../../../test/builders';
-import { buildUses } from '../../../test/statisticsBuilders';
+import { buildUnloggedGap, buildUses } from '../../../test/statisticsBuilders';
 import { getSoberStreak } from './soberStreak';
 
 function getSummary({ useTimes, ...journal }) {
@@ -152,7 +152,7 @@ describe('an earlier start date', () => {
 });
 
 describe('a gap that is marked as not logged', () => {
-  const markedGaps = [{ startDate: '2026-10-02', endDate: '2026-12-29', status: 'notLogged' }];
+  const markedGaps = [buildUnloggedGap('2026-10-02', '2026-12-29')];
 
   test('is no streak', () => {
     expect(getStreak(['2026-10-01', '2026-12-30'], { markedGaps }).summary).toMatchObject({

@@ -1,4 +1,10 @@
-import { buildCustomSubstance, buildExperience, buildSnapshot, NOW } from '../../../test/builders';
+import {
+  buildCustomSubstance,
+  buildExperience,
+  buildSnapshot,
+  NOW,
+  NOW_MS,
+} from '../../../test/builders';
 import { HOUR_MS } from '../time/durations';
 import { isExperienceActive, listFeaturedExperiences, listRunningExperiences } from './running';
 
@@ -9,7 +15,7 @@ function getStateAfter(elapsedHours, ingestion) {
     experiences: [buildExperience({ ingestions: [{ ...ingestion, time: NOW }] })],
     customSubstances: [CUSTOM_SUBSTANCE],
   });
-  const nowMs = Date.parse(NOW) + elapsedHours * HOUR_MS;
+  const nowMs = NOW_MS + elapsedHours * HOUR_MS;
   return {
     isRunning: listRunningExperiences(journal, nowMs).length === 1,
     isActive: isExperienceActive(journal.experiences[0], journal.catalog, nowMs),
@@ -53,6 +59,6 @@ test('features 3 of 5 running experiences, the active one first', () => {
     ],
     customSubstances: [CUSTOM_SUBSTANCE],
   });
-  const featured = listFeaturedExperiences(journal, Date.parse(NOW));
+  const featured = listFeaturedExperiences(journal, NOW_MS);
   expect(featured.map(({ record }) => record.title)).toEqual(['Active', 'Unknown', 'Unknown']);
 });

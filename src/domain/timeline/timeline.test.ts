@@ -1,4 +1,4 @@
-import { buildCustomSubstance, buildIngestion, NOW } from '../../../test/builders';
+import { buildCustomSubstance, buildIngestion, NOW, NOW_MS } from '../../../test/builders';
 import { toDatedIngestion } from '../journal/datedRecords';
 import { createCatalog } from '../substances/catalog';
 import { REFERENCE } from '../substances/reference';
@@ -60,7 +60,7 @@ test.each([
   ['smoked', 'Heroin', 240, 'possiblyActive'],
 ])('%s %s at %d minutes is %s', (route, substance, elapsedMinutes, expectedPhase) => {
   const timeline = buildTimeline({ substance, route, time: NOW });
-  expect(getPhase(timeline, Date.parse(NOW) + elapsedMinutes * MINUTE_MS)).toBe(expectedPhase);
+  expect(getPhase(timeline, NOW_MS + elapsedMinutes * MINUTE_MS)).toBe(expectedPhase);
 });
 
 test('has no timeline for a custom substance without a duration', () => {
@@ -110,8 +110,8 @@ describe('in the bundled reference', () => {
     ['Bromazolam', 'oral', 300, 480],
   ])('%s, %s ends after %d to %d minutes', (substance, route, minMinutes, maxMinutes) => {
     expect(buildTimeline({ substance, route, time: NOW })).toMatchObject({
-      earliestEndMs: Date.parse(NOW) + minMinutes * MINUTE_MS,
-      latestEndMs: Date.parse(NOW) + maxMinutes * MINUTE_MS,
+      earliestEndMs: NOW_MS + minMinutes * MINUTE_MS,
+      latestEndMs: NOW_MS + maxMinutes * MINUTE_MS,
     });
   });
 

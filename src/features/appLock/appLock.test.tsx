@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { buildExperience } from '../../../test/builders';
 import { advanceTime, launchLockedApp, PIN, renderApp, restartApp } from '../../../test/renderApp';
-import { readStoredJournal } from '../../../test/storeServices';
+import { readStoredExperiences } from '../../../test/storeServices';
 import { enterPin, enterText, openTab, pressButton, pressControl } from '../../../test/userActions';
 import { App } from '../../app/App';
 import { showToast } from '../../ui/feedback/toast';
@@ -208,6 +208,6 @@ describe('changing and removing the PIN', () => {
     await enterText('Type DELETE to confirm', 'DELETE');
     await pressButton('Delete everything');
     expect(await screen.findByText('I am an adult')).toBeVisible();
-    expect((await readStoredJournal(services)).experiences).toEqual([]);
+    expect(await readStoredExperiences(services)).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import {
   buildExperience,
   buildMoodEntry,
   buildTimedNote,
-  NOW,
+  NOW_MS,
   TIME_ZONE,
 } from '../../../test/builders';
 import { buildLimitGoal, buildStopGoal } from '../../../test/goalBuilders';
@@ -22,7 +22,7 @@ function buildDailyDoses(substance, startDate, endDate, dose) {
 }
 
 async function readSamplePages(otherExperiences) {
-  const journal = generateSampleJournal(Date.parse(NOW), TIME_ZONE);
+  const journal = generateSampleJournal(NOW_MS, TIME_ZONE);
   const experiences = [...journal.experiences, ...otherExperiences];
   const range = { startDate: '2026-10-11', endDate: '2027-01-08' };
   return readPdfPages(await buildSummaryPdf({ ...journal, experiences }, { range }));

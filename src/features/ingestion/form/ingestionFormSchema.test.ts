@@ -1,11 +1,11 @@
-import { buildFormatter, buildIngestion, NOW, TIME_ZONE } from '../../../../test/builders';
+import { buildFormatter, buildIngestion, NOW_MS, TIME_ZONE } from '../../../../test/builders';
 import { LOGGED_PILLS } from '../../../../test/ingestionBuilders';
 import { toIngestionFormValues } from './ingestionForm';
 import { createIngestionFormSchema, previewIngestion } from './ingestionFormSchema';
 
 const OPTIONS = {
   ingestionId: 'entry',
-  nowMs: Date.parse(NOW),
+  nowMs: NOW_MS,
   timeZone: TIME_ZONE,
   decimalSeparator: '.',
 };

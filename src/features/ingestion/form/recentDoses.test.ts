@@ -1,4 +1,4 @@
-import { buildFormatter, buildIngestion, buildSnapshot, NOW } from '../../../../test/builders';
+import { buildFormatter, buildIngestion, buildSnapshot, NOW_MS } from '../../../../test/builders';
 import { buildSubstanceLog, LOGGED_PILLS, PILL } from '../../../../test/ingestionBuilders';
 import { describeRecentDoses, listDoseHistory } from './recentDoses';
 
@@ -7,7 +7,7 @@ function describeUse(substance, ingestions, entry = {}) {
     journal: buildSnapshot(),
     log: buildSubstanceLog(substance, { ingestions }),
     entry: buildIngestion({ substance, ...entry }),
-    nowMs: Date.parse(NOW),
+    nowMs: NOW_MS,
     formatter: buildFormatter(),
   });
 }

@@ -2,11 +2,10 @@ import {
   buildCustomSubstance,
   buildExperience,
   buildSnapshot,
-  NOW,
+  NOW_MS,
 } from '../../../../test/builders';
 import { getPickerList, listReferenceItems } from './pickerList';
 
-const NOW_MS = Date.parse(NOW);
 const JOURNAL = buildSnapshot({
   experiences: [buildExperience({ ingestions: [{ substance: 'Caffeine' }] })],
   customSubstances: [buildCustomSubstance({ name: 'Chamomile' })],

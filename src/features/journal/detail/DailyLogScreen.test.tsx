@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDailyLog, buildExperience } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
-import { readStoredJournal } from '../../../../test/storeServices';
+import { readStoredExperiences } from '../../../../test/storeServices';
 import { enterText, pressButton, pressControl } from '../../../../test/userActions';
 
 function buildCoffee(clockTime) {
@@ -31,7 +31,7 @@ test('an ingestion that is added to a past log gets its date', async () => {
   await enterText('Search substances', 'Sertraline');
   await pressButton(/^Sertraline/);
   await pressButton('Add to daily log');
-  expect((await readStoredJournal(services)).experiences).toMatchObject([
+  expect(await readStoredExperiences(services)).toMatchObject([
     { ingestions: [{ dose: 95 }, { time: expect.stringMatching(/^2027-01-05/) }] },
   ]);
 });
@@ -49,7 +49,7 @@ test('moves the selected dose to an experience', async () => {
   await pressControl('checkbox', 'Caffeine, 7:00 PM');
   await pressButton('Choose where');
   await pressButton(/^Evening/);
-  expect((await readStoredJournal(services)).experiences).toMatchObject([
+  expect(await readStoredExperiences(services)).toMatchObject([
     { title: 'Evening', ingestions: [{ dose: 100 }, buildCoffee('19:00')] },
     { kind: 'dailyLog', ingestions: [buildCoffee('08:00')] },
   ]);

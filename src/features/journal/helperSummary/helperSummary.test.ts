@@ -1,9 +1,7 @@
-import { buildCustomSubstance, getReferenceSubstance, NOW } from '../../../../test/builders';
+import { buildCustomSubstance, getReferenceSubstance, NOW_MS } from '../../../../test/builders';
 import { buildDoseSnapshot } from '../../../../test/combinationBuilders';
 import { describeSubstance } from './helperLabels';
 import { createHelperSummary, hasHelperSummary } from './helperSummary';
-
-const NOW_MS = Date.parse(NOW);
 
 function listDoses(substance, ...ages) {
   return ages.map((daysAgo) => ({ substance, daysAgo }));

@@ -117,3 +117,16 @@ test('a substance that is logged on most days can be made a medication from its 
   await pressButton(/^Log Methadone/);
   expect(await screen.findByRole('button', { name: 'Add to daily log' })).toBeOnTheScreen();
 });
+
+test('accepting the offered day start stores it', async () => {
+  const log = buildDailyLog([{ substance: 'Mirtazapine', time: '2027-01-08T00:20:00+01:00' }]);
+  const services = await renderApp({ experiences: [log] });
+  await pressButton('At 5 AM');
+  expect((await readStoredJournal(services)).settings.dayStartHour).toBe(5);
+});
+
+test('not counting a coffee restores the sober streak', async () => {
+  await renderApp({ experiences: [...buildUses('Alcohol', ['2027-01-02']), buildDailyLog()] });
+  await pressButton('Don’t count it');
+  expect(await screen.findByText('6 days')).toBeVisible();
+});

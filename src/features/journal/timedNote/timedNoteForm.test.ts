@@ -1,8 +1,8 @@
-import { NOW, TIME_ZONE } from '../../../../test/builders';
+import { NOW_MS, TIME_ZONE } from '../../../../test/builders';
 import { createTimedNoteFormSchema } from './timedNoteForm';
 
 function parseForm(values) {
-  return createTimedNoteFormSchema(Date.parse(NOW), TIME_ZONE).safeParse({
+  return createTimedNoteFormSchema(NOW_MS, TIME_ZONE).safeParse({
     text: 'Calm.',
     intensity: null,
     time: { kind: 'now' },
