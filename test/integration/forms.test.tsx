@@ -195,9 +195,15 @@ describe('Save', () => {
     await openEditor();
     await enterText('Notes', 'Quiet.');
     await advanceTime(services, DRAFT_WRITE_TIMEOUT_MS);
-    services.storage.setInterceptor(() => services.storage.setInterceptor(suspendCalls));
+    const { setMany, setInterceptor } = services.storage;
+    jest.spyOn(services.storage, 'setMany').mockImplementation(async (entries) => {
+      await setMany(entries);
+      if (`experiences:${DINNER.id}` in entries) {
+        setInterceptor(suspendCalls);
+      }
+    });
     await pressButton('Save');
-    services.storage.setInterceptor(null);
+    setInterceptor(null);
     await restartApp(services);
     await screen.findByText('Dinner');
     expect(screen.queryByText('Unsaved experience')).toBeNull();
