@@ -62,10 +62,21 @@ describe('the lists of the dataset', () => {
     ['Baclofen', 'Adderall', 'uncertain'],
     ['Diazepam', 'Methylphenidate', 'uncertain'],
     ['Memantine', 'Lisdexamfetamine', 'uncertain'],
+    ['Concerta', 'Methylphenidate', 'uncertain'],
     ['Baclofen', 'Cocaine', 'dangerous'],
   ])('make %s with %s %s', (first, second, expectedSeverity) => {
     expect(findPairInteraction(first, second).severity).toBe(expectedSeverity);
   });
+});
+
+test('xylazine with an opioid is dangerous', () => {
+  expect(findPairInteraction('Xylazine', 'Fentanyl').severity).toBe('dangerous');
+});
+
+test('two forms of buprenorphine are not said to cause withdrawal', () => {
+  expect(findPairInteraction('Suboxone', 'Buprenorphine').risk).toBe(
+    'Both are opioids, and together they can slow or stop breathing.',
+  );
 });
 
 describe('the source', () => {

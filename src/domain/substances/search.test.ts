@@ -39,6 +39,8 @@ describe('matches', () => {
     ['delta 8', 'delta-8-tetrahydrocannabinol'],
     ['ноопепт', 'omberacetam'],
     ['gummies', 'cannabis'],
+    ['thc-a', 'cannabis'],
+    ['G&T', 'alcohol'],
     ['salvia', 'salvinorin-a'],
     ['acetaminophen/codeine', 'codeine-acetaminophen'],
     ['tramadol retard', 'tramadol-extended-release'],
