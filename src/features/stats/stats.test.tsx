@@ -34,7 +34,7 @@ describe('Stats', () => {
       'Use: 3 of 30 days. 3 experiences. Before: 0 days.',
       'Caffeine: 2 ingestions',
       /^Saturday: 1 day, Sunday: 0 days, Monday: 1 day/,
-      'Mood: 3.5 on average. 5.0 on 1 use day, 2.0 on 1 other day.',
+      'Mood: 3.5 on average. 5.0 on 1 use day, 2.0 on 1 other day. Too few entries to compare yet.',
       'Sober streak: 3 days. Longest 62 days.',
     ]) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();

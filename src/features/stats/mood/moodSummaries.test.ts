@@ -26,7 +26,7 @@ test.each([
   [0, 0, 0, 'No entries in this period.'],
   [9, 0, 0, 'From 9 entries.'],
   [9, 9, 0, 'From 9 entries, only on use days.'],
-  [9, 1, 8, '3.8 on 1 use day, 3.0 on 8 other days.'],
+  [9, 1, 8, '3.8 on 1 use day, 3.0 on 8 other days. Too few entries to compare yet.'],
   [10, 5, 5, '3.8 on use days, 3.0 otherwise.'],
 ])(
   '%i entries, %i on use days and %i on non-use days, are summarized as "%s"',

@@ -9,6 +9,7 @@ import type { Formatter } from '../../../locale/formatter';
 
 /** A smaller sample is never compared without its size. */
 const MIN_COMPARED_DAY_COUNT = 5;
+const TOO_FEW_ENTRIES_TEXT = 'Too few entries to compare yet.';
 
 export function isComparable<Average extends ScaleAverage>(
   average: Average,
@@ -38,6 +39,7 @@ export function describeUseComparison(
     : [
         `${useAverage} on ${formatter.formatCount(useDays.dayCount, 'use day')},`,
         `${nonUseAverage} on ${formatter.formatCount(nonUseDays.dayCount, 'other day')}.`,
+        TOO_FEW_ENTRIES_TEXT,
       ];
 }
 
@@ -52,7 +54,7 @@ export function describeScaleByUse(
     return 'No entry is on a use day.';
   }
   if (!isComparable(useDays) || !isComparable(nonUseDays)) {
-    return 'Too few entries to compare yet.';
+    return TOO_FEW_ENTRIES_TEXT;
   }
   const [oneDayAfter] = daysAfterUse;
   const useDaysText = `${formatAverage(useDays, formatter)} on use days`;

@@ -44,8 +44,13 @@ test('names the most frequent weekday', () => {
   expect(describeWeekdays(usage, formatter)).toBe('2 of 3 days with use fell on a Friday.');
 });
 
-test('names no weekday in a tie', () => {
+test('names both weekdays in a tie of two', () => {
   const { usage } = getStatisticsFor(['2027-01-01', '2027-01-02']);
+  expect(describeWeekdays(usage, formatter)).toBe('All use fell on a Friday or Saturday.');
+});
+
+test('names no weekday in a tie of three', () => {
+  const { usage } = getStatisticsFor(['2027-01-01', '2027-01-02', '2027-01-03']);
   expect(describeWeekdays(usage, formatter)).toBe('No single weekday has the most use.');
 });
 

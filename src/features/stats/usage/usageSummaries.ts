@@ -95,23 +95,26 @@ export function describeIngestions(
     : totalText;
 }
 
-/** Returns the weekday with the largest count, or undefined if several share it. */
-export function findMostFrequentWeekday(counts: readonly WeekdayCount[]): WeekdayCount | undefined {
-  return counts.find((item) => counts.every((other) => other === item || other.count < item.count));
+/** Returns the weekdays with the largest count, or none if more than two share it. */
+export function listMostFrequentWeekdays(counts: readonly WeekdayCount[]): WeekdayCount[] {
+  const maxCount = Math.max(...counts.map(({ count }) => count));
+  const mostFrequent = counts.filter(({ count }) => count === maxCount);
+  return mostFrequent.length > 2 ? [] : mostFrequent;
 }
 
 export function describeWeekdays(
   { totals, useDaysByWeekday }: UsageStatistics,
   formatter: Formatter,
 ): string {
-  const mostFrequent = findMostFrequentWeekday(useDaysByWeekday);
-  if (mostFrequent === undefined) {
+  const mostFrequent = listMostFrequentWeekdays(useDaysByWeekday);
+  if (mostFrequent.length === 0) {
     return 'No single weekday has the most use.';
   }
-  const { weekday, count } = mostFrequent;
+  const dayCount = mostFrequent.reduce((sum, { count }) => sum + count, 0);
   const share =
-    count === totals.useDayCount
+    dayCount === totals.useDayCount
       ? 'All use'
-      : `${formatDayFraction(count, totals.useDayCount, formatter)} with use`;
-  return `${share} fell on a ${formatWeekday(weekday, 'longWeekday', formatter)}.`;
+      : `${formatDayFraction(dayCount, totals.useDayCount, formatter)} with use`;
+  const names = mostFrequent.map(({ weekday }) => formatWeekday(weekday, 'longWeekday', formatter));
+  return `${share} fell on a ${names.join(' or ')}.`;
 }

@@ -89,7 +89,7 @@ function createDetailedTable(
       { title: 'Risk', widthFraction: COLUMN_FRACTIONS.chart },
     ],
     rows: listRows(combinations, summary, formatter),
-    footnote: `A day counts if both could act at once. ${INCOMPLETE_LIST_MESSAGE}`,
+    footnote: `A day counts if one was taken while the other could still act, even from an earlier day. ${INCOMPLETE_LIST_MESSAGE}`,
   };
 }
 
