@@ -28,7 +28,7 @@ const JSON_FORMATS: readonly JsonFormat[] = [
 const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, spreadsheetFormat];
 
 const UNKNOWN_FORMAT_MESSAGE =
-  'This file’s format isn’t recognized. Choose a supported app’s unchanged export, or a CSV with a column of dates.';
+  'This file’s format isn’t recognized. Choose a supported app’s unchanged export, or a CSV with a column of dates that include the year.';
 
 function parseJson(json: unknown, options: ParseOptions): Promise<ImportedFile> {
   if (hasKey(json, 'piruExportVersion')) {

@@ -11,6 +11,7 @@ const SKIP_LABELS = {
   ],
   otherPersonIngestion: ['dose taken by someone else', 'doses taken by someone else'],
   unconfirmedIngestion: ['dose not confirmed as taken', 'doses not confirmed as taken'],
+  missedDose: ['dose marked as not taken', 'doses marked as not taken'],
   unnamedIngestion: ['dose with no substance name', 'doses with no substance name'],
   existingMoodDate: ['day that already has a mood', 'days that already have a mood'],
   unassignedMoodDate: ['day with a mood that has no level', 'days with a mood that has no level'],
@@ -50,6 +51,14 @@ const ADJUSTMENT_LABELS = {
   ],
   movedTime: ['unreadable time, set to noon and noted', 'unreadable times, set to noon and noted'],
   defaultTime: ['ingestion with no time, set to noon', 'ingestions with no time, set to noon'],
+  afterMidnight: [
+    'time after midnight, set to the next day',
+    'times after midnight, set to the next day',
+  ],
+  ignoredZoneName: [
+    'time with a zone name, read as local time',
+    'times with a zone name, read as local time',
+  ],
   countedDose: [
     'dose in an unknown unit, kept as a count',
     'doses in an unknown unit, kept as counts',

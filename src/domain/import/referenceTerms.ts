@@ -54,9 +54,17 @@ const indexTerms = memoizeOne(() =>
   ),
 );
 
-/** Returns the reference substances that have `text` as a name, an alias or a search term. */
+/**
+ * Returns the reference substances that have `text` as a name, an alias or a search term. The
+ * plural of any of these counts as a search term.
+ */
 export function listTermOwners(text: string): TermOwner[] {
-  return indexTerms().get(foldText(text)) ?? [];
+  const term = foldText(text);
+  const singular = term.length > MIN_ALIAS_LENGTH ? term.replace(/s$/, '') : term;
+  const singularOwners = indexTerms().get(singular) ?? [];
+  return (
+    indexTerms().get(term) ?? singularOwners.map((owner) => ({ ...owner, isSearchTerm: true }))
+  );
 }
 
 /** Returns the keys of the substances to which an earlier import can have matched `name`. */

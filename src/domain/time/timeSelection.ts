@@ -14,7 +14,7 @@ import {
 } from './localTime';
 
 /** A picked time this close to the entry's old time or the previous dose can change its date. */
-const MAX_INFERENCE_DISTANCE_MS = 7 * HOUR_MS;
+export const MAX_INFERENCE_DISTANCE_MS = 7 * HOUR_MS;
 
 export interface SelectionContext extends DeviceTime {
   dayStartHour: number;

@@ -8,24 +8,31 @@ import { MISSING_VALUE_MESSAGE, quoteValue } from './requireField';
 const NUMERIC_DATE = /^(\d{1,4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,4})\.?$/;
 const DAY_THEN_MONTH_NAME = /^(\d{1,2})[-./\s]{0,2}(\p{L}{3,9})[-./,\s]{0,3}(\d{2,4})$/u;
 const MONTH_NAME_THEN_DAY = /^(\p{L}{3,9})[-./\s]{1,2}(\d{1,2})[-/,\s]{1,2}(\d{2,4})$/u;
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]{0,6}[.,]?\s/i;
+const LEADING_WORD = /^(\p{L}+)\.?,?\s(.+)$/u;
 const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of)?/i;
+const SPANISH_PREPOSITION = / del? /gi;
 
-/** English, German, French and Italian. */
+/** English, German, French, Italian and Spanish. */
 const MONTH_NAMES = [
-  ['january', 'januar', 'janvier', 'gennaio'],
-  ['february', 'februar', 'février', 'febbraio'],
+  ['january', 'januar', 'janvier', 'gennaio', 'enero'],
+  ['february', 'februar', 'février', 'febbraio', 'febrero'],
   ['march', 'märz', 'mrz', 'mars', 'marzo'],
-  ['april', 'avril', 'aprile'],
-  ['may', 'mai', 'maggio'],
-  ['june', 'juni', 'juin', 'giugno'],
-  ['july', 'juli', 'juillet', 'luglio'],
+  ['april', 'avril', 'aprile', 'abril'],
+  ['may', 'mai', 'maggio', 'mayo'],
+  ['june', 'juni', 'juin', 'giugno', 'junio'],
+  ['july', 'juli', 'juillet', 'luglio', 'julio'],
   ['august', 'août', 'agosto'],
-  ['september', 'septembre', 'settembre'],
-  ['october', 'oktober', 'octobre', 'ottobre'],
-  ['november', 'novembre'],
-  ['december', 'dezember', 'décembre', 'dicembre'],
+  ['september', 'septembre', 'settembre', 'septiembre'],
+  ['october', 'oktober', 'octobre', 'ottobre', 'octubre'],
+  ['november', 'novembre', 'noviembre'],
+  ['december', 'dezember', 'décembre', 'dicembre', 'diciembre'],
 ];
+
+const WEEKDAY_NAMES = `monday tuesday wednesday thursday friday saturday sunday weds
+  montag dienstag mittwoch donnerstag freitag samstag sonntag
+  lundi mardi mercredi jeudi vendredi samedi dimanche
+  lunedì martedì mercoledì giovedì venerdì sabato domenica
+  lunes martes miércoles jueves viernes sábado domingo`.split(/\s+/);
 
 export interface DateReading {
   /** Null where the text itself fixes the order, by a leading four-digit year or a month name. */
@@ -57,6 +64,19 @@ function listDateFields(text: string): DateFields[] {
   );
 }
 
+/** Also true for an abbreviation, such as `Thurs` or `Mo`. */
+export function isWeekdayName(text: string): boolean {
+  return WEEKDAY_NAMES.some((name) => name.startsWith(text.toLowerCase()));
+}
+
+/** Keeps the month of `Mar 3, 2026`, which also abbreviates `martes`. */
+function removeWeekday(text: string): string {
+  const [, firstWord, remainder = ''] = LEADING_WORD.exec(text) ?? [];
+  return firstWord !== undefined && isWeekdayName(firstWord) && !MONTH_NAME_THEN_DAY.test(text)
+    ? remainder
+    : text;
+}
+
 function expandYear(text: string, latestYear: number | undefined): number {
   const year = Number(text);
   return text.length === 2 && latestYear !== undefined
@@ -69,7 +89,9 @@ function expandYear(text: string, latestYear: number | undefined): number {
  * given, as the last year up to it that ends in those digits.
  */
 export function listDateReadings(text: string, latestYear?: number): DateReading[] {
-  const normalizedText = text.trim().replace(WEEKDAY, '').replace(ORDINAL_DAY, '$1');
+  const normalizedText = removeWeekday(
+    text.trim().replace(ORDINAL_DAY, '$1').replace(SPANISH_PREPOSITION, ' '),
+  );
   return listDateFields(normalizedText).flatMap(([order, yearText, month, day]) => {
     const year = expandYear(yearText, latestYear);
     const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;

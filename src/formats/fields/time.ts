@@ -13,7 +13,7 @@ const HOUR_WITH_DAY_PERIOD = /^(\d{1,2})\s?([ap]\.?m\.?)$/i;
 /** Excludes `0.25`, which is how a spreadsheet stores 06:00. */
 const TIME_WITHOUT_COLON = /^([1-9]|\d\d)[.h](\d\d)/;
 const DATE_THEN_TIME = /^(.{6,40}?)(?:T|,?\s)(\d{1,2}(?::|[.h]\d\d$|\s?[ap]\.?m).*)$/i;
-const TRAILING_OFFSET = /\s?(Z|UTC|GMT|(?:UTC|GMT)?[+-][\d:]{1,5})$/i;
+const TRAILING_OFFSET = /\s?\(?(Z|UTC|GMT|(?:UTC|GMT)?[+-][\d:]{1,5})\)?$/i;
 const UTC_OFFSET = /^(?:Z|UTC|GMT)?\s?(?:([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)?$/i;
 
 interface ClockTime extends TimeOfDay {

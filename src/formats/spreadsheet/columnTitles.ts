@@ -1,3 +1,4 @@
+import { findNounForms } from '../../domain/dose/unitNouns';
 import { COLUMN_FIELDS, type ColumnField } from '../../domain/import/questions';
 import type { MoodScale } from '../../domain/schemas/moodEntry';
 import { foldTitle } from '../csv/csvTable';
@@ -58,12 +59,18 @@ export interface TitleParts {
   unitText: string;
 }
 
-/** Splits `Caffeine (mg)`, `Amount in g`, `DoseMg` and `mg`. */
+/** Splits `Caffeine (mg)`, `Amount in g`, `DoseMg`, `mg`, `Coffee (cups)` and `Cigarettes`. */
 export function splitTitle(title: string): TitleParts {
   const [, name = '', bracketedText, lastWord = ''] = NAME_THEN_UNIT.exec(title) ?? [];
   const unitText = (bracketedText ?? lastWord).replace(/^in /, '');
   if (findBaseUnit(unitText) !== undefined) {
     return { name: name || title, unitText };
+  }
+  if (findNounForms(unitText)?.plural === unitText) {
+    return {
+      name: bracketedText === undefined ? title : name || title,
+      unitText: unitText.toLowerCase(),
+    };
   }
   const joinedUnit = findUnit(DOSE_TITLE_START.exec(foldTitle(title))?.[1] ?? '');
   return { name: title, unitText: joinedUnit ?? '' };
@@ -74,7 +81,7 @@ function getTitleKey(title: string): string {
   const isDoseWithUnit =
     DOSE_TITLE_START.test(foldedTitle) &&
     !TITLES_BY_FIELD.unit?.includes(foldedTitle) &&
-    splitTitle(title).unitText !== '';
+    findBaseUnit(splitTitle(title).unitText) !== undefined;
   return isDoseWithUnit ? DOSE_WITH_UNIT : foldedTitle;
 }
 

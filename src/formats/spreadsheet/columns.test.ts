@@ -10,6 +10,9 @@ test.each([
   ['Date,Drug,Quantity,Dose (mg)', '2026-03-25,GHB,2,50', ['date', 'substance', 'extra', 'dose']],
   ['Date,Drug,Mood', '2026-03-25,GHB,good', ['date', 'substance', 'extra']],
   ['#,Journal date,Date,Drug,Place', '1,2026-03-24,2026-03-25,GHB,', ['date', 'substance']],
+  ['Day,Date,Drug', 'Mon,2026-03-23,GHB', ['date', 'substance']],
+  ['Date,Drug,Units', '2026-03-25,Wine,2.3', ['date', 'substance', 'dose']],
+  ['Date,Drug,Dose,Units', '2026-03-25,Wine,175 mL,2.3', ['date', 'substance', 'dose', 'extra']],
 ])('assigns the titles %s without asking', async (header, row, fields) => {
   expect(getColumnQuestion(await previewLines([header, row]))).toEqual({ isOpen: false, fields });
 });
@@ -17,9 +20,16 @@ test.each([
 test.each([
   ['Date,Drug,How much', '2026-03-25,GHB,2 g', ['date', 'substance', 'dose']],
   ['Date,Drug,Drug', '2026-03-25,GHB,LSD', ['date', 'substance', 'extra']],
-  ['Day,On,Drug', 'Monday,2026-03-23,GHB', ['extra', 'date', 'substance']],
+  ['Day,On,Drug', 'Day 1,2026-03-23,GHB', ['extra', 'date', 'substance']],
   ['Datum,Laune,Text', '2026-03-25,4,müde', ['date', 'mood', 'note']],
   ['Date,Caffeine (mg),Alcohol', '2026-03-25,80,x', ['date', 'substanceDose', 'substanceDose']],
+  [
+    'Date,Sertraline 50mg,Gym,Notes',
+    '2026-03-25,x,x,ok',
+    ['date', 'substanceDose', 'extra', 'note'],
+  ],
+  ['Date,AM (mg),PM (mg)', '2026-03-25,5,4.5', ['date', 'substanceDose', 'substanceDose']],
+  ['Date,Drug,Pills', '2026-03-25,Ibuprofen,2', ['date', 'substance', 'dose']],
 ])('asks about the titles %s, and suggests fields by their values', async (header, row, fields) => {
   expect(getColumnQuestion(await previewLines([header, row]))).toEqual({ isOpen: true, fields });
 });
@@ -64,5 +74,20 @@ test('reads a column for each substance, and takes 0 for nothing', async () => {
     { substanceName: 'Caffeine', dose: 80, unit: 'mg' },
     { substanceName: 'Alcohol', customUnit: { count: 2 } },
     { substanceName: 'Alcohol', dose: null, customUnit: null },
+  ]);
+});
+
+test('counts the unit that a title names', async () => {
+  const { ingestions } = await previewLines(['Date,Coffee (cups),Cigarettes', '2026-03-25,2,10']);
+  expect(ingestions).toMatchObject([
+    { substanceName: 'Coffee', customUnit: { name: 'cups', count: 2 } },
+    { substanceName: 'Cigarettes', customUnit: { name: 'cigarettes', count: 10 } },
+  ]);
+});
+
+test('offers the substance of a plural title', async () => {
+  const { openQuestions } = await previewLines(['Date,Beers', '2026-03-25,2']);
+  expect(openQuestions.at(-1).matches).toMatchObject([
+    { name: 'Beers', substance: null, candidates: [{ name: 'Alcohol' }] },
   ]);
 });

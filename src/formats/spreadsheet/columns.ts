@@ -11,16 +11,21 @@ import { groupBy } from '../../lib/arrays/groupBy';
 import { getCellText, type CsvRow } from '../csv/csvRows';
 import { foldTitle, type CsvColumn, type CsvTable } from '../csv/csvTable';
 import { isDateCell } from '../csv/dateCells';
+import { isWeekdayName } from '../fields/date';
 import { findRoute } from '../fields/route';
 import { parseClockTime } from '../fields/time';
 import { findBaseUnit } from '../fields/unit';
 import { findTitleField, LEVEL_TITLES, splitTitle, type TitleParts } from './columnTitles';
+import { YES_PATTERN } from './doseCells';
 import { splitDoseCell } from './doseNumbers';
 import { findLevelByLabel, MOOD_DETAIL_FIELDS } from './moodCells';
-import { removePlaceholder } from './sheetRow';
+import { removePlaceholder, TOTAL_LABEL } from './sheetRow';
 
 const SAMPLED_VALUE_COUNT = 20;
 const DISPLAYED_VALUE_COUNT = 3;
+const WEEKDAY_TITLES = ['day', 'weekday', 'dayofweek'];
+/** The end of `Sertraline 50mg`. */
+const STRENGTH_SUFFIX = / \(?\d.*$/;
 
 export interface SheetColumn extends CsvColumn {
   field: ColumnField;
@@ -48,10 +53,18 @@ const hasDates = matchMostValues(isDateCell);
 const hasTimes = matchMostValues((value) => /[^\d.]/.test(value) && parseClockTime(value));
 const hasDoses = matchMostValues((value) => findBaseUnit(splitDoseCell(value)?.unitText ?? ''));
 const hasNumbers = matchMostValues(splitDoseCell);
+const hasBareNumbers = matchMostValues((value) => splitDoseCell(value)?.unitText === '');
+const hasTitleUnit: ColumnPredicate = (column) =>
+  column.titleParts.unitText !== '' && hasNumbers(column);
 const hasMoods = matchMostValues(
   (value) => /^\d\d?$/.test(value) || findLevelByLabel('mood', value),
 );
-const hasSubstances = matchMostValues((value) => listTermOwners(value).length > 0);
+// `x` is a check mark, and also a street name.
+const hasSubstances = matchMostValues(
+  (value) => !YES_PATTERN.test(value) && listTermOwners(value).length > 0,
+);
+const hasSubstanceTitle: ColumnPredicate = ({ titleParts: { name } }) =>
+  [name, name.replace(STRENGTH_SUFFIX, '')].some((text) => listTermOwners(text).length > 0);
 
 function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[] {
   const values = new Set<string>();
@@ -74,12 +87,15 @@ function isLabelColumn({ title, values }: SampledColumn, { columns }: CsvTable):
   );
 }
 
-/** Row numbers, and the columns that the app's own exports derive from others, are redundant. */
+/** True for row numbers, weekdays, and the columns that the app's own exports derive. */
 function isRedundant(column: SampledColumn, table: CsvTable): boolean {
   const { index, title, values } = column;
   const isUntitledFirstColumn = index === 0 && table.header?.cells.has(index) === false;
   if (title === '#' || isUntitledFirstColumn) {
     return values.every((value) => /^\d+$/.test(value)) && !hasDates(column);
+  }
+  if (WEEKDAY_TITLES.includes(foldTitle(title))) {
+    return values.every((value) => isWeekdayName(value) || TOTAL_LABEL.test(value));
   }
   return ['journaldate', 'ownname'].includes(foldTitle(title)) || isLabelColumn(column, table);
 }
@@ -98,7 +114,7 @@ function assignByTitle(columns: readonly SampledColumn[]): boolean {
       const match = findTitleField(column.title);
       return match === undefined ? [] : { ...match, column };
     })
-    // A `Day` column can hold weekdays.
+    // A `Day` column can number the days.
     .filter(({ field, column }) => field !== 'date' || hasDates(column) || !columns.some(hasDates))
     .sort((first, second) => first.rank - second.rank);
   const matchesByField = [...groupBy(matches, ({ field }) => field).values()];
@@ -108,6 +124,11 @@ function assignByTitle(columns: readonly SampledColumn[]): boolean {
   const timeColumn = findColumn(columns, 'time');
   if (findColumn(columns, 'date') === undefined && timeColumn && hasDates(timeColumn)) {
     timeColumn.field = 'date';
+  }
+  // A `Units` column can count units of alcohol.
+  const unitColumn = findColumn(columns, 'unit');
+  if (unitColumn && hasBareNumbers(unitColumn)) {
+    unitColumn.field = findColumn(columns, 'dose') === undefined ? 'dose' : 'extra';
   }
   return matchesByField.every(([first, second]) => first.rank !== second?.rank);
 }
@@ -135,24 +156,32 @@ function assignByValues(columns: readonly SampledColumn[]): void {
     }
   }
 
+  function assignSubstanceDoses(isMatch: ColumnPredicate): void {
+    for (const column of listUnassigned().filter(isMatch)) {
+      column.field = 'substanceDose';
+    }
+  }
+
   const hasKnownTitles = hasRequiredColumns();
   assignFirst('date', hasDates);
   if (findColumn(columns, 'substance') === undefined) {
-    for (const column of listUnassigned()) {
-      const isSubstanceTitle = listTermOwners(column.titleParts.name).length > 0;
-      column.field = isSubstanceTitle ? 'substanceDose' : 'extra';
-    }
+    assignSubstanceDoses(hasSubstanceTitle);
   }
   assignFirst('substance', hasSubstances);
   assignFirst('time', hasTimes);
   assignFirst('dose', hasDoses);
+  if (findColumn(columns, 'substance') !== undefined) {
+    assignFirst('dose', hasTitleUnit);
+  }
   assignFirst('unit', matchMostValues(findBaseUnit));
   assignFirst('route', matchMostValues(findRoute));
   if (hasKnownTitles) {
     return;
   }
   const [primaryColumn] = hasRequiredColumns() ? [] : listUnassigned();
-  if (primaryColumn !== undefined) {
+  if (primaryColumn !== undefined && hasTitleUnit(primaryColumn)) {
+    assignSubstanceDoses(hasTitleUnit);
+  } else if (primaryColumn !== undefined) {
     primaryColumn.field = hasMoods(primaryColumn) ? 'mood' : 'substance';
   }
   if (findColumn(columns, 'substance') !== undefined) {

@@ -131,7 +131,9 @@ function parseDoseEntry(
   }
   const unit = writtenUnit.value || entry.titleUnitText;
   if (entry.doseText === '') {
-    return { value: createDose(null, unit) };
+    const isUnknownUnit = unitCell !== '' && findBaseUnit(unitCell) === undefined;
+    const adjustment: Adjustment = { reason: 'movedUnit', noteText: `Unit: ${unitCell}` };
+    return { value: { ...createDose(null, unit), ...(isUnknownUnit && { adjustment }) } };
   }
   const amount = resolveNumber(numberText, row, context);
   if ('error' in amount) {

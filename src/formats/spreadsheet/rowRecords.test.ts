@@ -26,6 +26,8 @@ test.each([
   [{ dose: '2 mg/kg' }, { dose: null, customUnit: null, note: 'Dose: 2 mg/kg' }],
   [{ dose: '100 Âµg' }, { dose: null, customUnit: null, note: 'Dose: 100 Âµg' }],
   [{ dose: '200000 mg' }, { dose: null, note: 'Dose: 200000 mg' }],
+  [{ unit: 'tab' }, { dose: null, note: 'Unit: tab' }],
+  [{ Breakfast: 'skipped' }, { note: 'Breakfast: skipped' }],
   [{ route: 'Inhalation' }, { route: 'inhaled' }],
   [{ route: 'edible' }, { route: 'oral' }],
   [{ route: 'bong' }, { route: 'other', note: 'Route: bong' }],
@@ -39,6 +41,15 @@ test.each([
   [{ time: '~9 PM' }, { time: '2026-03-25T21:00:00+01:00' }],
   [{ time: '21.30' }, { time: '2026-03-25T21:30:00+01:00' }],
   [{ time: '2130' }, { time: '2026-03-25T21:30:00+01:00' }],
+  [{ time: '8:15p' }, { time: '2026-03-25T20:15:00+01:00' }],
+  [{ time: '8 Uhr' }, { time: '2026-03-25T08:00:00+01:00' }],
+  [{ time: '22h' }, { time: '2026-03-25T22:00:00+01:00' }],
+  [{ time: 'noon' }, { time: '2026-03-25T12:00:00+01:00', note: '' }],
+  [{ date: 'Mi, 25.03.2026' }, { time: '2026-03-25T12:00:00+01:00' }],
+  [{ date: 'mar, 7 de abril de 2026' }, { time: '2026-04-07T12:00:00+02:00' }],
+  [{ date: 'Mar 7th, 2026' }, { time: '2026-03-07T12:00:00+01:00' }],
+  [{ date: '2026/03/25 9:14:00 PM CET' }, { time: '2026-03-25T21:14:00+01:00' }],
+  [{ date: 'March 25, 2026 8:10 AM (GMT+2)' }, { time: '2026-03-25T08:10:00+02:00' }],
   [{ time: '0.75' }, { time: '2026-03-25T18:00:00+01:00' }],
   [{ time: '1899-12-30 21:30:00' }, { time: '2026-03-25T21:30:00+01:00' }],
   [{ time: 'evening' }, { time: '2026-03-25T12:00:00+01:00', note: 'Time: evening' }],
@@ -65,6 +76,38 @@ test.each([
   expect(await previewRow(cells)).toMatchObject({
     ingestions: [],
     openQuestions: [{ kind: 'unreadableRows', rows: [{ rowNumber: 2, problem }] }],
+  });
+});
+
+test.each([
+  { dose: 'missed' },
+  { dose: '50 mg', Status: 'Skipped' },
+  { dose: '50 mg', 'Taken?': 'No' },
+  { notes: 'not taken' },
+])('counts %j as a dose that was not taken', async (cells) => {
+  expect(await previewRow(cells)).toMatchObject({
+    ingestions: [],
+    skipped: [{ reason: 'missedDose', count: 1 }],
+  });
+});
+
+describe('a row under an earlier row’s date', () => {
+  async function listTimes(...rows) {
+    const { ingestions } = await previewLines([
+      'Date,Time,Drug',
+      ...rows.map((row) => `${row},GHB`),
+    ]);
+    return ingestions.map(({ time }) => time.slice(5, 16));
+  }
+
+  test('is on the next day once the times have passed midnight', async () => {
+    expect(
+      await listTimes('2026-03-21,23:45', ',midnight', ',11:00', '2026-03-24,9:00', ',10:00'),
+    ).toEqual(['03-21T23:45', '03-22T00:00', '03-22T11:00', '03-24T09:00', '03-24T10:00']);
+  });
+
+  test('keeps the date if the times descend', async () => {
+    expect(await listTimes('2026-03-21,22:00', ',8:00')).toEqual(['03-21T08:00', '03-21T22:00']);
   });
 });
 

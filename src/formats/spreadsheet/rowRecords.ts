@@ -24,6 +24,10 @@ import { parseRowTime, type RowDate, type RowTime } from './timeCells';
 /** How a daily log says that nothing was taken. `Unknown` and `?` are substances. */
 const NO_INGESTION_PATTERN = /^(?:[-–—]*|none|nothing|sober|n\/a|0(?:[.,]0+)?(?: ?\p{L}+)?)$/iu;
 
+const NOT_TAKEN_PATTERN = /^(?:skipped|missed|not taken)$/i;
+/** Titles of a column that says whether the dose of its row was taken. */
+const STATUS_TITLE = /^(?:status|taken)\??$/i;
+
 /** Any other cell of a row that has only a mood goes into the mood's note. */
 const MOOD_ROW_FIELDS: readonly ColumnField[] = [
   'date',
@@ -62,7 +66,9 @@ function listDoseEntries(row: SheetRow, columns: readonly SheetColumn[]): DoseEn
     .filter(({ field }) => field === 'substanceDose')
     .flatMap(({ index, titleParts }) => {
       const text = getCellText(row.source, index);
-      if (NO_INGESTION_PATTERN.test(text) || NO_PATTERN.test(text)) {
+      if (
+        [NO_INGESTION_PATTERN, NOT_TAKEN_PATTERN, NO_PATTERN].some((pattern) => pattern.test(text))
+      ) {
         return [];
       }
       const { name, unitText } = titleParts;
@@ -76,6 +82,23 @@ function listDoseEntries(row: SheetRow, columns: readonly SheetColumn[]): DoseEn
   }
   const titleUnitText = columns.find(({ field }) => field === 'dose')?.titleParts.unitText ?? '';
   return [{ substanceName, doseText: row.getKnownValue('dose'), titleUnitText }, ...entries];
+}
+
+/** True if the dose, note or status of the row's substance says that it was not taken. */
+function isMissedDose(row: SheetRow, columns: readonly SheetColumn[]): boolean {
+  if (row.isOwnExport || row.getValue('substance') === '') {
+    return false;
+  }
+  const status = getCellText(
+    row.source,
+    columns.find(({ title }) => STATUS_TITLE.test(title))?.index,
+  );
+  return (
+    (status !== '' && NO_PATTERN.test(status)) ||
+    [status, row.getValue('dose'), row.getValue('note')].some((text) =>
+      NOT_TAKEN_PATTERN.test(text),
+    )
+  );
 }
 
 /** Returns a line such as `Place: Home` for each of `columns` that has a value. */
@@ -172,22 +195,22 @@ function checkUnusedValues(
 /** A row holds any number of ingestions and up to one mood. With only a date it holds nothing. */
 export function parseRowRecords(
   row: SheetRow,
-  { dateText, timeText }: RowDate,
+  rowDate: RowDate,
   context: RowContext,
 ): ParseResult<RowRecords> {
-  const date = context.dateColumn.parseDateText(dateText);
+  const date = context.dateColumn.parseDateText(rowDate.dateText);
   if ('error' in date) {
     return date;
   }
-  const time = parseRowTime(row, { date: date.value, timeText }, context.timeZone);
+  const time = parseRowTime(row, date.value, rowDate, context.timeZone);
   if ('error' in time) {
     return time;
   }
-  const results = listDoseEntries(row, context.columns).map((entry) =>
-    parseIngestion(entry, row, time.value, context),
-  );
+  const isMissed = isMissedDose(row, context.columns);
+  const entries = isMissed ? [] : listDoseEntries(row, context.columns);
+  const results = entries.map((entry) => parseIngestion(entry, row, time.value, context));
   const failure =
-    results.length === 0
+    results.length === 0 && !isMissed
       ? checkUnusedValues(row, context.columns)
       : results.find((result) => 'error' in result);
   if (failure) {
@@ -200,6 +223,9 @@ export function parseRowRecords(
   const values = results.filter((result) => 'value' in result).map(({ value }) => value);
   for (const { reason } of values.flatMap(({ adjustments }) => adjustments)) {
     addCount(context.counts, reason);
+  }
+  if (isMissed) {
+    addCount(context.counts, 'missedDose');
   }
   const moodEntry = mood.value && {
     ...mood.value,

@@ -4,6 +4,7 @@ import { getCellText, type CsvRow } from '../csv/csvRows';
 import { unescapeFormula } from '../csv/formulaEscape';
 
 const PLACEHOLDER = /^(?:[-–—?]+|unknown|#?n\/?a|nan|null|none)$/i;
+export const TOTAL_LABEL = /(?:^|\s)(?:(?:sub)?totals?|sum|summe|gesamt|average)\b/i;
 
 export type ColumnIndexes = ReadonlyMap<ColumnField, number>;
 

@@ -24,13 +24,11 @@ import { listDoseQuestions } from './doseCells';
 import { suggestMoodLevels } from './moodCells';
 import { parseRowRecords, type RowContext, type RowRecords } from './rowRecords';
 import { unassignInvalidScales } from './scaleColumns';
-import { toSheetRow, type ColumnIndexes } from './sheetRow';
+import { toSheetRow, TOTAL_LABEL, type ColumnIndexes } from './sheetRow';
 import { readRowDates } from './timeCells';
 import { repairUnquotedCommas } from './unquotedCommas';
 
 const SOURCE = 'Spreadsheet';
-
-const TOTAL_LABEL = /(?:^|\s)(?:(?:sub)?totals?|sum|summe|gesamt|average)\b/i;
 
 function hasKnownTitles(titles: readonly string[]): boolean {
   const fields = titles.map((title) => findTitleField(title)?.field);

@@ -1,28 +1,54 @@
 import type { ImportedTime } from '../../domain/import/importedJournal';
-import type { LocalDate } from '../../domain/time/localDate';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time/durations';
+import { addDays, type LocalDate } from '../../domain/time/localDate';
+import { MAX_INFERENCE_DISTANCE_MS } from '../../domain/time/timeSelection';
 import { memoize } from '../../lib/memoize';
 import type { ParseResult } from '../../lib/parseResult';
 import { getCellText, type CsvRow } from '../csv/csvRows';
 import { formatSerialNumber, isDateCell, splitDateCell } from '../csv/dateCells';
 import { quoteValue } from '../fields/requireField';
 import { parseClockTime, parseOffsetZone, parseTimeOnDate } from '../fields/time';
-import type { Adjustment, ColumnIndexes, SheetRow } from './sheetRow';
+import { toSheetRow, type Adjustment, type ColumnIndexes, type SheetRow } from './sheetRow';
 
 const DEFAULT_TIME = '12:00';
+const AFTER_MIDNIGHT: Adjustment = { reason: 'afterMidnight' };
 /** An empty cell or a ditto mark. */
 const REPEATED_DATE = /^(?:|"|''|”|〃|ditto)$/i;
 const ESTIMATE_MARK = /^(?:~|about|around|at|ca\.?) ?/i;
 /** The fraction of a day that a spreadsheet stores. `0.30` could also be half past midnight. */
 const SERIAL_TIME = /^0[.,](?![0-5]\d$)\d+$/;
 const TIME_WITHOUT_SEPARATOR = /^(\d{1,2})(\d\d)$/;
+/** `8 Uhr` and `22h`. */
+const FULL_HOUR = /^(\d{1,2}) ?(?:uhr|h)$/i;
+/** `EST` or `CEST`. It gives no offset: `CST` names three zones. */
+const ZONE_NAME = / (?!GMT)[A-Z]{1,3}T$/;
 
 export interface RowDate {
   dateText: string;
   /** The time of day that the date's own cell has, if any. */
   timeText: string;
+  /** True if the rows under `dateText` have passed midnight. */
+  isNextDay?: boolean;
 }
 
 export type RowTime = ImportedTime & { adjustment?: Adjustment };
+
+/** Returns the milliseconds since midnight, or null if `row` has no readable time. */
+function readTimeOfDayMs(row: SheetRow): number | null {
+  const time = parseClockTime(readTimeCell(row) || splitDateCell(row.getValue('date')).timeText);
+  return time && time.hour * HOUR_MS + time.minute * MINUTE_MS;
+}
+
+/** True for 01:15 under 23:45, but not for 08:00 under 22:00, which can be a descending order. */
+function passesMidnight(previousRow: SheetRow, row: SheetRow): boolean {
+  const previousMs = readTimeOfDayMs(previousRow);
+  const currentMs = readTimeOfDayMs(row);
+  return (
+    previousMs !== null &&
+    currentMs !== null &&
+    currentMs + DAY_MS - previousMs <= MAX_INFERENCE_DISTANCE_MS
+  );
+}
 
 /** Returns the date of each of `rows`. An empty one repeats the date above it. */
 export function readRowDates(
@@ -33,16 +59,39 @@ export function readRowDates(
   const getDateCell = (row: CsvRow): string => getCellText(row, columnIndexes.get('date'));
   const filledDates = new Map<CsvRow, RowDate>();
   let latestCell = '';
+  let isNextDay = false;
+  let previousRow: CsvRow | undefined;
   for (const row of rows) {
     if (REPEATED_DATE.test(getDateCell(row))) {
       const timeCell = getCellText(row, columnIndexes.get('time'));
-      latestCell = isDateCell(timeCell) ? timeCell : latestCell;
-      filledDates.set(row, { dateText: splitCell(latestCell).dateText, timeText: '' });
+      if (isDateCell(timeCell)) {
+        latestCell = timeCell;
+        isNextDay = false;
+      }
+      isNextDay ||=
+        previousRow !== undefined &&
+        passesMidnight(toSheetRow(previousRow, columnIndexes), toSheetRow(row, columnIndexes));
+      filledDates.set(row, { dateText: splitCell(latestCell).dateText, timeText: '', isNextDay });
     } else {
       latestCell = getDateCell(row);
+      isNextDay = false;
     }
+    previousRow = row;
   }
   return (row) => filledDates.get(row) ?? splitCell(getDateCell(row));
+}
+
+/** Rewrites `~9 PM`, `noon`, `8:15a`, `22h` and `2130` for `parseClockTime`. */
+function normalizeTimeCell(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .replace(ESTIMATE_MARK, '')
+    .replace(/^(?:noon|midday)$/i, '12:00')
+    .replace(/^midnight$/i, '00:00')
+    .replace(/(\d ?[ap])$/i, '$1m')
+    .replace(FULL_HOUR, '$1:00')
+    .replace(/ uhr$/i, '')
+    .replace(TIME_WITHOUT_SEPARATOR, '$1:$2');
 }
 
 function readTimeCell({ getValue, getKnownValue }: SheetRow): string {
@@ -50,11 +99,7 @@ function readTimeCell({ getValue, getKnownValue }: SheetRow): string {
   if (SERIAL_TIME.test(cell)) {
     return splitDateCell(formatSerialNumber(cell)).timeText;
   }
-  const timeText = cell
-    .normalize('NFKC')
-    .replace(ESTIMATE_MARK, '')
-    .replace(/ uhr$/i, '')
-    .replace(TIME_WITHOUT_SEPARATOR, '$1:$2');
+  const timeText = normalizeTimeCell(cell);
   return timeText === '' ? '' : `${timeText} ${getValue('dayPeriod')}`.trim();
 }
 
@@ -85,15 +130,24 @@ function resolveTimeText(
     };
     return { value: { text: dateCellTime || DEFAULT_TIME, adjustment } };
   }
-  return dateCellTime === ''
-    ? { value: { text: DEFAULT_TIME, adjustment: { reason: 'defaultTime' } } }
+  if (dateCellTime === '') {
+    return { value: { text: DEFAULT_TIME, adjustment: { reason: 'defaultTime' } } };
+  }
+  return ZONE_NAME.test(dateCellTime)
+    ? {
+        value: {
+          text: dateCellTime.replace(ZONE_NAME, ''),
+          adjustment: { reason: 'ignoredZoneName' },
+        },
+      }
     : { value: { text: dateCellTime } };
 }
 
 /** Combines `date` with the row's time of day and time zone. */
 export function parseRowTime(
   row: SheetRow,
-  { date, timeText }: { date: LocalDate; timeText: string },
+  date: LocalDate,
+  { timeText, isNextDay }: RowDate,
   defaultZone: string,
 ): ParseResult<RowTime> {
   const zoneCell = row.getKnownValue('timeZone');
@@ -105,8 +159,8 @@ export function parseRowTime(
   if ('error' in result) {
     return result;
   }
-  const { text, adjustment } = result.value;
-  const time = parseTimeOnDate(date, text, timeZone ?? defaultZone);
+  const { text, adjustment = isNextDay ? AFTER_MIDNIGHT : undefined } = result.value;
+  const time = parseTimeOnDate(isNextDay ? addDays(date, 1) : date, text, timeZone ?? defaultZone);
   if (time === null) {
     return { error: `${quoteValue(text)} isn’t a time of day.` };
   }
