@@ -8,7 +8,7 @@ const MAX_VALUE_BYTE_COUNT = 2_000_000;
 type StorageMethod = keyof StorageService;
 
 /** Runs before each storage call. It throws to fail the call, or returns a promise to delay it. */
-export type StorageInterceptor = (method: StorageMethod) => void | Promise<void>;
+type StorageInterceptor = (method: StorageMethod) => void | Promise<void>;
 
 export interface FakeStorage extends StorageService {
   setInterceptor(interceptor: StorageInterceptor | null): void;

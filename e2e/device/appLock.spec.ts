@@ -22,7 +22,7 @@ async function enterPin() {
   }
 }
 
-async function leaveAndReturn() {
+async function backgroundAndResumeApp() {
   await device.sendToHome();
   await returnToApp();
 }
@@ -39,7 +39,7 @@ beforeEach(async () => {
 });
 
 test('the app is locked after the background', async () => {
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   await expect(await findByText(LOCK_MESSAGE)).toBeVisible();
 });
 
@@ -52,7 +52,7 @@ test('the app stays unlocked within the timeout', async () => {
   await tapText('Auto-lock');
   await tapText('After 5 minutes');
   await findByLabel('Auto-lock, After 5 minutes');
-  await leaveAndReturn();
+  await backgroundAndResumeApp();
   await expect(element(by.text(LOCK_MESSAGE))).not.toExist();
 });
 
@@ -61,7 +61,7 @@ describe('a sheet that was left with the keyboard open', () => {
     await openTab('Journal');
     await tapLabel(/Log Caffeine.*/);
     await enterText('Dose', '75');
-    await leaveAndReturn();
+    await backgroundAndResumeApp();
     await findByText(LOCK_MESSAGE);
   });
 

@@ -129,8 +129,8 @@ export function listContentProblems(stateElement) {
       return 'is in a view without a size';
     }
     const { left, right } = views[0].getBoundingClientRect();
-    const canScrollSideways = (view) => getComputedStyle(view).overflowX === 'auto';
-    if ((left < -1 || right > window.innerWidth + 1) && !views.some(canScrollSideways)) {
+    const canScrollHorizontally = (view) => getComputedStyle(view).overflowX === 'auto';
+    if ((left < -1 || right > window.innerWidth + 1) && !views.some(canScrollHorizontally)) {
       return 'passes a side of the screen';
     }
     const center = getCenter(element);

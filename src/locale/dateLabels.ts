@@ -12,6 +12,12 @@ export function formatShortDate(date: LocalDate, today: LocalDate, formatter: Fo
   return formatter.formatDate(date, getYear(date) === getYear(today) ? 'monthDay' : 'monthDayYear');
 }
 
+/** Returns `Friday, January 8`, with the year if it is not that of `today`. */
+export function formatLongDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {
+  const isCurrentYear = getYear(date) === getYear(today);
+  return formatter.formatDate(date, isCurrentYear ? 'longWeekdayMonthDay' : 'full');
+}
+
 /** `21 of 90 days`. */
 export function formatDayFraction(
   dayCount: number,

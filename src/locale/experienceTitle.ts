@@ -1,5 +1,6 @@
 import type { DatedExperience, DatedIngestion } from '../domain/journal/datedRecords';
 import { getSubstanceName, type SubstanceCatalog } from '../domain/substances/catalog';
+import { joinPhrases } from '../lib/text/transformText';
 import type { Formatter } from './formatter';
 
 export const DAILY_LOG_TITLE = 'Daily log';
@@ -35,9 +36,8 @@ export function formatEntryCounts(
   { experienceCount, dailyLogCount }: EntryCounts,
   { formatCount }: Formatter,
 ): string {
-  const countTexts = [
+  return joinPhrases([
     experienceCount > 0 && formatCount(experienceCount, 'experience'),
     dailyLogCount > 0 && formatCount(dailyLogCount, 'daily log'),
-  ];
-  return countTexts.filter(Boolean).join(' and ');
+  ]);
 }

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { roundDose } from '../domain/dose/roundDose';
 import { DAY_MS, MINUTE_MS } from '../domain/time/durations';
 import { getJournalDate, getToday } from '../domain/time/journalDate';
 import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
@@ -9,7 +10,7 @@ import { pluralize } from '../lib/text/transformText';
 import { DATE_PATTERNS, type DateOrder, type DateStyle } from './datePatterns';
 import { formatDuration } from './duration';
 
-export interface FormatOptions {
+interface FormatOptions {
   timeZone: string;
   countryCode: string;
   dayStartHour: number;
@@ -51,8 +52,6 @@ const RELATIVE_DAY_LABELS = new Map([
   [1, 'Tomorrow'],
 ]);
 
-/** Hides floating-point error in sums and products. */
-const MAX_SIGNIFICANT_DIGITS = 12;
 /** The limit of `toFixed`. */
 const MAX_FRACTION_DIGITS = 100;
 const DIGIT_GROUP_BASE = 1000;
@@ -157,7 +156,7 @@ export function createFormatter(options: FormatOptions): Formatter {
   }
 
   function formatNumber(value: number): string {
-    const roundedValue = Number(value.toPrecision(MAX_SIGNIFICANT_DIGITS));
+    const roundedValue = roundDose(value);
     return formatFixed(roundedValue, countFractionDigits(roundedValue));
   }
 

@@ -1,6 +1,6 @@
 import { getClockDifferenceMs, HOUR_MS, MINUTE_MS } from '../domain/time/durations';
 import { getJournalDate } from '../domain/time/journalDate';
-import { countDaysBetween, getYear, type LocalDate } from '../domain/time/localDate';
+import { countDaysBetween, type LocalDate } from '../domain/time/localDate';
 import { getEntryZone, getLocalDate, getOffsetZone } from '../domain/time/localTime';
 import type { TimeRange } from '../domain/time/timeRange';
 import { getZoneOffsetMs } from '../domain/time/zoneOffset';
@@ -9,12 +9,6 @@ import type { Formatter } from './formatter';
 
 /** Beyond this distance, a weekday name is ambiguous. */
 const MAX_WEEKDAY_DISTANCE_DAYS = 6;
-
-/** Returns `Friday, January 8`, with the year if it is not that of `today`. */
-export function formatLongDate(date: LocalDate, today: LocalDate, formatter: Formatter): string {
-  const isCurrentYear = getYear(date) === getYear(today);
-  return formatter.formatDate(date, isCurrentYear ? 'longWeekdayMonthDay' : 'full');
-}
 
 /** Returns `timeText`, after the name of the calendar date of `timeMs` unless that is `baseDate`. */
 function prefixDay(

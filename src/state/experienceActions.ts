@@ -8,6 +8,7 @@ import type { Experience } from '../domain/schemas/experience';
 import { toSubstanceKey } from '../domain/schemas/substanceRef';
 import { listBrandPreferences } from '../domain/substances/brandNames';
 import { excludeNewMedications } from '../domain/substances/usageType';
+import { partition } from '../lib/arrays/partition';
 import { isEditorSheetDraft, planDraftRemoval } from './draftActions';
 import type { Store } from './store';
 import { commitUndoableChange, type Undo } from './undo';
@@ -76,8 +77,7 @@ export function planExperienceUpdate(
 /** Stores `records`, among which ingestions were moved. One that has none left is deleted. */
 export function planRegrouping(store: Store, records: readonly Experience[]): JournalChange {
   const updatedAt = store.createTimestamp();
-  const keptRecords = records.filter(({ ingestions }) => ingestions.length > 0);
-  const emptyRecords = records.filter(({ ingestions }) => ingestions.length === 0);
+  const [keptRecords, emptyRecords] = partition(records, ({ ingestions }) => ingestions.length > 0);
   return {
     savedRecords: { experiences: keptRecords.map((record) => ({ ...record, updatedAt })) },
     deletedIds: { experiences: emptyRecords.map(({ id }) => id) },

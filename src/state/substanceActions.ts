@@ -1,4 +1,4 @@
-import { resolveFormSave } from '../domain/journal/formSave';
+import { createDeletedError, resolveFormSave } from '../domain/journal/formSave';
 import type { JournalChange } from '../domain/journal/journal';
 import { applyChange, type JournalSnapshot } from '../domain/journal/snapshot';
 import type { CustomSubstance, CustomSubstanceInput } from '../domain/schemas/customSubstance';
@@ -23,15 +23,13 @@ import type { Edit } from '../lib/changedFields';
 import { UserFacingError } from '../lib/userFacingError';
 import type { Store } from './store';
 
-const DELETED_MESSAGE = 'This substance has been deleted.';
-
 function requireCustomSubstance(
   journal: JournalSnapshot,
   customSubstanceId: string,
 ): CustomSubstance {
   const substance = journal.customSubstances.find(({ id }) => id === customSubstanceId);
   if (substance === undefined) {
-    throw new UserFacingError(DELETED_MESSAGE);
+    throw createDeletedError('substance');
   }
   return substance;
 }
@@ -90,7 +88,7 @@ export function mergeCustomSubstance(store: Store, merge: SubstanceMerge): Promi
   return store.commitChange((journal) => {
     const substanceKeys = [merge.source, merge.target].map(getSubstanceKey);
     if (!substanceKeys.every((key) => journal.catalog.has(key))) {
-      throw new UserFacingError(DELETED_MESSAGE);
+      throw createDeletedError('substance');
     }
     recordRemoval(store, merge);
     return planMerge(journal, merge, store.getState().drafts);

@@ -11,7 +11,7 @@ import { APP_LOCK_KEYS, PENDING_EXPORT_KEY } from './keys';
 import { planWrite } from './planWrite';
 import { readStoredData, type StoredData } from './readStoredData';
 import { serializeRecord } from './serialization';
-import { settleStagedRecords } from './stagedRecords';
+import { finalizeStagedRecords } from './stagedRecords';
 
 /** Calls must not overlap. The store's write queue ensures that. */
 export interface Repository {
@@ -37,7 +37,7 @@ export async function openRepository(
 
   async function finishStaging(): Promise<void> {
     if (hasStagedRecords) {
-      await settleStagedRecords(storage);
+      await finalizeStagedRecords(storage);
       hasStagedRecords = false;
     }
   }

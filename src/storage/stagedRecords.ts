@@ -17,7 +17,7 @@ export function createKeyResolver(storedKeys: readonly string[]): (recordKey: st
 }
 
 /** Moves committed staged records to their own keys, and removes uncommitted ones. It is idempotent. */
-export async function settleStagedRecords(storage: StorageService): Promise<void> {
+export async function finalizeStagedRecords(storage: StorageService): Promise<void> {
   const storedKeys = await storage.getAllKeys();
   const stagedKeys = storedKeys.filter((key) => key.startsWith(STAGED_KEY_PREFIX));
   const committedKeys = storedKeys.includes(STAGING_COMMIT_KEY) ? stagedKeys : [];

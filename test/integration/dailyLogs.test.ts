@@ -5,7 +5,7 @@ import { createSnapshot } from '../../src/domain/journal/snapshot';
 import { MINUTE_MS } from '../../src/domain/time/durations';
 import { listDatesEndingOn } from '../../src/domain/time/localDate';
 import { toInstantMs } from '../../src/domain/time/localTime';
-import { listRunningExperiences } from '../../src/domain/timeline/running';
+import { listFeaturedExperiences } from '../../src/domain/timeline/running';
 import { logIngestions } from '../../src/state/ingestionActions';
 import { updateSettings } from '../../src/state/settingsActions';
 import {
@@ -48,7 +48,7 @@ test('Undo removes a whole set', async () => {
 
 test('a log with an active dose is not a running experience', () => {
   const journal = createSnapshot(buildJournal({ experiences: [buildDailyLog()] }));
-  expect(listRunningExperiences(journal, NOW_MS)).toEqual([]);
+  expect(listFeaturedExperiences(journal, NOW_MS)).toEqual([]);
 });
 
 describe('a day has one log', () => {

@@ -19,7 +19,7 @@ import { LargeTitle } from '../../ui/screen/LargeTitle';
 import { Footnote } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { OwnDurationCard } from './DurationCard';
-import { EntryFacts } from './EntryFacts';
+import { EntryProperties } from './EntryProperties';
 import { InteractionsCard } from './InteractionsCard';
 import { OriginLinks, VariantLinks } from './RelatedSubstances';
 import { RouteFigures } from './RouteFigures';
@@ -62,11 +62,11 @@ function Content({
         <>
           <RouteFigures substance={substance} initialRoute={initialRoute ?? figuresRoute} />
           <InteractionsCard substance={substance} />
-          <EntryFacts substance={substance} />
+          <EntryProperties substance={substance} />
         </>
       ) : (
         <>
-          {isEntry && <EntryFacts substance={substance} />}
+          {isEntry && <EntryProperties substance={substance} />}
           <OwnDurationCard substance={substance} emptyTitle="No dose or duration data" />
           <InteractionsCard substance={substance} />
         </>

@@ -7,7 +7,7 @@ import { findParent, listIngredients, REFERENCE } from '../substances/reference'
 import { findReferenceEntry } from '../substances/referenceEntry';
 import type { Substance } from '../substances/substance';
 import { INTERACTION_GROUP_LABELS } from './groups';
-import { getRulesFile, SEVERITIES, type PairRisk, type Severity, type Subjects } from './rules';
+import { getRulesFile, SEVERITIES, type PairRisk, type Severity, type SubjectIds } from './rules';
 
 interface Group {
   id: string;
@@ -21,7 +21,7 @@ interface Group {
 export interface Listing {
   listedBy: string;
   severity: Severity;
-  listedIds: Subjects;
+  listedIds: SubjectIds;
 }
 
 /** One side of a combination. */
@@ -57,8 +57,8 @@ export const getGroupsById = memoizeOne((): ReadonlyMap<string, Group> => {
   for (const { id, groups } of REFERENCE.substances) {
     groups.forEach((group) => groupsById.get(toGroupId(group))?.memberIds.add(id));
   }
-  const expandGroups = (subjects: Subjects): string[] =>
-    [...subjects].flatMap((id) => [...(groupsById.get(id)?.memberIds ?? [id])]);
+  const expandGroups = (subjectIds: SubjectIds): string[] =>
+    [...subjectIds].flatMap((id) => [...(groupsById.get(id)?.memberIds ?? [id])]);
   for (const { id, name = id, members, except } of getRulesFile().groups) {
     const group = groupsById.get(id) ?? { id, name, memberIds: new Set([id]), listings: [] };
     expandGroups(members).forEach((memberId) => group.memberIds.add(memberId));
@@ -117,12 +117,12 @@ export function isCheckable(substance: Substance): boolean {
 
 export function isProfileMatch(
   profile: InteractionProfile,
-  subjects: Subjects,
+  subjectIds: SubjectIds,
   routes?: readonly Route[],
 ): boolean {
   const { route } = profile;
   const isRouteMatch = routes === undefined || route === undefined || routes.includes(route);
-  return isRouteMatch && profile.subjectIds.some((id) => subjects.has(id));
+  return isRouteMatch && profile.subjectIds.some((id) => subjectIds.has(id));
 }
 
 /** The profile matches nothing for a topical form, or for a substance that is not in the catalog. */

@@ -8,8 +8,8 @@ export const SEVERITIES = ['dangerous', 'unsafe', 'uncertain'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
 /** Substance IDs and group IDs (see `toGroupId`). A substance matches if any of them covers it. */
-const subjectsSchema = z.array(z.string()).transform((ids): Subjects => new Set(ids));
-export type Subjects = ReadonlySet<string>;
+const subjectIdsSchema = z.array(z.string()).transform((ids): SubjectIds => new Set(ids));
+export type SubjectIds = ReadonlySet<string>;
 
 const routesSchema = z.array(routeSchema);
 
@@ -18,15 +18,15 @@ const groupSchema = z.strictObject({
   id: z.string(),
   /** Absent for a group of the reference, which `INTERACTION_GROUP_LABELS` names. */
   name: z.string().optional(),
-  members: subjectsSchema.prefault([]),
-  except: subjectsSchema.prefault([]),
+  members: subjectIdsSchema.prefault([]),
+  except: subjectIdsSchema.prefault([]),
   note: z.string().optional(),
 });
 
 const pairRiskSchema = z.strictObject({
-  first: subjectsSchema,
+  first: subjectIdsSchema,
   firstRoutes: routesSchema.optional(),
-  second: subjectsSchema,
+  second: subjectIdsSchema,
   secondRoutes: routesSchema.optional(),
   risk: z.string(),
 });
@@ -36,16 +36,16 @@ const ruleSchema = pairRiskSchema.extend({
   severity: z.enum(SEVERITIES),
   condition: z.string().optional(),
   /** The pairs of the rule that a drug label supports. Its other pairs are model-curated. */
-  labels: z.array(z.strictObject({ of: subjectsSchema, names: subjectsSchema })).default([]),
+  labels: z.array(z.strictObject({ of: subjectIdsSchema, names: subjectIdsSchema })).default([]),
   note: z.string().optional(),
 });
 export type Rule = z.infer<typeof ruleSchema>;
 
 const washoutSchema = z.strictObject({
-  after: subjectsSchema,
+  after: subjectIdsSchema,
   routes: routesSchema.optional(),
   /** Absent if the period applies to every serious pair. */
-  before: subjectsSchema.optional(),
+  before: subjectIdsSchema.optional(),
   days: z.int().positive(),
   source: z.enum(['label', 'model']),
 });
@@ -57,10 +57,10 @@ const rulesFileSchema = z.strictObject({
   /** Most severe first. The first match applies. */
   rules: z.array(ruleSchema),
   sharedIngredients: z.strictObject({
-    except: subjectsSchema,
+    except: subjectIdsSchema,
     rules: z.array(
       z.strictObject({
-        ingredients: subjectsSchema,
+        ingredients: subjectIdsSchema,
         severity: z.enum(SEVERITIES),
         risk: z.string(),
       }),
@@ -68,7 +68,7 @@ const rulesFileSchema = z.strictObject({
   }),
   washouts: z.array(washoutSchema),
   topicalForms: z.strictObject({
-    substances: subjectsSchema,
+    substances: subjectIdsSchema,
     routes: routesSchema,
     condition: z.string(),
   }),
@@ -80,9 +80,9 @@ const rulesFileSchema = z.strictObject({
   /** The serious notices that the page of `listedBy` gives with `substances` are dropped. */
   ignoredListings: z.array(
     z.strictObject({
-      listedBy: subjectsSchema,
-      substances: subjectsSchema,
-      except: subjectsSchema.prefault([]),
+      listedBy: subjectIdsSchema,
+      substances: subjectIdsSchema,
+      except: subjectIdsSchema.prefault([]),
       note: z.string(),
     }),
   ),

@@ -1,7 +1,8 @@
+import { partition } from '../../lib/arrays/partition';
+import { isMedicationDose } from '../dose/measures';
 import type { JournalChange } from '../journal/journal';
 import type { JournalSnapshot } from '../journal/snapshot';
 import type { Ingestion } from '../schemas/ingestion';
-import { toSubstanceKey } from '../schemas/substanceRef';
 import { isMedication } from '../substances/usageType';
 import { checkCombinations, type CombinationNotice } from './checkCombinations';
 import { isSerious } from './interactions';
@@ -35,13 +36,13 @@ export function partitionNotices(
   journal: JournalSnapshot,
   notices: readonly CombinationNotice[],
 ): NoticePartition {
-  const seriousNotices = notices.filter(({ interaction }) => isSerious(interaction));
-  const seenNotices = seriousNotices.filter((notice) => isSeenForRegularMedicines(journal, notice));
-  return {
-    openNotices: seriousNotices.filter((notice) => !seenNotices.includes(notice)),
-    seenNotices,
-    uncertainNotices: notices.filter(({ interaction }) => !isSerious(interaction)),
-  };
+  const [seriousNotices, uncertainNotices] = partition(notices, ({ interaction }) =>
+    isSerious(interaction),
+  );
+  const [seenNotices, openNotices] = partition(seriousNotices, (notice) =>
+    isSeenForRegularMedicines(journal, notice),
+  );
+  return { openNotices, seenNotices, uncertainNotices };
 }
 
 /** Whether `ingestions` have a serious notice that the user has not seen for regular medicines. */
@@ -59,9 +60,7 @@ export function recordSeenCombinations(
   ingestions: readonly Ingestion[],
 ): Pick<JournalChange, 'settings'> {
   const { settings } = journal;
-  const medicationDoses = ingestions.filter(({ substanceRef }) =>
-    isMedication(journal, toSubstanceKey(substanceRef)),
-  );
+  const medicationDoses = ingestions.filter((ingestion) => isMedicationDose(ingestion, journal));
   if (medicationDoses.length === 0) {
     return {};
   }

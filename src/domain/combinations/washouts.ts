@@ -8,7 +8,7 @@ export interface Washout extends Pick<WashoutRule, 'days' | 'source'> {
   substanceName: string;
 }
 
-const listLongestFirst = memoizeOne(() =>
+const listSortedWashouts = memoizeOne(() =>
   [...getRulesFile().washouts].sort((first, second) => second.days - first.days),
 );
 
@@ -18,7 +18,7 @@ export const getLongestWashoutMs = memoizeOne(
 
 /** Returns the longest washout of `profile` with any other substance. */
 export function findLongestWashout(profile: InteractionProfile): WashoutRule | undefined {
-  return listLongestFirst().find(({ after, routes }) => isProfileMatch(profile, after, routes));
+  return listSortedWashouts().find(({ after, routes }) => isProfileMatch(profile, after, routes));
 }
 
 /**
@@ -30,7 +30,7 @@ export function findWashout(
   laterProfile?: InteractionProfile,
 ): WashoutRule | null {
   return (
-    listLongestFirst().find(
+    listSortedWashouts().find(
       ({ after, routes, before }) =>
         isProfileMatch(profile, after, routes) &&
         (before === undefined ||

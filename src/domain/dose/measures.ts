@@ -5,7 +5,7 @@ import type { DrinkStandard, Measure } from '../schemas/measure';
 import type { CustomUnit } from '../schemas/substancePreference';
 import { toSubstanceKey } from '../schemas/substanceRef';
 import { listCustomUnits } from '../substances/preferences';
-import { getUsageType } from '../substances/usageType';
+import { isMedication } from '../substances/usageType';
 import { convertAmount, isMass } from './convertAmount';
 import { findCustomUnit, getCountedName, getCountKey } from './customUnits';
 import { ETHANOL } from './doseBasis';
@@ -51,7 +51,7 @@ export function isMedicationDose(
   { substanceRef }: Pick<Ingestion, 'substanceRef'>,
   journal: DoseJournal,
 ): boolean {
-  return getUsageType(journal, toSubstanceKey(substanceRef)) === 'medication';
+  return isMedication(journal, toSubstanceKey(substanceRef));
 }
 
 export function getCustomUnits(

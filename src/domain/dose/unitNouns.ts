@@ -1,4 +1,4 @@
-export interface NounForms {
+interface NounForms {
   singular: string;
   plural: string;
 }

@@ -9,7 +9,7 @@ import type { MoodEntry } from '../schemas/moodEntry';
 import { getLaterInstant } from '../time/localTime';
 import { getChosenItem, listChosenItems, type Comparison } from './comparison';
 import type { Copies } from './journalCopy';
-import { indexHeldDoses, isInExperience } from './reconcileItems';
+import { indexSharedDoses, isInExperience } from './reconcileItems';
 
 /** The `satisfies` clause requires a rule for every field, optional ones included. */
 function assembleExperience(
@@ -61,11 +61,11 @@ function assembleExperiences(comparisons: readonly Comparison[], copies: Copies)
 
   // As in a move, the experience that has taken all doses of another takes its text too.
   const doseIndexes = [
-    indexHeldDoses(comparisons, 'incoming'),
-    indexHeldDoses(comparisons, 'stored'),
+    indexSharedDoses(comparisons, 'incoming'),
+    indexSharedDoses(comparisons, 'stored'),
   ];
   for (const source of [...records.values()].filter(({ ingestions }) => ingestions.length === 0)) {
-    const doses = doseIndexes.flatMap((heldDoses) => heldDoses.get(source.id) ?? []);
+    const doses = doseIndexes.flatMap((sharedDoses) => sharedDoses.get(source.id) ?? []);
     const dose = doses.find(isInExperience) ?? doses[0];
     const target = dose && records.get(dose.experience.id);
     if (target !== undefined) {

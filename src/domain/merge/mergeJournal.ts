@@ -92,7 +92,7 @@ function listEqualExperiences(
 }
 
 /** True if `difference` leaves out a custom substance that `merged` has all the same. */
-function isOverruled({ comparisons, choice }: Difference, merged: Journal): boolean {
+function omitsRequiredSubstance({ comparisons, choice }: Difference, merged: Journal): boolean {
   return comparisons.some(
     (comparison) =>
       comparison.item.kind === 'customSubstance' &&
@@ -143,6 +143,6 @@ export async function mergeJournal(
     newExperiences,
     equalExperiences,
     comparisons,
-    differences: differences.filter((difference) => !isOverruled(difference, merged)),
+    differences: differences.filter((difference) => !omitsRequiredSubstance(difference, merged)),
   };
 }

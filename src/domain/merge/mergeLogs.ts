@@ -57,7 +57,7 @@ function listChangedLogs(
 }
 
 /** Equal content can have newer revisions: after an Undo, or if it was added and then deleted. */
-function listAdoptedLogs(comparisons: readonly Comparison[], copies: Copies): RevisionLog[] {
+function listEqualItemLogs(comparisons: readonly Comparison[], copies: Copies): RevisionLog[] {
   const differingKeys = new Set(
     comparisons.filter(({ status }) => status !== 'same').map(({ item }) => getItemKey(item)),
   );
@@ -77,6 +77,6 @@ export function mergeLogs(
 ): RevisionShard[] {
   return updateShards(copies.stored.journal.revisionShards, [
     ...listChangedLogs(items, createId),
-    ...listAdoptedLogs(items.comparisons, copies),
+    ...listEqualItemLogs(items.comparisons, copies),
   ]);
 }

@@ -7,13 +7,16 @@ import { CONFLICT, listChosenItems, type Comparison } from './comparison';
 import type { Copies } from './journalCopy';
 
 /** By the ID of an experience of one copy, its doses that both copies hold, as chosen. */
-type HeldDoses = ReadonlyMap<string | undefined, readonly EntryItem[]>;
+type SharedDoses = ReadonlyMap<string | undefined, readonly EntryItem[]>;
 
-export function indexHeldDoses(comparisons: readonly Comparison[], side: keyof Copies): HeldDoses {
-  const heldDoses = comparisons.filter(
+export function indexSharedDoses(
+  comparisons: readonly Comparison[],
+  side: keyof Copies,
+): SharedDoses {
+  const sharedDoses = comparisons.filter(
     ({ stored, incoming }) => stored?.kind === 'ingestion' && incoming,
   );
-  const groups = groupBy(heldDoses, (comparison) => comparison[side]?.experience?.id);
+  const groups = groupBy(sharedDoses, (comparison) => comparison[side]?.experience?.id);
   return new Map(
     [...groups].map(([id, group]) => [id, listChosenItems(group).filter(isEntryItem)]),
   );
@@ -24,12 +27,12 @@ export function isInExperience({ experience }: EntryItem): boolean {
 }
 
 /** A new entry joins the dose that is nearest in time, wherever a move, merge or split put that. */
-function followMovedDoses(comparison: Comparison, heldDoses: HeldDoses): Comparison {
+function followMovedDoses(comparison: Comparison, sharedDoses: SharedDoses): Comparison {
   const { stored, incoming } = comparison;
   if (stored !== undefined || !isEntryItem(incoming) || !isInExperience(incoming)) {
     return comparison;
   }
-  const doses = heldDoses.get(incoming.experience.id)?.filter(isInExperience) ?? [];
+  const doses = sharedDoses.get(incoming.experience.id)?.filter(isInExperience) ?? [];
   if (doses.every(({ experience }) => experience.id === incoming.experience.id)) {
     return comparison;
   }
@@ -57,9 +60,9 @@ function endStoredGoals(comparisons: readonly Comparison[]): Comparison[] {
 }
 
 /** Returns the IDs of the experiences that one copy has deleted and the other has edited since. */
-function findContestedIds(
+function findConflictingExperienceIds(
   comparisons: readonly Comparison[],
-  heldDoses: HeldDoses,
+  sharedDoses: SharedDoses,
   { stored }: Copies,
 ): Set<string> {
   const chosenItems = listChosenItems(comparisons);
@@ -67,11 +70,11 @@ function findContestedIds(
     chosenItems.filter((item) => item.kind === 'ingestion').map(({ experience }) => experience.id),
   );
   // What an experience gains after it was merged here goes to the merged one: see assembleJournal.ts.
-  const isMergedHere = (id: string): boolean =>
-    stored.knownIds.has(id) && (heldDoses.get(id) ?? []).some(isInExperience);
+  const isMergedLocally = (id: string): boolean =>
+    stored.knownIds.has(id) && (sharedDoses.get(id) ?? []).some(isInExperience);
   const idsWithoutDose = chosenItems
     .flatMap(({ experience }) => experience?.id ?? [])
-    .filter((id) => !idsWithDose.has(id) && !isMergedHere(id));
+    .filter((id) => !idsWithDose.has(id) && !isMergedLocally(id));
   const conflictingIds = comparisons
     .filter(({ status }) => status === 'conflict')
     .filter(({ storedExperience, incomingExperience }) => !storedExperience || !incomingExperience)
@@ -80,14 +83,14 @@ function findContestedIds(
 }
 
 export function reconcileItems(comparisons: readonly Comparison[], copies: Copies): Comparison[] {
-  const heldDoses = indexHeldDoses(comparisons, 'incoming');
+  const sharedDoses = indexSharedDoses(comparisons, 'incoming');
   const placedComparisons = endStoredGoals(comparisons).map((comparison) =>
-    followMovedDoses(comparison, heldDoses),
+    followMovedDoses(comparison, sharedDoses),
   );
-  const contestedIds = findContestedIds(placedComparisons, heldDoses, copies);
+  const conflictingIds = findConflictingExperienceIds(placedComparisons, sharedDoses, copies);
   return placedComparisons.map((comparison) => {
     const { experience } = comparison.item;
-    return experience && contestedIds.has(experience.id) && comparison.status !== 'same'
+    return experience && conflictingIds.has(experience.id) && comparison.status !== 'same'
       ? { ...comparison, ...CONFLICT, combined: undefined, isContested: true }
       : comparison;
   });

@@ -1,5 +1,6 @@
 import { groupBy } from '../../lib/arrays/groupBy';
 import { foldLetters } from '../../lib/text/foldText';
+import { appendOrdinal } from '../../lib/text/transformText';
 import type { Journal } from '../journal/journal';
 import { MAX_SUBSTANCE_NAME_LENGTH, type CustomSubstance } from '../schemas/customSubstance';
 import { replaceSubstanceInSettings } from '../substances/deleteSubstance';
@@ -36,12 +37,11 @@ function assignDistinctNames(
 ): CustomSubstance[] {
   const substancesByName = groupBy(substances, ({ name }) => foldLetters(name));
   return substances.map((substance) => {
-    const isTaken = (name: string): boolean =>
+    const isNameInUse = (name: string): boolean =>
       substancesByName.get(foldLetters(name))?.some((other) => other !== substance) ?? false;
     let { name } = substance;
-    for (let ordinal = 2; !storedSubstances.has(substance) && isTaken(name); ordinal++) {
-      const suffix = ` ${ordinal}`;
-      name = substance.name.slice(0, MAX_SUBSTANCE_NAME_LENGTH - suffix.length) + suffix;
+    for (let ordinal = 2; !storedSubstances.has(substance) && isNameInUse(name); ordinal++) {
+      name = appendOrdinal(substance.name, ordinal, MAX_SUBSTANCE_NAME_LENGTH);
     }
     return name === substance.name ? substance : { ...substance, name };
   });

@@ -1,4 +1,5 @@
 import { UserFacingError } from '../../lib/userFacingError';
+import { joinParagraphs } from '../import/importText';
 import type { Experience } from '../schemas/experience';
 import { MAX_NOTE_LENGTH } from '../schemas/fields';
 
@@ -16,7 +17,7 @@ export function combineExperiences(target: Experience, source: Experience): Expe
     source.rating !== null && source.rating !== rating && `Rated ${source.rating} of 5`,
     source.notes,
   ];
-  const notes = [target.notes, sourceLines.filter(Boolean).join('\n')].filter(Boolean).join('\n\n');
+  const notes = joinParagraphs([target.notes, sourceLines.filter(Boolean).join('\n')]);
   if (notes.length > MAX_NOTE_LENGTH) {
     throw new UserFacingError(
       'Together their notes have over 10,000 characters. Shorten one of them first.',

@@ -57,18 +57,18 @@ function findEarlierMerge(
 }
 
 /** Names are unique within a journal. A logged reference entry also matches its brands. */
-function findNamesake(
+function findSubstanceByName(
   substance: CustomSubstance,
   { customSubstances, catalog, loggedDays }: JournalSnapshot,
 ): Substance | undefined {
   const loggedKeys = getLoggedKeys(loggedDays);
   const loggedSubstances = [...loggedKeys].flatMap((key) => catalog.get(key) ?? []);
   const foldedName = foldLetters(substance.name);
-  const namesake = [...customSubstances, ...loggedSubstances].find(
+  const sameNameSubstance = [...customSubstances, ...loggedSubstances].find(
     ({ name }) => foldLetters(name) === foldedName,
   );
   const entry = findReferenceEntry(substance);
-  return namesake ?? (entry && loggedKeys.has(getSubstanceKey(entry)) ? entry : undefined);
+  return sameNameSubstance ?? (entry && loggedKeys.has(getSubstanceKey(entry)) ? entry : undefined);
 }
 
 /** The journal has already taken or dropped the source's preference and exclusion. */
@@ -147,7 +147,7 @@ export function alignSubstances(copies: Copies, snapshot: JournalSnapshot): Jour
   );
   for (const source of missingSubstances) {
     const merge = findEarlierMerge(source, copies, snapshot);
-    const target = findNamesake(source, snapshot);
+    const target = findSubstanceByName(source, snapshot);
     if (merge !== undefined) {
       backup = repeatMerge(backup, merge);
     } else if (target !== undefined && !isKnownSubstance(incoming, target)) {

@@ -1,3 +1,4 @@
+import { appendOrdinal } from '../../lib/text/transformText';
 import { isSameDoseUnit, isSameUnitName, toDoseUnit } from '../dose/doseUnit';
 import {
   MAX_CUSTOM_UNIT_NAME_LENGTH,
@@ -17,8 +18,7 @@ function appendCustomUnit(units: CustomUnit[], addedUnit: CustomUnit): CustomUni
     if (isSameDoseUnit(toDoseUnit(existingUnit), toDoseUnit(renamedUnit))) {
       return units;
     }
-    const suffix = ` ${ordinal}`;
-    name = addedUnit.name.slice(0, MAX_CUSTOM_UNIT_NAME_LENGTH - suffix.length) + suffix;
+    name = appendOrdinal(addedUnit.name, ordinal, MAX_CUSTOM_UNIT_NAME_LENGTH);
   }
 }
 

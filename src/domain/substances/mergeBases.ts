@@ -4,7 +4,7 @@ import { listLimits } from '../goals/goals';
 import type { JournalSnapshot } from '../journal/snapshot';
 import { isDoseOf } from '../pins/pins';
 import { UNITS, type BaseUnit, type Unit } from '../schemas/dose';
-import { getPreference } from './preferences';
+import { listCustomUnits } from './preferences';
 import { findReferenceEntry } from './referenceEntry';
 import { getSubstanceKey } from './substance';
 import type { SubstanceMerge } from './substanceUsage';
@@ -38,9 +38,8 @@ function findBasisChoice(unit: Unit, { source, target }: SubstanceMerge): BasisC
 /** Returns a choice for each unit of the source that the bands of the target could apply to. */
 export function listBasisChoices(journal: JournalSnapshot, merge: SubstanceMerge): BasisChoice[] {
   const sourceKey = getSubstanceKey(merge.source);
-  const { customUnits } = getPreference(journal.substancePreferences, sourceKey);
   const usedUnits: BaseUnit[] = [
-    ...customUnits.filter(({ amountPerUnit }) => amountPerUnit !== null),
+    ...listCustomUnits(journal, sourceKey).filter(({ amountPerUnit }) => amountPerUnit !== null),
     ...listLimits(journal, sourceKey).flatMap(({ measure }) =>
       measure.kind === 'baseUnit' ? measure : [],
     ),

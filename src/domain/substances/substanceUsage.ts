@@ -48,7 +48,7 @@ function reassignIngestions<Parent extends { ingestions: Ingestion[] }>(
 }
 
 function hasIngestionOf({ ingestions }: { ingestions: Ingestion[] }, key: SubstanceKey): boolean {
-  return ingestions.some(({ substanceRef }) => toSubstanceKey(substanceRef) === key);
+  return ingestions.some((ingestion) => isDoseOf(ingestion, key));
 }
 
 function reassignGoal(goal: Goal, merge: SubstanceMerge): Goal {

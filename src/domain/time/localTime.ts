@@ -1,5 +1,5 @@
-// All conversion between instants and local time goes through this module. The local getters of
-// `Date` are not usable, because Hermes keeps the previous offset after a time zone change.
+// Converts between instants and local time. The local getters of `Date` cannot do that,
+// because Hermes keeps the previous offset after a time zone change.
 
 import { memoize } from '../../lib/memoize';
 import { DAY_MS, MINUTE_MS } from './durations';

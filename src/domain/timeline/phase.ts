@@ -1,6 +1,6 @@
 import type { Timeline } from './timeline';
 
-export type TimelineStatus = 'upcoming' | 'active' | 'possiblyActive' | 'ended';
+type TimelineStatus = 'upcoming' | 'active' | 'possiblyActive' | 'ended';
 
 export function getTimelineStatus(timeline: Timeline, timeMs: number): TimelineStatus {
   if (timeMs < timeline.startMs) {

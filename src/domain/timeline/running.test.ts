@@ -6,7 +6,7 @@ import {
   NOW_MS,
 } from '../../../test/builders';
 import { HOUR_MS } from '../time/durations';
-import { isExperienceActive, listFeaturedExperiences, listRunningExperiences } from './running';
+import { isExperienceActive, listFeaturedExperiences } from './running';
 
 const CUSTOM_SUBSTANCE = buildCustomSubstance();
 
@@ -17,7 +17,7 @@ function getStateAfter(elapsedHours, ingestion) {
   });
   const nowMs = NOW_MS + elapsedHours * HOUR_MS;
   return {
-    isRunning: listRunningExperiences(journal, nowMs).length === 1,
+    isRunning: listFeaturedExperiences(journal, nowMs).length === 1,
     isActive: isExperienceActive(journal.experiences[0], journal.catalog, nowMs),
   };
 }

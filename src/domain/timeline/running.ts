@@ -77,11 +77,6 @@ export function listRunningIngestions(source: IngestionSource, nowMs: number): D
   );
 }
 
-/** Returns the running experiences, the one with the latest running ingestion first. */
-export function listRunningExperiences(journal: JournalSnapshot, nowMs: number): DatedExperience[] {
-  return listExperiencesOf(journal, listRunningIngestions(journal, nowMs));
-}
-
 export function isExperienceActive(
   { ingestions }: DatedExperience,
   catalog: SubstanceCatalog,
@@ -100,7 +95,7 @@ export function listFeaturedExperiences(
   journal: JournalSnapshot,
   nowMs: number,
 ): DatedExperience[] {
-  const running = listRunningExperiences(journal, nowMs);
+  const running = listExperiencesOf(journal, listRunningIngestions(journal, nowMs));
   const active = running.filter((experience) =>
     isExperienceActive(experience, journal.catalog, nowMs),
   );

@@ -25,7 +25,7 @@ export interface CsvRow {
 }
 
 /** The first rows of a file that are not empty. */
-export interface CsvSample {
+interface CsvSample {
   delimiter: string;
   rows: CsvRow[];
 }

@@ -34,7 +34,7 @@ export const unitDefinitionSchema = z.object({
 export type UnitDefinition = z.infer<typeof unitDefinitionSchema>;
 
 /** The amount of one substance in one unit. */
-export interface Ingredient {
+interface Ingredient {
   substanceName: string;
   /** Null means unknown strength. */
   amountPerUnit: number | null;

@@ -1,4 +1,4 @@
-/** Works like `Map.groupBy`, which Node 20 lacks. */
+/** Works like `Map.groupBy`, and types each group as non-empty. */
 export function groupBy<Item, Key>(
   items: readonly Item[],
   getKey: (item: Item) => Key,

@@ -25,3 +25,9 @@ export function truncateText(text: string, maxLength: number): string {
     ? text
     : `${text.slice(0, maxLength - 1).replace(TRAILING_HIGH_SURROGATE, '')}…`;
 }
+
+/** Returns text such as `pill 2`. It shortens `name` so that the result fits `maxLength`. */
+export function appendOrdinal(name: string, ordinal: number, maxLength: number): string {
+  const suffix = ` ${ordinal}`;
+  return name.slice(0, maxLength - suffix.length) + suffix;
+}

@@ -46,9 +46,9 @@ async function saveFromDirectory(
   const isAndroid = Platform.OS === 'android';
   // Android's picker stays open when the user leaves, and the library copies the source before the
   // app can lock. So with a PIN, the source is empty. On iOS, SceneDelegate cancels the picker.
-  const isContentWithheld = isAndroid && assertUnlocked !== undefined;
+  const isWriteDeferred = isAndroid && assertUnlocked !== undefined;
   // iOS ignores `fileName` and proposes the name of the source file.
-  const sourceUri = await writeFile(directory, isContentWithheld ? { ...file, content: '' } : file);
+  const sourceUri = await writeFile(directory, isWriteDeferred ? { ...file, content: '' } : file);
   const options = { sourceUris: [sourceUri], fileName: file.name, mimeType: file.mimeType };
 
   await waitForForeground();
@@ -60,7 +60,7 @@ async function saveFromDirectory(
 
   const [{ uri: documentUri, error: copyError }] = documents;
   try {
-    if (isContentWithheld) {
+    if (isWriteDeferred) {
       await waitForForeground();
       assertUnlocked();
       await FileSystem.cp(await writeFile(directory, file), documentUri);

@@ -20,7 +20,7 @@ import { describeLevel } from '../../../locale/moodLabels';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import {
   describeSetting,
-  formatFullDate,
+  formatDateWithYear,
   getKeyName,
   getSettingLabel,
   type TextContext,
@@ -46,7 +46,7 @@ function describeExperience(record: Experience, context: TextContext): Heading {
       record.kind === 'dailyLog'
         ? DAILY_LOG_TITLE
         : getExperienceTitle(experience, catalog, formatter),
-    subtitle: formatFullDate(experience.startDate, context),
+    subtitle: formatDateWithYear(experience.startDate, context),
   };
 }
 
@@ -56,7 +56,7 @@ export function describeSubject(
 ): Heading {
   switch (item.kind) {
     case 'moodEntry':
-      return { title: 'Mood entry', subtitle: formatFullDate(item.value.date, context) };
+      return { title: 'Mood entry', subtitle: formatDateWithYear(item.value.date, context) };
     case 'customSubstance':
       return { title: item.value.name, subtitle: 'Custom substance' };
     case 'preference':
@@ -107,7 +107,10 @@ function describePlacement(
 ): TextPart[] {
   const { formatter } = context;
   const { title, subtitle } = describeExperience(item.experience, context);
-  const dateText = formatFullDate(getJournalDate(item.value.time, formatter.dayStartHour), context);
+  const dateText = formatDateWithYear(
+    getJournalDate(item.value.time, formatter.dayStartHour),
+    context,
+  );
   const otherExperience = otherItem?.experience ?? item.experience;
   const hasOtherDate =
     dateText !== subtitle || subtitle !== describeExperience(otherExperience, context).subtitle;
@@ -174,8 +177,8 @@ function listTextParts(item: Item, otherItem: Item | undefined, context: TextCon
     case 'goal':
       return [
         describeGoal(value, context.formatter),
-        `from ${formatFullDate(value.startDate, context)}`,
-        value.endDate && `ended ${formatFullDate(value.endDate, context)}`,
+        `from ${formatDateWithYear(value.startDate, context)}`,
+        value.endDate && `ended ${formatDateWithYear(value.endDate, context)}`,
       ];
     case 'pin':
       return [

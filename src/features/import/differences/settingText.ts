@@ -28,7 +28,7 @@ export function getKeyName(key: SubstanceKey, { catalog }: TextContext): string 
   return catalog.get(key)?.name ?? 'Removed substance';
 }
 
-export function formatFullDate(date: LocalDate, { formatter }: TextContext): string {
+export function formatDateWithYear(date: LocalDate, { formatter }: TextContext): string {
   return formatter.formatDate(date, 'monthDayYear');
 }
 
@@ -36,12 +36,12 @@ const SETTING_TEXTS: Record<RestoredSettingName, SettingText> = {
   soberSince: {
     label: 'Sober since',
     describeValue: ({ soberSince }, context) =>
-      soberSince === null ? '' : formatFullDate(soberSince, context),
+      soberSince === null ? '' : formatDateWithYear(soberSince, context),
   },
   earlierSoberStarts: {
     label: 'Earlier sober dates',
     describeValue: ({ earlierSoberStarts }, context) =>
-      earlierSoberStarts.map(({ startDate }) => formatFullDate(startDate, context)).join(' · '),
+      earlierSoberStarts.map(({ startDate }) => formatDateWithYear(startDate, context)).join(' · '),
   },
   streakExcluded: {
     label: 'Streak exclusions',
@@ -54,7 +54,7 @@ const SETTING_TEXTS: Record<RestoredSettingName, SettingText> = {
       markedGaps
         .map(
           (gap) =>
-            `${GAP_STATUS_MESSAGES[gap.status]} from ${formatFullDate(gap.startDate, context)}`,
+            `${GAP_STATUS_MESSAGES[gap.status]} from ${formatDateWithYear(gap.startDate, context)}`,
         )
         .join('\n'),
   },

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import { DAY_MS } from '../../../domain/time/durations';
+import { formatLongDate } from '../../../locale/dateLabels';
 import { getExperienceTitle } from '../../../locale/experienceTitle';
 import type { Formatter } from '../../../locale/formatter';
-import { formatEntryTime, formatLongDate } from '../../../locale/timeLabels';
+import { formatEntryTime } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';

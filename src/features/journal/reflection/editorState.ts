@@ -1,4 +1,4 @@
-export interface EditorState {
+interface EditorState {
   text: string;
   /** The end of the selection. */
   cursorIndex: number;
@@ -8,7 +8,7 @@ export interface EditorState {
   undoState: EditorState | null;
 }
 
-export type EditorAction =
+type EditorAction =
   | { type: 'changeText'; text: string }
   | { type: 'moveCursor'; cursorIndex: number }
   | { type: 'insertParagraphs'; paragraphs: string[] }

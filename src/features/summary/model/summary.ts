@@ -18,7 +18,7 @@ import { listNotes, type SummaryNote } from './notes';
 import { selectPrintedInterval, type SummaryOptions, type SummaryScope } from './scope';
 import { listSubstanceSummaries, type SubstanceSummary } from './substances';
 
-export interface SubstanceNames {
+interface SubstanceNames {
   /** The generic name, if the reference has one. */
   name: string;
   /** The name in the journal, if that is another. */

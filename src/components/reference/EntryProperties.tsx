@@ -8,38 +8,38 @@ import { RowContent, type RowContentProps } from '../../ui/lists/ListRow';
 import { Section } from '../../ui/Section';
 import { formatSources, formatWashoutPeriod } from '../combinations/noticeText';
 
-function listFacts(substance: ReferenceSubstance): RowContentProps[] {
+function listPropertyRows(substance: ReferenceSubstance): RowContentProps[] {
   const { brands, aliases, usualRoutes } = substance;
   const washout = findLongestWashout(getSubstanceProfile(substance));
-  const facts: RowContentProps[] = [];
+  const rows: RowContentProps[] = [];
   if (aliases.length > 0) {
     const otherNames = new Set([...brands, ...aliases]);
-    facts.push({ label: 'Also known as', description: [...otherNames].join(', ') });
+    rows.push({ label: 'Also known as', description: [...otherNames].join(', ') });
   }
   if (usualRoutes.length > 0) {
-    facts.push({
+    rows.push({
       label: pluralize(usualRoutes.length, 'Usual route'),
       value: capitalizeText(usualRoutes.join(', ')),
     });
   }
   if (washout !== undefined && washout.days > 1) {
-    facts.push({
+    rows.push({
       label: 'Can still interact',
       value: `${formatWashoutPeriod(washout.days)} after a dose`,
       description: `Possibly longer. ${formatSources([washout.source])}`,
     });
   }
-  return facts;
+  return rows;
 }
 
-export function EntryFacts({ substance }: { substance: ReferenceSubstance }): ReactNode {
-  const facts = listFacts(substance);
+export function EntryProperties({ substance }: { substance: ReferenceSubstance }): ReactNode {
+  const rows = listPropertyRows(substance);
   return (
-    facts.length > 0 && (
+    rows.length > 0 && (
       <Section title="Details">
         <CardList>
-          {facts.map((fact) => (
-            <RowContent key={fact.label} {...fact} />
+          {rows.map((row) => (
+            <RowContent key={row.label} {...row} />
           ))}
         </CardList>
       </Section>
