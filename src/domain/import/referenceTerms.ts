@@ -6,6 +6,7 @@ import type { Unit } from '../schemas/dose';
 import type { ReferenceSubstance } from '../schemas/reference';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import { REFERENCE } from '../substances/reference';
+import { findEntryByName } from '../substances/referenceEntry';
 import { getSubstanceKey, isReferenceSubstance, type Substance } from '../substances/substance';
 import type { ImportedDose } from './importedJournal';
 
@@ -54,16 +55,25 @@ const indexTerms = memoizeOne(() =>
   ),
 );
 
+/** Matches `Zoloft 50 mg` without its strength, and `Beers` in the singular. */
+function listBaseFormOwners(text: string): ReferenceSubstance[] {
+  const entry = findEntryByName(text);
+  if (entry !== undefined) {
+    return [entry];
+  }
+  const singular = foldText(text).replace(/s$/, '');
+  const owners = singular.length < MIN_ALIAS_LENGTH ? [] : (indexTerms().get(singular) ?? []);
+  return owners.map(({ substance }) => substance);
+}
+
 /**
- * Returns the reference substances that have `text` as a name, an alias or a search term. The
- * plural of any of these counts as a search term.
+ * Returns the reference substances that have `text` as a name, an alias or a search term. A plural,
+ * or a name with a strength, counts as a search term.
  */
 export function listTermOwners(text: string): TermOwner[] {
-  const term = foldText(text);
-  const singular = term.length > MIN_ALIAS_LENGTH ? term.replace(/s$/, '') : term;
-  const singularOwners = indexTerms().get(singular) ?? [];
   return (
-    indexTerms().get(term) ?? singularOwners.map((owner) => ({ ...owner, isSearchTerm: true }))
+    indexTerms().get(foldText(text)) ??
+    listBaseFormOwners(text).map((substance) => ({ substance, isSearchTerm: true }))
   );
 }
 

@@ -11,7 +11,7 @@ const CHARACTERS_PER_EDIT = 4;
 /** A shorter spelling can be an ordinary word: `chat` for khat. */
 const MIN_SPELLING_LENGTH = 6;
 
-const STRENGTH_SUFFIX = /\s\(?[\d.,]+\s?(?:mg|mcg|[µμu]g)\)?$/i;
+export const STRENGTH_SUFFIX = /\s\(?[\d.,]+\s?(?:mg|mcg|[µμu]g)\)?$/i;
 
 function foldSpelling(text: string): string {
   return foldText(text).replaceAll('k', 'c');

@@ -1,6 +1,7 @@
 import { findNounForms } from '../../domain/dose/unitNouns';
 import { COLUMN_FIELDS, type ColumnField } from '../../domain/import/questions';
 import type { MoodScale } from '../../domain/schemas/moodEntry';
+import { STRENGTH_SUFFIX } from '../../domain/substances/referenceEntry';
 import { foldTitle } from '../csv/csvTable';
 import { findBaseUnit, findUnit } from '../fields/unit';
 
@@ -61,6 +62,10 @@ export interface TitleParts {
 
 /** Splits `Caffeine (mg)`, `Amount in g`, `DoseMg`, `mg`, `Coffee (cups)` and `Cigarettes`. */
 export function splitTitle(title: string): TitleParts {
+  // A 1 under `Zoloft 50 mg` is not 1 mg.
+  if (STRENGTH_SUFFIX.test(title)) {
+    return { name: title, unitText: '' };
+  }
   const [, name = '', bracketedText, lastWord = ''] = NAME_THEN_UNIT.exec(title) ?? [];
   const unitText = (bracketedText ?? lastWord).replace(/^in /, '');
   if (findBaseUnit(unitText) !== undefined) {

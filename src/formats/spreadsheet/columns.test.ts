@@ -85,9 +85,12 @@ test('counts the unit that a title names', async () => {
   ]);
 });
 
-test('offers the substance of a plural title', async () => {
-  const { openQuestions } = await previewLines(['Date,Beers', '2026-03-25,2']);
+test.each([
+  ['Beers', 'Alcohol'],
+  ['Zoloft 50 mg', 'Sertraline'],
+])('offers to import the column %s as %s', async (title, expectedName) => {
+  const { openQuestions } = await previewLines([`Date,${title}`, '2026-03-25,x']);
   expect(openQuestions.at(-1).matches).toMatchObject([
-    { name: 'Beers', substance: null, candidates: [{ name: 'Alcohol' }] },
+    { name: title, substance: null, candidates: [{ name: expectedName }] },
   ]);
 });

@@ -24,8 +24,6 @@ import { removePlaceholder, TOTAL_LABEL } from './sheetRow';
 const SAMPLED_VALUE_COUNT = 20;
 const DISPLAYED_VALUE_COUNT = 3;
 const WEEKDAY_TITLES = ['day', 'weekday', 'dayofweek'];
-/** The end of `Sertraline 50mg`. */
-const STRENGTH_SUFFIX = / \(?\d.*$/;
 
 export interface SheetColumn extends CsvColumn {
   field: ColumnField;
@@ -63,8 +61,8 @@ const hasMoods = matchMostValues(
 const hasSubstances = matchMostValues(
   (value) => !YES_PATTERN.test(value) && listTermOwners(value).length > 0,
 );
-const hasSubstanceTitle: ColumnPredicate = ({ titleParts: { name } }) =>
-  [name, name.replace(STRENGTH_SUFFIX, '')].some((text) => listTermOwners(text).length > 0);
+const hasSubstanceTitle: ColumnPredicate = ({ titleParts }) =>
+  listTermOwners(titleParts.name).length > 0;
 
 function listFirstValues(rows: readonly CsvRow[], columnIndex: number): string[] {
   const values = new Set<string>();
