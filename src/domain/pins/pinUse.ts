@@ -1,12 +1,13 @@
+import { partition } from '../../lib/arrays/partition';
 import { listRecords, type DatedIngestion } from '../journal/datedRecords';
 import type { JournalHistory } from '../journal/history';
 import { listIngestionsBetween, listIngestionsOnDates } from '../journal/sortedRecords';
 import type { Ingestion } from '../schemas/ingestion';
 import type { Pin, PinnedDose } from '../schemas/pin';
-import { toSubstanceKey } from '../schemas/substanceRef';
-import { isMedication } from '../substances/usageType';
+import { toSubstanceKey, type SubstanceKey } from '../schemas/substanceRef';
+import { getUsageType, isMedication } from '../substances/usageType';
 import { HOUR_MS } from '../time/durations';
-import { includesEntry, isSameEntry, sortPins } from './pins';
+import { includesEntry, isDoseOf, isSameEntry, sortPins } from './pins';
 
 /** A medication that was logged this shortly before the day began also counts as already logged. */
 const REPEAT_WINDOW_MS = 4 * HOUR_MS;
@@ -21,17 +22,30 @@ export interface PinUse {
   hasAnyDose: boolean;
 }
 
+function listSubstanceKeys({ doses }: Pin): SubstanceKey[] {
+  return doses.map(({ substanceRef }) => toSubstanceKey(substanceRef));
+}
+
+/** In a set with a medication, an occasional substance such as a sleeping pill counts as one too. */
+function listMedicationKeys(history: JournalHistory, pin: Pin): SubstanceKey[] {
+  const pinKeys = listSubstanceKeys(pin);
+  return pinKeys.some((key) => isMedication(history, key))
+    ? pinKeys.filter((key) => getUsageType(history, key) !== 'everyday')
+    : [];
+}
+
 /**
  * Returns today's ingestions of the pin's substances, and those of its medications within
  * `REPEAT_WINDOW_MS`, oldest first.
  */
 function listCurrentIngestions(history: JournalHistory, pin: Pin, nowMs: number): DatedIngestion[] {
   const { pastIngestions, today, endDate } = history;
-  const pinKeys = pin.doses.map(({ substanceRef }) => toSubstanceKey(substanceRef));
+  const pinKeys = listSubstanceKeys(pin);
+  const medicationKeys = listMedicationKeys(history, pin);
   const isOfPin = ({ substanceKey }: DatedIngestion): boolean => pinKeys.includes(substanceKey);
   const todayIngestions = listIngestionsOnDates(pastIngestions, { startDate: today, endDate });
   const recentMedications = listIngestionsBetween(history, nowMs - REPEAT_WINDOW_MS, nowMs).filter(
-    (ingestion) => isOfPin(ingestion) && isMedication(history, ingestion.substanceKey),
+    ({ substanceKey }) => medicationKeys.includes(substanceKey),
   );
   return [...new Set([...todayIngestions.filter(isOfPin), ...recentMedications])].reverse();
 }
@@ -65,6 +79,24 @@ function belongsToOtherPin(history: JournalHistory, pin: Pin, ingestion: Ingesti
     : loggingId !== pin.id;
 }
 
+/** In a partly logged set, a medication that was logged in another amount counts as logged once. */
+function countDoses(history: JournalHistory, pin: Pin, ingestions: readonly Ingestion[]): number[] {
+  const countEqualDoses = (doses: readonly PinnedDose[], dose: PinnedDose): number =>
+    doses.filter((candidate) => isSameEntry(history, dose, candidate)).length;
+  const [equalIngestions, otherIngestions] = partition(ingestions, (ingestion) =>
+    includesEntry(history, pin.doses, ingestion),
+  );
+  const changedKeys = listMedicationKeys(history, pin).filter((key) =>
+    otherIngestions.some((other) => isDoseOf(other, key) && (other.pinId ?? pin.id) === pin.id),
+  );
+  return pin.doses.map((dose) => {
+    const isChanged = equalIngestions.length > 0 && changedKeys.some((key) => isDoseOf(dose, key));
+    // A set can hold one dose twice.
+    const equalCount = countEqualDoses(equalIngestions, dose) / countEqualDoses(pin.doses, dose);
+    return Math.max(Math.floor(equalCount), isChanged ? 1 : 0);
+  });
+}
+
 /**
  * A named pin leaves out the doses of other pins, so “Morning” never marks “Evening” as logged. An
  * unnamed one shows the name of its substance, so it leaves out nothing.
@@ -74,13 +106,8 @@ export function getPinUse(history: JournalHistory, pin: Pin, nowMs: number): Pin
     history,
     listCurrentIngestions(history, pin, nowMs),
   ).filter((ingestion) => pin.name === '' || !belongsToOtherPin(history, pin, ingestion));
-  const countEqualDoses = (doses: readonly PinnedDose[], dose: PinnedDose): number =>
-    doses.filter((candidate) => isSameEntry(history, dose, candidate)).length;
   return {
-    // A set can hold one dose twice.
-    doseCounts: pin.doses.map((dose) =>
-      Math.floor(countEqualDoses(ingestions, dose) / countEqualDoses(pin.doses, dose)),
-    ),
+    doseCounts: countDoses(history, pin, ingestions),
     lastTime:
       ingestions.findLast((ingestion) => includesEntry(history, pin.doses, ingestion))?.time ??
       null,
@@ -94,7 +121,8 @@ export function listRepeatedMedications(
   pin: Pin,
   nowMs: number,
 ): DatedIngestion[] {
+  const medicationKeys = listMedicationKeys(history, pin);
   return listCurrentIngestions(history, pin, nowMs).filter(({ substanceKey }) =>
-    isMedication(history, substanceKey),
+    medicationKeys.includes(substanceKey),
   );
 }

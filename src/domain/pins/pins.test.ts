@@ -17,6 +17,7 @@ import { createPinIngestions } from './pins';
 import { listRepeatedMedications } from './pinUse';
 
 const TOBACCO = buildCustomSubstance({ name: 'Tobacco' });
+const ZOPICLONE = { substance: 'Zopiclone', dose: 7.5 };
 
 describe('createPinIngestions', () => {
   function createPills(customUnit) {
@@ -46,7 +47,7 @@ describe('createPinIngestions', () => {
 describe('listRepeatedMedications', () => {
   function countRepeats(ingestion, now = NOW) {
     const history = buildHistory({ now, experiences: [buildDailyLog([ingestion])] });
-    const pin = buildPin({ doses: [SERTRALINE, FIVE_PUFFS] });
+    const pin = buildPin({ doses: [SERTRALINE, ZOPICLONE, FIVE_PUFFS] });
     return listRepeatedMedications(history, pin, Date.parse(now)).length;
   }
 
@@ -62,6 +63,10 @@ describe('listRepeatedMedications', () => {
   test('omits a dose from 23:50 at 07:30', () => {
     const ingestion = { ...SERTRALINE, time: '2027-01-07T23:50:00+01:00' };
     expect(countRepeats(ingestion, '2027-01-08T07:30:00+01:00')).toBe(0);
+  });
+
+  test('lists an occasional substance of the set', () => {
+    expect(countRepeats(ZOPICLONE)).toBe(1);
   });
 
   test('omits an everyday substance', () => {

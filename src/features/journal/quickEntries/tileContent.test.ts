@@ -54,6 +54,32 @@ test('states how much of a set is logged', () => {
   expect(describeUse(MORNING, [SERTRALINE])).toBe('1 of 2 logged');
 });
 
+test('counts a medication of a set that was logged in another amount', () => {
+  expect(describeUse(MORNING, [{ ...SERTRALINE, dose: 100 }, LEVOTHYROXINE])).toBe(
+    'Logged 7:30 AM',
+  );
+});
+
+test('does not count another amount that another pin logged', () => {
+  const eveningDose = { ...SERTRALINE, dose: 100, pinId: EVENING.id };
+  expect(describeUse(MORNING, [eveningDose, LEVOTHYROXINE], { pins: [MORNING, EVENING] })).toBe(
+    '1 of 2 logged',
+  );
+});
+
+test('does not count another amount of an everyday substance', () => {
+  const pin = buildPin({ doses: [SERTRALINE, { dose: 95 }] });
+  expect(describeUse(pin, [SERTRALINE, { dose: 40 }])).toBe('1 of 2 logged');
+});
+
+test('counts the sleeping pill of a bedtime set after midnight', () => {
+  const doses = [SERTRALINE, { substance: 'Zopiclone', dose: 7.5 }];
+  const ingestions = doses.map((dose) => ({ ...dose, time: '2027-01-07T23:30:00+01:00' }));
+  expect(describeUse(buildPin({ doses }), ingestions, { now: '2027-01-08T00:30:00+01:00' })).toBe(
+    'Logged 11:30 PM',
+  );
+});
+
 test('counts a set that holds one dose twice once', () => {
   const doses = [SERTRALINE, SERTRALINE];
   expect(describeUse(buildPin({ doses }), doses)).toBe('Logged 7:30 AM');
