@@ -57,7 +57,7 @@ export function SplitSheet({ experience, onSplit }: SplitProps): ReactNode {
       >
         <Card
           title={canSplit ? resultText : 'Nothing to split'}
-          description="Everyday substances and medication go into the daily logs. The rest forms one experience a day, and a night stays whole."
+          description="Everyday substances and medication go into the daily logs. The rest forms one experience a day, which can run past midnight."
         />
         <CardList>
           {groupBySubstance(experience.ingestions, journal.catalog).map(
