@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../ui/theme/tokens';
 import { useFontScale } from '../ui/useFontScale';
-import { useAsyncAction } from './actions/useAsyncAction';
+import { useSaveAction } from './actions/useAsyncAction';
 
 export const DAY_START_TITLE = 'My day starts at';
 const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
@@ -55,7 +55,7 @@ export function DayStartSheet(): ReactNode {
   const store = useStore();
   const selectedHour = useStoreState((state) => state.journal.settings.dayStartHour);
   const { closeSheet } = useCurrentSheet();
-  const [saveHour, { errorMessage }] = useAsyncAction(async (dayStartHour: number) => {
+  const [saveHour, { errorMessage }] = useSaveAction(async (dayStartHour: number) => {
     await updateSettings(store, { dayStartHour });
     closeSheet();
   });

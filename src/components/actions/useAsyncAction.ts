@@ -18,11 +18,13 @@ export type AsyncAction<Arguments extends unknown[]> = [
 
 /**
  * Runs `action` for a control, and reports its failure in a toast. `startAction` does nothing while
- * an earlier call is pending.
+ * an earlier call is pending. A caller that shows `errorMessage` can pass `storageFailureSummary`,
+ * so that the toast does not repeat it.
  */
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<void>,
   storageFailureMessage: string = SAVE_FAILURE_MESSAGE,
+  storageFailureSummary?: string,
 ): AsyncAction<Arguments> {
   const reportFailure = useReportFailure();
   const [isPending, setIsPending] = useState(false);
@@ -41,7 +43,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      setErrorMessage(reportFailure(error, storageFailureMessage));
+      setErrorMessage(reportFailure(error, storageFailureMessage, storageFailureSummary));
     } finally {
       isPendingRef.current = false;
       setIsPending(false);
@@ -49,4 +51,11 @@ export function useAsyncAction<Arguments extends unknown[]>(
   }
 
   return [(...args) => void runAction(...args), { isPending, errorMessage }];
+}
+
+/** Runs a save whose caller shows `errorMessage` beside the control. */
+export function useSaveAction<Arguments extends unknown[]>(
+  action: (...args: Arguments) => Promise<void>,
+): AsyncAction<Arguments> {
+  return useAsyncAction(action, SAVE_FAILURE_MESSAGE, 'Couldn’t save');
 }

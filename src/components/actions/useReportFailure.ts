@@ -5,13 +5,19 @@ import { showErrorToast } from '../../ui/feedback/toast';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong in the app, so this may not have finished.';
 
+type ReportFailure = (
+  error: unknown,
+  storageFailureMessage: string,
+  storageFailureSummary?: string,
+) => string;
+
 /**
- * Returns a function that shows `error` in a toast, and returns the text that it shows. Anything
+ * Returns a function that shows `error` in a toast, and returns the message for the user. Anything
  * but a `UserFacingError` or a `StorageError` is a programming error, and goes to the error log.
  */
-export function useReportFailure(): (error: unknown, storageFailureMessage: string) => string {
+export function useReportFailure(): ReportFailure {
   const { errorLog } = useServices();
-  return (error, storageFailureMessage) => {
+  return (error, storageFailureMessage, storageFailureSummary) => {
     let message = UNEXPECTED_ERROR_MESSAGE;
     if (error instanceof UserFacingError) {
       message = error.message;
@@ -20,7 +26,7 @@ export function useReportFailure(): (error: unknown, storageFailureMessage: stri
     } else {
       errorLog.recordError(error);
     }
-    showErrorToast(message);
+    showErrorToast(message, error instanceof StorageError ? storageFailureSummary : undefined);
     return message;
   };
 }

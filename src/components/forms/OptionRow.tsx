@@ -9,7 +9,7 @@ import { Footnote } from '../../ui/Section';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { FittedSheetPage } from '../../ui/sheet/SheetPage';
-import { useAsyncAction } from '../actions/useAsyncAction';
+import { useSaveAction } from '../actions/useAsyncAction';
 
 interface OptionSheetProps<Value> {
   title: string;
@@ -27,7 +27,7 @@ export function OptionSheet<Value>({
   onSave,
 }: OptionSheetProps<Value>): ReactNode {
   const { closeSheet } = useCurrentSheet();
-  const [saveOption, { errorMessage }] = useAsyncAction(async (selectedValue: Value) => {
+  const [saveOption, { errorMessage }] = useSaveAction(async (selectedValue: Value) => {
     await onSave(selectedValue);
     closeSheet();
   });

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { useAsyncAction, type ActionState } from '../actions/useAsyncAction';
+import { useSaveAction, type ActionState } from '../actions/useAsyncAction';
 
 /** After `canceled`, as after a failure, the form can be submitted again. */
 export type SubmitStatus = 'saved' | 'canceled';
@@ -17,7 +17,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
 ): FormSubmission {
   const { submitCount } = useFormState({ control });
   const isSavedRef = useRef(false);
-  const [submitForm, actionState] = useAsyncAction(async () => {
+  const [submitForm, actionState] = useSaveAction(async () => {
     if (!isSavedRef.current) {
       await handleSubmit(async (output) => {
         isSavedRef.current = (await onSubmit(output)) === 'saved';

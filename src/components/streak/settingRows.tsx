@@ -17,7 +17,7 @@ import { Sheet } from '../../ui/sheet/Sheet';
 import { useCurrentSheet, useOpenSheet } from '../../ui/sheet/sheetContexts';
 import { FittedSheetPage } from '../../ui/sheet/SheetPage';
 import { SummaryCard } from '../../ui/SummaryCard';
-import { useAsyncAction } from '../actions/useAsyncAction';
+import { useSaveAction } from '../actions/useAsyncAction';
 import { useUndoToast } from '../actions/useUndoToast';
 import { usePickSoberSince } from './usePickSoberSince';
 
@@ -28,7 +28,7 @@ function SoberSinceSheet(): ReactNode {
   const showUndoToast = useUndoToast();
   const pickSoberSince = usePickSoberSince();
   const { closeSheet } = useCurrentSheet();
-  const [clearDate, { errorMessage }] = useAsyncAction(async () => {
+  const [clearDate, { errorMessage }] = useSaveAction(async () => {
     showUndoToast('Start date cleared', await clearSoberSince(store));
     closeSheet();
   });

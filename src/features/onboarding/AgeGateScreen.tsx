@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAsyncAction } from '../../components/actions/useAsyncAction';
+import { useSaveAction } from '../../components/actions/useAsyncAction';
 import { DisclaimerPoints } from '../../components/DisclaimerPoints';
 import { acceptDisclaimer } from '../../state/settingsActions';
 import { useStore } from '../../state/StoreContext';
@@ -33,7 +33,7 @@ export function AgeGateScreen(): ReactNode {
   const [isAdult, setIsAdult] = useState(false);
   const [hasUnderstood, setHasUnderstood] = useState(false);
   const [hasDeclined, setHasDeclined] = useState(false);
-  const [saveAcceptance, { isPending, errorMessage }] = useAsyncAction(() =>
+  const [saveAcceptance, { isPending, errorMessage }] = useSaveAction(() =>
     acceptDisclaimer(store),
   );
   const canContinue = isAdult && hasUnderstood;

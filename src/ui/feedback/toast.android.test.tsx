@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { showToast, ToastHost } from './toast';
+import { showErrorToast, showToast, ToastHost } from './toast';
 
 test.each([
   ['a tap', { x: 20, y: 20 }],
@@ -20,3 +20,14 @@ test.each([
     expect(onPress).toHaveBeenCalledTimes(1);
   },
 );
+
+test('a failure dismisses the toast of an earlier save', async () => {
+  await render(<ToastHost />, { wrapper: GestureHandlerRootView });
+  await act(() => showToast('Caffeine logged'));
+  await screen.findByText('Caffeine logged');
+
+  await act(() => showErrorToast('Couldn’t save'));
+
+  await screen.findByText('Couldn’t save');
+  expect(screen.queryByText('Caffeine logged')).toBeNull();
+});

@@ -32,6 +32,8 @@ interface ToastAction {
 
 interface ToastProps {
   message: string;
+  /** Shown in place of `message`, which is still announced. */
+  summary?: string;
   isError?: boolean;
   action?: ToastAction;
 }
@@ -56,7 +58,7 @@ function ActionButton({ label, onPress }: ToastAction): ReactNode {
   );
 }
 
-function Toast({ message, isError = false, action }: ToastProps): ReactNode {
+function Toast({ message, summary, isError = false, action }: ToastProps): ReactNode {
   const { colors } = useTheme();
   const isHidden = useContext(IsHiddenContext);
   const handleMessagePress = useGuardedPress(dismissToasts);
@@ -79,7 +81,7 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
         style={styles.message}
       >
         <Text variant="subhead" weight="medium" color="surface">
-          {message}
+          {summary ?? message}
         </Text>
       </Pressable>
       {action !== undefined && <ActionButton {...action} />}
@@ -87,33 +89,42 @@ function Toast({ message, isError = false, action }: ToastProps): ReactNode {
   );
 }
 
-let errorToastId: string | number | null = null;
+/** A toast replaces the one before it, so a success and a failure never show together. */
+let latestToast: { id: string | number; isError: boolean } | null = null;
+
+function dismissLatestToast(): void {
+  if (latestToast !== null) {
+    toast.dismiss(latestToast.id);
+    latestToast = null;
+  }
+}
 
 export function dismissErrorToast(): void {
-  if (errorToastId !== null) {
-    toast.dismiss(errorToastId);
-    errorToastId = null;
+  if (latestToast?.isError) {
+    dismissLatestToast();
   }
 }
 
 export function showToast(message: string, action?: ToastAction): void {
-  dismissErrorToast();
+  dismissLatestToast();
   const durationMs = action === undefined ? DURATION_MS : DURATION_WITH_ACTION_MS;
-  toast.custom(<Toast message={message} action={action} />, { duration: durationMs });
+  const id = toast.custom(<Toast message={message} action={action} />, { duration: durationMs });
+  latestToast = { id, isError: false };
 }
 
 /** Shown at the top, where the keyboard of the form that failed cannot cover it. */
-export function showErrorToast(message: string): void {
-  dismissErrorToast();
-  errorToastId = toast.custom(<Toast message={message} isError />, {
+export function showErrorToast(message: string, summary?: string): void {
+  dismissLatestToast();
+  const id = toast.custom(<Toast message={message} summary={summary} isError />, {
     duration: DURATION_MS,
     toasterId: ERROR_TOASTER_ID,
   });
+  latestToast = { id, isError: true };
 }
 
 export function dismissToasts(): void {
   toast.dismiss();
-  errorToastId = null;
+  latestToast = null;
 }
 
 /** A full-window overlay would draw above the lock screen and confine VoiceOver to the toast. */

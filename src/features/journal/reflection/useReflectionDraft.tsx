@@ -1,4 +1,8 @@
-import { useAsyncAction, type ActionState } from '../../../components/actions/useAsyncAction';
+import {
+  useAsyncAction,
+  useSaveAction,
+  type ActionState,
+} from '../../../components/actions/useAsyncAction';
 import { useConfirm } from '../../../components/actions/useConfirm';
 import { useRequestChoice, type Question } from '../../../components/actions/useRequestChoice';
 import { useStoredDraft } from '../../../components/forms/draftHooks';
@@ -61,7 +65,7 @@ export function useReflectionDraft(draft: ReflectionDraft): ReflectionControls {
   const requestConfirmation = useConfirm();
   const saveTextFile = useSaveTextFile();
   const hasChanges = !isSameValue(draft.edited, draft.original);
-  const [saveNotes, actionState] = useAsyncAction(submitDraft);
+  const [saveNotes, actionState] = useSaveAction(submitDraft);
   const { releaseDraft } = useStoredDraft(draft, {
     hasChanges,
     isSubmitting: actionState.isPending,
