@@ -34,6 +34,10 @@ export async function importFile(store, content, choices = {}) {
   return commitImport(store, preview, ignoreProgress);
 }
 
+export async function restoreFrom(store, otherStore, choices) {
+  return importFile(store, await createBackup(otherStore), choices);
+}
+
 /** Returns two stores with `journal`, which holds the arguments of `buildJournal`. */
 export async function openTwoStores(journal = {}) {
   return [(await openTestStore(journal)).store, (await openTestStore(journal)).store];
@@ -52,6 +56,13 @@ export function listDifferences(plan) {
 /** Returns the experience records, newest first. */
 export function listExperiences(store) {
   return store.getState().journal.experiences.map(({ record }) => record);
+}
+
+export function listDoses(store) {
+  return store
+    .getState()
+    .journal.ingestions.map(({ record }) => record.dose)
+    .sort((first, second) => first - second);
 }
 
 export function findDose(store, dose) {

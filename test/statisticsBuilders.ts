@@ -9,9 +9,9 @@ export function buildUses(substance, dates, ingestion = {}) {
 }
 
 /** `dosesByDate` maps a date to the dose on that day. */
-export function buildDoseHistory(substance, dosesByDate, ingestion = {}) {
+export function buildDoseHistory(substance, dosesByDate) {
   return Object.entries(dosesByDate).flatMap(([date, dose]) =>
-    buildUses(substance, [date], { ...ingestion, dose }),
+    buildUses(substance, [date], { dose }),
   );
 }
 

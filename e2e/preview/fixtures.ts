@@ -50,6 +50,14 @@ function createAppDriver(page, baseURL, hasLargeText) {
     pressButton: (name) => getControl('button', name).click(),
     openTab: (title) => page.getByLabel(`${title} tab`).click(),
     enterText: (label, text) => getControl('textbox', label).fill(text),
+    /** `content` is bytes or text. */
+    async chooseFile(name, content) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        getControl('button', 'Choose file').click(),
+      ]);
+      await fileChooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+    },
     tapTwice: (waitForFirstResult) => tapTwice(page, waitForFirstResult),
     /** Reloads once a stored draft holds `text`. An earlier reload would abort the write. */
     async reloadWithDraft(text) {

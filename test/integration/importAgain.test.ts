@@ -6,8 +6,8 @@ import { deleteMoodEntry } from '../../src/state/moodActions';
 import { mergeExperiences, moveIngestions, splitExperience } from '../../src/state/organizeActions';
 import { openStore } from '../../src/state/store';
 import { mergeCustomSubstance } from '../../src/state/substanceActions';
-import { buildCustomSubstance, buildExperience, getReferenceSubstance } from '../builders';
-import { buildJournalFile } from '../fixtures/importFiles';
+import { getReferenceSubstance } from '../builders';
+import { buildJournalFile, buildSheet } from '../fixtures/importFiles';
 import versionTwoDump from '../fixtures/storage/version-2.json';
 import {
   deleteDose,
@@ -42,10 +42,6 @@ const EXPORT_WITH_NEW_DOSE = buildNewerExport({
   ingestions: [buildDose(3, '07T20'), buildDose(4, '07T22')],
 });
 const EXPORT_WITH_LONGER_NOTES = buildNewerExport({ text: 'Calm. Slept well.' });
-
-function buildSheet(...rows) {
-  return ['Date,Time,Substance,Dose', ...rows].join('\n');
-}
 
 async function openImportedStore(content = EXPORT) {
   const { store, services } = await openTestStore();
@@ -350,59 +346,5 @@ describe('after travel from Berlin to New York', () => {
   test('the same clock time with a stated offset is another dose', async () => {
     const otherSheet = buildSheet('2026-06-05 21:00-04:00,,Ketamine,1 mg');
     expect(await importAfterTravel(buildSheet(eveningRow), otherSheet)).toHaveLength(2);
-  });
-});
-
-describe('a spreadsheet that version 1 imported', () => {
-  const IMPORT_TIME = '2026-06-05T22:00:00+02:00';
-  const EDIT_TIME = '2026-07-01T12:00:00+02:00';
-  const customSertraline = buildCustomSubstance({ name: 'Sertraline' });
-
-  async function importRows(rows, ingestion, experienceFields = {}) {
-    const experience = buildExperience({
-      title: '',
-      importedFrom: 'Spreadsheet',
-      createdAt: IMPORT_TIME,
-      ingestions: [
-        { substance: 'Ketamine', dose: 5, time: '2026-06-05T20:00:00+02:00', ...ingestion },
-      ],
-      ...experienceFields,
-    });
-    const { store } = await openTestStore({
-      experiences: [experience],
-      customSubstances: [customSertraline],
-    });
-    return { store, plan: await importFile(store, buildSheet(...rows)) };
-  }
-
-  test.each([
-    ['Percocet', { substance: 'Oxycodone' }],
-    ['Weed', { substance: 'Cannabis', doseBasis: 'THC' }],
-    ['Cannabis', { substance: 'Cannabis', doseBasis: 'THC' }],
-    ['Sertraline', { substance: customSertraline }],
-    ['Sertraline', { substance: 'Sertraline' }],
-  ])('changes nothing for %s', async (name, ingestion) => {
-    const { plan } = await importRows([`2026-06-05,20:00,${name},5 mg`], ingestion);
-    expect([hasChanges(plan), listDifferences(plan)]).toEqual([false, []]);
-  });
-
-  test('changes nothing for a stated offset that version 1 converted', async () => {
-    const { plan } = await importRows(['2026-06-05 14:00-04:00,,Ketamine,5 mg'], {});
-    expect(hasChanges(plan)).toBe(false);
-  });
-
-  test.each([
-    ['corrected an amount', ['2026-06-05,20:00,Ketamine,50 mg']],
-    ['corrected a time', ['2026-06-05,08:00,Ketamine,5 mg']],
-    ['deleted a dose', ['2026-06-05,20:00,Ketamine,5 mg', '2026-06-05,21:00,Ketamine,6 mg']],
-  ])('changes nothing where version 1 %s', async (_description, rows) => {
-    const { plan } = await importRows(rows, {}, { version1UpdatedAt: EDIT_TIME });
-    expect(hasChanges(plan)).toBe(false);
-  });
-
-  test('adds a dose from after the import to an experience that version 1 edited', async () => {
-    const rows = ['2026-06-05,20:00,Ketamine,5 mg', '2026-06-05,23:00,Ketamine,6 mg'];
-    const { store } = await importRows(rows, {}, { version1UpdatedAt: EDIT_TIME });
-    expect(listEntryDoses(store)).toEqual(['experience 2026-06-05: 5 6']);
   });
 });

@@ -111,7 +111,7 @@ testScreen('ingestion-overfull', async (app) => {
   return app.getControl('textbox', 'Dose');
 });
 
-testScreen('ingestion-destination', async (app) => {
+testScreen('ingestion-target', async (app) => {
   await openRepeat(app);
   await app.pressButton(/^Save to, /);
   return app.getText('Save to');

@@ -46,10 +46,7 @@ async function restoreFile(app, journal, text) {
   await app.openTab('Settings');
   await app.pressButton(/^Back up and export/);
   await app.pressButton('Restore a backup');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose file');
-  const file = { name: 'journal-backup-2027-01-08.json', mimeType: 'application/json' };
-  await (await fileChooser).setFiles({ ...file, buffer: Buffer.from(text) });
+  await app.chooseFile('journal-backup-2027-01-08.json', text);
 }
 
 async function restoreOtherPhone(app) {
