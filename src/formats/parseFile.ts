@@ -30,7 +30,7 @@ const CSV_FORMATS: readonly CsvFormat[] = [daylioCsvFormat, spreadsheetFormat];
 const UNKNOWN_FORMAT_MESSAGE =
   'This file’s format isn’t recognized. Choose a supported app’s unchanged export, or a CSV with a column of dates that include the year.';
 
-function parseJson(json: unknown, options: ParseOptions): Promise<ImportedFile> {
+function parseJsonContent(json: unknown, options: ParseOptions): Promise<ImportedFile> {
   if (hasKey(json, 'piruExportVersion')) {
     throw new UserFacingError(
       'This is a Piru backup. In Piru, export as “PsychonautWiki Format”, and choose that file.',
@@ -43,7 +43,7 @@ function parseJson(json: unknown, options: ParseOptions): Promise<ImportedFile> 
   return format.parseJson(json, options);
 }
 
-async function parseCsv(text: string, options: ParseOptions): Promise<ImportedFile> {
+async function parseCsvContent(text: string, options: ParseOptions): Promise<ImportedFile> {
   const { delimiter, rows } = readCsvSample(text);
   for (const format of CSV_FORMATS) {
     const tableStart = format.findTableStart(rows);
@@ -62,6 +62,6 @@ export async function parseFile(
   options: ParseOptions,
 ): Promise<ImportedFile> {
   return content.kind === 'json'
-    ? parseJson(content.json, options)
-    : parseCsv(normalizeLineEnds(content.text), options);
+    ? parseJsonContent(content.json, options)
+    : parseCsvContent(normalizeLineEnds(content.text), options);
 }

@@ -100,7 +100,7 @@ function createDose(dose: number | null, unitText: string): ImportedDose {
 }
 
 /** Returns null if `amount` is out of range or NaN, or `unitText` is no unit. */
-function convertAmount(amount: number, unitText: string): ParsedDose | null {
+function toParsedDose(amount: number, unitText: string): ParsedDose | null {
   if (!(amount <= MAX_DOSE)) {
     return null;
   }
@@ -143,7 +143,7 @@ function parseDoseEntry(
     return { error: 'Its dose is 0.' };
   }
   const needsUnit = unit === '' && !Number.isNaN(amount.value);
-  const dose = convertAmount(amount.value, needsUnit ? resolveMissingUnit(entry, context) : unit);
+  const dose = toParsedDose(amount.value, needsUnit ? resolveMissingUnit(entry, context) : unit);
   if (dose !== null) {
     return { value: { ...dose, isEstimate } };
   }

@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { EntryList } from '../../../components/experience/EntryList';
 import { isExperience } from '../../../domain/journal/journalEntries';
 import { formatEntryCounts } from '../../../locale/experienceTitle';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { Screen } from '../../../ui/screen/Screen';
 import { Footnote } from '../../../ui/Section';
 import { NoResults } from './emptyStates';
+import { EntryList } from './EntryList';
 import { searchJournal } from './searchJournal';
 
 interface FilteredEntriesProps {

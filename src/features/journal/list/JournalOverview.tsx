@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { EntryList } from '../../../components/experience/EntryList';
 import { GoalTiles } from '../../../components/goals/GoalTiles';
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import {
@@ -19,6 +18,7 @@ import { HelperSummaryRow } from '../helperSummary/HelperSummaryRow';
 import { PromptRow } from '../prompts/PromptRow';
 import { QuickEntries } from '../quickEntries/QuickEntries';
 import { NoExperiences } from './emptyStates';
+import { EntryList } from './EntryList';
 import { InterruptedExportCard } from './InterruptedExportCard';
 import { RecoveredDrafts } from './RecoveredDrafts';
 import { RunningExperiences } from './RunningExperiences';

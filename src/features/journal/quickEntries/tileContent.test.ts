@@ -1,7 +1,6 @@
 import { buildDailyLog, buildFormatter, buildHistory, NOW } from '../../../../test/builders';
 import { buildPin, FIVE_PUFFS, LEVOTHYROXINE, SERTRALINE } from '../../../../test/pinBuilders';
-import { getPinUse } from '../../../domain/pins/pinUse';
-import { describePinUse } from './tileContent';
+import { getTileContent } from './tileContent';
 
 const VAPE = buildPin({ name: 'Vape', doses: [FIVE_PUFFS] });
 const MORNING = buildPin({ name: 'Morning', doses: [SERTRALINE, LEVOTHYROXINE] });
@@ -13,7 +12,8 @@ function describeUse(pin, ingestions, { now = NOW, ...journal } = {}) {
     ingestions.map((item) => ({ time: '2027-01-08T07:30:00+01:00', ...item })),
   );
   const history = buildHistory({ experiences: [log], pins: [pin], now, ...journal });
-  return describePinUse(getPinUse(history, pin, Date.parse(now)), buildFormatter());
+  const state = { journal: history, nowMs: Date.parse(now), today: history.today };
+  return getTileContent({ ...state, formatter: buildFormatter() }, pin).statusText;
 }
 
 test.each([

@@ -9,7 +9,7 @@ import { formatEntryTime } from '../../../locale/timeLabels';
 import type { StoreState } from '../../../state/storeState';
 
 /** Returns text such as `Logged 7:30 AM`, `9 times today` or `1 of 2 logged`. */
-export function describePinUse(
+function describePinUse(
   { doseCounts, lastTime, hasAnyDose }: PinUse,
   formatter: Formatter,
 ): string {

@@ -1,9 +1,13 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { getEntryKey, isExperience, type JournalEntry } from '../../domain/journal/journalEntries';
-import { useFormatter } from '../../state/StoreContext';
-import { SectionList } from '../../ui/lists/SectionList';
-import { DailyLogRow } from './DailyLogRow';
-import { ExperienceRow } from './ExperienceRow';
+import { DailyLogRow } from '../../../components/experience/DailyLogRow';
+import { ExperienceRow } from '../../../components/experience/ExperienceRow';
+import {
+  getEntryKey,
+  isExperience,
+  type JournalEntry,
+} from '../../../domain/journal/journalEntries';
+import { useFormatter } from '../../../state/StoreContext';
+import { SectionList } from '../../../ui/lists/SectionList';
 
 function renderRow(entry: JournalEntry): ReactNode {
   return isExperience(entry) ? (
