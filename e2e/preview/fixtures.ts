@@ -74,11 +74,13 @@ function createAppDriver(page, baseURL, hasLargeText) {
 /** Every test fails on a console error or warning, or on a request to anything but the preview server. */
 export const test = baseTest.extend({
   hasLargeText: [false, { option: true }],
-  app: async ({ page, baseURL, hasLargeText }, runTest) => {
+  /** A RegExp for a console message that does not fail the test. */
+  expectedWarning: [null, { option: true }],
+  app: async ({ page, baseURL, hasLargeText, expectedWarning }, runTest) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.message}`));
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type())) {
+      if (['error', 'warning'].includes(message.type()) && !expectedWarning?.test(message.text())) {
         problems.push(`Console ${message.type()}: ${message.text()}`);
       }
     });

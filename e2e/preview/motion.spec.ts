@@ -11,11 +11,14 @@ const PULSE_MS = 220;
 const TOAST_MS = 300;
 const HIGHLIGHT_MS = 900;
 
-/** Runs in the page. */
+/** Runs in the page. It skips the loading spinner, the only infinite animation. */
 function recordAnimations() {
   window.animationDurations = [];
   document.addEventListener('animationstart', ({ target }) => {
-    window.animationDurations.push(parseFloat(getComputedStyle(target).animationDuration) * 1000);
+    const { animationDuration, animationIterationCount } = getComputedStyle(target);
+    if (animationIterationCount !== 'infinite') {
+      window.animationDurations.push(parseFloat(animationDuration) * 1000);
+    }
   });
 }
 
@@ -25,6 +28,7 @@ function expectAnimations(page, expectedDurationsMs) {
     .toEqual(expectedDurationsMs);
 }
 
+test.use({ expectedWarning: /^\[Reanimated\] Reduced motion setting is enabled/ });
 test.beforeEach(({ page }) => page.addInitScript(recordAnimations));
 
 test('logging a pin animates its badge, the toast and the new row', async ({ app, page }) => {
