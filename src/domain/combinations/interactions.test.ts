@@ -69,6 +69,13 @@ describe('the lists of the dataset', () => {
   });
 });
 
+test('a medicine with its extended-release form is not credited to the dataset', () => {
+  expect(findPairInteraction('Alprazolam', 'Alprazolam (extended-release)')).toMatchObject({
+    severity: 'unsafe',
+    source: 'model',
+  });
+});
+
 test('xylazine with an opioid is dangerous', () => {
   expect(findPairInteraction('Xylazine', 'Fentanyl').severity).toBe('dangerous');
 });

@@ -121,6 +121,15 @@ function checkDataset(
   return { severity, risk: pairRisk?.risk ?? UNSPECIFIED_RISK, source: 'dataset' };
 }
 
+/** The dataset's lists are about other substances, even where they name the entry's own group. */
+function areFormsOfOneSubstance(first: InteractionProfile, second: InteractionProfile): boolean {
+  return (
+    first.ingredients.length === 1 &&
+    second.ingredients.length === 1 &&
+    first.ingredients[0] === second.ingredients[0]
+  );
+}
+
 function checkSharedIngredient(ingredient: Substance): Finding {
   const profile = getSubstanceProfile(ingredient);
   const { severity, risk } =
@@ -149,7 +158,7 @@ export function findProfileInteraction(
   );
   const findings: (Finding | undefined)[] = [
     rule && { ...rule, source: getRuleSource(rule, first, second) },
-    checkDataset(first, second, rule),
+    areFormsOfOneSubstance(first, second) ? undefined : checkDataset(first, second, rule),
     ...sharedIngredients.map(checkSharedIngredient),
   ];
   const [finding] = findings
