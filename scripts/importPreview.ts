@@ -15,6 +15,7 @@ import {
   type NameMatch,
 } from '../src/domain/import/questions';
 import type { LabeledCount } from '../src/domain/import/reasons';
+import { MIN_IMPORT_YEAR } from '../src/domain/import/timeLimits';
 import { EMPTY_JOURNAL } from '../src/domain/journal/journal';
 import { createSnapshot } from '../src/domain/journal/snapshot';
 import { unitSchema } from '../src/domain/schemas/dose';
@@ -41,6 +42,7 @@ const answersSchema = z
     columns: z.array(z.enum(COLUMN_FIELDS)),
     splitDose: z.enum(['oneCell', 'twoCells']),
     dateOrder: z.enum(DATE_FIELD_ORDERS),
+    firstYear: z.int().min(MIN_IMPORT_YEAR),
     decimalSeparator: z.enum(['.', ',']),
     doseUnits: createMapSchema(unitSchema),
     unreadableRows: z.array(z.int()),

@@ -74,6 +74,12 @@ testScreen('import-date-order', async (app) => {
   return app.getText('Which date is 1/2/2026?');
 });
 
+testScreen('import-first-year', async (app) => {
+  await importFile(app, 'My log.csv', 'Date,Drug,Dose\n3-Nov,Kratom,2 g\n14-Feb,Kratom,1 g\n');
+  await app.pressControl('radio', /^2025/);
+  return app.getText('Nov 3, 2025 – Feb 14, 2026');
+});
+
 testScreen('import-split-dose', async (app) => {
   await importFile(app, 'My log.csv', 'Date,Drug,Dose (g),Note\n2026-03-25,Kratom,1,5\n');
   return app.getText('Is “1,5” one dose?');

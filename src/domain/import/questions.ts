@@ -8,6 +8,7 @@ import type { MoodLevel } from '../schemas/moodEntry';
 import type { SubstanceKey } from '../schemas/substanceRef';
 import type { SubstanceCatalog } from '../substances/catalog';
 import { getSubstanceKey, type Substance } from '../substances/substance';
+import type { DateRange } from '../time/dateRange';
 import type { LocalDate } from '../time/localDate';
 
 export const COLUMN_FIELDS = [
@@ -50,6 +51,8 @@ export interface ImportAnswers extends DifferenceAnswers {
   columns?: readonly ColumnField[];
   splitDose?: 'oneCell' | 'twoCells';
   dateOrder?: DateFieldOrder;
+  /** The year of the oldest row, where no date has one. */
+  firstYear?: number;
   decimalSeparator?: DecimalSeparator;
   /** By substance name. Null makes the doses unknown. */
   doseUnits?: ReadonlyMap<string, Unit | null>;
@@ -123,8 +126,15 @@ interface QuestionDetails extends Record<DifferenceKind, DifferenceList> {
   };
   dateOrder: {
     example: { text: string; rowText: string };
+    /** False if the year of `readings` is a placeholder. */
+    hasYear: boolean;
     readings: Reading<DateFieldOrder, LocalDate>[];
     answer: DateFieldOrder | null;
+  };
+  firstYear: {
+    example: { rowText: string };
+    readings: Reading<number, DateRange>[];
+    answer: number | null;
   };
   decimalSeparator: {
     example: { text: string; rowText: string };
@@ -158,6 +168,7 @@ export function toAnswers(question: ImportQuestion): ImportAnswers {
       return { columns: question.columns.map(({ field }) => field) };
     case 'splitDose':
     case 'dateOrder':
+    case 'firstYear':
     case 'decimalSeparator':
       return question.answer === null ? {} : { [question.kind]: question.answer };
     case 'doseUnits':

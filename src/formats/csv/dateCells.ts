@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '../../domain/time/durations';
-import { listDateReadings } from '../fields/date';
+import { listDateReadings, listMonthDayReadings } from '../fields/date';
 import { splitDateAndTime } from '../fields/time';
 
 /** Days since `SERIAL_EPOCH_MS`, from 1982 to 2064, with the time of day as a fraction. */
@@ -37,6 +37,11 @@ export function splitDateCell(cell: string): { dateText: string; timeText: strin
   );
 }
 
+/** Without a year a date needs a month name, because `1/2` and `2.5` are also doses. */
 export function isDateCell(cell: string): boolean {
-  return listDateReadings(splitDateCell(cell).dateText, PROBE_YEAR).length > 0;
+  const { dateText } = splitDateCell(cell);
+  return (
+    listDateReadings(dateText, PROBE_YEAR).length > 0 ||
+    listMonthDayReadings(dateText).some(({ order }) => order === null)
+  );
 }

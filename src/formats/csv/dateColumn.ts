@@ -7,10 +7,11 @@ import { getYear, type LocalDate } from '../../domain/time/localDate';
 import { getLocalDate } from '../../domain/time/localTime';
 import { groupBy } from '../../lib/arrays/groupBy';
 import type { ParseResult } from '../../lib/parseResult';
-import { listDateReadings, type DateReading } from '../fields/date';
+import { listDateReadings, listMonthDayReadings, type DateReading } from '../fields/date';
 import { quoteValue } from '../fields/requireField';
 import type { ParseOptions } from '../format';
 import { describeRow, type CsvRow } from './csvRows';
+import { addMissingYears } from './missingYears';
 
 /** One distinct date of a column, as text. */
 interface DateText {
@@ -20,9 +21,9 @@ interface DateText {
 }
 
 export interface DateColumn {
-  /** `text` is one of the texts that the column was read from. */
-  parseDateText(text: string): ParseResult<LocalDate>;
-  /** Asks for the order of day and month, if a date depends on it. */
+  /** `row` is one of the rows that the column was read from. */
+  parseRowDate(row: CsvRow): ParseResult<LocalDate>;
+  /** Asks for the order of day and month, and for the year, if a date depends on it. */
   questions: ImportQuestion[];
 }
 
@@ -79,39 +80,49 @@ function resolveDate(item: DateText, order: DateFieldOrder | null): ParseResult<
     : { error: `${quoteValue(text)} could be ${readings.map(({ date }) => date).join(' or ')}.` };
 }
 
+function createOrderQuestion(
+  example: DateText,
+  hasYear: boolean,
+  answer: DateFieldOrder | null,
+): ImportQuestion {
+  return {
+    kind: 'dateOrder',
+    isOpen: answer === null,
+    example: { text: example.text, rowText: describeRow(example.firstRow) },
+    hasYear,
+    readings: example.readings.flatMap(({ order, date }) =>
+      order === null ? [] : { answer: order, value: date },
+    ),
+    answer,
+  };
+}
+
 /** Reads the dates of `rows` together, because they share one order of day and month. */
 export function readDateColumn(
   rows: readonly CsvRow[],
   getDateText: (row: CsvRow) => string,
   { nowMs, timeZone, answers }: ParseOptions,
 ): DateColumn {
-  const latestYear = getYear(getLocalDate(nowMs, timeZone)) + 1;
+  const today = getLocalDate(nowMs, timeZone);
+  const fullDateTexts = [...groupBy(rows, getDateText)]
+    .filter(([text]) => text !== '')
+    .map(([text, [firstRow]]) => ({
+      text,
+      firstRow,
+      readings: listDateReadings(text, getYear(today) + 1),
+    }));
+  const hasYear = fullDateTexts.some(({ readings }) => readings.length > 0);
   const dateTexts = applyConventions(
-    [...groupBy(rows, getDateText)]
-      .filter(([text]) => text !== '')
-      .map(([text, [firstRow]]) => ({
-        text,
-        firstRow,
-        readings: listDateReadings(text, latestYear),
-      })),
+    hasYear
+      ? fullDateTexts
+      : fullDateTexts.map((item) => ({ ...item, readings: listMonthDayReadings(item.text) })),
   );
-  const answer = answers.dateOrder ?? inferDateOrder(dateTexts);
-  const resultsByText = new Map(dateTexts.map((item) => [item.text, resolveDate(item, answer)]));
-  const parseDateText = (text: string): ParseResult<LocalDate> =>
-    resultsByText.get(text) ?? { error: 'It has no date.' };
-
+  const order = answers.dateOrder ?? inferDateOrder(dateTexts);
+  const resultsByText = new Map(dateTexts.map((item) => [item.text, resolveDate(item, order)]));
   const example = dateTexts.find(isAmbiguous);
-  if (example === undefined) {
-    return { parseDateText, questions: [] };
-  }
-  const question: ImportQuestion = {
-    kind: 'dateOrder',
-    isOpen: answer === null,
-    example: { text: example.text, rowText: describeRow(example.firstRow) },
-    readings: example.readings.flatMap(({ order, date }) =>
-      order === null ? [] : { answer: order, value: date },
-    ),
-    answer,
+  const column: DateColumn = {
+    parseRowDate: (row) => resultsByText.get(getDateText(row)) ?? { error: 'It has no date.' },
+    questions: example === undefined ? [] : [createOrderQuestion(example, hasYear, order)],
   };
-  return { parseDateText, questions: [question] };
+  return hasYear ? column : addMissingYears(column, rows, today, answers.firstYear ?? null);
 }

@@ -109,7 +109,7 @@ export const daylioCsvFormat: CsvFormat = {
     const defaultScale = detectDefaultScale(table.rows.map((row) => getCell(row, 'mood')));
 
     function parseRow(row: CsvRow): ParseResult<ImportedMoodEntry> {
-      const date = dateColumn.parseDateText(getDateText(row));
+      const date = dateColumn.parseRowDate(row);
       return 'error' in date
         ? date
         : parseEntry((name) => getCell(row, name), date.value, defaultScale);

@@ -11,6 +11,7 @@ const MONTH_NAME_THEN_DAY = /^(\p{L}{3,9})[-./\s]{1,2}(\d{1,2})[-/,\s]{1,2}(\d{2
 const LEADING_WORD = /^(\p{L}+)\.?,?\s(.+)$/u;
 const ORDINAL_DAY = /(\d)(?:st|nd|rd|th)\b(?: of)?/i;
 const SPANISH_PREPOSITION = / del? /gi;
+const LEAP_YEAR = 2000;
 
 /** English, German, French, Italian and Spanish. */
 const MONTH_NAMES = [
@@ -99,6 +100,11 @@ export function listDateReadings(text: string, latestYear?: number): DateReading
       ? { order, date }
       : [];
   });
+}
+
+/** Returns each date in `LEAP_YEAR` that a `text` without a year can mean: `3-Mar`, `14.3.`. */
+export function listMonthDayReadings(text: string): DateReading[] {
+  return listDateReadings(`${text.replace(/\.$/, '')}/${LEAP_YEAR}`);
 }
 
 /** Accepts only an unambiguous date: `2026-3-4`, `25/03/2026`, `Wed, 4th Mar 2026`. */

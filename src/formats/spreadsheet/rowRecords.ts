@@ -198,7 +198,7 @@ export function parseRowRecords(
   rowDate: RowDate,
   context: RowContext,
 ): ParseResult<RowRecords> {
-  const date = context.dateColumn.parseDateText(rowDate.dateText);
+  const date = context.dateColumn.parseRowDate(row.source);
   if ('error' in date) {
     return date;
   }

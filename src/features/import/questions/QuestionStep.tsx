@@ -14,7 +14,7 @@ import { DifferenceChoices } from '../differences/DifferenceChoices';
 import { ColumnFields } from './ColumnFields';
 import { DoseUnits, MoodLevels, UnreadableRows } from './itemQuestions';
 import { describeQuestion } from './questionText';
-import { DateReadings, NumberReadings, SplitDoseReadings } from './readingQuestions';
+import { DateReadings, NumberReadings, SplitDoseReadings, YearReadings } from './readingQuestions';
 import { UncertainNames } from './substanceNames';
 
 interface QuestionStepProps {
@@ -40,6 +40,8 @@ function renderChoices(
       return <SplitDoseReadings question={question} onChange={onChange} />;
     case 'dateOrder':
       return <DateReadings question={question} onChange={onChange} />;
+    case 'firstYear':
+      return <YearReadings question={question} onChange={onChange} />;
     case 'decimalSeparator':
       return <NumberReadings question={question} onChange={onChange} />;
     case 'doseUnits':

@@ -48,6 +48,12 @@ export function describeQuestion(question: ImportQuestion, formatter: Formatter)
           value: question.answer ? DATE_ORDER_LABELS[question.answer] : undefined,
         },
       };
+    case 'firstYear':
+      return {
+        title: 'In which year does it start?',
+        message: 'The dates have no year. The rows are read in date order, also across New Year.',
+        summary: { label: 'First year', value: question.answer?.toString() },
+      };
     case 'decimalSeparator': {
       const { example, readings } = question;
       const reading = readings.find(({ answer }) => answer === question.answer);

@@ -17,7 +17,7 @@ interface ReadingsProps<Answer> {
   onSelect: (answer: Answer) => void;
 }
 
-function Readings<Answer extends string>({
+function Readings<Answer extends string | number>({
   rowText,
   options,
   answer,
@@ -57,8 +57,24 @@ export function DateReadings({ question, onChange }: QuestionProps<'dateOrder'>)
       rowText={question.example.rowText}
       options={question.readings.map(({ answer, value }) => ({
         answer,
-        label: formatDate(value, 'full'),
+        label: formatDate(value, question.hasYear ? 'full' : 'monthDay'),
         description: DATE_ORDER_LABELS[answer],
+      }))}
+      answer={question.answer}
+      onSelect={(answer) => onChange({ ...question, answer })}
+    />
+  );
+}
+
+export function YearReadings({ question, onChange }: QuestionProps<'firstYear'>): ReactNode {
+  const { formatDate } = useFormatter();
+  return (
+    <Readings
+      rowText={question.example.rowText}
+      options={question.readings.map(({ answer, value: { startDate, endDate } }) => ({
+        answer,
+        label: formatDate(startDate, 'year'),
+        description: `${formatDate(startDate, 'monthDayYear')} – ${formatDate(endDate, 'monthDayYear')}`,
       }))}
       answer={question.answer}
       onSelect={(answer) => onChange({ ...question, answer })}
