@@ -24,11 +24,12 @@ interface SheetProps extends PropsWithChildren {
 /** The root of an element passed to `openSheet`. It holds a `SheetPage` or a `FittedSheetPage`. */
 export function Sheet({ isFullHeight = false, confirmClose, children }: SheetProps): ReactNode {
   const topInset = useSafeAreaInsets().top + SPACING.md;
+  const containerHeight = useSafeAreaFrame().height - topInset;
   const { isClosing, closeSheet, unmountSheet } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
   // `useOpenRetry` needs this initial height: the library applies the measured one in a reaction.
   const containerLayout = useSharedValue({
-    height: useSafeAreaFrame().height - topInset,
+    height: containerHeight,
     offset: { top: topInset, right: 0, bottom: 0, left: 0 },
   });
 
@@ -65,6 +66,8 @@ export function Sheet({ isFullHeight = false, confirmClose, children }: SheetPro
           accessibilityLabel={null}
           animationConfigs={SLIDE_ANIMATION}
           enableDynamicSizing={!isFullHeight}
+          // After a window resize, the library ignores a move to position 0, which cuts off the sheet.
+          maxDynamicContentSize={containerHeight - 1}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           topInset={topInset}
           containerLayoutState={containerLayout}
