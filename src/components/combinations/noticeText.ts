@@ -89,12 +89,12 @@ function describeOtherTime(
   { ingestion, otherIngestion, nextOtherIngestion }: CombinationNotice,
   nowMs: number,
 ): string {
-  const isNameInUse = otherIngestion.timeMs <= nowMs;
-  if (isNameInUse && Math.abs(nowMs - ingestion.timeMs) < CURRENT_ENTRY_TOLERANCE_MS) {
+  const isOtherDosePast = otherIngestion.timeMs <= nowMs;
+  if (isOtherDosePast && Math.abs(nowMs - ingestion.timeMs) < CURRENT_ENTRY_TOLERANCE_MS) {
     const elapsedMs = nowMs - otherIngestion.timeMs;
     return elapsedMs < MINUTE_MS ? 'taken just now' : `taken ${formatGap(elapsedMs)} ago`;
   }
-  const verb = isNameInUse ? 'taken' : 'upcoming';
+  const verb = isOtherDosePast ? 'taken' : 'upcoming';
   const gapMs = getClockDifferenceMs(otherIngestion.timeMs, ingestion.timeMs);
   if (gapMs === 0) {
     return `${verb} at the same time`;

@@ -24,10 +24,10 @@ interface LapseQuestionProps {
 function LapseQuestion({ range, initialDate, onChange }: LapseQuestionProps): ReactNode {
   const startText = useFormatter().formatDate(range.startDate, 'monthDayYear');
   const [lapseDate, setLapseDate] = useState(initialDate);
-  const [isTooEarly, setIsRefused] = useState(false);
+  const [isTooEarly, setIsTooEarly] = useState(false);
 
   function changeDate(date: LocalDate): void {
-    setIsRefused(date < range.startDate);
+    setIsTooEarly(date < range.startDate);
     if (date >= range.startDate) {
       setLapseDate(date);
       onChange(date);

@@ -5,9 +5,9 @@ import { MAX_NOTE_LENGTH } from '../schemas/fields';
 import { combinePreferences } from '../substances/combinePreferences';
 import { CONFLICT, KEPT, type ItemPair, type Outcome } from './comparison';
 
-interface HeldPair<Held extends Item> extends ItemPair {
-  stored: Held;
-  incoming: Held;
+interface CompletePair<Value extends Item> extends ItemPair {
+  stored: Value;
+  incoming: Value;
 }
 
 function replaceText(item: TextItem, text: string): TextItem {
@@ -37,7 +37,7 @@ function findAppendedText(text: string, revisions: readonly string[]): string | 
   return knownIndex === -1 ? undefined : text.slice(wordEnds[knownIndex]).trim();
 }
 
-function combineTexts(pair: HeldPair<TextItem>, storedRevisions: readonly string[]): Outcome {
+function combineTexts(pair: CompletePair<TextItem>, storedRevisions: readonly string[]): Outcome {
   const { stored, incoming, incomingLog } = pair;
   const isIncomingUnedited = incomingLog === undefined || incomingLog.revisions.length === 1;
   // In an unedited second import of an entry, only the note can be new.
@@ -81,7 +81,10 @@ function addMissingLevels(item: Item<'moodEntry'>, { value: otherEntry }: Item<'
 }
 
 /** Decides between two versions of which neither is newer. */
-export function combineItems(pair: HeldPair<Item>, storedRevisions: readonly string[]): Outcome {
+export function combineItems(
+  pair: CompletePair<Item>,
+  storedRevisions: readonly string[],
+): Outcome {
   const { stored, incoming } = pair;
   if (stored.kind === 'preference' && incoming.kind === 'preference') {
     return addValues(stored, {

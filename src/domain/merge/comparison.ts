@@ -36,7 +36,7 @@ export interface Outcome {
 
 export interface Comparison extends ItemPair, Outcome {
   /** True if the conflict concerns the item's whole experience. */
-  isContested?: boolean;
+  isExperienceConflict?: boolean;
 }
 
 export const KEPT: Outcome = { status: 'kept', choice: 'stored' };

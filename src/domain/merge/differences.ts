@@ -79,8 +79,8 @@ export function listDifferences(
   for (const [subjectId, group] of groupBy(differingComparisons, ({ item }) =>
     getSubjectId(item),
   )) {
-    const getId = ({ status, isContested, item }: Comparison): string =>
-      status === 'conflict' && !isContested ? getItemKey(item) : subjectId;
+    const getId = ({ status, isExperienceConflict, item }: Comparison): string =>
+      status === 'conflict' && !isExperienceConflict ? getItemKey(item) : subjectId;
     const groupsByKind = groupBy(group, createClassifier(group));
     for (const kind of DIFFERENCE_KINDS) {
       for (const [id, members] of groupBy(groupsByKind.get(kind) ?? [], getId)) {

@@ -86,7 +86,7 @@ async function listCandidates(
         ];
   }
 
-  const heldCandidates = await flatMapInBatches(
+  const existingCandidates = await flatMapInBatches(
     journal.experiences,
     (experience) => listEntryItems(experience).filter(canMatch).flatMap(toCandidates),
     () => {},
@@ -98,7 +98,7 @@ async function listCandidates(
     const fingerprint = getOriginFingerprint(origin, timeBasis);
     return { kind, id, experienceId: origin.experienceId, isImported: true, fingerprint };
   });
-  return heldCandidates.concat(deletedCandidates);
+  return existingCandidates.concat(deletedCandidates);
 }
 
 function isMatch(stored: Candidate, incoming: Candidate, wildcardCount: number): boolean {

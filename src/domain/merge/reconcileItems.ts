@@ -91,7 +91,7 @@ export function reconcileItems(comparisons: readonly Comparison[], copies: Copie
   return placedComparisons.map((comparison) => {
     const { experience } = comparison.item;
     return experience && conflictingIds.has(experience.id) && comparison.status !== 'same'
-      ? { ...comparison, ...CONFLICT, combined: undefined, isContested: true }
+      ? { ...comparison, ...CONFLICT, combined: undefined, isExperienceConflict: true }
       : comparison;
   });
 }

@@ -80,7 +80,11 @@ function belongsToOtherPin(history: JournalHistory, pin: Pin, ingestion: Ingesti
 }
 
 /** In a partly logged set, a medication that was logged in another amount counts as logged once. */
-function countDoses(history: JournalHistory, pin: Pin, ingestions: readonly Ingestion[]): number[] {
+function listDoseCounts(
+  history: JournalHistory,
+  pin: Pin,
+  ingestions: readonly Ingestion[],
+): number[] {
   const countEqualDoses = (doses: readonly PinnedDose[], dose: PinnedDose): number =>
     doses.filter((candidate) => isSameEntry(history, dose, candidate)).length;
   const [equalIngestions, otherIngestions] = partition(ingestions, (ingestion) =>
@@ -107,7 +111,7 @@ export function getPinUse(history: JournalHistory, pin: Pin, nowMs: number): Pin
     listCurrentIngestions(history, pin, nowMs),
   ).filter((ingestion) => pin.name === '' || !belongsToOtherPin(history, pin, ingestion));
   return {
-    doseCounts: countDoses(history, pin, ingestions),
+    doseCounts: listDoseCounts(history, pin, ingestions),
     lastTime:
       ingestions.findLast((ingestion) => includesEntry(history, pin.doses, ingestion))?.time ??
       null,
