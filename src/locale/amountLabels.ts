@@ -197,3 +197,8 @@ export function formatStandardDrinks(
     ? null
     : formatMeasureValue(count, { kind: 'standardDrink', standard }, formatter);
 }
+
+/** Names the doses that a measure cannot express. */
+export function formatUnmeasuredCount(doseCount: number, formatter: Formatter): string {
+  return `${formatter.formatCount(doseCount, 'dose')} of unknown size or in another unit`;
+}

@@ -3,6 +3,7 @@ import { groupBySubstance } from '../../domain/journal/groupBySubstance';
 import type { JournalSnapshot } from '../../domain/journal/snapshot';
 import type { SubstanceKey } from '../../domain/schemas/substanceRef';
 import { isMedication } from '../../domain/substances/usageType';
+import { partition } from '../../lib/arrays/partition';
 import { truncateText } from '../../lib/text/transformText';
 import { formatCompactTotal } from '../../locale/doseLabels';
 import type { Formatter } from '../../locale/formatter';
@@ -37,8 +38,9 @@ export function listDailyLogLabels(
   formatter: Formatter,
 ): TotalLabel[] {
   const labels = listTotalLabels(ingestions, journal, formatter);
-  const medicines = labels.filter(({ substanceKey }) => isMedication(journal, substanceKey));
-  const otherLabels = labels.filter((label) => !medicines.includes(label));
+  const [medicines, otherLabels] = partition(labels, ({ substanceKey }) =>
+    isMedication(journal, substanceKey),
+  );
   const [firstMedicine] = medicines;
   if (firstMedicine === undefined || medicines.length === 1) {
     return [...medicines, ...otherLabels];

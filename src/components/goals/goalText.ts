@@ -1,3 +1,4 @@
+import { DOSE_COUNT } from '../../domain/dose/defaultMeasure';
 import { getLimitRanges, getLimitUse, type LimitUse } from '../../domain/goals/limitUse';
 import { getStopSummary } from '../../domain/goals/stopStreaks';
 import type { JournalHistory } from '../../domain/journal/history';
@@ -7,7 +8,12 @@ import type { Goal, LimitGoal, LimitMeasure } from '../../domain/schemas/goal';
 import { DAY_MS, HOUR_MS } from '../../domain/time/durations';
 import { countDaysBetween, type LocalDate } from '../../domain/time/localDate';
 import { pluralize } from '../../lib/text/transformText';
-import { joinQuantity, markEstimate, type Quantity } from '../../locale/amountLabels';
+import {
+  formatUnmeasuredCount,
+  joinQuantity,
+  markEstimate,
+  type Quantity,
+} from '../../locale/amountLabels';
 import { formatShortDate } from '../../locale/dateLabels';
 import type { Formatter } from '../../locale/formatter';
 import { isAboveLimit, splitLimitValue } from '../../locale/goalLabels';
@@ -34,7 +40,7 @@ function hasOnlyOtherDoses({ measuredCount, unmeasuredCount }: LimitUse): boolea
 /** Doses that `measure` cannot express make the amount a lower bound (`45+`), or replace it. */
 function splitUse(use: LimitUse, measure: LimitMeasure, formatter: Formatter): Quantity {
   if (hasOnlyOtherDoses(use)) {
-    return splitLimitValue(use.unmeasuredCount, { kind: 'doseCount' }, formatter);
+    return splitLimitValue(use.unmeasuredCount, DOSE_COUNT, formatter);
   }
   const { value, unit } = splitLimitValue(use.value, measure, formatter);
   return {
@@ -83,7 +89,7 @@ function getLimitText(
     unmeasuredText:
       currentUse.unmeasuredCount === 0
         ? undefined
-        : `${formatter.formatCount(currentUse.unmeasuredCount, 'dose')} of unknown size or in another unit`,
+        : formatUnmeasuredCount(currentUse.unmeasuredCount, formatter),
   };
 }
 

@@ -1,3 +1,4 @@
+import { partition } from '../../lib/arrays/partition';
 import type { JournalHistory } from '../journal/history';
 import type { MoodScale } from '../schemas/moodEntry';
 import { findTrackingStartDate } from '../streak/knownDays';
@@ -55,18 +56,21 @@ export function getStatistics(
   options: ScopeOptions & { countryCode: string },
 ): Statistics {
   const scope = createUsageScope(history, options);
-  const substances = listSubstanceStatistics(history, {
+  const allSubstances = listSubstanceStatistics(history, {
     ...scope,
     isIncluded: () => true,
     countryCode: options.countryCode,
     // A row names only the latest dose change, and none that is older than a year.
     dosageRange: getRecordedRange(365, scope.range.startDate, history.endDate),
   });
+  const [substances, otherSubstances] = partition(allSubstances, ({ substanceKey }) =>
+    scope.isIncluded(substanceKey),
+  );
   return {
     usage: getUsageStatistics(history, scope),
     mood: getScaleStatistics(history, 'mood', createScaleScope(history, 'mood', options)),
     streakSummary: getSoberStreak(history).summary,
-    substances: substances.filter(({ substanceKey }) => scope.isIncluded(substanceKey)),
-    otherSubstances: substances.filter(({ substanceKey }) => !scope.isIncluded(substanceKey)),
+    substances,
+    otherSubstances,
   };
 }

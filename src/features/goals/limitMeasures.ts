@@ -1,4 +1,4 @@
-import { listMeasures } from '../../domain/dose/defaultMeasure';
+import { DOSE_COUNT, listMeasures } from '../../domain/dose/defaultMeasure';
 import { getBandBasis, listBandUnits } from '../../domain/dose/doseBasis';
 import { getDrinkStandard, isMeasuredInEthanol } from '../../domain/dose/ethanol';
 import { listLimits } from '../../domain/goals/goals';
@@ -43,7 +43,7 @@ export function listLimitMeasures(
     ...listMeasures(listRecords(recentIngestions), journal, countryCode),
     ...customUnits.map(({ name }): Measure => ({ kind: 'countedUnit', name })),
     ...listUsualMeasures(journal.catalog.get(substanceKey), countryCode),
-    { kind: 'doseCount' },
+    DOSE_COUNT,
     { kind: 'useDays' },
   ];
   return [...groupBy(measures, getLimitMeasureKey).values()].map(([measure]) => measure);

@@ -3,7 +3,7 @@ import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { EntryTarget } from '../../../domain/schemas/entryTarget';
-import { getExperienceTitle } from '../../../locale/experienceTitle';
+import { DAILY_LOG_TITLE, getExperienceTitle } from '../../../locale/experienceTitle';
 import { formatEntryDateTime } from '../../../locale/timeLabels';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
 import { CardList } from '../../../ui/Card';
@@ -55,7 +55,7 @@ export function TargetPage({ targetChoice, onBack }: TargetPageProps): ReactNode
           />
           <RadioRow
             icon={ListIcon}
-            label="Daily log"
+            label={DAILY_LOG_TITLE}
             isSelected={targetChoice.target.kind === 'dailyLog'}
             onPress={() => selectTarget({ kind: 'dailyLog' })}
           />

@@ -7,7 +7,7 @@ import {
 import type { DatedExperience } from '../../../domain/journal/datedRecords';
 import type { EntryTarget } from '../../../domain/schemas/entryTarget';
 import { truncateText } from '../../../lib/text/transformText';
-import { getExperienceTitle } from '../../../locale/experienceTitle';
+import { DAILY_LOG_TITLE, getExperienceTitle } from '../../../locale/experienceTitle';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
 import type { IngestionFormState } from '../useIngestionFormState';
 
@@ -50,7 +50,7 @@ export function useTargetChoice({ request, preview }: IngestionFormState): Targe
       ? getDefaultTarget(journal, preview)
       : selectedTarget;
   const experience = findTargetExperience(journal, target);
-  const kindName = target.kind === 'dailyLog' ? 'Daily log' : 'New experience';
+  const kindName = target.kind === 'dailyLog' ? DAILY_LOG_TITLE : 'New experience';
   const targetName =
     experience === undefined
       ? kindName

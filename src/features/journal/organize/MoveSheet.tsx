@@ -5,6 +5,7 @@ import type { DatedIngestion } from '../../../domain/journal/datedRecords';
 import type { EntryTarget } from '../../../domain/schemas/entryTarget';
 import { getSubstanceName } from '../../../domain/substances/catalog';
 import { formatDose } from '../../../locale/doseLabels';
+import { DAILY_LOG_TITLE } from '../../../locale/experienceTitle';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import { moveIngestions } from '../../../state/organizeActions';
 import { useFormatter, useStore, useStoreState } from '../../../state/StoreContext';
@@ -105,7 +106,7 @@ function TargetPage({ origin, selection, onBack }: TargetPageProps): ReactNode {
           {!origin.isInDailyLog && (
             <ListRow
               icon={ListIcon}
-              label="Daily log"
+              label={DAILY_LOG_TITLE}
               onPress={() => moveSelection({ kind: 'dailyLog' })}
             />
           )}

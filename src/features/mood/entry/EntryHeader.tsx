@@ -49,7 +49,7 @@ function DateField({ control, onChangeDate }: EntryHeaderProps): ReactNode {
         trailing={<Icon icon={ChevronDown} color="secondaryText" size={16} />}
         onPress={pickDate}
       />
-      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+      <FieldError message={fieldState.error?.message} />
     </Column>
   );
 }

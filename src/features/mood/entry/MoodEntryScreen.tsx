@@ -50,7 +50,7 @@ function MoodField({ control }: { control: MoodFormControl }): ReactNode {
   return (
     <Card>
       <MoodPicker optionRole="radio" selectedMood={field.value} onSelect={field.onChange} />
-      {fieldState.error?.message !== undefined && <FieldError message={fieldState.error.message} />}
+      <FieldError message={fieldState.error?.message} />
     </Card>
   );
 }

@@ -86,7 +86,7 @@ export function TagsField({ control, usedTags }: TagsFieldProps): ReactNode {
               />
             )}
           </Row>
-          {!isInputVisible && errorMessage !== undefined && <FieldError message={errorMessage} />}
+          {!isInputVisible && <FieldError message={errorMessage} />}
         </Section>
       )}
       {isInputVisible && (

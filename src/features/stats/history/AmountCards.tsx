@@ -7,7 +7,7 @@ import type { Bucket } from '../../../domain/statistics/buckets';
 import type { Dosage } from '../../../domain/statistics/doseChanges';
 import type { PeriodAmount } from '../../../domain/statistics/doseTally';
 import type { Period } from '../../../domain/statistics/period';
-import { formatAxisValue } from '../../../locale/amountLabels';
+import { formatAxisValue, formatUnmeasuredCount } from '../../../locale/amountLabels';
 import { formatAverage, formatEntryCount } from '../../../locale/averageLabels';
 import { formatShortDate } from '../../../locale/dateLabels';
 import { formatDoseChange, formatFixedDose } from '../../../locale/dosageLabels';
@@ -49,7 +49,7 @@ function listNotes(
       `Your limit of ${formatLimit(goal, formatter)} is scaled to a ${interval}.`,
     total.measure.kind === 'standardDrink' && describeStandardDrink(total.measure.standard),
     total.unmeasuredCount > 0 &&
-      `Not included: ${formatter.formatCount(total.unmeasuredCount, 'dose')} of unknown size or in another unit.`,
+      `Not included: ${formatUnmeasuredCount(total.unmeasuredCount, formatter)}.`,
     measure.kind !== 'useDays' &&
       buckets.some(({ value }) => value.useDayCount > 0 && value.measuredCount === 0) &&
       `A ring marks a ${interval} with only such doses.`,

@@ -4,7 +4,7 @@ import { DateColumn } from '../../../components/experience/DateColumn';
 import { listRecords } from '../../../domain/journal/datedRecords';
 import { listExperiencesOf } from '../../../domain/journal/snapshot';
 import { formatCompactTotal } from '../../../locale/doseLabels';
-import { getExperienceTitle } from '../../../locale/experienceTitle';
+import { DAILY_LOG_TITLE, getExperienceTitle } from '../../../locale/experienceTitle';
 import { formatEntryTime } from '../../../locale/timeLabels';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useFormatter, useStoreState } from '../../../state/StoreContext';
@@ -33,7 +33,7 @@ export const DoseGroupRow = memo(function DoseGroupRow({ group }: { group: DoseG
   const [experience] = listExperiencesOf(journal, group);
   const title = experience
     ? getExperienceTitle(experience, journal.catalog, formatter)
-    : 'Daily log';
+    : DAILY_LOG_TITLE;
   const totalText = formatCompactTotal(listRecords(group), journal, formatter);
   const details = [
     formatEntryTime(record.time, formatter),

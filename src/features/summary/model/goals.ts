@@ -1,3 +1,4 @@
+import { DOSE_COUNT } from '../../../domain/dose/defaultMeasure';
 import { listGoals } from '../../../domain/goals/goals';
 import { listStopStreaks } from '../../../domain/goals/stopStreaks';
 import {
@@ -98,7 +99,7 @@ function getLimitResult(
       interval,
       firstWeekday,
       countryCode,
-      measure: measure.kind === 'useDays' ? { kind: 'doseCount' } : measure,
+      measure: measure.kind === 'useDays' ? DOSE_COUNT : measure,
     },
   );
   const amounts = amountsOverTime.buckets

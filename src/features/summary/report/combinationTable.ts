@@ -8,6 +8,7 @@ import type { Interaction } from '../../../domain/combinations/interactions';
 import type { Row, Table } from '../../../formats/pdf/report';
 import { groupBy } from '../../../lib/arrays/groupBy';
 import { foldLetters } from '../../../lib/text/foldText';
+import { joinPhrases } from '../../../lib/text/transformText';
 import type { Formatter } from '../../../locale/formatter';
 import type { Combination } from '../model/combinations';
 import { getNames, type Summary } from '../model/summary';
@@ -50,7 +51,7 @@ function describeDates({ dates }: Combination, summary: Summary, formatter: Form
     .slice(-MAX_LISTED_DATE_COUNT)
     .map((date) => formatSummaryDate(date, summary, formatter));
   return dates.length <= MAX_LISTED_DATE_COUNT
-    ? dateTexts.join(' and ')
+    ? joinPhrases(dateTexts)
     : `${formatter.formatCount(dates.length, 'day')}, last ${dateTexts.at(-1)}`;
 }
 

@@ -2,6 +2,7 @@ import type { Goal } from '../../../domain/schemas/goal';
 import { MIN_STREAK_DAY_COUNT } from '../../../domain/streak/streak';
 import { addDays } from '../../../domain/time/localDate';
 import type { Cell, Row, Table } from '../../../formats/pdf/report';
+import { formatUnmeasuredCount } from '../../../locale/amountLabels';
 import type { Formatter } from '../../../locale/formatter';
 import { describeGoal, isAboveLimit } from '../../../locale/goalLabels';
 import { describeStandardDrink } from '../../../locale/unitLabels';
@@ -58,8 +59,7 @@ function createResultCell(
     values.length === 0
       ? `No full ${goal.interval} in these dates`
       : `Above the limit: ${formatInteger(aboveCount)} of ${formatCount(values.length, `full ${goal.interval}`)}`,
-    unmeasuredCount > 0 &&
-      `Not counting ${formatCount(unmeasuredCount, 'dose')} of unknown size or in another unit.`,
+    unmeasuredCount > 0 && `Not counting ${formatUnmeasuredCount(unmeasuredCount, formatter)}.`,
   );
 }
 
